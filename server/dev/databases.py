@@ -1,0 +1,68 @@
+"""Creates and migrates the databases that development and tests use."""
+
+import hashlib
+import os
+import secrets
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+
+import psycopg
+from alembic import command
+from alembic.config import Config
+from psycopg import sql
+from sqlalchemy import make_url
+
+SERVER_DIRECTORY = Path(__file__).parent.parent
+DEFAULT_DATABASE_URL = "postgresql://127.0.0.1:5432/farelane_dev"
+TEMPLATE_LOCK_ID = 1
+
+
+def get_database_url(database_name: str | None = None) -> str:
+    """Return `DATABASE_URL`, or the URL of `database_name` on the same server."""
+    url = make_url(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL))
+    return url.set(database=database_name).render_as_string(hide_password=False)
+
+
+def connect_to_server() -> psycopg.Connection:
+    return psycopg.connect(get_database_url("postgres"), autocommit=True, connect_timeout=5)
+
+
+def create_alembic_config(database_url: str) -> Config:
+    return Config(toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url})
+
+
+def prepare_database(database_name: str) -> str:
+    """Create `database_name` if it is missing, migrate it and return its URL."""
+    with connect_to_server() as connection:
+        if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [database_name]).rowcount:
+            statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
+            connection.execute(statement.format(sql.Identifier(database_name)))
+    database_url = get_database_url(database_name)
+    command.upgrade(create_alembic_config(database_url), "head")
+    return database_url
+
+
+def get_template_name() -> str:
+    """The name depends on the migrations' content, so an edited migration gets a new template."""
+    paths = sorted((SERVER_DIRECTORY / "migrations" / "versions").glob("*.py"))
+    digest = hashlib.sha256(b"".join(path.read_bytes() for path in paths))
+    return f"farelane_template_{digest.hexdigest()[:12]}"
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a clone of the migrated template, and drop the clone afterwards."""
+    database_name = f"farelane_test_{secrets.token_hex(6)}"
+    template_name = get_template_name()
+    with connect_to_server() as connection:
+        # PostgreSQL refuses to clone a template that another process is connected to.
+        connection.execute("SELECT pg_advisory_lock(%s)", [TEMPLATE_LOCK_ID])
+        prepare_database(template_name)
+        statement = sql.SQL("CREATE DATABASE {} TEMPLATE {}")
+        connection.execute(statement.format(sql.Identifier(database_name), sql.Identifier(template_name)))
+    try:
+        yield get_database_url(database_name)
+    finally:
+        with connect_to_server() as connection:
+            connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(database_name)))

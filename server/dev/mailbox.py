@@ -1,0 +1,50 @@
+"""An SMTP server that keeps every mail in memory."""
+
+import asyncio
+import re
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from email import message_from_bytes, policy
+
+from aiosmtpd.smtp import SMTP, Envelope, Session
+from pydantic import BaseModel
+
+
+class Mail(BaseModel):
+    recipient: str
+    subject: str
+    body: str
+
+
+class Mailbox:
+    def __init__(self, *, prints_mail: bool) -> None:
+        self.mails: list[Mail] = []
+        self.port = 0
+        self._prints_mail = prints_mail
+
+    async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
+        message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
+        mail = Mail(recipient=envelope.rcpt_tos[0], subject=message["Subject"], body=message.get_content())
+        self.mails.append(mail)
+        if self._prints_mail:
+            print(f"Mail to {mail.recipient}: {mail.subject}\n{mail.body}", flush=True)
+        return "250 OK"
+
+    def list_mails(self, recipient: str) -> list[Mail]:
+        return [mail for mail in self.mails if mail.recipient == recipient.lower()]
+
+    def find_sign_in_code(self, recipient: str) -> str | None:
+        """Return the latest code that was mailed to `recipient`."""
+        matches = (re.match(r"\d{6}\b", mail.subject) for mail in reversed(self.list_mails(recipient)))
+        return next((match[0] for match in matches if match), None)
+
+
+@asynccontextmanager
+async def serve_mailbox(*, prints_mail: bool = False) -> AsyncIterator[Mailbox]:
+    mailbox = Mailbox(prints_mail=prints_mail)
+    server = await asyncio.get_running_loop().create_server(
+        lambda: SMTP(mailbox, hostname="localhost"), "127.0.0.1", 0
+    )
+    mailbox.port = server.sockets[0].getsockname()[1]
+    async with server:
+        yield mailbox

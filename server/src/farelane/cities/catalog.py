@@ -1,0 +1,33 @@
+"""The bundled city list."""
+
+from importlib.resources import files
+from typing import Annotated
+
+from pydantic import AfterValidator, TypeAdapter
+
+from farelane.cities.schemas import City, CityTier
+from farelane.core.errors import FieldValueError
+from farelane.core.language import LocalizedText
+
+UNKNOWN_CITY = LocalizedText(en="Choose a city from the list.", zh="请从列表中选择城市。")
+
+CITIES = TypeAdapter(list[City]).validate_json(files("farelane.cities").joinpath("cities.json").read_bytes())
+CITY_BY_ID = {city.id: city for city in CITIES}
+
+
+def get_city(city_id: str) -> City:
+    return CITY_BY_ID[city_id]
+
+
+def is_international_route(origin_city_id: str, destination_city_id: str) -> bool:
+    """Hong Kong, Macao and Taiwan count as international, as they do in airlines' fares."""
+    return CityTier.OUTSIDE_MAINLAND in (get_city(origin_city_id).tier, get_city(destination_city_id).tier)
+
+
+def validate_city_id(city_id: str) -> str:
+    if city_id not in CITY_BY_ID:
+        raise FieldValueError(UNKNOWN_CITY)
+    return city_id
+
+
+CityId = Annotated[str, AfterValidator(validate_city_id)]

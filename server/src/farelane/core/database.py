@@ -1,0 +1,102 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Any, ClassVar
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import (
+    BigInteger,
+    DateTime,
+    Dialect,
+    Enum,
+    ForeignKey,
+    ForeignKeyConstraint,
+    MetaData,
+    Text,
+    TypeDecorator,
+    Uuid,
+    make_url,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, Mapped, MappedAsDataclass, mapped_column
+from uuid6 import uuid7
+
+
+class Base(MappedAsDataclass, DeclarativeBase, kw_only=True, eq=False, repr=False):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {
+        str: Text,
+        int: BigInteger,
+        datetime: DateTime(timezone=True),
+        list[str]: ARRAY(Text),
+        list[UUID]: ARRAY(Uuid),
+        StrEnum: Enum(
+            StrEnum, native_enum=False, length=40, values_callable=lambda enum: [item.value for item in enum]
+        ),
+    }
+
+
+def generate_id() -> UUID:
+    """Return a version 7 UUID. These sort by creation time, which pagination and histories rely on."""
+    return UUID(int=uuid7().int)
+
+
+class Record(Base):
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default_factory=generate_id, sort_order=-2)
+
+
+class TenantRecord(Record):
+    """A row that belongs to one company."""
+
+    __abstract__ = True
+
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), sort_order=-1)
+
+
+def create_tenant_foreign_key(column_name: str, table_name: str) -> ForeignKeyConstraint:
+    """Reference a row of the same company. Checked at commit, so the order of inserts does not matter."""
+    return ForeignKeyConstraint(
+        [column_name, "company_id"],
+        [f"{table_name}.id", f"{table_name}.company_id"],
+        deferrable=True,
+        initially="DEFERRED",
+    )
+
+
+class PydanticJson(TypeDecorator[Any]):
+    """A JSONB column whose values are of the Pydantic type `value_type`. Assign a new value to change it."""
+
+    impl = JSONB(none_as_null=True)
+    cache_ok = True
+
+    def __init__(self, value_type: Any) -> None:
+        super().__init__()
+        self.value_type = value_type
+        self.adapter: TypeAdapter[Any] = TypeAdapter(value_type)
+
+    def process_bind_param(self, value: Any, dialect: Dialect) -> Any:
+        return None if value is None else self.adapter.dump_python(value, mode="json")
+
+    def process_result_value(self, value: Any, dialect: Dialect) -> Any:
+        return None if value is None else self.adapter.validate_python(value)
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    return create_async_engine(
+        make_url(database_url).set(drivername="postgresql+psycopg"),
+        connect_args={"options": "-c timezone=UTC"},
+        pool_size=10,
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )

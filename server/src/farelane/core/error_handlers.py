@@ -1,0 +1,44 @@
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+
+from farelane.core.errors import ApiError, ErrorResponse, InternalError, InvalidInputError, NotFoundError
+from farelane.core.language import LocalizedText, parse_accept_language
+from farelane.core.validation_messages import get_validation_message
+
+
+def render_error(request: Request, error: ApiError, field_errors: dict[str, LocalizedText]) -> JSONResponse:
+    language = parse_accept_language(request.headers.get("accept-language"))
+    response = ErrorResponse(
+        code=error.code,
+        message=error.text.translate(language),
+        field_errors={field: text.translate(language) for field, text in field_errors.items()},
+    )
+    attachments = {name: model.model_dump(mode="json") for name, model in error.attachments.items()}
+    return JSONResponse(response.model_dump() | attachments, error.status_code)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
+        return render_error(request, error, {error.field: error.text} if error.field else {})
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
+        # The first item of a location is its source: "body", "query", "path" or "header".
+        field_errors = {
+            ".".join(map(str, detail["loc"][1:])): get_validation_message(detail) for detail in error.errors()
+        }
+        return render_error(request, InvalidInputError(), field_errors)
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
+        api_error = NotFoundError() if error.status_code in (404, 405) else InvalidInputError()
+        response = render_error(request, api_error, {})
+        response.status_code = error.status_code
+        return response
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, _error: Exception) -> JSONResponse:
+        return render_error(request, InternalError(), {})

@@ -1,0 +1,100 @@
+"""Tells connected apps what to refetch. LISTEN/NOTIFY carries the events between processes."""
+
+import asyncio
+import logging
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
+from enum import StrEnum
+from uuid import UUID
+
+import psycopg
+from sqlalchemy import text
+from sqlalchemy.ext.asyncio import AsyncSession
+
+logger = logging.getLogger(__name__)
+
+CHANNEL = "farelane_events"
+RECONNECT_DELAY_SECONDS = 1
+
+
+class Topic(StrEnum):
+    APPROVALS = "approvals"
+    NOTIFICATIONS = "notifications"
+    ORDERS = "orders"
+    PROFILE = "profile"
+    TRIPS = "trips"
+
+
+async def publish_event(session: AsyncSession, topic: Topic, audience_ids: Iterable[UUID]) -> None:
+    """Send `topic`, on commit, to the streams of the users or companies in `audience_ids`."""
+    await session.execute(
+        text("SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS text[])) AS payload"),
+        {"channel": CHANNEL, "payloads": [f"{audience_id} {topic}" for audience_id in audience_ids]},
+    )
+
+
+class Subscription:
+    """The topics that one stream has yet to send. Repeats merge, so a slow client uses bounded memory."""
+
+    def __init__(self) -> None:
+        self._topics: set[Topic] = set()
+        self._has_topics = asyncio.Event()
+
+    def add_topics(self, topics: Iterable[Topic]) -> None:
+        self._topics.update(topics)
+        self._has_topics.set()
+
+    async def wait_for_topics(self, *, timeout_seconds: float) -> list[Topic]:
+        """Return the pending topics, or an empty list after `timeout_seconds`."""
+        try:
+            await asyncio.wait_for(self._has_topics.wait(), timeout_seconds)
+        except TimeoutError:
+            return []
+        topics = sorted(self._topics)
+        self._topics.clear()
+        self._has_topics.clear()
+        return topics
+
+
+class EventBroker:
+    """Distributes the notifications of one database connection to this process's streams."""
+
+    def __init__(self, database_url: str) -> None:
+        self._database_url = database_url
+        self._subscriptions: defaultdict[UUID, set[Subscription]] = defaultdict(set)
+
+    @contextmanager
+    def subscribe(self, audience_ids: list[UUID]) -> Iterator[Subscription]:
+        subscription = Subscription()
+        for audience_id in audience_ids:
+            self._subscriptions[audience_id].add(subscription)
+        try:
+            yield subscription
+        finally:
+            for audience_id in audience_ids:
+                self._subscriptions[audience_id].discard(subscription)
+                if not self._subscriptions[audience_id]:
+                    del self._subscriptions[audience_id]
+
+    async def listen_forever(self) -> None:
+        while True:
+            try:
+                await self._listen()
+            except psycopg.OperationalError:
+                logger.warning("Event connection lost; reconnecting in %s s", RECONNECT_DELAY_SECONDS)
+                await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+    async def _listen(self) -> None:
+        async with await psycopg.AsyncConnection.connect(self._database_url, autocommit=True) as connection:
+            await connection.execute(f"LISTEN {CHANNEL}")
+            # Events sent while disconnected are lost, so every stream refetches everything.
+            for audience_id in self._subscriptions:
+                self._dispatch(audience_id, list(Topic))
+            async for notification in connection.notifies():
+                audience, topic = notification.payload.split()
+                self._dispatch(UUID(audience), [Topic(topic)])
+
+    def _dispatch(self, audience_id: UUID, topics: list[Topic]) -> None:
+        for subscription in self._subscriptions.get(audience_id, ()):
+            subscription.add_topics(topics)

@@ -1,0 +1,37 @@
+from enum import StrEnum
+from typing import Self
+
+from pydantic import BaseModel, ConfigDict
+
+
+class Language(StrEnum):
+    EN = "en"
+    ZH = "zh"
+
+
+class LocalizedText(BaseModel):
+    """A text in English and in Simplified Chinese."""
+
+    model_config = ConfigDict(frozen=True)
+
+    en: str
+    zh: str
+
+    def translate(self, language: Language) -> str:
+        return self.zh if language is Language.ZH else self.en
+
+    def interpolate(self, **parameters: object) -> Self:
+        """Fill the `{name}` fields. A `LocalizedText` parameter contributes the matching translation."""
+
+        def render(language: Language) -> str:
+            values = {
+                name: value.translate(language) if isinstance(value, LocalizedText) else value
+                for name, value in parameters.items()
+            }
+            return self.translate(language).format(**values)
+
+        return type(self)(en=render(Language.EN), zh=render(Language.ZH))
+
+
+def parse_accept_language(header: str | None) -> Language:
+    return Language.ZH if header and header.lower().startswith("zh") else Language.EN

@@ -1,0 +1,55 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Annotated, Generic, TypeVar
+from uuid import UUID
+
+from fastapi import Depends, Query
+from sqlalchemy import Select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.core.database import Record
+from farelane.core.schemas import ResponseSchema
+
+Item = TypeVar("Item")
+Row = TypeVar("Row", bound=Record)
+
+
+class Page(ResponseSchema, Generic[Item]):
+    items: list[Item]
+    next_cursor: UUID | None
+
+
+@dataclass(frozen=True)
+class PageRequest:
+    cursor: UUID | None
+    limit: int
+
+
+async def get_page_request(
+    cursor: UUID | None = None, limit: Annotated[int, Query(ge=1, le=100)] = 20
+) -> PageRequest:
+    return PageRequest(cursor, limit)
+
+
+PageQuery = Annotated[PageRequest, Depends(get_page_request)]
+
+
+@dataclass(frozen=True)
+class RowPage(Generic[Row]):
+    items: Sequence[Row]
+    next_cursor: UUID | None
+
+
+async def fetch_page(session: AsyncSession, statement: Select[Row], page: PageRequest) -> RowPage[Row]:
+    """Fetch one page of a `statement` that is already ordered and restricted to rows after the cursor."""
+    rows = (await session.scalars(statement.limit(page.limit + 1))).all()
+    items = rows[: page.limit]
+    return RowPage(items, items[-1].id if len(rows) > page.limit else None)
+
+
+async def fetch_newest_first(
+    session: AsyncSession, model: type[Row], statement: Select[Row], page: PageRequest
+) -> RowPage[Row]:
+    if page.cursor:
+        statement = statement.where(model.id < page.cursor)
+    return await fetch_page(session, statement.order_by(model.id.desc()), page)

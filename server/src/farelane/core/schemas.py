@@ -1,0 +1,63 @@
+"""Base classes and field types of the API's schemas."""
+
+from collections.abc import Callable
+from datetime import date
+from typing import Annotated
+
+from email_validator import EmailNotValidError, validate_email
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
+
+from farelane.core.errors import FieldValueError
+from farelane.core.language import LocalizedText
+from farelane.core.money import format_fen
+
+INVALID_CHARACTER = LocalizedText(en="Remove the invisible characters.", zh="请删除不可见字符。")
+INVALID_EMAIL = LocalizedText(en="Enter a valid e-mail address.", zh="请输入有效的邮箱地址。")
+AMOUNT_OUT_OF_RANGE = LocalizedText(
+    en="Enter an amount from ¥0 to {maximum}.", zh="请输入 ¥0 至 {maximum} 之间的金额。"
+)
+
+
+class RequestSchema(BaseModel):
+    model_config = ConfigDict(str_strip_whitespace=True)
+
+
+class ResponseSchema(BaseModel):
+    model_config = ConfigDict(from_attributes=True, json_schema_serialization_defaults_required=True)
+
+
+def reject_nul(value: str) -> str:
+    """PostgreSQL cannot store U+0000."""
+    if "\x00" in value:
+        raise FieldValueError(INVALID_CHARACTER)
+    return value
+
+
+def collapse_whitespace(value: str) -> str:
+    """Make `value` a single line, which is safe in a mail header."""
+    return " ".join(reject_nul(value).split())
+
+
+def normalize_email(value: str) -> str:
+    try:
+        address = validate_email(value, check_deliverability=False, allow_smtputf8=False)
+    except EmailNotValidError as error:
+        raise FieldValueError(INVALID_EMAIL) from error
+    return f"{address.local_part}@{address.ascii_domain}".lower()
+
+
+def create_amount_validator(max_fen: int) -> Callable[[int], int]:
+    def validate_amount(amount_fen: int) -> int:
+        if not 0 <= amount_fen <= max_fen:
+            raise FieldValueError(AMOUNT_OUT_OF_RANGE.interpolate(maximum=format_fen(max_fen)))
+        return amount_fen
+
+    return validate_amount
+
+
+ShortText = Annotated[str, StringConstraints(max_length=200), AfterValidator(collapse_whitespace)]
+Name = Annotated[str, StringConstraints(min_length=1, max_length=200), AfterValidator(collapse_whitespace)]
+Message = Annotated[str, StringConstraints(max_length=5000), AfterValidator(reject_nul)]
+Email = Annotated[str, StringConstraints(max_length=254), AfterValidator(normalize_email)]
+Fen = Annotated[int, Field(strict=True), AfterValidator(create_amount_validator(100_000_000_00))]
+CalendarDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 1, 1))]

@@ -1,0 +1,57 @@
+from collections.abc import AsyncIterator, Callable
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+
+from farelane.auth.tokens import TokenSigner
+from farelane.core.events import EventBroker
+from farelane.settings import Settings
+from farelane.suppliers.gateway import SupplierGateway
+
+
+@dataclass(frozen=True)
+class Dependencies:
+    """What an entry point passes to `create_app`."""
+
+    gateway: SupplierGateway
+    get_now: Callable[[], datetime]
+    activates_new_companies: bool
+
+
+@dataclass(frozen=True)
+class Runtime:
+    """The process-wide objects that requests and jobs share."""
+
+    settings: Settings
+    dependencies: Dependencies
+    sessions: async_sessionmaker[AsyncSession]
+    autocommit_sessions: async_sessionmaker[AsyncSession]
+    token_signer: TokenSigner
+    event_broker: EventBroker
+
+    @property
+    def gateway(self) -> SupplierGateway:
+        return self.dependencies.gateway
+
+    def get_now(self) -> datetime:
+        return self.dependencies.get_now()
+
+
+async def get_runtime(request: Request) -> Runtime:
+    runtime: Runtime = request.app.state.runtime
+    return runtime
+
+
+AppRuntime = Annotated[Runtime, Depends(get_runtime)]
+
+
+async def open_transaction(runtime: AppRuntime) -> AsyncIterator[AsyncSession]:
+    async with runtime.sessions.begin() as session:
+        yield session
+
+
+# scope="function" commits before the response is sent, so a failed commit is not reported as success.
+Transaction = Annotated[AsyncSession, Depends(open_transaction, scope="function")]

@@ -1,0 +1,167 @@
+"""What an offer sells. Every travel type has the properties that the one booking path reads."""
+
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Literal
+
+from pydantic import AwareDatetime, Field, computed_field
+
+from farelane.cities.schemas import CitySummary, Coordinates
+from farelane.core.language import LocalizedText
+from farelane.core.schemas import ResponseSchema
+
+
+class TravelType(StrEnum):
+    FLIGHT = "flight"
+    HOTEL = "hotel"
+
+
+class Cabin(StrEnum):
+    """In ascending order."""
+
+    ECONOMY = "economy"
+    PREMIUM_ECONOMY = "premium_economy"
+    BUSINESS = "business"
+    FIRST = "first"
+
+
+class SeatClass(StrEnum):
+    """In ascending order."""
+
+    HARD_SEAT = "hard_seat"
+    SECOND_CLASS = "second_class"
+    HARD_SLEEPER = "hard_sleeper"
+    FIRST_CLASS = "first_class"
+    SOFT_SLEEPER = "soft_sleeper"
+    BUSINESS = "business"
+
+
+class Amenity(StrEnum):
+    WIFI = "wifi"
+    GYM = "gym"
+    POOL = "pool"
+    PARKING = "parking"
+    LAUNDRY = "laundry"
+    RESTAURANT = "restaurant"
+    MEETING_ROOM = "meeting_room"
+
+
+class NamedEntity(ResponseSchema):
+    id: str
+    name: LocalizedText
+
+
+class FlightEndpoint(ResponseSchema):
+    city: CitySummary
+    airport: NamedEntity
+    terminal: str | None
+    # Carries the UTC offset of `city`.
+    local_time: AwareDatetime
+
+
+class Baggage(ResponseSchema):
+    cabin_kg: int
+    checked_kg: int
+
+
+class FlightDetails(ResponseSchema):
+    type: Literal[TravelType.FLIGHT] = TravelType.FLIGHT
+    carrier: NamedEntity
+    flight_number: str
+    aircraft: str
+    cabin: Cabin
+    departure: FlightEndpoint
+    arrival: FlightEndpoint
+    stops: list[CitySummary]
+    baggage: Baggage
+    has_meal: bool
+    # None when the supplier reports no scarcity.
+    remaining_seat_count: int | None
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def duration_minutes(self) -> int:
+        return int((self.ends_at - self.starts_at).total_seconds()) // 60
+
+    @property
+    def starts_at(self) -> datetime:
+        return self.departure.local_time
+
+    @property
+    def ends_at(self) -> datetime:
+        return self.arrival.local_time
+
+    @property
+    def city_ids(self) -> list[str]:
+        return [self.departure.city.id, self.arrival.city.id]
+
+    @property
+    def unit_count(self) -> int:
+        return 1
+
+    @property
+    def title(self) -> LocalizedText:
+        return LocalizedText(
+            en="{origin} to {destination}, {number}", zh="{origin}至{destination} {number}"
+        ).interpolate(
+            origin=self.departure.city.name, destination=self.arrival.city.name, number=self.flight_number
+        )
+
+
+class Hotel(ResponseSchema):
+    id: str
+    name: LocalizedText
+    # None for an independent hotel.
+    chain: NamedEntity | None
+    star_count: int = Field(ge=1, le=5)
+    guest_rating: float = Field(ge=0, le=5)
+    city: CitySummary
+    district: NamedEntity
+    address: LocalizedText
+    coordinates: Coordinates
+    amenities: list[Amenity]
+
+
+class Room(ResponseSchema):
+    id: str
+    name: LocalizedText
+    bed: LocalizedText
+    area_square_metres: int
+
+
+class HotelDetails(ResponseSchema):
+    type: Literal[TravelType.HOTEL] = TravelType.HOTEL
+    hotel: Hotel
+    room: Room
+    has_breakfast: bool
+    # Both carry the UTC offset of the hotel's city.
+    check_in_time: AwareDatetime
+    check_out_time: AwareDatetime
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def night_count(self) -> int:
+        return (self.check_out_time.date() - self.check_in_time.date()).days
+
+    @property
+    def starts_at(self) -> datetime:
+        return self.check_in_time
+
+    @property
+    def ends_at(self) -> datetime:
+        return self.check_out_time
+
+    @property
+    def city_ids(self) -> list[str]:
+        return [self.hotel.city.id]
+
+    @property
+    def unit_count(self) -> int:
+        return self.night_count
+
+    @property
+    def title(self) -> LocalizedText:
+        return self.hotel.name
+
+
+Details = Annotated[FlightDetails | HotelDetails, Field(discriminator="type")]

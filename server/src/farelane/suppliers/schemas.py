@@ -1,0 +1,202 @@
+"""The supplier gateway's contract. The HTTP adapter sends these models as JSON."""
+
+from datetime import date
+from enum import StrEnum
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import AwareDatetime, BaseModel, Field
+
+from farelane.core.schemas import ResponseSchema
+from farelane.suppliers.details import Cabin, Details, NamedEntity, TravelType
+
+
+class Supplier(NamedEntity):
+    travel_type: TravelType
+
+
+class FlightQuery(BaseModel):
+    type: Literal[TravelType.FLIGHT] = TravelType.FLIGHT
+    origin_city_id: str
+    destination_city_id: str
+    departure_date: date
+    cabin: Cabin
+
+
+class HotelQuery(BaseModel):
+    type: Literal[TravelType.HOTEL] = TravelType.HOTEL
+    city_id: str
+    check_in_date: date
+    check_out_date: date
+
+
+SearchQuery = Annotated[FlightQuery | HotelQuery, Field(discriminator="type")]
+
+
+class SearchRequest(BaseModel):
+    query: SearchQuery
+    # The company's agreement codes by supplier id. Only these suppliers may return agreement rates.
+    agreement_codes: dict[str, str]
+
+
+class RateType(StrEnum):
+    CORPORATE = "corporate"
+    AGREEMENT = "agreement"
+    PUBLIC = "public"
+
+
+class PriceComponentKind(StrEnum):
+    BASE_FARE = "base_fare"
+    AIRPORT_FEE = "airport_fee"
+    FUEL_SURCHARGE = "fuel_surcharge"
+    ROOM_RATE = "room_rate"
+    TAXES = "taxes"
+
+
+class PriceComponent(ResponseSchema):
+    kind: PriceComponentKind
+    amount_fen: int
+
+
+class FeeTier(ResponseSchema):
+    """The refund fee up to and including `until`, which carries the UTC offset of the service's city."""
+
+    until: AwareDatetime
+    fee_fen: int = Field(ge=0)
+
+
+class SupplierOffer(ResponseSchema):
+    # Opaque. It identifies the product, and stays valid for `reprice_offer` after `expires_at`.
+    id: str
+    supplier: NamedEntity
+    rate_type: RateType
+    is_direct_store: bool
+    price_fen: int = Field(ge=0)
+    # The amounts sum to `price_fen`.
+    price_components: list[PriceComponent]
+    # In ascending order of `until`. There is no refund after the last tier.
+    refund_fee_tiers: list[FeeTier]
+    expires_at: AwareDatetime
+    details: Details
+
+
+class SearchResult(BaseModel):
+    offers: list[SupplierOffer]
+    failed_suppliers: list[NamedEntity]
+
+
+class DocumentType(StrEnum):
+    RESIDENT_ID = "resident_id"
+    PASSPORT = "passport"
+    HONG_KONG_MACAO_PERMIT = "hong_kong_macao_permit"
+    TAIWAN_PERMIT = "taiwan_permit"
+
+
+class Document(BaseModel):
+    type: DocumentType
+    number: str = Field(repr=False)
+
+
+class Passenger(BaseModel):
+    name: str
+    mobile: str | None
+    document: Document | None
+
+
+class RejectionReason(StrEnum):
+    SOLD_OUT = "sold_out"
+    PRICE_CHANGED = "price_changed"
+    QUOTE_EXPIRED = "quote_expired"
+    NOT_REFUNDABLE = "not_refundable"
+    NOT_CHANGEABLE = "not_changeable"
+    DEADLINE_PASSED = "deadline_passed"
+    DECLINED = "declined"
+
+
+class Rejection(BaseModel):
+    status: Literal["rejected"] = "rejected"
+    reason: RejectionReason
+
+
+class RefundQuote(BaseModel):
+    id: str
+    fee_fen: int = Field(ge=0)
+    # No later than the next fee tier boundary.
+    expires_at: AwareDatetime
+
+
+class ChangeQuote(RefundQuote):
+    # The new offer at its current price.
+    offer: SupplierOffer
+
+
+class WriteRequest(BaseModel):
+    """A repeat with the same `operation_id` returns the first result. No write starts after `deadline`."""
+
+    operation_id: UUID
+    deadline: AwareDatetime
+
+
+class BookingRequest(WriteRequest):
+    offer_id: str
+    # The gateway rejects with `price_changed` if it cannot book at this price.
+    price_fen: int
+    passenger: Passenger
+
+
+class ConfirmationRequest(WriteRequest):
+    booking_id: str
+    quote_id: str
+
+
+class CancellationRequest(WriteRequest):
+    booking_id: str
+
+
+class BookingStatus(StrEnum):
+    CONFIRMED = "confirmed"
+    REFUNDED = "refunded"
+    CANCELLED = "cancelled"
+    SUPPLIER_CANCELLED = "supplier_cancelled"
+
+
+class FlightState(StrEnum):
+    ON_TIME = "on_time"
+    DELAYED = "delayed"
+    DEPARTED = "departed"
+    LANDED = "landed"
+    CANCELLED = "cancelled"
+
+
+class FlightStatus(ResponseSchema):
+    state: FlightState
+    delay_minutes: int
+    # Both carry the UTC offset of their airport.
+    estimated_departure_time: AwareDatetime
+    estimated_arrival_time: AwareDatetime
+    gate: str | None
+
+
+class Booking(ResponseSchema):
+    id: str
+    status: BookingStatus
+    # What the traveller quotes at the counter.
+    confirmation_number: str
+    flight_status: FlightStatus | None = None
+
+
+class Success(BaseModel):
+    status: Literal["succeeded"] = "succeeded"
+    booking: Booking
+
+
+class Pending(BaseModel):
+    status: Literal["pending"] = "pending"
+
+
+class NotFound(BaseModel):
+    status: Literal["not_found"] = "not_found"
+
+
+WriteResult = Annotated[Success | Pending | Rejection, Field(discriminator="status")]
+OperationResult = Annotated[Success | Pending | Rejection | NotFound, Field(discriminator="status")]
