@@ -1,0 +1,102 @@
+"""Searches and prices offers of every travel type. Nothing is stored: an id regenerates its offer."""
+
+from collections.abc import Iterator
+from datetime import datetime, timedelta
+
+from dev.gateway.flights.products import generate_flight_products
+from dev.gateway.hotels.products import generate_hotel_products
+from dev.gateway.modes import GatewayModes
+from dev.gateway.offer_ids import decode_query, encode_offer_id
+from dev.gateway.products import Product
+from dev.gateway.suppliers import SUPPLIERS_BY_TRAVEL_TYPE
+from farelane.suppliers.schemas import (
+    FeeTier,
+    FlightQuery,
+    HotelQuery,
+    PriceComponent,
+    RateType,
+    Rejection,
+    RejectionReason,
+    SearchQuery,
+    SearchRequest,
+    SearchResult,
+    SupplierOffer,
+)
+
+OFFER_LIFETIME = timedelta(minutes=15)
+
+
+def generate_products(query: SearchQuery) -> Iterator[Product]:
+    match query:
+        case FlightQuery():
+            return generate_flight_products(query)
+        case HotelQuery():
+            return generate_hotel_products(query)
+
+
+def generate_offers(query: SearchQuery, now: datetime) -> Iterator[SupplierOffer]:
+    """Yield the offers that are on sale at `now`, with every supplier's agreement rates."""
+    for index, product in enumerate(generate_products(query)):
+        if now < product.sales_end_at:
+            yield SupplierOffer(
+                id=encode_offer_id(query, index),
+                supplier=product.supplier,
+                rate_type=product.rate_type,
+                is_direct_store=product.is_direct_store,
+                price_fen=sum(component.amount_fen for component in product.price_components),
+                price_components=product.price_components,
+                refund_fee_tiers=product.refund_fee_tiers,
+                expires_at=now + OFFER_LIFETIME,
+                details=product.details,
+            )
+
+
+def search_offers(request: SearchRequest, *, now: datetime, modes: GatewayModes) -> SearchResult:
+    return SearchResult(
+        offers=[
+            offer
+            for offer in generate_offers(request.query, now)
+            if offer.supplier.id not in modes.failed_supplier_ids
+            and (offer.rate_type is not RateType.AGREEMENT or offer.supplier.id in request.agreement_codes)
+        ],
+        failed_suppliers=[
+            supplier
+            for supplier in SUPPLIERS_BY_TRAVEL_TYPE[request.query.type]
+            if supplier.id in modes.failed_supplier_ids
+        ],
+    )
+
+
+def apply_price_change(offer: SupplierOffer, change_fen: int) -> SupplierOffer:
+    """Add `change_fen` to the first price component, which stops at 0. No fee exceeds the new price."""
+    base, *surcharges = offer.price_components
+    components = [
+        PriceComponent(kind=base.kind, amount_fen=max(0, base.amount_fen + change_fen)),
+        *surcharges,
+    ]
+    price_fen = sum(component.amount_fen for component in components)
+    tiers = [
+        FeeTier(until=tier.until, fee_fen=min(tier.fee_fen, price_fen)) for tier in offer.refund_fee_tiers
+    ]
+    return offer.model_copy(
+        update={"price_fen": price_fen, "price_components": components, "refund_fee_tiers": tiers}
+    )
+
+
+def reprice_offer(offer_id: str, *, now: datetime, modes: GatewayModes) -> SupplierOffer | Rejection:
+    query = decode_query(offer_id)
+    if query and not modes.is_sold_out:
+        for offer in generate_offers(query, now):
+            if offer.id == offer_id:
+                return apply_price_change(offer, modes.price_change_fen)
+    return Rejection(reason=RejectionReason.SOLD_OUT)
+
+
+def verify_offer_price(
+    offer_id: str, price_fen: int, *, now: datetime, modes: GatewayModes
+) -> SupplierOffer | Rejection:
+    """Return the offer if it is still on sale at `price_fen`."""
+    offer = reprice_offer(offer_id, now=now, modes=modes)
+    if isinstance(offer, SupplierOffer) and offer.price_fen != price_fen:
+        return Rejection(reason=RejectionReason.PRICE_CHANGED)
+    return offer
