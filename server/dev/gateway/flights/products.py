@@ -63,7 +63,7 @@ def generate_flight_products(query: FlightQuery) -> Iterator[Product]:
     random = Random(encode_query(query))
     distance_km = compute_distance_km(origin.coordinates, destination.coordinates)
     is_international = is_international_route(origin.id, destination.id)
-    flights = generate_schedule(origin, destination)
+    flights = generate_schedule(origin.id, destination.id)
     for flight, fares in zip(flights, generate_fares(random, query, flights, distance_km), strict=True):
         details = generate_details(random, query, flight)
         for fare in fares:

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import time, timedelta
+from functools import lru_cache
 from itertools import pairwise
 from random import Random
 
@@ -72,7 +73,9 @@ def generate_duration(random: Random, cities: list[City]) -> timedelta:
     return timedelta(minutes=round(minutes / 5) * 5)
 
 
-def generate_schedule(origin: City, destination: City) -> list[ScheduledFlight]:
+@lru_cache
+def generate_schedule(origin_city_id: str, destination_city_id: str) -> list[ScheduledFlight]:
+    origin, destination = get_city(origin_city_id), get_city(destination_city_id)
     distance_km = compute_distance_km(origin.coordinates, destination.coordinates)
     if not origin.airports or not destination.airports or distance_km < MIN_DISTANCE_KM:
         return []

@@ -1,10 +1,12 @@
 """A city's hotels and rooms, which are the same for every date. All names are invented."""
 
 from dataclasses import dataclass
+from functools import lru_cache
 from random import Random
 
 from dev.gateway.geography import summarize_city
 from dev.gateway.suppliers import HARBOURLIGHT, LANTERN_BAY, MAPLEWICK
+from farelane.cities.catalog import get_city
 from farelane.cities.schemas import City, CityTier, Coordinates
 from farelane.core.language import LocalizedText
 from farelane.suppliers.details import Amenity, Hotel, NamedEntity, Room
@@ -88,7 +90,9 @@ def generate_hotel(city: City, index: int) -> Hotel:
     )
 
 
-def generate_hotels(city: City) -> list[Hotel]:
+@lru_cache
+def generate_hotels(city_id: str) -> list[Hotel]:
+    city = get_city(city_id)
     return [generate_hotel(city, index) for index in range(HOTEL_COUNTS[city.tier])]
 
 
