@@ -17,16 +17,16 @@ class Mail(BaseModel):
 
 
 class Mailbox:
-    def __init__(self, *, prints_mail: bool) -> None:
+    def __init__(self) -> None:
         self.mails: list[Mail] = []
         self.port = 0
-        self._prints_mail = prints_mail
+        self.prints_mail = False
 
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
         mail = Mail(recipient=envelope.rcpt_tos[0], subject=message["Subject"], body=message.get_content())
         self.mails.append(mail)
-        if self._prints_mail:
+        if self.prints_mail:
             print(f"Mail to {mail.recipient}: {mail.subject}\n{mail.body}", flush=True)
         return "250 OK"
 
@@ -40,8 +40,8 @@ class Mailbox:
 
 
 @asynccontextmanager
-async def serve_mailbox(*, prints_mail: bool = False) -> AsyncIterator[Mailbox]:
-    mailbox = Mailbox(prints_mail=prints_mail)
+async def serve_mailbox() -> AsyncIterator[Mailbox]:
+    mailbox = Mailbox()
     server = await asyncio.get_running_loop().create_server(
         lambda: SMTP(mailbox, hostname="localhost"), "127.0.0.1", 0
     )

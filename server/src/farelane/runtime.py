@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
 from farelane.auth.tokens import TokenSigner
 from farelane.core.events import EventBroker
@@ -27,6 +27,7 @@ class Runtime:
 
     settings: Settings
     dependencies: Dependencies
+    engine: AsyncEngine
     sessions: async_sessionmaker[AsyncSession]
     autocommit_sessions: async_sessionmaker[AsyncSession]
     token_signer: TokenSigner

@@ -1,7 +1,10 @@
-from typing import Literal
+from typing import Literal, TypeVar
 
-from pydantic import Field, HttpUrl, SecretStr
+from cryptography.fernet import Fernet
+from pydantic import Field, HttpUrl, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings
+
+from farelane.auth.tokens import parse_private_key
 
 
 class DatabaseSettings(BaseSettings):
@@ -27,7 +30,31 @@ class Settings(DatabaseSettings):
     # An approval makes two supplier calls, and both must end within the app's 15 s timeout.
     supplier_timeout_seconds: float = Field(default=7, gt=0, le=7)
 
+    @field_validator("token_private_key")
+    @classmethod
+    def validate_private_key(cls, key: SecretStr) -> SecretStr:
+        parse_private_key(key.get_secret_value())
+        return key
+
+    @field_validator("encryption_key")
+    @classmethod
+    def validate_encryption_key(cls, key: SecretStr) -> SecretStr:
+        Fernet(key.get_secret_value())
+        return key
+
 
 class ProductionSettings(Settings):
     supplier_gateway_url: HttpUrl
     supplier_gateway_token: SecretStr
+
+
+AnySettings = TypeVar("AnySettings", bound=DatabaseSettings)
+
+
+def load_settings(settings_type: type[AnySettings]) -> AnySettings:
+    """Read the environment, or exit with a message that names each missing or invalid variable."""
+    try:
+        return settings_type()
+    except ValidationError as error:
+        problems = [f"  {str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()]
+        raise SystemExit("\n".join(["Invalid environment variables:", *problems])) from None

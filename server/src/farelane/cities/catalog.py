@@ -1,7 +1,9 @@
 """The bundled city list."""
 
+from datetime import date, datetime
 from importlib.resources import files
 from typing import Annotated
+from zoneinfo import ZoneInfo
 
 from pydantic import AfterValidator, TypeAdapter
 
@@ -17,6 +19,10 @@ CITY_BY_ID = {city.id: city for city in CITIES}
 
 def get_city(city_id: str) -> City:
     return CITY_BY_ID[city_id]
+
+
+def get_local_date(city_id: str, instant: datetime) -> date:
+    return instant.astimezone(ZoneInfo(get_city(city_id).time_zone)).date()
 
 
 def is_international_route(origin_city_id: str, destination_city_id: str) -> bool:

@@ -50,13 +50,13 @@ def generate_id() -> UUID:
     return UUID(int=uuid7().int)
 
 
-class Record(Base):
+class Record(Base, kw_only=True):
     __abstract__ = True
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default_factory=generate_id, sort_order=-2)
 
 
-class TenantRecord(Record):
+class TenantRecord(Record, kw_only=True):
     """A row that belongs to one company."""
 
     __abstract__ = True

@@ -3,7 +3,15 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from farelane.core.errors import ApiError, ErrorResponse, InternalError, InvalidInputError, NotFoundError
+from farelane.core.body_limit import MAX_BODY_MB
+from farelane.core.errors import (
+    ApiError,
+    BodyTooLargeError,
+    ErrorResponse,
+    InternalError,
+    InvalidInputError,
+    NotFoundError,
+)
 from farelane.core.language import LocalizedText, parse_accept_language
 from farelane.core.validation_messages import get_validation_message
 
@@ -34,10 +42,10 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
-        api_error = NotFoundError() if error.status_code in (404, 405) else InvalidInputError()
-        response = render_error(request, api_error, {})
-        response.status_code = error.status_code
-        return response
+        if error.status_code == 413:
+            return render_error(request, BodyTooLargeError(limit_mb=MAX_BODY_MB), {})
+        is_unknown_route = error.status_code in (404, 405)
+        return render_error(request, NotFoundError() if is_unknown_route else InvalidInputError(), {})
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, _error: Exception) -> JSONResponse:

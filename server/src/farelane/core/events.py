@@ -22,6 +22,7 @@ class Topic(StrEnum):
     APPROVALS = "approvals"
     NOTIFICATIONS = "notifications"
     ORDERS = "orders"
+    POLICY = "policy"
     PROFILE = "profile"
     TRIPS = "trips"
 

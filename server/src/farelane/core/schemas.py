@@ -2,10 +2,10 @@
 
 from collections.abc import Callable
 from datetime import date
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 from email_validator import EmailNotValidError, validate_email
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints, ValidationInfo
 
 from farelane.core.errors import FieldValueError
 from farelane.core.language import LocalizedText
@@ -16,6 +16,7 @@ INVALID_EMAIL = LocalizedText(en="Enter a valid e-mail address.", zh="请输入�
 AMOUNT_OUT_OF_RANGE = LocalizedText(
     en="Enter an amount from ¥0 to {maximum}.", zh="请输入 ¥0 至 {maximum} 之间的金额。"
 )
+END_BEFORE_START = LocalizedText(en="This can't be before the start date.", zh="不能早于开始日期。")
 
 
 class RequestSchema(BaseModel):
@@ -24,6 +25,15 @@ class RequestSchema(BaseModel):
 
 class ResponseSchema(BaseModel):
     model_config = ConfigDict(from_attributes=True, json_schema_serialization_defaults_required=True)
+
+
+Schema = TypeVar("Schema", bound=ResponseSchema)
+
+
+def build_schema(schema: type[Schema], row: object, **values: object) -> Schema:
+    """Build `schema` from `values`, reading its remaining fields from the attributes of `row`."""
+    attributes = {name: getattr(row, name) for name in schema.model_fields if name not in values}
+    return schema.model_validate(attributes | values, from_attributes=True)
 
 
 def reject_nul(value: str) -> str:
@@ -53,6 +63,15 @@ def create_amount_validator(max_fen: int) -> Callable[[int], int]:
         return amount_fen
 
     return validate_amount
+
+
+def create_date_order_validator(start_field: str) -> Callable[[date, ValidationInfo], date]:
+    def validate_end_date(end_date: date, info: ValidationInfo) -> date:
+        if end_date < info.data.get(start_field, end_date):
+            raise FieldValueError(END_BEFORE_START)
+        return end_date
+
+    return validate_end_date
 
 
 ShortText = Annotated[str, StringConstraints(max_length=200), AfterValidator(collapse_whitespace)]

@@ -17,9 +17,7 @@ REJECTION_MESSAGES = {
     RejectionReason.SOLD_OUT: LocalizedText(en="This option is sold out.", zh="该选项已售罄。"),
     RejectionReason.PRICE_CHANGED: LocalizedText(en="The price has changed.", zh="价格已变动。"),
     RejectionReason.QUOTE_EXPIRED: LocalizedText(en="The quote has expired.", zh="报价已过期。"),
-    RejectionReason.NOT_REFUNDABLE: LocalizedText(
-        en="This booking can't be refunded.", zh="该订单不可退。"
-    ),
+    RejectionReason.NOT_REFUNDABLE: LocalizedText(en="This booking can't be refunded.", zh="该订单不可退。"),
     RejectionReason.NOT_CHANGEABLE: LocalizedText(
         en="This booking can't be changed to that option.", zh="该订单不可改为此选项。"
     ),

@@ -98,8 +98,8 @@ class Document(BaseModel):
 
 
 class Passenger(BaseModel):
-    name: str
-    mobile: str | None
+    name: str = Field(repr=False)
+    mobile: str | None = Field(repr=False)
     document: Document | None
 
 
@@ -126,6 +126,8 @@ class RefundQuote(BaseModel):
 
 
 class ChangeQuote(RefundQuote):
+    """`fee_fen` excludes the fare difference."""
+
     # The new offer at its current price.
     offer: SupplierOffer
 

@@ -1,0 +1,99 @@
+"""The development entry point: `python -m dev`."""
+
+import argparse
+import asyncio
+import json
+import logging
+import signal
+import socket
+import sys
+from contextlib import AbstractContextManager, nullcontext
+
+import psycopg
+import uvicorn
+from fastapi import FastAPI
+from sqlalchemy import make_url
+
+from dev.clock import ControllableClock
+from dev.control import allow_browser_preview, create_control_app
+from dev.databases import connect_to_server, create_temporary_database, get_database_url, prepare_database
+from dev.demo import TEST_LOGINS, seed_demo_company
+from dev.stand_ins import create_dev_server
+
+LOOPBACK_HOST = "127.0.0.1"
+
+
+def parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(prog="python -m dev", description=__doc__)
+    parser.add_argument(
+        "--temporary",
+        action="store_true",
+        help="use a throwaway database and free loopback ports, and print the addresses as JSON",
+    )
+    parser.add_argument("--no-demo", action="store_true", help="do not create the demo company")
+    return parser.parse_args()
+
+
+def open_socket(host: str, port: int) -> socket.socket:
+    try:
+        return socket.create_server((host, port))
+    except OSError:
+        sys.exit(f"Port {port} is in use. Stop the program that listens on it.")
+
+
+def open_database(*, is_temporary: bool) -> AbstractContextManager[str]:
+    try:
+        connect_to_server().close()
+    except psycopg.OperationalError as error:
+        cause = str(error).splitlines()[0]
+        sys.exit(
+            f"Start PostgreSQL, or set DATABASE_URL=postgresql://user:password@host/farelane_dev ({cause})"
+        )
+    if is_temporary:
+        return create_temporary_database()
+    return nullcontext(prepare_database(make_url(get_database_url()).database or "farelane_dev"))
+
+
+def get_url(listener: socket.socket) -> str:
+    return f"http://{LOOPBACK_HOST}:{listener.getsockname()[1]}"
+
+
+async def serve_app(app: FastAPI, listener: socket.socket) -> None:
+    config = uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=2)
+    await uvicorn.Server(config).serve([listener])
+
+
+async def serve(database_url: str, arguments: argparse.Namespace) -> None:
+    # Phones on the local network reach the API. The control API is for this machine only.
+    api_socket = open_socket(LOOPBACK_HOST, 0) if arguments.temporary else open_socket("0.0.0.0", 8000)
+    control_socket = open_socket(LOOPBACK_HOST, 0 if arguments.temporary else 8001)
+    async with create_dev_server(database_url, ControllableClock()) as server:
+        allow_browser_preview(server.app)
+        if not arguments.no_demo:
+            await seed_demo_company(server)
+            await server.run_jobs()
+        if arguments.temporary:
+            print(
+                json.dumps({"apiUrl": get_url(api_socket), "controlUrl": get_url(control_socket)}), flush=True
+            )
+        else:
+            server.mailbox.prints_mail = True
+            print(f"API: {get_url(api_socket)}\nControl API: {get_url(control_socket)}/docs")
+            print("Test logins (each sign-in code is printed here):")
+            print("\n".join(f"  {login.email}" for login in TEST_LOGINS), flush=True)
+        await asyncio.gather(
+            serve_app(server.app, api_socket), serve_app(create_control_app(server), control_socket)
+        )
+
+
+def main() -> None:
+    arguments = parse_arguments()
+    logging.basicConfig(level=logging.WARNING)
+    # uvicorn raises its signal again after shutting down. Ignoring that lets the cleanup run.
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, lambda *_: None)
+    with open_database(is_temporary=arguments.temporary) as database_url:
+        asyncio.run(serve(database_url, arguments))
+
+
+main()

@@ -1,0 +1,72 @@
+"""The control API: reads the mailbox and steers the clock, the gateway and the jobs."""
+
+from datetime import datetime, timedelta
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from pydantic import AwareDatetime, BaseModel
+
+from dev.demo import TEST_LOGINS, TestLogin
+from dev.gateway.modes import GatewayModes
+from dev.mailbox import Mail
+from dev.stand_ins import DevServer
+
+
+class ClockSetting(BaseModel):
+    now: AwareDatetime
+
+
+class ClockAdvance(BaseModel):
+    seconds: int
+
+
+def allow_browser_preview(app: FastAPI) -> None:
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=r"http://(localhost|127\.0\.0\.1)(:\d+)?",
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+
+
+def create_control_app(server: DevServer) -> FastAPI:
+    app = FastAPI(title="Farelane development controls")
+    allow_browser_preview(app)
+
+    @app.get("/test-logins")
+    async def list_test_logins() -> list[TestLogin]:
+        return TEST_LOGINS
+
+    @app.get("/mails")
+    async def list_mails(recipient: str) -> list[Mail]:
+        return server.mailbox.list_mails(recipient)
+
+    @app.get("/sign-in-code")
+    async def get_sign_in_code(recipient: str) -> str | None:
+        return server.mailbox.find_sign_in_code(recipient)
+
+    @app.get("/clock")
+    async def get_clock() -> datetime:
+        return server.clock.get_now()
+
+    @app.put("/clock", status_code=204)
+    async def set_clock(setting: ClockSetting) -> None:
+        server.clock.set_now(setting.now)
+
+    @app.post("/clock/advance", status_code=204)
+    async def advance_clock(advance: ClockAdvance) -> None:
+        server.clock.advance(timedelta(seconds=advance.seconds))
+
+    @app.put("/gateway/modes", status_code=204)
+    async def set_gateway_modes(modes: GatewayModes) -> None:
+        server.gateway.modes = modes
+
+    @app.post("/gateway/bookings/{booking_id}/cancel", status_code=204)
+    async def cancel_booking(booking_id: str) -> None:
+        await server.gateway.cancel_as_supplier(booking_id)
+
+    @app.post("/jobs/run", status_code=204)
+    async def run_jobs() -> None:
+        await server.run_jobs()
+
+    return app

@@ -1,0 +1,25 @@
+from typing import Any, Literal
+
+from alembic import context
+from alembic.autogenerate.api import AutogenContext
+from sqlalchemy import NullPool, create_engine, make_url
+
+import farelane.app  # noqa: F401  # Importing the app registers every model.
+from farelane.core.database import Base, PydanticJson
+from farelane.settings import DatabaseSettings, load_settings
+
+
+def render_item(item_type: str, item: Any, autogen_context: AutogenContext) -> str | Literal[False]:
+    """Write a `PydanticJson` column as plain JSONB, so that migrations import no product code."""
+    if item_type == "type" and isinstance(item, PydanticJson):
+        autogen_context.imports.add("from sqlalchemy.dialects import postgresql")
+        return "postgresql.JSONB()"
+    return False
+
+
+database_url = context.config.attributes.get("database_url") or load_settings(DatabaseSettings).database_url
+engine = create_engine(make_url(database_url).set(drivername="postgresql+psycopg"), poolclass=NullPool)
+with engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata, render_item=render_item)
+    with context.begin_transaction():
+        context.run_migrations()

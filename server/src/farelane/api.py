@@ -1,0 +1,55 @@
+"""The HTTP interface, which needs no settings. `create_app` attaches a runtime to it."""
+
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from starlette.types import Lifespan
+
+from farelane.approvals.routes import router as approvals_router
+from farelane.auth.routes import router as auth_router
+from farelane.cities.routes import router as cities_router
+from farelane.companies.routes import router as companies_router
+from farelane.core.body_limit import BodyLimitMiddleware
+from farelane.core.error_handlers import register_error_handlers
+from farelane.core.errors import ErrorResponse
+from farelane.employees.routes import router as employees_router
+from farelane.home.routes import router as home_router
+from farelane.notifications.routes import router as notifications_router
+from farelane.offers.routes import router as offers_router
+from farelane.orders.routes import router as orders_router
+from farelane.points.routes import router as points_router
+from farelane.policies.routes import router as policies_router
+from farelane.profiles.routes import router as profiles_router
+from farelane.trips.routes import router as trips_router
+
+ROUTERS = [
+    approvals_router,
+    auth_router,
+    cities_router,
+    companies_router,
+    employees_router,
+    home_router,
+    notifications_router,
+    offers_router,
+    orders_router,
+    points_router,
+    policies_router,
+    profiles_router,
+    trips_router,
+]
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    api = FastAPI(
+        title="Farelane",
+        version=version("farelane"),
+        lifespan=lifespan,
+        openapi_url=None,
+        responses={"default": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    api.add_middleware(BodyLimitMiddleware)
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api

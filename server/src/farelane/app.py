@@ -1,0 +1,48 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from sqlalchemy.ext.asyncio import async_sessionmaker
+
+from farelane.api import create_api
+from farelane.auth.tokens import TokenSigner
+from farelane.core.database import create_database_engine
+from farelane.core.events import EventBroker
+from farelane.runtime import Dependencies, Runtime
+from farelane.scheduler import create_scheduler
+from farelane.settings import Settings
+
+
+def create_runtime(settings: Settings, dependencies: Dependencies) -> Runtime:
+    engine = create_database_engine(settings.database_url)
+    return Runtime(
+        settings=settings,
+        dependencies=dependencies,
+        engine=engine,
+        sessions=async_sessionmaker(engine, expire_on_commit=False),
+        autocommit_sessions=async_sessionmaker(engine.execution_options(isolation_level="AUTOCOMMIT")),
+        token_signer=TokenSigner(settings.token_private_key.get_secret_value()),
+        event_broker=EventBroker(settings.database_url),
+    )
+
+
+@asynccontextmanager
+async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
+    runtime: Runtime = app.state.runtime
+    listener = asyncio.create_task(runtime.event_broker.listen_forever())
+    scheduler = create_scheduler(runtime)
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown()
+        listener.cancel()
+        await asyncio.wait([listener])
+        await runtime.engine.dispose()
+
+
+def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
+    app = create_api(lifespan=run_background_work)
+    app.state.runtime = create_runtime(settings, dependencies)
+    return app

@@ -1,0 +1,113 @@
+"""Applies a decision to the trip, order or change that waits for it."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.approvals.errors import ApprovalClosedError, OwnApprovalError, PriceIncreasedError
+from farelane.approvals.inbox import can_decide, get_visible_approval
+from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
+from farelane.approvals.schemas import Decision, DecisionForm
+from farelane.approvals.service import close_approval
+from farelane.companies.access import lock_user
+from farelane.companies.models import User
+from farelane.orders import outcomes
+from farelane.orders.locked_order import lock_order, record_event
+from farelane.orders.models import Amendment, Order, OrderEventKind
+from farelane.orders.operations import SupplierCall, execute_call
+from farelane.orders.pending_approval import book_approved_order, cancel_unapproved, confirm_approved_change
+from farelane.runtime import Runtime
+from farelane.suppliers.calls import call_supplier
+from farelane.suppliers.schemas import ChangeQuote, Rejection, SupplierOffer
+from farelane.trips.models import TripStatus
+from farelane.trips.service import set_trip_status
+
+
+@dataclass(frozen=True)
+class Repricing:
+    result: SupplierOffer | ChangeQuote | Rejection
+    amount_fen: int
+
+
+async def decide_approval(runtime: Runtime, *, decider: User, approval_id: UUID, form: DecisionForm) -> None:
+    async with runtime.autocommit_sessions() as session:
+        approval = await get_visible_approval(session, viewer=decider, approval_id=approval_id)
+        await require_decidable(session, approval, decider=decider, now=runtime.get_now())
+
+    is_approved = form.decision is Decision.APPROVE
+    repricing = await reprice_subject(runtime, approval) if is_approved and approval.order_id else None
+    if repricing and not isinstance(repricing.result, Rejection) and repricing.amount_fen > form.amount_fen:
+        raise PriceIncreasedError(repricing.amount_fen)
+
+    call = None
+    async with runtime.sessions.begin() as session:
+        now = runtime.get_now()
+        requester = await lock_user(session, approval.requester_id)
+        approval = await session.get_one(Approval, approval_id)
+        await require_decidable(session, approval, decider=decider, now=now)
+        if repricing:
+            approval.amount_fen = repricing.amount_fen
+        status = ApprovalStatus.APPROVED if is_approved else ApprovalStatus.REJECTED
+        await close_approval(
+            session, approval, status, requester=requester, decider=decider, comment=form.comment, now=now
+        )
+        if approval.kind is ApprovalKind.TRIP:
+            trip_status = TripStatus.APPROVED if is_approved else TripStatus.REJECTED
+            await set_trip_status(
+                session, approval.trip_id, trip_status, informed_user_id=requester.id, now=now
+            )
+        elif repricing:
+            call = await apply_approval(runtime, session, approval, repricing, decider=decider)
+        else:
+            await cancel_unapproved(
+                await lock_order(session, approval.order_id, now=now), approval, actor=decider
+            )
+    if call:
+        await execute_call(runtime, call)
+
+
+async def require_decidable(
+    session: AsyncSession, approval: Approval, *, decider: User, now: datetime
+) -> None:
+    if decider.id in approval.excluded_user_ids:
+        raise OwnApprovalError
+    if approval.has_expired(now) or not await can_decide(session, viewer=decider, approval_id=approval.id):
+        raise ApprovalClosedError
+
+
+async def reprice_subject(runtime: Runtime, approval: Approval) -> Repricing:
+    """Fetch the current price of the approval's order or change."""
+    async with runtime.autocommit_sessions() as session:
+        order = await session.get_one(Order, approval.order_id)
+        amendment = await session.get(Amendment, approval.amendment_id) if approval.amendment_id else None
+    if amendment is None:
+        offer = await call_supplier(runtime, runtime.gateway.reprice_offer(order.offer.id))
+        return Repricing(offer, approval.amount_fen if isinstance(offer, Rejection) else offer.price_fen)
+    offer_id = amendment.get_change().offer.id
+    quote = await call_supplier(runtime, runtime.gateway.quote_change(order.booking_id, offer_id))
+    if isinstance(quote, Rejection):
+        return Repricing(quote, approval.amount_fen)
+    return Repricing(quote, quote.fee_fen + quote.offer.price_fen - order.price_fen)
+
+
+async def apply_approval(
+    runtime: Runtime, session: AsyncSession, approval: Approval, repricing: Repricing, *, decider: User
+) -> SupplierCall | None:
+    """Return the supplier call for an approved order or change, or None if it is no longer available."""
+    locked = await lock_order(session, approval.order_id, now=runtime.get_now())
+    await record_event(locked, OrderEventKind.APPROVED, actor=decider, comment=approval.comment)
+    match repricing.result:
+        case SupplierOffer() as offer:
+            return book_approved_order(runtime, locked, offer)
+        case ChangeQuote() as quote:
+            amendment = await session.get_one(Amendment, approval.amendment_id)
+            return confirm_approved_change(runtime, locked, amendment, quote)
+        case Rejection(reason=reason) if approval.amendment_id:
+            await outcomes.fail_amendment(
+                locked, await session.get_one(Amendment, approval.amendment_id), reason
+            )
+        case Rejection(reason=reason):
+            await outcomes.fail_booking(locked, reason)
+    return None

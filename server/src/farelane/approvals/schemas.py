@@ -1,0 +1,65 @@
+from enum import StrEnum
+
+from pydantic import Field, ValidationInfo, field_validator
+
+from farelane.approvals.progress import ApprovalProgress, ApprovalState
+from farelane.core.errors import ErrorResponse, FieldValueError
+from farelane.core.language import LocalizedText
+from farelane.core.schemas import Message, RequestSchema, ResponseSchema
+from farelane.orders.schemas import AmendmentView
+from farelane.orders.views import OrderView
+from farelane.policies.schemas import Violation
+from farelane.suppliers.details import TravelType
+from farelane.trips.schemas import TripView
+
+COMMENT_REQUIRED = LocalizedText(en="Say why you are rejecting this.", zh="请填写驳回原因。")
+
+
+class InboxFilter(StrEnum):
+    PENDING = "pending"
+    DECIDED = "decided"
+
+
+class Decision(StrEnum):
+    APPROVE = "approve"
+    REJECT = "reject"
+
+
+class DecisionForm(RequestSchema):
+    decision: Decision
+    comment: Message = Field(default="", validate_default=True)
+    # The amount that the decider saw. Nothing is booked above it.
+    amount_fen: int = Field(strict=True)
+
+    @field_validator("comment")
+    @classmethod
+    def validate_comment(cls, comment: str, info: ValidationInfo) -> str:
+        if info.data.get("decision") is Decision.REJECT and not comment:
+            raise FieldValueError(COMMENT_REQUIRED)
+        return comment
+
+
+class ApprovalView(ApprovalState):
+    title: LocalizedText
+    amount_fen: int
+    # None for a trip.
+    travel_type: TravelType | None
+    violations: list[Violation]
+
+
+class ApprovalDetail(ApprovalView, ApprovalProgress):
+    can_decide: bool
+    # The trip to decide, or the trip of the order.
+    trip: TripView | None
+    order: OrderView | None
+    amendment: AmendmentView | None
+
+
+class PriceIncrease(ResponseSchema):
+    amount_fen: int
+
+
+class DecisionConflict(ErrorResponse):
+    """`price_increase` accompanies the code `price_increased`."""
+
+    price_increase: PriceIncrease | None = None

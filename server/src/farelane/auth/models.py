@@ -1,0 +1,31 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from farelane.core.database import Base, Record
+
+
+class SignInCode(Base, kw_only=True):
+    __tablename__ = "sign_in_codes"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+class SignIn(Record, kw_only=True):
+    """Proof that a device's user controls `email`. It exists before that user belongs to a company."""
+
+    __tablename__ = "sign_ins"
+
+    email: Mapped[str] = mapped_column(index=True)
+    expires_at: Mapped[datetime]
+
+
+class RateLimitCounter(Base, kw_only=True):
+    __tablename__ = "rate_limit_counters"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    request_count: Mapped[int]
+    expires_at: Mapped[datetime]

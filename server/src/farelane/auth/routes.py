@@ -1,0 +1,29 @@
+from fastapi import APIRouter
+from sqlalchemy import delete
+
+from farelane.auth import service
+from farelane.auth.dependencies import ClientIp, CurrentSignIn, RequestLanguage
+from farelane.auth.models import SignIn
+from farelane.auth.rate_limits import enforce_rate_limits
+from farelane.auth.schemas import CodeForm, Credentials, VerificationForm
+from farelane.runtime import AppRuntime, Transaction
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/code", status_code=204)
+async def request_code(
+    form: CodeForm, language: RequestLanguage, client_ip: ClientIp, runtime: AppRuntime
+) -> None:
+    await enforce_rate_limits(runtime, action="code", email=form.email, client_ip=client_ip)
+    await service.send_code(runtime, email=form.email, language=language)
+
+
+@router.post("/verify")
+async def verify_code(form: VerificationForm, runtime: AppRuntime) -> Credentials:
+    return await service.verify_code(runtime, email=form.email, code=form.code)
+
+
+@router.post("/sign-out", status_code=204)
+async def sign_out(sign_in: CurrentSignIn, session: Transaction) -> None:
+    await session.execute(delete(SignIn).where(SignIn.id == sign_in.id))

@@ -1,0 +1,22 @@
+from datetime import timedelta
+
+from sqlalchemy import delete
+
+from farelane.auth.models import RateLimitCounter, SignIn, SignInCode
+from farelane.core.idempotency import IdempotencyRecord
+from farelane.offers.models import Search
+from farelane.runtime import Runtime
+
+SEARCH_RETENTION = timedelta(days=1)
+IDEMPOTENCY_RETENTION = timedelta(days=7)
+
+
+async def delete_expired_rows(runtime: Runtime) -> None:
+    now = runtime.get_now()
+    async with runtime.autocommit_sessions() as session:
+        for model in (SignInCode, SignIn, RateLimitCounter):
+            await session.execute(delete(model).where(model.expires_at < now))
+        await session.execute(delete(Search).where(Search.created_at < now - SEARCH_RETENTION))
+        await session.execute(
+            delete(IdempotencyRecord).where(IdempotencyRecord.created_at < now - IDEMPOTENCY_RETENTION)
+        )

@@ -1,0 +1,66 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.companies.access import lock_company
+from farelane.companies.models import CostCentre
+from farelane.companies.schemas import CostCentreForm
+from farelane.core.errors import InvalidFieldError, require_found
+from farelane.core.language import LocalizedText
+
+DUPLICATE_CODE = LocalizedText(en="Another cost centre has this code.", zh="该编码已被其他成本中心使用。")
+UNKNOWN_COST_CENTRE = LocalizedText(en="Choose an active cost centre.", zh="请选择启用中的成本中心。")
+
+
+async def list_cost_centres(session: AsyncSession, company_id: UUID) -> Sequence[CostCentre]:
+    statement = select(CostCentre).where(CostCentre.company_id == company_id)
+    return (await session.scalars(statement.order_by(CostCentre.is_active.desc(), CostCentre.code))).all()
+
+
+async def find_cost_centre(
+    session: AsyncSession, *, company_id: UUID, cost_centre_id: UUID
+) -> CostCentre | None:
+    return await session.scalar(
+        select(CostCentre).where(CostCentre.id == cost_centre_id, CostCentre.company_id == company_id)
+    )
+
+
+async def validate_cost_centre(
+    session: AsyncSession, *, company_id: UUID, cost_centre_id: UUID | None
+) -> None:
+    if cost_centre_id is None:
+        return
+    cost_centre = await find_cost_centre(session, company_id=company_id, cost_centre_id=cost_centre_id)
+    if cost_centre is None or not cost_centre.is_active:
+        raise InvalidFieldError("cost_centre_id", UNKNOWN_COST_CENTRE)
+
+
+async def reserve_code(session: AsyncSession, *, company_id: UUID, code: str) -> None:
+    await lock_company(session, company_id)
+    if await session.scalar(
+        select(CostCentre.id).where(CostCentre.company_id == company_id, CostCentre.code == code)
+    ):
+        raise InvalidFieldError("code", DUPLICATE_CODE)
+
+
+async def create_cost_centre(session: AsyncSession, *, company_id: UUID, form: CostCentreForm) -> CostCentre:
+    await reserve_code(session, company_id=company_id, code=form.code)
+    cost_centre = CostCentre(company_id=company_id, code=form.code, name=form.name, is_active=form.is_active)
+    session.add(cost_centre)
+    return cost_centre
+
+
+async def update_cost_centre(
+    session: AsyncSession, *, company_id: UUID, cost_centre_id: UUID, form: CostCentreForm
+) -> CostCentre:
+    cost_centre = require_found(
+        await find_cost_centre(session, company_id=company_id, cost_centre_id=cost_centre_id)
+    )
+    if form.code != cost_centre.code:
+        await reserve_code(session, company_id=company_id, code=form.code)
+    cost_centre.code = form.code
+    cost_centre.name = form.name
+    cost_centre.is_active = form.is_active
+    return cost_centre

@@ -1,0 +1,87 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from farelane.core.database import Record, TenantRecord, create_tenant_foreign_key
+from farelane.core.language import Language
+
+
+class Role(StrEnum):
+    TRAVELLER = "traveller"
+    APPROVER = "approver"
+    ADMIN = "admin"
+    AGENT = "agent"
+
+
+APPROVING_ROLES = (Role.APPROVER, Role.ADMIN)
+
+
+class Company(Record, kw_only=True):
+    __tablename__ = "companies"
+    __table_args__ = (CheckConstraint("settlement_day BETWEEN 1 AND 28", name="settlement_day"),)
+
+    name: Mapped[str]
+    invite_code: Mapped[str] = mapped_column(unique=True)
+    allowed_email_domains: Mapped[list[str]]
+    settlement_day: Mapped[int] = mapped_column(default=1)
+    time_zone: Mapped[str] = mapped_column(default="Asia/Shanghai")
+    # A company books on the operator's credit, and only once the operator has activated it.
+    is_activated: Mapped[bool]
+    created_at: Mapped[datetime]
+
+
+class CostCentre(TenantRecord, kw_only=True):
+    __tablename__ = "cost_centres"
+    __table_args__ = (UniqueConstraint("id", "company_id"), UniqueConstraint("company_id", "code"))
+
+    code: Mapped[str]
+    name: Mapped[str]
+    is_active: Mapped[bool] = mapped_column(default=True)
+
+
+class User(TenantRecord, kw_only=True):
+    __tablename__ = "users"
+    __table_args__ = (
+        UniqueConstraint("id", "company_id"),
+        UniqueConstraint("company_id", "email"),
+        Index("uq_users_active_email", "email", unique=True, postgresql_where=text("is_active")),
+        Index(None, "company_id", "name", "id"),
+        Index(None, "company_id", "role"),
+        create_tenant_foreign_key("approver_id", "users"),
+        create_tenant_foreign_key("cost_centre_id", "cost_centres"),
+    )
+
+    email: Mapped[str]
+    name: Mapped[str]
+    role: Mapped[Role]
+    language: Mapped[Language]
+    is_active: Mapped[bool] = mapped_column(default=True)
+    approver_id: Mapped[UUID | None] = mapped_column(default=None, index=True)
+    department: Mapped[str] = mapped_column(default="")
+    cost_centre_id: Mapped[UUID | None] = mapped_column(default=None)
+    points_balance: Mapped[int] = mapped_column(default=0)
+    encrypted_traveller_details: Mapped[bytes | None] = mapped_column(default=None)
+    created_at: Mapped[datetime]
+
+    company: Mapped[Company] = relationship(viewonly=True, lazy="raise", init=False)
+    approver: Mapped["User | None"] = relationship(
+        primaryjoin="foreign(User.approver_id) == remote(User.id)", viewonly=True, lazy="raise", init=False
+    )
+    cost_centre: Mapped[CostCentre | None] = relationship(viewonly=True, lazy="raise", init=False)
+
+
+class JoinRequest(TenantRecord, kw_only=True):
+    """A join from a public mail domain, which an admin has yet to confirm."""
+
+    __tablename__ = "join_requests"
+    __table_args__ = (Index(None, "company_id", "id"),)
+
+    email: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[str]
+    language: Mapped[Language]
+    created_at: Mapped[datetime]
+
+    company: Mapped[Company] = relationship(viewonly=True, lazy="raise", init=False)

@@ -1,0 +1,83 @@
+"""Makes a POST safe to repeat: a repeat finds the resource that the first request created."""
+
+import hashlib
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Header, Request
+from sqlalchemy import ForeignKey
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Mapped, mapped_column
+
+from farelane.core.database import Base, create_tenant_foreign_key
+from farelane.core.errors import ApiError
+from farelane.core.language import LocalizedText
+
+
+class IdempotencyRecord(Base, kw_only=True):
+    __tablename__ = "idempotency_records"
+    __table_args__ = (create_tenant_foreign_key("user_id", "users"),)
+
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+    key: Mapped[UUID] = mapped_column(primary_key=True)
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))
+    request_hash: Mapped[str]
+    resource_id: Mapped[UUID]
+    created_at: Mapped[datetime]
+
+
+class IdempotencyKeyReusedError(ApiError):
+    status_code = 422
+    code = "idempotency_key_reused"
+    message = LocalizedText(
+        en="This was already sent with different details. Check your orders and trips before trying again.",
+        zh="该请求已用不同的内容提交过，请先查看订单和行程再重试。",
+    )
+
+
+@dataclass(frozen=True)
+class IdempotentRequest:
+    key: UUID
+    request_hash: str
+
+
+async def get_idempotent_request(
+    request: Request, idempotency_key: Annotated[UUID, Header()]
+) -> IdempotentRequest:
+    digest = hashlib.sha256(request.url.path.encode() + await request.body())
+    return IdempotentRequest(idempotency_key, digest.hexdigest())
+
+
+Idempotency = Annotated[IdempotentRequest, Depends(get_idempotent_request)]
+
+
+async def claim_idempotency_key(
+    session: AsyncSession,
+    request: IdempotentRequest,
+    *,
+    user_id: UUID,
+    company_id: UUID,
+    resource_id: UUID,
+    now: datetime,
+) -> UUID | None:
+    """Record that the key creates `resource_id`. For a repeat, return the first request's resource id.
+
+    A concurrent repeat waits here until the first transaction ends. A rollback releases the key.
+    """
+    claim = insert(IdempotencyRecord).values(
+        user_id=user_id,
+        key=request.key,
+        company_id=company_id,
+        request_hash=request.request_hash,
+        resource_id=resource_id,
+        created_at=now,
+    )
+    if await session.scalar(claim.on_conflict_do_nothing().returning(IdempotencyRecord.key)):
+        return None
+    record = await session.get_one(IdempotencyRecord, (user_id, request.key))
+    if record.request_hash != request.request_hash:
+        raise IdempotencyKeyReusedError
+    return record.resource_id

@@ -1,0 +1,13 @@
+from fastapi import APIRouter
+
+from farelane.auth.dependencies import CurrentUser
+from farelane.home import service
+from farelane.home.schemas import Home
+from farelane.runtime import AppRuntime, Transaction
+
+router = APIRouter(tags=["home"])
+
+
+@router.get("/home")
+async def get_home(user: CurrentUser, session: Transaction, runtime: AppRuntime) -> Home:
+    return await service.get_home(session, user=user, now=runtime.get_now())

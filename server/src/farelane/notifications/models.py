@@ -1,0 +1,47 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from farelane.core.database import PydanticJson, TenantRecord, create_tenant_foreign_key
+from farelane.core.language import LocalizedText
+
+
+class NotificationKind(StrEnum):
+    ACTION_REQUIRED = "action_required"
+    SUCCESS = "success"
+    FAILURE = "failure"
+    INFORMATION = "information"
+
+
+class TargetType(StrEnum):
+    """The screen that a notification opens. Each value is the path of its deep link."""
+
+    ORDER = "orders"
+    TRIP = "trips"
+    APPROVAL = "approvals"
+    EMPLOYEES = "admin/employees"
+
+
+class Notification(TenantRecord, kw_only=True):
+    """An in-app notification, and the outbox entry of its mail."""
+
+    __tablename__ = "notifications"
+    __table_args__ = (
+        create_tenant_foreign_key("user_id", "users"),
+        Index(None, "user_id", "id"),
+        Index("ix_notifications_unread", "user_id", postgresql_where=text("NOT is_read")),
+        Index(None, "mail_due_at", postgresql_where=text("mail_due_at IS NOT NULL")),
+    )
+
+    user_id: Mapped[UUID]
+    kind: Mapped[NotificationKind]
+    title: Mapped[LocalizedText] = mapped_column(PydanticJson(LocalizedText))
+    body: Mapped[LocalizedText] = mapped_column(PydanticJson(LocalizedText))
+    # The deep link's path, such as "orders/<id>".
+    link_path: Mapped[str | None]
+    is_read: Mapped[bool] = mapped_column(default=False)
+    mail_due_at: Mapped[datetime | None]
+    created_at: Mapped[datetime]

@@ -1,0 +1,42 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+from sqlalchemy import select
+from sse_starlette import EventSourceResponse
+
+from farelane.auth.dependencies import CurrentUser
+from farelane.core.pagination import Page, PageQuery, fetch_newest_first
+from farelane.notifications import service
+from farelane.notifications.models import Notification
+from farelane.notifications.schemas import NotificationView, StreamEvent
+from farelane.notifications.stream import generate_events
+from farelane.runtime import AppRuntime, Transaction
+
+router = APIRouter(tags=["notifications"])
+
+
+@router.get("/notifications")
+async def list_notifications(
+    user: CurrentUser, page: PageQuery, session: Transaction
+) -> Page[NotificationView]:
+    statement = select(Notification).where(Notification.user_id == user.id)
+    return Page[NotificationView].model_validate(
+        await fetch_newest_first(session, Notification, statement, page)
+    )
+
+
+@router.post("/notifications/read", status_code=204)
+async def mark_all_notifications_read(user: CurrentUser, session: Transaction) -> None:
+    await service.mark_all_notifications_read(session, user)
+
+
+@router.post("/notifications/{notification_id}/read", status_code=204)
+async def mark_notification_read(notification_id: UUID, user: CurrentUser, session: Transaction) -> None:
+    await service.mark_notification_read(session, user=user, notification_id=notification_id)
+
+
+@router.get("/events", response_model=StreamEvent)
+async def stream_events(user: CurrentUser, runtime: AppRuntime) -> EventSourceResponse:
+    """A `text/event-stream` that names the topics to refetch."""
+    events = generate_events(runtime.event_broker, [user.id, user.company_id])
+    return EventSourceResponse(events, send_timeout=10)

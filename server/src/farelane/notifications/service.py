@@ -1,0 +1,66 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.companies.models import User
+from farelane.core.errors import require_found
+from farelane.core.events import Topic, publish_event
+from farelane.core.language import LocalizedText
+from farelane.notifications.models import Notification, NotificationKind, TargetType
+
+
+@dataclass(frozen=True)
+class NotificationContent:
+    kind: NotificationKind
+    title: LocalizedText
+    body: LocalizedText
+    target_type: TargetType | None = None
+    target_id: UUID | None = None
+
+    @property
+    def link_path(self) -> str | None:
+        return f"{self.target_type}/{self.target_id}" if self.target_id else self.target_type
+
+
+async def notify_users(
+    session: AsyncSession, users: Sequence[User], content: NotificationContent, *, now: datetime
+) -> None:
+    """Store a notification for each user. It is shown and mailed only if the transaction commits."""
+    session.add_all(
+        Notification(
+            company_id=user.company_id,
+            user_id=user.id,
+            kind=content.kind,
+            title=content.title,
+            body=content.body,
+            link_path=content.link_path,
+            mail_due_at=now,
+            created_at=now,
+        )
+        for user in users
+    )
+    await publish_event(session, Topic.NOTIFICATIONS, [user.id for user in users])
+
+
+async def count_unread_notifications(session: AsyncSession, user: User) -> int:
+    statement = select(func.count()).where(Notification.user_id == user.id, ~Notification.is_read)
+    return (await session.execute(statement)).scalar_one()
+
+
+async def mark_notification_read(session: AsyncSession, *, user: User, notification_id: UUID) -> None:
+    statement = select(Notification).where(
+        Notification.id == notification_id, Notification.user_id == user.id
+    )
+    require_found(await session.scalar(statement)).is_read = True
+
+
+async def mark_all_notifications_read(session: AsyncSession, user: User) -> None:
+    await session.execute(
+        update(Notification)
+        .where(Notification.user_id == user.id, ~Notification.is_read)
+        .values(is_read=True)
+    )

@@ -1,0 +1,20 @@
+import time
+from collections.abc import AsyncIterator
+from uuid import UUID
+
+from farelane.core.events import EventBroker
+from farelane.notifications.schemas import StreamEvent
+
+HEARTBEAT_INTERVAL_SECONDS = 20
+# The app reconnects when a stream ends, which authenticates it again.
+STREAM_LIFETIME_SECONDS = 15 * 60
+
+
+async def generate_events(broker: EventBroker, audience_ids: list[UUID]) -> AsyncIterator[str]:
+    deadline = time.monotonic() + STREAM_LIFETIME_SECONDS
+    with broker.subscribe(audience_ids) as subscription:
+        # The first event tells the app that it is subscribed, and can refetch without missing a change.
+        yield StreamEvent(topics=[]).model_dump_json()
+        while time.monotonic() < deadline:
+            topics = await subscription.wait_for_topics(timeout_seconds=HEARTBEAT_INTERVAL_SECONDS)
+            yield StreamEvent(topics=topics).model_dump_json()

@@ -1,0 +1,72 @@
+"""Whether a user may book, and the trip that an order attaches to."""
+
+from dataclasses import dataclass
+from datetime import date
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.companies.models import Company, User
+from farelane.core.errors import ApiError
+from farelane.core.language import LocalizedText
+from farelane.offers.schemas import Blocker
+from farelane.policies.models import Policy
+from farelane.policies.schemas import PolicyRules
+from farelane.suppliers.details import Details
+from farelane.trips.models import Trip
+from farelane.trips.queries import find_covering_trip
+
+BLOCKER_MESSAGES = {
+    Blocker.COMPANY_NOT_ACTIVATED: LocalizedText(
+        en="Your company can book once Farelane has activated its account.", zh="企业账户开通后即可预订。"
+    ),
+    Blocker.TRIP_REQUIRED: LocalizedText(
+        en="Your company requires an approved trip request for these cities and dates.",
+        zh="企业要求先有覆盖这些城市和日期的出差申请，并通过审批。",
+    ),
+    Blocker.TRAVELLER_DETAILS_REQUIRED: LocalizedText(
+        en="Add your mobile number and an ID document first.", zh="请先填写手机号和出行证件。"
+    ),
+    Blocker.PASSPORT_REQUIRED: LocalizedText(
+        en="Add your mobile number and passport for an international flight.",
+        zh="国际航班需先填写手机号和护照。",
+    ),
+}
+
+
+class BookingBlockedError(ApiError):
+    code = "booking_blocked"
+    message = LocalizedText(en="{reason}", zh="{reason}")
+
+    def __init__(self, blocker: Blocker) -> None:
+        super().__init__(reason=BLOCKER_MESSAGES[blocker])
+
+
+@dataclass(frozen=True)
+class Eligibility:
+    rules: PolicyRules
+    trip: Trip | None
+    blocker: Blocker | None
+
+
+async def check_eligibility(
+    session: AsyncSession, *, user: User, city_ids: list[str], start_date: date, end_date: date
+) -> Eligibility:
+    statement = select(Policy.rules, Company.is_activated).join(Company).where(Company.id == user.company_id)
+    rules, is_activated = (await session.execute(statement)).one()
+    trip = await find_covering_trip(
+        session, user_id=user.id, city_ids=city_ids, start_date=start_date, end_date=end_date
+    )
+    if not is_activated:
+        return Eligibility(rules, trip, Blocker.COMPANY_NOT_ACTIVATED)
+    return Eligibility(rules, trip, Blocker.TRIP_REQUIRED if rules.require_request and not trip else None)
+
+
+async def check_offer_eligibility(session: AsyncSession, *, user: User, details: Details) -> Eligibility:
+    return await check_eligibility(
+        session,
+        user=user,
+        city_ids=details.city_ids,
+        start_date=details.starts_at.date(),
+        end_date=details.ends_at.date(),
+    )

@@ -1,0 +1,86 @@
+"""Turns the parameters of GET /offers into a gateway query."""
+
+from dataclasses import dataclass
+from datetime import date, datetime
+from typing import TypeVar, assert_never
+
+from farelane.cities.catalog import get_local_date
+from farelane.core.errors import InvalidFieldError
+from farelane.core.language import LocalizedText
+from farelane.core.validation_messages import REQUIRED
+from farelane.offers.schemas import SearchParameters
+from farelane.suppliers.details import TravelType
+from farelane.suppliers.schemas import FlightQuery, HotelQuery, SearchQuery
+
+MAX_DAYS_AHEAD = 365
+MAX_NIGHT_COUNT = 30
+
+SAME_CITY = LocalizedText(en="Choose two different cities.", zh="出发和到达城市不能相同。")
+DATE_PASSED = LocalizedText(en="This date has passed.", zh="该日期已过。")
+DATE_TOO_FAR = LocalizedText(en="You can book up to {count} days ahead.", zh="最多可提前 {count} 天预订。")
+INVALID_STAY = LocalizedText(en="A stay is 1 to {count} nights.", zh="入住时长为 1 至 {count} 晚。")
+
+Value = TypeVar("Value")
+
+
+@dataclass(frozen=True)
+class ParsedQuery:
+    """A gateway query, with the cities and local dates that policy and trip checks read."""
+
+    query: SearchQuery
+    city_ids: list[str]
+    start_date: date
+    end_date: date
+
+
+def require_field(field: str, value: Value | None) -> Value:
+    if value is None:
+        raise InvalidFieldError(field, REQUIRED)
+    return value
+
+
+def require_bookable_date(field: str, value: date | None, *, city_id: str, now: datetime) -> date:
+    travel_date = require_field(field, value)
+    days_ahead = (travel_date - get_local_date(city_id, now)).days
+    if days_ahead < 0:
+        raise InvalidFieldError(field, DATE_PASSED)
+    if days_ahead > MAX_DAYS_AHEAD:
+        raise InvalidFieldError(field, DATE_TOO_FAR.interpolate(count=MAX_DAYS_AHEAD))
+    return travel_date
+
+
+def parse_flight_query(parameters: SearchParameters, now: datetime) -> ParsedQuery:
+    origin_id = require_field("origin_city_id", parameters.origin_city_id)
+    destination_id = require_field("destination_city_id", parameters.destination_city_id)
+    if origin_id == destination_id:
+        raise InvalidFieldError("destination_city_id", SAME_CITY)
+    departure_date = require_bookable_date(
+        "departure_date", parameters.departure_date, city_id=origin_id, now=now
+    )
+    query = FlightQuery(
+        origin_city_id=origin_id,
+        destination_city_id=destination_id,
+        departure_date=departure_date,
+        cabin=parameters.cabin,
+    )
+    return ParsedQuery(query, [origin_id, destination_id], departure_date, departure_date)
+
+
+def parse_hotel_query(parameters: SearchParameters, now: datetime) -> ParsedQuery:
+    city_id = require_field("city_id", parameters.city_id)
+    check_in_date = require_bookable_date("check_in_date", parameters.check_in_date, city_id=city_id, now=now)
+    check_out_date = require_field("check_out_date", parameters.check_out_date)
+    if not 1 <= (check_out_date - check_in_date).days <= MAX_NIGHT_COUNT:
+        raise InvalidFieldError("check_out_date", INVALID_STAY.interpolate(count=MAX_NIGHT_COUNT))
+    query = HotelQuery(city_id=city_id, check_in_date=check_in_date, check_out_date=check_out_date)
+    return ParsedQuery(query, [city_id], check_in_date, check_out_date)
+
+
+def parse_query(parameters: SearchParameters, now: datetime) -> ParsedQuery:
+    match parameters.type:
+        case TravelType.FLIGHT:
+            return parse_flight_query(parameters, now)
+        case TravelType.HOTEL:
+            return parse_hotel_query(parameters, now)
+        case _:
+            assert_never(parameters.type)

@@ -1,0 +1,26 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from farelane.auth.dependencies import CurrentUser
+from farelane.offers import checkout, search
+from farelane.offers.schemas import Checkout, SearchParameters, SearchResponse
+from farelane.offers.store import get_stored_offer
+from farelane.runtime import AppRuntime, Transaction
+
+router = APIRouter(prefix="/offers", tags=["offers"])
+
+
+@router.get("")
+async def search_offers(
+    parameters: Annotated[SearchParameters, Query()], user: CurrentUser, runtime: AppRuntime
+) -> SearchResponse:
+    return await search.search_offers(runtime, user=user, parameters=parameters)
+
+
+@router.get("/{offer_id}")
+async def get_checkout(
+    offer_id: str, user: CurrentUser, session: Transaction, runtime: AppRuntime
+) -> Checkout:
+    stored = await get_stored_offer(session, user=user, offer_id=offer_id)
+    return await checkout.get_checkout(session, runtime.settings, user=user, stored=stored)

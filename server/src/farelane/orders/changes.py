@@ -1,0 +1,106 @@
+from functools import partial
+from uuid import UUID
+
+from farelane.approvals.routing import route_approval
+from farelane.companies.models import User
+from farelane.core.idempotency import IdempotentRequest
+from farelane.core.schemas import build_schema
+from farelane.offers.eligibility import BookingBlockedError, check_offer_eligibility
+from farelane.offers.store import get_stored_offer
+from farelane.orders.amendments import (
+    StaleQuoteError,
+    accept_quote,
+    amend_order,
+    get_amendable_order,
+    store_quote,
+)
+from farelane.orders.errors import IncompatibleChangeError, QuoteExpiredError
+from farelane.orders.locked_order import LockedOrder, record_event
+from farelane.orders.models import AmendmentKind, ChangeTerms, Order, OrderEventKind
+from farelane.orders.operations import SupplierCall, prepare_amendment_call
+from farelane.orders.pending_approval import request_approval, require_policy_reason
+from farelane.orders.schemas import ChangeForm, ChangeQuoteView
+from farelane.orders.statuses import AmendmentStatus
+from farelane.policies.verdicts import evaluate_offer
+from farelane.runtime import Runtime
+from farelane.suppliers.calls import call_supplier, require_accepted
+
+
+async def quote_change(runtime: Runtime, *, user: User, order_id: UUID, offer_id: str) -> ChangeQuoteView:
+    order = await get_amendable_order(runtime, user=user, order_id=order_id)
+    async with runtime.autocommit_sessions() as session:
+        stored = await get_stored_offer(session, user=user, offer_id=offer_id)
+    current, proposed = order.offer.details, stored.offer.details
+    if (proposed.type, proposed.city_ids) != (current.type, current.city_ids):
+        raise IncompatibleChangeError
+    return await fetch_change_quote(
+        runtime, order, supplier_offer_id=stored.offer.id, lowest_price_fen=stored.lowest_price_fen
+    )
+
+
+async def fetch_change_quote(
+    runtime: Runtime, order: Order, *, supplier_offer_id: str, lowest_price_fen: int
+) -> ChangeQuoteView:
+    result = await call_supplier(runtime, runtime.gateway.quote_change(order.booking_id, supplier_offer_id))
+    quote = require_accepted(result)
+    async with runtime.autocommit_sessions() as session:
+        eligibility = await check_offer_eligibility(
+            session, user=order.traveller, details=quote.offer.details
+        )
+        verdict = evaluate_offer(eligibility.rules, quote.offer)
+        assignees = [] if verdict.in_policy else await route_approval(session, order.traveller)
+    change = ChangeTerms(
+        offer=quote.offer,
+        verdict=verdict,
+        fare_difference_fen=quote.offer.price_fen - order.price_fen,
+        lowest_price_fen=lowest_price_fen,
+        trip_id=eligibility.trip.id if eligibility.trip else None,
+        policy_reason="",
+    )
+    amendment = await store_quote(runtime, order, quote, change=change)
+    return build_schema(ChangeQuoteView, amendment, blocker=eligibility.blocker, assignees=assignees)
+
+
+async def submit_change(
+    runtime: Runtime, locked: LockedOrder, *, user: User, form: ChangeForm
+) -> SupplierCall | None:
+    """Check the change against the current policy and trips. Return None if it waits for approval."""
+    amendment = await accept_quote(locked, quote_id=form.quote_id, kind=AmendmentKind.CHANGE)
+    change = amendment.get_change()
+    eligibility = await check_offer_eligibility(
+        locked.session, user=locked.traveller, details=change.offer.details
+    )
+    if eligibility.blocker:
+        raise BookingBlockedError(eligibility.blocker)
+    verdict = evaluate_offer(eligibility.rules, change.offer)
+    policy_reason = require_policy_reason(verdict, form.policy_reason)
+    amendment.change = change.model_copy(
+        update={
+            "verdict": verdict,
+            "trip_id": eligibility.trip.id if eligibility.trip else None,
+            "policy_reason": policy_reason,
+        }
+    )
+    await record_event(locked, OrderEventKind.CHANGE_REQUESTED, actor=user, comment=policy_reason)
+    if verdict.in_policy:
+        return prepare_amendment_call(runtime, locked, amendment)
+    amendment.status = AmendmentStatus.PENDING_APPROVAL
+    await request_approval(locked, amendment)
+    return None
+
+
+async def change_order(
+    runtime: Runtime, *, user: User, order_id: UUID, form: ChangeForm, idempotency: IdempotentRequest
+) -> None:
+    submit = partial(submit_change, runtime, user=user, form=form)
+    try:
+        await amend_order(runtime, submit, user=user, order_id=order_id, idempotency=idempotency)
+    except StaleQuoteError as error:
+        change = error.amendment.get_change()
+        quote = await fetch_change_quote(
+            runtime,
+            await get_amendable_order(runtime, user=user, order_id=order_id),
+            supplier_offer_id=change.offer.id,
+            lowest_price_fen=change.lowest_price_fen,
+        )
+        raise QuoteExpiredError(quote) from error

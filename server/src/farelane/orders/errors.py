@@ -1,0 +1,70 @@
+from farelane.core.errors import ApiError
+from farelane.core.language import LocalizedText
+from farelane.offers.schemas import Checkout
+from farelane.orders.schemas import ChangeQuoteView, RefundQuoteView
+
+
+class OfferExpiredError(ApiError):
+    code = "offer_expired"
+    message = LocalizedText(
+        en="This offer has expired. Check the current price and confirm again.",
+        zh="报价已过期，请确认最新价格后重新提交。",
+    )
+
+    def __init__(self, checkout: Checkout) -> None:
+        super().__init__()
+        self.attachments["checkout"] = checkout
+
+
+class QuoteExpiredError(ApiError):
+    code = "quote_expired"
+    message = LocalizedText(
+        en="This quote has expired. Check the current fee and confirm again.",
+        zh="费用报价已过期，请确认最新费用后重新提交。",
+    )
+
+    def __init__(self, quote: RefundQuoteView | ChangeQuoteView) -> None:
+        super().__init__()
+        self.attachments["quote"] = quote
+
+
+class ReasonRequiredError(ApiError):
+    status_code = 422
+    code = "reason_required"
+    field = "policy_reason"
+    message = LocalizedText(
+        en="This is outside your travel policy. Tell your approver why.",
+        zh="该选项超出差旅标准，请填写原因。",
+    )
+
+
+class TooManyPointsError(ApiError):
+    status_code = 422
+    code = "too_many_points"
+    field = "points_spent"
+    message = LocalizedText(
+        en="You can use up to {count} points on this order.", zh="本单最多可用 {count} 积分。"
+    )
+
+
+class OrderNotAmendableError(ApiError):
+    code = "order_not_amendable"
+    message = LocalizedText(
+        en="This order has no valid booking, or a refund or change is already under way.",
+        zh="该订单没有有效预订，或已有退改正在处理。",
+    )
+
+
+class IncompatibleChangeError(ApiError):
+    status_code = 422
+    code = "incompatible_change"
+    message = LocalizedText(
+        en="A change keeps the same kind of booking and the same cities.", zh="改签须保持出行类型和城市不变。"
+    )
+
+
+class NothingToWithdrawError(ApiError):
+    code = "nothing_to_withdraw"
+    message = LocalizedText(
+        en="This order isn't waiting for approval any more.", zh="该订单已不在待审批状态。"
+    )

@@ -1,0 +1,63 @@
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.companies.access import lock_user
+from farelane.companies.models import User
+from farelane.core.events import Topic, publish_event
+from farelane.core.language import LocalizedText
+from farelane.notifications.models import NotificationKind, TargetType
+from farelane.notifications.service import NotificationContent, notify_users
+from farelane.orders.models import Order, OrderEvent, OrderEventKind
+
+
+@dataclass(frozen=True)
+class LockedOrder:
+    """An order in a transaction that holds its traveller's lock. Every write to an order takes one."""
+
+    session: AsyncSession
+    order: Order
+    traveller: User
+    now: datetime
+
+
+async def lock_order(session: AsyncSession, order_id: UUID | None, *, now: datetime) -> LockedOrder:
+    user_id = (await session.execute(select(Order.user_id).where(Order.id == order_id))).scalar_one()
+    traveller = await lock_user(session, user_id)
+    return LockedOrder(
+        session, await session.get_one(Order, order_id, populate_existing=True), traveller, now
+    )
+
+
+async def record_event(
+    locked: LockedOrder, kind: OrderEventKind, *, actor: User | None = None, comment: str = ""
+) -> None:
+    """Append to the order's history, and tell the traveller's app to refetch."""
+    locked.session.add(
+        OrderEvent(
+            company_id=locked.order.company_id,
+            order_id=locked.order.id,
+            kind=kind,
+            actor_name=actor.name if actor else None,
+            comment=comment,
+            created_at=locked.now,
+        )
+    )
+    await publish_event(locked.session, Topic.ORDERS, [locked.traveller.id])
+
+
+async def notify_traveller(
+    locked: LockedOrder, kind: NotificationKind, *, title: LocalizedText, detail: LocalizedText
+) -> None:
+    body = LocalizedText(en="{order}\n{detail}", zh="{order}\n{detail}")
+    content = NotificationContent(
+        kind=kind,
+        title=title,
+        body=body.interpolate(order=locked.order.title, detail=detail),
+        target_type=TargetType.ORDER,
+        target_id=locked.order.id,
+    )
+    await notify_users(locked.session, [locked.traveller], content, now=locked.now)

@@ -1,0 +1,199 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, select, text
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
+
+from farelane.companies.models import User
+from farelane.core.database import PydanticJson, TenantRecord, create_tenant_foreign_key
+from farelane.core.language import LocalizedText
+from farelane.core.schemas import ResponseSchema
+from farelane.ledger.models import NET_COST_FEN, LedgerEntry
+from farelane.orders.statuses import TRANSITIONS, AmendmentStatus, CancellationReason, OrderStatus
+from farelane.policies.schemas import Verdict
+from farelane.suppliers.details import TravelType
+from farelane.suppliers.schemas import Booking, RejectionReason, SupplierOffer
+
+
+class Order(TenantRecord, kw_only=True):
+    __tablename__ = "orders"
+    __table_args__ = (
+        UniqueConstraint("id", "company_id"),
+        UniqueConstraint("company_id", "reference"),
+        create_tenant_foreign_key("user_id", "users"),
+        create_tenant_foreign_key("trip_id", "trips"),
+        create_tenant_foreign_key("cost_centre_id", "cost_centres"),
+        CheckConstraint("points_spent BETWEEN 0 AND price_fen / 2", name="points_spent"),
+        Index(None, "user_id", "id"),
+        Index(None, "user_id", "ends_at"),
+        Index(None, "sync_due_at", postgresql_where=text("sync_due_at IS NOT NULL")),
+    )
+
+    reference: Mapped[str]
+    user_id: Mapped[UUID]
+    trip_id: Mapped[UUID | None] = mapped_column(index=True)
+    status: Mapped[OrderStatus]
+    cancellation_reason: Mapped[CancellationReason | None] = mapped_column(default=None)
+    failure_reason: Mapped[RejectionReason | None] = mapped_column(default=None)
+    # Incremented by each change. A quote for an earlier revision is stale.
+    revision: Mapped[int] = mapped_column(default=0)
+
+    # `set_offer` writes these together. The plain columns repeat what queries filter and sum by.
+    offer: Mapped[SupplierOffer] = mapped_column(PydanticJson(SupplierOffer), init=False)
+    verdict: Mapped[Verdict] = mapped_column(PydanticJson(Verdict), init=False)
+    type: Mapped[TravelType] = mapped_column(init=False)
+    price_fen: Mapped[int] = mapped_column(init=False)
+    cap_fen: Mapped[int] = mapped_column(init=False)
+    in_policy: Mapped[bool] = mapped_column(init=False)
+    starts_at: Mapped[datetime] = mapped_column(init=False)
+    ends_at: Mapped[datetime] = mapped_column(init=False)
+
+    lowest_price_fen: Mapped[int]
+    policy_reason: Mapped[str]
+    # What the order currently holds: both return to zero when it is refunded, cancelled or fails.
+    points_earned: Mapped[int] = mapped_column(default=0)
+    points_spent: Mapped[int] = mapped_column(default=0)
+    cost_centre_id: Mapped[UUID | None]
+    cost_centre_name: Mapped[str | None]
+    department: Mapped[str]
+    encrypted_passenger: Mapped[bytes]
+    booking: Mapped[Booking | None] = mapped_column(PydanticJson(Booking), default=None)
+    sync_due_at: Mapped[datetime | None] = mapped_column(default=None)
+    confirmed_at: Mapped[datetime | None] = mapped_column(default=None)
+    created_at: Mapped[datetime]
+
+    net_cost_fen: Mapped[int] = query_expression()
+    traveller: Mapped[User] = relationship(viewonly=True, lazy="raise", init=False)
+
+    @property
+    def title(self) -> LocalizedText:
+        return self.offer.details.title
+
+    @property
+    def booking_id(self) -> str:
+        if self.booking is None:
+            raise ValueError(f"order_id={self.id} has no supplier booking in status={self.status}")
+        return self.booking.id
+
+    def set_offer(self, offer: SupplierOffer, verdict: Verdict) -> None:
+        self.offer = offer
+        self.verdict = verdict
+        self.type = offer.details.type
+        self.price_fen = offer.price_fen
+        self.cap_fen = verdict.cap_fen
+        self.in_policy = verdict.in_policy
+        self.starts_at = offer.details.starts_at
+        self.ends_at = offer.details.ends_at
+
+    def set_status(self, status: OrderStatus) -> None:
+        if status not in TRANSITIONS[self.status]:
+            raise ValueError(f"order_id={self.id} cannot go from status={self.status} to status={status}")
+        self.status = status
+
+
+ORDER_NET_COST_FEN = select(NET_COST_FEN).where(LedgerEntry.order_id == Order.id).scalar_subquery()
+
+
+class AmendmentKind(StrEnum):
+    REFUND = "refund"
+    CHANGE = "change"
+
+
+class ChangeTerms(ResponseSchema):
+    """What an order becomes when its change completes."""
+
+    offer: SupplierOffer
+    verdict: Verdict
+    fare_difference_fen: int
+    lowest_price_fen: int
+    trip_id: UUID | None
+    policy_reason: str
+
+
+class Amendment(TenantRecord, kw_only=True):
+    """A refund or change, from its quote to its result. The booking stays valid until it completes."""
+
+    __tablename__ = "amendments"
+    __table_args__ = (
+        UniqueConstraint("id", "company_id"),
+        create_tenant_foreign_key("order_id", "orders"),
+        Index(
+            "uq_amendments_open_per_order",
+            "order_id",
+            unique=True,
+            postgresql_where="status IN ('pending_approval', 'processing')",
+        ),
+    )
+
+    order_id: Mapped[UUID] = mapped_column(index=True)
+    order_revision: Mapped[int]
+    kind: Mapped[AmendmentKind]
+    status: Mapped[AmendmentStatus] = mapped_column(default=AmendmentStatus.QUOTED)
+    failure_reason: Mapped[RejectionReason | None] = mapped_column(default=None)
+    supplier_quote_id: Mapped[str]
+    fee_fen: Mapped[int]
+    expires_at: Mapped[datetime]
+    # None for a refund.
+    change: Mapped[ChangeTerms | None] = mapped_column(PydanticJson(ChangeTerms), default=None)
+    # None while it is only a quote.
+    requested_at: Mapped[datetime | None] = mapped_column(default=None)
+    created_at: Mapped[datetime]
+
+    def get_change(self) -> ChangeTerms:
+        if self.change is None:
+            raise ValueError(f"amendment_id={self.id} of kind={self.kind} has no change terms")
+        return self.change
+
+    @property
+    def total_fen(self) -> int:
+        """The fee plus any fare difference."""
+        return self.fee_fen + (self.change.fare_difference_fen if self.change else 0)
+
+
+class SupplierOperation(TenantRecord, kw_only=True):
+    """A write to the gateway. Its id is the gateway's idempotency key."""
+
+    __tablename__ = "supplier_operations"
+    __table_args__ = (
+        create_tenant_foreign_key("order_id", "orders"),
+        create_tenant_foreign_key("amendment_id", "amendments"),
+        Index(None, "lookup_due_at", postgresql_where=text("lookup_due_at IS NOT NULL")),
+    )
+
+    order_id: Mapped[UUID] = mapped_column(index=True)
+    # None for the first booking.
+    amendment_id: Mapped[UUID | None]
+    deadline: Mapped[datetime]
+    # None once the result is applied.
+    lookup_due_at: Mapped[datetime | None]
+
+
+class OrderEventKind(StrEnum):
+    SUBMITTED = "submitted"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+    WITHDRAWN = "withdrawn"
+    APPROVAL_EXPIRED = "approval_expired"
+    BOOKED = "booked"
+    BOOKING_FAILED = "booking_failed"
+    REFUND_REQUESTED = "refund_requested"
+    REFUNDED = "refunded"
+    REFUND_FAILED = "refund_failed"
+    CHANGE_REQUESTED = "change_requested"
+    CHANGED = "changed"
+    CHANGE_FAILED = "change_failed"
+    SUPPLIER_CANCELLED = "supplier_cancelled"
+
+
+class OrderEvent(TenantRecord, kw_only=True):
+    """One line of an order's history."""
+
+    __tablename__ = "order_events"
+    __table_args__ = (create_tenant_foreign_key("order_id", "orders"),)
+
+    order_id: Mapped[UUID] = mapped_column(index=True)
+    kind: Mapped[OrderEventKind]
+    actor_name: Mapped[str | None]
+    comment: Mapped[str]
+    created_at: Mapped[datetime]

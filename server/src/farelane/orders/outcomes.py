@@ -1,0 +1,93 @@
+"""What each supplier result does to an order: status, money, history and notification."""
+
+from farelane.core.language import LocalizedText
+from farelane.core.money import format_fen
+from farelane.notifications.models import NotificationKind
+from farelane.orders import accounting
+from farelane.orders.locked_order import LockedOrder, notify_traveller, record_event
+from farelane.orders.models import Amendment, AmendmentKind, OrderEventKind
+from farelane.orders.statuses import BOOKED_STATUS_BY_TYPE, AmendmentStatus, OrderStatus
+from farelane.suppliers.calls import REJECTION_MESSAGES
+from farelane.suppliers.schemas import Booking, RejectionReason
+
+BOOKED_TITLE = LocalizedText(en="Your booking is confirmed", zh="预订成功")
+BOOKED_DETAIL = LocalizedText(en="Confirmation number {number}.", zh="确认号 {number}。")
+BOOKING_FAILED_TITLE = LocalizedText(en="Your booking failed", zh="预订失败")
+BOOKING_FAILED_DETAIL = LocalizedText(en="{reason} Nothing was charged.", zh="{reason}未产生费用。")
+REFUNDED_TITLE = LocalizedText(en="Your refund is complete", zh="退订成功")
+CHANGED_TITLE = LocalizedText(en="Your booking was changed", zh="改签成功")
+FEE_DETAIL = LocalizedText(en="Supplier fee: {fee}.", zh="手续费 {fee}。")
+AMENDMENT_FAILED_DETAIL = LocalizedText(
+    en="{reason} Your booking is still valid.", zh="{reason}原预订仍然有效。"
+)
+AMENDMENT_FAILURES = {
+    AmendmentKind.REFUND: (
+        OrderEventKind.REFUND_FAILED,
+        LocalizedText(en="Your refund failed", zh="退订失败"),
+    ),
+    AmendmentKind.CHANGE: (
+        OrderEventKind.CHANGE_FAILED,
+        LocalizedText(en="Your change failed", zh="改签失败"),
+    ),
+}
+
+
+async def complete_booking(locked: LockedOrder, booking: Booking) -> None:
+    order = locked.order
+    order.set_status(BOOKED_STATUS_BY_TYPE[order.type])
+    order.booking = booking
+    order.sync_due_at = locked.now
+    accounting.post_charge(locked)
+    await record_event(locked, OrderEventKind.BOOKED)
+    detail = BOOKED_DETAIL.interpolate(number=booking.confirmation_number)
+    await notify_traveller(locked, NotificationKind.SUCCESS, title=BOOKED_TITLE, detail=detail)
+
+
+async def fail_booking(locked: LockedOrder, reason: RejectionReason) -> None:
+    locked.order.set_status(OrderStatus.FAILED)
+    locked.order.failure_reason = reason
+    accounting.set_spent_points(locked, 0)
+    await record_event(locked, OrderEventKind.BOOKING_FAILED)
+    detail = BOOKING_FAILED_DETAIL.interpolate(reason=REJECTION_MESSAGES[reason])
+    await notify_traveller(locked, NotificationKind.FAILURE, title=BOOKING_FAILED_TITLE, detail=detail)
+
+
+async def complete_amendment(locked: LockedOrder, amendment: Amendment, booking: Booking) -> None:
+    amendment.status = AmendmentStatus.COMPLETED
+    locked.order.booking = booking
+    if amendment.kind is AmendmentKind.REFUND:
+        await complete_refund(locked, amendment)
+    else:
+        await complete_change(locked, amendment)
+
+
+async def complete_refund(locked: LockedOrder, amendment: Amendment) -> None:
+    locked.order.set_status(OrderStatus.REFUNDED)
+    locked.order.sync_due_at = None
+    accounting.post_refund(locked, fee_fen=amendment.fee_fen)
+    await record_event(locked, OrderEventKind.REFUNDED)
+    detail = FEE_DETAIL.interpolate(fee=format_fen(amendment.fee_fen))
+    await notify_traveller(locked, NotificationKind.INFORMATION, title=REFUNDED_TITLE, detail=detail)
+
+
+async def complete_change(locked: LockedOrder, amendment: Amendment) -> None:
+    order, change = locked.order, amendment.get_change()
+    order.set_status(OrderStatus.CHANGED)
+    order.revision += 1
+    order.sync_due_at = locked.now
+    order.trip_id = change.trip_id
+    order.policy_reason = change.policy_reason
+    order.lowest_price_fen = min(change.lowest_price_fen, change.offer.price_fen)
+    accounting.post_change(locked, change.offer, change.verdict, fee_fen=amendment.fee_fen)
+    await record_event(locked, OrderEventKind.CHANGED)
+    detail = FEE_DETAIL.interpolate(fee=format_fen(amendment.fee_fen))
+    await notify_traveller(locked, NotificationKind.SUCCESS, title=CHANGED_TITLE, detail=detail)
+
+
+async def fail_amendment(locked: LockedOrder, amendment: Amendment, reason: RejectionReason) -> None:
+    amendment.status = AmendmentStatus.FAILED
+    amendment.failure_reason = reason
+    event_kind, title = AMENDMENT_FAILURES[amendment.kind]
+    await record_event(locked, event_kind)
+    detail = AMENDMENT_FAILED_DETAIL.interpolate(reason=REJECTION_MESSAGES[reason])
+    await notify_traveller(locked, NotificationKind.FAILURE, title=title, detail=detail)

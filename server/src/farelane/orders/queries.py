@@ -1,0 +1,77 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.approvals.models import Approval, ApprovalStatus
+from farelane.approvals.progress import find_latest_progress
+from farelane.companies.models import Role, User
+from farelane.core.errors import ForbiddenError, require_found
+from farelane.core.schemas import build_schema
+from farelane.ledger.models import LedgerEntry
+from farelane.orders.models import Amendment, Order, OrderEvent
+from farelane.orders.schemas import OrderDetail
+from farelane.orders.statuses import BOOKED_STATUSES, OPEN_AMENDMENT_STATUSES, AmendmentStatus
+from farelane.orders.views import select_orders, select_visible_orders
+from farelane.trips.models import Trip
+
+
+def can_manage_order(user: User, order: Order) -> bool:
+    return user.id == order.user_id or user.role is Role.ADMIN
+
+
+def is_amendable(order: Order, latest_amendment: Amendment | None) -> bool:
+    has_open_amendment = latest_amendment is not None and latest_amendment.status in OPEN_AMENDMENT_STATUSES
+    return order.status in BOOKED_STATUSES and not has_open_amendment
+
+
+async def get_visible_order(session: AsyncSession, *, viewer: User, order_id: UUID) -> Order:
+    return require_found(await session.scalar(select_visible_orders(viewer).where(Order.id == order_id)))
+
+
+async def get_managed_order(session: AsyncSession, *, user: User, order_id: UUID) -> Order:
+    """Return an order that `user` may refund, change or withdraw."""
+    order = await get_visible_order(session, viewer=user, order_id=order_id)
+    if not can_manage_order(user, order):
+        raise ForbiddenError
+    return order
+
+
+async def find_latest_amendment(session: AsyncSession, order_id: UUID) -> Amendment | None:
+    """Return the refund or change that was requested last. Quotes are not requests."""
+    statement = select(Amendment).where(
+        Amendment.order_id == order_id, Amendment.status != AmendmentStatus.QUOTED
+    )
+    return await session.scalar(statement.order_by(Amendment.requested_at.desc()).limit(1))
+
+
+async def get_order_detail(
+    session: AsyncSession, *, viewer: User, order_id: UUID, now: datetime
+) -> OrderDetail:
+    order = await get_visible_order(session, viewer=viewer, order_id=order_id)
+    history = select(OrderEvent).where(OrderEvent.order_id == order_id).order_by(OrderEvent.id)
+    entries = select(LedgerEntry).where(LedgerEntry.order_id == order_id).order_by(LedgerEntry.id)
+    approval = await find_latest_progress(session, Approval.order_id == order_id)
+    amendment = await find_latest_amendment(session, order_id)
+    can_manage = can_manage_order(viewer, order)
+    can_amend = can_manage and is_amendable(order, amendment)
+    return build_schema(
+        OrderDetail,
+        order,
+        trip=await session.get(Trip, order.trip_id) if order.trip_id else None,
+        history=(await session.scalars(history)).all(),
+        ledger_entries=(await session.scalars(entries)).all(),
+        approval=approval,
+        amendment=amendment,
+        can_refund=can_amend and any(now <= tier.until for tier in order.offer.refund_fee_tiers),
+        can_change=can_amend and now < order.starts_at,
+        can_withdraw=can_manage and approval is not None and approval.status is ApprovalStatus.PENDING,
+    )
+
+
+async def find_next_order(session: AsyncSession, *, user: User, now: datetime) -> Order | None:
+    statement = select_orders().where(
+        Order.user_id == user.id, Order.status.in_(BOOKED_STATUSES), Order.ends_at > now
+    )
+    return await session.scalar(statement.order_by(Order.starts_at).limit(1))

@@ -1,0 +1,47 @@
+from uuid import UUID
+
+from farelane.companies.models import User
+from farelane.core.idempotency import IdempotentRequest
+from farelane.orders.amendments import (
+    StaleQuoteError,
+    accept_quote,
+    amend_order,
+    get_amendable_order,
+    store_quote,
+)
+from farelane.orders.errors import QuoteExpiredError
+from farelane.orders.locked_order import LockedOrder, record_event
+from farelane.orders.models import AmendmentKind, OrderEventKind
+from farelane.orders.operations import SupplierCall, prepare_amendment_call
+from farelane.orders.schemas import RefundForm, RefundQuoteView
+from farelane.runtime import Runtime
+from farelane.suppliers.calls import call_supplier, require_accepted
+
+
+async def quote_refund(runtime: Runtime, *, user: User, order_id: UUID) -> RefundQuoteView:
+    order = await get_amendable_order(runtime, user=user, order_id=order_id)
+    quote = require_accepted(await call_supplier(runtime, runtime.gateway.quote_refund(order.booking_id)))
+    amendment = await store_quote(runtime, order, quote)
+    return RefundQuoteView(
+        id=amendment.id,
+        price_fen=order.price_fen,
+        fee_fen=quote.fee_fen,
+        refund_fen=order.price_fen - quote.fee_fen,
+        points_returned=order.points_spent,
+        points_reversed=order.points_earned,
+        expires_at=quote.expires_at,
+    )
+
+
+async def refund_order(
+    runtime: Runtime, *, user: User, order_id: UUID, form: RefundForm, idempotency: IdempotentRequest
+) -> None:
+    async def submit_refund(locked: LockedOrder) -> SupplierCall:
+        amendment = await accept_quote(locked, quote_id=form.quote_id, kind=AmendmentKind.REFUND)
+        await record_event(locked, OrderEventKind.REFUND_REQUESTED, actor=user)
+        return prepare_amendment_call(runtime, locked, amendment)
+
+    try:
+        await amend_order(runtime, submit_refund, user=user, order_id=order_id, idempotency=idempotency)
+    except StaleQuoteError as error:
+        raise QuoteExpiredError(await quote_refund(runtime, user=user, order_id=order_id)) from error

@@ -1,0 +1,111 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from farelane.auth.dependencies import CurrentUser
+from farelane.core.idempotency import Idempotency
+from farelane.core.pagination import Page, PageQuery, fetch_newest_first
+from farelane.orders import booking, changes, refunds
+from farelane.orders.locked_order import lock_order
+from farelane.orders.models import Order
+from farelane.orders.pending_approval import withdraw_pending_approval
+from farelane.orders.queries import get_managed_order, get_order_detail
+from farelane.orders.schemas import (
+    ChangeConflict,
+    ChangeForm,
+    ChangeQuoteForm,
+    ChangeQuoteView,
+    OrderConflict,
+    OrderDetail,
+    OrderForm,
+    RefundConflict,
+    RefundForm,
+    RefundQuoteView,
+)
+from farelane.orders.statuses import OrderStatus
+from farelane.orders.views import OrderView, select_orders
+from farelane.runtime import AppRuntime, Transaction
+from farelane.suppliers.details import TravelType
+
+# A `Transaction` takes its connection on first use. The routes that call a supplier use it only afterwards.
+router = APIRouter(prefix="/orders", tags=["orders"])
+
+
+@router.get("")
+async def list_orders(
+    user: CurrentUser,
+    page: PageQuery,
+    session: Transaction,
+    travel_type: Annotated[TravelType | None, Query(alias="type")] = None,
+    status: Annotated[list[OrderStatus] | None, Query()] = None,
+) -> Page[OrderView]:
+    statement = select_orders().where(Order.user_id == user.id)
+    if travel_type:
+        statement = statement.where(Order.type == travel_type)
+    if status:
+        statement = statement.where(Order.status.in_(status))
+    return Page[OrderView].model_validate(await fetch_newest_first(session, Order, statement, page))
+
+
+@router.post("", status_code=201, responses={409: {"model": OrderConflict}})
+async def create_order(
+    form: OrderForm, user: CurrentUser, idempotency: Idempotency, session: Transaction, runtime: AppRuntime
+) -> OrderDetail:
+    order_id = await booking.place_order(runtime, user=user, form=form, idempotency=idempotency)
+    return await get_order(order_id, user, session, runtime)
+
+
+@router.get("/{order_id}")
+async def get_order(
+    order_id: UUID, user: CurrentUser, session: Transaction, runtime: AppRuntime
+) -> OrderDetail:
+    return await get_order_detail(session, viewer=user, order_id=order_id, now=runtime.get_now())
+
+
+@router.post("/{order_id}/withdraw")
+async def withdraw_order(
+    order_id: UUID, user: CurrentUser, session: Transaction, runtime: AppRuntime
+) -> OrderDetail:
+    """Withdraw the order, or its change, from approval."""
+    await get_managed_order(session, user=user, order_id=order_id)
+    await withdraw_pending_approval(await lock_order(session, order_id, now=runtime.get_now()), actor=user)
+    return await get_order(order_id, user, session, runtime)
+
+
+@router.post("/{order_id}/refund-quote")
+async def quote_refund(order_id: UUID, user: CurrentUser, runtime: AppRuntime) -> RefundQuoteView:
+    return await refunds.quote_refund(runtime, user=user, order_id=order_id)
+
+
+@router.post("/{order_id}/refund", responses={409: {"model": RefundConflict}})
+async def refund_order(
+    order_id: UUID,
+    form: RefundForm,
+    user: CurrentUser,
+    idempotency: Idempotency,
+    session: Transaction,
+    runtime: AppRuntime,
+) -> OrderDetail:
+    await refunds.refund_order(runtime, user=user, order_id=order_id, form=form, idempotency=idempotency)
+    return await get_order(order_id, user, session, runtime)
+
+
+@router.post("/{order_id}/change-quote")
+async def quote_change(
+    order_id: UUID, form: ChangeQuoteForm, user: CurrentUser, runtime: AppRuntime
+) -> ChangeQuoteView:
+    return await changes.quote_change(runtime, user=user, order_id=order_id, offer_id=form.offer_id)
+
+
+@router.post("/{order_id}/change", responses={409: {"model": ChangeConflict}})
+async def change_order(
+    order_id: UUID,
+    form: ChangeForm,
+    user: CurrentUser,
+    idempotency: Idempotency,
+    session: Transaction,
+    runtime: AppRuntime,
+) -> OrderDetail:
+    await changes.change_order(runtime, user=user, order_id=order_id, form=form, idempotency=idempotency)
+    return await get_order(order_id, user, session, runtime)

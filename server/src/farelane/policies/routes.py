@@ -1,0 +1,64 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from farelane.auth.dependencies import CurrentAdmin, CurrentUser
+from farelane.policies import agreements, service
+from farelane.policies.schemas import AgreementForm, AgreementView, PolicyRules
+from farelane.runtime import AppRuntime, Transaction
+from farelane.suppliers.calls import call_supplier
+from farelane.suppliers.schemas import Supplier
+
+router = APIRouter(tags=["policies"])
+
+
+@router.get("/policy")
+async def get_policy(user: CurrentUser, session: Transaction) -> PolicyRules:
+    return await service.get_policy_rules(session, user.company_id)
+
+
+@router.put("/admin/policy")
+async def update_policy(rules: PolicyRules, admin: CurrentAdmin, session: Transaction) -> PolicyRules:
+    await service.update_policy_rules(session, company_id=admin.company_id, rules=rules)
+    return rules
+
+
+@router.get("/admin/suppliers")
+async def list_suppliers(_admin: CurrentAdmin, runtime: AppRuntime) -> list[Supplier]:
+    return await call_supplier(runtime, runtime.gateway.list_suppliers())
+
+
+@router.get("/admin/agreements")
+async def list_agreements(admin: CurrentAdmin, session: Transaction) -> list[AgreementView]:
+    rows = await agreements.list_agreements(session, admin.company_id)
+    return [AgreementView.model_validate(row) for row in rows]
+
+
+@router.post("/admin/agreements", status_code=201)
+async def create_agreement(
+    form: AgreementForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+) -> AgreementView:
+    supplier = await agreements.resolve_supplier(runtime, form)
+    agreement = agreements.create_agreement(
+        session, company_id=admin.company_id, supplier=supplier, form=form
+    )
+    return AgreementView.model_validate(agreement)
+
+
+@router.put("/admin/agreements/{agreement_id}")
+async def update_agreement(
+    agreement_id: UUID, form: AgreementForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+) -> AgreementView:
+    supplier = await agreements.resolve_supplier(runtime, form)
+    agreement = await agreements.get_agreement(
+        session, company_id=admin.company_id, agreement_id=agreement_id
+    )
+    agreements.update_agreement(agreement, supplier=supplier, form=form)
+    return AgreementView.model_validate(agreement)
+
+
+@router.delete("/admin/agreements/{agreement_id}", status_code=204)
+async def delete_agreement(agreement_id: UUID, admin: CurrentAdmin, session: Transaction) -> None:
+    await session.delete(
+        await agreements.get_agreement(session, company_id=admin.company_id, agreement_id=agreement_id)
+    )

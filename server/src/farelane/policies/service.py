@@ -1,0 +1,34 @@
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.core.events import Topic, publish_event
+from farelane.policies.models import Policy
+from farelane.policies.schemas import HotelCaps, PolicyRules
+from farelane.suppliers.details import Cabin, SeatClass
+
+DEFAULT_RULES = PolicyRules(
+    flight_max_cabin=Cabin.ECONOMY,
+    flight_max_domestic_price_fen=2000_00,
+    flight_max_international_price_fen=8000_00,
+    hotel_max_per_night_fen=HotelCaps(tier_1=500_00, tier_2=400_00, tier_3=300_00, outside_mainland=1200_00),
+    train_max_seat=SeatClass.SECOND_CLASS,
+    car_max_per_ride_fen=150_00,
+    meal_max_per_person_fen=100_00,
+    meal_max_diner_count=6,
+    require_request=False,
+)
+
+
+def create_default_policy(company_id: UUID) -> Policy:
+    return Policy(company_id=company_id, rules=DEFAULT_RULES)
+
+
+async def get_policy_rules(session: AsyncSession, company_id: UUID) -> PolicyRules:
+    return (await session.get_one(Policy, company_id)).rules
+
+
+async def update_policy_rules(session: AsyncSession, *, company_id: UUID, rules: PolicyRules) -> None:
+    policy = await session.get_one(Policy, company_id)
+    policy.rules = rules
+    await publish_event(session, Topic.POLICY, [company_id])

@@ -1,0 +1,72 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, ValidationInfo, field_validator
+
+from farelane.companies.models import Role
+from farelane.companies.schemas import CompanySummary, CostCentreView, Person
+from farelane.core.language import Language
+from farelane.core.schemas import Name, RequestSchema, ResponseSchema
+from farelane.profiles.documents import normalize_document_number, normalize_mobile
+from farelane.suppliers.schemas import DocumentType
+
+
+class EmployeeView(ResponseSchema):
+    id: UUID
+    name: str
+    email: str
+    role: Role
+    is_active: bool
+    department: str
+    approver: Person | None
+    cost_centre: CostCentreView | None
+
+
+class Profile(EmployeeView):
+    company: CompanySummary
+    language: Language
+    points_balance: int
+
+
+class Account(ResponseSchema):
+    email: str
+    # None until the address belongs to a company.
+    profile: Profile | None
+    # The company whose admins have yet to confirm this address.
+    requested_company_name: str | None
+
+
+class ProfileForm(RequestSchema):
+    """An omitted field keeps its value."""
+
+    name: Name | None = None
+    language: Language | None = None
+
+
+class DocumentForm(RequestSchema):
+    type: DocumentType
+    legal_name: Name
+    number: Name
+
+    @field_validator("number")
+    @classmethod
+    def validate_number(cls, number: str, info: ValidationInfo) -> str:
+        return normalize_document_number(info.data["type"], number) if "type" in info.data else number
+
+
+class TravellerDetailsForm(RequestSchema):
+    """An omitted field keeps its value. A document replaces the stored one of the same type."""
+
+    mobile: Annotated[Name, AfterValidator(normalize_mobile)] | None = None
+    document: DocumentForm | None = None
+
+
+class MaskedDocument(ResponseSchema):
+    type: DocumentType
+    masked_legal_name: str
+    masked_number: str
+
+
+class MaskedTravellerDetails(ResponseSchema):
+    masked_mobile: str | None
+    documents: list[MaskedDocument]

@@ -1,0 +1,30 @@
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from farelane.companies.access import lock_user
+from farelane.companies.models import Company, JoinRequest, User
+from farelane.profiles.schemas import Account, Profile, ProfileForm
+
+
+def select_employees() -> Select[User]:
+    """Select users with everything that `EmployeeView` reads."""
+    return select(User).options(joinedload(User.approver), joinedload(User.cost_centre))
+
+
+async def get_account(session: AsyncSession, email: str) -> Account:
+    user = await session.scalar(
+        select_employees().options(joinedload(User.company)).where(User.email == email, User.is_active)
+    )
+    if user:
+        return Account(email=email, profile=Profile.model_validate(user), requested_company_name=None)
+    company_name = await session.scalar(
+        select(Company.name).join(JoinRequest).where(JoinRequest.email == email)
+    )
+    return Account(email=email, profile=None, requested_company_name=company_name)
+
+
+async def update_profile(session: AsyncSession, *, user: User, form: ProfileForm) -> None:
+    locked_user = await lock_user(session, user.id)
+    locked_user.name = form.name or locked_user.name
+    locked_user.language = form.language or locked_user.language

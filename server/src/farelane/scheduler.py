@@ -1,0 +1,27 @@
+"""Triggers the jobs. Every process runs them all; each job claims its own rows."""
+
+from collections.abc import Awaitable, Callable
+from datetime import UTC
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from farelane.approvals.jobs import check_pending_approvals
+from farelane.cleanup import delete_expired_rows
+from farelane.notifications.jobs import send_notification_mails
+from farelane.orders.jobs import finish_supplier_operations, sync_bookings
+from farelane.runtime import Runtime
+
+INTERVAL_SECONDS_BY_JOB: dict[Callable[[Runtime], Awaitable[None]], int] = {
+    finish_supplier_operations: 2,
+    sync_bookings: 5,
+    check_pending_approvals: 15,
+    send_notification_mails: 2,
+    delete_expired_rows: 3600,
+}
+
+
+def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None})
+    for job, interval_seconds in INTERVAL_SECONDS_BY_JOB.items():
+        scheduler.add_job(job, "interval", args=[runtime], seconds=interval_seconds)
+    return scheduler

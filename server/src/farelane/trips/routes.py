@@ -1,0 +1,59 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from farelane.auth.dependencies import CurrentUser
+from farelane.core.idempotency import Idempotency
+from farelane.core.pagination import Page, PageQuery, fetch_newest_first
+from farelane.runtime import AppRuntime, Transaction
+from farelane.trips import service
+from farelane.trips.models import Trip, TripStatus
+from farelane.trips.queries import get_trip_detail, select_own_trips
+from farelane.trips.schemas import TripDetail, TripForm, TripView
+
+router = APIRouter(prefix="/trips", tags=["trips"])
+
+
+@router.get("")
+async def list_trips(
+    user: CurrentUser,
+    page: PageQuery,
+    session: Transaction,
+    status: Annotated[list[TripStatus] | None, Query()] = None,
+) -> Page[TripView]:
+    statement = select_own_trips(user)
+    if status:
+        statement = statement.where(Trip.status.in_(status))
+    return Page[TripView].model_validate(await fetch_newest_first(session, Trip, statement, page))
+
+
+@router.post("", status_code=201)
+async def create_trip(
+    form: TripForm, user: CurrentUser, idempotency: Idempotency, session: Transaction, runtime: AppRuntime
+) -> TripDetail:
+    trip_id = await service.create_trip(
+        session, user=user, form=form, idempotency=idempotency, now=runtime.get_now()
+    )
+    return await get_trip_detail(session, viewer=user, trip_id=trip_id)
+
+
+@router.get("/{trip_id}")
+async def get_trip(trip_id: UUID, user: CurrentUser, session: Transaction) -> TripDetail:
+    return await get_trip_detail(session, viewer=user, trip_id=trip_id)
+
+
+@router.put("/{trip_id}")
+async def update_trip(
+    trip_id: UUID, form: TripForm, user: CurrentUser, session: Transaction, runtime: AppRuntime
+) -> TripDetail:
+    await service.update_trip(session, user=user, trip_id=trip_id, form=form, now=runtime.get_now())
+    return await get_trip_detail(session, viewer=user, trip_id=trip_id)
+
+
+@router.post("/{trip_id}/cancel")
+async def cancel_trip(
+    trip_id: UUID, user: CurrentUser, session: Transaction, runtime: AppRuntime
+) -> TripDetail:
+    await service.cancel_trip(session, user=user, trip_id=trip_id, now=runtime.get_now())
+    return await get_trip_detail(session, viewer=user, trip_id=trip_id)
