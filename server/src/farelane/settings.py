@@ -1,8 +1,11 @@
+from email.utils import parseaddr
 from typing import Literal, TypeVar
 
 from cryptography.fernet import Fernet
 from pydantic import Field, HttpUrl, SecretStr, ValidationError, field_validator
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 from farelane.auth.tokens import parse_private_key
 
@@ -10,7 +13,18 @@ from farelane.auth.tokens import parse_private_key
 class DatabaseSettings(BaseSettings):
     """The settings that migrations and operator commands need."""
 
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
     database_url: str
+
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, database_url: str) -> str:
+        try:
+            make_url(database_url)
+        except (ArgumentError, ValueError):
+            raise ValueError("expected postgresql://user:password@host/database") from None
+        return database_url
 
 
 class Settings(DatabaseSettings):
@@ -35,6 +49,13 @@ class Settings(DatabaseSettings):
     def validate_private_key(cls, key: SecretStr) -> SecretStr:
         parse_private_key(key.get_secret_value())
         return key
+
+    @field_validator("mail_from")
+    @classmethod
+    def validate_mail_from(cls, mail_from: str) -> str:
+        if "@" not in parseaddr(mail_from)[1]:
+            raise ValueError("expected an address, or a name and an address in angle brackets")
+        return mail_from
 
     @field_validator("encryption_key")
     @classmethod

@@ -14,7 +14,7 @@ from farelane.core.schemas import build_schema
 from farelane.orders.models import Amendment, Order
 from farelane.orders.views import select_orders
 from farelane.trips.models import Trip
-from farelane.trips.queries import select_trips
+from farelane.trips.queries import build_draft_filter, select_trips
 
 
 def select_inbox(viewer: User, inbox_filter: InboxFilter) -> Select[Approval]:
@@ -50,12 +50,13 @@ async def get_approval_detail(session: AsyncSession, *, viewer: User, approval_i
         else None
     )
     trip_id = order.trip_id if order else approval.trip_id
+    trip_statement = select_trips().where(Trip.id == trip_id, build_draft_filter(viewer))
     return build_schema(
         ApprovalDetail,
         approval,
         assignees=await list_assignees(session, approval),
         can_decide=await can_decide(session, viewer=viewer, approval_id=approval_id),
-        trip=await session.scalar(select_trips().where(Trip.id == trip_id)) if trip_id else None,
+        trip=await session.scalar(trip_statement) if trip_id else None,
         order=order,
         amendment=await session.get(Amendment, approval.amendment_id) if approval.amendment_id else None,
     )

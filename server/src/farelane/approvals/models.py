@@ -50,7 +50,7 @@ class Approval(TenantRecord, kw_only=True):
     kind: Mapped[ApprovalKind]
     status: Mapped[ApprovalStatus] = mapped_column(default=ApprovalStatus.PENDING)
     requester_id: Mapped[UUID]
-    # Those who may not decide: the requester and a trip's travellers.
+    # Those who may not decide: the requester, a trip's travellers and an admin who acted for the requester.
     excluded_user_ids: Mapped[list[UUID]]
     trip_id: Mapped[UUID | None] = mapped_column(default=None, index=True)
     order_id: Mapped[UUID | None] = mapped_column(default=None, index=True)

@@ -49,7 +49,7 @@ class ApprovalView(ApprovalState):
 
 class ApprovalDetail(ApprovalView, ApprovalProgress):
     can_decide: bool
-    # The trip to decide, or the trip of the order.
+    # The trip to decide, or the trip of the order. None for a rejected trip that is a draft again.
     trip: TripView | None
     order: OrderView | None
     amendment: AmendmentView | None

@@ -9,7 +9,7 @@ from enum import StrEnum
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import text
+from sqlalchemy import make_url, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 logger = logging.getLogger(__name__)
@@ -62,7 +62,9 @@ class EventBroker:
     """Distributes the notifications of one database connection to this process's streams."""
 
     def __init__(self, database_url: str) -> None:
-        self._database_url = database_url
+        # libpq refuses SQLAlchemy's "postgresql+psycopg" scheme.
+        url = make_url(database_url).set(drivername="postgresql")
+        self._database_url = url.render_as_string(hide_password=False)
         self._subscriptions: defaultdict[UUID, set[Subscription]] = defaultdict(set)
 
     @contextmanager
@@ -82,8 +84,10 @@ class EventBroker:
         while True:
             try:
                 await self._listen()
-            except psycopg.OperationalError:
-                logger.warning("Event connection lost; reconnecting in %s s", RECONNECT_DELAY_SECONDS)
+            except Exception as error:
+                logger.warning(
+                    "Event listener failed, restarting in %s s: %r", RECONNECT_DELAY_SECONDS, error
+                )
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen(self) -> None:
@@ -94,7 +98,9 @@ class EventBroker:
                 self._dispatch(audience_id, list(Topic))
             async for notification in connection.notifies():
                 audience, topic = notification.payload.split()
-                self._dispatch(UUID(audience), [Topic(topic)])
+                # During a rolling deployment, a newer process can send a topic that this one lacks.
+                if topic in list(Topic):
+                    self._dispatch(UUID(audience), [Topic(topic)])
 
     def _dispatch(self, audience_id: UUID, topics: list[Topic]) -> None:
         for subscription in self._subscriptions.get(audience_id, ()):

@@ -1,3 +1,4 @@
+import asyncio
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 
@@ -5,6 +6,7 @@ import aiosmtplib
 
 from farelane.settings import Settings
 
+# For the whole exchange, which must end within the app's 15 s timeout.
 SMTP_TIMEOUT_SECONDS = 10
 
 
@@ -21,15 +23,15 @@ async def send_mail(settings: Settings, *, recipient: str, subject: str, body: s
     message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
     message.set_content(body)
     try:
-        await aiosmtplib.send(
-            message,
-            hostname=settings.smtp_host,
-            port=settings.smtp_port,
-            username=settings.smtp_username,
-            password=settings.smtp_password.get_secret_value() if settings.smtp_password else None,
-            start_tls=settings.smtp_security == "starttls",
-            use_tls=settings.smtp_security == "tls",
-            timeout=SMTP_TIMEOUT_SECONDS,
-        )
+        async with asyncio.timeout(SMTP_TIMEOUT_SECONDS):
+            await aiosmtplib.send(
+                message,
+                hostname=settings.smtp_host,
+                port=settings.smtp_port,
+                username=settings.smtp_username,
+                password=settings.smtp_password.get_secret_value() if settings.smtp_password else None,
+                start_tls=settings.smtp_security == "starttls",
+                use_tls=settings.smtp_security == "tls",
+            )
     except (aiosmtplib.SMTPException, OSError) as error:
         raise MailError(f"sending through {settings.smtp_host}:{settings.smtp_port} failed") from error

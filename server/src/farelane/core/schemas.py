@@ -10,6 +10,7 @@ from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstra
 from farelane.core.errors import FieldValueError
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
+from farelane.core.validation_messages import REQUIRED
 
 INVALID_CHARACTER = LocalizedText(en="Remove the invisible characters.", zh="请删除不可见字符。")
 INVALID_EMAIL = LocalizedText(en="Enter a valid e-mail address.", zh="请输入有效的邮箱地址。")
@@ -48,6 +49,13 @@ def collapse_whitespace(value: str) -> str:
     return " ".join(reject_nul(value).split())
 
 
+def normalize_name(value: str) -> str:
+    """`str.split` removes separators, such as U+001F, that Pydantic's `min_length` check counts."""
+    if name := collapse_whitespace(value):
+        return name
+    raise FieldValueError(REQUIRED)
+
+
 def normalize_email(value: str) -> str:
     try:
         address = validate_email(value, check_deliverability=False, allow_smtputf8=False)
@@ -75,7 +83,7 @@ def create_date_order_validator(start_field: str) -> Callable[[date, ValidationI
 
 
 ShortText = Annotated[str, StringConstraints(max_length=200), AfterValidator(collapse_whitespace)]
-Name = Annotated[str, StringConstraints(min_length=1, max_length=200), AfterValidator(collapse_whitespace)]
+Name = Annotated[str, StringConstraints(min_length=1, max_length=200), AfterValidator(normalize_name)]
 Message = Annotated[str, StringConstraints(max_length=5000), AfterValidator(reject_nul)]
 Email = Annotated[str, StringConstraints(max_length=254), AfterValidator(normalize_email)]
 Fen = Annotated[int, Field(strict=True), AfterValidator(create_amount_validator(100_000_000_00))]

@@ -10,7 +10,8 @@ from farelane.companies.models import User
 from farelane.core.errors import ApiError
 from farelane.core.language import LocalizedText
 from farelane.offers.models import Search
-from farelane.suppliers.schemas import SupplierOffer
+from farelane.policies.agreements import get_agreement_codes
+from farelane.suppliers.schemas import RateType, SupplierOffer
 
 
 class OfferNotFoundError(ApiError):
@@ -54,4 +55,19 @@ async def get_stored_offer(session: AsyncSession, *, user: User, offer_id: str) 
     offer, lowest_price_fen = (await session.execute(statement)).first() or (None, 0)
     if offer is None:
         raise OfferNotFoundError
-    return StoredOffer(offer_id, SupplierOffer.model_validate(offer), lowest_price_fen)
+    stored = StoredOffer(offer_id, SupplierOffer.model_validate(offer), lowest_price_fen)
+    if stored.offer.rate_type is RateType.AGREEMENT:
+        await require_agreement(session, stored.offer, company_id=user.company_id)
+    return stored
+
+
+async def require_agreement(session: AsyncSession, offer: SupplierOffer, *, company_id: UUID) -> None:
+    """An admin can delete or shorten an agreement after a search has returned its rates."""
+    agreement_codes = await get_agreement_codes(
+        session,
+        company_id=company_id,
+        travel_type=offer.details.type,
+        travel_date=offer.details.starts_at.date(),
+    )
+    if offer.supplier.id not in agreement_codes:
+        raise OfferNotFoundError

@@ -112,5 +112,5 @@ async def submit_order(
     await record_event(locked, OrderEventKind.SUBMITTED, actor=user, comment=order.policy_reason)
     if verdict.in_policy:
         return prepare_booking_call(runtime, locked)
-    await request_approval(locked)
+    await request_approval(locked, actor=user)
     return None

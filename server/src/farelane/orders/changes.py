@@ -34,12 +34,12 @@ async def quote_change(runtime: Runtime, *, user: User, order_id: UUID, offer_id
     if (proposed.type, proposed.city_ids) != (current.type, current.city_ids):
         raise IncompatibleChangeError
     return await fetch_change_quote(
-        runtime, order, supplier_offer_id=stored.offer.id, lowest_price_fen=stored.lowest_price_fen
+        runtime, order, user=user, supplier_offer_id=stored.offer.id, lowest_price_fen=stored.lowest_price_fen
     )
 
 
 async def fetch_change_quote(
-    runtime: Runtime, order: Order, *, supplier_offer_id: str, lowest_price_fen: int
+    runtime: Runtime, order: Order, *, user: User, supplier_offer_id: str, lowest_price_fen: int
 ) -> ChangeQuoteView:
     result = await call_supplier(runtime, runtime.gateway.quote_change(order.booking_id, supplier_offer_id))
     quote = require_accepted(result)
@@ -48,7 +48,7 @@ async def fetch_change_quote(
             session, user=order.traveller, details=quote.offer.details
         )
         verdict = evaluate_offer(eligibility.rules, quote.offer)
-        assignees = [] if verdict.in_policy else await route_approval(session, order.traveller)
+        assignees = [] if verdict.in_policy else await route_approval(session, order.traveller, [user.id])
     change = ChangeTerms(
         offer=quote.offer,
         verdict=verdict,
@@ -85,7 +85,7 @@ async def submit_change(
     if verdict.in_policy:
         return prepare_amendment_call(runtime, locked, amendment)
     amendment.status = AmendmentStatus.PENDING_APPROVAL
-    await request_approval(locked, amendment)
+    await request_approval(locked, amendment, actor=user)
     return None
 
 
@@ -100,6 +100,7 @@ async def change_order(
         quote = await fetch_change_quote(
             runtime,
             await get_amendable_order(runtime, user=user, order_id=order_id),
+            user=user,
             supplier_offer_id=change.offer.id,
             lowest_price_fen=change.lowest_price_fen,
         )

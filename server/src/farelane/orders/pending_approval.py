@@ -35,7 +35,7 @@ def require_policy_reason(verdict: Verdict, policy_reason: str) -> str:
     return policy_reason
 
 
-async def request_approval(locked: LockedOrder, amendment: Amendment | None = None) -> None:
+async def request_approval(locked: LockedOrder, amendment: Amendment | None = None, *, actor: User) -> None:
     """Ask for approval of the order itself or, if given, of its change `amendment`."""
     order, now = locked.order, locked.now
     subject = amendment.get_change() if amendment else order
@@ -44,7 +44,7 @@ async def request_approval(locked: LockedOrder, amendment: Amendment | None = No
         company_id=order.company_id,
         kind=ApprovalKind.CHANGE if amendment else ApprovalKind.ORDER,
         requester_id=order.user_id,
-        excluded_user_ids=[order.user_id],
+        excluded_user_ids=list({order.user_id, actor.id}),
         order_id=order.id,
         amendment_id=amendment.id if amendment else None,
         title=details.title,

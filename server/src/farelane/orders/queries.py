@@ -43,7 +43,9 @@ async def find_latest_amendment(session: AsyncSession, order_id: UUID) -> Amendm
     statement = select(Amendment).where(
         Amendment.order_id == order_id, Amendment.status != AmendmentStatus.QUOTED
     )
-    return await session.scalar(statement.order_by(Amendment.requested_at.desc()).limit(1))
+    # An open amendment is the latest, even if another host's clock gave an older one a later time.
+    is_open = Amendment.status.in_(OPEN_AMENDMENT_STATUSES)
+    return await session.scalar(statement.order_by(is_open.desc(), Amendment.requested_at.desc()).limit(1))
 
 
 async def get_order_detail(

@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from datetime import date
+from datetime import UTC, date, datetime
 
 from stdnum.cn import ric
 from stdnum.exceptions import ValidationError
@@ -48,7 +48,10 @@ def is_valid_resident_id(number: str) -> bool:
         birth_date = ric.get_birth_date(number)
     except ValidationError:
         return False
-    return date(1900, 1, 1) <= birth_date < date(2100, 1, 1) and ric.calc_check_digit(number) == number[-1]
+    return (
+        date(1900, 1, 1) <= birth_date <= datetime.now(UTC).date()
+        and ric.calc_check_digit(number) == number[-1]
+    )
 
 
 def normalize_document_number(document_type: DocumentType, typed_number: str) -> str:

@@ -48,7 +48,8 @@ def mask_mobile(mobile: str | None) -> str | None:
     if mobile is None:
         return None
     number = mobile.removeprefix("+86")
-    return f"{number[:3]} •••• {number[-4:]}"
+    visible_count = 4 if len(number) >= 11 else 2
+    return f"{number[:3]} •••• {number[-visible_count:]}"
 
 
 def mask_document(document: StoredDocument) -> MaskedDocument:

@@ -35,8 +35,9 @@ def select_trips() -> Select[Trip]:
 
 
 def build_draft_filter(viewer: User) -> ColumnElement[bool]:
-    """A draft is private to its requester."""
-    return or_(Trip.status != TripStatus.DRAFT, Trip.user_id == viewer.id)
+    """A draft is private to its requester, and stays so if it is cancelled without being submitted."""
+    was_submitted = select(Approval.id).where(Approval.trip_id == Trip.id).exists()
+    return or_(Trip.user_id == viewer.id, and_(Trip.status != TripStatus.DRAFT, was_submitted))
 
 
 def select_own_trips(user: User) -> Select[Trip]:

@@ -113,10 +113,14 @@ async def save_trip(
 async def set_trip_status(
     session: AsyncSession, trip_id: UUID | None, status: TripStatus, *, informed_user_id: UUID, now: datetime
 ) -> None:
-    """Tell the trip's people when it starts or stops being approved, except `informed_user_id`."""
+    """Notify the trip's people when it starts or stops being approved, and its requester when it is
+    cancelled while pending. `informed_user_id` is never notified.
+    """
     trip = (await session.scalars(select_trips().where(Trip.id == trip_id))).one()
     people = {trip.requester, *trip.travellers}
-    if TripStatus.APPROVED in (trip.status, status):
+    is_approval_changed = TripStatus.APPROVED in (trip.status, status)
+    if is_approval_changed or (trip.status, status) == (TripStatus.PENDING, TripStatus.CANCELLED):
+        recipients = people if is_approval_changed else {trip.requester}
         content = NotificationContent(
             kind=NotificationKind.INFORMATION,
             title=TRAVELLER_TITLES[status],
@@ -125,7 +129,7 @@ async def set_trip_status(
             target_id=trip.id,
         )
         await notify_users(
-            session, [user for user in people if user.id != informed_user_id], content, now=now
+            session, [user for user in recipients if user.id != informed_user_id], content, now=now
         )
     trip.status = status
     await publish_event(session, Topic.TRIPS, [user.id for user in people])
