@@ -61,6 +61,8 @@ def create_temporary_database() -> Iterator[str]:
         prepare_database(template_name)
         statement = sql.SQL("CREATE DATABASE {} TEMPLATE {}")
         connection.execute(statement.format(sql.Identifier(database_name), sql.Identifier(template_name)))
+        statement = sql.SQL("ALTER DATABASE {} SET synchronous_commit = off")
+        connection.execute(statement.format(sql.Identifier(database_name)))
     try:
         yield get_database_url(database_name)
     finally:

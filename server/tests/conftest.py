@@ -1,17 +1,23 @@
+import asyncio
 from datetime import UTC, datetime
 
-import psycopg
 import pytest
 from hypothesis import settings
 
 from dev.clock import ControllableClock
 from dev.databases import create_temporary_database
+from dev.gateway.fake import TIMEOUT_SECONDS
+from dev.gateway.modes import GatewayModes
 from dev.stand_ins import create_dev_server
 from farelane.core.database import Base
 from tests.factories import create_admin, create_member
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 settings.load_profile("seeded")
+
+# A Monday, 10:00 in Beijing.
+START_TIME = datetime(2027, 3, 1, 2, 0, tzinfo=UTC)
+APPEND_ONLY_TABLES = ["ledger_entries", "points_transactions"]
 
 
 @pytest.fixture(scope="session")
@@ -20,21 +26,41 @@ def database_url():
         yield url
 
 
-@pytest.fixture
-def clock():
-    clock = ControllableClock()
-    clock.set_now(datetime(2027, 3, 1, 2, 0, tzinfo=UTC))
-    return clock
-
-
-@pytest.fixture
-async def server(database_url, clock):
-    """The app on an empty database. Jobs run only through `server.run_jobs()`."""
-    with psycopg.connect(database_url) as connection:
-        connection.execute(f"TRUNCATE {', '.join(Base.metadata.tables)}")
-    async with create_dev_server(database_url, clock) as server:
-        await server.gateway.delete_all()
+@pytest.fixture(scope="session")
+async def shared_server(database_url):
+    """One app per process, because building its routes and compiling its SQL take longer than a test."""
+    async with create_dev_server(database_url, ControllableClock()) as server:
         yield server
+
+
+async def delete_all_rows(engine):
+    """DELETE is much faster than TRUNCATE on small tables, but the append-only tables refuse it."""
+    statements = [
+        f"TRUNCATE {table.name}" if table.name in APPEND_ONLY_TABLES else f"DELETE FROM {table.name}"
+        for table in reversed(Base.metadata.sorted_tables)
+    ]
+    async with engine.begin() as connection:
+        await connection.exec_driver_sql("; ".join(statements))
+
+
+@pytest.fixture
+async def server(shared_server):
+    """The app on an empty database. Jobs run only through `server.run_jobs()`."""
+    server = shared_server
+    await asyncio.gather(delete_all_rows(server.runtime.engine), server.gateway.delete_all())
+    server.clock.set_now(START_TIME)
+    server.gateway.modes = GatewayModes()
+    server.gateway.timeout_seconds = TIMEOUT_SECONDS
+    server.mailbox.mails.clear()
+    original_settings = dict(server.runtime.settings)
+    yield server
+    for name, value in original_settings.items():
+        setattr(server.runtime.settings, name, value)
+
+
+@pytest.fixture
+def clock(server):
+    return server.clock
 
 
 @pytest.fixture
@@ -60,3 +86,9 @@ async def approver(server, admin):
 @pytest.fixture
 async def traveller(server, admin, approver):
     return await create_member(server, admin, "traveller", approver_id=approver.id)
+
+
+@pytest.fixture
+async def colleague(server, admin):
+    """A traveller who has no approver."""
+    return await create_member(server, admin, "colleague")

@@ -1,20 +1,33 @@
 """Supplies what a test is not about. Everything is created through the API."""
 
+from datetime import datetime
+
 from dev import api_client as api
 from dev.demo import RESIDENT_ID
 
 TRAVEL_DATE = "2027-03-05"
+# The check-in time of HOTEL_QUERY's rooms.
+CHECK_IN_TIME = datetime.fromisoformat("2027-03-05T14:00+08:00")
 FLIGHT_QUERY = {
     "type": "flight",
     "origin_city_id": "beijing",
     "destination_city_id": "shanghai",
     "departure_date": TRAVEL_DATE,
 }
+LOS_ANGELES_ROUTE = {"origin_city_id": "shanghai", "destination_city_id": "los-angeles"}
 HOTEL_QUERY = {
     "type": "hotel",
     "city_id": "shanghai",
     "check_in_date": TRAVEL_DATE,
     "check_out_date": "2027-03-06",
+}
+PASSPORT = {"type": "passport", "legal_name": "ZHANG WEI", "number": "E12345678"}
+AGREEMENT_FORM = {
+    "supplier_id": "wingpost",
+    "travel_type": "flight",
+    "code": "ACME-88",
+    "valid_from": "2027-03-01",
+    "valid_until": "2027-12-31",
 }
 
 
@@ -32,7 +45,8 @@ async def create_admin(server, domain="acme.example"):
 async def create_member(server, admin, username, **fields):
     email = admin.email.replace("admin@", f"{username}@")
     member = await api.join_company(server, admin, email=email, name=username.title())
-    await api.update_employee(admin, member, **fields)
+    if fields:
+        await api.update_employee(admin, member, **fields)
     await add_traveller_details(member)
     return member
 
@@ -78,3 +92,72 @@ async def create_trip(member, **fields):
 
 async def get_points_balance(member):
     return (await member.get_json("/me"))["profile"]["points_balance"]
+
+
+async def create_approved_trip(member, decider, **fields):
+    trip = await create_trip(member, **fields)
+    await api.decide_approval(decider, trip)
+    return await reload_trip(member, trip)
+
+
+async def create_cost_centre(admin, code="SAL-01", **fields):
+    return await admin.send_json("POST", "/admin/cost-centres", {"code": code, "name": code} | fields)
+
+
+async def create_agreement(admin, **fields):
+    return await admin.send_json("POST", "/admin/agreements", AGREEMENT_FORM | fields)
+
+
+async def get_invite_code(admin):
+    return (await admin.get_json("/admin/company"))["invite_code"]
+
+
+async def request_to_join(server, admin, email="guest@qq.com"):
+    """Return the client of a public mail address whose join awaits confirmation."""
+    client = await api.sign_in(server, email)
+    form = {"invite_code": await get_invite_code(admin), "name": "Guest"}
+    api.read_json(await client.post("/companies/join", json=form))
+    return client
+
+
+async def earn_points(member):
+    """Earn 120 points under the default policy, and return the order that earned them."""
+    return await book_flight(member, 800_00)
+
+
+async def quote_refund(member, order):
+    return await member.send_json("POST", f"/orders/{order['id']}/refund-quote")
+
+
+async def quote_change(member, order, offer):
+    return await member.send_json("POST", f"/orders/{order['id']}/change-quote", {"offer_id": offer["id"]})
+
+
+async def change_flight(member, order, price_fen, **fields):
+    quote = await quote_change(member, order, await find_flight(member, price_fen))
+    return await member.send_json("POST", f"/orders/{order['id']}/change", {"quote_id": quote["id"]} | fields)
+
+
+async def request_out_of_policy_change(member, order):
+    return await change_flight(member, order, 2180_00, policy_reason="The meeting ends early")
+
+
+async def reload_order(member, order):
+    return await member.get_json(f"/orders/{order['id']}")
+
+
+async def reload_trip(member, trip):
+    return await member.get_json(f"/trips/{trip['id']}")
+
+
+async def list_items(member, path, **parameters):
+    return (await member.get_json(path, **parameters))["items"]
+
+
+async def list_ids(member, path, **parameters):
+    return [item["id"] for item in await list_items(member, path, **parameters)]
+
+
+async def list_notification_titles(member):
+    """Return the English titles, newest first."""
+    return [item["title"]["en"] for item in await list_items(member, "/notifications")]

@@ -33,16 +33,13 @@ from farelane.suppliers.schemas import (
 TIMEOUT_SECONDS = 60
 
 
-async def simulate_timeout() -> NoReturn:
-    await asyncio.sleep(TIMEOUT_SECONDS)
-    raise GatewayError(f"simulated timeout after {TIMEOUT_SECONDS} s")
-
-
 class FakeGateway(SupplierGateway):
     """Generates offers, stores bookings in PostgreSQL and simulates the faults in `modes`."""
 
     def __init__(self, engine: AsyncEngine, get_now: Callable[[], datetime]) -> None:
         self.modes = GatewayModes()
+        # How long a call blocks in a timeout mode.
+        self.timeout_seconds: float = TIMEOUT_SECONDS
         self._engine = engine
         self._get_now = get_now
 
@@ -113,20 +110,24 @@ class FakeGateway(SupplierGateway):
                 await tables.acquire_lock(connection, str(operation_id))
             yield CallContext(connection, self._get_now(), self.modes)
 
+    async def _simulate_timeout(self) -> NoReturn:
+        await asyncio.sleep(self.timeout_seconds)
+        raise GatewayError(f"simulated timeout after {self.timeout_seconds} s")
+
     async def _apply_read_mode(self) -> None:
         if self.modes.read == "fail":
             raise GatewayError("simulated failure: read mode is 'fail'")
         if self.modes.read == "timeout":
-            await simulate_timeout()
+            await self._simulate_timeout()
 
     async def _run_write(self, request: Request, handler: WriteHandler[Request]) -> WriteResult:
         if self.modes.write == "timeout_before_booking":
-            await simulate_timeout()
+            await self._simulate_timeout()
         if self.modes.write == "timeout_after_booking":
             # A separate task commits the write however early the caller cancels.
             commit_task = asyncio.create_task(self._commit_write(request, handler))
             try:
-                await simulate_timeout()
+                await self._simulate_timeout()
             finally:
                 await commit_task
         return await self._commit_write(request, handler)

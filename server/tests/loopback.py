@@ -1,0 +1,36 @@
+import asyncio
+import socket
+from contextlib import asynccontextmanager, contextmanager
+
+import uvicorn
+
+# Only bounds a hang. No test depends on how long anything takes.
+HANG_TIMEOUT_SECONDS = 30
+
+
+async def wait_until(check_condition):
+    async with asyncio.timeout(HANG_TIMEOUT_SECONDS):
+        while not await check_condition():  # noqa: ASYNC110
+            await asyncio.sleep(0.01)
+
+
+@asynccontextmanager
+async def serve_on_loopback(app):
+    """Yield the URL of `app`, served by uvicorn without its lifespan, so that no scheduler starts."""
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
+        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+        task = asyncio.create_task(server.serve([listener]))
+        try:
+            yield url
+        finally:
+            server.should_exit = True
+            await task
+
+
+@contextmanager
+def reserve_closed_port():
+    """Yield a loopback port that refuses connections, because it is bound but does not listen."""
+    with socket.socket() as reserved:
+        reserved.bind(("127.0.0.1", 0))
+        yield reserved.getsockname()[1]

@@ -1,0 +1,118 @@
+import asyncio
+import json
+from contextlib import asynccontextmanager
+from uuid import UUID, uuid4
+
+import httpx
+import pytest
+from sqlalchemy import text
+
+from dev.api_client import decide_approval
+from farelane.core.events import CHANNEL, EventBroker, Topic
+from tests.factories import book_flight, create_admin, create_trip, update_policy
+from tests.loopback import HANG_TIMEOUT_SECONDS, serve_on_loopback
+
+
+@asynccontextmanager
+async def run_broker(broker):
+    """Yield once `broker` listens, which it announces by sending every topic."""
+    with broker.subscribe([uuid4()]) as subscription:
+        listener = asyncio.create_task(broker.listen_forever())
+        try:
+            assert await subscription.wait_for_topics(timeout_seconds=HANG_TIMEOUT_SECONDS) == sorted(Topic)
+            yield
+        finally:
+            listener.cancel()
+            await asyncio.wait([listener])
+
+
+@pytest.fixture
+async def api_url(server):
+    async with run_broker(server.runtime.event_broker), serve_on_loopback(server.app) as url:
+        yield url
+
+
+@asynccontextmanager
+async def open_stream(api_url, member):
+    """Yield the topics of the events that follow the first one."""
+    async with (
+        asyncio.timeout(HANG_TIMEOUT_SECONDS),
+        httpx.AsyncClient(headers=member.client.headers, timeout=None, trust_env=False) as client,
+        client.stream("GET", f"{api_url}/events") as response,
+    ):
+        events = (
+            json.loads(line.removeprefix("data:"))["topics"]
+            async for line in response.aiter_lines()
+            if line.startswith("data:")
+        )
+        assert await anext(events) == []
+        yield events
+
+
+async def read_topics_until(events, last_topic):
+    topics = set()
+    while last_topic not in topics:
+        topics.update(await anext(events))
+    return topics
+
+
+async def test_request_reaches_the_approvers_stream(api_url, admin, colleague):
+    async with open_stream(api_url, admin) as events:
+        await create_trip(colleague)
+
+        assert await read_topics_until(events, "approvals") == {"approvals", "notifications"}
+
+
+async def test_decision_reaches_the_requesters_stream(api_url, admin, colleague):
+    trip = await create_trip(colleague)
+    async with open_stream(api_url, colleague) as events:
+        await decide_approval(admin, trip)
+
+        assert await read_topics_until(events, "trips") == {"approvals", "notifications", "trips"}
+
+
+async def test_stream_omits_the_events_of_colleagues_and_other_companies(server, api_url, admin, colleague):
+    other_admin = await create_admin(server, "other.example")
+    async with open_stream(api_url, colleague) as events:
+        await book_flight(admin)
+        await create_trip(other_admin)
+        await update_policy(admin)
+
+        assert await read_topics_until(events, "policy") == {"policy"}
+
+
+async def test_open_stream_holds_no_database_connection(api_url, admin, engine):
+    async with open_stream(api_url, admin):
+        assert engine.pool.checkedout() == 0
+
+
+async def test_stream_refetches_everything_after_the_event_connection_is_lost(api_url, admin, engine):
+    statement = """
+        SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+        WHERE datname = current_database() AND starts_with(query, 'LISTEN')
+    """
+    async with open_stream(api_url, admin) as events:
+        async with engine.begin() as connection:
+            await connection.execute(text(statement))
+
+        assert await read_topics_until(events, "trips") == set(Topic)
+
+
+async def test_stream_continues_after_a_topic_from_a_newer_release(api_url, admin, engine):
+    async with open_stream(api_url, admin) as events:
+        async with engine.begin() as connection:
+            await connection.execute(text(f"NOTIFY {CHANNEL}, '{admin.id} future_topic'"))
+        await update_policy(admin)
+
+        assert await read_topics_until(events, "policy") == {"policy"}
+
+
+async def test_broker_listens_with_a_database_url_that_names_the_driver(database_url, admin):
+    broker = EventBroker(database_url.replace("postgresql://", "postgresql+psycopg://"))
+    company_id = (await admin.get_json("/admin/company"))["id"]
+
+    async with run_broker(broker):
+        with broker.subscribe([UUID(company_id)]) as subscription:
+            await update_policy(admin)
+
+            assert await subscription.wait_for_topics(timeout_seconds=HANG_TIMEOUT_SECONDS) == [Topic.POLICY]

@@ -1,0 +1,116 @@
+"""No response's query count grows with its rows. A new list route is included automatically."""
+
+from contextlib import contextmanager
+from typing import get_origin
+
+from sqlalchemy import event
+
+from dev.api_client import update_employee
+from tests import factories
+from tests.factories import create_member
+from tests.routes import CONTEXT_BY_ROUTE
+
+# Their rows come from the bundled list or the gateway, not from the database.
+STATIC_LIST_PATHS = {"/cities", "/admin/suppliers"}
+
+
+def is_list_model(model):
+    return get_origin(model) is list or "next_cursor" in getattr(model, "model_fields", ())
+
+
+LIST_PATHS = [
+    context.path
+    for route, context in CONTEXT_BY_ROUTE.items()
+    if route.startswith("GET")
+    and is_list_model(context.response_model)
+    and context.path not in STATIC_LIST_PATHS
+]
+
+
+@contextmanager
+def record_statements(engine):
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    event.listen(engine.sync_engine, "before_cursor_execute", record_statement)
+    try:
+        yield statements
+    finally:
+        event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
+
+
+async def add_rows(server, admin, index):
+    """Add at least one row to each of the admin's lists, with related rows of its own."""
+    cost_centre = await factories.create_cost_centre(admin, f"CC-{index}")
+    employee = await create_member(
+        server, admin, f"employee{index}", approver_id=admin.id, cost_centre_id=cost_centre["id"]
+    )
+    await factories.create_agreement(admin)
+    await factories.request_to_join(server, admin, f"guest{index}@qq.com")
+    await factories.book_flight(admin)
+    await factories.create_approved_trip(employee, admin)
+    await factories.create_trip(employee)
+    await factories.create_trip(
+        admin, traveller_ids=[admin.id, employee.id], cost_centre_id=cost_centre["id"]
+    )
+
+
+async def measure_request(server, member, path, list_field="items"):
+    """Return the query count and the row count of the response."""
+    with record_statements(server.runtime.engine) as statements:
+        response = await member.client.get(path)
+    assert response.status_code == 200, f"{path} gave {response.text}"
+    body = response.json()
+    return len(statements), len(body if isinstance(body, list) else body[list_field])
+
+
+async def test_query_count_of_every_list_and_of_home_is_constant(server, admin):
+    list_field_by_path = dict.fromkeys([*LIST_PATHS, "/approvals?status=decided"], "items") | {
+        "/home": "upcoming_trips"
+    }
+
+    async def measure_paths():
+        return {
+            path: await measure_request(server, admin, path, field)
+            for path, field in list_field_by_path.items()
+        }
+
+    await add_rows(server, admin, 0)
+    before = await measure_paths()
+    for index in (1, 2):
+        await add_rows(server, admin, index)
+    after = await measure_paths()
+
+    assert "/orders" in after
+    for path, (query_count, row_count) in after.items():
+        previous_query_count, previous_row_count = before[path]
+        assert row_count > previous_row_count, f"add_rows must add rows to {path}"
+        assert query_count == previous_query_count, f"the query count of {path} grows with its rows"
+
+
+async def test_query_count_of_a_trip_is_constant_in_its_orders(server, admin):
+    travellers = [await create_member(server, admin, f"traveller{index}") for index in range(3)]
+    trip = await factories.create_approved_trip(
+        travellers[0], admin, traveller_ids=[member.id for member in travellers]
+    )
+
+    measurements = []
+    for member in travellers:
+        await factories.book_flight(member)
+        measurements.append(await measure_request(server, admin, f"/trips/{trip['id']}", "orders"))
+
+    query_count = measurements[0][0]
+    assert measurements == [(query_count, 1), (query_count, 2), (query_count, 3)]
+
+
+async def test_query_count_of_an_employee_edit_is_constant_in_pending_approvals(admin, colleague, engine):
+    query_counts = []
+    for department in ("Sales", "Finance"):
+        await factories.create_trip(colleague)
+        with record_statements(engine) as statements:
+            await update_employee(admin, colleague, department=department)
+        query_counts.append(len(statements))
+
+    assert query_counts[0] == query_counts[1]
