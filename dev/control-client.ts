@@ -1,0 +1,42 @@
+import axios from 'axios';
+
+import type { Role } from '@/api/schema';
+
+export interface TestLogin {
+  role: Role;
+  name: string;
+  email: string;
+}
+
+export interface Mail {
+  subject: string;
+  body: string;
+}
+
+/** The dev server's control API. docs/supplier-gateway.md lists the gateway's modes. */
+export interface ControlClient {
+  listTestLogins(): Promise<TestLogin[]>;
+  listMails(recipient: string): Promise<Mail[]>;
+  getSignInCode(recipient: string): Promise<string>;
+  setClock(now: Date): Promise<void>;
+  advanceClock(seconds: number): Promise<void>;
+  /** Modes that are left out return to normal. */
+  setGatewayModes(modes: object): Promise<void>;
+  cancelAsSupplier(bookingId: string): Promise<void>;
+  runJobs(): Promise<void>;
+}
+
+export function createControlClient(baseURL: string): ControlClient {
+  const http = axios.create({ baseURL });
+  http.interceptors.response.use((response) => response.data);
+  return {
+    listTestLogins: () => http.get('/test-logins'),
+    listMails: (recipient) => http.get('/mails', { params: { recipient } }),
+    getSignInCode: (recipient) => http.get('/sign-in-code', { params: { recipient } }),
+    setClock: (now) => http.put('/clock', { now }),
+    advanceClock: (seconds) => http.post('/clock/advance', { seconds }),
+    setGatewayModes: (modes) => http.put('/gateway/modes', modes),
+    cancelAsSupplier: (bookingId) => http.post(`/gateway/bookings/${encodeURIComponent(bookingId)}/cancel`),
+    runJobs: () => http.post('/jobs/run'),
+  };
+}

@@ -1,0 +1,33 @@
+import type { Device } from '@/device/device';
+
+import { SchematicMap } from './schematic-map';
+import { TextDatePicker } from './text-date-picker';
+
+export const browserDevice: Device = {
+  secureStorage: {
+    getItem: async (key) => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    removeItem: async (key) => localStorage.removeItem(key),
+  },
+  DatePicker: TextDatePicker,
+  Map: SchematicMap,
+
+  subscribeToNetwork(listener) {
+    const reportState = (): void => listener(navigator.onLine);
+    const controller = new AbortController();
+    addEventListener('online', reportState, { signal: controller.signal });
+    addEventListener('offline', reportState, { signal: controller.signal });
+    reportState();
+    return () => controller.abort();
+  },
+
+  /** The page's fragment stands for a deep link: `#orders/<id>`. */
+  subscribeToLinks(listener) {
+    const reportLink = (): void => listener(location.hash.slice(1));
+    addEventListener('hashchange', reportLink);
+    reportLink();
+    return () => removeEventListener('hashchange', reportLink);
+  },
+
+  shareText: (text) => navigator.clipboard.writeText(text),
+};

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { MapPin } from '@/components/map-pin';
+import { Touchable } from '@/components/touchable';
+import type { MapProps } from '@/device/device';
+import { getRegion } from '@/device/map-region';
+
+/** Stands in for the native map: markers at their relative positions, without map tiles. */
+export function SchematicMap({ markers, onSelectMarker }: MapProps): ReactNode {
+  const region = getRegion(markers.map((marker) => marker.coordinates));
+  return (
+    <View className="absolute inset-0 overflow-hidden bg-primary/10">
+      {markers.map(({ id, coordinates, label, accessibilityLabel, isSelected }) => (
+        <View
+          key={id}
+          className="absolute -ml-12 -mt-4 w-24 items-center"
+          style={{
+            left: `${50 + (100 * (coordinates.longitude - region.longitude)) / region.longitudeDelta}%`,
+            top: `${50 - (100 * (coordinates.latitude - region.latitude)) / region.latitudeDelta}%`,
+            zIndex: isSelected ? 1 : 0,
+          }}
+        >
+          <Touchable aria-label={accessibilityLabel} onPress={() => onSelectMarker?.(id)}>
+            <MapPin label={label} isSelected={isSelected} />
+          </Touchable>
+        </View>
+      ))}
+    </View>
+  );
+}

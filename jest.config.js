@@ -1,0 +1,34 @@
+const ES_MODULE_PACKAGES =
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|jose|@noble|nativewind';
+
+function createProject(displayName, platform, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/tests', '<rootDir>/dev'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/native-modules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${ES_MODULE_PACKAGES}))`,
+      '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [
+    createProject('unit', 'ios', ['<rootDir>/src/**/*.test.ts?(x)', '!**/*.android.test.*']),
+    createProject('acceptance', 'ios', ['<rootDir>/tests/acceptance/*.test.tsx']),
+    // What differs by platform, and one whole flow.
+    createProject('android', 'android', [
+      '<rootDir>/src/**/*.android.test.ts?(x)',
+      '<rootDir>/tests/acceptance/company-creation.test.tsx',
+    ]),
+  ],
+  // The first run compiles React Native.
+  testTimeout: 240_000,
+};

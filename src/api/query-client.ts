@@ -1,0 +1,64 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+import type { Topic } from './schema';
+
+/** The first item of every query key. */
+export type Resource =
+  | 'account'
+  | 'admin'
+  | 'approvals'
+  | 'checkout'
+  | 'cities'
+  | 'colleagues'
+  | 'cost-centres'
+  | 'home'
+  | 'notifications'
+  | 'offers'
+  | 'orders'
+  | 'points'
+  | 'policy'
+  | 'quotes'
+  | 'traveller-details'
+  | 'trips';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryKey: readonly [Resource, ...unknown[]];
+    /** `invalidates` lists what to refetch once the mutation has settled, whatever its result. */
+    mutationMeta: { invalidates: readonly Resource[] };
+  }
+}
+
+/** What a server event, or a mutation of the same kind, makes stale. */
+export const RESOURCES_BY_TOPIC: Record<Topic, readonly Resource[]> = {
+  approvals: ['approvals', 'home', 'orders', 'trips'],
+  notifications: ['notifications', 'home', 'admin'],
+  orders: ['orders', 'trips', 'home', 'points', 'account'],
+  policy: ['policy', 'offers', 'checkout'],
+  profile: ['account', 'approvals', 'home', 'offers', 'checkout'],
+  trips: ['trips', 'home', 'offers', 'checkout'],
+};
+
+/** Orders and trips, Home's selection of them, and the account that they belong to. */
+export const OFFLINE_RESOURCES: readonly Resource[] = ['orders', 'trips', 'home', 'account'];
+
+export function invalidateResources(queryClient: QueryClient, resources: readonly Resource[]): void {
+  void queryClient.invalidateQueries({ predicate: (query) => resources.includes(query.queryKey[0]) });
+}
+
+export function createQueryClient(): QueryClient {
+  const queryClient: QueryClient = new QueryClient({
+    mutationCache: new MutationCache({
+      onSettled: (_data, _error, _variables, _result, mutation) =>
+        invalidateResources(queryClient, mutation.meta?.invalidates ?? []),
+    }),
+    defaultOptions: {
+      // The user decides when to retry.
+      queries: { retry: false },
+      // The default network mode would queue a mutation while offline and send it later.
+      mutations: { retry: false, networkMode: 'always', gcTime: 0 },
+    },
+  });
+  for (const resource of OFFLINE_RESOURCES) queryClient.setQueryDefaults([resource], { gcTime: Infinity });
+  return queryClient;
+}

@@ -1,0 +1,43 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useDevice } from '@/device/device';
+import { type Session, useSessionStore } from '@/features/auth/session';
+
+import { createPersistOptions } from './offline-cache';
+import { createQueryClient } from './query-client';
+
+/** Holds one session's server data. Give it a `key` that changes with `session`. */
+export function QueryProvider({
+  session,
+  children,
+}: PropsWithChildren<{ session: Session | null }>): ReactNode {
+  const device = useDevice();
+  const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() =>
+    createPersistOptions(
+      session?.email,
+      () => session !== null && useSessionStore.getState().session === session,
+    ),
+  );
+
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+  useEffect(
+    () => onlineManager.setEventListener((setOnline) => device.subscribeToNetwork(setOnline)),
+    [device],
+  );
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

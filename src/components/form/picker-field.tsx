@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { useTranslation } from '@/locales/use-translation';
+import { mergeClasses } from '@/theme/merge-classes';
+
+import { Icon, type IconName } from '../icon';
+import { Text } from '../text';
+import { Touchable } from '../touchable';
+import { Field, FieldError, type FieldProps, getOutlineClasses } from './field';
+
+export interface PickerFieldProps extends FieldProps {
+  /** The chosen value, as text. */
+  text: string | undefined;
+  placeholder?: string;
+  icon?: IconName;
+  /** `search` is the look of a search card: an icon, and the label inside the box. */
+  variant?: 'form' | 'search';
+  /** Shown at the right of a `search` field. */
+  trailing?: ReactNode;
+  onPress(): void;
+}
+
+/** A field that opens a picker. */
+export function PickerField({
+  text,
+  placeholder,
+  icon,
+  variant,
+  trailing,
+  onPress,
+  ...field
+}: PickerFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const shownText = text || placeholder || t('common.choose');
+  const controlProps = {
+    'aria-label': `${field.label}: ${shownText}`,
+    onPress: () => {
+      Keyboard.dismiss();
+      onPress();
+    },
+  };
+
+  if (variant === 'search') {
+    return (
+      <View className={mergeClasses('gap-1.5', field.className)}>
+        <Touchable
+          {...controlProps}
+          className={mergeClasses(
+            getOutlineClasses(field),
+            'min-h-[60px] gap-3 py-2',
+            !field.error && 'border-border',
+          )}
+        >
+          {icon && <Icon name={icon} color="primary" />}
+          <View className="flex-1">
+            <Text className="text-caption text-muted">{field.label}</Text>
+            <Text className={mergeClasses('font-medium text-row', !text && 'text-muted')}>{shownText}</Text>
+          </View>
+          {trailing}
+        </Touchable>
+        <FieldError error={field.error} />
+      </View>
+    );
+  }
+  return (
+    <Field {...field}>
+      <Touchable {...controlProps} className={getOutlineClasses(field)}>
+        <Text className={mergeClasses('flex-1 py-3 text-button', !text && 'text-muted')}>{shownText}</Text>
+        <Icon name={icon ?? 'expand-more'} />
+      </Touchable>
+    </Field>
+  );
+}

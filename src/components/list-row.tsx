@@ -1,0 +1,67 @@
+import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '@/theme/tones';
+
+import { Card, Divider } from './card';
+import { Icon, type IconName, IconSquare } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Takes the place of the icon. */
+  leading?: ReactNode;
+  value?: string;
+  trailing?: ReactNode;
+  /** Adds a chevron. */
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  onPress,
+}: ListRowProps): ReactNode {
+  const classes = 'min-h-[60px] flex-row items-center gap-3 px-4 py-2.5';
+  const content = (
+    <>
+      {icon ? <IconSquare name={icon} tone={tone} /> : leading}
+      <View className="flex-1 gap-0.5">
+        <Text className="font-medium text-row">{title}</Text>
+        {subtitle ? <Text className="text-caption text-muted">{subtitle}</Text> : null}
+      </View>
+      {value ? <Text className="max-w-[45%] text-right text-muted">{value}</Text> : null}
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View className={classes}>{content}</View>;
+  return (
+    <Touchable onPress={() => onPress()} className={classes}>
+      {content}
+      <Icon name="chevron-right" />
+    </Touchable>
+  );
+}
+
+/** A card of rows, with dividers between them. */
+export function RowGroup({ children }: PropsWithChildren): ReactNode {
+  return (
+    <Card className="gap-0 p-0">
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Divider className="ml-4" />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { mergeClasses } from '@/theme/merge-classes';
+import { type Tone, TONES } from '@/theme/tones';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface PillProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+/** A status or a tag. Put it in a row, so that it does not stretch. */
+export function Pill({ label, tone = 'muted', icon }: PillProps): ReactNode {
+  return (
+    <View className={mergeClasses('flex-row items-center gap-1 rounded-tag px-2 py-1', TONES[tone].tint)}>
+      {icon && <Icon name={icon} size={14} color={TONES[tone].color} />}
+      <Text className={mergeClasses('shrink font-bold text-caption', TONES[tone].text)}>{label}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OfflineBanner, type OfflineBannerProps } from './offline-banner';
+
+interface ScreenProps extends PropsWithChildren, OfflineBannerProps {
+  header: ReactNode;
+}
+
+/** The frame of every screen. `children` are a `ScrollContent` or a list, then optionally a `BottomBar`. */
+export function Screen({ header, children, ...bannerProps }: ScreenProps): ReactNode {
+  return (
+    <View className="flex-1 bg-background">
+      {header}
+      <OfflineBanner {...bannerProps} />
+      {/* Android needs the padding too: an edge-to-edge window is not resized for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Holds a screen's main action, above the keyboard and the home indicator. */
+export function BottomBar({ children }: PropsWithChildren): ReactNode {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, 12);
+  return (
+    <View className="gap-3 border-t border-border bg-surface px-4 pt-3" style={{ paddingBottom }}>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { type ComponentType, createContext, use } from 'react';
+
+import type { Coordinates } from '@/api/schema';
+
+export type Unsubscribe = () => void;
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** Dates are calendar dates in the form YYYY-MM-DD. The picker is open while it is mounted. */
+export interface DatePickerProps {
+  title: string;
+  value: string;
+  minDate?: string;
+  maxDate?: string;
+  onSelect(date: string): void;
+  onClose(): void;
+}
+
+export interface MapMarker {
+  id: string;
+  coordinates: Coordinates;
+  label: string;
+  accessibilityLabel: string;
+  isSelected?: boolean;
+}
+
+/** The map fills its parent and frames all markers. */
+export interface MapProps {
+  markers: MapMarker[];
+  isInMainland: boolean;
+  onSelectMarker?(id: string): void;
+  /** Called if the map does not load, as on an Android phone without Google Play services. */
+  onUnavailable(): void;
+}
+
+/** The phone's features. An entry point passes them to `App`. */
+export interface Device {
+  secureStorage: SecureStorage;
+  DatePicker: ComponentType<DatePickerProps>;
+  /** Null if the build has no map. */
+  Map: ComponentType<MapProps> | null;
+  /** Reports the current state, then each change. */
+  subscribeToNetwork(listener: (isOnline: boolean) => void): Unsubscribe;
+  /** Reports the path of the link that opened the app, then of each later link. */
+  subscribeToLinks(listener: (path: string) => void): Unsubscribe;
+  shareText(text: string): Promise<void>;
+}
+
+export const DeviceContext = createContext<Device | null>(null);
+
+export function useDevice(): Device {
+  const device = use(DeviceContext);
+  if (!device) throw new Error('useDevice requires a DeviceContext provider');
+  return device;
+}

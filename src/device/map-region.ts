@@ -1,0 +1,26 @@
+import type { Coordinates } from '@/api/schema';
+
+const MIN_SPAN_DEGREES = 0.02;
+const MARGIN_FACTOR = 1.5;
+
+export interface Region extends Coordinates {
+  latitudeDelta: number;
+  longitudeDelta: number;
+}
+
+function getExtent(values: number[]): { centre: number; span: number } {
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  return { centre: (min + max) / 2, span: Math.max(MIN_SPAN_DEGREES, (max - min) * MARGIN_FACTOR) };
+}
+
+/** Returns a region that frames `points`, which must not be empty. */
+export function getRegion(points: Coordinates[]): Region {
+  const latitudes = getExtent(points.map((point) => point.latitude));
+  const longitudes = getExtent(points.map((point) => point.longitude));
+  return {
+    latitude: latitudes.centre,
+    longitude: longitudes.centre,
+    latitudeDelta: latitudes.span,
+    longitudeDelta: longitudes.span,
+  };
+}

@@ -1,0 +1,67 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HeaderBand } from '@/components/header';
+import { Icon } from '@/components/icon';
+import { Logo } from '@/components/logo';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { LANGUAGE_NAMES, setLanguage } from '@/locales/language';
+import { useTranslation } from '@/locales/use-translation';
+
+function LanguageToggle(): ReactNode {
+  const otherLanguage = useTranslation().language === 'en' ? 'zh' : 'en';
+  return (
+    <Touchable
+      onPress={() => setLanguage(otherLanguage)}
+      className="min-h-11 flex-row items-center gap-1.5 self-end"
+    >
+      <Icon name="translate" size={18} color="on-header" />
+      <Text className="font-medium text-on-header">{LANGUAGE_NAMES[otherLanguage]}</Text>
+    </Touchable>
+  );
+}
+
+/** The brand band above a rounded panel. */
+export function AuthLayout({
+  title,
+  hint,
+  children,
+}: PropsWithChildren<{ title?: string; hint?: string }>): ReactNode {
+  const { t } = useTranslation();
+  const paddingBottom = useSafeAreaInsets().bottom + 16;
+  return (
+    <View className="flex-1 bg-surface">
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <HeaderBand className="px-6 pb-14 pt-0">
+          <LanguageToggle />
+          <View className="flex-row items-center gap-4">
+            <View className="rounded-raised bg-on-header/10 p-1">
+              <Logo size={56} />
+            </View>
+            <View className="flex-1">
+              <Text className="font-bold text-hero text-on-header">Farelane</Text>
+              <Text className="text-on-header/75">{t('auth.tagline')}</Text>
+            </View>
+          </View>
+        </HeaderBand>
+        <View className="-mt-6 flex-1 overflow-hidden rounded-t-sheet bg-surface">
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom }}>
+            <View className="gap-5 px-6 pt-7">
+              {title ? (
+                <View className="gap-1.5">
+                  <Text role="heading" className="font-bold text-display">
+                    {title}
+                  </Text>
+                  <Text className="text-row text-muted">{hint}</Text>
+                </View>
+              ) : null}
+              {children}
+            </View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

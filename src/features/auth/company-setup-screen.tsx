@@ -1,0 +1,76 @@
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import type { JoinForm, NewCompanyForm } from '@/api/schema';
+import { ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { getFormError, showFieldErrors } from '@/components/form/field-errors';
+import { FormTextField } from '@/components/form/form-text-field';
+import { SegmentedControl } from '@/components/segmented-control';
+import { useTranslation } from '@/locales/use-translation';
+
+import { AuthLayout } from './auth-layout';
+import { useCreateCompany, useJoinCompany } from './queries';
+import { SignOutLink } from './sign-out-link';
+
+/** A new address either joins a company or creates one. */
+export function CompanySetupScreen({ email }: { email: string }): ReactNode {
+  const { t } = useTranslation();
+  const [isJoining, setIsJoining] = useState(true);
+  const { control, handleSubmit, setError } = useForm<JoinForm & NewCompanyForm>({
+    defaultValues: { name: '', invite_code: '', company_name: '' },
+  });
+  const joinCompany = useJoinCompany();
+  const createCompany = useCreateCompany();
+  const mutation = isJoining ? joinCompany : createCompany;
+  const submit = handleSubmit((values) =>
+    mutation.mutate(values, { onError: (error) => showFieldErrors(error, setError) }),
+  );
+
+  return (
+    <AuthLayout title={t('auth.setup.title')} hint={t('auth.setup.hint', { email })}>
+      <SegmentedControl
+        options={[
+          { value: true, label: t('auth.setup.join') },
+          { value: false, label: t('auth.setup.create') },
+        ]}
+        value={isJoining}
+        onChange={setIsJoining}
+      />
+      <FormTextField
+        control={control}
+        name="name"
+        isRequired
+        label={t('auth.setup.name')}
+        autoComplete="name"
+      />
+      {isJoining && (
+        <FormTextField
+          control={control}
+          name="invite_code"
+          isRequired
+          label={t('auth.setup.inviteCode')}
+          hint={t('auth.setup.inviteCodeHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
+      {!isJoining && (
+        <FormTextField
+          control={control}
+          name="company_name"
+          isRequired
+          label={t('auth.setup.companyName')}
+          hint={t('auth.setup.companyNameHint')}
+        />
+      )}
+      <ErrorBanner error={getFormError(mutation.error)} onRetry={submit} />
+      <Button
+        title={t(isJoining ? 'auth.setup.submitJoin' : 'auth.setup.submitCreate')}
+        isLoading={mutation.isPending}
+        onPress={submit}
+      />
+      <SignOutLink />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/states';
+import { useTranslation } from '@/locales/use-translation';
+
+import { AuthLayout } from './auth-layout';
+import { useAccount, useWithdrawJoinRequest } from './queries';
+import { SignOutLink } from './sign-out-link';
+
+export function JoinPendingScreen({ email, companyName }: { email: string; companyName: string }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const withdrawRequest = useWithdrawJoinRequest();
+  return (
+    <AuthLayout>
+      <EmptyState
+        icon="hourglass-top"
+        title={t('auth.waiting.title', { company: companyName })}
+        message={t('auth.waiting.hint', { email })}
+      />
+      <ErrorBanner error={withdrawRequest.error ?? account.error} />
+      <Button title={t('auth.waiting.refresh')} isLoading={account.isFetching} onPress={account.refetch} />
+      <View>
+        <Button
+          variant="link"
+          title={t('auth.waiting.withdraw')}
+          isLoading={withdrawRequest.isPending}
+          onPress={withdrawRequest.mutate}
+        />
+        <SignOutLink />
+      </View>
+    </AuthLayout>
+  );
+}

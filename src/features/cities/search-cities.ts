@@ -1,0 +1,36 @@
+import type { City } from '@/api/schema';
+
+/** Ignores case, width, accents, spaces and punctuation, so that "xian" matches "Xi'an". */
+function normalizeTerm(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\s'’.-]/g, '');
+}
+
+/** Lower is better. Infinity is no match. */
+function rankCity(city: City, term: string): number {
+  const names = [city.name.en, city.name.zh, `${city.name.zh}市`, city.pinyin].map(normalizeTerm);
+  const initials = city.pinyin.replace(/\B\w|\s/g, '');
+  const places = [...city.airports, ...city.stations]
+    .flatMap(({ name }) => [name.en, name.zh])
+    .map(normalizeTerm);
+  const matches = [
+    names.includes(term),
+    city.airports.some((airport) => airport.id.toLowerCase() === term),
+    initials === term || names.some((name) => name.startsWith(term)),
+    places.some((name) => name.startsWith(term)),
+    names.some((name) => name.includes(term)),
+  ];
+  return matches.includes(true) ? matches.indexOf(true) : Infinity;
+}
+
+/** Matches Chinese, English, pinyin, pinyin initials, airport codes, and airport and station names. */
+export function searchCities(cities: City[], text: string): City[] {
+  const term = normalizeTerm(text);
+  return cities
+    .map((city) => ({ city, rank: rankCity(city, term) }))
+    .filter(({ rank }) => rank !== Infinity)
+    .sort((a, b) => a.rank - b.rank || Number(b.city.is_popular) - Number(a.city.is_popular))
+    .map(({ city }) => city);
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import type { FieldProps } from '@/components/form/field';
+import { SelectField } from '@/components/form/select-field';
+import { useTranslation } from '@/locales/use-translation';
+
+import { useCostCentres } from './queries';
+
+interface CostCentreFieldProps extends FieldProps {
+  value: string | null;
+  onChange(costCentreId: string | null): void;
+}
+
+export function CostCentreField({ error, ...props }: CostCentreFieldProps): ReactNode {
+  const { t, getErrorMessage } = useTranslation();
+  const query = useCostCentres();
+  const options = (query.data ?? [])
+    .filter((costCentre) => costCentre.is_active || costCentre.id === props.value)
+    .map(({ id, name, code }) => ({ value: id, label: name, description: code }));
+  return (
+    <SelectField<string | null>
+      options={[{ value: null, label: t('common.none') }, ...options]}
+      error={query.error ? getErrorMessage(query.error) : error}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card, Divider } from '@/components/card';
+import { FactRow } from '@/components/detail-row';
+import { IconSquare } from '@/components/icon';
+import { Text } from '@/components/text';
+import { FlightLeg } from '@/features/flights/flight-leg';
+import { getLocalDate } from '@/lib/dates';
+import { useTranslation } from '@/locales/use-translation';
+
+import { summarizeDetails } from './describe-details';
+import { type Details, TRAVEL_ICONS } from './travel-types';
+
+/** The icon, title and subtitle of what is booked. `trailing` goes at the right. */
+export function DetailsHeading({ details, trailing }: { details: Details; trailing?: ReactNode }): ReactNode {
+  const { title, subtitle } = summarizeDetails(useTranslation(), details);
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconSquare name={TRAVEL_ICONS[details.type]} size="card" />
+      <View className="flex-1 gap-0.5">
+        <Text className="font-bold text-button">{title}</Text>
+        <Text className="text-caption text-muted">{subtitle}</Text>
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+function DetailsBody({ details }: { details: Details }): ReactNode {
+  const translator = useTranslation();
+  const { t, formatDateWithWeekday } = translator;
+  if (details.type !== 'flight') return <FactRow facts={summarizeDetails(translator, details).facts} />;
+  return (
+    <>
+      <Text className="font-medium text-muted">
+        {formatDateWithWeekday(getLocalDate(details.departure.local_time))} ·{' '}
+        {t(`travel.cabins.${details.cabin}`)}
+      </Text>
+      <FlightLeg flight={details} />
+    </>
+  );
+}
+
+interface DetailsCardProps extends PropsWithChildren {
+  details: Details;
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+/** What is booked, as a ticket: on checkout, an order, an approval and Home. `children` follow it. */
+export function DetailsCard({ details, trailing, onPress, children }: DetailsCardProps): ReactNode {
+  return (
+    <Card onPress={onPress}>
+      <DetailsHeading details={details} trailing={trailing} />
+      <Divider className="-mx-4" />
+      <DetailsBody details={details} />
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { OrderView } from '@/api/schema';
+import { Card, Divider } from '@/components/card';
+import { FactRow } from '@/components/detail-row';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { summarizeDetails } from '@/features/offers/describe-details';
+import { DetailsHeading } from '@/features/offers/details-card';
+import { formatMoney } from '@/lib/money';
+import { type TranslationKey, useTranslation } from '@/locales/use-translation';
+import { mergeClasses } from '@/theme/merge-classes';
+
+import { OrderStatusPill } from './order-status';
+
+function getAmountCaption(order: OrderView): TranslationKey {
+  if (order.confirmed_at) return 'common.paidByCompany';
+  const hasEnded = order.status === 'cancelled' || order.status === 'failed';
+  return hasEnded ? 'travel.facts.notCharged' : 'travel.facts.notChargedYet';
+}
+
+export function OrderCard({ order }: { order: OrderView }): ReactNode {
+  const translator = useTranslation();
+  const navigation = useNavigation();
+  const { details } = order.offer;
+  return (
+    <Card onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}>
+      <DetailsHeading details={details} trailing={<OrderStatusPill status={order.status} />} />
+      <FactRow facts={summarizeDetails(translator, details).facts} />
+      <Divider className="-mx-4" />
+      <View className="flex-row items-center gap-2">
+        <Text
+          isTabular
+          className={mergeClasses(
+            'font-bold text-header',
+            order.confirmed_at ? 'text-primary' : 'text-muted',
+          )}
+        >
+          {formatMoney(order.confirmed_at ? order.net_cost_fen : order.price_fen)}
+        </Text>
+        <Text className="flex-1 text-caption text-muted">{translator.t(getAmountCaption(order))}</Text>
+        <Text className="text-caption text-muted">{order.reference}</Text>
+        <Icon name="chevron-right" />
+      </View>
+    </Card>
+  );
+}

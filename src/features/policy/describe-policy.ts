@@ -1,0 +1,42 @@
+import type { PolicyLimit, PriceUnit, Verdict } from '@/api/schema';
+import { formatMoney } from '@/lib/money';
+import type { Translator } from '@/locales/use-translation';
+
+export type Violation = Verdict['violations'][number];
+
+export function formatUnitPrice({ t }: Translator, amountFen: number, unit: PriceUnit): string {
+  return t(`travel.unitPrice.${unit}`, { price: formatMoney(amountFen) });
+}
+
+/** "Your limit: ¥2,000, Economy". */
+export function describeLimit(translator: Translator, limit: PolicyLimit): string {
+  const { t, formatList } = translator;
+  const parts = [formatUnitPrice(translator, limit.max_unit_price_fen, limit.unit)];
+  if (limit.max_cabin) parts.push(t(`travel.cabins.${limit.max_cabin}`));
+  return t('travel.limit', { limit: formatList(parts) });
+}
+
+export function describeViolation(
+  translator: Translator,
+  violation: Violation,
+): { title: string; comparison: string } {
+  const { t } = translator;
+  switch (violation.kind) {
+    case 'price':
+      return {
+        title: t('travel.violations.price', { excess: formatMoney(violation.total_excess_fen) }),
+        comparison: t('travel.violations.comparison', {
+          actual: formatUnitPrice(translator, violation.actual_fen, violation.unit),
+          limit: formatUnitPrice(translator, violation.limit_fen, violation.unit),
+        }),
+      };
+    case 'cabin':
+      return {
+        title: t('travel.violations.cabin'),
+        comparison: t('travel.violations.comparison', {
+          actual: t(`travel.cabins.${violation.actual}`),
+          limit: t(`travel.cabins.${violation.limit}`),
+        }),
+      };
+  }
+}

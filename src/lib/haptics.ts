@@ -1,0 +1,9 @@
+import * as Haptics from 'expo-haptics';
+
+export function playSelectionHaptic(): void {
+  void Haptics.selectionAsync();
+}
+
+export function playSuccessHaptic(): void {
+  void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+}

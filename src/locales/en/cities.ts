@@ -1,0 +1,10 @@
+export const cities = {
+  choose: 'Choose a city',
+  search: 'City, pinyin or airport code',
+  recent: 'Recent',
+  popularMainland: 'Popular in mainland China',
+  popularOutside: 'Popular outside the mainland',
+  all: 'All cities',
+  empty: 'No city matches',
+  emptyHint: 'Try its Chinese or English name, its pinyin or an airport code.',
+};

@@ -1,0 +1,15 @@
+export { admin } from './admin';
+export { approvals } from './approvals';
+export { auth } from './auth';
+export { checkout } from './checkout';
+export { cities } from './cities';
+export { common } from './common';
+export { flights } from './flights';
+export { home } from './home';
+export { hotels } from './hotels';
+export { notifications } from './notifications';
+export { orders } from './orders';
+export { points } from './points';
+export { profile } from './profile';
+export { travel } from './travel';
+export { trips } from './trips';

@@ -1,0 +1,4 @@
+import type { checkout as en } from '../en/checkout';
+import type { Translation } from '../translation';
+
+export const checkout: Translation<typeof en> = {};

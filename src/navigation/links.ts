@@ -1,0 +1,35 @@
+import { getStateFromPath, type LinkingOptions, StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+
+import type { MainParamList } from './routes';
+
+const LINK_CONFIG: LinkingOptions<MainParamList>['config'] = {
+  screens: {
+    OrderDetail: 'orders/:orderId',
+    TripDetail: 'trips/:tripId',
+    ApprovalDetail: 'approvals/:approvalId',
+    Employees: 'admin/employees',
+  },
+};
+
+const useLinkStore = create<{ pendingPath: string | null }>(() => ({ pendingPath: null }));
+
+/** Opens the screen of a deep link or notification. While the user is signed out, the link waits. */
+export function openLink(path: string): void {
+  useLinkStore.setState({ pendingPath: path });
+}
+
+/** Call from a screen of the main stack. */
+export function usePendingLink(): void {
+  const navigation = useNavigation();
+  const pendingPath = useLinkStore((state) => state.pendingPath);
+  useEffect(() => {
+    if (pendingPath === null) return;
+    useLinkStore.setState({ pendingPath: null });
+    const route = getStateFromPath(pendingPath, LINK_CONFIG)?.routes[0];
+    if (route && navigation.getState()?.routeNames.some((name) => name === route.name)) {
+      navigation.dispatch(StackActions.push(route.name, route.params));
+    }
+  }, [navigation, pendingPath]);
+}

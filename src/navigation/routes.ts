@@ -1,0 +1,91 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Cabin, DocumentType, TripForm } from '@/api/schema';
+
+export type SignInParamList = {
+  Email: undefined;
+  Code: { email: string };
+};
+
+export type TabParamList = {
+  Home: undefined;
+  Trips: undefined;
+  Orders: undefined;
+  Profile: undefined;
+};
+
+/** With `changeOrderId`, choosing an offer quotes a change of that order instead of a new order. */
+export interface BookingPurpose {
+  changeOrderId?: string;
+}
+
+export interface FlightQuery {
+  origin_city_id: string;
+  destination_city_id: string;
+  departure_date: string;
+  cabin: Cabin;
+}
+
+export interface HotelQuery {
+  city_id: string;
+  check_in_date: string;
+  check_out_date: string;
+}
+
+export type TripPrefill = Partial<
+  Pick<TripForm, 'origin_city_id' | 'destination_city_ids' | 'start_date' | 'end_date'>
+>;
+
+export type MemberParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  FlightSearch: { prefill?: Partial<FlightQuery> } | undefined;
+  FlightResults: BookingPurpose & { query: FlightQuery };
+  HotelSearch: { prefill?: Partial<HotelQuery> } | undefined;
+  HotelResults: BookingPurpose & { query: HotelQuery; districtId?: string };
+  HotelDetail: BookingPurpose & { query: HotelQuery; hotelId: string };
+
+  Checkout: { offerId: string };
+  OrderConfirmation: { orderId: string };
+  OrderDetail: { orderId: string };
+  OrderChange: { orderId: string; offerId: string };
+
+  TripForm: { tripId?: string; prefill?: TripPrefill } | undefined;
+  TripDetail: { tripId: string };
+
+  Approvals: undefined;
+  ApprovalDetail: { approvalId: string };
+  Notifications: undefined;
+  Points: undefined;
+
+  TravellerDetails: undefined;
+  DocumentForm: { type?: DocumentType } | undefined;
+  TravelPolicy: undefined;
+};
+
+export type AdminParamList = {
+  AdminConsole: undefined;
+  PolicyEditor: undefined;
+  CompanySettings: undefined;
+  Employees: undefined;
+  EmployeeEditor: { employeeId: string };
+  CostCentres: undefined;
+  Agreements: undefined;
+  AgreementEditor: { agreementId?: string } | undefined;
+};
+
+export type MainParamList = MemberParamList & AdminParamList;
+
+export type SignInScreenProps<Name extends keyof SignInParamList> = NativeStackScreenProps<
+  SignInParamList,
+  Name
+>;
+export type ScreenProps<Name extends keyof MainParamList> = NativeStackScreenProps<MainParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends MainParamList {}
+  }
+}

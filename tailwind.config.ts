@@ -1,0 +1,38 @@
+import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
+
+import { COLORS, type Colors, FONT_FAMILIES, FONT_SIZES, RADII } from './src/theme/tokens';
+
+function convertToChannels(hexColor: string): string {
+  return [1, 3, 5].map((index) => parseInt(hexColor.slice(index, index + 2), 16)).join(' ');
+}
+
+function createVariables(colors: Colors): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [`--${name}`, convertToChannels(color)]),
+  );
+}
+
+const colors = Object.keys(COLORS.light).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]);
+
+export default {
+  content: ['./src/**/*.{ts,tsx}', './dev/**/*.tsx'],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset has no ES module typings.
+  presets: [require('nativewind/preset')],
+  theme: {
+    colors: { transparent: 'transparent', ...Object.fromEntries(colors) },
+    fontSize: FONT_SIZES,
+    // Each weight is its own font file, so `font-bold` selects a family.
+    fontWeight: {},
+    fontFamily: FONT_FAMILIES,
+    extend: { borderRadius: RADII },
+  },
+  plugins: [
+    plugin(({ addBase }) => {
+      addBase({
+        ':root': createVariables(COLORS.light),
+        '@media (prefers-color-scheme: dark)': { ':root': createVariables(COLORS.dark) },
+      });
+    }),
+  ],
+} satisfies Config;

@@ -1,0 +1,57 @@
+/** React Native's native networking module on node:http, so that its own XMLHttpRequest makes real requests. */
+import { EventEmitter } from 'node:events';
+import http from 'node:http';
+
+const emitter = new EventEmitter().setMaxListeners(0);
+const cancelById = new Map();
+let lastRequestId = 0;
+
+/** Requests that match `isResponseLost` reach the server, and then time out on the phone. */
+export const faults = { isResponseLost: (_method, _url) => false };
+
+function abortRequest(requestId) {
+  cancelById.get(requestId)?.();
+  cancelById.delete(requestId);
+}
+
+function sendRequest(method, _name, url, headers, body, _responseType, isIncremental, timeoutMs, onCreated) {
+  const requestId = ++lastRequestId;
+  const request = http.request(url, { method, headers, agent: false });
+  const timer = timeoutMs ? setTimeout(() => complete('The request timed out.', true), timeoutMs) : undefined;
+  cancelById.set(requestId, () => {
+    clearTimeout(timer);
+    request.destroy();
+  });
+
+  function complete(errorMessage, isTimeout = false) {
+    if (!cancelById.has(requestId)) return;
+    abortRequest(requestId);
+    emitter.emit('didCompleteNetworkResponse', [requestId, errorMessage, isTimeout]);
+  }
+
+  request.on('error', (error) => complete(error.message));
+  request.on('response', (response) => {
+    response.on('error', (error) => complete(error.message));
+    if (faults.isResponseLost(method, url)) return;
+    let text = '';
+    emitter.emit('didReceiveNetworkResponse', [requestId, response.statusCode, response.headers, url]);
+    response.setEncoding('utf8').on('data', (chunk) => {
+      text += chunk;
+      if (isIncremental)
+        emitter.emit('didReceiveNetworkIncrementalData', [requestId, chunk, text.length, -1]);
+    });
+    response.on('end', () => {
+      if (!isIncremental) emitter.emit('didReceiveNetworkData', [requestId, text]);
+      complete(null);
+    });
+  });
+  onCreated(requestId);
+  request.end(body ?? undefined);
+}
+
+function addListener(eventName, listener) {
+  emitter.on(eventName, listener);
+  return { remove: () => emitter.off(eventName, listener) };
+}
+
+export default { sendRequest, abortRequest, addListener };
