@@ -1,1 +1,11 @@
-export const home = {};
+export const home = {
+  greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  points: 'Points',
+  notifications: 'Notifications',
+  unreadNotifications: 'Notifications, %{count} unread',
+  notActivated: 'Booking opens soon',
+  approvals: 'Approvals',
+  pendingApprovals: { one: '1 request is waiting for you', other: '%{count} requests are waiting for you' },
+  nextBooking: 'Next booking',
+  upcomingTrips: 'Upcoming trips',
+};

@@ -1,4 +1,14 @@
 import type { home as en } from '../en/home';
 import type { Translation } from '../translation';
 
-export const home: Translation<typeof en> = {};
+export const home: Translation<typeof en> = {
+  greetings: { morning: '上午好', afternoon: '下午好', evening: '晚上好' },
+  points: '积分',
+  notifications: '消息通知',
+  unreadNotifications: '消息通知，%{count} 条未读',
+  notActivated: '企业账户待开通',
+  approvals: '待我审批',
+  pendingApprovals: '有 %{count} 条申请等待处理',
+  nextBooking: '即将出行',
+  upcomingTrips: '近期行程',
+};

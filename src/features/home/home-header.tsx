@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Home } from '@/api/schema';
+import { HeaderBand, HeaderButton } from '@/components/header';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { useProfile } from '@/features/auth/profile-context';
+import { type TranslationKey, useTranslation } from '@/locales/use-translation';
+
+function getGreetingKey(hour: number): TranslationKey {
+  if (hour < 5 || hour >= 18) return 'home.greetings.evening';
+  return hour < 12 ? 'home.greetings.morning' : 'home.greetings.afternoon';
+}
+
+function PointsChip({ balance }: { balance: number | undefined }): ReactNode {
+  const { t, formatNumber } = useTranslation();
+  const navigation = useNavigation();
+  const isLoaded = balance !== undefined;
+  const text = isLoaded ? formatNumber(balance) : t('home.points');
+  return (
+    <Touchable
+      aria-label={isLoaded ? t('travel.points', { count: balance, points: text }) : text}
+      onPress={() => navigation.navigate('Points')}
+      className="min-h-11 flex-row items-center gap-1.5 rounded-field bg-on-header/15 px-3"
+    >
+      <Icon name="stars" color="accent" />
+      <Text isTabular className="font-bold text-row text-on-header">
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** `home` is undefined until it has loaded. */
+export function HomeHeader({ home }: { home: Home | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name } = useProfile();
+  const unreadCount = home?.unread_notification_count ?? 0;
+  return (
+    <HeaderBand className="flex-row items-center gap-2 pt-3">
+      <View className="flex-1">
+        <Text numberOfLines={1} className="text-on-header/75">
+          {t(getGreetingKey(dayjs().hour()))}
+        </Text>
+        <Text role="heading" numberOfLines={1} className="font-bold text-figure text-on-header">
+          {name}
+        </Text>
+      </View>
+      <PointsChip balance={home?.points_balance} />
+      <HeaderButton
+        icon="notifications"
+        label={t(unreadCount > 0 ? 'home.unreadNotifications' : 'home.notifications', { count: unreadCount })}
+        badgeCount={unreadCount}
+        onPress={() => navigation.navigate('Notifications')}
+      />
+    </HeaderBand>
+  );
+}

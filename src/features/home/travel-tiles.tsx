@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { TravelType } from '@/api/schema';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { TRAVEL_ICONS } from '@/features/offers/travel-types';
+import { useTranslation } from '@/locales/use-translation';
+import type { MemberParamList } from '@/navigation/routes';
+import { RAISED_SHADOW } from '@/theme/tokens';
+
+const TILES = [
+  { type: 'flight', routeName: 'FlightSearch' },
+  { type: 'hotel', routeName: 'HotelSearch' },
+] as const satisfies { type: TravelType; routeName: keyof MemberParamList }[];
+
+/** The raised card, with the lower end of the header band behind it. */
+export function TravelTiles(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View className="-mx-4 -mt-4 px-4 pt-1">
+      <View className="absolute inset-x-0 top-0 h-14 bg-header" />
+      <View
+        className="flex-row rounded-raised border border-border bg-surface px-1.5"
+        style={{ boxShadow: RAISED_SHADOW }}
+      >
+        {TILES.map(({ type, routeName }) => (
+          <Touchable
+            key={type}
+            aria-label={t(`travel.types.${type}`)}
+            onPress={() => navigation.navigate(routeName)}
+            className="flex-1 items-center gap-2 py-4"
+          >
+            <View className="h-12 w-12 items-center justify-center rounded-button bg-primary/10">
+              <Icon name={TRAVEL_ICONS[type]} size={26} color="primary" />
+            </View>
+            <Text numberOfLines={1} maxFontSizeMultiplier={1.3} className="font-semibold">
+              {t(`travel.types.${type}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}

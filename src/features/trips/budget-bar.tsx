@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { TripView } from '@/api/schema';
+import { Text } from '@/components/text';
+import { formatMoney } from '@/lib/money';
+import { useTranslation } from '@/locales/use-translation';
+import { mergeClasses } from '@/theme/merge-classes';
+import { TONES } from '@/theme/tones';
+
+/** A trip's spend against its budget. `showsBalance` adds the remaining amount; an excess is always shown. */
+export function BudgetBar({ trip, showsBalance }: { trip: TripView; showsBalance?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { spent_fen: spentFen, budget_fen: budgetFen } = trip;
+  const isExceeded = spentFen > budgetFen;
+  const tone = TONES[isExceeded ? 'warning' : 'primary'];
+  const spentPercent = (100 * spentFen) / Math.max(budgetFen, spentFen, 1);
+  return (
+    <View accessible className="gap-2">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text isTabular className={mergeClasses('font-bold text-row', tone.text)}>
+          {t('trips.budget.spent', { amount: formatMoney(spentFen) })}
+        </Text>
+        <Text isTabular className="text-caption text-muted">
+          {t('trips.budget.total', { amount: formatMoney(budgetFen) })}
+        </Text>
+      </View>
+      <View className="h-1.5 overflow-hidden rounded-full bg-border">
+        <View
+          className={mergeClasses('h-1.5 rounded-full', tone.fill)}
+          style={{ width: `${spentPercent}%` }}
+        />
+      </View>
+      {(isExceeded || showsBalance) && (
+        <Text
+          className={mergeClasses('text-caption', isExceeded ? 'font-semibold text-warning' : 'text-muted')}
+        >
+          {t(isExceeded ? 'trips.budget.exceeded' : 'trips.budget.remaining', {
+            amount: formatMoney(Math.abs(budgetFen - spentFen)),
+          })}
+        </Text>
+      )}
+    </View>
+  );
+}

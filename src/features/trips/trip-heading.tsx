@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { TripStatus, TripView } from '@/api/schema';
+import { Pill } from '@/components/pill';
+import { Text } from '@/components/text';
+import { useTranslation } from '@/locales/use-translation';
+import type { Tone } from '@/theme/tones';
+
+const STATUS_TONES: Record<TripStatus, Tone> = {
+  draft: 'muted',
+  pending: 'warning',
+  approved: 'success',
+  rejected: 'error',
+  cancelled: 'muted',
+};
+
+/** A trip's route, purpose and status. `isTruncated` limits the route and the purpose to two lines each. */
+export function TripHeading({ trip, isTruncated }: { trip: TripView; isTruncated?: boolean }): ReactNode {
+  const { t, localize } = useTranslation();
+  const lineCount = isTruncated ? 2 : undefined;
+  return (
+    <View className="gap-0.5">
+      <View className="flex-row items-start gap-3">
+        <Text numberOfLines={lineCount} className="flex-1 font-bold text-title">
+          {[trip.origin, ...trip.destinations].map((city) => localize(city.name)).join(' → ')}
+        </Text>
+        <Pill tone={STATUS_TONES[trip.status]} label={t(`trips.statuses.${trip.status}`)} />
+      </View>
+      <Text numberOfLines={lineCount} className="text-muted">
+        {trip.purpose}
+      </Text>
+    </View>
+  );
+}
