@@ -16,7 +16,7 @@ function createVariables(colors: Colors): Record<string, string> {
 const colors = Object.keys(COLORS.light).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]);
 
 export default {
-  content: ['./src/**/*.{ts,tsx}', './dev/**/*.tsx'],
+  content: ['./src/**/*.{ts,tsx}'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset has no ES module typings.
   presets: [require('nativewind/preset')],
   theme: {

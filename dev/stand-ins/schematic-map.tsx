@@ -14,8 +14,12 @@ export function SchematicMap({ markers, onSelectMarker }: MapProps): ReactNode {
       {markers.map(({ id, coordinates, label, accessibilityLabel, isSelected }) => (
         <View
           key={id}
-          className="absolute -ml-12 -mt-4 w-24 items-center"
           style={{
+            position: 'absolute',
+            alignItems: 'center',
+            width: 96,
+            marginLeft: -48,
+            marginTop: -16,
             left: `${50 + (100 * (coordinates.longitude - region.longitude)) / region.longitudeDelta}%`,
             top: `${50 - (100 * (coordinates.latitude - region.latitude)) / region.latitudeDelta}%`,
             zIndex: isSelected ? 1 : 0,

@@ -1,6 +1,6 @@
 /** Drives the native component tree against a real server. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 
 import { App } from '@/app';
 import { CREDENTIALS_KEY } from '@/features/auth/session';
@@ -63,11 +63,19 @@ function waitForElement(description: string, queryElement: () => unknown) {
   return waitFor(() => queryElement() ?? Promise.reject(new Error(description)), { onTimeout });
 }
 
+/** While a sheet is open, the user can reach only its controls. */
+function getReachableElements() {
+  const sheet = screen.container.queryAll((element) => element.type === 'Modal').at(-1);
+  return sheet ? within(sheet) : screen;
+}
+
 /** Waits for an enabled control. A string must be its whole name. Of several, returns the first. */
 export function findControl(name: string | RegExp) {
   const options = { name: createNamePattern(name), disabled: false };
   return waitForElement(`enabled control ${name}`, () =>
-    screen.queryAllByRole(/^(button|tab|radio|checkbox)$/, options).at(0),
+    getReachableElements()
+      .queryAllByRole(/^(button|tab|radio|checkbox)$/, options)
+      .at(0),
   );
 }
 
@@ -77,7 +85,7 @@ export async function press(name: string | RegExp) {
 
 export async function typeText(label: string | RegExp, text: string) {
   await fireEvent.changeText(
-    await waitForElement(`field ${label}`, () => screen.queryByLabelText(label)),
+    await waitForElement(`field ${label}`, () => getReachableElements().queryByLabelText(label)),
     text,
   );
 }

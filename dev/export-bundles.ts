@@ -1,0 +1,30 @@
+/** Exports the iOS and Android bundles into dist/, and fails if either contains development code. */
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+
+const OUTPUT_DIRECTORY = 'dist';
+const DEVELOPMENT_SOURCE = /^\/?(dev|tests)\/|^\/?src\/.*\.test\./;
+
+// Hermes's compiler is not built for Linux on Arm.
+const hasHermesCompiler = !(process.platform === 'linux' && process.arch === 'arm64');
+execFileSync('expo', ['export', '--source-maps', ...(hasHermesCompiler ? [] : ['--no-bytecode'])], {
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  stdio: ['ignore', 'ignore', 'inherit'],
+});
+
+const mapPaths = readdirSync(OUTPUT_DIRECTORY, { recursive: true, encoding: 'utf8' })
+  .filter((path) => path.endsWith('.map'))
+  .map((path) => join(OUTPUT_DIRECTORY, path));
+if (mapPaths.length !== 2) throw new Error(`Expected 2 source maps, found ${mapPaths.length}`);
+
+for (const mapPath of mapPaths) {
+  const { sources } = JSON.parse(readFileSync(mapPath, 'utf8')) as { sources: string[] };
+  if (!sources.some((source) => /^\/?src\/app\.tsx$/.test(source))) {
+    throw new Error(`${mapPath} does not list src/app.tsx, so its paths have an unexpected format`);
+  }
+  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
+  if (developmentSources.length > 0) throw new Error(`${mapPath} contains ${developmentSources.join(', ')}`);
+  const bundlePath = mapPath.replace(/\.map$/, '');
+  console.log(`${bundlePath}: ${(statSync(bundlePath).size / 1e6).toFixed(2)} MB, no development code`);
+}
