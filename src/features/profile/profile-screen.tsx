@@ -1,5 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { CountBadge } from '@/components/count-badge';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { Screen } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { Text } from '@/components/text';
+import { useProfile } from '@/features/auth/profile-context';
+import { useAccount } from '@/features/auth/queries';
+import { useHome } from '@/features/home/queries';
+import { useWallet } from '@/features/points/queries';
+import { formatMoney } from '@/lib/money';
+import { useTranslation } from '@/locales/use-translation';
+
+import { LanguageRow } from './language-row';
+import { ProfileHeader } from './profile-header';
+import { SignOutButton } from './sign-out-button';
+
+const UNKNOWN_FIGURE = '–';
+
 export function ProfileScreen(): ReactNode {
-  return null;
+  const { t, formatNumber } = useTranslation();
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const accountQuery = useAccount();
+  const homeQuery = useHome();
+  const walletQuery = useWallet();
+  const isAdmin = profile.role === 'admin';
+  const canApprove = isAdmin || profile.role === 'approver';
+  const approvalCount = homeQuery.data?.pending_approval_count;
+  const unreadCount = homeQuery.data?.unread_notification_count;
+  const inboxCount = canApprove ? approvalCount : unreadCount;
+  const figures = [
+    { label: t('profile.figures.points'), value: formatNumber(profile.points_balance) },
+    {
+      label: t('profile.figures.worth'),
+      value: walletQuery.data ? formatMoney(walletQuery.data.value_fen) : UNKNOWN_FIGURE,
+    },
+    {
+      label: t(canApprove ? 'profile.figures.toApprove' : 'profile.figures.unread'),
+      value: inboxCount === undefined ? UNKNOWN_FIGURE : formatNumber(inboxCount),
+    },
+  ];
+
+  return (
+    <Screen header={<ProfileHeader figures={figures} />} cachedAt={accountQuery.dataUpdatedAt}>
+      <ScrollContent
+        onRefresh={() => Promise.all([accountQuery.refetch(), homeQuery.refetch(), walletQuery.refetch()])}
+      >
+        {canApprove && (
+          <RowGroup>
+            <ListRow
+              icon="fact-check"
+              title={t('profile.approvals')}
+              trailing={<CountBadge count={approvalCount ?? 0} />}
+              onPress={() => navigation.navigate('Approvals')}
+            />
+            {isAdmin && (
+              <ListRow
+                icon="admin-panel-settings"
+                title={t('admin.console.title')}
+                onPress={() => navigation.navigate('AdminConsole')}
+              />
+            )}
+          </RowGroup>
+        )}
+        <RowGroup>
+          <ListRow
+            icon="stars"
+            tone="accent"
+            title={t('points.title')}
+            onPress={() => navigation.navigate('Points')}
+          />
+          <ListRow
+            icon="badge"
+            title={t('profile.details.title')}
+            onPress={() => navigation.navigate('TravellerDetails')}
+          />
+          <ListRow
+            icon="policy"
+            title={t('profile.policy.title')}
+            onPress={() => navigation.navigate('TravelPolicy')}
+          />
+        </RowGroup>
+        <RowGroup>
+          <ListRow
+            icon="notifications"
+            title={t('profile.notifications')}
+            trailing={<CountBadge count={unreadCount ?? 0} />}
+            onPress={() => navigation.navigate('Notifications')}
+          />
+          <LanguageRow />
+        </RowGroup>
+        <SignOutButton />
+        <Text className="text-center text-caption text-muted">
+          {t('profile.signedInAs', { email: profile.email })}
+        </Text>
+      </ScrollContent>
+    </Screen>
+  );
 }
