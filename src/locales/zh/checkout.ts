@@ -1,4 +1,71 @@
 import type { checkout as en } from '../en/checkout';
 import type { Translation } from '../translation';
 
-export const checkout: Translation<typeof en> = {};
+export const checkout: Translation<typeof en> = {
+  title: '确认订单',
+  book: '提交订单',
+  requestApproval: '申请审批',
+  free: '免费',
+  passenger: { title: '乘机人', guest: '入住人', edit: '修改乘机人信息', mobile: '手机号' },
+  billing: { trip: '出差申请', noTrip: '未关联', costCentre: '成本中心' },
+  inclusions: {
+    cabinBag: '手提行李',
+    checkedBag: '托运行李',
+    weight: '%{weight} 公斤',
+    meal: '餐食',
+    bed: '床型',
+    roomSize: '面积',
+    area: '%{area} m²',
+    breakfast: '早餐',
+    included: '含',
+    notIncluded: '不含',
+  },
+  price: {
+    title: '费用明细',
+    total: '合计',
+    points: '积分抵扣',
+    components: {
+      base_fare: '票价',
+      airport_fee: '机建费',
+      fuel_surcharge: '燃油附加费',
+      room_rate: '房费',
+      taxes: '税费',
+    },
+  },
+  points: { spend: '使用 %{points} 积分', description: '可抵 %{amount}，当前余额 %{balance} 积分。' },
+  refundRules: {
+    title: '退订规则',
+    until: '%{time} 前',
+    after: '此后',
+    noRefund: '不可退',
+    notRefundable: '该预订不可退。',
+    localTime: '以上均为当地时间。',
+  },
+  reason: {
+    title: '超标审批',
+    approvers: '将提交给 %{names}，审批通过后才会预订。',
+    label: '超标原因',
+    placeholder: '请说明为什么选择该方案',
+    submit: '提交审批',
+    suggestions: {
+      schedule: '配合会议安排',
+      soldOut: '差标内已售罄',
+      client: '陪同客户出行',
+      shortNotice: '临时紧急出差',
+    },
+  },
+  requote: {
+    changedTitle: '价格有变动',
+    unchangedTitle: '价格未变',
+    message: '原报价已过期，已为你重新询价，目前尚未预订。',
+    previous: '原价',
+    current: '现价',
+  },
+  confirmation: {
+    reference: '订单号',
+    viewOrder: '查看订单',
+    booked: { title: '预订成功', message: '本单由企业支付，无需垫付报销。' },
+    pending: { title: '已提交审批', message: '审批通过后将自动预订并通知你。' },
+    pointsEarned: '本单获得 %{points} 积分',
+  },
+};
