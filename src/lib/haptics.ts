@@ -7,3 +7,7 @@ export function playSelectionHaptic(): void {
 export function playSuccessHaptic(): void {
   void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
 }
+
+export function playErrorHaptic(): void {
+  void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
+}
