@@ -1,5 +1,127 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
 
-export function OrderConfirmationScreen(): ReactNode {
-  return null;
+import type { OrderDetail } from '@/api/schema';
+import { Button } from '@/components/button';
+import { Card, Divider } from '@/components/card';
+import { DetailRow, FactRow } from '@/components/detail-row';
+import { Header } from '@/components/header';
+import { Pill } from '@/components/pill';
+import { QueryContent } from '@/components/query-content';
+import { BottomBar, Screen } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { Text } from '@/components/text';
+import { ApprovalBanner } from '@/features/approvals/approval-banner';
+import { summarizeDetails } from '@/features/offers/describe-details';
+import { DetailsHeading } from '@/features/offers/details-card';
+import { describeOrderStatus } from '@/features/orders/describe-order';
+import { getAmountCaption, getDisplayedAmountFen } from '@/features/orders/order-card';
+import { OrderStatusPill } from '@/features/orders/order-status';
+import { useOrder } from '@/features/orders/queries';
+import { ReturnFlightLink } from '@/features/orders/return-flight-link';
+import { createSearchAction } from '@/features/orders/search-routes';
+import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
+import { formatMoney } from '@/lib/money';
+import { useTranslation } from '@/locales/use-translation';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { StatusDisc } from './status-disc';
+
+function OrderOutcome({ order }: { order: OrderDetail }): ReactNode {
+  const translator = useTranslation();
+  const { tone, icon, title, message } = describeOrderStatus(translator, order);
+  const count = order.points_earned;
+  useEffect(() => {
+    if (tone === 'error') playErrorHaptic();
+    else if (tone === 'success' || tone === 'warning') playSuccessHaptic();
+  }, [tone]);
+  return (
+    <View aria-live="polite" className="items-center gap-2 px-2 pb-1">
+      <StatusDisc key={order.status} tone={tone} icon={icon} />
+      <Text role="heading" className="text-center font-bold text-hero">
+        {title}
+      </Text>
+      <Text className="text-center text-muted">{message}</Text>
+      {count > 0 && (
+        <Pill
+          tone="accent"
+          icon="stars"
+          label={translator.t('checkout.confirmation.pointsEarned', {
+            count,
+            points: translator.formatNumber(count),
+          })}
+        />
+      )}
+    </View>
+  );
+}
+
+function ReceiptCard({ order }: { order: OrderDetail }): ReactNode {
+  const translator = useTranslation();
+  const { t } = translator;
+  const { details } = order.offer;
+  return (
+    <Card>
+      <DetailsHeading details={details} trailing={<OrderStatusPill status={order.status} />} />
+      <FactRow facts={summarizeDetails(translator, details).facts} />
+      <View className="gap-2 rounded-field bg-background p-3">
+        <DetailRow label={t('checkout.confirmation.reference')} value={order.reference} />
+        {order.booking && (
+          <DetailRow
+            label={t('orders.detail.confirmationNumber')}
+            value={order.booking.confirmation_number}
+          />
+        )}
+      </View>
+      <Divider className="-mx-4" />
+      <DetailRow
+        isTotal
+        tone={order.confirmed_at ? undefined : 'muted'}
+        label={t(getAmountCaption(order))}
+        value={formatMoney(getDisplayedAmountFen(order))}
+      />
+    </Card>
+  );
+}
+
+export function OrderConfirmationScreen({ route, navigation }: ScreenProps<'OrderConfirmation'>): ReactNode {
+  const { t } = useTranslation();
+  const { orderId } = route.params;
+  const query = useOrder(orderId);
+  return (
+    <Screen header={<Header title={t('checkout.confirmation.title')} />} cachedAt={query.dataUpdatedAt}>
+      <QueryContent query={query}>
+        {(order) => {
+          const mainAction =
+            order.status === 'failed' || order.status === 'cancelled'
+              ? {
+                  title: t('orders.detail.searchAgain'),
+                  onPress: () => navigation.dispatch(createSearchAction(order.offer.details)),
+                }
+              : { title: t('common.done'), onPress: () => navigation.goBack() };
+          return (
+            <>
+              <ScrollContent onRefresh={query.refetch}>
+                <OrderOutcome order={order} />
+                {order.approval && <ApprovalBanner approval={order.approval} />}
+                <ReceiptCard order={order} />
+                <ReturnFlightLink order={order} />
+              </ScrollContent>
+              <BottomBar>
+                <View className="flex-row gap-3">
+                  <Button
+                    variant="outline"
+                    className="flex-1 px-3"
+                    title={t('checkout.confirmation.viewOrder')}
+                    onPress={() => navigation.replace('OrderDetail', { orderId })}
+                  />
+                  <Button className="flex-1 px-3" {...mainAction} />
+                </View>
+              </BottomBar>
+            </>
+          );
+        }}
+      </QueryContent>
+    </Screen>
+  );
 }

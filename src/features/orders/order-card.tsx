@@ -15,7 +15,12 @@ import { mergeClasses } from '@/theme/merge-classes';
 
 import { OrderStatusPill } from './order-status';
 
-function getAmountCaption(order: OrderView): TranslationKey {
+/** The net cost once the supplier has confirmed, and the price before that. */
+export function getDisplayedAmountFen(order: OrderView): number {
+  return order.confirmed_at ? order.net_cost_fen : order.price_fen;
+}
+
+export function getAmountCaption(order: OrderView): TranslationKey {
   if (order.confirmed_at) return 'common.paidByCompany';
   const hasEnded = order.status === 'cancelled' || order.status === 'failed';
   return hasEnded ? 'travel.facts.notCharged' : 'travel.facts.notChargedYet';
@@ -38,7 +43,7 @@ export function OrderCard({ order }: { order: OrderView }): ReactNode {
             order.confirmed_at ? 'text-primary' : 'text-muted',
           )}
         >
-          {formatMoney(order.confirmed_at ? order.net_cost_fen : order.price_fen)}
+          {formatMoney(getDisplayedAmountFen(order))}
         </Text>
         <Text className="flex-1 text-caption text-muted">{translator.t(getAmountCaption(order))}</Text>
         <Text className="text-caption text-muted">{order.reference}</Text>

@@ -1,5 +1,110 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
-export function OrderChangeScreen(): ReactNode {
-  return null;
+import type { ChangeQuoteView, OrderDetail, OrderView } from '@/api/schema';
+import { Banner } from '@/components/banner';
+import { Card, Divider } from '@/components/card';
+import { DetailRow, FactRow } from '@/components/detail-row';
+import { Header } from '@/components/header';
+import { Icon } from '@/components/icon';
+import { Pill } from '@/components/pill';
+import { QueryContent } from '@/components/query-content';
+import { Screen } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { showToast } from '@/components/toast';
+import { OfferSummary } from '@/features/checkout/offer-summary';
+import { RefundRulesCard } from '@/features/checkout/refund-rules-card';
+import { SubmitBar } from '@/features/checkout/submit-bar';
+import { BlockerBanner } from '@/features/offers/blocker-banner';
+import { getTripPrefill, summarizeDetails } from '@/features/offers/describe-details';
+import { DetailsHeading } from '@/features/offers/details-card';
+import { formatMoney, formatSignedMoney } from '@/lib/money';
+import { useTranslation } from '@/locales/use-translation';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { useChangeOrder, useChangeQuote, useOrder } from './queries';
+
+function ChangeComparison(props: { order: OrderView; quote: ChangeQuoteView }): ReactNode {
+  const translator = useTranslation();
+  const { t } = translator;
+  // A live update can deliver the changed order before the response to the change arrives.
+  const [order] = useState(props.order);
+  const { change, fee_fen, total_fen } = props.quote;
+  const { details } = order.offer;
+  return (
+    <>
+      <Card>
+        <DetailsHeading details={details} trailing={<Pill label={t('orders.change.current')} />} />
+        <FactRow facts={summarizeDetails(translator, details).facts} />
+      </Card>
+      <View className="-my-3 items-center">
+        <Icon name="arrow-downward" />
+      </View>
+      <OfferSummary
+        offer={change.offer}
+        verdict={change.verdict}
+        trailing={<Pill tone="primary" label={t('orders.change.proposed')} />}
+      />
+      <Card title={t('orders.change.cost')}>
+        <DetailRow label={t('orders.change.currentPrice')} value={formatMoney(order.price_fen)} />
+        <DetailRow label={t('orders.change.newPrice')} value={formatMoney(change.offer.price_fen)} />
+        <Divider />
+        <DetailRow
+          label={t('orders.change.difference')}
+          value={formatSignedMoney(change.fare_difference_fen)}
+        />
+        <DetailRow
+          label={t('orders.change.fee')}
+          value={fee_fen ? formatSignedMoney(fee_fen) : t('checkout.free')}
+        />
+        <Divider />
+        <DetailRow isTotal label={t('orders.change.total')} value={formatMoney(total_fen)} />
+      </Card>
+    </>
+  );
+}
+
+export function OrderChangeScreen({ route, navigation }: ScreenProps<'OrderChange'>): ReactNode {
+  const { t } = useTranslation();
+  const { orderId, offerId } = route.params;
+  const orderQuery = useOrder(orderId);
+  const quoteQuery = useChangeQuote(orderId, offerId);
+  const changeOrder = useChangeOrder(orderId, offerId);
+
+  function returnToOrder(order: OrderDetail): void {
+    if (order.amendment?.status === 'completed') showToast(t('orders.change.done'));
+    navigation.popTo('OrderDetail', { orderId });
+  }
+
+  function renderQuote(order: OrderView, quote: ChangeQuoteView): ReactNode {
+    const { offer, verdict } = quote.change;
+    return (
+      <>
+        <ScrollContent onRefresh={quoteQuery.refetch}>
+          <BlockerBanner blocker={quote.blocker} tripPrefill={getTripPrefill(offer.details)} />
+          <ChangeComparison order={order} quote={quote} />
+          <RefundRulesCard tiers={offer.refund_fee_tiers} />
+          <Banner tone="muted" message={t('orders.change.stillValid')} />
+        </ScrollContent>
+        <SubmitBar
+          title={t('orders.change.confirm')}
+          amountFen={quote.total_fen}
+          verdict={verdict}
+          assignees={quote.assignees}
+          isBlocked={quote.blocker !== null}
+          mutation={changeOrder}
+          buildBody={(policyReason) => ({ quote_id: quote.id, policy_reason: policyReason })}
+          onSubmitted={returnToOrder}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen isBooking header={<Header title={t('orders.change.title')} />}>
+      <QueryContent query={orderQuery}>
+        {(order) => <QueryContent query={quoteQuery}>{(quote) => renderQuote(order, quote)}</QueryContent>}
+      </QueryContent>
+    </Screen>
+  );
 }

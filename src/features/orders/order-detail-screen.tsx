@@ -1,5 +1,96 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-export function OrderDetailScreen(): ReactNode {
-  return null;
+import type { OrderView } from '@/api/schema';
+import { useIsOnline } from '@/api/use-is-online';
+import { Header } from '@/components/header';
+import { QueryContent } from '@/components/query-content';
+import { Screen } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { Text } from '@/components/text';
+import { Inclusions } from '@/features/checkout/inclusions';
+import { RefundRulesCard } from '@/features/checkout/refund-rules-card';
+import { DetailsCard } from '@/features/offers/details-card';
+import { useTranslation } from '@/locales/use-translation';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { type PartialOrder, resolveCachedOrder } from './cached-order';
+import { FlightStatusCard } from './flight-status-card';
+import { OrderActions } from './order-actions';
+import { OrderBanner, RequestedChangeCard } from './order-notices';
+import { BookingCard, CostCard, HistoryCard, PolicyCard, TripLink } from './order-sections';
+import { BOOKED_STATUSES, OrderStatusPill } from './order-status';
+import { useOrder } from './queries';
+import { ReturnFlightLink } from './return-flight-link';
+
+function TicketCard({ order }: { order: OrderView }): ReactNode {
+  const { t } = useTranslation();
+  const { details } = order.offer;
+  return (
+    <DetailsCard details={details} trailing={<OrderStatusPill status={order.status} />}>
+      <Inclusions details={details} />
+      {order.booking && BOOKED_STATUSES.includes(order.status) && (
+        <View className="flex-row items-center justify-between gap-3 rounded-field bg-background p-3">
+          <Text className="shrink text-muted">{t('orders.detail.confirmationNumber')}</Text>
+          <Text selectable className="font-bold text-header text-primary">
+            {order.booking.confirmation_number}
+          </Text>
+        </View>
+      )}
+    </DetailsCard>
+  );
+}
+
+function OrderSections({ order }: { order: PartialOrder }): ReactNode {
+  const isBooked = BOOKED_STATUSES.includes(order.status);
+  const flightStatus = order.booking?.flight_status;
+  return (
+    <>
+      <OrderBanner order={order} />
+      <TicketCard order={order} />
+      <RequestedChangeCard amendment={order.amendment} />
+      {isBooked && flightStatus && <FlightStatusCard status={flightStatus} />}
+      <ReturnFlightLink order={order} />
+      <CostCard order={order} />
+      <BookingCard order={order} />
+      <TripLink order={order} />
+      <PolicyCard order={order} />
+      {(isBooked || order.status === 'pending_approval') && (
+        <RefundRulesCard tiers={order.offer.refund_fee_tiers} />
+      )}
+      {order.history && <HistoryCard history={order.history} />}
+    </>
+  );
+}
+
+export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { orderId } = route.params;
+  const isOnline = useIsOnline();
+  const queryClient = useQueryClient();
+  const { data, dataUpdatedAt, error, fetchStatus, refetch } = useOrder(orderId);
+  const detail = data && { order: data, updatedAt: dataUpdatedAt };
+  const current = isOnline && detail ? detail : resolveCachedOrder(queryClient, orderId, detail);
+  const subtitle = current && t('orders.detail.subtitle', { reference: current.order.reference });
+  return (
+    <Screen
+      header={<Header title={t('orders.detail.title')} subtitle={subtitle} />}
+      cachedAt={current?.updatedAt}
+    >
+      <QueryContent<PartialOrder> query={{ data: current?.order, error, fetchStatus, refetch }}>
+        {(order) => (
+          <>
+            <ScrollContent onRefresh={refetch}>
+              <OrderSections order={order} />
+              {!order.history && !isOnline && (
+                <Text className="text-center text-muted">{t('orders.detail.partial')}</Text>
+              )}
+            </ScrollContent>
+            <OrderActions order={order} />
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }

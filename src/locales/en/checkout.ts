@@ -67,6 +67,7 @@ export const checkout = {
     current: 'Now',
   },
   confirmation: {
+    title: 'Your order',
     reference: 'Order number',
     viewOrder: 'View order',
     booked: { title: "You're booked", message: 'Your company pays, so there is nothing to claim.' },

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { Divider } from '@/components/card';
+import { FactRow, type LabelledValue } from '@/components/detail-row';
+import type { Details } from '@/features/offers/travel-types';
+import { type Translator, useTranslation } from '@/locales/use-translation';
+
+function listInclusions({ t, localize }: Translator, details: Details): LabelledValue[] {
+  const formatFlag = (isIncluded: boolean): string =>
+    t(isIncluded ? 'checkout.inclusions.included' : 'checkout.inclusions.notIncluded');
+  const formatWeight = (weight: number): string =>
+    weight ? t('checkout.inclusions.weight', { weight }) : formatFlag(false);
+  switch (details.type) {
+    case 'flight':
+      return [
+        { label: t('checkout.inclusions.cabinBag'), value: formatWeight(details.baggage.cabin_kg) },
+        { label: t('checkout.inclusions.checkedBag'), value: formatWeight(details.baggage.checked_kg) },
+        { label: t('checkout.inclusions.meal'), value: formatFlag(details.has_meal) },
+      ];
+    case 'hotel':
+      return [
+        { label: t('checkout.inclusions.bed'), value: localize(details.room.bed) },
+        {
+          label: t('checkout.inclusions.roomSize'),
+          value: t('checkout.inclusions.area', { area: details.room.area_square_metres }),
+        },
+        { label: t('checkout.inclusions.breakfast'), value: formatFlag(details.has_breakfast) },
+      ];
+  }
+}
+
+/** What the price includes, as a band of a `DetailsCard`. */
+export function Inclusions({ details }: { details: Details }): ReactNode {
+  const facts = listInclusions(useTranslation(), details);
+  return (
+    <>
+      <Divider className="-mx-4" />
+      <FactRow facts={facts} />
+    </>
+  );
+}

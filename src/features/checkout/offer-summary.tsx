@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { SupplierOffer, Verdict } from '@/api/schema';
+import { DetailsCard } from '@/features/offers/details-card';
+import { RateTags } from '@/features/offers/rate-tags';
+import { PointsTag, PolicyTag } from '@/features/policy/policy-tags';
+import { ViolationList } from '@/features/policy/violation-list';
+
+import { Inclusions } from './inclusions';
+
+interface OfferSummaryProps {
+  offer: SupplierOffer;
+  verdict: Verdict;
+  trailing?: ReactNode;
+}
+
+/** An offer with its tags, inclusions and policy gaps. */
+export function OfferSummary({ offer, verdict, trailing }: OfferSummaryProps): ReactNode {
+  return (
+    <>
+      <DetailsCard details={offer.details} trailing={trailing}>
+        <Inclusions details={offer.details} />
+        <View className="flex-row flex-wrap gap-1.5">
+          <PolicyTag verdict={verdict} />
+          <RateTags offer={offer} />
+          <PointsTag verdict={verdict} />
+        </View>
+      </DetailsCard>
+      <ViolationList violations={verdict.violations} />
+    </>
+  );
+}

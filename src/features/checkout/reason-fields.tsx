@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import type { Person, Verdict } from '@/api/schema';
+import { Chip, ChipGroup } from '@/components/chip';
+import { FormTextField } from '@/components/form/form-text-field';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { NoApproverBanner } from '@/features/approvals/approval-banner';
+import { ViolationList } from '@/features/policy/violation-list';
+import { useTranslation } from '@/locales/use-translation';
+
+const SUGGESTION_KEYS = ['schedule', 'soldOut', 'client', 'shortNotice'] as const;
+
+export interface ReasonValues {
+  policy_reason: string;
+}
+
+interface ReasonFieldsProps {
+  form: UseFormReturn<ReasonValues>;
+  verdict: Verdict;
+  assignees: Person[];
+}
+
+function Assignees({ assignees }: { assignees: Person[] }): ReactNode {
+  const { t, formatList } = useTranslation();
+  if (assignees.length === 0) return <NoApproverBanner />;
+  const names = formatList(assignees.map((assignee) => assignee.name));
+  return (
+    <View className="flex-row gap-2.5">
+      <Icon name="how-to-reg" />
+      <Text className="flex-1 text-muted">{t('checkout.reason.approvers', { names })}</Text>
+    </View>
+  );
+}
+
+/** The policy gaps, who decides on them, and the traveller's reason. */
+export function ReasonFields({ form, verdict, assignees }: ReasonFieldsProps): ReactNode {
+  const { t, formatList } = useTranslation();
+  const reason = useWatch({ control: form.control, name: 'policy_reason' }).trim();
+  const suggestions = SUGGESTION_KEYS.map((key) => t(`checkout.reason.suggestions.${key}`));
+
+  function applySuggestion(suggestion: string): void {
+    if (reason.includes(suggestion)) return;
+    // A suggestion replaces another suggestion, and is appended to typed text.
+    const text = reason && !suggestions.includes(reason) ? formatList([reason, suggestion]) : suggestion;
+    form.setValue('policy_reason', text, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <>
+      <ViolationList violations={verdict.violations} />
+      {!verdict.in_policy && <Assignees assignees={assignees} />}
+      <View className="gap-2">
+        <FormTextField
+          isRequired
+          multiline
+          control={form.control}
+          name="policy_reason"
+          label={t('checkout.reason.label')}
+          placeholder={t('checkout.reason.placeholder')}
+        />
+        <ChipGroup>
+          {suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              isSelected={reason.includes(suggestion)}
+              onPress={() => applySuggestion(suggestion)}
+            />
+          ))}
+        </ChipGroup>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,131 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { getErrorBody, getFieldErrors } from '@/api/api-error';
+import type { OrderDetail, Person, Verdict } from '@/api/schema';
+import { useIsOnline } from '@/api/use-is-online';
+import { Banner, ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { DiscardGuard } from '@/components/form/discard-guard';
+import { PriceBar } from '@/components/price-bar';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { AmountComparison } from '@/features/orders/amount-comparison';
+import { type TranslationKey, useTranslation } from '@/locales/use-translation';
+
+import { ReasonFields, type ReasonValues } from './reason-fields';
+
+interface SubmitBarProps<Body> {
+  /** Negative if the company gets money back. */
+  amountFen: number;
+  verdict: Verdict;
+  assignees: Person[];
+  isBlocked: boolean;
+  /** The button's title for an offer in policy. */
+  title: string;
+  /** On an expiry error, it must replace the quote from which the other props derive. */
+  mutation: UseMutationResult<OrderDetail, Error, Body>;
+  buildBody(policyReason: string): Body;
+  onSubmitted(order: OrderDetail): void;
+}
+
+function isExpiryError(error: unknown): boolean {
+  return Boolean(getErrorBody(error, 'offer_expired') ?? getErrorBody(error, 'quote_expired'));
+}
+
+function getSheetTitle(expiredAmountFen: number | null, amountFen: number): TranslationKey {
+  if (expiredAmountFen === null) return 'checkout.reason.title';
+  return expiredAmountFen === amountFen ? 'checkout.requote.unchangedTitle' : 'checkout.requote.changedTitle';
+}
+
+/**
+ * Submits an order or a change. One sheet asks for the policy reason and confirms a fresh quote, because a
+ * re-quote can need both.
+ */
+export function SubmitBar<Body>({ amountFen, verdict, mutation, ...props }: SubmitBarProps<Body>): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  const form = useForm<ReasonValues>({ defaultValues: { policy_reason: '' } });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [expiredAmountFen, setExpiredAmountFen] = useState<number | null>(null);
+  // The server can require a reason although `verdict` is in policy, if the policy changed after the quote.
+  const [wasReasonRefused, setWasReasonRefused] = useState(false);
+  const needsReason = !verdict.in_policy || wasReasonRefused;
+
+  function sendBody(body: Body): void {
+    mutation.mutate(body, {
+      onSuccess(order) {
+        setIsSheetOpen(false);
+        props.onSubmitted(order);
+      },
+      onError(error) {
+        const reasonError = getFieldErrors(error).policy_reason;
+        if (reasonError) {
+          form.setError('policy_reason', { message: reasonError });
+          setWasReasonRefused(true);
+        }
+        if (isExpiryError(error)) setExpiredAmountFen(amountFen);
+        if (reasonError || isExpiryError(error)) setIsSheetOpen(true);
+      },
+    });
+  }
+
+  const submitWithReason = form.handleSubmit((values) => sendBody(props.buildBody(values.policy_reason)));
+  const submitWithoutReason = (): void => sendBody(props.buildBody(''));
+  const isShownElsewhere = isExpiryError(mutation.error) || 'policy_reason' in getFieldErrors(mutation.error);
+  // The idempotency key covers the body, so a retry repeats the original one.
+  const errorBanner = mutation.isError && !isShownElsewhere && (
+    <ErrorBanner error={mutation.error} onRetry={isOnline ? () => sendBody(mutation.variables) : undefined} />
+  );
+  const buttonState = { isLoading: mutation.isPending, isDisabled: !isOnline || props.isBlocked };
+
+  const sheetFooter = (
+    <>
+      {isOnline ? (
+        errorBanner
+      ) : (
+        <Banner tone="warning" icon="cloud-off" message={t('common.offline.booking')} />
+      )}
+      <Button
+        {...buttonState}
+        title={needsReason ? t('checkout.reason.submit') : props.title}
+        onPress={needsReason ? submitWithReason : submitWithoutReason}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <PriceBar
+        amountFen={Math.abs(amountFen)}
+        caption={amountFen < 0 ? t('orders.refund.backToCompany') : undefined}
+        button={{
+          ...buttonState,
+          title: needsReason ? t('checkout.requestApproval') : props.title,
+          onPress: needsReason ? () => setIsSheetOpen(true) : submitWithoutReason,
+        }}
+      >
+        {!isSheetOpen && errorBanner}
+      </PriceBar>
+      {isSheetOpen && isFocused && (
+        <Sheet
+          title={t(getSheetTitle(expiredAmountFen, amountFen))}
+          footer={sheetFooter}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          {expiredAmountFen !== null && (
+            <>
+              <Text className="text-row text-muted">{t('checkout.requote.message')}</Text>
+              <AmountComparison previousFen={expiredAmountFen} currentFen={amountFen} />
+            </>
+          )}
+          {needsReason && <ReasonFields form={form} verdict={verdict} assignees={props.assignees} />}
+        </Sheet>
+      )}
+      <DiscardGuard hasChanges={form.formState.isDirty} />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { Checkout, TravelType } from '@/api/schema';
+import { Card, Divider } from '@/components/card';
+import { Button } from '@/components/button';
+import { DetailRow } from '@/components/detail-row';
+import { IconSquare } from '@/components/icon';
+import { Text } from '@/components/text';
+import { useProfile } from '@/features/auth/profile-context';
+import { type TranslationKey, useTranslation } from '@/locales/use-translation';
+import { View } from 'react-native';
+
+const TRAVELLER_LABELS: Record<TravelType, TranslationKey> = {
+  flight: 'checkout.passenger.title',
+  hotel: 'checkout.passenger.guest',
+};
+
+/** Who travels, and the trip and cost centre that the order is charged to. */
+export function TravellerCard({ checkout }: { checkout: Checkout }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const { passenger, trip, cost_centre_name } = checkout;
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconSquare name="person" />
+        <View className="flex-1">
+          <Text className="text-caption text-muted">{t(TRAVELLER_LABELS[checkout.offer.details.type])}</Text>
+          <Text className="font-bold text-button">
+            {passenger?.document.masked_legal_name ?? profile.name}
+          </Text>
+        </View>
+        {passenger && (
+          <Button
+            variant="link"
+            size="small"
+            className="-my-1 -mr-3 px-3"
+            title={t('common.edit')}
+            accessibilityLabel={t('checkout.passenger.edit')}
+            onPress={() => navigation.navigate('TravellerDetails')}
+          />
+        )}
+      </View>
+      {passenger && (
+        <DetailRow
+          label={t(`travel.documentTypes.${passenger.document.type}`)}
+          value={passenger.document.masked_number}
+        />
+      )}
+      {passenger?.masked_mobile ? (
+        <DetailRow label={t('checkout.passenger.mobile')} value={passenger.masked_mobile} />
+      ) : null}
+      <Divider className="-mx-4" />
+      <DetailRow label={t('checkout.billing.trip')} value={trip?.purpose ?? t('checkout.billing.noTrip')} />
+      <DetailRow label={t('checkout.billing.costCentre')} value={cost_centre_name ?? t('common.none')} />
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { AmendmentView } from '@/api/schema';
+import { Banner } from '@/components/banner';
+import { DetailRow } from '@/components/detail-row';
+import { Pill } from '@/components/pill';
+import { ApprovalBanner } from '@/features/approvals/approval-banner';
+import { useProfile } from '@/features/auth/profile-context';
+import { DetailsCard } from '@/features/offers/details-card';
+import { formatSignedMoney } from '@/lib/money';
+import { useTranslation } from '@/locales/use-translation';
+
+import type { PartialOrder } from './cached-order';
+import { describeOrderStatus } from './describe-order';
+import { BOOKED_STATUSES } from './order-status';
+import { createSearchAction } from './search-routes';
+
+function AmendmentBanner({ amendment }: { amendment: AmendmentView }): ReactNode {
+  const { t } = useTranslation();
+  const { kind, status, failure_reason } = amendment;
+  if (status === 'failed') {
+    const reason = t(`orders.failureReasons.${failure_reason ?? 'declined'}`);
+    const message = t('orders.notices.unchanged', { reason });
+    return <Banner tone="error" title={t(`orders.notices.${kind}.failed`)} message={message} />;
+  }
+  const title = t(`orders.notices.${kind}.processing`);
+  return <Banner tone="primary" icon="sync" title={title} message={t('orders.notices.stillValid')} />;
+}
+
+/** The one banner that heads an order. A booking with nothing open needs none. */
+export function OrderBanner({ order }: { order: PartialOrder }): ReactNode {
+  const translator = useTranslation();
+  const navigation = useNavigation();
+  const isOwnOrder = useProfile().id === order.traveller.id;
+  const { status, approval } = order;
+  const amendment = BOOKED_STATUSES.includes(status) ? order.amendment : null;
+
+  if (amendment?.status === 'processing' || amendment?.status === 'failed') {
+    return <AmendmentBanner amendment={amendment} />;
+  }
+  const isRejected = order.cancellation_reason === 'rejected' || amendment?.status === 'cancelled';
+  if (approval?.status === 'pending' || (isRejected && approval?.status === 'rejected')) {
+    return <ApprovalBanner approval={approval} />;
+  }
+  if (status === 'confirmed' || status === 'ticketed') return null;
+
+  const searchAction = {
+    title: translator.t('orders.detail.searchAgain'),
+    onPress: () => navigation.dispatch(createSearchAction(order.offer.details)),
+  };
+  const canSearchAgain = isOwnOrder && (status === 'failed' || status === 'cancelled');
+  return (
+    <Banner {...describeOrderStatus(translator, order)} action={canSearchAgain ? searchAction : undefined} />
+  );
+}
+
+/** What the order becomes if its open change completes. */
+export function RequestedChangeCard({ amendment }: { amendment?: AmendmentView | null }): ReactNode {
+  const { t } = useTranslation();
+  if (!amendment?.change || !['pending_approval', 'processing'].includes(amendment.status)) return null;
+  return (
+    <DetailsCard
+      details={amendment.change.offer.details}
+      trailing={<Pill tone="warning" label={t('orders.notices.requestedChange')} />}
+    >
+      <DetailRow label={t('orders.change.cost')} value={formatSignedMoney(amendment.total_fen)} />
+    </DetailsCard>
+  );
+}

@@ -1,0 +1,142 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { LedgerEntryView, OrderEventKind, OrderEventView, OrderView } from '@/api/schema';
+import { Card, Divider } from '@/components/card';
+import { DetailRow } from '@/components/detail-row';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { Text } from '@/components/text';
+import { Timeline } from '@/components/timeline';
+import { describeLimit } from '@/features/policy/describe-policy';
+import { PolicyTag } from '@/features/policy/policy-tags';
+import { ViolationList } from '@/features/policy/violation-list';
+import { formatMoney } from '@/lib/money';
+import { type TranslationKey, useTranslation } from '@/locales/use-translation';
+import type { Tone } from '@/theme/tones';
+
+import type { PartialOrder } from './cached-order';
+
+const EVENT_TONES: Record<OrderEventKind, Tone> = {
+  submitted: 'primary',
+  approved: 'success',
+  rejected: 'error',
+  withdrawn: 'muted',
+  approval_expired: 'muted',
+  booked: 'success',
+  booking_failed: 'error',
+  refund_requested: 'primary',
+  refunded: 'success',
+  refund_failed: 'error',
+  change_requested: 'primary',
+  changed: 'success',
+  change_failed: 'error',
+  supplier_cancelled: 'error',
+};
+
+export function BookingCard({ order }: { order: OrderView }): ReactNode {
+  const { t, localize } = useTranslation();
+  return (
+    <Card title={t('orders.detail.booking')}>
+      <DetailRow label={t('orders.detail.traveller')} value={order.traveller.name} />
+      <DetailRow label={t('orders.detail.supplier')} value={localize(order.offer.supplier.name)} />
+      {order.cost_centre_name ? (
+        <DetailRow label={t('orders.detail.costCentre')} value={order.cost_centre_name} />
+      ) : null}
+    </Card>
+  );
+}
+
+export function TripLink({ order }: { order: PartialOrder }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const tripId = order.trip_id;
+  if (!tripId) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="work"
+        title={order.trip?.purpose ?? t('orders.detail.openTrip')}
+        subtitle={order.trip ? t('orders.detail.trip') : undefined}
+        onPress={() => navigation.navigate('TripDetail', { tripId })}
+      />
+    </RowGroup>
+  );
+}
+
+export function PolicyCard({ order }: { order: OrderView }): ReactNode {
+  const translator = useTranslation();
+  const { t } = translator;
+  const { verdict } = order;
+  return (
+    <Card>
+      <View className="flex-row items-center justify-between gap-3">
+        <Text role="heading" className="shrink font-bold text-button">
+          {t('orders.detail.policy')}
+        </Text>
+        <PolicyTag verdict={verdict} />
+      </View>
+      {verdict.in_policy && <Text className="text-muted">{describeLimit(translator, verdict.limit)}</Text>}
+      <ViolationList violations={verdict.violations} />
+      {order.policy_reason ? (
+        <View className="gap-0.5">
+          <Text className="text-caption text-muted">{t('orders.detail.reason')}</Text>
+          <Text>{order.policy_reason}</Text>
+        </View>
+      ) : null}
+    </Card>
+  );
+}
+
+function getEntryLabel({ kind, amount_fen }: LedgerEntryView): TranslationKey {
+  return kind === 'points_redemption' && amount_fen > 0
+    ? 'orders.ledger.pointsReturned'
+    : `orders.ledger.${kind}`;
+}
+
+export function CostCard({ order }: { order: PartialOrder }): ReactNode {
+  const { t, formatNumber } = useTranslation();
+  const entries = order.ledger_entries ?? [];
+  return (
+    <Card title={t('orders.detail.cost')}>
+      {entries.length === 0 && (
+        <DetailRow label={t('orders.detail.price')} value={formatMoney(order.price_fen)} />
+      )}
+      {entries.map((entry) => (
+        <DetailRow key={entry.id} label={t(getEntryLabel(entry))} value={formatMoney(entry.amount_fen)} />
+      ))}
+      <Divider />
+      <DetailRow isTotal label={t('orders.detail.netCost')} value={formatMoney(order.net_cost_fen)} />
+      {order.points_spent > 0 && (
+        <DetailRow
+          tone="accent"
+          label={t('orders.detail.pointsSpent')}
+          value={formatNumber(order.points_spent)}
+        />
+      )}
+      {order.points_earned > 0 && (
+        <DetailRow
+          tone="accent"
+          label={t('orders.detail.pointsEarned')}
+          value={`+${formatNumber(order.points_earned)}`}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function HistoryCard({ history }: { history: OrderEventView[] }): ReactNode {
+  const { t, formatInstant } = useTranslation();
+  const steps = history.map((event) => ({
+    id: event.id,
+    title: t(`orders.events.${event.kind}`),
+    caption: [formatInstant(event.created_at), event.actor_name].filter(Boolean).join(' · '),
+    note: event.comment,
+    tone: EVENT_TONES[event.kind],
+  }));
+  return (
+    <Card title={t('orders.detail.history')}>
+      <Timeline steps={steps} />
+    </Card>
+  );
+}
