@@ -1,5 +1,70 @@
 import type { ReactNode } from 'react';
 
-export function HotelDetailScreen(): ReactNode {
-  return null;
+import { Header } from '@/components/header';
+import { QueryContent } from '@/components/query-content';
+import { Screen } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { Section } from '@/components/section';
+import { EmptyState } from '@/components/states';
+import { useOffers } from '@/features/offers/queries';
+import { SearchNotices } from '@/features/offers/search-notices';
+import { useSelectOffer } from '@/features/offers/use-select-offer';
+import { useTranslation } from '@/locales/use-translation';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { groupRatesByRoom } from './filter-hotels';
+import { HotelOverview } from './hotel-overview';
+import { RoomCard } from './room-card';
+import { StayBar } from './stay-bar';
+import { getStayTripPrefill } from './stay-dates';
+
+export function HotelDetailScreen({ navigation, route }: ScreenProps<'HotelDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { query, hotelId, changeOrderId } = route.params;
+  const search = useOffers({ type: 'hotel', ...query });
+  const selectOffer = useSelectOffer({ changeOrderId });
+  const rooms = groupRatesByRoom(search.data?.offers ?? [], hotelId);
+  const hotel = rooms[0]?.views[0]?.offer.details.hotel;
+
+  const header = (
+    <Header title={t(changeOrderId ? 'hotels.changeTitle' : 'hotels.detail.title')}>
+      <StayBar stay={query} onChange={(stay) => navigation.setParams({ query: { ...query, ...stay } })} />
+    </Header>
+  );
+  return (
+    <Screen isBooking header={header}>
+      <QueryContent query={search}>
+        {(response) => (
+          <ScrollContent onRefresh={search.refetch}>
+            {hotel ? (
+              <>
+                <HotelOverview hotel={hotel} />
+                <Section title={t('hotels.detail.rooms')}>
+                  <SearchNotices
+                    response={response}
+                    tripPrefill={getStayTripPrefill(query)}
+                    onRetry={search.refetch}
+                  />
+                  {rooms.map((rates) => (
+                    <RoomCard
+                      key={rates.room.id}
+                      {...rates}
+                      fetchedAt={search.dataUpdatedAt}
+                      onSelect={selectOffer}
+                    />
+                  ))}
+                </Section>
+              </>
+            ) : (
+              <EmptyState
+                icon="hotel"
+                title={t('hotels.detail.soldOut')}
+                message={t('hotels.detail.soldOutHint')}
+              />
+            )}
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }

@@ -1,5 +1,146 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
+import { View } from 'react-native';
 
-export function HotelResultsScreen(): ReactNode {
-  return null;
+import { Banner } from '@/components/banner';
+import { CardList } from '@/components/card-list';
+import { Chip, ChipBar } from '@/components/chip';
+import { Header, HeaderButton } from '@/components/header';
+import { QueryContent } from '@/components/query-content';
+import { Screen } from '@/components/screen';
+import { EmptyState } from '@/components/states';
+import { useDevice } from '@/device/device';
+import { useCity } from '@/features/cities/queries';
+import { FilterSheetChip, NoMatchState } from '@/features/offers/filter-sheet';
+import { countActiveFilters } from '@/features/offers/filter-values';
+import { type SearchResponseOf, useOffers } from '@/features/offers/queries';
+import { SearchNotices } from '@/features/offers/search-notices';
+import { useTranslation } from '@/locales/use-translation';
+import type { ScreenProps } from '@/navigation/routes';
+
+import {
+  EMPTY_HOTEL_FILTERS,
+  HOTEL_SORTS,
+  type HotelSort,
+  listCheapestOffers,
+  sortHotels,
+} from './filter-hotels';
+import { HotelCard } from './hotel-card';
+import { HotelFilterSheet, HotelFlagChips } from './hotel-filter-sheet';
+import { HotelMap } from './hotel-map';
+import { StayBar } from './stay-bar';
+import { getStayTripPrefill } from './stay-dates';
+
+export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResults'>): ReactNode {
+  const { t, localize, formatList } = useTranslation();
+  const { query, districtId, changeOrderId } = route.params;
+  const search = useOffers({ type: 'hotel', ...query });
+  const city = useCity(query.city_id);
+  const hasMap = useDevice().Map !== null;
+  const [mapState, setMapState] = useState<'hidden' | 'visible' | 'unavailable'>('hidden');
+  const [sort, setSort] = useState<HotelSort>('price');
+  const [filters, setFilters] = useState({
+    ...EMPTY_HOTEL_FILTERS,
+    districtIds: districtId ? [districtId] : [],
+  });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openHotel = useCallback(
+    (hotelId: string) => navigation.navigate('HotelDetail', { query, hotelId, changeOrderId }),
+    [navigation, query, changeOrderId],
+  );
+
+  const allViews = search.data?.offers ?? [];
+  const views = sortHotels(listCheapestOffers(allViews, filters), sort);
+  const districts = city?.districts ?? [];
+  const isMapVisible = mapState === 'visible';
+
+  const cityName = city && localize(city.name);
+  const summaryParts = [
+    changeOrderId && cityName,
+    allViews.length > 0 && t('hotels.count', { count: views.length }),
+    formatList(
+      districts.filter(({ id }) => filters.districtIds.includes(id)).map(({ name }) => localize(name)),
+    ) || t('hotels.allAreas'),
+  ];
+  const mapToggle = hasMap && mapState !== 'unavailable' && (
+    <HeaderButton
+      icon={isMapVisible ? 'format-list-bulleted' : 'map'}
+      label={t(isMapVisible ? 'hotels.map.hide' : 'hotels.map.show')}
+      onPress={() => setMapState(isMapVisible ? 'hidden' : 'visible')}
+    />
+  );
+  const header = (
+    <Header
+      title={changeOrderId ? t('hotels.changeTitle') : (cityName ?? t('hotels.title'))}
+      subtitle={summaryParts.filter(Boolean).join(' · ')}
+      actions={mapToggle}
+    >
+      <StayBar stay={query} onChange={(stay) => navigation.setParams({ query: { ...query, ...stay } })} />
+    </Header>
+  );
+
+  function renderResults(response: SearchResponseOf<'hotel'>): ReactNode {
+    const notices = (
+      <View className="gap-3">
+        <SearchNotices response={response} tripPrefill={getStayTripPrefill(query)} onRetry={search.refetch} />
+        {mapState === 'unavailable' && <Banner tone="muted" message={t('hotels.map.unavailable')} />}
+      </View>
+    );
+    // A new key resets the map's region and the list's scroll offset.
+    const key = JSON.stringify([query, sort, filters]);
+    if (isMapVisible && views.length > 0) {
+      return (
+        <HotelMap
+          key={key}
+          views={views}
+          header={notices}
+          isInMainland={city?.tier !== 'outside_mainland'}
+          onOpenHotel={openHotel}
+          onUnavailable={() => setMapState('unavailable')}
+        />
+      );
+    }
+    return (
+      <CardList
+        key={key}
+        items={views}
+        renderItem={(view) => <HotelCard view={view} onSelect={openHotel} />}
+        header={notices}
+        empty={
+          allViews.length > 0 ? (
+            <NoMatchState title={t('hotels.filters.empty')} onReset={() => setFilters(EMPTY_HOTEL_FILTERS)} />
+          ) : (
+            <EmptyState icon="hotel" title={t('hotels.empty.title')} message={t('hotels.empty.message')} />
+          )
+        }
+        onRefresh={search.refetch}
+      />
+    );
+  }
+
+  return (
+    <Screen isBooking header={header}>
+      <ChipBar>
+        <FilterSheetChip activeCount={countActiveFilters(filters)} onPress={() => setIsSheetOpen(true)} />
+        {HOTEL_SORTS.map((option) => (
+          <Chip
+            key={option}
+            label={t(`hotels.sorts.${option}`)}
+            isSelected={option === sort}
+            onPress={() => setSort(option)}
+          />
+        ))}
+        <HotelFlagChips filters={filters} onChange={setFilters} />
+      </ChipBar>
+      <QueryContent query={search}>{renderResults}</QueryContent>
+      {isSheetOpen && (
+        <HotelFilterSheet
+          views={allViews}
+          districts={districts}
+          filters={filters}
+          onApply={setFilters}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -8,6 +8,7 @@ export { flights } from './flights';
 export { home } from './home';
 export { hotels } from './hotels';
 export { notifications } from './notifications';
+export { offers } from './offers';
 export { orders } from './orders';
 export { points } from './points';
 export { profile } from './profile';

@@ -1,4 +1,50 @@
 import type { hotels as en } from '../en/hotels';
 import type { Translation } from '../translation';
 
-export const hotels: Translation<typeof en> = {};
+export const hotels: Translation<typeof en> = {
+  title: '酒店',
+  subtitle: '国内外连锁及单体酒店',
+  city: '城市',
+  area: '商圈',
+  anyArea: '不限',
+  allAreas: '全部商圈',
+  submit: '查询酒店',
+  changeTitle: '变更酒店订单',
+  count: '%{count} 家酒店',
+  stars: '%{count} 星级',
+  guestRating: '住客评分 %{rating}，满分 5 分',
+  kinds: { chain: '连锁酒店', independent: '单体酒店' },
+  perNight: '/晚',
+  sorts: { price: '低价优先', rating: '好评优先', stars: '高星优先' },
+  filters: {
+    stars: '星级',
+    kind: '酒店类型',
+    rate: '房价',
+    apply: '查看 %{count} 家酒店',
+    empty: '没有符合筛选条件的酒店',
+  },
+  empty: { title: '所选日期暂无可订房间', message: '请在上方更换日期，或试试邻近城市。' },
+  map: { show: '查看地图', hide: '查看列表', unavailable: '地图加载失败，已切换为列表。' },
+  detail: {
+    title: '选择房型',
+    rooms: '房型与报价',
+    roomArea: '%{area}㎡',
+    total: '%{count} 晚共 %{price}',
+    book: '预订',
+    bookAtPrice: '预订 %{price}',
+    soldOut: '该酒店所选日期已订完',
+    soldOutHint: '请在上方更换日期，或返回选择其他酒店。',
+  },
+  breakfast: '含早餐',
+  noBreakfast: '无早餐',
+  cancellation: { free: '%{time} 前免费取消', fee: '取消需付费', nonRefundable: '不可取消' },
+  amenities: {
+    wifi: '无线网络',
+    gym: '健身房',
+    pool: '泳池',
+    parking: '停车场',
+    laundry: '洗衣房',
+    restaurant: '餐厅',
+    meeting_room: '会议室',
+  },
+};

@@ -1,0 +1,50 @@
+import { type DayPeriod, getDayPeriod, matchesSelection } from '@/features/offers/filter-values';
+import type { OfferOf } from '@/features/offers/queries';
+
+export type FlightOffer = OfferOf<'flight'>;
+
+export const FLIGHT_SORTS = ['price', 'departure', 'duration'] as const;
+
+export type FlightSort = (typeof FLIGHT_SORTS)[number];
+
+export type FlightFilters = {
+  isInPolicy: boolean;
+  isNonstop: boolean;
+  departurePeriods: DayPeriod[];
+  carrierIds: string[];
+  departureAirportIds: string[];
+  arrivalAirportIds: string[];
+};
+
+export const EMPTY_FLIGHT_FILTERS: FlightFilters = {
+  isInPolicy: false,
+  isNonstop: false,
+  departurePeriods: [],
+  carrierIds: [],
+  departureAirportIds: [],
+  arrivalAirportIds: [],
+};
+
+const SORT_KEYS: Record<FlightSort, (view: FlightOffer) => number> = {
+  price: ({ offer }) => offer.price_fen,
+  departure: ({ offer }) => Date.parse(offer.details.departure.local_time),
+  duration: ({ offer }) => offer.details.duration_minutes,
+};
+
+export function filterFlights(views: FlightOffer[], filters: FlightFilters): FlightOffer[] {
+  return views.filter(
+    ({ verdict, offer: { details } }) =>
+      (!filters.isInPolicy || verdict.in_policy) &&
+      (!filters.isNonstop || details.stops.length === 0) &&
+      matchesSelection(filters.departurePeriods, getDayPeriod(details.departure.local_time)) &&
+      matchesSelection(filters.carrierIds, details.carrier.id) &&
+      matchesSelection(filters.departureAirportIds, details.departure.airport.id) &&
+      matchesSelection(filters.arrivalAirportIds, details.arrival.airport.id),
+  );
+}
+
+/** Ascending. The price breaks ties. */
+export function sortFlights(views: FlightOffer[], sort: FlightSort): FlightOffer[] {
+  const getKey = SORT_KEYS[sort];
+  return [...views].sort((a, b) => getKey(a) - getKey(b) || a.offer.price_fen - b.offer.price_fen);
+}

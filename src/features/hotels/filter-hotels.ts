@@ -1,0 +1,81 @@
+import type { Hotel, Room } from '@/api/schema';
+import { matchesSelection } from '@/features/offers/filter-values';
+import type { OfferOf } from '@/features/offers/queries';
+
+export type HotelOffer = OfferOf<'hotel'>;
+
+export const HOTEL_SORTS = ['price', 'rating', 'stars'] as const;
+export const HOTEL_KINDS = ['chain', 'independent'] as const;
+
+export type HotelSort = (typeof HOTEL_SORTS)[number];
+export type HotelKind = (typeof HOTEL_KINDS)[number];
+
+export type HotelFilters = {
+  isInPolicy: boolean;
+  hasBreakfast: boolean;
+  districtIds: string[];
+  starCounts: number[];
+  kinds: HotelKind[];
+};
+
+export const EMPTY_HOTEL_FILTERS: HotelFilters = {
+  isInPolicy: false,
+  hasBreakfast: false,
+  districtIds: [],
+  starCounts: [],
+  kinds: [],
+};
+
+export interface RoomRates {
+  room: Room;
+  views: HotelOffer[];
+}
+
+const SORT_KEYS: Record<HotelSort, (view: HotelOffer) => number> = {
+  price: ({ offer }) => offer.price_fen,
+  rating: ({ offer }) => -offer.details.hotel.guest_rating,
+  stars: ({ offer }) => -offer.details.hotel.star_count,
+};
+
+function getHotelKind(hotel: Hotel): HotelKind {
+  return hotel.chain ? 'chain' : 'independent';
+}
+
+function matchesFilters({ verdict, offer: { details } }: HotelOffer, filters: HotelFilters): boolean {
+  return (
+    (!filters.isInPolicy || verdict.in_policy) &&
+    (!filters.hasBreakfast || details.has_breakfast) &&
+    matchesSelection(filters.districtIds, details.hotel.district.id) &&
+    matchesSelection(filters.starCounts, details.hotel.star_count) &&
+    matchesSelection(filters.kinds, getHotelKind(details.hotel))
+  );
+}
+
+/** Returns each hotel's cheapest offer that matches `filters`. `views` must be in ascending order of price. */
+export function listCheapestOffers(views: HotelOffer[], filters: HotelFilters): HotelOffer[] {
+  const viewsByHotelId = new Map<string, HotelOffer>();
+  for (const view of views) {
+    const hotelId = view.offer.details.hotel.id;
+    if (!viewsByHotelId.has(hotelId) && matchesFilters(view, filters)) viewsByHotelId.set(hotelId, view);
+  }
+  return [...viewsByHotelId.values()];
+}
+
+/** The price breaks ties. */
+export function sortHotels(views: HotelOffer[], sort: HotelSort): HotelOffer[] {
+  const getKey = SORT_KEYS[sort];
+  return [...views].sort((a, b) => getKey(a) - getKey(b) || a.offer.price_fen - b.offer.price_fen);
+}
+
+/** Groups the offers of `hotelId` by room. Rooms and rates keep the order of `views`. */
+export function groupRatesByRoom(views: HotelOffer[], hotelId: string): RoomRates[] {
+  const ratesByRoomId = new Map<string, RoomRates>();
+  for (const view of views) {
+    const { hotel, room } = view.offer.details;
+    if (hotel.id !== hotelId) continue;
+    const rates = ratesByRoomId.get(room.id) ?? { room, views: [] };
+    rates.views.push(view);
+    ratesByRoomId.set(room.id, rates);
+  }
+  return [...ratesByRoomId.values()];
+}

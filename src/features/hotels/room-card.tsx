@@ -1,0 +1,121 @@
+import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useIsOnline } from '@/api/use-is-online';
+import { Button } from '@/components/button';
+import { Card, Divider } from '@/components/card';
+import { Icon, type IconName, IconSquare } from '@/components/icon';
+import { Text } from '@/components/text';
+import { RateTags } from '@/features/offers/rate-tags';
+import { PointsTag, PolicyTag } from '@/features/policy/policy-tags';
+import { formatMoney } from '@/lib/money';
+import { useTranslation } from '@/locales/use-translation';
+import { mergeClasses } from '@/theme/merge-classes';
+import { TONES } from '@/theme/tones';
+
+import { getCancellationTerms } from './cancellation-terms';
+import type { HotelOffer, RoomRates } from './filter-hotels';
+import { NightlyPrice } from './nightly-price';
+
+interface RateSelection {
+  /** When the offers were fetched, in epoch milliseconds. Fee tiers that ended earlier are ignored. */
+  fetchedAt: number;
+  onSelect(offerId: string): void;
+}
+
+function RateTerm({
+  icon,
+  text,
+  isBenefit,
+}: {
+  icon: IconName;
+  text: string;
+  isBenefit: boolean;
+}): ReactNode {
+  const tone = TONES[isBenefit ? 'success' : 'muted'];
+  return (
+    <View className="flex-row gap-1.5">
+      <Icon name={icon} size={15} color={tone.color} />
+      <Text className={mergeClasses('flex-1 text-caption', tone.text)}>{text}</Text>
+    </View>
+  );
+}
+
+function RateRow({ view, fetchedAt, onSelect }: RateSelection & { view: HotelOffer }): ReactNode {
+  const { t, localize, formatLocalTime } = useTranslation();
+  const isOnline = useIsOnline();
+  const { offer, verdict } = view;
+  const { has_breakfast: hasBreakfast, night_count: nightCount } = offer.details;
+  const terms = getCancellationTerms(offer, fetchedAt);
+  const isFree = terms.kind === 'free';
+  return (
+    <View className="gap-2">
+      <View className="flex-row gap-3">
+        <View className="flex-1 gap-1">
+          <Text className="font-semibold text-row">{localize(offer.supplier.name)}</Text>
+          <RateTerm
+            icon={hasBreakfast ? 'free-breakfast' : 'no-meals'}
+            text={t(hasBreakfast ? 'hotels.breakfast' : 'hotels.noBreakfast')}
+            isBenefit={hasBreakfast}
+          />
+          <RateTerm
+            icon={isFree ? 'event-available' : 'event-busy'}
+            text={t(
+              `hotels.cancellation.${terms.kind}`,
+              isFree ? { time: formatLocalTime(terms.until) } : {},
+            )}
+            isBenefit={isFree}
+          />
+        </View>
+        <View accessible className="items-end">
+          <NightlyPrice verdict={verdict} />
+          <Text isTabular className="text-caption text-muted">
+            {t('hotels.detail.total', { count: nightCount, price: formatMoney(offer.price_fen) })}
+          </Text>
+        </View>
+      </View>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 flex-row flex-wrap gap-1.5">
+          <PolicyTag verdict={verdict} />
+          <RateTags offer={offer} />
+          <PointsTag verdict={verdict} />
+        </View>
+        <Button
+          size="small"
+          className="min-w-20"
+          variant={verdict.in_policy ? 'primary' : 'outline'}
+          title={t('hotels.detail.book')}
+          accessibilityLabel={t('hotels.detail.bookAtPrice', { price: formatMoney(verdict.unit_price_fen) })}
+          isDisabled={!isOnline}
+          onPress={() => onSelect(view.id)}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** A room, and each supplier's rate for it. */
+export function RoomCard({ room, views, ...selection }: RoomRates & RateSelection): ReactNode {
+  const { t, localize } = useTranslation();
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconSquare name="king-bed" size="card" />
+        <View className="flex-1 gap-0.5">
+          <Text role="heading" className="font-bold text-button">
+            {localize(room.name)}
+          </Text>
+          <Text className="text-caption text-muted">
+            {localize(room.bed)} · {t('hotels.detail.roomArea', { area: room.area_square_metres })}
+          </Text>
+        </View>
+      </View>
+      {views.map((view, index) => (
+        <Fragment key={view.id}>
+          <Divider className={index === 0 ? '-mx-4' : undefined} />
+          <RateRow view={view} {...selection} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,116 @@
+import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { HeaderButton } from '@/components/header';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { useDevice } from '@/device/device';
+import { countDays, getToday } from '@/lib/dates';
+import { playSelectionHaptic } from '@/lib/haptics';
+import { useTranslation } from '@/locales/use-translation';
+import { mergeClasses } from '@/theme/merge-classes';
+
+import { type DateBounds, listNearbyDates } from './search-dates';
+
+const CELL_WIDTH = 72;
+const RADIUS_DAYS = 10;
+
+interface DateCellProps {
+  date: string;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function DateCell({ date, isSelected, onPress }: DateCellProps): ReactNode {
+  const { t, formatPattern, formatDateWithWeekday } = useTranslation();
+  const textProps = { numberOfLines: 1, adjustsFontSizeToFit: true };
+  return (
+    <View style={{ width: CELL_WIDTH }}>
+      <Touchable
+        role="tab"
+        aria-label={formatDateWithWeekday(date)}
+        aria-selected={isSelected}
+        onPress={onPress}
+        className={mergeClasses(
+          'min-h-11 items-center justify-center rounded-field',
+          isSelected ? 'bg-on-header' : 'bg-header',
+        )}
+      >
+        <Text
+          {...textProps}
+          className={mergeClasses('text-caption', isSelected ? 'text-on-accent' : 'text-on-header/75')}
+        >
+          {date === getToday() ? t('common.today') : formatPattern(date, 'ddd')}
+        </Text>
+        <Text
+          {...textProps}
+          className={mergeClasses('font-semibold', isSelected ? 'text-on-accent' : 'text-on-header')}
+        >
+          {formatPattern(date, t('common.formats.date'))}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+interface DateStripProps {
+  value: string;
+  bounds: DateBounds;
+  onChange(date: string): void;
+}
+
+/** The days around `value` and a button for the date picker. Goes inside a `Header`. */
+export function DateStrip({ value, bounds, onChange }: DateStripProps): ReactNode {
+  const { t } = useTranslation();
+  const { DatePicker } = useDevice();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  // The range moves only when `value` reaches its edge, so that cells do not shift under a press.
+  const [centreDate, setCentreDate] = useState(value);
+  if (Math.abs(countDays(centreDate, value)) >= RADIUS_DAYS) setCentreDate(value);
+  const dates = listNearbyDates(centreDate, RADIUS_DAYS, bounds);
+
+  const offset = Math.max(0, (dates.indexOf(value) + 0.5) * CELL_WIDTH - viewportWidth / 2);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: offset, animated: false });
+  }, [offset, value]);
+
+  function selectDate(date: string): void {
+    playSelectionHaptic();
+    setIsPickerOpen(false);
+    onChange(date);
+  }
+
+  return (
+    <View className="-ml-4 -mt-1 flex-row items-center gap-2">
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ paddingHorizontal: 16 }}
+        onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+      >
+        {dates.map((date) => (
+          <DateCell key={date} date={date} isSelected={date === value} onPress={() => selectDate(date)} />
+        ))}
+      </ScrollView>
+      <HeaderButton
+        icon="calendar-month"
+        label={t('offers.chooseDate')}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <DatePicker
+          title={t('offers.chooseDate')}
+          value={value}
+          {...bounds}
+          onSelect={selectDate}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { NamedEntity } from '@/api/schema';
+import { formatClockTime } from '@/lib/dates';
+
+export const DAY_PERIODS = ['night', 'morning', 'afternoon', 'evening'] as const;
+
+export type DayPeriod = (typeof DAY_PERIODS)[number];
+
+export function getDayPeriod(localTime: string): DayPeriod {
+  const clockTime = formatClockTime(localTime);
+  if (clockTime < '06:00') return 'night';
+  if (clockTime < '12:00') return 'morning';
+  return clockTime < '18:00' ? 'afternoon' : 'evening';
+}
+
+/** An empty `selection` matches every value. */
+export function matchesSelection<Value>(selection: Value[], value: Value): boolean {
+  return selection.length === 0 || selection.includes(value);
+}
+
+export function toggleValue<Value>(selection: Value[], value: Value): Value[] {
+  return selection.includes(value) ? selection.filter((other) => other !== value) : [...selection, value];
+}
+
+/** Counts the flags that are true and the selections that are not empty. */
+export function countActiveFilters(filters: Record<string, boolean | unknown[]>): number {
+  return Object.values(filters).filter((value) => (Array.isArray(value) ? value.length > 0 : value)).length;
+}
+
+/** In ascending order of id, so that the options keep their order between searches. */
+export function listDistinctEntities(entities: NamedEntity[]): NamedEntity[] {
+  const entitiesById = new Map(entities.map((entity) => [entity.id, entity]));
+  return [...entitiesById.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
+}

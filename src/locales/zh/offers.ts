@@ -1,0 +1,28 @@
+import type { offers as en } from '../en/offers';
+import type { Translation } from '../translation';
+
+export const offers: Translation<typeof en> = {
+  from: '出发城市',
+  to: '到达城市',
+  date: '出发日期',
+  swap: '交换出发和到达城市',
+  cityRequired: '请选择城市。',
+  recentSearches: '最近搜索',
+  chooseDate: '选择日期',
+  lowestPrice: '最低价',
+  inPolicyOnly: '仅看符合差标',
+  filters: {
+    title: '筛选',
+    titleWithCount: '筛选（%{count}）',
+    reset: '重置',
+    clear: '清除筛选',
+    emptyHint: '清除筛选条件即可查看全部结果。',
+    departureTime: '出发时段',
+  },
+  periods: {
+    night: '06:00 前',
+    morning: '06:00–12:00',
+    afternoon: '12:00–18:00',
+    evening: '18:00 后',
+  },
+};
