@@ -78,9 +78,13 @@ async def serve(database_url: str, arguments: argparse.Namespace) -> None:
             )
         else:
             server.mailbox.prints_mail = True
-            print(f"API: {get_url(api_socket)}\nControl API: {get_url(control_socket)}/docs")
-            print("Test logins (each sign-in code is printed here):")
-            print("\n".join(f"  {login.email}" for login in TEST_LOGINS), flush=True)
+            lines = [
+                f"API: {get_url(api_socket)}",
+                f"Control API: {get_url(control_socket)}/docs",
+                "Test logins (each sign-in code is printed here):",
+                *(f"  {login.email}" for login in TEST_LOGINS),
+            ]
+            print("\n".join(lines) + "\n", end="", flush=True)
         await asyncio.gather(
             serve_app(server.app, api_socket), serve_app(create_control_app(server), control_socket)
         )
