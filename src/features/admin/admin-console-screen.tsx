@@ -1,5 +1,71 @@
 import type { ReactNode } from 'react';
 
-export function AdminConsoleScreen(): ReactNode {
-  return null;
+import { Banner } from '@/components/banner';
+import { Header } from '@/components/header';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { QueryContent } from '@/components/query-content';
+import { Screen } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { Section } from '@/components/section';
+import { useProfile } from '@/features/auth/profile-context';
+import { useAccount } from '@/features/auth/queries';
+import { useTranslation } from '@/locales/use-translation';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { OverviewTiles } from './console/overview-tiles';
+import { useAdminOverview } from './console/queries';
+
+/** `key` names the group of `admin` strings that holds the row's `title` and `summary`. */
+const ROWS = [
+  { key: 'policy', icon: 'policy', route: 'PolicyEditor' },
+  { key: 'employees', icon: 'groups', route: 'Employees' },
+  { key: 'costCentres', icon: 'account-tree', route: 'CostCentres' },
+  { key: 'agreements', icon: 'handshake', route: 'Agreements' },
+  { key: 'company', icon: 'apartment', route: 'CompanySettings' },
+] as const;
+
+export function AdminConsoleScreen({ navigation }: ScreenProps<'AdminConsole'>): ReactNode {
+  const { t } = useTranslation();
+  const { company } = useProfile();
+  const accountQuery = useAccount();
+  const query = useAdminOverview();
+  return (
+    <Screen header={<Header title={t('admin.console.title')} subtitle={company.name} />}>
+      <QueryContent query={query}>
+        {(overview) => (
+          <ScrollContent onRefresh={() => Promise.all([query.refetch(), accountQuery.refetch()])}>
+            {!company.is_activated && (
+              <Banner
+                tone="warning"
+                title={t('admin.console.notActivatedTitle')}
+                message={t('admin.console.notActivatedMessage')}
+              />
+            )}
+            {overview.join_request_count > 0 && (
+              <Banner
+                tone="primary"
+                icon="person-add"
+                message={t('admin.console.joinRequests', { count: overview.join_request_count })}
+                action={{ title: t('admin.console.review'), onPress: () => navigation.navigate('Employees') }}
+              />
+            )}
+            <OverviewTiles overview={overview} />
+            <Section title={t('admin.console.manage')}>
+              <RowGroup>
+                {ROWS.map(({ key, icon, route }) => (
+                  <ListRow
+                    key={key}
+                    icon={icon}
+                    title={t(`admin.${key}.title`)}
+                    subtitle={t(`admin.${key}.summary`)}
+                    onPress={() => navigation.navigate(route)}
+                  />
+                ))}
+              </RowGroup>
+            </Section>
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }

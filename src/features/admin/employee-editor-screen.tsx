@@ -1,5 +1,20 @@
 import type { ReactNode } from 'react';
 
-export function EmployeeEditorScreen(): ReactNode {
-  return null;
+import { Header } from '@/components/header';
+import { QueryContent } from '@/components/query-content';
+import { Screen } from '@/components/screen';
+import { useTranslation } from '@/locales/use-translation';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { EmployeeFields } from './employees/employee-fields';
+import { useEmployee } from './employees/queries';
+
+export function EmployeeEditorScreen({ route }: ScreenProps<'EmployeeEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useEmployee(route.params.employeeId);
+  return (
+    <Screen header={<Header title={t('admin.employee.title')} subtitle={query.data?.email} />}>
+      <QueryContent query={query}>{(employee) => <EmployeeFields employee={employee} />}</QueryContent>
+    </Screen>
+  );
 }

@@ -1,5 +1,62 @@
 import type { ReactNode } from 'react';
 
+import { Header } from '@/components/header';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { QueryContent } from '@/components/query-content';
+import { Screen } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { Section } from '@/components/section';
+import { useProfile } from '@/features/auth/profile-context';
+import { PointsRules } from '@/features/points/points-rules';
+import { useTranslation } from '@/locales/use-translation';
+
+import { PolicyLimits } from './policy-limits';
+import { usePolicy } from './queries';
+
+function ApprovalRules({ isRequestRequired }: { isRequestRequired: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { id, approver } = useProfile();
+  const requestKey = isRequestRequired ? 'requestRequired' : 'requestOptional';
+  return (
+    <RowGroup>
+      <ListRow
+        icon="how-to-reg"
+        title={
+          approver && approver.id !== id
+            ? t('profile.policy.approver', { name: approver.name })
+            : t('profile.policy.adminApprover')
+        }
+        subtitle={t('profile.policy.approverNote')}
+      />
+      <ListRow
+        icon="assignment"
+        tone={isRequestRequired ? 'warning' : 'primary'}
+        title={t(`profile.policy.${requestKey}`)}
+        subtitle={t(`profile.policy.${requestKey}Note`)}
+      />
+    </RowGroup>
+  );
+}
+
 export function TravelPolicyScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { company } = useProfile();
+  const query = usePolicy();
+  return (
+    <Screen header={<Header title={t('profile.policy.title')} subtitle={company.name} />}>
+      <QueryContent query={query}>
+        {(rules) => (
+          <ScrollContent onRefresh={query.refetch}>
+            <PolicyLimits rules={rules} />
+            <Section title={t('profile.policy.approval')}>
+              <ApprovalRules isRequestRequired={rules.require_request} />
+            </Section>
+            <Section title={t('points.rules.title')}>
+              <PointsRules />
+            </Section>
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,79 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import type { AgreementForm, AgreementView, Supplier } from '@/api/schema';
+import { ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { DiscardGuard } from '@/components/form/discard-guard';
+import { getFormError, showFieldErrors } from '@/components/form/field-errors';
+import { FormTextField } from '@/components/form/form-text-field';
+import { BottomBar } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { addDays, getToday } from '@/lib/dates';
+import { useTranslation } from '@/locales/use-translation';
+
+import { DeleteAgreementButton } from './delete-agreement-button';
+import { useSaveAgreement } from './queries';
+import { SupplierField } from './supplier-field';
+import { ValidityCard } from './validity-card';
+
+const DEFAULT_VALIDITY_DAYS = 365;
+
+function createFormValues(agreement?: AgreementView): AgreementForm {
+  return {
+    travel_type: agreement?.supplier.travel_type ?? 'flight',
+    supplier_id: agreement?.supplier.id ?? '',
+    code: agreement?.code ?? '',
+    valid_from: agreement?.valid_from ?? getToday(),
+    valid_until: agreement?.valid_until ?? addDays(getToday(), DEFAULT_VALIDITY_DAYS - 1),
+  };
+}
+
+interface AgreementFieldsProps {
+  /** Undefined for a new agreement. */
+  agreement?: AgreementView;
+  suppliers: Supplier[];
+}
+
+export function AgreementFields({ agreement, suppliers }: AgreementFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { control, handleSubmit, setError, formState } = useForm({
+    defaultValues: createFormValues(agreement),
+  });
+  const saveAgreement = useSaveAgreement(agreement?.id);
+  const returnToList = (): void => navigation.dispatch(StackActions.popTo('Agreements'));
+  const submit = handleSubmit((values) =>
+    saveAgreement.mutate(values, {
+      onSuccess: returnToList,
+      onError: (error) => showFieldErrors(error, setError),
+    }),
+  );
+  return (
+    <>
+      <ScrollContent>
+        <Card className="gap-4">
+          <SupplierField control={control} suppliers={suppliers} />
+          <FormTextField
+            control={control}
+            name="code"
+            isRequired
+            label={t('admin.agreements.code')}
+            hint={t('admin.agreements.codeHint')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </Card>
+        <ValidityCard control={control} />
+        {agreement && <DeleteAgreementButton agreement={agreement} onDeleted={returnToList} />}
+      </ScrollContent>
+      <BottomBar>
+        <ErrorBanner error={getFormError(saveAgreement.error)} onRetry={submit} />
+        <Button title={t('common.save')} isLoading={saveAgreement.isPending} onPress={submit} />
+      </BottomBar>
+      <DiscardGuard hasChanges={formState.isDirty} />
+    </>
+  );
+}

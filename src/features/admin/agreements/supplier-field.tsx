@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { type Control, useController } from 'react-hook-form';
+
+import type { AgreementForm, Supplier, TravelType } from '@/api/schema';
+import { SelectField } from '@/components/form/select-field';
+import { SegmentedControl } from '@/components/segmented-control';
+import { TRAVEL_ICONS } from '@/features/offers/travel-types';
+import { useTranslation } from '@/locales/use-translation';
+
+const TRAVEL_TYPES = Object.keys(TRAVEL_ICONS) as TravelType[];
+
+interface SupplierFieldProps {
+  control: Control<AgreementForm>;
+  suppliers: Supplier[];
+}
+
+/** A travel type, then one of its suppliers. */
+export function SupplierField({ control, suppliers }: SupplierFieldProps): ReactNode {
+  const { t, localize } = useTranslation();
+  const travelType = useController({ control, name: 'travel_type' }).field;
+  const { field: supplierId, fieldState } = useController({
+    control,
+    name: 'supplier_id',
+    rules: { required: t('common.errors.required') },
+  });
+  function selectTravelType(type: TravelType): void {
+    if (type === travelType.value) return;
+    travelType.onChange(type);
+    supplierId.onChange('');
+  }
+  return (
+    <>
+      <SegmentedControl
+        options={TRAVEL_TYPES.map((value) => ({ value, label: t(`travel.types.${value}`) }))}
+        value={travelType.value}
+        onChange={selectTravelType}
+      />
+      <SelectField
+        label={t('admin.agreements.supplier')}
+        error={fieldState.error?.message}
+        options={suppliers
+          .filter((supplier) => supplier.travel_type === travelType.value)
+          .map((supplier) => ({ value: supplier.id, label: localize(supplier.name) }))}
+        value={supplierId.value}
+        onChange={supplierId.onChange}
+      />
+    </>
+  );
+}

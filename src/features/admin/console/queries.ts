@@ -1,0 +1,8 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { api } from '@/api/client';
+import type { AdminOverview } from '@/api/schema';
+
+export function useAdminOverview(): UseQueryResult<AdminOverview> {
+  return useQuery({ queryKey: ['admin', 'overview'], queryFn: () => api.get('/admin/overview') });
+}

@@ -1,0 +1,17 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { api } from '@/api/client';
+import type { CostCentreForm, CostCentreView } from '@/api/schema';
+
+/** Creates a cost centre if `costCentreId` is undefined. */
+export function useSaveCostCentre(
+  costCentreId?: string,
+): UseMutationResult<CostCentreView, Error, CostCentreForm> {
+  return useMutation({
+    mutationFn: (body) =>
+      costCentreId
+        ? api.put('/admin/cost-centres/{cost_centre_id}', { path: { cost_centre_id: costCentreId }, body })
+        : api.post('/admin/cost-centres', { body }),
+    meta: { invalidates: ['cost-centres', 'admin', 'account', 'checkout'] },
+  });
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { EmployeeView } from '@/api/schema';
+import { Avatar } from '@/components/avatar';
+import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { Pill } from '@/components/pill';
+import { Text } from '@/components/text';
+import { useTranslation } from '@/locales/use-translation';
+
+export function EmployeeCard({ employee }: { employee: EmployeeView }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name, role, approver } = employee;
+  const assignments = [
+    employee.department,
+    approver && t('admin.employees.approvedBy', { name: approver.name }),
+  ].filter(Boolean);
+  return (
+    <Card
+      className="flex-row items-center py-3"
+      onPress={() => navigation.navigate('EmployeeEditor', { employeeId: employee.id })}
+    >
+      <Avatar name={name} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text className="shrink font-semibold text-row">{name}</Text>
+          {role !== 'traveller' && (
+            <Pill tone={role === 'admin' ? 'accent' : 'primary'} label={t(`common.roles.${role}`)} />
+          )}
+          {!employee.is_active && <Pill label={t('admin.inactive')} />}
+        </View>
+        <Text numberOfLines={1} className="text-caption text-muted">
+          {employee.email}
+        </Text>
+        {assignments.length > 0 && <Text className="text-caption text-muted">{assignments.join(' · ')}</Text>}
+      </View>
+      <Icon name="chevron-right" />
+    </Card>
+  );
+}

@@ -1,0 +1,12 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { api } from '@/api/client';
+import { RESOURCES_BY_TOPIC } from '@/api/query-client';
+import type { PolicyRules } from '@/api/schema';
+
+export function useUpdatePolicy(): UseMutationResult<PolicyRules, Error, PolicyRules> {
+  return useMutation({
+    mutationFn: (body) => api.put('/admin/policy', { body }),
+    meta: { invalidates: RESOURCES_BY_TOPIC.policy },
+  });
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { PolicyRules } from '@/api/schema';
+import type { LabelledValue } from '@/components/detail-row';
+import { Text } from '@/components/text';
+import { formatMoney } from '@/lib/money';
+import { useTranslation } from '@/locales/use-translation';
+
+import { PolicyCard } from './policy-card';
+import { CITY_TIERS } from './policy-options';
+
+function LimitRow({ label, description, value }: LabelledValue & { description?: string }): ReactNode {
+  return (
+    <View accessible className="flex-row items-center gap-4 border-t border-border pt-3">
+      <View className="flex-1 gap-0.5">
+        <Text className="font-medium">{label}</Text>
+        {description ? <Text className="text-caption text-muted">{description}</Text> : null}
+      </View>
+      <Text isTabular className="max-w-[55%] text-right font-bold text-row text-primary">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function PolicyLimits({ rules }: { rules: PolicyRules }): ReactNode {
+  const { t, formatNumber } = useTranslation();
+  const formatCap = (capFen: number): string => t('profile.policy.upTo', { amount: formatMoney(capFen) });
+  return (
+    <>
+      <PolicyCard topic="flights" note={t('profile.policy.flightsNote')}>
+        <LimitRow label={t('profile.policy.cabin')} value={t(`travel.cabins.${rules.flight_max_cabin}`)} />
+        <LimitRow
+          label={t('profile.policy.domestic')}
+          value={formatCap(rules.flight_max_domestic_price_fen)}
+        />
+        <LimitRow
+          label={t('profile.policy.international')}
+          value={formatCap(rules.flight_max_international_price_fen)}
+        />
+      </PolicyCard>
+      <PolicyCard topic="hotels" note={t('profile.policy.hotelsNote')}>
+        {CITY_TIERS.map((tier) => (
+          <LimitRow
+            key={tier}
+            label={t(`profile.policy.tiers.${tier}`)}
+            description={t(`profile.policy.tierCities.${tier}`)}
+            value={formatCap(rules.hotel_max_per_night_fen[tier])}
+          />
+        ))}
+      </PolicyCard>
+      <PolicyCard topic="trains">
+        <LimitRow label={t('profile.policy.seat')} value={t(`travel.seatClasses.${rules.train_max_seat}`)} />
+      </PolicyCard>
+      <PolicyCard topic="cars">
+        <LimitRow label={t('profile.policy.ride')} value={formatCap(rules.car_max_per_ride_fen)} />
+      </PolicyCard>
+      <PolicyCard topic="meals">
+        <LimitRow label={t('profile.policy.meal')} value={formatCap(rules.meal_max_per_person_fen)} />
+        <LimitRow label={t('profile.policy.diners')} value={formatNumber(rules.meal_max_diner_count)} />
+      </PolicyCard>
+    </>
+  );
+}
