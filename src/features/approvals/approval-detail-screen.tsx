@@ -1,5 +1,82 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-export function ApprovalDetailScreen(): ReactNode {
-  return null;
+import { getErrorBody, getFieldErrors } from '@/api/api-error';
+import type { ApprovalDetail } from '@/api/schema';
+import { Banner } from '@/components/banner';
+import { Card } from '@/components/card';
+import { DiscardGuard } from '@/components/form/discard-guard';
+import { TextField } from '@/components/form/text-field';
+import { Header } from '@/components/header';
+import { QueryContent } from '@/components/query-content';
+import { Screen } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { useTranslation } from '@/locales/use-translation';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { ApprovalBanner } from './approval-banner';
+import { ApprovalSubject } from './approval-subject';
+import { DecisionBar } from './decision-bar';
+import { OutcomeBanner } from './outcome-banner';
+import { useApproval, useDecideApproval } from './queries';
+import { RequesterCard } from './requester-card';
+
+interface ApprovalContentProps {
+  approval: ApprovalDetail;
+  onRefresh(): Promise<unknown>;
+}
+
+function ApprovalContent({ approval, onRefresh }: ApprovalContentProps): ReactNode {
+  const { t } = useTranslation();
+  const mutation = useDecideApproval(approval.id);
+  const [comment, setComment] = useState('');
+  const closedMessage = getErrorBody(mutation.error, 'approval_closed')?.message;
+  return (
+    <>
+      {/* A new key scrolls back to the top, where the decision's result is. */}
+      <ScrollContent key={approval.status} onRefresh={onRefresh}>
+        {!approval.can_decide && (
+          <>
+            {closedMessage && <Banner tone="warning" message={closedMessage} />}
+            <ApprovalBanner approval={approval} />
+            <OutcomeBanner approval={approval} />
+          </>
+        )}
+        <RequesterCard approval={approval} />
+        <ApprovalSubject approval={approval} />
+        {approval.can_decide && (
+          <Card>
+            <TextField
+              label={t('approvals.comment')}
+              placeholder={t('approvals.commentPlaceholder', { name: approval.requester.name })}
+              error={
+                mutation.variables?.decision === 'approve'
+                  ? getFieldErrors(mutation.error).comment
+                  : undefined
+              }
+              value={comment}
+              onChangeText={setComment}
+            />
+          </Card>
+        )}
+      </ScrollContent>
+      {approval.can_decide && (
+        <DecisionBar approval={approval} mutation={mutation} comment={comment} onChangeComment={setComment} />
+      )}
+      <DiscardGuard hasChanges={approval.can_decide && comment.trim() !== ''} />
+    </>
+  );
+}
+
+export function ApprovalDetailScreen({ route }: ScreenProps<'ApprovalDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useApproval(route.params.approvalId);
+  return (
+    <Screen
+      header={<Header title={t(query.data ? `approvals.kinds.${query.data.kind}` : 'approvals.title')} />}
+    >
+      <QueryContent query={query}>
+        {(approval) => <ApprovalContent approval={approval} onRefresh={query.refetch} />}
+      </QueryContent>
+    </Screen>
+  );
 }

@@ -42,7 +42,7 @@ export function HomeHeader({ home }: { home: Home | undefined }): ReactNode {
   const { name } = useProfile();
   const unreadCount = home?.unread_notification_count ?? 0;
   return (
-    <HeaderBand className="flex-row items-center gap-2 pt-3">
+    <HeaderBand className="flex-row items-center gap-2 pb-2 pt-3">
       <View className="flex-1">
         <Text numberOfLines={1} className="text-on-header/75">
           {t(getGreetingKey(dayjs().hour()))}

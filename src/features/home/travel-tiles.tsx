@@ -21,8 +21,8 @@ export function TravelTiles(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View className="-mx-4 -mt-4 px-4 pt-1">
-      <View className="absolute inset-x-0 top-0 h-14 bg-header" />
+    <View className="-mx-4 -mt-4 px-4 pt-2.5">
+      <View className="absolute inset-x-0 top-0 h-16 bg-header" />
       <View
         className="flex-row rounded-raised border border-border bg-surface px-1.5"
         style={{ boxShadow: RAISED_SHADOW }}

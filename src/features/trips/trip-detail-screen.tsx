@@ -1,5 +1,104 @@
-import type { ReactNode } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
 
-export function TripDetailScreen(): ReactNode {
-  return null;
+import type { TripDetail } from '@/api/schema';
+import { useIsOnline } from '@/api/use-is-online';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Header } from '@/components/header';
+import { QueryContent } from '@/components/query-content';
+import { Screen } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { ApprovalBanner } from '@/features/approvals/approval-banner';
+import { useProfile } from '@/features/auth/profile-context';
+import { OrderCard } from '@/features/orders/order-card';
+import { useTranslation } from '@/locales/use-translation';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { BookingShortcuts } from './booking-shortcuts';
+import { CancelTripSheet } from './cancel-trip-sheet';
+import { findCachedTrip, useTrip } from './queries';
+import { TripEditBar } from './trip-edit-bar';
+import { TripSummary } from './trip-summary';
+
+function TripStatusBanner({ trip }: { trip: TripDetail }): ReactNode {
+  const { t } = useTranslation();
+  if (trip.status === 'cancelled')
+    return <Banner tone="muted" icon="block" title={t('trips.detail.cancelled')} />;
+  if (trip.status === 'draft') {
+    return (
+      <Banner
+        tone="muted"
+        icon="edit-note"
+        title={t('trips.detail.draft')}
+        message={t('trips.detail.draftHint')}
+      />
+    );
+  }
+  return trip.approval && <ApprovalBanner approval={trip.approval} />;
+}
+
+function TripContent({ trip, onRefresh }: { trip: TripDetail; onRefresh(): Promise<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const isOnline = useIsOnline();
+  const [isCancelling, setIsCancelling] = useState(false);
+  const isApproved = trip.status === 'approved';
+  return (
+    <>
+      <ScrollContent onRefresh={onRefresh}>
+        <TripStatusBanner trip={trip} />
+        <TripSummary trip={trip} />
+        {isApproved && trip.travellers.some(({ id }) => id === profile.id) && (
+          <BookingShortcuts trip={trip} />
+        )}
+        {(isApproved || trip.orders.length > 0) && (
+          <Section title={t('trips.detail.orders')}>
+            {trip.orders.length === 0 && <Text className="text-muted">{t('trips.detail.noOrders')}</Text>}
+            {trip.orders.map((order) => (
+              <OrderCard key={order.id} order={order} />
+            ))}
+          </Section>
+        )}
+        {trip.can_cancel && (
+          <Button
+            variant="destructiveOutline"
+            title={t('trips.cancellation.action')}
+            isDisabled={!isOnline}
+            onPress={() => setIsCancelling(true)}
+          />
+        )}
+      </ScrollContent>
+      {trip.can_edit && <TripEditBar trip={trip} />}
+      {isCancelling && <CancelTripSheet trip={trip} onClose={() => setIsCancelling(false)} />}
+    </>
+  );
+}
+
+export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { tripId } = route.params;
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const query = useTrip(tripId);
+  const listEntry = isOnline || query.data ? undefined : findCachedTrip(queryClient, tripId);
+  return (
+    <Screen
+      header={<Header title={t('trips.detail.title')} />}
+      cachedAt={listEntry?.updatedAt ?? query.dataUpdatedAt}
+    >
+      {listEntry ? (
+        <ScrollContent>
+          <TripSummary trip={listEntry.trip} />
+          <Banner tone="muted" icon="cloud-off" message={t('trips.detail.ordersOffline')} />
+        </ScrollContent>
+      ) : (
+        <QueryContent query={query}>
+          {(trip) => <TripContent trip={trip} onRefresh={query.refetch} />}
+        </QueryContent>
+      )}
+    </Screen>
+  );
 }

@@ -1,5 +1,32 @@
 import type { ReactNode } from 'react';
 
-export function TripFormScreen(): ReactNode {
-  return null;
+import { Header } from '@/components/header';
+import { QueryContent } from '@/components/query-content';
+import { Screen } from '@/components/screen';
+import { useTranslation } from '@/locales/use-translation';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { useTrip } from './queries';
+import { TripEditor } from './trip-editor';
+
+function SavedTripEditor({ tripId, onSaved }: { tripId: string; onSaved(): void }): ReactNode {
+  return (
+    <QueryContent query={useTrip(tripId)}>
+      {(trip) => <TripEditor trip={trip} onSaved={onSaved} />}
+    </QueryContent>
+  );
+}
+
+export function TripFormScreen({ route, navigation }: ScreenProps<'TripForm'>): ReactNode {
+  const { t } = useTranslation();
+  const { tripId, prefill } = route.params ?? {};
+  return (
+    <Screen header={<Header title={t(tripId ? 'trips.form.editTitle' : 'trips.form.title')} />}>
+      {tripId ? (
+        <SavedTripEditor tripId={tripId} onSaved={() => navigation.popTo('TripDetail', { tripId })} />
+      ) : (
+        <TripEditor prefill={prefill} onSaved={(id) => navigation.replace('TripDetail', { tripId: id })} />
+      )}
+    </Screen>
+  );
 }

@@ -1,4 +1,68 @@
 import type { approvals as en } from '../en/approvals';
 import type { Translation } from '../translation';
 
-export const approvals: Translation<typeof en> = {};
+export const approvals: Translation<typeof en> = {
+  title: '审批',
+  filters: { pending: '待处理', decided: '已处理' },
+  empty: {
+    pending: '暂无待审批的申请',
+    pendingHint: '有新的申请时会通知你。',
+    decided: '暂无审批记录',
+    decidedHint: '你同意或驳回的申请会保留在这里。',
+  },
+  kinds: { trip: '出差申请', order: '超标订单', change: '超标改签' },
+  statuses: {
+    pending: '待审批',
+    approved: '已同意',
+    rejected: '已驳回',
+    withdrawn: '已撤回',
+    expired: '已过期',
+  },
+  amounts: { trip: '预计费用', order: '订单金额', change: '改签费用' },
+  requestedAt: '%{time} 提交',
+  reason: '超标原因',
+  expires: '审批截止',
+  trip: '所属行程',
+  currentBooking: '原订单',
+  requestedChange: '改签为',
+  lowestPrice: '同次搜索最低价',
+  fareDifference: '差价',
+  changeFee: '改签手续费',
+  comment: '审批意见（选填）',
+  commentPlaceholder: '给 %{name} 留言',
+  approve: '同意',
+  reject: '驳回',
+  rejection: {
+    title: '驳回该申请？',
+    comment: '驳回原因',
+    hint: '%{name} 会看到此原因。',
+    confirm: '确认驳回',
+  },
+  priceIncrease: {
+    title: '价格已上涨',
+    message: '目前尚未预订。是否按新价格同意？',
+    requested: '申请时',
+    increase: '上涨',
+    current: '最新价格',
+    confirm: '按 %{amount} 同意',
+  },
+  outcomes: {
+    order: {
+      succeeded: '预订成功',
+      succeededHint: '供应商已确认，已通知 %{name}。',
+      processing: '等待供应商确认',
+      processingHint: '确认后会立即通知 %{name}。',
+      failed: '预订失败',
+      failedHint: '未产生费用，已通知 %{name}。',
+    },
+    change: {
+      succeeded: '改签成功',
+      succeededHint: '供应商已确认，已通知 %{name}。',
+      processing: '等待供应商确认',
+      processingHint: '改签确认前，原订单仍然有效。',
+      failed: '改签失败',
+      failedHint: '原订单仍然有效，已通知 %{name}。',
+    },
+    soldOut: '已售罄，未能预订',
+  },
+};

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ApprovalStatus, ApprovalView } from '@/api/schema';
+import { Card } from '@/components/card';
+import { IconSquare } from '@/components/icon';
+import { Pill } from '@/components/pill';
+import { Text } from '@/components/text';
+import { TRAVEL_ICONS } from '@/features/offers/travel-types';
+import { describeViolation } from '@/features/policy/describe-policy';
+import { formatMoney } from '@/lib/money';
+import { useTranslation } from '@/locales/use-translation';
+import type { Tone } from '@/theme/tones';
+
+const STATUS_TONES: Record<ApprovalStatus, Tone> = {
+  pending: 'warning',
+  approved: 'success',
+  rejected: 'error',
+  withdrawn: 'muted',
+  expired: 'muted',
+};
+
+export function ApprovalRow({ approval }: { approval: ApprovalView }): ReactNode {
+  const translator = useTranslation();
+  const { t, localize, formatInstant } = translator;
+  const navigation = useNavigation();
+  const { status, kind, travel_type: travelType, violations } = approval;
+  return (
+    <Card
+      onPress={() => navigation.navigate('ApprovalDetail', { approvalId: approval.id })}
+      className="flex-row"
+    >
+      <IconSquare name={travelType ? TRAVEL_ICONS[travelType] : 'luggage'} size="card" />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-baseline gap-3">
+          <Text numberOfLines={1} className="flex-1 font-bold text-button">
+            {approval.requester.name}
+          </Text>
+          <Text isTabular className="font-bold text-header text-primary">
+            {formatMoney(approval.amount_fen)}
+          </Text>
+        </View>
+        <Text numberOfLines={2}>{localize(approval.title)}</Text>
+        <Text className="text-caption text-muted">
+          {t(`approvals.kinds.${kind}`)} · {formatInstant(approval.closed_at ?? approval.created_at)}
+        </Text>
+        {(status !== 'pending' || violations.length > 0) && (
+          <View className="flex-row flex-wrap gap-1.5 pt-1.5">
+            {status !== 'pending' && (
+              <Pill tone={STATUS_TONES[status]} label={t(`approvals.statuses.${status}`)} />
+            )}
+            {violations.map((violation) => (
+              <Pill
+                key={violation.kind}
+                tone="warning"
+                icon="warning"
+                label={describeViolation(translator, violation).title}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}

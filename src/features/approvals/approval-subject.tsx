@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { AmendmentView, ApprovalDetail, ChangeTerms, OrderView } from '@/api/schema';
+import { Divider } from '@/components/card';
+import { DetailRow } from '@/components/detail-row';
+import { Section } from '@/components/section';
+import { DetailsCard } from '@/features/offers/details-card';
+import { TripCard } from '@/features/trips/trip-card';
+import { TripSummary } from '@/features/trips/trip-summary';
+import { formatMoney, formatSignedMoney } from '@/lib/money';
+import { useTranslation } from '@/locales/use-translation';
+
+function OrderSubject({
+  order,
+  showsLowestPrice,
+}: {
+  order: OrderView;
+  showsLowestPrice?: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <DetailsCard
+      details={order.offer.details}
+      onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+    >
+      <Divider className="-mx-4" />
+      <DetailRow label={t('approvals.amounts.order')} value={formatMoney(order.price_fen)} />
+      {showsLowestPrice && (
+        <DetailRow label={t('approvals.lowestPrice')} value={formatMoney(order.lowest_price_fen)} />
+      )}
+      {order.cost_centre_name && (
+        <DetailRow label={t('trips.fields.costCentre')} value={order.cost_centre_name} />
+      )}
+    </DetailsCard>
+  );
+}
+
+function ChangeSubject({ amendment, change }: { amendment: AmendmentView; change: ChangeTerms }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <DetailsCard details={change.offer.details}>
+      <Divider className="-mx-4" />
+      <DetailRow label={t('approvals.amounts.order')} value={formatMoney(change.offer.price_fen)} />
+      <DetailRow label={t('approvals.lowestPrice')} value={formatMoney(change.lowest_price_fen)} />
+      <Divider />
+      <DetailRow
+        label={t('approvals.fareDifference')}
+        value={formatSignedMoney(change.fare_difference_fen)}
+      />
+      <DetailRow label={t('approvals.changeFee')} value={formatMoney(amendment.fee_fen)} />
+      <DetailRow isTotal label={t('approvals.amounts.change')} value={formatMoney(amendment.total_fen)} />
+    </DetailsCard>
+  );
+}
+
+/** The trip, order or change that an approval is about. */
+export function ApprovalSubject({ approval }: { approval: ApprovalDetail }): ReactNode {
+  const { t, localize } = useTranslation();
+  const { trip, order, amendment } = approval;
+  if (!order) {
+    if (trip) return <TripSummary trip={trip} />;
+    return <DetailRow label={localize(approval.title)} value={formatMoney(approval.amount_fen)} />;
+  }
+  return (
+    <>
+      {amendment?.change ? (
+        <>
+          {/* Once the change has completed, the order holds the new offer. */}
+          {amendment.status !== 'completed' && (
+            <Section title={t('approvals.currentBooking')}>
+              <OrderSubject order={order} />
+            </Section>
+          )}
+          <Section title={t('approvals.requestedChange')}>
+            <ChangeSubject amendment={amendment} change={amendment.change} />
+          </Section>
+        </>
+      ) : (
+        <OrderSubject showsLowestPrice order={order} />
+      )}
+      {trip && (
+        <Section title={t('approvals.trip')}>
+          <TripCard trip={trip} />
+        </Section>
+      )}
+    </>
+  );
+}

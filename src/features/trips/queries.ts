@@ -1,0 +1,75 @@
+import {
+  type InfiniteData,
+  type QueryClient,
+  useMutation,
+  type UseMutationOptions,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { api } from '@/api/client';
+import { RESOURCES_BY_TOPIC } from '@/api/query-client';
+import type { Home, TripDetail, TripForm, TripStatus, TripView } from '@/api/schema';
+import { useIdempotencyHeader } from '@/api/use-idempotency-header';
+import { flattenPages, type Page, type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
+
+/** A null `status` lists all trips. */
+export function useTrips(status: TripStatus | null): PagedQuery<TripView> {
+  return usePagedQuery(['trips', 'list', status], (cursor) =>
+    api.get('/trips', { query: { cursor, status: status && [status] } }),
+  );
+}
+
+export function useTrip(tripId: string): UseQueryResult<TripDetail> {
+  return useQuery({
+    queryKey: ['trips', 'detail', tripId],
+    queryFn: () => api.get('/trips/{trip_id}', { path: { trip_id: tripId } }),
+  });
+}
+
+/** Returns the newest copy of a trip in the cached lists and Home, with the time at which it was fetched. */
+export function findCachedTrip(
+  queryClient: QueryClient,
+  tripId: string,
+): { trip: TripView; updatedAt: number } | undefined {
+  const lists = queryClient
+    .getQueriesData<InfiniteData<Page<TripView>>>({ queryKey: ['trips', 'list'] })
+    .map(([queryKey, data]) => ({ queryKey, trips: data && flattenPages(data) }));
+  const home = {
+    queryKey: ['home'] as const,
+    trips: queryClient.getQueryData<Home>(['home'])?.upcoming_trips,
+  };
+  return [...lists, home]
+    .flatMap(({ queryKey, trips }) => {
+      const trip = trips?.find(({ id }) => id === tripId);
+      return trip ? [{ trip, updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0 }] : [];
+    })
+    .sort((a, b) => b.updatedAt - a.updatedAt)[0];
+}
+
+function useTripMutation<Variables>(
+  mutationFn: UseMutationOptions<TripDetail, Error, Variables>['mutationFn'],
+): UseMutationResult<TripDetail, Error, Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: (trip) => queryClient.setQueryData(['trips', 'detail', trip.id], trip),
+    meta: { invalidates: [...RESOURCES_BY_TOPIC.trips, 'approvals'] },
+  });
+}
+
+/** Creates a trip if `tripId` is undefined. */
+export function useSaveTrip(tripId: string | undefined): UseMutationResult<TripDetail, Error, TripForm> {
+  const header = useIdempotencyHeader();
+  return useTripMutation<TripForm>((body) =>
+    tripId
+      ? api.put('/trips/{trip_id}', { path: { trip_id: tripId }, body })
+      : api.post('/trips', { header, body }),
+  );
+}
+
+export function useCancelTrip(tripId: string): UseMutationResult<TripDetail, Error, void> {
+  return useTripMutation<void>(() => api.post('/trips/{trip_id}/cancel', { path: { trip_id: tripId } }));
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import type { TripView } from '@/api/schema';
+import { Card, Divider } from '@/components/card';
+import { DetailRow } from '@/components/detail-row';
+import { countDays } from '@/lib/dates';
+import { useTranslation } from '@/locales/use-translation';
+
+import { BudgetBar } from './budget-bar';
+import { TripHeading } from './trip-heading';
+
+/** All of a trip's facts, on its own screen and on its approval. */
+export function TripSummary({ trip }: { trip: TripView }): ReactNode {
+  const { t, formatDateRange, formatList } = useTranslation();
+  const { requester, travellers, cost_centre: costCentre } = trip;
+  const duration = t('trips.days', { count: countDays(trip.start_date, trip.end_date) + 1 });
+  return (
+    <Card>
+      <TripHeading trip={trip} />
+      <Divider className="-mx-4" />
+      <DetailRow
+        label={t('trips.fields.dates')}
+        value={`${formatDateRange(trip.start_date, trip.end_date)} · ${duration}`}
+      />
+      <DetailRow
+        label={t('trips.fields.travellers')}
+        value={formatList(travellers.map(({ name }) => name))}
+      />
+      {travellers.some(({ id }) => id !== requester.id) && (
+        <DetailRow label={t('trips.fields.requester')} value={requester.name} />
+      )}
+      {costCentre && <DetailRow label={t('trips.fields.costCentre')} value={costCentre.name} />}
+      <Divider className="-mx-4" />
+      <BudgetBar showsBalance trip={trip} />
+    </Card>
+  );
+}
