@@ -71,8 +71,9 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Trips" component={TripsScreen} />
-      <Tab.Screen name="Orders" component={OrdersScreen} />
+      {/* These mount at startup, so that their lists reach the offline cache before the user opens them. */}
+      <Tab.Screen name="Trips" component={TripsScreen} options={{ lazy: false }} />
+      <Tab.Screen name="Orders" component={OrdersScreen} options={{ lazy: false }} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
