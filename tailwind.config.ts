@@ -21,6 +21,8 @@ export default {
   presets: [require('nativewind/preset')],
   theme: {
     colors: { transparent: 'transparent', ...Object.fromEntries(colors) },
+    // `text-header` is a font size, so it must not also apply the `header` colour.
+    textColor: Object.fromEntries(colors.filter(([name]) => name !== 'header')),
     fontSize: FONT_SIZES,
     // Each weight is its own font file, so `font-bold` selects a family.
     fontWeight: {},
