@@ -43,7 +43,7 @@ export function LegDiagram({ departure, arrival, durationMinutes, note }: LegDia
       </View>
       <View className="w-[30%] items-center">
         <Text className="text-caption text-muted">{formatDuration(durationMinutes)}</Text>
-        <View className="my-0.5 flex-row items-center">
+        <View className="my-0.5 flex-row items-center self-stretch">
           <View className="h-1.5 w-1.5 rounded-full bg-primary" />
           <View className="h-px flex-1 bg-input-border/60" />
           <View className="h-1.5 w-1.5 rounded-full bg-accent" />
