@@ -4,6 +4,7 @@ import { act, cleanup, fireEvent, render, screen, waitFor, within } from '@testi
 
 import { App } from '@/app';
 import { CREDENTIALS_KEY } from '@/features/auth/session';
+import { useLanguageStore } from '@/locales/language';
 
 import { faults } from './node-networking';
 import { createTestPhone } from './test-phone';
@@ -30,6 +31,7 @@ export function setUpServer(): DevServer {
 /** Starts the app on a new phone: signed in as `user` if given, and opened by the deep link `path` if given. */
 export async function launchApp(server: DevServer, user?: SignIn, path?: string) {
   await cleanup();
+  useLanguageStore.setState(useLanguageStore.getInitialState());
   await AsyncStorage.clear();
   const phone = createTestPhone(path);
   if (user) await phone.device.secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(user.credentials));
