@@ -20,7 +20,10 @@ export function openLink(path: string): void {
   useLinkStore.setState({ pendingPath: path });
 }
 
-/** Call from a screen of the main stack. */
+/**
+ * Call from the component that renders the main stack. A navigator publishes its initial state in its mount
+ * effect, which would overwrite an action that one of its screens dispatched on mount.
+ */
 export function usePendingLink(): void {
   const navigation = useNavigation();
   const pendingPath = useLinkStore((state) => state.pendingPath);

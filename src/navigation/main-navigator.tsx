@@ -31,6 +31,7 @@ import { TravellerDetailsScreen } from '@/features/profile/traveller-details-scr
 import { TripDetailScreen } from '@/features/trips/trip-detail-screen';
 import { TripFormScreen } from '@/features/trips/trip-form-screen';
 
+import { usePendingLink } from './links';
 import type { MainParamList } from './routes';
 import { TabNavigator } from './tab-navigator';
 
@@ -40,6 +41,7 @@ export function MainNavigator(): ReactNode {
   const { role } = useProfile();
   useLiveUpdates();
   useLanguageSync();
+  usePendingLink();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -13,7 +13,6 @@ import { playSelectionHaptic } from '@/lib/haptics';
 import { useTranslation } from '@/locales/use-translation';
 import { mergeClasses } from '@/theme/merge-classes';
 
-import { usePendingLink } from './links';
 import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -67,7 +66,6 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 }
 
 export function TabNavigator(): ReactNode {
-  usePendingLink();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
