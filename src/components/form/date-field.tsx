@@ -9,11 +9,20 @@ interface DateFieldProps extends Omit<PickerFieldProps, 'text' | 'onPress'> {
   value: string;
   minDate?: string;
   maxDate?: string;
+  /** Shows the year, even the current one, instead of the weekday. */
+  showsYear?: boolean;
   onChange(date: string): void;
 }
 
-export function DateField({ value, minDate, maxDate, onChange, ...field }: DateFieldProps): ReactNode {
-  const { formatDateWithWeekday } = useTranslation();
+export function DateField({
+  value,
+  minDate,
+  maxDate,
+  showsYear,
+  onChange,
+  ...field
+}: DateFieldProps): ReactNode {
+  const { t, formatDateWithWeekday, formatPattern } = useTranslation();
   const { DatePicker } = useDevice();
   const [isOpen, setIsOpen] = useState(false);
   function selectDate(date: string): void {
@@ -25,7 +34,9 @@ export function DateField({ value, minDate, maxDate, onChange, ...field }: DateF
       <PickerField
         icon="event"
         {...field}
-        text={formatDateWithWeekday(value)}
+        text={
+          showsYear ? formatPattern(value, t('common.formats.dateWithYear')) : formatDateWithWeekday(value)
+        }
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
