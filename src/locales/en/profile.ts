@@ -70,7 +70,7 @@ export const profile = {
     ride: 'Fare per ride',
     meals: 'Meals',
     meal: 'Amount per diner',
-    diners: 'Most diners',
+    diners: 'Maximum party size',
     upTo: 'Up to %{amount}',
     approval: 'Approval',
     approver: '%{name} approves for you',

@@ -27,12 +27,14 @@ export function ValidityCard({ control }: { control: Control<AgreementForm> }): 
         <AgreementStatusPill validity={{ valid_from: startDate.value, valid_until: endDate.value }} />
       </View>
       <DateField
+        showsYear
         label={t('admin.agreements.validFrom')}
         error={startState.error?.message}
         value={startDate.value}
         onChange={selectStartDate}
       />
       <DateField
+        showsYear
         label={t('admin.agreements.validUntil')}
         hint={t('admin.agreements.validityHint')}
         error={endState.error?.message}
