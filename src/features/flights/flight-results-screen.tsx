@@ -7,7 +7,7 @@ import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
 import { DateStrip } from '@/features/offers/date-strip';
-import { FilterSheetChip, NoMatchState } from '@/features/offers/filter-sheet';
+import { FilterButton, NoMatchState } from '@/features/offers/filter-sheet';
 import { countActiveFilters } from '@/features/offers/filter-values';
 import { useOffers } from '@/features/offers/queries';
 import { getBookableDates } from '@/features/offers/search-dates';
@@ -53,6 +53,9 @@ export function FlightResultsScreen({ navigation, route }: ScreenProps<'FlightRe
     <Header
       title={changeOrderId ? t('flights.changeTitle') : (routeTitle ?? t('flights.title'))}
       subtitle={summaryParts.filter(Boolean).join(' · ')}
+      actions={
+        <FilterButton activeCount={countActiveFilters(filters)} onPress={() => setIsSheetOpen(true)} />
+      }
     >
       <DateStrip
         value={query.departure_date}
@@ -88,7 +91,6 @@ export function FlightResultsScreen({ navigation, route }: ScreenProps<'FlightRe
   return (
     <Screen isBooking header={header}>
       <ChipBar>
-        <FilterSheetChip activeCount={countActiveFilters(filters)} onPress={() => setIsSheetOpen(true)} />
         {FLIGHT_SORTS.map((option) => (
           <Chip
             key={option}

@@ -35,16 +35,17 @@ export function FlightSearchScreen({ navigation, route }: ScreenProps<'FlightSea
   const searches = recentSearches.useItems().map((search) => getFormValues(search));
   const form = useForm<FlightQuery>({ defaultValues: getFormValues(route.params?.prefill ?? searches[0]) });
 
-  const submit = form.handleSubmit((query) => {
+  function openResults(query: FlightQuery): void {
+    form.reset(query);
     recentSearches.addItem(query);
     navigation.navigate('FlightResults', { query });
-  });
+  }
 
   return (
     <Screen isBooking header={<Header title={t('flights.title')} subtitle={t('flights.subtitle')} />}>
       <ScrollContent>
         <FormProvider {...form}>
-          <SearchForm submitTitle={t('flights.submit')} onSubmit={submit}>
+          <SearchForm submitTitle={t('flights.submit')} onSubmit={form.handleSubmit(openResults)}>
             <RouteFields
               originIcon="flight-takeoff"
               destinationIcon="flight-land"
@@ -77,7 +78,7 @@ export function FlightSearchScreen({ navigation, route }: ScreenProps<'FlightSea
           describeSearch={(search) =>
             `${formatDateWithWeekday(search.departure_date)} · ${t(`travel.cabins.${search.cabin}`)}`
           }
-          onSelect={(search) => form.reset(search)}
+          onSelect={openResults}
         />
       </ScrollContent>
     </Screen>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import type { SearchResponse } from '@/api/schema';
 import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
@@ -26,6 +27,12 @@ export function HotelDetailScreen({ navigation, route }: ScreenProps<'HotelDetai
   const rooms = groupRatesByRoom(search.data?.offers ?? [], hotelId);
   const hotel = rooms[0]?.views[0]?.offer.details.hotel;
 
+  function renderNotices(response: SearchResponse): ReactNode {
+    return (
+      <SearchNotices response={response} tripPrefill={getStayTripPrefill(query)} onRetry={search.refetch} />
+    );
+  }
+
   const header = (
     <Header title={t(changeOrderId ? 'hotels.changeTitle' : 'hotels.detail.title')}>
       <StayBar stay={query} onChange={(stay) => navigation.setParams({ query: { ...query, ...stay } })} />
@@ -40,11 +47,7 @@ export function HotelDetailScreen({ navigation, route }: ScreenProps<'HotelDetai
               <>
                 <HotelOverview hotel={hotel} />
                 <Section title={t('hotels.detail.rooms')}>
-                  <SearchNotices
-                    response={response}
-                    tripPrefill={getStayTripPrefill(query)}
-                    onRetry={search.refetch}
-                  />
+                  {renderNotices(response)}
                   {rooms.map((rates) => (
                     <RoomCard
                       key={rates.room.id}
@@ -56,11 +59,14 @@ export function HotelDetailScreen({ navigation, route }: ScreenProps<'HotelDetai
                 </Section>
               </>
             ) : (
-              <EmptyState
-                icon="hotel"
-                title={t('hotels.detail.soldOut')}
-                message={t('hotels.detail.soldOutHint')}
-              />
+              <>
+                {renderNotices(response)}
+                <EmptyState
+                  icon="hotel"
+                  title={t('hotels.detail.soldOut')}
+                  message={t('hotels.detail.soldOutHint')}
+                />
+              </>
             )}
           </ScrollContent>
         )}

@@ -26,7 +26,8 @@ export function HotelMap({ views, header, onOpenHotel, ...mapProps }: HotelMapPr
   const selectedView = views.find(({ offer }) => offer.details.hotel.id === selectedHotelId) ?? views[0];
   if (!DeviceMap || !selectedView) return null;
 
-  const markers = views.map((view) => {
+  // Later markers are drawn on top, so the first results go last.
+  const markers = [...views].reverse().map((view) => {
     const { hotel } = view.offer.details;
     const priceFen = view.verdict.unit_price_fen;
     return {

@@ -10,7 +10,7 @@ import { Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
 import { useDevice } from '@/device/device';
 import { useCity } from '@/features/cities/queries';
-import { FilterSheetChip, NoMatchState } from '@/features/offers/filter-sheet';
+import { FilterButton, NoMatchState } from '@/features/offers/filter-sheet';
 import { countActiveFilters } from '@/features/offers/filter-values';
 import { type SearchResponseOf, useOffers } from '@/features/offers/queries';
 import { SearchNotices } from '@/features/offers/search-notices';
@@ -72,7 +72,12 @@ export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResu
     <Header
       title={changeOrderId ? t('hotels.changeTitle') : (cityName ?? t('hotels.title'))}
       subtitle={summaryParts.filter(Boolean).join(' · ')}
-      actions={mapToggle}
+      actions={
+        <>
+          {mapToggle}
+          <FilterButton activeCount={countActiveFilters(filters)} onPress={() => setIsSheetOpen(true)} />
+        </>
+      }
     >
       <StayBar stay={query} onChange={(stay) => navigation.setParams({ query: { ...query, ...stay } })} />
     </Header>
@@ -120,7 +125,6 @@ export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResu
   return (
     <Screen isBooking header={header}>
       <ChipBar>
-        <FilterSheetChip activeCount={countActiveFilters(filters)} onPress={() => setIsSheetOpen(true)} />
         {HOTEL_SORTS.map((option) => (
           <Chip
             key={option}

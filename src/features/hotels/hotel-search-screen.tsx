@@ -70,16 +70,17 @@ export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearc
       .join(' · ');
   }
 
-  const submit = handleSubmit((search) => {
+  function openResults(search: HotelSearch): void {
+    reset(search);
     recentSearches.addItem(search);
     const { districtId: selectedDistrictId, ...query } = search;
     navigation.navigate('HotelResults', { query, districtId: selectedDistrictId ?? undefined });
-  });
+  }
 
   return (
     <Screen isBooking header={<Header title={t('hotels.title')} subtitle={t('hotels.subtitle')} />}>
       <ScrollContent>
-        <SearchForm submitTitle={t('hotels.submit')} onSubmit={submit}>
+        <SearchForm submitTitle={t('hotels.submit')} onSubmit={handleSubmit(openResults)}>
           <CityField
             variant="search"
             icon="location-city"
@@ -117,7 +118,7 @@ export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearc
           searches={searches}
           getCityIds={(search) => [search.city_id]}
           describeSearch={describeSearch}
-          onSelect={(search) => reset(search)}
+          onSelect={openResults}
         />
       </ScrollContent>
     </Screen>

@@ -34,9 +34,9 @@ function RateTerm({
 }): ReactNode {
   const tone = TONES[isBenefit ? 'success' : 'muted'];
   return (
-    <View className="flex-row gap-1.5">
+    <View className="shrink flex-row gap-1.5">
       <Icon name={icon} size={15} color={tone.color} />
-      <Text className={mergeClasses('flex-1 text-caption', tone.text)}>{text}</Text>
+      <Text className={mergeClasses('shrink text-caption', tone.text)}>{text}</Text>
     </View>
   );
 }
@@ -50,29 +50,26 @@ function RateRow({ view, fetchedAt, onSelect }: RateSelection & { view: HotelOff
   const isFree = terms.kind === 'free';
   return (
     <View className="gap-2">
-      <View className="flex-row gap-3">
-        <View className="flex-1 gap-1">
-          <Text className="font-semibold text-row">{localize(offer.supplier.name)}</Text>
+      <View className="gap-1">
+        <View className="flex-row items-center gap-3">
+          <Text className="flex-1 font-semibold text-row">{localize(offer.supplier.name)}</Text>
+          <NightlyPrice verdict={verdict} />
+        </View>
+        <View className="flex-row justify-between gap-3">
           <RateTerm
             icon={hasBreakfast ? 'free-breakfast' : 'no-meals'}
             text={t(hasBreakfast ? 'hotels.breakfast' : 'hotels.noBreakfast')}
             isBenefit={hasBreakfast}
           />
-          <RateTerm
-            icon={isFree ? 'event-available' : 'event-busy'}
-            text={t(
-              `hotels.cancellation.${terms.kind}`,
-              isFree ? { time: formatLocalTime(terms.until) } : {},
-            )}
-            isBenefit={isFree}
-          />
-        </View>
-        <View accessible className="items-end">
-          <NightlyPrice verdict={verdict} />
           <Text isTabular className="text-caption text-muted">
             {t('hotels.detail.total', { count: nightCount, price: formatMoney(offer.price_fen) })}
           </Text>
         </View>
+        <RateTerm
+          icon={isFree ? 'event-available' : 'event-busy'}
+          text={t(`hotels.cancellation.${terms.kind}`, isFree ? { time: formatLocalTime(terms.until) } : {})}
+          isBenefit={isFree}
+        />
       </View>
       <View className="flex-row items-center gap-3">
         <View className="flex-1 flex-row flex-wrap gap-1.5">

@@ -12,20 +12,21 @@ import { mergeClasses } from '@/theme/merge-classes';
 
 import { type DateBounds, listNearbyDates } from './search-dates';
 
-const CELL_WIDTH = 72;
+const MIN_CELL_WIDTH = 58;
 const RADIUS_DAYS = 10;
 
 interface DateCellProps {
   date: string;
+  width: number;
   isSelected: boolean;
   onPress(): void;
 }
 
-function DateCell({ date, isSelected, onPress }: DateCellProps): ReactNode {
+function DateCell({ date, width, isSelected, onPress }: DateCellProps): ReactNode {
   const { t, formatPattern, formatDateWithWeekday } = useTranslation();
   const textProps = { numberOfLines: 1, adjustsFontSizeToFit: true };
   return (
-    <View style={{ width: CELL_WIDTH }}>
+    <View style={{ width }}>
       <Touchable
         role="tab"
         aria-label={formatDateWithWeekday(date)}
@@ -46,7 +47,7 @@ function DateCell({ date, isSelected, onPress }: DateCellProps): ReactNode {
           {...textProps}
           className={mergeClasses('font-semibold', isSelected ? 'text-on-accent' : 'text-on-header')}
         >
-          {formatPattern(date, t('common.formats.date'))}
+          {formatPattern(date, t('offers.stripDateFormat'))}
         </Text>
       </Touchable>
     </View>
@@ -64,7 +65,7 @@ export function DateStrip({ value, bounds, onChange }: DateStripProps): ReactNod
   const { t } = useTranslation();
   const { DatePicker } = useDevice();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [viewportWidth, setViewportWidth] = useState(0);
+  const [viewportWidth, setViewportWidth] = useState(MIN_CELL_WIDTH);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   // The range moves only when `value` reaches its edge, so that cells do not shift under a press.
@@ -72,7 +73,10 @@ export function DateStrip({ value, bounds, onChange }: DateStripProps): ReactNod
   if (Math.abs(countDays(centreDate, value)) >= RADIUS_DAYS) setCentreDate(value);
   const dates = listNearbyDates(centreDate, RADIUS_DAYS, bounds);
 
-  const offset = Math.max(0, (dates.indexOf(value) + 0.5) * CELL_WIDTH - viewportWidth / 2);
+  // A whole number of cells fills the viewport, with `value` in the middle.
+  const visibleCount = Math.floor(viewportWidth / MIN_CELL_WIDTH);
+  const cellWidth = viewportWidth / visibleCount;
+  const offset = Math.max(0, dates.indexOf(value) - Math.floor((visibleCount - 1) / 2)) * cellWidth;
   useEffect(() => {
     scrollRef.current?.scrollTo({ x: offset, animated: false });
   }, [offset, value]);
@@ -84,17 +88,23 @@ export function DateStrip({ value, bounds, onChange }: DateStripProps): ReactNod
   }
 
   return (
-    <View className="-ml-4 -mt-1 flex-row items-center gap-2">
+    <View className="-mt-1 flex-row items-center gap-2">
       <ScrollView
         ref={scrollRef}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ paddingHorizontal: 16 }}
-        onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+        snapToInterval={cellWidth}
+        onLayout={(event) => setViewportWidth(Math.max(MIN_CELL_WIDTH, event.nativeEvent.layout.width))}
       >
         {dates.map((date) => (
-          <DateCell key={date} date={date} isSelected={date === value} onPress={() => selectDate(date)} />
+          <DateCell
+            key={date}
+            date={date}
+            width={cellWidth}
+            isSelected={date === value}
+            onPress={() => selectDate(date)}
+          />
         ))}
       </ScrollView>
       <HeaderButton

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Chip, ChipGroup } from '@/components/chip';
+import { HeaderButton } from '@/components/header';
 import type { Option } from '@/components/option-sheet';
 import { Sheet } from '@/components/sheet';
 import { EmptyState } from '@/components/states';
@@ -72,19 +73,13 @@ export function FilterGroup<Value>({
   );
 }
 
-/** The chip that opens a `FilterSheet`. */
-export function FilterSheetChip({
-  activeCount,
-  onPress,
-}: {
-  activeCount: number;
-  onPress(): void;
-}): ReactNode {
+/** The header button that opens a `FilterSheet`. */
+export function FilterButton({ activeCount, onPress }: { activeCount: number; onPress(): void }): ReactNode {
   const { t } = useTranslation();
   const label = t(activeCount ? 'offers.filters.titleWithCount' : 'offers.filters.title', {
     count: activeCount,
   });
-  return <Chip icon="tune" label={label} isSelected={activeCount > 0} onPress={onPress} />;
+  return <HeaderButton icon="tune" label={label} badgeCount={activeCount} onPress={onPress} />;
 }
 
 export function NoMatchState({ title, onReset }: { title: string; onReset(): void }): ReactNode {

@@ -1,6 +1,6 @@
 export const hotels = {
   title: 'Hotels',
-  subtitle: 'Chain and independent, at home and abroad',
+  subtitle: 'Chain and independent',
   city: 'City',
   area: 'Area',
   anyArea: 'Any area',

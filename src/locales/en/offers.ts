@@ -4,9 +4,10 @@ export const offers = {
   to: 'To',
   date: 'Date',
   swap: 'Swap cities',
-  cityRequired: 'Choose a city.',
+  cityRequired: 'Choose a city to search.',
   recentSearches: 'Recent searches',
   chooseDate: 'Choose a date',
+  stripDateFormat: 'D MMM',
   lowestPrice: 'Lowest price',
   inPolicyOnly: 'In policy only',
   filters: {

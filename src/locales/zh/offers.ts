@@ -9,6 +9,7 @@ export const offers: Translation<typeof en> = {
   cityRequired: '请选择城市。',
   recentSearches: '最近搜索',
   chooseDate: '选择日期',
+  stripDateFormat: 'MM-DD',
   lowestPrice: '最低价',
   inPolicyOnly: '仅看符合差标',
   filters: {

@@ -1,0 +1,63 @@
+import { createAdmin, TRAVEL_DATE, updatePolicy } from '../../factories';
+import type { Scene, SceneContext } from '../scene';
+
+async function chooseCity({ page, press }: SceneContext, label: string, cityName: string): Promise<void> {
+  await press(new RegExp(`^${label}:`));
+  await page.getByRole('searchbox').fill(cityName);
+  await press(new RegExp(`^${cityName}`));
+}
+
+async function searchFlights(context: SceneContext, origin: string, destination: string): Promise<void> {
+  await chooseCity(context, 'From', origin);
+  await chooseCity(context, 'To', destination);
+  await context.press(/^Date:/);
+  await context.page.getByLabel('YYYY-MM-DD').fill(TRAVEL_DATE);
+  await context.press('Done');
+  await context.press('Search flights');
+}
+
+export const scenes: Record<string, Scene> = {
+  async domestic(context) {
+    const { page, server, openApp, press, capture } = context;
+    await openApp(await createAdmin(server));
+    await press(/^Flight$/);
+    await press('Search flights');
+    await capture('flights-search-errors', 'Choose a city to search.');
+    await press(/^From:/);
+    await capture('flights-city-picker', 'Popular in mainland China');
+    await press('Close');
+    await searchFlights(context, 'Beijing', 'Shanghai');
+    await capture('flights-results', 'Lowest price');
+    await press('Filters');
+    await press('Before 06:00');
+    await capture('flights-filters', 'Departure time');
+    await press(/^Show/);
+    await capture('flights-no-match', 'No flight matches');
+    await press('Back');
+    await capture('flights-search', 'Recent searches');
+    await page.context().setOffline(true);
+    await capture('flights-search-offline', 'booking needs a connection');
+  },
+
+  async international(context) {
+    const { server, openApp, press, capture } = context;
+    const admin = await createAdmin(server);
+    await updatePolicy(admin, { require_request: true });
+    await server.control.setGatewayModes({ failed_supplier_ids: ['wingpost'] });
+    await openApp(admin);
+    await press(/^Flight$/);
+    await searchFlights(context, 'Shanghai', 'Los Angeles');
+    await capture('flights-results-notices', 'Request this trip');
+  },
+
+  async emptyAndError(context) {
+    const { server, openApp, press, capture } = context;
+    await openApp(await createAdmin(server));
+    await press(/^Flight$/);
+    await searchFlights(context, 'Guangzhou', 'Shenzhen');
+    await capture('flights-empty', 'No flights on this day');
+    await server.control.setGatewayModes({ read: 'fail' });
+    await press('Try the next day');
+    await capture('flights-error', "That didn't load");
+  },
+};

@@ -1,0 +1,216 @@
+import { screen } from '@testing-library/react-native';
+
+import { addDays } from '@/lib/dates';
+import { TRANSLATORS } from '@/locales/use-translation';
+
+import {
+  addTravellerDetails,
+  bookFlight,
+  createAdmin,
+  FLIGHT_QUERY,
+  type Member,
+  TRAVEL_DATE,
+  updatePolicy,
+} from '../../dev/factories';
+import {
+  chooseCity,
+  chooseDate,
+  expectText,
+  findControl,
+  launchApp,
+  press,
+  setUpServer,
+  typeText,
+} from '../support/app-driver';
+
+const server = setUpServer();
+const { formatDateWithWeekday } = TRANSLATORS.en;
+
+async function openSearch(user?: Member) {
+  const app = await launchApp(server, user ?? (await createAdmin(server)));
+  await press('Flight');
+  return app;
+}
+
+async function searchFlights(origin = 'Beijing', destination = 'Shanghai') {
+  await chooseCity('From', origin);
+  await chooseCity('To', destination);
+  await chooseDate('Date', TRAVEL_DATE);
+  await press('Search flights');
+}
+
+function getCards() {
+  return screen.getAllByRole('button', { name: /¥/ });
+}
+
+test('searching without cities shows an error beside both fields', async () => {
+  await openSearch();
+
+  await press('Search flights');
+
+  expect(await screen.findAllByText('Choose a city to search.')).toHaveLength(2);
+});
+
+test('the swap button exchanges the cities', async () => {
+  await openSearch();
+  await chooseCity('From', 'Beijing');
+  await chooseCity('To', 'Shanghai');
+
+  await press('Swap cities');
+
+  expect(await findControl(/^From:/)).toHaveAccessibleName('From: Shanghai');
+  expect(await findControl(/^To:/)).toHaveAccessibleName('To: Beijing');
+});
+
+test('choosing the origin as the destination reverses the route', async () => {
+  await openSearch();
+  await chooseCity('From', 'Beijing');
+  await chooseCity('To', 'Shanghai');
+
+  await chooseCity('To', 'Beijing');
+
+  expect(await findControl(/^From:/)).toHaveAccessibleName('From: Shanghai');
+});
+
+test('a city without an airport is not offered', async () => {
+  await openSearch();
+  await press(/^From:/);
+
+  await typeText('City, pinyin or airport code', 'Dongguan');
+
+  await expectText('No city matches');
+});
+
+test('going offline disables the search button and says why', async () => {
+  const app = await openSearch();
+
+  await app.setOnline(false);
+
+  await expectText('Offline – booking needs a connection');
+  expect(screen.getByRole('button', { name: 'Search flights' })).toBeDisabled();
+});
+
+test('the cheapest fare is first, with its policy tag, rate type and points', async () => {
+  await openSearch();
+
+  await searchFlights();
+
+  await expectText('Your limit: ¥2,000, Economy');
+  expect(getCards()[0]).toHaveTextContent(/Lowest price.*Save 138 points.*¥620.*In policy.*Corporate rate/);
+});
+
+test('the policy filter hides fares above the limit', async () => {
+  await openSearch();
+  await searchFlights();
+  await expectText('¥2,180');
+
+  await press('In policy only');
+
+  await expectText('¥1,480');
+  expect(screen.queryByText('Out of policy')).toBeNull();
+});
+
+test('sorting by departure puts the earliest flight first', async () => {
+  const admin = await createAdmin(server);
+  const { offers } = await admin.api.get('/offers', { query: FLIGHT_QUERY });
+  const [earliestTime] = offers.map(({ offer }) => offer.details.departure.local_time.slice(11, 16)).sort();
+  await openSearch(admin);
+  await searchFlights();
+  await expectText('Lowest price');
+
+  await press('Earliest');
+
+  expect(getCards()[0]).toHaveAccessibleName(new RegExp(`Departs [^,]* at ${earliestTime}`));
+});
+
+test('clearing filters that match nothing restores the results', async () => {
+  await openSearch();
+  await searchFlights();
+  await expectText('Lowest price');
+  await press('Filters');
+  await press('Before 06:00');
+  await press('Show 0 fares');
+  await expectText('No flight matches your filters');
+
+  await press('Clear filters');
+
+  await expectText('¥620');
+});
+
+test('choosing business class in the filter sheet lists only out-of-policy fares', async () => {
+  await openSearch();
+  await searchFlights();
+  await expectText('Lowest price');
+
+  await press('Filters');
+  await press('Business');
+  await press('Show fares');
+
+  await expectText(/^Business · \d+ fares$/);
+  await expectText('Out of policy');
+  expect(screen.queryByText('In policy')).toBeNull();
+});
+
+test('a fare chosen after moving the date strip opens checkout for the new date', async () => {
+  const nextDate = formatDateWithWeekday(addDays(TRAVEL_DATE, 1));
+  await openSearch();
+  await searchFlights();
+
+  await press(nextDate);
+  await press(/¥800/);
+
+  await expectText(`${nextDate} · Economy`);
+});
+
+test('a route without flights shows the empty state', async () => {
+  await openSearch();
+
+  await searchFlights('Guangzhou', 'Shenzhen');
+
+  await expectText('No flights on this day');
+});
+
+test('retrying a failed search shows the fares', async () => {
+  await openSearch();
+  await server.control.setGatewayModes({ read: 'fail' });
+  await searchFlights();
+  await expectText("That didn't load");
+  await server.control.setGatewayModes({});
+
+  await press('Retry');
+
+  await expectText('¥620');
+});
+
+test('results say before a choice that a trip request is required', async () => {
+  const admin = await createAdmin(server);
+  await updatePolicy(admin, { require_request: true });
+  await openSearch(admin);
+
+  await searchFlights();
+
+  expect(await findControl('Request this trip')).toBeVisible();
+});
+
+test('a recent search opens its results again', async () => {
+  await openSearch();
+  await searchFlights('Shanghai', 'Los Angeles');
+  await expectText('¥6,800');
+  await press('Back');
+  await chooseCity('To', 'Beijing');
+
+  await press(/Shanghai → Los Angeles/);
+
+  await expectText('¥6,800');
+});
+
+test('results opened from an order say that they change it', async () => {
+  const admin = await createAdmin(server);
+  await addTravellerDetails(admin);
+  const order = await bookFlight(admin);
+  await launchApp(server, admin, `orders/${order.id}`);
+
+  await press(/^Change/);
+
+  await expectText('Change your flight');
+});

@@ -1,0 +1,168 @@
+import { render, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
+
+import { App } from '@/app';
+import type { Device, MapProps } from '@/device/device';
+import { CREDENTIALS_KEY } from '@/features/auth/session';
+import { addDays } from '@/lib/dates';
+import { TRANSLATORS } from '@/locales/use-translation';
+
+import { createAdmin, TRAVEL_DATE } from '../../dev/factories';
+import {
+  chooseCity,
+  chooseDate,
+  expectText,
+  findControl,
+  launchApp,
+  press,
+  setUpServer,
+} from '../support/app-driver';
+import { createTestPhone } from '../support/test-phone';
+
+const server = setUpServer();
+const HOTEL_NAME = 'Harbourlight Hotel Lujiazui';
+
+async function fillSearchForm() {
+  await press('Hotel');
+  await chooseCity('City', 'Shanghai');
+  await chooseDate('Check-in', TRAVEL_DATE);
+}
+
+async function openSearch() {
+  const app = await launchApp(server, await createAdmin(server));
+  await fillSearchForm();
+  return app;
+}
+
+async function submitSearch() {
+  await press('Search hotels');
+  await expectText(HOTEL_NAME);
+}
+
+async function openResults() {
+  const app = await openSearch();
+  await submitSearch();
+  return app;
+}
+
+async function openResultsWithMap(Map: Device['Map']) {
+  const { device } = createTestPhone();
+  await device.secureStorage.setItem(
+    CREDENTIALS_KEY,
+    JSON.stringify((await createAdmin(server)).credentials),
+  );
+  await render(<App device={{ ...device, Map }} apiBaseUrl={server.apiUrl} />);
+  await fillSearchForm();
+  await submitSearch();
+}
+
+function UnavailableMap({ onUnavailable }: MapProps) {
+  useEffect(onUnavailable, [onUnavailable]);
+  return null;
+}
+
+function getCards() {
+  return screen.getAllByRole('button', { name: /\/night/ });
+}
+
+test('moving the check-in keeps the night count', async () => {
+  await openSearch();
+  await chooseDate('Check-out', addDays(TRAVEL_DATE, 3));
+
+  await chooseDate('Check-in', addDays(TRAVEL_DATE, 10));
+
+  const expectedDate = TRANSLATORS.en.formatDateWithWeekday(addDays(TRAVEL_DATE, 13));
+  expect(await findControl(/^Check-out:/)).toHaveAccessibleName(`Check-out: ${expectedDate}`);
+});
+
+test('choosing another city clears the area', async () => {
+  await openSearch();
+  await press(/^Area:/);
+  await press('Lujiazui');
+
+  await chooseCity('City', 'Beijing');
+
+  expect(await findControl(/^Area:/)).toHaveAccessibleName('Area: Any area');
+});
+
+test('each hotel is listed once, however many rates it has', async () => {
+  await openResults();
+
+  await expectText('16 hotels · All areas');
+  expect(screen.getAllByText(HOTEL_NAME)).toHaveLength(1);
+});
+
+test('the area of the search limits the results', async () => {
+  await openSearch();
+  await press(/^Area:/);
+  await press('Lujiazui');
+
+  await submitSearch();
+
+  for (const card of getCards()) expect(card).toHaveTextContent(/Lujiazui ·/);
+});
+
+test('the independent filter hides chain hotels', async () => {
+  await openResults();
+
+  await press('Filters');
+  await press('Independent');
+  await press(/^Show \d+ hotels$/);
+
+  for (const card of getCards()) expect(card).toHaveTextContent(/· Independent/);
+});
+
+test('pressing a price pin shows the card of its hotel', async () => {
+  await openResults();
+  await press('Show map');
+
+  await press(new RegExp(`^${HOTEL_NAME}, ¥`));
+
+  expect(getCards()).toHaveLength(1);
+  expect(getCards()[0]).toHaveTextContent(new RegExp(HOTEL_NAME));
+});
+
+test('a build without a map has no map toggle', async () => {
+  await openResultsWithMap(null);
+
+  expect(screen.queryByRole('button', { name: 'Show map' })).toBeNull();
+});
+
+test('a map that fails to load returns to the list and hides the toggle', async () => {
+  await openResultsWithMap(UnavailableMap);
+
+  await press('Show map');
+
+  await expectText("The map couldn't load, so here is the list.");
+  await expectText(HOTEL_NAME);
+  expect(screen.queryByRole('button', { name: /^Show (map|list)$/ })).toBeNull();
+});
+
+test('dates changed on the results apply to the totals of the rooms', async () => {
+  await openResults();
+
+  await chooseDate('Check-out', addDays(TRAVEL_DATE, 3));
+  await press(new RegExp(HOTEL_NAME));
+
+  await expectText('¥1,950 for 3 nights');
+});
+
+test('booking a rate opens checkout for its room', async () => {
+  await openResults();
+  await press(new RegExp(HOTEL_NAME));
+
+  await press('Book ¥650');
+
+  await expectText('Shanghai · Deluxe Twin');
+});
+
+test('going offline disables every Book button', async () => {
+  const app = await openResults();
+  await press(new RegExp(HOTEL_NAME));
+  await findControl('Book ¥450');
+
+  await app.setOnline(false);
+
+  await expectText('Offline – booking needs a connection');
+  for (const button of screen.getAllByRole('button', { name: /^Book ¥/ })) expect(button).toBeDisabled();
+});
