@@ -18,11 +18,13 @@ export function DetailsHeading({ details, trailing }: { details: Details; traili
   return (
     <View className="flex-row items-center gap-3">
       <IconSquare name={TRAVEL_ICONS[details.type]} size="card" />
-      <View className="flex-1 gap-0.5">
-        <Text className="font-bold text-button">{title}</Text>
-        <Text className="text-caption text-muted">{subtitle}</Text>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+        <View className="shrink grow basis-[128px] gap-0.5">
+          <Text className="font-bold text-button">{title}</Text>
+          <Text className="text-caption text-muted">{subtitle}</Text>
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </View>
   );
 }
