@@ -16,7 +16,7 @@ import { summarizeDetails } from '@/features/offers/describe-details';
 import { DetailsHeading } from '@/features/offers/details-card';
 import { describeOrderStatus } from '@/features/orders/describe-order';
 import { getAmountCaption, getDisplayedAmountFen } from '@/features/orders/order-card';
-import { OrderStatusPill } from '@/features/orders/order-status';
+import { ORDER_STATUS_TONES } from '@/features/orders/order-status';
 import { useOrder } from '@/features/orders/queries';
 import { ReturnFlightLink } from '@/features/orders/return-flight-link';
 import { createSearchAction } from '@/features/orders/search-routes';
@@ -62,9 +62,14 @@ function ReceiptCard({ order }: { order: OrderDetail }): ReactNode {
   const { details } = order.offer;
   return (
     <Card>
-      <DetailsHeading details={details} trailing={<OrderStatusPill status={order.status} />} />
+      <DetailsHeading details={details} />
       <FactRow facts={summarizeDetails(translator, details).facts} />
       <View className="gap-2 rounded-field bg-background p-3">
+        <DetailRow
+          label={t('checkout.confirmation.status')}
+          value={t(`travel.statuses.${order.status}`)}
+          tone={ORDER_STATUS_TONES[order.status]}
+        />
         <DetailRow label={t('checkout.confirmation.reference')} value={order.reference} />
         {order.booking && (
           <DetailRow

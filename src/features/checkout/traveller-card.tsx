@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { Checkout, TravelType } from '@/api/schema';
-import { Card, Divider } from '@/components/card';
 import { Button } from '@/components/button';
+import { Card, Divider } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
 import { IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
 import { useProfile } from '@/features/auth/profile-context';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
-import { View } from 'react-native';
 
 const TRAVELLER_LABELS: Record<TravelType, TranslationKey> = {
   flight: 'checkout.passenger.title',

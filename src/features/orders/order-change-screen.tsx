@@ -76,11 +76,17 @@ export function OrderChangeScreen({ route, navigation }: ScreenProps<'OrderChang
     navigation.popTo('OrderDetail', { orderId });
   }
 
+  function refetchQuote(): Promise<unknown> {
+    // Retry would confirm the previous quote, which is about to leave the screen.
+    if (changeOrder.isError) changeOrder.reset();
+    return quoteQuery.refetch();
+  }
+
   function renderQuote(order: OrderView, quote: ChangeQuoteView): ReactNode {
     const { offer, verdict } = quote.change;
     return (
       <>
-        <ScrollContent onRefresh={quoteQuery.refetch}>
+        <ScrollContent onRefresh={refetchQuote}>
           <BlockerBanner blocker={quote.blocker} tripPrefill={getTripPrefill(offer.details)} />
           <ChangeComparison order={order} quote={quote} />
           <RefundRulesCard tiers={offer.refund_fee_tiers} />

@@ -16,10 +16,11 @@ import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { type PartialOrder, resolveCachedOrder } from './cached-order';
+import { CostCard } from './cost-card';
 import { FlightStatusCard } from './flight-status-card';
 import { OrderActions } from './order-actions';
 import { OrderBanner, RequestedChangeCard } from './order-notices';
-import { BookingCard, CostCard, HistoryCard, PolicyCard, TripLink } from './order-sections';
+import { BookingCard, HistoryCard, PolicyCard, TripLink } from './order-sections';
 import { BOOKED_STATUSES, OrderStatusPill } from './order-status';
 import { useOrder } from './queries';
 import { ReturnFlightLink } from './return-flight-link';

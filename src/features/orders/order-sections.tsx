@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { LedgerEntryView, OrderEventKind, OrderEventView, OrderView } from '@/api/schema';
-import { Card, Divider } from '@/components/card';
+import type { OrderEventKind, OrderEventView, OrderView } from '@/api/schema';
+import { Card } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Text } from '@/components/text';
@@ -11,8 +11,7 @@ import { Timeline } from '@/components/timeline';
 import { describeLimit } from '@/features/policy/describe-policy';
 import { PolicyTag } from '@/features/policy/policy-tags';
 import { ViolationList } from '@/features/policy/violation-list';
-import { formatMoney } from '@/lib/money';
-import { type TranslationKey, useTranslation } from '@/locales/use-translation';
+import { useTranslation } from '@/locales/use-translation';
 import type { Tone } from '@/theme/tones';
 
 import type { PartialOrder } from './cached-order';
@@ -36,8 +35,12 @@ const EVENT_TONES: Record<OrderEventKind, Tone> = {
 
 export function BookingCard({ order }: { order: OrderView }): ReactNode {
   const { t, localize } = useTranslation();
+  const { details } = order.offer;
   return (
     <Card title={t('orders.detail.booking')}>
+      {details.type === 'hotel' && (
+        <DetailRow label={t('orders.detail.address')} value={localize(details.hotel.address)} />
+      )}
       <DetailRow label={t('orders.detail.traveller')} value={order.traveller.name} />
       <DetailRow label={t('orders.detail.supplier')} value={localize(order.offer.supplier.name)} />
       {order.cost_centre_name ? (
@@ -84,43 +87,6 @@ export function PolicyCard({ order }: { order: OrderView }): ReactNode {
           <Text>{order.policy_reason}</Text>
         </View>
       ) : null}
-    </Card>
-  );
-}
-
-function getEntryLabel({ kind, amount_fen }: LedgerEntryView): TranslationKey {
-  return kind === 'points_redemption' && amount_fen > 0
-    ? 'orders.ledger.pointsReturned'
-    : `orders.ledger.${kind}`;
-}
-
-export function CostCard({ order }: { order: PartialOrder }): ReactNode {
-  const { t, formatNumber } = useTranslation();
-  const entries = order.ledger_entries ?? [];
-  return (
-    <Card title={t('orders.detail.cost')}>
-      {entries.length === 0 && (
-        <DetailRow label={t('orders.detail.price')} value={formatMoney(order.price_fen)} />
-      )}
-      {entries.map((entry) => (
-        <DetailRow key={entry.id} label={t(getEntryLabel(entry))} value={formatMoney(entry.amount_fen)} />
-      ))}
-      <Divider />
-      <DetailRow isTotal label={t('orders.detail.netCost')} value={formatMoney(order.net_cost_fen)} />
-      {order.points_spent > 0 && (
-        <DetailRow
-          tone="accent"
-          label={t('orders.detail.pointsSpent')}
-          value={formatNumber(order.points_spent)}
-        />
-      )}
-      {order.points_earned > 0 && (
-        <DetailRow
-          tone="accent"
-          label={t('orders.detail.pointsEarned')}
-          value={`+${formatNumber(order.points_earned)}`}
-        />
-      )}
     </Card>
   );
 }

@@ -53,10 +53,10 @@ export const checkout = {
     placeholder: 'Why do you need this option?',
     submit: 'Send for approval',
     suggestions: {
-      schedule: 'Fits the meeting schedule',
-      soldOut: 'Nothing left within policy',
-      client: 'Travelling with a client',
-      shortNotice: 'Booked at short notice',
+      schedule: 'Meeting times',
+      soldOut: 'Others sold out',
+      client: 'With a client',
+      shortNotice: 'Short notice',
     },
   },
   requote: {
@@ -68,9 +68,10 @@ export const checkout = {
   },
   confirmation: {
     title: 'Your order',
+    status: 'Status',
     reference: 'Order number',
     viewOrder: 'View order',
-    booked: { title: "You're booked", message: 'Your company pays, so there is nothing to claim.' },
+    booked: { title: "You're booked", message: 'Your company pays the supplier directly.' },
     pending: { title: 'Sent for approval', message: "We'll book it once it is approved, and let you know." },
     pointsEarned: { one: 'You earned 1 point', other: 'You earned %{points} points' },
   },

@@ -63,6 +63,7 @@ export const checkout: Translation<typeof en> = {
   },
   confirmation: {
     title: '预订结果',
+    status: '订单状态',
     reference: '订单号',
     viewOrder: '查看订单',
     booked: { title: '预订成功', message: '本单由企业支付，无需垫付报销。' },
