@@ -16,14 +16,13 @@ function getGreetingKey(hour: number): TranslationKey {
   return hour < 12 ? 'home.greetings.morning' : 'home.greetings.afternoon';
 }
 
-function PointsChip({ balance }: { balance: number | undefined }): ReactNode {
+function PointsChip({ balance }: { balance: number }): ReactNode {
   const { t, formatNumber } = useTranslation();
   const navigation = useNavigation();
-  const isLoaded = balance !== undefined;
-  const text = isLoaded ? formatNumber(balance) : t('home.points');
+  const text = formatNumber(balance);
   return (
     <Touchable
-      aria-label={isLoaded ? t('travel.points', { count: balance, points: text }) : text}
+      aria-label={t('travel.points', { count: balance, points: text })}
       onPress={() => navigation.navigate('Points')}
       className="min-h-11 flex-row items-center gap-1.5 rounded-field bg-on-header/15 px-3"
     >
@@ -39,7 +38,7 @@ function PointsChip({ balance }: { balance: number | undefined }): ReactNode {
 export function HomeHeader({ home }: { home: Home | undefined }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { name } = useProfile();
+  const { name, points_balance } = useProfile();
   const unreadCount = home?.unread_notification_count ?? 0;
   return (
     <HeaderBand className="flex-row items-center gap-2 pb-2 pt-3">
@@ -51,7 +50,7 @@ export function HomeHeader({ home }: { home: Home | undefined }): ReactNode {
           {name}
         </Text>
       </View>
-      <PointsChip balance={home?.points_balance} />
+      <PointsChip balance={home?.points_balance ?? points_balance} />
       <HeaderButton
         icon="notifications"
         label={t(unreadCount > 0 ? 'home.unreadNotifications' : 'home.notifications', { count: unreadCount })}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { TripView } from '@/api/schema';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Section } from '@/components/section';
+import { getInitialStay } from '@/features/hotels/stay-dates';
 import { getToday } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 import type { HotelQuery } from '@/navigation/routes';
@@ -19,8 +20,9 @@ export function BookingShortcuts({ trip }: { trip: TripView }): ReactNode {
   if (flightSearches.length + hotelSearches.length === 0) return null;
 
   function openHotelSearch(query: HotelQuery): void {
-    // With several destinations, the user first chooses the nights in this one.
-    if (hotelSearches.length > 1) navigation.navigate('HotelSearch', { prefill: query });
+    // With several destinations, or more nights than one booking allows, the user first chooses the dates.
+    const isTooLong = getInitialStay(query).check_out_date !== query.check_out_date;
+    if (hotelSearches.length > 1 || isTooLong) navigation.navigate('HotelSearch', { prefill: query });
     else navigation.navigate('HotelResults', { query });
   }
 

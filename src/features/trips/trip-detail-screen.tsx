@@ -30,7 +30,7 @@ function TripStatusBanner({ trip }: { trip: TripDetail }): ReactNode {
   if (trip.status === 'draft') {
     return (
       <Banner
-        tone="muted"
+        tone="primary"
         icon="edit-note"
         title={t('trips.detail.draft')}
         message={t('trips.detail.draftHint')}

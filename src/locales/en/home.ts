@@ -1,6 +1,5 @@
 export const home = {
   greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
-  points: 'Points',
   notifications: 'Notifications',
   unreadNotifications: 'Notifications, %{count} unread',
   notActivated: 'Booking opens soon',

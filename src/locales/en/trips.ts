@@ -7,7 +7,7 @@ export const trips = {
   showAll: 'Show all trips',
   statuses: {
     draft: 'Draft',
-    pending: 'Awaiting approval',
+    pending: 'Pending',
     approved: 'Approved',
     rejected: 'Rejected',
     cancelled: 'Cancelled',
@@ -47,7 +47,7 @@ export const trips = {
     submitted: 'Request submitted',
   },
   detail: {
-    title: 'Trip',
+    title: 'Trip details',
     draft: "This draft hasn't been submitted",
     draftHint: 'Only you can see it.',
     cancelled: 'This trip was cancelled',

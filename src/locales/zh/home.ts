@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const home: Translation<typeof en> = {
   greetings: { morning: '上午好', afternoon: '下午好', evening: '晚上好' },
-  points: '积分',
   notifications: '消息通知',
   unreadNotifications: '消息通知，%{count} 条未读',
   notActivated: '企业账户待开通',

@@ -1,0 +1,69 @@
+import { addDays } from '@/lib/dates';
+
+import {
+  bookFlight,
+  createAdmin,
+  createCompany,
+  createTrip,
+  decideApproval,
+  requestOutOfPolicyRoom,
+  TRAVEL_DATE,
+} from '../../factories';
+import type { Scene } from '../scene';
+
+export const scenes: Record<string, Scene> = {
+  async form({ server, openApp, press, capture }) {
+    await openApp(await createAdmin(server));
+    await press('Trips');
+    await capture('trips-empty', 'Rejected');
+    await press('New trip');
+    await press('Submit');
+    await capture('trip-form-errors', 'Check the highlighted fields.');
+  },
+
+  async list({ page, server, openApp, press, capture }) {
+    const { admin, approver, traveller } = await createCompany(server);
+    await createTrip(traveller, {
+      purpose: 'Factory audits with the quality team before the spring product launch',
+      destination_city_ids: ['guangzhou', 'shenzhen', 'hangzhou'],
+      start_date: addDays(TRAVEL_DATE, 14),
+      end_date: addDays(TRAVEL_DATE, 20),
+      traveller_ids: [traveller.id, admin.id],
+      budget_fen: 18_500_00,
+      is_draft: true,
+    });
+    await createTrip(traveller, { purpose: 'Partner summit', destination_city_ids: ['chengdu'] });
+    await decideApproval(approver, await createTrip(traveller, { budget_fen: 1200_00 }));
+    await bookFlight(traveller, 1480_00);
+    await openApp(traveller);
+    await press('Trips');
+    await capture('trips', 'Rejected');
+    await press('Factory audits');
+    await capture('trip-draft', 'Only you can see it.');
+    await press('Edit');
+    await capture('trip-form', 'Add a destination');
+    await press('Back');
+    await press('Back');
+    await page.context().setOffline(true);
+    await press('Partner summit');
+    await capture('trip-offline', 'back online');
+  },
+
+  async cancellation({ server, openApp, press, capture }) {
+    const { approver, traveller } = await createCompany(server);
+    const trip = await createTrip(traveller);
+    await decideApproval(approver, trip);
+    await bookFlight(traveller, 900_00);
+    await requestOutOfPolicyRoom(traveller);
+    await openApp(traveller, `trips/${trip.id}`);
+    await capture('trip-approved', 'Book this trip');
+    await press('Cancel trip');
+    await press('Fee ¥90');
+    await capture('trip-cancellation', 'Cancel this trip?');
+    await press('Withdraw');
+    await server.control.setGatewayModes({ write: 'reject' });
+    await press('Cancel trip');
+    await capture('trip-cancellation-failure', 'needs your attention');
+    await server.control.setGatewayModes({});
+  },
+};
