@@ -1,0 +1,18 @@
+import type { Page } from 'playwright-core';
+
+import type { DevServer } from '../dev-server';
+import type { SignIn } from '../factories';
+
+export interface SceneContext {
+  page: Page;
+  server: DevServer;
+  /** Opens the app in English: signed in as `user` if given, at the deep link `path` if given. */
+  openApp(user?: SignIn, path?: string): Promise<void>;
+  /** Presses the visible button, tab or option whose accessible name contains `name`. */
+  press(name: string | RegExp): Promise<void>;
+  /** Saves the current screen in both themes and both languages, once `expectedText` is visible. */
+  capture(name: string, expectedText: string | RegExp): Promise<void>;
+}
+
+/** Walks through the app and captures screens. Each scene creates its own data. */
+export type Scene = (context: SceneContext) => Promise<void>;
