@@ -33,7 +33,7 @@ export function PointsScreen({ navigation }: ScreenProps<'Points'>): ReactNode {
   }
 
   return (
-    <Screen header={<Header title={t('points.title')} />}>
+    <Screen isBooking header={<Header title={t('points.title')} />}>
       <QueryContent query={walletQuery}>
         {(wallet) => (
           <PagedList
