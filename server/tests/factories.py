@@ -21,6 +21,7 @@ HOTEL_QUERY = {
     "check_in_date": TRAVEL_DATE,
     "check_out_date": "2027-03-06",
 }
+TRAIN_QUERY = FLIGHT_QUERY | {"type": "train"}
 PASSPORT = {"type": "passport", "legal_name": "ZHANG WEI", "number": "E12345678"}
 AGREEMENT_FORM = {
     "supplier_id": "wingpost",
@@ -65,6 +66,14 @@ async def find_room(member, price_fen=450_00, **query):
 
 async def book_flight(member, price_fen=800_00, **fields):
     return await api.book_offer(member, await find_flight(member, price_fen), **fields)
+
+
+async def find_train(member, price_fen=553_00, **query):
+    return await api.find_offer(member, price_fen=price_fen, **TRAIN_QUERY | query)
+
+
+async def book_train(member, price_fen=553_00, **fields):
+    return await api.book_offer(member, await find_train(member, price_fen), **fields)
 
 
 async def request_out_of_policy_room(member, **fields):

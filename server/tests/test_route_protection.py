@@ -30,6 +30,7 @@ COMPANY_ROUTES = [route for route in ROUTES if route not in PUBLIC_ROUTES | STRE
 # Parameters that name no company's record, with a valid value for those in paths.
 SHARED_PARAMETERS = {"document_type": "passport"}
 SHARED_ID_FIELDS = {"city_id", "origin_city_id", "destination_city_id", "destination_city_ids", "supplier_id"}
+SHARED_ID_FIELDS |= {"origin_station_id", "destination_station_id"}
 QUERIES = {"GET /offers": FLIGHT_QUERY}
 OWN_DOMAIN, OTHER_DOMAIN = "acme.example", "rival.example"
 

@@ -1,14 +1,17 @@
 import secrets
 from dataclasses import asdict, dataclass, replace
+from datetime import datetime
 
 from dev.gateway import tables
 from dev.gateway.context import CallContext
 from dev.gateway.flights.status import compute_flight_status
 from dev.gateway.offers import verify_offer_price
+from dev.gateway.trains.seats import assign_seat
 from farelane.core.database import generate_id
-from farelane.suppliers.details import FlightDetails
+from farelane.suppliers.details import FlightDetails, SeatAvailability, TrainDetails, get_availability
 from farelane.suppliers.schemas import (
     Booking,
+    BookingOptions,
     BookingRequest,
     BookingStatus,
     CancellationRequest,
@@ -29,6 +32,9 @@ class BookingRecord:
     confirmation_number: str
     offer: SupplierOffer
     change_count: int
+    options: BookingOptions
+    created_at: datetime
+    final_fare_fen: int | None = None
 
 
 def serialize_booking(context: CallContext, record: BookingRecord) -> Booking:
@@ -40,6 +46,10 @@ def serialize_booking(context: CallContext, record: BookingRecord) -> Booking:
             now=context.now,
             delay_minutes=context.modes.flight_delay_minutes,
             is_cancelled=status is BookingStatus.SUPPLIER_CANCELLED,
+        )
+    if isinstance(record.offer.details, TrainDetails) and status is BookingStatus.CONFIRMED:
+        booking.seat = assign_seat(
+            record.offer.details, booking_id=record.id, preference=record.options.seat_preference
         )
     return booking
 
@@ -68,6 +78,8 @@ async def create_booking(context: CallContext, request: BookingRequest) -> Succe
     offer = verify_offer_price(request.offer_id, request.price_fen, now=context.now, modes=context.modes)
     if isinstance(offer, Rejection):
         return offer
+    if get_availability(offer.details) is not SeatAvailability.AVAILABLE:
+        return Rejection(reason=RejectionReason.SOLD_OUT)
     record = BookingRecord(
         id=str(generate_id()),
         status=BookingStatus.CONFIRMED,
@@ -76,6 +88,8 @@ async def create_booking(context: CallContext, request: BookingRequest) -> Succe
         ),
         offer=offer,
         change_count=0,
+        options=request.options,
+        created_at=context.now,
     )
     await context.connection.execute(tables.bookings.insert().values(asdict(record)))
     return Success(booking=serialize_booking(context, record))

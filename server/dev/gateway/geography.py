@@ -1,21 +1,7 @@
-import math
 from datetime import date, datetime, time, timedelta, timezone
 from zoneinfo import ZoneInfo
 
-from farelane.cities.schemas import City, CitySummary, Coordinates
-
-EARTH_RADIUS_KM = 6371
-
-
-def compute_distance_km(start: Coordinates, end: Coordinates) -> float:
-    """Return the great-circle distance."""
-    start_latitude, end_latitude = math.radians(start.latitude), math.radians(end.latitude)
-    longitude_delta = math.radians(end.longitude - start.longitude)
-    haversine = (
-        math.sin((end_latitude - start_latitude) / 2) ** 2
-        + math.cos(start_latitude) * math.cos(end_latitude) * math.sin(longitude_delta / 2) ** 2
-    )
-    return 2 * EARTH_RADIUS_KM * math.asin(math.sqrt(haversine))
+from farelane.cities.schemas import City, CitySummary
 
 
 def convert_to_local_time(instant: datetime, city: City) -> datetime:

@@ -3,10 +3,14 @@
 from pydantic import ValidationError
 
 from farelane.suppliers.details import TravelType
-from farelane.suppliers.schemas import FlightQuery, HotelQuery, SearchQuery
+from farelane.suppliers.schemas import FlightQuery, HotelQuery, SearchQuery, TrainQuery
 
 SEPARATOR = "~"
-QUERY_CLASSES: dict[str, type[SearchQuery]] = {TravelType.FLIGHT: FlightQuery, TravelType.HOTEL: HotelQuery}
+QUERY_CLASSES: dict[str, type[SearchQuery]] = {
+    TravelType.FLIGHT: FlightQuery,
+    TravelType.HOTEL: HotelQuery,
+    TravelType.TRAIN: TrainQuery,
+}
 
 
 def encode_query(query: SearchQuery) -> str:

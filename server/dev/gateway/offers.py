@@ -9,6 +9,8 @@ from dev.gateway.modes import GatewayModes
 from dev.gateway.offer_ids import decode_query, encode_offer_id
 from dev.gateway.products import Product
 from dev.gateway.suppliers import SUPPLIERS_BY_TRAVEL_TYPE
+from dev.gateway.trains.products import generate_train_products
+from dev.gateway.trains.tariffs import get_sales_opening
 from farelane.suppliers.schemas import (
     FeeTier,
     FlightQuery,
@@ -21,6 +23,7 @@ from farelane.suppliers.schemas import (
     SearchRequest,
     SearchResult,
     SupplierOffer,
+    TrainQuery,
 )
 
 OFFER_LIFETIME = timedelta(minutes=15)
@@ -32,10 +35,19 @@ def generate_products(query: SearchQuery) -> Iterator[Product]:
             return generate_flight_products(query)
         case HotelQuery():
             return generate_hotel_products(query)
+        case TrainQuery():
+            return generate_train_products(query)
+
+
+def find_future_sales_opening(query: SearchQuery, now: datetime) -> datetime | None:
+    opens_at = get_sales_opening(query.departure_date) if isinstance(query, TrainQuery) else now
+    return opens_at if opens_at > now else None
 
 
 def generate_offers(query: SearchQuery, now: datetime) -> Iterator[SupplierOffer]:
     """Yield the offers that are on sale at `now`, with every supplier's agreement rates."""
+    if find_future_sales_opening(query, now):
+        return
     for index, product in enumerate(generate_products(query)):
         if now < product.sales_end_at:
             yield SupplierOffer(
@@ -64,6 +76,7 @@ def search_offers(request: SearchRequest, *, now: datetime, modes: GatewayModes)
             for supplier in SUPPLIERS_BY_TRAVEL_TYPE[request.query.type]
             if supplier.id in modes.failed_supplier_ids
         ],
+        sales_open_at=find_future_sales_opening(request.query, now),
     )
 
 

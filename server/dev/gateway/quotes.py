@@ -10,8 +10,9 @@ from dev.gateway.bookings import BookingRecord, lock_confirmed_booking, update_b
 from dev.gateway.context import CallContext
 from dev.gateway.offers import reprice_offer, verify_offer_price
 from dev.gateway.products import FEN_PER_YUAN
+from dev.gateway.trains.tariffs import create_change_tiers
 from farelane.core.database import generate_id
-from farelane.suppliers.details import TravelType
+from farelane.suppliers.details import SeatAvailability, TravelType, get_availability
 from farelane.suppliers.schemas import (
     BookingStatus,
     ChangeQuote,
@@ -29,8 +30,22 @@ QUOTE_LIFETIME = timedelta(minutes=10)
 CHANGE_FEE_PERCENTS = {TravelType.FLIGHT: 50, TravelType.HOTEL: 100}
 
 
-def find_fee_tier(offer: SupplierOffer, now: datetime) -> FeeTier | None:
-    return next((tier for tier in offer.refund_fee_tiers if now <= tier.until), None)
+def find_fee_tier(tiers: list[FeeTier], now: datetime) -> FeeTier | None:
+    return next((tier for tier in tiers if now <= tier.until), None)
+
+
+def list_change_tiers(booking: BookingRecord, new_offer: SupplierOffer) -> list[FeeTier]:
+    """Return an empty list if `booking` cannot be changed. A train ticket is changed once."""
+    travel_type = booking.offer.details.type
+    if travel_type is TravelType.TRAIN and booking.change_count == 0:
+        return create_change_tiers(booking.offer, new_offer)
+    if travel_type not in CHANGE_FEE_PERCENTS:
+        return []
+    percent = CHANGE_FEE_PERCENTS[travel_type]
+    return [
+        FeeTier(until=tier.until, fee_fen=tier.fee_fen // FEN_PER_YUAN * percent // 100 * FEN_PER_YUAN)
+        for tier in booking.offer.refund_fee_tiers
+    ]
 
 
 def is_valid_change(old: SupplierOffer, new: SupplierOffer) -> bool:
@@ -71,7 +86,7 @@ async def find_valid_quote(context: CallContext, booking: BookingRecord, quote_i
 
 async def quote_refund(context: CallContext, booking_id: str) -> RefundQuote | Rejection:
     booking = await lock_confirmed_booking(context, booking_id)
-    if booking is None or (tier := find_fee_tier(booking.offer, context.now)) is None:
+    if booking is None or (tier := find_fee_tier(booking.offer.refund_fee_tiers, context.now)) is None:
         return Rejection(reason=RejectionReason.NOT_REFUNDABLE)
     return await create_quote(context, booking, tier)
 
@@ -88,16 +103,18 @@ async def confirm_refund(context: CallContext, request: ConfirmationRequest) -> 
 
 async def quote_change(context: CallContext, booking_id: str, offer_id: str) -> ChangeQuote | Rejection:
     booking = await lock_confirmed_booking(context, booking_id)
-    if booking is None or (tier := find_fee_tier(booking.offer, context.now)) is None:
+    if booking is None:
         return Rejection(reason=RejectionReason.NOT_CHANGEABLE)
     offer = reprice_offer(offer_id, now=context.now, modes=context.modes)
     if isinstance(offer, Rejection):
         return offer
-    if not is_valid_change(booking.offer, offer):
+    tier = find_fee_tier(list_change_tiers(booking, offer), context.now)
+    if tier is None or not is_valid_change(booking.offer, offer):
         return Rejection(reason=RejectionReason.NOT_CHANGEABLE)
+    if get_availability(offer.details) is not SeatAvailability.AVAILABLE:
+        return Rejection(reason=RejectionReason.SOLD_OUT)
     quote = await create_quote(context, booking, tier, offer)
-    fee_yuan = tier.fee_fen // FEN_PER_YUAN * CHANGE_FEE_PERCENTS[offer.details.type] // 100
-    return ChangeQuote(id=quote.id, fee_fen=fee_yuan * FEN_PER_YUAN, expires_at=quote.expires_at, offer=offer)
+    return ChangeQuote(id=quote.id, fee_fen=quote.fee_fen, expires_at=quote.expires_at, offer=offer)
 
 
 async def confirm_change(context: CallContext, request: ConfirmationRequest) -> Success | Rejection:

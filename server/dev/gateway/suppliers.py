@@ -31,9 +31,12 @@ HOTEL_AGENCIES = [
     create_entity("nightfinch", "Nightfinch", "夜雀旅宿"),
 ]
 
+RAIL_AGENCY = create_entity("railbridge", "Railbridge Ticketing", "轨桥票务")
+
 SUPPLIERS_BY_TRAVEL_TYPE = {
     TravelType.FLIGHT: AIRLINES + FLIGHT_AGENCIES,
     TravelType.HOTEL: HOTEL_CHAINS + HOTEL_AGENCIES,
+    TravelType.TRAIN: [RAIL_AGENCY],
 }
 SUPPLIERS = [
     Supplier(id=supplier.id, name=supplier.name, travel_type=travel_type)

@@ -17,7 +17,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.schema import CreateSchema
 
 from farelane.core.database import PydanticJson
-from farelane.suppliers.schemas import SupplierOffer, WriteResult
+from farelane.suppliers.schemas import BookingOptions, SupplierOffer, WriteResult
 
 SCHEMA_NAME = "fake_gateway"
 
@@ -31,6 +31,10 @@ bookings = Table(
     Column("confirmation_number", Text, nullable=False),
     Column("offer", PydanticJson(SupplierOffer), nullable=False),
     Column("change_count", Integer, nullable=False, default=0),
+    Column("options", PydanticJson(BookingOptions), nullable=False),
+    Column("created_at", DateTime(timezone=True), nullable=False),
+    # Null until a ride is complete.
+    Column("final_fare_fen", BigInteger),
 )
 
 quotes = Table(

@@ -6,7 +6,6 @@ from zlib import crc32
 from dev.gateway.flights.fares import generate_fares, split_price
 from dev.gateway.flights.schedule import ScheduledFlight, generate_schedule
 from dev.gateway.geography import (
-    compute_distance_km,
     convert_to_local_time,
     create_local_time,
     summarize_city,
@@ -14,6 +13,7 @@ from dev.gateway.geography import (
 from dev.gateway.offer_ids import encode_query
 from dev.gateway.products import FEN_PER_YUAN, Product, create_price_components
 from farelane.cities.catalog import CITY_BY_ID, get_city, is_international_route
+from farelane.cities.distances import compute_distance_km
 from farelane.cities.schemas import City, CityTier, Place
 from farelane.suppliers.details import Baggage, Cabin, FlightDetails, FlightEndpoint, NamedEntity
 from farelane.suppliers.schemas import FeeTier, FlightQuery, RateType

@@ -7,9 +7,9 @@ from itertools import pairwise
 from random import Random
 
 from dev.gateway.flights.fixed import FIXED_FARES_BY_ROUTE
-from dev.gateway.geography import compute_distance_km
 from dev.gateway.suppliers import AIRLINES
 from farelane.cities.catalog import get_city, is_international_route
+from farelane.cities.distances import compute_distance_km
 from farelane.cities.schemas import City, CityTier, Place
 from farelane.suppliers.details import NamedEntity
 

@@ -12,9 +12,11 @@ from farelane.core.errors import FieldValueError
 from farelane.core.language import LocalizedText
 
 UNKNOWN_CITY = LocalizedText(en="Choose a city from the list.", zh="请从列表中选择城市。")
+UNKNOWN_STATION = LocalizedText(en="Choose a station from the list.", zh="请从列表中选择车站。")
 
 CITIES = TypeAdapter(list[City]).validate_json(files("farelane.cities").joinpath("cities.json").read_bytes())
 CITY_BY_ID = {city.id: city for city in CITIES}
+CITY_BY_STATION_ID = {station.id: city for city in CITIES for station in city.stations}
 
 
 def get_city(city_id: str) -> City:
@@ -36,4 +38,11 @@ def validate_city_id(city_id: str) -> str:
     return city_id
 
 
+def validate_station_id(station_id: str) -> str:
+    if station_id not in CITY_BY_STATION_ID:
+        raise FieldValueError(UNKNOWN_STATION)
+    return station_id
+
+
+StationId = Annotated[str, AfterValidator(validate_station_id)]
 CityId = Annotated[str, AfterValidator(validate_city_id)]

@@ -22,7 +22,7 @@ from farelane.profiles.traveller_details import (
 from farelane.runtime import Runtime
 from farelane.settings import Settings
 from farelane.suppliers.calls import call_supplier, require_accepted
-from farelane.suppliers.details import Details, FlightDetails
+from farelane.suppliers.details import Details, LegDetails, SeatAvailability, get_availability
 from farelane.suppliers.schemas import DocumentType
 from farelane.trips.models import Trip
 
@@ -48,7 +48,7 @@ class OrderTerms:
 
 def list_accepted_documents(details: Details) -> list[DocumentType]:
     """Return an empty list if the travel type needs no document."""
-    if not isinstance(details, FlightDetails):
+    if not isinstance(details, LegDetails):
         return []
     return [DocumentType.PASSPORT] if is_international_route(*details.city_ids) else DOMESTIC_DOCUMENT_TYPES
 
@@ -69,7 +69,8 @@ async def get_order_terms(
         (traveller.documents[kind] for kind in accepted_types if kind in traveller.documents), None
     )
 
-    blocker = eligibility.blocker
+    is_sold_out = get_availability(stored.offer.details) is SeatAvailability.SOLD_OUT
+    blocker = Blocker.SOLD_OUT if is_sold_out else eligibility.blocker
     if blocker is None and accepted_types and not (document and traveller.mobile):
         needs_passport = accepted_types == [DocumentType.PASSPORT]
         blocker = Blocker.PASSPORT_REQUIRED if needs_passport else Blocker.TRAVELLER_DETAILS_REQUIRED

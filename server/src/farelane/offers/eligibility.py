@@ -12,7 +12,9 @@ from farelane.core.language import LocalizedText
 from farelane.offers.schemas import Blocker
 from farelane.policies.models import Policy
 from farelane.policies.schemas import PolicyRules
+from farelane.suppliers.calls import REJECTION_MESSAGES
 from farelane.suppliers.details import Details
+from farelane.suppliers.schemas import RejectionReason
 from farelane.trips.models import Trip
 from farelane.trips.queries import find_covering_trip
 
@@ -31,6 +33,7 @@ BLOCKER_MESSAGES = {
         en="Add your mobile number and passport for an international flight.",
         zh="国际航班需先填写手机号和护照。",
     ),
+    Blocker.SOLD_OUT: REJECTION_MESSAGES[RejectionReason.SOLD_OUT],
 }
 
 

@@ -4,13 +4,13 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from typing import TypeVar, assert_never
 
-from farelane.cities.catalog import get_local_date
+from farelane.cities.catalog import CITY_BY_STATION_ID, get_local_date
 from farelane.core.errors import InvalidFieldError
 from farelane.core.language import LocalizedText
 from farelane.core.validation_messages import REQUIRED
 from farelane.offers.schemas import SearchParameters
 from farelane.suppliers.details import TravelType
-from farelane.suppliers.schemas import FlightQuery, HotelQuery, SearchQuery
+from farelane.suppliers.schemas import FlightQuery, HotelQuery, SearchQuery, TrainQuery
 
 MAX_DAYS_AHEAD = 365
 MAX_NIGHT_COUNT = 30
@@ -49,20 +49,36 @@ def require_bookable_date(field: str, value: date | None, *, city_id: str, now: 
     return travel_date
 
 
-def parse_flight_query(parameters: SearchParameters, now: datetime) -> ParsedQuery:
-    origin_id = require_field("origin_city_id", parameters.origin_city_id)
-    destination_id = require_field("destination_city_id", parameters.destination_city_id)
+def require_endpoint_city_id(field: str, *, city_id: str | None, station_id: str | None) -> str:
+    return CITY_BY_STATION_ID[station_id].id if station_id else require_field(field, city_id)
+
+
+def parse_route_query(parameters: SearchParameters, now: datetime) -> ParsedQuery:
+    origin_id = require_endpoint_city_id(
+        "origin_city_id", city_id=parameters.origin_city_id, station_id=parameters.origin_station_id
+    )
+    destination_id = require_endpoint_city_id(
+        "destination_city_id",
+        city_id=parameters.destination_city_id,
+        station_id=parameters.destination_station_id,
+    )
     if origin_id == destination_id:
         raise InvalidFieldError("destination_city_id", SAME_CITY)
     departure_date = require_bookable_date(
         "departure_date", parameters.departure_date, city_id=origin_id, now=now
     )
-    query = FlightQuery(
-        origin_city_id=origin_id,
-        destination_city_id=destination_id,
-        departure_date=departure_date,
-        cabin=parameters.cabin,
-    )
+    query: SearchQuery
+    if parameters.type is TravelType.TRAIN:
+        query = TrainQuery(
+            origin_city_id=origin_id, destination_city_id=destination_id, departure_date=departure_date
+        )
+    else:
+        query = FlightQuery(
+            origin_city_id=origin_id,
+            destination_city_id=destination_id,
+            departure_date=departure_date,
+            cabin=parameters.cabin,
+        )
     return ParsedQuery(query, [origin_id, destination_id], departure_date, departure_date)
 
 
@@ -78,8 +94,8 @@ def parse_hotel_query(parameters: SearchParameters, now: datetime) -> ParsedQuer
 
 def parse_query(parameters: SearchParameters, now: datetime) -> ParsedQuery:
     match parameters.type:
-        case TravelType.FLIGHT:
-            return parse_flight_query(parameters, now)
+        case TravelType.FLIGHT | TravelType.TRAIN:
+            return parse_route_query(parameters, now)
         case TravelType.HOTEL:
             return parse_hotel_query(parameters, now)
         case _:

@@ -1,6 +1,8 @@
 from enum import StrEnum
 
-from farelane.cities.catalog import CityId
+from pydantic import AwareDatetime
+
+from farelane.cities.catalog import CityId, StationId
 from farelane.companies.schemas import Person
 from farelane.core.schemas import CalendarDate, RequestSchema, ResponseSchema
 from farelane.policies.schemas import PolicyLimit, Verdict
@@ -16,6 +18,9 @@ class SearchParameters(RequestSchema):
     type: TravelType
     origin_city_id: CityId | None = None
     destination_city_id: CityId | None = None
+    # A station replaces its city in a train search, and limits the results to that station.
+    origin_station_id: StationId | None = None
+    destination_station_id: StationId | None = None
     departure_date: CalendarDate | None = None
     cabin: Cabin = Cabin.ECONOMY
     city_id: CityId | None = None
@@ -30,6 +35,7 @@ class Blocker(StrEnum):
     TRIP_REQUIRED = "trip_required"
     TRAVELLER_DETAILS_REQUIRED = "traveller_details_required"
     PASSPORT_REQUIRED = "passport_required"
+    SOLD_OUT = "sold_out"
 
 
 class OfferView(ResponseSchema):
@@ -45,6 +51,8 @@ class SearchResponse(ResponseSchema):
     # In ascending order of price.
     offers: list[OfferView]
     failed_suppliers: list[NamedEntity]
+    # Set if the date is beyond the sales window.
+    sales_open_at: AwareDatetime | None
     limit: PolicyLimit
     trip: TripReference | None
     blocker: Blocker | None

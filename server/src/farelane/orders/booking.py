@@ -27,7 +27,8 @@ from farelane.orders.pending_approval import request_approval, require_policy_re
 from farelane.orders.schemas import OrderForm
 from farelane.orders.statuses import OrderStatus
 from farelane.runtime import Runtime
-from farelane.suppliers.schemas import Document, Passenger
+from farelane.suppliers.details import TravelType
+from farelane.suppliers.schemas import BookingOptions, Document, Passenger
 
 REFERENCE_LENGTH = 10
 
@@ -103,6 +104,8 @@ async def submit_order(
         cost_centre_name=terms.cost_centre.name if terms.cost_centre else None,
         department=traveller.department,
         encrypted_passenger=encrypt_model(runtime.settings, build_passenger(traveller, terms)),
+        options=BookingOptions(seat_preference=form.seat_preference),
+        mail_to_company=form.mail_to_company and stored.offer.details.type is TravelType.TRAIN,
         created_at=now,
     )
     order.set_offer(stored.offer, verdict)

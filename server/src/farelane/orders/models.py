@@ -13,7 +13,7 @@ from farelane.ledger.models import NET_COST_FEN, LedgerEntry
 from farelane.orders.statuses import TRANSITIONS, AmendmentStatus, CancellationReason, OrderStatus
 from farelane.policies.schemas import Verdict
 from farelane.suppliers.details import TravelType
-from farelane.suppliers.schemas import Booking, RejectionReason, SupplierOffer
+from farelane.suppliers.schemas import Booking, BookingOptions, RejectionReason, SupplierOffer
 
 
 class Order(TenantRecord, kw_only=True):
@@ -24,6 +24,7 @@ class Order(TenantRecord, kw_only=True):
         create_tenant_foreign_key("user_id", "users"),
         create_tenant_foreign_key("trip_id", "trips"),
         create_tenant_foreign_key("cost_centre_id", "cost_centres"),
+        create_tenant_foreign_key("linked_order_id", "orders"),
         CheckConstraint("points_spent BETWEEN 0 AND price_fen / 2", name="points_spent"),
         Index(None, "user_id", "id"),
         Index(None, "user_id", "ends_at"),
@@ -58,6 +59,14 @@ class Order(TenantRecord, kw_only=True):
     cost_centre_name: Mapped[str | None]
     department: Mapped[str]
     encrypted_passenger: Mapped[bytes]
+    options: Mapped[BookingOptions] = mapped_column(
+        PydanticJson(BookingOptions), default_factory=BookingOptions, server_default="{}"
+    )
+    # Whether a train's paper ticket joins the company's monthly batch.
+    mail_to_company: Mapped[bool] = mapped_column(default=False, server_default="false")
+    # The other leg of a transfer, and the city where the two legs meet.
+    linked_order_id: Mapped[UUID | None] = mapped_column(default=None)
+    transfer_city_id: Mapped[str | None] = mapped_column(default=None)
     booking: Mapped[Booking | None] = mapped_column(PydanticJson(Booking), default=None)
     sync_due_at: Mapped[datetime | None] = mapped_column(default=None)
     confirmed_at: Mapped[datetime | None] = mapped_column(default=None)
@@ -162,8 +171,10 @@ class SupplierOperation(TenantRecord, kw_only=True):
     )
 
     order_id: Mapped[UUID] = mapped_column(index=True)
-    # None for the first booking.
+    # Set for a refund or change.
     amendment_id: Mapped[UUID | None]
+    # True for the cancellation of a waitlisted booking.
+    is_cancellation: Mapped[bool] = mapped_column(default=False, server_default="false")
     deadline: Mapped[datetime]
     # None once the result is applied.
     lookup_due_at: Mapped[datetime | None]

@@ -65,6 +65,7 @@ def prepare_booking_call(runtime: Runtime, locked: LockedOrder) -> SupplierCall:
         offer_id=locked.order.offer.id,
         price_fen=locked.order.price_fen,
         passenger=decrypt_model(runtime.settings, Passenger, locked.order.encrypted_passenger),
+        options=locked.order.options,
     )
     return SupplierCall(operation, partial(runtime.gateway.create_booking, request))
 

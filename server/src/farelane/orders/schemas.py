@@ -12,7 +12,7 @@ from farelane.offers.schemas import Blocker, Checkout
 from farelane.orders.models import AmendmentKind, ChangeTerms, OrderEventKind
 from farelane.orders.statuses import AmendmentStatus
 from farelane.orders.views import OrderView
-from farelane.suppliers.schemas import RejectionReason
+from farelane.suppliers.schemas import RejectionReason, SeatPreference
 from farelane.trips.schemas import TripReference
 
 
@@ -22,6 +22,9 @@ class OrderForm(RequestSchema):
     price_fen: Fen
     points_spent: int = Field(default=0, ge=0, strict=True)
     policy_reason: Message = ""
+    # These two apply to trains only.
+    seat_preference: SeatPreference | None = None
+    mail_to_company: bool = False
 
 
 class RefundForm(RequestSchema):

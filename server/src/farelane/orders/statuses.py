@@ -33,7 +33,11 @@ class AmendmentStatus(StrEnum):
 BOOKED_STATUSES = frozenset({OrderStatus.CONFIRMED, OrderStatus.TICKETED, OrderStatus.CHANGED})
 OPEN_AMENDMENT_STATUSES = frozenset({AmendmentStatus.PENDING_APPROVAL, AmendmentStatus.PROCESSING})
 
-BOOKED_STATUS_BY_TYPE = {TravelType.FLIGHT: OrderStatus.TICKETED, TravelType.HOTEL: OrderStatus.CONFIRMED}
+BOOKED_STATUS_BY_TYPE = {
+    TravelType.FLIGHT: OrderStatus.TICKETED,
+    TravelType.HOTEL: OrderStatus.CONFIRMED,
+    TravelType.TRAIN: OrderStatus.TICKETED,
+}
 
 TRANSITIONS: dict[OrderStatus, set[OrderStatus]] = {
     OrderStatus.PENDING_APPROVAL: {OrderStatus.PROCESSING, OrderStatus.CANCELLED, OrderStatus.FAILED},

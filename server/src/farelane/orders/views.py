@@ -15,7 +15,7 @@ from farelane.orders.models import ORDER_NET_COST_FEN, Order
 from farelane.orders.statuses import CancellationReason, OrderStatus
 from farelane.policies.schemas import Verdict
 from farelane.suppliers.details import TravelType
-from farelane.suppliers.schemas import Booking, RejectionReason, SupplierOffer
+from farelane.suppliers.schemas import Booking, BookingOptions, RejectionReason, SupplierOffer
 
 
 class OrderView(ResponseSchema):
@@ -38,6 +38,10 @@ class OrderView(ResponseSchema):
     points_earned: int
     points_spent: int
     cost_centre_name: str | None
+    options: BookingOptions
+    mail_to_company: bool
+    # The other leg of a transfer.
+    linked_order_id: UUID | None
     booking: Booking | None
     confirmed_at: datetime | None
     created_at: datetime

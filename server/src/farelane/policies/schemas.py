@@ -48,9 +48,11 @@ class PriceUnit(StrEnum):
 class PolicyLimit(ResponseSchema):
     """The part of a policy that applies to one search or offer."""
 
-    max_unit_price_fen: int
+    # None for trains, whose limit is a seat class.
+    max_unit_price_fen: int | None
     unit: PriceUnit
     max_cabin: Cabin | None = None
+    max_seat_class: SeatClass | None = None
 
 
 class PriceViolation(ResponseSchema):
@@ -68,7 +70,13 @@ class CabinViolation(ResponseSchema):
     actual: Cabin
 
 
-Violation = Annotated[PriceViolation | CabinViolation, Field(discriminator="kind")]
+class SeatClassViolation(ResponseSchema):
+    kind: Literal["seat_class"] = "seat_class"
+    limit: SeatClass
+    actual: SeatClass
+
+
+Violation = Annotated[PriceViolation | CabinViolation | SeatClassViolation, Field(discriminator="kind")]
 
 
 class Verdict(ResponseSchema):

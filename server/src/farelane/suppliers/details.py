@@ -14,6 +14,7 @@ from farelane.core.schemas import ResponseSchema
 class TravelType(StrEnum):
     FLIGHT = "flight"
     HOTEL = "hotel"
+    TRAIN = "train"
 
 
 class Cabin(StrEnum):
@@ -51,12 +52,15 @@ class NamedEntity(ResponseSchema):
     name: LocalizedText
 
 
-class FlightEndpoint(ResponseSchema):
+class Endpoint(ResponseSchema):
     city: CitySummary
-    airport: NamedEntity
-    terminal: str | None
     # Carries the UTC offset of `city`.
     local_time: AwareDatetime
+
+
+class FlightEndpoint(Endpoint):
+    airport: NamedEntity
+    terminal: str | None
 
 
 class Baggage(ResponseSchema):
@@ -64,19 +68,11 @@ class Baggage(ResponseSchema):
     checked_kg: int
 
 
-class FlightDetails(ResponseSchema):
-    type: Literal[TravelType.FLIGHT] = TravelType.FLIGHT
-    carrier: NamedEntity
-    flight_number: str
-    aircraft: str
-    cabin: Cabin
-    departure: FlightEndpoint
-    arrival: FlightEndpoint
-    stops: list[CitySummary]
-    baggage: Baggage
-    has_meal: bool
-    # None when the supplier reports no scarcity.
-    remaining_seat_count: int | None
+class LegDetails(ResponseSchema):
+    """A scheduled journey between two cities."""
+
+    departure: Endpoint
+    arrival: Endpoint
 
     @computed_field  # type: ignore[prop-decorator]
     @property
@@ -99,13 +95,65 @@ class FlightDetails(ResponseSchema):
     def unit_count(self) -> int:
         return 1
 
-    @property
-    def title(self) -> LocalizedText:
+    def build_title(self, number: str) -> LocalizedText:
         return LocalizedText(
             en="{origin} to {destination}, {number}", zh="{origin}至{destination} {number}"
-        ).interpolate(
-            origin=self.departure.city.name, destination=self.arrival.city.name, number=self.flight_number
-        )
+        ).interpolate(origin=self.departure.city.name, destination=self.arrival.city.name, number=number)
+
+
+class FlightDetails(LegDetails):
+    type: Literal[TravelType.FLIGHT] = TravelType.FLIGHT
+    carrier: NamedEntity
+    flight_number: str
+    aircraft: str
+    cabin: Cabin
+    departure: FlightEndpoint
+    arrival: FlightEndpoint
+    stops: list[CitySummary]
+    baggage: Baggage
+    has_meal: bool
+    # None when the supplier reports no scarcity.
+    remaining_seat_count: int | None
+
+    @property
+    def title(self) -> LocalizedText:
+        return self.build_title(self.flight_number)
+
+
+class TrainEndpoint(Endpoint):
+    station: NamedEntity
+
+
+class SeatAvailability(StrEnum):
+    AVAILABLE = "available"
+    # Sold out, but the supplier accepts a waitlist order.
+    WAITLIST = "waitlist"
+    SOLD_OUT = "sold_out"
+
+
+class ClassFare(ResponseSchema):
+    seat_class: SeatClass
+    price_fen: int
+
+
+class TrainDetails(LegDetails):
+    """One seat class of one train."""
+
+    type: Literal[TravelType.TRAIN] = TravelType.TRAIN
+    train_number: str
+    is_high_speed: bool
+    seat_class: SeatClass
+    departure: TrainEndpoint
+    arrival: TrainEndpoint
+    availability: SeatAvailability
+    # None when the supplier reports no scarcity.
+    remaining_seat_count: int | None
+    # Every class of this train, sold out or not. The policy cap is one of these fares.
+    class_fares: list[ClassFare]
+
+    @property
+    def title(self) -> LocalizedText:
+        return self.build_title(self.train_number)
 
 
 class Hotel(ResponseSchema):
@@ -164,4 +212,9 @@ class HotelDetails(ResponseSchema):
         return self.hotel.name
 
 
-Details = Annotated[FlightDetails | HotelDetails, Field(discriminator="type")]
+Details = Annotated[FlightDetails | HotelDetails | TrainDetails, Field(discriminator="type")]
+
+
+def get_availability(details: Details) -> SeatAvailability:
+    """Suppliers list sold-out offers only for trains."""
+    return details.availability if isinstance(details, TrainDetails) else SeatAvailability.AVAILABLE

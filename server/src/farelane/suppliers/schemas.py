@@ -30,7 +30,14 @@ class HotelQuery(BaseModel):
     check_out_date: date
 
 
-SearchQuery = Annotated[FlightQuery | HotelQuery, Field(discriminator="type")]
+class TrainQuery(BaseModel):
+    type: Literal[TravelType.TRAIN] = TravelType.TRAIN
+    origin_city_id: str
+    destination_city_id: str
+    departure_date: date
+
+
+SearchQuery = Annotated[FlightQuery | HotelQuery | TrainQuery, Field(discriminator="type")]
 
 
 class SearchRequest(BaseModel):
@@ -83,6 +90,8 @@ class SupplierOffer(ResponseSchema):
 class SearchResult(BaseModel):
     offers: list[SupplierOffer]
     failed_suppliers: list[NamedEntity]
+    # Set, with no offers, if the date is beyond the sales window.
+    sales_open_at: AwareDatetime | None = None
 
 
 class DocumentType(StrEnum):
@@ -139,11 +148,25 @@ class WriteRequest(BaseModel):
     deadline: AwareDatetime
 
 
+class SeatPreference(StrEnum):
+    WINDOW = "window"
+    AISLE = "aisle"
+
+
+class BookingOptions(ResponseSchema):
+    """The traveller's choices that the supplier needs."""
+
+    seat_preference: SeatPreference | None = None
+    # If false, a sold-out train is rejected with `sold_out`.
+    accepts_waitlist: bool = False
+
+
 class BookingRequest(WriteRequest):
     offer_id: str
     # The gateway rejects with `price_changed` if it cannot book at this price.
     price_fen: int
     passenger: Passenger
+    options: BookingOptions = BookingOptions()
 
 
 class ConfirmationRequest(WriteRequest):
@@ -179,12 +202,18 @@ class FlightStatus(ResponseSchema):
     gate: str | None
 
 
+class TrainSeat(ResponseSchema):
+    carriage: str
+    number: str
+
+
 class Booking(ResponseSchema):
     id: str
     status: BookingStatus
     # What the traveller quotes at the counter.
     confirmation_number: str
     flight_status: FlightStatus | None = None
+    seat: TrainSeat | None = None
 
 
 class Success(BaseModel):
