@@ -1,6 +1,6 @@
 """Supplies what a test is not about. Everything is created through the API."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from dev import api_client as api
 from dev.demo import RESIDENT_ID
@@ -22,6 +22,16 @@ HOTEL_QUERY = {
     "check_out_date": "2027-03-06",
 }
 TRAIN_QUERY = FLIGHT_QUERY | {"type": "train"}
+# These cities have no direct train.
+TRANSFER_ROUTE = {"origin_city_id": "yangzhou", "destination_city_id": "luoyang"}
+RIDE_QUERY = {"type": "car", "place_id": "SHA", "drop_off_place_id": "shanghai-lujiazui"}
+MEAL_QUERY = {
+    "type": "meal",
+    "place_id": "shanghai-lujiazui",
+    "dining_date": TRAVEL_DATE,
+    "dining_time": "18:30",
+    "diner_count": 2,
+}
 PASSPORT = {"type": "passport", "legal_name": "ZHANG WEI", "number": "E12345678"}
 AGREEMENT_FORM = {
     "supplier_id": "wingpost",
@@ -74,6 +84,30 @@ async def find_train(member, price_fen=553_00, **query):
 
 async def book_train(member, price_fen=553_00, **fields):
     return await api.book_offer(member, await find_train(member, price_fen), **fields)
+
+
+async def join_waitlist(member, **fields):
+    return await book_train(member, 626_00, **fields)
+
+
+async def find_transfer(member):
+    return (await member.get_json("/offers", **TRAIN_QUERY | TRANSFER_ROUTE))["transfers"][0]
+
+
+async def book_transfer(member, **fields):
+    transfer = await find_transfer(member)
+    form = {"transfer_id": transfer["id"], "price_fen": transfer["price_fen"]} | fields
+    return await member.send_json("POST", "/orders/transfers", form)
+
+
+async def book_ride(member, price_fen=68_00, **fields):
+    return await api.book_offer(
+        member, await api.find_offer(member, price_fen=price_fen, **RIDE_QUERY), **fields
+    )
+
+
+async def find_meal(member, price_fen=136_00, **query):
+    return await api.find_offer(member, price_fen=price_fen, **MEAL_QUERY | query)
 
 
 async def request_out_of_policy_room(member, **fields):
@@ -149,6 +183,13 @@ async def change_flight(member, order, price_fen, **fields):
 
 async def request_out_of_policy_change(member, order):
     return await change_flight(member, order, 2180_00, policy_reason="The meeting ends early")
+
+
+async def sync_order(server, member, order, **duration):
+    """Advance the clock by `duration`, run the jobs and return the current order."""
+    server.clock.advance(timedelta(**duration))
+    await server.run_jobs()
+    return await reload_order(member, order)
 
 
 async def reload_order(member, order):

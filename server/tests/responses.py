@@ -24,6 +24,10 @@ async def post_change(member, order, quote, headers=None):
     return await send_request(member, "POST", path, {"quote_id": quote["id"]}, headers)
 
 
+async def post_waitlist_cancellation(member, order, headers=None):
+    return await send_request(member, "POST", f"/orders/{order['id']}/cancel-waitlist", headers=headers)
+
+
 async def post_decision(decider, subject, decision="approve", **fields):
     """`subject` is a trip or an order. `amount_fen` defaults to its budget or price."""
     amount_fen = subject.get("price_fen", subject.get("budget_fen"))

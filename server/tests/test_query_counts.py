@@ -11,7 +11,7 @@ from tests.factories import create_member
 from tests.routes import CONTEXT_BY_ROUTE
 
 # Their rows come from the bundled list or the gateway, not from the database.
-STATIC_LIST_PATHS = {"/cities", "/admin/suppliers"}
+STATIC_LIST_PATHS = {"/cities", "/places", "/admin/suppliers"}
 
 
 def is_list_model(model):

@@ -30,8 +30,8 @@ COMPANY_ROUTES = [route for route in ROUTES if route not in PUBLIC_ROUTES | STRE
 # Parameters that name no company's record, with a valid value for those in paths.
 SHARED_PARAMETERS = {"document_type": "passport"}
 SHARED_ID_FIELDS = {"city_id", "origin_city_id", "destination_city_id", "destination_city_ids", "supplier_id"}
-SHARED_ID_FIELDS |= {"origin_station_id", "destination_station_id"}
-QUERIES = {"GET /offers": FLIGHT_QUERY}
+SHARED_ID_FIELDS |= {"origin_station_id", "destination_station_id", "place_id", "drop_off_place_id"}
+QUERIES = {"GET /offers": FLIGHT_QUERY, "GET /places/nearest": {"latitude": 31.2, "longitude": 121.5}}
 OWN_DOMAIN, OTHER_DOMAIN = "acme.example", "rival.example"
 
 
@@ -54,6 +54,7 @@ async def create_records(server, domain):
         "offer_id": offer["id"],
         "order_id": order["id"],
         "refund_quote_id": (await factories.quote_refund(admin, order))["id"],
+        "transfer_id": (await factories.find_transfer(admin))["id"],
         "trip_id": (await factories.create_trip(admin, purpose=domain, is_draft=True))["id"],
     }
 
@@ -71,6 +72,7 @@ def build_bodies(admin, ids, policy):
         "POST /companies": {"company_name": "New", "name": "New"},
         "POST /companies/join": {"invite_code": "UNKNOWN", "name": "New"},
         "POST /orders": {"offer_id": ids["offer_id"], "price_fen": 900_00},
+        "POST /orders/transfers": {"transfer_id": ids["transfer_id"], "price_fen": 0},
         "POST /orders/{order_id}/change": {"quote_id": ids["change_quote_id"]},
         "POST /orders/{order_id}/change-quote": {"offer_id": ids["offer_id"]},
         "POST /orders/{order_id}/refund": {"quote_id": ids["refund_quote_id"]},

@@ -1,14 +1,18 @@
 import secrets
-from dataclasses import asdict, dataclass, replace
-from datetime import datetime
+from dataclasses import asdict, replace
 
 from dev.gateway import tables
 from dev.gateway.context import CallContext
-from dev.gateway.flights.status import compute_flight_status
 from dev.gateway.offers import verify_offer_price
-from dev.gateway.trains.seats import assign_seat
+from dev.gateway.records import BookingRecord, advance_record, serialize_booking
 from farelane.core.database import generate_id
-from farelane.suppliers.details import FlightDetails, SeatAvailability, TrainDetails, get_availability
+from farelane.suppliers.details import (
+    CarDetails,
+    Details,
+    SeatAvailability,
+    TrainDetails,
+    get_availability,
+)
 from farelane.suppliers.schemas import (
     Booking,
     BookingOptions,
@@ -18,55 +22,56 @@ from farelane.suppliers.schemas import (
     Rejection,
     RejectionReason,
     Success,
-    SupplierOffer,
 )
 
 CONFIRMATION_ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789"
 CONFIRMATION_LENGTH = 6
 
 
-@dataclass(frozen=True, kw_only=True)
-class BookingRecord:
-    id: str
-    status: str
-    confirmation_number: str
-    offer: SupplierOffer
-    change_count: int
-    options: BookingOptions
-    created_at: datetime
-    final_fare_fen: int | None = None
-
-
-def serialize_booking(context: CallContext, record: BookingRecord) -> Booking:
-    status = BookingStatus(record.status)
-    booking = Booking(id=record.id, status=status, confirmation_number=record.confirmation_number)
-    if isinstance(record.offer.details, FlightDetails) and status is not BookingStatus.REFUNDED:
-        booking.flight_status = compute_flight_status(
-            record.offer.details,
-            now=context.now,
-            delay_minutes=context.modes.flight_delay_minutes,
-            is_cancelled=status is BookingStatus.SUPPLIER_CANCELLED,
-        )
-    if isinstance(record.offer.details, TrainDetails) and status is BookingStatus.CONFIRMED:
-        booking.seat = assign_seat(
-            record.offer.details, booking_id=record.id, preference=record.options.seat_preference
-        )
-    return booking
+async def lock_bookings(context: CallContext, booking_ids: list[str] | None) -> list[BookingRecord]:
+    """Return the current records in creation order: all of them if `booking_ids` is None."""
+    statement = tables.bookings.select().order_by(tables.bookings.c.id).with_for_update()
+    if booking_ids is not None:
+        statement = statement.where(tables.bookings.c.id.in_(booking_ids))
+    records = []
+    for row in await context.connection.execute(statement):
+        stored = BookingRecord(**row._asdict())
+        record = advance_record(context, stored)
+        if record != stored:
+            await update_booking(context, record)
+        records.append(record)
+    return records
 
 
 async def list_bookings(context: CallContext, booking_ids: list[str] | None = None) -> list[Booking]:
-    """Return the bookings in creation order: all of them if `booking_ids` is None."""
-    statement = tables.bookings.select().order_by(tables.bookings.c.id)
-    if booking_ids is not None:
-        statement = statement.where(tables.bookings.c.id.in_(booking_ids))
-    rows = await context.connection.execute(statement)
-    return [serialize_booking(context, BookingRecord(**row._asdict())) for row in rows]
+    return [serialize_booking(context, record) for record in await lock_bookings(context, booking_ids)]
+
+
+async def lock_booking(context: CallContext, booking_id: str, status: BookingStatus) -> BookingRecord | None:
+    return next(
+        (record for record in await lock_bookings(context, [booking_id]) if record.status == status), None
+    )
 
 
 async def lock_confirmed_booking(context: CallContext, booking_id: str) -> BookingRecord | None:
-    statement = tables.bookings.select().filter_by(id=booking_id, status=BookingStatus.CONFIRMED)
-    row = (await context.connection.execute(statement.with_for_update())).one_or_none()
-    return BookingRecord(**row._asdict()) if row else None
+    return await lock_booking(context, booking_id, BookingStatus.CONFIRMED)
+
+
+def find_initial_status(
+    context: CallContext, details: Details, options: BookingOptions
+) -> BookingStatus | None:
+    """Return None if the offer is sold out."""
+    if (
+        isinstance(details, TrainDetails)
+        and details.arrival.city.id == context.modes.sold_out_arrival_city_id
+    ):
+        return None
+    availability = get_availability(details)
+    if isinstance(details, CarDetails) or (
+        availability is SeatAvailability.WAITLIST and options.accepts_waitlist
+    ):
+        return BookingStatus.WAITLISTED
+    return BookingStatus.CONFIRMED if availability is SeatAvailability.AVAILABLE else None
 
 
 async def update_booking(context: CallContext, record: BookingRecord) -> Success:
@@ -78,11 +83,12 @@ async def create_booking(context: CallContext, request: BookingRequest) -> Succe
     offer = verify_offer_price(request.offer_id, request.price_fen, now=context.now, modes=context.modes)
     if isinstance(offer, Rejection):
         return offer
-    if get_availability(offer.details) is not SeatAvailability.AVAILABLE:
+    status = find_initial_status(context, offer.details, request.options)
+    if status is None:
         return Rejection(reason=RejectionReason.SOLD_OUT)
     record = BookingRecord(
         id=str(generate_id()),
-        status=BookingStatus.CONFIRMED,
+        status=status,
         confirmation_number="".join(
             secrets.choice(CONFIRMATION_ALPHABET) for _ in range(CONFIRMATION_LENGTH)
         ),
@@ -95,9 +101,12 @@ async def create_booking(context: CallContext, request: BookingRequest) -> Succe
     return Success(booking=serialize_booking(context, record))
 
 
-async def cancel_booking(_context: CallContext, _request: CancellationRequest) -> Success | Rejection:
-    """Flights and hotels are issued when they are booked, so only a refund ends them."""
-    return Rejection(reason=RejectionReason.DECLINED)
+async def cancel_booking(context: CallContext, request: CancellationRequest) -> Success | Rejection:
+    """Only a refund ends a confirmed booking."""
+    record = await lock_booking(context, request.booking_id, BookingStatus.WAITLISTED)
+    if record is None:
+        return Rejection(reason=RejectionReason.DECLINED)
+    return await update_booking(context, replace(record, status=BookingStatus.CANCELLED))
 
 
 async def cancel_as_supplier(context: CallContext, booking_id: str) -> None:

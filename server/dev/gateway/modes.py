@@ -19,3 +19,10 @@ class GatewayModes(BaseModel):
     price_change_fen: int = 0
     is_sold_out: bool = False
     flight_delay_minutes: int = Field(default=0, ge=0)
+    # A waitlist is confirmed this long after it was booked, or never if None.
+    waitlist_delay_seconds: int | None = Field(default=30, ge=0, le=30 * 86_400)
+    # Train bookings to this city answer `sold_out`. A transfer's destination fails its second leg.
+    sold_out_arrival_city_id: str | None = None
+    has_no_driver: bool = False
+    # Added to a ride's quote when the ride is completed.
+    final_fare_change_fen: int = 0

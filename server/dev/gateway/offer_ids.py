@@ -3,13 +3,15 @@
 from pydantic import ValidationError
 
 from farelane.suppliers.details import TravelType
-from farelane.suppliers.schemas import FlightQuery, HotelQuery, SearchQuery, TrainQuery
+from farelane.suppliers.schemas import CarQuery, FlightQuery, HotelQuery, MealQuery, SearchQuery, TrainQuery
 
 SEPARATOR = "~"
 QUERY_CLASSES: dict[str, type[SearchQuery]] = {
     TravelType.FLIGHT: FlightQuery,
     TravelType.HOTEL: HotelQuery,
     TravelType.TRAIN: TrainQuery,
+    TravelType.CAR: CarQuery,
+    TravelType.MEAL: MealQuery,
 }
 
 

@@ -5,16 +5,20 @@ from datetime import datetime, timedelta
 
 from dev.gateway.flights.products import generate_flight_products
 from dev.gateway.hotels.products import generate_hotel_products
+from dev.gateway.meals.products import generate_meal_products
 from dev.gateway.modes import GatewayModes
 from dev.gateway.offer_ids import decode_query, encode_offer_id
 from dev.gateway.products import Product
+from dev.gateway.rides.products import generate_ride_products
 from dev.gateway.suppliers import SUPPLIERS_BY_TRAVEL_TYPE
 from dev.gateway.trains.products import generate_train_products
 from dev.gateway.trains.tariffs import get_sales_opening
 from farelane.suppliers.schemas import (
+    CarQuery,
     FeeTier,
     FlightQuery,
     HotelQuery,
+    MealQuery,
     PriceComponent,
     RateType,
     Rejection,
@@ -29,7 +33,7 @@ from farelane.suppliers.schemas import (
 OFFER_LIFETIME = timedelta(minutes=15)
 
 
-def generate_products(query: SearchQuery) -> Iterator[Product]:
+def generate_products(query: SearchQuery, now: datetime) -> Iterator[Product]:
     match query:
         case FlightQuery():
             return generate_flight_products(query)
@@ -37,6 +41,10 @@ def generate_products(query: SearchQuery) -> Iterator[Product]:
             return generate_hotel_products(query)
         case TrainQuery():
             return generate_train_products(query)
+        case CarQuery():
+            return generate_ride_products(query, now)
+        case MealQuery():
+            return generate_meal_products(query)
 
 
 def find_future_sales_opening(query: SearchQuery, now: datetime) -> datetime | None:
@@ -48,7 +56,7 @@ def generate_offers(query: SearchQuery, now: datetime) -> Iterator[SupplierOffer
     """Yield the offers that are on sale at `now`, with every supplier's agreement rates."""
     if find_future_sales_opening(query, now):
         return
-    for index, product in enumerate(generate_products(query)):
+    for index, product in enumerate(generate_products(query, now)):
         if now < product.sales_end_at:
             yield SupplierOffer(
                 id=encode_offer_id(query, index),

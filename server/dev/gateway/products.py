@@ -13,7 +13,7 @@ AGREEMENT_PRICE_FACTOR = 0.88
 
 @dataclass(frozen=True, kw_only=True)
 class Product:
-    """An offer without its id and expiry. It depends on the query alone, never on the clock."""
+    """An offer without its id and expiry. Except for a ride's times, it depends on the query alone."""
 
     details: Details
     supplier: NamedEntity

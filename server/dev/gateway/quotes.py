@@ -6,10 +6,11 @@ from datetime import datetime, timedelta
 from sqlalchemy import RowMapping
 
 from dev.gateway import tables
-from dev.gateway.bookings import BookingRecord, lock_confirmed_booking, update_booking
+from dev.gateway.bookings import lock_confirmed_booking, update_booking
 from dev.gateway.context import CallContext
 from dev.gateway.offers import reprice_offer, verify_offer_price
 from dev.gateway.products import FEN_PER_YUAN
+from dev.gateway.records import BookingRecord, get_ride_state
 from dev.gateway.trains.tariffs import create_change_tiers
 from farelane.core.database import generate_id
 from farelane.suppliers.details import SeatAvailability, TravelType, get_availability
@@ -21,6 +22,7 @@ from farelane.suppliers.schemas import (
     RefundQuote,
     Rejection,
     RejectionReason,
+    RideState,
     Success,
     SupplierOffer,
 )
@@ -84,15 +86,22 @@ async def find_valid_quote(context: CallContext, booking: BookingRecord, quote_i
     return (await context.connection.execute(statement)).mappings().one_or_none()
 
 
-async def quote_refund(context: CallContext, booking_id: str) -> RefundQuote | Rejection:
+async def lock_refundable_booking(context: CallContext, booking_id: str) -> BookingRecord | None:
+    """A ride cannot be cancelled once the traveller has boarded."""
     booking = await lock_confirmed_booking(context, booking_id)
+    has_boarded = booking and get_ride_state(context, booking) in (RideState.IN_PROGRESS, RideState.COMPLETED)
+    return None if has_boarded else booking
+
+
+async def quote_refund(context: CallContext, booking_id: str) -> RefundQuote | Rejection:
+    booking = await lock_refundable_booking(context, booking_id)
     if booking is None or (tier := find_fee_tier(booking.offer.refund_fee_tiers, context.now)) is None:
         return Rejection(reason=RejectionReason.NOT_REFUNDABLE)
     return await create_quote(context, booking, tier)
 
 
 async def confirm_refund(context: CallContext, request: ConfirmationRequest) -> Success | Rejection:
-    booking = await lock_confirmed_booking(context, request.booking_id)
+    booking = await lock_refundable_booking(context, request.booking_id)
     if booking is None:
         return Rejection(reason=RejectionReason.NOT_REFUNDABLE)
     quote = await find_valid_quote(context, booking, request.quote_id)

@@ -32,11 +32,19 @@ HOTEL_AGENCIES = [
 ]
 
 RAIL_AGENCY = create_entity("railbridge", "Railbridge Ticketing", "轨桥票务")
+RIDE_PROVIDERS = [
+    create_entity("swiftreed", "Swiftreed Rides", "迅苇出行"),
+    create_entity("jadeway", "Jadeway Cars", "翠途专车"),
+    create_entity("mooncab", "Mooncab", "月行打车"),
+]
+DINING_AGENCY = create_entity("tablefern", "Tablefern Dining", "蕨席企业餐")
 
 SUPPLIERS_BY_TRAVEL_TYPE = {
     TravelType.FLIGHT: AIRLINES + FLIGHT_AGENCIES,
     TravelType.HOTEL: HOTEL_CHAINS + HOTEL_AGENCIES,
     TravelType.TRAIN: [RAIL_AGENCY],
+    TravelType.CAR: RIDE_PROVIDERS,
+    TravelType.MEAL: [DINING_AGENCY],
 }
 SUPPLIERS = [
     Supplier(id=supplier.id, name=supplier.name, travel_type=travel_type)

@@ -13,7 +13,7 @@ from farelane.runtime import Runtime
 
 INTERVAL_SECONDS_BY_JOB: dict[Callable[[Runtime], Awaitable[None]], int] = {
     finish_supplier_operations: 2,
-    sync_bookings: 5,
+    sync_bookings: 2,
     check_pending_approvals: 15,
     send_notification_mails: 2,
     delete_expired_rows: 3600,

@@ -8,17 +8,20 @@ from farelane.suppliers.gateway import SupplierGateway
 from farelane.suppliers.schemas import (
     Booking,
     BookingRequest,
+    CarQuery,
     ConfirmationRequest,
     Document,
     DocumentType,
     FlightQuery,
     HotelQuery,
+    MealQuery,
     Passenger,
     RefundQuote,
     SearchQuery,
     SearchRequest,
     Success,
     SupplierOffer,
+    TrainQuery,
 )
 
 TRAVEL_DATE = date(2027, 3, 10)
@@ -26,6 +29,16 @@ DISTANT_DEADLINE = datetime(2030, 1, 1, tzinfo=UTC)
 PASSENGER = Passenger(
     name="Lin Wei", mobile="13800138000", document=Document(type=DocumentType.PASSPORT, number="E12345678")
 )
+CAR_QUERY = CarQuery(
+    pickup_place_id="SHA", pickup_latitude=31.2, pickup_longitude=121.3, drop_off_place_id="shanghai-lujiazui"
+)
+MEAL_QUERY = MealQuery(
+    city_id="shanghai", latitude=31.24, longitude=121.5, dining_time="2027-03-10T18:30+08:00", diner_count=2
+)
+
+
+def create_train_query(departure_date: date = TRAVEL_DATE) -> TrainQuery:
+    return TrainQuery(origin_city_id="beijing", destination_city_id="shanghai", departure_date=departure_date)
 
 
 def create_flight_query(
@@ -77,7 +90,7 @@ def create_confirmation(booking: Booking, quote: RefundQuote) -> ConfirmationReq
     )
 
 
-async def book_offer(gateway: SupplierGateway, offer: SupplierOffer) -> Booking:
-    result = await gateway.create_booking(create_booking_request(offer))
+async def book_offer(gateway: SupplierGateway, offer: SupplierOffer, **overrides: object) -> Booking:
+    result = await gateway.create_booking(create_booking_request(offer, **overrides))
     assert isinstance(result, Success)
     return result.booking

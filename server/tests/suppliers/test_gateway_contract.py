@@ -1,7 +1,7 @@
 """What every `SupplierGateway` does, tested on the fake directly and through the HTTP adapter."""
 
 import asyncio
-from datetime import timedelta
+from datetime import date, timedelta
 from uuid import uuid4
 
 import httpx
@@ -13,6 +13,7 @@ from farelane.suppliers.details import TravelType
 from farelane.suppliers.gateway import GatewayError
 from farelane.suppliers.http_gateway import HttpGateway
 from farelane.suppliers.schemas import (
+    BookingOptions,
     BookingStatus,
     CancellationRequest,
     NotFound,
@@ -20,15 +21,19 @@ from farelane.suppliers.schemas import (
     RateType,
     Rejection,
     RejectionReason,
+    RideState,
     SearchRequest,
 )
 from tests.suppliers.factories import (
+    CAR_QUERY,
     DISTANT_DEADLINE,
+    MEAL_QUERY,
     book_offer,
     create_booking_request,
     create_confirmation,
     create_flight_query,
     create_hotel_query,
+    create_train_query,
     find_offer,
     list_offers,
 )
@@ -281,3 +286,87 @@ async def test_issued_ticket_cannot_be_cancelled(subject, booking):
     request = CancellationRequest(operation_id=uuid4(), deadline=DISTANT_DEADLINE, booking_id=booking.id)
 
     assert await subject.cancel_booking(request) == Rejection(reason=RejectionReason.DECLINED)
+
+
+WAITLIST_OPTIONS = BookingOptions(accepts_waitlist=True)
+
+
+@pytest.fixture
+async def waitlist_offer(subject):
+    return await find_offer(subject, 626_00, create_train_query())
+
+
+def create_cancellation(booking):
+    return CancellationRequest(operation_id=uuid4(), deadline=DISTANT_DEADLINE, booking_id=booking.id)
+
+
+@pytest.mark.parametrize("query", [create_train_query(), CAR_QUERY, MEAL_QUERY], ids=["train", "car", "meal"])
+async def test_offer_of_a_train_ride_or_meal_is_repriced_by_its_id(subject, query):
+    offer = (await list_offers(subject, query))[0]
+
+    repriced = await subject.reprice_offer(offer.id)
+
+    assert (repriced.id, repriced.details.title) == (offer.id, offer.details.title)
+    assert repriced.price_fen == offer.price_fen == sum(part.amount_fen for part in offer.price_components)
+
+
+async def test_search_beyond_the_sales_window_reports_the_opening(subject):
+    request = SearchRequest(query=create_train_query(date(2027, 3, 20)), agreement_codes={})
+
+    result = await subject.search_offers(request)
+
+    assert (result.offers, result.sales_open_at.isoformat()) == ([], "2027-03-06T00:00:00+08:00")
+
+
+async def test_sold_out_train_is_rejected_without_consent_to_wait(subject, waitlist_offer):
+    result = await subject.create_booking(create_booking_request(waitlist_offer))
+
+    assert result == Rejection(reason=RejectionReason.SOLD_OUT)
+
+
+async def test_waitlist_gets_its_seat_when_it_is_confirmed(subject, waitlist_offer, clock):
+    booking = await book_offer(subject, waitlist_offer, options=WAITLIST_OPTIONS)
+    clock.advance(timedelta(seconds=30))
+
+    [confirmed] = await subject.get_bookings([booking.id])
+
+    assert (booking.status, booking.seat) == (BookingStatus.WAITLISTED, None)
+    assert (confirmed.status, bool(confirmed.seat)) == (BookingStatus.CONFIRMED, True)
+
+
+async def test_cancelled_waitlist_is_never_confirmed(subject, waitlist_offer, clock):
+    booking = await book_offer(subject, waitlist_offer, options=WAITLIST_OPTIONS)
+
+    await subject.cancel_booking(create_cancellation(booking))
+    clock.advance(timedelta(hours=1))
+
+    assert (await subject.get_bookings([booking.id]))[0].status is BookingStatus.CANCELLED
+
+
+async def test_cancellation_of_a_confirmed_waitlist_is_declined(subject, waitlist_offer, clock):
+    booking = await book_offer(subject, waitlist_offer, options=WAITLIST_OPTIONS)
+    clock.advance(timedelta(seconds=30))
+
+    assert await subject.cancel_booking(create_cancellation(booking)) == Rejection(
+        reason=RejectionReason.DECLINED
+    )
+
+
+async def test_completed_ride_keeps_its_final_fare(subject, gateway, clock):
+    offer = (await list_offers(subject, CAR_QUERY))[0]
+    booking = await book_offer(subject, offer)
+    clock.advance(timedelta(hours=2))
+    gateway.modes = GatewayModes(final_fare_change_fen=7_00)
+    await subject.get_bookings([booking.id])
+    gateway.modes = GatewayModes()
+
+    status = (await subject.get_bookings([booking.id]))[0].ride_status
+
+    assert (status.state, status.final_fare_fen) == (RideState.COMPLETED, offer.price_fen + 7_00)
+
+
+async def test_meal_keeps_its_voucher_code(subject):
+    booking = await book_offer(subject, (await list_offers(subject, MEAL_QUERY))[0])
+
+    assert len(booking.voucher_code) == 8
+    assert await subject.get_bookings([booking.id]) == [booking]

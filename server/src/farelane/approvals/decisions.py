@@ -14,20 +14,21 @@ from farelane.approvals.service import close_approval
 from farelane.companies.access import lock_user
 from farelane.companies.models import User
 from farelane.orders import outcomes
+from farelane.orders.approved_orders import RepricedOrders, book_approved_orders, reprice_orders
 from farelane.orders.locked_order import lock_order, record_event
 from farelane.orders.models import Amendment, Order, OrderEventKind
-from farelane.orders.operations import SupplierCall, execute_call
-from farelane.orders.pending_approval import book_approved_order, cancel_unapproved, confirm_approved_change
+from farelane.orders.operations import SupplierCall, execute_calls
+from farelane.orders.pending_approval import cancel_unapproved, confirm_approved_change
 from farelane.runtime import Runtime
 from farelane.suppliers.calls import call_supplier
-from farelane.suppliers.schemas import ChangeQuote, Rejection, SupplierOffer
+from farelane.suppliers.schemas import ChangeQuote, Rejection
 from farelane.trips.models import TripStatus
 from farelane.trips.service import set_trip_status
 
 
 @dataclass(frozen=True)
 class Repricing:
-    result: SupplierOffer | ChangeQuote | Rejection
+    result: RepricedOrders | ChangeQuote | Rejection
     amount_fen: int
 
 
@@ -41,7 +42,7 @@ async def decide_approval(runtime: Runtime, *, decider: User, approval_id: UUID,
     if repricing and not isinstance(repricing.result, Rejection) and repricing.amount_fen > form.amount_fen:
         raise PriceIncreasedError(repricing.amount_fen)
 
-    call = None
+    calls: list[SupplierCall] = []
     async with runtime.sessions.begin() as session:
         now = runtime.get_now()
         requester = await lock_user(session, approval.requester_id)
@@ -59,13 +60,12 @@ async def decide_approval(runtime: Runtime, *, decider: User, approval_id: UUID,
                 session, approval.trip_id, trip_status, informed_user_id=requester.id, now=now
             )
         elif repricing:
-            call = await apply_approval(runtime, session, approval, repricing, decider=decider)
+            calls = await apply_approval(runtime, session, approval, repricing, decider=decider)
         else:
             await cancel_unapproved(
                 await lock_order(session, approval.order_id, now=now), approval, actor=decider
             )
-    if call:
-        await execute_call(runtime, call)
+    await execute_calls(runtime, calls)
 
 
 async def require_decidable(
@@ -83,8 +83,8 @@ async def reprice_subject(runtime: Runtime, approval: Approval) -> Repricing:
         order = await session.get_one(Order, approval.order_id)
         amendment = await session.get(Amendment, approval.amendment_id) if approval.amendment_id else None
     if amendment is None:
-        offer = await call_supplier(runtime, runtime.gateway.reprice_offer(order.offer.id))
-        return Repricing(offer, approval.amount_fen if isinstance(offer, Rejection) else offer.price_fen)
+        result = await reprice_orders(runtime, order)
+        return Repricing(result, approval.amount_fen if isinstance(result, Rejection) else result.amount_fen)
     offer_id = amendment.get_change().offer.id
     quote = await call_supplier(runtime, runtime.gateway.quote_change(order.booking_id, offer_id))
     if isinstance(quote, Rejection):
@@ -94,20 +94,15 @@ async def reprice_subject(runtime: Runtime, approval: Approval) -> Repricing:
 
 async def apply_approval(
     runtime: Runtime, session: AsyncSession, approval: Approval, repricing: Repricing, *, decider: User
-) -> SupplierCall | None:
-    """Return the supplier call for an approved order or change, or None if it is no longer available."""
+) -> list[SupplierCall]:
+    """Return the supplier calls for an approved order or change: none if it is no longer available."""
     locked = await lock_order(session, approval.order_id, now=runtime.get_now())
+    result = repricing.result
+    if isinstance(result, RepricedOrders) or (isinstance(result, Rejection) and not approval.amendment_id):
+        return await book_approved_orders(runtime, locked, result, decider=decider, comment=approval.comment)
     await record_event(locked, OrderEventKind.APPROVED, actor=decider, comment=approval.comment)
-    match repricing.result:
-        case SupplierOffer() as offer:
-            return book_approved_order(runtime, locked, offer)
-        case ChangeQuote() as quote:
-            amendment = await session.get_one(Amendment, approval.amendment_id)
-            return confirm_approved_change(runtime, locked, amendment, quote)
-        case Rejection(reason=reason) if approval.amendment_id:
-            await outcomes.fail_amendment(
-                locked, await session.get_one(Amendment, approval.amendment_id), reason
-            )
-        case Rejection(reason=reason):
-            await outcomes.fail_booking(locked, reason)
-    return None
+    amendment = await session.get_one(Amendment, approval.amendment_id)
+    if isinstance(result, ChangeQuote):
+        return [confirm_approved_change(runtime, locked, amendment, result)]
+    await outcomes.fail_amendment(locked, amendment, result.reason)
+    return []

@@ -12,7 +12,7 @@ from farelane.companies.models import User
 from farelane.core.errors import require_found
 from farelane.core.schemas import build_schema
 from farelane.orders.models import Amendment, Order
-from farelane.orders.views import select_orders
+from farelane.orders.views import find_linked_order, select_orders
 from farelane.trips.models import Trip
 from farelane.trips.queries import build_draft_filter, select_trips
 
@@ -58,5 +58,6 @@ async def get_approval_detail(session: AsyncSession, *, viewer: User, approval_i
         can_decide=await can_decide(session, viewer=viewer, approval_id=approval_id),
         trip=await session.scalar(trip_statement) if trip_id else None,
         order=order,
+        linked_order=await find_linked_order(session, order) if order and not approval.amendment_id else None,
         amendment=await session.get(Amendment, approval.amendment_id) if approval.amendment_id else None,
     )

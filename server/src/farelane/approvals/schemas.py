@@ -52,6 +52,8 @@ class ApprovalDetail(ApprovalView, ApprovalProgress):
     # The trip to decide, or the trip of the order. None for a rejected trip that is a draft again.
     trip: TripView | None
     order: OrderView | None
+    # The second leg of a transfer, which the same decision covers.
+    linked_order: OrderView | None
     amendment: AmendmentView | None
 
 

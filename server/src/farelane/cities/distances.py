@@ -13,4 +13,8 @@ def compute_distance_km(start: Coordinates, end: Coordinates) -> float:
         math.sin((end_latitude - start_latitude) / 2) ** 2
         + math.cos(start_latitude) * math.cos(end_latitude) * math.sin(longitude_delta / 2) ** 2
     )
-    return 2 * EARTH_RADIUS_KM * math.asin(math.sqrt(haversine))
+    return 2 * EARTH_RADIUS_KM * math.asin(min(1, math.sqrt(haversine)))
+
+
+def compute_distance_metres(start: Coordinates, end: Coordinates) -> int:
+    return round(compute_distance_km(start, end) * 1000)

@@ -42,3 +42,21 @@ class City(CitySummary):
     airports: list[Place]
     stations: list[Place]
     districts: list[Place]
+
+
+class LocationKind(StrEnum):
+    AIRPORT = "airport"
+    STATION = "station"
+    DISTRICT = "district"
+
+
+class Location(Place):
+    """A place with its city, and a name that is clear without the city."""
+
+    kind: LocationKind
+    city: CitySummary
+
+
+class NearestLocation(ResponseSchema):
+    place: Location
+    distance_metres: int

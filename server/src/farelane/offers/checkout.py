@@ -7,11 +7,21 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.approvals.routing import route_approval
 from farelane.cities.catalog import is_international_route
 from farelane.companies.models import CostCentre, User
+from farelane.core.language import LocalizedText
 from farelane.core.schemas import build_schema
 from farelane.offers.eligibility import check_offer_eligibility
-from farelane.offers.schemas import Blocker, Checkout, MaskedPassenger, OfferView
-from farelane.offers.search import build_offer_view
+from farelane.offers.schemas import (
+    Blocker,
+    Checkout,
+    CheckoutTerms,
+    MaskedPassenger,
+    OfferView,
+    TransferCheckout,
+)
 from farelane.offers.store import StoredOffer, store_offers
+from farelane.offers.transfers import build_transfer_view
+from farelane.offers.views import build_offer_view
+from farelane.orders.overlaps import describe_overlap
 from farelane.points.rules import calculate_spendable_points
 from farelane.profiles.traveller_details import (
     StoredDocument,
@@ -37,13 +47,19 @@ DOMESTIC_DOCUMENT_TYPES = [
 
 @dataclass(frozen=True)
 class OrderTerms:
-    view: OfferView
+    # One offer, or the two legs of a transfer.
+    views: list[OfferView]
     trip: Trip | None
     cost_centre: CostCentre | None
     mobile: str | None
     document: StoredDocument | None
     blocker: Blocker | None
+    overlap_message: LocalizedText | None
     spendable_points: int
+
+    @property
+    def in_policy(self) -> bool:
+        return all(view.verdict.in_policy for view in self.views)
 
 
 def list_accepted_documents(details: Details) -> list[DocumentType]:
@@ -60,57 +76,86 @@ async def find_cost_centre(session: AsyncSession, *, user: User, trip: Trip | No
 
 
 async def get_order_terms(
-    session: AsyncSession, settings: Settings, *, user: User, stored: StoredOffer
+    session: AsyncSession,
+    settings: Settings,
+    *,
+    user: User,
+    legs: list[StoredOffer],
+    pays_excess: bool = False,
 ) -> OrderTerms:
-    eligibility = await check_offer_eligibility(session, user=user, details=stored.offer.details)
+    """`legs` is one offer, or the two legs of a transfer."""
+    details = [leg.offer.details for leg in legs]
+    eligibility = await check_offer_eligibility(session, user=user, details=details[0], last_leg=details[-1])
     traveller = read_traveller_details(settings, user)
-    accepted_types = list_accepted_documents(stored.offer.details)
+    accepted_types = list_accepted_documents(details[0])
     document = next(
         (traveller.documents[kind] for kind in accepted_types if kind in traveller.documents), None
     )
 
-    is_sold_out = get_availability(stored.offer.details) is SeatAvailability.SOLD_OUT
+    is_sold_out = SeatAvailability.SOLD_OUT in map(get_availability, details)
     blocker = Blocker.SOLD_OUT if is_sold_out else eligibility.blocker
     if blocker is None and accepted_types and not (document and traveller.mobile):
         needs_passport = accepted_types == [DocumentType.PASSPORT]
         blocker = Blocker.PASSPORT_REQUIRED if needs_passport else Blocker.TRAVELLER_DETAILS_REQUIRED
+    views = [build_offer_view(leg, eligibility.rules, pays_excess=pays_excess) for leg in legs]
+    overlap_messages = [await describe_overlap(session, leg, user_id=user.id) for leg in details]
     return OrderTerms(
-        view=build_offer_view(stored, eligibility.rules),
+        views=views,
         trip=eligibility.trip,
         cost_centre=await find_cost_centre(session, user=user, trip=eligibility.trip),
         mobile=traveller.mobile,
         document=document,
         blocker=blocker,
-        spendable_points=calculate_spendable_points(
-            balance=user.points_balance, price_fen=stored.offer.price_fen
-        ),
+        overlap_message=next(filter(None, overlap_messages), None),
+        spendable_points=sum(allocate_points(user.points_balance, views)),
     )
 
 
-async def get_checkout(
-    session: AsyncSession, settings: Settings, *, user: User, stored: StoredOffer
-) -> Checkout:
-    terms = await get_order_terms(session, settings, user=user, stored=stored)
+def allocate_points(points: int, views: list[OfferView]) -> list[int]:
+    """Spend as many of `points` on each offer as it allows, in order."""
+    allocations: list[int] = []
+    for view in views:
+        allocations.append(
+            calculate_spendable_points(balance=points - sum(allocations), price_fen=view.company_paid_fen)
+        )
+    return allocations
+
+
+async def build_checkout_terms(session: AsyncSession, terms: OrderTerms, *, user: User) -> CheckoutTerms:
     passenger = None
     if terms.document:
         passenger = MaskedPassenger(
             masked_mobile=mask_mobile(terms.mobile), document=mask_document(terms.document)
         )
     return build_schema(
-        Checkout,
-        terms.view,
-        trip=terms.trip,
+        CheckoutTerms,
+        terms,
         cost_centre_name=terms.cost_centre.name if terms.cost_centre else None,
         passenger=passenger,
-        blocker=terms.blocker,
-        assignees=[] if terms.view.verdict.in_policy else await route_approval(session, user),
+        assignees=[] if terms.in_policy else await route_approval(session, user),
         points_balance=user.points_balance,
-        spendable_points=terms.spendable_points,
-        price_after_points_fen=stored.offer.price_fen - terms.spendable_points,
+        price_after_points_fen=sum(view.company_paid_fen for view in terms.views) - terms.spendable_points,
     )
 
 
-async def requote_offer(runtime: Runtime, *, user: User, stored: StoredOffer) -> Checkout:
+async def get_checkout(
+    session: AsyncSession, settings: Settings, *, user: User, stored: StoredOffer, pays_excess: bool = False
+) -> Checkout:
+    terms = await get_order_terms(session, settings, user=user, legs=[stored], pays_excess=pays_excess)
+    return build_schema(
+        Checkout, terms.views[0], **dict(await build_checkout_terms(session, terms, user=user))
+    )
+
+
+async def get_transfer_checkout(
+    session: AsyncSession, settings: Settings, *, user: User, legs: list[StoredOffer]
+) -> TransferCheckout:
+    terms = await get_order_terms(session, settings, user=user, legs=legs)
+    view = build_transfer_view(*terms.views)
+    return build_schema(TransferCheckout, view, **dict(await build_checkout_terms(session, terms, user=user)))
+
+
+async def requote_offer(runtime: Runtime, *, user: User, stored: StoredOffer) -> StoredOffer:
     """Get the current price of `stored` and store it under a new offer id."""
     offer = require_accepted(await call_supplier(runtime, runtime.gateway.reprice_offer(stored.offer.id)))
     lowest_price_fen = min(stored.lowest_price_fen, offer.price_fen)
@@ -118,4 +163,4 @@ async def requote_offer(runtime: Runtime, *, user: User, stored: StoredOffer) ->
         [fresh] = store_offers(
             session, [offer], user=user, lowest_price_fen=lowest_price_fen, now=runtime.get_now()
         )
-        return await get_checkout(session, runtime.settings, user=user, stored=fresh)
+    return fresh

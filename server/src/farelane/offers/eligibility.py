@@ -13,7 +13,7 @@ from farelane.offers.schemas import Blocker
 from farelane.policies.models import Policy
 from farelane.policies.schemas import PolicyRules
 from farelane.suppliers.calls import REJECTION_MESSAGES
-from farelane.suppliers.details import Details
+from farelane.suppliers.details import CarDetails, Details, MealDetails
 from farelane.suppliers.schemas import RejectionReason
 from farelane.trips.models import Trip
 from farelane.trips.queries import find_covering_trip
@@ -65,11 +65,17 @@ async def check_eligibility(
     return Eligibility(rules, trip, Blocker.TRIP_REQUIRED if rules.require_request and not trip else None)
 
 
-async def check_offer_eligibility(session: AsyncSession, *, user: User, details: Details) -> Eligibility:
+async def check_offer_eligibility(
+    session: AsyncSession, *, user: User, details: Details, last_leg: Details | None = None
+) -> Eligibility:
+    """For a transfer, `details` is the first leg. The transfer city need not be on the trip."""
+    last_leg = last_leg or details
+    # A ride or meal that runs past midnight belongs to the day on which it starts.
+    ends_at = details.starts_at if isinstance(details, CarDetails | MealDetails) else last_leg.ends_at
     return await check_eligibility(
         session,
         user=user,
-        city_ids=details.city_ids,
+        city_ids=[details.city_ids[0], last_leg.city_ids[-1]],
         start_date=details.starts_at.date(),
-        end_date=details.ends_at.date(),
+        end_date=ends_at.date(),
     )

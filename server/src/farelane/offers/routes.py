@@ -4,8 +4,9 @@ from fastapi import APIRouter, Query
 
 from farelane.auth.dependencies import CurrentUser
 from farelane.offers import checkout, search
-from farelane.offers.schemas import Checkout, SearchParameters, SearchResponse
+from farelane.offers.schemas import Checkout, SearchParameters, SearchResponse, TransferCheckout
 from farelane.offers.store import get_stored_offer
+from farelane.offers.transfers import get_stored_legs
 from farelane.runtime import AppRuntime, Transaction
 
 router = APIRouter(prefix="/offers", tags=["offers"])
@@ -20,7 +21,17 @@ async def search_offers(
 
 @router.get("/{offer_id}")
 async def get_checkout(
-    offer_id: str, user: CurrentUser, session: Transaction, runtime: AppRuntime
+    offer_id: str, user: CurrentUser, session: Transaction, runtime: AppRuntime, pays_excess: bool = False
 ) -> Checkout:
     stored = await get_stored_offer(session, user=user, offer_id=offer_id)
-    return await checkout.get_checkout(session, runtime.settings, user=user, stored=stored)
+    return await checkout.get_checkout(
+        session, runtime.settings, user=user, stored=stored, pays_excess=pays_excess
+    )
+
+
+@router.get("/transfers/{transfer_id}")
+async def get_transfer_checkout(
+    transfer_id: str, user: CurrentUser, session: Transaction, runtime: AppRuntime
+) -> TransferCheckout:
+    legs = await get_stored_legs(session, user=user, transfer_id=transfer_id)
+    return await checkout.get_transfer_checkout(session, runtime.settings, user=user, legs=legs)

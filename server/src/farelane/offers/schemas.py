@@ -1,15 +1,21 @@
+from datetime import time
 from enum import StrEnum
 
-from pydantic import AwareDatetime
+from pydantic import AwareDatetime, Field
 
 from farelane.cities.catalog import CityId, StationId
+from farelane.cities.places import Latitude, Longitude, PlaceId
+from farelane.cities.schemas import CitySummary
 from farelane.companies.schemas import Person
+from farelane.core.language import LocalizedText
 from farelane.core.schemas import CalendarDate, RequestSchema, ResponseSchema
 from farelane.policies.schemas import PolicyLimit, Verdict
 from farelane.profiles.schemas import MaskedDocument
 from farelane.suppliers.details import Cabin, NamedEntity, TravelType
 from farelane.suppliers.schemas import SupplierOffer
 from farelane.trips.schemas import TripReference
+
+MAX_DINER_COUNT = 20
 
 
 class SearchParameters(RequestSchema):
@@ -26,6 +32,15 @@ class SearchParameters(RequestSchema):
     city_id: CityId | None = None
     check_in_date: CalendarDate | None = None
     check_out_date: CalendarDate | None = None
+    # A ride's pickup or the centre of a restaurant search: a place, or else coordinates.
+    place_id: PlaceId | None = None
+    latitude: Latitude | None = None
+    longitude: Longitude | None = None
+    drop_off_place_id: PlaceId | None = None
+    # Local to the restaurant. Without both, the meal is immediate.
+    dining_date: CalendarDate | None = None
+    dining_time: time | None = None
+    diner_count: int = Field(default=1, ge=1, le=MAX_DINER_COUNT)
 
 
 class Blocker(StrEnum):
@@ -38,6 +53,14 @@ class Blocker(StrEnum):
     SOLD_OUT = "sold_out"
 
 
+class ExcessOption(ResponseSchema):
+    """The terms of a meal over the cap if the traveller pays the excess."""
+
+    company_paid_fen: int
+    traveller_paid_fen: int
+    in_policy: bool
+
+
 class OfferView(ResponseSchema):
     """`id` is what the app sends to book. `offer.id` is the supplier's own."""
 
@@ -45,12 +68,36 @@ class OfferView(ResponseSchema):
     offer: SupplierOffer
     verdict: Verdict
     is_lowest_price: bool
+    # The price less `verdict.traveller_paid_fen`, before points.
+    company_paid_fen: int
+    excess_option: ExcessOption | None
+
+
+class TransferView(ResponseSchema):
+    """Two trains that connect. The price, duration and points cover both."""
+
+    id: str
+    legs: list[OfferView]
+    transfer_city: CitySummary
+    price_fen: int
+    duration_minutes: int
+    connection_minutes: int
+    is_same_station: bool
+    is_short_connection: bool
+    # The second leg departs on a later date than the first arrives.
+    is_overnight: bool
+    in_policy: bool
+    points: int
 
 
 class SearchResponse(ResponseSchema):
-    # In ascending order of price.
+    # In ascending order of price, or of distance for meals.
     offers: list[OfferView]
     failed_suppliers: list[NamedEntity]
+    # By duration and then price. Only when no direct train has seats.
+    transfers: list[TransferView]
+    # True if the search of some legs failed.
+    are_transfers_incomplete: bool
     # Set if the date is beyond the sales window.
     sales_open_at: AwareDatetime | None
     limit: PolicyLimit
@@ -63,16 +110,26 @@ class MaskedPassenger(ResponseSchema):
     document: MaskedDocument
 
 
-class Checkout(OfferView):
-    """Everything that the user confirms before ordering."""
+class CheckoutTerms(ResponseSchema):
+    """What the user confirms besides the offer."""
 
     trip: TripReference | None
     cost_centre_name: str | None
     # None if the travel type needs no document, or the user has no suitable one.
     passenger: MaskedPassenger | None
     blocker: Blocker | None
+    # Names the traveller's train that overlaps this one. If set, the order is refused with `train_overlap`.
+    overlap_message: LocalizedText | None
     # Who would be asked to approve. Empty for an offer in policy, or when nobody can.
     assignees: list[Person]
     points_balance: int
     spendable_points: int
     price_after_points_fen: int
+
+
+class Checkout(CheckoutTerms, OfferView):
+    """Everything that the user confirms before ordering."""
+
+
+class TransferCheckout(CheckoutTerms, TransferView):
+    """Everything that the user confirms before ordering both legs."""

@@ -1,32 +1,22 @@
 from farelane.companies.models import User
+from farelane.offers.connections import Connection
 from farelane.offers.eligibility import check_eligibility
 from farelane.offers.queries import parse_query
-from farelane.offers.schemas import OfferView, SearchParameters, SearchResponse
-from farelane.offers.store import StoredOffer, store_offers
+from farelane.offers.schemas import SearchParameters, SearchResponse
+from farelane.offers.store import store_offers
+from farelane.offers.supplier_search import fetch_connections, fetch_offers
+from farelane.offers.transfers import store_transfer
+from farelane.offers.views import build_offer_view
 from farelane.policies.agreements import get_agreement_codes
-from farelane.policies.schemas import PolicyRules
-from farelane.policies.verdicts import evaluate_offer, get_limit
+from farelane.policies.verdicts import get_limit
 from farelane.runtime import Runtime
-from farelane.suppliers.calls import SupplierUnavailableError, call_supplier
-from farelane.suppliers.details import SeatAvailability, TrainDetails, get_availability
-from farelane.suppliers.schemas import RateType, SearchRequest, SupplierOffer
+from farelane.suppliers.calls import SupplierUnavailableError
+from farelane.suppliers.details import MealDetails, SeatAvailability, get_availability
+from farelane.suppliers.schemas import SupplierOffer, TrainQuery
 
 
-def build_offer_view(stored: StoredOffer, rules: PolicyRules) -> OfferView:
-    return OfferView(
-        id=stored.id,
-        offer=stored.offer,
-        verdict=evaluate_offer(rules, stored.offer),
-        is_lowest_price=stored.offer.price_fen <= stored.lowest_price_fen,
-    )
-
-
-def matches_stations(offer: SupplierOffer, *, origin_id: str | None, destination_id: str | None) -> bool:
-    details = offer.details
-    return not isinstance(details, TrainDetails) or (
-        origin_id in (None, details.departure.station.id)
-        and destination_id in (None, details.arrival.station.id)
-    )
+def get_sort_key(offer: SupplierOffer) -> int:
+    return offer.details.distance_metres if isinstance(offer.details, MealDetails) else offer.price_fen
 
 
 async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParameters) -> SearchResponse:
@@ -43,30 +33,37 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
             session, company_id=user.company_id, travel_type=parameters.type, travel_date=parsed.start_date
         )
 
-    request = SearchRequest(query=parsed.query, agreement_codes=agreement_codes)
-    result = await call_supplier(runtime, runtime.gateway.search_offers(request))
-    offers = [
-        offer
-        for offer in sorted(result.offers, key=lambda offer: offer.price_fen)
-        if (offer.rate_type is not RateType.AGREEMENT or offer.supplier.id in agreement_codes)
-        and matches_stations(
-            offer, origin_id=parameters.origin_station_id, destination_id=parameters.destination_station_id
-        )
+    station_ids = {
+        "origin_station_id": parameters.origin_station_id,
+        "destination_station_id": parameters.destination_station_id,
+    }
+    result = await fetch_offers(runtime, parsed.query, agreement_codes=agreement_codes, **station_ids)
+    offers = sorted(result.offers, key=get_sort_key)
+    available_offers = [
+        offer for offer in offers if get_availability(offer.details) is SeatAvailability.AVAILABLE
     ]
-    if not offers and result.failed_suppliers:
+    connections: list[Connection] = []
+    has_failed_leg = False
+    if isinstance(parsed.query, TrainQuery) and not available_offers and not result.sales_open_at:
+        connections, has_failed_leg = await fetch_connections(
+            runtime, parsed.query, agreement_codes=agreement_codes, **station_ids
+        )
+    if has_failed_leg and not offers and not connections:
         raise SupplierUnavailableError
 
+    now = runtime.get_now()
     async with runtime.sessions.begin() as session:
-        available_offers = [
-            offer for offer in offers if get_availability(offer.details) is SeatAvailability.AVAILABLE
-        ]
         lowest_price_fen = min((offer.price_fen for offer in available_offers or offers), default=0)
-        stored = store_offers(
-            session, offers, user=user, lowest_price_fen=lowest_price_fen, now=runtime.get_now()
-        )
+        stored = store_offers(session, offers, user=user, lowest_price_fen=lowest_price_fen, now=now)
+        transfers = [
+            store_transfer(session, connection, user=user, rules=eligibility.rules, now=now)
+            for connection in connections
+        ]
     return SearchResponse(
         offers=[build_offer_view(offer, eligibility.rules) for offer in stored],
         failed_suppliers=result.failed_suppliers,
+        transfers=transfers,
+        are_transfers_incomplete=has_failed_leg,
         sales_open_at=result.sales_open_at,
         limit=get_limit(eligibility.rules, parameters.type, parsed.city_ids),
         trip=eligibility.trip,

@@ -3,7 +3,7 @@
 from farelane.ledger.models import EntryKind, LedgerEntry
 from farelane.orders.locked_order import LockedOrder
 from farelane.points.models import PointsKind, PointsTransaction
-from farelane.points.rules import calculate_spendable_points
+from farelane.points.rules import calculate_earned_points, calculate_spendable_points
 from farelane.policies.schemas import Verdict
 from farelane.suppliers.schemas import SupplierOffer
 
@@ -77,6 +77,17 @@ def post_change(locked: LockedOrder, offer: SupplierOffer, verdict: Verdict, *, 
     post_entry(locked, EntryKind.SUPPLIER_FEE, fee_fen)
     reprice_order(locked, offer, verdict)
     set_earned_points(locked, verdict.points)
+
+
+def post_final_fare(locked: LockedOrder, fare_fen: int) -> None:
+    """The verdict stays that of the quote. Only the price and the points follow `fare_fen`."""
+    order = locked.order
+    post_entry(locked, EntryKind.FARE_DIFFERENCE, fare_fen - order.price_fen)
+    order.price_fen = fare_fen
+    order.lowest_price_fen = min(order.lowest_price_fen, fare_fen)
+    set_spent_points(locked, calculate_spendable_points(balance=order.points_spent, price_fen=fare_fen))
+    if order.in_policy:
+        set_earned_points(locked, calculate_earned_points(cap_fen=order.cap_fen, price_fen=fare_fen))
 
 
 def post_refund(locked: LockedOrder, *, fee_fen: int) -> None:

@@ -1,5 +1,6 @@
 """The one booking path, for every travel type."""
 
+import asyncio
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,40 +11,51 @@ from farelane.core.codes import generate_code
 from farelane.core.database import generate_id
 from farelane.core.encryption import encrypt_model
 from farelane.core.idempotency import IdempotentRequest, claim_idempotency_key
-from farelane.offers.checkout import OrderTerms, get_order_terms, requote_offer
+from farelane.offers.checkout import (
+    OrderTerms,
+    allocate_points,
+    get_checkout,
+    get_order_terms,
+    get_transfer_checkout,
+    requote_offer,
+)
 from farelane.offers.eligibility import BookingBlockedError
+from farelane.offers.schemas import Checkout, TransferCheckout
 from farelane.offers.store import StoredOffer, get_stored_offer
+from farelane.offers.transfers import get_stored_legs
 from farelane.orders import accounting
 from farelane.orders.errors import OfferExpiredError, TooManyPointsError
 from farelane.orders.locked_order import LockedOrder, record_event
 from farelane.orders.models import Order, OrderEventKind
 from farelane.orders.operations import (
     SupplierCall,
-    execute_call,
+    execute_calls,
     look_up_open_operation,
     prepare_booking_call,
 )
+from farelane.orders.overlaps import TrainOverlapError
 from farelane.orders.pending_approval import request_approval, require_policy_reason
-from farelane.orders.schemas import OrderForm
+from farelane.orders.schemas import BookingForm, OrderForm, TransferForm
 from farelane.orders.statuses import OrderStatus
 from farelane.runtime import Runtime
-from farelane.suppliers.details import TravelType
+from farelane.suppliers.details import Details, SeatAvailability, TravelType, get_availability
 from farelane.suppliers.schemas import BookingOptions, Document, Passenger
 
 REFERENCE_LENGTH = 10
 
 
 class StaleOfferError(Exception):
-    """Ends the transaction, so that the offer can be repriced without holding a connection."""
+    """Ends the transaction, so that the offers can be repriced without holding a connection."""
 
-    def __init__(self, stored: StoredOffer) -> None:
-        super().__init__(f"offer_id={stored.id} has expired or has another price")
-        self.stored = stored
+    def __init__(self, legs: list[StoredOffer]) -> None:
+        super().__init__(f"offer_ids={[leg.id for leg in legs]} have expired or have another price")
+        self.legs = legs
 
 
 async def place_order(
-    runtime: Runtime, *, user: User, form: OrderForm, idempotency: IdempotentRequest
+    runtime: Runtime, *, user: User, form: OrderForm | TransferForm, idempotency: IdempotentRequest
 ) -> UUID:
+    """Return the id of the order, or of a transfer's first leg."""
     order_id = generate_id()
     try:
         async with runtime.sessions.begin() as session:
@@ -55,17 +67,28 @@ async def place_order(
                 resource_id=order_id,
                 now=runtime.get_now(),
             )
-            call = (
-                None if previous_id else await submit_order(runtime, session, order_id, user=user, form=form)
+            calls = (
+                [] if previous_id else await submit_order(runtime, session, order_id, user=user, form=form)
             )
     except StaleOfferError as error:
-        raise OfferExpiredError(await requote_offer(runtime, user=user, stored=error.stored)) from error
+        raise OfferExpiredError(await requote_checkout(runtime, error.legs, user=user, form=form)) from error
 
     if previous_id:
         await look_up_open_operation(runtime, previous_id)
-    elif call:
-        await execute_call(runtime, call)
+    await execute_calls(runtime, calls)
     return previous_id or order_id
+
+
+async def requote_checkout(
+    runtime: Runtime, legs: list[StoredOffer], *, user: User, form: OrderForm | TransferForm
+) -> Checkout | TransferCheckout:
+    legs = await asyncio.gather(*(requote_offer(runtime, user=user, stored=leg) for leg in legs))
+    async with runtime.autocommit_sessions() as session:
+        if isinstance(form, TransferForm):
+            return await get_transfer_checkout(session, runtime.settings, user=user, legs=legs)
+        return await get_checkout(
+            session, runtime.settings, user=user, stored=legs[0], pays_excess=form.pays_excess
+        )
 
 
 def build_passenger(traveller: User, terms: OrderTerms) -> Passenger:
@@ -75,45 +98,78 @@ def build_passenger(traveller: User, terms: OrderTerms) -> Passenger:
     return Passenger(name=terms.document.legal_name, mobile=terms.mobile, document=document)
 
 
+def build_options(form: BookingForm, details: Details) -> BookingOptions:
+    """Ordering an offer that is shown as `waitlist` is the traveller's consent to wait."""
+    return BookingOptions(
+        seat_preference=form.seat_preference if details.type is TravelType.TRAIN else None,
+        accepts_waitlist=get_availability(details) is SeatAvailability.WAITLIST,
+        driver_note=form.driver_note
+        if isinstance(form, OrderForm) and details.type is TravelType.CAR
+        else "",
+    )
+
+
+def link_legs(first: Order, second: Order) -> None:
+    first.linked_order_id, second.linked_order_id = second.id, first.id
+    first.transfer_city_id = second.transfer_city_id = first.offer.details.city_ids[-1]
+
+
 async def submit_order(
-    runtime: Runtime, session: AsyncSession, order_id: UUID, *, user: User, form: OrderForm
-) -> SupplierCall | None:
-    """Store the order. Return its supplier call, or None if it waits for approval."""
+    runtime: Runtime, session: AsyncSession, order_id: UUID, *, user: User, form: OrderForm | TransferForm
+) -> list[SupplierCall]:
+    """Store one order, or one for each leg. Return the supplier calls: none if approval is needed."""
     now = runtime.get_now()
     traveller = await lock_user(session, user.id)
-    stored = await get_stored_offer(session, user=user, offer_id=form.offer_id)
-    if stored.offer.expires_at <= now or stored.offer.price_fen != form.price_fen:
-        raise StaleOfferError(stored)
-    terms = await get_order_terms(session, runtime.settings, user=traveller, stored=stored)
+    if isinstance(form, TransferForm):
+        legs = await get_stored_legs(session, user=user, transfer_id=form.transfer_id)
+    else:
+        legs = [await get_stored_offer(session, user=user, offer_id=form.offer_id)]
+    if (
+        any(leg.offer.expires_at <= now for leg in legs)
+        or sum(leg.offer.price_fen for leg in legs) != form.price_fen
+    ):
+        raise StaleOfferError(legs)
+    pays_excess = isinstance(form, OrderForm) and form.pays_excess
+    terms = await get_order_terms(
+        session, runtime.settings, user=traveller, legs=legs, pays_excess=pays_excess
+    )
     if terms.blocker:
         raise BookingBlockedError(terms.blocker)
+    if terms.overlap_message:
+        raise TrainOverlapError(reason=terms.overlap_message)
     if form.points_spent > terms.spendable_points:
         raise TooManyPointsError(count=terms.spendable_points)
 
-    verdict = terms.view.verdict
-    order = Order(
-        id=order_id,
-        company_id=traveller.company_id,
-        reference=generate_code(REFERENCE_LENGTH),
-        user_id=traveller.id,
-        trip_id=terms.trip.id if terms.trip else None,
-        status=OrderStatus.PROCESSING if verdict.in_policy else OrderStatus.PENDING_APPROVAL,
-        lowest_price_fen=stored.lowest_price_fen,
-        policy_reason=require_policy_reason(verdict, form.policy_reason),
-        cost_centre_id=terms.cost_centre.id if terms.cost_centre else None,
-        cost_centre_name=terms.cost_centre.name if terms.cost_centre else None,
-        department=traveller.department,
-        encrypted_passenger=encrypt_model(runtime.settings, build_passenger(traveller, terms)),
-        options=BookingOptions(seat_preference=form.seat_preference),
-        mail_to_company=form.mail_to_company and stored.offer.details.type is TravelType.TRAIN,
-        created_at=now,
-    )
-    order.set_offer(stored.offer, verdict)
-    session.add(order)
-    locked = LockedOrder(session, order, traveller, now)
-    accounting.set_spent_points(locked, form.points_spent)
-    await record_event(locked, OrderEventKind.SUBMITTED, actor=user, comment=order.policy_reason)
-    if verdict.in_policy:
-        return prepare_booking_call(runtime, locked)
-    await request_approval(locked, actor=user)
-    return None
+    locked_legs: list[LockedOrder] = []
+    for stored, view, points in zip(
+        legs, terms.views, allocate_points(form.points_spent, terms.views), strict=True
+    ):
+        order = Order(
+            id=generate_id() if locked_legs else order_id,
+            company_id=traveller.company_id,
+            reference=generate_code(REFERENCE_LENGTH),
+            user_id=traveller.id,
+            trip_id=terms.trip.id if terms.trip else None,
+            status=OrderStatus.PROCESSING if terms.in_policy else OrderStatus.PENDING_APPROVAL,
+            lowest_price_fen=min(stored.lowest_price_fen, view.company_paid_fen),
+            policy_reason=require_policy_reason(view.verdict, form.policy_reason),
+            cost_centre_id=terms.cost_centre.id if terms.cost_centre else None,
+            cost_centre_name=terms.cost_centre.name if terms.cost_centre else None,
+            department=traveller.department,
+            encrypted_passenger=encrypt_model(runtime.settings, build_passenger(traveller, terms)),
+            options=build_options(form, stored.offer.details),
+            mail_to_company=form.mail_to_company and stored.offer.details.type is TravelType.TRAIN,
+            created_at=now,
+        )
+        order.set_offer(stored.offer, view.verdict)
+        if locked_legs:
+            link_legs(locked_legs[0].order, order)
+        session.add(order)
+        locked = LockedOrder(session, order, traveller, now)
+        accounting.set_spent_points(locked, points)
+        await record_event(locked, OrderEventKind.SUBMITTED, actor=user, comment=order.policy_reason)
+        locked_legs.append(locked)
+    if terms.in_policy:
+        return [prepare_booking_call(runtime, locked) for locked in locked_legs]
+    await request_approval(locked_legs[0], actor=user)
+    return []

@@ -18,6 +18,7 @@ from farelane.orders.errors import IncompatibleChangeError, QuoteExpiredError
 from farelane.orders.locked_order import LockedOrder, record_event
 from farelane.orders.models import AmendmentKind, ChangeTerms, Order, OrderEventKind
 from farelane.orders.operations import SupplierCall, prepare_amendment_call
+from farelane.orders.overlaps import require_no_overlap
 from farelane.orders.pending_approval import request_approval, require_policy_reason
 from farelane.orders.schemas import ChangeForm, ChangeQuoteView
 from farelane.orders.statuses import AmendmentStatus
@@ -44,6 +45,9 @@ async def fetch_change_quote(
     result = await call_supplier(runtime, runtime.gateway.quote_change(order.booking_id, supplier_offer_id))
     quote = require_accepted(result)
     async with runtime.autocommit_sessions() as session:
+        await require_no_overlap(
+            session, quote.offer.details, user_id=order.user_id, changed_order_id=order.id
+        )
         eligibility = await check_offer_eligibility(
             session, user=order.traveller, details=quote.offer.details
         )
@@ -67,6 +71,9 @@ async def submit_change(
     """Check the change against the current policy and trips. Return None if it waits for approval."""
     amendment = await accept_quote(locked, quote_id=form.quote_id, kind=AmendmentKind.CHANGE)
     change = amendment.get_change()
+    await require_no_overlap(
+        locked.session, change.offer.details, user_id=locked.traveller.id, changed_order_id=locked.order.id
+    )
     eligibility = await check_offer_eligibility(
         locked.session, user=locked.traveller, details=change.offer.details
     )

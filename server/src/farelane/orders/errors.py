@@ -1,6 +1,6 @@
 from farelane.core.errors import ApiError
 from farelane.core.language import LocalizedText
-from farelane.offers.schemas import Checkout
+from farelane.offers.schemas import Checkout, TransferCheckout
 from farelane.orders.schemas import ChangeQuoteView, RefundQuoteView
 
 
@@ -11,7 +11,7 @@ class OfferExpiredError(ApiError):
         zh="报价已过期，请确认最新价格后重新提交。",
     )
 
-    def __init__(self, checkout: Checkout) -> None:
+    def __init__(self, checkout: Checkout | TransferCheckout) -> None:
         super().__init__()
         self.attachments["checkout"] = checkout
 
@@ -68,3 +68,23 @@ class NothingToWithdrawError(ApiError):
     message = LocalizedText(
         en="This order isn't waiting for approval any more.", zh="该订单已不在待审批状态。"
     )
+
+
+class NotWaitlistedError(ApiError):
+    code = "not_waitlisted"
+    message = LocalizedText(
+        en="This order isn't waiting for a seat or a driver.", zh="该订单不在候补或等待接单状态。"
+    )
+
+
+class WaitlistConfirmedError(ApiError):
+    code = "waitlist_confirmed"
+    message = LocalizedText(
+        en="This was confirmed before it could be cancelled. Check the fee if you still want to cancel.",
+        zh="取消前订单已确认，如仍需取消，请先确认手续费。",
+    )
+
+    def __init__(self, quote: RefundQuoteView | None) -> None:
+        super().__init__()
+        if quote:
+            self.attachments["quote"] = quote

@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from uuid import UUID
 
@@ -30,6 +30,15 @@ async def lock_order(session: AsyncSession, order_id: UUID | None, *, now: datet
     return LockedOrder(
         session, await session.get_one(Order, order_id, populate_existing=True), traveller, now
     )
+
+
+async def list_locked_legs(locked: LockedOrder) -> list[LockedOrder]:
+    """Return `locked` and, in a transfer, its other leg, in travel order. One lock covers both."""
+    if locked.order.linked_order_id is None:
+        return [locked]
+    linked = await locked.session.get_one(Order, locked.order.linked_order_id, populate_existing=True)
+    legs = [locked, replace(locked, order=linked)]
+    return sorted(legs, key=lambda leg: leg.order.offer.details.city_ids[0] == leg.order.transfer_city_id)
 
 
 async def record_event(

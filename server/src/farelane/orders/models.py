@@ -44,6 +44,7 @@ class Order(TenantRecord, kw_only=True):
     offer: Mapped[SupplierOffer] = mapped_column(PydanticJson(SupplierOffer), init=False)
     verdict: Mapped[Verdict] = mapped_column(PydanticJson(Verdict), init=False)
     type: Mapped[TravelType] = mapped_column(init=False)
+    # What the company pays before points: without a meal's excess, and a completed ride's final fare.
     price_fen: Mapped[int] = mapped_column(init=False)
     cap_fen: Mapped[int] = mapped_column(init=False)
     in_policy: Mapped[bool] = mapped_column(init=False)
@@ -89,7 +90,7 @@ class Order(TenantRecord, kw_only=True):
         self.offer = offer
         self.verdict = verdict
         self.type = offer.details.type
-        self.price_fen = offer.price_fen
+        self.price_fen = offer.price_fen - verdict.traveller_paid_fen
         self.cap_fen = verdict.cap_fen
         self.in_policy = verdict.in_policy
         self.starts_at = offer.details.starts_at
@@ -186,7 +187,12 @@ class OrderEventKind(StrEnum):
     REJECTED = "rejected"
     WITHDRAWN = "withdrawn"
     APPROVAL_EXPIRED = "approval_expired"
+    WAITLISTED = "waitlisted"
+    WAITLIST_CANCELLED = "waitlist_cancelled"
+    WAITLIST_EXPIRED = "waitlist_expired"
+    NO_DRIVER = "no_driver"
     BOOKED = "booked"
+    FARE_ADJUSTED = "fare_adjusted"
     BOOKING_FAILED = "booking_failed"
     REFUND_REQUESTED = "refund_requested"
     REFUNDED = "refunded"

@@ -4,6 +4,7 @@ One transaction stores the operation. The gateway is then called with no connect
 transaction applies the result. If the result is lost, a lookup fetches it and applies it the same way.
 """
 
+import asyncio
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from datetime import timedelta
@@ -15,12 +16,13 @@ from sqlalchemy import select
 from farelane.core.encryption import decrypt_model
 from farelane.orders import outcomes
 from farelane.orders.locked_order import LockedOrder, lock_order
-from farelane.orders.models import Amendment, AmendmentKind, SupplierOperation
+from farelane.orders.models import Amendment, AmendmentKind, Order, SupplierOperation
 from farelane.orders.statuses import AmendmentStatus
 from farelane.runtime import Runtime
 from farelane.suppliers.calls import SupplierUnavailableError, call_supplier
 from farelane.suppliers.schemas import (
     BookingRequest,
+    CancellationRequest,
     ConfirmationRequest,
     NotFound,
     Passenger,
@@ -63,7 +65,8 @@ def prepare_booking_call(runtime: Runtime, locked: LockedOrder) -> SupplierCall:
         operation_id=operation.id,
         deadline=operation.deadline,
         offer_id=locked.order.offer.id,
-        price_fen=locked.order.price_fen,
+        price_fen=locked.order.offer.price_fen,
+        traveller_paid_fen=locked.order.verdict.traveller_paid_fen,
         passenger=decrypt_model(runtime.settings, Passenger, locked.order.encrypted_passenger),
         options=locked.order.options,
     )
@@ -82,6 +85,20 @@ def prepare_amendment_call(runtime: Runtime, locked: LockedOrder, amendment: Ame
     gateway = runtime.gateway
     confirm = gateway.confirm_refund if amendment.kind is AmendmentKind.REFUND else gateway.confirm_change
     return SupplierCall(operation, partial(confirm, request))
+
+
+def prepare_cancellation_call(runtime: Runtime, locked: LockedOrder) -> SupplierCall:
+    operation = create_operation(runtime, locked, amendment_id=None)
+    operation.is_cancellation = True
+    request = CancellationRequest(
+        operation_id=operation.id, deadline=operation.deadline, booking_id=locked.order.booking_id
+    )
+    return SupplierCall(operation, partial(runtime.gateway.cancel_booking, request))
+
+
+async def execute_calls(runtime: Runtime, calls: list[SupplierCall]) -> None:
+    """The legs of a transfer have the same deadline, so their calls run concurrently."""
+    await asyncio.gather(*(execute_call(runtime, call) for call in calls))
 
 
 async def execute_call(runtime: Runtime, call: SupplierCall) -> None:
@@ -109,14 +126,15 @@ async def look_up_operation(runtime: Runtime, operation_id: UUID) -> None:
 
 
 async def look_up_open_operation(runtime: Runtime, order_id: UUID) -> None:
-    """Finish the order's open operation, if it has one, without waiting for the job."""
+    """Finish the open operations of the order and of its other leg, without waiting for the job."""
+    linked_order_id = select(Order.linked_order_id).where(Order.id == order_id).scalar_subquery()
     statement = select(SupplierOperation.id).where(
-        SupplierOperation.order_id == order_id, SupplierOperation.lookup_due_at.is_not(None)
+        SupplierOperation.order_id.in_([order_id, linked_order_id]),
+        SupplierOperation.lookup_due_at.is_not(None),
     )
     async with runtime.autocommit_sessions() as session:
-        operation_id = await session.scalar(statement)
-    if operation_id:
-        await look_up_operation(runtime, operation_id)
+        operation_ids = (await session.scalars(statement)).all()
+    await asyncio.gather(*(look_up_operation(runtime, operation_id) for operation_id in operation_ids))
 
 
 async def apply_result(runtime: Runtime, operation: SupplierOperation, result: Success | Rejection) -> None:
@@ -128,10 +146,12 @@ async def apply_result(runtime: Runtime, operation: SupplierOperation, result: S
         operation.lookup_due_at = None
 
         amendment = await session.get(Amendment, operation.amendment_id) if operation.amendment_id else None
-        if isinstance(result, Success) and amendment:
+        if operation.is_cancellation:
+            await outcomes.finish_waitlist_cancellation(locked, result)
+        elif isinstance(result, Success) and amendment:
             await outcomes.complete_amendment(locked, amendment, result.booking)
         elif isinstance(result, Success):
-            await outcomes.complete_booking(locked, result.booking)
+            await outcomes.accept_booking(locked, result.booking)
         elif amendment:
             await outcomes.fail_amendment(locked, amendment, result.reason)
         else:

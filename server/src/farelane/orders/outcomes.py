@@ -1,19 +1,29 @@
 """What each supplier result does to an order: status, money, history and notification."""
 
+from farelane.core.events import Topic, publish_event
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
 from farelane.notifications.models import NotificationKind
 from farelane.orders import accounting
 from farelane.orders.locked_order import LockedOrder, notify_traveller, record_event
 from farelane.orders.models import Amendment, AmendmentKind, OrderEventKind
-from farelane.orders.statuses import BOOKED_STATUS_BY_TYPE, AmendmentStatus, OrderStatus
+from farelane.orders.statuses import BOOKED_STATUS_BY_TYPE, AmendmentStatus, CancellationReason, OrderStatus
 from farelane.suppliers.calls import REJECTION_MESSAGES
-from farelane.suppliers.schemas import Booking, RejectionReason
+from farelane.suppliers.schemas import Booking, BookingStatus, Rejection, RejectionReason, Success
 
 BOOKED_TITLE = LocalizedText(en="Your booking is confirmed", zh="预订成功")
 BOOKED_DETAIL = LocalizedText(en="Confirmation number {number}.", zh="确认号 {number}。")
 BOOKING_FAILED_TITLE = LocalizedText(en="Your booking failed", zh="预订失败")
 BOOKING_FAILED_DETAIL = LocalizedText(en="{reason} Nothing was charged.", zh="{reason}未产生费用。")
+SUPPLIER_CANCELLED_TITLE = LocalizedText(en="The supplier cancelled your booking", zh="供应商取消了你的预订")
+UNFULFILLED_TITLES = {
+    CancellationReason.SUPPLIER_CANCELLED: SUPPLIER_CANCELLED_TITLE,
+    CancellationReason.WAITLIST_EXPIRED: LocalizedText(
+        en="Your waitlist ended without a seat", zh="候补未成功"
+    ),
+    CancellationReason.NO_DRIVER: LocalizedText(en="No driver was found", zh="暂无司机接单"),
+}
+UNFULFILLED_DETAIL = LocalizedText(en="Nothing was charged.", zh="未产生费用。")
 REFUNDED_TITLE = LocalizedText(en="Your refund is complete", zh="退订成功")
 CHANGED_TITLE = LocalizedText(en="Your booking was changed", zh="改签成功")
 FEE_DETAIL = LocalizedText(en="Supplier fee: {fee}.", zh="手续费 {fee}。")
@@ -30,6 +40,37 @@ AMENDMENT_FAILURES = {
         LocalizedText(en="Your change failed", zh="改签失败"),
     ),
 }
+
+
+async def accept_booking(locked: LockedOrder, booking: Booking) -> None:
+    if booking.status is BookingStatus.CONFIRMED:
+        await complete_booking(locked, booking)
+        return
+    # A booking that has ended by the time of a late lookup also waits, uncharged, for the sync to end it.
+    locked.order.set_status(OrderStatus.WAITLISTED)
+    locked.order.booking = booking
+    locked.order.sync_due_at = locked.now
+    await record_event(locked, OrderEventKind.WAITLISTED)
+
+
+async def end_waitlist(locked: LockedOrder, reason: CancellationReason) -> None:
+    locked.order.set_status(OrderStatus.CANCELLED)
+    locked.order.cancellation_reason = reason
+    locked.order.sync_due_at = None
+    accounting.set_spent_points(locked, 0)
+    await record_event(locked, OrderEventKind(reason))
+    if title := UNFULFILLED_TITLES.get(reason):
+        await notify_traveller(locked, NotificationKind.FAILURE, title=title, detail=UNFULFILLED_DETAIL)
+
+
+async def finish_waitlist_cancellation(locked: LockedOrder, result: Success | Rejection) -> None:
+    """After a rejection, the next sync finds out whether the supplier confirmed first."""
+    if isinstance(result, Success):
+        locked.order.booking = result.booking
+        await end_waitlist(locked, CancellationReason.WAITLIST_CANCELLED)
+    else:
+        locked.order.sync_due_at = locked.now
+        await publish_event(locked.session, Topic.ORDERS, [locked.traveller.id])
 
 
 async def complete_booking(locked: LockedOrder, booking: Booking) -> None:

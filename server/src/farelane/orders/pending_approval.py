@@ -5,11 +5,13 @@ from datetime import timedelta
 from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
 from farelane.approvals.service import close_approval, list_pending_approvals, open_approval
 from farelane.companies.models import User
+from farelane.core.language import LocalizedText
 from farelane.orders import accounting
 from farelane.orders.errors import NothingToWithdrawError, ReasonRequiredError
-from farelane.orders.locked_order import LockedOrder, record_event
-from farelane.orders.models import Amendment, OrderEventKind
+from farelane.orders.locked_order import LockedOrder, list_locked_legs, record_event
+from farelane.orders.models import Amendment, ChangeTerms, Order, OrderEventKind
 from farelane.orders.operations import SupplierCall, prepare_amendment_call, prepare_booking_call
+from farelane.orders.queries import build_approval_filter
 from farelane.orders.statuses import AmendmentStatus, CancellationReason, OrderStatus
 from farelane.policies.schemas import Verdict
 from farelane.policies.verdicts import apply_limit
@@ -18,6 +20,8 @@ from farelane.suppliers.schemas import ChangeQuote, SupplierOffer
 
 # How long an approval lasts for a service that has already started, such as tonight's room.
 IMMEDIATE_SERVICE_TIMEOUT = timedelta(minutes=30)
+
+TRANSFER_TITLE = LocalizedText(en="{first}, then {second}", zh="{first}，换乘{second}")
 
 ENDINGS = {
     ApprovalStatus.REJECTED: (CancellationReason.REJECTED, OrderEventKind.REJECTED),
@@ -36,10 +40,15 @@ def require_policy_reason(verdict: Verdict, policy_reason: str) -> str:
 
 
 async def request_approval(locked: LockedOrder, amendment: Amendment | None = None, *, actor: User) -> None:
-    """Ask for approval of the order itself or, if given, of its change `amendment`."""
+    """Ask for approval of the order with its other leg or, if given, of its change `amendment`."""
     order, now = locked.order, locked.now
-    subject = amendment.get_change() if amendment else order
-    details = subject.offer.details
+    orders = [leg.order for leg in await list_locked_legs(locked)]
+    subjects: list[ChangeTerms] | list[Order] = [amendment.get_change()] if amendment else orders
+    details = subjects[0].offer.details
+    title = details.title
+    if len(subjects) > 1:
+        title = TRANSFER_TITLE.interpolate(first=title, second=subjects[1].offer.details.title)
+    violations = [violation for subject in subjects for violation in subject.verdict.violations]
     approval = Approval(
         company_id=order.company_id,
         kind=ApprovalKind.CHANGE if amendment else ApprovalKind.ORDER,
@@ -47,10 +56,10 @@ async def request_approval(locked: LockedOrder, amendment: Amendment | None = No
         excluded_user_ids=list({order.user_id, actor.id}),
         order_id=order.id,
         amendment_id=amendment.id if amendment else None,
-        title=details.title,
-        amount_fen=amendment.total_fen if amendment else order.price_fen,
+        title=title,
+        amount_fen=amendment.total_fen if amendment else sum(leg.price_fen for leg in orders),
         travel_type=details.type,
-        violations=subject.verdict.violations,
+        violations=[item for index, item in enumerate(violations) if item not in violations[:index]],
         expires_at=details.starts_at if details.starts_at > now else now + IMMEDIATE_SERVICE_TIMEOUT,
         created_at=now,
     )
@@ -63,15 +72,17 @@ async def cancel_unapproved(locked: LockedOrder, approval: Approval, *, actor: U
     if approval.amendment_id:
         amendment = await locked.session.get_one(Amendment, approval.amendment_id)
         amendment.status = AmendmentStatus.CANCELLED
-    else:
-        locked.order.set_status(OrderStatus.CANCELLED)
-        locked.order.cancellation_reason = reason
-        accounting.set_spent_points(locked, 0)
-    await record_event(locked, event_kind, actor=actor, comment=approval.comment)
+        await record_event(locked, event_kind, actor=actor, comment=approval.comment)
+        return
+    for leg in await list_locked_legs(locked):
+        leg.order.set_status(OrderStatus.CANCELLED)
+        leg.order.cancellation_reason = reason
+        accounting.set_spent_points(leg, 0)
+        await record_event(leg, event_kind, actor=actor, comment=approval.comment)
 
 
 async def withdraw_pending_approval(locked: LockedOrder, *, actor: User | None) -> None:
-    approvals = await list_pending_approvals(locked.session, Approval.order_id == locked.order.id)
+    approvals = await list_pending_approvals(locked.session, build_approval_filter(locked.order))
     if not approvals:
         raise NothingToWithdrawError
     [approval] = approvals
@@ -81,10 +92,15 @@ async def withdraw_pending_approval(locked: LockedOrder, *, actor: User | None) 
     await cancel_unapproved(locked, approval, actor=actor)
 
 
+def reevaluate_order(order: Order, offer: SupplierOffer) -> Verdict:
+    """Judge the repriced `offer` by the limit and the payment choice that `order` was submitted with."""
+    return apply_limit(order.verdict.limit, offer, pays_excess=order.verdict.traveller_paid_fen > 0)
+
+
 def book_approved_order(runtime: Runtime, locked: LockedOrder, offer: SupplierOffer) -> SupplierCall:
     order = locked.order
-    accounting.reprice_order(locked, offer, apply_limit(order.verdict.limit, offer))
-    order.lowest_price_fen = min(order.lowest_price_fen, offer.price_fen)
+    accounting.reprice_order(locked, offer, reevaluate_order(order, offer))
+    order.lowest_price_fen = min(order.lowest_price_fen, order.price_fen)
     order.set_status(OrderStatus.PROCESSING)
     return prepare_booking_call(runtime, locked)
 

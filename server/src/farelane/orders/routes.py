@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from farelane.auth.dependencies import CurrentUser
 from farelane.core.idempotency import Idempotency
 from farelane.core.pagination import Page, PageQuery, fetch_newest_first
-from farelane.orders import booking, changes, refunds
+from farelane.orders import booking, changes, refunds, waitlist
 from farelane.orders.locked_order import lock_order
 from farelane.orders.models import Order
 from farelane.orders.pending_approval import withdraw_pending_approval
@@ -22,6 +22,8 @@ from farelane.orders.schemas import (
     RefundConflict,
     RefundForm,
     RefundQuoteView,
+    TransferConflict,
+    TransferForm,
 )
 from farelane.orders.statuses import OrderStatus
 from farelane.orders.views import OrderView, select_orders
@@ -56,6 +58,15 @@ async def create_order(
     return await get_order(order_id, user, session, runtime)
 
 
+@router.post("/transfers", status_code=201, responses={409: {"model": TransferConflict}})
+async def create_transfer_orders(
+    form: TransferForm, user: CurrentUser, idempotency: Idempotency, session: Transaction, runtime: AppRuntime
+) -> OrderDetail:
+    """Order both legs. The response is the first leg, with the second as its `linked_order`."""
+    order_id = await booking.place_order(runtime, user=user, form=form, idempotency=idempotency)
+    return await get_order(order_id, user, session, runtime)
+
+
 @router.get("/{order_id}")
 async def get_order(
     order_id: UUID, user: CurrentUser, session: Transaction, runtime: AppRuntime
@@ -70,6 +81,15 @@ async def withdraw_order(
     """Withdraw the order, or its change, from approval."""
     await get_managed_order(session, user=user, order_id=order_id)
     await withdraw_pending_approval(await lock_order(session, order_id, now=runtime.get_now()), actor=user)
+    return await get_order(order_id, user, session, runtime)
+
+
+@router.post("/{order_id}/cancel-waitlist", responses={409: {"model": RefundConflict}})
+async def cancel_waitlist(
+    order_id: UUID, user: CurrentUser, idempotency: Idempotency, session: Transaction, runtime: AppRuntime
+) -> OrderDetail:
+    """Cancel a train waitlist, or a ride that has no driver yet, free of charge."""
+    await waitlist.cancel_waitlist(runtime, user=user, order_id=order_id, idempotency=idempotency)
     return await get_order(order_id, user, session, runtime)
 
 

@@ -6,9 +6,9 @@ from pydantic import Field
 from farelane.approvals.progress import ApprovalProgress
 from farelane.companies.schemas import Person
 from farelane.core.errors import ErrorResponse
-from farelane.core.schemas import Fen, Message, Name, RequestSchema, ResponseSchema
+from farelane.core.schemas import Fen, Message, Name, RequestSchema, ResponseSchema, ShortText
 from farelane.ledger.schemas import LedgerEntryView
-from farelane.offers.schemas import Blocker, Checkout
+from farelane.offers.schemas import Blocker, Checkout, TransferCheckout
 from farelane.orders.models import AmendmentKind, ChangeTerms, OrderEventKind
 from farelane.orders.statuses import AmendmentStatus
 from farelane.orders.views import OrderView
@@ -16,15 +16,26 @@ from farelane.suppliers.schemas import RejectionReason, SeatPreference
 from farelane.trips.schemas import TripReference
 
 
-class OrderForm(RequestSchema):
-    offer_id: Name
-    # The price that the user saw.
+class BookingForm(RequestSchema):
+    # The price that the user saw: the offer's, or the sum of a transfer's legs.
     price_fen: Fen
     points_spent: int = Field(default=0, ge=0, strict=True)
     policy_reason: Message = ""
     # These two apply to trains only.
     seat_preference: SeatPreference | None = None
     mail_to_company: bool = False
+
+
+class OrderForm(BookingForm):
+    offer_id: Name
+    # For a ride.
+    driver_note: ShortText = ""
+    # For a meal over the cap: true pays the excess at the table, false asks approval for the full amount.
+    pays_excess: bool = False
+
+
+class TransferForm(BookingForm):
+    transfer_id: Name
 
 
 class RefundForm(RequestSchema):
@@ -68,6 +79,13 @@ class OrderDetail(OrderView):
     can_refund: bool
     can_change: bool
     can_withdraw: bool
+    can_cancel_waitlist: bool
+    # A cancellation of the waitlist was sent, and its result is not known yet.
+    is_cancelling_waitlist: bool
+    # The other leg of a transfer.
+    linked_order: OrderView | None
+    # This leg is active, but `linked_order` failed or was cancelled and no other train replaces it.
+    is_connection_broken: bool
 
 
 class RefundQuoteView(ResponseSchema):
@@ -99,8 +117,14 @@ class OrderConflict(ErrorResponse):
     checkout: Checkout | None = None
 
 
+class TransferConflict(ErrorResponse):
+    """`checkout` accompanies the code `offer_expired`."""
+
+    checkout: TransferCheckout | None = None
+
+
 class RefundConflict(ErrorResponse):
-    """`quote` accompanies the code `quote_expired`."""
+    """`quote` accompanies the code `quote_expired`, and `waitlist_confirmed` if the order is refundable."""
 
     quote: RefundQuoteView | None = None
 

@@ -1,31 +1,47 @@
 """Applies what the gateway reports about active bookings."""
 
-from datetime import timedelta
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
 
 from farelane.core.events import Topic, publish_event
 from farelane.core.language import LocalizedText
+from farelane.core.money import format_fen
+from farelane.due_rows import log_row_failure
 from farelane.notifications.models import NotificationKind
-from farelane.orders import accounting
-from farelane.orders.locked_order import LockedOrder, notify_traveller, record_event
-from farelane.orders.models import OrderEventKind
+from farelane.orders import accounting, outcomes
+from farelane.orders.locked_order import LockedOrder, lock_order, notify_traveller, record_event
+from farelane.orders.models import Order, OrderEventKind
 from farelane.orders.pending_approval import withdraw_pending_approval
-from farelane.orders.queries import find_latest_amendment
+from farelane.orders.queries import find_latest_amendment, is_cancelling_waitlist
+from farelane.orders.rules import get_ride_status
 from farelane.orders.statuses import BOOKED_STATUSES, AmendmentStatus, CancellationReason, OrderStatus
-from farelane.suppliers.schemas import Booking, BookingStatus
+from farelane.runtime import Runtime
+from farelane.suppliers.calls import call_supplier
+from farelane.suppliers.details import TravelType
+from farelane.suppliers.schemas import Booking, BookingStatus, RideState
 
+LIVE_SYNC_INTERVAL = timedelta(seconds=3)
+# How long after its submission a waitlist is synced at `LIVE_SYNC_INTERVAL`.
+LIVE_WAITLIST_PERIOD = timedelta(hours=1)
 IMMINENT_PERIOD = timedelta(days=1)
 IMMINENT_SYNC_INTERVAL = timedelta(minutes=1)
 DISTANT_SYNC_INTERVAL = timedelta(minutes=30)
+# The supplier ends a waitlist at departure. If it has not by this much later, the server does.
+WAITLIST_EXPIRY_MARGIN = timedelta(minutes=5)
 # A delayed service ends later than scheduled.
 SYNC_PERIOD_AFTER_END = timedelta(hours=12)
 
-CANCELLED_TITLE = LocalizedText(en="The supplier cancelled your booking", zh="供应商取消了你的预订")
 CANCELLED_DETAIL = LocalizedText(
     en="It was refunded in full. Book another option if you still travel.",
     zh="已全额退款，如仍需出行请重新预订。",
 )
 DEPARTURE_TITLE = LocalizedText(en="Your flight's departure time changed", zh="航班起飞时间有变")
 DEPARTURE_DETAIL = LocalizedText(en="Now expected at {time}, local time.", zh="预计当地时间 {time} 起飞。")
+FINAL_FARE_TITLE = LocalizedText(en="Your final fare differs from the quote", zh="实际车费与预估不同")
+FINAL_FARE_DETAIL = LocalizedText(en="Quoted {quote}, charged {fare}.", zh="预估 {quote}，实付 {fare}。")
 
 
 def get_delay_minutes(booking: Booking | None) -> int:
@@ -34,8 +50,18 @@ def get_delay_minutes(booking: Booking | None) -> int:
 
 def schedule_next_sync(locked: LockedOrder) -> None:
     order, now = locked.order, locked.now
-    if order.status not in BOOKED_STATUSES or now > order.ends_at + SYNC_PERIOD_AFTER_END:
+    ride_status = get_ride_status(order)
+    if order.status is OrderStatus.WAITLISTED:
+        is_recent = now < order.created_at + LIVE_WAITLIST_PERIOD
+        order.sync_due_at = now + (LIVE_SYNC_INTERVAL if is_recent else IMMINENT_SYNC_INTERVAL)
+    elif (
+        order.status not in BOOKED_STATUSES
+        or now > order.ends_at + SYNC_PERIOD_AFTER_END
+        or (ride_status and ride_status.state is RideState.COMPLETED)
+    ):
         order.sync_due_at = None
+    elif ride_status:
+        order.sync_due_at = now + LIVE_SYNC_INTERVAL
     elif now > order.starts_at - IMMINENT_PERIOD:
         order.sync_due_at = now + IMMINENT_SYNC_INTERVAL
     else:
@@ -47,7 +73,43 @@ async def cancel_for_supplier(locked: LockedOrder) -> None:
     locked.order.cancellation_reason = CancellationReason.SUPPLIER_CANCELLED
     accounting.post_refund(locked, fee_fen=0)
     await record_event(locked, OrderEventKind.SUPPLIER_CANCELLED)
-    await notify_traveller(locked, NotificationKind.FAILURE, title=CANCELLED_TITLE, detail=CANCELLED_DETAIL)
+    await notify_traveller(
+        locked, NotificationKind.FAILURE, title=outcomes.SUPPLIER_CANCELLED_TITLE, detail=CANCELLED_DETAIL
+    )
+
+
+def find_waitlist_ending(order: Order, booking: Booking, now: datetime) -> CancellationReason | None:
+    """Return None while the unconfirmed `booking` can still be confirmed."""
+    if booking.status is BookingStatus.SUPPLIER_CANCELLED:
+        return CancellationReason.SUPPLIER_CANCELLED
+    is_ride = order.type is TravelType.CAR
+    deadline = (order.ends_at if is_ride else order.starts_at) + WAITLIST_EXPIRY_MARGIN
+    if booking.status is BookingStatus.WAITLISTED and now < deadline:
+        return None
+    return CancellationReason.NO_DRIVER if is_ride else CancellationReason.WAITLIST_EXPIRED
+
+
+async def apply_waitlist_state(locked: LockedOrder, booking: Booking) -> None:
+    if await is_cancelling_waitlist(locked.session, locked.order):
+        # The cancellation's result comes first.
+        return
+    if booking.status is BookingStatus.CONFIRMED:
+        await outcomes.complete_booking(locked, booking)
+    elif reason := find_waitlist_ending(locked.order, booking, locked.now):
+        locked.order.booking = booking
+        await outcomes.end_waitlist(locked, reason)
+
+
+async def apply_final_fare(locked: LockedOrder) -> None:
+    order = locked.order
+    ride_status = get_ride_status(order)
+    fare_fen = ride_status.final_fare_fen if ride_status else None
+    if order.status not in BOOKED_STATUSES or fare_fen is None or fare_fen == order.price_fen:
+        return
+    detail = FINAL_FARE_DETAIL.interpolate(quote=format_fen(order.price_fen), fare=format_fen(fare_fen))
+    accounting.post_final_fare(locked, fare_fen)
+    await record_event(locked, OrderEventKind.FARE_ADJUSTED)
+    await notify_traveller(locked, NotificationKind.INFORMATION, title=FINAL_FARE_TITLE, detail=detail)
 
 
 async def apply_booking_state(locked: LockedOrder, booking: Booking) -> None:
@@ -70,3 +132,25 @@ async def apply_booking_state(locked: LockedOrder, booking: Booking) -> None:
         detail = DEPARTURE_DETAIL.interpolate(time=f"{booking.flight_status.estimated_departure_time:%H:%M}")
         await notify_traveller(locked, NotificationKind.INFORMATION, title=DEPARTURE_TITLE, detail=detail)
     await publish_event(locked.session, Topic.ORDERS, [order.user_id])
+
+
+async def sync_orders(runtime: Runtime, order_ids: Sequence[UUID]) -> None:
+    async with runtime.autocommit_sessions() as session:
+        orders = (await session.scalars(select(Order).where(Order.id.in_(order_ids)))).all()
+    bookings = await call_supplier(
+        runtime, runtime.gateway.get_bookings([order.booking_id for order in orders])
+    )
+    booking_by_id = {booking.id: booking for booking in bookings}
+    for order in orders:
+        with log_row_failure(order.id):
+            async with runtime.sessions.begin() as session:
+                locked = await lock_order(session, order.id, now=runtime.get_now())
+                booking = booking_by_id.get(order.booking_id)
+                # After a concurrent change or sync, `booking` can be older than the stored state.
+                if (locked.order.revision, locked.order.booking) == (order.revision, order.booking):
+                    if locked.order.status is OrderStatus.WAITLISTED and (latest := booking or order.booking):
+                        await apply_waitlist_state(locked, latest)
+                    elif booking:
+                        await apply_booking_state(locked, booking)
+                    await apply_final_fare(locked)
+                schedule_next_sync(locked)

@@ -4,6 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, with_expression
 
 from farelane.companies.access import build_visibility_filter
@@ -60,3 +61,9 @@ def select_visible_orders(viewer: User) -> Select[Order]:
     return select_orders().where(
         build_visibility_filter(viewer, company_id=Order.company_id, user_id=Order.user_id)
     )
+
+
+async def find_linked_order(session: AsyncSession, order: Order) -> Order | None:
+    if order.linked_order_id is None:
+        return None
+    return await session.scalar(select_orders().where(Order.id == order.linked_order_id))

@@ -43,6 +43,8 @@ class PolicyRules(BaseModel):
 class PriceUnit(StrEnum):
     TICKET = "ticket"
     NIGHT = "night"
+    RIDE = "ride"
+    PERSON = "person"
 
 
 class PolicyLimit(ResponseSchema):
@@ -53,6 +55,7 @@ class PolicyLimit(ResponseSchema):
     unit: PriceUnit
     max_cabin: Cabin | None = None
     max_seat_class: SeatClass | None = None
+    max_diner_count: int | None = None
 
 
 class PriceViolation(ResponseSchema):
@@ -76,7 +79,15 @@ class SeatClassViolation(ResponseSchema):
     actual: SeatClass
 
 
-Violation = Annotated[PriceViolation | CabinViolation | SeatClassViolation, Field(discriminator="kind")]
+class DinerCountViolation(ResponseSchema):
+    kind: Literal["diner_count"] = "diner_count"
+    limit: int
+    actual: int
+
+
+Violation = Annotated[
+    PriceViolation | CabinViolation | SeatClassViolation | DinerCountViolation, Field(discriminator="kind")
+]
 
 
 class Verdict(ResponseSchema):
@@ -89,6 +100,8 @@ class Verdict(ResponseSchema):
     violations: list[Violation]
     # What the order earns when the supplier confirms it.
     points: int
+    # The excess over the cap that the traveller chose to pay at the restaurant.
+    traveller_paid_fen: int = 0
 
 
 class AgreementForm(RequestSchema):

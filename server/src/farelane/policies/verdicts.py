@@ -6,6 +6,7 @@ from farelane.cities.catalog import get_city, is_international_route
 from farelane.points.rules import calculate_earned_points
 from farelane.policies.schemas import (
     CabinViolation,
+    DinerCountViolation,
     PolicyLimit,
     PolicyRules,
     PriceUnit,
@@ -14,7 +15,15 @@ from farelane.policies.schemas import (
     Verdict,
     Violation,
 )
-from farelane.suppliers.details import Cabin, Details, FlightDetails, SeatClass, TrainDetails, TravelType
+from farelane.suppliers.details import (
+    Cabin,
+    Details,
+    FlightDetails,
+    MealDetails,
+    SeatClass,
+    TrainDetails,
+    TravelType,
+)
 from farelane.suppliers.schemas import SupplierOffer
 
 CABIN_RANKS = {cabin: rank for rank, cabin in enumerate(Cabin)}
@@ -39,12 +48,21 @@ def get_limit(rules: PolicyRules, travel_type: TravelType, city_ids: list[str]) 
             return PolicyLimit(
                 max_unit_price_fen=None, unit=PriceUnit.TICKET, max_seat_class=rules.train_max_seat
             )
+        case TravelType.CAR:
+            return PolicyLimit(max_unit_price_fen=rules.car_max_per_ride_fen, unit=PriceUnit.RIDE)
+        case TravelType.MEAL:
+            return PolicyLimit(
+                max_unit_price_fen=rules.meal_max_per_person_fen,
+                unit=PriceUnit.PERSON,
+                max_diner_count=rules.meal_max_diner_count,
+            )
         case _:
             assert_never(travel_type)
 
 
-def evaluate_offer(rules: PolicyRules, offer: SupplierOffer) -> Verdict:
-    return apply_limit(get_limit(rules, offer.details.type, offer.details.city_ids), offer)
+def evaluate_offer(rules: PolicyRules, offer: SupplierOffer, *, pays_excess: bool = False) -> Verdict:
+    limit = get_limit(rules, offer.details.type, offer.details.city_ids)
+    return apply_limit(limit, offer, pays_excess=pays_excess)
 
 
 def get_cap_fen(limit: PolicyLimit, details: Details) -> int:
@@ -65,17 +83,27 @@ def list_detail_violations(limit: PolicyLimit, details: Details) -> list[Violati
         case TrainDetails(seat_class=seat_class) if limit.max_seat_class:
             if SEAT_CLASS_RANKS[seat_class] > SEAT_CLASS_RANKS[limit.max_seat_class]:
                 return [SeatClassViolation(limit=limit.max_seat_class, actual=seat_class)]
+        case MealDetails(diner_count=diner_count) if limit.max_diner_count:
+            if diner_count > limit.max_diner_count:
+                return [DinerCountViolation(limit=limit.max_diner_count, actual=diner_count)]
     return []
 
 
-def apply_limit(limit: PolicyLimit, offer: SupplierOffer) -> Verdict:
+def apply_limit(limit: PolicyLimit, offer: SupplierOffer, *, pays_excess: bool = False) -> Verdict:
+    """`pays_excess` leaves a meal's excess over the cap to the traveller. Other travel types ignore it."""
     details = offer.details
     cap_fen = get_cap_fen(limit, details)
     # Rounding up keeps the unit price above the limit whenever the total is above the cap.
     unit_price_fen = -(-offer.price_fen // details.unit_count)
+    is_meal = isinstance(details, MealDetails)
+    traveller_paid_fen = max(0, offer.price_fen - cap_fen) if is_meal and pays_excess else 0
+    # A meal earns the points of one diner.
+    points = calculate_earned_points(cap_fen=cap_fen, price_fen=offer.price_fen) // (
+        details.unit_count if is_meal else 1
+    )
 
     violations: list[Violation] = []
-    if limit.max_unit_price_fen is not None and offer.price_fen > cap_fen:
+    if limit.max_unit_price_fen is not None and offer.price_fen - traveller_paid_fen > cap_fen:
         violations.append(
             PriceViolation(
                 unit=limit.unit,
@@ -92,5 +120,6 @@ def apply_limit(limit: PolicyLimit, offer: SupplierOffer) -> Verdict:
         cap_fen=cap_fen,
         unit_price_fen=unit_price_fen,
         violations=violations,
-        points=0 if violations else calculate_earned_points(cap_fen=cap_fen, price_fen=offer.price_fen),
+        points=0 if violations else points,
+        traveller_paid_fen=traveller_paid_fen,
     )

@@ -1,12 +1,12 @@
 """What an offer sells. Every travel type has the properties that the one booking path reads."""
 
-from datetime import datetime
+from datetime import datetime, time, timedelta
 from enum import StrEnum
 from typing import Annotated, Literal
 
 from pydantic import AwareDatetime, Field, computed_field
 
-from farelane.cities.schemas import CitySummary, Coordinates
+from farelane.cities.schemas import CitySummary, Coordinates, Location
 from farelane.core.language import LocalizedText
 from farelane.core.schemas import ResponseSchema
 
@@ -15,6 +15,8 @@ class TravelType(StrEnum):
     FLIGHT = "flight"
     HOTEL = "hotel"
     TRAIN = "train"
+    CAR = "car"
+    MEAL = "meal"
 
 
 class Cabin(StrEnum):
@@ -212,7 +214,97 @@ class HotelDetails(ResponseSchema):
         return self.hotel.name
 
 
-Details = Annotated[FlightDetails | HotelDetails | TrainDetails, Field(discriminator="type")]
+class VehicleClass(StrEnum):
+    ECONOMY = "economy"
+    COMFORT = "comfort"
+    BUSINESS = "business"
+    VAN = "van"
+
+
+class CarDetails(ResponseSchema):
+    """An immediate ride."""
+
+    type: Literal[TravelType.CAR] = TravelType.CAR
+    pickup: Location
+    drop_off: Location
+    vehicle_class: VehicleClass
+    seat_count: int
+    # When the ride was quoted, with the UTC offset of the pickup city.
+    request_time: AwareDatetime
+    wait_minutes: int
+    duration_minutes: int
+    distance_metres: int
+
+    @property
+    def starts_at(self) -> datetime:
+        return self.request_time
+
+    @property
+    def ends_at(self) -> datetime:
+        return self.request_time + timedelta(minutes=self.wait_minutes + self.duration_minutes)
+
+    @property
+    def city_ids(self) -> list[str]:
+        return [self.pickup.city.id, self.drop_off.city.id]
+
+    @property
+    def unit_count(self) -> int:
+        return 1
+
+    @property
+    def title(self) -> LocalizedText:
+        return LocalizedText(en="{pickup} to {drop_off}", zh="{pickup}至{drop_off}").interpolate(
+            pickup=self.pickup.name, drop_off=self.drop_off.name
+        )
+
+
+class Restaurant(ResponseSchema):
+    id: str
+    name: LocalizedText
+    cuisine: NamedEntity
+    guest_rating: float = Field(ge=0, le=5)
+    city: CitySummary
+    address: LocalizedText
+    coordinates: Coordinates
+    # Local times. If they are equal, the restaurant never closes.
+    opening_time: time
+    closing_time: time
+
+
+class MealDetails(ResponseSchema):
+    type: Literal[TravelType.MEAL] = TravelType.MEAL
+    restaurant: Restaurant
+    # From the point that was searched.
+    distance_metres: int
+    # Carries the UTC offset of the restaurant's city.
+    dining_time: AwareDatetime
+    duration_minutes: int
+    diner_count: int = Field(ge=1)
+
+    @property
+    def starts_at(self) -> datetime:
+        return self.dining_time
+
+    @property
+    def ends_at(self) -> datetime:
+        return self.dining_time + timedelta(minutes=self.duration_minutes)
+
+    @property
+    def city_ids(self) -> list[str]:
+        return [self.restaurant.city.id]
+
+    @property
+    def unit_count(self) -> int:
+        return self.diner_count
+
+    @property
+    def title(self) -> LocalizedText:
+        return self.restaurant.name
+
+
+Details = Annotated[
+    FlightDetails | HotelDetails | TrainDetails | CarDetails | MealDetails, Field(discriminator="type")
+]
 
 
 def get_availability(details: Details) -> SeatAvailability:

@@ -7,8 +7,12 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel, Field
 
+from farelane.core.language import LocalizedText
 from farelane.core.schemas import ResponseSchema
 from farelane.suppliers.details import Cabin, Details, NamedEntity, TravelType
+
+# The longest stay that one hotel booking covers.
+MAX_NIGHT_COUNT = 30
 
 
 class Supplier(NamedEntity):
@@ -37,7 +41,27 @@ class TrainQuery(BaseModel):
     departure_date: date
 
 
-SearchQuery = Annotated[FlightQuery | HotelQuery | TrainQuery, Field(discriminator="type")]
+class CarQuery(BaseModel):
+    type: Literal[TravelType.CAR] = TravelType.CAR
+    # The bundled place that is nearest to the pickup coordinates.
+    pickup_place_id: str
+    pickup_latitude: float
+    pickup_longitude: float
+    drop_off_place_id: str
+
+
+class MealQuery(BaseModel):
+    type: Literal[TravelType.MEAL] = TravelType.MEAL
+    city_id: str
+    latitude: float
+    longitude: float
+    dining_time: AwareDatetime
+    diner_count: int = Field(ge=1)
+
+
+SearchQuery = Annotated[
+    FlightQuery | HotelQuery | TrainQuery | CarQuery | MealQuery, Field(discriminator="type")
+]
 
 
 class SearchRequest(BaseModel):
@@ -57,6 +81,7 @@ class PriceComponentKind(StrEnum):
     AIRPORT_FEE = "airport_fee"
     FUEL_SURCHARGE = "fuel_surcharge"
     ROOM_RATE = "room_rate"
+    MEAL = "meal"
     TAXES = "taxes"
 
 
@@ -159,6 +184,7 @@ class BookingOptions(ResponseSchema):
     seat_preference: SeatPreference | None = None
     # If false, a sold-out train is rejected with `sold_out`.
     accepts_waitlist: bool = False
+    driver_note: str = ""
 
 
 class BookingRequest(WriteRequest):
@@ -167,6 +193,8 @@ class BookingRequest(WriteRequest):
     price_fen: int
     passenger: Passenger
     options: BookingOptions = BookingOptions()
+    # The part of `price_fen` that the traveller pays at the restaurant. The company is charged the rest.
+    traveller_paid_fen: int = 0
 
 
 class ConfirmationRequest(WriteRequest):
@@ -179,6 +207,9 @@ class CancellationRequest(WriteRequest):
 
 
 class BookingStatus(StrEnum):
+    # A train waitlist, or a ride without a driver. It ends `confirmed`, `cancelled` or `expired`.
+    WAITLISTED = "waitlisted"
+    EXPIRED = "expired"
     CONFIRMED = "confirmed"
     REFUNDED = "refunded"
     CANCELLED = "cancelled"
@@ -207,6 +238,33 @@ class TrainSeat(ResponseSchema):
     number: str
 
 
+class RideState(StrEnum):
+    MATCHING = "matching"
+    DRIVER_EN_ROUTE = "driver_en_route"
+    DRIVER_ARRIVED = "driver_arrived"
+    IN_PROGRESS = "in_progress"
+    COMPLETED = "completed"
+    NO_DRIVER = "no_driver"
+    CANCELLED = "cancelled"
+
+
+class Driver(ResponseSchema):
+    name: LocalizedText
+    rating: float = Field(ge=0, le=5)
+    vehicle: LocalizedText
+    plate: str
+
+
+class RideStatus(ResponseSchema):
+    state: RideState
+    # These three are None until a driver is matched. The times carry the UTC offset of the pickup city.
+    driver: Driver | None = None
+    estimated_pickup_time: AwareDatetime | None = None
+    estimated_drop_off_time: AwareDatetime | None = None
+    # None until the ride is completed.
+    final_fare_fen: int | None = Field(default=None, ge=0)
+
+
 class Booking(ResponseSchema):
     id: str
     status: BookingStatus
@@ -214,6 +272,9 @@ class Booking(ResponseSchema):
     confirmation_number: str
     flight_status: FlightStatus | None = None
     seat: TrainSeat | None = None
+    ride_status: RideStatus | None = None
+    # What the traveller shows at a restaurant.
+    voucher_code: str | None = None
 
 
 class Success(BaseModel):

@@ -1,19 +1,22 @@
 from collections.abc import Sequence
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select, union
+from sqlalchemy import ColumnElement, Select, and_, func, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload, with_expression
 
 from farelane.approvals.models import Approval
 from farelane.approvals.progress import find_latest_progress
+from farelane.cities.catalog import get_local_date
 from farelane.companies.access import build_visibility_filter
 from farelane.companies.models import Role, User
 from farelane.core.errors import require_found
 from farelane.core.schemas import build_schema
 from farelane.orders.models import Order
+from farelane.orders.statuses import ACTIVE_STATUSES
 from farelane.orders.views import select_visible_orders
+from farelane.trips.itinerary import build_days, list_gaps
 from farelane.trips.models import TRIP_SPENT_FEN, Trip, TripStatus, TripTraveller
 from farelane.trips.schemas import TripDetail
 
@@ -69,13 +72,22 @@ def can_manage_trip(user: User, trip: Trip) -> bool:
     return user.id == trip.user_id or user.role is Role.ADMIN
 
 
-async def get_trip_detail(session: AsyncSession, *, viewer: User, trip_id: UUID) -> TripDetail:
+async def get_trip_detail(session: AsyncSession, *, viewer: User, trip_id: UUID, now: datetime) -> TripDetail:
     trip = await get_visible_trip(session, viewer=viewer, trip_id=trip_id)
-    orders = select_visible_orders(viewer).where(Order.trip_id == trip_id).order_by(Order.starts_at)
+    statement = (
+        select_visible_orders(viewer).where(Order.trip_id == trip_id).order_by(Order.starts_at, Order.id)
+    )
+    orders = (await session.scalars(statement)).all()
+    gaps = []
+    if trip.status is TripStatus.APPROVED and any(traveller.id == viewer.id for traveller in trip.travellers):
+        own_orders = [order for order in orders if order.user_id == viewer.id]
+        gaps = list_gaps(trip, own_orders, today=get_local_date(trip.origin_city_id, now))
     return build_schema(
         TripDetail,
         trip,
-        orders=(await session.scalars(orders)).all(),
+        orders=orders,
+        days=build_days(trip, orders, gaps),
+        gaps=gaps,
         approval=await find_latest_progress(session, Approval.trip_id == trip_id),
         can_edit=viewer.id == trip.user_id and trip.status in EDITABLE_STATUSES,
         can_cancel=can_manage_trip(viewer, trip) and trip.status is not TripStatus.CANCELLED,
@@ -94,9 +106,17 @@ async def list_upcoming_trips(
 async def find_covering_trip(
     session: AsyncSession, *, user_id: UUID, city_ids: list[str], start_date: date, end_date: date
 ) -> Trip | None:
-    """Return the user's newest approved trip that includes these cities and local dates."""
+    """Return the user's newest approved trip that includes these cities and local dates.
+
+    The city where the user changes trains counts as one of the trip's, so a leg can be changed or replaced.
+    """
+    transfer_city_ids = (
+        select(func.array_agg(Order.transfer_city_id))
+        .where(Order.trip_id == Trip.id, Order.user_id == user_id, Order.status.in_(ACTIVE_STATUSES))
+        .scalar_subquery()
+    )
     statement = (
-        select(Trip)
+        select(Trip, transfer_city_ids)
         .join(TripTraveller, TripTraveller.trip_id == Trip.id)
         .where(
             TripTraveller.user_id == user_id,
@@ -107,7 +127,7 @@ async def find_covering_trip(
         )
         .order_by(Trip.id.desc())
     )
-    trips = await session.scalars(statement)
-    return next(
-        (trip for trip in trips if {trip.origin_city_id, *trip.destination_city_ids} >= set(city_ids)), None
-    )
+    for trip, hub_ids in await session.execute(statement):
+        if {trip.origin_city_id, *trip.destination_city_ids, *(hub_ids or [])} >= set(city_ids):
+            return trip
+    return None

@@ -35,12 +35,12 @@ async def create_trip(
     trip_id = await service.create_trip(
         session, user=user, form=form, idempotency=idempotency, now=runtime.get_now()
     )
-    return await get_trip_detail(session, viewer=user, trip_id=trip_id)
+    return await get_trip_detail(session, viewer=user, trip_id=trip_id, now=runtime.get_now())
 
 
 @router.get("/{trip_id}")
-async def get_trip(trip_id: UUID, user: CurrentUser, session: Transaction) -> TripDetail:
-    return await get_trip_detail(session, viewer=user, trip_id=trip_id)
+async def get_trip(trip_id: UUID, user: CurrentUser, session: Transaction, runtime: AppRuntime) -> TripDetail:
+    return await get_trip_detail(session, viewer=user, trip_id=trip_id, now=runtime.get_now())
 
 
 @router.put("/{trip_id}")
@@ -48,7 +48,7 @@ async def update_trip(
     trip_id: UUID, form: TripForm, user: CurrentUser, session: Transaction, runtime: AppRuntime
 ) -> TripDetail:
     await service.update_trip(session, user=user, trip_id=trip_id, form=form, now=runtime.get_now())
-    return await get_trip_detail(session, viewer=user, trip_id=trip_id)
+    return await get_trip_detail(session, viewer=user, trip_id=trip_id, now=runtime.get_now())
 
 
 @router.post("/{trip_id}/cancel")
@@ -56,4 +56,4 @@ async def cancel_trip(
     trip_id: UUID, user: CurrentUser, session: Transaction, runtime: AppRuntime
 ) -> TripDetail:
     await service.cancel_trip(session, user=user, trip_id=trip_id, now=runtime.get_now())
-    return await get_trip_detail(session, viewer=user, trip_id=trip_id)
+    return await get_trip_detail(session, viewer=user, trip_id=trip_id, now=runtime.get_now())

@@ -1,5 +1,6 @@
 from datetime import date, datetime
-from typing import Annotated
+from enum import StrEnum
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, ValidationInfo, field_validator
@@ -67,8 +68,54 @@ class TripView(TripReference):
     created_at: datetime
 
 
+class RouteGapKind(StrEnum):
+    OUTBOUND = "outbound"
+    RETURN = "return"
+
+
+class RouteGap(ResponseSchema):
+    """A missing flight or train, which departs on `date`."""
+
+    kind: Literal[RouteGapKind.OUTBOUND, RouteGapKind.RETURN]
+    date: date
+    origin: CitySummary
+    destination: CitySummary
+
+
+class HotelGap(ResponseSchema):
+    """Consecutive nights in one city without a hotel. `date` is the check-in date."""
+
+    kind: Literal["hotel"] = "hotel"
+    check_out_date: date
+    date: date
+    night_count: int
+    city: CitySummary
+
+
+Gap = Annotated[RouteGap | HotelGap, Field(discriminator="kind")]
+
+
+class StayReference(ResponseSchema):
+    # The order's id.
+    id: UUID
+    title: LocalizedText
+    traveller: Person
+
+
+class ItineraryDay(ResponseSchema):
+    date: date
+    # The orders that start on this local date, by start time, in any status.
+    orders: list[OrderView]
+    # The hotels that cover this night after an earlier check-in.
+    continuing_stays: list[StayReference]
+    gaps: list[Gap]
+
+
 class TripDetail(TripView):
     orders: list[OrderView]
+    days: list[ItineraryDay]
+    # What the viewer has yet to book. Empty unless the trip is approved and the viewer travels on it.
+    gaps: list[Gap]
     approval: ApprovalProgress | None
     can_edit: bool
     can_cancel: bool

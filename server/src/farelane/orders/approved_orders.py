@@ -1,0 +1,63 @@
+"""Reprices and books an order that waited for approval, with its other leg if it is a transfer."""
+
+import asyncio
+from dataclasses import dataclass
+from uuid import UUID
+
+from farelane.companies.models import User
+from farelane.orders import outcomes
+from farelane.orders.locked_order import LockedOrder, list_locked_legs, record_event
+from farelane.orders.models import Order, OrderEventKind
+from farelane.orders.operations import SupplierCall
+from farelane.orders.pending_approval import book_approved_order, reevaluate_order
+from farelane.runtime import Runtime
+from farelane.suppliers.calls import call_supplier
+from farelane.suppliers.details import SeatAvailability, get_availability
+from farelane.suppliers.schemas import Rejection, RejectionReason, SupplierOffer
+
+
+@dataclass(frozen=True)
+class RepricedOrders:
+    offer_by_order_id: dict[UUID, SupplierOffer]
+    # What the company would pay for all of them.
+    amount_fen: int
+
+
+def is_bookable(order: Order, offer: SupplierOffer) -> bool:
+    availability = get_availability(offer.details)
+    return availability is SeatAvailability.AVAILABLE or (
+        availability is SeatAvailability.WAITLIST and order.options.accepts_waitlist
+    )
+
+
+async def reprice_orders(runtime: Runtime, order: Order) -> RepricedOrders | Rejection:
+    """One leg that is no longer available rejects both."""
+    orders = [order]
+    if order.linked_order_id:
+        async with runtime.autocommit_sessions() as session:
+            orders.append(await session.get_one(Order, order.linked_order_id))
+    results = await asyncio.gather(
+        *(call_supplier(runtime, runtime.gateway.reprice_offer(leg.offer.id)) for leg in orders)
+    )
+    offer_by_order_id, amount_fen = {}, 0
+    for leg, result in zip(orders, results, strict=True):
+        if isinstance(result, Rejection):
+            return result
+        if not is_bookable(leg, result):
+            return Rejection(reason=RejectionReason.SOLD_OUT)
+        offer_by_order_id[leg.id] = result
+        amount_fen += result.price_fen - reevaluate_order(leg, result).traveller_paid_fen
+    return RepricedOrders(offer_by_order_id, amount_fen)
+
+
+async def book_approved_orders(
+    runtime: Runtime, locked: LockedOrder, result: RepricedOrders | Rejection, *, decider: User, comment: str
+) -> list[SupplierCall]:
+    calls = []
+    for leg in await list_locked_legs(locked):
+        await record_event(leg, OrderEventKind.APPROVED, actor=decider, comment=comment)
+        if isinstance(result, Rejection):
+            await outcomes.fail_booking(leg, result.reason)
+        else:
+            calls.append(book_approved_order(runtime, leg, result.offer_by_order_id[leg.order.id]))
+    return calls

@@ -1,0 +1,60 @@
+"""A traveller cannot hold two train tickets whose times overlap."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.core.errors import ApiError
+from farelane.core.language import LocalizedText
+from farelane.orders.models import Amendment, AmendmentKind, Order
+from farelane.orders.statuses import ACTIVE_STATUSES, OPEN_AMENDMENT_STATUSES
+from farelane.suppliers.details import Details, TravelType
+
+OVERLAP_MESSAGE = LocalizedText(
+    en="This overlaps your train {title}, which departs at {departure:%H:%M} on {departure:%Y-%m-%d}.",
+    zh="与你已有的车次行程冲突：{title}，{departure:%Y-%m-%d %H:%M} 发车。",
+)
+
+
+class TrainOverlapError(ApiError):
+    code = "train_overlap"
+    message = LocalizedText(en="{reason}", zh="{reason}")
+
+
+async def describe_overlap(
+    session: AsyncSession, details: Details, *, user_id: UUID, changed_order_id: UUID | None = None
+) -> LocalizedText | None:
+    """Name the user's train that overlaps `details`. Pending orders, waitlists and open changes count."""
+    if details.type is not TravelType.TRAIN:
+        return None
+    conditions = (
+        Order.user_id == user_id,
+        Order.type == TravelType.TRAIN,
+        Order.status.in_(ACTIVE_STATUSES),
+        Order.id.is_distinct_from(changed_order_id),
+    )
+    offers = list(
+        await session.scalars(select(Order.offer).where(*conditions, Order.ends_at > details.starts_at))
+    )
+    open_changes = (
+        select(Amendment)
+        .join(Order, Order.id == Amendment.order_id)
+        .where(
+            *conditions, Amendment.kind == AmendmentKind.CHANGE, Amendment.status.in_(OPEN_AMENDMENT_STATUSES)
+        )
+    )
+    offers += [amendment.get_change().offer for amendment in await session.scalars(open_changes)]
+    for held in (offer.details for offer in offers):
+        if held.starts_at < details.ends_at and details.starts_at < held.ends_at:
+            return OVERLAP_MESSAGE.interpolate(title=held.title, departure=held.starts_at)
+    return None
+
+
+async def require_no_overlap(
+    session: AsyncSession, details: Details, *, user_id: UUID, changed_order_id: UUID | None = None
+) -> None:
+    if message := await describe_overlap(
+        session, details, user_id=user_id, changed_order_id=changed_order_id
+    ):
+        raise TrainOverlapError(reason=message)

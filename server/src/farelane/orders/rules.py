@@ -1,0 +1,26 @@
+"""What a valid booking of each travel type still allows. The supplier's quote has the last word."""
+
+from datetime import datetime
+
+from farelane.cities.catalog import get_local_date
+from farelane.orders.models import Order
+from farelane.suppliers.details import TravelType
+from farelane.suppliers.schemas import RideState, RideStatus
+
+
+def get_ride_status(order: Order) -> RideStatus | None:
+    return order.booking.ride_status if order.booking else None
+
+
+def is_refundable(order: Order, now: datetime) -> bool:
+    if ride_status := get_ride_status(order):
+        return ride_status.state in (RideState.DRIVER_EN_ROUTE, RideState.DRIVER_ARRIVED)
+    return any(now <= tier.until for tier in order.offer.refund_fee_tiers)
+
+
+def is_changeable(order: Order, now: datetime) -> bool:
+    """A train ticket is changed once, until the end of its day of travel."""
+    details = order.offer.details
+    if order.type is TravelType.TRAIN:
+        return order.revision == 0 and get_local_date(details.city_ids[0], now) <= details.starts_at.date()
+    return order.type in (TravelType.FLIGHT, TravelType.HOTEL) and now < order.starts_at
