@@ -4,6 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, with_expression
 
 from farelane.companies.access import build_visibility_filter
@@ -15,7 +16,7 @@ from farelane.orders.models import ORDER_NET_COST_FEN, Order
 from farelane.orders.statuses import CancellationReason, OrderStatus
 from farelane.policies.schemas import Verdict
 from farelane.suppliers.details import TravelType
-from farelane.suppliers.schemas import Booking, RejectionReason, SupplierOffer
+from farelane.suppliers.schemas import Booking, BookingOptions, RejectionReason, SupplierOffer
 
 
 class OrderView(ResponseSchema):
@@ -38,6 +39,10 @@ class OrderView(ResponseSchema):
     points_earned: int
     points_spent: int
     cost_centre_name: str | None
+    options: BookingOptions
+    mail_to_company: bool
+    # The other leg of a transfer.
+    linked_order_id: UUID | None
     booking: Booking | None
     confirmed_at: datetime | None
     created_at: datetime
@@ -56,3 +61,9 @@ def select_visible_orders(viewer: User) -> Select[Order]:
     return select_orders().where(
         build_visibility_filter(viewer, company_id=Order.company_id, user_id=Order.user_id)
     )
+
+
+async def find_linked_order(session: AsyncSession, order: Order) -> Order | None:
+    if order.linked_order_id is None:
+        return None
+    return await session.scalar(select_orders().where(Order.id == order.linked_order_id))

@@ -43,14 +43,19 @@ class PolicyRules(BaseModel):
 class PriceUnit(StrEnum):
     TICKET = "ticket"
     NIGHT = "night"
+    RIDE = "ride"
+    PERSON = "person"
 
 
 class PolicyLimit(ResponseSchema):
     """The part of a policy that applies to one search or offer."""
 
-    max_unit_price_fen: int
+    # None for trains, whose limit is a seat class.
+    max_unit_price_fen: int | None
     unit: PriceUnit
     max_cabin: Cabin | None = None
+    max_seat_class: SeatClass | None = None
+    max_diner_count: int | None = None
 
 
 class PriceViolation(ResponseSchema):
@@ -68,7 +73,21 @@ class CabinViolation(ResponseSchema):
     actual: Cabin
 
 
-Violation = Annotated[PriceViolation | CabinViolation, Field(discriminator="kind")]
+class SeatClassViolation(ResponseSchema):
+    kind: Literal["seat_class"] = "seat_class"
+    limit: SeatClass
+    actual: SeatClass
+
+
+class DinerCountViolation(ResponseSchema):
+    kind: Literal["diner_count"] = "diner_count"
+    limit: int
+    actual: int
+
+
+Violation = Annotated[
+    PriceViolation | CabinViolation | SeatClassViolation | DinerCountViolation, Field(discriminator="kind")
+]
 
 
 class Verdict(ResponseSchema):
@@ -81,6 +100,8 @@ class Verdict(ResponseSchema):
     violations: list[Violation]
     # What the order earns when the supplier confirms it.
     points: int
+    # The excess over the cap that the traveller chose to pay at the restaurant.
+    traveller_paid_fen: int = 0
 
 
 class AgreementForm(RequestSchema):

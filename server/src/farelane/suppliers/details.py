@@ -1,12 +1,12 @@
 """What an offer sells. Every travel type has the properties that the one booking path reads."""
 
-from datetime import datetime
+from datetime import datetime, time, timedelta
 from enum import StrEnum
 from typing import Annotated, Literal
 
 from pydantic import AwareDatetime, Field, computed_field
 
-from farelane.cities.schemas import CitySummary, Coordinates
+from farelane.cities.schemas import CitySummary, Coordinates, Location
 from farelane.core.language import LocalizedText
 from farelane.core.schemas import ResponseSchema
 
@@ -14,6 +14,9 @@ from farelane.core.schemas import ResponseSchema
 class TravelType(StrEnum):
     FLIGHT = "flight"
     HOTEL = "hotel"
+    TRAIN = "train"
+    CAR = "car"
+    MEAL = "meal"
 
 
 class Cabin(StrEnum):
@@ -51,12 +54,15 @@ class NamedEntity(ResponseSchema):
     name: LocalizedText
 
 
-class FlightEndpoint(ResponseSchema):
+class Endpoint(ResponseSchema):
     city: CitySummary
-    airport: NamedEntity
-    terminal: str | None
     # Carries the UTC offset of `city`.
     local_time: AwareDatetime
+
+
+class FlightEndpoint(Endpoint):
+    airport: NamedEntity
+    terminal: str | None
 
 
 class Baggage(ResponseSchema):
@@ -64,19 +70,11 @@ class Baggage(ResponseSchema):
     checked_kg: int
 
 
-class FlightDetails(ResponseSchema):
-    type: Literal[TravelType.FLIGHT] = TravelType.FLIGHT
-    carrier: NamedEntity
-    flight_number: str
-    aircraft: str
-    cabin: Cabin
-    departure: FlightEndpoint
-    arrival: FlightEndpoint
-    stops: list[CitySummary]
-    baggage: Baggage
-    has_meal: bool
-    # None when the supplier reports no scarcity.
-    remaining_seat_count: int | None
+class LegDetails(ResponseSchema):
+    """A scheduled journey between two cities."""
+
+    departure: Endpoint
+    arrival: Endpoint
 
     @computed_field  # type: ignore[prop-decorator]
     @property
@@ -99,13 +97,65 @@ class FlightDetails(ResponseSchema):
     def unit_count(self) -> int:
         return 1
 
-    @property
-    def title(self) -> LocalizedText:
+    def build_title(self, number: str) -> LocalizedText:
         return LocalizedText(
             en="{origin} to {destination}, {number}", zh="{origin}至{destination} {number}"
-        ).interpolate(
-            origin=self.departure.city.name, destination=self.arrival.city.name, number=self.flight_number
-        )
+        ).interpolate(origin=self.departure.city.name, destination=self.arrival.city.name, number=number)
+
+
+class FlightDetails(LegDetails):
+    type: Literal[TravelType.FLIGHT] = TravelType.FLIGHT
+    carrier: NamedEntity
+    flight_number: str
+    aircraft: str
+    cabin: Cabin
+    departure: FlightEndpoint
+    arrival: FlightEndpoint
+    stops: list[CitySummary]
+    baggage: Baggage
+    has_meal: bool
+    # None when the supplier reports no scarcity.
+    remaining_seat_count: int | None
+
+    @property
+    def title(self) -> LocalizedText:
+        return self.build_title(self.flight_number)
+
+
+class TrainEndpoint(Endpoint):
+    station: NamedEntity
+
+
+class SeatAvailability(StrEnum):
+    AVAILABLE = "available"
+    # Sold out, but the supplier accepts a waitlist order.
+    WAITLIST = "waitlist"
+    SOLD_OUT = "sold_out"
+
+
+class ClassFare(ResponseSchema):
+    seat_class: SeatClass
+    price_fen: int
+
+
+class TrainDetails(LegDetails):
+    """One seat class of one train."""
+
+    type: Literal[TravelType.TRAIN] = TravelType.TRAIN
+    train_number: str
+    is_high_speed: bool
+    seat_class: SeatClass
+    departure: TrainEndpoint
+    arrival: TrainEndpoint
+    availability: SeatAvailability
+    # None when the supplier reports no scarcity.
+    remaining_seat_count: int | None
+    # Every class of this train, sold out or not. The policy cap is one of these fares.
+    class_fares: list[ClassFare]
+
+    @property
+    def title(self) -> LocalizedText:
+        return self.build_title(self.train_number)
 
 
 class Hotel(ResponseSchema):
@@ -164,4 +214,99 @@ class HotelDetails(ResponseSchema):
         return self.hotel.name
 
 
-Details = Annotated[FlightDetails | HotelDetails, Field(discriminator="type")]
+class VehicleClass(StrEnum):
+    ECONOMY = "economy"
+    COMFORT = "comfort"
+    BUSINESS = "business"
+    VAN = "van"
+
+
+class CarDetails(ResponseSchema):
+    """An immediate ride."""
+
+    type: Literal[TravelType.CAR] = TravelType.CAR
+    pickup: Location
+    drop_off: Location
+    vehicle_class: VehicleClass
+    seat_count: int
+    # When the ride was quoted, with the UTC offset of the pickup city.
+    request_time: AwareDatetime
+    wait_minutes: int
+    duration_minutes: int
+    distance_metres: int
+
+    @property
+    def starts_at(self) -> datetime:
+        return self.request_time
+
+    @property
+    def ends_at(self) -> datetime:
+        return self.request_time + timedelta(minutes=self.wait_minutes + self.duration_minutes)
+
+    @property
+    def city_ids(self) -> list[str]:
+        return [self.pickup.city.id, self.drop_off.city.id]
+
+    @property
+    def unit_count(self) -> int:
+        return 1
+
+    @property
+    def title(self) -> LocalizedText:
+        return LocalizedText(en="{pickup} to {drop_off}", zh="{pickup}至{drop_off}").interpolate(
+            pickup=self.pickup.name, drop_off=self.drop_off.name
+        )
+
+
+class Restaurant(ResponseSchema):
+    id: str
+    name: LocalizedText
+    cuisine: NamedEntity
+    guest_rating: float = Field(ge=0, le=5)
+    city: CitySummary
+    address: LocalizedText
+    coordinates: Coordinates
+    # Local times. If they are equal, the restaurant never closes.
+    opening_time: time
+    closing_time: time
+
+
+class MealDetails(ResponseSchema):
+    type: Literal[TravelType.MEAL] = TravelType.MEAL
+    restaurant: Restaurant
+    # From the point that was searched.
+    distance_metres: int
+    # Carries the UTC offset of the restaurant's city.
+    dining_time: AwareDatetime
+    duration_minutes: int
+    diner_count: int = Field(ge=1)
+
+    @property
+    def starts_at(self) -> datetime:
+        return self.dining_time
+
+    @property
+    def ends_at(self) -> datetime:
+        return self.dining_time + timedelta(minutes=self.duration_minutes)
+
+    @property
+    def city_ids(self) -> list[str]:
+        return [self.restaurant.city.id]
+
+    @property
+    def unit_count(self) -> int:
+        return self.diner_count
+
+    @property
+    def title(self) -> LocalizedText:
+        return self.restaurant.name
+
+
+Details = Annotated[
+    FlightDetails | HotelDetails | TrainDetails | CarDetails | MealDetails, Field(discriminator="type")
+]
+
+
+def get_availability(details: Details) -> SeatAvailability:
+    """Suppliers list sold-out offers only for trains."""
+    return details.availability if isinstance(details, TrainDetails) else SeatAvailability.AVAILABLE

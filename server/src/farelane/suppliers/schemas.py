@@ -7,8 +7,12 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel, Field
 
+from farelane.core.language import LocalizedText
 from farelane.core.schemas import ResponseSchema
 from farelane.suppliers.details import Cabin, Details, NamedEntity, TravelType
+
+# The longest stay that one hotel booking covers.
+MAX_NIGHT_COUNT = 30
 
 
 class Supplier(NamedEntity):
@@ -30,7 +34,34 @@ class HotelQuery(BaseModel):
     check_out_date: date
 
 
-SearchQuery = Annotated[FlightQuery | HotelQuery, Field(discriminator="type")]
+class TrainQuery(BaseModel):
+    type: Literal[TravelType.TRAIN] = TravelType.TRAIN
+    origin_city_id: str
+    destination_city_id: str
+    departure_date: date
+
+
+class CarQuery(BaseModel):
+    type: Literal[TravelType.CAR] = TravelType.CAR
+    # The bundled place that is nearest to the pickup coordinates.
+    pickup_place_id: str
+    pickup_latitude: float
+    pickup_longitude: float
+    drop_off_place_id: str
+
+
+class MealQuery(BaseModel):
+    type: Literal[TravelType.MEAL] = TravelType.MEAL
+    city_id: str
+    latitude: float
+    longitude: float
+    dining_time: AwareDatetime
+    diner_count: int = Field(ge=1)
+
+
+SearchQuery = Annotated[
+    FlightQuery | HotelQuery | TrainQuery | CarQuery | MealQuery, Field(discriminator="type")
+]
 
 
 class SearchRequest(BaseModel):
@@ -50,6 +81,7 @@ class PriceComponentKind(StrEnum):
     AIRPORT_FEE = "airport_fee"
     FUEL_SURCHARGE = "fuel_surcharge"
     ROOM_RATE = "room_rate"
+    MEAL = "meal"
     TAXES = "taxes"
 
 
@@ -83,6 +115,8 @@ class SupplierOffer(ResponseSchema):
 class SearchResult(BaseModel):
     offers: list[SupplierOffer]
     failed_suppliers: list[NamedEntity]
+    # Set, with no offers, if the date is beyond the sales window.
+    sales_open_at: AwareDatetime | None = None
 
 
 class DocumentType(StrEnum):
@@ -139,11 +173,28 @@ class WriteRequest(BaseModel):
     deadline: AwareDatetime
 
 
+class SeatPreference(StrEnum):
+    WINDOW = "window"
+    AISLE = "aisle"
+
+
+class BookingOptions(ResponseSchema):
+    """The traveller's choices that the supplier needs."""
+
+    seat_preference: SeatPreference | None = None
+    # If false, a sold-out train is rejected with `sold_out`.
+    accepts_waitlist: bool = False
+    driver_note: str = ""
+
+
 class BookingRequest(WriteRequest):
     offer_id: str
     # The gateway rejects with `price_changed` if it cannot book at this price.
     price_fen: int
     passenger: Passenger
+    options: BookingOptions = BookingOptions()
+    # The part of `price_fen` that the traveller pays at the restaurant. The company is charged the rest.
+    traveller_paid_fen: int = 0
 
 
 class ConfirmationRequest(WriteRequest):
@@ -156,6 +207,9 @@ class CancellationRequest(WriteRequest):
 
 
 class BookingStatus(StrEnum):
+    # A train waitlist, or a ride without a driver. It ends `confirmed`, `cancelled` or `expired`.
+    WAITLISTED = "waitlisted"
+    EXPIRED = "expired"
     CONFIRMED = "confirmed"
     REFUNDED = "refunded"
     CANCELLED = "cancelled"
@@ -179,12 +233,48 @@ class FlightStatus(ResponseSchema):
     gate: str | None
 
 
+class TrainSeat(ResponseSchema):
+    carriage: str
+    number: str
+
+
+class RideState(StrEnum):
+    MATCHING = "matching"
+    DRIVER_EN_ROUTE = "driver_en_route"
+    DRIVER_ARRIVED = "driver_arrived"
+    IN_PROGRESS = "in_progress"
+    COMPLETED = "completed"
+    NO_DRIVER = "no_driver"
+    CANCELLED = "cancelled"
+
+
+class Driver(ResponseSchema):
+    name: LocalizedText
+    rating: float = Field(ge=0, le=5)
+    vehicle: LocalizedText
+    plate: str
+
+
+class RideStatus(ResponseSchema):
+    state: RideState
+    # These three are None until a driver is matched. The times carry the UTC offset of the pickup city.
+    driver: Driver | None = None
+    estimated_pickup_time: AwareDatetime | None = None
+    estimated_drop_off_time: AwareDatetime | None = None
+    # None until the ride is completed.
+    final_fare_fen: int | None = Field(default=None, ge=0)
+
+
 class Booking(ResponseSchema):
     id: str
     status: BookingStatus
     # What the traveller quotes at the counter.
     confirmation_number: str
     flight_status: FlightStatus | None = None
+    seat: TrainSeat | None = None
+    ride_status: RideStatus | None = None
+    # What the traveller shows at a restaurant.
+    voucher_code: str | None = None
 
 
 class Success(BaseModel):
