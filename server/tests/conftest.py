@@ -17,7 +17,7 @@ settings.load_profile("seeded")
 
 # A Monday, 10:00 in Beijing.
 START_TIME = datetime(2027, 3, 1, 2, 0, tzinfo=UTC)
-APPEND_ONLY_TABLES = ["ledger_entries", "points_transactions"]
+APPEND_ONLY_TABLES = ["ledger_entries", "points_transactions", "bills", "bill_lines"]
 
 
 @pytest.fixture(scope="session")
@@ -36,7 +36,7 @@ async def shared_server(database_url):
 async def delete_all_rows(engine):
     """DELETE is much faster than TRUNCATE on small tables, but the append-only tables refuse it."""
     statements = [
-        f"TRUNCATE {table.name}" if table.name in APPEND_ONLY_TABLES else f"DELETE FROM {table.name}"
+        f"TRUNCATE {table.name} CASCADE" if table.name in APPEND_ONLY_TABLES else f"DELETE FROM {table.name}"
         for table in reversed(Base.metadata.sorted_tables)
     ]
     async with engine.begin() as connection:

@@ -7,6 +7,7 @@ from sqlalchemy import event
 
 from dev.api_client import update_employee
 from tests import factories
+from tests.billing.factories import MARCH, close_month_early
 from tests.factories import create_member
 from tests.routes import CONTEXT_BY_ROUTE
 
@@ -24,6 +25,8 @@ LIST_PATHS = [
     if route.startswith("GET")
     and is_list_model(context.response_model)
     and context.path not in STATIC_LIST_PATHS
+    # The lists inside one record have their own tests below.
+    and "{" not in context.path
 ]
 
 
@@ -50,6 +53,7 @@ async def add_rows(server, admin, index):
     await factories.create_agreement(admin)
     await factories.request_to_join(server, admin, f"guest{index}@qq.com")
     await factories.book_flight(admin)
+    await close_month_early(server, admin)
     await factories.create_approved_trip(employee, admin)
     await factories.create_trip(employee)
     await factories.create_trip(
@@ -103,6 +107,16 @@ async def test_query_count_of_a_trip_is_constant_in_its_orders(server, admin):
 
     query_count = measurements[0][0]
     assert measurements == [(query_count, 1), (query_count, 2), (query_count, 3)]
+
+
+async def test_query_count_of_a_bills_lines_is_constant(server, admin):
+    measurements = []
+    for index in range(2):
+        await factories.book_flight(await create_member(server, admin, f"traveller{index}"))
+        measurements.append(await measure_request(server, admin, f"/bills/{MARCH}/lines"))
+
+    query_count = measurements[0][0]
+    assert measurements == [(query_count, 1), (query_count, 2)]
 
 
 async def test_query_count_of_an_employee_edit_is_constant_in_pending_approvals(admin, colleague, engine):

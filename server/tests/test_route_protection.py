@@ -18,6 +18,7 @@ from sqlalchemy import select
 from dev.api_client import create_client
 from farelane.core.database import Base
 from tests import factories
+from tests.billing.factories import MARCH, build_settings_form, close_month_early
 from tests.factories import AGREEMENT_FORM, FLIGHT_QUERY, create_admin, create_member, list_ids
 from tests.loopback import HANG_TIMEOUT_SECONDS
 from tests.responses import get_error, send_request
@@ -28,9 +29,12 @@ PUBLIC_ROUTES = {"POST /auth/code", "POST /auth/verify"}
 STREAMING_ROUTES = {"GET /events"}
 COMPANY_ROUTES = [route for route in ROUTES if route not in PUBLIC_ROUTES | STREAMING_ROUTES]
 # Parameters that name no company's record, with a valid value for those in paths.
-SHARED_PARAMETERS = {"document_type": "passport"}
+SHARED_PARAMETERS = {"document_type": "passport", "month": MARCH}
 SHARED_ID_FIELDS = {"city_id", "origin_city_id", "destination_city_id", "destination_city_ids", "supplier_id"}
-QUERIES = {"GET /offers": FLIGHT_QUERY}
+QUERIES = {
+    "GET /bills/{month}/lines": {"cost_centre_id": "{cost_centre_id}"},
+    "GET /offers": FLIGHT_QUERY,
+}
 OWN_DOMAIN, OTHER_DOMAIN = "acme.example", "rival.example"
 
 
@@ -40,6 +44,7 @@ async def create_records(server, domain):
     employee = await create_member(server, admin, "employee", role="approver")
     await factories.request_to_join(server, admin, f"{domain}@qq.com")
     order = await factories.book_flight(admin)
+    await close_month_early(server, admin)
     offer = await factories.find_flight(admin, 900_00)
     employee_trip = await factories.create_trip(employee, purpose=domain)
     return admin, {
@@ -75,6 +80,7 @@ def build_bodies(admin, ids, policy):
         "POST /orders/{order_id}/refund": {"quote_id": ids["refund_quote_id"]},
         "POST /trips": trip,
         "PUT /admin/agreements/{agreement_id}": AGREEMENT_FORM,
+        "PUT /admin/billing-settings": build_settings_form(),
         "PUT /admin/company": {"name": "Renamed", "allowed_email_domains": []},
         "PUT /admin/cost-centres/{cost_centre_id}": {"code": "RENAMED", "name": "Renamed"},
         "PUT /admin/employees/{employee_id}": {
@@ -85,6 +91,7 @@ def build_bodies(admin, ids, policy):
             "cost_centre_id": ids["cost_centre_id"],
         },
         "PUT /admin/policy": policy | {"meal_max_diner_count": 1},
+        "PUT /bills/{month}/issue": {"fapiao_numbers": []},
         "PUT /trips/{trip_id}": trip,
     }
 

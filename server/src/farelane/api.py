@@ -7,6 +7,7 @@ from starlette.types import Lifespan
 
 from farelane.approvals.routes import router as approvals_router
 from farelane.auth.routes import router as auth_router
+from farelane.billing.routes import router as billing_router
 from farelane.cities.routes import router as cities_router
 from farelane.companies.routes import router as companies_router
 from farelane.core.body_limit import BodyLimitMiddleware
@@ -25,6 +26,7 @@ from farelane.trips.routes import router as trips_router
 ROUTERS = [
     approvals_router,
     auth_router,
+    billing_router,
     cities_router,
     companies_router,
     employees_router,

@@ -6,6 +6,7 @@ from datetime import UTC
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from farelane.approvals.jobs import check_pending_approvals
+from farelane.billing.jobs import settle_accounts
 from farelane.cleanup import delete_expired_rows
 from farelane.notifications.jobs import send_notification_mails
 from farelane.orders.jobs import finish_supplier_operations, sync_bookings
@@ -15,6 +16,7 @@ INTERVAL_SECONDS_BY_JOB: dict[Callable[[Runtime], Awaitable[None]], int] = {
     finish_supplier_operations: 2,
     sync_bookings: 5,
     check_pending_approvals: 15,
+    settle_accounts: 60,
     send_notification_mails: 2,
     delete_expired_rows: 3600,
 }

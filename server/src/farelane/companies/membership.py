@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.billing.accounts import create_billing_account
 from farelane.companies.access import list_admins
 from farelane.companies.email_domains import PUBLIC_MAIL_DOMAINS, get_email_domain
 from farelane.companies.errors import (
@@ -72,7 +73,7 @@ async def create_company(
     admin = User(
         company_id=company.id, email=email, name=form.name, role=Role.ADMIN, language=language, created_at=now
     )
-    session.add_all([admin, create_default_policy(company.id)])
+    session.add_all([admin, create_default_policy(company.id), create_billing_account(company)])
     return admin
 
 

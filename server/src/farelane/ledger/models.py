@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, Index, cast, func
+from sqlalchemy import BigInteger, CheckConstraint, Index, UniqueConstraint, cast, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from farelane.core.database import TenantRecord, create_tenant_foreign_key
@@ -21,6 +21,7 @@ class LedgerEntry(TenantRecord, kw_only=True):
 
     __tablename__ = "ledger_entries"
     __table_args__ = (
+        UniqueConstraint("id", "company_id"),
         create_tenant_foreign_key("order_id", "orders"),
         CheckConstraint("amount_fen <> 0", name="amount"),
         Index(None, "company_id", "posted_at"),

@@ -22,6 +22,8 @@ class TargetType(StrEnum):
     ORDER = "orders"
     TRIP = "trips"
     APPROVAL = "approvals"
+    BILL = "admin/bills"
+    TICKET_BATCH = "admin/ticket-batches"
     EMPLOYEES = "admin/employees"
 
 

@@ -19,7 +19,7 @@ class NotificationContent:
     title: LocalizedText
     body: LocalizedText
     target_type: TargetType | None = None
-    target_id: UUID | None = None
+    target_id: UUID | str | None = None
 
     @property
     def link_path(self) -> str | None:

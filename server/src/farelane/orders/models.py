@@ -43,6 +43,7 @@ class Order(TenantRecord, kw_only=True):
     offer: Mapped[SupplierOffer] = mapped_column(PydanticJson(SupplierOffer), init=False)
     verdict: Mapped[Verdict] = mapped_column(PydanticJson(Verdict), init=False)
     type: Mapped[TravelType] = mapped_column(init=False)
+    title: Mapped[LocalizedText] = mapped_column(PydanticJson(LocalizedText), init=False)
     price_fen: Mapped[int] = mapped_column(init=False)
     cap_fen: Mapped[int] = mapped_column(init=False)
     in_policy: Mapped[bool] = mapped_column(init=False)
@@ -67,10 +68,6 @@ class Order(TenantRecord, kw_only=True):
     traveller: Mapped[User] = relationship(viewonly=True, lazy="raise", init=False)
 
     @property
-    def title(self) -> LocalizedText:
-        return self.offer.details.title
-
-    @property
     def booking_id(self) -> str:
         if self.booking is None:
             raise ValueError(f"order_id={self.id} has no supplier booking in status={self.status}")
@@ -80,6 +77,7 @@ class Order(TenantRecord, kw_only=True):
         self.offer = offer
         self.verdict = verdict
         self.type = offer.details.type
+        self.title = offer.details.title
         self.price_fen = offer.price_fen
         self.cap_fen = verdict.cap_fen
         self.in_policy = verdict.in_policy

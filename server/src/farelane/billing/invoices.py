@@ -1,0 +1,59 @@
+"""Renders a bill's invoice and records its issue."""
+
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.billing.accounts import lock_account
+from farelane.billing.invoice_layout import render_invoice
+from farelane.billing.lines import fetch_lines
+from farelane.billing.notices import publish_billing_change
+from farelane.billing.queries import get_bill_detail, get_billing_month
+from farelane.billing.schemas import BillDetail, InvoiceIssueForm
+from farelane.core.language import Language
+from farelane.core.pagination import PageRequest
+from farelane.runtime import Runtime
+
+# A longer bill's invoice has the totals only, and refers to the CSV file for the lines.
+MAX_ITEMIZED_LINE_COUNT = 300
+# Rendering is CPU-bound Python. More threads would only compete with the event loop for the GIL.
+RENDER_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="invoice")
+
+
+async def generate_invoice(
+    runtime: Runtime, *, company_id: UUID, month: str, language: Language
+) -> tuple[str, bytes]:
+    """Return the file name and the PDF. No connection is held during rendering."""
+    async with runtime.sessions.begin() as session:
+        billing_month = await get_billing_month(
+            session, company_id=company_id, month=month, now=runtime.get_now()
+        )
+        bill = billing_month.get_closed_bill()
+        detail = await get_bill_detail(session, billing_month)
+        lines = None
+        if bill.line_count <= MAX_ITEMIZED_LINE_COUNT:
+            page = PageRequest(None, MAX_ITEMIZED_LINE_COUNT)
+            zone = billing_month.billing.zone
+            lines = (await fetch_lines(session, billing_month.select_lines(), page=page, zone=zone)).items
+    content = await asyncio.get_running_loop().run_in_executor(
+        RENDER_EXECUTOR, render_invoice, detail, lines, language
+    )
+    return f"Farelane-{bill.invoice_number}-{bill.month}.pdf", content
+
+
+async def mark_invoice_issued(
+    session: AsyncSession, *, company_id: UUID, month: str, form: InvoiceIssueForm, now: datetime
+) -> BillDetail:
+    """A repeat replaces the fapiao numbers, and keeps the first request's time and buyer."""
+    billing = await lock_account(session, company_id)
+    billing_month = await get_billing_month(session, company_id=company_id, month=month, now=now)
+    bill = billing_month.get_closed_bill()
+    if bill.issued_at is None:
+        bill.issued_at = now
+        bill.buyer = billing.buyer
+    bill.fapiao_numbers = form.fapiao_numbers
+    await publish_billing_change(session, company_id)
+    return await get_bill_detail(session, billing_month)

@@ -1,0 +1,119 @@
+"""A bill's lines. A preview computes the columns that a closed bill stores, so both are read alike."""
+
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import BigInteger, ColumnElement, Select, Subquery, case, cast, exists, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.billing.accounts import CompanyAccount
+from farelane.billing.models import BillLine, LineCategory
+from farelane.billing.periods import Period
+from farelane.billing.schemas import BillLineView
+from farelane.companies.models import User
+from farelane.core.pagination import Page, PageRequest
+from farelane.ledger.models import EntryKind, LedgerEntry
+from farelane.orders.models import Order
+from farelane.suppliers.details import TravelType
+from farelane.trips.models import Trip
+
+# No date bounds this: an entry can commit any time after its `posted_at`, and must still be found.
+IS_UNBILLED = ~exists().where(BillLine.id == LedgerEntry.id)
+
+# The category for an order that was confirmed in the bill's month, and for one confirmed before it.
+CATEGORIES_BY_KIND = {
+    EntryKind.CHARGE: (LineCategory.ORDERS, LineCategory.EARLIER_ORDERS),
+    EntryKind.REFUND: (LineCategory.REFUNDS, LineCategory.EARLIER_REFUNDS),
+    EntryKind.FARE_DIFFERENCE: (LineCategory.CHANGES, LineCategory.EARLIER_CHANGES),
+    EntryKind.SUPPLIER_FEE: (LineCategory.FEES, LineCategory.FEES),
+    EntryKind.POINTS_REDEMPTION: (LineCategory.POINTS, LineCategory.POINTS),
+}
+
+
+@dataclass(frozen=True)
+class LineFilter:
+    travel_type: TravelType | None = None
+    category: LineCategory | None = None
+    cost_centre_id: UUID | None = None
+
+
+def build_category_expression(period: Period) -> ColumnElement[str]:
+    is_earlier = Order.confirmed_at < period.starts_at
+    return case(
+        *(
+            (LedgerEntry.kind == kind, case((is_earlier, earlier.value), else_=current.value))
+            for kind, (current, earlier) in CATEGORIES_BY_KIND.items()
+        )
+    )
+
+
+def select_unbilled_lines(billing: CompanyAccount, period: Period) -> Subquery:
+    """Select the lines of `period`. The open month also takes the entries that missed an earlier bill."""
+    statement = (
+        select(
+            LedgerEntry.id,
+            LedgerEntry.company_id,
+            LedgerEntry.kind,
+            build_category_expression(period).label("category"),
+            LedgerEntry.amount_fen,
+            LedgerEntry.posted_at,
+            LedgerEntry.order_id,
+            Order.reference.label("order_reference"),
+            Order.title.label("order_title"),
+            Order.type.label("travel_type"),
+            User.name.label("traveller_name"),
+            Order.department,
+            Order.cost_centre_id,
+            Order.cost_centre_name,
+            Trip.purpose.label("trip_purpose"),
+        )
+        .join(Order, Order.id == LedgerEntry.order_id)
+        .join(User, User.id == Order.user_id)
+        .outerjoin(Trip, Trip.id == Order.trip_id)
+        .where(LedgerEntry.company_id == billing.company.id, LedgerEntry.posted_at < period.ends_at)
+        .where(IS_UNBILLED)
+    )
+    if period != billing.open_period:
+        statement = statement.where(LedgerEntry.posted_at >= period.starts_at)
+    return statement.subquery()
+
+
+def select_billed_lines(bill_id: UUID) -> Subquery:
+    return select(BillLine.__table__).where(BillLine.bill_id == bill_id).subquery()
+
+
+def sum_amounts(lines: Subquery) -> ColumnElement[int]:
+    return cast(func.coalesce(func.sum(lines.c.amount_fen), 0), BigInteger)
+
+
+def select_totals(lines: Subquery) -> Select[Any, Any, Any]:
+    return select(
+        sum_amounts(lines).label("total_fen"),
+        func.count().label("line_count"),
+        func.count(lines.c.order_id.distinct()).label("order_count"),
+    )
+
+
+async def fetch_lines(
+    session: AsyncSession,
+    lines: Subquery,
+    *,
+    page: PageRequest,
+    zone: ZoneInfo,
+    line_filter: LineFilter | None = None,
+) -> Page[BillLineView]:
+    """Fetch one page, oldest first."""
+    statement = select(*(lines.c[name] for name in BillLineView.model_fields))
+    for name, value in vars(line_filter or LineFilter()).items():
+        if value is not None:
+            statement = statement.where(lines.c[name] == value)
+    if page.cursor:
+        statement = statement.where(lines.c.id > page.cursor)
+    rows = (await session.execute(statement.order_by(lines.c.id).limit(page.limit + 1))).all()
+    items = [
+        BillLineView(**row._asdict() | {"posted_at": row.posted_at.astimezone(zone)})
+        for row in rows[: page.limit]
+    ]
+    return Page[BillLineView](items=items, next_cursor=items[-1].id if len(rows) > page.limit else None)

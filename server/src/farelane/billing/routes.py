@@ -1,0 +1,121 @@
+from collections.abc import AsyncIterator
+from typing import Annotated, Any
+
+from fastapi import APIRouter, Depends, Path, Response
+from fastapi.responses import StreamingResponse
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.auth.dependencies import CurrentAdmin, RequestLanguage
+from farelane.billing import accounts, exports, invoices, queries
+from farelane.billing.lines import LineFilter, fetch_lines
+from farelane.billing.periods import MONTH_PATTERN
+from farelane.billing.schemas import (
+    BillDetail,
+    BillingSettings,
+    BillingSettingsForm,
+    BillLineView,
+    BillSummary,
+    InvoiceIssueForm,
+)
+from farelane.companies.cost_centres import find_cost_centre
+from farelane.core.errors import require_found
+from farelane.core.pagination import Page, PageQuery
+from farelane.runtime import AppRuntime, Transaction
+
+router = APIRouter(tags=["billing"])
+
+
+def describe_download(media_type: str) -> dict[int | str, dict[str, Any]]:
+    return {200: {"content": {media_type: {"schema": {"type": "string", "format": "binary"}}}}}
+
+
+async def open_snapshot(runtime: AppRuntime) -> AsyncIterator[AsyncSession]:
+    """Read one snapshot, so that a response's figures agree while bookings and settlement commit."""
+    async with runtime.sessions.begin() as session:
+        await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        yield session
+
+
+Snapshot = Annotated[AsyncSession, Depends(open_snapshot, scope="function")]
+Month = Annotated[str, Path(pattern=MONTH_PATTERN)]
+
+
+async def get_requested_month(
+    month: Month, admin: CurrentAdmin, session: Snapshot, runtime: AppRuntime
+) -> queries.BillingMonth:
+    return await queries.get_billing_month(
+        session, company_id=admin.company_id, month=month, now=runtime.get_now()
+    )
+
+
+RequestedMonth = Annotated[queries.BillingMonth, Depends(get_requested_month)]
+
+
+@router.get("/admin/billing-settings")
+async def get_billing_settings(admin: CurrentAdmin, session: Transaction) -> BillingSettings:
+    return accounts.build_settings(await accounts.get_account(session, admin.company_id))
+
+
+@router.put("/admin/billing-settings")
+async def update_billing_settings(
+    form: BillingSettingsForm, admin: CurrentAdmin, session: Transaction
+) -> BillingSettings:
+    return await accounts.update_settings(session, company_id=admin.company_id, form=form)
+
+
+@router.get("/bills")
+async def list_bills(admin: CurrentAdmin, session: Snapshot, runtime: AppRuntime) -> list[BillSummary]:
+    """Every closed bill and a preview of every unbilled month, newest first."""
+    return await queries.list_bills(session, company_id=admin.company_id, now=runtime.get_now())
+
+
+@router.get("/bills/{month}")
+async def get_bill(billing_month: RequestedMonth, session: Snapshot) -> BillDetail:
+    return await queries.get_bill_detail(session, billing_month)
+
+
+@router.get("/bills/{month}/lines")
+async def list_bill_lines(
+    billing_month: RequestedMonth,
+    line_filter: Annotated[LineFilter, Depends()],
+    page: PageQuery,
+    session: Snapshot,
+) -> Page[BillLineView]:
+    billing = billing_month.billing
+    if cost_centre_id := line_filter.cost_centre_id:
+        require_found(
+            await find_cost_centre(session, company_id=billing.company.id, cost_centre_id=cost_centre_id)
+        )
+    return await fetch_lines(
+        session, billing_month.select_lines(), page=page, zone=billing.zone, line_filter=line_filter
+    )
+
+
+@router.get("/bills/{month}/csv", response_class=StreamingResponse, responses=describe_download("text/csv"))
+async def download_bill_csv(
+    billing_month: RequestedMonth, language: RequestLanguage, runtime: AppRuntime
+) -> StreamingResponse:
+    return exports.export_bill(runtime, billing_month, language)
+
+
+@router.get("/bills/{month}/invoice", response_class=Response, responses=describe_download("application/pdf"))
+async def download_invoice(
+    month: Month, admin: CurrentAdmin, language: RequestLanguage, runtime: AppRuntime
+) -> Response:
+    file_name, content = await invoices.generate_invoice(
+        runtime, company_id=admin.company_id, month=month, language=language
+    )
+    headers = {
+        "Content-Disposition": f"attachment; filename*=UTF-8''{file_name}",
+        "Cache-Control": "no-store",
+    }
+    return Response(content, media_type="application/pdf", headers=headers)
+
+
+@router.put("/bills/{month}/issue")
+async def mark_invoice_issued(
+    month: Month, form: InvoiceIssueForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+) -> BillDetail:
+    return await invoices.mark_invoice_issued(
+        session, company_id=admin.company_id, month=month, form=form, now=runtime.get_now()
+    )
