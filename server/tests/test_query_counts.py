@@ -119,6 +119,20 @@ async def test_query_count_of_a_bills_lines_is_constant(server, admin):
     assert measurements == [(query_count, 1), (query_count, 2)]
 
 
+async def test_query_count_of_a_batchs_tickets_is_constant(server, admin):
+    await close_month_early(server, admin)
+    await factories.book_train(admin, mail_to_company=True)
+    await close_month_early(server, admin)
+
+    measurements = [
+        await measure_request(server, admin, f"/admin/ticket-batches/{batch_id}/tickets")
+        for batch_id in await factories.list_ids(admin, "/admin/ticket-batches")
+    ]
+
+    query_count = measurements[0][0]
+    assert measurements == [(query_count, 2), (query_count, 1)]
+
+
 async def test_query_count_of_an_employee_edit_is_constant_in_pending_approvals(admin, colleague, engine):
     query_counts = []
     for department in ("Sales", "Finance"):

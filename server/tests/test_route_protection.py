@@ -18,7 +18,7 @@ from sqlalchemy import select
 from dev.api_client import create_client
 from farelane.core.database import Base
 from tests import factories
-from tests.billing.factories import MARCH, build_settings_form, close_month_early
+from tests.billing.factories import MARCH, TRACKING_FORM, build_settings_form, close_month_early
 from tests.factories import AGREEMENT_FORM, FLIGHT_QUERY, create_admin, create_member, list_ids
 from tests.loopback import HANG_TIMEOUT_SECONDS
 from tests.responses import get_error, send_request
@@ -31,6 +31,7 @@ COMPANY_ROUTES = [route for route in ROUTES if route not in PUBLIC_ROUTES | STRE
 # Parameters that name no company's record, with a valid value for those in paths.
 SHARED_PARAMETERS = {"document_type": "passport", "month": MARCH}
 SHARED_ID_FIELDS = {"city_id", "origin_city_id", "destination_city_id", "destination_city_ids", "supplier_id"}
+SHARED_ID_FIELDS |= {"origin_station_id", "destination_station_id"}
 QUERIES = {
     "GET /bills/{month}/lines": {"cost_centre_id": "{cost_centre_id}"},
     "GET /offers": FLIGHT_QUERY,
@@ -50,6 +51,7 @@ async def create_records(server, domain):
     return admin, {
         "agreement_id": (await factories.create_agreement(admin, code=domain))["id"],
         "approval_id": employee_trip["approval"]["id"],
+        "batch_id": (await list_ids(admin, "/admin/ticket-batches"))[0],
         "change_quote_id": (await factories.quote_change(admin, order, offer))["id"],
         "cost_centre_id": (await factories.create_cost_centre(admin, domain))["id"],
         "employee_id": employee.id,
@@ -91,6 +93,7 @@ def build_bodies(admin, ids, policy):
             "cost_centre_id": ids["cost_centre_id"],
         },
         "PUT /admin/policy": policy | {"meal_max_diner_count": 1},
+        "PUT /admin/ticket-batches/{batch_id}/tracking": TRACKING_FORM,
         "PUT /bills/{month}/issue": {"fapiao_numbers": []},
         "PUT /trips/{trip_id}": trip,
     }

@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "0004"
-down_revision = "0001"
+down_revision = "0002"
 
 
 def create_tenant_table(table_name: str, *items: sa.schema.SchemaItem) -> None:
@@ -83,8 +83,10 @@ def create_bills() -> None:
         sa.UniqueConstraint("company_id", "sequence_number"),
     )
     op.create_unique_constraint(None, "ledger_entries", ["id", "company_id"])
-    create_tenant_table(
+    op.create_table(
         "bill_lines",
+        sa.Column("id", sa.Uuid(), primary_key=True),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("bill_id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.String(40), nullable=False),
         sa.Column("category", sa.String(40), nullable=False),
@@ -114,7 +116,38 @@ def create_bills() -> None:
     )
 
 
+def create_ticket_batches() -> None:
+    create_tenant_table(
+        "ticket_batches",
+        sa.Column("month", sa.Text(), nullable=False),
+        sa.Column("ticket_count", sa.BigInteger(), nullable=False),
+        sa.Column("total_fen", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("mailing_address", postgresql.JSONB(), nullable=True),
+        sa.Column("carrier", sa.Text(), nullable=False),
+        sa.Column("tracking_number", sa.Text(), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("receiver_name", sa.Text(), nullable=True),
+        sa.UniqueConstraint("id", "company_id"),
+        sa.UniqueConstraint("company_id", "month"),
+    )
+    create_tenant_table(
+        "batch_tickets",
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("order_reference", sa.Text(), nullable=False),
+        sa.Column("order_title", postgresql.JSONB(), nullable=False),
+        sa.Column("confirmation_number", sa.Text(), nullable=False),
+        sa.Column("traveller_name", sa.Text(), nullable=False),
+        sa.Column("departure_date", sa.Date(), nullable=False),
+        sa.Column("price_fen", sa.BigInteger(), nullable=False),
+        create_tenant_foreign_key("id", "orders"),
+        create_tenant_foreign_key("batch_id", "ticket_batches"),
+        sa.Index(None, "batch_id", "id"),
+    )
+
+
 def upgrade() -> None:
     create_billing_accounts()
     create_bills()
+    create_ticket_batches()
     add_order_titles()

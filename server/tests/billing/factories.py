@@ -8,11 +8,12 @@ from dev.api_client import book_offer, sign_in
 from farelane.billing.accounts import lock_account
 from farelane.billing.jobs import settle_accounts
 from farelane.billing.settlement import close_open_month
-from tests.factories import find_flight
+from tests.factories import find_flight, find_train
 
 MARCH, APRIL, MAY = "2027-03", "2027-04", "2027-05"
 CREDIT_CODE = "91110000600037341L"
 MAILING_ADDRESS = {"recipient": "王芳", "phone": "010-8888 6666", "address": "北京市海淀区中关村大街1号"}
+TRACKING_FORM = {"carrier": "SF Express", "tracking_number": "SF1234567890123"}
 
 
 async def set_time(server, beijing_time, *members):
@@ -33,14 +34,20 @@ async def settle_march(server, *members):
 
 
 async def close_month_early(server, admin):
-    """Close the open month without moving the clock, so that the test's offers and quotes stay valid."""
+    """Make a bill and a ticket batch without moving the clock, so that offers and quotes stay valid."""
+    await book_train_on(admin, f"2027-03-{10 + len(await admin.get_json('/bills'))}", mail_to_company=True)
     company_id = (await admin.get_json("/admin/company"))["id"]
     async with server.runtime.sessions.begin() as session:
-        await close_open_month(session, await lock_account(session, company_id), now=server.clock.get_now())
+        billing = await lock_account(session, company_id)
+        await close_open_month(session, billing, now=billing.next_settlement_at)
 
 
 async def book_flight_on(member, departure_date, price_fen=800_00):
     return await book_offer(member, await find_flight(member, price_fen, departure_date=departure_date))
+
+
+async def book_train_on(member, departure_date, **fields):
+    return await book_offer(member, await find_train(member, departure_date=departure_date), **fields)
 
 
 def build_settings_form(**changes):

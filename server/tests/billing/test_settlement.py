@@ -9,9 +9,11 @@ from tests.billing.factories import (
     MARCH,
     MAY,
     book_flight_on,
+    book_train_on,
     download_file,
     list_bill_totals,
     list_invoice_numbers,
+    list_line_amounts,
     set_time,
     settle_at,
     settle_march,
@@ -86,6 +88,18 @@ async def test_order_confirmed_after_local_midnight_is_on_the_next_months_bill(s
         ("2027-02", "pending", 800_00),
         ("2027-01", "pending", 620_00),
     ]
+
+
+async def test_ticket_billed_in_march_and_refunded_in_april_is_credited_in_april(server, admin):
+    await set_time(server, "2027-03-25T10:00", admin)
+    order = await book_train_on(admin, "2027-04-02")
+    await settle_at(server, "2027-04-01T12:00")
+
+    await refund_order(admin, order)
+    await settle_at(server, "2027-05-01T00:01", admin)
+
+    assert (await list_bill_totals(admin))[1:] == [(APRIL, "pending", -442_50), (MARCH, "pending", 553_00)]
+    assert await list_line_amounts(admin, APRIL) == [-553_00, 110_50]
 
 
 async def test_missed_months_are_caught_up_in_order_across_a_year_end(server):

@@ -132,7 +132,7 @@ def render_invoice(bill: BillDetail, lines: Sequence[BillLineView] | None, langu
         document.write_table(
             LINE_HEADER,
             [build_line_row(line) for line in lines],
-            widths=(21, 25, 51, 27, 25, 25),
+            widths=(21, 30, 47, 26, 25, 25),
             alignments=("LEFT",) * 5 + ("RIGHT",),
             total_row=[TOTAL, "", "", "", "", format_amount(bill.total_fen)],
         )

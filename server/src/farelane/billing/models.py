@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -90,6 +90,8 @@ class BillLine(TenantRecord, kw_only=True):
         Index(None, "bill_id", "id"),
     )
 
+    # The two composite keys imply a key to `companies`, which would add a check for every line.
+    company_id: Mapped[UUID] = mapped_column(sort_order=-1)
     bill_id: Mapped[UUID]
     kind: Mapped[EntryKind]
     category: Mapped[LineCategory]
@@ -104,3 +106,40 @@ class BillLine(TenantRecord, kw_only=True):
     cost_centre_id: Mapped[UUID | None]
     cost_centre_name: Mapped[str | None]
     trip_purpose: Mapped[str | None]
+
+
+class TicketBatch(TenantRecord, kw_only=True):
+    """The paper train tickets that one settlement run gathered for mailing."""
+
+    __tablename__ = "ticket_batches"
+    __table_args__ = (UniqueConstraint("id", "company_id"), UniqueConstraint("company_id", "month"))
+
+    month: Mapped[str]
+    ticket_count: Mapped[int]
+    total_fen: Mapped[int]
+    created_at: Mapped[datetime]
+    # None until mailing or receipt is recorded. Until then the batch shows the current billing settings.
+    mailing_address: Mapped[MailingAddress | None] = mapped_column(PydanticJson(MailingAddress), default=None)
+    carrier: Mapped[str] = mapped_column(default="")
+    tracking_number: Mapped[str | None] = mapped_column(default=None)
+    received_at: Mapped[datetime | None] = mapped_column(default=None)
+    receiver_name: Mapped[str | None] = mapped_column(default=None)
+
+
+class BatchTicket(TenantRecord, kw_only=True):
+    """One line of a batch's manifest. `id` is the order's id, so a ticket is in one batch."""
+
+    __tablename__ = "batch_tickets"
+    __table_args__ = (
+        create_tenant_foreign_key("id", "orders"),
+        create_tenant_foreign_key("batch_id", "ticket_batches"),
+        Index(None, "batch_id", "id"),
+    )
+
+    batch_id: Mapped[UUID]
+    order_reference: Mapped[str]
+    order_title: Mapped[LocalizedText] = mapped_column(PydanticJson(LocalizedText))
+    confirmation_number: Mapped[str]
+    traveller_name: Mapped[str]
+    departure_date: Mapped[date]
+    price_fen: Mapped[int]

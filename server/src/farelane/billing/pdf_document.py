@@ -11,8 +11,8 @@ from fpdf.fonts import TTFFont
 
 from farelane.core.language import Language, LocalizedText
 
-# fontTools logs every table that it subsets at INFO level.
-logging.getLogger("fontTools").setLevel(logging.WARNING)
+# fontTools logs every table that it subsets, and warns of the CJK font's creation date on each use.
+logging.getLogger("fontTools").setLevel(logging.ERROR)
 
 Colour = tuple[int, int, int]
 Text = str | LocalizedText

@@ -1,5 +1,6 @@
 from collections.abc import AsyncIterator
 from typing import Annotated, Any
+from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path, Response
 from fastapi.responses import StreamingResponse
@@ -8,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.auth.dependencies import CurrentAdmin, RequestLanguage
 from farelane.billing import accounts, exports, invoices, queries
 from farelane.billing.lines import LineFilter, fetch_lines
+from farelane.billing.models import TicketBatch
 from farelane.billing.periods import MONTH_PATTERN
 from farelane.billing.schemas import (
     BillDetail,
@@ -17,6 +19,9 @@ from farelane.billing.schemas import (
     BillSummary,
     InvoiceIssueForm,
 )
+from farelane.billing.ticket_batches import manifest
+from farelane.billing.ticket_batches import service as batches
+from farelane.billing.ticket_batches.schemas import BatchTicketView, TicketBatchView, TrackingForm
 from farelane.companies.cost_centres import find_cost_centre
 from farelane.core.errors import require_found
 from farelane.core.pagination import Page, PageQuery
@@ -119,3 +124,54 @@ async def mark_invoice_issued(
     return await invoices.mark_invoice_issued(
         session, company_id=admin.company_id, month=month, form=form, now=runtime.get_now()
     )
+
+
+async def get_requested_batch(batch_id: UUID, admin: CurrentAdmin, session: Transaction) -> TicketBatch:
+    return await batches.get_batch(session, company_id=admin.company_id, batch_id=batch_id)
+
+
+RequestedBatch = Annotated[TicketBatch, Depends(get_requested_batch)]
+
+
+@router.get("/admin/ticket-batches")
+async def list_ticket_batches(
+    admin: CurrentAdmin, page: PageQuery, session: Transaction
+) -> Page[TicketBatchView]:
+    return await batches.list_batches(session, company_id=admin.company_id, page=page)
+
+
+@router.get("/admin/ticket-batches/{batch_id}")
+async def get_ticket_batch(batch: RequestedBatch, session: Transaction) -> TicketBatchView:
+    return batches.build_batch_view(await accounts.get_account(session, batch.company_id), batch)
+
+
+@router.get("/admin/ticket-batches/{batch_id}/tickets")
+async def list_batch_tickets(
+    batch: RequestedBatch, page: PageQuery, session: Transaction
+) -> Page[BatchTicketView]:
+    return Page[BatchTicketView].model_validate(await manifest.fetch_tickets(session, batch.id, page))
+
+
+@router.get(
+    "/admin/ticket-batches/{batch_id}/csv",
+    response_class=StreamingResponse,
+    responses=describe_download("text/csv"),
+)
+async def download_batch_manifest(
+    batch: RequestedBatch, language: RequestLanguage, runtime: AppRuntime
+) -> StreamingResponse:
+    return manifest.export_manifest(runtime, batch, language)
+
+
+@router.put("/admin/ticket-batches/{batch_id}/tracking")
+async def record_batch_tracking(
+    batch_id: UUID, form: TrackingForm, admin: CurrentAdmin, session: Transaction
+) -> TicketBatchView:
+    return await batches.record_tracking(session, company_id=admin.company_id, batch_id=batch_id, form=form)
+
+
+@router.post("/admin/ticket-batches/{batch_id}/receipt")
+async def record_batch_receipt(
+    batch_id: UUID, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+) -> TicketBatchView:
+    return await batches.record_receipt(session, admin=admin, batch_id=batch_id, now=runtime.get_now())

@@ -11,6 +11,7 @@ from farelane.billing.labels import format_month
 from farelane.billing.lines import select_billed_lines, select_totals, select_unbilled_lines
 from farelane.billing.models import Bill, BillLine
 from farelane.billing.notices import notify_admins
+from farelane.billing.ticket_batches.creation import create_ticket_batch
 from farelane.core.database import generate_id
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
@@ -45,6 +46,9 @@ async def close_open_month(session: AsyncSession, billing: CompanyAccount, *, no
         )
         await notify_admins(session, company_id=bill.company_id, content=content, now=now)
     billing.account.open_month = period.get_next_period().month
+    # A run that catches up makes one batch, with its last month.
+    if billing.next_settlement_at > now:
+        await create_ticket_batch(session, billing, period=period, now=now)
 
 
 async def create_bill(session: AsyncSession, billing: CompanyAccount, *, now: datetime) -> Bill | None:
