@@ -38,8 +38,8 @@ from tests.factories import (
     reload_order,
 )
 
-# The last is out of policy.
-PRICES = st.sampled_from([620_00, 800_00, 900_00, 2180_00])
+OUT_OF_POLICY_PRICE_FEN = 2180_00
+PRICES = st.sampled_from([620_00, 800_00, 900_00, OUT_OF_POLICY_PRICE_FEN])
 INDEXES = st.integers(0, 9)
 MAX_MONTH_END_COUNT = 5
 DEPARTURE_DATE = "2027-09-20"
@@ -167,6 +167,8 @@ class MoneyMachine(RuleBasedStateMachine):
     def create_company(self, settlement_day, price_fen):
         self.scenario = self.run_step(create_scenario(self.server, settlement_day))
         self.run_step(self.scenario.book_flight(price_fen, spends_points=False))
+        # A pending order enables `decide_order` from the first step.
+        self.run_step(self.scenario.book_flight(OUT_OF_POLICY_PRICE_FEN, spends_points=True))
 
     @rule(price_fen=PRICES, spends_points=st.booleans())
     def book_flight(self, price_fen, spends_points):
