@@ -18,6 +18,7 @@ from sqlalchemy import select
 from dev.api_client import create_client
 from farelane.core.database import Base
 from tests import factories
+from tests.billing.factories import MARCH, TRACKING_FORM, build_settings_form, close_month_early
 from tests.factories import AGREEMENT_FORM, FLIGHT_QUERY, create_admin, create_member, list_ids
 from tests.loopback import HANG_TIMEOUT_SECONDS
 from tests.responses import get_error, send_request
@@ -28,10 +29,14 @@ PUBLIC_ROUTES = {"POST /auth/code", "POST /auth/verify"}
 STREAMING_ROUTES = {"GET /events"}
 COMPANY_ROUTES = [route for route in ROUTES if route not in PUBLIC_ROUTES | STREAMING_ROUTES]
 # Parameters that name no company's record, with a valid value for those in paths.
-SHARED_PARAMETERS = {"document_type": "passport"}
+SHARED_PARAMETERS = {"document_type": "passport", "month": MARCH}
 SHARED_ID_FIELDS = {"city_id", "origin_city_id", "destination_city_id", "destination_city_ids", "supplier_id"}
 SHARED_ID_FIELDS |= {"origin_station_id", "destination_station_id", "place_id", "drop_off_place_id"}
-QUERIES = {"GET /offers": FLIGHT_QUERY, "GET /places/nearest": {"latitude": 31.2, "longitude": 121.5}}
+QUERIES = {
+    "GET /bills/{month}/lines": {"cost_centre_id": "{cost_centre_id}"},
+    "GET /offers": FLIGHT_QUERY,
+    "GET /places/nearest": {"latitude": 31.2, "longitude": 121.5},
+}
 OWN_DOMAIN, OTHER_DOMAIN = "acme.example", "rival.example"
 
 
@@ -41,11 +46,13 @@ async def create_records(server, domain):
     employee = await create_member(server, admin, "employee", role="approver")
     await factories.request_to_join(server, admin, f"{domain}@qq.com")
     order = await factories.book_flight(admin)
+    await close_month_early(server, admin)
     offer = await factories.find_flight(admin, 900_00)
     employee_trip = await factories.create_trip(employee, purpose=domain)
     return admin, {
         "agreement_id": (await factories.create_agreement(admin, code=domain))["id"],
         "approval_id": employee_trip["approval"]["id"],
+        "batch_id": (await list_ids(admin, "/admin/ticket-batches"))[0],
         "change_quote_id": (await factories.quote_change(admin, order, offer))["id"],
         "cost_centre_id": (await factories.create_cost_centre(admin, domain))["id"],
         "employee_id": employee.id,
@@ -78,6 +85,7 @@ def build_bodies(admin, ids, policy):
         "POST /orders/{order_id}/refund": {"quote_id": ids["refund_quote_id"]},
         "POST /trips": trip,
         "PUT /admin/agreements/{agreement_id}": AGREEMENT_FORM,
+        "PUT /admin/billing-settings": build_settings_form(),
         "PUT /admin/company": {"name": "Renamed", "allowed_email_domains": []},
         "PUT /admin/cost-centres/{cost_centre_id}": {"code": "RENAMED", "name": "Renamed"},
         "PUT /admin/employees/{employee_id}": {
@@ -88,6 +96,8 @@ def build_bodies(admin, ids, policy):
             "cost_centre_id": ids["cost_centre_id"],
         },
         "PUT /admin/policy": policy | {"meal_max_diner_count": 1},
+        "PUT /admin/ticket-batches/{batch_id}/tracking": TRACKING_FORM,
+        "PUT /bills/{month}/issue": {"fapiao_numbers": []},
         "PUT /trips/{trip_id}": trip,
     }
 
