@@ -7,6 +7,7 @@ from sqlalchemy import event
 
 from dev.api_client import update_employee
 from tests import factories
+from tests.expenses.factories import create_approved_claim, create_claim, create_item
 from tests.factories import create_member
 from tests.routes import CONTEXT_BY_ROUTE
 
@@ -52,6 +53,9 @@ async def add_rows(server, admin, index):
     await factories.book_flight(admin)
     await factories.create_approved_trip(employee, admin)
     await factories.create_trip(employee)
+    await create_claim(admin, [await factories.book_flight(admin)])
+    await create_approved_claim(employee, admin)
+    await admin.send_json("POST", "/reports/views", {"name": f"View {index}", "definition": {}})
     await factories.create_trip(
         admin, traveller_ids=[admin.id, employee.id], cost_centre_id=cost_centre["id"]
     )
@@ -103,6 +107,16 @@ async def test_query_count_of_a_trip_is_constant_in_its_orders(server, admin):
 
     query_count = measurements[0][0]
     assert measurements == [(query_count, 1), (query_count, 2), (query_count, 3)]
+
+
+async def test_query_count_of_a_claim_is_constant_in_its_lines(server, admin):
+    query_counts = []
+    for line_count in (1, 3):
+        orders = [await factories.book_flight(admin) for _ in range(line_count)]
+        claim = await create_claim(admin, orders, [await create_item(admin) for _ in range(line_count)])
+        query_counts.append((await measure_request(server, admin, f"/expenses/{claim['id']}"))[0])
+
+    assert query_counts[0] == query_counts[1]
 
 
 async def test_query_count_of_an_employee_edit_is_constant_in_pending_approvals(admin, colleague, engine):

@@ -18,6 +18,7 @@ from sqlalchemy import select
 from dev.api_client import create_client
 from farelane.core.database import Base
 from tests import factories
+from tests.expenses.factories import build_claim_form, create_claim, upload_receipt
 from tests.factories import AGREEMENT_FORM, FLIGHT_QUERY, create_admin, create_member, list_ids
 from tests.loopback import HANG_TIMEOUT_SECONDS
 from tests.responses import get_error, send_request
@@ -31,6 +32,13 @@ COMPANY_ROUTES = [route for route in ROUTES if route not in PUBLIC_ROUTES | STRE
 SHARED_PARAMETERS = {"document_type": "passport"}
 SHARED_ID_FIELDS = {"city_id", "origin_city_id", "destination_city_id", "destination_city_ids", "supplier_id"}
 QUERIES = {"GET /offers": FLIGHT_QUERY}
+QUERIES["GET /expenses/claimable-orders"] = {"trip_id": "{trip_id}"}
+QUERIES |= {
+    f"GET /reports/{name}": {"cost_centre_ids": "{cost_centre_id}", "traveller_ids": "{employee_id}"}
+    for name in ("overview", "custom", "custom.csv", "orders", "orders.csv")
+}
+# tests/expenses/test_receipts.py covers this multipart body, which holds no id.
+COMPANY_ROUTES.remove("POST /receipts")
 OWN_DOMAIN, OTHER_DOMAIN = "acme.example", "rival.example"
 
 
@@ -46,14 +54,19 @@ async def create_records(server, domain):
         "agreement_id": (await factories.create_agreement(admin, code=domain))["id"],
         "approval_id": employee_trip["approval"]["id"],
         "change_quote_id": (await factories.quote_change(admin, order, offer))["id"],
+        "claim_id": (await create_claim(admin, purpose=domain, is_draft=True))["id"],
         "cost_centre_id": (await factories.create_cost_centre(admin, domain))["id"],
         "employee_id": employee.id,
         "join_request_id": (await list_ids(admin, "/admin/join-requests"))[0],
         "notification_id": (await list_ids(admin, "/notifications"))[0],
         "offer_id": offer["id"],
         "order_id": order["id"],
+        "receipt_id": (await upload_receipt(admin))["id"],
         "refund_quote_id": (await factories.quote_refund(admin, order))["id"],
         "trip_id": (await factories.create_trip(admin, purpose=domain, is_draft=True))["id"],
+        "view_id": (await admin.send_json("POST", "/reports/views", {"name": domain, "definition": {}}))[
+            "id"
+        ],
     }
 
 
@@ -61,18 +74,24 @@ def build_bodies(admin, ids, policy):
     trip = factories.build_trip_form(
         admin, traveller_ids=[ids["employee_id"]], cost_centre_id=ids["cost_centre_id"]
     )
+    item = {"expense_date": "2027-03-01", "category": "car", "amount_fen": 1, "receipt_id": ids["receipt_id"]}
+    claim = build_claim_form([{"id": ids["order_id"]}], [item], trip_id=ids["trip_id"])
+    definition = {"cost_centre_ids": [ids["cost_centre_id"]], "traveller_ids": [ids["employee_id"]]}
     return {
         "PATCH /me": {"name": "Renamed"},
         "PATCH /me/traveller-details": {"mobile": "13900139000"},
         "POST /admin/agreements": AGREEMENT_FORM,
         "POST /admin/cost-centres": {"code": "NEW", "name": "New"},
+        "POST /admin/expenses/{claim_id}/payment": {"payment_reference": "TRANSFER-1"},
         "POST /approvals/{approval_id}/decision": {"decision": "approve", "amount_fen": 3000_00},
         "POST /companies": {"company_name": "New", "name": "New"},
         "POST /companies/join": {"invite_code": "UNKNOWN", "name": "New"},
+        "POST /expenses": claim,
         "POST /orders": {"offer_id": ids["offer_id"], "price_fen": 900_00},
         "POST /orders/{order_id}/change": {"quote_id": ids["change_quote_id"]},
         "POST /orders/{order_id}/change-quote": {"offer_id": ids["offer_id"]},
         "POST /orders/{order_id}/refund": {"quote_id": ids["refund_quote_id"]},
+        "POST /reports/views": {"name": "New", "definition": definition},
         "POST /trips": trip,
         "PUT /admin/agreements/{agreement_id}": AGREEMENT_FORM,
         "PUT /admin/company": {"name": "Renamed", "allowed_email_domains": []},
@@ -85,6 +104,8 @@ def build_bodies(admin, ids, policy):
             "cost_centre_id": ids["cost_centre_id"],
         },
         "PUT /admin/policy": policy | {"meal_max_diner_count": 1},
+        "PUT /expenses/{claim_id}": claim,
+        "PUT /reports/views/{view_id}": {"name": "Renamed", "definition": definition},
         "PUT /trips/{trip_id}": trip,
     }
 

@@ -13,6 +13,7 @@ from farelane.core.body_limit import BodyLimitMiddleware
 from farelane.core.error_handlers import register_error_handlers
 from farelane.core.errors import ErrorResponse
 from farelane.employees.routes import router as employees_router
+from farelane.expenses.routes import router as expenses_router
 from farelane.home.routes import router as home_router
 from farelane.notifications.routes import router as notifications_router
 from farelane.offers.routes import router as offers_router
@@ -20,6 +21,7 @@ from farelane.orders.routes import router as orders_router
 from farelane.points.routes import router as points_router
 from farelane.policies.routes import router as policies_router
 from farelane.profiles.routes import router as profiles_router
+from farelane.reports.routes import router as reports_router
 from farelane.trips.routes import router as trips_router
 
 ROUTERS = [
@@ -28,6 +30,7 @@ ROUTERS = [
     cities_router,
     companies_router,
     employees_router,
+    expenses_router,
     home_router,
     notifications_router,
     offers_router,
@@ -35,6 +38,7 @@ ROUTERS = [
     points_router,
     policies_router,
     profiles_router,
+    reports_router,
     trips_router,
 ]
 

@@ -1,4 +1,4 @@
-"""Applies a decision to the trip, order or change that waits for it."""
+"""Applies a decision to the trip, order, change or claim that waits for it."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -13,6 +13,7 @@ from farelane.approvals.schemas import Decision, DecisionForm
 from farelane.approvals.service import close_approval
 from farelane.companies.access import lock_user
 from farelane.companies.models import User
+from farelane.expenses.payments import apply_claim_decision
 from farelane.orders import outcomes
 from farelane.orders.locked_order import lock_order, record_event
 from farelane.orders.models import Amendment, Order, OrderEventKind
@@ -58,6 +59,8 @@ async def decide_approval(runtime: Runtime, *, decider: User, approval_id: UUID,
             await set_trip_status(
                 session, approval.trip_id, trip_status, informed_user_id=requester.id, now=now
             )
+        elif approval.claim_id:
+            await apply_claim_decision(session, approval.claim_id, is_approved=is_approved, now=now)
         elif repricing:
             call = await apply_approval(runtime, session, approval, repricing, decider=decider)
         else:

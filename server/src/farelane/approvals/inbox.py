@@ -11,6 +11,7 @@ from farelane.companies.access import build_visibility_filter
 from farelane.companies.models import User
 from farelane.core.errors import require_found
 from farelane.core.schemas import build_schema
+from farelane.expenses.detail import find_claim_detail
 from farelane.orders.models import Amendment, Order
 from farelane.orders.views import select_orders
 from farelane.trips.models import Trip
@@ -51,6 +52,7 @@ async def get_approval_detail(session: AsyncSession, *, viewer: User, approval_i
     )
     trip_id = order.trip_id if order else approval.trip_id
     trip_statement = select_trips().where(Trip.id == trip_id, build_draft_filter(viewer))
+    claim_id = approval.claim_id
     return build_schema(
         ApprovalDetail,
         approval,
@@ -58,5 +60,6 @@ async def get_approval_detail(session: AsyncSession, *, viewer: User, approval_i
         can_decide=await can_decide(session, viewer=viewer, approval_id=approval_id),
         trip=await session.scalar(trip_statement) if trip_id else None,
         order=order,
+        claim=await find_claim_detail(session, viewer=viewer, claim_id=claim_id) if claim_id else None,
         amendment=await session.get(Amendment, approval.amendment_id) if approval.amendment_id else None,
     )

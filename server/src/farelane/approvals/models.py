@@ -16,6 +16,7 @@ class ApprovalKind(StrEnum):
     TRIP = "trip"
     ORDER = "order"
     CHANGE = "change"
+    CLAIM = "claim"
 
 
 class ApprovalStatus(StrEnum):
@@ -39,11 +40,13 @@ class Approval(TenantRecord, kw_only=True):
         create_tenant_foreign_key("trip_id", "trips"),
         create_tenant_foreign_key("order_id", "orders"),
         create_tenant_foreign_key("amendment_id", "amendments"),
+        create_tenant_foreign_key("claim_id", "claims"),
         Index(None, "company_id", "id", postgresql_where=IS_PENDING),
         Index(None, "requester_id", postgresql_where=IS_PENDING),
         Index(None, "decider_id", "id"),
         Index(None, "check_due_at", postgresql_where=text("check_due_at IS NOT NULL")),
         Index("uq_approvals_pending_trip", "trip_id", unique=True, postgresql_where=IS_PENDING),
+        Index("uq_approvals_pending_claim", "claim_id", unique=True, postgresql_where=IS_PENDING),
         Index("uq_approvals_pending_order", "order_id", unique=True, postgresql_where=IS_PENDING),
     )
 
@@ -55,8 +58,10 @@ class Approval(TenantRecord, kw_only=True):
     trip_id: Mapped[UUID | None] = mapped_column(default=None, index=True)
     order_id: Mapped[UUID | None] = mapped_column(default=None, index=True)
     amendment_id: Mapped[UUID | None] = mapped_column(default=None)
+    # None again once the claim is deleted.
+    claim_id: Mapped[UUID | None] = mapped_column(default=None, index=True)
     title: Mapped[LocalizedText] = mapped_column(PydanticJson(LocalizedText))
-    # A trip's budget, an order's price, or a change's fee plus fare difference.
+    # A trip's budget, an order's price, a claim's total, or a change's fee plus fare difference.
     amount_fen: Mapped[int]
     travel_type: Mapped[TravelType | None] = mapped_column(default=None)
     violations: Mapped[list[Violation]] = mapped_column(PydanticJson(list[Violation]), default_factory=list)

@@ -6,6 +6,7 @@ from farelane.approvals.progress import ApprovalProgress, ApprovalState
 from farelane.core.errors import ErrorResponse, FieldValueError
 from farelane.core.language import LocalizedText
 from farelane.core.schemas import Message, RequestSchema, ResponseSchema
+from farelane.expenses.schemas import ClaimDetail
 from farelane.orders.schemas import AmendmentView
 from farelane.orders.views import OrderView
 from farelane.policies.schemas import Violation
@@ -42,7 +43,7 @@ class DecisionForm(RequestSchema):
 class ApprovalView(ApprovalState):
     title: LocalizedText
     amount_fen: int
-    # None for a trip.
+    # None for a trip or a claim.
     travel_type: TravelType | None
     violations: list[Violation]
 
@@ -53,6 +54,8 @@ class ApprovalDetail(ApprovalView, ApprovalProgress):
     trip: TripView | None
     order: OrderView | None
     amendment: AmendmentView | None
+    # None for a claim that was deleted or is a draft again.
+    claim: ClaimDetail | None
 
 
 class PriceIncrease(ResponseSchema):

@@ -20,7 +20,9 @@ KIND_LABELS = {
     ApprovalKind.TRIP: LocalizedText(en="trip request", zh="出差申请"),
     ApprovalKind.ORDER: LocalizedText(en="out-of-policy order", zh="超标订单"),
     ApprovalKind.CHANGE: LocalizedText(en="out-of-policy change", zh="超标改签"),
+    ApprovalKind.CLAIM: LocalizedText(en="expense claim", zh="报销单"),
 }
+TARGET_TYPES = {ApprovalKind.TRIP: TargetType.TRIP, ApprovalKind.CLAIM: TargetType.CLAIM}
 REQUEST_TITLE = LocalizedText(en="{name}'s {kind} needs your approval", zh="{name} 的{kind}待你审批")
 OUTCOME_TITLES = {
     ApprovalStatus.APPROVED: LocalizedText(en="Your {kind} was approved", zh="你的{kind}已通过"),
@@ -54,8 +56,8 @@ def describe_outcome(approval: Approval, decider: User | None) -> NotificationCo
         kind=NotificationKind.SUCCESS if is_approved else NotificationKind.FAILURE,
         title=OUTCOME_TITLES[approval.status].interpolate(kind=KIND_LABELS[approval.kind]),
         body=body,
-        target_type=TargetType.TRIP if approval.trip_id else TargetType.ORDER,
-        target_id=approval.trip_id or approval.order_id,
+        target_type=TARGET_TYPES.get(approval.kind, TargetType.ORDER),
+        target_id=approval.trip_id or approval.claim_id or approval.order_id,
     )
 
 

@@ -20,6 +20,7 @@ RECONNECT_DELAY_SECONDS = 1
 
 class Topic(StrEnum):
     APPROVALS = "approvals"
+    EXPENSES = "expenses"
     NOTIFICATIONS = "notifications"
     ORDERS = "orders"
     POLICY = "policy"

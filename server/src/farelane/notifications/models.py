@@ -21,6 +21,7 @@ class TargetType(StrEnum):
 
     ORDER = "orders"
     TRIP = "trips"
+    CLAIM = "expenses"
     APPROVAL = "approvals"
     EMPLOYEES = "admin/employees"
 

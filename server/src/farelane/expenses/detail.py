@@ -1,0 +1,97 @@
+"""A claim with its lines and flags, as its claimant and its approver see it."""
+
+from uuid import UUID
+
+from sqlalchemy import select, union_all
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased, contains_eager
+
+from farelane.approvals.models import Approval
+from farelane.approvals.progress import find_latest_progress
+from farelane.companies.models import User
+from farelane.core.errors import require_found
+from farelane.core.schemas import build_schema
+from farelane.expenses.models import EDITABLE_STATUSES, Claim, ClaimItem, ClaimOrder, ClaimStatus, Receipt
+from farelane.expenses.queries import build_claim_visibility_filter, can_record_payment, find_visible_claim
+from farelane.expenses.schemas import ClaimDetail, ClaimItemView, ClaimOrderView
+from farelane.orders.models import Order
+from farelane.orders.views import select_orders
+
+
+async def list_order_lines(session: AsyncSession, claim: Claim) -> list[ClaimOrderView]:
+    statement = (
+        select_orders()
+        .add_columns(ClaimOrder.saved_net_cost_fen)
+        .join(ClaimOrder, ClaimOrder.order_id == Order.id)
+        .where(ClaimOrder.claim_id == claim.id)
+        .order_by(Order.starts_at, Order.id)
+    )
+    lines = []
+    for order, saved_net_cost_fen in await session.execute(statement):
+        amount_fen = order.net_cost_fen if claim.status is ClaimStatus.DRAFT else saved_net_cost_fen
+        lines.append(
+            ClaimOrderView(order=order, amount_fen=amount_fen, adjustment_fen=order.net_cost_fen - amount_fen)
+        )
+    return lines
+
+
+async def list_item_lines(session: AsyncSession, *, viewer: User, claim: Claim) -> list[ClaimItemView]:
+    other_item, other_receipt = aliased(ClaimItem), aliased(Receipt)
+    other_items = (
+        select(other_item.claim_id)
+        .where(other_item.company_id == claim.company_id, other_item.id != ClaimItem.id)
+        .correlate(ClaimItem, Receipt)
+    )
+    file_matches = other_items.join(other_receipt, other_receipt.id == other_item.receipt_id).where(
+        other_receipt.company_id == claim.company_id, other_receipt.upload_hash == Receipt.upload_hash
+    )
+    invoice_matches = other_items.where(other_item.invoice_number == ClaimItem.invoice_number)
+    duplicate_claim_id = (
+        select(Claim.id)
+        .where(Claim.id.in_(union_all(file_matches, invoice_matches)), Claim.id != claim.id)
+        .where(build_claim_visibility_filter(viewer))
+        .limit(1)
+        .scalar_subquery()
+    )
+    statement = (
+        select(ClaimItem, file_matches.exists(), invoice_matches.exists(), duplicate_claim_id)
+        .outerjoin(ClaimItem.receipt)
+        .options(contains_eager(ClaimItem.receipt))
+        .where(ClaimItem.claim_id == claim.id)
+        .order_by(ClaimItem.line_index)
+        .execution_options(populate_existing=True)
+    )
+    return [
+        build_schema(
+            ClaimItemView,
+            item,
+            is_duplicate_file=is_duplicate_file,
+            is_duplicate_invoice=is_duplicate_invoice,
+            duplicate_claim_id=other_claim_id,
+        )
+        for item, is_duplicate_file, is_duplicate_invoice, other_claim_id in await session.execute(statement)
+    ]
+
+
+async def find_claim_detail(session: AsyncSession, *, viewer: User, claim_id: UUID) -> ClaimDetail | None:
+    claim = await find_visible_claim(session, viewer=viewer, claim_id=claim_id)
+    if claim is None:
+        return None
+    items = await list_item_lines(session, viewer=viewer, claim=claim)
+    is_claimant = viewer.id == claim.user_id
+    return build_schema(
+        ClaimDetail,
+        claim,
+        orders=await list_order_lines(session, claim),
+        items=items,
+        over_cap_count=sum(item.excess_fen > 0 for item in items),
+        duplicate_count=sum(item.is_duplicate_file or item.is_duplicate_invoice for item in items),
+        approval=await find_latest_progress(session, Approval.claim_id == claim_id),
+        can_edit=is_claimant and claim.status in EDITABLE_STATUSES,
+        can_withdraw=is_claimant and claim.status is ClaimStatus.SUBMITTED,
+        can_record_payment=await can_record_payment(session, viewer=viewer, claim=claim),
+    )
+
+
+async def get_claim_detail(session: AsyncSession, *, viewer: User, claim_id: UUID) -> ClaimDetail:
+    return require_found(await find_claim_detail(session, viewer=viewer, claim_id=claim_id))

@@ -1,0 +1,81 @@
+"""What follows a claim's submission: the decision and the payment."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.companies.access import list_admins, lock_user
+from farelane.companies.models import User
+from farelane.core.events import Topic, publish_event
+from farelane.core.idempotency import IdempotentRequest, claim_idempotency_key
+from farelane.core.language import LocalizedText
+from farelane.core.money import format_fen
+from farelane.expenses.errors import ClaimNotPayableError, OwnPaymentError
+from farelane.expenses.models import Claim, ClaimStatus
+from farelane.expenses.queries import can_record_payment, filter_payers, get_visible_claim, load_claim
+from farelane.expenses.schemas import ClaimPaymentForm
+from farelane.notifications.models import NotificationKind, TargetType
+from farelane.notifications.service import NotificationContent, notify_users
+
+PAYABLE_TITLE = LocalizedText(en="{name}'s expense claim is ready to pay", zh="{name} 的报销单待付款")
+PAID_TITLE = LocalizedText(en="Your expense claim was paid", zh="你的报销单已付款")
+PAYMENT_SUMMARY = LocalizedText(en="{title} · {amount} reimbursable", zh="{title} · 报销金额 {amount}")
+
+
+def describe_payment(claim: Claim, kind: NotificationKind, title: LocalizedText) -> NotificationContent:
+    return NotificationContent(
+        kind=kind,
+        title=title.interpolate(name=claim.claimant.name),
+        body=PAYMENT_SUMMARY.interpolate(title=claim.title, amount=format_fen(claim.reimbursable_fen)),
+        target_type=TargetType.CLAIM,
+        target_id=claim.id,
+    )
+
+
+async def apply_claim_decision(
+    session: AsyncSession, claim_id: UUID, *, is_approved: bool, now: datetime
+) -> None:
+    """The caller holds the claimant's lock."""
+    claim = await load_claim(session, claim_id)
+    admins = await list_admins(session, claim.company_id)
+    if not is_approved:
+        claim.status = ClaimStatus.REJECTED
+    elif claim.reimbursable_fen == 0:
+        claim.status = ClaimStatus.PAID
+        claim.paid_at = now
+    else:
+        claim.status = ClaimStatus.APPROVED
+        content = describe_payment(claim, NotificationKind.ACTION_REQUIRED, PAYABLE_TITLE)
+        await notify_users(session, filter_payers(admins, claim), content, now=now)
+    await publish_event(session, Topic.EXPENSES, [claim.user_id, *(admin.id for admin in admins)])
+
+
+async def record_payment(
+    session: AsyncSession,
+    *,
+    admin: User,
+    claim_id: UUID,
+    form: ClaimPaymentForm,
+    idempotency: IdempotentRequest,
+    now: datetime,
+) -> None:
+    claimant_id = (await get_visible_claim(session, viewer=admin, claim_id=claim_id)).user_id
+    if await claim_idempotency_key(
+        session, idempotency, user_id=admin.id, company_id=admin.company_id, resource_id=claim_id, now=now
+    ):
+        return
+    claimant = await lock_user(session, claimant_id)
+    claim = await get_visible_claim(session, viewer=admin, claim_id=claim_id)
+    if claim.status is not ClaimStatus.APPROVED:
+        raise ClaimNotPayableError
+    if not await can_record_payment(session, viewer=admin, claim=claim):
+        raise OwnPaymentError
+    claim.status = ClaimStatus.PAID
+    claim.payer_id = admin.id
+    claim.payment_reference = form.payment_reference
+    claim.paid_at = now
+    content = describe_payment(claim, NotificationKind.SUCCESS, PAID_TITLE)
+    await notify_users(session, [claimant], content, now=now)
+    admins = await list_admins(session, claim.company_id)
+    await publish_event(session, Topic.EXPENSES, [claimant_id, *(user.id for user in admins)])

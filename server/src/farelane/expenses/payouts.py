@@ -1,0 +1,98 @@
+"""The admins' queue of claims to pay, and its CSV."""
+
+from collections.abc import AsyncIterator
+from enum import StrEnum
+from zoneinfo import ZoneInfo
+
+from fastapi.responses import StreamingResponse
+from sqlalchemy import BigInteger, ColumnElement, and_, cast, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from farelane.companies.access import list_admins
+from farelane.companies.models import Company, User
+from farelane.core.csv_files import BATCH_ROW_COUNT, Cell, convert_to_yuan, stream_csv
+from farelane.core.language import Language, LocalizedText
+from farelane.core.pagination import PageRequest, fetch_newest_first
+from farelane.core.schemas import build_schema
+from farelane.expenses.models import Claim, ClaimStatus
+from farelane.expenses.queries import is_payable_by, select_claims
+from farelane.expenses.schemas import PayableClaimView, PayoutQueue
+from farelane.runtime import Runtime
+
+FILE_NAME = LocalizedText(en="{company}-payouts-{today}.csv", zh="{company}-报销付款清单-{today}.csv")
+HEADER = [
+    LocalizedText(en="Claim", zh="报销单号"),
+    LocalizedText(en="Employee", zh="员工"),
+    LocalizedText(en="E-mail", zh="邮箱"),
+    LocalizedText(en="Department", zh="部门"),
+    LocalizedText(en="Purpose", zh="事由"),
+    LocalizedText(en="Submitted", zh="提交日期"),
+    LocalizedText(en="Amount to pay (CNY)", zh="应付金额（元）"),
+]
+
+
+class PayoutStatus(StrEnum):
+    APPROVED = "approved"
+    PAID = "paid"
+
+
+def build_payout_filter(admin: User, status: PayoutStatus) -> ColumnElement[bool]:
+    return and_(
+        Claim.company_id == admin.company_id, Claim.status == ClaimStatus(status), Claim.reimbursable_fen > 0
+    )
+
+
+async def get_payout_queue(
+    session: AsyncSession, *, admin: User, status: PayoutStatus, page: PageRequest
+) -> PayoutQueue:
+    condition = build_payout_filter(admin, status)
+    totals = select(func.count(), cast(func.coalesce(func.sum(Claim.reimbursable_fen), 0), BigInteger))
+    claim_count, reimbursable_fen = (await session.execute(totals.where(condition))).one()
+    rows = await fetch_newest_first(session, Claim, select_claims().where(condition), page)
+    admins = await list_admins(session, admin.company_id)
+    return PayoutQueue(
+        items=[
+            build_schema(PayableClaimView, claim, can_record_payment=is_payable_by(claim, admin, admins))
+            for claim in rows.items
+        ],
+        next_cursor=rows.next_cursor,
+        claim_count=claim_count,
+        reimbursable_fen=reimbursable_fen,
+    )
+
+
+async def export_payouts(
+    runtime: Runtime, session: AsyncSession, *, admin: User, language: Language
+) -> StreamingResponse:
+    company = await session.get_one(Company, admin.company_id)
+    time_zone = ZoneInfo(company.time_zone)
+    statement = (
+        select(Claim)
+        .options(joinedload(Claim.claimant), joinedload(Claim.trip))
+        .where(build_payout_filter(admin, PayoutStatus.APPROVED))
+        .order_by(Claim.user_id, Claim.id)
+        .execution_options(yield_per=BATCH_ROW_COUNT)
+    )
+
+    async def generate_rows() -> AsyncIterator[list[Cell]]:
+        async with runtime.sessions() as export_session:
+            async for claim in await export_session.stream_scalars(statement):
+                yield [
+                    claim.reference,
+                    claim.claimant.name,
+                    claim.claimant.email,
+                    claim.claimant.department,
+                    claim.title.translate(language),
+                    claim.submitted_at and claim.submitted_at.astimezone(time_zone).date(),
+                    convert_to_yuan(claim.reimbursable_fen),
+                ]
+
+    file_name = FILE_NAME.interpolate(
+        company=company.name, today=runtime.get_now().astimezone(time_zone).date()
+    )
+    return stream_csv(
+        file_name=file_name.translate(language),
+        header=[column.translate(language) for column in HEADER],
+        rows=generate_rows(),
+    )

@@ -1,0 +1,73 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload, with_expression
+
+from farelane.companies.access import build_visibility_filter, list_admins
+from farelane.companies.models import Role, User
+from farelane.core.errors import require_found
+from farelane.expenses.models import CLAIM_NET_COST_FEN, Claim, ClaimOrder, ClaimStatus
+from farelane.orders.models import ORDER_NET_COST_FEN, Order
+from farelane.orders.views import select_orders
+
+
+def select_claims() -> Select[Claim]:
+    """Select claims with everything that `ClaimView` reads."""
+    return (
+        select(Claim)
+        .options(
+            joinedload(Claim.claimant),
+            joinedload(Claim.payer),
+            joinedload(Claim.trip),
+            with_expression(Claim.net_cost_fen, CLAIM_NET_COST_FEN),
+        )
+        .execution_options(populate_existing=True)
+    )
+
+
+def build_claim_visibility_filter(viewer: User) -> ColumnElement[bool]:
+    """A draft is private to its claimant."""
+    return and_(
+        build_visibility_filter(viewer, company_id=Claim.company_id, user_id=Claim.user_id),
+        or_(Claim.user_id == viewer.id, Claim.status != ClaimStatus.DRAFT),
+    )
+
+
+async def find_visible_claim(session: AsyncSession, *, viewer: User, claim_id: UUID) -> Claim | None:
+    statement = select_claims().where(Claim.id == claim_id, build_claim_visibility_filter(viewer))
+    return await session.scalar(statement)
+
+
+async def get_visible_claim(session: AsyncSession, *, viewer: User, claim_id: UUID) -> Claim:
+    return require_found(await find_visible_claim(session, viewer=viewer, claim_id=claim_id))
+
+
+async def load_claim(session: AsyncSession, claim_id: UUID) -> Claim:
+    return (await session.scalars(select_claims().where(Claim.id == claim_id))).one()
+
+
+def select_confirmed_orders(user: User) -> Select[Order]:
+    return select_orders().where(Order.user_id == user.id, Order.confirmed_at.is_not(None))
+
+
+def select_claimable_orders(user: User, trip_id: UUID | None) -> Select[Order]:
+    is_claimed = select(ClaimOrder.order_id).where(ClaimOrder.order_id == Order.id).exists()
+    statement = select_confirmed_orders(user).where(~is_claimed, ORDER_NET_COST_FEN != 0)
+    return statement.where(Order.trip_id == trip_id) if trip_id else statement
+
+
+def filter_payers(admins: list[User], claim: Claim) -> list[User]:
+    """Return the `admins` who may record the payment: the claimant only if there is no other."""
+    return [admin for admin in admins if admin.id != claim.user_id] or admins
+
+
+def is_payable_by(claim: Claim, viewer: User, admins: list[User]) -> bool:
+    payer_ids = [payer.id for payer in filter_payers(admins, claim)]
+    return claim.status is ClaimStatus.APPROVED and viewer.id in payer_ids
+
+
+async def can_record_payment(session: AsyncSession, *, viewer: User, claim: Claim) -> bool:
+    return viewer.role is Role.ADMIN and is_payable_by(
+        claim, viewer, await list_admins(session, viewer.company_id)
+    )

@@ -1,0 +1,139 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Request, Response
+from fastapi.responses import StreamingResponse
+
+from farelane.auth.dependencies import CurrentAdmin, CurrentUser, RequestLanguage
+from farelane.core.idempotency import Idempotency
+from farelane.core.pagination import Page, PageQuery, fetch_newest_first
+from farelane.expenses import payments, payouts, receipts, service
+from farelane.expenses.detail import get_claim_detail
+from farelane.expenses.models import Claim, ClaimStatus
+from farelane.expenses.payouts import PayoutStatus
+from farelane.expenses.queries import select_claimable_orders, select_claims
+from farelane.expenses.receipts import ReceiptVariant
+from farelane.expenses.schemas import (
+    ClaimDetail,
+    ClaimForm,
+    ClaimPaymentForm,
+    ClaimView,
+    PayoutQueue,
+    ReceiptView,
+)
+from farelane.orders.models import Order
+from farelane.orders.views import OrderView
+from farelane.runtime import AppRuntime, Transaction
+
+router = APIRouter(tags=["expenses"])
+
+UPLOAD_SCHEMA = {
+    "type": "object",
+    "properties": {"file": {"type": "string", "format": "binary"}},
+    "required": ["file"],
+}
+UPLOAD_BODY = {"required": True, "content": {"multipart/form-data": {"schema": UPLOAD_SCHEMA}}}
+
+
+@router.get("/expenses")
+async def list_claims(
+    user: CurrentUser,
+    page: PageQuery,
+    session: Transaction,
+    status: Annotated[list[ClaimStatus] | None, Query()] = None,
+) -> Page[ClaimView]:
+    statement = select_claims().where(Claim.user_id == user.id)
+    if status:
+        statement = statement.where(Claim.status.in_(status))
+    return Page[ClaimView].model_validate(await fetch_newest_first(session, Claim, statement, page))
+
+
+@router.get("/expenses/claimable-orders")
+async def list_claimable_orders(
+    user: CurrentUser, page: PageQuery, session: Transaction, trip_id: UUID | None = None
+) -> Page[OrderView]:
+    if trip_id:
+        await service.get_own_trip(session, user=user, trip_id=trip_id)
+    rows = await fetch_newest_first(session, Order, select_claimable_orders(user, trip_id), page)
+    return Page[OrderView].model_validate(rows)
+
+
+@router.post("/expenses", status_code=201)
+async def create_claim(
+    form: ClaimForm, user: CurrentUser, idempotency: Idempotency, session: Transaction, runtime: AppRuntime
+) -> ClaimDetail:
+    claim_id = await service.create_claim(
+        session, user=user, form=form, idempotency=idempotency, now=runtime.get_now()
+    )
+    return await get_claim_detail(session, viewer=user, claim_id=claim_id)
+
+
+@router.get("/expenses/{claim_id}")
+async def get_claim(claim_id: UUID, user: CurrentUser, session: Transaction) -> ClaimDetail:
+    return await get_claim_detail(session, viewer=user, claim_id=claim_id)
+
+
+@router.put("/expenses/{claim_id}")
+async def update_claim(
+    claim_id: UUID, form: ClaimForm, user: CurrentUser, session: Transaction, runtime: AppRuntime
+) -> ClaimDetail:
+    await service.update_claim(session, user=user, claim_id=claim_id, form=form, now=runtime.get_now())
+    return await get_claim_detail(session, viewer=user, claim_id=claim_id)
+
+
+@router.post("/expenses/{claim_id}/withdraw")
+async def withdraw_claim(
+    claim_id: UUID, user: CurrentUser, session: Transaction, runtime: AppRuntime
+) -> ClaimDetail:
+    await service.withdraw_claim(session, user=user, claim_id=claim_id, now=runtime.get_now())
+    return await get_claim_detail(session, viewer=user, claim_id=claim_id)
+
+
+@router.delete("/expenses/{claim_id}", status_code=204)
+async def delete_claim(claim_id: UUID, user: CurrentUser, session: Transaction, runtime: AppRuntime) -> None:
+    await service.delete_claim(session, user=user, claim_id=claim_id, now=runtime.get_now())
+
+
+@router.post("/receipts", status_code=201, openapi_extra={"requestBody": UPLOAD_BODY})
+async def upload_receipt(
+    request: Request, user: CurrentUser, session: Transaction, runtime: AppRuntime
+) -> ReceiptView:
+    file = await receipts.read_upload(request)
+    receipt = await receipts.store_receipt(session, user=user, file=file, now=runtime.get_now())
+    return ReceiptView.model_validate(receipt)
+
+
+@router.get("/receipts/{receipt_id}", response_class=Response)
+async def download_receipt(
+    receipt_id: UUID, user: CurrentUser, session: Transaction, variant: ReceiptVariant = ReceiptVariant.FULL
+) -> Response:
+    return await receipts.build_receipt_response(session, viewer=user, receipt_id=receipt_id, variant=variant)
+
+
+@router.get("/admin/expenses")
+async def list_payouts(
+    admin: CurrentAdmin, page: PageQuery, session: Transaction, status: PayoutStatus = PayoutStatus.APPROVED
+) -> PayoutQueue:
+    return await payouts.get_payout_queue(session, admin=admin, status=status, page=page)
+
+
+@router.get("/admin/expenses/payouts.csv", response_class=Response)
+async def export_payouts(
+    admin: CurrentAdmin, language: RequestLanguage, session: Transaction, runtime: AppRuntime
+) -> StreamingResponse:
+    return await payouts.export_payouts(runtime, session, admin=admin, language=language)
+
+
+@router.post("/admin/expenses/{claim_id}/payment")
+async def record_claim_payment(
+    claim_id: UUID,
+    form: ClaimPaymentForm,
+    admin: CurrentAdmin,
+    idempotency: Idempotency,
+    session: Transaction,
+    runtime: AppRuntime,
+) -> ClaimDetail:
+    await payments.record_payment(
+        session, admin=admin, claim_id=claim_id, form=form, idempotency=idempotency, now=runtime.get_now()
+    )
+    return await get_claim_detail(session, viewer=admin, claim_id=claim_id)

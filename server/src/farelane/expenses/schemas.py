@@ -1,0 +1,151 @@
+import re
+import unicodedata
+from datetime import date, datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, ValidationInfo, field_validator
+
+from farelane.approvals.progress import ApprovalProgress
+from farelane.cities.catalog import CityId
+from farelane.companies.schemas import Person
+from farelane.core.errors import FieldValueError
+from farelane.core.language import LocalizedText
+from farelane.core.money import format_fen
+from farelane.core.pagination import Page
+from farelane.core.schemas import CalendarDate, RequestSchema, ResponseSchema, ShortText
+from farelane.expenses.models import ClaimStatus, ExpenseCategory, ReceiptType
+from farelane.orders.views import OrderView
+from farelane.trips.schemas import TripReference
+
+MAX_LINE_COUNT = 200
+MAX_ITEM_FEN = 1_000_000_00
+TOO_MANY_LINES = LocalizedText(
+    en="A claim can have at most {count} orders and receipts.", zh="一张报销单最多 {count} 条订单和票据。"
+)
+ITEM_AMOUNT_OUT_OF_RANGE = LocalizedText(
+    en="Enter an amount from ¥0.01 to {maximum}.", zh="请输入 ¥0.01 至 {maximum} 之间的金额。"
+)
+
+
+def validate_item_amount(amount_fen: int) -> int:
+    if not 0 < amount_fen <= MAX_ITEM_FEN:
+        raise FieldValueError(ITEM_AMOUNT_OUT_OF_RANGE.interpolate(maximum=format_fen(MAX_ITEM_FEN)))
+    return amount_fen
+
+
+def normalize_invoice_number(value: str | None) -> str | None:
+    """Remove width, case, spaces and punctuation, so that one invoice has one spelling."""
+    return re.sub(r"[\W_]", "", unicodedata.normalize("NFKC", value or "")).upper() or None
+
+
+class ClaimItemForm(RequestSchema):
+    expense_date: CalendarDate
+    category: ExpenseCategory
+    amount_fen: Annotated[int, Field(strict=True), AfterValidator(validate_item_amount)]
+    # The nights of a hotel stay or the diners of a meal.
+    unit_count: int = Field(default=1, ge=1, le=366, strict=True)
+    # The city of a hotel or the destination of a flight, which selects its cap.
+    city_id: CityId | None = None
+    description: ShortText = ""
+    invoice_number: Annotated[
+        Annotated[str, Field(max_length=50)] | None, AfterValidator(normalize_invoice_number)
+    ] = None
+    # Required on submission.
+    receipt_id: UUID | None = None
+
+
+class ClaimForm(RequestSchema):
+    purpose: ShortText = ""
+    trip_id: UUID | None = None
+    order_ids: list[UUID] = Field(max_length=MAX_LINE_COUNT)
+    items: list[ClaimItemForm] = Field(max_length=MAX_LINE_COUNT)
+    # False submits the claim for approval.
+    is_draft: bool
+
+    @field_validator("items")
+    @classmethod
+    def validate_line_count(cls, items: list[ClaimItemForm], info: ValidationInfo) -> list[ClaimItemForm]:
+        if len(items) + len(info.data.get("order_ids", [])) > MAX_LINE_COUNT:
+            raise FieldValueError(TOO_MANY_LINES.interpolate(count=MAX_LINE_COUNT))
+        return items
+
+
+class ClaimPaymentForm(RequestSchema):
+    # For example, the number of the bank transfer.
+    payment_reference: ShortText = ""
+
+
+class ReceiptView(ResponseSchema):
+    id: UUID
+    content_type: ReceiptType
+    byte_count: int
+    width: int | None
+    height: int | None
+
+
+class ClaimItemView(ResponseSchema):
+    id: UUID
+    expense_date: date
+    category: ExpenseCategory
+    amount_fen: int
+    unit_count: int
+    city_id: str | None
+    description: str
+    invoice_number: str | None
+    receipt: ReceiptView | None
+    cap_fen: int | None
+    # The amount above `cap_fen`, or zero.
+    excess_fen: int
+    is_duplicate_file: bool
+    is_duplicate_invoice: bool
+    # Another claim with the same file or invoice number, if the viewer may open one.
+    duplicate_claim_id: UUID | None
+
+
+class ClaimOrderView(ResponseSchema):
+    order: OrderView
+    amount_fen: int
+    # The change in net cost since submission. Negative after a refund.
+    adjustment_fen: int
+
+
+class ClaimView(ResponseSchema):
+    id: UUID
+    reference: str
+    title: LocalizedText
+    status: ClaimStatus
+    claimant: Person
+    trip: TripReference | None
+    total_fen: int
+    company_paid_fen: int
+    reimbursable_fen: int
+    adjustment_fen: int
+    adjusted_total_fen: int
+    submitted_at: datetime | None
+    payer: Person | None
+    payment_reference: str
+    paid_at: datetime | None
+    created_at: datetime
+
+
+class PayableClaimView(ClaimView):
+    can_record_payment: bool
+
+
+class ClaimDetail(PayableClaimView):
+    purpose: str
+    orders: list[ClaimOrderView]
+    items: list[ClaimItemView]
+    over_cap_count: int
+    duplicate_count: int
+    approval: ApprovalProgress | None
+    # Also whether it can be deleted.
+    can_edit: bool
+    can_withdraw: bool
+
+
+class PayoutQueue(Page[PayableClaimView]):
+    # Both cover all pages.
+    claim_count: int
+    reimbursable_fen: int

@@ -1,0 +1,131 @@
+"""What a claimant does with a claim."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.approvals.models import Approval, ApprovalKind
+from farelane.approvals.service import open_approval, withdraw_approvals
+from farelane.companies.access import lock_user
+from farelane.companies.models import User
+from farelane.core.codes import generate_code
+from farelane.core.errors import ForbiddenError, InvalidFieldError
+from farelane.core.events import Topic, publish_event
+from farelane.core.idempotency import IdempotentRequest, claim_idempotency_key
+from farelane.core.language import LocalizedText
+from farelane.expenses.errors import ClaimNotEditableError, ClaimNotPendingError, EmptyClaimError
+from farelane.expenses.lines import add_items, add_orders, delete_lines
+from farelane.expenses.models import EDITABLE_STATUSES, Claim, ClaimStatus
+from farelane.expenses.queries import get_visible_claim, load_claim
+from farelane.expenses.schemas import ClaimForm
+from farelane.trips.models import Trip
+from farelane.trips.queries import select_own_trips
+
+REFERENCE_LENGTH = 10
+UNKNOWN_TRIP = LocalizedText(en="Choose one of your own trips.", zh="请选择你本人的行程。")
+
+
+async def get_own_trip(session: AsyncSession, *, user: User, trip_id: UUID) -> Trip:
+    trip = await session.scalar(select_own_trips(user).where(Trip.id == trip_id))
+    if trip is None:
+        raise InvalidFieldError("trip_id", UNKNOWN_TRIP)
+    return trip
+
+
+async def lock_own_claim(session: AsyncSession, *, user: User, claim_id: UUID) -> Claim:
+    await lock_user(session, user.id)
+    claim = await get_visible_claim(session, viewer=user, claim_id=claim_id)
+    if claim.user_id != user.id:
+        raise ForbiddenError
+    return claim
+
+
+async def lock_editable_claim(session: AsyncSession, *, user: User, claim_id: UUID) -> Claim:
+    claim = await lock_own_claim(session, user=user, claim_id=claim_id)
+    if claim.status not in EDITABLE_STATUSES:
+        raise ClaimNotEditableError
+    return claim
+
+
+def reset_to_draft(claim: Claim) -> None:
+    claim.status = ClaimStatus.DRAFT
+    claim.submitted_net_cost_fen = None
+    claim.submitted_at = None
+
+
+async def create_claim(
+    session: AsyncSession, *, user: User, form: ClaimForm, idempotency: IdempotentRequest, now: datetime
+) -> UUID:
+    claim = Claim(
+        company_id=user.company_id, user_id=user.id, reference=generate_code(REFERENCE_LENGTH), created_at=now
+    )
+    previous_id = await claim_idempotency_key(
+        session, idempotency, user_id=user.id, company_id=user.company_id, resource_id=claim.id, now=now
+    )
+    if previous_id:
+        return previous_id
+    await save_claim(session, claim, claimant=await lock_user(session, user.id), form=form, now=now)
+    return claim.id
+
+
+async def update_claim(
+    session: AsyncSession, *, user: User, claim_id: UUID, form: ClaimForm, now: datetime
+) -> None:
+    claim = await lock_editable_claim(session, user=user, claim_id=claim_id)
+    await delete_lines(session, claim, now=now)
+    await save_claim(session, claim, claimant=claim.claimant, form=form, now=now)
+
+
+async def save_claim(
+    session: AsyncSession, claim: Claim, *, claimant: User, form: ClaimForm, now: datetime
+) -> None:
+    trip = await get_own_trip(session, user=claimant, trip_id=form.trip_id) if form.trip_id else None
+    await add_orders(session, claim, claimant=claimant, order_ids=form.order_ids)
+    await add_items(session, claim, form=form, trip=trip, now=now)
+    reset_to_draft(claim)
+    claim.purpose = form.purpose
+    claim.trip_id = form.trip_id
+    claim.reimbursable_fen = sum(item.amount_fen for item in form.items)
+    session.add(claim)
+    if not form.is_draft:
+        await submit_claim(session, await load_claim(session, claim.id), now=now)
+    await publish_event(session, Topic.EXPENSES, [claimant.id])
+
+
+async def submit_claim(session: AsyncSession, claim: Claim, *, now: datetime) -> None:
+    if claim.total_fen <= 0:
+        raise EmptyClaimError
+    claim.status = ClaimStatus.SUBMITTED
+    claim.submitted_net_cost_fen = claim.net_cost_fen
+    claim.submitted_at = now
+    approval = Approval(
+        company_id=claim.company_id,
+        kind=ApprovalKind.CLAIM,
+        requester_id=claim.user_id,
+        excluded_user_ids=[claim.user_id],
+        claim_id=claim.id,
+        title=claim.title,
+        amount_fen=claim.total_fen,
+        created_at=now,
+    )
+    await open_approval(session, approval, requester=claim.claimant, now=now)
+
+
+async def withdraw_claim(session: AsyncSession, *, user: User, claim_id: UUID, now: datetime) -> None:
+    claim = await lock_own_claim(session, user=user, claim_id=claim_id)
+    if claim.status is not ClaimStatus.SUBMITTED:
+        raise ClaimNotPendingError
+    await withdraw_approvals(session, Approval.claim_id == claim_id, requester=claim.claimant, now=now)
+    reset_to_draft(claim)
+    await publish_event(session, Topic.EXPENSES, [user.id])
+
+
+async def delete_claim(session: AsyncSession, *, user: User, claim_id: UUID, now: datetime) -> None:
+    claim = await lock_editable_claim(session, user=user, claim_id=claim_id)
+    await delete_lines(session, claim, now=now)
+    # Past decisions stay in their deciders' history.
+    await session.execute(update(Approval).where(Approval.claim_id == claim_id).values(claim_id=None))
+    await session.delete(claim)
+    await publish_event(session, Topic.EXPENSES, [user.id])

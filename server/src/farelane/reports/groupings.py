@@ -1,0 +1,85 @@
+"""Each grouping's key in SQL, and the names that users see."""
+
+from typing import Any
+
+from sqlalchemy import ColumnElement, Text, cast, func, type_coerce
+from sqlalchemy.dialects.postgresql import JSONB
+
+from farelane.cities.catalog import CITY_BY_ID
+from farelane.core.language import LocalizedText
+from farelane.ledger.models import LedgerEntry
+from farelane.orders.models import Order
+from farelane.reports.schemas import Grouping
+
+ROUTE_SEPARATOR = ":"
+ROUTE_NAME = LocalizedText(en="{origin} to {destination}", zh="{origin}至{destination}")
+GROUPING_NAMES = {
+    Grouping.MONTH: LocalizedText(en="Month", zh="月份"),
+    Grouping.CATEGORY: LocalizedText(en="Category", zh="类别"),
+    Grouping.DEPARTMENT: LocalizedText(en="Department", zh="部门"),
+    Grouping.COST_CENTRE: LocalizedText(en="Cost centre", zh="成本中心"),
+    Grouping.TRAVELLER: LocalizedText(en="Traveller", zh="出行人"),
+    Grouping.ROUTE: LocalizedText(en="Route", zh="线路"),
+}
+EMPTY_KEY_NAMES = {
+    Grouping.DEPARTMENT: LocalizedText(en="No department", zh="未设部门"),
+    Grouping.COST_CENTRE: LocalizedText(en="No cost centre", zh="未设成本中心"),
+    Grouping.ROUTE: LocalizedText(en="No route", zh="无线路"),
+}
+CATEGORY_NAMES = {
+    "flight": LocalizedText(en="Flights", zh="机票"),
+    "hotel": LocalizedText(en="Hotels", zh="酒店"),
+    "train": LocalizedText(en="Trains", zh="火车票"),
+    "car": LocalizedText(en="Rides", zh="用车"),
+    "meal": LocalizedText(en="Meals", zh="用餐"),
+}
+VIOLATION_NAMES = {
+    "price": LocalizedText(en="{category} over the cap", zh="{category}价格超标"),
+    "cabin": LocalizedText(en="{category} above the allowed cabin", zh="{category}舱位超标"),
+    "seat_class": LocalizedText(en="{category} above the allowed seat", zh="{category}席别超标"),
+    "diner_count": LocalizedText(en="{category} with too many diners", zh="{category}人数超标"),
+}
+OTHER_VIOLATION_NAME = LocalizedText(en="{category} outside the policy", zh="{category}不符合标准")
+
+
+def build_key_column(grouping: Grouping, time_zone: str) -> ColumnElement[str]:
+    """Return the text key of an entry's group, which is empty if the order has no such attribute."""
+    details = type_coerce(Order.offer, JSONB)["details"]
+    origin_id, destination_id = (details[end]["city"]["id"].astext for end in ("departure", "arrival"))
+    columns: dict[Grouping, Any] = {
+        Grouping.MONTH: func.to_char(func.timezone(time_zone, LedgerEntry.posted_at), "YYYY-MM"),
+        Grouping.CATEGORY: Order.type,
+        Grouping.DEPARTMENT: Order.department,
+        Grouping.COST_CENTRE: Order.cost_centre_id,
+        Grouping.TRAVELLER: Order.user_id,
+        Grouping.ROUTE: origin_id + ROUTE_SEPARATOR + destination_id,
+    }
+    return func.coalesce(cast(columns[grouping], Text), "")
+
+
+def repeat_text(text: str) -> LocalizedText:
+    return LocalizedText(en=text, zh=text)
+
+
+def get_category_name(travel_type: str) -> LocalizedText:
+    return CATEGORY_NAMES.get(travel_type) or repeat_text(travel_type)
+
+
+def get_violation_name(travel_type: str, violation_kind: str) -> LocalizedText:
+    name = VIOLATION_NAMES.get(violation_kind, OTHER_VIOLATION_NAME)
+    return name.interpolate(category=get_category_name(travel_type))
+
+
+def get_group_name(grouping: Grouping, key: str, record_name: str | None = None) -> LocalizedText:
+    """`record_name` is the name of the traveller or cost centre whose id is `key`."""
+    if not key:
+        return EMPTY_KEY_NAMES[grouping]
+    if grouping is Grouping.CATEGORY:
+        return get_category_name(key)
+    if grouping is Grouping.ROUTE:
+        origin, destination = (
+            CITY_BY_ID[city_id].name if city_id in CITY_BY_ID else city_id
+            for city_id in key.split(ROUTE_SEPARATOR)
+        )
+        return ROUTE_NAME.interpolate(origin=origin, destination=destination)
+    return repeat_text(record_name or key)

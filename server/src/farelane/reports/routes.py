@@ -1,0 +1,119 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Query, Response
+from fastapi.responses import StreamingResponse
+
+from farelane.auth.dependencies import CurrentUser, RequestLanguage
+from farelane.companies.models import APPROVING_ROLES, User
+from farelane.core.errors import ForbiddenError
+from farelane.core.idempotency import Idempotency
+from farelane.core.pagination import Page
+from farelane.reports import exports, row_orders, saved_reports, service
+from farelane.reports.schemas import (
+    CustomReport,
+    ReportDefinition,
+    ReportFilterOptions,
+    ReportFilters,
+    ReportOrder,
+    ReportOrdersQuery,
+    ReportOverview,
+    ReportRowQuery,
+    SavedReportForm,
+    SavedReportView,
+)
+from farelane.reports.scope import build_scope, get_filter_options
+from farelane.runtime import AppRuntime, Transaction
+
+router = APIRouter(prefix="/reports", tags=["reports"])
+
+
+async def get_report_viewer(user: CurrentUser) -> User:
+    if user.role not in APPROVING_ROLES:
+        raise ForbiddenError
+    return user
+
+
+Viewer = Annotated[User, Depends(get_report_viewer)]
+
+
+@router.get("/overview")
+async def get_report_overview(
+    query: Annotated[ReportFilters, Query()], viewer: Viewer, session: Transaction, runtime: AppRuntime
+) -> ReportOverview:
+    scope = await build_scope(session, viewer=viewer, filters=query, now=runtime.get_now())
+    return await service.get_overview(session, scope)
+
+
+@router.get("/custom")
+async def get_custom_report(
+    query: Annotated[ReportDefinition, Query()], viewer: Viewer, session: Transaction, runtime: AppRuntime
+) -> CustomReport:
+    scope = await build_scope(session, viewer=viewer, filters=query, now=runtime.get_now())
+    return await service.get_custom_report(session, scope, query.group_by)
+
+
+@router.get("/custom.csv", response_class=Response)
+async def export_custom_report(
+    query: Annotated[ReportDefinition, Query()],
+    viewer: Viewer,
+    language: RequestLanguage,
+    session: Transaction,
+    runtime: AppRuntime,
+) -> StreamingResponse:
+    scope = await build_scope(session, viewer=viewer, filters=query, now=runtime.get_now())
+    return exports.export_report(runtime, scope, grouping=query.group_by, language=language)
+
+
+@router.get("/orders")
+async def list_report_orders(
+    query: Annotated[ReportOrdersQuery, Query()], viewer: Viewer, session: Transaction, runtime: AppRuntime
+) -> Page[ReportOrder]:
+    scope = await build_scope(session, viewer=viewer, filters=query, now=runtime.get_now())
+    return await row_orders.list_report_orders(session, scope, query)
+
+
+@router.get("/orders.csv", response_class=Response)
+async def export_report_orders(
+    query: Annotated[ReportRowQuery, Query()],
+    viewer: Viewer,
+    language: RequestLanguage,
+    session: Transaction,
+    runtime: AppRuntime,
+) -> StreamingResponse:
+    scope = await build_scope(session, viewer=viewer, filters=query, now=runtime.get_now())
+    return exports.export_orders(runtime, scope, query=query, language=language)
+
+
+@router.get("/filter-options")
+async def get_report_filter_options(viewer: Viewer, session: Transaction) -> ReportFilterOptions:
+    return await get_filter_options(session, viewer)
+
+
+@router.get("/views")
+async def list_saved_reports(viewer: Viewer, session: Transaction) -> list[SavedReportView]:
+    reports = await saved_reports.list_saved_reports(session, viewer)
+    return [SavedReportView.model_validate(report) for report in reports]
+
+
+@router.post("/views", status_code=201)
+async def create_saved_report(
+    form: SavedReportForm, viewer: Viewer, idempotency: Idempotency, session: Transaction, runtime: AppRuntime
+) -> SavedReportView:
+    report = await saved_reports.create_saved_report(
+        session, user=viewer, form=form, idempotency=idempotency, now=runtime.get_now()
+    )
+    return SavedReportView.model_validate(report)
+
+
+@router.put("/views/{view_id}")
+async def update_saved_report(
+    view_id: UUID, form: SavedReportForm, viewer: Viewer, session: Transaction
+) -> SavedReportView:
+    report = await saved_reports.update_saved_report(session, user=viewer, report_id=view_id, form=form)
+    return SavedReportView.model_validate(report)
+
+
+@router.delete("/views/{view_id}", status_code=204)
+async def delete_saved_report(view_id: UUID, viewer: Viewer, session: Transaction) -> None:
+    await saved_reports.delete_saved_report(session, user=viewer, report_id=view_id)

@@ -1,0 +1,72 @@
+from collections import defaultdict
+from collections.abc import Sequence
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.core.schemas import build_schema
+from farelane.reports.groupings import get_group_name, get_violation_name
+from farelane.reports.periods import list_months
+from farelane.reports.schemas import (
+    CustomReport,
+    Grouping,
+    ReportOverview,
+    ReportRow,
+    ReportTotals,
+    ViolationCount,
+)
+from farelane.reports.scope import ReportScope
+from farelane.reports.totals import build_report_row, select_groups, select_violation_counts
+
+TOP_ROW_COUNT = 10
+MAX_ROW_COUNT = 200
+
+
+async def fetch_groups(
+    session: AsyncSession, scope: ReportScope, groupings: Sequence[Grouping], *, max_row_count: int
+) -> tuple[ReportTotals, dict[Grouping, list[ReportRow]]]:
+    totals = ReportTotals()
+    rows_by_grouping: dict[Grouping, list[ReportRow]] = defaultdict(list)
+    for group in await session.execute(select_groups(scope, groupings, max_row_count=max_row_count)):
+        if group.dimension is None:
+            totals = ReportTotals.model_validate(group)
+        else:
+            rows_by_grouping[Grouping(group.dimension)].append(build_report_row(group))
+    row_by_month = {row.key: row for row in rows_by_grouping[Grouping.MONTH]}
+    rows_by_grouping[Grouping.MONTH] = [
+        row_by_month.get(month) or ReportRow(key=month, name=get_group_name(Grouping.MONTH, month))
+        for month in list_months(scope.start_date, scope.end_date)
+    ]
+    return totals, rows_by_grouping
+
+
+async def get_overview(session: AsyncSession, scope: ReportScope) -> ReportOverview:
+    # One extra row, because the orders without a route are removed from the top routes.
+    totals, rows = await fetch_groups(session, scope, list(Grouping), max_row_count=TOP_ROW_COUNT + 1)
+    violations = await session.execute(select_violation_counts(scope))
+    return build_schema(
+        ReportOverview,
+        scope,
+        totals=totals,
+        months=rows[Grouping.MONTH],
+        categories=rows[Grouping.CATEGORY],
+        departments=rows[Grouping.DEPARTMENT][:TOP_ROW_COUNT],
+        cost_centres=rows[Grouping.COST_CENTRE][:TOP_ROW_COUNT],
+        top_routes=[row for row in rows[Grouping.ROUTE] if row.key][:TOP_ROW_COUNT],
+        top_travellers=rows[Grouping.TRAVELLER][:TOP_ROW_COUNT],
+        violations=[
+            build_schema(ViolationCount, row, name=get_violation_name(row.travel_type, row.violation_kind))
+            for row in violations
+        ],
+    )
+
+
+async def get_custom_report(session: AsyncSession, scope: ReportScope, grouping: Grouping) -> CustomReport:
+    totals, rows = await fetch_groups(session, scope, [grouping], max_row_count=MAX_ROW_COUNT + 1)
+    return build_schema(
+        CustomReport,
+        scope,
+        totals=totals,
+        group_by=grouping,
+        rows=rows[grouping][:MAX_ROW_COUNT],
+        is_truncated=len(rows[grouping]) > MAX_ROW_COUNT,
+    )

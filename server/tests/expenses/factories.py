@@ -1,0 +1,60 @@
+import io
+from uuid import uuid4
+
+from PIL import Image
+
+from dev import api_client as api
+from tests.responses import send_request
+
+
+def create_pdf():
+    """Return a valid PDF whose bytes differ on every call."""
+    return encode_image(Image.new("1", (8, 8)), "PDF", title=uuid4().hex)
+
+
+def encode_image(image, image_format, **options):
+    buffer = io.BytesIO()
+    image.save(buffer, image_format, **options)
+    return buffer.getvalue()
+
+
+async def post_receipt(member, content):
+    return await member.client.post("/receipts", files={"file": ("receipt.jpg", content, "image/jpeg")})
+
+
+async def upload_receipt(member, content=None):
+    return api.read_json(await post_receipt(member, content or create_pdf()))
+
+
+async def create_item(member, content=None, **fields):
+    receipt = await upload_receipt(member, content)
+    item = {"expense_date": "2027-03-01", "category": "car", "amount_fen": 60_00, "receipt_id": receipt["id"]}
+    return item | fields
+
+
+def build_claim_form(orders=(), items=(), **fields):
+    return {"order_ids": [order["id"] for order in orders], "items": list(items), "is_draft": False} | fields
+
+
+async def post_claim(member, orders=(), items=(), headers=None, **fields):
+    return await send_request(member, "POST", "/expenses", build_claim_form(orders, items, **fields), headers)
+
+
+async def create_claim(member, orders=(), items=None, **fields):
+    """Without orders or items, the claim has one receipt of 6000 fen."""
+    if items is None:
+        items = [] if orders else [await create_item(member)]
+    return api.read_json(await post_claim(member, orders, items, **fields))
+
+
+async def reload_claim(member, claim):
+    return await member.get_json(f"/expenses/{claim['id']}")
+
+
+async def create_approved_claim(member, decider, **fields):
+    return (await api.decide_approval(decider, await create_claim(member, **fields)))["claim"]
+
+
+async def post_payment(admin, claim, headers=None):
+    path = f"/admin/expenses/{claim['id']}/payment"
+    return await send_request(admin, "POST", path, {"payment_reference": "TRANSFER-1"}, headers)
