@@ -196,3 +196,40 @@ def upgrade() -> None:
         initially="DEFERRED",
         deferrable=True,
     )
+    op.add_column(
+        "orders",
+        sa.Column(
+            "route_key",
+            sa.Text(),
+            sa.Computed(
+                "(offer #>> '{details,departure,city,id}') || ':' || (offer #>> '{details,arrival,city,id}')",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
+    )
+    op.create_index(
+        "ix_orders_out_of_policy",
+        "orders",
+        ["company_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT in_policy"),
+    )
+    op.create_index(
+        "ix_orders_report_columns",
+        "orders",
+        ["company_id", "id"],
+        unique=False,
+        postgresql_include=[
+            "user_id",
+            "type",
+            "status",
+            "department",
+            "cost_centre_id",
+            "route_key",
+            "price_fen",
+            "cap_fen",
+            "lowest_price_fen",
+            "in_policy",
+        ],
+    )

@@ -16,7 +16,7 @@ MARCH_START = datetime(2027, 2, 28, 16, 30, tzinfo=UTC)
 
 @pytest.fixture
 async def orders(admin, approver, traveller, colleague):
-    """The standing orders: a flight and an approved exception. A refund and a pending order accompany them."""
+    """Return a flight and an approved exception, after also creating a refunded and a pending order."""
     cost_centre = await factories.create_cost_centre(admin)
     await update_employee(admin, traveller, department="Sales", cost_centre_id=cost_centre["id"])
     await refund_order(traveller, await book_flight(traveller, 900_00))

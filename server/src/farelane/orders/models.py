@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, select, text
+from sqlalchemy import CheckConstraint, Computed, Index, UniqueConstraint, select, text
 from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from farelane.companies.models import User
@@ -15,6 +15,16 @@ from farelane.policies.schemas import Verdict
 from farelane.suppliers.details import TravelType
 from farelane.suppliers.schemas import Booking, RejectionReason, SupplierOffer
 
+ROUTE_KEY = Computed(
+    "(offer #>> '{details,departure,city,id}') || ':' || (offer #>> '{details,arrival,city,id}')",
+    persisted=True,
+)
+# With these in an index, a report reads neither the table nor its large JSON values.
+REPORT_COLUMNS = [
+    *("user_id", "type", "status", "department", "cost_centre_id", "route_key"),
+    *("price_fen", "cap_fen", "lowest_price_fen", "in_policy"),
+]
+
 
 class Order(TenantRecord, kw_only=True):
     __tablename__ = "orders"
@@ -25,6 +35,8 @@ class Order(TenantRecord, kw_only=True):
         create_tenant_foreign_key("trip_id", "trips"),
         create_tenant_foreign_key("cost_centre_id", "cost_centres"),
         CheckConstraint("points_spent BETWEEN 0 AND price_fen / 2", name="points_spent"),
+        Index("ix_orders_report_columns", "company_id", "id", postgresql_include=REPORT_COLUMNS),
+        Index("ix_orders_out_of_policy", "company_id", postgresql_where=text("NOT in_policy")),
         Index(None, "user_id", "id"),
         Index(None, "user_id", "ends_at"),
         Index(None, "sync_due_at", postgresql_where=text("sync_due_at IS NOT NULL")),
@@ -48,6 +60,10 @@ class Order(TenantRecord, kw_only=True):
     in_policy: Mapped[bool] = mapped_column(init=False)
     starts_at: Mapped[datetime] = mapped_column(init=False)
     ends_at: Mapped[datetime] = mapped_column(init=False)
+    # "<origin id>:<destination id>", or None for a travel type without a route. Only queries read it.
+    route_key: Mapped[str | None] = mapped_column(
+        ROUTE_KEY, init=False, deferred=True, deferred_raiseload=True
+    )
 
     lowest_price_fen: Mapped[int]
     policy_reason: Mapped[str]

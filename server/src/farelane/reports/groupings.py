@@ -2,8 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Text, cast, func, type_coerce
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import ColumnElement, Text, cast, func
 
 from farelane.cities.catalog import CITY_BY_ID
 from farelane.core.language import LocalizedText
@@ -11,7 +10,6 @@ from farelane.ledger.models import LedgerEntry
 from farelane.orders.models import Order
 from farelane.reports.schemas import Grouping
 
-ROUTE_SEPARATOR = ":"
 ROUTE_NAME = LocalizedText(en="{origin} to {destination}", zh="{origin}至{destination}")
 GROUPING_NAMES = {
     Grouping.MONTH: LocalizedText(en="Month", zh="月份"),
@@ -44,15 +42,13 @@ OTHER_VIOLATION_NAME = LocalizedText(en="{category} outside the policy", zh="{ca
 
 def build_key_column(grouping: Grouping, time_zone: str) -> ColumnElement[str]:
     """Return the text key of an entry's group, which is empty if the order has no such attribute."""
-    details = type_coerce(Order.offer, JSONB)["details"]
-    origin_id, destination_id = (details[end]["city"]["id"].astext for end in ("departure", "arrival"))
     columns: dict[Grouping, Any] = {
         Grouping.MONTH: func.to_char(func.timezone(time_zone, LedgerEntry.posted_at), "YYYY-MM"),
         Grouping.CATEGORY: Order.type,
         Grouping.DEPARTMENT: Order.department,
         Grouping.COST_CENTRE: Order.cost_centre_id,
         Grouping.TRAVELLER: Order.user_id,
-        Grouping.ROUTE: origin_id + ROUTE_SEPARATOR + destination_id,
+        Grouping.ROUTE: Order.route_key,
     }
     return func.coalesce(cast(columns[grouping], Text), "")
 
@@ -78,8 +74,7 @@ def get_group_name(grouping: Grouping, key: str, record_name: str | None = None)
         return get_category_name(key)
     if grouping is Grouping.ROUTE:
         origin, destination = (
-            CITY_BY_ID[city_id].name if city_id in CITY_BY_ID else city_id
-            for city_id in key.split(ROUTE_SEPARATOR)
+            CITY_BY_ID[city_id].name if city_id in CITY_BY_ID else city_id for city_id in key.split(":")
         )
         return ROUTE_NAME.interpolate(origin=origin, destination=destination)
     return repeat_text(record_name or key)
