@@ -19,6 +19,7 @@ from dev.api_client import create_client
 from farelane.core.database import Base
 from tests import factories
 from tests.billing.factories import MARCH, TRACKING_FORM, build_settings_form, close_month_early
+from tests.expenses.factories import build_claim_form, create_claim, upload_receipt
 from tests.factories import AGREEMENT_FORM, FLIGHT_QUERY, create_admin, create_member, list_ids
 from tests.loopback import HANG_TIMEOUT_SECONDS
 from tests.responses import get_error, send_request
@@ -34,9 +35,15 @@ SHARED_ID_FIELDS = {"city_id", "origin_city_id", "destination_city_id", "destina
 SHARED_ID_FIELDS |= {"origin_station_id", "destination_station_id", "place_id", "drop_off_place_id"}
 QUERIES = {
     "GET /bills/{month}/lines": {"cost_centre_id": "{cost_centre_id}"},
+    "GET /expenses/claimable-orders": {"trip_id": "{trip_id}"},
     "GET /offers": FLIGHT_QUERY,
     "GET /places/nearest": {"latitude": 31.2, "longitude": 121.5},
+} | {
+    f"GET /reports/{name}": {"cost_centre_ids": "{cost_centre_id}", "traveller_ids": "{employee_id}"}
+    for name in ("overview", "custom", "custom.csv", "orders", "orders.csv")
 }
+# tests/expenses/test_receipts.py covers this multipart body, which holds no id.
+COMPANY_ROUTES.remove("POST /receipts")
 OWN_DOMAIN, OTHER_DOMAIN = "acme.example", "rival.example"
 
 
@@ -54,15 +61,20 @@ async def create_records(server, domain):
         "approval_id": employee_trip["approval"]["id"],
         "batch_id": (await list_ids(admin, "/admin/ticket-batches"))[0],
         "change_quote_id": (await factories.quote_change(admin, order, offer))["id"],
+        "claim_id": (await create_claim(admin, purpose=domain, is_draft=True))["id"],
         "cost_centre_id": (await factories.create_cost_centre(admin, domain))["id"],
         "employee_id": employee.id,
         "join_request_id": (await list_ids(admin, "/admin/join-requests"))[0],
         "notification_id": (await list_ids(admin, "/notifications"))[0],
         "offer_id": offer["id"],
         "order_id": order["id"],
+        "receipt_id": (await upload_receipt(admin))["id"],
         "refund_quote_id": (await factories.quote_refund(admin, order))["id"],
         "transfer_id": (await factories.find_transfer(admin))["id"],
         "trip_id": (await factories.create_trip(admin, purpose=domain, is_draft=True))["id"],
+        "view_id": (await admin.send_json("POST", "/reports/views", {"name": domain, "definition": {}}))[
+            "id"
+        ],
     }
 
 
@@ -70,19 +82,25 @@ def build_bodies(admin, ids, policy):
     trip = factories.build_trip_form(
         admin, traveller_ids=[ids["employee_id"]], cost_centre_id=ids["cost_centre_id"]
     )
+    item = {"expense_date": "2027-03-01", "category": "car", "amount_fen": 1, "receipt_id": ids["receipt_id"]}
+    claim = build_claim_form([{"id": ids["order_id"]}], [item], trip_id=ids["trip_id"])
+    definition = {"cost_centre_ids": [ids["cost_centre_id"]], "traveller_ids": [ids["employee_id"]]}
     return {
         "PATCH /me": {"name": "Renamed"},
         "PATCH /me/traveller-details": {"mobile": "13900139000"},
         "POST /admin/agreements": AGREEMENT_FORM,
         "POST /admin/cost-centres": {"code": "NEW", "name": "New"},
+        "POST /admin/expenses/{claim_id}/payment": {"payment_reference": "TRANSFER-1"},
         "POST /approvals/{approval_id}/decision": {"decision": "approve", "amount_fen": 3000_00},
         "POST /companies": {"company_name": "New", "name": "New"},
         "POST /companies/join": {"invite_code": "UNKNOWN", "name": "New"},
+        "POST /expenses": claim,
         "POST /orders": {"offer_id": ids["offer_id"], "price_fen": 900_00},
         "POST /orders/transfers": {"transfer_id": ids["transfer_id"], "price_fen": 0},
         "POST /orders/{order_id}/change": {"quote_id": ids["change_quote_id"]},
         "POST /orders/{order_id}/change-quote": {"offer_id": ids["offer_id"]},
         "POST /orders/{order_id}/refund": {"quote_id": ids["refund_quote_id"]},
+        "POST /reports/views": {"name": "New", "definition": definition},
         "POST /trips": trip,
         "PUT /admin/agreements/{agreement_id}": AGREEMENT_FORM,
         "PUT /admin/billing-settings": build_settings_form(),
@@ -98,6 +116,8 @@ def build_bodies(admin, ids, policy):
         "PUT /admin/policy": policy | {"meal_max_diner_count": 1},
         "PUT /admin/ticket-batches/{batch_id}/tracking": TRACKING_FORM,
         "PUT /bills/{month}/issue": {"fapiao_numbers": []},
+        "PUT /expenses/{claim_id}": claim,
+        "PUT /reports/views/{view_id}": {"name": "Renamed", "definition": definition},
         "PUT /trips/{trip_id}": trip,
     }
 

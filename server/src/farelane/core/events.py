@@ -21,6 +21,7 @@ RECONNECT_DELAY_SECONDS = 1
 class Topic(StrEnum):
     APPROVALS = "approvals"
     BILLS = "bills"
+    EXPENSES = "expenses"
     NOTIFICATIONS = "notifications"
     ORDERS = "orders"
     POLICY = "policy"
