@@ -20,6 +20,7 @@ from farelane.orders.routes import router as orders_router
 from farelane.points.routes import router as points_router
 from farelane.policies.routes import router as policies_router
 from farelane.profiles.routes import router as profiles_router
+from farelane.support.routes import router as support_router
 from farelane.trips.routes import router as trips_router
 
 ROUTERS = [
@@ -35,6 +36,7 @@ ROUTERS = [
     points_router,
     policies_router,
     profiles_router,
+    support_router,
     trips_router,
 ]
 

@@ -7,6 +7,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from farelane.approvals.jobs import check_pending_approvals
 from farelane.cleanup import delete_expired_rows
+from farelane.employees.jobs import send_invitation_mails
 from farelane.notifications.jobs import send_notification_mails
 from farelane.orders.jobs import finish_supplier_operations, sync_bookings
 from farelane.runtime import Runtime
@@ -16,6 +17,7 @@ INTERVAL_SECONDS_BY_JOB: dict[Callable[[Runtime], Awaitable[None]], int] = {
     sync_bookings: 5,
     check_pending_approvals: 15,
     send_notification_mails: 2,
+    send_invitation_mails: 5,
     delete_expired_rows: 3600,
 }
 

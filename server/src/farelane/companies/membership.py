@@ -8,14 +8,14 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.companies.access import list_admins
+from farelane.companies.access import list_admins, lock_company
 from farelane.companies.email_domains import PUBLIC_MAIL_DOMAINS, get_email_domain
 from farelane.companies.errors import (
     AlreadyMemberError,
-    DeactivatedMemberError,
     DomainNotAllowedError,
     InvalidInviteCodeError,
 )
+from farelane.companies.invitations import activate_invited_user, select_invited_users
 from farelane.companies.models import Company, JoinRequest, Role, User
 from farelane.companies.schemas import JoinForm, NewCompanyForm
 from farelane.core.codes import generate_code
@@ -37,10 +37,19 @@ def normalize_invite_code(typed_code: str) -> str:
     return re.sub(r"[\s-]", "", unicodedata.normalize("NFKC", typed_code)).upper()
 
 
+async def lock_email(session: AsyncSession, email: str) -> None:
+    """Serialize the activations of `email` across companies. Take it before the company's lock."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0))))
+
+
+async def is_active_member(session: AsyncSession, email: str) -> bool:
+    return await session.scalar(select(User.id).where(User.email == email, User.is_active)) is not None
+
+
 async def reserve_email(session: AsyncSession, email: str) -> None:
     """Lock `email`, check that it belongs to no company, and discard its pending join request."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0))))
-    if await session.scalar(select(User.id).where(User.email == email, User.is_active)):
+    await lock_email(session, email)
+    if await is_active_member(session, email):
         raise AlreadyMemberError
     await delete_join_request(session, email)
 
@@ -85,8 +94,8 @@ async def join_company(
     company = await session.scalar(select(Company).where(Company.invite_code == invite_code))
     if company is None:
         raise InvalidInviteCodeError
-    if await session.scalar(select(User.id).where(User.company_id == company.id, User.email == email)):
-        raise DeactivatedMemberError
+    if await activate_listed_user(session, company_id=company.id, email=email, language=language, now=now):
+        return
 
     request = JoinRequest(
         company_id=company.id, email=email, name=form.name, language=language, created_at=now
@@ -99,6 +108,23 @@ async def join_company(
         await notify_users(session, await list_admins(session, company.id), describe_join(request), now=now)
     else:
         raise DomainNotAllowedError(domain=domain)
+
+
+async def activate_listed_user(
+    session: AsyncSession, *, company_id: UUID, email: str, language: Language, now: datetime
+) -> User | None:
+    """Lock the company and accept its invitation of `email`. Return None if it does not list the address."""
+    await lock_company(session, company_id)
+    user_id = await session.scalar(select(User.id).where(User.company_id == company_id, User.email == email))
+    return await activate_invited_user(session, user_id, language=language, now=now) if user_id else None
+
+
+async def accept_invitation(
+    session: AsyncSession, *, email: str, invitation_id: UUID, language: Language, now: datetime
+) -> None:
+    user = require_found(await session.scalar(select_invited_users(email).where(User.id == invitation_id)))
+    await reserve_email(session, email)
+    await activate_listed_user(session, company_id=user.company_id, email=email, language=language, now=now)
 
 
 def add_traveller(session: AsyncSession, request: JoinRequest, *, now: datetime) -> User:
@@ -139,4 +165,7 @@ async def confirm_join_request(session: AsyncSession, request: JoinRequest, *, n
         title=LocalizedText(en="Welcome to Farelane", zh="欢迎使用 Farelane"),
         body=LocalizedText(en="An admin confirmed your request to join.", zh="管理员已确认你的加入申请。"),
     )
-    await notify_users(session, [add_traveller(session, request, now=now)], content, now=now)
+    invited_user = await activate_listed_user(
+        session, company_id=request.company_id, email=request.email, language=request.language, now=now
+    )
+    await notify_users(session, [invited_user or add_traveller(session, request, now=now)], content, now=now)

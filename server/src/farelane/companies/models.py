@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, or_, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from farelane.core.database import Record, TenantRecord, create_tenant_foreign_key
@@ -19,6 +19,12 @@ class Role(StrEnum):
 APPROVING_ROLES = (Role.APPROVER, Role.ADMIN)
 
 
+class EmployeeStatus(StrEnum):
+    INVITED = "invited"
+    ACTIVE = "active"
+    DEACTIVATED = "deactivated"
+
+
 class Company(Record, kw_only=True):
     __tablename__ = "companies"
     __table_args__ = (CheckConstraint("settlement_day BETWEEN 1 AND 28", name="settlement_day"),)
@@ -26,6 +32,9 @@ class Company(Record, kw_only=True):
     name: Mapped[str]
     invite_code: Mapped[str] = mapped_column(unique=True)
     allowed_email_domains: Mapped[list[str]]
+    support_hotline: Mapped[str] = mapped_column(default="", server_default="")
+    support_email: Mapped[str] = mapped_column(default="", server_default="")
+    is_setup_checklist_dismissed: Mapped[bool] = mapped_column(default=False, server_default="false")
     settlement_day: Mapped[int] = mapped_column(default=1)
     time_zone: Mapped[str] = mapped_column(default="Asia/Shanghai")
     # A company books on the operator's credit, and only once the operator has activated it.
@@ -50,6 +59,9 @@ class User(TenantRecord, kw_only=True):
         Index("uq_users_active_email", "email", unique=True, postgresql_where=text("is_active")),
         Index(None, "company_id", "name", "id"),
         Index(None, "company_id", "role"),
+        Index("ix_users_invited_email", "email", postgresql_where=text("invited_at IS NOT NULL")),
+        Index(None, "invitation_mail_due_at", postgresql_where=text("invitation_mail_due_at IS NOT NULL")),
+        CheckConstraint("NOT is_active OR (has_joined AND invited_at IS NULL)", name="active_has_joined"),
         create_tenant_foreign_key("approver_id", "users"),
         create_tenant_foreign_key("cost_centre_id", "cost_centres"),
     )
@@ -59,6 +71,12 @@ class User(TenantRecord, kw_only=True):
     role: Mapped[Role]
     language: Mapped[Language]
     is_active: Mapped[bool] = mapped_column(default=True)
+    # Whether the owner of the address has ever agreed to belong to the company.
+    has_joined: Mapped[bool] = mapped_column(default=True, server_default="true")
+    # Set while an invitation is open.
+    invited_at: Mapped[datetime | None] = mapped_column(default=None)
+    # The outbox entry of the invitation's mail.
+    invitation_mail_due_at: Mapped[datetime | None] = mapped_column(default=None)
     approver_id: Mapped[UUID | None] = mapped_column(default=None, index=True)
     department: Mapped[str] = mapped_column(default="")
     cost_centre_id: Mapped[UUID | None] = mapped_column(default=None)
@@ -71,6 +89,20 @@ class User(TenantRecord, kw_only=True):
         primaryjoin="foreign(User.approver_id) == remote(User.id)", viewonly=True, lazy="raise", init=False
     )
     cost_centre: Mapped[CostCentre | None] = relationship(viewonly=True, lazy="raise", init=False)
+
+    @property
+    def status(self) -> EmployeeStatus:
+        return get_employee_status(is_active=self.is_active, invited_at=self.invited_at)
+
+
+def get_employee_status(*, is_active: bool, invited_at: datetime | None) -> EmployeeStatus:
+    if is_active:
+        return EmployeeStatus.ACTIVE
+    return EmployeeStatus.INVITED if invited_at else EmployeeStatus.DEACTIVATED
+
+
+# Matches the employees who are active or invited.
+IS_CURRENT_EMPLOYEE = or_(User.is_active, User.invited_at.is_not(None))
 
 
 class JoinRequest(TenantRecord, kw_only=True):

@@ -61,6 +61,19 @@ async def withdraw_join_request(sign_in: CurrentSignIn, session: Transaction) ->
     await membership.delete_join_request(session, sign_in.email)
 
 
+@router.post("/me/invitations/{invitation_id}/accept", status_code=204)
+async def accept_invitation(
+    invitation_id: UUID,
+    sign_in: CurrentSignIn,
+    language: RequestLanguage,
+    session: Transaction,
+    runtime: AppRuntime,
+) -> None:
+    await membership.accept_invitation(
+        session, email=sign_in.email, invitation_id=invitation_id, language=language, now=runtime.get_now()
+    )
+
+
 @router.get("/admin/join-requests")
 async def list_join_requests(
     admin: CurrentAdmin, page: PageQuery, session: Transaction

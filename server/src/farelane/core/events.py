@@ -24,6 +24,7 @@ class Topic(StrEnum):
     ORDERS = "orders"
     POLICY = "policy"
     PROFILE = "profile"
+    SUPPORT = "support"
     TRIPS = "trips"
 
 

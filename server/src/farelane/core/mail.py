@@ -1,4 +1,5 @@
 import asyncio
+from datetime import timedelta
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 
@@ -8,6 +9,9 @@ from farelane.settings import Settings
 
 # For the whole exchange, which must end within the app's 15 s timeout.
 SMTP_TIMEOUT_SECONDS = 10
+MAIL_RETRY_DELAY = timedelta(minutes=5)
+# After this long a queued mail is no longer retried.
+MAIL_LIFETIME = timedelta(days=7)
 
 
 class MailError(Exception):

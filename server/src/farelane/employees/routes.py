@@ -5,14 +5,25 @@ from fastapi import APIRouter, Query
 from sqlalchemy import select
 
 from farelane.auth.dependencies import CurrentAdmin, CurrentUser
-from farelane.companies.models import Role, User
+from farelane.auth.rate_limits import count_request
+from farelane.companies.access import lock_company
+from farelane.companies.models import IS_CURRENT_EMPLOYEE, EmployeeStatus, Role, User
+from farelane.core.idempotency import Idempotency
 from farelane.core.pagination import Page, PageQuery
 from farelane.core.schemas import ShortText
-from farelane.employees import service
-from farelane.employees.schemas import AdminOverview, Colleague, EmployeeForm
+from farelane.employees import activation, overview, service
+from farelane.employees.schemas import (
+    AdminOverview,
+    Colleague,
+    DeactivationPreview,
+    EmployeeForm,
+    NewEmployeeForm,
+)
 from farelane.profiles.schemas import EmployeeView
 from farelane.profiles.service import select_employees
 from farelane.runtime import AppRuntime, Transaction
+
+MAX_RESENDS_PER_HOUR = 3
 
 router = APIRouter(tags=["employees"])
 
@@ -24,8 +35,11 @@ async def list_colleagues(
     session: Transaction,
     search: ShortText = "",
     role: Annotated[list[Role] | None, Query()] = None,
+    includes_invited: bool = False,
 ) -> Page[Colleague]:
-    statement = select(User).where(User.is_active, User.role.in_(role or Role))
+    """An invited colleague can be chosen as an approver, but not as a traveller."""
+    is_listed = IS_CURRENT_EMPLOYEE if includes_invited else User.is_active
+    statement = select(User).where(is_listed, User.role.in_(role or Role))
     rows = await service.search_users(
         session, statement, company_id=user.company_id, search=search, page=page
     )
@@ -34,17 +48,41 @@ async def list_colleagues(
 
 @router.get("/admin/overview")
 async def get_admin_overview(admin: CurrentAdmin, session: Transaction) -> AdminOverview:
-    return await service.get_admin_overview(session, admin.company_id)
+    return await overview.get_admin_overview(session, admin.company_id)
+
+
+@router.delete("/admin/setup-checklist", status_code=204)
+async def dismiss_setup_checklist(admin: CurrentAdmin, session: Transaction) -> None:
+    (await lock_company(session, admin.company_id)).is_setup_checklist_dismissed = True
 
 
 @router.get("/admin/employees")
 async def list_employees(
-    admin: CurrentAdmin, page: PageQuery, session: Transaction, search: ShortText = ""
+    admin: CurrentAdmin,
+    page: PageQuery,
+    session: Transaction,
+    search: ShortText = "",
+    status: EmployeeStatus | None = None,
 ) -> Page[EmployeeView]:
+    statement = select_employees().where(service.FILTER_BY_STATUS[status]) if status else select_employees()
     rows = await service.search_users(
-        session, select_employees(), company_id=admin.company_id, search=search, page=page
+        session, statement, company_id=admin.company_id, search=search, page=page
     )
     return Page[EmployeeView].model_validate(rows)
+
+
+@router.post("/admin/employees", status_code=201)
+async def add_employee(
+    form: NewEmployeeForm,
+    admin: CurrentAdmin,
+    idempotency: Idempotency,
+    session: Transaction,
+    runtime: AppRuntime,
+) -> EmployeeView:
+    employee_id = await service.add_employee(
+        session, admin=admin, form=form, idempotency=idempotency, now=runtime.get_now()
+    )
+    return await get_employee(employee_id, admin, session)
 
 
 @router.get("/admin/employees/{employee_id}")
@@ -61,3 +99,42 @@ async def update_employee(
         session, company_id=admin.company_id, employee_id=employee_id, form=form, now=runtime.get_now()
     )
     return await get_employee(employee_id, admin, session)
+
+
+@router.get("/admin/employees/{employee_id}/deactivation-preview")
+async def preview_deactivation(
+    employee_id: UUID, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+) -> DeactivationPreview:
+    return await activation.preview_deactivation(
+        session, company_id=admin.company_id, employee_id=employee_id, now=runtime.get_now()
+    )
+
+
+@router.post("/admin/employees/{employee_id}/deactivate")
+async def deactivate_employee(
+    employee_id: UUID, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+) -> EmployeeView:
+    await activation.deactivate_employee(
+        session, company_id=admin.company_id, employee_id=employee_id, now=runtime.get_now()
+    )
+    return await get_employee(employee_id, admin, session)
+
+
+@router.post("/admin/employees/{employee_id}/reactivate")
+async def reactivate_employee(
+    employee_id: UUID, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+) -> EmployeeView:
+    await activation.reactivate_employee(
+        session, company_id=admin.company_id, employee_id=employee_id, now=runtime.get_now()
+    )
+    return await get_employee(employee_id, admin, session)
+
+
+@router.post("/admin/employees/{employee_id}/resend-invitation", status_code=204)
+async def resend_invitation(
+    employee_id: UUID, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+) -> None:
+    await count_request(runtime, key=f"invitation:{admin.id}:{employee_id}", max_count=MAX_RESENDS_PER_HOUR)
+    await activation.resend_invitation(
+        session, company_id=admin.company_id, employee_id=employee_id, now=runtime.get_now()
+    )

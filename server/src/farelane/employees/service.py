@@ -1,22 +1,22 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, func, or_, select, tuple_
+from sqlalchemy import Select, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from farelane.approvals.models import Approval, ApprovalStatus
 from farelane.approvals.rerouting import reroute_approvals
 from farelane.companies.access import list_admins, lock_company, lock_user
 from farelane.companies.cost_centres import validate_cost_centre
-from farelane.companies.models import APPROVING_ROLES, CostCentre, JoinRequest, Role, User
-from farelane.core.database import TenantRecord
-from farelane.core.errors import ApiError, InvalidFieldError, require_found
+from farelane.companies.invitations import build_status_values
+from farelane.companies.models import APPROVING_ROLES, IS_CURRENT_EMPLOYEE, EmployeeStatus, Role, User
+from farelane.core.errors import InvalidFieldError, require_found
 from farelane.core.events import Topic, publish_event
+from farelane.core.idempotency import IdempotentRequest, claim_idempotency_key
 from farelane.core.language import LocalizedText
 from farelane.core.pagination import PageRequest, RowPage, fetch_page
-from farelane.employees.schemas import AdminOverview, EmployeeForm
-from farelane.policies.models import Agreement
+from farelane.employees.errors import DuplicateEmployeeError, LastAdminError
+from farelane.employees.schemas import EmployeeForm, NewEmployeeForm
 from farelane.profiles.service import select_employees
 
 INVALID_APPROVER = LocalizedText(
@@ -24,13 +24,11 @@ INVALID_APPROVER = LocalizedText(
 )
 
 
-class LastAdminError(ApiError):
-    code = "last_admin"
-    field = "role"
-    message = LocalizedText(
-        en="The company needs an admin. Appoint another one first.",
-        zh="企业至少需要一名管理员，请先指定其他管理员。",
-    )
+FILTER_BY_STATUS = {
+    EmployeeStatus.ACTIVE: User.is_active.is_(True),
+    EmployeeStatus.INVITED: User.invited_at.is_not(None),
+    EmployeeStatus.DEACTIVATED: ~IS_CURRENT_EMPLOYEE,
+}
 
 
 async def search_users(
@@ -53,9 +51,19 @@ async def get_employee(session: AsyncSession, *, company_id: UUID, employee_id: 
     return require_found(await session.scalar(statement.execution_options(populate_existing=True)))
 
 
+async def lock_employee(session: AsyncSession, *, company_id: UUID, employee_id: UUID) -> User:
+    await lock_company(session, company_id)
+    await get_employee(session, company_id=company_id, employee_id=employee_id)
+    return await lock_user(session, employee_id)
+
+
+async def is_last_admin(session: AsyncSession, employee: User) -> bool:
+    return await list_admins(session, employee.company_id) == [employee]
+
+
 async def validate_employee_form(session: AsyncSession, employee: User, form: EmployeeForm) -> None:
     """A reference that the form leaves unchanged is accepted even if its target is no longer eligible."""
-    if form.role is not Role.ADMIN and await list_admins(session, employee.company_id) == [employee]:
+    if form.role is not Role.ADMIN and await is_last_admin(session, employee):
         raise LastAdminError
     if form.cost_centre_id != employee.cost_centre_id:
         await validate_cost_centre(
@@ -65,19 +73,52 @@ async def validate_employee_form(session: AsyncSession, employee: User, form: Em
         approver = select(User.id).where(
             User.id == form.approver_id,
             User.company_id == employee.company_id,
-            User.is_active,
+            IS_CURRENT_EMPLOYEE,
             User.role.in_(APPROVING_ROLES),
         )
         if not await session.scalar(approver):
             raise InvalidFieldError("approver_id", INVALID_APPROVER)
 
 
+async def add_employee(
+    session: AsyncSession,
+    *,
+    admin: User,
+    form: NewEmployeeForm,
+    idempotency: IdempotentRequest,
+    now: datetime,
+) -> UUID:
+    """Invite the address. The result does not depend on whether it belongs to another company."""
+    employee = User(
+        company_id=admin.company_id,
+        email=form.email,
+        name=form.name,
+        role=form.role,
+        department=form.department,
+        language=admin.language,
+        has_joined=False,
+        created_at=now,
+        **build_status_values(EmployeeStatus.INVITED, now),
+    )
+    if previous_id := await claim_idempotency_key(
+        session, idempotency, user_id=admin.id, company_id=admin.company_id, resource_id=employee.id, now=now
+    ):
+        return previous_id
+    await lock_company(session, admin.company_id)
+    duplicate = select(User.name).where(User.company_id == admin.company_id, User.email == form.email)
+    if name := await session.scalar(duplicate):
+        raise DuplicateEmployeeError(name=name)
+    await validate_employee_form(session, employee, form)
+    employee.approver_id = form.approver_id
+    employee.cost_centre_id = form.cost_centre_id
+    session.add(employee)
+    return employee.id
+
+
 async def update_employee(
     session: AsyncSession, *, company_id: UUID, employee_id: UUID, form: EmployeeForm, now: datetime
 ) -> None:
-    await lock_company(session, company_id)
-    await get_employee(session, company_id=company_id, employee_id=employee_id)
-    employee = await lock_user(session, employee_id)
+    employee = await lock_employee(session, company_id=company_id, employee_id=employee_id)
     await validate_employee_form(session, employee, form)
     async with reroute_approvals(session, employee, now=now):
         employee.role = form.role
@@ -86,17 +127,3 @@ async def update_employee(
     employee.department = form.department
     employee.cost_centre_id = form.cost_centre_id
     await publish_event(session, Topic.PROFILE, [employee.id])
-
-
-async def get_admin_overview(session: AsyncSession, company_id: UUID) -> AdminOverview:
-    def count_rows(model: type[TenantRecord], *conditions: ColumnElement[bool]) -> ScalarSelect[int]:
-        return select(func.count()).where(model.company_id == company_id, *conditions).scalar_subquery()
-
-    statement = select(
-        count_rows(User, User.is_active.is_(True)).label("employee_count"),
-        count_rows(JoinRequest).label("join_request_count"),
-        count_rows(CostCentre, CostCentre.is_active.is_(True)).label("cost_centre_count"),
-        count_rows(Agreement).label("agreement_count"),
-        count_rows(Approval, Approval.status == ApprovalStatus.PENDING).label("pending_approval_count"),
-    )
-    return AdminOverview.model_validate((await session.execute(statement)).one())

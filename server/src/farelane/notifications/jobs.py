@@ -1,18 +1,14 @@
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import update
 
 from farelane.companies.models import User
 from farelane.core.language import LocalizedText
-from farelane.core.mail import send_mail
+from farelane.core.mail import MAIL_LIFETIME, MAIL_RETRY_DELAY, send_mail
 from farelane.due_rows import process_due_rows
 from farelane.notifications.models import Notification
 from farelane.runtime import Runtime
 
-MAIL_RETRY_DELAY = timedelta(minutes=5)
-# After this long a mail is no longer retried. The notification stays in the app.
-MAIL_LIFETIME = timedelta(days=7)
 LINK_LINE = LocalizedText(
     en="Open in Farelane: farelane://{path}", zh="在 Farelane 中打开：farelane://{path}"
 )

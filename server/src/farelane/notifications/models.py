@@ -20,6 +20,7 @@ class TargetType(StrEnum):
     """The screen that a notification opens. Each value is the path of its deep link."""
 
     ORDER = "orders"
+    TICKET = "tickets"
     TRIP = "trips"
     APPROVAL = "approvals"
     EMPLOYEES = "admin/employees"

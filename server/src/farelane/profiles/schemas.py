@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, ValidationInfo, field_validator
 
-from farelane.companies.models import Role
+from farelane.companies.models import EmployeeStatus, Role
 from farelane.companies.schemas import CompanySummary, CostCentreView, Person
 from farelane.core.language import Language
 from farelane.core.schemas import Name, RequestSchema, ResponseSchema
@@ -16,6 +16,7 @@ class EmployeeView(ResponseSchema):
     name: str
     email: str
     role: Role
+    status: EmployeeStatus
     is_active: bool
     department: str
     approver: Person | None
@@ -28,12 +29,20 @@ class Profile(EmployeeView):
     points_balance: int
 
 
+class Invitation(ResponseSchema):
+    id: UUID
+    company_name: str
+    role: Role
+
+
 class Account(ResponseSchema):
     email: str
     # None until the address belongs to a company.
     profile: Profile | None
     # The company whose admins have yet to confirm this address.
     requested_company_name: str | None
+    # Newest first. Empty while the address belongs to a company.
+    invitations: list[Invitation]
 
 
 class ProfileForm(RequestSchema):

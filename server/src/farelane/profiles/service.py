@@ -3,8 +3,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from farelane.companies.access import lock_user
+from farelane.companies.invitations import select_invited_users
 from farelane.companies.models import Company, JoinRequest, User
-from farelane.profiles.schemas import Account, Profile, ProfileForm
+from farelane.profiles.schemas import Account, Invitation, Profile, ProfileForm
 
 
 def select_employees() -> Select[User]:
@@ -17,11 +18,18 @@ async def get_account(session: AsyncSession, email: str) -> Account:
         select_employees().options(joinedload(User.company)).where(User.email == email, User.is_active)
     )
     if user:
-        return Account(email=email, profile=Profile.model_validate(user), requested_company_name=None)
+        profile = Profile.model_validate(user)
+        return Account(email=email, profile=profile, requested_company_name=None, invitations=[])
     company_name = await session.scalar(
         select(Company.name).join(JoinRequest).where(JoinRequest.email == email)
     )
-    return Account(email=email, profile=None, requested_company_name=company_name)
+    invited_users = await session.scalars(
+        select_invited_users(email).options(joinedload(User.company)).order_by(User.invited_at.desc())
+    )
+    invitations = [
+        Invitation(id=row.id, company_name=row.company.name, role=row.role) for row in invited_users
+    ]
+    return Account(email=email, profile=None, requested_company_name=company_name, invitations=invitations)
 
 
 async def update_profile(session: AsyncSession, *, user: User, form: ProfileForm) -> None:

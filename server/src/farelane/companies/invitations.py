@@ -1,0 +1,50 @@
+"""An employee whom an admin adds is inactive until the owner of the address accepts."""
+
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.approvals.rerouting import reroute_approvals
+from farelane.companies.access import lock_user
+from farelane.companies.errors import DeactivatedMemberError
+from farelane.companies.models import EmployeeStatus, User
+from farelane.core.events import Topic, publish_event
+from farelane.core.language import Language
+
+
+def build_status_values(status: EmployeeStatus, now: datetime) -> dict[str, Any]:
+    """Return the column values that give a user `status`. An invitation also queues its mail."""
+    invited_at = now if status is EmployeeStatus.INVITED else None
+    return {
+        "is_active": status is EmployeeStatus.ACTIVE,
+        "invited_at": invited_at,
+        "invitation_mail_due_at": invited_at,
+    }
+
+
+async def set_status(session: AsyncSession, user: User, status: EmployeeStatus, *, now: datetime) -> None:
+    """The caller holds the locks of the company and the user and, to activate, that of the address."""
+    async with reroute_approvals(session, user, now=now):
+        for name, value in build_status_values(status, now).items():
+            setattr(user, name, value)
+    await publish_event(session, Topic.PROFILE, [user.id])
+
+
+def select_invited_users(email: str) -> Select[User]:
+    return select(User).where(User.email == email, User.invited_at.is_not(None))
+
+
+async def activate_invited_user(
+    session: AsyncSession, user_id: UUID, *, language: Language, now: datetime
+) -> User:
+    """The caller holds the locks of the address and the company."""
+    user = await lock_user(session, user_id)
+    if user.status is not EmployeeStatus.INVITED:
+        raise DeactivatedMemberError
+    user.has_joined = True
+    user.language = language
+    await set_status(session, user, EmployeeStatus.ACTIVE, now=now)
+    return user

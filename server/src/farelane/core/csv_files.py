@@ -1,0 +1,67 @@
+"""Streamed CSV downloads that open correctly in a spreadsheet."""
+
+import asyncio
+import csv
+import io
+from collections.abc import AsyncIterable, AsyncIterator, Sequence
+from datetime import date
+from decimal import Decimal
+from urllib.parse import quote
+
+from fastapi.responses import StreamingResponse
+
+Cell = str | int | Decimal | date | None
+
+BATCH_ROW_COUNT = 500
+BYTE_ORDER_MARK = "\ufeff"
+# Spreadsheets in East Asian locales also accept the full-width forms.
+FORMULA_PREFIXES = ("=", "+", "-", "@", "＝", "＋", "－", "＠")
+
+
+def convert_to_yuan(amount_fen: int) -> Decimal:
+    """Return the exact amount with two decimal places: -55300 gives -553.00."""
+    return Decimal(amount_fen).scaleb(-2)
+
+
+def escape_cell(cell: Cell) -> Cell:
+    """Prefix an apostrophe to text that a spreadsheet would evaluate. Numbers and dates are unchanged."""
+    if isinstance(cell, str) and cell.lstrip().startswith(FORMULA_PREFIXES):
+        return f"'{cell}"
+    return cell
+
+
+def encode_rows(rows: Sequence[Sequence[Cell]]) -> bytes:
+    buffer = io.StringIO()
+    csv.writer(buffer).writerows([escape_cell(cell) for cell in row] for row in rows)
+    return buffer.getvalue().encode()
+
+
+async def generate_chunks(header: Sequence[str], rows: AsyncIterable[Sequence[Cell]]) -> AsyncIterator[bytes]:
+    yield BYTE_ORDER_MARK.encode() + encode_rows([header])
+    batch: list[Sequence[Cell]] = []
+    async for row in rows:
+        batch.append(row)
+        if len(batch) == BATCH_ROW_COUNT:
+            yield encode_rows(batch)
+            batch.clear()
+            # Neither buffered rows nor a fast client suspend this task, so it yields to the event loop.
+            await asyncio.sleep(0)
+    if batch:
+        yield encode_rows(batch)
+
+
+def stream_csv(
+    *, file_name: str, header: Sequence[str], rows: AsyncIterable[Sequence[Cell]]
+) -> StreamingResponse:
+    """Return a UTF-8 download named `file_name`, which includes its extension.
+
+    `rows` is read after the request's transaction has ended, so it must open its own session.
+    """
+    return StreamingResponse(
+        generate_chunks(header, rows),
+        media_type="text/csv; charset=utf-8",
+        headers={
+            "Content-Disposition": f"attachment; filename*=UTF-8''{quote(file_name, safe='')}",
+            "Cache-Control": "no-store",
+        },
+    )

@@ -1,0 +1,28 @@
+from urllib.parse import quote
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.companies.access import lock_company
+from farelane.companies.models import Company
+from farelane.core.events import Topic, publish_event
+from farelane.profiles.documents import compact_number
+from farelane.support.schemas import SupportContacts, SupportContactsForm
+
+
+async def get_contacts(session: AsyncSession, company_id: UUID) -> SupportContacts:
+    company = await session.get_one(Company, company_id)
+    hotline, email = company.support_hotline, company.support_email
+    return SupportContacts(
+        hotline=hotline,
+        hotline_url=f"tel:{compact_number(hotline)}" if hotline else None,
+        email=email,
+        email_url=f"mailto:{quote(email, safe='@')}" if email else None,
+    )
+
+
+async def update_contacts(session: AsyncSession, *, company_id: UUID, form: SupportContactsForm) -> None:
+    company = await lock_company(session, company_id)
+    company.support_hotline = form.hotline
+    company.support_email = form.email
+    await publish_event(session, Topic.SUPPORT, [company_id])

@@ -1,0 +1,55 @@
+"""The notifications about a ticket, which are also mailed."""
+
+from datetime import datetime
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.companies.models import User
+from farelane.core.language import LocalizedText
+from farelane.notifications.models import NotificationKind, TargetType
+from farelane.notifications.service import NotificationContent, notify_users
+from farelane.support.models import Ticket
+from farelane.support.staff import filter_responders, list_staff
+
+REQUEST_TITLE = LocalizedText(en="{name} needs help: {subject}", zh="{name} 需要帮助：{subject}")
+REPLY_TITLE = LocalizedText(en="{name} replied: {subject}", zh="{name} 回复了你：{subject}")
+CLOSED_TITLE = LocalizedText(en="{name} closed your ticket: {subject}", zh="{name} 关闭了你的工单：{subject}")
+CLOSED_BODY = LocalizedText(
+    en="If you still need help, reply to reopen it.", zh="如仍需帮助，回复即可重新打开工单。"
+)
+
+
+def describe_ticket(
+    ticket: Ticket, kind: NotificationKind, title: LocalizedText, *, name: str, text: str | LocalizedText
+) -> NotificationContent:
+    return NotificationContent(
+        kind=kind,
+        title=title.interpolate(name=name, subject=ticket.subject),
+        body=LocalizedText(en=text, zh=text) if isinstance(text, str) else text,
+        target_type=TargetType.TICKET,
+        target_id=ticket.id,
+    )
+
+
+async def notify_responders(
+    session: AsyncSession, ticket: Ticket, *, actor: User, text: str, now: datetime
+) -> None:
+    requester = await session.get_one(User, ticket.requester_id)
+    content = describe_ticket(
+        ticket, NotificationKind.ACTION_REQUIRED, REQUEST_TITLE, name=requester.name, text=text
+    )
+    responders = filter_responders(await list_staff(session, ticket))
+    await notify_users(session, [user for user in responders if user.id != actor.id], content, now=now)
+
+
+async def notify_requester(
+    session: AsyncSession,
+    ticket: Ticket,
+    title: LocalizedText,
+    *,
+    actor: User,
+    text: str | LocalizedText,
+    now: datetime,
+) -> None:
+    content = describe_ticket(ticket, NotificationKind.INFORMATION, title, name=actor.name, text=text)
+    await notify_users(session, [await session.get_one(User, ticket.requester_id)], content, now=now)
