@@ -1,6 +1,6 @@
 """Supplies what a test is not about. Everything is created through the API."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from dev import api_client as api
 from dev.demo import RESIDENT_ID
@@ -106,6 +106,32 @@ async def create_cost_centre(admin, code="SAL-01", **fields):
 
 async def create_agreement(admin, **fields):
     return await admin.send_json("POST", "/admin/agreements", AGREEMENT_FORM | fields)
+
+
+def build_employee_form(**fields):
+    return {
+        "email": "new@acme.example",
+        "name": "New",
+        "role": "traveller",
+        "approver_id": None,
+        "department": "",
+        "cost_centre_id": None,
+    } | fields
+
+
+async def invite_employee(admin, **fields):
+    return await admin.send_json("POST", "/admin/employees", build_employee_form(**fields))
+
+
+async def create_ticket(member, **fields):
+    return await member.send_json("POST", "/tickets", {"subject": "Seat change", "text": "Help"} | fields)
+
+
+async def rate_order(server, member, order, **fields):
+    """Rate `order` at a time when it has ended, then restore the clock."""
+    server.clock.advance(timedelta(days=10))
+    await member.send_json("PUT", f"/orders/{order['id']}/rating", {"score": 4} | fields)
+    server.clock.advance(timedelta(days=-10))
 
 
 async def get_invite_code(admin):

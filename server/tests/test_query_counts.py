@@ -5,7 +5,7 @@ from typing import get_origin
 
 from sqlalchemy import event
 
-from dev.api_client import update_employee
+from dev.api_client import book_offer, update_employee
 from tests import factories
 from tests.factories import create_member
 from tests.routes import CONTEXT_BY_ROUTE
@@ -41,12 +41,24 @@ def record_statements(engine):
         event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
 
 
+async def book_from_supplier(member, supplier_index):
+    views = (await member.get_json("/offers", **factories.HOTEL_QUERY))["offers"]
+    view_by_supplier = {
+        view["offer"]["supplier"]["id"]: view for view in views if view["verdict"]["in_policy"]
+    }
+    return await book_offer(member, view_by_supplier[sorted(view_by_supplier)[supplier_index]])
+
+
 async def add_rows(server, admin, index):
     """Add at least one row to each of the admin's lists, with related rows of its own."""
     cost_centre = await factories.create_cost_centre(admin, f"CC-{index}")
     employee = await create_member(
         server, admin, f"employee{index}", approver_id=admin.id, cost_centre_id=cost_centre["id"]
     )
+    rated_order = await book_from_supplier(employee, index)
+    await factories.rate_order(server, employee, rated_order)
+    for requester in (employee, admin):
+        await factories.create_ticket(requester, order_id=rated_order["id"])
     await factories.create_agreement(admin)
     await factories.request_to_join(server, admin, f"guest{index}@qq.com")
     await factories.book_flight(admin)

@@ -27,11 +27,19 @@ PUBLIC_ROUTES = {"POST /auth/code", "POST /auth/verify"}
 # A stream does not end. tests/notifications/test_event_stream.py checks its isolation.
 STREAMING_ROUTES = {"GET /events"}
 COMPANY_ROUTES = [route for route in ROUTES if route not in PUBLIC_ROUTES | STREAMING_ROUTES]
+# tests/employees/test_import.py checks the isolation of this multipart body, which holds no id.
+COMPANY_ROUTES.remove("POST /admin/employee-import")
 # Parameters that name no company's record, with a valid value for those in paths.
 SHARED_PARAMETERS = {"document_type": "passport"}
 SHARED_ID_FIELDS = {"city_id", "origin_city_id", "destination_city_id", "destination_city_ids", "supplier_id"}
 QUERIES = {"GET /offers": FLIGHT_QUERY}
 OWN_DOMAIN, OTHER_DOMAIN = "acme.example", "rival.example"
+
+
+async def create_invitation(server, admin):
+    """Return the id of a third company's invitation of the admin's address."""
+    inviter = await create_admin(server, f"{uuid4().hex}.example")
+    return (await factories.invite_employee(inviter, email=admin.email))["id"]
 
 
 async def create_records(server, domain):
@@ -48,11 +56,13 @@ async def create_records(server, domain):
         "change_quote_id": (await factories.quote_change(admin, order, offer))["id"],
         "cost_centre_id": (await factories.create_cost_centre(admin, domain))["id"],
         "employee_id": employee.id,
+        "invitation_id": await create_invitation(server, admin),
         "join_request_id": (await list_ids(admin, "/admin/join-requests"))[0],
         "notification_id": (await list_ids(admin, "/notifications"))[0],
         "offer_id": offer["id"],
         "order_id": order["id"],
         "refund_quote_id": (await factories.quote_refund(admin, order))["id"],
+        "ticket_id": (await factories.create_ticket(admin, subject=domain, order_id=order["id"]))["id"],
         "trip_id": (await factories.create_trip(admin, purpose=domain, is_draft=True))["id"],
     }
 
@@ -66,6 +76,9 @@ def build_bodies(admin, ids, policy):
         "PATCH /me/traveller-details": {"mobile": "13900139000"},
         "POST /admin/agreements": AGREEMENT_FORM,
         "POST /admin/cost-centres": {"code": "NEW", "name": "New"},
+        "POST /admin/employees": factories.build_employee_form(
+            approver_id=ids["employee_id"], cost_centre_id=ids["cost_centre_id"]
+        ),
         "POST /approvals/{approval_id}/decision": {"decision": "approve", "amount_fen": 3000_00},
         "POST /companies": {"company_name": "New", "name": "New"},
         "POST /companies/join": {"invite_code": "UNKNOWN", "name": "New"},
@@ -73,6 +86,8 @@ def build_bodies(admin, ids, policy):
         "POST /orders/{order_id}/change": {"quote_id": ids["change_quote_id"]},
         "POST /orders/{order_id}/change-quote": {"offer_id": ids["offer_id"]},
         "POST /orders/{order_id}/refund": {"quote_id": ids["refund_quote_id"]},
+        "POST /tickets": {"subject": "Help", "text": "Help", "order_id": ids["order_id"]},
+        "POST /tickets/{ticket_id}/messages": {"text": "Help"},
         "POST /trips": trip,
         "PUT /admin/agreements/{agreement_id}": AGREEMENT_FORM,
         "PUT /admin/company": {"name": "Renamed", "allowed_email_domains": []},
@@ -85,6 +100,8 @@ def build_bodies(admin, ids, policy):
             "cost_centre_id": ids["cost_centre_id"],
         },
         "PUT /admin/policy": policy | {"meal_max_diner_count": 1},
+        "PUT /admin/support-contacts": {"hotline": "95555", "email": ""},
+        "PUT /orders/{order_id}/rating": {"score": 5},
         "PUT /trips/{trip_id}": trip,
     }
 

@@ -12,6 +12,7 @@ from farelane.companies.routes import router as companies_router
 from farelane.core.body_limit import BodyLimitMiddleware
 from farelane.core.error_handlers import register_error_handlers
 from farelane.core.errors import ErrorResponse
+from farelane.employees.imports.routes import router as employee_imports_router
 from farelane.employees.routes import router as employees_router
 from farelane.home.routes import router as home_router
 from farelane.notifications.routes import router as notifications_router
@@ -28,6 +29,7 @@ ROUTERS = [
     auth_router,
     cities_router,
     companies_router,
+    employee_imports_router,
     employees_router,
     home_router,
     notifications_router,

@@ -81,8 +81,12 @@ async def test_overview_counts_the_companys_records(server, admin, colleague):
     await create_trip(colleague)
     await request_to_join(server, admin)
 
-    assert await admin.get_json("/admin/overview") == {
+    overview = await admin.get_json("/admin/overview")
+
+    assert overview.pop("setup_checklist")["done_count"] == 2
+    assert overview == {
         "employee_count": 2,
+        "invited_count": 0,
         "join_request_count": 1,
         "cost_centre_count": 1,
         "agreement_count": 0,

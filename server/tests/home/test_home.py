@@ -11,6 +11,8 @@ async def test_home_of_a_new_company_is_empty(admin):
         "points_balance": 0,
         "pending_approval_count": 0,
         "unread_notification_count": 0,
+        "unread_ticket_count": 0,
+        "unread_inbox_ticket_count": 0,
         "next_order": None,
         "upcoming_trips": [],
     }

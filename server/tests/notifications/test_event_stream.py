@@ -9,7 +9,7 @@ from sqlalchemy import text
 
 from dev.api_client import decide_approval
 from farelane.core.events import CHANNEL, EventBroker, Topic
-from tests.factories import book_flight, create_admin, create_trip, update_policy
+from tests.factories import book_flight, create_admin, create_ticket, create_trip, update_policy
 from tests.loopback import HANG_TIMEOUT_SECONDS, serve_on_loopback
 
 
@@ -54,6 +54,15 @@ async def read_topics_until(events, last_topic):
     while last_topic not in topics:
         topics.update(await anext(events))
     return topics
+
+
+async def test_ticket_and_reply_reach_the_other_sides_stream(api_url, admin, colleague):
+    async with open_stream(api_url, admin) as events:
+        ticket = await create_ticket(colleague)
+        assert await read_topics_until(events, "support") == {"notifications", "support"}
+    async with open_stream(api_url, colleague) as events:
+        await admin.send_json("POST", f"/tickets/{ticket['id']}/messages", {"text": "On it"})
+        assert await read_topics_until(events, "support") == {"notifications", "support"}
 
 
 async def test_request_reaches_the_approvers_stream(api_url, admin, colleague):

@@ -3,7 +3,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from farelane.core.body_limit import MAX_BODY_MB
+from farelane.core.body_limit import get_body_limit_mb
 from farelane.core.errors import (
     ApiError,
     BodyTooLargeError,
@@ -43,7 +43,7 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
     async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
         if error.status_code == 413:
-            return render_error(request, BodyTooLargeError(limit_mb=MAX_BODY_MB), {})
+            return render_error(request, BodyTooLargeError(limit_mb=get_body_limit_mb(request.scope)), {})
         is_unknown_route = error.status_code in (404, 405)
         return render_error(request, NotFoundError() if is_unknown_route else InvalidInputError(), {})
 

@@ -1,0 +1,35 @@
+"""Builds employee files, and sends them."""
+
+import csv
+import io
+
+import openpyxl
+
+from dev.api_client import read_json
+
+IMPORT_PATH = "/admin/employee-import"
+
+
+def build_csv(rows, encoding="utf-8", **dialect):
+    buffer = io.StringIO()
+    csv.writer(buffer, **dialect).writerows(rows)
+    return buffer.getvalue().encode(encoding)
+
+
+def build_workbook(*sheets):
+    workbook = openpyxl.Workbook(write_only=True)
+    for rows in sheets:
+        sheet = workbook.create_sheet()
+        for row in rows:
+            sheet.append(row)
+    buffer = io.BytesIO()
+    workbook.save(buffer)
+    return buffer.getvalue()
+
+
+async def post_import(admin, content, mode="apply"):
+    return await admin.client.post(IMPORT_PATH, params={"mode": mode}, files={"file": ("staff", content)})
+
+
+async def import_rows(admin, rows, mode="apply"):
+    return read_json(await post_import(admin, build_csv(rows), mode))
