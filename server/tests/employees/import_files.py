@@ -16,12 +16,15 @@ def build_csv(rows, encoding="utf-8", **dialect):
     return buffer.getvalue().encode(encoding)
 
 
-def build_workbook(*sheets):
-    workbook = openpyxl.Workbook(write_only=True)
+def build_workbook(*sheets, merged_ranges=()):
+    workbook = openpyxl.Workbook()
+    workbook.remove(workbook.active)
     for rows in sheets:
         sheet = workbook.create_sheet()
         for row in rows:
             sheet.append(row)
+        for merged_range in merged_ranges:
+            sheet.merge_cells(merged_range)
     buffer = io.BytesIO()
     workbook.save(buffer)
     return buffer.getvalue()

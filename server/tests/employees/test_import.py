@@ -81,6 +81,15 @@ async def test_every_format_gives_the_same_employees(admin, file_name):
     assert await describe_employees(admin) == EXPECTED_EMPLOYEES
 
 
+async def test_merged_department_applies_to_each_of_its_rows(admin):
+    rows = [["Staff"], [], HEADER[:4], ROWS[0][:4], ROWS[1][:3], ["Bo", "bo@acme.example"]]
+
+    read_json(await post_import(admin, build_workbook(rows, merged_ranges=["A1:D2", "D4:D5"])))
+
+    departments = {values[0]: values[2] for values in (await describe_employees(admin)).values()}
+    assert departments == {"张伟": "销售部, 华东", "李娜": "销售部, 华东", "Bo": ""}
+
+
 async def test_preview_lists_additions_and_stores_nothing(admin):
     report = await import_rows(admin, [[*HEADER, "工号"], *ROWS], "preview")
 
@@ -113,7 +122,7 @@ async def test_invalid_rows_are_listed_by_cell_and_nothing_is_imported(admin):
         HEADER,
         ROWS[1],
         ["", "a@acme.example", "Chief", "#N/A"],
-        ["B", "not an address"],
+        ["\x1b[32mB", "not an address"],
         ["C", "NA@acme.example"],
         ["D", "d@acme.example", "", "\x00", "nobody@acme.example", "NONE", "surplus"],
     ]
@@ -125,6 +134,7 @@ async def test_invalid_rows_are_listed_by_cell_and_nothing_is_imported(admin):
         "A4",
         "C4",
         "D4",
+        "A5",
         "B5",
         "B6",
         "D7",

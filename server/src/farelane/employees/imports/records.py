@@ -10,14 +10,16 @@ from pydantic import TypeAdapter, ValidationError
 
 from farelane.core.errors import FieldValueError
 from farelane.core.language import LocalizedText
-from farelane.core.schemas import Email, Name, ShortText
+from farelane.core.schemas import INVALID_CHARACTER, Email, Name, ShortText
 from farelane.core.validation_messages import REQUIRED, get_validation_message
 from farelane.employees.imports import errors
 from farelane.employees.imports.columns import ROLE_BY_LABEL, STATUS_BY_LABEL, Column, normalize_label
+from farelane.employees.imports.files import read_table
 from farelane.employees.imports.schemas import RowError
-from farelane.employees.imports.tables import Table, read_table
+from farelane.employees.imports.tables import Table
 
 FORMULA_ERROR_VALUES = {"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NULL!", "#NUM!"}
+CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f]")
 EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(Email)
 
 
@@ -76,6 +78,8 @@ def parse_row(file: ImportFile, row_number: int) -> dict[Column, Any]:
         try:
             if cell in FORMULA_ERROR_VALUES:
                 raise FieldValueError(errors.FORMULA_ERROR)
+            if CONTROL_CHARACTER.search(cell):
+                raise FieldValueError(INVALID_CHARACTER)
             values[column] = PARSER_BY_COLUMN[column](cell)
         except FieldValueError as error:
             file.add_error(row_number, column, error.text)

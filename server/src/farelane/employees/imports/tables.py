@@ -1,18 +1,11 @@
-"""Reads a CSV or XLSX file into rows of text under a header. It blocks, so call it in a thread."""
+"""Finds the header among a file's rows, and collects the rows under it as text."""
 
-import csv
-import io
-import zipfile
-from collections.abc import Iterable, Iterator, Sequence
-from contextlib import closing
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from itertools import islice
 
-import charset_normalizer
-import openpyxl
 from openpyxl.utils import get_column_letter
 
-from farelane.core.body_limit import BYTES_PER_MB
 from farelane.core.csv_files import FORMULA_PREFIXES
 from farelane.core.language import LocalizedText
 from farelane.employees.imports import errors
@@ -24,13 +17,6 @@ MAX_COLUMN_COUNT = 200
 MAX_HEADER_ROW_NUMBER = 50
 # A spreadsheet's own limit. It bounds the blank rows, which `MAX_ROW_COUNT` does not count.
 MAX_ROW_NUMBER = 1_048_576
-MAX_UNPACKED_MB = 100
-# openpyxl streams sheets and shared strings, but builds a whole tree from each other XML part.
-MAX_UNSTREAMED_MB = 10
-STREAMED_PREFIXES = ("xl/worksheets/sheet", "xl/sharedStrings", "xl/media/", "xl/calcChain")
-DELIMITERS = ",;\t|，"
-ZIP_SIGNATURE = b"PK\x03\x04"
-OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 ZERO_WIDTH_CHARACTERS = dict.fromkeys(map(ord, "\u200b\u200e\u200f\u2060\ufeff"))
 
 
@@ -96,66 +82,4 @@ def collect_rows(rows: Iterable[Sequence[object]], *, has_fixed_width: bool = Fa
             table.cells_by_row_number[row_number] = cells
         if len(table.cells_by_row_number) > MAX_ROW_COUNT or row_number > MAX_ROW_NUMBER:
             raise errors.TooManyRowsError(limit=MAX_ROW_COUNT)
-    return table
-
-
-def split_rows(text: str, delimiter: str, *, strict: bool) -> Iterator[list[str]]:
-    """Without `strict`, an unclosed quotation mark would merge the following rows into one cell."""
-    lines = io.StringIO(text, newline="")
-    row_number = 1
-    try:
-        for row in csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=strict):
-            yield row
-            row_number += 1
-    except csv.Error as error:
-        raise errors.MalformedCsvError(row_number=row_number) from error
-
-
-def read_csv(content: bytes) -> Table | None:
-    match = charset_normalizer.from_bytes(content, cp_isolation=["utf_8", "utf_16", "gb18030"]).best()
-    if match is None:
-        raise errors.NotSpreadsheetError
-    text = str(match)
-    for delimiter in DELIMITERS:
-        if find_header(enumerate(split_rows(text, delimiter, strict=False))):
-            return collect_rows(split_rows(text, delimiter, strict=True))
-    return None
-
-
-def validate_unpacked_size(content: bytes) -> None:
-    """The declared sizes are reliable, because `zipfile` reads no more of a part than it declares."""
-    with zipfile.ZipFile(io.BytesIO(content)) as archive:
-        parts = archive.infolist()
-    unstreamed_parts = [part for part in parts if not part.filename.startswith(STREAMED_PREFIXES)]
-    for limit_mb, counted_parts in [(MAX_UNPACKED_MB, parts), (MAX_UNSTREAMED_MB, unstreamed_parts)]:
-        if sum(part.file_size for part in counted_parts) > limit_mb * BYTES_PER_MB:
-            raise errors.WorkbookTooLargeError(limit_mb=limit_mb)
-
-
-def read_workbook(content: bytes) -> Table | None:
-    """Read the first visible sheet that has a header."""
-    try:
-        validate_unpacked_size(content)
-        with closing(openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)) as workbook:
-            for sheet in workbook.worksheets:
-                rows = sheet.iter_rows(max_row=MAX_ROW_NUMBER, max_col=MAX_COLUMN_COUNT, values_only=True)
-                if sheet.sheet_state == "visible" and (table := collect_rows(rows, has_fixed_width=True)):
-                    return table
-    except errors.ImportFileError:
-        raise
-    except Exception as error:
-        # For a damaged file, openpyxl passes on whatever its ZIP, XML and type layers raise.
-        raise errors.NotSpreadsheetError from error
-    return None
-
-
-def read_table(content: bytes) -> Table:
-    """The content determines the format, because a phone's file picker can lose the file's extension."""
-    if content.startswith(OLE_SIGNATURE):
-        raise errors.LegacyWorkbookError
-    table = read_workbook(content) if content.startswith(ZIP_SIGNATURE) else read_csv(content)
-    if table is None:
-        raise errors.MissingHeaderError
-    if not table.cells_by_row_number:
-        raise errors.NoEmployeesError
     return table
