@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "0004"
-down_revision = "0002"
+down_revision = "0003"
 
 
 def create_tenant_table(table_name: str, *items: sa.schema.SchemaItem) -> None:

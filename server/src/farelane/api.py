@@ -13,6 +13,7 @@ from farelane.companies.routes import router as companies_router
 from farelane.core.body_limit import BodyLimitMiddleware
 from farelane.core.error_handlers import register_error_handlers
 from farelane.core.errors import ErrorResponse
+from farelane.employees.imports.routes import router as employee_imports_router
 from farelane.employees.routes import router as employees_router
 from farelane.expenses.routes import router as expenses_router
 from farelane.home.routes import router as home_router
@@ -23,6 +24,7 @@ from farelane.points.routes import router as points_router
 from farelane.policies.routes import router as policies_router
 from farelane.profiles.routes import router as profiles_router
 from farelane.reports.routes import router as reports_router
+from farelane.support.routes import router as support_router
 from farelane.trips.routes import router as trips_router
 
 ROUTERS = [
@@ -31,6 +33,7 @@ ROUTERS = [
     billing_router,
     cities_router,
     companies_router,
+    employee_imports_router,
     employees_router,
     expenses_router,
     home_router,
@@ -41,6 +44,7 @@ ROUTERS = [
     policies_router,
     profiles_router,
     reports_router,
+    support_router,
     trips_router,
 ]
 

@@ -26,6 +26,7 @@ class Topic(StrEnum):
     ORDERS = "orders"
     POLICY = "policy"
     PROFILE = "profile"
+    SUPPORT = "support"
     TRIPS = "trips"
 
 
