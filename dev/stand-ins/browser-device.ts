@@ -1,5 +1,6 @@
 import type { Device } from '@/device/device';
 
+import { pickFile, saveFile } from './browser-files';
 import { SchematicMap } from './schematic-map';
 import { TextDatePicker } from './text-date-picker';
 
@@ -30,4 +31,7 @@ export const browserDevice: Device = {
   },
 
   shareText: (text) => navigator.clipboard.writeText(text),
+  shareFile: saveFile,
+  pickDocument: pickFile,
+  openUrl: async (url) => void open(url),
 };

@@ -7,17 +7,23 @@ export type Resource =
   | 'account'
   | 'admin'
   | 'approvals'
+  | 'bills'
   | 'checkout'
   | 'cities'
   | 'colleagues'
   | 'cost-centres'
+  | 'expenses'
   | 'home'
   | 'notifications'
   | 'offers'
   | 'orders'
+  | 'places'
   | 'points'
   | 'policy'
   | 'quotes'
+  | 'receipts'
+  | 'reports'
+  | 'support'
   | 'traveller-details'
   | 'trips';
 
@@ -31,11 +37,14 @@ declare module '@tanstack/react-query' {
 
 /** What a server event, or a mutation of the same kind, makes stale. */
 export const RESOURCES_BY_TOPIC: Record<Topic, readonly Resource[]> = {
-  approvals: ['approvals', 'home', 'orders', 'trips'],
+  approvals: ['approvals', 'home', 'orders', 'trips', 'expenses'],
+  bills: ['bills'],
+  expenses: ['expenses', 'approvals'],
   notifications: ['notifications', 'home', 'admin'],
-  orders: ['orders', 'trips', 'home', 'points', 'account'],
+  orders: ['orders', 'trips', 'home', 'points', 'account', 'expenses'],
   policy: ['policy', 'offers', 'checkout'],
   profile: ['account', 'approvals', 'home', 'offers', 'checkout'],
+  support: ['support', 'home'],
   trips: ['trips', 'home', 'offers', 'checkout'],
 };
 

@@ -37,6 +37,18 @@ export interface MapProps {
   onUnavailable(): void;
 }
 
+export interface PickedFile {
+  name: string;
+  /** What `FormData` uploads. React Native takes a reference to a file where a browser takes a `Blob`. */
+  formValue: Blob;
+}
+
+export interface DownloadedFile {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
 /** The phone's features. An entry point passes them to `App`. */
 export interface Device {
   secureStorage: SecureStorage;
@@ -48,6 +60,11 @@ export interface Device {
   /** Reports the path of the link that opened the app, then of each later link. */
   subscribeToLinks(listener: (path: string) => void): Unsubscribe;
   shareText(text: string): Promise<void>;
+  shareFile(file: DownloadedFile): Promise<void>;
+  /** Resolves to null if the user cancels. */
+  pickDocument(mimeTypes: string[]): Promise<PickedFile | null>;
+  /** Opens a `tel:` or `mailto:` address in the phone's own app. */
+  openUrl(url: string): Promise<void>;
 }
 
 export const DeviceContext = createContext<Device | null>(null);

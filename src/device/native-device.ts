@@ -6,6 +6,7 @@ import { Platform, Share } from 'react-native';
 
 import type { Device } from './device';
 import { AndroidDatePicker, IosDatePicker } from './native-date-picker';
+import { pickDocument, shareFile } from './native-files';
 import { NativeMap } from './native-map';
 
 const hasMap = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasGoogleMapsApiKey;
@@ -41,5 +42,11 @@ export const nativeDevice: Device = {
 
   async shareText(text) {
     await Share.share({ message: text });
+  },
+  shareFile,
+  pickDocument,
+
+  async openUrl(url) {
+    await Linking.openURL(url);
   },
 };

@@ -9,6 +9,10 @@ const LINK_CONFIG: LinkingOptions<MainParamList>['config'] = {
     OrderDetail: 'orders/:orderId',
     TripDetail: 'trips/:tripId',
     ApprovalDetail: 'approvals/:approvalId',
+    ClaimDetail: 'expenses/:claimId',
+    TicketThread: 'tickets/:ticketId',
+    BillDetail: 'admin/bills/:month',
+    TicketBatchDetail: 'admin/ticket-batches/:batchId',
     Employees: 'admin/employees',
   },
 };

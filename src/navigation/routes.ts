@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
 
 import type { Cabin, DocumentType, TripForm } from '@/api/schema';
 
@@ -12,6 +13,7 @@ export type TabParamList = {
   Home: undefined;
   Trips: undefined;
   Orders: undefined;
+  Expenses: undefined;
   Profile: undefined;
 };
 
@@ -33,6 +35,15 @@ export interface HotelQuery {
   check_out_date: string;
 }
 
+/** A station limits the results to that station of its city. */
+export interface TrainQuery {
+  origin_city_id: string;
+  destination_city_id: string;
+  origin_station_id?: string;
+  destination_station_id?: string;
+  departure_date: string;
+}
+
 export type TripPrefill = Partial<
   Pick<TripForm, 'origin_city_id' | 'destination_city_ids' | 'start_date' | 'end_date'>
 >;
@@ -45,14 +56,24 @@ export type MemberParamList = {
   HotelSearch: { prefill?: Partial<HotelQuery> } | undefined;
   HotelResults: BookingPurpose & { query: HotelQuery; districtId?: string };
   HotelDetail: BookingPurpose & { query: HotelQuery; hotelId: string };
+  TrainSearch: { prefill?: Partial<TrainQuery> } | undefined;
+  TrainResults: BookingPurpose & { query: TrainQuery };
+  RideSearch: { cityId?: string } | undefined;
+  MealSearch: { cityId?: string } | undefined;
 
-  Checkout: { offerId: string };
+  /** `paysExcess` is the traveller's choice for a meal above the cap. */
+  Checkout: { offerId: string; paysExcess?: boolean };
+  TransferCheckout: { transferId: string };
   OrderConfirmation: { orderId: string };
   OrderDetail: { orderId: string };
   OrderChange: { orderId: string; offerId: string };
 
   TripForm: { tripId?: string; prefill?: TripPrefill } | undefined;
   TripDetail: { tripId: string };
+
+  ClaimForm: { claimId?: string; tripId?: string } | undefined;
+  ClaimDetail: { claimId: string };
+  Reports: undefined;
 
   Approvals: undefined;
   ApprovalDetail: { approvalId: string };
@@ -62,6 +83,11 @@ export type MemberParamList = {
   TravellerDetails: undefined;
   DocumentForm: { type?: DocumentType } | undefined;
   TravelPolicy: undefined;
+
+  Support: undefined;
+  TicketForm: { orderId?: string } | undefined;
+  TicketThread: { ticketId: string };
+  SupportInbox: undefined;
 };
 
 export type AdminParamList = {
@@ -71,6 +97,10 @@ export type AdminParamList = {
   Employees: undefined;
   EmployeeEditor: { employeeId: string };
   CostCentres: undefined;
+  Bills: undefined;
+  BillDetail: { month: string };
+  TicketBatchDetail: { batchId: string };
+  Payouts: undefined;
   Agreements: undefined;
   AgreementEditor: { agreementId?: string } | undefined;
 };
@@ -82,6 +112,10 @@ export type SignInScreenProps<Name extends keyof SignInParamList> = NativeStackS
   Name
 >;
 export type ScreenProps<Name extends keyof MainParamList> = NativeStackScreenProps<MainParamList, Name>;
+
+export type ScreenMap<ParamList> = {
+  [Name in keyof ParamList & keyof MainParamList]: ComponentType<ScreenProps<Name>>;
+};
 
 declare global {
   namespace ReactNavigation {

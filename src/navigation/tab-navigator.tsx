@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { ExpensesScreen } from '@/features/expenses/expenses-screen';
 import { HomeScreen } from '@/features/home/home-screen';
 import { OrdersScreen } from '@/features/orders/orders-screen';
 import { ProfileScreen } from '@/features/profile/profile-screen';
@@ -21,6 +22,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Home: 'home',
   Trips: 'luggage',
   Orders: 'confirmation-number',
+  Expenses: 'receipt-long',
   Profile: 'person',
 };
 
@@ -72,6 +74,7 @@ export function TabNavigator(): ReactNode {
       {/* These mount at startup, so that their lists reach the offline cache before the user opens them. */}
       <Tab.Screen name="Trips" component={TripsScreen} options={{ lazy: false }} />
       <Tab.Screen name="Orders" component={OrdersScreen} options={{ lazy: false }} />
+      <Tab.Screen name="Expenses" component={ExpensesScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

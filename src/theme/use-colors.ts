@@ -1,9 +1,15 @@
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 
 import { COLORS, type Colors } from './tokens';
 
+function subscribeToAppearance(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return useSyncExternalStore(subscribeToAppearance, () => Appearance.getColorScheme() === 'dark');
 }
 
 /** For props that take a colour value. Styles use the Tailwind class of the same name. */

@@ -23,6 +23,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
+globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
 
 // Hermes has no WebCrypto.
 Object.defineProperty(globalThis, 'crypto', { value: undefined, writable: true, configurable: true });

@@ -9,14 +9,31 @@ let lastRequestId = 0;
 /** Requests that match `isResponseLost` reach the server, and then time out on the phone. */
 export const faults = { isResponseLost: (_method, _url) => false };
 
+const BOUNDARY = 'test-boundary';
+
+/** A file part's `uri` is a data URI. */
+function encodeMultipart(formData) {
+  const chunks = formData
+    .getParts()
+    .flatMap(({ headers, uri, string }) => [
+      `--${BOUNDARY}\r\n`,
+      ...Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`),
+      '\r\n',
+      uri ? Buffer.from(uri.split(',')[1], 'base64') : string,
+      '\r\n',
+    ]);
+  return Buffer.concat([...chunks, `--${BOUNDARY}--\r\n`].map((chunk) => Buffer.from(chunk)));
+}
+
 function abortRequest(requestId) {
   cancelById.get(requestId)?.();
   cancelById.delete(requestId);
 }
 
-function sendRequest(method, _name, url, headers, body, _responseType, isIncremental, timeoutMs, onCreated) {
+function sendRequest(method, _name, url, headers, body, responseType, isIncremental, timeoutMs, onCreated) {
   const requestId = ++lastRequestId;
   const request = http.request(url, { method, headers, agent: false });
+  if (body?.getParts) request.setHeader('content-type', `multipart/form-data; boundary=${BOUNDARY}`);
   const timer = timeoutMs ? setTimeout(() => complete('The request timed out.', true), timeoutMs) : undefined;
   cancelById.set(requestId, () => {
     clearTimeout(timer);
@@ -35,7 +52,7 @@ function sendRequest(method, _name, url, headers, body, _responseType, isIncreme
     if (faults.isResponseLost(method, url)) return;
     let text = '';
     emitter.emit('didReceiveNetworkResponse', [requestId, response.statusCode, response.headers, url]);
-    response.setEncoding('utf8').on('data', (chunk) => {
+    response.setEncoding(responseType === 'base64' ? 'base64' : 'utf8').on('data', (chunk) => {
       text += chunk;
       if (isIncremental)
         emitter.emit('didReceiveNetworkIncrementalData', [requestId, chunk, text.length, -1]);
@@ -46,7 +63,7 @@ function sendRequest(method, _name, url, headers, body, _responseType, isIncreme
     });
   });
   onCreated(requestId);
-  request.end(body ?? undefined);
+  request.end(body?.getParts ? encodeMultipart(body) : (body ?? undefined));
 }
 
 function addListener(eventName, listener) {

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 
-import type { Device } from '@/device/device';
+import type { Device, DownloadedFile, PickedFile } from '@/device/device';
 
 import { SchematicMap } from '../../dev/stand-ins/schematic-map';
 import { TextDatePicker } from '../../dev/stand-ins/text-date-picker';
@@ -9,6 +9,9 @@ import { TextDatePicker } from '../../dev/stand-ins/text-date-picker';
 export function createTestPhone(initialLinkPath?: string) {
   const secureItems = new Map<string, string>();
   const sharedTexts: string[] = [];
+  const sharedFiles: DownloadedFile[] = [];
+  const openedUrls: string[] = [];
+  const filesToPick: PickedFile[] = [];
   const emitter = new EventEmitter();
   let isOnline = true;
 
@@ -35,12 +38,22 @@ export function createTestPhone(initialLinkPath?: string) {
       return subscribe('link', listener);
     },
     shareText: async (text) => void sharedTexts.push(text),
+    shareFile: async (file) => void sharedFiles.push(file),
+    pickDocument: async () => filesToPick.shift() ?? null,
+    openUrl: async (url) => void openedUrls.push(url),
   };
 
   return {
     device,
     secureItems,
     sharedTexts,
+    sharedFiles,
+    openedUrls,
+    /** Makes the next picker return this file. */
+    queueFile(name: string, content: Buffer | string) {
+      const uri = `data:;base64,${Buffer.from(content).toString('base64')}`;
+      filesToPick.push({ name, formValue: { uri, name, type: 'application/octet-stream' } });
+    },
     openLink: (path: string) => void emitter.emit('link', path),
     setOnline(newState: boolean) {
       isOnline = newState;

@@ -14,6 +14,9 @@ import { RAISED_SHADOW } from '@/theme/tokens';
 const TILES = [
   { type: 'flight', routeName: 'FlightSearch' },
   { type: 'hotel', routeName: 'HotelSearch' },
+  { type: 'train', routeName: 'TrainSearch' },
+  { type: 'car', routeName: 'RideSearch' },
+  { type: 'meal', routeName: 'MealSearch' },
 ] as const satisfies { type: TravelType; routeName: keyof MemberParamList }[];
 
 /** The raised card, with the lower end of the header band behind it. */

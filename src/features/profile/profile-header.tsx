@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Avatar } from '@/components/avatar';
 import type { LabelledValue } from '@/components/detail-row';
+import { TextEditSheet } from '@/components/form/text-edit-sheet';
 import { HeaderBand, HeaderButton } from '@/components/header';
 import { Text } from '@/components/text';
 import { useProfile } from '@/features/auth/profile-context';
@@ -10,7 +11,6 @@ import { useTranslation } from '@/locales/use-translation';
 
 import { FigureStrip } from './figure-strip';
 import { useUpdateProfile } from './queries';
-import { TextEditSheet } from './text-edit-sheet';
 
 export function ProfileHeader({ figures }: { figures: LabelledValue[] }): ReactNode {
   const { t } = useTranslation();

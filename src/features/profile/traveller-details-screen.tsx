@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { TextEditSheet } from '@/components/form/text-edit-sheet';
 import { Header } from '@/components/header';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { QueryContent } from '@/components/query-content';
@@ -16,7 +17,6 @@ import { DocumentCard } from './document-card';
 import { DOCUMENT_TYPES } from './document-types';
 import { PrivacyNotice } from './privacy-notice';
 import { useTravellerDetails, useUpdateTravellerDetails } from './queries';
-import { TextEditSheet } from './text-edit-sheet';
 
 export function TravellerDetailsScreen({ navigation }: ScreenProps<'TravellerDetails'>): ReactNode {
   const { t } = useTranslation();

@@ -21,7 +21,7 @@ export const common = {
   tomorrow: 'Tomorrow',
   paidByCompany: 'Paid by company',
   roles: { traveller: 'Traveller', approver: 'Approver', admin: 'Travel admin', agent: 'Support agent' },
-  tabs: { Home: 'Home', Trips: 'Trips', Orders: 'Orders', Profile: 'Profile' },
+  tabs: { Home: 'Home', Trips: 'Trips', Orders: 'Orders', Expenses: 'Expenses', Profile: 'Profile' },
   colleagues: { search: 'Name, e-mail or department', empty: 'No colleague matches' },
   offline: {
     banner: "You're offline",

@@ -1,6 +1,6 @@
 /** Vocabulary that searches, orders, approvals and the policy share. */
 export const travel = {
-  types: { flight: 'Flight', hotel: 'Hotel' },
+  types: { flight: 'Flight', hotel: 'Hotel', train: 'Train', car: 'Car', meal: 'Meal' },
   cabins: { economy: 'Economy', premium_economy: 'Premium economy', business: 'Business', first: 'First' },
   seatClasses: {
     hard_seat: 'Hard seat',

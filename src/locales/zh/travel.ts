@@ -2,7 +2,7 @@ import type { travel as en } from '../en/travel';
 import type { Translation } from '../translation';
 
 export const travel: Translation<typeof en> = {
-  types: { flight: '机票', hotel: '酒店' },
+  types: { flight: '机票', hotel: '酒店', train: '火车票', car: '用车', meal: '用餐' },
   cabins: { economy: '经济舱', premium_economy: '超级经济舱', business: '公务舱', first: '头等舱' },
   seatClasses: {
     hard_seat: '硬座',

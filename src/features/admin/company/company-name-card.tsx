@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import type { CompanySettings } from '@/api/schema';
+import { TextEditSheet } from '@/components/form/text-edit-sheet';
 import { ListRow, RowGroup } from '@/components/list-row';
-import { TextEditSheet } from '@/features/profile/text-edit-sheet';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useUpdateCompanySettings } from './queries';

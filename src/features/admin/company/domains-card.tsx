@@ -6,10 +6,10 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
+import { TextEditSheet } from '@/components/form/text-edit-sheet';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { TextEditSheet } from '@/features/profile/text-edit-sheet';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useUpdateCompanySettings } from './queries';

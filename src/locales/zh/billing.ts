@@ -1,0 +1,4 @@
+import type { billing as en } from '../en/billing';
+import type { Translation } from '../translation';
+
+export const billing: Translation<typeof en> = {};
