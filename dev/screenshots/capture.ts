@@ -24,7 +24,8 @@ async function loadScenes(pattern: RegExp): Promise<[string, Scene][]> {
   const scenes: [string, Scene][] = [];
   for (const fileName of readdirSync(SCENES_DIRECTORY)) {
     const module: { scenes: Record<string, Scene> } = await import(join(SCENES_DIRECTORY, fileName));
-    for (const [name, scene] of Object.entries(module.scenes)) scenes.push([`${basename(fileName, '.ts')}/${name}`, scene]);
+    for (const [name, scene] of Object.entries(module.scenes))
+      scenes.push([`${basename(fileName, '.ts')}/${name}`, scene]);
   }
   return scenes.filter(([name]) => pattern.test(name));
 }

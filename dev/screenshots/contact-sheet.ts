@@ -27,7 +27,9 @@ export async function saveContactSheet(browser: Browser, page: Page, path: strin
   await applyVariant(page, VARIANTS[0]);
 
   const sheet = await browser.newPage();
-  await sheet.setContent(`<main style="display:inline-flex;gap:12px;background:gray">${images.join('')}</main>`);
+  await sheet.setContent(
+    `<main style="display:inline-flex;gap:12px;background:gray">${images.join('')}</main>`,
+  );
   await sheet.locator('main').screenshot({ path });
   await sheet.close();
 }

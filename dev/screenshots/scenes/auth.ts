@@ -9,7 +9,9 @@ export const scenes: Record<string, Scene> = {
     await press('Send code');
     await page.getByLabel('Six-digit code').fill('000000');
     await capture('auth-code-error', 'That code is wrong');
-    await page.getByLabel('Six-digit code').fill(await server.control.getSignInCode('chen.jing@newco.example'));
+    await page
+      .getByLabel('Six-digit code')
+      .fill(await server.control.getSignInCode('chen.jing@newco.example'));
     await capture('auth-join', 'Invite code');
     await press('Create a company');
     await press('Create company');
