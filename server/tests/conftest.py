@@ -17,7 +17,7 @@ settings.load_profile("seeded")
 
 # A Monday, 10:00 in Beijing.
 START_TIME = datetime(2027, 3, 1, 2, 0, tzinfo=UTC)
-APPEND_ONLY_TABLES = ["ledger_entries", "points_transactions", "bills", "bill_lines"]
+APPEND_ONLY_TABLES = ["ledger_entries", "points_transactions", "bills", "bill_lines", "audit_entries"]
 
 
 @pytest.fixture(scope="session")

@@ -36,9 +36,12 @@ SHARED_PARAMETERS = {"document_type": "passport", "month": MARCH}
 SHARED_ID_FIELDS = {"city_id", "origin_city_id", "destination_city_id", "destination_city_ids", "supplier_id"}
 SHARED_ID_FIELDS |= {"origin_station_id", "destination_station_id", "place_id", "drop_off_place_id"}
 QUERIES = {
+    "GET /admin/audit-log": {"actor_id": "{employee_id}"},
     "GET /bills/{month}/lines": {"cost_centre_id": "{cost_centre_id}"},
     "GET /expenses/claimable-orders": {"trip_id": "{trip_id}"},
-    "GET /offers": FLIGHT_QUERY,
+    "GET /offers": FLIGHT_QUERY | {"employee_id": "{traveller_id}"},
+    "GET /offers/transfers/{transfer_id}": {"employee_id": "{traveller_id}"},
+    "GET /offers/{offer_id}": {"employee_id": "{traveller_id}"},
     "GET /places/nearest": {"latitude": 31.2, "longitude": 121.5},
 } | {
     f"GET /reports/{name}": {"cost_centre_ids": "{cost_centre_id}", "traveller_ids": "{employee_id}"}
@@ -81,6 +84,7 @@ async def create_records(server, domain):
         "refund_quote_id": (await factories.quote_refund(admin, order))["id"],
         "ticket_id": (await factories.create_ticket(admin, subject=domain, order_id=order["id"]))["id"],
         "transfer_id": (await factories.find_transfer(admin))["id"],
+        "traveller_id": employee.id,
         "trip_id": (await factories.create_trip(admin, purpose=domain, is_draft=True))["id"],
         "view_id": (await admin.send_json("POST", "/reports/views", {"name": domain, "definition": {}}))[
             "id"
@@ -94,6 +98,7 @@ def build_bodies(admin, ids, policy):
     )
     item = {"expense_date": "2027-03-01", "category": "car", "amount_fen": 1, "receipt_id": ids["receipt_id"]}
     claim = build_claim_form([{"id": ids["order_id"]}], [item], trip_id=ids["trip_id"])
+    traveller = {"employee_id": ids["traveller_id"]}
     definition = {"cost_centre_ids": [ids["cost_centre_id"]], "traveller_ids": [ids["employee_id"]]}
     return {
         "PATCH /me": {"name": "Renamed"},
@@ -108,8 +113,8 @@ def build_bodies(admin, ids, policy):
         "POST /companies": {"company_name": "New", "name": "New"},
         "POST /companies/join": {"invite_code": "UNKNOWN", "name": "New"},
         "POST /expenses": claim,
-        "POST /orders": {"offer_id": ids["offer_id"], "price_fen": 900_00},
-        "POST /orders/transfers": {"transfer_id": ids["transfer_id"], "price_fen": 0},
+        "POST /orders": {"offer_id": ids["offer_id"], "price_fen": 900_00} | traveller,
+        "POST /orders/transfers": {"transfer_id": ids["transfer_id"], "price_fen": 0} | traveller,
         "POST /orders/{order_id}/change": {"quote_id": ids["change_quote_id"]},
         "POST /orders/{order_id}/change-quote": {"offer_id": ids["offer_id"]},
         "POST /orders/{order_id}/refund": {"quote_id": ids["refund_quote_id"]},

@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from starlette.types import Lifespan
 
 from farelane.approvals.routes import router as approvals_router
+from farelane.audit.routes import router as audit_router
 from farelane.auth.routes import router as auth_router
 from farelane.billing.routes import router as billing_router
 from farelane.cities.routes import router as cities_router
@@ -19,6 +20,7 @@ from farelane.expenses.routes import router as expenses_router
 from farelane.home.routes import router as home_router
 from farelane.notifications.routes import router as notifications_router
 from farelane.offers.routes import router as offers_router
+from farelane.orders.routes import company_router as company_orders_router
 from farelane.orders.routes import router as orders_router
 from farelane.points.routes import router as points_router
 from farelane.policies.routes import router as policies_router
@@ -29,10 +31,12 @@ from farelane.trips.routes import router as trips_router
 
 ROUTERS = [
     approvals_router,
+    audit_router,
     auth_router,
     billing_router,
     cities_router,
     companies_router,
+    company_orders_router,
     employee_imports_router,
     employees_router,
     expenses_router,

@@ -109,6 +109,26 @@ async def test_confirming_the_higher_price_books_at_that_price(approver, order, 
     assert (approval["order"]["status"], approval["order"]["net_cost_fen"]) == ("confirmed", 700_00)
 
 
+@pytest.mark.parametrize(("price_fen", "expected_excesses_fen"), [(700_00, [200_00]), (450_00, [])])
+async def test_approval_at_a_new_price_stores_that_prices_violations(
+    approver, order, gateway, price_fen, expected_excesses_fen
+):
+    gateway.modes.price_change_fen = price_fen - order["price_fen"]
+
+    approval = (await post_decision(approver, order, amount_fen=price_fen)).json()
+
+    assert [violation["total_excess_fen"] for violation in approval["violations"]] == expected_excesses_fen
+
+
+async def test_change_approved_at_a_new_price_stores_that_prices_violations(approver, traveller, gateway):
+    order = await request_out_of_policy_change(traveller, await book_flight(traveller))
+    gateway.modes.price_change_fen = -80_00
+
+    approval = await decide_approval(approver, order)
+
+    assert [violation["actual_fen"] for violation in approval["violations"]] == [2100_00]
+
+
 async def test_approved_order_that_sold_out_fails(approver, order, gateway):
     gateway.modes.is_sold_out = True
 

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.approvals.auditing import audit_decision
 from farelane.approvals.errors import ApprovalClosedError, OwnApprovalError, PriceIncreasedError
 from farelane.approvals.inbox import can_decide, get_visible_approval
 from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
@@ -20,6 +21,8 @@ from farelane.orders.locked_order import lock_order, record_event
 from farelane.orders.models import Amendment, Order, OrderEventKind
 from farelane.orders.operations import SupplierCall, execute_calls
 from farelane.orders.pending_approval import cancel_unapproved, confirm_approved_change
+from farelane.policies.schemas import Violation
+from farelane.policies.verdicts import apply_limit
 from farelane.runtime import Runtime
 from farelane.suppliers.calls import call_supplier
 from farelane.suppliers.schemas import ChangeQuote, Rejection
@@ -31,6 +34,7 @@ from farelane.trips.service import set_trip_status
 class Repricing:
     result: RepricedOrders | ChangeQuote | Rejection
     amount_fen: int
+    violations: list[Violation]
 
 
 async def decide_approval(runtime: Runtime, *, decider: User, approval_id: UUID, form: DecisionForm) -> None:
@@ -51,10 +55,12 @@ async def decide_approval(runtime: Runtime, *, decider: User, approval_id: UUID,
         await require_decidable(session, approval, decider=decider, now=now)
         if repricing:
             approval.amount_fen = repricing.amount_fen
+            approval.violations = repricing.violations
         status = ApprovalStatus.APPROVED if is_approved else ApprovalStatus.REJECTED
         await close_approval(
             session, approval, status, requester=requester, decider=decider, comment=form.comment, now=now
         )
+        audit_decision(session, approval, requester=requester, decider=decider, now=now)
         if approval.kind is ApprovalKind.TRIP:
             trip_status = TripStatus.APPROVED if is_approved else TripStatus.REJECTED
             await set_trip_status(
@@ -87,12 +93,14 @@ async def reprice_subject(runtime: Runtime, approval: Approval) -> Repricing:
         amendment = await session.get(Amendment, approval.amendment_id) if approval.amendment_id else None
     if amendment is None:
         result = await reprice_orders(runtime, order)
-        return Repricing(result, approval.amount_fen if isinstance(result, Rejection) else result.amount_fen)
-    offer_id = amendment.get_change().offer.id
-    quote = await call_supplier(runtime, runtime.gateway.quote_change(order.booking_id, offer_id))
+        terms = approval if isinstance(result, Rejection) else result
+        return Repricing(result, terms.amount_fen, terms.violations)
+    change = amendment.get_change()
+    quote = await call_supplier(runtime, runtime.gateway.quote_change(order.booking_id, change.offer.id))
     if isinstance(quote, Rejection):
-        return Repricing(quote, approval.amount_fen)
-    return Repricing(quote, quote.fee_fen + quote.offer.price_fen - order.price_fen)
+        return Repricing(quote, approval.amount_fen, approval.violations)
+    violations = apply_limit(change.verdict.limit, quote.offer).violations
+    return Repricing(quote, quote.fee_fen + quote.offer.price_fen - order.price_fen, violations)
 
 
 async def apply_approval(

@@ -8,11 +8,16 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.audit.actions import AuditAction
+from farelane.audit.service import record_audit_entry
+from farelane.audit.snapshots import (
+    capture_billing_settings,
+)
 from farelane.billing.models import BillingAccount, Buyer, MailingAddress
 from farelane.billing.periods import Period
 from farelane.billing.schemas import BillingSettings, BillingSettingsForm
 from farelane.companies.access import lock_company
-from farelane.companies.models import Company
+from farelane.companies.models import Company, User
 from farelane.core.schemas import build_schema
 
 
@@ -77,10 +82,11 @@ def build_settings(billing: CompanyAccount) -> BillingSettings:
 
 
 async def update_settings(
-    session: AsyncSession, *, company_id: UUID, form: BillingSettingsForm
+    session: AsyncSession, *, admin: User, form: BillingSettingsForm, now: datetime
 ) -> BillingSettings:
-    await lock_company(session, company_id)
-    billing = await lock_account(session, company_id)
+    await lock_company(session, admin.company_id)
+    billing = await lock_account(session, admin.company_id)
+    before = capture_billing_settings(billing.company, billing.account)
     billing.company.settlement_day = form.settlement_day
     billing.account.legal_name = form.legal_name
     billing.account.credit_code = form.credit_code
@@ -88,4 +94,8 @@ async def update_settings(
         MailingAddress.model_validate(form.mailing_address) if form.mailing_address else None
     )
     billing.schedule_settlement()
+    after = capture_billing_settings(billing.company, billing.account)
+    record_audit_entry(
+        session, AuditAction.BILLING_SETTINGS_UPDATED, actor=admin, before=before, after=after, now=now
+    )
     return build_settings(billing)

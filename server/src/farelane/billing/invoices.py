@@ -7,12 +7,16 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.audit.actions import AuditAction
+from farelane.audit.fields import AuditField, AuditValue
+from farelane.audit.service import Subject, record_audit_entry
 from farelane.billing.accounts import lock_account
 from farelane.billing.invoice_layout import render_invoice
 from farelane.billing.lines import fetch_lines
 from farelane.billing.notices import publish_billing_change
 from farelane.billing.queries import get_bill_detail, get_billing_month
 from farelane.billing.schemas import BillDetail, InvoiceIssueForm
+from farelane.companies.models import User
 from farelane.core.language import Language
 from farelane.core.pagination import PageRequest
 from farelane.runtime import Runtime
@@ -45,15 +49,23 @@ async def generate_invoice(
 
 
 async def mark_invoice_issued(
-    session: AsyncSession, *, company_id: UUID, month: str, form: InvoiceIssueForm, now: datetime
+    session: AsyncSession, *, admin: User, month: str, form: InvoiceIssueForm, now: datetime
 ) -> BillDetail:
     """A repeat replaces the fapiao numbers, and keeps the first request's time and buyer."""
+    company_id = admin.company_id
     billing = await lock_account(session, company_id)
     billing_month = await get_billing_month(session, company_id=company_id, month=month, now=now)
     bill = billing_month.get_closed_bill()
+    action = AuditAction.INVOICE_UPDATED
+    before = {AuditField.FAPIAO_NUMBERS: bill.fapiao_numbers}
+    after: dict[AuditField, AuditValue] = {AuditField.FAPIAO_NUMBERS: form.fapiao_numbers}
     if bill.issued_at is None:
         bill.issued_at = now
         bill.buyer = billing.buyer
+        action = AuditAction.INVOICE_ISSUED
+        after |= {AuditField.BILL_MONTH: bill.month, AuditField.AMOUNT_FEN: bill.total_fen}
     bill.fapiao_numbers = form.fapiao_numbers
+    subject = Subject(bill.id, bill.invoice_number)
+    record_audit_entry(session, action, actor=admin, subject=subject, before=before, after=after, now=now)
     await publish_billing_change(session, company_id)
     return await get_bill_detail(session, billing_month)

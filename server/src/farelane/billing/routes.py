@@ -63,9 +63,9 @@ async def get_billing_settings(admin: CurrentAdmin, session: Transaction) -> Bil
 
 @router.put("/admin/billing-settings")
 async def update_billing_settings(
-    form: BillingSettingsForm, admin: CurrentAdmin, session: Transaction
+    form: BillingSettingsForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> BillingSettings:
-    return await accounts.update_settings(session, company_id=admin.company_id, form=form)
+    return await accounts.update_settings(session, admin=admin, form=form, now=runtime.get_now())
 
 
 @router.get("/bills")
@@ -122,7 +122,7 @@ async def mark_invoice_issued(
     month: Month, form: InvoiceIssueForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> BillDetail:
     return await invoices.mark_invoice_issued(
-        session, company_id=admin.company_id, month=month, form=form, now=runtime.get_now()
+        session, admin=admin, month=month, form=form, now=runtime.get_now()
     )
 
 

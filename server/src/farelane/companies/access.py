@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from farelane.companies.models import Company, Role, User
+from farelane.core.errors import require_found
 
 
 def build_visibility_filter(
@@ -20,6 +21,11 @@ def build_visibility_filter(
         report_ids = select(User.id).where(User.approver_id == viewer.id).correlate(None)
         return and_(is_same_company, or_(user_id == viewer.id, user_id.in_(report_ids)))
     return and_(is_same_company, user_id == viewer.id)
+
+
+async def get_company_user(session: AsyncSession, *, company_id: UUID, user_id: UUID) -> User:
+    statement = select(User).where(User.id == user_id, User.company_id == company_id)
+    return require_found(await session.scalar(statement))
 
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> User:

@@ -1,11 +1,17 @@
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.audit.actions import AuditAction
+from farelane.audit.service import Subject, record_audit_entry
+from farelane.audit.snapshots import (
+    capture_cost_centre,
+)
 from farelane.companies.access import lock_company
-from farelane.companies.models import CostCentre
+from farelane.companies.models import CostCentre, User
 from farelane.companies.schemas import CostCentreForm
 from farelane.core.errors import InvalidFieldError, require_found
 from farelane.core.language import LocalizedText
@@ -45,22 +51,45 @@ async def reserve_code(session: AsyncSession, *, company_id: UUID, code: str) ->
         raise InvalidFieldError("code", DUPLICATE_CODE)
 
 
-async def create_cost_centre(session: AsyncSession, *, company_id: UUID, form: CostCentreForm) -> CostCentre:
+async def create_cost_centre(
+    session: AsyncSession, *, admin: User, form: CostCentreForm, now: datetime
+) -> CostCentre:
+    company_id = admin.company_id
     await reserve_code(session, company_id=company_id, code=form.code)
     cost_centre = CostCentre(company_id=company_id, code=form.code, name=form.name, is_active=form.is_active)
     session.add(cost_centre)
+    record_audit_entry(
+        session,
+        AuditAction.COST_CENTRE_CREATED,
+        actor=admin,
+        subject=Subject(cost_centre.id, cost_centre.name),
+        after=capture_cost_centre(cost_centre),
+        now=now,
+    )
     return cost_centre
 
 
 async def update_cost_centre(
-    session: AsyncSession, *, company_id: UUID, cost_centre_id: UUID, form: CostCentreForm
+    session: AsyncSession, *, admin: User, cost_centre_id: UUID, form: CostCentreForm, now: datetime
 ) -> CostCentre:
+    company_id = admin.company_id
+    await lock_company(session, company_id)
     cost_centre = require_found(
         await find_cost_centre(session, company_id=company_id, cost_centre_id=cost_centre_id)
     )
     if form.code != cost_centre.code:
         await reserve_code(session, company_id=company_id, code=form.code)
+    before = capture_cost_centre(cost_centre)
     cost_centre.code = form.code
     cost_centre.name = form.name
     cost_centre.is_active = form.is_active
+    record_audit_entry(
+        session,
+        AuditAction.COST_CENTRE_UPDATED,
+        actor=admin,
+        subject=Subject(cost_centre.id, cost_centre.name),
+        before=before,
+        after=capture_cost_centre(cost_centre),
+        now=now,
+    )
     return cost_centre

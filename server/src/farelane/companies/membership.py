@@ -8,6 +8,9 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.audit.actions import AuditAction
+from farelane.audit.fields import AuditField
+from farelane.audit.service import Subject, record_audit_entry
 from farelane.billing.accounts import create_billing_account
 from farelane.companies.access import list_admins, lock_company
 from farelane.companies.email_domains import PUBLIC_MAIL_DOMAINS, get_email_domain
@@ -159,7 +162,9 @@ async def get_join_request(session: AsyncSession, *, company_id: UUID, request_i
     return require_found(await session.scalar(statement))
 
 
-async def confirm_join_request(session: AsyncSession, request: JoinRequest, *, now: datetime) -> None:
+async def confirm_join_request(
+    session: AsyncSession, request: JoinRequest, *, admin: User, now: datetime
+) -> None:
     await reserve_email(session, request.email)
     content = NotificationContent(
         kind=NotificationKind.SUCCESS,
@@ -169,4 +174,13 @@ async def confirm_join_request(session: AsyncSession, request: JoinRequest, *, n
     invited_user = await activate_listed_user(
         session, company_id=request.company_id, email=request.email, language=request.language, now=now
     )
-    await notify_users(session, [invited_user or add_traveller(session, request, now=now)], content, now=now)
+    user = invited_user or add_traveller(session, request, now=now)
+    await notify_users(session, [user], content, now=now)
+    record_audit_entry(
+        session,
+        AuditAction.JOIN_REQUEST_CONFIRMED,
+        actor=admin,
+        subject=Subject(user.id, user.name),
+        after={AuditField.EMAIL: user.email, AuditField.ROLE: user.role},
+        now=now,
+    )

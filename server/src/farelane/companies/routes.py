@@ -5,8 +5,7 @@ from sqlalchemy import select
 
 from farelane.auth.dependencies import ClientIp, CurrentAdmin, CurrentSignIn, CurrentUser, RequestLanguage
 from farelane.auth.rate_limits import enforce_rate_limits
-from farelane.companies import cost_centres, membership
-from farelane.companies.access import lock_company
+from farelane.companies import cost_centres, membership, service
 from farelane.companies.models import Company, JoinRequest
 from farelane.companies.schemas import (
     CompanySettings,
@@ -91,7 +90,7 @@ async def confirm_join_request(
     request = await membership.get_join_request(
         session, company_id=admin.company_id, request_id=join_request_id
     )
-    await membership.confirm_join_request(session, request, now=runtime.get_now())
+    await membership.confirm_join_request(session, request, admin=admin, now=runtime.get_now())
 
 
 @router.delete("/admin/join-requests/{join_request_id}", status_code=204)
@@ -109,18 +108,19 @@ async def get_company_settings(admin: CurrentAdmin, session: Transaction) -> Com
 
 @router.put("/admin/company")
 async def update_company_settings(
-    form: CompanySettingsForm, admin: CurrentAdmin, session: Transaction
+    form: CompanySettingsForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> CompanySettings:
-    company = await lock_company(session, admin.company_id)
-    company.name = form.name
-    company.allowed_email_domains = form.allowed_email_domains
+    async with service.edit_company(session, admin=admin, now=runtime.get_now()) as company:
+        company.name = form.name
+        company.allowed_email_domains = form.allowed_email_domains
     return CompanySettings.model_validate(company)
 
 
 @router.post("/admin/company/invite-code")
-async def rotate_invite_code(admin: CurrentAdmin, session: Transaction) -> CompanySettings:
-    company = await lock_company(session, admin.company_id)
-    company.invite_code = membership.generate_invite_code()
+async def rotate_invite_code(
+    admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+) -> CompanySettings:
+    company = await service.rotate_invite_code(session, admin=admin, now=runtime.get_now())
     return CompanySettings.model_validate(company)
 
 
@@ -132,17 +132,19 @@ async def list_cost_centres(user: CurrentUser, session: Transaction) -> list[Cos
 
 @router.post("/admin/cost-centres", status_code=201)
 async def create_cost_centre(
-    form: CostCentreForm, admin: CurrentAdmin, session: Transaction
+    form: CostCentreForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> CostCentreView:
-    cost_centre = await cost_centres.create_cost_centre(session, company_id=admin.company_id, form=form)
+    cost_centre = await cost_centres.create_cost_centre(
+        session, admin=admin, form=form, now=runtime.get_now()
+    )
     return CostCentreView.model_validate(cost_centre)
 
 
 @router.put("/admin/cost-centres/{cost_centre_id}")
 async def update_cost_centre(
-    cost_centre_id: UUID, form: CostCentreForm, admin: CurrentAdmin, session: Transaction
+    cost_centre_id: UUID, form: CostCentreForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> CostCentreView:
     cost_centre = await cost_centres.update_cost_centre(
-        session, company_id=admin.company_id, cost_centre_id=cost_centre_id, form=form
+        session, admin=admin, cost_centre_id=cost_centre_id, form=form, now=runtime.get_now()
     )
     return CostCentreView.model_validate(cost_centre)

@@ -8,13 +8,17 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.rerouting import route_pending_approvals
+from farelane.audit.actions import AuditAction
+from farelane.audit.snapshots import (
+    capture_employee,
+)
 from farelane.auth.models import SignIn
 from farelane.companies.invitations import set_status
 from farelane.companies.membership import delete_join_request, is_active_member, lock_email
 from farelane.companies.models import IS_CURRENT_EMPLOYEE, EmployeeStatus, User
 from farelane.employees.errors import LastAdminError, NotInvitedError
 from farelane.employees.schemas import DeactivationPreview
-from farelane.employees.service import get_employee, is_last_admin, lock_employee
+from farelane.employees.service import audit_employee, get_employee, is_last_admin, lock_employee
 from farelane.orders.models import Order
 from farelane.orders.statuses import OrderStatus
 from farelane.orders.views import OrderView, select_orders
@@ -49,30 +53,39 @@ async def revoke_sign_ins(session: AsyncSession, emails: Collection[str]) -> Non
 
 
 async def deactivate_employee(
-    session: AsyncSession, *, company_id: UUID, employee_id: UUID, now: datetime
+    session: AsyncSession, *, admin: User, employee_id: UUID, now: datetime
 ) -> None:
-    employee = await lock_employee(session, company_id=company_id, employee_id=employee_id)
+    employee = await lock_employee(session, company_id=admin.company_id, employee_id=employee_id)
     if await is_last_admin(session, employee):
         raise LastAdminError
     if employee.is_active:
         await revoke_sign_ins(session, [employee.email])
+    before = await capture_employee(session, employee)
     await set_status(session, employee, EmployeeStatus.DEACTIVATED, now=now)
+    await audit_employee(
+        session, AuditAction.EMPLOYEE_DEACTIVATED, employee, admin=admin, before=before, now=now
+    )
 
 
 async def reactivate_employee(
-    session: AsyncSession, *, company_id: UUID, employee_id: UUID, now: datetime
+    session: AsyncSession, *, admin: User, employee_id: UUID, now: datetime
 ) -> None:
     """Someone who never accepted, or who now belongs to another company, is invited instead."""
+    company_id = admin.company_id
     email = (await get_employee(session, company_id=company_id, employee_id=employee_id)).email
     await lock_email(session, email)
     employee = await lock_employee(session, company_id=company_id, employee_id=employee_id)
     if employee.status is not EmployeeStatus.DEACTIVATED:
         return
+    before = await capture_employee(session, employee)
     if employee.has_joined and not await is_active_member(session, email):
         await delete_join_request(session, email)
         await set_status(session, employee, EmployeeStatus.ACTIVE, now=now)
     else:
         await set_status(session, employee, EmployeeStatus.INVITED, now=now)
+    await audit_employee(
+        session, AuditAction.EMPLOYEE_REACTIVATED, employee, admin=admin, before=before, now=now
+    )
 
 
 async def resend_invitation(

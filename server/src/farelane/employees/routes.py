@@ -96,7 +96,7 @@ async def update_employee(
     employee_id: UUID, form: EmployeeForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> EmployeeView:
     await service.update_employee(
-        session, company_id=admin.company_id, employee_id=employee_id, form=form, now=runtime.get_now()
+        session, admin=admin, employee_id=employee_id, form=form, now=runtime.get_now()
     )
     return await get_employee(employee_id, admin, session)
 
@@ -114,9 +114,7 @@ async def preview_deactivation(
 async def deactivate_employee(
     employee_id: UUID, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> EmployeeView:
-    await activation.deactivate_employee(
-        session, company_id=admin.company_id, employee_id=employee_id, now=runtime.get_now()
-    )
+    await activation.deactivate_employee(session, admin=admin, employee_id=employee_id, now=runtime.get_now())
     return await get_employee(employee_id, admin, session)
 
 
@@ -124,9 +122,7 @@ async def deactivate_employee(
 async def reactivate_employee(
     employee_id: UUID, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> EmployeeView:
-    await activation.reactivate_employee(
-        session, company_id=admin.company_id, employee_id=employee_id, now=runtime.get_now()
-    )
+    await activation.reactivate_employee(session, admin=admin, employee_id=employee_id, now=runtime.get_now())
     return await get_employee(employee_id, admin, session)
 
 

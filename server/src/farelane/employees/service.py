@@ -6,6 +6,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from farelane.approvals.rerouting import reroute_approvals
+from farelane.audit.actions import AuditAction
+from farelane.audit.fields import Snapshot
+from farelane.audit.service import Subject, record_audit_entry
+from farelane.audit.snapshots import (
+    capture_employee,
+)
 from farelane.companies.access import list_admins, lock_company, lock_user
 from farelane.companies.cost_centres import validate_cost_centre
 from farelane.companies.invitations import build_status_values
@@ -55,6 +61,19 @@ async def lock_employee(session: AsyncSession, *, company_id: UUID, employee_id:
     await lock_company(session, company_id)
     await get_employee(session, company_id=company_id, employee_id=employee_id)
     return await lock_user(session, employee_id)
+
+
+async def audit_employee(
+    session: AsyncSession,
+    action: AuditAction,
+    employee: User,
+    *,
+    admin: User,
+    before: Snapshot | None,
+    now: datetime,
+) -> None:
+    subject, after = Subject(employee.id, employee.name), await capture_employee(session, employee)
+    record_audit_entry(session, action, actor=admin, subject=subject, before=before, after=after, now=now)
 
 
 async def is_last_admin(session: AsyncSession, employee: User) -> bool:
@@ -112,18 +131,21 @@ async def add_employee(
     employee.approver_id = form.approver_id
     employee.cost_centre_id = form.cost_centre_id
     session.add(employee)
+    await audit_employee(session, AuditAction.EMPLOYEE_ADDED, employee, admin=admin, before=None, now=now)
     return employee.id
 
 
 async def update_employee(
-    session: AsyncSession, *, company_id: UUID, employee_id: UUID, form: EmployeeForm, now: datetime
+    session: AsyncSession, *, admin: User, employee_id: UUID, form: EmployeeForm, now: datetime
 ) -> None:
-    employee = await lock_employee(session, company_id=company_id, employee_id=employee_id)
+    employee = await lock_employee(session, company_id=admin.company_id, employee_id=employee_id)
     await validate_employee_form(session, employee, form)
+    before = await capture_employee(session, employee)
     async with reroute_approvals(session, employee, now=now):
         employee.role = form.role
         employee.approver_id = form.approver_id
     employee.name = form.name
     employee.department = form.department
     employee.cost_centre_id = form.cost_centre_id
+    await audit_employee(session, AuditAction.EMPLOYEE_UPDATED, employee, admin=admin, before=before, now=now)
     await publish_event(session, Topic.PROFILE, [employee.id])

@@ -5,6 +5,9 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.audit.actions import AuditAction
+from farelane.audit.fields import AuditField
+from farelane.audit.service import Subject, record_audit_entry
 from farelane.companies.access import list_admins, lock_user
 from farelane.companies.models import User
 from farelane.core.events import Topic, publish_event
@@ -75,6 +78,19 @@ async def record_payment(
     claim.payer_id = admin.id
     claim.payment_reference = form.payment_reference
     claim.paid_at = now
+    record_audit_entry(
+        session,
+        AuditAction.CLAIM_PAID,
+        actor=admin,
+        subject=Subject(claim.id, claim.title),
+        after={
+            AuditField.EMPLOYEE: claimant.name,
+            AuditField.REFERENCE: claim.reference,
+            AuditField.AMOUNT_FEN: claim.reimbursable_fen,
+            AuditField.PAYMENT_REFERENCE: form.payment_reference,
+        },
+        now=now,
+    )
     content = describe_payment(claim, NotificationKind.SUCCESS, PAID_TITLE)
     await notify_users(session, [claimant], content, now=now)
     admins = await list_admins(session, claim.company_id)

@@ -10,6 +10,7 @@ from farelane.companies.models import CostCentre, User
 from farelane.core.language import LocalizedText
 from farelane.core.schemas import build_schema
 from farelane.offers.eligibility import check_offer_eligibility
+from farelane.offers.parties import BookingParties
 from farelane.offers.schemas import (
     Blocker,
     Checkout,
@@ -79,11 +80,12 @@ async def get_order_terms(
     session: AsyncSession,
     settings: Settings,
     *,
-    user: User,
+    parties: BookingParties,
     legs: list[StoredOffer],
     pays_excess: bool = False,
 ) -> OrderTerms:
     """`legs` is one offer, or the two legs of a transfer."""
+    user = parties.traveller
     details = [leg.offer.details for leg in legs]
     eligibility = await check_offer_eligibility(session, user=user, details=details[0], last_leg=details[-1])
     traveller = read_traveller_details(settings, user)
@@ -107,7 +109,8 @@ async def get_order_terms(
         document=document,
         blocker=blocker,
         overlap_message=next(filter(None, overlap_messages), None),
-        spendable_points=sum(allocate_points(user.points_balance, views)),
+        # Only their owner spends points.
+        spendable_points=0 if parties.is_delegated else sum(allocate_points(user.points_balance, views)),
     )
 
 
@@ -121,7 +124,9 @@ def allocate_points(points: int, views: list[OfferView]) -> list[int]:
     return allocations
 
 
-async def build_checkout_terms(session: AsyncSession, terms: OrderTerms, *, user: User) -> CheckoutTerms:
+async def build_checkout_terms(
+    session: AsyncSession, terms: OrderTerms, *, parties: BookingParties
+) -> CheckoutTerms:
     passenger = None
     if terms.document:
         passenger = MaskedPassenger(
@@ -132,27 +137,36 @@ async def build_checkout_terms(session: AsyncSession, terms: OrderTerms, *, user
         terms,
         cost_centre_name=terms.cost_centre.name if terms.cost_centre else None,
         passenger=passenger,
-        assignees=[] if terms.in_policy else await route_approval(session, user),
-        points_balance=user.points_balance,
+        assignees=[]
+        if terms.in_policy
+        else await route_approval(session, parties.traveller, [parties.actor.id]),
+        points_balance=0 if parties.is_delegated else parties.traveller.points_balance,
         price_after_points_fen=sum(view.company_paid_fen for view in terms.views) - terms.spendable_points,
     )
 
 
 async def get_checkout(
-    session: AsyncSession, settings: Settings, *, user: User, stored: StoredOffer, pays_excess: bool = False
+    session: AsyncSession,
+    settings: Settings,
+    *,
+    parties: BookingParties,
+    stored: StoredOffer,
+    pays_excess: bool = False,
 ) -> Checkout:
-    terms = await get_order_terms(session, settings, user=user, legs=[stored], pays_excess=pays_excess)
+    terms = await get_order_terms(session, settings, parties=parties, legs=[stored], pays_excess=pays_excess)
     return build_schema(
-        Checkout, terms.views[0], **dict(await build_checkout_terms(session, terms, user=user))
+        Checkout, terms.views[0], **dict(await build_checkout_terms(session, terms, parties=parties))
     )
 
 
 async def get_transfer_checkout(
-    session: AsyncSession, settings: Settings, *, user: User, legs: list[StoredOffer]
+    session: AsyncSession, settings: Settings, *, parties: BookingParties, legs: list[StoredOffer]
 ) -> TransferCheckout:
-    terms = await get_order_terms(session, settings, user=user, legs=legs)
+    terms = await get_order_terms(session, settings, parties=parties, legs=legs)
     view = build_transfer_view(*terms.views)
-    return build_schema(TransferCheckout, view, **dict(await build_checkout_terms(session, terms, user=user)))
+    return build_schema(
+        TransferCheckout, view, **dict(await build_checkout_terms(session, terms, parties=parties))
+    )
 
 
 async def requote_offer(runtime: Runtime, *, user: User, stored: StoredOffer) -> StoredOffer:

@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query
 
 from farelane.auth.dependencies import CurrentUser
 from farelane.offers import checkout, search
+from farelane.offers.parties import RequestedParties
 from farelane.offers.schemas import Checkout, SearchParameters, SearchResponse, TransferCheckout
 from farelane.offers.store import get_stored_offer
 from farelane.offers.transfers import get_stored_legs
@@ -21,17 +22,21 @@ async def search_offers(
 
 @router.get("/{offer_id}")
 async def get_checkout(
-    offer_id: str, user: CurrentUser, session: Transaction, runtime: AppRuntime, pays_excess: bool = False
+    offer_id: str,
+    parties: RequestedParties,
+    session: Transaction,
+    runtime: AppRuntime,
+    pays_excess: bool = False,
 ) -> Checkout:
-    stored = await get_stored_offer(session, user=user, offer_id=offer_id)
+    stored = await get_stored_offer(session, user=parties.actor, offer_id=offer_id)
     return await checkout.get_checkout(
-        session, runtime.settings, user=user, stored=stored, pays_excess=pays_excess
+        session, runtime.settings, parties=parties, stored=stored, pays_excess=pays_excess
     )
 
 
 @router.get("/transfers/{transfer_id}")
 async def get_transfer_checkout(
-    transfer_id: str, user: CurrentUser, session: Transaction, runtime: AppRuntime
+    transfer_id: str, parties: RequestedParties, session: Transaction, runtime: AppRuntime
 ) -> TransferCheckout:
-    legs = await get_stored_legs(session, user=user, transfer_id=transfer_id)
-    return await checkout.get_transfer_checkout(session, runtime.settings, user=user, legs=legs)
+    legs = await get_stored_legs(session, user=parties.actor, transfer_id=transfer_id)
+    return await checkout.get_transfer_checkout(session, runtime.settings, parties=parties, legs=legs)

@@ -1,5 +1,6 @@
 from datetime import time
 from enum import StrEnum
+from uuid import UUID
 
 from pydantic import AwareDatetime, Field
 
@@ -22,6 +23,8 @@ class SearchParameters(RequestSchema):
     """The fields of every travel type's query. `type` determines which are required."""
 
     type: TravelType
+    # The traveller, if an admin searches for an employee.
+    employee_id: UUID | None = None
     origin_city_id: CityId | None = None
     destination_city_id: CityId | None = None
     # A station replaces its city in a train search, and limits the results to that station.
@@ -122,6 +125,7 @@ class CheckoutTerms(ResponseSchema):
     overlap_message: LocalizedText | None
     # Who would be asked to approve. Empty for an offer in policy, or when nobody can.
     assignees: list[Person]
+    # Both are zero when an admin books for an employee.
     points_balance: int
     spendable_points: int
     price_after_points_fen: int

@@ -1,6 +1,7 @@
 from farelane.companies.models import User
 from farelane.offers.connections import Connection
 from farelane.offers.eligibility import check_eligibility
+from farelane.offers.parties import resolve_parties
 from farelane.offers.queries import parse_query
 from farelane.offers.schemas import SearchParameters, SearchResponse
 from farelane.offers.store import store_offers
@@ -20,11 +21,12 @@ def get_sort_key(offer: SupplierOffer) -> int:
 
 
 async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParameters) -> SearchResponse:
+    parties = await resolve_parties(runtime, actor=user, employee_id=parameters.employee_id)
     parsed = parse_query(parameters, runtime.get_now())
     async with runtime.autocommit_sessions() as session:
         eligibility = await check_eligibility(
             session,
-            user=user,
+            user=parties.traveller,
             city_ids=parsed.city_ids,
             start_date=parsed.start_date,
             end_date=parsed.end_date,

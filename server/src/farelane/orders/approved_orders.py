@@ -9,7 +9,8 @@ from farelane.orders import outcomes
 from farelane.orders.locked_order import LockedOrder, list_locked_legs, record_event
 from farelane.orders.models import Order, OrderEventKind
 from farelane.orders.operations import SupplierCall
-from farelane.orders.pending_approval import book_approved_order, reevaluate_order
+from farelane.orders.pending_approval import book_approved_order, merge_violations, reevaluate_order
+from farelane.policies.schemas import Violation
 from farelane.runtime import Runtime
 from farelane.suppliers.calls import call_supplier
 from farelane.suppliers.details import SeatAvailability, get_availability
@@ -21,6 +22,7 @@ class RepricedOrders:
     offer_by_order_id: dict[UUID, SupplierOffer]
     # What the company would pay for all of them.
     amount_fen: int
+    violations: list[Violation]
 
 
 def is_bookable(order: Order, offer: SupplierOffer) -> bool:
@@ -39,15 +41,17 @@ async def reprice_orders(runtime: Runtime, order: Order) -> RepricedOrders | Rej
     results = await asyncio.gather(
         *(call_supplier(runtime, runtime.gateway.reprice_offer(leg.offer.id)) for leg in orders)
     )
-    offer_by_order_id, amount_fen = {}, 0
+    offer_by_order_id, amount_fen, verdicts = {}, 0, []
     for leg, result in zip(orders, results, strict=True):
         if isinstance(result, Rejection):
             return result
         if not is_bookable(leg, result):
             return Rejection(reason=RejectionReason.SOLD_OUT)
         offer_by_order_id[leg.id] = result
-        amount_fen += result.price_fen - reevaluate_order(leg, result).traveller_paid_fen
-    return RepricedOrders(offer_by_order_id, amount_fen)
+        verdict = reevaluate_order(leg, result)
+        amount_fen += result.price_fen - verdict.traveller_paid_fen
+        verdicts.append(verdict)
+    return RepricedOrders(offer_by_order_id, amount_fen, merge_violations(verdicts))
 
 
 async def book_approved_orders(

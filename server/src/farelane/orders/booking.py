@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.audit.actions import AuditAction
 from farelane.companies.access import lock_user
 from farelane.companies.models import User
 from farelane.core.codes import generate_code
@@ -20,11 +21,13 @@ from farelane.offers.checkout import (
     requote_offer,
 )
 from farelane.offers.eligibility import BookingBlockedError
+from farelane.offers.parties import BookingParties, resolve_parties
 from farelane.offers.schemas import Checkout, TransferCheckout
 from farelane.offers.store import StoredOffer, get_stored_offer
 from farelane.offers.transfers import get_stored_legs
 from farelane.orders import accounting
-from farelane.orders.errors import OfferExpiredError, TooManyPointsError
+from farelane.orders.delegation import capture_offer, report_delegated_action
+from farelane.orders.errors import InactiveTravellerError, OfferExpiredError, TooManyPointsError
 from farelane.orders.locked_order import LockedOrder, record_event
 from farelane.orders.models import Order, OrderEventKind
 from farelane.orders.operations import (
@@ -56,6 +59,7 @@ async def place_order(
     runtime: Runtime, *, user: User, form: OrderForm | TransferForm, idempotency: IdempotentRequest
 ) -> UUID:
     """Return the id of the order, or of a transfer's first leg."""
+    parties = await resolve_parties(runtime, actor=user, employee_id=form.employee_id)
     order_id = generate_id()
     try:
         async with runtime.sessions.begin() as session:
@@ -68,10 +72,13 @@ async def place_order(
                 now=runtime.get_now(),
             )
             calls = (
-                [] if previous_id else await submit_order(runtime, session, order_id, user=user, form=form)
+                []
+                if previous_id
+                else await submit_order(runtime, session, order_id, parties=parties, form=form)
             )
     except StaleOfferError as error:
-        raise OfferExpiredError(await requote_checkout(runtime, error.legs, user=user, form=form)) from error
+        checkout = await requote_checkout(runtime, error.legs, parties=parties, form=form)
+        raise OfferExpiredError(checkout) from error
 
     if previous_id:
         await look_up_open_operation(runtime, previous_id)
@@ -80,14 +87,14 @@ async def place_order(
 
 
 async def requote_checkout(
-    runtime: Runtime, legs: list[StoredOffer], *, user: User, form: OrderForm | TransferForm
+    runtime: Runtime, legs: list[StoredOffer], *, parties: BookingParties, form: OrderForm | TransferForm
 ) -> Checkout | TransferCheckout:
-    legs = await asyncio.gather(*(requote_offer(runtime, user=user, stored=leg) for leg in legs))
+    legs = await asyncio.gather(*(requote_offer(runtime, user=parties.actor, stored=leg) for leg in legs))
     async with runtime.autocommit_sessions() as session:
         if isinstance(form, TransferForm):
-            return await get_transfer_checkout(session, runtime.settings, user=user, legs=legs)
+            return await get_transfer_checkout(session, runtime.settings, parties=parties, legs=legs)
         return await get_checkout(
-            session, runtime.settings, user=user, stored=legs[0], pays_excess=form.pays_excess
+            session, runtime.settings, parties=parties, stored=legs[0], pays_excess=form.pays_excess
         )
 
 
@@ -115,11 +122,18 @@ def link_legs(first: Order, second: Order) -> None:
 
 
 async def submit_order(
-    runtime: Runtime, session: AsyncSession, order_id: UUID, *, user: User, form: OrderForm | TransferForm
+    runtime: Runtime,
+    session: AsyncSession,
+    order_id: UUID,
+    *,
+    parties: BookingParties,
+    form: OrderForm | TransferForm,
 ) -> list[SupplierCall]:
     """Store one order, or one for each leg. Return the supplier calls: none if approval is needed."""
     now = runtime.get_now()
-    traveller = await lock_user(session, user.id)
+    user, traveller = parties.actor, await lock_user(session, parties.traveller.id)
+    if not traveller.is_active:
+        raise InactiveTravellerError(name=traveller.name)
     if isinstance(form, TransferForm):
         legs = await get_stored_legs(session, user=user, transfer_id=form.transfer_id)
     else:
@@ -131,7 +145,7 @@ async def submit_order(
         raise StaleOfferError(legs)
     pays_excess = isinstance(form, OrderForm) and form.pays_excess
     terms = await get_order_terms(
-        session, runtime.settings, user=traveller, legs=legs, pays_excess=pays_excess
+        session, runtime.settings, parties=BookingParties(user, traveller), legs=legs, pays_excess=pays_excess
     )
     if terms.blocker:
         raise BookingBlockedError(terms.blocker)
@@ -168,6 +182,9 @@ async def submit_order(
         locked = LockedOrder(session, order, traveller, now)
         accounting.set_spent_points(locked, points)
         await record_event(locked, OrderEventKind.SUBMITTED, actor=user, comment=order.policy_reason)
+        await report_delegated_action(
+            locked, AuditAction.ORDER_SUBMITTED, actor=user, after=capture_offer(stored.offer)
+        )
         locked_legs.append(locked)
     if terms.in_policy:
         return [prepare_booking_call(runtime, locked) for locked in locked_legs]

@@ -2,6 +2,8 @@ from functools import partial
 from uuid import UUID
 
 from farelane.approvals.routing import route_approval
+from farelane.audit.actions import AuditAction
+from farelane.audit.fields import AuditField
 from farelane.companies.models import User
 from farelane.core.idempotency import IdempotentRequest
 from farelane.core.schemas import build_schema
@@ -14,6 +16,7 @@ from farelane.orders.amendments import (
     get_amendable_order,
     store_quote,
 )
+from farelane.orders.delegation import capture_offer, report_delegated_action
 from farelane.orders.errors import IncompatibleChangeError, QuoteExpiredError
 from farelane.orders.locked_order import LockedOrder, record_event
 from farelane.orders.models import AmendmentKind, ChangeTerms, Order, OrderEventKind
@@ -89,6 +92,13 @@ async def submit_change(
         }
     )
     await record_event(locked, OrderEventKind.CHANGE_REQUESTED, actor=user, comment=policy_reason)
+    await report_delegated_action(
+        locked,
+        AuditAction.ORDER_CHANGE_REQUESTED,
+        actor=user,
+        before=capture_offer(locked.order.offer),
+        after={**capture_offer(change.offer), AuditField.FEE_FEN: amendment.fee_fen},
+    )
     if verdict.in_policy:
         return prepare_amendment_call(runtime, locked, amendment)
     amendment.status = AmendmentStatus.PENDING_APPROVAL

@@ -47,6 +47,14 @@ class TooManyPointsError(ApiError):
     )
 
 
+class InactiveTravellerError(ApiError):
+    code = "inactive_traveller"
+    message = LocalizedText(
+        en="{name} is deactivated or hasn't joined yet, so nothing can be booked for them.",
+        zh="{name} 已停用或尚未加入企业，无法为其预订。",
+    )
+
+
 class OrderNotAmendableError(ApiError):
     code = "order_not_amendable"
     message = LocalizedText(

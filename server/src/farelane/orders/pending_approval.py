@@ -4,16 +4,18 @@ from datetime import timedelta
 
 from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
 from farelane.approvals.service import close_approval, list_pending_approvals, open_approval
+from farelane.audit.actions import AuditAction
 from farelane.companies.models import User
 from farelane.core.language import LocalizedText
 from farelane.orders import accounting
+from farelane.orders.delegation import report_delegated_action
 from farelane.orders.errors import NothingToWithdrawError, ReasonRequiredError
 from farelane.orders.locked_order import LockedOrder, list_locked_legs, record_event
 from farelane.orders.models import Amendment, ChangeTerms, Order, OrderEventKind
 from farelane.orders.operations import SupplierCall, prepare_amendment_call, prepare_booking_call
 from farelane.orders.queries import build_approval_filter
 from farelane.orders.statuses import AmendmentStatus, CancellationReason, OrderStatus
-from farelane.policies.schemas import Verdict
+from farelane.policies.schemas import Verdict, Violation
 from farelane.policies.verdicts import apply_limit
 from farelane.runtime import Runtime
 from farelane.suppliers.schemas import ChangeQuote, SupplierOffer
@@ -39,6 +41,12 @@ def require_policy_reason(verdict: Verdict, policy_reason: str) -> str:
     return policy_reason
 
 
+def merge_violations(verdicts: list[Verdict]) -> list[Violation]:
+    """The legs of a transfer can have the same violation, which is listed once."""
+    violations = [violation for verdict in verdicts for violation in verdict.violations]
+    return [item for index, item in enumerate(violations) if item not in violations[:index]]
+
+
 async def request_approval(locked: LockedOrder, amendment: Amendment | None = None, *, actor: User) -> None:
     """Ask for approval of the order with its other leg or, if given, of its change `amendment`."""
     order, now = locked.order, locked.now
@@ -48,7 +56,6 @@ async def request_approval(locked: LockedOrder, amendment: Amendment | None = No
     title = details.title
     if len(subjects) > 1:
         title = TRANSFER_TITLE.interpolate(first=title, second=subjects[1].offer.details.title)
-    violations = [violation for subject in subjects for violation in subject.verdict.violations]
     approval = Approval(
         company_id=order.company_id,
         kind=ApprovalKind.CHANGE if amendment else ApprovalKind.ORDER,
@@ -59,7 +66,7 @@ async def request_approval(locked: LockedOrder, amendment: Amendment | None = No
         title=title,
         amount_fen=amendment.total_fen if amendment else sum(leg.price_fen for leg in orders),
         travel_type=details.type,
-        violations=[item for index, item in enumerate(violations) if item not in violations[:index]],
+        violations=merge_violations([subject.verdict for subject in subjects]),
         expires_at=details.starts_at if details.starts_at > now else now + IMMEDIATE_SERVICE_TIMEOUT,
         created_at=now,
     )
@@ -90,6 +97,8 @@ async def withdraw_pending_approval(locked: LockedOrder, *, actor: User | None) 
         locked.session, approval, ApprovalStatus.WITHDRAWN, requester=locked.traveller, now=locked.now
     )
     await cancel_unapproved(locked, approval, actor=actor)
+    if actor:
+        await report_delegated_action(locked, AuditAction.ORDER_WITHDRAWN, actor=actor)
 
 
 def reevaluate_order(order: Order, offer: SupplierOffer) -> Verdict:

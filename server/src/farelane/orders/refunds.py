@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from farelane.audit.actions import AuditAction
+from farelane.audit.fields import AuditField
 from farelane.companies.models import User
 from farelane.core.idempotency import IdempotentRequest
 from farelane.orders.amendments import (
@@ -9,6 +11,7 @@ from farelane.orders.amendments import (
     get_amendable_order,
     store_quote,
 )
+from farelane.orders.delegation import report_delegated_action
 from farelane.orders.errors import QuoteExpiredError
 from farelane.orders.locked_order import LockedOrder, record_event
 from farelane.orders.models import AmendmentKind, OrderEventKind
@@ -39,6 +42,8 @@ async def refund_order(
     async def submit_refund(locked: LockedOrder) -> SupplierCall:
         amendment = await accept_quote(locked, quote_id=form.quote_id, kind=AmendmentKind.REFUND)
         await record_event(locked, OrderEventKind.REFUND_REQUESTED, actor=user)
+        amounts = {AuditField.AMOUNT_FEN: locked.order.price_fen, AuditField.FEE_FEN: amendment.fee_fen}
+        await report_delegated_action(locked, AuditAction.ORDER_REFUND_REQUESTED, actor=user, after=amounts)
         return prepare_amendment_call(runtime, locked, amendment)
 
     try:

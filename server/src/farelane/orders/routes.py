@@ -1,12 +1,13 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends
 
-from farelane.auth.dependencies import CurrentUser
+from farelane.auth.dependencies import CurrentAdmin, CurrentUser
 from farelane.core.idempotency import Idempotency
-from farelane.core.pagination import Page, PageQuery, fetch_newest_first
-from farelane.orders import booking, changes, refunds, waitlist
+from farelane.core.pagination import Page, PageQuery
+from farelane.core.schemas import ShortText
+from farelane.orders import booking, changes, listing, refunds, waitlist
 from farelane.orders.locked_order import lock_order
 from farelane.orders.models import Order
 from farelane.orders.pending_approval import withdraw_pending_approval
@@ -25,29 +26,34 @@ from farelane.orders.schemas import (
     TransferConflict,
     TransferForm,
 )
-from farelane.orders.statuses import OrderStatus
-from farelane.orders.views import OrderView, select_orders
+from farelane.orders.views import OrderView
 from farelane.runtime import AppRuntime, Transaction
-from farelane.suppliers.details import TravelType
 
 # A `Transaction` takes its connection on first use. The routes that call a supplier use it only afterwards.
 router = APIRouter(prefix="/orders", tags=["orders"])
+company_router = APIRouter(prefix="/admin/orders", tags=["orders"])
+
+OrderFilterQuery = Annotated[listing.OrderFilter, Depends()]
+
+
+@company_router.get("")
+async def list_company_orders(
+    admin: CurrentAdmin,
+    order_filter: OrderFilterQuery,
+    page: PageQuery,
+    session: Transaction,
+    search: ShortText = "",
+) -> Page[OrderView]:
+    return await listing.search_company_orders(
+        session, company_id=admin.company_id, search=search, order_filter=order_filter, page=page
+    )
 
 
 @router.get("")
 async def list_orders(
-    user: CurrentUser,
-    page: PageQuery,
-    session: Transaction,
-    travel_type: Annotated[TravelType | None, Query(alias="type")] = None,
-    status: Annotated[list[OrderStatus] | None, Query()] = None,
+    user: CurrentUser, order_filter: OrderFilterQuery, page: PageQuery, session: Transaction
 ) -> Page[OrderView]:
-    statement = select_orders().where(Order.user_id == user.id)
-    if travel_type:
-        statement = statement.where(Order.type == travel_type)
-    if status:
-        statement = statement.where(Order.status.in_(status))
-    return Page[OrderView].model_validate(await fetch_newest_first(session, Order, statement, page))
+    return await listing.fetch_orders(session, Order.user_id == user.id, order_filter=order_filter, page=page)
 
 
 @router.post("", status_code=201, responses={409: {"model": OrderConflict}})

@@ -17,6 +17,8 @@ from farelane.trips.schemas import TripReference
 
 
 class BookingForm(RequestSchema):
+    # The traveller, if an admin books for an employee.
+    employee_id: UUID | None = None
     # The price that the user saw: the offer's, or the sum of a transfer's legs.
     price_fen: Fen
     points_spent: int = Field(default=0, ge=0, strict=True)

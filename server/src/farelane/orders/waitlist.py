@@ -6,11 +6,13 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.audit.actions import AuditAction
 from farelane.companies.models import User
 from farelane.core.errors import ApiError
 from farelane.core.events import Topic, publish_event
 from farelane.core.idempotency import IdempotentRequest
 from farelane.orders.amendments import amend_order
+from farelane.orders.delegation import report_delegated_action
 from farelane.orders.errors import NotWaitlistedError, WaitlistConfirmedError
 from farelane.orders.locked_order import LockedOrder
 from farelane.orders.models import Order, OrderEvent, OrderEventKind
@@ -36,6 +38,7 @@ async def cancel_waitlist(
         if order.status is not OrderStatus.WAITLISTED or await is_cancelling_waitlist(locked.session, order):
             return None
         await publish_event(locked.session, Topic.ORDERS, [order.user_id])
+        await report_delegated_action(locked, AuditAction.WAITLIST_CANCELLATION_REQUESTED, actor=user)
         return prepare_cancellation_call(runtime, locked)
 
     await amend_order(runtime, submit_cancellation, user=user, order_id=order_id, idempotency=idempotency)

@@ -1,10 +1,16 @@
 from collections.abc import Sequence
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.audit.actions import AuditAction
+from farelane.audit.service import Subject, record_audit_entry
+from farelane.audit.snapshots import (
+    capture_agreement,
+)
+from farelane.companies.models import User
 from farelane.core.errors import InvalidFieldError, require_found
 from farelane.core.language import LocalizedText
 from farelane.policies.models import Agreement
@@ -22,9 +28,9 @@ async def list_agreements(session: AsyncSession, company_id: UUID) -> Sequence[A
     return (await session.scalars(statement)).all()
 
 
-async def get_agreement(session: AsyncSession, *, company_id: UUID, agreement_id: UUID) -> Agreement:
+async def lock_agreement(session: AsyncSession, *, company_id: UUID, agreement_id: UUID) -> Agreement:
     statement = select(Agreement).where(Agreement.id == agreement_id, Agreement.company_id == company_id)
-    return require_found(await session.scalar(statement))
+    return require_found(await session.scalar(statement.with_for_update()))
 
 
 async def get_agreement_codes(
@@ -47,21 +53,62 @@ async def resolve_supplier(runtime: Runtime, form: AgreementForm) -> Supplier:
 
 
 def create_agreement(
-    session: AsyncSession, *, company_id: UUID, supplier: Supplier, form: AgreementForm
+    session: AsyncSession, *, admin: User, supplier: Supplier, form: AgreementForm, now: datetime
 ) -> Agreement:
     agreement = Agreement(
-        company_id=company_id,
+        company_id=admin.company_id,
         supplier=supplier,
         code=form.code,
         valid_from=form.valid_from,
         valid_until=form.valid_until,
     )
     session.add(agreement)
+    record_audit_entry(
+        session,
+        AuditAction.AGREEMENT_CREATED,
+        actor=admin,
+        subject=Subject(agreement.id, supplier.name),
+        after=capture_agreement(agreement),
+        now=now,
+    )
     return agreement
 
 
-def update_agreement(agreement: Agreement, *, supplier: Supplier, form: AgreementForm) -> None:
+async def update_agreement(
+    session: AsyncSession,
+    *,
+    admin: User,
+    agreement_id: UUID,
+    supplier: Supplier,
+    form: AgreementForm,
+    now: datetime,
+) -> Agreement:
+    agreement = await lock_agreement(session, company_id=admin.company_id, agreement_id=agreement_id)
+    before = capture_agreement(agreement)
     agreement.supplier = supplier
     agreement.code = form.code
     agreement.valid_from = form.valid_from
     agreement.valid_until = form.valid_until
+    record_audit_entry(
+        session,
+        AuditAction.AGREEMENT_UPDATED,
+        actor=admin,
+        subject=Subject(agreement.id, supplier.name),
+        before=before,
+        after=capture_agreement(agreement),
+        now=now,
+    )
+    return agreement
+
+
+async def delete_agreement(session: AsyncSession, *, admin: User, agreement_id: UUID, now: datetime) -> None:
+    agreement = await lock_agreement(session, company_id=admin.company_id, agreement_id=agreement_id)
+    await session.delete(agreement)
+    record_audit_entry(
+        session,
+        AuditAction.AGREEMENT_DELETED,
+        actor=admin,
+        subject=Subject(agreement.id, agreement.supplier.name),
+        before=capture_agreement(agreement),
+        now=now,
+    )

@@ -18,8 +18,10 @@ async def get_policy(user: CurrentUser, session: Transaction) -> PolicyRules:
 
 
 @router.put("/admin/policy")
-async def update_policy(rules: PolicyRules, admin: CurrentAdmin, session: Transaction) -> PolicyRules:
-    await service.update_policy_rules(session, company_id=admin.company_id, rules=rules)
+async def update_policy(
+    rules: PolicyRules, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+) -> PolicyRules:
+    await service.update_policy_rules(session, admin=admin, rules=rules, now=runtime.get_now())
     return rules
 
 
@@ -40,7 +42,7 @@ async def create_agreement(
 ) -> AgreementView:
     supplier = await agreements.resolve_supplier(runtime, form)
     agreement = agreements.create_agreement(
-        session, company_id=admin.company_id, supplier=supplier, form=form
+        session, admin=admin, supplier=supplier, form=form, now=runtime.get_now()
     )
     return AgreementView.model_validate(agreement)
 
@@ -50,15 +52,14 @@ async def update_agreement(
     agreement_id: UUID, form: AgreementForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> AgreementView:
     supplier = await agreements.resolve_supplier(runtime, form)
-    agreement = await agreements.get_agreement(
-        session, company_id=admin.company_id, agreement_id=agreement_id
+    agreement = await agreements.update_agreement(
+        session, admin=admin, agreement_id=agreement_id, supplier=supplier, form=form, now=runtime.get_now()
     )
-    agreements.update_agreement(agreement, supplier=supplier, form=form)
     return AgreementView.model_validate(agreement)
 
 
 @router.delete("/admin/agreements/{agreement_id}", status_code=204)
-async def delete_agreement(agreement_id: UUID, admin: CurrentAdmin, session: Transaction) -> None:
-    await session.delete(
-        await agreements.get_agreement(session, company_id=admin.company_id, agreement_id=agreement_id)
-    )
+async def delete_agreement(
+    agreement_id: UUID, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+) -> None:
+    await agreements.delete_agreement(session, admin=admin, agreement_id=agreement_id, now=runtime.get_now())

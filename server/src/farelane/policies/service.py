@@ -1,7 +1,14 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.audit.actions import AuditAction
+from farelane.audit.service import record_audit_entry
+from farelane.audit.snapshots import (
+    capture_policy,
+)
+from farelane.companies.models import User
 from farelane.core.events import Topic, publish_event
 from farelane.policies.models import Policy
 from farelane.policies.schemas import HotelCaps, PolicyRules
@@ -28,7 +35,11 @@ async def get_policy_rules(session: AsyncSession, company_id: UUID) -> PolicyRul
     return (await session.get_one(Policy, company_id)).rules
 
 
-async def update_policy_rules(session: AsyncSession, *, company_id: UUID, rules: PolicyRules) -> None:
-    policy = await session.get_one(Policy, company_id)
+async def update_policy_rules(
+    session: AsyncSession, *, admin: User, rules: PolicyRules, now: datetime
+) -> None:
+    policy = await session.get_one(Policy, admin.company_id, with_for_update=True)
+    before, after = capture_policy(policy.rules), capture_policy(rules)
     policy.rules = rules
-    await publish_event(session, Topic.POLICY, [company_id])
+    record_audit_entry(session, AuditAction.POLICY_UPDATED, actor=admin, before=before, after=after, now=now)
+    await publish_event(session, Topic.POLICY, [admin.company_id])

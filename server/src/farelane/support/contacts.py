@@ -1,10 +1,11 @@
+from datetime import datetime
 from urllib.parse import quote
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.companies.access import lock_company
-from farelane.companies.models import Company
+from farelane.companies.models import Company, User
+from farelane.companies.service import edit_company
 from farelane.core.events import Topic, publish_event
 from farelane.profiles.documents import compact_number
 from farelane.support.schemas import SupportContacts, SupportContactsForm
@@ -21,8 +22,10 @@ async def get_contacts(session: AsyncSession, company_id: UUID) -> SupportContac
     )
 
 
-async def update_contacts(session: AsyncSession, *, company_id: UUID, form: SupportContactsForm) -> None:
-    company = await lock_company(session, company_id)
-    company.support_hotline = form.hotline
-    company.support_email = form.email
-    await publish_event(session, Topic.SUPPORT, [company_id])
+async def update_contacts(
+    session: AsyncSession, *, admin: User, form: SupportContactsForm, now: datetime
+) -> None:
+    async with edit_company(session, admin=admin, now=now) as company:
+        company.support_hotline = form.hotline
+        company.support_email = form.email
+    await publish_event(session, Topic.SUPPORT, [company.id])

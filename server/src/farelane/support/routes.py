@@ -113,9 +113,9 @@ async def get_support_contacts(user: CurrentUser, session: Transaction) -> Suppo
 
 @router.put("/admin/support-contacts")
 async def update_support_contacts(
-    form: SupportContactsForm, admin: CurrentAdmin, session: Transaction
+    form: SupportContactsForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> SupportContacts:
-    await contacts.update_contacts(session, company_id=admin.company_id, form=form)
+    await contacts.update_contacts(session, admin=admin, form=form, now=runtime.get_now())
     return await get_support_contacts(admin, session)
 
 

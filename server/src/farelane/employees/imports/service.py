@@ -14,6 +14,7 @@ from farelane.companies.models import EmployeeStatus, User
 from farelane.core.events import Topic, publish_event
 from farelane.core.language import Language
 from farelane.employees.activation import revoke_sign_ins
+from farelane.employees.imports.auditing import audit_import
 from farelane.employees.imports.directory import EmployeeState, load_directory
 from farelane.employees.imports.errors import InvalidRowsError
 from farelane.employees.imports.plan import ImportPlan, create_plan
@@ -41,6 +42,7 @@ async def import_employees(
     if mode is ImportMode.APPLY and report.can_apply:
         async with reroute_approvals(session, admin, now=now):
             await write_plan(session, plan, admin=admin, now=now)
+        await audit_import(session, plan, report, admin=admin, now=now)
         await publish_event(session, Topic.PROFILE, [admin.company_id])
     return report
 

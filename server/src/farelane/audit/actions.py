@@ -1,0 +1,75 @@
+from enum import StrEnum
+
+
+class AuditCategory(StrEnum):
+    POLICY = "policy"
+    COMPANY = "company"
+    EMPLOYEES = "employees"
+    APPROVALS = "approvals"
+    PAYMENTS = "payments"
+    ORDERS = "orders"
+
+
+class AuditAction(StrEnum):
+    POLICY_UPDATED = "policy_updated"
+    AGREEMENT_CREATED = "agreement_created"
+    AGREEMENT_UPDATED = "agreement_updated"
+    AGREEMENT_DELETED = "agreement_deleted"
+    COMPANY_UPDATED = "company_updated"
+    INVITE_CODE_ROTATED = "invite_code_rotated"
+    BILLING_SETTINGS_UPDATED = "billing_settings_updated"
+    COST_CENTRE_CREATED = "cost_centre_created"
+    COST_CENTRE_UPDATED = "cost_centre_updated"
+    EMPLOYEE_ADDED = "employee_added"
+    EMPLOYEE_UPDATED = "employee_updated"
+    EMPLOYEE_DEACTIVATED = "employee_deactivated"
+    EMPLOYEE_REACTIVATED = "employee_reactivated"
+    EMPLOYEES_IMPORTED = "employees_imported"
+    JOIN_REQUEST_CONFIRMED = "join_request_confirmed"
+    REQUEST_APPROVED = "request_approved"
+    REQUEST_REJECTED = "request_rejected"
+    CLAIM_PAID = "claim_paid"
+    INVOICE_ISSUED = "invoice_issued"
+    INVOICE_UPDATED = "invoice_updated"
+    ORDER_SUBMITTED = "order_submitted"
+    ORDER_CHANGE_REQUESTED = "order_change_requested"
+    ORDER_REFUND_REQUESTED = "order_refund_requested"
+    ORDER_WITHDRAWN = "order_withdrawn"
+    WAITLIST_CANCELLATION_REQUESTED = "waitlist_cancellation_requested"
+
+
+ACTIONS_BY_CATEGORY = {
+    AuditCategory.POLICY: [
+        AuditAction.POLICY_UPDATED,
+        AuditAction.AGREEMENT_CREATED,
+        AuditAction.AGREEMENT_UPDATED,
+        AuditAction.AGREEMENT_DELETED,
+    ],
+    AuditCategory.COMPANY: [
+        AuditAction.COMPANY_UPDATED,
+        AuditAction.INVITE_CODE_ROTATED,
+        AuditAction.BILLING_SETTINGS_UPDATED,
+        AuditAction.COST_CENTRE_CREATED,
+        AuditAction.COST_CENTRE_UPDATED,
+    ],
+    AuditCategory.EMPLOYEES: [
+        AuditAction.EMPLOYEE_ADDED,
+        AuditAction.EMPLOYEE_UPDATED,
+        AuditAction.EMPLOYEE_DEACTIVATED,
+        AuditAction.EMPLOYEE_REACTIVATED,
+        AuditAction.EMPLOYEES_IMPORTED,
+        AuditAction.JOIN_REQUEST_CONFIRMED,
+    ],
+    AuditCategory.APPROVALS: [AuditAction.REQUEST_APPROVED, AuditAction.REQUEST_REJECTED],
+    AuditCategory.PAYMENTS: [AuditAction.CLAIM_PAID, AuditAction.INVOICE_ISSUED, AuditAction.INVOICE_UPDATED],
+    AuditCategory.ORDERS: [
+        AuditAction.ORDER_SUBMITTED,
+        AuditAction.ORDER_CHANGE_REQUESTED,
+        AuditAction.ORDER_REFUND_REQUESTED,
+        AuditAction.ORDER_WITHDRAWN,
+        AuditAction.WAITLIST_CANCELLATION_REQUESTED,
+    ],
+}
+CATEGORY_BY_ACTION = {
+    action: category for category, actions in ACTIONS_BY_CATEGORY.items() for action in actions
+}

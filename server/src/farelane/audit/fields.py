@@ -1,0 +1,84 @@
+from collections.abc import Mapping
+from enum import StrEnum
+
+from farelane.core.language import LocalizedText
+from farelane.core.schemas import ResponseSchema
+
+
+class AuditField(StrEnum):
+    """Every value that an entry can hold. No member is a secret or part of a traveller's details."""
+
+    FLIGHT_MAX_CABIN = "flight_max_cabin"
+    FLIGHT_MAX_DOMESTIC_PRICE_FEN = "flight_max_domestic_price_fen"
+    FLIGHT_MAX_INTERNATIONAL_PRICE_FEN = "flight_max_international_price_fen"
+    HOTEL_MAX_TIER_1_FEN = "hotel_max_tier_1_fen"
+    HOTEL_MAX_TIER_2_FEN = "hotel_max_tier_2_fen"
+    HOTEL_MAX_TIER_3_FEN = "hotel_max_tier_3_fen"
+    HOTEL_MAX_OUTSIDE_MAINLAND_FEN = "hotel_max_outside_mainland_fen"
+    TRAIN_MAX_SEAT = "train_max_seat"
+    CAR_MAX_PER_RIDE_FEN = "car_max_per_ride_fen"
+    MEAL_MAX_PER_PERSON_FEN = "meal_max_per_person_fen"
+    MEAL_MAX_DINER_COUNT = "meal_max_diner_count"
+    REQUIRE_REQUEST = "require_request"
+
+    SUPPLIER = "supplier"
+    CODE = "code"
+    VALID_FROM = "valid_from"
+    VALID_UNTIL = "valid_until"
+
+    NAME = "name"
+    IS_ACTIVE = "is_active"
+    ALLOWED_EMAIL_DOMAINS = "allowed_email_domains"
+    SUPPORT_HOTLINE = "support_hotline"
+    SUPPORT_EMAIL = "support_email"
+    SETTLEMENT_DAY = "settlement_day"
+    LEGAL_NAME = "legal_name"
+    CREDIT_CODE = "credit_code"
+    MAILING_ADDRESS = "mailing_address"
+
+    EMAIL = "email"
+    ROLE = "role"
+    APPROVER = "approver"
+    DEPARTMENT = "department"
+    COST_CENTRE = "cost_centre"
+    EMPLOYEE_STATUS = "employee_status"
+    ADDED_COUNT = "added_count"
+    UPDATED_COUNT = "updated_count"
+    DEACTIVATED_COUNT = "deactivated_count"
+
+    EMPLOYEE = "employee"
+    APPROVAL_KIND = "approval_kind"
+    APPROVAL_STATUS = "approval_status"
+    COMMENT = "comment"
+    AMOUNT_FEN = "amount_fen"
+    FEE_FEN = "fee_fen"
+    REFERENCE = "reference"
+    PAYMENT_REFERENCE = "payment_reference"
+    BILL_MONTH = "bill_month"
+    FAPIAO_NUMBERS = "fapiao_numbers"
+    START_TIME = "start_time"
+
+
+# An enum is stored as its value, and a date or time in ISO format.
+AuditValue = bool | int | str | list[str] | LocalizedText | None
+Snapshot = Mapping[AuditField, AuditValue]
+
+
+class AuditChange(ResponseSchema):
+    field: AuditField
+    # None if the field was empty or the subject did not exist.
+    before: AuditValue
+    after: AuditValue
+
+
+def read_value(snapshot: Snapshot, field: AuditField) -> AuditValue:
+    value = snapshot.get(field)
+    return None if value in ("", []) else value
+
+
+def list_changes(before: Snapshot, after: Snapshot) -> list[AuditChange]:
+    return [
+        AuditChange(field=field, before=read_value(before, field), after=read_value(after, field))
+        for field in {**after, **before}
+        if read_value(before, field) != read_value(after, field)
+    ]

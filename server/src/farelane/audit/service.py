@@ -1,0 +1,52 @@
+"""Writes entries in the caller's transaction, so that an entry exists only if its action commits."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.audit.actions import CATEGORY_BY_ACTION, AuditAction
+from farelane.audit.fields import Snapshot, list_changes
+from farelane.audit.models import AuditEntry
+from farelane.companies.models import User
+from farelane.core.language import LocalizedText
+
+
+@dataclass(frozen=True)
+class Subject:
+    id: UUID
+    name: LocalizedText | str
+
+    @property
+    def localized_name(self) -> LocalizedText:
+        return LocalizedText(en=self.name, zh=self.name) if isinstance(self.name, str) else self.name
+
+
+def record_audit_entry(
+    session: AsyncSession,
+    action: AuditAction,
+    *,
+    actor: User,
+    now: datetime,
+    subject: Subject | None = None,
+    before: Snapshot | None = None,
+    after: Snapshot | None = None,
+) -> None:
+    """Store the fields that differ. If `before` and `after` are both given and equal, store no entry."""
+    changes = list_changes(before or {}, after or {})
+    if before and after and not changes:
+        return
+    session.add(
+        AuditEntry(
+            company_id=actor.company_id,
+            actor_id=actor.id,
+            actor_name=actor.name,
+            action=action,
+            category=CATEGORY_BY_ACTION[action],
+            subject_id=subject.id if subject else None,
+            subject_name=subject.localized_name if subject else None,
+            changes=changes,
+            created_at=now,
+        )
+    )

@@ -1,0 +1,252 @@
+"""What each role may do on every route. A route that `ROUTES_BY_RULE` does not list fails.
+
+Each route is called with the records of a colleague, whom an approver approves for. A route that is refused
+is then called by the records' owner, who has the same role.
+"""
+
+from dataclasses import dataclass
+
+import pytest
+
+from dev.api_client import update_employee
+from tests import factories
+from tests.employees.import_files import build_csv
+from tests.expenses.factories import create_claim, create_pdf
+from tests.responses import send_request
+from tests.routes import ROUTES
+from tests.test_route_protection import (
+    OWN_DOMAIN,
+    PUBLIC_ROUTES,
+    STREAMING_ROUTES,
+    RouteCaller,
+    create_records,
+    get_run_order,
+)
+
+ROLES = ("traveller", "approver", "admin", "agent")
+ALLOWED, FORBIDDEN, NOT_FOUND, INVALID = "allowed", 403, 404, 422
+
+
+@dataclass(frozen=True)
+class Rule:
+    name: str
+    # In the order of `ROLES`.
+    colleague_outcomes: tuple
+    # The roles that may call the route with their own records.
+    owner_roles: tuple = ROLES
+
+
+EVERYONE = Rule("everyone", (ALLOWED, ALLOWED, ALLOWED, ALLOWED))
+ADMINS = Rule("admins", (FORBIDDEN, FORBIDDEN, ALLOWED, FORBIDDEN), ())
+REPORT_READERS = Rule("approvers and admins", (FORBIDDEN, ALLOWED, ALLOWED, FORBIDDEN), ())
+SUPPORT_STAFF = Rule("agents and admins", (FORBIDDEN, FORBIDDEN, ALLOWED, ALLOWED), ())
+DECIDERS = Rule("approver and admins, never the owner", (NOT_FOUND, ALLOWED, ALLOWED, NOT_FOUND), ())
+RECORD_READERS = Rule("owner, approver and admins", (NOT_FOUND, ALLOWED, ALLOWED, NOT_FOUND))
+RECORD_MANAGERS = Rule("owner and admins", (NOT_FOUND, FORBIDDEN, ALLOWED, NOT_FOUND))
+RECORD_AUTHOR = Rule("owner of a shared record", (NOT_FOUND, FORBIDDEN, FORBIDDEN, NOT_FOUND))
+TICKET_PARTIES = Rule("owner, agents and admins", (NOT_FOUND, NOT_FOUND, ALLOWED, ALLOWED))
+OWNER = Rule("owner of a private record", (NOT_FOUND, NOT_FOUND, NOT_FOUND, NOT_FOUND))
+CLAIMANT = Rule("owner of the orders and the trip", (INVALID, INVALID, INVALID, INVALID))
+REPORT_OWNER = Rule(
+    "owner of a saved report", (FORBIDDEN, NOT_FOUND, NOT_FOUND, FORBIDDEN), ("approver", "admin")
+)
+
+ROUTES_BY_RULE = {
+    EVERYONE: [
+        "DELETE /companies/join",
+        "DELETE /me/traveller-details/documents/{document_type}",
+        "GET /approvals",
+        "GET /cities",
+        "GET /colleagues",
+        "GET /cost-centres",
+        "GET /expenses",
+        "GET /home",
+        "GET /me",
+        "GET /me/traveller-details",
+        "GET /notifications",
+        "GET /offers",
+        "GET /orders",
+        "GET /places",
+        "GET /places/nearest",
+        "GET /points",
+        "GET /points/transactions",
+        "GET /policy",
+        "GET /support/contacts",
+        "GET /tickets",
+        "GET /trips",
+        "PATCH /me",
+        "PATCH /me/traveller-details",
+        "POST /auth/sign-out",
+        "POST /companies",
+        "POST /companies/join",
+        "POST /notifications/read",
+        "POST /receipts",
+        "POST /trips",
+    ],
+    RECORD_AUTHOR: [
+        "DELETE /expenses/{claim_id}",
+        "POST /expenses/{claim_id}/withdraw",
+        "PUT /expenses/{claim_id}",
+        "PUT /orders/{order_id}/rating",
+        "PUT /trips/{trip_id}",
+    ],
+    RECORD_MANAGERS: [
+        "POST /orders/{order_id}/cancel-waitlist",
+        "POST /orders/{order_id}/change",
+        "POST /orders/{order_id}/change-quote",
+        "POST /orders/{order_id}/refund",
+        "POST /orders/{order_id}/refund-quote",
+        "POST /orders/{order_id}/withdraw",
+        "POST /trips/{trip_id}/cancel",
+    ],
+    RECORD_READERS: [
+        "POST /tickets",
+        "GET /approvals/{approval_id}",
+        "GET /expenses/{claim_id}",
+        "GET /orders/{order_id}",
+        "GET /orders/{order_id}/rating",
+        "GET /receipts/{receipt_id}",
+        "GET /trips/{trip_id}",
+    ],
+    CLAIMANT: ["GET /expenses/claimable-orders", "POST /expenses"],
+    OWNER: [
+        "GET /offers/transfers/{transfer_id}",
+        "GET /offers/{offer_id}",
+        "POST /me/invitations/{invitation_id}/accept",
+        "POST /notifications/{notification_id}/read",
+        "POST /orders",
+        "POST /orders/transfers",
+    ],
+    TICKET_PARTIES: [
+        "GET /tickets/{ticket_id}",
+        "POST /tickets/{ticket_id}/close",
+        "POST /tickets/{ticket_id}/messages",
+        "POST /tickets/{ticket_id}/read",
+        "POST /tickets/{ticket_id}/reopen",
+    ],
+    DECIDERS: ["POST /approvals/{approval_id}/decision"],
+    SUPPORT_STAFF: ["GET /support/inbox"],
+    REPORT_READERS: [
+        "GET /reports/custom",
+        "GET /reports/custom.csv",
+        "GET /reports/filter-options",
+        "GET /reports/orders",
+        "GET /reports/orders.csv",
+        "GET /reports/overview",
+        "GET /reports/views",
+        "POST /reports/views",
+    ],
+    REPORT_OWNER: ["DELETE /reports/views/{view_id}", "PUT /reports/views/{view_id}"],
+    ADMINS: [
+        "DELETE /admin/agreements/{agreement_id}",
+        "DELETE /admin/join-requests/{join_request_id}",
+        "DELETE /admin/setup-checklist",
+        "GET /admin/agreements",
+        "GET /admin/audit-log",
+        "GET /admin/billing-settings",
+        "GET /admin/company",
+        "GET /admin/employee-export",
+        "GET /admin/employee-import/template",
+        "GET /admin/employees",
+        "GET /admin/employees/{employee_id}",
+        "GET /admin/employees/{employee_id}/deactivation-preview",
+        "GET /admin/expenses",
+        "GET /admin/expenses/payouts.csv",
+        "GET /admin/join-requests",
+        "GET /admin/orders",
+        "GET /admin/overview",
+        "GET /admin/ratings",
+        "GET /admin/ratings/suppliers",
+        "GET /admin/suppliers",
+        "GET /admin/ticket-batches",
+        "GET /admin/ticket-batches/{batch_id}",
+        "GET /admin/ticket-batches/{batch_id}/csv",
+        "GET /admin/ticket-batches/{batch_id}/tickets",
+        "GET /bills",
+        "GET /bills/{month}",
+        "GET /bills/{month}/csv",
+        "GET /bills/{month}/invoice",
+        "GET /bills/{month}/lines",
+        "POST /admin/agreements",
+        "POST /admin/company/invite-code",
+        "POST /admin/cost-centres",
+        "POST /admin/employee-import",
+        "POST /admin/employees",
+        "POST /admin/employees/{employee_id}/deactivate",
+        "POST /admin/employees/{employee_id}/reactivate",
+        "POST /admin/employees/{employee_id}/resend-invitation",
+        "POST /admin/expenses/{claim_id}/payment",
+        "POST /admin/join-requests/{join_request_id}/confirm",
+        "POST /admin/ticket-batches/{batch_id}/receipt",
+        "PUT /admin/agreements/{agreement_id}",
+        "PUT /admin/billing-settings",
+        "PUT /admin/company",
+        "PUT /admin/cost-centres/{cost_centre_id}",
+        "PUT /admin/employees/{employee_id}",
+        "PUT /admin/policy",
+        "PUT /admin/support-contacts",
+        "PUT /admin/ticket-batches/{batch_id}/tracking",
+        "PUT /bills/{month}/issue",
+    ],
+}
+RULE_BY_ROUTE = {route: rule for rule, routes in ROUTES_BY_RULE.items() for route in routes}
+# These have no role check to test: they need no sign-in, or never end.
+EXEMPT_ROUTES = PUBLIC_ROUTES | STREAMING_ROUTES
+CHANGE_QUOTE_ROUTE = "POST /orders/{order_id}/change-quote"
+FILE_BY_ROUTE = {
+    "POST /admin/employee-import": build_csv([["Name", "E-mail"], ["New", f"new@{OWN_DOMAIN}"]]),
+    "POST /receipts": create_pdf(),
+}
+
+
+async def get_outcome(caller, member, route, ids):
+    if route in FILE_BY_ROUTE:
+        response = await member.client.post(route.split()[1], files={"file": FILE_BY_ROUTE[route]})
+    else:
+        response = await send_request(member, *caller.build_request(route, ids | {"traveller_id": member.id}))
+    # A conflict with the record's state is reported only after the access check.
+    return ALLOWED if response.is_success or response.status_code == 409 else response.status_code
+
+
+def test_every_route_has_exactly_one_rule():
+    listed_routes = [route for routes in ROUTES_BY_RULE.values() for route in routes]
+
+    assert sorted([*listed_routes, *EXEMPT_ROUTES]) == ROUTES
+
+
+@pytest.mark.parametrize("role", ROLES)
+async def test_role_gets_the_listed_outcome_on_every_route(server, role):
+    owner, ids = await create_records(server, OWN_DOMAIN)
+    admin = await factories.create_member(server, owner, "second", role="admin")
+    member = await factories.create_member(server, owner, "member", role=role)
+    await update_employee(admin, owner, role=role, approver_id=member.id if role == "approver" else None)
+    trip = await factories.create_trip(owner)
+    claim = await create_claim(owner)
+    ids |= {
+        "approval_id": trip["approval"]["id"],
+        "claim_id": claim["id"],
+        "receipt_id": claim["items"][0]["receipt"]["id"],
+        "trip_id": trip["id"],
+    }
+    caller = RouteCaller()
+    caller.server, caller.admin, caller.own_ids = server, admin, ids
+    caller.policy = await owner.get_json("/policy")
+    # A search is private, so the member changes the owner's order to an offer of their own.
+    ids_by_route = {
+        CHANGE_QUOTE_ROUTE: ids | {"offer_id": (await factories.find_flight(member, 900_00))["id"]}
+    }
+
+    outcomes, expected_outcomes = {}, {}
+    for route in sorted(RULE_BY_ROUTE, key=get_run_order):
+        rule = RULE_BY_ROUTE[route]
+        expected_outcomes[route] = rule.colleague_outcomes[ROLES.index(role)]
+        outcomes[route] = await get_outcome(caller, member, route, ids_by_route.get(route, ids))
+        if "join_request_id" in route and role == "admin":
+            await caller.replace_join_request()
+        if expected_outcomes[route] != ALLOWED and role in rule.owner_roles:
+            expected_outcomes[f"{route} as owner"] = ALLOWED
+            outcomes[f"{route} as owner"] = await get_outcome(caller, owner, route, ids)
+
+    assert {
+        route: outcome for route, outcome in outcomes.items() if outcome != expected_outcomes[route]
+    } == {}
