@@ -19,6 +19,7 @@ export function BlockerBanner({
   if (!blocker) return null;
   const actions = {
     company_not_activated: undefined,
+    sold_out: undefined,
     trip_required: {
       title: t('travel.blockers.requestTrip'),
       onPress: () => navigation.navigate('TripForm', { prefill: tripPrefill }),

@@ -1,4 +1,5 @@
 /** How lists, cards and forms describe each travel type. */
+import type { FlightDetails, TrainDetails } from '@/api/schema';
 import type { LabelledValue } from '@/components/detail-row';
 import { formatClockTime, getLocalDate } from '@/lib/dates';
 import type { Translator } from '@/locales/use-translation';
@@ -12,16 +13,24 @@ export interface DetailsSummary {
   facts: LabelledValue[];
 }
 
+/** The arrival's clock time, with its date if that differs from the departure's. */
+function formatArrivalTime(
+  translator: Translator,
+  { departure, arrival }: FlightDetails | TrainDetails,
+): string {
+  const arrivesSameDay = getLocalDate(arrival.local_time) === getLocalDate(departure.local_time);
+  return arrivesSameDay
+    ? formatClockTime(arrival.local_time)
+    : translator.formatLocalTime(arrival.local_time);
+}
+
 export function summarizeDetails(translator: Translator, details: Details): DetailsSummary {
   const { t, localize, formatDateWithWeekday } = translator;
   const formatDay = (localTime: string): string => formatDateWithWeekday(getLocalDate(localTime));
   switch (details.type) {
     case 'flight': {
       const { departure, arrival } = details;
-      const arrivesSameDay = getLocalDate(arrival.local_time) === getLocalDate(departure.local_time);
-      const arrivalTime = arrivesSameDay
-        ? formatClockTime(arrival.local_time)
-        : translator.formatLocalTime(arrival.local_time);
+      const arrivalTime = formatArrivalTime(translator, details);
       return {
         title: `${localize(departure.city.name)} → ${localize(arrival.city.name)}`,
         subtitle: `${localize(details.carrier.name)} ${details.flight_number}`,
@@ -45,6 +54,36 @@ export function summarizeDetails(translator: Translator, details: Details): Deta
           { label: t('travel.facts.stay'), value: t('travel.nights', { count: details.night_count }) },
         ],
       };
+    case 'train':
+      return {
+        title: `${localize(details.departure.city.name)} → ${localize(details.arrival.city.name)}`,
+        subtitle: `${details.train_number} · ${t(`travel.seatClasses.${details.seat_class}`)}`,
+        facts: [
+          { label: t('travel.facts.date'), value: formatDay(details.departure.local_time) },
+          { label: t('travel.facts.departs'), value: formatClockTime(details.departure.local_time) },
+          { label: t('travel.facts.arrives'), value: formatArrivalTime(translator, details) },
+        ],
+      };
+    case 'car':
+      return {
+        title: `${localize(details.pickup.name)} → ${localize(details.drop_off.name)}`,
+        subtitle: `${localize(details.pickup.city.name)} · ${t(`travel.vehicleClasses.${details.vehicle_class}`)}`,
+        facts: [
+          { label: t('travel.facts.date'), value: formatDay(details.request_time) },
+          { label: t('travel.facts.requested'), value: formatClockTime(details.request_time) },
+          { label: t('travel.facts.drive'), value: translator.formatDuration(details.duration_minutes) },
+        ],
+      };
+    case 'meal':
+      return {
+        title: localize(details.restaurant.name),
+        subtitle: `${localize(details.restaurant.city.name)} · ${localize(details.restaurant.cuisine.name)}`,
+        facts: [
+          { label: t('travel.facts.date'), value: formatDay(details.dining_time) },
+          { label: t('travel.facts.time'), value: formatClockTime(details.dining_time) },
+          { label: t('travel.facts.diners'), value: t('travel.diners', { count: details.diner_count }) },
+        ],
+      };
   }
 }
 
@@ -52,6 +91,7 @@ export function summarizeDetails(translator: Translator, details: Details): Deta
 export function getTripPrefill(details: Details): TripPrefill {
   switch (details.type) {
     case 'flight':
+    case 'train':
       return {
         origin_city_id: details.departure.city.id,
         destination_city_ids: [details.arrival.city.id],
@@ -63,6 +103,18 @@ export function getTripPrefill(details: Details): TripPrefill {
         destination_city_ids: [details.hotel.city.id],
         start_date: getLocalDate(details.check_in_time),
         end_date: getLocalDate(details.check_out_time),
+      };
+    case 'car':
+      return {
+        destination_city_ids: [...new Set([details.pickup.city.id, details.drop_off.city.id])],
+        start_date: getLocalDate(details.request_time),
+        end_date: getLocalDate(details.request_time),
+      };
+    case 'meal':
+      return {
+        destination_city_ids: [details.restaurant.city.id],
+        start_date: getLocalDate(details.dining_time),
+        end_date: getLocalDate(details.dining_time),
       };
   }
 }

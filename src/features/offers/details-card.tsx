@@ -10,6 +10,7 @@ import { getLocalDate } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 
 import { summarizeDetails } from './describe-details';
+import { TrainLeg } from './train-leg';
 import { type Details, TRAVEL_ICONS } from './travel-types';
 
 /** The icon, title and subtitle of what is booked. `trailing` goes at the right. */
@@ -32,14 +33,16 @@ export function DetailsHeading({ details, trailing }: { details: Details; traili
 function DetailsBody({ details }: { details: Details }): ReactNode {
   const translator = useTranslation();
   const { t, formatDateWithWeekday } = translator;
-  if (details.type !== 'flight') return <FactRow facts={summarizeDetails(translator, details).facts} />;
+  if (details.type !== 'flight' && details.type !== 'train') {
+    return <FactRow facts={summarizeDetails(translator, details).facts} />;
+  }
+  const date = formatDateWithWeekday(getLocalDate(details.departure.local_time));
   return (
     <>
       <Text className="font-medium text-muted">
-        {formatDateWithWeekday(getLocalDate(details.departure.local_time))} ·{' '}
-        {t(`travel.cabins.${details.cabin}`)}
+        {details.type === 'flight' ? `${date} · ${t(`travel.cabins.${details.cabin}`)}` : date}
       </Text>
-      <FlightLeg flight={details} />
+      {details.type === 'flight' ? <FlightLeg flight={details} /> : <TrainLeg train={details} />}
     </>
   );
 }

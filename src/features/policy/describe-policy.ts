@@ -11,8 +11,11 @@ export function formatUnitPrice({ t }: Translator, amountFen: number, unit: Pric
 /** "Your limit: ¥2,000, Economy". */
 export function describeLimit(translator: Translator, limit: PolicyLimit): string {
   const { t, formatList } = translator;
-  const parts = [formatUnitPrice(translator, limit.max_unit_price_fen, limit.unit)];
+  const priceFen = limit.max_unit_price_fen;
+  const parts = priceFen === null ? [] : [formatUnitPrice(translator, priceFen, limit.unit)];
   if (limit.max_cabin) parts.push(t(`travel.cabins.${limit.max_cabin}`));
+  if (limit.max_seat_class) parts.push(t(`travel.seatClasses.${limit.max_seat_class}`));
+  if (limit.max_diner_count) parts.push(t('travel.maxDiners', { count: limit.max_diner_count }));
   return t('travel.limit', { limit: formatList(parts) });
 }
 
@@ -28,6 +31,22 @@ export function describeViolation(
         comparison: t('travel.violations.comparison', {
           actual: formatUnitPrice(translator, violation.actual_fen, violation.unit),
           limit: formatUnitPrice(translator, violation.limit_fen, violation.unit),
+        }),
+      };
+    case 'seat_class':
+      return {
+        title: t('travel.violations.seatClass'),
+        comparison: t('travel.violations.comparison', {
+          actual: t(`travel.seatClasses.${violation.actual}`),
+          limit: t(`travel.seatClasses.${violation.limit}`),
+        }),
+      };
+    case 'diner_count':
+      return {
+        title: t('travel.violations.dinerCount'),
+        comparison: t('travel.violations.comparison', {
+          actual: t('travel.diners', { count: violation.actual }),
+          limit: t('travel.diners', { count: violation.limit }),
         }),
       };
     case 'cabin':
