@@ -8,6 +8,7 @@ import signal
 import socket
 import sys
 from contextlib import AbstractContextManager, nullcontext
+from datetime import UTC, datetime
 
 import psycopg
 import uvicorn
@@ -71,6 +72,7 @@ async def serve(database_url: str, arguments: argparse.Namespace) -> None:
         allow_browser_preview(server.app)
         if not arguments.no_demo:
             await seed_demo_company(server)
+            server.clock.set_now(datetime.now(UTC))
             await server.run_jobs()
         if arguments.temporary:
             print(

@@ -1,5 +1,6 @@
 """A demo company with one test login per role, made through the API."""
 
+import sys
 from datetime import date, timedelta
 from typing import Any
 
@@ -8,6 +9,7 @@ from sqlalchemy import select
 
 from dev import api_client as api
 from dev.api_client import Member
+from dev.demo_history import HISTORY_DURATION, Team, add_history, request_trip
 from dev.stand_ins import DevServer
 from farelane.cities.catalog import get_local_date
 from farelane.companies.models import Role, User
@@ -24,6 +26,19 @@ APPROVER = TestLogin(role=Role.APPROVER, name="Li Na", email="approver@xinghe.ex
 TRAVELLER = TestLogin(role=Role.TRAVELLER, name="Zhang Wei", email="traveller@xinghe.example")
 AGENT = TestLogin(role=Role.AGENT, name="Wang Fang", email="agent@xinghe.example")
 TEST_LOGINS = [TRAVELLER, APPROVER, ADMIN, AGENT]
+ENGINEER = TestLogin(role=Role.TRAVELLER, name="Liu Yang", email="liu.yang@xinghe.example")
+SALES_LEAD = TestLogin(role=Role.TRAVELLER, name="Zhao Min", email="zhao.min@xinghe.example")
+
+BILLING_SETTINGS = {
+    "settlement_day": 1,
+    "legal_name": "星河科技有限公司",
+    "credit_code": "",
+    "mailing_address": {
+        "recipient": "Chen Jing",
+        "phone": "13800138000",
+        "address": "北京市朝阳区示例路 1 号",
+    },
+}
 
 # The example number of the national standard GB 11643.
 RESIDENT_ID = "11010519491231002X"
@@ -34,21 +49,33 @@ async def seed_demo_company(server: DevServer) -> None:
     async with server.runtime.autocommit_sessions() as session:
         if await session.scalar(select(User.id).where(User.email == ADMIN.email)):
             return
+    print("Creating the demo company and its history...", file=sys.stderr)
+    started_at = server.clock.get_now() - HISTORY_DURATION
+    server.clock.set_now(started_at)
+    team = await create_team(server)
+    await add_agreements(team.admin, get_local_date("beijing", started_at))
+    await add_history(server, team, started_at=started_at)
+    start_date = get_local_date("beijing", server.clock.get_now()) + timedelta(days=5)
+    await add_upcoming_travel(team.travellers[0], team.approver, start_date=start_date)
+
+
+async def create_team(server: DevServer) -> Team:
     admin = await api.create_company(
         server, email=ADMIN.email, name=ADMIN.name, company_name="Xinghe Technology"
     )
-    sales = await admin.send_json(
-        "POST", "/admin/cost-centres", {"code": "SAL-01", "name": "Sales, East China"}
-    )
-    await admin.send_json("POST", "/admin/cost-centres", {"code": "ENG-01", "name": "Engineering"})
-    assignment = {"department": "Sales", "cost_centre_id": sales["id"]}
-    approver = await add_employee(server, admin, APPROVER, **assignment)
-    traveller = await add_employee(server, admin, TRAVELLER, approver_id=approver.id, **assignment)
+    await admin.send_json("PUT", "/admin/billing-settings", BILLING_SETTINGS)
+    assignments = []
+    for code, name in [("SAL-01", "Sales"), ("ENG-01", "Engineering")]:
+        cost_centre = await admin.send_json("POST", "/admin/cost-centres", {"code": code, "name": name})
+        assignments.append({"department": name, "cost_centre_id": cost_centre["id"]})
+    sales, engineering = assignments
+    approver = await add_employee(server, admin, APPROVER, **sales)
+    travellers = [
+        await add_employee(server, admin, login, approver_id=approver.id, **assignment)
+        for login, assignment in [(TRAVELLER, sales), (ENGINEER, engineering), (SALES_LEAD, sales)]
+    ]
     await add_employee(server, admin, AGENT, approver_id=approver.id, department="Travel desk")
-
-    today = get_local_date("beijing", server.clock.get_now())
-    await add_agreements(admin, today)
-    await add_travel(traveller, approver, start_date=today + timedelta(days=5), cost_centre_id=sales["id"])
+    return Team(admin, approver, travellers)
 
 
 async def add_employee(server: DevServer, admin: Member, login: TestLogin, **fields: Any) -> Member:
@@ -66,26 +93,11 @@ async def add_agreements(admin: Member, today: date) -> None:
         await admin.send_json("POST", "/admin/agreements", form)
 
 
-async def add_travel(traveller: Member, approver: Member, *, start_date: date, cost_centre_id: str) -> None:
+async def add_upcoming_travel(traveller: Member, approver: Member, *, start_date: date) -> None:
     """An approved trip with a flight, a refunded flight and a room that awaits approval; a pending trip."""
-
-    async def request_trip(purpose: str, destination_id: str, first_date: date, budget_fen: int) -> Any:
-        form = {
-            "purpose": purpose,
-            "origin_city_id": "beijing",
-            "destination_city_ids": [destination_id],
-            "start_date": str(first_date),
-            "end_date": str(first_date + timedelta(days=2)),
-            "traveller_ids": [traveller.id],
-            "cost_centre_id": cost_centre_id,
-            "budget_fen": budget_fen,
-            "is_draft": False,
-        }
-        return await traveller.send_json("POST", "/trips", form)
-
-    trip = await request_trip("Contract renewal in Lujiazui", "shanghai", start_date, 4000_00)
+    trip = await request_trip(traveller, "Contract renewal in Lujiazui", "shanghai", start_date)
     await api.decide_approval(approver, trip, comment="Good luck.")
-    await request_trip("Supplier audit", "chengdu", start_date + timedelta(days=12), 5500_00)
+    await request_trip(traveller, "Supplier audit", "chengdu", start_date + timedelta(days=12))
 
     route = {
         "origin_city_id": "beijing",

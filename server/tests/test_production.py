@@ -14,7 +14,7 @@ from dev.gateway.http_app import create_gateway_app
 from farelane import cli
 from farelane.main import create_production_app
 from farelane.settings import ProductionSettings
-from tests.factories import create_admin, find_flight
+from tests.factories import create_admin, find_flight, invite_employee
 from tests.loopback import serve_on_loopback
 from tests.responses import get_error, post_order
 
@@ -117,6 +117,18 @@ async def test_activated_company_books_through_the_http_gateway(production, run_
 
     [booking] = await production.gateway.list_bookings()
     assert (order["status"], order["booking"]["id"]) == ("ticketed", booking.id)
+
+
+async def test_invitation_mail_waits_for_activation(production, run_command):
+    admin = await create_admin(production)
+    email = (await invite_employee(admin))["email"]
+    await production.run_jobs()
+    assert production.mailbox.list_mails(email) == []
+
+    await run_command("activate-company", (await admin.get_json("/admin/company"))["id"])
+    await production.run_jobs()
+
+    assert len(production.mailbox.list_mails(email)) == 1
 
 
 async def test_token_of_the_development_key_is_refused(server, production):

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from cryptography.fernet import Fernet
 from cryptography.hazmat.primitives.asymmetric import ec
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.auth.tokens import serialize_private_key
@@ -40,6 +40,9 @@ async def activate_company(session: AsyncSession, company_id: UUID) -> None:
     company = await session.get(Company, company_id)
     if company is None:
         raise SystemExit(f"No company has company_id={company_id}. Run `farelane list-companies`.")
+    if not company.is_activated:
+        invited_users = update(User).where(User.company_id == company.id, User.invited_at.is_not(None))
+        await session.execute(invited_users.values(invited_at=func.now(), invitation_mail_due_at=func.now()))
     company.is_activated = True
     await publish_event(session, Topic.PROFILE, [company.id])
     await session.commit()

@@ -106,6 +106,12 @@ async def check_ledger_equals_bills_and_previews(scenario, bills):
     ) == ledger_totals
 
 
+async def check_report_spend_equals_bills_by_month(scenario, bills):
+    report = await scenario.admin.get_json("/reports/overview", period="last_12_months")
+    reported = {row["key"]: row["spend_fen"] for row in report["months"] if row["spend_fen"]}
+    assert reported == {bill["month"]: bill["total_fen"] for bill in bills if bill["total_fen"]}
+
+
 async def check_bills_reconcile(_scenario, bills):
     for bill in bills:
         reconciliation = bill["reconciliation"]
@@ -135,6 +141,7 @@ async def check_points_balances_equal_transactions(scenario, _bills):
 
 INVARIANTS = [
     check_ledger_equals_bills_and_previews,
+    check_report_spend_equals_bills_by_month,
     check_bills_reconcile,
     check_closed_bills_are_unchanged,
     check_points_balances_equal_transactions,

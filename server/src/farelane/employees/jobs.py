@@ -29,7 +29,8 @@ async def send_invitation_mails(runtime: Runtime) -> None:
 async def send_invitation_mail(runtime: Runtime, user_id: UUID) -> None:
     async with runtime.sessions.begin() as session:
         user = await session.get_one(User, user_id, options=[joinedload(User.company)])
-    if user.invited_at and runtime.get_now() < user.invited_at + MAIL_LIFETIME:
+    # Anyone can create a company, so its mail waits for `farelane activate-company`, which queues it again.
+    if user.company.is_activated and user.invited_at and runtime.get_now() < user.invited_at + MAIL_LIFETIME:
         await send_mail(
             runtime.settings,
             recipient=user.email,
