@@ -1,6 +1,7 @@
 import type { Device } from '@/device/device';
 
 import { pickFile, saveFile } from './browser-files';
+import { getCurrentLocation } from './browser-location';
 import { SchematicMap } from './schematic-map';
 import { TextDatePicker } from './text-date-picker';
 
@@ -30,6 +31,8 @@ export const browserDevice: Device = {
     return () => removeEventListener('hashchange', reportLink);
   },
 
+  getCurrentLocation,
+  openSettings: async () => alert("Change the permission in the browser's site settings."),
   shareText: (text) => navigator.clipboard.writeText(text),
   shareFile: saveFile,
   pickDocument: pickFile,

@@ -49,6 +49,13 @@ export interface DownloadedFile {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
+export interface LocationFailure {
+  /** `blocked` is a denial that only the phone's settings can reverse. */
+  status: 'denied' | 'blocked' | 'unavailable';
+}
+
+export type LocationResult = LocationFailure | { status: 'found'; coordinates: Coordinates };
+
 /** The phone's features. An entry point passes them to `App`. */
 export interface Device {
   secureStorage: SecureStorage;
@@ -59,6 +66,10 @@ export interface Device {
   subscribeToNetwork(listener: (isOnline: boolean) => void): Unsubscribe;
   /** Reports the path of the link that opened the app, then of each later link. */
   subscribeToLinks(listener: (path: string) => void): Unsubscribe;
+  /** Prompts for the foreground permission if necessary. */
+  getCurrentLocation(): Promise<LocationResult>;
+  /** Opens the app's page in the phone's settings. */
+  openSettings(): Promise<void>;
   shareText(text: string): Promise<void>;
   shareFile(file: DownloadedFile): Promise<void>;
   /** Resolves to null if the user cancels. */

@@ -7,6 +7,7 @@ import { Platform, Share } from 'react-native';
 import type { Device } from './device';
 import { AndroidDatePicker, IosDatePicker } from './native-date-picker';
 import { pickDocument, shareFile } from './native-files';
+import { getCurrentLocation } from './native-location';
 import { NativeMap } from './native-map';
 
 const hasMap = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasGoogleMapsApiKey;
@@ -39,6 +40,9 @@ export const nativeDevice: Device = {
     const subscription = Linking.addEventListener('url', ({ url }) => listener(getLinkPath(url)));
     return () => subscription.remove();
   },
+
+  getCurrentLocation,
+  openSettings: () => Linking.openSettings(),
 
   async shareText(text) {
     await Share.share({ message: text });

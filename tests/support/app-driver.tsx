@@ -105,7 +105,7 @@ export async function signInThroughApp(server: DevServer, email: string) {
 
 export async function chooseCity(fieldLabel: string, cityName: string) {
   await press(new RegExp(`^${fieldLabel}:`));
-  await typeText('City, pinyin or airport code', cityName);
+  await typeText(/^City, .*pinyin/, cityName);
   await press(new RegExp(`^${cityName}`));
 }
 

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 
-import type { Device, DownloadedFile, PickedFile } from '@/device/device';
+import type { Device, DownloadedFile, LocationResult, PickedFile } from '@/device/device';
 
 import { SchematicMap } from '../../dev/stand-ins/schematic-map';
 import { TextDatePicker } from '../../dev/stand-ins/text-date-picker';
@@ -14,6 +14,7 @@ export function createTestPhone(initialLinkPath?: string) {
   const filesToPick: PickedFile[] = [];
   const emitter = new EventEmitter();
   let isOnline = true;
+  let location: LocationResult = { status: 'denied' };
 
   function subscribe(eventName, listener) {
     emitter.on(eventName, listener);
@@ -37,6 +38,8 @@ export function createTestPhone(initialLinkPath?: string) {
       initialLinkPath = undefined;
       return subscribe('link', listener);
     },
+    getCurrentLocation: async () => location,
+    openSettings: async () => void openedUrls.push('app-settings:'),
     shareText: async (text) => void sharedTexts.push(text),
     shareFile: async (file) => void sharedFiles.push(file),
     pickDocument: async () => filesToPick.shift() ?? null,
@@ -54,6 +57,7 @@ export function createTestPhone(initialLinkPath?: string) {
       const uri = `data:;base64,${Buffer.from(content).toString('base64')}`;
       filesToPick.push({ name, formValue: { uri, name, type: 'application/octet-stream' } });
     },
+    setLocation: (result: LocationResult) => void (location = result),
     openLink: (path: string) => void emitter.emit('link', path),
     setOnline(newState: boolean) {
       isOnline = newState;

@@ -6,28 +6,40 @@ import { useTranslation } from '@/locales/use-translation';
 import { CityPicker, type CityPickerProps } from './city-picker';
 import { useCity } from './queries';
 
-interface CityFieldProps extends Omit<PickerFieldProps, 'text' | 'onPress'>, Pick<CityPickerProps, 'filter'> {
+interface CityFieldProps
+  extends Omit<PickerFieldProps, 'text' | 'onPress'>, Pick<CityPickerProps, 'filter' | 'showsStations'> {
   value: string | undefined;
-  onChange(cityId: string): void;
+  /** The chosen station of the city `value`. */
+  stationId?: string;
+  onChange(cityId: string, stationId?: string): void;
 }
 
-export function CityField({ value, onChange, filter, ...field }: CityFieldProps): ReactNode {
+export function CityField({
+  value,
+  stationId,
+  onChange,
+  filter,
+  showsStations,
+  ...field
+}: CityFieldProps): ReactNode {
   const { t, localize } = useTranslation();
   const city = useCity(value);
+  const station = city?.stations.find(({ id }) => id === stationId);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <PickerField
         placeholder={t('cities.choose')}
         {...field}
-        text={city && localize(city.name)}
+        text={station ? t('cities.station', { name: localize(station.name) }) : city && localize(city.name)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <CityPicker
           title={field.label}
           filter={filter}
-          onSelect={({ id }) => onChange(id)}
+          showsStations={showsStations}
+          onSelect={({ id }, chosenStationId) => onChange(id, chosenStationId)}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -20,27 +20,45 @@ import { searchCities } from './search-cities';
 const recentCityIds = createRecentStore<string>('recent-cities', 6, (cityId) => cityId);
 
 interface CitySelection {
-  onSelect(city: City): void;
+  /** Offers each station of a city that has several, instead of showing airport codes. */
+  showsStations?: boolean;
+  onSelect(city: City, stationId?: string): void;
 }
 
-const CityRow = memo(function CityRow({ city, onSelect }: CitySelection & { city: City }): ReactNode {
-  const { language, localize } = useTranslation();
+const CityRow = memo(function CityRow({
+  city,
+  showsStations,
+  onSelect,
+}: CitySelection & { city: City }): ReactNode {
+  const { t, language, localize } = useTranslation();
   const otherName = city.name[language === 'en' ? 'zh' : 'en'];
+  const hasStationChoice = showsStations && city.stations.length > 1;
   return (
-    <Touchable
-      onPress={() => onSelect(city)}
-      className="min-h-14 flex-row items-center gap-1.5 border-b border-border py-2"
-    >
-      <View className="flex-1">
-        <Text className="font-medium text-row">{localize(city.name)}</Text>
-        <Text className="text-caption text-muted">
-          {otherName} · {localize(city.region)}
-        </Text>
-      </View>
-      {city.airports.map((airport) => (
-        <Pill key={airport.id} label={airport.id} />
-      ))}
-    </Touchable>
+    <View className="border-b border-border">
+      <Touchable onPress={() => onSelect(city)} className="min-h-14 flex-row items-center gap-1.5 py-2">
+        <View className="flex-1">
+          <Text className="font-medium text-row">{localize(city.name)}</Text>
+          <Text className="text-caption text-muted">
+            {otherName} · {localize(city.region)}
+          </Text>
+        </View>
+        {!showsStations && city.airports.map((airport) => <Pill key={airport.id} label={airport.id} />)}
+        {hasStationChoice && <Pill label={t('cities.allStations')} />}
+      </Touchable>
+      {hasStationChoice && (
+        <View className="-mt-1 pb-1.5">
+          <ChipGroup>
+            {city.stations.map(({ id, name }) => (
+              <Chip
+                key={id}
+                label={t('cities.station', { name: localize(name) })}
+                onPress={() => onSelect(city, id)}
+              />
+            ))}
+          </ChipGroup>
+        </View>
+      )}
+    </View>
   );
 });
 
@@ -83,14 +101,14 @@ export interface CityPickerProps extends CitySelection {
 }
 
 /** Choosing a city closes the picker. */
-export function CityPicker({ title, filter, onSelect, onClose }: CityPickerProps): ReactNode {
+export function CityPicker({ title, filter, showsStations, onSelect, onClose }: CityPickerProps): ReactNode {
   const { t, language } = useTranslation();
   const query = useCities();
   const [text, setText] = useState('');
   const selectCity = useCallback(
-    (city: City) => {
+    (city: City, stationId?: string) => {
       recentCityIds.addItem(city.id);
-      onSelect(city);
+      onSelect(city, stationId);
       onClose();
     },
     [onSelect, onClose],
@@ -106,7 +124,7 @@ export function CityPicker({ title, filter, onSelect, onClose }: CityPickerProps
       <FlashList
         data={isSearching ? searchCities(cities, text) : cities}
         keyExtractor={(city) => city.id}
-        renderItem={({ item }) => <CityRow city={item} onSelect={selectCity} />}
+        renderItem={({ item }) => <CityRow city={item} showsStations={showsStations} onSelect={selectCity} />}
         ListHeaderComponent={isSearching ? null : <CityShortcuts cities={cities} onSelect={selectCity} />}
         ListEmptyComponent={
           <EmptyState icon="search-off" title={t('cities.empty')} message={t('cities.emptyHint')} />
@@ -122,7 +140,12 @@ export function CityPicker({ title, filter, onSelect, onClose }: CityPickerProps
   return (
     <Sheet isFullHeight title={title} onClose={onClose}>
       <View className="px-4 pb-2">
-        <SearchBox autoFocus placeholder={t('cities.search')} value={text} onChangeText={setText} />
+        <SearchBox
+          autoFocus
+          placeholder={t(showsStations ? 'cities.searchStations' : 'cities.search')}
+          value={text}
+          onChangeText={setText}
+        />
       </View>
       <QueryContent query={query}>{renderCities}</QueryContent>
     </Sheet>

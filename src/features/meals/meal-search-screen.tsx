@@ -1,5 +1,91 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-export function MealSearchScreen(): ReactNode {
-  return null;
+import { getFieldErrors } from '@/api/api-error';
+import { Card } from '@/components/card';
+import { Header } from '@/components/header';
+import { Screen } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { EmptyState } from '@/components/states';
+import { type OfferOf, useOffers } from '@/features/offers/queries';
+import { type ChosenPlace, getSearchPoint } from '@/features/places/chosen-place';
+import { InlineResults } from '@/features/places/inline-results';
+import { PlaceField } from '@/features/places/place-field';
+import { useTranslation } from '@/locales/use-translation';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { type DiningTime, DiningTimeFields } from './dining-time-fields';
+import { ExcessSheet } from './excess-sheet';
+import { PartyStepper } from './party-stepper';
+import { RestaurantCard } from './restaurant-card';
+
+export function MealSearchScreen({ navigation, route }: ScreenProps<'MealSearch'>): ReactNode {
+  const { t } = useTranslation();
+  const [centre, setCentre] = useState<ChosenPlace>();
+  const [dinerCount, setDinerCount] = useState(1);
+  const [diningTime, setDiningTime] = useState<DiningTime>();
+  const [overCapView, setOverCapView] = useState<OfferOf<'meal'>>();
+  const query = centre && {
+    type: 'meal' as const,
+    ...getSearchPoint(centre),
+    ...diningTime,
+    diner_count: dinerCount,
+  };
+  const search = useOffers(query);
+  const fieldErrors = getFieldErrors(search.error);
+
+  function openCheckout(offerId: string, paysExcess?: boolean): void {
+    setOverCapView(undefined);
+    navigation.navigate('Checkout', { offerId, paysExcess });
+  }
+
+  const emptyState = (
+    <EmptyState icon="no-meals" title={t('meals.empty.title')} message={t('meals.empty.message')} />
+  );
+  return (
+    <Screen isBooking header={<Header title={t('meals.title')} subtitle={t('meals.subtitle')} />}>
+      <ScrollContent onRefresh={query && search.refetch}>
+        <Card className="gap-2 p-3">
+          <PlaceField
+            allowsCurrentLocation
+            icon="place"
+            label={t('meals.place')}
+            placeholder={t('meals.placePlaceholder')}
+            cityId={centre?.place.city.id ?? route.params?.cityId}
+            value={centre}
+            error={fieldErrors.place_id}
+            onChange={setCentre}
+          />
+          <PartyStepper value={dinerCount} onChange={setDinerCount} />
+          <DiningTimeFields value={diningTime} errors={fieldErrors} onChange={setDiningTime} />
+        </Card>
+        {query ? (
+          <InlineResults
+            search={search}
+            fieldNames={['place_id', 'dining_date', 'dining_time']}
+            empty={emptyState}
+          >
+            {({ offers }) =>
+              offers.map((view) => (
+                <RestaurantCard
+                  key={view.id}
+                  view={view}
+                  onSelect={() => (view.excess_option ? setOverCapView(view) : openCheckout(view.id))}
+                />
+              ))
+            }
+          </InlineResults>
+        ) : (
+          <EmptyState icon="restaurant" title={t('meals.prompt.title')} message={t('meals.prompt.message')} />
+        )}
+      </ScrollContent>
+      {overCapView?.excess_option && (
+        <ExcessSheet
+          view={overCapView}
+          option={overCapView.excess_option}
+          onContinue={(paysExcess) => openCheckout(overCapView.id, paysExcess)}
+          onClose={() => setOverCapView(undefined)}
+        />
+      )}
+    </Screen>
+  );
 }

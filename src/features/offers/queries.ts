@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
 import type { OfferView, operations, SearchResponse, TravelType } from '@/api/schema';
@@ -17,13 +17,14 @@ export interface SearchResponseOf<Type extends TravelType> extends SearchRespons
   offers: OfferOf<Type>[];
 }
 
+/** Sends no request while `query` is undefined. */
 export function useOffers<Type extends TravelType>(
-  query: SearchParameters & { type: Type },
+  query: (SearchParameters & { type: Type }) | undefined,
 ): UseQueryResult<SearchResponseOf<Type>> {
   return useQuery({
     queryKey: ['offers', query],
     // A search returns offers of the requested type only.
-    queryFn: () => api.get('/offers', { query }) as Promise<SearchResponseOf<Type>>,
+    queryFn: query ? () => api.get('/offers', { query }) as Promise<SearchResponseOf<Type>> : skipToken,
     staleTime: OFFER_STALE_TIME_MS,
   });
 }

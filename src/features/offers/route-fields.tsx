@@ -13,6 +13,24 @@ import { useTranslation } from '@/locales/use-translation';
 
 import type { Route } from './use-route-title';
 
+/** Goes between two search fields, and overlaps both. */
+export function SwapButton({ onPress }: { onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  function handlePress(): void {
+    playSelectionHaptic();
+    onPress();
+  }
+  return (
+    <Touchable
+      aria-label={t('offers.swap')}
+      onPress={handlePress}
+      className="z-10 -my-4 mr-3 h-11 w-11 items-center justify-center self-end rounded-full border-4 border-surface bg-primary"
+    >
+      <Icon name="swap-vert" color="on-primary" />
+    </Touchable>
+  );
+}
+
 interface RouteFieldsProps {
   originIcon: IconName;
   destinationIcon: IconName;
@@ -31,7 +49,6 @@ export function RouteFields({ originIcon, destinationIcon, filter, getCode }: Ro
   const [originCity, destinationCity] = [useCity(originId), useCity(destinationId)];
 
   function swapCities(): void {
-    playSelectionHaptic();
     origin.field.onChange(destinationId);
     destination.field.onChange(originId);
   }
@@ -53,13 +70,7 @@ export function RouteFields({ originIcon, destinationIcon, filter, getCode }: Ro
         trailing={renderCode(originCity, 'primary')}
         onChange={(cityId) => (cityId === destinationId ? swapCities() : origin.field.onChange(cityId))}
       />
-      <Touchable
-        aria-label={t('offers.swap')}
-        onPress={swapCities}
-        className="z-10 -my-4 mr-3 h-11 w-11 items-center justify-center self-end rounded-full border-4 border-surface bg-primary"
-      >
-        <Icon name="swap-vert" color="on-primary" />
-      </Touchable>
+      <SwapButton onPress={swapCities} />
       <CityField
         variant="search"
         label={t('offers.to')}

@@ -1,6 +1,9 @@
 export const cities = {
   choose: 'Choose a city',
   search: 'City, pinyin or airport code',
+  searchStations: 'City, station or pinyin',
+  station: '%{name} Station',
+  allStations: 'All stations',
   recent: 'Recent',
   popularMainland: 'Popular in mainland China',
   popularOutside: 'Popular outside the mainland',

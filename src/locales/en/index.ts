@@ -16,6 +16,7 @@ export { meals } from './meals';
 export { notifications } from './notifications';
 export { offers } from './offers';
 export { orders } from './orders';
+export { places } from './places';
 export { points } from './points';
 export { profile } from './profile';
 export { reports } from './reports';

@@ -1,1 +1,20 @@
-export const rides = {};
+export const rides = {
+  title: 'Cars',
+  subtitle: 'Compare providers and ride now',
+  pickup: 'Pickup',
+  dropOff: 'Drop-off',
+  pickupPlaceholder: 'Where are you?',
+  dropOffPlaceholder: 'Where to?',
+  marker: '%{label} at %{place}',
+  route: '%{distance} · about %{duration}',
+  seats: { one: '1 seat', other: '%{count} seats' },
+  wait: '%{duration} away',
+  request: 'Request',
+  requestAtPrice: 'Request %{price}',
+  estimate: 'Prices are estimates. Your company pays the final fare.',
+  prompt: {
+    title: 'Where are you going?',
+    message: 'Choose a pickup and a drop-off to compare prices across providers.',
+  },
+  empty: { title: 'No cars for this route', message: 'Try again in a moment, or choose another pickup.' },
+};

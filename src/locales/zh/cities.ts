@@ -4,6 +4,9 @@ import type { Translation } from '../translation';
 export const cities: Translation<typeof en> = {
   choose: '选择城市',
   search: '城市、拼音或机场代码',
+  searchStations: '城市、车站或拼音',
+  station: '%{name}站',
+  allStations: '所有车站',
   recent: '最近选择',
   popularMainland: '境内热门',
   popularOutside: '国际及港澳台热门',

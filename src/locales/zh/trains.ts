@@ -1,4 +1,52 @@
 import type { trains as en } from '../en/trains';
 import type { Translation } from '../translation';
 
-export const trains: Translation<typeof en> = {};
+export const trains: Translation<typeof en> = {
+  title: '火车票',
+  subtitle: '7×24 小时出票',
+  submit: '查询车票',
+  changeTitle: '选择改签车次',
+  count: '%{count} 个直达车次',
+  sorts: { departure: '最早出发', duration: '耗时最短', price: '低价优先' },
+  seats: {
+    available: '有票',
+    remaining: '仅剩 %{count} 张',
+    soldOut: '无票',
+    book: '预订',
+    bookLabel: '预订 %{train} %{seatClass}',
+    waitlist: '候补',
+    waitlistLabel: '候补 %{train} %{seatClass}',
+  },
+  filters: {
+    highSpeed: '只看高铁动车',
+    hasSeats: '只看有票',
+    departureStation: '出发车站',
+    arrivalStation: '到达车站',
+    apply: '查看 %{count} 个结果',
+    empty: '没有符合筛选条件的车次',
+  },
+  empty: {
+    title: '当天没有车次',
+    message: '试试其他日期或邻近城市。',
+    nextDay: '查看后一天',
+    allStations: '查询同城所有车站',
+  },
+  sales: { title: '尚未开售', message: '%{date}的车票将于 %{time} 开售。', showDate: '查看 %{date}' },
+  direct: { title: '直达车次', hint: '车票已售完，候补成功才会扣费。' },
+  transfers: {
+    title: '中转方案',
+    noDirectTrain: '当天没有直达车次。',
+    noDirectSeat: '直达车次已售完，以下方案有票。',
+    incomplete: '部分线路查询失败，中转方案可能不完整。',
+    showAll: '查看全部 %{count} 个方案',
+    via: '%{city}中转',
+    duration: '全程 %{duration}',
+    sameStation: '同站换乘 %{duration}',
+    otherStation: '换乘 %{duration}',
+    shortConnection: '换乘时间紧张，下车后请直接前往下一程。',
+    stationChange: '异站换乘：需自行从%{from}站前往%{to}站。',
+    overnight: '隔夜换乘：第二程于 %{date}发车。',
+    book: '预订两程',
+    bookLabel: '预订两程 %{first} 和 %{second}，%{city}中转',
+  },
+};
