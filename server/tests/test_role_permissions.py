@@ -208,6 +208,12 @@ async def get_outcome(caller, member, route, ids):
     return ALLOWED if response.is_success or response.status_code == 409 else response.status_code
 
 
+def get_role_run_order(route):
+    """A withdrawn claim is a private draft, so the withdrawal follows the claim's other routes."""
+    is_sign_out, *order = get_run_order(route)
+    return is_sign_out, route == "POST /expenses/{claim_id}/withdraw", *order
+
+
 def test_every_route_has_exactly_one_rule():
     listed_routes = [route for routes in ROUTES_BY_RULE.values() for route in routes]
 
@@ -237,7 +243,7 @@ async def test_role_gets_the_listed_outcome_on_every_route(server, role):
     }
 
     outcomes, expected_outcomes = {}, {}
-    for route in sorted(RULE_BY_ROUTE, key=get_run_order):
+    for route in sorted(RULE_BY_ROUTE, key=get_role_run_order):
         rule = RULE_BY_ROUTE[route]
         expected_outcomes[route] = rule.colleague_outcomes[ROLES.index(role)]
         outcomes[route] = await get_outcome(caller, member, route, ids_by_route.get(route, ids))
