@@ -12,6 +12,8 @@ export interface TimelineStep {
   caption?: string;
   note?: string;
   tone: Tone;
+  /** Draws a step that has not happened yet as a hollow dot. */
+  isUpcoming?: boolean;
 }
 
 export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
@@ -22,11 +24,16 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
         return (
           <View key={step.id} accessible className="flex-row gap-3">
             <View className="items-center pt-1.5">
-              <View className={mergeClasses('h-2.5 w-2.5 rounded-full', TONES[step.tone].fill)} />
+              <View
+                className={mergeClasses(
+                  'h-2.5 w-2.5 rounded-full',
+                  step.isUpcoming ? 'border border-input-border' : TONES[step.tone].fill,
+                )}
+              />
               {!isLast && <View className="mt-1.5 w-0.5 flex-1 rounded-full bg-border" />}
             </View>
             <View className={mergeClasses('flex-1 gap-0.5', !isLast && 'pb-4')}>
-              <Text className="font-semibold">{step.title}</Text>
+              <Text className={step.isUpcoming ? 'text-muted' : 'font-semibold'}>{step.title}</Text>
               {step.caption ? <Text className="text-caption text-muted">{step.caption}</Text> : null}
               {step.note ? (
                 <Text className="mt-1 rounded-tag bg-background px-3 py-2">{step.note}</Text>

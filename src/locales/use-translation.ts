@@ -37,6 +37,8 @@ export interface Translator {
   getErrorMessage(error: unknown): string;
 }
 
+const WORD_JOINER = '\u2060';
+
 const i18n = new I18n({ en: { ...en }, zh: { ...zh } });
 
 function createTranslator(language: Language): Translator {
@@ -67,8 +69,11 @@ function createTranslator(language: Language): Translator {
     formatPattern,
     formatDate,
     formatLocalTime,
-    formatDateWithWeekday: (date) =>
-      t('common.formats.dateWithWeekday', { date: formatDate(date), weekday: formatPattern(date, 'ddd') }),
+    formatDateWithWeekday(date) {
+      // Chinese text can wrap between any two characters. A word joiner keeps the weekday on one line.
+      const weekday = [...formatPattern(date, 'ddd')].join(language === 'zh' ? WORD_JOINER : '');
+      return t('common.formats.dateWithWeekday', { date: formatDate(date), weekday });
+    },
     formatDateRange: (startDate, endDate) =>
       startDate === endDate ? formatDate(startDate) : `${formatDate(startDate)} – ${formatDate(endDate)}`,
     formatInstant: (instant) => formatLocalTime(dayjs(instant).format()),

@@ -2,7 +2,6 @@ import { ApprovalDetailScreen } from '@/features/approvals/approval-detail-scree
 import { ApprovalsScreen } from '@/features/approvals/approvals-screen';
 import { CheckoutScreen } from '@/features/checkout/checkout-screen';
 import { OrderConfirmationScreen } from '@/features/checkout/order-confirmation-screen';
-import { TransferCheckoutScreen } from '@/features/checkout/transfer-checkout-screen';
 import { ClaimDetailScreen } from '@/features/expenses/claim-detail-screen';
 import { ClaimFormScreen } from '@/features/expenses/claim-form-screen';
 import { FlightResultsScreen } from '@/features/flights/flight-results-screen';
@@ -18,12 +17,16 @@ import { PointsScreen } from '@/features/points/points-screen';
 import { TravelPolicyScreen } from '@/features/policy/travel-policy-screen';
 import { DocumentFormScreen } from '@/features/profile/document-form-screen';
 import { TravellerDetailsScreen } from '@/features/profile/traveller-details-screen';
+import { CustomReportScreen } from '@/features/reports/custom-report-screen';
+import { ReportOrdersScreen } from '@/features/reports/report-orders-screen';
 import { ReportsScreen } from '@/features/reports/reports-screen';
+import { SavedReportsScreen } from '@/features/reports/saved-reports-screen';
 import { RideSearchScreen } from '@/features/rides/ride-search-screen';
 import { SupportInboxScreen } from '@/features/support/support-inbox-screen';
 import { SupportScreen } from '@/features/support/support-screen';
 import { TicketFormScreen } from '@/features/support/ticket-form-screen';
 import { TicketThreadScreen } from '@/features/support/ticket-thread-screen';
+import { TicketsScreen } from '@/features/support/tickets-screen';
 import { TrainResultsScreen } from '@/features/trains/train-results-screen';
 import { TrainSearchScreen } from '@/features/trains/train-search-screen';
 import { TripDetailScreen } from '@/features/trips/trip-detail-screen';
@@ -37,6 +40,7 @@ export const MEMBER_SCREENS: ScreenMap<Omit<MemberParamList, 'Tabs'>> = {
   Checkout: CheckoutScreen,
   ClaimDetail: ClaimDetailScreen,
   ClaimForm: ClaimFormScreen,
+  CustomReport: CustomReportScreen,
   DocumentForm: DocumentFormScreen,
   FlightResults: FlightResultsScreen,
   FlightSearch: FlightSearchScreen,
@@ -49,15 +53,18 @@ export const MEMBER_SCREENS: ScreenMap<Omit<MemberParamList, 'Tabs'>> = {
   OrderConfirmation: OrderConfirmationScreen,
   OrderDetail: OrderDetailScreen,
   Points: PointsScreen,
+  ReportOrders: ReportOrdersScreen,
   Reports: ReportsScreen,
   RideSearch: RideSearchScreen,
+  SavedReports: SavedReportsScreen,
   Support: SupportScreen,
   SupportInbox: SupportInboxScreen,
   TicketForm: TicketFormScreen,
+  Tickets: TicketsScreen,
   TicketThread: TicketThreadScreen,
   TrainResults: TrainResultsScreen,
   TrainSearch: TrainSearchScreen,
-  TransferCheckout: TransferCheckoutScreen,
+  TransferCheckout: CheckoutScreen,
   TravelPolicy: TravelPolicyScreen,
   TravellerDetails: TravellerDetailsScreen,
   TripDetail: TripDetailScreen,

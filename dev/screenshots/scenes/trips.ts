@@ -56,7 +56,7 @@ export const scenes: Record<string, Scene> = {
     await bookFlight(traveller, 900_00);
     await requestOutOfPolicyRoom(traveller);
     await openApp(traveller, `trips/${trip.id}`);
-    await capture('trip-approved', 'Book this trip');
+    await capture('trip-approved', 'Itinerary');
     await press('Cancel trip');
     await press('Fee ¥90');
     await capture('trip-cancellation', 'Cancel this trip?');

@@ -26,12 +26,13 @@ export function ApprovalRow({ approval }: { approval: ApprovalView }): ReactNode
   const { t, localize, formatInstant } = translator;
   const navigation = useNavigation();
   const { status, kind, travel_type: travelType, violations } = approval;
+  const kindIcon = kind === 'claim' ? 'receipt-long' : 'luggage';
   return (
     <Card
       onPress={() => navigation.navigate('ApprovalDetail', { approvalId: approval.id })}
       className="flex-row"
     >
-      <IconSquare name={travelType ? TRAVEL_ICONS[travelType] : 'luggage'} size="card" />
+      <IconSquare name={travelType ? TRAVEL_ICONS[travelType] : kindIcon} size="card" />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-baseline gap-3">
           <Text numberOfLines={1} className="flex-1 font-bold text-button">
@@ -50,9 +51,9 @@ export function ApprovalRow({ approval }: { approval: ApprovalView }): ReactNode
             {status !== 'pending' && (
               <Pill tone={STATUS_TONES[status]} label={t(`approvals.statuses.${status}`)} />
             )}
-            {violations.map((violation) => (
+            {violations.map((violation, index) => (
               <Pill
-                key={violation.kind}
+                key={index}
                 tone="warning"
                 icon="warning"
                 label={describeViolation(translator, violation).title}

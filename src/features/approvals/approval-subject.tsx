@@ -5,6 +5,7 @@ import type { AmendmentView, ApprovalDetail, ChangeTerms, OrderView } from '@/ap
 import { Divider } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
 import { Section } from '@/components/section';
+import { ClaimSummary } from '@/features/expenses/detail/claim-summary';
 import { DetailsCard } from '@/features/offers/details-card';
 import { TripCard } from '@/features/trips/trip-card';
 import { TripSummary } from '@/features/trips/trip-summary';
@@ -27,6 +28,12 @@ function OrderSubject({
     >
       <Divider className="-mx-4" />
       <DetailRow label={t('approvals.amounts.order')} value={formatMoney(order.price_fen)} />
+      {order.verdict.traveller_paid_fen > 0 && (
+        <DetailRow
+          label={t('orders.detail.travellerPaid')}
+          value={formatMoney(order.verdict.traveller_paid_fen)}
+        />
+      )}
       {showsLowestPrice && (
         <DetailRow label={t('approvals.lowestPrice')} value={formatMoney(order.lowest_price_fen)} />
       )}
@@ -55,11 +62,12 @@ function ChangeSubject({ amendment, change }: { amendment: AmendmentView; change
   );
 }
 
-/** The trip, order or change that an approval is about. */
+/** The trip, order, change or claim that an approval is about. */
 export function ApprovalSubject({ approval }: { approval: ApprovalDetail }): ReactNode {
   const { t, localize } = useTranslation();
   const { trip, order, amendment } = approval;
   if (!order) {
+    if (approval.claim) return <ClaimSummary claim={approval.claim} />;
     if (trip) return <TripSummary trip={trip} />;
     return <DetailRow label={localize(approval.title)} value={formatMoney(approval.amount_fen)} />;
   }
@@ -77,6 +85,11 @@ export function ApprovalSubject({ approval }: { approval: ApprovalDetail }): Rea
             <ChangeSubject amendment={amendment} change={amendment.change} />
           </Section>
         </>
+      ) : approval.linked_order ? (
+        <Section title={t('approvals.transfer')}>
+          <OrderSubject order={order} />
+          <OrderSubject order={approval.linked_order} />
+        </Section>
       ) : (
         <OrderSubject showsLowestPrice order={order} />
       )}

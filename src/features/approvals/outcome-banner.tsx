@@ -10,6 +10,8 @@ import { type BookingOutcome, getBookingOutcome } from './booking-outcome';
 const OUTCOME_TONES: Record<BookingOutcome, Tone> = {
   succeeded: 'success',
   processing: 'primary',
+  waitlisted: 'accent',
+  partial: 'warning',
   failed: 'error',
 };
 
@@ -19,13 +21,15 @@ export function OutcomeBanner({ approval }: { approval: ApprovalDetail }): React
   const outcome = getBookingOutcome(approval);
   if (!outcome) return null;
   const kind = approval.amendment ? 'change' : 'order';
-  const isSoldOut = (approval.amendment ?? approval.order)?.failure_reason === 'sold_out';
+  const key = outcome === 'waitlisted' || outcome === 'partial' ? outcome : (`${kind}.${outcome}` as const);
+  const isSoldOut =
+    outcome === 'failed' && (approval.amendment ?? approval.order)?.failure_reason === 'sold_out';
   return (
     <Banner
       tone={OUTCOME_TONES[outcome]}
       icon={outcome === 'succeeded' ? 'confirmation-number' : undefined}
-      title={t(isSoldOut ? 'approvals.outcomes.soldOut' : `approvals.outcomes.${kind}.${outcome}`)}
-      message={t(`approvals.outcomes.${kind}.${outcome}Hint`, { name: approval.requester.name })}
+      title={t(isSoldOut ? 'approvals.outcomes.soldOut' : `approvals.outcomes.${key}`)}
+      message={t(`approvals.outcomes.${key}Hint`, { name: approval.requester.name })}
     />
   );
 }

@@ -1,80 +1,118 @@
 import { CommonActions, type NavigationState } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
+import { getFieldErrors } from '@/api/api-error';
+import type { OrderView, TravelType } from '@/api/schema';
 import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
-import { BlockerBanner } from '@/features/offers/blocker-banner';
-import { getTripPrefill } from '@/features/offers/describe-details';
-import { useTranslation } from '@/locales/use-translation';
+import { isRideActive } from '@/features/orders/ride-state';
+import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { BookingOptions } from './booking-options';
+import { CheckoutNotices } from './checkout-notices';
+import {
+  type AnyCheckout,
+  buildCheckoutBody,
+  type CheckoutChoices,
+  getCheckoutVerdict,
+  getCompanyPaidFen,
+  INITIAL_CHOICES,
+  isTransfer,
+  isWaitlistOffer,
+  listOffers,
+} from './checkout-terms';
 import { OfferSummary } from './offer-summary';
 import { PriceCard } from './price-card';
 import { useCheckout, useCreateOrder } from './queries';
 import { RefundRulesCard } from './refund-rules-card';
 import { SubmitBar } from './submit-bar';
+import { TransferSummary } from './transfer-summary';
 import { TravellerCard } from './traveller-card';
 
-/** Removes the booking flow from the stack. Back then leads to the tabs, or to the trip where it started. */
-function createConfirmationAction(state: NavigationState, orderId: string): CommonActions.Action {
+/**
+ * Removes the booking flow from the stack. Back then leads to the tabs, or to the trip where it started. An active
+ * ride skips the confirmation, because its live status is on the order.
+ */
+function createConfirmationAction(state: NavigationState, order: OrderView): CommonActions.Action {
   const keptRoutes = state.routes.filter(({ name }) => name === 'Tabs' || name === 'TripDetail');
-  const routes = [...keptRoutes, { name: 'OrderConfirmation', params: { orderId } }];
+  const name = isRideActive(order) ? 'OrderDetail' : 'OrderConfirmation';
+  const routes = [...keptRoutes, { name, params: { orderId: order.id } }];
   return CommonActions.reset({ ...state, routes, index: keptRoutes.length });
 }
 
-export function CheckoutScreen({ route, navigation }: ScreenProps<'Checkout'>): ReactNode {
+function getSubmitTitle(type: TravelType, isWaitlist: boolean): TranslationKey {
+  if (isWaitlist) return 'checkout.joinWaitlist';
+  return type === 'car' ? 'checkout.requestRide' : 'checkout.book';
+}
+
+/** Orders one offer of any travel type, or both legs of a transfer. */
+export function CheckoutScreen({
+  route,
+  navigation,
+}: ScreenProps<'Checkout' | 'TransferCheckout'>): ReactNode {
   const { t } = useTranslation();
-  const query = useCheckout(route.params.offerId);
-  const createOrder = useCreateOrder(route.params.offerId);
-  const [isSpendingPoints, setIsSpendingPoints] = useState(false);
+  const query = useCheckout(route.params);
+  const createOrder = useCreateOrder(route.params);
+  const [choices, setChoices] = useState(INITIAL_CHOICES);
+
+  function updateChoices(changes: Partial<CheckoutChoices>): void {
+    if (createOrder.isPending) return;
+    // Retry would send the previous choices, which are no longer on screen.
+    createOrder.reset();
+    setChoices({ ...choices, ...changes });
+  }
+
+  function renderCheckout(checkout: AnyCheckout): ReactNode {
+    const type = isTransfer(checkout) ? 'train' : checkout.offer.details.type;
+    const isWaitlist = isWaitlistOffer(checkout);
+    return (
+      <>
+        <ScrollContent onRefresh={query.refetch}>
+          <CheckoutNotices checkout={checkout} />
+          {isTransfer(checkout) ? (
+            <TransferSummary transfer={checkout} />
+          ) : (
+            <OfferSummary offer={checkout.offer} verdict={checkout.verdict} />
+          )}
+          <BookingOptions
+            type={type}
+            choices={choices}
+            fieldErrors={getFieldErrors(createOrder.error)}
+            onChange={updateChoices}
+          />
+          <TravellerCard type={type} checkout={checkout} />
+          <PriceCard
+            checkout={checkout}
+            isSpendingPoints={choices.isSpendingPoints}
+            isDisabled={createOrder.isPending}
+            onSpendingChange={(isSpendingPoints) => updateChoices({ isSpendingPoints })}
+          />
+          {listOffers(checkout).map(({ id, offer }) => (
+            <RefundRulesCard key={id} offer={offer} />
+          ))}
+        </ScrollContent>
+        <SubmitBar
+          title={t(getSubmitTitle(type, isWaitlist))}
+          caption={isWaitlist ? t('checkout.train.chargedIfTicketed') : undefined}
+          amountFen={getCompanyPaidFen(checkout, choices.isSpendingPoints)}
+          verdict={getCheckoutVerdict(checkout)}
+          assignees={checkout.assignees}
+          isBlocked={checkout.blocker !== null || checkout.overlap_message !== null}
+          hasChanges={choices.driver_note.trim() !== ''}
+          mutation={createOrder}
+          buildBody={(policyReason) => buildCheckoutBody(checkout, choices, policyReason)}
+          onSubmitted={(order) => navigation.dispatch(createConfirmationAction(navigation.getState(), order))}
+        />
+      </>
+    );
+  }
+
   return (
     <Screen isBooking header={<Header title={t('checkout.title')} />}>
-      <QueryContent query={query}>
-        {(checkout) => {
-          const { offer, verdict } = checkout;
-          const totalFen = isSpendingPoints ? checkout.price_after_points_fen : offer.price_fen;
-          return (
-            <>
-              <ScrollContent onRefresh={query.refetch}>
-                <BlockerBanner blocker={checkout.blocker} tripPrefill={getTripPrefill(offer.details)} />
-                <OfferSummary offer={offer} verdict={verdict} />
-                <TravellerCard checkout={checkout} />
-                <PriceCard
-                  checkout={checkout}
-                  totalFen={totalFen}
-                  isSpendingPoints={isSpendingPoints}
-                  isDisabled={createOrder.isPending}
-                  onSpendingChange={(value) => {
-                    // Retry would send the previous amount, which is no longer on screen.
-                    createOrder.reset();
-                    setIsSpendingPoints(value);
-                  }}
-                />
-                <RefundRulesCard tiers={offer.refund_fee_tiers} />
-              </ScrollContent>
-              <SubmitBar
-                title={t('checkout.book')}
-                amountFen={totalFen}
-                verdict={verdict}
-                assignees={checkout.assignees}
-                isBlocked={checkout.blocker !== null}
-                mutation={createOrder}
-                buildBody={(policyReason) => ({
-                  offer_id: checkout.id,
-                  price_fen: offer.price_fen,
-                  points_spent: isSpendingPoints ? checkout.spendable_points : 0,
-                  policy_reason: policyReason,
-                })}
-                onSubmitted={(order) =>
-                  navigation.dispatch(createConfirmationAction(navigation.getState(), order.id))
-                }
-              />
-            </>
-          );
-        }}
-      </QueryContent>
+      <QueryContent query={query}>{renderCheckout}</QueryContent>
     </Screen>
   );
 }

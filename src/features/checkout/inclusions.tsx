@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import type { SupplierOffer } from '@/api/schema';
 import { Divider } from '@/components/card';
 import { FactRow, type LabelledValue } from '@/components/detail-row';
-import type { Details } from '@/features/offers/travel-types';
 import { type Translator, useTranslation } from '@/locales/use-translation';
 
-function listInclusions({ t, localize }: Translator, details: Details): LabelledValue[] {
+function listInclusions({ t, localize }: Translator, { details, supplier }: SupplierOffer): LabelledValue[] {
   const formatFlag = (isIncluded: boolean): string =>
     t(isIncluded ? 'checkout.inclusions.included' : 'checkout.inclusions.notIncluded');
   const formatWeight = (weight: number): string =>
@@ -26,12 +26,26 @@ function listInclusions({ t, localize }: Translator, details: Details): Labelled
         },
         { label: t('checkout.inclusions.breakfast'), value: formatFlag(details.has_breakfast) },
       ];
+    case 'car':
+      return [
+        { label: t('checkout.inclusions.provider'), value: localize(supplier.name) },
+        { label: t('checkout.inclusions.seats'), value: String(details.seat_count) },
+        {
+          label: t('checkout.inclusions.distance'),
+          value: t('travel.kilometres', { distance: (details.distance_metres / 1000).toFixed(1) }),
+        },
+      ];
+    case 'meal':
+      return [{ label: t('orders.detail.address'), value: localize(details.restaurant.address) }];
+    case 'train':
+      return [];
   }
 }
 
 /** What the price includes, as a band of a `DetailsCard`. */
-export function Inclusions({ details }: { details: Details }): ReactNode {
-  const facts = listInclusions(useTranslation(), details);
+export function Inclusions({ offer }: { offer: SupplierOffer }): ReactNode {
+  const facts = listInclusions(useTranslation(), offer);
+  if (facts.length === 0) return null;
   return (
     <>
       <Divider className="-mx-4" />

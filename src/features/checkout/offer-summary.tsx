@@ -20,7 +20,7 @@ export function OfferSummary({ offer, verdict, trailing }: OfferSummaryProps): R
   return (
     <>
       <DetailsCard details={offer.details} trailing={trailing}>
-        <Inclusions details={offer.details} />
+        <Inclusions offer={offer} />
         <View className="flex-row flex-wrap gap-1.5">
           <PolicyTag verdict={verdict} />
           <RateTags offer={offer} />

@@ -1,38 +1,66 @@
 import type { ReactNode } from 'react';
 
-import type { Checkout } from '@/api/schema';
 import { Card, Divider } from '@/components/card';
-import { DetailRow } from '@/components/detail-row';
+import { DetailRow, type LabelledValue } from '@/components/detail-row';
 import { SwitchRow } from '@/components/form/switch-row';
+import { Text } from '@/components/text';
+import { summarizeDetails } from '@/features/offers/describe-details';
 import { formatMoney } from '@/lib/money';
-import { useTranslation } from '@/locales/use-translation';
+import { type Translator, useTranslation } from '@/locales/use-translation';
+
+import { type AnyCheckout, getCompanyPaidFen, isTransfer } from './checkout-terms';
 
 interface PriceCardProps {
-  checkout: Checkout;
-  totalFen: number;
+  checkout: AnyCheckout;
   isSpendingPoints: boolean;
   isDisabled: boolean;
   onSpendingChange(isSpendingPoints: boolean): void;
 }
 
-export function PriceCard({ checkout, totalFen, isSpendingPoints, ...props }: PriceCardProps): ReactNode {
-  const { t, formatNumber } = useTranslation();
+/** The price components of an offer, or the fare of each leg of a transfer. */
+function listPriceLines(translator: Translator, checkout: AnyCheckout): LabelledValue[] {
+  if (isTransfer(checkout)) {
+    return checkout.legs.map(({ offer }) => ({
+      label: summarizeDetails(translator, offer.details).subtitle,
+      value: formatMoney(offer.price_fen),
+    }));
+  }
+  return checkout.offer.price_components.map(({ kind, amount_fen }) => ({
+    label: translator.t(`checkout.price.components.${kind}`),
+    value: formatMoney(amount_fen),
+  }));
+}
+
+export function PriceCard({ checkout, isSpendingPoints, ...props }: PriceCardProps): ReactNode {
+  const translator = useTranslation();
+  const { t, formatNumber } = translator;
+  const travellerPaidFen = isTransfer(checkout) ? 0 : checkout.verdict.traveller_paid_fen;
+  const isEstimate = !isTransfer(checkout) && checkout.offer.details.type === 'car';
   // One point is one fen.
   const points = checkout.spendable_points;
   return (
     <Card title={t('checkout.price.title')}>
-      {checkout.offer.price_components.map(({ kind, amount_fen }) => (
-        <DetailRow
-          key={kind}
-          label={t(`checkout.price.components.${kind}`)}
-          value={formatMoney(amount_fen)}
-        />
+      {listPriceLines(translator, checkout).map((line) => (
+        <DetailRow key={line.label} {...line} />
       ))}
       {points > 0 && isSpendingPoints && (
         <DetailRow tone="accent" label={t('checkout.price.points')} value={formatMoney(-points)} />
       )}
       <Divider />
-      <DetailRow isTotal label={t('checkout.price.total')} value={formatMoney(totalFen)} />
+      <DetailRow
+        isTotal
+        label={t(travellerPaidFen ? 'checkout.price.companyPays' : 'checkout.price.total')}
+        value={formatMoney(getCompanyPaidFen(checkout, isSpendingPoints))}
+      />
+      {travellerPaidFen > 0 && (
+        <DetailRow
+          isTotal
+          tone="warning"
+          label={t('checkout.price.travellerPays')}
+          value={formatMoney(travellerPaidFen)}
+        />
+      )}
+      {isEstimate && <Text className="text-caption text-muted">{t('checkout.price.estimate')}</Text>}
       {points > 0 && (
         <>
           <Divider className="-mx-4" />

@@ -10,35 +10,49 @@ import {
 
 import { getErrorBody, isRetryable } from '@/api/api-error';
 import { api } from '@/api/client';
-import type { Checkout, OrderConflict, OrderDetail, OrderForm } from '@/api/schema';
+import type { OrderConflict, OrderDetail, TransferConflict } from '@/api/schema';
 import { useIdempotencyHeader } from '@/api/use-idempotency-header';
 import { cacheOrder, ORDER_MUTATION_META } from '@/features/orders/queries';
 
-const getCheckoutKey = (offerId: string): QueryKey => ['checkout', offerId];
+import type { AnyCheckout, CheckoutBody, CheckoutParams } from './checkout-terms';
 
-/** `offerId` is the offer that the user chose. After a re-quote, the data has the id of the fresh offer. */
-export function useCheckout(offerId: string): UseQueryResult<Checkout> {
+const getCheckoutKey = (params: CheckoutParams): QueryKey => ['checkout', params];
+
+function fetchCheckout(params: CheckoutParams, currentId: string | undefined): Promise<AnyCheckout> {
+  if ('transferId' in params) {
+    return api.get('/offers/transfers/{transfer_id}', {
+      path: { transfer_id: currentId ?? params.transferId },
+    });
+  }
+  return api.get('/offers/{offer_id}', {
+    path: { offer_id: currentId ?? params.offerId },
+    query: { pays_excess: params.paysExcess },
+  });
+}
+
+/** `params` names what the user chose. After a re-quote, the data has the id of the fresh offer or transfer. */
+export function useCheckout(params: CheckoutParams): UseQueryResult<AnyCheckout> {
   return useQuery({
-    queryKey: getCheckoutKey(offerId),
-    queryFn({ client, queryKey }) {
-      const currentOfferId = client.getQueryData<Checkout>(queryKey)?.id ?? offerId;
-      return api.get('/offers/{offer_id}', { path: { offer_id: currentOfferId } });
-    },
+    queryKey: getCheckoutKey(params),
+    queryFn: ({ client, queryKey }) => fetchCheckout(params, client.getQueryData<AnyCheckout>(queryKey)?.id),
     // Refetches on return from a screen that edits the traveller's details or trips.
     subscribed: useIsFocused(),
   });
 }
 
 /** An `offer_expired` error replaces the data of `useCheckout` with the fresh quote. */
-export function useCreateOrder(offerId: string): UseMutationResult<OrderDetail, Error, OrderForm> {
+export function useCreateOrder(params: CheckoutParams): UseMutationResult<OrderDetail, Error, CheckoutBody> {
   const queryClient = useQueryClient();
   const header = useIdempotencyHeader();
-  const queryKey = getCheckoutKey(offerId);
+  const queryKey = getCheckoutKey(params);
   return useMutation({
-    mutationFn: (body) => api.post('/orders', { header, body }),
+    mutationFn: (body) =>
+      'transfer_id' in body
+        ? api.post('/orders/transfers', { header, body })
+        : api.post('/orders', { header, body }),
     onSuccess: (order) => cacheOrder(queryClient, order),
     async onError(error) {
-      const freshCheckout = getErrorBody<OrderConflict>(error, 'offer_expired')?.checkout;
+      const freshCheckout = getErrorBody<OrderConflict | TransferConflict>(error, 'offer_expired')?.checkout;
       if (freshCheckout) {
         await queryClient.cancelQueries({ queryKey });
         queryClient.setQueryData(queryKey, freshCheckout);

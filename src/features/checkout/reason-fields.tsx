@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import type { Person, Verdict } from '@/api/schema';
+import type { Person } from '@/api/schema';
 import { Chip, ChipGroup } from '@/components/chip';
 import { FormTextField } from '@/components/form/form-text-field';
 import { Icon } from '@/components/icon';
@@ -10,6 +10,8 @@ import { Text } from '@/components/text';
 import { NoApproverBanner } from '@/features/approvals/approval-banner';
 import { ViolationList } from '@/features/policy/violation-list';
 import { useTranslation } from '@/locales/use-translation';
+
+import type { CheckoutVerdict } from './checkout-terms';
 
 const SUGGESTION_KEYS = ['schedule', 'soldOut', 'client', 'shortNotice'] as const;
 
@@ -19,7 +21,7 @@ export interface ReasonValues {
 
 interface ReasonFieldsProps {
   form: UseFormReturn<ReasonValues>;
-  verdict: Verdict;
+  verdict: CheckoutVerdict;
   assignees: Person[];
 }
 

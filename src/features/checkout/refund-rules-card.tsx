@@ -1,25 +1,51 @@
 import { type ReactNode, useState } from 'react';
 
-import type { FeeTier } from '@/api/schema';
+import type { SupplierOffer } from '@/api/schema';
 import { Card } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
 import { Text } from '@/components/text';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
-/** Lists the fee tiers that have not ended. */
-export function RefundRulesCard({ tiers }: { tiers: FeeTier[] }): ReactNode {
+function FeeRow({ label, feeFen }: { label: string; feeFen: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <DetailRow
+      label={label}
+      value={feeFen ? formatMoney(feeFen) : t('checkout.free')}
+      tone={feeFen ? undefined : 'success'}
+    />
+  );
+}
+
+/** Lists the fee tiers that have not ended. A ride's fee depends on its state instead of the time. */
+export function RefundRulesCard({
+  offer: { details, refund_fee_tiers: tiers },
+}: {
+  offer: SupplierOffer;
+}): ReactNode {
   const { t, formatLocalTime } = useTranslation();
   const [now] = useState(Date.now);
   const openTiers = tiers.filter((tier) => Date.parse(tier.until) >= now);
+  if (details.type === 'car') {
+    return (
+      <Card title={t('checkout.refundRules.cancellationTitle')}>
+        <FeeRow label={t('checkout.refundRules.beforeDriver')} feeFen={0} />
+        {tiers[0] && <FeeRow label={t('checkout.refundRules.beforeBoarding')} feeFen={tiers[0].fee_fen} />}
+      </Card>
+    );
+  }
+  const title =
+    details.type === 'train'
+      ? t('checkout.refundRules.trainTitle', { train: details.train_number })
+      : t(details.type === 'meal' ? 'checkout.refundRules.cancellationTitle' : 'checkout.refundRules.title');
   return (
-    <Card title={t('checkout.refundRules.title')}>
+    <Card title={title}>
       {openTiers.map(({ until, fee_fen }) => (
-        <DetailRow
+        <FeeRow
           key={until}
           label={t('checkout.refundRules.until', { time: formatLocalTime(until) })}
-          value={fee_fen ? formatMoney(fee_fen) : t('checkout.free')}
-          tone={fee_fen ? undefined : 'success'}
+          feeFen={fee_fen}
         />
       ))}
       {openTiers.length > 0 ? (

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { getErrorBody, getFieldErrors } from '@/api/api-error';
-import type { OrderDetail, Person, Verdict } from '@/api/schema';
+import type { OrderDetail, Person } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { Banner, ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -15,14 +15,19 @@ import { Text } from '@/components/text';
 import { AmountComparison } from '@/features/orders/amount-comparison';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 
+import type { CheckoutVerdict } from './checkout-terms';
 import { ReasonFields, type ReasonValues } from './reason-fields';
 
 interface SubmitBarProps<Body> {
   /** Negative if the company gets money back. */
   amountFen: number;
-  verdict: Verdict;
+  /** Above the amount, in place of who pays it. */
+  caption?: string;
+  verdict: CheckoutVerdict;
   assignees: Person[];
   isBlocked: boolean;
+  /** True if the screen holds typed text besides the policy reason. */
+  hasChanges?: boolean;
   /** The button's title for an offer in policy. */
   title: string;
   /** On an expiry error, it must replace the quote from which the other props derive. */
@@ -101,7 +106,7 @@ export function SubmitBar<Body>({ amountFen, verdict, mutation, ...props }: Subm
     <>
       <PriceBar
         amountFen={Math.abs(amountFen)}
-        caption={amountFen < 0 ? t('orders.refund.backToCompany') : undefined}
+        caption={amountFen < 0 ? t('orders.refund.backToCompany') : props.caption}
         button={{
           ...buttonState,
           title: needsReason ? t('checkout.requestApproval') : props.title,
@@ -125,7 +130,7 @@ export function SubmitBar<Body>({ amountFen, verdict, mutation, ...props }: Subm
           {needsReason && <ReasonFields form={form} verdict={verdict} assignees={props.assignees} />}
         </Sheet>
       )}
-      <DiscardGuard hasChanges={form.formState.isDirty} />
+      <DiscardGuard hasChanges={form.formState.isDirty || Boolean(props.hasChanges)} />
     </>
   );
 }

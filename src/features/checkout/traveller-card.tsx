@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Checkout, TravelType } from '@/api/schema';
+import type { TravelType } from '@/api/schema';
 import { Button } from '@/components/button';
 import { Card, Divider } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
@@ -11,13 +11,19 @@ import { Text } from '@/components/text';
 import { useProfile } from '@/features/auth/profile-context';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 
+import { BoardingNote } from './boarding-note';
+import type { AnyCheckout } from './checkout-terms';
+
 const TRAVELLER_LABELS: Record<TravelType, TranslationKey> = {
   flight: 'checkout.passenger.title',
   hotel: 'checkout.passenger.guest',
+  train: 'checkout.passenger.title',
+  car: 'checkout.passenger.title',
+  meal: 'checkout.passenger.host',
 };
 
 /** Who travels, and the trip and cost centre that the order is charged to. */
-export function TravellerCard({ checkout }: { checkout: Checkout }): ReactNode {
+export function TravellerCard({ type, checkout }: { type: TravelType; checkout: AnyCheckout }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useProfile();
@@ -27,7 +33,7 @@ export function TravellerCard({ checkout }: { checkout: Checkout }): ReactNode {
       <View className="flex-row items-center gap-3">
         <IconSquare name="person" />
         <View className="flex-1">
-          <Text className="text-caption text-muted">{t(TRAVELLER_LABELS[checkout.offer.details.type])}</Text>
+          <Text className="text-caption text-muted">{t(TRAVELLER_LABELS[type])}</Text>
           <Text className="font-bold text-button">
             {passenger?.document.masked_legal_name ?? profile.name}
           </Text>
@@ -52,6 +58,7 @@ export function TravellerCard({ checkout }: { checkout: Checkout }): ReactNode {
       {passenger?.masked_mobile ? (
         <DetailRow label={t('checkout.passenger.mobile')} value={passenger.masked_mobile} />
       ) : null}
+      {type === 'train' && <BoardingNote />}
       <Divider className="-mx-4" />
       <DetailRow label={t('checkout.billing.trip')} value={trip?.purpose ?? t('checkout.billing.noTrip')} />
       <DetailRow label={t('checkout.billing.costCentre')} value={cost_centre_name ?? t('common.none')} />

@@ -43,7 +43,7 @@ function HomeSections({ home }: { home: Home }): ReactNode {
         <Section title={t('home.nextBooking')}>
           <DetailsCard
             details={nextOrder.offer.details}
-            trailing={<OrderStatusPill status={nextOrder.status} />}
+            trailing={<OrderStatusPill order={nextOrder} />}
             onPress={() => navigation.navigate('OrderDetail', { orderId: nextOrder.id })}
           />
         </Section>

@@ -14,7 +14,7 @@ export interface DetailsSummary {
 }
 
 /** The arrival's clock time, with its date if that differs from the departure's. */
-function formatArrivalTime(
+export function formatArrivalTime(
   translator: Translator,
   { departure, arrival }: FlightDetails | TrainDetails,
 ): string {
@@ -84,6 +84,21 @@ export function summarizeDetails(translator: Translator, details: Details): Deta
           { label: t('travel.facts.diners'), value: t('travel.diners', { count: details.diner_count }) },
         ],
       };
+  }
+}
+
+/** The local time at which the service starts. */
+export function getStartTime(details: Details): string {
+  switch (details.type) {
+    case 'flight':
+    case 'train':
+      return details.departure.local_time;
+    case 'hotel':
+      return details.check_in_time;
+    case 'car':
+      return details.request_time;
+    case 'meal':
+      return details.dining_time;
   }
 }
 

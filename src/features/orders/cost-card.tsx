@@ -8,6 +8,7 @@ import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 
 import type { PartialOrder } from './cached-order';
 import { getAmountCaption } from './order-card';
+import { ACTIVE_STATUSES } from './order-status';
 
 function getEntryLabel({ kind, amount_fen }: LedgerEntryView): TranslationKey {
   return kind === 'points_redemption' && amount_fen > 0
@@ -31,6 +32,12 @@ export function CostCard({ order }: { order: PartialOrder }): ReactNode {
         <DetailRow isTotal label={t('orders.detail.netCost')} value={formatMoney(order.net_cost_fen)} />
       ) : (
         <DetailRow label={t('orders.detail.netCost')} value={t(getAmountCaption(order))} />
+      )}
+      {order.verdict.traveller_paid_fen > 0 && ACTIVE_STATUSES.includes(order.status) && (
+        <DetailRow
+          label={t('orders.detail.travellerPaid')}
+          value={formatMoney(order.verdict.traveller_paid_fen)}
+        />
       )}
       {order.points_spent > 0 && (
         <DetailRow

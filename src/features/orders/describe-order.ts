@@ -27,6 +27,12 @@ function describeStatusText({ t }: Translator, order: OrderView): Omit<StatusDes
         title: t('checkout.confirmation.pending.title'),
         message: t('checkout.confirmation.pending.message'),
       };
+    case 'waitlisted':
+      return {
+        icon: 'pending-actions',
+        title: t('checkout.confirmation.waitlisted.title'),
+        message: t('checkout.confirmation.waitlisted.message'),
+      };
     case 'processing':
       return {
         icon: 'sync',
@@ -64,7 +70,75 @@ function describeStatusText({ t }: Translator, order: OrderView): Omit<StatusDes
   }
 }
 
+/** Undefined if the text that all travel types share applies. */
+function describeRideText({ t }: Translator, order: OrderView): Omit<StatusDescription, 'tone'> | undefined {
+  if (order.type !== 'car') return undefined;
+  if (order.status === 'waitlisted') {
+    return {
+      icon: 'local-taxi',
+      title: t('orders.ride.states.matching'),
+      message: t('orders.ride.matchingHint'),
+    };
+  }
+  if (order.cancellation_reason === 'no_driver') {
+    return {
+      icon: 'no-transfer',
+      title: t('orders.ride.states.no_driver'),
+      message: t('orders.cancellationReasons.no_driver'),
+    };
+  }
+  if (order.cancellation_reason === 'waitlist_cancelled') {
+    return {
+      icon: 'block',
+      title: t('orders.ride.states.cancelled'),
+      message: t('orders.ride.cancelledFree'),
+    };
+  }
+  return undefined;
+}
+
 /** What the status of `order` means for the traveller. */
 export function describeOrderStatus(translator: Translator, order: OrderView): StatusDescription {
-  return { tone: ORDER_STATUS_TONES[order.status], ...describeStatusText(translator, order) };
+  const text = describeRideText(translator, order) ?? describeStatusText(translator, order);
+  return { tone: ORDER_STATUS_TONES[order.status], ...text };
+}
+
+/** A transfer whose `failedLeg` was not booked, while its other leg is active. */
+export function describeBrokenConnection(
+  { t, localize }: Translator,
+  failedLeg: OrderView,
+): StatusDescription {
+  const { details } = failedLeg.offer;
+  const message =
+    details.type === 'train'
+      ? t('orders.connection.broken', {
+          train: details.train_number,
+          origin: localize(details.departure.city.name),
+          destination: localize(details.arrival.city.name),
+        })
+      : '';
+  return { tone: 'warning', icon: 'link-off', title: t('orders.connection.brokenTitle'), message };
+}
+
+/** The locale group for cancelling a `waitlisted` order. */
+export function getWaitlistTextGroup({ type }: OrderView): `orders.waitlist.${'train' | 'car'}` {
+  return type === 'car' ? 'orders.waitlist.car' : 'orders.waitlist.train';
+}
+
+/** Users "refund" a ticket or a room, and "cancel" a ride or a meal. The request is the same. */
+export function getRefundTexts(
+  { t }: Translator,
+  { type }: OrderView,
+): Record<'action' | 'title' | 'keep' | 'done' | 'fee' | 'confirm', string> {
+  const isCancellation = type === 'car' || type === 'meal';
+  const group = isCancellation ? 'orders.cancellation' : 'orders.refund';
+  const typeGroup = isCancellation ? (`orders.cancellation.${type}` as const) : 'orders.refund';
+  return {
+    action: t(`${typeGroup}.action`),
+    title: t(`${typeGroup}.title`),
+    keep: t(`${typeGroup}.keep`),
+    done: t(`${typeGroup}.done`),
+    fee: t(`${group}.fee`),
+    confirm: t(`${group}.confirm`),
+  };
 }

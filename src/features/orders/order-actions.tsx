@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import type { OrderView } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
@@ -11,19 +10,24 @@ import { Text } from '@/components/text';
 import { useTranslation } from '@/locales/use-translation';
 
 import type { PartialOrder } from './cached-order';
+import { CancelWaitlistSheet } from './cancel-waitlist-sheet';
+import { getRefundTexts, getWaitlistTextGroup } from './describe-order';
 import { useWithdrawOrder } from './queries';
-import { RefundSheet } from './refund-sheet';
+import { type OrderSheetProps, RefundSheet } from './refund-sheet';
 import { createChangeAction } from './search-routes';
 
-function WithdrawSheet({ order, onClose }: { order: OrderView; onClose(): void }): ReactNode {
+function WithdrawSheet({ order, onClose }: OrderSheetProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const withdraw = useWithdrawOrder(order.id);
+  const orderMessage = order.linked_order_id
+    ? 'orders.connection.withdrawBoth'
+    : 'orders.withdraw.orderMessage';
   return (
     <ConfirmSheet
       isDestructive
       title={t('orders.withdraw.title')}
-      message={t(order.confirmed_at ? 'orders.withdraw.changeMessage' : 'orders.withdraw.orderMessage')}
+      message={t(order.confirmed_at ? 'orders.withdraw.changeMessage' : orderMessage)}
       confirmTitle={t('orders.withdraw.confirm')}
       cancelTitle={t('orders.withdraw.keep')}
       isDisabled={!isOnline}
@@ -36,15 +40,16 @@ function WithdrawSheet({ order, onClose }: { order: OrderView; onClose(): void }
 
 /** The actions that the server allows on `order`, and their sheets. */
 export function OrderActions({ order }: { order: PartialOrder }): ReactNode {
-  const { t } = useTranslation();
+  const translator = useTranslation();
+  const { t } = translator;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const [openSheet, setOpenSheet] = useState<'refund' | 'withdraw' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'refund' | 'withdraw' | 'waitlist' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const buttonProps = { className: 'flex-1', size: 'small', isDisabled: !isOnline } as const;
   return (
     <>
-      {(order.can_change || order.can_withdraw || order.can_refund) && (
+      {(order.can_change || order.can_withdraw || order.can_cancel_waitlist || order.can_refund) && (
         <BottomBar>
           {!isOnline && (
             <Text className="text-center text-caption text-muted">{t('orders.detail.actionsOffline')}</Text>
@@ -66,11 +71,19 @@ export function OrderActions({ order }: { order: PartialOrder }): ReactNode {
                 onPress={() => setOpenSheet('withdraw')}
               />
             )}
+            {order.can_cancel_waitlist && (
+              <Button
+                {...buttonProps}
+                variant="destructiveOutline"
+                title={t(`${getWaitlistTextGroup(order)}.action`)}
+                onPress={() => setOpenSheet('waitlist')}
+              />
+            )}
             {order.can_refund && (
               <Button
                 {...buttonProps}
                 variant="destructiveOutline"
-                title={t('orders.refund.action')}
+                title={getRefundTexts(translator, order).action}
                 onPress={() => setOpenSheet('refund')}
               />
             )}
@@ -78,6 +91,7 @@ export function OrderActions({ order }: { order: PartialOrder }): ReactNode {
         </BottomBar>
       )}
       {openSheet === 'refund' && <RefundSheet order={order} onClose={closeSheet} />}
+      {openSheet === 'waitlist' && <CancelWaitlistSheet order={order} onClose={closeSheet} />}
       {openSheet === 'withdraw' && <WithdrawSheet order={order} onClose={closeSheet} />}
     </>
   );

@@ -32,7 +32,7 @@ export function OrderCard({ order }: { order: OrderView }): ReactNode {
   const { details } = order.offer;
   return (
     <Card onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}>
-      <DetailsHeading details={details} trailing={<OrderStatusPill status={order.status} />} />
+      <DetailsHeading details={details} trailing={<OrderStatusPill order={order} />} />
       <FactRow facts={summarizeDetails(translator, details).facts} />
       <Divider className="-mx-4" />
       <View className="flex-row items-center gap-2">

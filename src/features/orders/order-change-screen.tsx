@@ -89,7 +89,7 @@ export function OrderChangeScreen({ route, navigation }: ScreenProps<'OrderChang
         <ScrollContent onRefresh={refetchQuote}>
           <BlockerBanner blocker={quote.blocker} tripPrefill={getTripPrefill(offer.details)} />
           <ChangeComparison order={order} quote={quote} />
-          <RefundRulesCard tiers={offer.refund_fee_tiers} />
+          <RefundRulesCard offer={offer} />
           <Banner tone="muted" message={t('orders.change.stillValid')} />
         </ScrollContent>
         <SubmitBar

@@ -12,26 +12,32 @@ import { Text } from '@/components/text';
 import { Inclusions } from '@/features/checkout/inclusions';
 import { RefundRulesCard } from '@/features/checkout/refund-rules-card';
 import { DetailsCard } from '@/features/offers/details-card';
+import { OrderFeedback } from '@/features/support/order-feedback';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { BookingCredentials } from './booking-credentials';
 import { type PartialOrder, resolveCachedOrder } from './cached-order';
 import { CostCard } from './cost-card';
 import { FlightStatusCard } from './flight-status-card';
 import { OrderActions } from './order-actions';
-import { OrderBanner, RequestedChangeCard } from './order-notices';
-import { BookingCard, HistoryCard, PolicyCard, TripLink } from './order-sections';
-import { BOOKED_STATUSES, OrderStatusPill } from './order-status';
+import { BrokenConnectionBanner, OrderBanner, RequestedChangeCard } from './order-notices';
+import { BookingCard, HistoryCard, LinkedOrderSection, PolicyCard, TripLink } from './order-sections';
+import { ACTIVE_STATUSES, BOOKED_STATUSES, OrderStatusPill } from './order-status';
 import { useOrder } from './queries';
 import { ReturnFlightLink } from './return-flight-link';
+import { getRideStep } from './ride-state';
+import { RideStatusCard } from './ride-status-card';
 
 function TicketCard({ order }: { order: OrderView }): ReactNode {
   const { t } = useTranslation();
   const { details } = order.offer;
   return (
-    <DetailsCard details={details} trailing={<OrderStatusPill status={order.status} />}>
-      <Inclusions details={details} />
-      {order.booking && BOOKED_STATUSES.includes(order.status) && (
+    <DetailsCard details={details} trailing={<OrderStatusPill order={order} />}>
+      {/* A ride's driver is in its status card. */}
+      {order.type !== 'car' && <BookingCredentials order={order} />}
+      <Inclusions offer={order.offer} />
+      {order.booking && !order.booking.voucher_code && BOOKED_STATUSES.includes(order.status) && (
         <View className="flex-row items-center justify-between gap-3 rounded-field bg-background p-3">
           <Text className="shrink text-muted">{t('orders.detail.confirmationNumber')}</Text>
           <Text selectable className="font-bold text-header text-primary">
@@ -43,24 +49,28 @@ function TicketCard({ order }: { order: OrderView }): ReactNode {
   );
 }
 
-function OrderSections({ order }: { order: PartialOrder }): ReactNode {
+function OrderSections({ order, staleSince }: { order: PartialOrder; staleSince?: number }): ReactNode {
   const isBooked = BOOKED_STATUSES.includes(order.status);
   const flightStatus = order.booking?.flight_status;
+  const rideStep = getRideStep(order);
+  const hasBoarded = rideStep === 'in_progress' || rideStep === 'completed';
   return (
     <>
       <OrderBanner order={order} />
+      <BrokenConnectionBanner order={order} />
+      <RideStatusCard order={order} staleSince={staleSince} />
       <TicketCard order={order} />
       <RequestedChangeCard amendment={order.amendment} />
       {isBooked && flightStatus && <FlightStatusCard status={flightStatus} />}
+      {order.linked_order && <LinkedOrderSection order={order.linked_order} />}
       <ReturnFlightLink order={order} />
+      <OrderFeedback order={order} />
       <CostCard order={order} />
       <BookingCard order={order} />
       <TripLink order={order} />
       <PolicyCard order={order} />
-      {(isBooked || order.status === 'pending_approval') && (
-        <RefundRulesCard tiers={order.offer.refund_fee_tiers} />
-      )}
-      {order.history && <HistoryCard history={order.history} />}
+      {ACTIVE_STATUSES.includes(order.status) && !hasBoarded && <RefundRulesCard offer={order.offer} />}
+      {order.history && <HistoryCard history={order.history} type={order.type} />}
     </>
   );
 }
@@ -83,7 +93,7 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactN
         {(order) => (
           <>
             <ScrollContent onRefresh={refetch}>
-              <OrderSections order={order} />
+              <OrderSections order={order} staleSince={!isOnline || error ? current?.updatedAt : undefined} />
               {!order.history && !isOnline && (
                 <Text className="text-center text-muted">{t('orders.detail.partial')}</Text>
               )}

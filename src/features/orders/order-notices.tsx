@@ -12,9 +12,10 @@ import { formatSignedMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
 import type { PartialOrder } from './cached-order';
-import { describeOrderStatus } from './describe-order';
+import { describeBrokenConnection, describeOrderStatus, getWaitlistTextGroup } from './describe-order';
 import { BOOKED_STATUSES } from './order-status';
-import { createSearchAction } from './search-routes';
+import { getRideStep } from './ride-state';
+import { createReplacementAction, createSearchAction } from './search-routes';
 
 function AmendmentBanner({ amendment }: { amendment: AmendmentView }): ReactNode {
   const { t } = useTranslation();
@@ -43,15 +44,42 @@ export function OrderBanner({ order }: { order: PartialOrder }): ReactNode {
   if (approval?.status === 'pending' || (isRejected && approval?.status === 'rejected')) {
     return <ApprovalBanner approval={approval} />;
   }
-  if (status === 'confirmed' || status === 'ticketed') return null;
+  if (order.is_cancelling_waitlist) {
+    const group = getWaitlistTextGroup(order);
+    return (
+      <Banner
+        tone="primary"
+        icon="sync"
+        title={translator.t(`${group}.cancelling`)}
+        message={translator.t(`${group}.cancellingHint`)}
+      />
+    );
+  }
+  if (status === 'confirmed' || status === 'ticketed' || getRideStep(order)) return null;
 
   const searchAction = {
     title: translator.t('orders.detail.searchAgain'),
-    onPress: () => navigation.dispatch(createSearchAction(order.offer.details)),
+    onPress: () => navigation.dispatch(createSearchAction(order)),
   };
   const canSearchAgain = isOwnOrder && (status === 'failed' || status === 'cancelled');
   return (
     <Banner {...describeOrderStatus(translator, order)} action={canSearchAgain ? searchAction : undefined} />
+  );
+}
+
+/** Warns that the other leg of a transfer was not booked. The refund is among the order's actions. */
+export function BrokenConnectionBanner({ order }: { order: PartialOrder }): ReactNode {
+  const translator = useTranslation();
+  const navigation = useNavigation();
+  const isOwnOrder = useProfile().id === order.traveller.id;
+  const failedLeg = order.linked_order;
+  if (!order.is_connection_broken || !failedLeg) return null;
+  const action = {
+    title: translator.t('orders.connection.findTrain'),
+    onPress: () => navigation.dispatch(createReplacementAction(failedLeg)),
+  };
+  return (
+    <Banner {...describeBrokenConnection(translator, failedLeg)} action={isOwnOrder ? action : undefined} />
   );
 }
 

@@ -1,15 +1,21 @@
 import type { ReactNode } from 'react';
 
-import type { OrderStatus } from '@/api/schema';
+import type { OrderStatus, OrderView } from '@/api/schema';
 import { Pill } from '@/components/pill';
-import { useTranslation } from '@/locales/use-translation';
+import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 import type { Tone } from '@/theme/tones';
 
+import { getRideStep } from './ride-state';
+
 export const BOOKED_STATUSES: OrderStatus[] = ['confirmed', 'ticketed', 'changed'];
+/** Neither booked nor ended. */
+export const OPEN_STATUSES: OrderStatus[] = ['pending_approval', 'processing', 'waitlisted'];
+export const ACTIVE_STATUSES: OrderStatus[] = [...BOOKED_STATUSES, ...OPEN_STATUSES];
 
 export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
   pending_approval: 'warning',
   processing: 'primary',
+  waitlisted: 'accent',
   confirmed: 'success',
   ticketed: 'success',
   changed: 'success',
@@ -18,7 +24,13 @@ export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
   failed: 'error',
 };
 
-export function OrderStatusPill({ status }: { status: OrderStatus }): ReactNode {
+/** A ride is labelled by its progress. Without a driver its status is `waitlisted`, which users never see. */
+export function getStatusLabel(order: OrderView): TranslationKey {
+  const rideStep = getRideStep(order);
+  return rideStep ? `orders.ride.states.${rideStep}` : `travel.statuses.${order.status}`;
+}
+
+export function OrderStatusPill({ order }: { order: OrderView }): ReactNode {
   const { t } = useTranslation();
-  return <Pill tone={ORDER_STATUS_TONES[status]} label={t(`travel.statuses.${status}`)} />;
+  return <Pill tone={ORDER_STATUS_TONES[order.status]} label={t(getStatusLabel(order))} />;
 }

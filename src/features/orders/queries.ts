@@ -22,6 +22,11 @@ import type {
 } from '@/api/schema';
 import { useIdempotencyHeader } from '@/api/use-idempotency-header';
 
+import { isRideActive } from './ride-state';
+
+/** Bounds how stale an active ride gets while the event stream is disconnected. */
+const RIDE_POLL_INTERVAL_MS = 15_000;
+
 export const ORDER_MUTATION_META = { invalidates: [...RESOURCES_BY_TOPIC.orders, 'approvals'] } as const;
 
 /** A quote is a POST. It is fetched once for each view of it, and again only by `refetch`. */
@@ -49,6 +54,7 @@ export function useOrder(orderId: string): UseQueryResult<OrderDetail> {
   return useQuery({
     queryKey: getOrderKey(orderId),
     queryFn: () => api.get('/orders/{order_id}', { path: { order_id: orderId } }),
+    refetchInterval: ({ state }) => (state.data && isRideActive(state.data) ? RIDE_POLL_INTERVAL_MS : false),
   });
 }
 
@@ -61,8 +67,27 @@ export function useWithdrawOrder(orderId: string): UseMutationResult<OrderDetail
   });
 }
 
-export function useRefundQuote(orderId: string): UseQueryResult<RefundQuoteView> {
+/**
+ * Cancels a train waitlist, or a ride without a driver. A `waitlist_confirmed` error sets the data of
+ * `useRefundQuote`. After success, `is_cancelling_waitlist` means that the supplier has not answered.
+ */
+export function useCancelWaitlist(orderId: string): UseMutationResult<OrderDetail, Error, void> {
+  const queryClient = useQueryClient();
+  const header = useIdempotencyHeader();
+  return useMutation({
+    mutationFn: () => api.post('/orders/{order_id}/cancel-waitlist', { path: { order_id: orderId }, header }),
+    onSuccess: (order) => cacheOrder(queryClient, order),
+    onError(error) {
+      const quote = getErrorBody<RefundConflict>(error, 'waitlist_confirmed')?.quote;
+      if (quote) queryClient.setQueryData(getRefundQuoteKey(orderId), quote);
+    },
+    meta: ORDER_MUTATION_META,
+  });
+}
+
+export function useRefundQuote(orderId: string, isEnabled = true): UseQueryResult<RefundQuoteView> {
   return useQuery({
+    enabled: isEnabled,
     queryKey: getRefundQuoteKey(orderId),
     queryFn: () => api.post('/orders/{order_id}/refund-quote', { path: { order_id: orderId } }),
     ...QUOTE_OPTIONS,

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { getErrorBody } from '@/api/api-error';
@@ -15,9 +15,10 @@ import { useTranslation } from '@/locales/use-translation';
 import { useColors } from '@/theme/use-colors';
 
 import { AmountComparison } from './amount-comparison';
+import { getRefundTexts } from './describe-order';
 import { useRefundOrder, useRefundQuote } from './queries';
 
-function RefundTerms({ quote }: { quote: RefundQuoteView }): ReactNode {
+function RefundTerms({ quote, feeLabel }: { quote: RefundQuoteView; feeLabel: string }): ReactNode {
   const { t, formatNumber } = useTranslation();
   const describePoints = (key: 'pointsReturned' | 'pointsReversed', count: number): ReactNode =>
     count > 0 && (
@@ -27,7 +28,7 @@ function RefundTerms({ quote }: { quote: RefundQuoteView }): ReactNode {
     <View className="gap-3">
       <DetailRow label={t('orders.refund.price')} value={formatMoney(quote.price_fen)} />
       <DetailRow
-        label={t('orders.refund.fee')}
+        label={feeLabel}
         value={quote.fee_fen ? formatMoney(-quote.fee_fen) : t('checkout.free')}
         tone={quote.fee_fen ? 'error' : 'success'}
       />
@@ -43,12 +44,25 @@ function RefundTerms({ quote }: { quote: RefundQuoteView }): ReactNode {
   );
 }
 
-/** Shows the fee, then refunds at that fee. It closes once the supplier has completed or accepted the refund. */
-export function RefundSheet({ order, onClose }: { order: OrderView; onClose(): void }): ReactNode {
-  const { t } = useTranslation();
+export interface OrderSheetProps {
+  order: OrderView;
+  onClose(): void;
+}
+
+/**
+ * The props of a `ConfirmSheet` that shows the fee, then refunds at that fee. It closes once the supplier has
+ * completed or accepted the refund. No quote is requested while `isEnabled` is false.
+ */
+export function useRefundSheetProps(
+  { order, onClose }: OrderSheetProps,
+  isEnabled = true,
+): ComponentProps<typeof ConfirmSheet> {
+  const translator = useTranslation();
+  const { t } = translator;
+  const texts = getRefundTexts(translator, order);
   const colors = useColors();
   const isOnline = useIsOnline();
-  const quoteQuery = useRefundQuote(order.id);
+  const quoteQuery = useRefundQuote(order.id, isEnabled);
   const refund = useRefundOrder(order.id);
   const [expiredFeeFen, setExpiredFeeFen] = useState<number | null>(null);
   const quote = quoteQuery.data;
@@ -60,7 +74,7 @@ export function RefundSheet({ order, onClose }: { order: OrderView; onClose(): v
       { quote_id: quote.id },
       {
         onSuccess(result) {
-          if (result.status === 'refunded') showToast(t('orders.refund.done'));
+          if (result.status === 'refunded') showToast(texts.done);
           if (!result.amendment?.failure_reason) onClose();
         },
         onError(error) {
@@ -70,21 +84,8 @@ export function RefundSheet({ order, onClose }: { order: OrderView; onClose(): v
     );
   }
 
-  return (
-    <ConfirmSheet
-      isDestructive
-      title={t('orders.refund.title')}
-      confirmTitle={t('orders.refund.confirm')}
-      cancelTitle={t('orders.refund.keep')}
-      isDisabled={!quote || !isOnline || refund.isSuccess}
-      mutation={{
-        isPending: refund.isPending,
-        error: getErrorBody(refund.error, 'quote_expired') ? null : refund.error,
-      }}
-      onConfirm={confirmRefund}
-      onClose={onClose}
-    >
-      <DetailsHeading details={order.offer.details} />
+  const children = (
+    <>
       {!isOnline && <Banner tone="warning" icon="cloud-off" message={t('orders.detail.actionsOffline')} />}
       {failureReason && (
         <Banner
@@ -99,12 +100,36 @@ export function RefundSheet({ order, onClose }: { order: OrderView; onClose(): v
           <AmountComparison previousFen={expiredFeeFen} currentFen={quote.fee_fen} />
         </>
       )}
-      {quote && <RefundTerms quote={quote} />}
+      {quote && <RefundTerms quote={quote} feeLabel={texts.fee} />}
       {quoteQuery.isFetching ? (
         <ActivityIndicator aria-label={t('common.loading')} className="h-28" color={colors.muted} />
       ) : (
         <ErrorBanner error={quoteQuery.error} onRetry={quoteQuery.refetch} />
       )}
+    </>
+  );
+  return {
+    isDestructive: true,
+    title: texts.title,
+    confirmTitle: texts.confirm,
+    cancelTitle: texts.keep,
+    isDisabled: !quote || !isOnline || refund.isSuccess,
+    mutation: {
+      isPending: refund.isPending,
+      error: getErrorBody(refund.error, 'quote_expired') ? null : refund.error,
+    },
+    onConfirm: confirmRefund,
+    onClose,
+    children,
+  };
+}
+
+export function RefundSheet(props: OrderSheetProps): ReactNode {
+  const { children, ...sheetProps } = useRefundSheetProps(props);
+  return (
+    <ConfirmSheet {...sheetProps}>
+      <DetailsHeading details={props.order.offer.details} />
+      {children}
     </ConfirmSheet>
   );
 }

@@ -6,7 +6,7 @@ import { ListRow, RowGroup } from '@/components/list-row';
 import { useProfile } from '@/features/auth/profile-context';
 import { useTranslation } from '@/locales/use-translation';
 
-import { BOOKED_STATUSES } from './order-status';
+import { ACTIVE_STATUSES } from './order-status';
 import { getReturnQuery } from './search-routes';
 
 /** Renders nothing unless `order` is the user's own flight, booked or still open. */
@@ -15,7 +15,7 @@ export function ReturnFlightLink({ order }: { order: OrderView }): ReactNode {
   const navigation = useNavigation();
   const isOwnOrder = useProfile().id === order.traveller.id;
   const { details } = order.offer;
-  const isActive = [...BOOKED_STATUSES, 'pending_approval', 'processing'].includes(order.status);
+  const isActive = ACTIVE_STATUSES.includes(order.status);
   if (details.type !== 'flight' || !isOwnOrder || !isActive) return null;
   return (
     <RowGroup>

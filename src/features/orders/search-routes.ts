@@ -1,10 +1,12 @@
 /** The searches that start from an order. */
 import { StackActions, type StackActionType } from '@react-navigation/native';
 
-import type { FlightDetails, HotelDetails, OrderView } from '@/api/schema';
-import type { Details } from '@/features/offers/travel-types';
+import type { FlightDetails, HotelDetails, OrderView, TrainDetails } from '@/api/schema';
 import { addDays, getLocalDate, getToday } from '@/lib/dates';
-import type { FlightQuery, HotelQuery, MainParamList } from '@/navigation/routes';
+import type { FlightQuery, HotelQuery, MainParamList, TrainQuery } from '@/navigation/routes';
+
+import type { PartialOrder } from './cached-order';
+import { ACTIVE_STATUSES } from './order-status';
 
 function createPushAction<Name extends keyof MainParamList>(
   name: Name,
@@ -34,6 +36,25 @@ function getHotelQuery({ hotel, check_in_time, check_out_time }: HotelDetails): 
   };
 }
 
+function getTrainQuery({ departure, arrival }: TrainDetails): TrainQuery {
+  return {
+    origin_city_id: departure.city.id,
+    destination_city_id: arrival.city.id,
+    departure_date: clampToToday(getLocalDate(departure.local_time)),
+  };
+}
+
+/** The query from the first departure to the last arrival, unless `linkedOrder` is still active. */
+function getJourneyQuery(train: TrainDetails, linkedOrder: OrderView | null | undefined): TrainQuery {
+  const linkedTrain = linkedOrder?.offer.details;
+  if (!linkedOrder || linkedTrain?.type !== 'train' || ACTIVE_STATUSES.includes(linkedOrder.status)) {
+    return getTrainQuery(train);
+  }
+  const isFirstLeg = train.arrival.city.id === linkedTrain.departure.city.id;
+  const [first, last] = isFirstLeg ? [train, linkedTrain] : [linkedTrain, train];
+  return getTrainQuery({ ...first, arrival: last.arrival });
+}
+
 /** The reverse route, on the day after the arrival. */
 export function getReturnQuery({ departure, arrival, cabin }: FlightDetails): FlightQuery {
   return {
@@ -44,14 +65,30 @@ export function getReturnQuery({ departure, arrival, cabin }: FlightDetails): Fl
   };
 }
 
-/** Opens the search form with the query that found `details`. */
-export function createSearchAction(details: Details): StackActionType {
+/** Opens the search form with the query that found `order`, or both legs of its transfer. */
+export function createSearchAction({
+  offer: { details },
+  linked_order: linkedOrder,
+}: PartialOrder): StackActionType {
   switch (details.type) {
     case 'flight':
       return createPushAction('FlightSearch', { prefill: getFlightQuery(details) });
     case 'hotel':
       return createPushAction('HotelSearch', { prefill: getHotelQuery(details) });
+    case 'train':
+      return createPushAction('TrainSearch', { prefill: getJourneyQuery(details, linkedOrder) });
+    case 'car':
+      return createPushAction('RideSearch', { cityId: details.pickup.city.id });
+    case 'meal':
+      return createPushAction('MealSearch', { cityId: details.restaurant.city.id });
   }
+}
+
+/** Opens the trains that could replace `failedLeg` of a transfer. */
+export function createReplacementAction(failedLeg: OrderView): StackActionType {
+  const { details } = failedLeg.offer;
+  if (details.type !== 'train') return createSearchAction(failedLeg);
+  return createPushAction('TrainResults', { query: getTrainQuery(details) });
 }
 
 /** Opens the results from which the user chooses what `order` changes to. */
@@ -61,5 +98,10 @@ export function createChangeAction({ id: changeOrderId, offer: { details } }: Or
       return createPushAction('FlightResults', { changeOrderId, query: getFlightQuery(details) });
     case 'hotel':
       return createPushAction('HotelResults', { changeOrderId, query: getHotelQuery(details) });
+    case 'train':
+      return createPushAction('TrainResults', { changeOrderId, query: getTrainQuery(details) });
+    case 'car':
+    case 'meal':
+      throw new Error(`An order of type=${details.type} cannot be changed`);
   }
 }

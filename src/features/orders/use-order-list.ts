@@ -3,11 +3,11 @@ import type { OrderStatus, OrderView, TravelType } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
 
-import { BOOKED_STATUSES } from './order-status';
+import { BOOKED_STATUSES, OPEN_STATUSES } from './order-status';
 
 export const STATUSES_BY_GROUP = {
   booked: BOOKED_STATUSES,
-  pending: ['pending_approval', 'processing'],
+  pending: OPEN_STATUSES,
   refunded: ['refunded'],
   closed: ['cancelled', 'failed'],
 } satisfies Record<string, OrderStatus[]>;

@@ -10,6 +10,6 @@ export function ViolationList({ violations }: { violations: Violation[] }): Reac
   const translator = useTranslation();
   return violations.map((violation) => {
     const { title, comparison } = describeViolation(translator, violation);
-    return <Banner key={violation.kind} tone="warning" title={title} message={comparison} />;
+    return <Banner key={comparison} tone="warning" title={title} message={comparison} />;
   });
 }

@@ -1,19 +1,27 @@
 import { type PropsWithChildren, type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 
+import { getErrorBody } from '@/api/api-error';
 import type { OrderView } from '@/api/schema';
 import { Banner, ErrorBanner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { OptionRow } from '@/components/option-row';
 import { Text } from '@/components/text';
 import { DetailsHeading } from '@/features/offers/details-card';
+import { getRefundTexts, getWaitlistTextGroup } from '@/features/orders/describe-order';
 import { OrderStatusPill } from '@/features/orders/order-status';
-import { useRefundOrder, useRefundQuote, useWithdrawOrder } from '@/features/orders/queries';
+import {
+  useCancelWaitlist,
+  useRefundOrder,
+  useRefundQuote,
+  useWithdrawOrder,
+} from '@/features/orders/queries';
+import { getRideStep } from '@/features/orders/ride-state';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
 export interface OrderChoiceHandle {
-  /** Refunds or withdraws the order if the user chose that. Resolves to false if that failed. */
+  /** Refunds, withdraws or cancels the order if the user chose that. Resolves to false if that failed. */
   applyChoice(): Promise<boolean>;
 }
 
@@ -59,7 +67,7 @@ function ChoiceCard({
     <Card className="gap-2 bg-background p-3">
       <DetailsHeading
         details={order.offer.details}
-        trailing={isLocked && <OrderStatusPill status={order.status} />}
+        trailing={isLocked && <OrderStatusPill order={order} />}
       />
       {children}
     </Card>
@@ -67,7 +75,8 @@ function ChoiceCard({
 }
 
 function RefundChoice(props: OrderChoiceProps): ReactNode {
-  const { t } = useTranslation();
+  const translator = useTranslation();
+  const { t } = translator;
   const { order, isLocked } = props;
   const quoteQuery = useRefundQuote(order.id);
   const quote = quoteQuery.data;
@@ -78,7 +87,7 @@ function RefundChoice(props: OrderChoiceProps): ReactNode {
       {quote && (
         <ChoiceOptions
           {...props}
-          label={t('trips.cancellation.refund')}
+          label={getRefundTexts(translator, order).action}
           description={t(quote.fee_fen ? 'trips.cancellation.fee' : 'trips.cancellation.noFee', {
             fee: formatMoney(quote.fee_fen),
             refund: formatMoney(quote.refund_fen),
@@ -106,10 +115,40 @@ function WithdrawalChoice(props: OrderChoiceProps): ReactNode {
       <ChoiceOptions
         {...props}
         label={t('trips.cancellation.withdraw')}
-        description={t('trips.cancellation.withdrawHint')}
+        description={t(
+          props.order.linked_order_id
+            ? 'trips.cancellation.withdrawBothHint'
+            : 'trips.cancellation.withdrawHint',
+        )}
         cancelOrder={() => withdrawal.mutateAsync().then(() => true)}
       />
       <ErrorBanner error={withdrawal.error} />
+    </ChoiceCard>
+  );
+}
+
+function WaitlistChoice(props: OrderChoiceProps): ReactNode {
+  const { t } = useTranslation();
+  const cancellation = useCancelWaitlist(props.order.id);
+  const isConfirmed = getErrorBody(cancellation.error, 'waitlist_confirmed') !== undefined;
+  const group = getWaitlistTextGroup(props.order);
+  return (
+    // After a confirmation, the status of `props.order` is obsolete.
+    <ChoiceCard order={cancellation.data ?? props.order} isLocked={props.isLocked && !isConfirmed}>
+      <ChoiceOptions
+        {...props}
+        label={t(`${group}.action`)}
+        description={t('trips.cancellation.waitlistHint')}
+        cancelOrder={async () => (await cancellation.mutateAsync()).status === 'cancelled'}
+      />
+      {cancellation.data?.is_cancelling_waitlist && (
+        <Banner tone="primary" icon="sync" message={t(`${group}.cancellingHint`)} />
+      )}
+      {isConfirmed ? (
+        <Banner tone="warning" title={t(`${group}.confirmed`)} />
+      ) : (
+        <ErrorBanner error={cancellation.error} />
+      )}
     </ChoiceCard>
   );
 }
@@ -118,10 +157,14 @@ function WithdrawalChoice(props: OrderChoiceProps): ReactNode {
 export function OrderChoice(props: OrderChoiceProps): ReactNode {
   const { t } = useTranslation();
   if (props.order.status === 'pending_approval') return <WithdrawalChoice {...props} />;
-  if (props.order.status !== 'processing') return <RefundChoice {...props} />;
+  if (props.order.status === 'waitlisted') return <WaitlistChoice {...props} />;
+  const isRideInProgress = getRideStep(props.order) === 'in_progress';
+  if (props.order.status !== 'processing' && !isRideInProgress) return <RefundChoice {...props} />;
   return (
     <ChoiceCard order={props.order} isLocked>
-      <Text className="text-muted">{t('trips.cancellation.processing')}</Text>
+      <Text className="text-muted">
+        {t(isRideInProgress ? 'trips.cancellation.rideInProgress' : 'trips.cancellation.processing')}
+      </Text>
     </ChoiceCard>
   );
 }

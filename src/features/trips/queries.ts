@@ -4,8 +4,10 @@ import {
   useMutation,
   type UseMutationOptions,
   type UseMutationResult,
+  useQueries,
   useQuery,
   useQueryClient,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -14,6 +16,9 @@ import { RESOURCES_BY_TOPIC } from '@/api/query-client';
 import type { Home, TripDetail, TripForm, TripStatus, TripView } from '@/api/schema';
 import { useIdempotencyHeader } from '@/api/use-idempotency-header';
 import { flattenPages, type Page, type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
+import { getToday } from '@/lib/dates';
+
+const PREFETCHED_TRIP_COUNT = 5;
 
 /** A null `status` lists all trips. */
 export function useTrips(status: TripStatus | null): PagedQuery<TripView> {
@@ -22,10 +27,25 @@ export function useTrips(status: TripStatus | null): PagedQuery<TripView> {
   );
 }
 
-export function useTrip(tripId: string): UseQueryResult<TripDetail> {
-  return useQuery({
+function getTripQueryOptions(tripId: string): UseQueryOptions<TripDetail> {
+  return {
     queryKey: ['trips', 'detail', tripId],
     queryFn: () => api.get('/trips/{trip_id}', { path: { trip_id: tripId } }),
+  };
+}
+
+export function useTrip(tripId: string): UseQueryResult<TripDetail> {
+  return useQuery(getTripQueryOptions(tripId));
+}
+
+/** Keeps the itineraries of the next approved trips current in the offline cache, opened or not. */
+export function usePrefetchItineraries(): void {
+  const nextTrips = (useTrips(null).data ?? [])
+    .filter((trip) => trip.status === 'approved' && trip.end_date >= getToday())
+    .sort((left, right) => left.start_date.localeCompare(right.start_date))
+    .slice(0, PREFETCHED_TRIP_COUNT);
+  useQueries({
+    queries: nextTrips.map((trip) => ({ ...getTripQueryOptions(trip.id), notifyOnChangeProps: [] })),
   });
 }
 

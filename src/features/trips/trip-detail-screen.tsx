@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
-import type { TripDetail } from '@/api/schema';
+import type { TripDetail, TripView } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -9,18 +9,18 @@ import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
-import { Section } from '@/components/section';
-import { Text } from '@/components/text';
 import { ApprovalBanner } from '@/features/approvals/approval-banner';
 import { useProfile } from '@/features/auth/profile-context';
-import { OrderCard } from '@/features/orders/order-card';
+import { useOrderList } from '@/features/orders/use-order-list';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { BookingShortcuts } from './booking-shortcuts';
 import { CancelTripSheet } from './cancel-trip-sheet';
+import { Itinerary } from './itinerary';
+import { groupOrdersByDay } from './itinerary-days';
 import { findCachedTrip, useTrip } from './queries';
 import { TripEditBar } from './trip-edit-bar';
+import { TripShortcuts } from './trip-shortcuts';
 import { TripSummary } from './trip-summary';
 
 function TripStatusBanner({ trip }: { trip: TripDetail }): ReactNode {
@@ -51,17 +51,8 @@ function TripContent({ trip, onRefresh }: { trip: TripDetail; onRefresh(): Promi
       <ScrollContent onRefresh={onRefresh}>
         <TripStatusBanner trip={trip} />
         <TripSummary trip={trip} />
-        {isApproved && trip.travellers.some(({ id }) => id === profile.id) && (
-          <BookingShortcuts trip={trip} />
-        )}
-        {(isApproved || trip.orders.length > 0) && (
-          <Section title={t('trips.detail.orders')}>
-            {trip.orders.length === 0 && <Text className="text-muted">{t('trips.detail.noOrders')}</Text>}
-            {trip.orders.map((order) => (
-              <OrderCard key={order.id} order={order} />
-            ))}
-          </Section>
-        )}
+        {(isApproved || trip.orders.length > 0) && <Itinerary trip={trip} days={trip.days} />}
+        {isApproved && trip.travellers.some(({ id }) => id === profile.id) && <TripShortcuts trip={trip} />}
         {trip.can_cancel && (
           <Button
             variant="destructiveOutline"
@@ -74,6 +65,19 @@ function TripContent({ trip, onRefresh }: { trip: TripDetail; onRefresh(): Promi
       {trip.can_edit && <TripEditBar trip={trip} />}
       {isCancelling && <CancelTripSheet trip={trip} onClose={() => setIsCancelling(false)} />}
     </>
+  );
+}
+
+/** Offline without the trip's detail: its entry in a cached list, and its orders in the cached order list. */
+function CachedTripContent({ trip }: { trip: TripView }): ReactNode {
+  const { t } = useTranslation();
+  const orders = useOrderList({}).data?.filter((order) => order.trip_id === trip.id) ?? [];
+  return (
+    <ScrollContent>
+      <TripSummary trip={trip} />
+      {orders.length > 0 && <Itinerary trip={trip} days={groupOrdersByDay(orders)} />}
+      <Banner tone="muted" icon="cloud-off" message={t('trips.detail.ordersOffline')} />
+    </ScrollContent>
   );
 }
 
@@ -90,10 +94,7 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactNod
       cachedAt={listEntry?.updatedAt ?? query.dataUpdatedAt}
     >
       {listEntry ? (
-        <ScrollContent>
-          <TripSummary trip={listEntry.trip} />
-          <Banner tone="muted" icon="cloud-off" message={t('trips.detail.ordersOffline')} />
-        </ScrollContent>
+        <CachedTripContent trip={listEntry.trip} />
       ) : (
         <QueryContent query={query}>
           {(trip) => <TripContent trip={trip} onRefresh={query.refetch} />}

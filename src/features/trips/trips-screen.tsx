@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/states';
 import { useTranslation } from '@/locales/use-translation';
 
 import { NoTripsState } from './no-trips-state';
-import { useTrips } from './queries';
+import { usePrefetchItineraries, useTrips } from './queries';
 import { TripCard } from './trip-card';
 
 const STATUSES: TripStatus[] = ['pending', 'approved', 'draft', 'rejected', 'cancelled'];
@@ -25,6 +25,7 @@ export function TripsScreen(): ReactNode {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [status, setStatus] = useState<TripStatus | null>(null);
+  usePrefetchItineraries();
   // Offline, the status filter applies to the cached list of all trips.
   const query = useTrips(isOnline ? status : null);
   const offlineMatches = status && !isOnline && query.data?.filter((trip) => trip.status === status);

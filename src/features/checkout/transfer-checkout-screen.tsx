@@ -1,5 +1,0 @@
-import type { ReactNode } from 'react';
-
-export function TransferCheckoutScreen(): ReactNode {
-  return null;
-}

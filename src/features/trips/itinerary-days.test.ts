@@ -1,0 +1,39 @@
+import type { OrderView } from '@/api/schema';
+
+import { findCurrentCity, groupOrdersByDay } from './itinerary-days';
+
+const createCity = (id: string) => ({ id, name: { en: id, zh: id } });
+
+function createTrainOrder(cityId: string, localTime: string, status = 'ticketed') {
+  const endpoint = { city: createCity(cityId), local_time: localTime };
+  const details = { type: 'train', departure: endpoint, arrival: endpoint };
+  return { id: cityId, status, traveller: { id: 'user-1' }, offer: { details } } as OrderView;
+}
+
+const shanghaiOrder = createTrainOrder('shanghai', '2027-03-05T00:30:00+08:00');
+const suzhouOrder = createTrainOrder('suzhou', '2027-03-05T18:00:00+08:00');
+const wuhanOrder = createTrainOrder('wuhan', '2027-03-07T09:00:00+08:00');
+
+test('orders are grouped by local date and sorted by start time', () => {
+  expect(groupOrdersByDay([wuhanOrder, suzhouOrder, shanghaiOrder])).toMatchObject([
+    { date: '2027-03-05', orders: [{ id: 'shanghai' }, { id: 'suzhou' }] },
+    { date: '2027-03-07', orders: [{ id: 'wuhan' }] },
+  ]);
+});
+
+test.each([
+  ['2027-03-01T12:00:00+08:00', 'hangzhou'],
+  ['2027-03-06T12:00:00+08:00', 'suzhou'],
+])('at %s the current city is %s', (now, expectedCityId) => {
+  const trip = { orders: [wuhanOrder, suzhouOrder, shanghaiOrder], destinations: [createCity('hangzhou')] };
+
+  expect(findCurrentCity(trip, 'user-1', Date.parse(now))?.id).toBe(expectedCityId);
+});
+
+test('a refunded train does not change the current city', () => {
+  const orders = [createTrainOrder('suzhou', '2027-03-05T18:00:00+08:00', 'refunded')];
+
+  expect(findCurrentCity({ orders, destinations: [createCity('hangzhou')] }, 'user-1', Infinity)?.id).toBe(
+    'hangzhou',
+  );
+});

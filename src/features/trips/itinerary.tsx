@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ItineraryDay, TripView } from '@/api/schema';
+import { Pill } from '@/components/pill';
+import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { countDays, getToday } from '@/lib/dates';
+import { useTranslation } from '@/locales/use-translation';
+
+import { GapCard } from './gap-card';
+import { ContinuingStayCard, ItineraryOrderCard } from './itinerary-cards';
+
+function DaySection({ trip, day }: { trip: TripView; day: ItineraryDay }): ReactNode {
+  const { t, formatDateWithWeekday } = useTranslation();
+  const isWithinTrip = day.date >= trip.start_date && day.date <= trip.end_date;
+  const renderGaps = (isOutbound: boolean): ReactNode =>
+    day.gaps
+      .filter((gap) => (gap.kind === 'outbound') === isOutbound)
+      .map((gap) => <GapCard key={gap.kind} gap={gap} />);
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2.5">
+        <View className="h-2.5 w-2.5 rounded-full bg-primary" />
+        <Text role="heading" className="font-bold text-row">
+          {formatDateWithWeekday(day.date)}
+        </Text>
+        {isWithinTrip && (
+          <Text className="text-muted">
+            {t('trips.itinerary.day', { number: countDays(trip.start_date, day.date) + 1 })}
+          </Text>
+        )}
+        {day.date === getToday() && <Pill tone="accent" label={t('common.today')} />}
+      </View>
+      <View className="ml-1 gap-2 border-l-2 border-border pl-3.5">
+        {renderGaps(true)}
+        {day.orders.map((order) => (
+          <ItineraryOrderCard key={order.id} order={order} />
+        ))}
+        {day.continuing_stays.map((stay) => (
+          <ContinuingStayCard key={stay.id} stay={stay} />
+        ))}
+        {renderGaps(false)}
+      </View>
+    </View>
+  );
+}
+
+/** The days of `trip` that have an order, a stay or a gap. */
+export function Itinerary({ trip, days }: { trip: TripView; days: ItineraryDay[] }): ReactNode {
+  const { t } = useTranslation();
+  const listedDays = days.filter(
+    (day) => day.orders.length + day.continuing_stays.length + day.gaps.length > 0,
+  );
+  return (
+    <Section title={t('trips.itinerary.title')}>
+      {listedDays.length === 0 && <Text className="text-muted">{t('trips.detail.noOrders')}</Text>}
+      {listedDays.map((day) => (
+        <DaySection key={day.date} trip={trip} day={day} />
+      ))}
+    </Section>
+  );
+}

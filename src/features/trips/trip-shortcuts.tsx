@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+
+import type { TripDetail } from '@/api/schema';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { Section } from '@/components/section';
+import { useProfile } from '@/features/auth/profile-context';
+import { TRAVEL_ICONS } from '@/features/offers/travel-types';
+import { getToday } from '@/lib/dates';
+import { useTranslation } from '@/locales/use-translation';
+
+import { findCurrentCity } from './itinerary-days';
+
+/** What a traveller on an approved trip does besides filling its gaps. */
+export function TripShortcuts({ trip }: { trip: TripDetail }): ReactNode {
+  const { t, localize, formatDate } = useTranslation();
+  const navigation = useNavigation();
+  const [now] = useState(Date.now);
+  const city = findCurrentCity(trip, useProfile().id, now);
+  const cityCaption = city && t('trips.itinerary.city', { city: localize(city.name) });
+  const hasEnded = trip.end_date < getToday();
+  const claimRow = (
+    <ListRow
+      icon="receipt-long"
+      title={t('trips.detail.claimExpenses')}
+      subtitle={t('trips.detail.claimHint')}
+      onPress={() => navigation.navigate('ClaimForm', { tripId: trip.id })}
+    />
+  );
+  if (hasEnded) return <RowGroup>{claimRow}</RowGroup>;
+  return (
+    <Section title={t('trips.itinerary.shortcuts')}>
+      <RowGroup>
+        <ListRow
+          icon={TRAVEL_ICONS.car}
+          title={t('trips.itinerary.ride')}
+          subtitle={
+            trip.start_date > getToday()
+              ? t('trips.itinerary.rideHint', { date: formatDate(trip.start_date) })
+              : cityCaption
+          }
+          onPress={() => navigation.navigate('RideSearch', { cityId: city?.id })}
+        />
+        <ListRow
+          icon={TRAVEL_ICONS.meal}
+          title={t('trips.itinerary.meal')}
+          subtitle={cityCaption}
+          onPress={() => navigation.navigate('MealSearch', { cityId: city?.id })}
+        />
+        {claimRow}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,119 @@
+import { formatMoney } from '@/lib/money';
+
+import { createCompany, type Member, updatePolicy } from '../../dev/factories';
+import { bookTransfer, findTransfer, listOrders } from '../../dev/travel-factories';
+import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
+import { openTrainResults } from '../support/train-steps';
+
+const OFFER_LIFETIME_SECONDS = 15 * 60;
+
+const server = setUpServer();
+
+async function launchAtCheckout(traveller: Member) {
+  await launchApp(server, traveller);
+  await openTrainResults('Yangzhou', 'Luoyang');
+  await press(/^Book both/);
+  await expectText('Price details');
+}
+
+async function createTraveller() {
+  const { admin, traveller } = await createCompany(server);
+  // The generated legs vary with the date, and may have seats only in a higher class.
+  await updatePolicy(admin, { train_max_seat: 'business' });
+  return traveller;
+}
+
+async function listStatuses(traveller: Member) {
+  return (await listOrders(traveller)).map((order) => order.status).sort();
+}
+
+test('one checkout books both legs, and each order leads to the other', async () => {
+  const traveller = await createTraveller();
+  const transfer = await findTransfer(traveller);
+  await launchAtCheckout(traveller);
+  await expectText(new RegExp(`^Change in ${transfer.transfer_city.name.en}`));
+  await expectText(formatMoney(transfer.price_fen));
+
+  await press('Book');
+
+  await expectText("You're booked");
+  const [second, first] = await listOrders(traveller);
+  expect([first.status, second.status, first.linked_order_id]).toEqual(['ticketed', 'ticketed', second.id]);
+  await press('View order');
+  await press(/→ Luoyang/);
+  await findControl(/Yangzhou →/);
+});
+
+test('out of policy, one approval shows and books both legs', async () => {
+  const { admin, approver, traveller } = await createCompany(server);
+  await updatePolicy(admin, { train_max_seat: 'hard_seat' });
+  await launchAtCheckout(traveller);
+  await press('Request approval');
+  await typeText('Reason', 'There is no direct train');
+  await press('Send for approval');
+  await expectText('Sent for approval');
+  const { items: approvals } = await approver.api.get('/approvals', { query: { filter: 'pending' } });
+  expect(approvals).toHaveLength(1);
+
+  await launchApp(server, approver, `approvals/${approvals[0].id}`);
+  await findControl(/Yangzhou →/);
+  await findControl(/→ Luoyang/);
+  await press('Approve');
+
+  await expectText('Booked');
+  expect(await listStatuses(traveller)).toEqual(['ticketed', 'ticketed']);
+});
+
+test('a failed second leg is reported, and another train is searched on its route', async () => {
+  const traveller = await createTraveller();
+  const { transfer_city: transferCity } = await findTransfer(traveller);
+  await launchAtCheckout(traveller);
+  await server.control.setGatewayModes({ sold_out_arrival_city_id: 'luoyang' });
+
+  await press('Book');
+
+  await expectText('Only one train was booked');
+  expect(await listStatuses(traveller)).toEqual(['failed', 'ticketed']);
+  await press('Find another train');
+  await findControl('Earliest');
+  await expectText(`${transferCity.name.en} → Luoyang`);
+});
+
+test('the remaining leg of a broken connection is refunded from its order', async () => {
+  const traveller = await createTraveller();
+  await server.control.setGatewayModes({ sold_out_arrival_city_id: 'luoyang' });
+  await launchApp(server, traveller, `orders/${(await bookTransfer(traveller)).id}`);
+  await expectText('Only one train was booked');
+
+  await press('Refund');
+  await press('Confirm refund');
+
+  await expectText('This order was refunded');
+  expect(await listStatuses(traveller)).toEqual(['failed', 'refunded']);
+});
+
+test('an expired transfer is booked only after its new price is confirmed', async () => {
+  const traveller = await createTraveller();
+  await launchAtCheckout(traveller);
+  await server.control.advanceClock(OFFER_LIFETIME_SECONDS);
+  await server.control.setGatewayModes({ price_change_fen: 10_00 });
+
+  await press('Book');
+
+  await expectText('The price has changed');
+  expect(await listStatuses(traveller)).toEqual([]);
+  await press('Book');
+  await expectText("You're booked");
+});
+
+test('a transfer that the supplier declines charges nothing', async () => {
+  const traveller = await createTraveller();
+  await launchAtCheckout(traveller);
+  await server.control.setGatewayModes({ write: 'reject' });
+
+  await press('Book');
+
+  await expectText('Booking failed');
+  const failedOrder = { status: 'failed', net_cost_fen: 0 };
+  expect(await listOrders(traveller)).toMatchObject([failedOrder, failedOrder]);
+});

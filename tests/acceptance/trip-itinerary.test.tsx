@@ -1,0 +1,124 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { addDays } from '@/lib/dates';
+
+import { createCompany, createTrip, decideApproval, TRAVEL_DATE } from '../../dev/factories';
+import { bookMeal, bookTrain, joinWaitlist, listOrders, requestRide } from '../../dev/travel-factories';
+import { expectText, findControl, launchApp, press, setUpServer } from '../support/app-driver';
+
+const server = setUpServer();
+
+async function createApprovedTrip() {
+  const { approver, traveller } = await createCompany(server);
+  const trip = await createTrip(traveller);
+  await decideApproval(approver, trip);
+  return { traveller, trip, launchAtTrip: () => launchApp(server, traveller, `trips/${trip.id}`) };
+}
+
+test('a train booked from the outbound gap replaces it and counts against the budget', async () => {
+  await (await createApprovedTrip()).launchAtTrip();
+
+  await press('Outbound train');
+  await press('Book G1 Second class');
+  await press('Book');
+  await press('Done');
+
+  await expectText('08:00 – 12:30');
+  await expectText('¥553 spent');
+  expect(screen.queryByText('Outbound')).toBeNull();
+});
+
+test('a hotel booked from its gap covers each night of the trip', async () => {
+  const { traveller, launchAtTrip } = await createApprovedTrip();
+  await launchAtTrip();
+
+  await press('Find a hotel');
+  await press(/Harbourlight Hotel Lujiazui/);
+  await press(/¥450/);
+  await press('Book');
+  await press('Done');
+
+  await expectText('Staying another night');
+  expect(screen.queryByText('Hotel in Shanghai')).toBeNull();
+  expect(await listOrders(traveller)).toMatchObject([{ net_cost_fen: 900_00 }]);
+});
+
+test('the return gap books the reverse route on the last day', async () => {
+  const { traveller, trip, launchAtTrip } = await createApprovedTrip();
+  await launchAtTrip();
+
+  await press('Return train');
+  await press(/^Book \w+ Second class$/);
+  await press('Book');
+
+  await expectText("You're booked");
+  const departure = {
+    city: { id: 'shanghai' },
+    local_time: expect.stringContaining(addDays(TRAVEL_DATE, 2)),
+  };
+  expect(await listOrders(traveller)).toMatchObject([
+    { trip_id: trip.id, offer: { details: { departure } } },
+  ]);
+});
+
+test('an itinerary that was never opened is readable after an offline restart', async () => {
+  const { traveller } = await createApprovedTrip();
+  const meal = await bookMeal(traveller);
+  await bookTrain(traveller);
+  const app = await launchApp(server, traveller);
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('offline-cache')).toContain('continuing_stays'),
+  );
+  await app.setOnline(false);
+  await app.restart();
+
+  await press(/Contract renewal in Lujiazui/);
+
+  for (const text of ['08:00 – 12:30', 'Hotel in Shanghai', 'Day 3']) await expectText(text);
+  await press(/Reed Lantern Kitchen/);
+  await expectText(meal.booking.voucher_code);
+});
+
+test('Claim expenses opens a claim for the trip', async () => {
+  await (await createApprovedTrip()).launchAtTrip();
+
+  await press(/Claim expenses/);
+
+  await waitFor(() => expect(screen.queryByText('Itinerary')).toBeNull());
+  await expectText(/Contract renewal in Lujiazui/);
+});
+
+test('cancelling the trip cancels a waitlist and an unmatched ride for free', async () => {
+  const { traveller, launchAtTrip } = await createApprovedTrip();
+  await server.control.setGatewayModes({ waitlist_delay_seconds: null, has_no_driver: true });
+  await server.control.setClock(new Date(`${TRAVEL_DATE}T10:00:00+08:00`));
+  await joinWaitlist(traveller);
+  await requestRide(traveller);
+  await launchAtTrip();
+  await press('Cancel trip');
+
+  await press(/Cancel waitlist/);
+  await press(/Cancel ride/);
+  await press('Cancel trip');
+
+  await expectText('Trip cancelled');
+  const cancelledOrder = { cancellation_reason: 'waitlist_cancelled', net_cost_fen: 0 };
+  expect(await listOrders(traveller)).toMatchObject([cancelledOrder, cancelledOrder]);
+});
+
+test('cancelling the trip reports a waitlist that the supplier did not cancel', async () => {
+  const { traveller, launchAtTrip } = await createApprovedTrip();
+  await server.control.setGatewayModes({ waitlist_delay_seconds: null });
+  await joinWaitlist(traveller);
+  await launchAtTrip();
+  await press('Cancel trip');
+  await press(/Cancel waitlist/);
+  await server.control.setGatewayModes({ waitlist_delay_seconds: null, write: 'reject' });
+
+  await press('Cancel trip');
+
+  await expectText('1 booking needs your attention');
+  await findControl('Done');
+  expect(await listOrders(traveller)).toMatchObject([{ status: 'waitlisted' }]);
+});

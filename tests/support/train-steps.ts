@@ -1,0 +1,11 @@
+import { chooseCity, chooseDate, press } from './app-driver';
+import { TRAVEL_DATE } from '../../dev/factories';
+
+/** From Home to the trains on `TRAVEL_DATE`. */
+export async function openTrainResults(origin: string, destination: string) {
+  await press('Train');
+  await chooseCity('From', origin);
+  await chooseCity('To', destination);
+  await chooseDate('Date', TRAVEL_DATE);
+  await press('Search trains');
+}
