@@ -1,4 +1,5 @@
 from dev.api_client import create_company, load_member, refund_order, sign_in
+from tests.expenses.factories import create_approved_claim, create_claim, post_payment
 from tests.factories import (
     book_flight,
     create_trip,
@@ -36,7 +37,20 @@ async def test_preview_lists_future_bookings_and_what_moves(admin, approver, tra
     preview = await admin.get_json(f"/admin/employees/{approver.id}/deactivation-preview")
 
     assert [item["id"] for item in preview.pop("future_orders")] == [order["id"]]
+    assert preview.pop("open_claims") == []
     assert preview == {"assigned_approval_count": 1, "report_count": 1, "is_last_admin": False}
+
+
+async def test_preview_lists_submitted_and_unpaid_claims(admin, approver, traveller):
+    submitted_claim = await create_claim(traveller)
+    approved_claim = await create_approved_claim(traveller, approver)
+    await post_payment(admin, await create_approved_claim(traveller, approver))
+    await create_claim(traveller, is_draft=True)
+    await create_claim(approver)
+
+    preview = await admin.get_json(f"/admin/employees/{traveller.id}/deactivation-preview")
+
+    assert [claim["id"] for claim in preview["open_claims"]] == [submitted_claim["id"], approved_claim["id"]]
 
 
 async def test_last_admin_stays_although_another_is_invited(admin):

@@ -15,11 +15,15 @@ from farelane.companies.models import IS_CURRENT_EMPLOYEE, EmployeeStatus, User
 from farelane.employees.errors import LastAdminError, NotInvitedError
 from farelane.employees.schemas import DeactivationPreview
 from farelane.employees.service import get_employee, is_last_admin, lock_employee
+from farelane.expenses.models import Claim, ClaimStatus
+from farelane.expenses.queries import select_claims
+from farelane.expenses.schemas import ClaimView
 from farelane.orders.models import Order
 from farelane.orders.statuses import OrderStatus
 from farelane.orders.views import OrderView, select_orders
 
 ENDED_STATUSES = (OrderStatus.REFUNDED, OrderStatus.CANCELLED, OrderStatus.FAILED)
+OPEN_CLAIM_STATUSES = (ClaimStatus.SUBMITTED, ClaimStatus.APPROVED)
 
 
 async def preview_deactivation(
@@ -31,12 +35,18 @@ async def preview_deactivation(
         .where(Order.user_id == employee_id, Order.ends_at > now, Order.status.not_in(ENDED_STATUSES))
         .order_by(Order.starts_at)
     )
+    claims = await session.scalars(
+        select_claims()
+        .where(Claim.user_id == employee_id, Claim.status.in_(OPEN_CLAIM_STATUSES))
+        .order_by(Claim.id)
+    )
     report_count = select(func.count()).where(
         User.approver_id == employee_id, User.id != employee_id, IS_CURRENT_EMPLOYEE
     )
     routing = await route_pending_approvals(session, company_id)
     return DeactivationPreview(
         future_orders=[OrderView.model_validate(order) for order in orders],
+        open_claims=[ClaimView.model_validate(claim) for claim in claims],
         assigned_approval_count=sum(employee in assignees for assignees in routing.values()),
         report_count=(await session.execute(report_count)).scalar_one(),
         is_last_admin=await is_last_admin(session, employee),

@@ -4,6 +4,7 @@ from uuid import UUID
 from farelane.companies.models import EmployeeStatus, Role
 from farelane.companies.schemas import Person
 from farelane.core.schemas import Email, Name, RequestSchema, ResponseSchema, ShortText
+from farelane.expenses.schemas import ClaimView
 from farelane.orders.views import OrderView
 
 
@@ -28,6 +29,8 @@ class NewEmployeeForm(EmployeeForm):
 class DeactivationPreview(ResponseSchema):
     # The bookings and requests that have not ended, by start. Deactivation leaves them as they are.
     future_orders: list[OrderView]
+    # The submitted and the approved, unpaid claims, oldest first. They can still be decided and paid.
+    open_claims: list[ClaimView]
     # The pending approvals that the employee is asked to decide, which move to the admins.
     assigned_approval_count: int
     # The employees who have this one as their approver.
