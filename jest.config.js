@@ -1,5 +1,5 @@
 const ES_MODULE_PACKAGES =
-  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|jose|@noble|nativewind';
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|jose|@noble|nativewind|victory|d3-|internmap|delaunator|robust-predicates';
 
 function createProject(displayName, platform, testMatch) {
   return {

@@ -1,5 +1,114 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
-export function ReportsScreen(): ReactNode {
-  return null;
+import type { ReportOverview } from '@/api/schema';
+import { Button } from '@/components/button';
+import { Header, HeaderButton } from '@/components/header';
+import { QueryContent } from '@/components/query-content';
+import { BottomBar, Screen } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { EmptyState } from '@/components/states';
+import { useProfile } from '@/features/auth/profile-context';
+import { useTranslation } from '@/locales/use-translation';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { CategoryCard } from './charts/category-card';
+import { ComplianceCard } from './charts/compliance-card';
+import { MonthlySavingsCard, MonthlySpendCard } from './charts/month-cards';
+import { RankingCard } from './charts/ranking-card';
+import { DEFAULT_PERIOD, type ReportPeriod } from './definition';
+import { formatPeriod } from './format-figures';
+import { PeriodBar } from './period-bar';
+import { useReportOverview } from './queries';
+import { TotalTiles } from './total-tiles';
+import { useOpenRowOrders } from './use-open-row-orders';
+
+function OverviewCharts({ report, period }: { report: ReportOverview; period: ReportPeriod }): ReactNode {
+  const { t } = useTranslation();
+  const openRowOrders = useOpenRowOrders(period);
+  return (
+    <>
+      <MonthlySpendCard report={report} onPressMonth={(month) => openRowOrders('month', month)} />
+      <CategoryCard rows={report.categories} onPressRow={(row) => openRowOrders('category', row)} />
+      <MonthlySavingsCard report={report} onPressMonth={(month) => openRowOrders('month', month)} />
+      <ComplianceCard report={report} period={period} />
+      <RankingCard
+        title={t('reports.charts.departments')}
+        grouping="department"
+        period={period}
+        rows={report.departments}
+      />
+      <RankingCard
+        title={t('reports.charts.costCentres')}
+        grouping="cost_centre"
+        period={period}
+        rows={report.cost_centres}
+      />
+      <RankingCard
+        title={t('reports.charts.routes')}
+        grouping="route"
+        period={period}
+        rows={report.top_routes}
+      />
+      <RankingCard
+        title={t('reports.charts.travellers')}
+        grouping="traveller"
+        period={period}
+        rows={report.top_travellers}
+      />
+    </>
+  );
+}
+
+export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactNode {
+  const translator = useTranslation();
+  const { t } = translator;
+  const isAdmin = useProfile().role === 'admin';
+  const [period, setPeriod] = useState<ReportPeriod>({ period: DEFAULT_PERIOD });
+  const query = useReportOverview(period);
+  const header = (
+    <Header
+      title={t(isAdmin ? 'reports.title' : 'reports.teamTitle')}
+      subtitle={formatPeriod(translator, query.data ?? period)}
+      actions={
+        <HeaderButton
+          icon="bookmarks"
+          label={t('reports.views.title')}
+          onPress={() => navigation.navigate('SavedReports')}
+        />
+      }
+    />
+  );
+  return (
+    <Screen header={header}>
+      <PeriodBar value={period} report={query.data} error={query.error} onChange={setPeriod} />
+      <View className="flex-1 overflow-hidden">
+        <QueryContent query={query}>
+          {(report) => (
+            <ScrollContent onRefresh={query.refetch}>
+              <TotalTiles totals={report.totals} />
+              {report.categories.length > 0 ? (
+                <OverviewCharts report={report} period={period} />
+              ) : (
+                <EmptyState
+                  icon="insights"
+                  title={t('reports.emptyTitle')}
+                  message={t(isAdmin ? 'reports.emptyMessage' : 'reports.emptyTeamMessage')}
+                />
+              )}
+            </ScrollContent>
+          )}
+        </QueryContent>
+      </View>
+      <BottomBar>
+        <Button
+          icon="tune"
+          title={t('reports.custom.create')}
+          onPress={() =>
+            navigation.navigate('CustomReport', { definition: { ...period, group_by: 'department' } })
+          }
+        />
+      </BottomBar>
+    </Screen>
+  );
 }

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { TONES } from '@/theme/tones';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface BarRowProps {
+  label: string;
+  value: string;
+  caption?: string;
+  /** The bar's length, from -1 to 1. A negative bar has the muted colour. Undefined draws no bar. */
+  fraction?: number;
+  leading?: ReactNode;
+  onPress?(): void;
+}
+
+/** The divisor that scales the largest magnitude in `values` to a full bar. */
+export function getBarScale(values: number[]): number {
+  return Math.max(1, ...values.map(Math.abs));
+}
+
+/** A labelled figure in a card, optionally above a horizontal bar. */
+export function BarRow({ label, value, caption, fraction, leading, onPress }: BarRowProps): ReactNode {
+  const containerProps = {
+    'aria-label': [`${label}: ${value}`, caption].filter(Boolean).join(', '),
+    className: 'min-h-11 flex-row items-center gap-2.5 py-1.5',
+  };
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 gap-1.5">
+        <View className="flex-row items-baseline gap-3">
+          <Text className="flex-1 font-medium">{label}</Text>
+          <Text isTabular className="font-semibold">
+            {value}
+          </Text>
+        </View>
+        {fraction !== undefined && (
+          <View className="h-1.5 overflow-hidden rounded-full bg-border">
+            <View
+              className={`h-1.5 rounded-full ${TONES[fraction < 0 ? 'muted' : 'primary'].fill}`}
+              style={{ width: `${Math.abs(fraction) * 100}%` }}
+            />
+          </View>
+        )}
+        {caption ? <Text className="text-caption text-muted">{caption}</Text> : null}
+      </View>
+      <View className="-mx-1.5 w-5">{onPress && <Icon name="chevron-right" />}</View>
+    </>
+  );
+  return onPress ? (
+    <Touchable {...containerProps} onPress={() => onPress()}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible {...containerProps}>
+      {content}
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { api } from '@/api/client';
+import type {
+  BatchTicketView,
+  BillDetail,
+  BillingSettings,
+  BillingSettingsForm,
+  BillLineView,
+  BillSummary,
+  InvoiceIssueForm,
+  TicketBatchView,
+  TrackingForm,
+} from '@/api/schema';
+import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
+import type { BillLineFilter } from '@/navigation/routes';
+
+const meta = { invalidates: ['bills'] } as const;
+
+export function useBills(): UseQueryResult<BillSummary[]> {
+  return useQuery({ queryKey: ['bills', 'list'], queryFn: () => api.get('/bills') });
+}
+
+export function useBill(month: string): UseQueryResult<BillDetail> {
+  return useQuery({
+    queryKey: ['bills', 'detail', month],
+    queryFn: () => api.get('/bills/{month}', { path: { month } }),
+  });
+}
+
+export function useBillLines(month: string, filter: BillLineFilter = {}): PagedQuery<BillLineView> {
+  return usePagedQuery(['bills', 'lines', month, filter], (cursor) =>
+    api.get('/bills/{month}/lines', { path: { month }, query: { ...filter, cursor } }),
+  );
+}
+
+export function useMarkInvoiceIssued(month: string): UseMutationResult<BillDetail, Error, InvoiceIssueForm> {
+  return useMutation({
+    mutationFn: (body) => api.put('/bills/{month}/issue', { path: { month }, body }),
+    meta,
+  });
+}
+
+export function useBillingSettings(): UseQueryResult<BillingSettings> {
+  return useQuery({
+    queryKey: ['bills', 'settings'],
+    queryFn: () => api.get('/admin/billing-settings'),
+    // The form reads its default values once, so it must not start from a stale response.
+    gcTime: 0,
+  });
+}
+
+export function useUpdateBillingSettings(): UseMutationResult<BillingSettings, Error, BillingSettingsForm> {
+  return useMutation({ mutationFn: (body) => api.put('/admin/billing-settings', { body }), meta });
+}
+
+export function useTicketBatches(): PagedQuery<TicketBatchView> {
+  return usePagedQuery(['bills', 'batches'], (cursor) =>
+    api.get('/admin/ticket-batches', { query: { cursor } }),
+  );
+}
+
+export function useTicketBatch(batchId: string): UseQueryResult<TicketBatchView> {
+  return useQuery({
+    queryKey: ['bills', 'batch', batchId],
+    queryFn: () => api.get('/admin/ticket-batches/{batch_id}', { path: { batch_id: batchId } }),
+  });
+}
+
+export function useBatchTickets(batchId: string): PagedQuery<BatchTicketView> {
+  return usePagedQuery(['bills', 'batch-tickets', batchId], (cursor) =>
+    api.get('/admin/ticket-batches/{batch_id}/tickets', { path: { batch_id: batchId }, query: { cursor } }),
+  );
+}
+
+export function useRecordTracking(batchId: string): UseMutationResult<TicketBatchView, Error, TrackingForm> {
+  return useMutation({
+    mutationFn: (body) =>
+      api.put('/admin/ticket-batches/{batch_id}/tracking', { path: { batch_id: batchId }, body }),
+    meta,
+  });
+}
+
+export function useRecordReceipt(batchId: string): UseMutationResult<TicketBatchView, Error, void> {
+  return useMutation({
+    mutationFn: () => api.post('/admin/ticket-batches/{batch_id}/receipt', { path: { batch_id: batchId } }),
+    meta,
+  });
+}

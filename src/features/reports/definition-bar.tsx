@@ -1,0 +1,75 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import type { Grouping, ReportDefinition } from '@/api/schema';
+import { Button } from '@/components/button';
+import { Chip, ChipBar } from '@/components/chip';
+import { OptionSheet } from '@/components/option-sheet';
+import { ColleaguePicker } from '@/features/employees/colleague-picker';
+import { toggleValue } from '@/features/offers/filter-values';
+import { useTranslation } from '@/locales/use-translation';
+
+const GROUPINGS: Grouping[] = ['month', 'category', 'department', 'cost_centre', 'traveller', 'route'];
+
+interface DefinitionBarProps {
+  definition: ReportDefinition;
+  onChange(changes: ReportDefinition): void;
+}
+
+/** Chooses the grouping and the travellers. */
+export function DefinitionBar({ definition, onChange }: DefinitionBarProps): ReactNode {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<'grouping' | 'travellers' | null>(null);
+  const { group_by: grouping = 'month', traveller_ids: travellerIds = [] } = definition;
+  const travellerCount = travellerIds.length;
+  const closeSheet = (): void => setSheet(null);
+  return (
+    <>
+      <ChipBar>
+        <Chip
+          icon="expand-more"
+          label={t(`reports.custom.groupings.${grouping}`)}
+          onPress={() => setSheet('grouping')}
+        />
+        <Chip
+          icon="group"
+          isSelected={travellerCount > 0}
+          label={
+            travellerCount
+              ? t('reports.filters.travellerCount', { count: travellerCount })
+              : t('reports.filters.allTravellers')
+          }
+          onPress={() => setSheet('travellers')}
+        />
+      </ChipBar>
+      {sheet === 'grouping' && (
+        <OptionSheet
+          title={t('reports.custom.groupBy')}
+          options={GROUPINGS.map((value) => ({ value, label: t(`reports.custom.groupings.${value}`) }))}
+          value={grouping}
+          onChange={(group_by) => onChange({ group_by })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'travellers' && (
+        <ColleaguePicker
+          title={t('reports.filters.travellers')}
+          control="checkbox"
+          selectedIds={travellerIds}
+          onPressColleague={({ id }) => onChange({ traveller_ids: toggleValue(travellerIds, id) })}
+          onClose={closeSheet}
+          footer={
+            <View className="flex-row gap-3">
+              <Button
+                variant="outline"
+                title={t('common.clear')}
+                onPress={() => onChange({ traveller_ids: [] })}
+              />
+              <Button className="flex-1" title={t('common.done')} onPress={closeSheet} />
+            </View>
+          }
+        />
+      )}
+    </>
+  );
+}

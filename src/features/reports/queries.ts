@@ -1,0 +1,72 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { api } from '@/api/client';
+import type {
+  CustomReport,
+  ReportDefinition,
+  ReportFilterOptions,
+  ReportOrder,
+  ReportOverview,
+  SavedReportForm,
+  SavedReportView,
+} from '@/api/schema';
+import { useIdempotencyHeader } from '@/api/use-idempotency-header';
+import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
+import type { ReportRowQuery } from '@/navigation/routes';
+
+import type { ReportPeriod } from './definition';
+
+export function useReportOverview(query: ReportPeriod): UseQueryResult<ReportOverview> {
+  return useQuery({
+    queryKey: ['reports', 'overview', query],
+    queryFn: () => api.get('/reports/overview', { query }),
+  });
+}
+
+export function useCustomReport(query: ReportDefinition): UseQueryResult<CustomReport> {
+  return useQuery({
+    queryKey: ['reports', 'custom', query],
+    queryFn: () => api.get('/reports/custom', { query }),
+  });
+}
+
+export function useReportOrders(query: ReportRowQuery): PagedQuery<ReportOrder & { id: string }> {
+  return usePagedQuery(['reports', 'orders', query], async (cursor) => {
+    const page = await api.get('/reports/orders', { query: { ...query, cursor } });
+    return { ...page, items: page.items.map((item) => ({ ...item, id: item.order.id })) };
+  });
+}
+
+export function useFilterOptions(): UseQueryResult<ReportFilterOptions> {
+  return useQuery({
+    queryKey: ['reports', 'filter-options'],
+    queryFn: () => api.get('/reports/filter-options'),
+  });
+}
+
+export function useSavedReports(): UseQueryResult<SavedReportView[]> {
+  return useQuery({ queryKey: ['report-views'], queryFn: () => api.get('/reports/views') });
+}
+
+/** Creates a view if `viewId` is undefined. */
+export function useSaveReport(
+  viewId: string | undefined,
+  onSuccess: (view: SavedReportView) => void,
+): UseMutationResult<SavedReportView, Error, SavedReportForm> {
+  const header = useIdempotencyHeader();
+  return useMutation({
+    mutationFn: (body) =>
+      viewId
+        ? api.put('/reports/views/{view_id}', { path: { view_id: viewId }, body })
+        : api.post('/reports/views', { header, body }),
+    onSuccess,
+    meta: { invalidates: ['report-views'] },
+  });
+}
+
+export function useDeleteSavedReport(viewId: string): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: () => api.delete('/reports/views/{view_id}', { path: { view_id: viewId } }),
+    meta: { invalidates: ['report-views'] },
+  });
+}

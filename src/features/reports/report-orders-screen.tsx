@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+
+import { api } from '@/api/client';
+import { AmountCard } from '@/components/amount-card';
+import { PagedList } from '@/components/card-list';
+import { Header } from '@/components/header';
+import { Pill } from '@/components/pill';
+import { BottomBar, Screen } from '@/components/screen';
+import { ShareButton } from '@/components/share-button';
+import { EmptyState } from '@/components/states';
+import { TRAVEL_ICONS } from '@/features/offers/travel-types';
+import { OrderStatusPill } from '@/features/orders/order-status';
+import { useTranslation } from '@/locales/use-translation';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { formatPeriod } from './format-figures';
+import { useReportOrders } from './queries';
+
+export function ReportOrdersScreen({ navigation, route }: ScreenProps<'ReportOrders'>): ReactNode {
+  const translator = useTranslation();
+  const { t, localize } = translator;
+  const { title, query: rowQuery } = route.params;
+  const query = useReportOrders(rowQuery);
+  const subtitle = rowQuery.group_by === 'month' ? undefined : formatPeriod(translator, rowQuery);
+  return (
+    <Screen header={<Header title={title} subtitle={subtitle} />}>
+      <PagedList
+        query={query}
+        empty={
+          <EmptyState
+            icon="receipt-long"
+            title={t('reports.orders.emptyTitle')}
+            message={t('reports.orders.emptyMessage')}
+          />
+        }
+        renderItem={({ order, spend_fen }) => (
+          <AmountCard
+            icon={TRAVEL_ICONS[order.type]}
+            title={localize(order.title)}
+            amountFen={spend_fen}
+            captions={[[order.traveller.name, order.cost_centre_name], [order.reference]]}
+            pill={
+              order.status === 'refunded' || order.status === 'cancelled' ? (
+                <OrderStatusPill order={order} />
+              ) : (
+                !order.verdict.in_policy && (
+                  <Pill tone="warning" icon="warning" label={t('travel.outOfPolicy')} />
+                )
+              )
+            }
+            onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+          />
+        )}
+      />
+      {Boolean(query.data?.length) && (
+        <BottomBar>
+          <ShareButton
+            title={t('reports.custom.export')}
+            downloadFile={() => api.download('/reports/orders.csv', { query: rowQuery })}
+          />
+        </BottomBar>
+      )}
+    </Screen>
+  );
+}

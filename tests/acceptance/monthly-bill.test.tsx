@@ -1,0 +1,169 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import dayjs from 'dayjs';
+
+import { formatMoney } from '@/lib/money';
+
+import {
+  advanceToDate,
+  bookFlightOn,
+  bookMailedTicketOn,
+  bookRoomOn,
+  CREDIT_CODE,
+  getMonthDate,
+} from '../../dev/billing-factories';
+import { createAdmin, createCompany, refundOrder } from '../../dev/factories';
+import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
+
+const server = setUpServer();
+
+const BOOKING_DATE = getMonthDate(1, 3);
+const SETTLEMENT_DATE = getMonthDate(2, 1);
+const MONTH = BOOKING_DATE.slice(0, 7);
+
+async function createCompanyWithOrders() {
+  const { admin, traveller } = await createCompany(server);
+  await advanceToDate(server, BOOKING_DATE, [admin, traveller]);
+  const orders = [
+    await bookFlightOn(traveller, getMonthDate(2, 5), 900_00),
+    await bookRoomOn(traveller, getMonthDate(1, 8)),
+    await bookMailedTicketOn(traveller, getMonthDate(1, 9)),
+  ];
+  return { admin, traveller, orders, totalFen: orders.reduce((sum, order) => sum + order.price_fen, 0) };
+}
+
+async function createSettledCompany() {
+  const company = await createCompanyWithOrders();
+  await advanceToDate(server, SETTLEMENT_DATE, [company.admin, company.traveller]);
+  return company;
+}
+
+async function openConsoleRow(admin, title: string) {
+  const app = await launchApp(server, admin);
+  await press(/Profile/);
+  await press('Admin console');
+  await press(new RegExp(title));
+  return app;
+}
+
+async function shareFile(app, buttonTitle: string) {
+  const fileCount = app.sharedFiles.length;
+  await press(buttonTitle);
+  await waitFor(() => expect(app.sharedFiles).toHaveLength(fileCount + 1));
+  const file = app.sharedFiles.at(-1);
+  return { ...file, text: Buffer.from(file.bytes).toString() };
+}
+
+test('a month with three orders closes into a bill that lists them with their total', async () => {
+  const { admin, orders, totalFen } = await createSettledCompany();
+  await openConsoleRow(admin, 'Bills and invoices');
+
+  await press(new RegExp(`${dayjs(BOOKING_DATE).format('MMMM YYYY')}.*3 orders.*INV-000001`));
+
+  await findControl(`Spend in reports: ${formatMoney(totalFen)}`);
+  expect(screen.getAllByLabelText(`Bill total: ${formatMoney(totalFen)}`)[0]).toBeVisible();
+  for (const order of orders)
+    await findControl(new RegExp(`${formatMoney(order.price_fen)}.*${order.reference}`));
+  await press(`Hotels: ${formatMoney(orders[1].price_fen)}`);
+  await findControl(new RegExp(orders[1].reference));
+  expect(screen.queryByText(new RegExp(orders[0].reference))).toBeNull();
+  await press(new RegExp(orders[1].reference));
+  await expectText('Check-in');
+});
+
+test("a bill's CSV sums to its total and its invoice is a PDF", async () => {
+  const { admin, totalFen } = await createSettledCompany();
+  const app = await launchApp(server, admin, `admin/bills/${MONTH}`);
+
+  const csv = await shareFile(app, 'Export CSV');
+  const invoice = await shareFile(app, 'Invoice PDF');
+
+  const amountsFen = csv.text
+    .trim()
+    .split('\r\n')
+    .slice(1)
+    .map((row) => Math.round(100 * Number(row.split(',').at(-1))));
+  expect(amountsFen).toHaveLength(3);
+  expect(amountsFen.reduce((sum, amountFen) => sum + amountFen)).toBe(totalFen);
+  expect(csv.name).toMatch(new RegExp(`${MONTH}.*\\.csv$`));
+  expect([invoice.mimeType, invoice.text.slice(0, 5)]).toEqual(['application/pdf', '%PDF-']);
+});
+
+test("a refund after settlement is a credit on the next month's preview, which has no invoice", async () => {
+  const { admin, traveller, orders } = await createSettledCompany();
+  const refundedOrder = await refundOrder(traveller, orders[0]);
+
+  await launchApp(server, admin, `admin/bills/${SETTLEMENT_DATE.slice(0, 7)}`);
+
+  await findControl(`Refunds of earlier orders: ${formatMoney(-orders[0].price_fen)}`);
+  await findControl(`Refund and change fees: ${formatMoney(refundedOrder.net_cost_fen)}`);
+  expect(
+    screen.getByLabelText(`Total so far: ${formatMoney(refundedOrder.net_cost_fen - orders[0].price_fen)}`),
+  ).toBeVisible();
+  expect(screen.queryByText(/^(Invoice PDF|Export CSV|Mark as issued)$/)).toBeNull();
+});
+
+test('an invoice is marked issued once its fapiao numbers are valid', async () => {
+  const { admin } = await createSettledCompany();
+  await launchApp(server, admin, `admin/bills/${MONTH}`);
+  await press('Mark as issued');
+  await typeText('Fapiao numbers (optional)', '1234');
+  await press('Mark as issued');
+  await expectText(/“1234” isn't a fapiao number/);
+
+  await typeText('Fapiao numbers (optional)', '1234 5678\n87654321\n');
+  await press('Mark as issued');
+
+  await findControl('Edit fapiao numbers');
+  const bill = await admin.api.get('/bills/{month}', { path: { month: MONTH } });
+  expect(bill).toMatchObject({ status: 'issued', fapiao_numbers: ['12345678', '87654321'] });
+});
+
+test('billing settings are saved once the credit code is valid', async () => {
+  const admin = await createAdmin(server);
+  await openConsoleRow(admin, 'Bills and invoices');
+  await press('Billing settings');
+  await press(/^Settlement day:/);
+  await press('Day 15 of each month');
+  await typeText('Legal name', '北京星河科技有限公司');
+  await typeText('Unified social credit code', CREDIT_CODE.replace(/.$/, '0'));
+  await press('Save');
+  await expectText(/Check the code against the business licence/);
+
+  await typeText('Unified social credit code', CREDIT_CODE.toLowerCase());
+  await press('Save');
+
+  await screen.findByDisplayValue(CREDIT_CODE);
+  expect(await admin.api.get('/admin/billing-settings')).toMatchObject({
+    settlement_day: 15,
+    legal_name: '北京星河科技有限公司',
+    credit_code: CREDIT_CODE,
+    mailing_address: null,
+  });
+});
+
+test('a paper ticket batch gets an address and a tracking number, and is received', async () => {
+  const { admin, orders } = await createSettledCompany();
+  const app = await openConsoleRow(admin, 'Paper tickets');
+  await press(/1 ticket.*Preparing/);
+  await findControl(new RegExp(orders[2].reference));
+  expect((await shareFile(app, 'Export CSV')).text).toContain(orders[2].reference);
+
+  await press('Add mailing address');
+  await typeText('Recipient', 'Chen Jing');
+  await typeText('Phone', '13800138000');
+  await typeText('Address', '8 Jianguomen Avenue, Beijing');
+  await press('Save');
+  await expectText('Saved');
+  await press('Back');
+  await press('Add tracking number');
+  await typeText('Tracking number', 'sf 1234 5678');
+  await press('Save');
+  await expectText('SF12345678');
+  await press('Confirm receipt');
+  await expectText('Has the batch arrived?');
+  await press('Confirm receipt');
+
+  await expectText('Received by');
+  await press('Back');
+  await findControl(/SF12345678.*Received/);
+});
