@@ -52,7 +52,7 @@ test('out of policy, one approval shows and books both legs', async () => {
   await typeText('Reason', 'There is no direct train');
   await press('Send for approval');
   await expectText('Sent for approval');
-  const { items: approvals } = await approver.api.get('/approvals', { query: { filter: 'pending' } });
+  const { items: approvals } = await approver.api.get('/approvals', { query: { status: 'pending' } });
   expect(approvals).toHaveLength(1);
 
   await launchApp(server, approver, `approvals/${approvals[0].id}`);

@@ -52,7 +52,7 @@ function getSubmitTitle(type: TravelType, isWaitlist: boolean): TranslationKey {
 export function CheckoutScreen({
   route,
   navigation,
-}: ScreenProps<'Checkout' | 'TransferCheckout'>): ReactNode {
+}: ScreenProps<'Checkout'> | ScreenProps<'TransferCheckout'>): ReactNode {
   const { t } = useTranslation();
   const query = useCheckout(route.params);
   const createOrder = useCreateOrder(route.params);
