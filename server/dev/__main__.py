@@ -67,7 +67,8 @@ async def serve(database_url: str, arguments: argparse.Namespace) -> None:
     # Phones on the local network reach the API. The control API is for this machine only.
     api_socket = open_socket(LOOPBACK_HOST, 0) if arguments.temporary else open_socket("0.0.0.0", 8000)
     control_socket = open_socket(LOOPBACK_HOST, 0 if arguments.temporary else 8001)
-    async with create_dev_server(database_url, ControllableClock()) as server:
+    receiver_socket = open_socket(LOOPBACK_HOST, 0 if arguments.temporary else 8002)
+    async with create_dev_server(database_url, ControllableClock(), receiver_socket) as server:
         allow_browser_preview(server.app)
         if not arguments.no_demo:
             await seed_demo_company(server)
@@ -81,6 +82,7 @@ async def serve(database_url: str, arguments: argparse.Namespace) -> None:
             lines = [
                 f"API: {get_url(api_socket)}",
                 f"Control API: {get_url(control_socket)}/docs",
+                f"Webhook receiver: {server.webhook_receiver.url}",
                 "Test logins (each sign-in code is printed here):",
                 *(f"  {login.email}" for login in TEST_LOGINS),
             ]

@@ -1,4 +1,4 @@
-"""The control API: reads the mailbox and steers the clock, the gateway and the jobs."""
+"""The control API: reads the mailbox and steers the clock, the gateway, the receiver and the jobs."""
 
 from datetime import datetime, timedelta
 
@@ -10,6 +10,7 @@ from dev.demo import TEST_LOGINS, TestLogin
 from dev.gateway.modes import GatewayModes
 from dev.mailbox import Mail
 from dev.stand_ins import DevServer
+from dev.webhook_receiver import ReceiverResponse, WebhookReceiver
 
 
 class ClockSetting(BaseModel):
@@ -65,6 +66,14 @@ def create_control_app(server: DevServer) -> FastAPI:
     @app.post("/gateway/bookings/{booking_id}/cancel", status_code=204)
     async def cancel_booking(booking_id: str) -> None:
         await server.gateway.cancel_as_supplier(booking_id)
+
+    @app.get("/webhook-receiver")
+    async def get_webhook_receiver() -> WebhookReceiver:
+        return server.webhook_receiver
+
+    @app.put("/webhook-receiver/response", status_code=204)
+    async def set_receiver_response(response: ReceiverResponse) -> None:
+        server.webhook_receiver.response = response
 
     @app.post("/jobs/run", status_code=204)
     async def run_jobs() -> None:

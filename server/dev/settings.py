@@ -1,6 +1,7 @@
 """Development settings. The keys are constants, so sessions and encrypted data survive a restart."""
 
 import base64
+from ipaddress import ip_network
 
 from cryptography.hazmat.primitives.asymmetric import ec
 from pydantic import SecretStr
@@ -22,4 +23,5 @@ def create_dev_settings(*, database_url: str, smtp_port: int) -> Settings:
         smtp_port=smtp_port,
         smtp_security="none",
         mail_from="Farelane <no-reply@farelane.example>",
+        webhook_allowed_networks=[ip_network("127.0.0.0/8"), ip_network("::1/128")],
     )

@@ -1,3 +1,4 @@
+import socket
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
@@ -8,6 +9,7 @@ from dev.clock import ControllableClock
 from dev.gateway.fake import FakeGateway
 from dev.mailbox import Mailbox, serve_mailbox
 from dev.settings import create_dev_settings
+from dev.webhook_receiver import WebhookReceiver, serve_webhook_receiver
 from farelane.app import create_app
 from farelane.core.database import create_database_engine
 from farelane.runtime import Dependencies, Runtime
@@ -22,6 +24,7 @@ class DevServer:
     clock: ControllableClock
     gateway: FakeGateway
     mailbox: Mailbox
+    webhook_receiver: WebhookReceiver
 
     @property
     def runtime(self) -> Runtime:
@@ -34,14 +37,16 @@ class DevServer:
 
 
 @asynccontextmanager
-async def create_dev_server(database_url: str, clock: ControllableClock) -> AsyncIterator[DevServer]:
+async def create_dev_server(
+    database_url: str, clock: ControllableClock, receiver_socket: socket.socket | None = None
+) -> AsyncIterator[DevServer]:
     gateway_engine = create_database_engine(database_url)
     gateway = FakeGateway(gateway_engine, clock.get_now)
     await gateway.create_tables()
-    async with serve_mailbox() as mailbox:
+    async with serve_mailbox() as mailbox, serve_webhook_receiver(receiver_socket) as receiver:
         settings = create_dev_settings(database_url=database_url, smtp_port=mailbox.port)
         dependencies = Dependencies(gateway=gateway, get_now=clock.get_now, activates_new_companies=True)
-        server = DevServer(create_app(settings, dependencies), clock, gateway, mailbox)
+        server = DevServer(create_app(settings, dependencies), clock, gateway, mailbox, receiver)
         try:
             yield server
         finally:

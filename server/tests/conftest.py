@@ -52,6 +52,7 @@ async def server(shared_server):
     server.gateway.modes = GatewayModes()
     server.gateway.timeout_seconds = TIMEOUT_SECONDS
     server.mailbox.mails.clear()
+    server.webhook_receiver.reset_state()
     original_settings = dict(server.runtime.settings)
     yield server
     for name, value in original_settings.items():
@@ -71,6 +72,11 @@ def engine(server):
 @pytest.fixture
 def gateway(server):
     return server.gateway
+
+
+@pytest.fixture
+def receiver(server):
+    return server.webhook_receiver
 
 
 @pytest.fixture

@@ -10,6 +10,7 @@ from tests import factories
 from tests.billing.factories import MARCH, close_month_early
 from tests.expenses.factories import create_approved_claim, create_claim, create_item
 from tests.factories import create_member
+from tests.integrations.factories import connect_system, create_test_delivery
 from tests.routes import CONTEXT_BY_ROUTE
 
 # Their rows come from the bundled list or the gateway, not from the database.
@@ -147,6 +148,17 @@ async def test_query_count_of_a_batchs_tickets_is_constant(server, admin):
 
     query_count = measurements[0][0]
     assert measurements == [(query_count, 2), (query_count, 1)]
+
+
+async def test_query_count_of_a_delivery_log_is_constant(server, admin):
+    await connect_system(server, admin)
+    measurements = []
+    for _ in range(2):
+        await create_test_delivery(admin)
+        measurements.append(await measure_request(server, admin, "/admin/integrations/finance/deliveries"))
+
+    query_count = measurements[0][0]
+    assert measurements == [(query_count, 1), (query_count, 2)]
 
 
 async def test_query_count_of_a_claim_is_constant_in_its_lines(server, admin):

@@ -21,6 +21,7 @@ from tests import factories
 from tests.billing.factories import MARCH, TRACKING_FORM, build_settings_form, close_month_early
 from tests.expenses.factories import build_claim_form, create_claim, upload_receipt
 from tests.factories import AGREEMENT_FORM, FLIGHT_QUERY, create_admin, create_member, list_ids
+from tests.integrations.factories import build_integration_form, connect_system, create_test_delivery
 from tests.loopback import HANG_TIMEOUT_SECONDS
 from tests.responses import get_error, send_request
 from tests.routes import API, ROUTES, list_path_parameters
@@ -32,7 +33,7 @@ COMPANY_ROUTES = [route for route in ROUTES if route not in PUBLIC_ROUTES | STRE
 # tests/employees/test_import.py checks the isolation of this multipart body, which holds no id.
 COMPANY_ROUTES.remove("POST /admin/employee-import")
 # Parameters that name no company's record, with a valid value for those in paths.
-SHARED_PARAMETERS = {"document_type": "passport", "month": MARCH}
+SHARED_PARAMETERS = {"document_type": "passport", "month": MARCH, "system": "finance"}
 SHARED_ID_FIELDS = {"city_id", "origin_city_id", "destination_city_id", "destination_city_ids", "supplier_id"}
 SHARED_ID_FIELDS |= {"origin_station_id", "destination_station_id", "place_id", "drop_off_place_id"}
 QUERIES = {
@@ -60,6 +61,7 @@ async def create_records(server, domain):
     admin = await create_admin(server, domain)
     employee = await create_member(server, admin, "employee", role="approver")
     await factories.request_to_join(server, admin, f"{domain}@qq.com")
+    await connect_system(server, admin)
     order = await factories.book_flight(admin)
     await close_month_early(server, admin)
     offer = await factories.find_flight(admin, 900_00)
@@ -71,6 +73,7 @@ async def create_records(server, domain):
         "change_quote_id": (await factories.quote_change(admin, order, offer))["id"],
         "claim_id": (await create_claim(admin, purpose=domain, is_draft=True))["id"],
         "cost_centre_id": (await factories.create_cost_centre(admin, domain))["id"],
+        "delivery_id": (await create_test_delivery(admin))["id"],
         "employee_id": employee.id,
         "invitation_id": await create_invitation(server, admin),
         "join_request_id": (await list_ids(admin, "/admin/join-requests"))[0],
@@ -128,6 +131,7 @@ def build_bodies(admin, ids, policy):
             "department": "",
             "cost_centre_id": ids["cost_centre_id"],
         },
+        "PUT /admin/integrations/{system}": build_integration_form(language="zh"),
         "PUT /admin/policy": policy | {"meal_max_diner_count": 1},
         "PUT /admin/ticket-batches/{batch_id}/tracking": TRACKING_FORM,
         "PUT /bills/{month}/issue": {"fapiao_numbers": []},

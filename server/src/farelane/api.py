@@ -17,6 +17,7 @@ from farelane.employees.imports.routes import router as employee_imports_router
 from farelane.employees.routes import router as employees_router
 from farelane.expenses.routes import router as expenses_router
 from farelane.home.routes import router as home_router
+from farelane.integrations.routes import router as integrations_router
 from farelane.notifications.routes import router as notifications_router
 from farelane.offers.routes import router as offers_router
 from farelane.orders.routes import router as orders_router
@@ -37,6 +38,7 @@ ROUTERS = [
     employees_router,
     expenses_router,
     home_router,
+    integrations_router,
     notifications_router,
     offers_router,
     orders_router,

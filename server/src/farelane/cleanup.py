@@ -4,11 +4,13 @@ from sqlalchemy import delete
 
 from farelane.auth.models import RateLimitCounter, SignIn, SignInCode
 from farelane.core.idempotency import IdempotencyRecord
+from farelane.integrations.models import WebhookDelivery
 from farelane.offers.models import Search
 from farelane.runtime import Runtime
 
 SEARCH_RETENTION = timedelta(days=1)
 IDEMPOTENCY_RETENTION = timedelta(days=7)
+DELIVERY_RETENTION = timedelta(days=90)
 
 
 async def delete_expired_rows(runtime: Runtime) -> None:
@@ -19,4 +21,11 @@ async def delete_expired_rows(runtime: Runtime) -> None:
         await session.execute(delete(Search).where(Search.created_at < now - SEARCH_RETENTION))
         await session.execute(
             delete(IdempotencyRecord).where(IdempotencyRecord.created_at < now - IDEMPOTENCY_RETENTION)
+        )
+        await session.execute(
+            delete(WebhookDelivery).where(
+                WebhookDelivery.created_at < now - DELIVERY_RETENTION,
+                WebhookDelivery.due_at.is_(None),
+                ~WebhookDelivery.is_flagged,
+            )
         )

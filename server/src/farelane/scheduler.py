@@ -10,6 +10,7 @@ from farelane.billing.jobs import settle_accounts
 from farelane.cleanup import delete_expired_rows
 from farelane.employees.jobs import send_invitation_mails
 from farelane.expenses.jobs import delete_unattached_receipts
+from farelane.integrations.jobs import send_webhooks
 from farelane.notifications.jobs import send_notification_mails
 from farelane.orders.jobs import finish_supplier_operations, sync_bookings
 from farelane.runtime import Runtime
@@ -21,6 +22,7 @@ INTERVAL_SECONDS_BY_JOB: dict[Callable[[Runtime], Awaitable[None]], int] = {
     settle_accounts: 60,
     send_notification_mails: 2,
     send_invitation_mails: 5,
+    send_webhooks: 1,
     delete_expired_rows: 3600,
     delete_unattached_receipts: 3600,
 }

@@ -1,9 +1,9 @@
 from email.utils import parseaddr
-from typing import Literal, TypeVar
+from typing import Annotated, Literal, TypeVar
 
 from cryptography.fernet import Fernet
-from pydantic import Field, HttpUrl, SecretStr, ValidationError, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import Field, HttpUrl, IPvAnyNetwork, SecretStr, ValidationError, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
@@ -43,6 +43,15 @@ class Settings(DatabaseSettings):
 
     # An approval makes two supplier calls, and both must end within the app's 15 s timeout.
     supplier_timeout_seconds: float = Field(default=7, gt=0, le=7)
+
+    webhook_timeout_seconds: float = Field(default=10, gt=0, le=30)
+    # The non-public networks that webhooks may reach, separated by commas.
+    webhook_allowed_networks: Annotated[list[IPvAnyNetwork], NoDecode] = []
+
+    @field_validator("webhook_allowed_networks", mode="before")
+    @classmethod
+    def split_networks(cls, networks: object) -> object:
+        return networks.replace(",", " ").split() if isinstance(networks, str) else networks
 
     @field_validator("token_private_key")
     @classmethod

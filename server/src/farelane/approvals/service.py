@@ -11,6 +11,7 @@ from farelane.companies.models import User
 from farelane.core.events import Topic, publish_event
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
+from farelane.integrations.events.approvals import enqueue_approval_event
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent, notify_users
 
@@ -78,6 +79,7 @@ async def open_approval(session: AsyncSession, approval: Approval, *, requester:
     reminder_due_at = now + REMINDER_DELAY
     approval.check_due_at = min(reminder_due_at, approval.expires_at or reminder_due_at)
     session.add(approval)
+    await enqueue_approval_event(session, approval, requester=requester, now=now)
     await notify_assignees(session, approval, requester=requester, now=now)
 
 
@@ -96,6 +98,7 @@ async def close_approval(
     approval.comment = comment
     approval.closed_at = now
     approval.check_due_at = None
+    await enqueue_approval_event(session, approval, requester=requester, now=now)
     if status in OUTCOME_TITLES:
         await notify_users(session, [requester], describe_outcome(approval, decider), now=now)
     await publish_approval_event(session, approval, requester)

@@ -15,6 +15,7 @@ from farelane.billing.queries import get_bill_detail, get_billing_month
 from farelane.billing.schemas import BillDetail, InvoiceIssueForm
 from farelane.core.language import Language
 from farelane.core.pagination import PageRequest
+from farelane.integrations.events.bills import enqueue_bill_event
 from farelane.runtime import Runtime
 
 # A longer bill's invoice has the totals only, and refers to the CSV file for the lines.
@@ -51,9 +52,12 @@ async def mark_invoice_issued(
     billing = await lock_account(session, company_id)
     billing_month = await get_billing_month(session, company_id=company_id, month=month, now=now)
     bill = billing_month.get_closed_bill()
+    is_changed = bill.issued_at is None or bill.fapiao_numbers != form.fapiao_numbers
     if bill.issued_at is None:
         bill.issued_at = now
         bill.buyer = billing.buyer
     bill.fapiao_numbers = form.fapiao_numbers
+    if is_changed:
+        await enqueue_bill_event(session, bill, now=now)
     await publish_billing_change(session, company_id)
     return await get_bill_detail(session, billing_month)

@@ -15,6 +15,7 @@ from farelane.billing.ticket_batches.creation import create_ticket_batch
 from farelane.core.database import generate_id
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
+from farelane.integrations.events.bills import enqueue_bill_event
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent
 
@@ -45,6 +46,7 @@ async def close_open_month(session: AsyncSession, billing: CompanyAccount, *, no
             target_id=bill.month,
         )
         await notify_admins(session, company_id=bill.company_id, content=content, now=now)
+        await enqueue_bill_event(session, bill, now=now)
     billing.account.open_month = period.get_next_period().month
     # A run that catches up makes one batch, with its last month.
     if billing.next_settlement_at > now:

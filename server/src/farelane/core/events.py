@@ -22,6 +22,7 @@ class Topic(StrEnum):
     APPROVALS = "approvals"
     BILLS = "bills"
     EXPENSES = "expenses"
+    INTEGRATIONS = "integrations"
     NOTIFICATIONS = "notifications"
     ORDERS = "orders"
     POLICY = "policy"

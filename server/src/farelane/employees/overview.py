@@ -8,6 +8,7 @@ from farelane.companies.models import IS_CURRENT_EMPLOYEE, Company, CostCentre, 
 from farelane.core.database import TenantRecord
 from farelane.core.schemas import build_schema
 from farelane.employees.schemas import AdminOverview, SetupChecklist, SetupItem, SetupStep
+from farelane.integrations.models import Integration, WebhookDelivery
 from farelane.policies.models import Agreement
 from farelane.policies.service import DEFAULT_RULES, get_policy_rules
 
@@ -24,6 +25,8 @@ async def get_admin_overview(session: AsyncSession, company_id: UUID) -> AdminOv
         count_rows(CostCentre, CostCentre.is_active.is_(True)).label("cost_centre_count"),
         count_rows(Agreement).label("agreement_count"),
         count_rows(Approval, Approval.status == ApprovalStatus.PENDING).label("pending_approval_count"),
+        count_rows(Integration).label("integration_count"),
+        count_rows(WebhookDelivery, WebhookDelivery.is_flagged.expression).label("flagged_delivery_count"),
     )
     counts = (await session.execute(statement)).one()
     company = await session.get_one(Company, company_id)

@@ -15,6 +15,7 @@ from farelane.expenses.errors import ClaimNotPayableError, OwnPaymentError
 from farelane.expenses.models import Claim, ClaimStatus
 from farelane.expenses.queries import can_record_payment, filter_payers, get_visible_claim, load_claim
 from farelane.expenses.schemas import ClaimPaymentForm
+from farelane.integrations.events.claims import enqueue_claim_event
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent, notify_users
 
@@ -48,6 +49,7 @@ async def apply_claim_decision(
         claim.status = ClaimStatus.APPROVED
         content = describe_payment(claim, NotificationKind.ACTION_REQUIRED, PAYABLE_TITLE)
         await notify_users(session, filter_payers(admins, claim), content, now=now)
+    await enqueue_claim_event(session, claim, ClaimStatus.APPROVED if is_approved else claim.status, now=now)
     await publish_event(session, Topic.EXPENSES, [claim.user_id, *(admin.id for admin in admins)])
 
 
@@ -75,6 +77,7 @@ async def record_payment(
     claim.payer_id = admin.id
     claim.payment_reference = form.payment_reference
     claim.paid_at = now
+    await enqueue_claim_event(session, claim, ClaimStatus.PAID, now=now)
     content = describe_payment(claim, NotificationKind.SUCCESS, PAID_TITLE)
     await notify_users(session, [claimant], content, now=now)
     admins = await list_admins(session, claim.company_id)

@@ -20,6 +20,7 @@ from farelane.expenses.lines import add_items, add_orders, delete_lines
 from farelane.expenses.models import EDITABLE_STATUSES, Claim, ClaimStatus
 from farelane.expenses.queries import get_visible_claim, load_claim
 from farelane.expenses.schemas import ClaimForm
+from farelane.integrations.events.claims import enqueue_claim_event
 from farelane.trips.models import Trip
 from farelane.trips.queries import select_own_trips
 
@@ -110,6 +111,7 @@ async def submit_claim(session: AsyncSession, claim: Claim, *, now: datetime) ->
         amount_fen=claim.total_fen,
         created_at=now,
     )
+    await enqueue_claim_event(session, claim, ClaimStatus.SUBMITTED, now=now)
     await open_approval(session, approval, requester=claim.claimant, now=now)
 
 

@@ -27,6 +27,7 @@ class TargetType(StrEnum):
     BILL = "admin/bills"
     TICKET_BATCH = "admin/ticket-batches"
     EMPLOYEES = "admin/employees"
+    INTEGRATION = "admin/integrations"
 
 
 class Notification(TenantRecord, kw_only=True):

@@ -9,6 +9,7 @@ from farelane.companies.access import lock_user
 from farelane.companies.models import User
 from farelane.core.events import Topic, publish_event
 from farelane.core.language import LocalizedText
+from farelane.integrations.events.orders import enqueue_order_event
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent, notify_users
 from farelane.orders.models import Order, OrderEvent, OrderEventKind
@@ -44,7 +45,7 @@ async def list_locked_legs(locked: LockedOrder) -> list[LockedOrder]:
 async def record_event(
     locked: LockedOrder, kind: OrderEventKind, *, actor: User | None = None, comment: str = ""
 ) -> None:
-    """Append to the order's history, and tell the traveller's app to refetch."""
+    """Append to the order's history, enqueue its webhooks, and tell the traveller's app to refetch."""
     locked.session.add(
         OrderEvent(
             company_id=locked.order.company_id,
@@ -55,6 +56,7 @@ async def record_event(
             created_at=locked.now,
         )
     )
+    await enqueue_order_event(locked.session, locked.order, kind, traveller=locked.traveller, now=locked.now)
     await publish_event(locked.session, Topic.ORDERS, [locked.traveller.id])
 
 

@@ -14,6 +14,7 @@ from farelane.core.errors import ApiError, ForbiddenError, InvalidFieldError
 from farelane.core.events import Topic, publish_event
 from farelane.core.idempotency import IdempotentRequest, claim_idempotency_key
 from farelane.core.language import LocalizedText
+from farelane.integrations.events.trips import enqueue_trip_event
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent, notify_users
 from farelane.trips.models import Trip, TripStatus, TripTraveller
@@ -106,6 +107,7 @@ async def save_trip(
         amount_fen=trip.budget_fen,
         created_at=now,
     )
+    await enqueue_trip_event(session, trip, now=now)
     await open_approval(session, approval, requester=requester, now=now)
     await publish_event(session, Topic.TRIPS, approval.excluded_user_ids)
 
@@ -131,7 +133,11 @@ async def set_trip_status(
         await notify_users(
             session, [user for user in recipients if user.id != informed_user_id], content, now=now
         )
+    # A draft is private, and a repeated cancellation changes nothing.
+    is_announced = trip.status not in (TripStatus.DRAFT, status)
     trip.status = status
+    if is_announced:
+        await enqueue_trip_event(session, trip, now=now)
     await publish_event(session, Topic.TRIPS, [user.id for user in people])
 
 

@@ -1,0 +1,84 @@
+from datetime import datetime
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.companies.models import CostCentre, User
+from farelane.core.language import LocalizedText
+from farelane.core.money import format_fen
+from farelane.core.schemas import build_schema
+from farelane.integrations.models import WebhookEventType
+from farelane.integrations.outbox import EventContent, enqueue_event
+from farelane.integrations.payloads import OrderData
+from farelane.ledger.models import LedgerEntry
+from farelane.orders.models import Order, OrderEventKind
+from farelane.orders.statuses import OrderStatus
+
+EVENTS_BY_KIND = {
+    OrderEventKind.BOOKED: (
+        WebhookEventType.ORDER_BOOKED,
+        LocalizedText(en="Order booked", zh="订单预订成功"),
+    ),
+    OrderEventKind.CHANGED: (
+        WebhookEventType.ORDER_CHANGED,
+        LocalizedText(en="Order changed", zh="订单已改签"),
+    ),
+    OrderEventKind.FARE_ADJUSTED: (
+        WebhookEventType.ORDER_CHANGED,
+        LocalizedText(en="Final fare recorded", zh="实际车费已更新"),
+    ),
+    OrderEventKind.REFUNDED: (
+        WebhookEventType.ORDER_REFUNDED,
+        LocalizedText(en="Order refunded", zh="订单已退订"),
+    ),
+    OrderEventKind.BOOKING_FAILED: (
+        WebhookEventType.ORDER_FAILED,
+        LocalizedText(en="Booking failed", zh="订单预订失败"),
+    ),
+}
+CANCELLATION_EVENT = (WebhookEventType.ORDER_CANCELLED, LocalizedText(en="Order cancelled", zh="订单已取消"))
+MESSAGE = LocalizedText(
+    en="{heading}\n{name} · {title}\nOrder {reference} · Net cost {amount}",
+    zh="{heading}\n{name} · {title}\n订单号 {reference} · 实付 {amount}",
+)
+
+
+async def load_order_content(
+    session: AsyncSession, order: Order, traveller: User, heading: LocalizedText
+) -> EventContent:
+    statement = select(LedgerEntry).where(LedgerEntry.order_id == order.id).order_by(LedgerEntry.id)
+    entries = (await session.scalars(statement)).all()
+    data = build_schema(
+        OrderData,
+        order,
+        supplier=order.offer.supplier,
+        traveller=traveller,
+        cost_centre=await session.get(CostCentre, order.cost_centre_id) if order.cost_centre_id else None,
+        net_cost_fen=sum(entry.amount_fen for entry in entries),
+        ledger_entries=entries,
+    )
+    message = MESSAGE.interpolate(
+        heading=heading,
+        name=traveller.name,
+        title=order.title,
+        reference=order.reference,
+        amount=format_fen(data.net_cost_fen),
+    )
+    return EventContent(data, message)
+
+
+async def enqueue_order_event(
+    session: AsyncSession, order: Order, kind: OrderEventKind, *, traveller: User, now: datetime
+) -> None:
+    """Announce the history entry `kind` if it books, reprices or ends `order`."""
+    # A rejection cancels the order or only its change, so the reason identifies the cancelling entry.
+    is_cancellation = order.status is OrderStatus.CANCELLED and kind.value == order.cancellation_reason
+    if event := CANCELLATION_EVENT if is_cancellation else EVENTS_BY_KIND.get(kind):
+        event_type, heading = event
+        await enqueue_event(
+            session,
+            event_type,
+            lambda: load_order_content(session, order, traveller, heading),
+            company_id=order.company_id,
+            now=now,
+        )

@@ -1,0 +1,65 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.core.language import LocalizedText
+from farelane.core.money import format_fen
+from farelane.integrations.models import WebhookEventType
+from farelane.integrations.outbox import EventContent, enqueue_event
+from farelane.integrations.payloads import TripData
+from farelane.trips.models import Trip, TripStatus
+from farelane.trips.queries import select_trips
+
+EVENTS_BY_STATUS = {
+    TripStatus.PENDING: (
+        WebhookEventType.TRIP_SUBMITTED,
+        LocalizedText(en="Trip requested", zh="出差申请已提交"),
+    ),
+    TripStatus.APPROVED: (
+        WebhookEventType.TRIP_APPROVED,
+        LocalizedText(en="Trip approved", zh="出差申请已通过"),
+    ),
+    TripStatus.REJECTED: (
+        WebhookEventType.TRIP_REJECTED,
+        LocalizedText(en="Trip rejected", zh="出差申请已驳回"),
+    ),
+    TripStatus.CANCELLED: (
+        WebhookEventType.TRIP_CANCELLED,
+        LocalizedText(en="Trip cancelled", zh="行程已取消"),
+    ),
+}
+MESSAGE = LocalizedText(
+    en="{heading}\n{name} · {purpose}\n{route} · {start:%d %b} to {end:%d %b %Y} · Budget {budget}",
+    zh="{heading}\n{name} · {purpose}\n{route} · {start.year}年{start.month}月{start.day}日"
+    "至{end.month}月{end.day}日 · 预算 {budget}",
+)
+
+
+async def load_trip_content(session: AsyncSession, trip_id: UUID, heading: LocalizedText) -> EventContent:
+    trip = (await session.scalars(select_trips().where(Trip.id == trip_id))).one()
+    names = [city.name for city in (trip.origin, *trip.destinations)]
+    message = MESSAGE.interpolate(
+        heading=heading,
+        name=trip.requester.name,
+        purpose=trip.purpose,
+        route=LocalizedText(
+            en=" → ".join(name.en for name in names), zh=" → ".join(name.zh for name in names)
+        ),
+        start=trip.start_date,
+        end=trip.end_date,
+        budget=format_fen(trip.budget_fen),
+    )
+    return EventContent(TripData.model_validate(trip), message)
+
+
+async def enqueue_trip_event(session: AsyncSession, trip: Trip, *, now: datetime) -> None:
+    """Announce the status that `trip` has just entered."""
+    event_type, heading = EVENTS_BY_STATUS[trip.status]
+    await enqueue_event(
+        session,
+        event_type,
+        lambda: load_trip_content(session, trip.id, heading),
+        company_id=trip.company_id,
+        now=now,
+    )

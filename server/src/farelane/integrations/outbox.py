@@ -1,0 +1,58 @@
+"""Adds deliveries to the business transaction, so that an event is sent only if that commits."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.core.language import LocalizedText
+from farelane.integrations.models import Integration, WebhookDelivery, WebhookEventType
+from farelane.integrations.payloads import EventData, EventPayload
+
+
+@dataclass(frozen=True)
+class EventContent:
+    data: EventData
+    message: LocalizedText
+
+
+def build_delivery(
+    integration: Integration, event_type: WebhookEventType, content: EventContent, *, now: datetime
+) -> WebhookDelivery:
+    payload = EventPayload(
+        type=event_type, timestamp=now, company_id=integration.company_id, data=content.data
+    )
+    return WebhookDelivery(
+        company_id=integration.company_id,
+        integration_id=integration.id,
+        event_type=event_type,
+        payload=payload.model_dump_json(),
+        message=content.message,
+        due_at=now,
+        created_at=now,
+    )
+
+
+async def enqueue_event(
+    session: AsyncSession,
+    event_type: WebhookEventType,
+    load_content: Callable[[], Awaitable[EventContent]],
+    *,
+    company_id: UUID,
+    now: datetime,
+) -> None:
+    """Add a delivery for each subscribed integration. Without one, `load_content` is not called."""
+    # FOR KEY SHARE keeps a concurrent disconnection from failing this transaction's foreign key at commit.
+    statement = (
+        select(Integration)
+        .where(Integration.company_id == company_id, Integration.events.contains([event_type.value]))
+        .with_for_update(read=True, key_share=True)
+    )
+    if integrations := (await session.scalars(statement)).all():
+        content = await load_content()
+        session.add_all(
+            build_delivery(integration, event_type, content, now=now) for integration in integrations
+        )
