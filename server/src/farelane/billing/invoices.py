@@ -19,6 +19,7 @@ from farelane.billing.schemas import BillDetail, InvoiceIssueForm
 from farelane.companies.models import User
 from farelane.core.language import Language
 from farelane.core.pagination import PageRequest
+from farelane.integrations.events.bills import enqueue_bill_event
 from farelane.runtime import Runtime
 
 # A longer bill's invoice has the totals only, and refers to the CSV file for the lines.
@@ -59,6 +60,7 @@ async def mark_invoice_issued(
     action = AuditAction.INVOICE_UPDATED
     before = {AuditField.FAPIAO_NUMBERS: bill.fapiao_numbers}
     after: dict[AuditField, AuditValue] = {AuditField.FAPIAO_NUMBERS: form.fapiao_numbers}
+    is_changed = bill.issued_at is None or bill.fapiao_numbers != form.fapiao_numbers
     if bill.issued_at is None:
         bill.issued_at = now
         bill.buyer = billing.buyer
@@ -67,5 +69,7 @@ async def mark_invoice_issued(
     bill.fapiao_numbers = form.fapiao_numbers
     subject = Subject(bill.id, bill.invoice_number)
     record_audit_entry(session, action, actor=admin, subject=subject, before=before, after=after, now=now)
+    if is_changed:
+        await enqueue_bill_event(session, bill, now=now)
     await publish_billing_change(session, company_id)
     return await get_bill_detail(session, billing_month)

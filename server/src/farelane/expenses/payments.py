@@ -18,6 +18,7 @@ from farelane.expenses.errors import ClaimNotPayableError, OwnPaymentError
 from farelane.expenses.models import Claim, ClaimStatus
 from farelane.expenses.queries import can_record_payment, filter_payers, get_visible_claim, load_claim
 from farelane.expenses.schemas import ClaimPaymentForm
+from farelane.integrations.events.claims import enqueue_claim_event
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent, notify_users
 
@@ -51,6 +52,7 @@ async def apply_claim_decision(
         claim.status = ClaimStatus.APPROVED
         content = describe_payment(claim, NotificationKind.ACTION_REQUIRED, PAYABLE_TITLE)
         await notify_users(session, filter_payers(admins, claim), content, now=now)
+    await enqueue_claim_event(session, claim, ClaimStatus.APPROVED if is_approved else claim.status, now=now)
     await publish_event(session, Topic.EXPENSES, [claim.user_id, *(admin.id for admin in admins)])
 
 
@@ -91,6 +93,7 @@ async def record_payment(
         },
         now=now,
     )
+    await enqueue_claim_event(session, claim, ClaimStatus.PAID, now=now)
     content = describe_payment(claim, NotificationKind.SUCCESS, PAID_TITLE)
     await notify_users(session, [claimant], content, now=now)
     admins = await list_admins(session, claim.company_id)
