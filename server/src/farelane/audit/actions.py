@@ -8,6 +8,7 @@ class AuditCategory(StrEnum):
     APPROVALS = "approvals"
     PAYMENTS = "payments"
     ORDERS = "orders"
+    INTEGRATIONS = "integrations"
 
 
 class AuditAction(StrEnum):
@@ -36,6 +37,9 @@ class AuditAction(StrEnum):
     ORDER_REFUND_REQUESTED = "order_refund_requested"
     ORDER_WITHDRAWN = "order_withdrawn"
     WAITLIST_CANCELLATION_REQUESTED = "waitlist_cancellation_requested"
+    INTEGRATION_CONNECTED = "integration_connected"
+    INTEGRATION_UPDATED = "integration_updated"
+    INTEGRATION_DISCONNECTED = "integration_disconnected"
 
 
 ACTIONS_BY_CATEGORY = {
@@ -68,6 +72,11 @@ ACTIONS_BY_CATEGORY = {
         AuditAction.ORDER_REFUND_REQUESTED,
         AuditAction.ORDER_WITHDRAWN,
         AuditAction.WAITLIST_CANCELLATION_REQUESTED,
+    ],
+    AuditCategory.INTEGRATIONS: [
+        AuditAction.INTEGRATION_CONNECTED,
+        AuditAction.INTEGRATION_UPDATED,
+        AuditAction.INTEGRATION_DISCONNECTED,
     ],
 }
 CATEGORY_BY_ACTION = {

@@ -58,6 +58,13 @@ class AuditField(StrEnum):
     FAPIAO_NUMBERS = "fapiao_numbers"
     START_TIME = "start_time"
 
+    WEBHOOK_FORMAT = "webhook_format"
+    WEBHOOK_HOST = "webhook_host"
+    WEBHOOK_EVENTS = "webhook_events"
+    WEBHOOK_LANGUAGE = "webhook_language"
+    IS_URL_CHANGED = "is_url_changed"
+    IS_SECRET_CHANGED = "is_secret_changed"
+
 
 # An enum is stored as its value, and a date or time in ISO format.
 AuditValue = bool | int | str | list[str] | LocalizedText | None

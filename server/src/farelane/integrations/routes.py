@@ -36,8 +36,12 @@ async def save_integration(
 
 
 @router.delete("/admin/integrations/{system}", status_code=204)
-async def delete_integration(system: IntegrationSystem, admin: CurrentAdmin, session: Transaction) -> None:
-    await service.delete_integration(session, admin=admin, system=system)
+async def delete_integration(
+    system: IntegrationSystem, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+) -> None:
+    await service.delete_integration(
+        session, runtime.settings, admin=admin, system=system, now=runtime.get_now()
+    )
 
 
 @router.get("/admin/integrations/{system}/deliveries")

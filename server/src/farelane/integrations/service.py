@@ -7,11 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.access import lock_company
 from farelane.companies.models import User
-from farelane.core.encryption import decrypt_model, encrypt_model
+from farelane.core.encryption import encrypt_model
 from farelane.core.errors import InvalidFieldError
 from farelane.core.language import LocalizedText
 from farelane.core.validation_messages import REQUIRED
 from farelane.integrations.addresses import AddressRefusedError, parse_webhook_url, resolve_allowed_addresses
+from farelane.integrations.auditing import audit_integration, capture_integration
 from farelane.integrations.formats import RULES_BY_FORMAT, SecretRequirement
 from farelane.integrations.models import Endpoint, Integration, IntegrationSystem, WebhookDelivery
 from farelane.integrations.notices import publish_integration_change
@@ -59,28 +60,35 @@ async def save_integration(
         await validate_address(settings, form.webhook_url)
     await lock_company(session, admin.company_id)
     integration = await session.scalar(select_integration(admin.company_id, system))
+    before = capture_integration(settings, integration) if integration else None
     stored = Endpoint(url="", secret="")
     if integration is None:
         integration = Integration(
             company_id=admin.company_id, system=system, next_send_at=now, created_at=now
         )
-    elif integration.format is form.format:
-        stored = decrypt_model(settings, Endpoint, integration.encrypted_endpoint)
+    elif before and integration.format is form.format:
+        stored = before.endpoint
     integration.encrypted_endpoint = encrypt_model(settings, merge_endpoint(form, stored))
     integration.format = form.format
     integration.events = [event.value for event in form.events]
     integration.language = form.language
     session.add(integration)
+    after = capture_integration(settings, integration)
+    audit_integration(session, integration, admin=admin, before=before, after=after, now=now)
     await publish_integration_change(session, admin.company_id)
 
 
-async def delete_integration(session: AsyncSession, *, admin: User, system: IntegrationSystem) -> None:
+async def delete_integration(
+    session: AsyncSession, settings: Settings, *, admin: User, system: IntegrationSystem, now: datetime
+) -> None:
     """Delete the integration with its log and its unsent deliveries."""
     await lock_company(session, admin.company_id)
     # FOR UPDATE waits for the transactions that are adding a delivery.
     integration = await session.scalar(select_integration(admin.company_id, system).with_for_update())
     if integration is None:
         return
+    before = capture_integration(settings, integration)
+    audit_integration(session, integration, admin=admin, before=before, after=None, now=now)
     await session.execute(delete(WebhookDelivery).where(WebhookDelivery.integration_id == integration.id))
     await session.delete(integration)
     await publish_integration_change(session, admin.company_id)
