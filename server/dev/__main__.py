@@ -19,6 +19,7 @@ from dev.clock import ControllableClock
 from dev.control import allow_browser_preview, create_control_app
 from dev.databases import connect_to_server, create_temporary_database, get_database_url, prepare_database
 from dev.demo import TEST_LOGINS, seed_demo_company
+from dev.sockets import create_listener
 from dev.stand_ins import create_dev_server
 
 LOOPBACK_HOST = "127.0.0.1"
@@ -37,7 +38,7 @@ def parse_arguments() -> argparse.Namespace:
 
 def open_socket(host: str, port: int) -> socket.socket:
     try:
-        return socket.create_server((host, port))
+        return create_listener(host, port)
     except OSError:
         sys.exit(f"Port {port} is in use. Stop the program that listens on it.")
 

@@ -4,6 +4,8 @@ from contextlib import asynccontextmanager, contextmanager
 
 import uvicorn
 
+from dev.sockets import create_listener
+
 # Only bounds a hang. No test depends on how long anything takes.
 HANG_TIMEOUT_SECONDS = 30
 
@@ -17,7 +19,7 @@ async def wait_until(check_condition):
 @asynccontextmanager
 async def serve_on_loopback(app):
     """Yield the URL of `app`, served by uvicorn without its lifespan, so that no scheduler starts."""
-    with socket.create_server(("127.0.0.1", 0)) as listener:
+    with create_listener("127.0.0.1", 0) as listener:
         server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
         url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         task = asyncio.create_task(server.serve([listener]))
