@@ -46,7 +46,7 @@ const CityRow = memo(function CityRow({
         {hasStationChoice && <Pill label={t('cities.allStations')} />}
       </Touchable>
       {hasStationChoice && (
-        <View className="-mt-1 pb-1.5">
+        <View className="-mt-1 pb-2">
           <ChipGroup>
             {city.stations.map(({ id, name }) => (
               <Chip

@@ -17,6 +17,7 @@ test.each([
   ['an airport code', 'pvg', 'Shanghai'],
   ['full-width letters', 'ＰＥＫ', 'Beijing'],
   ['an airport name', '虹桥', 'Shanghai'],
+  ['a station name with its suffix', '北京南站', 'Beijing'],
   ['a name without its apostrophe', 'xian', "Xi'an"],
 ])('%s ranks its city first', (_description, text, expectedName) => {
   expect(searchCityNames(text)[0]).toBe(expectedName);

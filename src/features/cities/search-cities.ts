@@ -12,9 +12,10 @@ function normalizeTerm(text: string): string {
 function rankCity(city: City, term: string): number {
   const names = [city.name.en, city.name.zh, `${city.name.zh}市`, city.pinyin].map(normalizeTerm);
   const initials = city.pinyin.replace(/\B\w|\s/g, '');
-  const places = [...city.airports, ...city.stations]
-    .flatMap(({ name }) => [name.en, name.zh])
-    .map(normalizeTerm);
+  const places = [
+    ...city.airports.flatMap(({ name }) => [name.en, name.zh]),
+    ...city.stations.flatMap(({ name }) => [`${name.en} Station`, `${name.zh}站`]),
+  ].map(normalizeTerm);
   const matches = [
     names.includes(term),
     city.airports.some((airport) => airport.id.toLowerCase() === term),

@@ -69,6 +69,8 @@ const STYLES_BY_CUISINE: Record<string, CoverStyle> = {
   cantonese: { dish: 'steamer', wall: light.success },
   jiangnan: { dish: 'steamer', wall: dark.primary },
   vegetarian: { dish: 'noodles', wall: light.success },
+  halal: { dish: 'noodles', wall: light['accent-text'] },
+  japanese: { dish: 'bowl', wall: dark['input-border'] },
 };
 
 export function RestaurantCover({ restaurant }: { restaurant: Restaurant }): ReactNode {

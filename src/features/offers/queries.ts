@@ -2,6 +2,7 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { api } from '@/api/client';
 import type { OfferView, operations, SearchResponse, TravelType } from '@/api/schema';
+import { useBookingEmployee } from '@/features/company-orders/use-booking-employee';
 
 import type { Details } from './travel-types';
 
@@ -17,10 +18,12 @@ export interface SearchResponseOf<Type extends TravelType> extends SearchRespons
   offers: OfferOf<Type>[];
 }
 
-/** Sends no request while `query` is undefined. */
+/** Sends no request while `parameters` is undefined. */
 export function useOffers<Type extends TravelType>(
-  query: (SearchParameters & { type: Type }) | undefined,
+  parameters: (SearchParameters & { type: Type }) | undefined,
 ): UseQueryResult<SearchResponseOf<Type>> {
+  const employeeId = useBookingEmployee()?.id;
+  const query = parameters && { ...parameters, employee_id: employeeId };
   return useQuery({
     queryKey: ['offers', query],
     // A search returns offers of the requested type only.

@@ -40,15 +40,15 @@ export function SeatClassRow({
 
   const { text, className } = describeAvailability();
   return (
-    <View className="flex-row items-center gap-3 border-t border-border px-4 py-2">
-      <View accessible className="flex-1 gap-1">
+    <View className="flex-row items-center gap-3 border-t border-border px-4 py-1">
+      <View accessible className="flex-1 pb-0.5">
         <View className="flex-row items-baseline justify-between gap-2">
           <Text className={mergeClasses('shrink font-semibold', !isBookable && 'text-muted')}>
             {seatClass}
           </Text>
           <Text
             isTabular
-            className={mergeClasses('font-bold text-title', isBookable ? 'text-primary' : 'text-muted')}
+            className={mergeClasses('font-bold text-button', isBookable ? 'text-primary' : 'text-muted')}
           >
             {formatMoney(offer.price_fen)}
           </Text>
@@ -58,7 +58,7 @@ export function SeatClassRow({
           <Text className={mergeClasses('ml-auto font-semibold text-caption', className)}>{text}</Text>
         </View>
         {isBookable && verdict.points > 0 && (
-          <View className="flex-row">
+          <View className="flex-row pt-1">
             <PointsTag verdict={verdict} />
           </View>
         )}

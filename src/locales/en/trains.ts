@@ -33,11 +33,11 @@ export const trains = {
     message: 'Tickets for %{date} go on sale on %{time}.',
     showDate: 'Show %{date}',
   },
-  direct: { title: 'Direct trains', hint: "Sold out. A waitlist costs nothing unless it's confirmed." },
+  direct: { title: 'Direct trains', hint: "A waitlist is charged only if it's confirmed." },
   transfers: {
     title: 'Transfer suggestions',
     noDirectTrain: 'There is no direct train on this day.',
-    noDirectSeat: 'The direct trains are sold out. These routes have seats.',
+    noDirectSeat: 'Direct trains are sold out. These have seats.',
     incomplete: "Some routes couldn't be searched, so there may be other transfers.",
     showAll: 'Show all %{count} transfers',
     via: 'Via %{city}',

@@ -1,0 +1,21 @@
+import { createAdmin } from '../../factories';
+import type { Scene } from '../scene';
+import { chooseFromPicker } from '../search-steps';
+
+export const scenes: Record<string, Scene> = {
+  async search(context) {
+    const { page, server, openApp, press, capture } = context;
+    await openApp(await createAdmin(server));
+    await press(/^Car$/);
+    await capture('rides-search', 'Where are you going?');
+    await chooseFromPicker(context, 'Drop-off', 'Lujiazui');
+    await press(/^Pickup:/);
+    await page.context().grantPermissions([]);
+    await press('Use current location');
+    await capture('rides-location-blocked', 'Open Settings');
+    await press(/^Shanghai Hongqiao Airport/);
+    await capture('rides-quotes', 'Lowest price');
+    await chooseFromPicker(context, 'Drop-off', 'Wangfujing');
+    await capture('rides-too-far', 'within 200 km');
+  },
+};
