@@ -2,7 +2,16 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-import type { Cabin, DocumentType, TripForm } from '@/api/schema';
+import type {
+  Cabin,
+  DocumentType,
+  LocalizedText,
+  operations,
+  ReportDefinition,
+  SavedReportView,
+  TravelType,
+  TripForm,
+} from '@/api/schema';
 
 export type SignInParamList = {
   Email: undefined;
@@ -48,6 +57,10 @@ export type TripPrefill = Partial<
   Pick<TripForm, 'origin_city_id' | 'destination_city_ids' | 'start_date' | 'end_date'>
 >;
 
+export type BillLineFilter = NonNullable<operations['list_bill_lines']['parameters']['query']>;
+
+export type ReportRowQuery = NonNullable<operations['export_report_orders']['parameters']['query']>;
+
 export type MemberParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
@@ -74,6 +87,10 @@ export type MemberParamList = {
   ClaimForm: { claimId?: string; tripId?: string } | undefined;
   ClaimDetail: { claimId: string };
   Reports: undefined;
+  /** Saving replaces `view` if it is given. */
+  CustomReport: { definition: ReportDefinition; view?: SavedReportView };
+  SavedReports: undefined;
+  ReportOrders: { title: string; query: ReportRowQuery };
 
   Approvals: undefined;
   ApprovalDetail: { approvalId: string };
@@ -85,6 +102,7 @@ export type MemberParamList = {
   TravelPolicy: undefined;
 
   Support: undefined;
+  Tickets: undefined;
   TicketForm: { orderId?: string } | undefined;
   TicketThread: { ticketId: string };
   SupportInbox: undefined;
@@ -92,13 +110,24 @@ export type MemberParamList = {
 
 export type AdminParamList = {
   AdminConsole: undefined;
+  AuditLog: undefined;
+  CompanyOrders: undefined;
+  BookForEmployee: { employeeId: string; name: string };
   PolicyEditor: undefined;
   CompanySettings: undefined;
   Employees: undefined;
   EmployeeEditor: { employeeId: string };
+  NewEmployee: undefined;
+  EmployeeImport: undefined;
+  SupportSettings: undefined;
+  SupplierRatings: undefined;
+  SupplierRatingDetail: { supplierId: string; travelType: TravelType };
   CostCentres: undefined;
   Bills: undefined;
   BillDetail: { month: string };
+  BillLines: { month: string; filter?: BillLineFilter; filterName?: LocalizedText };
+  BillingSettings: undefined;
+  TicketBatches: undefined;
   TicketBatchDetail: { batchId: string };
   Payouts: undefined;
   Agreements: undefined;

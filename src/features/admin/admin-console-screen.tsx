@@ -14,14 +14,23 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { OverviewTiles } from './console/overview-tiles';
 import { useAdminOverview } from './console/queries';
+import { SetupChecklistCard } from './console/setup-checklist-card';
 
 /** `key` names the group of `admin` strings that holds the row's `title` and `summary`. */
 const ROWS = [
+  { key: 'companyOrders', icon: 'confirmation-number', route: 'CompanyOrders' },
+  { key: 'payouts', icon: 'payments', route: 'Payouts' },
+  { key: 'reports', icon: 'insights', route: 'Reports' },
+  { key: 'bills', icon: 'receipt-long', route: 'Bills' },
+  { key: 'ticketBatches', icon: 'local-shipping', route: 'TicketBatches' },
   { key: 'policy', icon: 'policy', route: 'PolicyEditor' },
   { key: 'employees', icon: 'groups', route: 'Employees' },
   { key: 'costCentres', icon: 'account-tree', route: 'CostCentres' },
   { key: 'agreements', icon: 'handshake', route: 'Agreements' },
+  { key: 'ratings', icon: 'star-half', route: 'SupplierRatings' },
+  { key: 'support', icon: 'support-agent', route: 'SupportSettings' },
   { key: 'company', icon: 'apartment', route: 'CompanySettings' },
+  { key: 'audit', icon: 'history', route: 'AuditLog' },
 ] as const;
 
 export function AdminConsoleScreen({ navigation }: ScreenProps<'AdminConsole'>): ReactNode {
@@ -49,6 +58,7 @@ export function AdminConsoleScreen({ navigation }: ScreenProps<'AdminConsole'>):
                 action={{ title: t('admin.console.review'), onPress: () => navigation.navigate('Employees') }}
               />
             )}
+            <SetupChecklistCard checklist={overview.setup_checklist} />
             <OverviewTiles overview={overview} />
             <Section title={t('admin.console.manage')}>
               <RowGroup>

@@ -21,9 +21,9 @@ export function AccountGate({ children }: PropsWithChildren): ReactNode {
 
   if (account?.profile) return <ProfileContext value={account.profile}>{children}</ProfileContext>;
   if (account?.requested_company_name) {
-    return <JoinPendingScreen email={account.email} companyName={account.requested_company_name} />;
+    return <JoinPendingScreen account={account} companyName={account.requested_company_name} />;
   }
-  if (account) return <CompanySetupScreen email={account.email} />;
+  if (account) return <CompanySetupScreen account={account} />;
   if (isRestoring || isFetching) {
     return (
       <View className="flex-1 items-center justify-center bg-header">

@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 
-import type { JoinForm, NewCompanyForm } from '@/api/schema';
+import type { Account, JoinForm, NewCompanyForm } from '@/api/schema';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { getFormError, showFieldErrors } from '@/components/form/field-errors';
@@ -10,12 +11,14 @@ import { SegmentedControl } from '@/components/segmented-control';
 import { useTranslation } from '@/locales/use-translation';
 
 import { AuthLayout } from './auth-layout';
+import { InvitationList } from './invitation-list';
 import { useCreateCompany, useJoinCompany } from './queries';
 import { SignOutLink } from './sign-out-link';
 
-/** A new address either joins a company or creates one. */
-export function CompanySetupScreen({ email }: { email: string }): ReactNode {
+/** A new address accepts an invitation, joins a company by its code, or creates one. */
+export function CompanySetupScreen({ account: { email, invitations } }: { account: Account }): ReactNode {
   const { t } = useTranslation();
+  const [prefersForm, setPrefersForm] = useState(false);
   const [isJoining, setIsJoining] = useState(true);
   const { control, handleSubmit, setError } = useForm<JoinForm & NewCompanyForm>({
     defaultValues: { name: '', invite_code: '', company_name: '' },
@@ -26,7 +29,27 @@ export function CompanySetupScreen({ email }: { email: string }): ReactNode {
   const submit = handleSubmit((values) =>
     mutation.mutate(values, { onError: (error) => showFieldErrors(error, setError) }),
   );
+  const links = (
+    <View>
+      {invitations.length > 0 && (
+        <Button
+          variant="link"
+          title={t(prefersForm ? 'auth.invitations.showInvitations' : 'auth.invitations.showForm')}
+          onPress={() => setPrefersForm(!prefersForm)}
+        />
+      )}
+      <SignOutLink />
+    </View>
+  );
 
+  if (invitations.length > 0 && !prefersForm) {
+    return (
+      <AuthLayout title={t('auth.invitations.title')} hint={t('auth.invitations.hint', { email })}>
+        <InvitationList invitations={invitations} />
+        {links}
+      </AuthLayout>
+    );
+  }
   return (
     <AuthLayout title={t('auth.setup.title')} hint={t('auth.setup.hint', { email })}>
       <SegmentedControl
@@ -70,7 +93,7 @@ export function CompanySetupScreen({ email }: { email: string }): ReactNode {
         isLoading={mutation.isPending}
         onPress={submit}
       />
-      <SignOutLink />
+      {links}
     </AuthLayout>
   );
 }

@@ -1,16 +1,26 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { Account } from '@/api/schema';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/states';
 import { useTranslation } from '@/locales/use-translation';
 
 import { AuthLayout } from './auth-layout';
+import { InvitationList } from './invitation-list';
 import { useAccount, useWithdrawJoinRequest } from './queries';
 import { SignOutLink } from './sign-out-link';
 
-export function JoinPendingScreen({ email, companyName }: { email: string; companyName: string }): ReactNode {
+interface JoinPendingScreenProps {
+  account: Account;
+  companyName: string;
+}
+
+export function JoinPendingScreen({
+  account: { email, invitations },
+  companyName,
+}: JoinPendingScreenProps): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const withdrawRequest = useWithdrawJoinRequest();
@@ -21,6 +31,7 @@ export function JoinPendingScreen({ email, companyName }: { email: string; compa
         title={t('auth.waiting.title', { company: companyName })}
         message={t('auth.waiting.hint', { email })}
       />
+      <InvitationList invitations={invitations} />
       <ErrorBanner error={withdrawRequest.error ?? account.error} />
       <Button title={t('auth.waiting.refresh')} isLoading={account.isFetching} onPress={account.refetch} />
       <View>

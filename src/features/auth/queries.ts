@@ -46,6 +46,14 @@ export function useJoinCompany(): UseMutationResult<void, Error, JoinForm> {
   });
 }
 
+export function useAcceptInvitation(): UseMutationResult<void, Error, string> {
+  return useMutation({
+    mutationFn: (invitationId) =>
+      api.post('/me/invitations/{invitation_id}/accept', { path: { invitation_id: invitationId } }),
+    meta: { invalidates: ['account'] },
+  });
+}
+
 export function useWithdrawJoinRequest(): UseMutationResult<void, Error, void> {
   return useMutation({ mutationFn: () => api.delete('/companies/join'), meta: { invalidates: ['account'] } });
 }

@@ -16,6 +16,7 @@ import { useTranslation } from '@/locales/use-translation';
 interface ColleaguePickerProps {
   title: string;
   roles?: Role[];
+  includesInvited?: boolean;
   control: 'radio' | 'checkbox';
   selectedIds: string[];
   onPressColleague(colleague: Colleague): void;
@@ -25,6 +26,7 @@ interface ColleaguePickerProps {
 
 export function ColleaguePicker({
   roles,
+  includesInvited,
   control,
   selectedIds,
   onPressColleague,
@@ -33,8 +35,8 @@ export function ColleaguePicker({
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const search = useDebouncedValue(text.trim());
-  const query = usePagedQuery(['colleagues', search, roles], (cursor) =>
-    api.get('/colleagues', { query: { search, role: roles, cursor } }),
+  const query = usePagedQuery(['colleagues', search, roles, includesInvited], (cursor) =>
+    api.get('/colleagues', { query: { search, role: roles, includes_invited: includesInvited, cursor } }),
   );
   return (
     <Sheet isFullHeight {...sheet}>
@@ -48,7 +50,13 @@ export function ColleaguePicker({
           <OptionRow
             control={control}
             label={colleague.name}
-            description={[colleague.department, colleague.email].filter(Boolean).join(' · ')}
+            description={[
+              colleague.status === 'invited' && t('employees.statuses.invited'),
+              colleague.department,
+              colleague.email,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             leading={<Avatar name={colleague.name} />}
             isSelected={selectedIds.includes(colleague.id)}
             onPress={() => onPressColleague(colleague)}

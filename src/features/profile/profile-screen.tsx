@@ -10,6 +10,7 @@ import { useProfile } from '@/features/auth/profile-context';
 import { useAccount } from '@/features/auth/queries';
 import { useHome } from '@/features/home/queries';
 import { useWallet } from '@/features/points/queries';
+import { SupportRows } from '@/features/support/support-rows';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -56,6 +57,13 @@ export function ProfileScreen(): ReactNode {
               trailing={<CountBadge count={approvalCount ?? 0} />}
               onPress={() => navigation.navigate('Approvals')}
             />
+            {!isAdmin && (
+              <ListRow
+                icon="insights"
+                title={t('reports.teamTitle')}
+                onPress={() => navigation.navigate('Reports')}
+              />
+            )}
             {isAdmin && (
               <ListRow
                 icon="admin-panel-settings"
@@ -92,6 +100,7 @@ export function ProfileScreen(): ReactNode {
           />
           <LanguageRow />
         </RowGroup>
+        <SupportRows />
         <SignOutButton />
         <Text className="text-center text-caption text-muted">
           {t('profile.signedInAs', { email: profile.email })}

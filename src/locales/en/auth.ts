@@ -31,6 +31,15 @@ export const auth = {
     submitJoin: 'Join',
     submitCreate: 'Create company',
   },
+  invitations: {
+    title: "You're invited",
+    hint: 'Accept only if you work there. %{email} can belong to one company.',
+    role: 'Your role: %{role}',
+    accept: 'Accept invitation',
+    acceptNamed: 'Accept invitation from %{company}',
+    showForm: 'Join or create another company',
+    showInvitations: 'Back to invitations',
+  },
   waiting: {
     title: 'Waiting for %{company}',
     hint: "An admin confirms each personal address. We'll mail %{email} when you're in.",

@@ -34,6 +34,15 @@ export const auth: Translation<typeof en> = {
     submitJoin: '加入',
     submitCreate: '创建',
   },
+  invitations: {
+    title: '你收到了邀请',
+    hint: '请确认这是你所在的企业，%{email} 只能加入一家企业。',
+    role: '你的角色：%{role}',
+    accept: '接受邀请',
+    acceptNamed: '接受 %{company} 的邀请',
+    showForm: '加入或创建其他企业',
+    showInvitations: '返回邀请列表',
+  },
   waiting: {
     title: '等待 %{company} 确认',
     hint: '使用个人邮箱加入须经管理员确认，通过后我们会发邮件到 %{email}。',

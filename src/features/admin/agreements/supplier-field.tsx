@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
 import type { AgreementForm, Supplier, TravelType } from '@/api/schema';
+import { Chip, ChipGroup } from '@/components/chip';
 import { SelectField } from '@/components/form/select-field';
-import { SegmentedControl } from '@/components/segmented-control';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -30,11 +30,19 @@ export function SupplierField({ control, suppliers }: SupplierFieldProps): React
   }
   return (
     <>
-      <SegmentedControl
-        options={TRAVEL_TYPES.map((value) => ({ value, label: t(`travel.types.${value}`) }))}
-        value={travelType.value}
-        onChange={selectTravelType}
-      />
+      <ChipGroup label={t('admin.agreements.travelType')}>
+        {TRAVEL_TYPES.filter((type) => suppliers.some((supplier) => supplier.travel_type === type)).map(
+          (type) => (
+            <Chip
+              key={type}
+              icon={TRAVEL_ICONS[type]}
+              label={t(`travel.types.${type}`)}
+              isSelected={type === travelType.value}
+              onPress={() => selectTravelType(type)}
+            />
+          ),
+        )}
+      </ChipGroup>
       <SelectField
         label={t('admin.agreements.supplier')}
         error={fieldState.error?.message}

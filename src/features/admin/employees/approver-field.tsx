@@ -9,7 +9,8 @@ import { useTranslation } from '@/locales/use-translation';
 const APPROVING_ROLES: Role[] = ['approver', 'admin'];
 
 interface ApproverFieldProps {
-  employeeId: string;
+  /** Undefined for a new employee. */
+  employeeId?: string;
   initialApprover: Person | null;
   error?: string;
   onChange(approverId: string | null): void;
@@ -36,7 +37,9 @@ export function ApproverField({
         label={label}
         text={approver?.name ?? t('common.none')}
         hint={t(
-          approver?.id === employeeId ? 'admin.employee.ownApproverHint' : 'admin.employee.approverHint',
+          approver && approver.id === employeeId
+            ? 'admin.employee.ownApproverHint'
+            : 'admin.employee.approverHint',
         )}
         error={error}
         onPress={() => setIsOpen(true)}
@@ -45,6 +48,7 @@ export function ApproverField({
         <ColleaguePicker
           title={label}
           roles={APPROVING_ROLES}
+          includesInvited
           control="radio"
           selectedIds={approver ? [approver.id] : []}
           footer={

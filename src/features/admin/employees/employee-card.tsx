@@ -13,7 +13,7 @@ import { useTranslation } from '@/locales/use-translation';
 export function EmployeeCard({ employee }: { employee: EmployeeView }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { name, role, approver } = employee;
+  const { name, role, status, approver } = employee;
   const assignments = [
     employee.department,
     approver && t('admin.employees.approvedBy', { name: approver.name }),
@@ -25,12 +25,17 @@ export function EmployeeCard({ employee }: { employee: EmployeeView }): ReactNod
     >
       <Avatar name={name} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text className="shrink font-semibold text-row">{name}</Text>
           {role !== 'traveller' && (
             <Pill tone={role === 'admin' ? 'accent' : 'primary'} label={t(`common.roles.${role}`)} />
           )}
-          {!employee.is_active && <Pill label={t('admin.inactive')} />}
+          {status !== 'active' && (
+            <Pill
+              tone={status === 'invited' ? 'warning' : 'muted'}
+              label={t(`employees.statuses.${status}`)}
+            />
+          )}
         </View>
         <Text numberOfLines={1} className="text-caption text-muted">
           {employee.email}

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import type { EmployeeForm, EmployeeView, Role } from '@/api/schema';
+import type { EmployeeView, NewEmployeeForm, Role } from '@/api/schema';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -17,33 +17,41 @@ import { useProfile } from '@/features/auth/profile-context';
 import { CostCentreField } from '@/features/cost-centres/cost-centre-field';
 import { useTranslation } from '@/locales/use-translation';
 
+import { AccessCard } from './access-card';
 import { ApproverField } from './approver-field';
-import { useUpdateEmployee } from './queries';
+import { DeactivateButton } from './deactivate-button';
+import { useSaveEmployee } from './queries';
 
 const ROLES: Role[] = ['traveller', 'approver', 'admin', 'agent'];
 
-export function EmployeeFields({ employee }: { employee: EmployeeView }): ReactNode {
+function createFormValues(employee?: EmployeeView): NewEmployeeForm {
+  return {
+    email: employee?.email ?? '',
+    name: employee?.name ?? '',
+    role: employee?.role ?? 'traveller',
+    approver_id: employee?.approver?.id ?? null,
+    department: employee?.department ?? '',
+    cost_centre_id: employee?.cost_centre?.id ?? null,
+  };
+}
+
+/** Without `employee`, the form invites a new one. */
+export function EmployeeFields({ employee }: { employee?: EmployeeView }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOwnRecord = useProfile().id === employee.id;
-  const { control, handleSubmit, setError, formState } = useForm<EmployeeForm>({
-    defaultValues: {
-      name: employee.name,
-      role: employee.role,
-      approver_id: employee.approver?.id ?? null,
-      department: employee.department,
-      cost_centre_id: employee.cost_centre?.id ?? null,
-    },
+  const isOwnRecord = useProfile().id === employee?.id;
+  const { control, handleSubmit, setError, formState } = useForm({
+    defaultValues: createFormValues(employee),
   });
   const role = useController({ control, name: 'role' }).field;
   const approverId = useController({ control, name: 'approver_id' }).field;
   const costCentreId = useController({ control, name: 'cost_centre_id' }).field;
-  const updateEmployee = useUpdateEmployee(employee.id);
+  const saveEmployee = useSaveEmployee(employee?.id);
   const isDemotingSelf = isOwnRecord && role.value !== 'admin';
   const submit = handleSubmit((values) =>
-    updateEmployee.mutate(values, {
-      onSuccess: () => {
-        showToast(t('common.saved'));
+    saveEmployee.mutate(values, {
+      onSuccess: ({ email }) => {
+        showToast(employee ? t('common.saved') : t('employees.invitation.sent', { email }));
         navigation.dispatch(StackActions.popTo(isDemotingSelf ? 'Tabs' : 'Employees'));
       },
       onError: (error) => showFieldErrors(error, setError),
@@ -53,7 +61,20 @@ export function EmployeeFields({ employee }: { employee: EmployeeView }): ReactN
   return (
     <>
       <ScrollContent>
+        {employee && <AccessCard employee={employee} />}
         <Card className="gap-4">
+          {!employee && (
+            <FormTextField
+              control={control}
+              name="email"
+              isRequired
+              label={t('employees.invitation.email')}
+              hint={t('employees.invitation.emailHint')}
+              inputMode="email"
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
+          )}
           <FormTextField
             control={control}
             name="name"
@@ -85,16 +106,21 @@ export function EmployeeFields({ employee }: { employee: EmployeeView }): ReactN
             onChange={role.onChange}
           />
           <ApproverField
-            employeeId={employee.id}
-            initialApprover={employee.approver}
+            employeeId={employee?.id}
+            initialApprover={employee?.approver ?? null}
             error={formState.errors.approver_id?.message}
             onChange={approverId.onChange}
           />
         </Card>
+        {employee && <DeactivateButton employee={employee} />}
       </ScrollContent>
       <BottomBar>
-        <ErrorBanner error={getFormError(updateEmployee.error)} onRetry={submit} />
-        <Button title={t('common.save')} isLoading={updateEmployee.isPending} onPress={submit} />
+        <ErrorBanner error={getFormError(saveEmployee.error)} onRetry={submit} />
+        <Button
+          title={t(employee ? 'common.save' : 'employees.invitation.send')}
+          isLoading={saveEmployee.isPending}
+          onPress={submit}
+        />
       </BottomBar>
       <DiscardGuard hasChanges={formState.isDirty} />
     </>

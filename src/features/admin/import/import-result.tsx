@@ -1,0 +1,36 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { ImportReport } from '@/api/schema';
+import { Button } from '@/components/button';
+import { BottomBar } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { EmptyState } from '@/components/states';
+import { useTranslation } from '@/locales/use-translation';
+
+import { CountsCard } from './report-cards';
+
+export function ImportResult({ report }: { report: ImportReport }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = report.added_count;
+  return (
+    <>
+      <ScrollContent>
+        <EmptyState
+          icon="check-circle"
+          tone="success"
+          title={t('employees.import.resultTitle')}
+          message={count > 0 ? t('employees.import.resultInvitations', { count }) : undefined}
+        />
+        <CountsCard report={report} />
+      </ScrollContent>
+      <BottomBar>
+        <Button
+          title={t('employees.import.viewEmployees')}
+          onPress={() => navigation.dispatch(StackActions.popTo('Employees'))}
+        />
+      </BottomBar>
+    </>
+  );
+}

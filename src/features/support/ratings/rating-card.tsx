@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+
+import type { OrderRating, RatingForm } from '@/api/schema';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { showFieldErrors } from '@/components/form/field-errors';
+import { Text } from '@/components/text';
+import { showToast } from '@/components/toast';
+import { useTranslation } from '@/locales/use-translation';
+
+import { useRateOrder } from './queries';
+import { RatingSheet } from './rating-sheet';
+import { StarInput, Stars } from './stars';
+
+/** Owns the form, so that a typed comment survives closing the sheet. */
+export function RatingCard({
+  orderId,
+  orderRating,
+}: {
+  orderId: string;
+  orderRating: OrderRating;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { rating, can_rate: canRate } = orderRating;
+  const [isEditing, setIsEditing] = useState(false);
+  const { control, handleSubmit, setError, setValue } = useForm<Required<RatingForm>>({
+    values: { score: rating?.score ?? 0, comment: rating?.comment ?? '' },
+  });
+  const rateOrder = useRateOrder(orderId);
+  const submit = handleSubmit((values) =>
+    rateOrder.mutate(values, {
+      onSuccess: () => {
+        showToast(t('support.rating.sent'));
+        setIsEditing(false);
+      },
+      onError: (error) => showFieldErrors(error, setError),
+    }),
+  );
+
+  function startRating(score: number): void {
+    setValue('score', score);
+    setIsEditing(true);
+  }
+
+  if (!rating && !canRate) return null;
+  return (
+    <>
+      {rating ? (
+        <Card title={t(canRate ? 'support.rating.own' : 'support.rating.travellers')}>
+          <View className="flex-row items-center justify-between gap-3">
+            <Stars score={rating.score} size={24} />
+            {canRate && (
+              <Button
+                variant="link"
+                size="small"
+                className="-my-3 -mr-2 px-2"
+                title={t('support.rating.edit')}
+                onPress={() => setIsEditing(true)}
+              />
+            )}
+          </View>
+          {rating.comment ? <Text>{rating.comment}</Text> : null}
+        </Card>
+      ) : (
+        <Card title={t('support.rating.prompt')} className="gap-1 pb-2">
+          <StarInput score={0} onChange={startRating} />
+        </Card>
+      )}
+      {isEditing && (
+        <RatingSheet
+          control={control}
+          mutation={rateOrder}
+          onSubmit={submit}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}

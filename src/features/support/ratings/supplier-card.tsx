@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { SupplierRatingSummary } from '@/api/schema';
+import { Card, Divider } from '@/components/card';
+import { Icon, IconSquare } from '@/components/icon';
+import { Text } from '@/components/text';
+import { TRAVEL_ICONS } from '@/features/offers/travel-types';
+import { useTranslation } from '@/locales/use-translation';
+
+function ScoreDistribution({ summary }: { summary: SupplierRatingSummary }): ReactNode {
+  const { t, formatNumber } = useTranslation();
+  const rows = summary.score_counts.map((count, index) => ({ count, score: index + 1 })).reverse();
+  return (
+    <View className="gap-1.5">
+      {rows.map(({ score, count }) => (
+        <View key={score} accessible className="flex-row items-center gap-2">
+          <Text className="min-w-12 text-caption text-muted">
+            {t('support.rating.stars', { count: score })}
+          </Text>
+          <View className="h-1.5 flex-1 overflow-hidden rounded-full bg-border">
+            <View
+              className="h-1.5 rounded-full bg-accent"
+              style={{ width: `${(100 * count) / summary.rating_count}%` }}
+            />
+          </View>
+          <Text isTabular className="min-w-7 text-right text-caption text-muted">
+            {formatNumber(count)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** With `onPress` it is a list item; without, it also shows the distribution of scores. */
+export function SupplierCard({
+  summary,
+  onPress,
+}: {
+  summary: SupplierRatingSummary;
+  onPress?(): void;
+}): ReactNode {
+  const { t, localize } = useTranslation();
+  const score = summary.average_score.toFixed(1);
+  const captions = [
+    t('support.ratings.ratingCount', { count: summary.rating_count }),
+    summary.comment_count > 0 && t('support.ratings.commentCount', { count: summary.comment_count }),
+  ];
+  return (
+    <Card onPress={onPress}>
+      <View className="flex-row items-center gap-3">
+        <IconSquare name={TRAVEL_ICONS[summary.travel_type]} size="card" />
+        <View className="flex-1 gap-0.5">
+          <Text className="font-bold text-button">{localize(summary.supplier_name)}</Text>
+          <Text className="text-caption text-muted">{captions.filter(Boolean).join(' · ')}</Text>
+        </View>
+        <View className="flex-row items-center gap-1">
+          <Icon name="star" color="accent-text" />
+          <Text
+            isTabular
+            aria-label={t('support.ratings.average', { score })}
+            className="font-bold text-figure text-primary"
+          >
+            {score}
+          </Text>
+          {onPress && <Icon name="chevron-right" />}
+        </View>
+      </View>
+      {!onPress && (
+        <>
+          <Divider className="-mx-4" />
+          <ScoreDistribution summary={summary} />
+        </>
+      )}
+    </Card>
+  );
+}

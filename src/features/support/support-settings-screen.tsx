@@ -1,0 +1,87 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import type { SupportContacts, SupportContactsForm } from '@/api/schema';
+import { ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { DiscardGuard } from '@/components/form/discard-guard';
+import { getFormError, showFieldErrors } from '@/components/form/field-errors';
+import { FormTextField } from '@/components/form/form-text-field';
+import { Header } from '@/components/header';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { QueryContent } from '@/components/query-content';
+import { BottomBar, Screen } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { Text } from '@/components/text';
+import { showToast } from '@/components/toast';
+import { useTranslation } from '@/locales/use-translation';
+
+import { useSupportContacts, useUpdateSupportContacts } from './queries';
+
+function ContactFields({ contacts: { hotline, email } }: { contacts: SupportContacts }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // The first `contacts` can come from the offline cache, so unedited fields follow the refetch.
+  const { control, handleSubmit, setError, formState } = useForm<SupportContactsForm>({
+    values: { hotline, email },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const updateContacts = useUpdateSupportContacts();
+  const submit = handleSubmit((values) =>
+    updateContacts.mutate(values, {
+      onSuccess: () => {
+        showToast(t('common.saved'));
+        navigation.dispatch(StackActions.popTo('AdminConsole'));
+      },
+      onError: (error) => showFieldErrors(error, setError),
+    }),
+  );
+  return (
+    <>
+      <ScrollContent>
+        <Card className="gap-4">
+          <Text className="text-muted">{t('support.settings.note')}</Text>
+          <FormTextField
+            control={control}
+            name="hotline"
+            label={t('support.settings.hotline')}
+            inputMode="tel"
+          />
+          <FormTextField
+            control={control}
+            name="email"
+            label={t('support.settings.email')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        </Card>
+        <RowGroup>
+          <ListRow
+            icon="support-agent"
+            title={t('support.inbox.title')}
+            subtitle={t('support.settings.inboxNote')}
+            onPress={() => navigation.navigate('SupportInbox')}
+          />
+        </RowGroup>
+      </ScrollContent>
+      <BottomBar>
+        <ErrorBanner error={getFormError(updateContacts.error)} onRetry={submit} />
+        <Button title={t('common.save')} isLoading={updateContacts.isPending} onPress={submit} />
+      </BottomBar>
+      <DiscardGuard hasChanges={formState.isDirty} />
+    </>
+  );
+}
+
+export function SupportSettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useSupportContacts();
+  return (
+    <Screen header={<Header title={t('admin.support.title')} />}>
+      <QueryContent query={query}>{(contacts) => <ContactFields contacts={contacts} />}</QueryContent>
+    </Screen>
+  );
+}
