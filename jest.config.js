@@ -9,7 +9,7 @@ function createProject(displayName, platform, testMatch) {
     roots: ['<rootDir>/src', '<rootDir>/tests', '<rootDir>/dev'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/native-modules.ts'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
-    resolver: 'react-native-worklets/jest/resolver',
+    resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ES_MODULE_PACKAGES}))`,

@@ -15,7 +15,7 @@ interface AmountCardProps {
   /** Lines below the title. Empty parts of a line are skipped. */
   captions: (string | null)[][];
   amountFen: number;
-  /** Shown below the amount. */
+  /** Shown at the end of the last caption. */
   pill?: ReactNode;
   onPress(): void;
 }
@@ -25,7 +25,7 @@ export function AmountCard({ icon, tone, title, captions, amountFen, ...props }:
   return (
     <Card onPress={props.onPress} className="flex-row">
       <IconSquare name={icon} tone={tone} />
-      <View className="flex-1 gap-1">
+      <View className="flex-1 gap-0.5">
         <View className="flex-row items-baseline gap-3">
           <Text numberOfLines={3} className="flex-1 font-semibold text-row">
             {title}
@@ -37,16 +37,12 @@ export function AmountCard({ icon, tone, title, captions, amountFen, ...props }:
             {formatMoney(amountFen)}
           </Text>
         </View>
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1 gap-0.5">
-            {captions.map((parts, index) => (
-              <Text key={index} className="text-caption text-muted">
-                {parts.filter(Boolean).join(' · ')}
-              </Text>
-            ))}
+        {captions.map((parts, index) => (
+          <View key={index} className="flex-row items-center gap-2">
+            <Text className="flex-1 text-caption text-muted">{parts.filter(Boolean).join(' · ')}</Text>
+            {index === captions.length - 1 && props.pill}
           </View>
-          {props.pill}
-        </View>
+        ))}
       </View>
     </Card>
   );

@@ -48,7 +48,8 @@ export function BarRow({ label, value, caption, fraction, leading, onPress }: Ba
         )}
         {caption ? <Text className="text-caption text-muted">{caption}</Text> : null}
       </View>
-      <View className="-mx-1.5 w-5">{onPress && <Icon name="chevron-right" />}</View>
+      {/* The width is reserved without a chevron too, so that the values of all rows align. */}
+      <View style={{ width: 20, marginHorizontal: -6 }}>{onPress && <Icon name="chevron-right" />}</View>
     </>
   );
   return onPress ? (

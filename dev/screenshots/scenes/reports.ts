@@ -1,5 +1,5 @@
-import { createCompanyWithHistory } from '../../billing-factories';
-import { createCompany } from '../../factories';
+import { advanceToDate, bookFlightOn, createCompanyWithHistory, getMonthDate } from '../../billing-factories';
+import { createCompany, refundOrder } from '../../factories';
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {
@@ -16,7 +16,6 @@ export const scenes: Record<string, Scene> = {
     await page.getByText('Top travellers').scrollIntoViewIfNeeded();
     await capture('reports-rankings', 'Top travellers');
     await setHeight(844);
-    await press('Choose dates');
     await press('Customise a report');
     await capture('reports-custom', 'All orders');
     await press('Filters');
@@ -32,6 +31,25 @@ export const scenes: Record<string, Scene> = {
     await press('Back');
     await press('Saved reports');
     await capture('reports-saved', 'Half-year spend');
+  },
+
+  async negativeMonth({ page, server, openApp, press, capture }) {
+    const { approver, traveller } = await createCompany(server);
+    const flight = await bookFlightOn(traveller, getMonthDate(1, 20), 1480_00);
+    await bookFlightOn(traveller, getMonthDate(1, 22));
+    await advanceToDate(server, getMonthDate(1, 3), [approver, traveller]);
+    await refundOrder(traveller, flight);
+    await openApp(approver);
+    await press('Profile');
+    await press('Team reports');
+    await press('12 months');
+    await capture('reports-negative-month', 'Spend by month');
+    await press('This month');
+    await page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height: 1200 });
+    await capture('reports-refunds-only', 'No savings or missed savings');
+    await press('Choose dates');
+    await press('Customise a report');
+    await capture('reports-custom-dates', 'All orders');
   },
 
   async unavailable({ page, server, openApp, press, capture }) {

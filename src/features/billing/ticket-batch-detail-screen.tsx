@@ -111,6 +111,7 @@ export function TicketBatchDetailScreen({ navigation, route }: ScreenProps<'Tick
               <BottomBar>
                 <Button
                   icon="task-alt"
+                  variant={batch.status === 'mailed' ? 'primary' : 'outline'}
                   title={t('billing.batches.confirmReceipt')}
                   isDisabled={!isOnline}
                   onPress={() => setSheet('receipt')}

@@ -13,10 +13,10 @@ import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { CustomReportRows } from './custom-report-rows';
+import { DateRangeFields } from './date-range-fields';
 import { countFilters, EMPTY_FILTERS } from './definition';
 import { DefinitionBar } from './definition-bar';
 import { formatPeriod } from './format-figures';
-import { PeriodBar } from './period-bar';
 import { useCustomReport, useSaveReport } from './queries';
 import { ReportFilterSheet } from './report-filter-sheet';
 
@@ -48,8 +48,12 @@ export function CustomReportScreen({ route }: ScreenProps<'CustomReport'>): Reac
   );
   return (
     <Screen header={header}>
-      <PeriodBar value={definition} report={query.data} error={query.error} onChange={updateDefinition} />
-      <DefinitionBar definition={definition} onChange={updateDefinition} />
+      <DefinitionBar
+        definition={definition}
+        currentDates={query.data ?? definition}
+        onChange={updateDefinition}
+      />
+      <DateRangeFields value={definition} error={query.error} onChange={updateDefinition} />
       <View className="flex-1 overflow-hidden">
         <QueryContent query={query}>
           {(report) => (

@@ -9,25 +9,34 @@ import { ColleaguePicker } from '@/features/employees/colleague-picker';
 import { toggleValue } from '@/features/offers/filter-values';
 import { useTranslation } from '@/locales/use-translation';
 
+import { createPeriod, DEFAULT_PERIOD, PERIODS, type ReportPeriod } from './definition';
+
 const GROUPINGS: Grouping[] = ['month', 'category', 'department', 'cost_centre', 'traveller', 'route'];
 
 interface DefinitionBarProps {
   definition: ReportDefinition;
+  /** The dates that a custom period starts with. */
+  currentDates: ReportPeriod;
   onChange(changes: ReportDefinition): void;
 }
 
-/** Chooses the grouping and the travellers. */
-export function DefinitionBar({ definition, onChange }: DefinitionBarProps): ReactNode {
+/** Chooses the period, the grouping and the travellers. */
+export function DefinitionBar({ definition, currentDates, onChange }: DefinitionBarProps): ReactNode {
   const { t } = useTranslation();
-  const [sheet, setSheet] = useState<'grouping' | 'travellers' | null>(null);
-  const { group_by: grouping = 'month', traveller_ids: travellerIds = [] } = definition;
+  const [sheet, setSheet] = useState<'period' | 'grouping' | 'travellers' | null>(null);
+  const {
+    period = DEFAULT_PERIOD,
+    group_by: grouping = 'month',
+    traveller_ids: travellerIds = [],
+  } = definition;
   const travellerCount = travellerIds.length;
   const closeSheet = (): void => setSheet(null);
   return (
     <>
       <ChipBar>
+        <Chip icon="date-range" label={t(`reports.periods.${period}`)} onPress={() => setSheet('period')} />
         <Chip
-          icon="expand-more"
+          icon="segment"
           label={t(`reports.custom.groupings.${grouping}`)}
           onPress={() => setSheet('grouping')}
         />
@@ -42,6 +51,15 @@ export function DefinitionBar({ definition, onChange }: DefinitionBarProps): Rea
           onPress={() => setSheet('travellers')}
         />
       </ChipBar>
+      {sheet === 'period' && (
+        <OptionSheet
+          title={t('reports.custom.period')}
+          options={PERIODS.map((value) => ({ value, label: t(`reports.periods.${value}`) }))}
+          value={period}
+          onChange={(value) => onChange(createPeriod(value, currentDates))}
+          onClose={closeSheet}
+        />
+      )}
       {sheet === 'grouping' && (
         <OptionSheet
           title={t('reports.custom.groupBy')}

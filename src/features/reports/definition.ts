@@ -1,8 +1,21 @@
-import type { ReportDefinition, ReportRow, ReportTotals } from '@/api/schema';
+import dayjs from 'dayjs';
+
+import type { Period, ReportDefinition, ReportRow, ReportTotals } from '@/api/schema';
+import { getToday, toCalendarDate } from '@/lib/dates';
 
 export type ReportPeriod = Pick<ReportDefinition, 'period' | 'start_date' | 'end_date'>;
 
 export const DEFAULT_PERIOD = 'last_6_months';
+
+export const PERIODS: Period[] = [
+  'last_6_months',
+  'this_month',
+  'last_month',
+  'this_quarter',
+  'this_year',
+  'last_12_months',
+  'custom',
+];
 
 export const EMPTY_FILTERS = {
   travel_types: [],
@@ -12,6 +25,16 @@ export const EMPTY_FILTERS = {
   in_policy: null,
   violation_kind: '',
 } satisfies ReportDefinition;
+
+/** A custom `period` starts with `currentDates`, or else with the current month to date. */
+export function createPeriod(period: Period, currentDates: ReportPeriod): ReportPeriod {
+  if (period !== 'custom') return { period, start_date: null, end_date: null };
+  return {
+    period,
+    start_date: currentDates.start_date ?? toCalendarDate(dayjs().startOf('month')),
+    end_date: currentDates.end_date ?? getToday(),
+  };
+}
 
 export function countFilters(definition: ReportDefinition): number {
   const { travel_types, departments, cost_centre_ids, traveller_ids, in_policy, violation_kind } = definition;

@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import type { Grouping, Language, ReportRow } from '@/api/schema';
 import type { Translator } from '@/locales/use-translation';
 
@@ -38,9 +40,14 @@ export function formatRowName(
   return grouping === 'month' ? formatPattern(row.key, t('reports.formats.month')) : localize(row.name);
 }
 
+/** A range across years shows both years. */
 export function formatPeriod(
-  { t, formatDateRange }: Translator,
+  { t, formatDateRange, formatPattern }: Translator,
   { period = DEFAULT_PERIOD, start_date, end_date }: ReportPeriod,
 ): string {
-  return start_date && end_date ? formatDateRange(start_date, end_date) : t(`reports.periods.${period}`);
+  if (!start_date || !end_date) return t(`reports.periods.${period}`);
+  if (dayjs(start_date).isSame(end_date, 'year')) return formatDateRange(start_date, end_date);
+  return [start_date, end_date]
+    .map((date) => formatPattern(date, t('common.formats.dateWithYear')))
+    .join(' – ');
 }

@@ -18,7 +18,7 @@ import { useReportOrders } from './queries';
 
 export function ReportOrdersScreen({ navigation, route }: ScreenProps<'ReportOrders'>): ReactNode {
   const translator = useTranslation();
-  const { t, localize } = translator;
+  const { t, localize, formatDate } = translator;
   const { title, query: rowQuery } = route.params;
   const query = useReportOrders(rowQuery);
   const subtitle = rowQuery.group_by === 'month' ? undefined : formatPeriod(translator, rowQuery);
@@ -38,7 +38,10 @@ export function ReportOrdersScreen({ navigation, route }: ScreenProps<'ReportOrd
             icon={TRAVEL_ICONS[order.type]}
             title={localize(order.title)}
             amountFen={spend_fen}
-            captions={[[order.traveller.name, order.cost_centre_name], [order.reference]]}
+            captions={[
+              [order.traveller.name, order.cost_centre_name],
+              [formatDate(order.confirmed_at ?? order.created_at), order.reference],
+            ]}
             pill={
               order.status === 'refunded' || order.status === 'cancelled' ? (
                 <OrderStatusPill order={order} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { ReportOverview } from '@/api/schema';
 import { Button } from '@/components/button';
+import { Chip, ChipBar } from '@/components/chip';
 import { Header, HeaderButton } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { BottomBar, Screen } from '@/components/screen';
@@ -16,9 +17,9 @@ import { CategoryCard } from './charts/category-card';
 import { ComplianceCard } from './charts/compliance-card';
 import { MonthlySavingsCard, MonthlySpendCard } from './charts/month-cards';
 import { RankingCard } from './charts/ranking-card';
-import { DEFAULT_PERIOD, type ReportPeriod } from './definition';
+import { DateRangeFields } from './date-range-fields';
+import { createPeriod, DEFAULT_PERIOD, PERIODS, type ReportPeriod } from './definition';
 import { formatPeriod } from './format-figures';
-import { PeriodBar } from './period-bar';
 import { useReportOverview } from './queries';
 import { TotalTiles } from './total-tiles';
 import { useOpenRowOrders } from './use-open-row-orders';
@@ -81,7 +82,18 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactNode
   );
   return (
     <Screen header={header}>
-      <PeriodBar value={period} report={query.data} error={query.error} onChange={setPeriod} />
+      <ChipBar>
+        {PERIODS.map((option) => (
+          <Chip
+            key={option}
+            icon={option === 'custom' ? 'date-range' : undefined}
+            label={t(`reports.periods.${option}`)}
+            isSelected={option === period.period}
+            onPress={() => setPeriod(createPeriod(option, query.data ?? period))}
+          />
+        ))}
+      </ChipBar>
+      <DateRangeFields value={period} error={query.error} onChange={setPeriod} />
       <View className="flex-1 overflow-hidden">
         <QueryContent query={query}>
           {(report) => (

@@ -53,6 +53,7 @@ export const reports = {
   custom: {
     title: 'Custom report',
     create: 'Customise a report',
+    period: 'Period',
     groupBy: 'Group by',
     groupings: {
       month: 'By month',

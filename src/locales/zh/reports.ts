@@ -55,6 +55,7 @@ export const reports: Translation<typeof en> = {
   custom: {
     title: '自定义报表',
     create: '自定义报表',
+    period: '统计时段',
     groupBy: '统计维度',
     groupings: {
       month: '按月份',

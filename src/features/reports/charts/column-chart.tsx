@@ -1,14 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
-import { VictoryAxis, VictoryBar, VictoryChart, VictoryGroup } from 'victory-native';
+import { Bar, VictoryAxis, VictoryBar, VictoryChart, VictoryGroup } from 'victory-native';
 
 import type { ReportRow } from '@/api/schema';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
-import { type ColorName, FONT_FAMILIES } from '@/theme/tokens';
+import type { ColorName } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
+import { FilledPath, GridLine, HiddenLine, TickLabel } from './chart-primitives';
 import { formatAxisMoney, formatRowName } from '../format-figures';
 
 const HEIGHT = 180;
@@ -16,6 +17,13 @@ const INITIAL_WIDTH = 320;
 const PADDING = { top: 10, right: 4, bottom: 26, left: 52 };
 const MAX_BAR_WIDTH = 28;
 const MIN_LABEL_WIDTH = { month: 32, monthWithYear: 64 };
+
+const AXIS_PROPS = {
+  crossAxis: false,
+  axisComponent: <HiddenLine />,
+  tickComponent: <HiddenLine />,
+  tickLabelComponent: <TickLabel />,
+};
 
 export interface Series {
   field: 'spend_fen' | 'savings_fen' | 'missed_savings_fen';
@@ -37,7 +45,6 @@ export function ColumnChart({ months, series }: { months: ReportRow[]; series: S
   const monthPattern = t(showsYear ? 'reports.formats.shortMonthWithYear' : 'reports.formats.shortMonth');
   const tickIndexes = months.map((_, index) => index).filter((index) => index % labelStep === 0);
   const values = months.flatMap((month) => series.map(({ field }) => month[field]));
-  const tickLabels = { fill: colors.muted, fontFamily: FONT_FAMILIES.normal, fontSize: 12, padding: 6 };
   const description = months.map((month) => {
     const figures = series.map(({ field, label }) => `${label} ${formatMoney(month[field])}`);
     return `${formatRowName(translator, 'month', month)}: ${figures.join(', ')}`;
@@ -58,6 +65,7 @@ export function ColumnChart({ months, series }: { months: ReportRow[]; series: S
           width={width}
           height={HEIGHT}
           padding={PADDING}
+          domainPadding={{ x: 0, y: 0 }}
           domain={{
             x: [-0.5, months.length - 0.5],
             y: [1.1 * Math.min(0, ...values), 1.1 * Math.max(0, ...values)],
@@ -65,25 +73,28 @@ export function ColumnChart({ months, series }: { months: ReportRow[]; series: S
         >
           <VictoryAxis
             dependentAxis
-            crossAxis={false}
+            {...AXIS_PROPS}
             offsetX={PADDING.left}
             tickCount={4}
             tickFormat={(amountFen: number) => formatAxisMoney(amountFen, language)}
-            style={{ axis: { stroke: 'none' }, grid: { stroke: colors.border }, tickLabels }}
+            gridComponent={<GridLine />}
+            style={{ grid: { stroke: colors.border }, tickLabels: { padding: 6 } }}
           />
           <VictoryAxis
-            crossAxis={false}
+            {...AXIS_PROPS}
             orientation="bottom"
             offsetY={PADDING.bottom}
             tickValues={tickIndexes}
             tickFormat={(index: number) => formatPattern(months[index]?.key ?? '', monthPattern)}
-            style={{ axis: { stroke: 'none' }, grid: { stroke: 'none' }, tickLabels }}
+            gridComponent={<HiddenLine />}
+            style={{ tickLabels: { padding: 14 } }}
           />
           <VictoryGroup offset={barWidth}>
             {series.map(({ field, color }) => (
               <VictoryBar
                 key={field}
                 barWidth={barWidth}
+                dataComponent={<Bar pathComponent={<FilledPath />} />}
                 cornerRadius={{ top: Math.min(4, barWidth / 2) }}
                 data={months.map((month, index) => ({ x: index, y: month[field] }))}
                 style={{ data: { fill: colors[color] } }}

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
-import { VictoryPie } from 'victory-native';
+import { Slice, VictoryPie } from 'victory-native';
 
 import { Text } from '@/components/text';
 import type { ColorName } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
+
+import { FilledPath } from './chart-primitives';
 
 const SIZE = 156;
 const RING_WIDTH = 18;
@@ -30,6 +32,7 @@ export function DonutChart({ slices, figure, caption }: DonutChartProps): ReactN
           width={SIZE}
           height={SIZE}
           padding={0}
+          dataComponent={<Slice pathComponent={<FilledPath />} />}
           innerRadius={SIZE / 2 - RING_WIDTH}
           padAngle={drawnSlices.length > 1 ? 1.5 : 0}
           labels={() => null}
