@@ -8,6 +8,14 @@ const LOCATION_PURPOSE = {
   en: 'Farelane uses your location to set your pickup point and to find restaurants near you.',
   zh: 'Farelane 需要使用你的位置来确定上车点和查找附近的餐厅。',
 };
+const CAMERA_PURPOSE = {
+  en: 'Farelane uses the camera to photograph receipts for your expense claims.',
+  zh: 'Farelane 需要使用相机拍摄报销票据。',
+};
+const PHOTOS_PURPOSE = {
+  en: 'Farelane adds the receipt photos that you choose to your expense claims.',
+  zh: 'Farelane 需要将你选择的票据照片添加到报销单。',
+};
 const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
@@ -26,8 +34,20 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/logo.png', backgroundColor: palette.light.header },
   },
   locales: {
-    en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE.en } },
-    'zh-Hans': { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE.zh } },
+    en: {
+      ios: {
+        NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE.en,
+        NSCameraUsageDescription: CAMERA_PURPOSE.en,
+        NSPhotoLibraryUsageDescription: PHOTOS_PURPOSE.en,
+      },
+    },
+    'zh-Hans': {
+      ios: {
+        NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE.zh,
+        NSCameraUsageDescription: CAMERA_PURPOSE.zh,
+        NSPhotoLibraryUsageDescription: PHOTOS_PURPOSE.zh,
+      },
+    },
   },
   plugins: [
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
@@ -48,6 +68,23 @@ const config: ExpoConfig = {
         isAndroidBackgroundLocationEnabled: false,
         isAndroidForegroundServiceEnabled: false,
         isAndroidMotionActivityEnabled: false,
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PURPOSE.en,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: PHOTOS_PURPOSE.en,
+        cameraPermission: CAMERA_PURPOSE.en,
+        microphonePermission: false,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],

@@ -1,7 +1,8 @@
-import type { Device } from '@/device/device';
+import type { CameraPermission, Device } from '@/device/device';
 
 import { pickFile, saveFile } from './browser-files';
 import { getCurrentLocation } from './browser-location';
+import { createFileCamera } from './file-camera';
 import { SchematicMap } from './schematic-map';
 import { TextDatePicker } from './text-date-picker';
 
@@ -36,5 +37,10 @@ export const browserDevice: Device = {
   shareText: (text) => navigator.clipboard.writeText(text),
   shareFile: saveFile,
   pickDocument: pickFile,
+  pickPhoto: () => pickFile(['image/*']),
+  camera: createFileCamera({
+    pickFile: () => pickFile(['image/*']),
+    readPermission: () => (localStorage.getItem('camera-permission') as CameraPermission | null) ?? 'granted',
+  }),
   openUrl: async (url) => void open(url),
 };

@@ -18,6 +18,7 @@ interface OptionRowProps {
   isSelected: boolean;
   control?: 'radio' | 'checkbox';
   leading?: ReactNode;
+  trailing?: ReactNode;
   onPress(): void;
 }
 
@@ -42,6 +43,7 @@ export function OptionRow({
         </Text>
         {description ? <Text className="text-caption text-muted">{description}</Text> : null}
       </View>
+      {props.trailing}
       <Icon
         name={ICONS[control][isSelected ? 'selected' : 'unselected']}
         size={22}

@@ -1,4 +1,4 @@
-import { type ComponentType, createContext, use } from 'react';
+import { type ComponentType, createContext, type Ref, use } from 'react';
 
 import type { Coordinates } from '@/api/schema';
 
@@ -56,6 +56,28 @@ export interface LocationFailure {
 
 export type LocationResult = LocationFailure | { status: 'found'; coordinates: Coordinates };
 
+/** `blocked` is a denial that only the phone's settings can reverse. */
+export type CameraPermission = 'granted' | 'denied' | 'blocked';
+
+export interface CameraHandle {
+  /** Resolves to a resized JPEG. Call it after `onReady`. */
+  takePhoto(): Promise<PickedFile>;
+}
+
+/** The preview fills its parent. */
+export interface CameraPreviewProps {
+  ref: Ref<CameraHandle>;
+  isTorchOn: boolean;
+  onReady(): void;
+  onUnavailable(): void;
+}
+
+export interface DeviceCamera {
+  getPermission(): Promise<CameraPermission>;
+  requestPermission(): Promise<CameraPermission>;
+  Preview: ComponentType<CameraPreviewProps>;
+}
+
 /** The phone's features. An entry point passes them to `App`. */
 export interface Device {
   secureStorage: SecureStorage;
@@ -74,6 +96,9 @@ export interface Device {
   shareFile(file: DownloadedFile): Promise<void>;
   /** Resolves to null if the user cancels. */
   pickDocument(mimeTypes: string[]): Promise<PickedFile | null>;
+  /** Resolves to a resized JPEG from the photo library, or to null if the user cancels. */
+  pickPhoto(): Promise<PickedFile | null>;
+  camera: DeviceCamera;
   /** Opens a `tel:` or `mailto:` address in the phone's own app. */
   openUrl(url: string): Promise<void>;
 }

@@ -5,10 +5,12 @@ import * as SecureStore from 'expo-secure-store';
 import { Platform, Share } from 'react-native';
 
 import type { Device } from './device';
+import { nativeCamera } from './native-camera';
 import { AndroidDatePicker, IosDatePicker } from './native-date-picker';
 import { pickDocument, shareFile } from './native-files';
 import { getCurrentLocation } from './native-location';
 import { NativeMap } from './native-map';
+import { pickPhoto } from './native-photos';
 
 const hasMap = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasGoogleMapsApiKey;
 
@@ -49,6 +51,8 @@ export const nativeDevice: Device = {
   },
   shareFile,
   pickDocument,
+  pickPhoto,
+  camera: nativeCamera,
 
   async openUrl(url) {
     await Linking.openURL(url);

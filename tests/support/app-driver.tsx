@@ -21,6 +21,7 @@ export function setUpServer(): DevServer {
   });
   afterEach(async () => {
     faults.isResponseLost = () => false;
+    faults.isConnectionReset = () => false;
     await server.control.setGatewayModes({});
     await server.control.setClock(new Date());
   });

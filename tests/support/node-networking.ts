@@ -6,8 +6,12 @@ const emitter = new EventEmitter().setMaxListeners(0);
 const cancelById = new Map();
 let lastRequestId = 0;
 
-/** Requests that match `isResponseLost` reach the server, and then time out on the phone. */
-export const faults = { isResponseLost: (_method, _url) => false };
+export const faults = {
+  /** Matching requests reach the server, and then time out on the phone. */
+  isResponseLost: (_method, _url) => false,
+  /** Matching requests fail with a network error before they are sent. */
+  isConnectionReset: (_method, _url) => false,
+};
 
 const BOUNDARY = 'test-boundary';
 
@@ -63,6 +67,7 @@ function sendRequest(method, _name, url, headers, body, responseType, isIncremen
     });
   });
   onCreated(requestId);
+  if (faults.isConnectionReset(method, url)) return void request.destroy(new Error('ECONNRESET'));
   request.end(body?.getParts ? encodeMultipart(body) : (body ?? undefined));
 }
 

@@ -1,7 +1,8 @@
 import { EventEmitter } from 'node:events';
 
-import type { Device, DownloadedFile, LocationResult, PickedFile } from '@/device/device';
+import type { CameraPermission, Device, DownloadedFile, LocationResult, PickedFile } from '@/device/device';
 
+import { createFileCamera } from '../../dev/stand-ins/file-camera';
 import { SchematicMap } from '../../dev/stand-ins/schematic-map';
 import { TextDatePicker } from '../../dev/stand-ins/text-date-picker';
 
@@ -14,6 +15,7 @@ export function createTestPhone(initialLinkPath?: string) {
   const filesToPick: PickedFile[] = [];
   const emitter = new EventEmitter();
   let isOnline = true;
+  let cameraPermission: CameraPermission = 'granted';
   let location: LocationResult = { status: 'denied' };
 
   function subscribe(eventName, listener) {
@@ -43,6 +45,11 @@ export function createTestPhone(initialLinkPath?: string) {
     shareText: async (text) => void sharedTexts.push(text),
     shareFile: async (file) => void sharedFiles.push(file),
     pickDocument: async () => filesToPick.shift() ?? null,
+    pickPhoto: async () => filesToPick.shift() ?? null,
+    camera: createFileCamera({
+      pickFile: async () => filesToPick.shift() ?? null,
+      readPermission: () => cameraPermission,
+    }),
     openUrl: async (url) => void openedUrls.push(url),
   };
 
@@ -58,6 +65,7 @@ export function createTestPhone(initialLinkPath?: string) {
       filesToPick.push({ name, formValue: { uri, name, type: 'application/octet-stream' } });
     },
     setLocation: (result: LocationResult) => void (location = result),
+    setCameraPermission: (permission: CameraPermission) => void (cameraPermission = permission),
     openLink: (path: string) => void emitter.emit('link', path),
     setOnline(newState: boolean) {
       isOnline = newState;

@@ -1,5 +1,65 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import type { ClaimView, PayoutStatus } from '@/api/schema';
+import { ErrorBanner } from '@/components/banner';
+import { PagedList } from '@/components/card-list';
+import { Header } from '@/components/header';
+import { Screen } from '@/components/screen';
+import { SegmentedControl } from '@/components/segmented-control';
+import { EmptyState } from '@/components/states';
+import { useTranslation } from '@/locales/use-translation';
+
+import { PaymentSheet } from './payouts/payment-sheet';
+import { PayoutRow } from './payouts/payout-row';
+import { PayoutTotals } from './payouts/payout-totals';
+import { usePayouts, usePayoutTotals } from './queries';
+
+const STATUSES: PayoutStatus[] = ['approved', 'paid'];
 
 export function PayoutsScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<PayoutStatus>('approved');
+  const [claimToPay, setClaimToPay] = useState<ClaimView | null>(null);
+  const query = usePayouts(status);
+  const totalsQuery = usePayoutTotals(status);
+  const totals = totalsQuery.data;
+
+  /** Pull to refresh reloads the totals with the list. */
+  function refetchQueue(): ReturnType<typeof query.refetch> {
+    void totalsQuery.refetch();
+    return query.refetch();
+  }
+
+  return (
+    <Screen header={<Header title={t('admin.payouts.title')} />}>
+      <View className="border-b border-border bg-surface px-4 py-2">
+        <SegmentedControl
+          options={STATUSES.map((value) => ({ value, label: t(`expenses.payouts.filters.${value}`) }))}
+          value={status}
+          onChange={setStatus}
+        />
+      </View>
+      <PagedList
+        key={status}
+        query={{ ...query, refetch: refetchQueue }}
+        header={
+          totals?.claim_count ? (
+            <PayoutTotals status={status} totals={totals} />
+          ) : (
+            <ErrorBanner error={totalsQuery.error} onRetry={totalsQuery.refetch} />
+          )
+        }
+        renderItem={(claim) => <PayoutRow claim={claim} onPay={() => setClaimToPay(claim)} />}
+        empty={
+          <EmptyState
+            icon="payments"
+            title={t(`expenses.payouts.empty.${status}`)}
+            message={t(`expenses.payouts.empty.${status}Hint`)}
+          />
+        }
+      />
+      {claimToPay && <PaymentSheet claim={claimToPay} onClose={() => setClaimToPay(null)} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,23 @@
+import type { ExpenseCategory } from '@/api/schema';
+import type { IconName } from '@/components/icon';
+import { TRAVEL_ICONS } from '@/features/offers/travel-types';
+import type { TranslationKey } from '@/locales/use-translation';
+
+/** Ordered by how often employees pay for them. */
+export const CATEGORIES: ExpenseCategory[] = ['car', 'meal', 'hotel', 'train', 'flight', 'other'];
+
+export const CATEGORY_ICONS: Record<ExpenseCategory, IconName> = { ...TRAVEL_ICONS, other: 'receipt' };
+
+export function getCategoryLabelKey(category: ExpenseCategory): TranslationKey {
+  return category === 'other' ? 'expenses.otherCategory' : `travel.types.${category}`;
+}
+
+/** Whether the category's cap is per night or per diner. */
+export function hasUnitCount(category: ExpenseCategory): category is 'hotel' | 'meal' {
+  return category === 'hotel' || category === 'meal';
+}
+
+/** Whether the category's cap depends on a city. */
+export function hasCity(category: ExpenseCategory): category is 'hotel' | 'flight' {
+  return category === 'hotel' || category === 'flight';
+}

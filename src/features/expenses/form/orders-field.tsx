@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ErrorBanner } from '@/components/banner';
+import { Card } from '@/components/card';
+import { IconSquare } from '@/components/icon';
+import { OptionRow } from '@/components/option-row';
+import { Text } from '@/components/text';
+import { TRAVEL_ICONS } from '@/features/offers/travel-types';
+import { formatMoney } from '@/lib/money';
+import { useTranslation } from '@/locales/use-translation';
+
+import { describeClaimOrder } from '../describe-claim-order';
+import type { OrderSelection } from './use-order-selection';
+
+export function OrdersField({
+  selection,
+  hasTrip,
+}: {
+  selection: OrderSelection;
+  hasTrip: boolean;
+}): ReactNode {
+  const translator = useTranslation();
+  const { t } = translator;
+  const { query, orders, selectedOrders } = selection;
+  return (
+    <Card title={t('expenses.orders')} className="gap-1">
+      {orders.length > 0 && <Text className="text-caption text-muted">{t('expenses.form.ordersHint')}</Text>}
+      <View>
+        {orders.map((order) => {
+          const { title, subtitle } = describeClaimOrder(translator, order);
+          return (
+            <OptionRow
+              key={order.id}
+              control="checkbox"
+              label={title}
+              description={subtitle}
+              leading={<IconSquare name={TRAVEL_ICONS[order.type]} />}
+              trailing={
+                <Text isTabular className="font-semibold text-row">
+                  {formatMoney(order.net_cost_fen)}
+                </Text>
+              }
+              isSelected={selectedOrders.includes(order)}
+              onPress={() => selection.toggleOrder(order.id)}
+            />
+          );
+        })}
+      </View>
+      {query.isPending && (
+        <Text className="text-muted">{t(query.isPaused ? 'common.offline.message' : 'common.loading')}</Text>
+      )}
+      {query.data && orders.length === 0 && (
+        <Text className="text-muted">
+          {t(hasTrip ? 'expenses.form.noTripOrders' : 'expenses.form.noOrders')}
+        </Text>
+      )}
+      {query.data?.next_cursor && (
+        <Text className="text-caption text-muted">{t('expenses.form.moreOrders')}</Text>
+      )}
+      <ErrorBanner error={query.error} onRetry={query.refetch} />
+    </Card>
+  );
+}

@@ -1,0 +1,117 @@
+import {
+  useMutation,
+  type UseMutationOptions,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { api } from '@/api/client';
+import { RESOURCES_BY_TOPIC } from '@/api/query-client';
+import type {
+  ClaimDetail,
+  ClaimForm,
+  ClaimPaymentForm,
+  ClaimStatus,
+  ClaimView,
+  OrderView,
+  PayableClaimView,
+  PayoutQueue,
+  PayoutStatus,
+  TripView,
+} from '@/api/schema';
+import { useIdempotencyHeader } from '@/api/use-idempotency-header';
+import { type Page, type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
+
+const MAX_PAGE_SIZE = 100;
+
+/** A null `status` lists all claims. */
+export function useClaims(status: ClaimStatus | null): PagedQuery<ClaimView> {
+  return usePagedQuery(['expenses', 'list', status], (cursor) =>
+    api.get('/expenses', { query: { cursor, status: status && [status] } }),
+  );
+}
+
+export function useClaim(claimId: string): UseQueryResult<ClaimDetail> {
+  return useQuery({
+    queryKey: ['expenses', 'detail', claimId],
+    queryFn: () => api.get('/expenses/{claim_id}', { path: { claim_id: claimId } }),
+  });
+}
+
+/**
+ * Not refetched while the form is open: a save whose response was lost would remove its orders from the list,
+ * and the retry would then send a different body under the same idempotency key.
+ */
+export function useClaimableOrders(tripId: string | null): UseQueryResult<Page<OrderView>> {
+  return useQuery({
+    queryKey: ['expenses', 'claimable-orders', tripId],
+    queryFn: () =>
+      api.get('/expenses/claimable-orders', { query: { trip_id: tripId, limit: MAX_PAGE_SIZE } }),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
+/** A cancelled trip can still have costs. */
+export function useClaimableTrips(): UseQueryResult<Page<TripView>> {
+  return useQuery({
+    queryKey: ['expenses', 'claimable-trips'],
+    queryFn: () => api.get('/trips', { query: { status: ['approved', 'cancelled'], limit: MAX_PAGE_SIZE } }),
+  });
+}
+
+function useClaimMutation<Variables>(
+  mutationFn: UseMutationOptions<ClaimDetail, Error, Variables>['mutationFn'],
+): UseMutationResult<ClaimDetail, Error, Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: (claim) => queryClient.setQueryData(['expenses', 'detail', claim.id], claim),
+    meta: { invalidates: RESOURCES_BY_TOPIC.expenses },
+  });
+}
+
+/** Creates a claim if `claimId` is undefined. */
+export function useSaveClaim(claimId: string | undefined): UseMutationResult<ClaimDetail, Error, ClaimForm> {
+  const header = useIdempotencyHeader();
+  return useClaimMutation<ClaimForm>((body) =>
+    claimId
+      ? api.put('/expenses/{claim_id}', { path: { claim_id: claimId }, body })
+      : api.post('/expenses', { header, body }),
+  );
+}
+
+export function useWithdrawClaim(claimId: string): UseMutationResult<ClaimDetail, Error, void> {
+  return useClaimMutation<void>(() =>
+    api.post('/expenses/{claim_id}/withdraw', { path: { claim_id: claimId } }),
+  );
+}
+
+export function useDeleteClaim(claimId: string): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: () => api.delete('/expenses/{claim_id}', { path: { claim_id: claimId } }),
+    meta: { invalidates: RESOURCES_BY_TOPIC.expenses },
+  });
+}
+
+export function usePayouts(status: PayoutStatus): PagedQuery<PayableClaimView> {
+  return usePagedQuery(['expenses', 'payouts', status], (cursor) =>
+    api.get('/admin/expenses', { query: { cursor, status } }),
+  );
+}
+
+export function usePayoutTotals(status: PayoutStatus): UseQueryResult<PayoutQueue> {
+  return useQuery({
+    queryKey: ['expenses', 'payout-totals', status],
+    queryFn: () => api.get('/admin/expenses', { query: { status, limit: 1 } }),
+  });
+}
+
+export function useRecordPayment(claimId: string): UseMutationResult<ClaimDetail, Error, ClaimPaymentForm> {
+  const header = useIdempotencyHeader();
+  return useClaimMutation<ClaimPaymentForm>((body) =>
+    api.post('/admin/expenses/{claim_id}/payment', { path: { claim_id: claimId }, header, body }),
+  );
+}

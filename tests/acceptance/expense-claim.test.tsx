@@ -1,0 +1,292 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+
+import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../dev/expense-factories';
+import {
+  bookFlight,
+  bookOffer,
+  createCompany,
+  createTrip,
+  decideApproval,
+  findOffer,
+  HOTEL_QUERY,
+  type Member,
+  refundOrder,
+} from '../../dev/factories';
+import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
+import { faults } from '../support/node-networking';
+
+const server = setUpServer();
+const PHOTO = readFileSync('assets/icon.png');
+
+async function listClaims({ api }: Member) {
+  return (await api.get('/expenses')).items;
+}
+
+async function openNewClaim(member: Member) {
+  const app = await launchApp(server, member);
+  await press(/^Expenses/);
+  await press('New claim');
+  await findControl('Submit');
+  return app;
+}
+
+/** Books a ¥800 flight and a ¥500 room. */
+async function bookTwoOrders(member: Member) {
+  const flight = await bookFlight(member);
+  await server.control.setGatewayModes({ price_change_fen: 50_00 });
+  const room = await findOffer(member, HOTEL_QUERY, 450_00);
+  const hotel = await bookOffer(member, room, { price_fen: 500_00 });
+  await server.control.setGatewayModes({});
+  return [flight, hotel];
+}
+
+async function submitTaxiClaim(member: Member, content = createPdf(), fields = {}) {
+  const item = createClaimItem(await uploadReceipt(server, member, content), fields);
+  return createClaim(member, { order_ids: [(await bookFlight(member)).id], items: [item] });
+}
+
+test('a claim of two confirmed orders totals their sum, and a second claim cannot include them', async () => {
+  const { traveller } = await createCompany(server);
+  const orders = [await bookFlight(traveller, 800_00), await bookFlight(traveller, 900_00)];
+  await openNewClaim(traveller);
+  expect(await findControl(/¥800/)).toBeChecked();
+  expect(await findControl(/¥900/)).toBeChecked();
+
+  await press('Submit');
+
+  await expectText('Waiting for Li Na');
+  await expectText('¥1,700');
+  expect(await listClaims(traveller)).toMatchObject([{ status: 'submitted', total_fen: 1700_00 }]);
+  await press('Back');
+  await press('New claim');
+  await expectText('You have no unclaimed orders.');
+  await press('Submit');
+  await expectText('Add an order or a receipt: the total must be above ¥0.');
+  await expect(createClaim(traveller, { order_ids: [orders[0].id] })).rejects.toMatchObject({
+    body: { code: 'order_already_claimed' },
+  });
+});
+
+test('an order claimed elsewhere while the form is open is refused until it is unticked', async () => {
+  const { traveller } = await createCompany(server);
+  const claimedOrder = await bookFlight(traveller, 800_00);
+  await bookFlight(traveller, 900_00);
+  await openNewClaim(traveller);
+  const otherClaim = await createClaim(traveller, { order_ids: [claimedOrder.id] });
+
+  await press('Submit');
+  await expectText(new RegExp(`is already in claim ${otherClaim.reference}`));
+  await press(/¥800/);
+  await press('Submit');
+
+  await expectText('Waiting for Li Na');
+  expect(await listClaims(traveller)).toMatchObject([{ total_fen: 900_00 }, { total_fen: 800_00 }]);
+});
+
+test("choosing a trip limits the claim to that trip's orders", async () => {
+  const { approver, traveller } = await createCompany(server);
+  await bookFlight(traveller, 900_00);
+  const trip = await createTrip(traveller);
+  await decideApproval(approver, trip);
+  await bookFlight(traveller, 800_00);
+  await openNewClaim(traveller);
+
+  await press(/^Trip:/);
+  await press(/Contract renewal/);
+  await press('Save draft');
+
+  await expectText('Only you can see it until you submit it.');
+  expect(await listClaims(traveller)).toMatchObject([{ trip: { id: trip.id }, total_fen: 800_00 }]);
+});
+
+test('orders of ¥800 and ¥500 with a photographed ¥60 receipt total ¥1,360, of which ¥60 is reimbursable', async () => {
+  const { traveller } = await createCompany(server);
+  await bookTwoOrders(traveller);
+  const app = await openNewClaim(traveller);
+  app.queueFile('photo.jpg', PHOTO);
+  await press('Camera');
+  await press('Take photo');
+  await expectText('Photo attached');
+  await typeText('Amount', '26.0347');
+  await press('Submit');
+  await expectText('Enter an amount in yuan, with at most two decimals.');
+
+  await typeText('Amount', '¥ 60');
+  await press('Submit');
+
+  await expectText('Waiting for Li Na');
+  await expectText('¥1,360');
+  expect(screen.getByLabelText('Paid by company: ¥1,300')).toBeVisible();
+  expect(screen.getByLabelText('To reimburse: ¥60')).toBeVisible();
+  expect(await listClaims(traveller)).toMatchObject([{ total_fen: 1360_00, reimbursable_fen: 60_00 }]);
+});
+
+test('a failed upload keeps the typed receipt, and Retry attaches the same file', async () => {
+  const { traveller } = await createCompany(server);
+  const app = await openNewClaim(traveller);
+  const pdf = createPdf();
+  faults.isConnectionReset = (_method, url) => url.endsWith('/receipts');
+  app.queueFile('invoice.pdf', pdf);
+  await press('PDF');
+  await typeText('Amount', '19.99');
+  await expectText("The receipt wasn't uploaded");
+  await press('Submit');
+  await expectText('Add a photo or PDF of the receipt.');
+  faults.isConnectionReset = () => false;
+
+  await press('Retry');
+  await expectText('PDF attached');
+  await press('Submit');
+
+  await expectText('Waiting for Li Na');
+  expect(await listClaims(traveller)).toMatchObject([{ reimbursable_fen: 19_99 }]);
+  await press('Open receipt PDF');
+  await waitFor(() => expect(app.sharedFiles).toHaveLength(1));
+  expect(Buffer.from(app.sharedFiles[0].bytes)).toEqual(pdf);
+});
+
+test('a HEIC upload names the format, and the draft can still be saved', async () => {
+  const { traveller } = await createCompany(server);
+  const app = await openNewClaim(traveller);
+  app.queueFile('receipt.jpg', '\0\0\0\x18ftypheic\0\0\0\0mif1heic');
+  await press('Photos');
+  await expectText(/This photo is in HEIC format/);
+  await typeText('Amount', '60');
+
+  await press('Save draft');
+
+  await expectText('No photo or PDF');
+  expect(await listClaims(traveller)).toMatchObject([{ status: 'draft', reimbursable_fen: 60_00 }]);
+});
+
+test("removing the first of two receipts keeps the second one's amount and file", async () => {
+  const { traveller } = await createCompany(server);
+  const receipts = [
+    await uploadReceipt(server, traveller, createPdf()),
+    await uploadReceipt(server, traveller, PHOTO),
+  ];
+  const items = [
+    createClaimItem(receipts[0]),
+    createClaimItem(receipts[1], { category: 'meal', amount_fen: 88_50 }),
+  ];
+  const claim = await createClaim(traveller, { items, is_draft: true });
+  await launchApp(server, traveller, `expenses/${claim.id}`);
+  await press('Edit');
+  await press(/^Car.*¥60/);
+  await press('Remove receipt');
+  await press('Back');
+  await press('Keep editing');
+
+  await press('Submit');
+
+  await expectText('Waiting for Li Na');
+  const saved = await traveller.api.get('/expenses/{claim_id}', { path: { claim_id: claim.id } });
+  expect(saved.items).toMatchObject([
+    { category: 'meal', amount_fen: 88_50, receipt: { id: receipts[1].id } },
+  ]);
+});
+
+test('a denied camera can be requested again, and a blocked camera links to the settings', async () => {
+  const { traveller } = await createCompany(server);
+  const app = await openNewClaim(traveller);
+  app.setCameraPermission('denied');
+  await press('Camera');
+  await expectText('Farelane needs the camera');
+  app.setCameraPermission('blocked');
+
+  await press('Allow camera');
+  await press('Open Settings');
+
+  expect(app.openedUrls).toEqual(['app-settings:']);
+});
+
+test('the approver sees the flags and the photo and rejects, and the claimant corrects and resubmits', async () => {
+  const { approver, traveller } = await createCompany(server);
+  const receipt = await uploadReceipt(server, traveller, PHOTO);
+  await createClaim(traveller, { items: [createClaimItem(receipt)], is_draft: true });
+  const claim = await submitTaxiClaim(traveller, PHOTO, { amount_fen: 6000_00 });
+  await launchApp(server, approver);
+  await press(/1 request is waiting for you/);
+  await press(/Zhang Wei.*Expense claim/);
+  await expectText(/over the ¥\d+ limit/);
+  await expectText('Same file used twice');
+  await press('View receipt photo');
+  await press('Zoom in');
+  expect(screen.getByRole('img', { name: 'Receipt' }).props.source.uri).toMatch(
+    /^data:image\/jpeg;base64,\/9j\//,
+  );
+  await press('Close');
+  await press('Reject');
+  await typeText('Reason for rejecting', 'The receipt says ¥60.');
+  await press('Reject request');
+  await expectText('Rejected by Li Na');
+
+  await launchApp(server, traveller, `expenses/${claim.id}`);
+  await expectText('The receipt says ¥60.');
+  await press('Edit and resubmit');
+  await press(/^Car.*¥6,000/);
+  await typeText('Amount', '60');
+  await press('Submit');
+
+  await expectText('Waiting for Li Na');
+  expect((await listClaims(traveller))[0]).toMatchObject({
+    id: claim.id,
+    status: 'submitted',
+    total_fen: 860_00,
+  });
+});
+
+test('an approved claim is exported and paid at its reimbursable amount only', async () => {
+  const { admin, approver, traveller } = await createCompany(server);
+  const claim = await submitTaxiClaim(traveller);
+  await launchApp(server, approver, `approvals/${claim.approval.id}`);
+  await press('Approve');
+  await expectText('Approved by Li Na');
+
+  const app = await launchApp(server, admin);
+  await press(/^Profile/);
+  await press(/Admin console/);
+  await press(/Reimbursements/);
+  await press('Export payout list (CSV)');
+  await waitFor(() => expect(app.sharedFiles).toHaveLength(1));
+  expect(Buffer.from(app.sharedFiles[0].bytes).toString()).toMatch(/Zhang Wei.*,60\.00/);
+  await press('Record payment: Zhang Wei, ¥60');
+  await typeText('Payment reference (optional)', 'ICBC 20481');
+  await press('Mark as paid');
+
+  await expectText('Nothing to pay');
+  await launchApp(server, traveller, `expenses/${claim.id}`);
+  await expectText('ICBC 20481');
+  expect(screen.getByLabelText('Reimbursed: ¥60')).toBeVisible();
+});
+
+test('a refund after submission appears as an adjustment', async () => {
+  const { traveller } = await createCompany(server);
+  const order = await bookFlight(traveller, 900_00);
+  const claim = await createClaim(traveller, { order_ids: [order.id] });
+  await refundOrder(traveller, order);
+
+  await launchApp(server, traveller, `expenses/${claim.id}`);
+
+  await expectText(/−¥810 since submission/);
+  await expectText('¥90');
+  expect(screen.getByLabelText('Paid by company: ¥900')).toBeVisible();
+});
+
+test('withdrawing and deleting a claim releases its order', async () => {
+  const { traveller } = await createCompany(server);
+  await submitTaxiClaim(traveller);
+  await launchApp(server, traveller);
+  await press(/^Expenses/);
+  await press(/Client visit in Shanghai/);
+
+  await press('Withdraw claim');
+  await press('Withdraw');
+  await press('Delete claim');
+  await press('Delete');
+
+  await expectText('No claims yet');
+  await press('New claim');
+  expect(await findControl(/¥800/)).toBeChecked();
+});
