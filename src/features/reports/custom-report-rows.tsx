@@ -53,7 +53,7 @@ export function CustomReportRows({
     navigation.navigate('ReportOrders', { title: allOrdersTitle, query: { ...definition, group_by: null } });
   const header = (
     <View className="gap-4">
-      <TotalTiles totals={totals} />
+      <TotalTiles report={report} />
       <Section
         title={t(`reports.custom.groupings.${grouping}`)}
         action={{ title: allOrdersTitle, onPress: openAllOrders }}

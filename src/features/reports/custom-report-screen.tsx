@@ -16,13 +16,11 @@ import { CustomReportRows } from './custom-report-rows';
 import { DateRangeFields } from './date-range-fields';
 import { countFilters, EMPTY_FILTERS } from './definition';
 import { DefinitionBar } from './definition-bar';
-import { formatPeriod } from './format-figures';
 import { useCustomReport, useSaveReport } from './queries';
 import { ReportFilterSheet } from './report-filter-sheet';
 
 export function CustomReportScreen({ route }: ScreenProps<'CustomReport'>): ReactNode {
-  const translator = useTranslation();
-  const { t } = translator;
+  const { t } = useTranslation();
   const [definition, setDefinition] = useState(route.params.definition);
   const [view, setView] = useState(route.params.view);
   const [sheet, setSheet] = useState<'filters' | 'save' | null>(null);
@@ -33,7 +31,6 @@ export function CustomReportScreen({ route }: ScreenProps<'CustomReport'>): Reac
   const header = (
     <Header
       title={view?.name ?? t('reports.custom.title')}
-      subtitle={formatPeriod(translator, query.data ?? definition)}
       actions={
         <>
           <FilterButton activeCount={countFilters(definition)} onPress={() => setSheet('filters')} />

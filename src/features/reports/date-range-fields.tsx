@@ -23,9 +23,11 @@ export function DateRangeFields({ value, error, onChange }: DateRangeFieldsProps
   const changeDates = (start_date: string, end_date: string): void =>
     onChange({ period: 'custom', start_date, end_date });
   return (
-    <View className="flex-row gap-3 border-b border-border bg-surface px-4 pb-3 pt-2">
+    <View className="flex-row gap-3 border-b border-border bg-surface px-4 py-3">
       <DateField
         showsYear
+        variant="search"
+        icon={undefined}
         className="flex-1"
         label={t('reports.startDate')}
         value={startDate}
@@ -34,6 +36,8 @@ export function DateRangeFields({ value, error, onChange }: DateRangeFieldsProps
       />
       <DateField
         showsYear
+        variant="search"
+        icon={undefined}
         className="flex-1"
         label={t('reports.endDate')}
         value={endDate}

@@ -19,7 +19,6 @@ import { MonthlySavingsCard, MonthlySpendCard } from './charts/month-cards';
 import { RankingCard } from './charts/ranking-card';
 import { DateRangeFields } from './date-range-fields';
 import { createPeriod, DEFAULT_PERIOD, PERIODS, type ReportPeriod } from './definition';
-import { formatPeriod } from './format-figures';
 import { useReportOverview } from './queries';
 import { TotalTiles } from './total-tiles';
 import { useOpenRowOrders } from './use-open-row-orders';
@@ -62,15 +61,13 @@ function OverviewCharts({ report, period }: { report: ReportOverview; period: Re
 }
 
 export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactNode {
-  const translator = useTranslation();
-  const { t } = translator;
+  const { t } = useTranslation();
   const isAdmin = useProfile().role === 'admin';
   const [period, setPeriod] = useState<ReportPeriod>({ period: DEFAULT_PERIOD });
   const query = useReportOverview(period);
   const header = (
     <Header
       title={t(isAdmin ? 'reports.title' : 'reports.teamTitle')}
-      subtitle={formatPeriod(translator, query.data ?? period)}
       actions={
         <HeaderButton
           icon="bookmarks"
@@ -98,7 +95,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactNode
         <QueryContent query={query}>
           {(report) => (
             <ScrollContent onRefresh={query.refetch}>
-              <TotalTiles totals={report.totals} />
+              <TotalTiles report={report} />
               {report.categories.length > 0 ? (
                 <OverviewCharts report={report} period={period} />
               ) : (

@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ReportTotals } from '@/api/schema';
-import { Card, Divider } from '@/components/card';
+import type { CustomReport, ReportOverview } from '@/api/schema';
+import { Card } from '@/components/card';
 import { IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 import { TONES } from '@/theme/tones';
 
-import { formatRate } from './format-figures';
+import { formatPeriod, formatRate } from './format-figures';
 
-export function TotalTiles({ totals }: { totals: ReportTotals }): ReactNode {
-  const { t, formatNumber } = useTranslation();
+export function TotalTiles({ report }: { report: ReportOverview | CustomReport }): ReactNode {
+  const translator = useTranslation();
+  const { t, formatNumber } = translator;
+  const { totals } = report;
   const [spendLabel, spend] = [t('reports.totals.spend'), formatMoney(totals.spend_fen)];
   const tiles = [
     { label: t('reports.totals.orders'), value: formatNumber(totals.order_count), tone: 'primary' },
@@ -35,7 +37,7 @@ export function TotalTiles({ totals }: { totals: ReportTotals }): ReactNode {
         </View>
         <IconSquare name="account-balance-wallet" size="card" />
       </View>
-      <Divider />
+      <Text className="-mt-2 text-caption text-muted">{formatPeriod(translator, report)}</Text>
       <View className="flex-row flex-wrap gap-2">
         {tiles.map(({ label, value, tone }) => (
           <View

@@ -14,7 +14,7 @@ import { formatAxisMoney, formatRowName } from '../format-figures';
 
 const HEIGHT = 180;
 const INITIAL_WIDTH = 320;
-const PADDING = { top: 10, right: 4, bottom: 26, left: 52 };
+const PADDING = { top: 10, right: 12, bottom: 26, left: 52 };
 const MAX_BAR_WIDTH = 28;
 const MIN_LABEL_WIDTH = { month: 32, monthWithYear: 64 };
 
@@ -43,7 +43,9 @@ export function ColumnChart({ months, series }: { months: ReportRow[]; series: S
   const showsYear = months.length > 12;
   const labelStep = Math.ceil(MIN_LABEL_WIDTH[showsYear ? 'monthWithYear' : 'month'] / slotWidth);
   const monthPattern = t(showsYear ? 'reports.formats.shortMonthWithYear' : 'reports.formats.shortMonth');
-  const tickIndexes = months.map((_, index) => index).filter((index) => index % labelStep === 0);
+  const tickIndexes = months
+    .map((_, index) => index)
+    .filter((index) => (months.length - 1 - index) % labelStep === 0);
   const values = months.flatMap((month) => series.map(({ field }) => month[field]));
   const description = months.map((month) => {
     const figures = series.map(({ field, label }) => `${label} ${formatMoney(month[field])}`);
