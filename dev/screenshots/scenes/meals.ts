@@ -18,7 +18,7 @@ export const scenes: Record<string, Scene> = {
     await capture('meals-excess', 'Over the meal limit');
     await press('Close');
     await press(/^Time:/);
-    await capture('meals-time', 'After 18:00');
+    await capture('meals-time', 'Evening');
     await server.control.setGatewayModes({ read: 'fail' });
     await press('18:30');
     await capture('meals-error', "That didn't load");

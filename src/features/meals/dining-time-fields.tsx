@@ -1,34 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Chip, ChipGroup } from '@/components/chip';
 import { DateField } from '@/components/form/date-field';
 import { PickerField } from '@/components/form/picker-field';
 import { SegmentedControl } from '@/components/segmented-control';
-import { Sheet } from '@/components/sheet';
-import type { DayPeriod } from '@/features/offers/filter-values';
 import { getBookableDates, getInitialDate } from '@/features/offers/search-dates';
 import { useTranslation } from '@/locales/use-translation';
 
+import { TimeSheet } from './time-sheet';
+
 const DEFAULT_TIME = '12:00';
-const HOURS_PER_PERIOD = 6;
-const PERIODS: { period: DayPeriod; startHour: number }[] = [
-  { period: 'morning', startHour: 6 },
-  { period: 'afternoon', startHour: 12 },
-  { period: 'evening', startHour: 18 },
-  { period: 'night', startHour: 0 },
-];
 
 /** Local to the restaurant. */
 export interface DiningTime {
   dining_date: string;
   dining_time: string;
-}
-
-function listHalfHours(startHour: number): string[] {
-  return Array.from({ length: HOURS_PER_PERIOD }, (_, index) =>
-    String(startHour + index).padStart(2, '0'),
-  ).flatMap((hour) => [`${hour}:00`, `${hour}:30`]);
 }
 
 interface DiningTimeFieldsProps {
@@ -42,11 +28,6 @@ export function DiningTimeFields({ value, errors, onChange }: DiningTimeFieldsPr
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const laterValue = value ?? { dining_date: getInitialDate(undefined), dining_time: DEFAULT_TIME };
-
-  function selectTime(time: string): void {
-    setIsSheetOpen(false);
-    onChange({ ...laterValue, dining_time: time });
-  }
 
   return (
     <>
@@ -81,20 +62,11 @@ export function DiningTimeFields({ value, errors, onChange }: DiningTimeFieldsPr
         </View>
       )}
       {isSheetOpen && (
-        <Sheet title={t('meals.time')} onClose={() => setIsSheetOpen(false)}>
-          {PERIODS.map(({ period, startHour }) => (
-            <ChipGroup key={period} label={t(`offers.periods.${period}`)}>
-              {listHalfHours(startHour).map((time) => (
-                <Chip
-                  key={time}
-                  label={time}
-                  isSelected={time === value?.dining_time}
-                  onPress={() => selectTime(time)}
-                />
-              ))}
-            </ChipGroup>
-          ))}
-        </Sheet>
+        <TimeSheet
+          value={laterValue.dining_time}
+          onSelect={(time) => onChange({ ...laterValue, dining_time: time })}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

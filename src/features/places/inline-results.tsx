@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { SearchResponse } from '@/api/schema';
 import { getFieldErrors } from '@/api/api-error';
+import type { SearchResponse } from '@/api/schema';
 import { QueryContent } from '@/components/query-content';
 import { getTripPrefill } from '@/features/offers/describe-details';
 import { SearchNotices } from '@/features/offers/search-notices';

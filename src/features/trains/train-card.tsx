@@ -9,7 +9,7 @@ import { SeatClassRow, type SeatSelection } from './seat-class-row';
 
 export function TrainCard({ train, ...selection }: SeatSelection & { train: Train }): ReactNode {
   return (
-    <Card className="gap-0 p-0">
+    <Card className="gap-0 p-0 pb-1">
       <View className="px-4 py-2">
         <TrainLeg train={train.details} />
       </View>

@@ -10,6 +10,7 @@ export const meals = {
   later: 'Later',
   date: 'Date',
   time: 'Time',
+  periods: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening', night: 'Early hours' },
   hours: 'Open %{opening}–%{closing}',
   alwaysOpen: 'Open 24 hours',
   rating: 'Rated %{rating} out of 5',

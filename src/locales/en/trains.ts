@@ -7,7 +7,7 @@ export const trains = {
   sorts: { departure: 'Earliest', duration: 'Fastest', price: 'Cheapest' },
   seats: {
     available: 'Available',
-    remaining: { one: '1 seat left', other: '%{count} seats left' },
+    remaining: '%{count} left',
     soldOut: 'Sold out',
     book: 'Book',
     bookLabel: 'Book %{train} %{seatClass}',

@@ -13,6 +13,7 @@ export const meals: Translation<typeof en> = {
   later: '预约用餐',
   date: '日期',
   time: '时间',
+  periods: { morning: '上午', afternoon: '下午', evening: '晚上', night: '凌晨' },
   hours: '%{opening}–%{closing} 营业',
   alwaysOpen: '24 小时营业',
   rating: '评分 %{rating}，满分 5 分',
