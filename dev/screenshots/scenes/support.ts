@@ -42,7 +42,7 @@ export const scenes: Record<string, Scene> = {
     await capture('support-search-offline', 'How do I cancel a booking?');
   },
 
-  async inbox({ server, openApp, press, capture }) {
+  async inbox({ page, server, openApp, press, capture }) {
     const { traveller, approver, agent } = await createCompanyWithAgent(server);
     await server.control.setClock(new Date(Date.now() - 95 * 60_000));
     await createTicket(approver);
@@ -63,6 +63,7 @@ export const scenes: Record<string, Scene> = {
     await capture('support-linked-order', 'Confirmation number');
     await press(/^Close$/);
     await press('Close ticket');
+    await page.getByRole('dialog').waitFor();
     await press('Close ticket');
     await capture('support-thread-closed', 'This ticket is closed.');
   },

@@ -7,7 +7,7 @@ export const support = {
     openFailed: 'This phone has no app for that. Reach us at %{address}.',
   },
   tickets: {
-    title: 'My tickets',
+    title: 'My support tickets',
     seeAll: 'See all',
     new: 'New ticket',
     emptyTitle: 'No tickets yet',
@@ -28,7 +28,7 @@ export const support = {
     submit: 'Send ticket',
   },
   thread: {
-    title: 'Ticket',
+    title: 'Support ticket',
     message: 'Message',
     placeholder: 'Write a message',
     send: 'Send',
