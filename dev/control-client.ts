@@ -13,6 +13,11 @@ export interface Mail {
   body: string;
 }
 
+export interface WebhookReceiver {
+  url: string;
+  requests: { path: string; query: string; headers: Record<string, string>; body: string }[];
+}
+
 /** The dev server's control API. docs/supplier-gateway.md lists the gateway's modes. */
 export interface ControlClient {
   listTestLogins(): Promise<TestLogin[]>;
@@ -23,6 +28,9 @@ export interface ControlClient {
   /** Modes that are left out return to normal. */
   setGatewayModes(modes: object): Promise<void>;
   cancelAsSupplier(bookingId: string): Promise<void>;
+  getWebhookReceiver(): Promise<WebhookReceiver>;
+  /** With status 200, the default `body` is a success in every format. */
+  setReceiverResponse(statusCode: number, body?: string): Promise<void>;
   runJobs(): Promise<void>;
 }
 
@@ -37,6 +45,9 @@ export function createControlClient(baseURL: string): ControlClient {
     advanceClock: (seconds) => http.post('/clock/advance', { seconds }),
     setGatewayModes: (modes) => http.put('/gateway/modes', modes),
     cancelAsSupplier: (bookingId) => http.post(`/gateway/bookings/${encodeURIComponent(bookingId)}/cancel`),
+    getWebhookReceiver: () => http.get('/webhook-receiver'),
+    setReceiverResponse: (statusCode, body) =>
+      http.put('/webhook-receiver/response', { status_code: statusCode, body }),
     runJobs: () => http.post('/jobs/run'),
   };
 }

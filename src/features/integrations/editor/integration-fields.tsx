@@ -1,0 +1,121 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import type { IntegrationCatalog, IntegrationSystem, Language, WebhookFormat } from '@/api/schema';
+import { ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { DiscardGuard } from '@/components/form/discard-guard';
+import { FieldError } from '@/components/form/field';
+import { getFormError, showFieldErrors } from '@/components/form/field-errors';
+import { FormTextField } from '@/components/form/form-text-field';
+import { SelectField } from '@/components/form/select-field';
+import { BottomBar } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { showToast } from '@/components/toast';
+import { LANGUAGE_NAMES } from '@/locales/language';
+import { useTranslation } from '@/locales/use-translation';
+
+import { DisconnectButton } from './disconnect-button';
+import { EventsField } from './events-field';
+import { buildRequestBody, createFormValues } from './form-values';
+import { SecretField } from './secret-field';
+import { findIntegration, useSaveIntegration } from '../queries';
+
+const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({
+  value: value as Language,
+  label,
+}));
+
+interface IntegrationFieldsProps {
+  system: IntegrationSystem;
+  catalog: IntegrationCatalog;
+}
+
+export function IntegrationFields({ system, catalog }: IntegrationFieldsProps): ReactNode {
+  const { t, language } = useTranslation();
+  const navigation = useNavigation();
+  // A refetch must not unmount `DisconnectButton` before its mutation's callback runs.
+  const [integration] = useState(() => findIntegration(catalog, system));
+  const { control, handleSubmit, setError, resetField, formState } = useForm({
+    defaultValues: createFormValues({ system, integration, availableEvents: catalog.events, language }),
+  });
+  const { value: format, onChange: setFormat } = useController({ control, name: 'format' }).field;
+  const { value: messageLanguage, onChange: setMessageLanguage } = useController({
+    control,
+    name: 'language',
+  }).field;
+  const secretRequirement = catalog.formats.find((option) => option.format === format)?.secret_requirement;
+  // The server keeps the stored URL and secret only while the format is unchanged.
+  const stored = integration?.format === format ? integration : null;
+
+  function changeFormat(newFormat: WebhookFormat): void {
+    if (newFormat !== format) resetField('secret');
+    setFormat(newFormat);
+  }
+
+  const saveIntegration = useSaveIntegration(system);
+  const submit = handleSubmit((values) =>
+    saveIntegration.mutate(buildRequestBody(values), {
+      onSuccess() {
+        showToast(t('common.saved'));
+        navigation.dispatch(StackActions.popTo('IntegrationDetail', { system }));
+      },
+      onError: (error) => showFieldErrors(error, setError),
+    }),
+  );
+  return (
+    <>
+      <ScrollContent>
+        <Card className="gap-4">
+          <SelectField
+            label={t('integrations.editor.format')}
+            options={catalog.formats.map(({ format: value }) => ({
+              value,
+              label: t(`integrations.formats.${value}.name`),
+              description: t(`integrations.formats.${value}.summary`),
+            }))}
+            value={format}
+            onChange={changeFormat}
+          />
+          <FormTextField
+            control={control}
+            name="webhook_url"
+            label={t('integrations.editor.url')}
+            hint={t(stored ? 'integrations.editor.keepHint' : 'integrations.editor.urlHint')}
+            placeholder={stored?.masked_url ?? 'https://'}
+            inputMode="url"
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+          />
+          {secretRequirement !== 'unused' && (
+            <SecretField
+              control={control}
+              isRequired={secretRequirement === 'required'}
+              maskedSecret={stored?.masked_secret}
+            />
+          )}
+          {format !== 'standard' && (
+            <SelectField
+              label={t('integrations.editor.language')}
+              options={LANGUAGE_OPTIONS}
+              value={messageLanguage}
+              onChange={setMessageLanguage}
+            />
+          )}
+        </Card>
+        <EventsField control={control} availableEvents={catalog.events} />
+        {integration && <DisconnectButton system={system} />}
+      </ScrollContent>
+      <BottomBar>
+        {/* The event list is taller than the screen, so its error stays beside the button. */}
+        <FieldError error={formState.errors.events?.message} />
+        <ErrorBanner error={getFormError(saveIntegration.error)} onRetry={submit} />
+        <Button title={t('common.save')} isLoading={saveIntegration.isPending} onPress={submit} />
+      </BottomBar>
+      <DiscardGuard hasChanges={formState.isDirty} />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { IntegrationState, IntegrationSystem, SystemView } from '@/api/schema';
+import { Card, Divider } from '@/components/card';
+import { Icon, type IconName, IconSquare } from '@/components/icon';
+import { Pill } from '@/components/pill';
+import { Text } from '@/components/text';
+import { useTranslation } from '@/locales/use-translation';
+import type { Tone } from '@/theme/tones';
+
+const SYSTEM_ICONS: Record<IntegrationSystem, IconName> = {
+  oa: 'fact-check',
+  finance: 'account-balance',
+  collaboration: 'forum',
+};
+const STATE_STYLES: Record<IntegrationState | 'unconnected', { tone: Tone; icon: IconName }> = {
+  unconnected: { tone: 'muted', icon: 'link-off' },
+  connected: { tone: 'success', icon: 'check-circle' },
+  retrying: { tone: 'warning', icon: 'autorenew' },
+  failed: { tone: 'error', icon: 'error' },
+};
+
+export function SystemCard({ system, integration, onPress }: SystemView & { onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  const state = integration?.state ?? 'unconnected';
+  return (
+    <Card onPress={onPress}>
+      <View className="flex-row items-center gap-3">
+        <IconSquare name={SYSTEM_ICONS[system]} size="card" />
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text className="font-bold text-button">{t(`integrations.systems.${system}.name`)}</Text>
+          <Pill label={t(`integrations.states.${state}`)} {...STATE_STYLES[state]} />
+        </View>
+      </View>
+      <Divider />
+      <View className="flex-row items-center gap-2">
+        {integration ? (
+          <View className="flex-1 gap-0.5">
+            <Text className="font-medium">
+              {`${t(`integrations.formats.${integration.format}.name`)} · ${t('integrations.eventCount', { count: integration.events.length })}`}
+            </Text>
+            <Text numberOfLines={1} ellipsizeMode="middle" className="text-caption text-muted">
+              {integration.masked_url}
+            </Text>
+          </View>
+        ) : (
+          <>
+            <Text className="flex-1 text-muted">{t(`integrations.systems.${system}.summary`)}</Text>
+            <Text className="-mr-1 ml-1 font-semibold text-primary">{t('integrations.connect')}</Text>
+          </>
+        )}
+        <Icon name="chevron-right" color={integration ? 'muted' : 'primary'} />
+      </View>
+    </Card>
+  );
+}
