@@ -11,9 +11,11 @@ export type Resource =
   | 'checkout'
   | 'cities'
   | 'colleagues'
+  | 'company-orders'
   | 'cost-centres'
   | 'expenses'
   | 'home'
+  | 'integrations'
   | 'notifications'
   | 'offers'
   | 'orders'
@@ -22,6 +24,7 @@ export type Resource =
   | 'policy'
   | 'quotes'
   | 'receipts'
+  | 'report-views'
   | 'reports'
   | 'support'
   | 'traveller-details'
@@ -40,8 +43,9 @@ export const RESOURCES_BY_TOPIC: Record<Topic, readonly Resource[]> = {
   approvals: ['approvals', 'home', 'orders', 'trips', 'expenses'],
   bills: ['bills'],
   expenses: ['expenses', 'approvals'],
+  integrations: ['integrations', 'admin'],
   notifications: ['notifications', 'home', 'admin'],
-  orders: ['orders', 'trips', 'home', 'points', 'account', 'expenses'],
+  orders: ['orders', 'company-orders', 'trips', 'home', 'points', 'account', 'expenses', 'bills', 'reports'],
   policy: ['policy', 'offers', 'checkout'],
   profile: ['account', 'approvals', 'home', 'offers', 'checkout'],
   support: ['support', 'home'],

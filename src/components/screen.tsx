@@ -2,6 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BookingEmployeeBanner } from '@/features/company-orders/booking-employee-banner';
+
 import { OfflineBanner, type OfflineBannerProps } from './offline-banner';
 
 interface ScreenProps extends PropsWithChildren, OfflineBannerProps {
@@ -14,6 +16,7 @@ export function Screen({ header, children, ...bannerProps }: ScreenProps): React
     <View className="flex-1 bg-background">
       {header}
       <OfflineBanner {...bannerProps} />
+      {bannerProps.isBooking && <BookingEmployeeBanner />}
       {/* Android needs the padding too: an edge-to-edge window is not resized for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {children}

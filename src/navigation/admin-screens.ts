@@ -18,6 +18,9 @@ import { TicketBatchesScreen } from '@/features/billing/ticket-batches-screen';
 import { BookForEmployeeScreen } from '@/features/company-orders/book-for-employee-screen';
 import { CompanyOrdersScreen } from '@/features/company-orders/company-orders-screen';
 import { PayoutsScreen } from '@/features/expenses/payouts-screen';
+import { IntegrationDetailScreen } from '@/features/integrations/integration-detail-screen';
+import { IntegrationEditorScreen } from '@/features/integrations/integration-editor-screen';
+import { IntegrationsScreen } from '@/features/integrations/integrations-screen';
 import { SupplierRatingDetailScreen } from '@/features/support/supplier-rating-detail-screen';
 import { SupplierRatingsScreen } from '@/features/support/supplier-ratings-screen';
 import { SupportSettingsScreen } from '@/features/support/support-settings-screen';
@@ -40,6 +43,9 @@ export const ADMIN_SCREENS: ScreenMap<AdminParamList> = {
   EmployeeEditor: EmployeeEditorScreen,
   EmployeeImport: EmployeeImportScreen,
   Employees: EmployeesScreen,
+  IntegrationDetail: IntegrationDetailScreen,
+  IntegrationEditor: IntegrationEditorScreen,
+  Integrations: IntegrationsScreen,
   NewEmployee: NewEmployeeScreen,
   Payouts: PayoutsScreen,
   PolicyEditor: PolicyEditorScreen,

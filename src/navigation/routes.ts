@@ -5,6 +5,7 @@ import type { ComponentType } from 'react';
 import type {
   Cabin,
   DocumentType,
+  IntegrationSystem,
   LocalizedText,
   operations,
   ReportDefinition,
@@ -130,6 +131,9 @@ export type AdminParamList = {
   TicketBatches: undefined;
   TicketBatchDetail: { batchId: string };
   Payouts: undefined;
+  Integrations: undefined;
+  IntegrationDetail: { system: IntegrationSystem };
+  IntegrationEditor: { system: IntegrationSystem };
   Agreements: undefined;
   AgreementEditor: { agreementId?: string } | undefined;
 };

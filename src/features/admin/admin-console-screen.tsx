@@ -9,6 +9,7 @@ import { ScrollContent } from '@/components/scroll-content';
 import { Section } from '@/components/section';
 import { useProfile } from '@/features/auth/profile-context';
 import { useAccount } from '@/features/auth/queries';
+import { IntegrationFailureBanner } from '@/features/integrations/failure-banner';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -29,6 +30,7 @@ const ROWS = [
   { key: 'agreements', icon: 'handshake', route: 'Agreements' },
   { key: 'ratings', icon: 'star-half', route: 'SupplierRatings' },
   { key: 'support', icon: 'support-agent', route: 'SupportSettings' },
+  { key: 'integrations', icon: 'hub', route: 'Integrations' },
   { key: 'company', icon: 'apartment', route: 'CompanySettings' },
   { key: 'audit', icon: 'history', route: 'AuditLog' },
 ] as const;
@@ -50,6 +52,7 @@ export function AdminConsoleScreen({ navigation }: ScreenProps<'AdminConsole'>):
                 message={t('admin.console.notActivatedMessage')}
               />
             )}
+            <IntegrationFailureBanner flaggedCount={overview.flagged_delivery_count} />
             {overview.join_request_count > 0 && (
               <Banner
                 tone="primary"

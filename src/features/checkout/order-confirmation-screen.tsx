@@ -12,6 +12,7 @@ import { BottomBar, Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Text } from '@/components/text';
 import { ApprovalBanner } from '@/features/approvals/approval-banner';
+import { useProfile } from '@/features/auth/profile-context';
 import { summarizeDetails } from '@/features/offers/describe-details';
 import { DetailsHeading } from '@/features/offers/details-card';
 import { BookingCredentials } from '@/features/orders/booking-credentials';
@@ -46,10 +47,12 @@ function OrderOutcome({ order }: { order: OrderDetail }): ReactNode {
   const { tone, icon, title, message } = failedLeg
     ? describeBrokenConnection(translator, failedLeg)
     : describeOrderStatus(translator, describedOrder);
+  const isOwnOrder = useProfile().id === order.traveller.id;
+  const pointsKey = isOwnOrder ? 'checkout.confirmation.pointsEarned' : 'companyOrders.booking.pointsEarned';
   const count = order.points_earned + (order.linked_order?.points_earned ?? 0);
   useEffect(() => {
     if (tone === 'error') playErrorHaptic();
-    else if (tone === 'success' || tone === 'warning') playSuccessHaptic();
+    else if (tone === 'success' || tone === 'warning' || tone === 'accent') playSuccessHaptic();
   }, [tone]);
   return (
     <View aria-live="polite" className="items-center gap-2 px-2 pb-1">
@@ -62,7 +65,8 @@ function OrderOutcome({ order }: { order: OrderDetail }): ReactNode {
         <Pill
           tone="accent"
           icon="stars"
-          label={translator.t('checkout.confirmation.pointsEarned', {
+          label={translator.t(pointsKey, {
+            name: order.traveller.name,
             count,
             points: translator.formatNumber(count),
           })}

@@ -12,29 +12,41 @@ import { getErrorBody, isRetryable } from '@/api/api-error';
 import { api } from '@/api/client';
 import type { OrderConflict, OrderDetail, TransferConflict } from '@/api/schema';
 import { useIdempotencyHeader } from '@/api/use-idempotency-header';
+import { useBookingEmployee } from '@/features/company-orders/use-booking-employee';
 import { cacheOrder, ORDER_MUTATION_META } from '@/features/orders/queries';
 
 import type { AnyCheckout, CheckoutBody, CheckoutParams } from './checkout-terms';
 
-const getCheckoutKey = (params: CheckoutParams): QueryKey => ['checkout', params];
+const getCheckoutKey = (params: CheckoutParams, employeeId?: string): QueryKey => [
+  'checkout',
+  params,
+  employeeId,
+];
 
-function fetchCheckout(params: CheckoutParams, currentId: string | undefined): Promise<AnyCheckout> {
+function fetchCheckout(
+  params: CheckoutParams,
+  currentId: string | undefined,
+  employeeId: string | undefined,
+): Promise<AnyCheckout> {
   if ('transferId' in params) {
     return api.get('/offers/transfers/{transfer_id}', {
       path: { transfer_id: currentId ?? params.transferId },
+      query: { employee_id: employeeId },
     });
   }
   return api.get('/offers/{offer_id}', {
     path: { offer_id: currentId ?? params.offerId },
-    query: { pays_excess: params.paysExcess },
+    query: { pays_excess: params.paysExcess, employee_id: employeeId },
   });
 }
 
 /** `params` names what the user chose. After a re-quote, the data has the id of the fresh offer or transfer. */
 export function useCheckout(params: CheckoutParams): UseQueryResult<AnyCheckout> {
+  const employeeId = useBookingEmployee()?.id;
   return useQuery({
-    queryKey: getCheckoutKey(params),
-    queryFn: ({ client, queryKey }) => fetchCheckout(params, client.getQueryData<AnyCheckout>(queryKey)?.id),
+    queryKey: getCheckoutKey(params, employeeId),
+    queryFn: ({ client, queryKey }) =>
+      fetchCheckout(params, client.getQueryData<AnyCheckout>(queryKey)?.id, employeeId),
     // Refetches on return from a screen that edits the traveller's details or trips.
     subscribed: useIsFocused(),
   });
@@ -44,12 +56,13 @@ export function useCheckout(params: CheckoutParams): UseQueryResult<AnyCheckout>
 export function useCreateOrder(params: CheckoutParams): UseMutationResult<OrderDetail, Error, CheckoutBody> {
   const queryClient = useQueryClient();
   const header = useIdempotencyHeader();
-  const queryKey = getCheckoutKey(params);
+  const employeeId = useBookingEmployee()?.id;
+  const queryKey = getCheckoutKey(params, employeeId);
   return useMutation({
     mutationFn: (body) =>
       'transfer_id' in body
-        ? api.post('/orders/transfers', { header, body })
-        : api.post('/orders', { header, body }),
+        ? api.post('/orders/transfers', { header, body: { ...body, employee_id: employeeId } })
+        : api.post('/orders', { header, body: { ...body, employee_id: employeeId } }),
     onSuccess: (order) => cacheOrder(queryClient, order),
     async onError(error) {
       const freshCheckout = getErrorBody<OrderConflict | TransferConflict>(error, 'offer_expired')?.checkout;

@@ -9,6 +9,7 @@ import { DetailRow } from '@/components/detail-row';
 import { IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
 import { useProfile } from '@/features/auth/profile-context';
+import { useBookingEmployee } from '@/features/company-orders/use-booking-employee';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 
 import { BoardingNote } from './boarding-note';
@@ -27,6 +28,7 @@ export function TravellerCard({ type, checkout }: { type: TravelType; checkout: 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useProfile();
+  const employee = useBookingEmployee();
   const { passenger, trip, cost_centre_name } = checkout;
   return (
     <Card>
@@ -35,10 +37,10 @@ export function TravellerCard({ type, checkout }: { type: TravelType; checkout: 
         <View className="flex-1">
           <Text className="text-caption text-muted">{t(TRAVELLER_LABELS[type])}</Text>
           <Text className="font-bold text-button">
-            {passenger?.document.masked_legal_name ?? profile.name}
+            {passenger?.document.masked_legal_name ?? (employee ?? profile).name}
           </Text>
         </View>
-        {passenger && (
+        {passenger && !employee && (
           <Button
             variant="link"
             size="small"

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { Blocker } from '@/api/schema';
 import { Banner } from '@/components/banner';
+import { useBookingEmployee } from '@/features/company-orders/use-booking-employee';
 import { useTranslation } from '@/locales/use-translation';
 import type { TripPrefill } from '@/navigation/routes';
 
@@ -16,7 +17,14 @@ export function BlockerBanner({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const employee = useBookingEmployee();
   if (!blocker) return null;
+  // Only the employee can resolve these.
+  if (employee && blocker !== 'company_not_activated' && blocker !== 'sold_out') {
+    return (
+      <Banner tone="warning" message={t(`companyOrders.blockers.${blocker}`, { name: employee.name })} />
+    );
+  }
   const actions = {
     company_not_activated: undefined,
     sold_out: undefined,

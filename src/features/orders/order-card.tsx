@@ -26,12 +26,24 @@ export function getAmountCaption(order: OrderView): TranslationKey {
   return hasEnded ? 'travel.facts.notCharged' : 'travel.facts.notChargedYet';
 }
 
-export function OrderCard({ order }: { order: OrderView }): ReactNode {
+export function OrderCard({
+  order,
+  showsTraveller,
+}: {
+  order: OrderView;
+  showsTraveller?: boolean;
+}): ReactNode {
   const translator = useTranslation();
   const navigation = useNavigation();
   const { details } = order.offer;
   return (
     <Card onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}>
+      {showsTraveller && (
+        <View className="-mx-4 -mt-4 flex-row items-center gap-1.5 bg-primary/10 px-4 py-2">
+          <Icon name="person" size={16} color="primary" />
+          <Text className="flex-1 font-semibold text-primary">{order.traveller.name}</Text>
+        </View>
+      )}
       <DetailsHeading details={details} trailing={<OrderStatusPill order={order} />} />
       <FactRow facts={summarizeDetails(translator, details).facts} />
       <Divider className="-mx-4" />

@@ -1,21 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
-import type { TravelType } from '@/api/schema';
 import { PagedList } from '@/components/card-list';
-import { Chip, ChipBar } from '@/components/chip';
 import { Header } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
-import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { useTranslation } from '@/locales/use-translation';
 
 import { OrderCard } from './order-card';
-import { type OrderFilter, STATUSES_BY_GROUP, type StatusGroup, useOrderList } from './use-order-list';
-
-const TRAVEL_TYPES = Object.keys(TRAVEL_ICONS) as TravelType[];
-const STATUS_GROUPS = Object.keys(STATUSES_BY_GROUP) as StatusGroup[];
+import { OrderFilterBar } from './order-filter-bar';
+import { type OrderFilter, useOrderList } from './use-order-list';
 
 export function OrdersScreen(): ReactNode {
   const { t } = useTranslation();
@@ -23,10 +17,6 @@ export function OrdersScreen(): ReactNode {
   const [filter, setFilter] = useState<OrderFilter>({});
   const query = useOrderList(filter);
   const isFiltered = Boolean(filter.type ?? filter.statusGroup);
-
-  function toggleFilter<Key extends keyof OrderFilter>(key: Key, value: OrderFilter[Key]): void {
-    setFilter({ ...filter, [key]: filter[key] === value ? undefined : value });
-  }
 
   const empty = isFiltered ? (
     <EmptyState
@@ -46,26 +36,7 @@ export function OrdersScreen(): ReactNode {
 
   return (
     <Screen header={<Header isTab title={t('orders.title')} />} cachedAt={query.dataUpdatedAt}>
-      <ChipBar>
-        <Chip label={t('common.all')} isSelected={!isFiltered} onPress={() => setFilter({})} />
-        {TRAVEL_TYPES.map((type) => (
-          <Chip
-            key={type}
-            label={t(`travel.types.${type}`)}
-            isSelected={filter.type === type}
-            onPress={() => toggleFilter('type', type)}
-          />
-        ))}
-        <View className="h-5 w-px bg-input-border/50" />
-        {STATUS_GROUPS.map((group) => (
-          <Chip
-            key={group}
-            label={t(`orders.filters.${group}`)}
-            isSelected={filter.statusGroup === group}
-            onPress={() => toggleFilter('statusGroup', group)}
-          />
-        ))}
-      </ChipBar>
+      <OrderFilterBar filter={filter} onChange={setFilter} />
       <PagedList
         key={`${filter.type} ${filter.statusGroup}`}
         query={query}

@@ -21,11 +21,16 @@ import type {
   RefundQuoteView,
 } from '@/api/schema';
 import { useIdempotencyHeader } from '@/api/use-idempotency-header';
+import { useProfile } from '@/features/auth/profile-context';
 
 import { isRideActive } from './ride-state';
 
-/** Bounds how stale an active ride gets while the event stream is disconnected. */
-const RIDE_POLL_INTERVAL_MS = 15_000;
+const POLL_INTERVAL_MS = 15_000;
+
+/** An active ride updates even without the event stream. Only its traveller receives an order's events. */
+function needsPolling(order: OrderDetail, userId: string): boolean {
+  return isRideActive(order) || (order.status === 'processing' && order.traveller.id !== userId);
+}
 
 export const ORDER_MUTATION_META = { invalidates: [...RESOURCES_BY_TOPIC.orders, 'approvals'] } as const;
 
@@ -50,11 +55,17 @@ export function cacheOrder(queryClient: QueryClient, order: OrderDetail): void {
   queryClient.setQueryData(getOrderKey(order.id), order);
 }
 
+export function readCachedOrder(queryClient: QueryClient, orderId: string): OrderDetail | undefined {
+  return queryClient.getQueryData(getOrderKey(orderId));
+}
+
 export function useOrder(orderId: string): UseQueryResult<OrderDetail> {
+  const userId = useProfile().id;
   return useQuery({
     queryKey: getOrderKey(orderId),
     queryFn: () => api.get('/orders/{order_id}', { path: { order_id: orderId } }),
-    refetchInterval: ({ state }) => (state.data && isRideActive(state.data) ? RIDE_POLL_INTERVAL_MS : false),
+    refetchInterval: ({ state }) =>
+      state.data && needsPolling(state.data, userId) ? POLL_INTERVAL_MS : false,
   });
 }
 

@@ -19,7 +19,7 @@ export interface OrderFilter {
   statusGroup?: StatusGroup;
 }
 
-function getStatuses({ statusGroup }: OrderFilter): OrderStatus[] | undefined {
+export function getStatuses({ statusGroup }: OrderFilter): OrderStatus[] | undefined {
   return statusGroup && STATUSES_BY_GROUP[statusGroup];
 }
 

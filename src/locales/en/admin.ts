@@ -89,6 +89,7 @@ export const admin = {
   },
   support: { title: 'Support contacts', summary: 'Hotline, e-mail and tickets' },
   ratings: { title: 'Supplier ratings', summary: "Travellers' scores and comments" },
+  integrations: { title: 'Integrations', summary: 'Office, finance and chat systems' },
   payouts: { title: 'Reimbursements', summary: 'Approved claims to pay' },
   costCentres: {
     title: 'Cost centres',

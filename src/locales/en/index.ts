@@ -6,6 +6,7 @@ export { billing } from './billing';
 export { checkout } from './checkout';
 export { cities } from './cities';
 export { common } from './common';
+export { companyOrders } from './company-orders';
 export { employees } from './employees';
 export { expenses } from './expenses';
 export { flights } from './flights';

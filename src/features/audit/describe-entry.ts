@@ -1,0 +1,76 @@
+import type {
+  ApprovalKind,
+  ApprovalStatus,
+  AuditChange,
+  AuditEntryView,
+  AuditField,
+  Cabin,
+  EmployeeStatus,
+  Language,
+  Role,
+  SeatClass,
+  WebhookEventType,
+  WebhookFormat,
+} from '@/api/schema';
+import { formatMoney } from '@/lib/money';
+import { LANGUAGE_NAMES } from '@/locales/language';
+import type { Translator } from '@/locales/use-translation';
+
+export interface ChangeText {
+  field: AuditField;
+  label: string;
+  /** Undefined for a value that describes the action and replaced none. */
+  before?: string;
+  value: string;
+}
+
+/** The fields whose strings are enum values or ISO dates. Other strings are shown as they were typed. */
+const STRING_FORMATTERS: Partial<Record<AuditField, (translator: Translator, value: string) => string>> = {
+  flight_max_cabin: ({ t }, value) => t(`travel.cabins.${value as Cabin}`),
+  train_max_seat: ({ t }, value) => t(`travel.seatClasses.${value as SeatClass}`),
+  role: ({ t }, value) => t(`common.roles.${value as Role}`),
+  employee_status: ({ t }, value) => t(`employees.statuses.${value as EmployeeStatus}`),
+  approval_kind: ({ t }, value) => t(`approvals.kinds.${value as ApprovalKind}`),
+  approval_status: ({ t }, value) => t(`approvals.statuses.${value as ApprovalStatus}`),
+  webhook_format: ({ t }, value) => t(`integrations.formats.${value as WebhookFormat}.name`),
+  webhook_events: ({ t }, value) => t(`integrations.events.${value as WebhookEventType}`),
+  webhook_language: (_translator, value) => LANGUAGE_NAMES[value as Language],
+  valid_from: formatFullDate,
+  valid_until: formatFullDate,
+  bill_month: ({ t, formatPattern }, value) => formatPattern(value, t('audit.values.month')),
+  start_time: ({ formatLocalTime }, value) => formatLocalTime(value),
+};
+
+function formatFullDate({ t, formatPattern }: Translator, date: string): string {
+  return formatPattern(date, t('common.formats.dateWithYear'));
+}
+
+function formatValue(translator: Translator, field: AuditField, value: AuditChange['after']): string {
+  const { t, formatList, formatNumber, localize } = translator;
+  if (value === null) return t('common.none');
+  if (typeof value === 'boolean') return t(value ? 'audit.values.yes' : 'audit.values.no');
+  if (typeof value === 'number') return field.endsWith('_fen') ? formatMoney(value) : formatNumber(value);
+  if (typeof value === 'string') return STRING_FORMATTERS[field]?.(translator, value) ?? value;
+  return Array.isArray(value)
+    ? formatList(value.map((item) => formatValue(translator, field, item)))
+    : localize(value);
+}
+
+/** Only an update shows an empty side. A created or deleted record, or a `_changed` flag, has one value. */
+export function describeChanges(
+  translator: Translator,
+  { action, changes }: Pick<AuditEntryView, 'action' | 'changes'>,
+): ChangeText[] {
+  return changes.map(({ field, before, after }) => {
+    const label = translator.t(`audit.fields.${field}`);
+    const hasBothSides =
+      (action.endsWith('_updated') && !field.endsWith('_changed')) || (before !== null && after !== null);
+    if (!hasBothSides) return { field, label, value: formatValue(translator, field, after ?? before) };
+    return {
+      field,
+      label,
+      before: formatValue(translator, field, before),
+      value: formatValue(translator, field, after),
+    };
+  });
+}

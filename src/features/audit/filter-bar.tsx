@@ -1,0 +1,106 @@
+import { type ReactNode, useState } from 'react';
+
+import type { AuditCategory, Person } from '@/api/schema';
+import { Button } from '@/components/button';
+import { Chip, ChipBar } from '@/components/chip';
+import { OptionSheet } from '@/components/option-sheet';
+import { ColleaguePicker } from '@/features/employees/colleague-picker';
+import { useTranslation } from '@/locales/use-translation';
+
+import { applyPeriod, type AuditFilter, CATEGORY_ICONS, PERIODS } from './audit-filter';
+import { DateChip } from './date-chip';
+
+const CATEGORIES = Object.keys(CATEGORY_ICONS) as AuditCategory[];
+
+interface FilterBarProps {
+  filter: AuditFilter;
+  onChange(filter: AuditFilter): void;
+}
+
+export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<'category' | 'actor' | 'period' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const { category, actor, period, dates } = filter;
+  const getCategoryLabel = (value?: AuditCategory): string =>
+    t(value ? `audit.categories.${value}` : 'audit.filters.allCategories');
+
+  function selectActor(person?: Person): void {
+    closeSheet();
+    onChange({ ...filter, actor: person });
+  }
+
+  return (
+    <>
+      <ChipBar>
+        <Chip
+          icon="filter-list"
+          label={getCategoryLabel(category)}
+          isSelected={Boolean(category)}
+          onPress={() => setOpenSheet('category')}
+        />
+        <Chip
+          icon="person"
+          label={actor?.name ?? t('audit.filters.anyone')}
+          isSelected={Boolean(actor)}
+          onPress={() => setOpenSheet('actor')}
+        />
+        <Chip
+          icon="event"
+          label={t(`audit.filters.periods.${period}`)}
+          isSelected={Boolean(dates)}
+          onPress={() => setOpenSheet('period')}
+        />
+      </ChipBar>
+      {period === 'custom' && dates && (
+        <ChipBar>
+          <DateChip
+            label={t('audit.filters.from')}
+            value={dates.start_date}
+            maxDate={dates.end_date}
+            onChange={(start_date) => onChange({ ...filter, dates: { ...dates, start_date } })}
+          />
+          <DateChip
+            label={t('audit.filters.to')}
+            value={dates.end_date}
+            minDate={dates.start_date}
+            onChange={(end_date) => onChange({ ...filter, dates: { ...dates, end_date } })}
+          />
+        </ChipBar>
+      )}
+      {openSheet === 'category' && (
+        <OptionSheet
+          title={t('audit.filters.category')}
+          options={[undefined, ...CATEGORIES].map((value) => ({ value, label: getCategoryLabel(value) }))}
+          value={category}
+          onChange={(value) => onChange({ ...filter, category: value })}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'actor' && (
+        <ColleaguePicker
+          title={t('audit.filters.person')}
+          roles={['admin', 'approver']}
+          control="radio"
+          selectedIds={actor ? [actor.id] : []}
+          footer={
+            actor && (
+              <Button variant="outline" title={t('audit.filters.anyone')} onPress={() => selectActor()} />
+            )
+          }
+          onPressColleague={selectActor}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'period' && (
+        <OptionSheet
+          title={t('audit.filters.period')}
+          options={PERIODS.map((value) => ({ value, label: t(`audit.filters.periods.${value}`) }))}
+          value={period}
+          onChange={(value) => onChange(applyPeriod(filter, value))}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import { api } from '@/api/client';
+import type { OrderView } from '@/api/schema';
+import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
+import { getStatuses, type OrderFilter } from '@/features/orders/use-order-list';
+
+/** Not under `orders`, so that the company's list stays out of the offline cache. */
+export function useCompanyOrders(search: string, filter: OrderFilter): PagedQuery<OrderView> {
+  return usePagedQuery(['company-orders', search, filter], (cursor) =>
+    api.get('/admin/orders', { query: { search, cursor, type: filter.type, status: getStatuses(filter) } }),
+  );
+}

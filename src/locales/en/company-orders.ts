@@ -1,0 +1,25 @@
+export const companyOrders = {
+  search: 'Traveller, order number or place',
+  emptyMessage: "Every employee's orders appear here.",
+  noMatchMessage: 'Check the spelling, or try another status or type.',
+  booking: {
+    action: 'Book for an employee',
+    choose: 'Who is travelling?',
+    banner: 'Booking for %{name}',
+    rules: 'How it works',
+    policyTitle: 'Their policy and approver apply',
+    policyNote: "If it is outside the policy, it goes for approval. You can't approve it yourself.",
+    documentsTitle: 'Their own ID is used',
+    documentsNote: 'For flights and trains, they add it to their profile first.',
+    pointsTitle: 'They earn the points',
+    pointsNote: 'Only they can spend their points.',
+    noticeTitle: 'We tell them',
+    noticeNote: 'The order appears in their app, with your name in its history.',
+    pointsEarned: { one: '%{name} earned 1 point', other: '%{name} earned %{points} points' },
+  },
+  blockers: {
+    trip_required: '%{name} needs an approved trip request for these cities and dates.',
+    traveller_details_required: 'Ask %{name} to add a mobile number and an ID to their profile first.',
+    passport_required: 'Ask %{name} to add a mobile number and a passport to their profile first.',
+  },
+};
