@@ -43,9 +43,9 @@ export const scenes: Record<string, Scene> = {
     await press('Profile');
     await press('Team reports');
     await press('12 months');
+    await page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height: 1400 });
     await capture('reports-negative-month', 'Spend by month');
     await press('This month');
-    await page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height: 1200 });
     await capture('reports-refunds-only', 'No savings or missed savings');
     await press('Choose dates');
     await press('Customise a report');

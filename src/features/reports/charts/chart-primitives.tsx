@@ -3,12 +3,35 @@
  * props to the SVG shapes: each chart is one accessibility element.
  */
 import type { ReactNode } from 'react';
-import { Line, type LineProps, Path, Text, type TextAnchor } from 'react-native-svg';
+import { Line, type LineProps, Path, Rect, Text, type TextAnchor } from 'react-native-svg';
 
 import { FONT_FAMILIES } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
 const FONT_SIZE = 12;
+const COLUMN_RADIUS = 3;
+
+interface ColumnProps {
+  x?: number;
+  y?: number;
+  y0?: number;
+  barWidth?: number;
+  style?: { fill?: string };
+}
+
+/** Replaces Victory's `Bar`, whose path can contain NaN when its height is 0. */
+export function Column({ x = 0, y = 0, y0 = 0, barWidth = 0, style }: ColumnProps): ReactNode {
+  return (
+    <Rect
+      x={x - barWidth / 2}
+      y={Math.min(y, y0)}
+      width={barWidth}
+      height={Math.abs(y - y0)}
+      rx={COLUMN_RADIUS}
+      fill={style?.fill}
+    />
+  );
+}
 
 export function FilledPath({
   d,

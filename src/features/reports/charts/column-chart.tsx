@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
-import { Bar, VictoryAxis, VictoryBar, VictoryChart, VictoryGroup } from 'victory-native';
+import { VictoryAxis, VictoryBar, VictoryChart, VictoryGroup } from 'victory-native';
 
 import type { ReportRow } from '@/api/schema';
 import { formatMoney } from '@/lib/money';
@@ -9,14 +9,14 @@ import { useTranslation } from '@/locales/use-translation';
 import type { ColorName } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
-import { FilledPath, GridLine, HiddenLine, TickLabel } from './chart-primitives';
+import { Column, GridLine, HiddenLine, TickLabel } from './chart-primitives';
 import { formatAxisMoney, formatRowName } from '../format-figures';
 
 const HEIGHT = 180;
 const INITIAL_WIDTH = 320;
 const PADDING = { top: 10, right: 12, bottom: 26, left: 52 };
 const MAX_BAR_WIDTH = 28;
-const MIN_LABEL_WIDTH = { month: 32, monthWithYear: 64 };
+const MIN_LABEL_WIDTH = { month: 30, monthWithYear: 64 };
 
 const AXIS_PROPS = {
   crossAxis: false,
@@ -96,8 +96,7 @@ export function ColumnChart({ months, series }: { months: ReportRow[]; series: S
               <VictoryBar
                 key={field}
                 barWidth={barWidth}
-                dataComponent={<Bar pathComponent={<FilledPath />} />}
-                cornerRadius={{ top: Math.min(4, barWidth / 2) }}
+                dataComponent={<Column />}
                 data={months.map((month, index) => ({ x: index, y: month[field] }))}
                 style={{ data: { fill: colors[color] } }}
               />
