@@ -63,16 +63,19 @@ test('the return gap books the reverse route on the last day', async () => {
 });
 
 test('an itinerary that was never opened is readable after an offline restart', async () => {
-  const { traveller } = await createApprovedTrip();
+  const { traveller, trip } = await createApprovedTrip();
   const meal = await bookMeal(traveller);
   await bookTrain(traveller);
   const app = await launchApp(server, traveller);
   await waitFor(async () =>
-    expect(await AsyncStorage.getItem('offline-cache')).toContain('continuing_stays'),
+    expect(await AsyncStorage.getItem('offline-cache')).toContain(
+      JSON.stringify(['trips', 'detail', trip.id]),
+    ),
   );
   await app.setOnline(false);
   await app.restart();
 
+  await press('Trips');
   await press(/Contract renewal in Lujiazui/);
 
   for (const text of ['08:00 – 12:30', 'Hotel in Shanghai', 'Day 3']) await expectText(text);

@@ -1,3 +1,5 @@
+import { addDays } from '@/lib/dates';
+
 import {
   addTravellerDetails,
   bookOffer,
@@ -9,7 +11,6 @@ import {
   TRAVEL_DATE,
   updatePolicy,
 } from '../../factories';
-import { addDays } from '@/lib/dates';
 import {
   advanceBookings,
   bookMeal,

@@ -25,6 +25,11 @@ function listPriceLines(translator: Translator, checkout: AnyCheckout): Labelled
       value: formatMoney(offer.price_fen),
     }));
   }
+  if (checkout.offer.details.type === 'car') {
+    return [
+      { label: translator.t('checkout.price.quotedFare'), value: formatMoney(checkout.offer.price_fen) },
+    ];
+  }
   return checkout.offer.price_components.map(({ kind, amount_fen }) => ({
     label: translator.t(`checkout.price.components.${kind}`),
     value: formatMoney(amount_fen),

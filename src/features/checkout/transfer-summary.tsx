@@ -23,11 +23,11 @@ function Connection({ transfer }: { transfer: TransferView }): ReactNode {
         <Text className="font-semibold text-row">
           {t('checkout.transfer.connection', {
             city: localize(transfer.transfer_city.name),
-            duration: formatDuration(transfer.connection_minutes),
           })}
         </Text>
         <Text className="text-caption text-muted">
           {t(transfer.is_same_station ? 'checkout.transfer.sameStation' : 'checkout.transfer.otherStation', {
+            duration: formatDuration(transfer.connection_minutes),
             arrival: localize(first.arrival.station.name),
             departure: localize(second.departure.station.name),
           })}

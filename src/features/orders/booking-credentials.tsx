@@ -38,7 +38,7 @@ function VoucherPanel({ code, order }: { code: string; order: OrderView }): Reac
   return (
     <View className="items-center gap-1 rounded-field bg-primary/10 p-3">
       <Text className="text-caption text-muted">{t('orders.meal.voucher')}</Text>
-      <Text selectable isTabular className="font-bold text-hero tracking-[3px] text-primary">
+      <Text selectable isTabular className="font-bold text-hero text-primary">
         {code}
       </Text>
       <Text className="text-center text-caption">

@@ -29,12 +29,12 @@ import { ReturnFlightLink } from './return-flight-link';
 import { getRideStep } from './ride-state';
 import { RideStatusCard } from './ride-status-card';
 
+/** A ride's status and driver are in its `RideStatusCard` instead. */
 function TicketCard({ order }: { order: OrderView }): ReactNode {
   const { t } = useTranslation();
   const { details } = order.offer;
   return (
-    <DetailsCard details={details} trailing={<OrderStatusPill order={order} />}>
-      {/* A ride's driver is in its status card. */}
+    <DetailsCard details={details} trailing={!getRideStep(order) && <OrderStatusPill order={order} />}>
       {order.type !== 'car' && <BookingCredentials order={order} />}
       <Inclusions offer={order.offer} />
       {order.booking && !order.booking.voucher_code && BOOKED_STATUSES.includes(order.status) && (

@@ -20,7 +20,7 @@ function DaySection({ trip, day }: { trip: TripView; day: ItineraryDay }): React
       .map((gap) => <GapCard key={gap.kind} gap={gap} />);
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap items-center gap-x-2.5">
+      <View className="flex-row flex-wrap items-center gap-2">
         <View className="h-2.5 w-2.5 rounded-full bg-primary" />
         <Text role="heading" className="font-bold text-row">
           {formatDateWithWeekday(day.date)}
@@ -32,15 +32,20 @@ function DaySection({ trip, day }: { trip: TripView; day: ItineraryDay }): React
         )}
         {day.date === getToday() && <Pill tone="accent" label={t('common.today')} />}
       </View>
-      <View className="ml-1 gap-2 border-l-2 border-border pl-3.5">
-        {renderGaps(true)}
-        {day.orders.map((order) => (
-          <ItineraryOrderCard key={order.id} order={order} />
-        ))}
-        {day.continuing_stays.map((stay) => (
-          <ContinuingStayCard key={stay.id} stay={stay} />
-        ))}
-        {renderGaps(false)}
+      <View className="flex-row gap-2">
+        <View className="w-2.5 items-center">
+          <View className="w-0.5 flex-1 rounded-full bg-border" />
+        </View>
+        <View className="flex-1 gap-2">
+          {renderGaps(true)}
+          {day.orders.map((order) => (
+            <ItineraryOrderCard key={order.id} order={order} />
+          ))}
+          {day.continuing_stays.map((stay) => (
+            <ContinuingStayCard key={stay.id} stay={stay} />
+          ))}
+          {renderGaps(false)}
+        </View>
       </View>
     </View>
   );

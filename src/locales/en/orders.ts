@@ -114,7 +114,7 @@ export const orders = {
     title: 'Connecting train',
     brokenTitle: 'Only one train was booked',
     broken:
-      "%{train} from %{origin} to %{destination} wasn't booked or charged. Find another train for that leg, or refund the other ticket.",
+      "%{train} from %{origin} to %{destination} wasn't booked or charged. Find another train for that leg, or refund the one you have.",
     findTrain: 'Find another train',
     withdrawBoth: 'Both trains of this transfer will be cancelled, and nothing will be charged.',
   },
