@@ -1,6 +1,6 @@
 export const meals = {
   title: 'Meals',
-  subtitle: 'Partner restaurants, paid by your company',
+  subtitle: 'Paid by your company',
   place: 'Near',
   placePlaceholder: 'Choose a place',
   partySize: 'Party size',
