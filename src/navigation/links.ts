@@ -14,6 +14,8 @@ const LINK_CONFIG: LinkingOptions<MainParamList>['config'] = {
     BillDetail: 'admin/bills/:month',
     TicketBatchDetail: 'admin/ticket-batches/:batchId',
     Employees: 'admin/employees',
+    Integrations: 'admin/integrations',
+    IntegrationDetail: 'admin/integrations/:system',
   },
 };
 

@@ -8,7 +8,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => require('node:crypto').randomUUID(),
+  getRandomBytes: (byteCount: number) => require('node:crypto').randomBytes(byteCount),
+}));
 jest.mock('react-native/Libraries/Network/RCTNetworking', () => require('./node-networking'));
 
 // There is no layout, so FlashList is told that its viewport holds many items.

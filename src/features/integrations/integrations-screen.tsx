@@ -25,6 +25,7 @@ export function IntegrationsScreen({ navigation }: ScreenProps<'Integrations'>):
                 key={system}
                 system={system}
                 integration={integration}
+                actionTitle={integration ? undefined : t('integrations.connect')}
                 onPress={() =>
                   navigation.navigate(integration ? 'IntegrationDetail' : 'IntegrationEditor', { system })
                 }

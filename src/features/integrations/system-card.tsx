@@ -21,14 +21,20 @@ const STATE_STYLES: Record<IntegrationState | 'unconnected', { tone: Tone; icon:
   failed: { tone: 'error', icon: 'error' },
 };
 
-export function SystemCard({ system, integration, onPress }: SystemView & { onPress(): void }): ReactNode {
+interface SystemCardProps extends SystemView {
+  /** Names what a press does, beside the chevron. */
+  actionTitle?: string;
+  onPress(): void;
+}
+
+export function SystemCard({ system, integration, actionTitle, onPress }: SystemCardProps): ReactNode {
   const { t } = useTranslation();
   const state = integration?.state ?? 'unconnected';
   return (
     <Card onPress={onPress}>
       <View className="flex-row items-center gap-3">
         <IconSquare name={SYSTEM_ICONS[system]} size="card" />
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <View className="flex-1 items-start gap-1">
           <Text className="font-bold text-button">{t(`integrations.systems.${system}.name`)}</Text>
           <Pill label={t(`integrations.states.${state}`)} {...STATE_STYLES[state]} />
         </View>
@@ -45,12 +51,10 @@ export function SystemCard({ system, integration, onPress }: SystemView & { onPr
             </Text>
           </View>
         ) : (
-          <>
-            <Text className="flex-1 text-muted">{t(`integrations.systems.${system}.summary`)}</Text>
-            <Text className="-mr-1 ml-1 font-semibold text-primary">{t('integrations.connect')}</Text>
-          </>
+          <Text className="flex-1 text-muted">{t(`integrations.systems.${system}.summary`)}</Text>
         )}
-        <Icon name="chevron-right" color={integration ? 'muted' : 'primary'} />
+        {actionTitle ? <Text className="-mr-1 ml-1 font-semibold text-primary">{actionTitle}</Text> : null}
+        <Icon name="chevron-right" color={actionTitle ? 'primary' : 'muted'} />
       </View>
     </Card>
   );

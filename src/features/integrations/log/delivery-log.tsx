@@ -64,7 +64,7 @@ export function DeliveryLog({ system, integration, onEdit }: DeliveryLogProps): 
 
   const header = (
     <View className="gap-4">
-      <SystemCard system={system} integration={integration} onPress={onEdit} />
+      <SystemCard system={system} integration={integration} actionTitle={t('common.edit')} onPress={onEdit} />
       {integration.flagged_count > 0 && (
         <FailureCard system={system} flaggedCount={integration.flagged_count} />
       )}
