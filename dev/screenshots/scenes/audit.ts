@@ -74,7 +74,7 @@ export const scenes: Record<string, Scene> = {
     await openConsoleRow(context, admin, 'Company orders');
     await capture('company-orders', 'Zhang Wei');
     await press('Book for an employee');
-    await press('Zhang Wei');
+    await press('zhang.wei@');
     await capture('book-for-employee', 'How it works');
     await press(/^Flight/);
     await chooseFromPicker(context, 'From', 'Beijing');
