@@ -17,6 +17,7 @@ import { expectText, findControl, launchApp, press, setUpServer, typeText } from
 import { faults } from '../support/node-networking';
 
 const server = setUpServer();
+const OFFER_LIFETIME_SECONDS = 15 * 60;
 const PHOTO = readFileSync('assets/icon.png');
 
 async function listClaims({ api }: Member) {
@@ -25,20 +26,19 @@ async function listClaims({ api }: Member) {
 
 async function openNewClaim(member: Member) {
   const app = await launchApp(server, member);
-  await press(/^Expenses/);
+  await press(/Expenses/);
   await press('New claim');
   await findControl('Submit');
   return app;
 }
 
-/** Books a ¥800 flight and a ¥500 room. */
-async function bookTwoOrders(member: Member) {
-  const flight = await bookFlight(member);
-  await server.control.setGatewayModes({ price_change_fen: 50_00 });
+/** The gateway has no fixed room at `priceFen`, so the ¥450 room's offer is expired and requoted. */
+async function bookRepricedRoom(member: Member, priceFen: number) {
   const room = await findOffer(member, HOTEL_QUERY, 450_00);
-  const hotel = await bookOffer(member, room, { price_fen: 500_00 });
-  await server.control.setGatewayModes({});
-  return [flight, hotel];
+  await server.control.advanceClock(OFFER_LIFETIME_SECONDS);
+  await server.control.setGatewayModes({ price_change_fen: priceFen - room.offer.price_fen });
+  const { body } = await bookOffer(member, room).catch((error) => error);
+  await bookOffer(member, body.checkout);
 }
 
 async function submitTaxiClaim(member: Member, content = createPdf(), fields = {}) {
@@ -102,7 +102,8 @@ test("choosing a trip limits the claim to that trip's orders", async () => {
 
 test('orders of ¥800 and ¥500 with a photographed ¥60 receipt total ¥1,360, of which ¥60 is reimbursable', async () => {
   const { traveller } = await createCompany(server);
-  await bookTwoOrders(traveller);
+  await bookFlight(traveller, 800_00);
+  await bookRepricedRoom(traveller, 500_00);
   const app = await openNewClaim(traveller);
   app.queueFile('photo.jpg', PHOTO);
   await press('Camera');
@@ -245,7 +246,7 @@ test('an approved claim is exported and paid at its reimbursable amount only', a
   await expectText('Approved by Li Na');
 
   const app = await launchApp(server, admin);
-  await press(/^Profile/);
+  await press(/Profile/);
   await press(/Admin console/);
   await press(/Reimbursements/);
   await press('Export payout list (CSV)');
@@ -278,7 +279,7 @@ test('withdrawing and deleting a claim releases its order', async () => {
   const { traveller } = await createCompany(server);
   await submitTaxiClaim(traveller);
   await launchApp(server, traveller);
-  await press(/^Expenses/);
+  await press(/Expenses/);
   await press(/Client visit in Shanghai/);
 
   await press('Withdraw claim');

@@ -26,15 +26,15 @@ export function ClaimRow({ claim }: { claim: ClaimView }): ReactNode {
             {formatMoney(claim.total_fen)}
           </Text>
         </View>
-        <Text className="text-caption text-muted">
-          {formatInstant(claim.submitted_at ?? claim.created_at)}
+        <Text isTabular>
+          {claim.reimbursable_fen > 0
+            ? `${t(claim.status === 'paid' ? 'expenses.reimbursed' : 'expenses.reimbursable')} ${formatMoney(claim.reimbursable_fen)}`
+            : t('common.paidByCompany')}
         </Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 pt-1.5">
           <ClaimStatusPill status={claim.status} />
-          <Text isTabular className="font-medium text-caption">
-            {claim.reimbursable_fen > 0
-              ? `${t(claim.status === 'paid' ? 'expenses.reimbursed' : 'expenses.reimbursable')} ${formatMoney(claim.reimbursable_fen)}`
-              : t('common.paidByCompany')}
+          <Text className="text-caption text-muted">
+            {formatInstant(claim.submitted_at ?? claim.created_at)}
           </Text>
         </View>
       </View>

@@ -11,9 +11,9 @@ import { Text } from '@/components/text';
 import type { PickedFile } from '@/device/device';
 import { useTranslation } from '@/locales/use-translation';
 
-import { ReceiptSources } from '../receipts/receipt-sources';
 import type { ClaimFormValues } from './form-values';
 import type { ReceiptUpload } from './use-receipt-uploads';
+import { ReceiptSources } from '../receipts/receipt-sources';
 
 export function UploadProgress({ fraction }: { fraction: number }): ReactNode {
   const { t } = useTranslation();

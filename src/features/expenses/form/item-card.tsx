@@ -13,11 +13,11 @@ import { formatMoney, parseYuan } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
 import { CATEGORY_ICONS, getCategoryLabelKey } from '../categories';
-import { ReceiptThumbnail, THUMBNAIL_CLASSES } from '../receipts/receipt-thumbnail';
 import { AttachmentField, UploadProgress } from './attachment-field';
 import type { ClaimFormValues, ItemValues } from './form-values';
 import { ItemFields } from './item-fields';
 import type { ReceiptUpload } from './use-receipt-uploads';
+import { ReceiptThumbnail, THUMBNAIL_CLASSES } from '../receipts/receipt-thumbnail';
 
 interface ItemCardProps {
   control: Control<ClaimFormValues>;

@@ -8,10 +8,10 @@ import type { PickedFile } from '@/device/device';
 import { getToday } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 
-import { ReceiptSources } from '../receipts/receipt-sources';
 import { type ClaimFormValues, createItemValues } from './form-values';
 import { ItemCard } from './item-card';
 import type { ReceiptUploads } from './use-receipt-uploads';
+import { ReceiptSources } from '../receipts/receipt-sources';
 
 interface ItemsFieldProps {
   control: Control<ClaimFormValues>;
