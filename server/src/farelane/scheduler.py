@@ -1,6 +1,8 @@
 """Triggers the jobs. Every process runs them all; each job claims its own rows."""
 
+import asyncio
 from collections.abc import Awaitable, Callable
+from contextlib import suppress
 from datetime import UTC
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -15,7 +17,9 @@ from farelane.notifications.jobs import send_notification_mails
 from farelane.orders.jobs import finish_supplier_operations, sync_bookings
 from farelane.runtime import Runtime
 
-INTERVAL_SECONDS_BY_JOB: dict[Callable[[Runtime], Awaitable[None]], int] = {
+Job = Callable[[Runtime], Awaitable[None]]
+
+INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     finish_supplier_operations: 2,
     sync_bookings: 2,
     check_pending_approvals: 15,
@@ -28,8 +32,16 @@ INTERVAL_SECONDS_BY_JOB: dict[Callable[[Runtime], Awaitable[None]], int] = {
 }
 
 
+async def run_job(job: Job, runtime: Runtime) -> None:
+    """A shutdown cancels running jobs. That is not an error, since their rows are retried."""
+    with suppress(asyncio.CancelledError):
+        await job(runtime)
+
+
 def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None})
     for job, interval_seconds in INTERVAL_SECONDS_BY_JOB.items():
-        scheduler.add_job(job, "interval", args=[runtime], seconds=interval_seconds)
+        scheduler.add_job(
+            run_job, "interval", args=[job, runtime], name=job.__name__, seconds=interval_seconds
+        )
     return scheduler
