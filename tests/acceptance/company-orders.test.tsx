@@ -53,6 +53,7 @@ test("a flight booked for an employee becomes the employee's order, and they are
 
   await press('Book');
 
+  await expectText('Booked for Zhang Wei');
   await expectText('Zhang Wei earned 120 points');
   expect(await listOrders(traveller)).toMatchObject([{ status: 'ticketed', price_fen: 800_00 }]);
   const { items } = await traveller.api.get('/notifications');

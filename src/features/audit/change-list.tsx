@@ -13,9 +13,9 @@ function ChangeRow({ change: { label, before, value } }: { change: ChangeText })
       ? t('audit.entry.value', { label, value })
       : t('audit.entry.change', { label, before, after: value });
   return (
-    <View accessible aria-label={accessibilityLabel} className="flex-row items-baseline gap-4">
-      <Text className="max-w-[45%] text-muted">{label}</Text>
-      <Text className="flex-1 text-right font-semibold">
+    <View accessible aria-label={accessibilityLabel} className="flex-row flex-wrap justify-between gap-x-2">
+      <Text className="shrink text-muted">{label}</Text>
+      <Text className="min-w-0 shrink font-semibold">
         {before !== undefined && <Text className="text-muted">{`${before} → `}</Text>}
         {value}
       </Text>

@@ -58,7 +58,9 @@ function OrderOutcome({ order }: { order: OrderDetail }): ReactNode {
     <View aria-live="polite" className="items-center gap-2 px-2 pb-1">
       <StatusDisc key={order.status} tone={tone} icon={icon} />
       <Text role="heading" className="text-center font-bold text-hero">
-        {title}
+        {!isOwnOrder && tone === 'success'
+          ? translator.t('companyOrders.booking.booked', { name: order.traveller.name })
+          : title}
       </Text>
       <Text className="text-center text-muted">{message}</Text>
       {count > 0 && (

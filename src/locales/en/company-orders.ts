@@ -6,6 +6,7 @@ export const companyOrders = {
     action: 'Book for an employee',
     choose: 'Who is travelling?',
     banner: 'Booking for %{name}',
+    booked: 'Booked for %{name}',
     rules: 'How it works',
     policyTitle: 'Their policy and approver apply',
     policyNote: "If it is outside the policy, it goes for approval. You can't approve it yourself.",
