@@ -1,9 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { useDevice } from '@/device/device';
 import { useTranslation } from '@/locales/use-translation';
 
 import { PickerField, type PickerFieldProps } from './picker-field';
+import { useDatePicker } from './use-date-picker';
 
 interface DateFieldProps extends Omit<PickerFieldProps, 'text' | 'onPress'> {
   value: string;
@@ -23,12 +23,13 @@ export function DateField({
   ...field
 }: DateFieldProps): ReactNode {
   const { t, formatDateWithWeekday, formatPattern } = useTranslation();
-  const { DatePicker } = useDevice();
-  const [isOpen, setIsOpen] = useState(false);
-  function selectDate(date: string): void {
-    setIsOpen(false);
-    onChange(date);
-  }
+  const { picker, openPicker } = useDatePicker({
+    title: field.label,
+    value,
+    minDate,
+    maxDate,
+    onSelect: onChange,
+  });
   return (
     <>
       <PickerField
@@ -37,18 +38,9 @@ export function DateField({
         text={
           showsYear ? formatPattern(value, t('common.formats.dateWithYear')) : formatDateWithWeekday(value)
         }
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
       />
-      {isOpen && (
-        <DatePicker
-          title={field.label}
-          value={value}
-          minDate={minDate}
-          maxDate={maxDate}
-          onSelect={selectDate}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {picker}
     </>
   );
 }

@@ -1,7 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Chip } from '@/components/chip';
-import { useDevice } from '@/device/device';
+import { useDatePicker } from '@/components/form/use-date-picker';
 import { useTranslation } from '@/locales/use-translation';
 
 interface DateChipProps {
@@ -12,23 +12,13 @@ interface DateChipProps {
   onChange(date: string): void;
 }
 
-export function DateChip({ label, onChange, ...picker }: DateChipProps): ReactNode {
+export function DateChip({ label, onChange, ...dates }: DateChipProps): ReactNode {
   const { t, formatDate } = useTranslation();
-  const { DatePicker } = useDevice();
-  const [isOpen, setIsOpen] = useState(false);
-  function selectDate(date: string): void {
-    setIsOpen(false);
-    onChange(date);
-  }
+  const { picker, openPicker } = useDatePicker({ title: label, ...dates, onSelect: onChange });
   return (
     <>
-      <Chip
-        label={t('audit.entry.value', { label, value: formatDate(picker.value) })}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <DatePicker {...picker} title={label} onSelect={selectDate} onClose={() => setIsOpen(false)} />
-      )}
+      <Chip label={t('audit.entry.value', { label, value: formatDate(dates.value) })} onPress={openPicker} />
+      {picker}
     </>
   );
 }

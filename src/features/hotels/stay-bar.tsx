@@ -1,10 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useDatePicker } from '@/components/form/use-date-picker';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { useDevice } from '@/device/device';
 import { type DateBounds, getBookableDates } from '@/features/offers/search-dates';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -19,12 +19,7 @@ interface StayDateButtonProps {
 
 function StayDateButton({ label, value, bounds, onChange }: StayDateButtonProps): ReactNode {
   const { t, formatDateWithWeekday, formatPattern } = useTranslation();
-  const { DatePicker } = useDevice();
-  const [isOpen, setIsOpen] = useState(false);
-  function selectDate(date: string): void {
-    setIsOpen(false);
-    onChange(date);
-  }
+  const { picker, openPicker } = useDatePicker({ title: label, value, ...bounds, onSelect: onChange });
   const shortDate = t('common.formats.dateWithWeekday', {
     date: formatPattern(value, t('common.formats.date')),
     weekday: formatPattern(value, 'ddd'),
@@ -33,7 +28,7 @@ function StayDateButton({ label, value, bounds, onChange }: StayDateButtonProps)
     <>
       <Touchable
         aria-label={`${label}: ${formatDateWithWeekday(value)}`}
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
         className="min-h-11 flex-1 justify-center rounded-field bg-on-header/15 px-2.5 py-1"
       >
         <View className="flex-row items-center">
@@ -42,15 +37,7 @@ function StayDateButton({ label, value, bounds, onChange }: StayDateButtonProps)
         </View>
         <Text className="font-semibold text-on-header">{shortDate}</Text>
       </Touchable>
-      {isOpen && (
-        <DatePicker
-          title={label}
-          value={value}
-          {...bounds}
-          onSelect={selectDate}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {picker}
     </>
   );
 }

@@ -1,10 +1,10 @@
 import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useDatePicker } from '@/components/form/use-date-picker';
 import { HeaderButton } from '@/components/header';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { useDevice } from '@/device/device';
 import { countDays, getToday } from '@/lib/dates';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { useTranslation } from '@/locales/use-translation';
@@ -63,8 +63,12 @@ interface DateStripProps {
 /** The days around `value` and a button for the date picker. Goes inside a `Header`. */
 export function DateStrip({ value, bounds, onChange }: DateStripProps): ReactNode {
   const { t } = useTranslation();
-  const { DatePicker } = useDevice();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { picker, openPicker } = useDatePicker({
+    title: t('offers.chooseDate'),
+    value,
+    ...bounds,
+    onSelect: onChange,
+  });
   const [viewportWidth, setViewportWidth] = useState(MIN_CELL_WIDTH);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
@@ -83,7 +87,6 @@ export function DateStrip({ value, bounds, onChange }: DateStripProps): ReactNod
 
   function selectDate(date: string): void {
     playSelectionHaptic();
-    setIsPickerOpen(false);
     onChange(date);
   }
 
@@ -107,20 +110,8 @@ export function DateStrip({ value, bounds, onChange }: DateStripProps): ReactNod
           />
         ))}
       </ScrollView>
-      <HeaderButton
-        icon="calendar-month"
-        label={t('offers.chooseDate')}
-        onPress={() => setIsPickerOpen(true)}
-      />
-      {isPickerOpen && (
-        <DatePicker
-          title={t('offers.chooseDate')}
-          value={value}
-          {...bounds}
-          onSelect={selectDate}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
+      <HeaderButton icon="calendar-month" label={t('offers.chooseDate')} onPress={openPicker} />
+      {picker}
     </View>
   );
 }

@@ -4,59 +4,15 @@ import { View } from 'react-native';
 import { useIsOnline } from '@/api/use-is-online';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { Icon, IconSquare } from '@/components/icon';
+import { IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
 import { TrainLeg } from '@/features/offers/train-leg';
 import { PointsTag, PolicyTag } from '@/features/policy/policy-tags';
-import { getLocalDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
-import { mergeClasses } from '@/theme/merge-classes';
 
+import { ConnectionNotice } from './connection-notice';
 import type { Transfer } from './filter-trains';
-
-function Connection({ transfer }: { transfer: Transfer }): ReactNode {
-  const { t, localize, formatDuration, formatDateWithWeekday } = useTranslation();
-  const { arrival } = transfer.legs[0].offer.details;
-  const { departure } = transfer.legs[1].offer.details;
-  const warnings = [
-    transfer.is_short_connection && t('trains.transfers.shortConnection'),
-    !transfer.is_same_station &&
-      t('trains.transfers.stationChange', {
-        from: localize(arrival.station.name),
-        to: localize(departure.station.name),
-      }),
-    transfer.is_overnight &&
-      t('trains.transfers.overnight', { date: formatDateWithWeekday(getLocalDate(departure.local_time)) }),
-  ].filter((warning) => warning !== false);
-  const hasWarning = warnings.length > 0;
-  return (
-    <View
-      className={mergeClasses(
-        'flex-row gap-2 rounded-tag px-2.5 py-1.5',
-        hasWarning ? 'bg-warning/10' : 'bg-muted/10',
-      )}
-    >
-      <Icon
-        name={hasWarning ? 'warning' : 'transfer-within-a-station'}
-        size={16}
-        color={hasWarning ? 'warning' : 'muted'}
-      />
-      <View className="flex-1 gap-0.5">
-        <Text className="font-semibold text-caption">
-          {t(transfer.is_same_station ? 'trains.transfers.sameStation' : 'trains.transfers.otherStation', {
-            duration: formatDuration(transfer.connection_minutes),
-          })}
-        </Text>
-        {warnings.map((warning) => (
-          <Text key={warning} className="font-medium text-caption text-warning">
-            {warning}
-          </Text>
-        ))}
-      </View>
-    </View>
-  );
-}
 
 interface TransferCardProps {
   transfer: Transfer;
@@ -85,7 +41,7 @@ export function TransferCard({ transfer, onSelect }: TransferCardProps): ReactNo
         </Text>
       </View>
       <TrainLeg train={first} />
-      <Connection transfer={transfer} />
+      <ConnectionNotice transfer={transfer} />
       <TrainLeg train={second} />
       <View className="flex-row items-center gap-2">
         <View className="flex-1 flex-row flex-wrap gap-1.5">

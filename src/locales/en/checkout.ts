@@ -60,10 +60,6 @@ export const checkout = {
   },
   transfer: {
     connection: 'Change in %{city}',
-    sameStation: '%{duration} in the same station',
-    otherStation: '%{duration} to make your own way from %{arrival} to %{departure}',
-    short: 'Short connection',
-    overnight: 'Overnight',
     separateTickets: 'Two tickets, each refunded or changed on its own.',
     oneApproval: 'One approval covers both trains.',
   },

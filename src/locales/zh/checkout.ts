@@ -56,10 +56,6 @@ export const checkout: Translation<typeof en> = {
   },
   transfer: {
     connection: '%{city}换乘',
-    sameStation: '同站换乘，间隔 %{duration}',
-    otherStation: '间隔 %{duration}，需自行从%{arrival}前往%{departure}',
-    short: '换乘时间较短',
-    overnight: '隔夜换乘',
     separateTickets: '两程分别出票，分别退改。',
     oneApproval: '两程只需一次审批。',
   },
