@@ -31,6 +31,7 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/logo.png', backgroundColor: palette.light.header },
   },
   locales: {
