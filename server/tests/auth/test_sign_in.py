@@ -42,7 +42,7 @@ async def submit_wrong_codes(client, code, attempt_count):
 async def test_new_address_signs_in_without_a_profile(server):
     account = (await (await sign_in(server, EMAIL)).get("/me")).json()
 
-    assert account == {"email": EMAIL, "profile": None, "requested_company_name": None}
+    assert account == {"email": EMAIL, "profile": None, "requested_company_name": None, "invitations": []}
 
 
 async def test_address_without_a_company_cannot_use_member_routes(server):

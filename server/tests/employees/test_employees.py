@@ -91,4 +91,6 @@ async def test_overview_counts_the_companys_records(server, admin, colleague):
         "cost_centre_count": 1,
         "agreement_count": 0,
         "pending_approval_count": 1,
+        "integration_count": 0,
+        "flagged_delivery_count": 0,
     }
