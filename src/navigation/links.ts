@@ -13,6 +13,7 @@ const LINK_CONFIG: LinkingOptions<MainParamList>['config'] = {
     TicketThread: 'tickets/:ticketId',
     BillDetail: 'admin/bills/:month',
     TicketBatchDetail: 'admin/ticket-batches/:batchId',
+    CostCentres: 'admin/cost-centres',
     Employees: 'admin/employees',
     Integrations: 'admin/integrations',
     IntegrationDetail: 'admin/integrations/:system',

@@ -9,6 +9,7 @@ from farelane.approvals.routes import router as approvals_router
 from farelane.audit.routes import router as audit_router
 from farelane.auth.routes import router as auth_router
 from farelane.billing.routes import router as billing_router
+from farelane.budgets.routes import router as budgets_router
 from farelane.cities.routes import router as cities_router
 from farelane.companies.routes import router as companies_router
 from farelane.core.body_limit import BodyLimitMiddleware
@@ -26,7 +27,9 @@ from farelane.orders.routes import router as orders_router
 from farelane.points.routes import router as points_router
 from farelane.policies.routes import router as policies_router
 from farelane.profiles.routes import router as profiles_router
+from farelane.refund_fees.routes import router as refund_fees_router
 from farelane.reports.routes import router as reports_router
+from farelane.simulations.routes import router as simulations_router
 from farelane.support.routes import router as support_router
 from farelane.trips.routes import router as trips_router
 
@@ -35,6 +38,7 @@ ROUTERS = [
     audit_router,
     auth_router,
     billing_router,
+    budgets_router,
     cities_router,
     companies_router,
     company_orders_router,
@@ -49,7 +53,9 @@ ROUTERS = [
     points_router,
     policies_router,
     profiles_router,
+    refund_fees_router,
     reports_router,
+    simulations_router,
     support_router,
     trips_router,
 ]

@@ -41,7 +41,7 @@ export function FormTextField<Values extends FieldValues>(props: FormTextFieldPr
 export function FormMoneyField<Values extends FieldValues>(props: FormTextFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
   const validate = (text: string): string | undefined =>
-    parseYuan(text) === null ? t('common.errors.amount') : undefined;
+    text.trim() && parseYuan(text) === null ? t('common.errors.amount') : undefined;
   return <FormTextField prefix="¥" inputMode="decimal" isRequired validate={validate} {...props} />;
 }
 

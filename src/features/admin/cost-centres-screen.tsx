@@ -1,23 +1,22 @@
 import { type ReactNode, useState } from 'react';
 
-import type { CostCentreView } from '@/api/schema';
+import type { CostCentreUsageView } from '@/api/schema';
 import { Button } from '@/components/button';
 import { CardList } from '@/components/card-list';
 import { Header } from '@/components/header';
-import { ListRow, RowGroup } from '@/components/list-row';
-import { Pill } from '@/components/pill';
 import { QueryContent } from '@/components/query-content';
 import { BottomBar, Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
-import { useCostCentres } from '@/features/cost-centres/queries';
 import { useTranslation } from '@/locales/use-translation';
 
+import { CostCentreCard } from './cost-centres/cost-centre-card';
 import { CostCentreSheet } from './cost-centres/cost-centre-sheet';
+import { useCostCentreUsage } from './cost-centres/queries';
 
 export function CostCentresScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useCostCentres();
-  const [sheet, setSheet] = useState<{ costCentre?: CostCentreView } | null>(null);
+  const query = useCostCentreUsage();
+  const [sheet, setSheet] = useState<{ costCentre?: CostCentreUsageView } | null>(null);
   return (
     <Screen header={<Header title={t('admin.costCentres.title')} />}>
       <QueryContent query={query}>
@@ -34,16 +33,7 @@ export function CostCentresScreen(): ReactNode {
                 />
               }
               renderItem={(costCentre) => (
-                <RowGroup>
-                  <ListRow
-                    icon="account-tree"
-                    tone={costCentre.is_active ? 'primary' : 'muted'}
-                    title={costCentre.name}
-                    subtitle={costCentre.code}
-                    trailing={!costCentre.is_active && <Pill label={t('admin.inactive')} />}
-                    onPress={() => setSheet({ costCentre })}
-                  />
-                </RowGroup>
+                <CostCentreCard costCentre={costCentre} onPress={() => setSheet({ costCentre })} />
               )}
             />
             <BottomBar>

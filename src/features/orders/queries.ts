@@ -147,9 +147,12 @@ export function useChangeOrder(
     mutationFn: (body) =>
       api.post('/orders/{order_id}/change', { path: { order_id: orderId }, header, body }),
     onSuccess: (order) => cacheOrder(queryClient, order),
-    onError(error) {
+    async onError(error) {
+      const queryKey = getChangeQuoteKey(orderId, offerId);
       const quote = getErrorBody<ChangeConflict>(error, 'quote_expired')?.quote;
-      if (quote) queryClient.setQueryData(getChangeQuoteKey(orderId, offerId), quote);
+      if (quote) queryClient.setQueryData(queryKey, quote);
+      // The policy or the budget changed after the quote, whose verdict lacks the new violation.
+      if (getErrorBody(error, 'reason_required')) await queryClient.invalidateQueries({ queryKey });
     },
     meta: ORDER_MUTATION_META,
   });

@@ -49,6 +49,15 @@ export function describeViolation(
           limit: t('travel.diners', { count: violation.limit }),
         }),
       };
+    case 'budget':
+      return {
+        title: t('travel.violations.budget'),
+        comparison: t('travel.violations.budgetComparison', {
+          actual: formatMoney(violation.actual_fen),
+          remaining: formatMoney(violation.remaining_fen),
+          name: violation.cost_centre_name,
+        }),
+      };
     case 'cabin':
       return {
         title: t('travel.violations.cabin'),

@@ -94,6 +94,7 @@ export const audit = {
     valid_until: 'Valid until',
     name: 'Name',
     is_active: 'In use',
+    monthly_budget_fen: 'Monthly budget',
     allowed_email_domains: 'E-mail domains',
     support_hotline: 'Support hotline',
     support_email: 'Support e-mail',

@@ -40,6 +40,8 @@ export const travel = {
     cabin: 'Cabin above the limit',
     seatClass: 'Seat class above the limit',
     dinerCount: 'More people than the limit',
+    budget: 'Over the monthly budget',
+    budgetComparison: '%{actual} requested, with %{remaining} left for %{name}',
     comparison: '%{actual}, against a limit of %{limit}',
   },
   blockers: {

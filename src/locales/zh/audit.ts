@@ -91,6 +91,7 @@ export const audit: Translation<typeof en> = {
     valid_until: '截止日期',
     name: '名称',
     is_active: '启用',
+    monthly_budget_fen: '月度预算',
     allowed_email_domains: '邮箱域名',
     support_hotline: '客服热线',
     support_email: '客服邮箱',

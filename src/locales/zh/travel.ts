@@ -37,6 +37,8 @@ export const travel: Translation<typeof en> = {
     cabin: '舱位超出差标',
     seatClass: '席别超出差标',
     dinerCount: '用餐人数超出差标',
+    budget: '超出月度预算',
+    budgetComparison: '本次需 %{actual}，“%{name}”预算剩余 %{remaining}',
     comparison: '实际%{actual}，差标%{limit}',
   },
   blockers: {

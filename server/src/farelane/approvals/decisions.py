@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.alternatives.service import attach_alternative
 from farelane.approvals.auditing import audit_decision
 from farelane.approvals.errors import ApprovalClosedError, OwnApprovalError, PriceIncreasedError
 from farelane.approvals.inbox import can_decide, get_visible_approval
@@ -22,7 +23,7 @@ from farelane.orders.models import Amendment, Order, OrderEventKind
 from farelane.orders.operations import SupplierCall, execute_calls
 from farelane.orders.pending_approval import cancel_unapproved, confirm_approved_change
 from farelane.policies.schemas import Violation
-from farelane.policies.verdicts import apply_limit
+from farelane.policies.verdicts import reevaluate_offer
 from farelane.runtime import Runtime
 from farelane.suppliers.calls import call_supplier
 from farelane.suppliers.schemas import ChangeQuote, Rejection
@@ -56,6 +57,8 @@ async def decide_approval(runtime: Runtime, *, decider: User, approval_id: UUID,
         if repricing:
             approval.amount_fen = repricing.amount_fen
             approval.violations = repricing.violations
+        if form.suggests_alternative and not is_approved:
+            await attach_alternative(session, approval)
         status = ApprovalStatus.APPROVED if is_approved else ApprovalStatus.REJECTED
         await close_approval(
             session, approval, status, requester=requester, decider=decider, comment=form.comment, now=now
@@ -99,7 +102,7 @@ async def reprice_subject(runtime: Runtime, approval: Approval) -> Repricing:
     quote = await call_supplier(runtime, runtime.gateway.quote_change(order.booking_id, change.offer.id))
     if isinstance(quote, Rejection):
         return Repricing(quote, approval.amount_fen, approval.violations)
-    violations = apply_limit(change.verdict.limit, quote.offer).violations
+    violations = reevaluate_offer(change.verdict, quote.offer).violations
     return Repricing(quote, quote.fee_fen + quote.offer.price_fen - order.price_fen, violations)
 
 

@@ -28,6 +28,7 @@ class AuditField(StrEnum):
 
     NAME = "name"
     IS_ACTIVE = "is_active"
+    MONTHLY_BUDGET_FEN = "monthly_budget_fen"
     ALLOWED_EMAIL_DOMAINS = "allowed_email_domains"
     SUPPORT_HOTLINE = "support_hotline"
     SUPPORT_EMAIL = "support_email"

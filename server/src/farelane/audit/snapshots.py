@@ -48,6 +48,7 @@ def capture_cost_centre(cost_centre: CostCentre) -> Snapshot:
         AuditField.CODE: cost_centre.code,
         AuditField.NAME: cost_centre.name,
         AuditField.IS_ACTIVE: cost_centre.is_active,
+        AuditField.MONTHLY_BUDGET_FEN: cost_centre.monthly_budget_fen,
     }
 
 

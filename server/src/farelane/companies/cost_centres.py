@@ -10,6 +10,7 @@ from farelane.audit.service import Subject, record_audit_entry
 from farelane.audit.snapshots import (
     capture_cost_centre,
 )
+from farelane.budgets.alerts import send_budget_alert
 from farelane.companies.access import lock_company
 from farelane.companies.models import CostCentre, User
 from farelane.companies.schemas import CostCentreForm
@@ -56,7 +57,13 @@ async def create_cost_centre(
 ) -> CostCentre:
     company_id = admin.company_id
     await reserve_code(session, company_id=company_id, code=form.code)
-    cost_centre = CostCentre(company_id=company_id, code=form.code, name=form.name, is_active=form.is_active)
+    cost_centre = CostCentre(
+        company_id=company_id,
+        code=form.code,
+        name=form.name,
+        is_active=form.is_active,
+        monthly_budget_fen=form.monthly_budget_fen,
+    )
     session.add(cost_centre)
     record_audit_entry(
         session,
@@ -83,6 +90,7 @@ async def update_cost_centre(
     cost_centre.code = form.code
     cost_centre.name = form.name
     cost_centre.is_active = form.is_active
+    cost_centre.monthly_budget_fen = form.monthly_budget_fen
     record_audit_entry(
         session,
         AuditAction.COST_CENTRE_UPDATED,
@@ -92,4 +100,5 @@ async def update_cost_centre(
         after=capture_cost_centre(cost_centre),
         now=now,
     )
+    await send_budget_alert(session, cost_centre.id, now=now)
     return cost_centre

@@ -49,6 +49,10 @@ class CostCentre(TenantRecord, kw_only=True):
     code: Mapped[str]
     name: Mapped[str]
     is_active: Mapped[bool] = mapped_column(default=True)
+    monthly_budget_fen: Mapped[int | None] = mapped_column(default=None)
+    # The month ("YYYY-MM") and threshold of the latest budget alert.
+    budget_alert_month: Mapped[str] = mapped_column(default="", server_default="")
+    budget_alert_percent: Mapped[int] = mapped_column(default=0, server_default="0")
 
 
 class User(TenantRecord, kw_only=True):

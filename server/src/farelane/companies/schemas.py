@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 from farelane.companies.email_domains import PUBLIC_MAIL_DOMAINS, get_email_domain
 from farelane.core.errors import FieldValueError
 from farelane.core.language import LocalizedText
-from farelane.core.schemas import Name, RequestSchema, ResponseSchema, normalize_email
+from farelane.core.schemas import Fen, Name, RequestSchema, ResponseSchema, normalize_email
 
 INVALID_DOMAIN = LocalizedText(
     en="“{domain}” isn't a mail domain. Enter the part after the @.",
@@ -86,3 +86,4 @@ class CostCentreForm(RequestSchema):
     code: Name
     name: Name
     is_active: bool = True
+    monthly_budget_fen: Fen | None = None

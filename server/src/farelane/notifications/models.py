@@ -26,6 +26,7 @@ class TargetType(StrEnum):
     APPROVAL = "approvals"
     BILL = "admin/bills"
     TICKET_BATCH = "admin/ticket-batches"
+    COST_CENTRES = "admin/cost-centres"
     EMPLOYEES = "admin/employees"
     INTEGRATION = "admin/integrations"
 

@@ -1,10 +1,13 @@
 """The terms of an order. The checkout screen shows them and the booking applies them."""
 
 from dataclasses import dataclass
+from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.alternatives.queries import find_alternative
 from farelane.approvals.routing import route_approval
+from farelane.budgets.checks import list_budget_violations
 from farelane.cities.catalog import is_international_route
 from farelane.companies.models import CostCentre, User
 from farelane.core.language import LocalizedText
@@ -19,11 +22,12 @@ from farelane.offers.schemas import (
     OfferView,
     TransferCheckout,
 )
-from farelane.offers.store import StoredOffer, store_offers
+from farelane.offers.store import StoredOffer, list_sibling_offers, store_offers
 from farelane.offers.transfers import build_transfer_view
 from farelane.offers.views import build_offer_view
 from farelane.orders.overlaps import describe_overlap
 from farelane.points.rules import calculate_spendable_points
+from farelane.policies.verdicts import add_budget_violations
 from farelane.profiles.traveller_details import (
     StoredDocument,
     mask_document,
@@ -82,9 +86,11 @@ async def get_order_terms(
     *,
     parties: BookingParties,
     legs: list[StoredOffer],
+    now: datetime,
     pays_excess: bool = False,
+    for_update: bool = False,
 ) -> OrderTerms:
-    """`legs` is one offer, or the two legs of a transfer."""
+    """`legs` is one offer, or the two legs of a transfer. `for_update` locks the cost centre's budget."""
     user = parties.traveller
     details = [leg.offer.details for leg in legs]
     eligibility = await check_offer_eligibility(session, user=user, details=details[0], last_leg=details[-1])
@@ -100,11 +106,21 @@ async def get_order_terms(
         needs_passport = accepted_types == [DocumentType.PASSPORT]
         blocker = Blocker.PASSPORT_REQUIRED if needs_passport else Blocker.TRAVELLER_DETAILS_REQUIRED
     views = [build_offer_view(leg, eligibility.rules, pays_excess=pays_excess) for leg in legs]
+    cost_centre = await find_cost_centre(session, user=user, trip=eligibility.trip)
+    budget_violations = await list_budget_violations(
+        session,
+        cost_centre.id if cost_centre else None,
+        amount_fen=sum(view.company_paid_fen for view in views),
+        now=now,
+        for_update=for_update,
+    )
+    for view in views:
+        view.verdict = add_budget_violations(view.verdict, budget_violations)
     overlap_messages = [await describe_overlap(session, leg, user_id=user.id) for leg in details]
     return OrderTerms(
         views=views,
         trip=eligibility.trip,
-        cost_centre=await find_cost_centre(session, user=user, trip=eligibility.trip),
+        cost_centre=cost_centre,
         mobile=traveller.mobile,
         document=document,
         blocker=blocker,
@@ -151,18 +167,29 @@ async def get_checkout(
     *,
     parties: BookingParties,
     stored: StoredOffer,
+    now: datetime,
     pays_excess: bool = False,
 ) -> Checkout:
-    terms = await get_order_terms(session, settings, parties=parties, legs=[stored], pays_excess=pays_excess)
+    terms = await get_order_terms(
+        session, settings, parties=parties, legs=[stored], now=now, pays_excess=pays_excess
+    )
     return build_schema(
-        Checkout, terms.views[0], **dict(await build_checkout_terms(session, terms, parties=parties))
+        Checkout,
+        terms.views[0],
+        alternative=await find_alternative(session, terms.views[0], parties=parties, now=now),
+        **dict(await build_checkout_terms(session, terms, parties=parties)),
     )
 
 
 async def get_transfer_checkout(
-    session: AsyncSession, settings: Settings, *, parties: BookingParties, legs: list[StoredOffer]
+    session: AsyncSession,
+    settings: Settings,
+    *,
+    parties: BookingParties,
+    legs: list[StoredOffer],
+    now: datetime,
 ) -> TransferCheckout:
-    terms = await get_order_terms(session, settings, parties=parties, legs=legs)
+    terms = await get_order_terms(session, settings, parties=parties, legs=legs, now=now)
     view = build_transfer_view(*terms.views)
     return build_schema(
         TransferCheckout, view, **dict(await build_checkout_terms(session, terms, parties=parties))
@@ -170,11 +197,13 @@ async def get_transfer_checkout(
 
 
 async def requote_offer(runtime: Runtime, *, user: User, stored: StoredOffer) -> StoredOffer:
-    """Get the current price of `stored` and store it under a new offer id."""
+    """Get the current price of `stored` and store it under a new offer id, with the rest of its search."""
     offer = require_accepted(await call_supplier(runtime, runtime.gateway.reprice_offer(stored.offer.id)))
     lowest_price_fen = min(stored.lowest_price_fen, offer.price_fen)
     async with runtime.sessions.begin() as session:
-        [fresh] = store_offers(
-            session, [offer], user=user, lowest_price_fen=lowest_price_fen, now=runtime.get_now()
+        siblings = await list_sibling_offers(session, user=user, offer_id=stored.id)
+        offers = [offer, *(sibling.offer for sibling in siblings)]
+        fresh, *_ = store_offers(
+            session, offers, user=user, lowest_price_fen=lowest_price_fen, now=runtime.get_now()
         )
     return fresh

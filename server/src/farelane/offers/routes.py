@@ -30,7 +30,12 @@ async def get_checkout(
 ) -> Checkout:
     stored = await get_stored_offer(session, user=parties.actor, offer_id=offer_id)
     return await checkout.get_checkout(
-        session, runtime.settings, parties=parties, stored=stored, pays_excess=pays_excess
+        session,
+        runtime.settings,
+        parties=parties,
+        stored=stored,
+        now=runtime.get_now(),
+        pays_excess=pays_excess,
     )
 
 
@@ -39,4 +44,6 @@ async def get_transfer_checkout(
     transfer_id: str, parties: RequestedParties, session: Transaction, runtime: AppRuntime
 ) -> TransferCheckout:
     legs = await get_stored_legs(session, user=parties.actor, transfer_id=transfer_id)
-    return await checkout.get_transfer_checkout(session, runtime.settings, parties=parties, legs=legs)
+    return await checkout.get_transfer_checkout(
+        session, runtime.settings, parties=parties, legs=legs, now=runtime.get_now()
+    )

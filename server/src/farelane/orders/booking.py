@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.alternatives.queries import find_alternative
 from farelane.audit.actions import AuditAction
 from farelane.companies.access import lock_user
 from farelane.companies.models import User
@@ -92,9 +93,16 @@ async def requote_checkout(
     legs = await asyncio.gather(*(requote_offer(runtime, user=parties.actor, stored=leg) for leg in legs))
     async with runtime.autocommit_sessions() as session:
         if isinstance(form, TransferForm):
-            return await get_transfer_checkout(session, runtime.settings, parties=parties, legs=legs)
+            return await get_transfer_checkout(
+                session, runtime.settings, parties=parties, legs=legs, now=runtime.get_now()
+            )
         return await get_checkout(
-            session, runtime.settings, parties=parties, stored=legs[0], pays_excess=form.pays_excess
+            session,
+            runtime.settings,
+            parties=parties,
+            stored=legs[0],
+            now=runtime.get_now(),
+            pays_excess=form.pays_excess,
         )
 
 
@@ -145,7 +153,13 @@ async def submit_order(
         raise StaleOfferError(legs)
     pays_excess = isinstance(form, OrderForm) and form.pays_excess
     terms = await get_order_terms(
-        session, runtime.settings, parties=BookingParties(user, traveller), legs=legs, pays_excess=pays_excess
+        session,
+        runtime.settings,
+        parties=BookingParties(user, traveller),
+        legs=legs,
+        now=now,
+        pays_excess=pays_excess,
+        for_update=True,
     )
     if terms.blocker:
         raise BookingBlockedError(terms.blocker)
@@ -176,6 +190,8 @@ async def submit_order(
             created_at=now,
         )
         order.set_offer(stored.offer, view.verdict)
+        if isinstance(form, OrderForm):
+            order.alternative = await find_alternative(session, view, parties=parties, now=now)
         if locked_legs:
             link_legs(locked_legs[0].order, order)
         session.add(order)

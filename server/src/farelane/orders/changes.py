@@ -4,6 +4,7 @@ from uuid import UUID
 from farelane.approvals.routing import route_approval
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField
+from farelane.budgets.checks import list_budget_violations
 from farelane.companies.models import User
 from farelane.core.idempotency import IdempotentRequest
 from farelane.core.schemas import build_schema
@@ -25,7 +26,7 @@ from farelane.orders.overlaps import require_no_overlap
 from farelane.orders.pending_approval import request_approval, require_policy_reason
 from farelane.orders.schemas import ChangeForm, ChangeQuoteView
 from farelane.orders.statuses import AmendmentStatus
-from farelane.policies.verdicts import evaluate_offer
+from farelane.policies.verdicts import add_budget_violations, evaluate_offer
 from farelane.runtime import Runtime
 from farelane.suppliers.calls import call_supplier, require_accepted
 
@@ -47,6 +48,7 @@ async def fetch_change_quote(
 ) -> ChangeQuoteView:
     result = await call_supplier(runtime, runtime.gateway.quote_change(order.booking_id, supplier_offer_id))
     quote = require_accepted(result)
+    fare_difference_fen = quote.offer.price_fen - order.price_fen
     async with runtime.autocommit_sessions() as session:
         await require_no_overlap(
             session, quote.offer.details, user_id=order.user_id, changed_order_id=order.id
@@ -54,12 +56,19 @@ async def fetch_change_quote(
         eligibility = await check_offer_eligibility(
             session, user=order.traveller, details=quote.offer.details
         )
-        verdict = evaluate_offer(eligibility.rules, quote.offer)
+        budget_violations = await list_budget_violations(
+            session,
+            order.cost_centre_id,
+            amount_fen=quote.fee_fen + fare_difference_fen,
+            now=runtime.get_now(),
+            for_update=False,
+        )
+        verdict = add_budget_violations(evaluate_offer(eligibility.rules, quote.offer), budget_violations)
         assignees = [] if verdict.in_policy else await route_approval(session, order.traveller, [user.id])
     change = ChangeTerms(
         offer=quote.offer,
         verdict=verdict,
-        fare_difference_fen=quote.offer.price_fen - order.price_fen,
+        fare_difference_fen=fare_difference_fen,
         lowest_price_fen=lowest_price_fen,
         trip_id=eligibility.trip.id if eligibility.trip else None,
         policy_reason="",
@@ -82,7 +91,14 @@ async def submit_change(
     )
     if eligibility.blocker:
         raise BookingBlockedError(eligibility.blocker)
-    verdict = evaluate_offer(eligibility.rules, change.offer)
+    budget_violations = await list_budget_violations(
+        locked.session,
+        locked.order.cost_centre_id,
+        amount_fen=amendment.total_fen,
+        now=locked.now,
+        for_update=True,
+    )
+    verdict = add_budget_violations(evaluate_offer(eligibility.rules, change.offer), budget_violations)
     policy_reason = require_policy_reason(verdict, form.policy_reason)
     amendment.change = change.model_copy(
         update={

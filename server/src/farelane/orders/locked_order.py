@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.budgets.alerts import send_budget_alert
 from farelane.companies.access import lock_user
 from farelane.companies.models import User
 from farelane.core.events import Topic, publish_event
@@ -13,6 +14,11 @@ from farelane.integrations.events.orders import enqueue_order_event
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent, notify_users
 from farelane.orders.models import Order, OrderEvent, OrderEventKind
+
+# The events whose ledger entries can have a positive sum.
+SPENDING_EVENT_KINDS = frozenset(
+    {OrderEventKind.BOOKED, OrderEventKind.CHANGED, OrderEventKind.FARE_ADJUSTED, OrderEventKind.REFUNDED}
+)
 
 
 @dataclass(frozen=True)
@@ -45,7 +51,7 @@ async def list_locked_legs(locked: LockedOrder) -> list[LockedOrder]:
 async def record_event(
     locked: LockedOrder, kind: OrderEventKind, *, actor: User | None = None, comment: str = ""
 ) -> None:
-    """Append to the order's history, enqueue its webhooks, and tell the traveller's app to refetch."""
+    """Append to the order's history, send its webhooks and budget alert, and tell the app to refetch."""
     locked.session.add(
         OrderEvent(
             company_id=locked.order.company_id,
@@ -57,6 +63,8 @@ async def record_event(
         )
     )
     await enqueue_order_event(locked.session, locked.order, kind, traveller=locked.traveller, now=locked.now)
+    if kind in SPENDING_EVENT_KINDS:
+        await send_budget_alert(locked.session, locked.order.cost_centre_id, now=locked.now)
     await publish_event(locked.session, Topic.ORDERS, [locked.traveller.id])
 
 

@@ -5,12 +5,14 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Computed, Index, UniqueConstraint, select, text
 from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
+from farelane.alternatives.schemas import Alternative
 from farelane.companies.models import User
 from farelane.core.database import PydanticJson, TenantRecord, create_tenant_foreign_key
 from farelane.core.language import LocalizedText
 from farelane.core.schemas import ResponseSchema
 from farelane.ledger.models import NET_COST_FEN, LedgerEntry
 from farelane.orders.statuses import TRANSITIONS, AmendmentStatus, CancellationReason, OrderStatus
+from farelane.policies.inputs import PolicyInput, build_policy_input
 from farelane.policies.schemas import Verdict
 from farelane.suppliers.details import TravelType
 from farelane.suppliers.schemas import Booking, BookingOptions, RejectionReason, SupplierOffer
@@ -40,6 +42,8 @@ class Order(TenantRecord, kw_only=True):
         Index("ix_orders_out_of_policy", "company_id", postgresql_where=text("NOT in_policy")),
         Index(None, "user_id", "id"),
         Index(None, "user_id", "ends_at"),
+        Index(None, "fee_warning_due_at", postgresql_where=text("fee_warning_due_at IS NOT NULL")),
+        Index(None, "cost_centre_id", "status"),
         Index(None, "sync_due_at", postgresql_where=text("sync_due_at IS NOT NULL")),
     )
 
@@ -55,6 +59,10 @@ class Order(TenantRecord, kw_only=True):
     # `set_offer` writes these together. The plain columns repeat what queries filter and sum by.
     offer: Mapped[SupplierOffer] = mapped_column(PydanticJson(SupplierOffer), init=False)
     verdict: Mapped[Verdict] = mapped_column(PydanticJson(Verdict), init=False)
+    # Only the policy simulation reads it.
+    policy_input: Mapped[PolicyInput] = mapped_column(
+        PydanticJson(PolicyInput), init=False, deferred=True, deferred_raiseload=True
+    )
     type: Mapped[TravelType] = mapped_column(init=False)
     title: Mapped[LocalizedText] = mapped_column(PydanticJson(LocalizedText), init=False)
     # What the company pays before points: without a meal's excess, and a completed ride's final fare.
@@ -70,6 +78,9 @@ class Order(TenantRecord, kw_only=True):
 
     lowest_price_fen: Mapped[int]
     policy_reason: Mapped[str]
+    # A snapshot from the time of submission, and whether the decider attached it to a rejection.
+    alternative: Mapped[Alternative | None] = mapped_column(PydanticJson(Alternative), default=None)
+    is_alternative_suggested: Mapped[bool] = mapped_column(default=False, server_default="false")
     # What the order currently holds: both return to zero when it is refunded, cancelled or fails.
     points_earned: Mapped[int] = mapped_column(default=0)
     points_spent: Mapped[int] = mapped_column(default=0)
@@ -87,6 +98,9 @@ class Order(TenantRecord, kw_only=True):
     transfer_city_id: Mapped[str | None] = mapped_column(default=None)
     booking: Mapped[Booking | None] = mapped_column(PydanticJson(Booking), default=None)
     sync_due_at: Mapped[datetime | None] = mapped_column(default=None)
+    fee_warning_due_at: Mapped[datetime | None] = mapped_column(default=None)
+    # The latest fee boundary of the current offer that the traveller was warned of.
+    warned_fee_deadline: Mapped[datetime | None] = mapped_column(default=None)
     confirmed_at: Mapped[datetime | None] = mapped_column(default=None)
     created_at: Mapped[datetime]
 
@@ -102,6 +116,7 @@ class Order(TenantRecord, kw_only=True):
     def set_offer(self, offer: SupplierOffer, verdict: Verdict) -> None:
         self.offer = offer
         self.verdict = verdict
+        self.policy_input = build_policy_input(offer)
         self.type = offer.details.type
         self.title = offer.details.title
         self.price_fen = offer.price_fen - verdict.traveller_paid_fen

@@ -16,7 +16,7 @@ from farelane.orders.operations import SupplierCall, prepare_amendment_call, pre
 from farelane.orders.queries import build_approval_filter
 from farelane.orders.statuses import AmendmentStatus, CancellationReason, OrderStatus
 from farelane.policies.schemas import Verdict, Violation
-from farelane.policies.verdicts import apply_limit
+from farelane.policies.verdicts import reevaluate_offer
 from farelane.runtime import Runtime
 from farelane.suppliers.schemas import ChangeQuote, SupplierOffer
 
@@ -103,7 +103,7 @@ async def withdraw_pending_approval(locked: LockedOrder, *, actor: User | None) 
 
 def reevaluate_order(order: Order, offer: SupplierOffer) -> Verdict:
     """Judge the repriced `offer` by the limit and the payment choice that `order` was submitted with."""
-    return apply_limit(order.verdict.limit, offer, pays_excess=order.verdict.traveller_paid_fen > 0)
+    return reevaluate_offer(order.verdict, offer)
 
 
 def book_approved_order(runtime: Runtime, locked: LockedOrder, offer: SupplierOffer) -> SupplierCall:
@@ -123,7 +123,7 @@ def confirm_approved_change(
     amendment.change = change.model_copy(
         update={
             "offer": quote.offer,
-            "verdict": apply_limit(change.verdict.limit, quote.offer),
+            "verdict": reevaluate_offer(change.verdict, quote.offer),
             "fare_difference_fen": quote.offer.price_fen - locked.order.price_fen,
         }
     )

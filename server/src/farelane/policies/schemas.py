@@ -85,8 +85,19 @@ class DinerCountViolation(ResponseSchema):
     actual: int
 
 
+class BudgetViolation(ResponseSchema):
+    """The amounts are those at submission. Repricing does not update them."""
+
+    kind: Literal["budget"] = "budget"
+    cost_centre_name: str
+    remaining_fen: int
+    # The price before points, of both legs in a transfer. For a change, its fee and fare difference.
+    actual_fen: int
+
+
 Violation = Annotated[
-    PriceViolation | CabinViolation | SeatClassViolation | DinerCountViolation, Field(discriminator="kind")
+    PriceViolation | CabinViolation | SeatClassViolation | DinerCountViolation | BudgetViolation,
+    Field(discriminator="kind"),
 ]
 
 

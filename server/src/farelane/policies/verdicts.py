@@ -4,7 +4,9 @@ from typing import assert_never
 
 from farelane.cities.catalog import get_city, is_international_route
 from farelane.points.rules import calculate_earned_points
+from farelane.policies.inputs import PolicyInput, build_policy_input
 from farelane.policies.schemas import (
+    BudgetViolation,
     CabinViolation,
     DinerCountViolation,
     PolicyLimit,
@@ -15,15 +17,7 @@ from farelane.policies.schemas import (
     Verdict,
     Violation,
 )
-from farelane.suppliers.details import (
-    Cabin,
-    Details,
-    FlightDetails,
-    MealDetails,
-    SeatClass,
-    TrainDetails,
-    TravelType,
-)
+from farelane.suppliers.details import Cabin, SeatClass, TravelType
 from farelane.suppliers.schemas import SupplierOffer
 
 CABIN_RANKS = {cabin: rank for rank, cabin in enumerate(Cabin)}
@@ -65,54 +59,56 @@ def evaluate_offer(rules: PolicyRules, offer: SupplierOffer, *, pays_excess: boo
     return apply_limit(limit, offer, pays_excess=pays_excess)
 
 
-def get_cap_fen(limit: PolicyLimit, details: Details) -> int:
+def get_cap_fen(limit: PolicyLimit, policy_input: PolicyInput) -> int:
     """A train's cap is the fare of its highest allowed class, or 0 if it has no allowed class."""
-    if isinstance(details, TrainDetails) and limit.max_seat_class:
-        fare_by_rank = {SEAT_CLASS_RANKS[fare.seat_class]: fare.price_fen for fare in details.class_fares}
+    if policy_input.class_fares is not None and limit.max_seat_class:
+        fare_by_rank = {
+            SEAT_CLASS_RANKS[fare.seat_class]: fare.price_fen for fare in policy_input.class_fares
+        }
         allowed_ranks = [rank for rank in fare_by_rank if rank <= SEAT_CLASS_RANKS[limit.max_seat_class]]
         return fare_by_rank[max(allowed_ranks)] if allowed_ranks else 0
-    return (limit.max_unit_price_fen or 0) * details.unit_count
+    return (limit.max_unit_price_fen or 0) * policy_input.unit_count
 
 
-def list_detail_violations(limit: PolicyLimit, details: Details) -> list[Violation]:
+def list_detail_violations(limit: PolicyLimit, policy_input: PolicyInput) -> list[Violation]:
     """Return the violations of the limits other than the price."""
-    match details:
-        case FlightDetails(cabin=cabin) if limit.max_cabin:
-            if CABIN_RANKS[cabin] > CABIN_RANKS[limit.max_cabin]:
-                return [CabinViolation(limit=limit.max_cabin, actual=cabin)]
-        case TrainDetails(seat_class=seat_class) if limit.max_seat_class:
-            if SEAT_CLASS_RANKS[seat_class] > SEAT_CLASS_RANKS[limit.max_seat_class]:
-                return [SeatClassViolation(limit=limit.max_seat_class, actual=seat_class)]
-        case MealDetails(diner_count=diner_count) if limit.max_diner_count:
-            if diner_count > limit.max_diner_count:
-                return [DinerCountViolation(limit=limit.max_diner_count, actual=diner_count)]
+    cabin, seat_class, diner_count = policy_input.cabin, policy_input.seat_class, policy_input.diner_count
+    max_seat_class = limit.max_seat_class
+    if cabin and limit.max_cabin and CABIN_RANKS[cabin] > CABIN_RANKS[limit.max_cabin]:
+        return [CabinViolation(limit=limit.max_cabin, actual=cabin)]
+    if seat_class and max_seat_class and SEAT_CLASS_RANKS[seat_class] > SEAT_CLASS_RANKS[max_seat_class]:
+        return [SeatClassViolation(limit=max_seat_class, actual=seat_class)]
+    if diner_count and limit.max_diner_count and diner_count > limit.max_diner_count:
+        return [DinerCountViolation(limit=limit.max_diner_count, actual=diner_count)]
     return []
 
 
 def apply_limit(limit: PolicyLimit, offer: SupplierOffer, *, pays_excess: bool = False) -> Verdict:
+    return evaluate_input(limit, build_policy_input(offer), pays_excess=pays_excess)
+
+
+def evaluate_input(limit: PolicyLimit, policy_input: PolicyInput, *, pays_excess: bool) -> Verdict:
     """`pays_excess` leaves a meal's excess over the cap to the traveller. Other travel types ignore it."""
-    details = offer.details
-    cap_fen = get_cap_fen(limit, details)
+    price_fen, unit_count = policy_input.price_fen, policy_input.unit_count
+    cap_fen = get_cap_fen(limit, policy_input)
     # Rounding up keeps the unit price above the limit whenever the total is above the cap.
-    unit_price_fen = -(-offer.price_fen // details.unit_count)
-    is_meal = isinstance(details, MealDetails)
-    traveller_paid_fen = max(0, offer.price_fen - cap_fen) if is_meal and pays_excess else 0
+    unit_price_fen = -(-price_fen // unit_count)
+    is_meal = policy_input.type is TravelType.MEAL
+    traveller_paid_fen = max(0, price_fen - cap_fen) if is_meal and pays_excess else 0
     # A meal earns the points of one diner.
-    points = calculate_earned_points(cap_fen=cap_fen, price_fen=offer.price_fen) // (
-        details.unit_count if is_meal else 1
-    )
+    points = calculate_earned_points(cap_fen=cap_fen, price_fen=price_fen) // (unit_count if is_meal else 1)
 
     violations: list[Violation] = []
-    if limit.max_unit_price_fen is not None and offer.price_fen - traveller_paid_fen > cap_fen:
+    if limit.max_unit_price_fen is not None and price_fen - traveller_paid_fen > cap_fen:
         violations.append(
             PriceViolation(
                 unit=limit.unit,
                 limit_fen=limit.max_unit_price_fen,
                 actual_fen=unit_price_fen,
-                total_excess_fen=offer.price_fen - cap_fen,
+                total_excess_fen=price_fen - cap_fen,
             )
         )
-    violations += list_detail_violations(limit, details)
+    violations += list_detail_violations(limit, policy_input)
 
     return Verdict(
         in_policy=not violations,
@@ -122,4 +118,20 @@ def apply_limit(limit: PolicyLimit, offer: SupplierOffer, *, pays_excess: bool =
         violations=violations,
         points=0 if violations else points,
         traveller_paid_fen=traveller_paid_fen,
+    )
+
+
+def add_budget_violations(verdict: Verdict, violations: list[BudgetViolation]) -> Verdict:
+    if not violations:
+        return verdict
+    return verdict.model_copy(
+        update={"in_policy": False, "violations": [*verdict.violations, *violations], "points": 0}
+    )
+
+
+def reevaluate_offer(previous: Verdict, offer: SupplierOffer) -> Verdict:
+    """Judge the repriced `offer` by the limit and payment choice of `previous`. Keep its budget violation."""
+    verdict = apply_limit(previous.limit, offer, pays_excess=previous.traveller_paid_fen > 0)
+    return add_budget_violations(
+        verdict, [violation for violation in previous.violations if isinstance(violation, BudgetViolation)]
     )

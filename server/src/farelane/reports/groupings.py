@@ -36,6 +36,7 @@ VIOLATION_NAMES = {
     "cabin": LocalizedText(en="{category} above the allowed cabin", zh="{category}舱位超标"),
     "seat_class": LocalizedText(en="{category} above the allowed seat", zh="{category}席别超标"),
     "diner_count": LocalizedText(en="{category} with too many diners", zh="{category}人数超标"),
+    "budget": LocalizedText(en="{category} over the monthly budget", zh="{category}超出月度预算"),
 }
 OTHER_VIOLATION_NAME = LocalizedText(en="{category} outside the policy", zh="{category}不符合标准")
 

@@ -1,36 +1,48 @@
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import type { CostCentreForm, CostCentreView } from '@/api/schema';
+import type { CostCentreForm, CostCentreUsageView } from '@/api/schema';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { getFormError, showFieldErrors } from '@/components/form/field-errors';
-import { FormTextField } from '@/components/form/form-text-field';
+import { FormMoneyField, FormTextField, readFen } from '@/components/form/form-text-field';
 import { SwitchRow } from '@/components/form/switch-row';
 import { Sheet } from '@/components/sheet';
+import { formatYuanInput } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useSaveCostCentre } from './queries';
 
+/** `monthly_budget_fen` holds the typed text, in yuan. */
+type CostCentreValues = Required<Omit<CostCentreForm, 'monthly_budget_fen'>> & { monthly_budget_fen: string };
+
 interface CostCentreSheetProps {
   /** Undefined for a new cost centre. */
-  costCentre?: CostCentreView;
+  costCentre?: CostCentreUsageView;
   onClose(): void;
 }
 
 export function CostCentreSheet({ costCentre, onClose }: CostCentreSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { name = '', code = '', is_active = true } = costCentre ?? {};
-  const { control, handleSubmit, setError } = useForm<Required<CostCentreForm>>({
-    defaultValues: { name, code, is_active },
+  const { name = '', code = '', is_active = true, budget } = costCentre ?? {};
+  const { control, handleSubmit, setError } = useForm<CostCentreValues>({
+    defaultValues: {
+      name,
+      code,
+      is_active,
+      monthly_budget_fen: budget ? formatYuanInput(budget.amount_fen) : '',
+    },
   });
   const isActive = useController({ control, name: 'is_active' }).field;
   const saveCostCentre = useSaveCostCentre(costCentre?.id);
-  const submit = handleSubmit((values) =>
-    saveCostCentre.mutate(values, {
-      onSuccess: onClose,
-      onError: (error) => showFieldErrors(error, setError),
-    }),
+  const submit = handleSubmit(({ monthly_budget_fen: budgetText, ...values }) =>
+    saveCostCentre.mutate(
+      { ...values, monthly_budget_fen: budgetText.trim() ? readFen(budgetText) : null },
+      {
+        onSuccess: onClose,
+        onError: (error) => showFieldErrors(error, setError),
+      },
+    ),
   );
   const footer = (
     <>
@@ -53,6 +65,13 @@ export function CostCentreSheet({ costCentre, onClose }: CostCentreSheetProps): 
         hint={t('admin.costCentres.codeHint')}
         autoCapitalize="characters"
         autoCorrect={false}
+      />
+      <FormMoneyField
+        control={control}
+        name="monthly_budget_fen"
+        isRequired={false}
+        label={t('admin.costCentres.budgetLabel')}
+        hint={t('admin.costCentres.budgetHint')}
       />
       {costCentre && (
         <SwitchRow

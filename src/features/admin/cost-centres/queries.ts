@@ -1,7 +1,11 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
-import type { CostCentreForm, CostCentreView } from '@/api/schema';
+import type { CostCentreForm, CostCentreUsageView, CostCentreView } from '@/api/schema';
+
+export function useCostCentreUsage(): UseQueryResult<CostCentreUsageView[]> {
+  return useQuery({ queryKey: ['admin', 'cost-centres'], queryFn: () => api.get('/admin/cost-centres') });
+}
 
 /** Creates a cost centre if `costCentreId` is undefined. */
 export function useSaveCostCentre(
