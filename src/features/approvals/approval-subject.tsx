@@ -5,6 +5,8 @@ import type { AmendmentView, ApprovalDetail, ChangeTerms, OrderView } from '@/ap
 import { Divider } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
 import { Section } from '@/components/section';
+import { Text } from '@/components/text';
+import { AlternativeCard } from '@/features/alternatives/alternative-card';
 import { ClaimSummary } from '@/features/expenses/detail/claim-summary';
 import { DetailsCard } from '@/features/offers/details-card';
 import { TripCard } from '@/features/trips/trip-card';
@@ -14,9 +16,11 @@ import { useTranslation } from '@/locales/use-translation';
 
 function OrderSubject({
   order,
+  excessFen = 0,
   showsLowestPrice,
 }: {
   order: OrderView;
+  excessFen?: number;
   showsLowestPrice?: boolean;
 }): ReactNode {
   const { t } = useTranslation();
@@ -33,6 +37,9 @@ function OrderSubject({
           label={t('orders.detail.travellerPaid')}
           value={formatMoney(order.verdict.traveller_paid_fen)}
         />
+      )}
+      {excessFen > 0 && (
+        <DetailRow tone="warning" label={t('approvals.excess')} value={formatMoney(excessFen)} />
       )}
       {showsLowestPrice && (
         <DetailRow label={t('approvals.lowestPrice')} value={formatMoney(order.lowest_price_fen)} />
@@ -91,7 +98,19 @@ export function ApprovalSubject({ approval }: { approval: ApprovalDetail }): Rea
           <OrderSubject order={approval.linked_order} />
         </Section>
       ) : (
-        <OrderSubject showsLowestPrice order={order} />
+        <OrderSubject showsLowestPrice order={order} excessFen={approval.excess_fen} />
+      )}
+      {approval.alternative && (
+        <AlternativeCard
+          title={
+            approval.is_alternative_suggested
+              ? t('alternatives.suggestedTo', { name: approval.requester.name })
+              : t('alternatives.closest')
+          }
+          alternative={approval.alternative}
+        >
+          <Text className="text-caption text-muted">{t('alternatives.priceNote')}</Text>
+        </AlternativeCard>
       )}
       {trip && (
         <Section title={t('approvals.trip')}>

@@ -11,6 +11,7 @@ import { DetailRow } from '@/components/detail-row';
 import { getFormError } from '@/components/form/field-errors';
 import { TextField } from '@/components/form/text-field';
 import { BottomBar } from '@/components/screen';
+import { SuggestionSwitch } from '@/features/alternatives/suggestion-switch';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -34,13 +35,14 @@ export function DecisionBar({ approval, mutation, comment, onChangeComment }: De
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [suggestsAlternative, setSuggestsAlternative] = useState(false);
   const { isPending } = mutation;
   // A price increase is shown by its sheet, and a field error beside the comment.
   const error = getIncreasedAmount(mutation.error) === undefined ? getFormError(mutation.error) : null;
 
   function sendDecision(decision: Decision, amountFen = approval.amount_fen): void {
     mutation.mutate(
-      { decision, comment, amount_fen: amountFen },
+      { decision, comment, amount_fen: amountFen, suggests_alternative: suggestsAlternative },
       {
         onError: (decisionError) => {
           const increasedFen = getIncreasedAmount(decisionError);
@@ -89,6 +91,14 @@ export function DecisionBar({ approval, mutation, comment, onChangeComment }: De
           onConfirm={() => sendDecision('reject')}
           onClose={() => changeSheet(null)}
         >
+          {approval.alternative && (
+            <SuggestionSwitch
+              alternative={approval.alternative}
+              value={suggestsAlternative}
+              isDisabled={isPending}
+              onChange={setSuggestsAlternative}
+            />
+          )}
           <TextField
             multiline
             autoFocus

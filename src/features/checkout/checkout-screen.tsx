@@ -67,6 +67,12 @@ export function CheckoutScreen({
     setChoices({ ...choices, ...changes });
   }
 
+  /** Replaces the offer and keeps `choices`. */
+  function chooseAlternative(offerId: string): void {
+    createOrder.reset();
+    navigation.dispatch(CommonActions.setParams({ offerId, paysExcess: undefined }));
+  }
+
   function renderCheckout(checkout: AnyCheckout): ReactNode {
     const type = isTransfer(checkout) ? 'train' : checkout.offer.details.type;
     const isWaitlist = isWaitlistOffer(checkout);
@@ -102,6 +108,8 @@ export function CheckoutScreen({
           amountFen={getCompanyPaidFen(checkout, choices.isSpendingPoints)}
           verdict={getCheckoutVerdict(checkout)}
           assignees={checkout.assignees}
+          alternative={isTransfer(checkout) ? null : checkout.alternative}
+          onChooseAlternative={chooseAlternative}
           isBlocked={checkout.blocker !== null || checkout.overlap_message !== null}
           hasChanges={choices.driver_note.trim() !== ''}
           mutation={createOrder}
@@ -114,7 +122,10 @@ export function CheckoutScreen({
 
   return (
     <Screen isBooking header={<Header title={t('checkout.title')} />}>
-      <QueryContent query={query}>{renderCheckout}</QueryContent>
+      {/* A new key discards the previous offer's policy reason and scroll position. */}
+      <QueryContent key={JSON.stringify(route.params)} query={query}>
+        {renderCheckout}
+      </QueryContent>
     </Screen>
   );
 }

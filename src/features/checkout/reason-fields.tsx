@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -19,7 +19,7 @@ export interface ReasonValues {
   policy_reason: string;
 }
 
-interface ReasonFieldsProps {
+interface ReasonFieldsProps extends PropsWithChildren {
   form: UseFormReturn<ReasonValues>;
   verdict: CheckoutVerdict;
   assignees: Person[];
@@ -37,8 +37,8 @@ function Assignees({ assignees }: { assignees: Person[] }): ReactNode {
   );
 }
 
-/** The policy gaps, who decides on them, and the traveller's reason. */
-export function ReasonFields({ form, verdict, assignees }: ReasonFieldsProps): ReactNode {
+/** The policy gaps, who decides on them, and the traveller's reason. `children` follow the gaps. */
+export function ReasonFields({ form, verdict, assignees, children }: ReasonFieldsProps): ReactNode {
   const { t, formatList } = useTranslation();
   const reason = useWatch({ control: form.control, name: 'policy_reason' }).trim();
   const suggestions = SUGGESTION_KEYS.map((key) => t(`checkout.reason.suggestions.${key}`));
@@ -53,6 +53,7 @@ export function ReasonFields({ form, verdict, assignees }: ReasonFieldsProps): R
   return (
     <>
       <ViolationList violations={verdict.violations} />
+      {children}
       {!verdict.in_policy && <Assignees assignees={assignees} />}
       <View className="gap-2">
         <FormTextField

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { getErrorBody, getFieldErrors } from '@/api/api-error';
-import type { OrderDetail, Person } from '@/api/schema';
+import type { Alternative, OrderDetail, Person } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { Banner, ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -12,6 +12,7 @@ import { DiscardGuard } from '@/components/form/discard-guard';
 import { PriceBar } from '@/components/price-bar';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { AlternativeCard } from '@/features/alternatives/alternative-card';
 import { AmountComparison } from '@/features/orders/amount-comparison';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 
@@ -25,6 +26,8 @@ interface SubmitBarProps<Body> {
   caption?: string;
   verdict: CheckoutVerdict;
   assignees: Person[];
+  /** Offered in the reason sheet. */
+  alternative?: Alternative | null;
   isBlocked: boolean;
   /** True if the screen holds typed text besides the policy reason. */
   hasChanges?: boolean;
@@ -34,6 +37,7 @@ interface SubmitBarProps<Body> {
   mutation: UseMutationResult<OrderDetail, Error, Body>;
   buildBody(policyReason: string): Body;
   onSubmitted(order: OrderDetail): void;
+  onChooseAlternative?(offerId: string): void;
 }
 
 function isExpiryError(error: unknown): boolean {
@@ -87,6 +91,22 @@ export function SubmitBar<Body>({ amountFen, verdict, mutation, ...props }: Subm
   );
   const buttonState = { isLoading: mutation.isPending, isDisabled: !isOnline || props.isBlocked };
 
+  const { alternative } = props;
+  const alternativeCard = alternative && (
+    <AlternativeCard title={t('alternatives.offered')} alternative={alternative}>
+      <Button
+        size="small"
+        variant="outline"
+        title={t('alternatives.choose')}
+        isDisabled={!isOnline || mutation.isPending}
+        onPress={() => {
+          setIsSheetOpen(false);
+          props.onChooseAlternative?.(alternative.id);
+        }}
+      />
+    </AlternativeCard>
+  );
+
   const sheetFooter = (
     <>
       {isOnline ? (
@@ -127,7 +147,11 @@ export function SubmitBar<Body>({ amountFen, verdict, mutation, ...props }: Subm
               <AmountComparison previousFen={expiredAmountFen} currentFen={amountFen} />
             </>
           )}
-          {needsReason && <ReasonFields form={form} verdict={verdict} assignees={props.assignees} />}
+          {needsReason && (
+            <ReasonFields form={form} verdict={verdict} assignees={props.assignees}>
+              {alternativeCard}
+            </ReasonFields>
+          )}
         </Sheet>
       )}
       <DiscardGuard hasChanges={form.formState.isDirty || Boolean(props.hasChanges)} />

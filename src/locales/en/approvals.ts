@@ -29,6 +29,7 @@ export const approvals = {
   currentBooking: 'Current booking',
   requestedChange: 'Change to',
   lowestPrice: 'Lowest price in this search',
+  excess: 'Above the policy limit',
   fareDifference: 'Price difference',
   changeFee: 'Change fee',
   comment: 'Comment (optional)',

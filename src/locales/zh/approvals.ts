@@ -27,6 +27,7 @@ export const approvals: Translation<typeof en> = {
   currentBooking: '原订单',
   requestedChange: '改签为',
   lowestPrice: '同次搜索最低价',
+  excess: '超标金额',
   fareDifference: '差价',
   changeFee: '改签手续费',
   comment: '审批意见（选填）',

@@ -53,6 +53,7 @@ async def get_approval_detail(session: AsyncSession, *, viewer: User, approval_i
     trip_id = order.trip_id if order else approval.trip_id
     trip_statement = select_trips().where(Trip.id == trip_id, build_draft_filter(viewer))
     claim_id = approval.claim_id
+    requested_order = None if approval.amendment_id else order
     return build_schema(
         ApprovalDetail,
         approval,
@@ -60,6 +61,9 @@ async def get_approval_detail(session: AsyncSession, *, viewer: User, approval_i
         can_decide=await can_decide(session, viewer=viewer, approval_id=approval_id),
         trip=await session.scalar(trip_statement) if trip_id else None,
         order=order,
+        excess_fen=max(0, requested_order.price_fen - requested_order.cap_fen) if requested_order else 0,
+        alternative=requested_order.alternative if requested_order else None,
+        is_alternative_suggested=requested_order is not None and requested_order.is_alternative_suggested,
         linked_order=await find_linked_order(session, order) if order and not approval.amendment_id else None,
         claim=await find_claim_detail(session, viewer=viewer, claim_id=claim_id) if claim_id else None,
         amendment=await session.get(Amendment, approval.amendment_id) if approval.amendment_id else None,

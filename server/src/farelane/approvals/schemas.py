@@ -2,6 +2,7 @@ from enum import StrEnum
 
 from pydantic import Field, ValidationInfo, field_validator
 
+from farelane.alternatives.schemas import Alternative
 from farelane.approvals.progress import ApprovalProgress, ApprovalState
 from farelane.core.errors import ErrorResponse, FieldValueError
 from farelane.core.language import LocalizedText
@@ -31,6 +32,8 @@ class DecisionForm(RequestSchema):
     comment: Message = Field(default="", validate_default=True)
     # The amount that the decider saw. Nothing is booked above it.
     amount_fen: int = Field(strict=True)
+    # Attaches the order's alternative to a rejection. An approval ignores it.
+    suggests_alternative: bool = False
 
     @field_validator("comment")
     @classmethod
@@ -58,6 +61,10 @@ class ApprovalDetail(ApprovalView, ApprovalProgress):
     amendment: AmendmentView | None
     # None for a claim that was deleted or is a draft again.
     claim: ClaimDetail | None
+    # The next three describe an order, not its change. `excess_fen` is the amount above the policy cap.
+    excess_fen: int
+    alternative: Alternative | None
+    is_alternative_suggested: bool
 
 
 class PriceIncrease(ResponseSchema):

@@ -61,6 +61,21 @@ async def get_stored_offer(session: AsyncSession, *, user: User, offer_id: str) 
     return stored
 
 
+async def list_sibling_offers(session: AsyncSession, *, user: User, offer_id: str) -> list[StoredOffer]:
+    """Return the other offers of the valid `offer_id`'s search: none if `user` has no such search."""
+    search_id, _, own_index = offer_id.partition(".")
+    search = await session.scalar(
+        select(Search).where(Search.id == UUID(search_id), Search.user_id == user.id)
+    )
+    if search is None:
+        return []
+    return [
+        StoredOffer(f"{search_id}.{index}", SupplierOffer.model_validate(offer), search.lowest_price_fen)
+        for index, offer in enumerate(search.offers)
+        if index != int(own_index)
+    ]
+
+
 async def require_agreement(session: AsyncSession, offer: SupplierOffer, *, company_id: UUID) -> None:
     """An admin can delete or shorten an agreement after a search has returned its rates."""
     agreement_codes = await get_agreement_codes(

@@ -1,5 +1,6 @@
 """A traveller cannot hold two train tickets whose times overlap."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -22,21 +23,21 @@ class TrainOverlapError(ApiError):
     message = LocalizedText(en="{reason}", zh="{reason}")
 
 
-async def describe_overlap(
-    session: AsyncSession, details: Details, *, user_id: UUID, changed_order_id: UUID | None = None
-) -> LocalizedText | None:
-    """Name the user's train that overlaps `details`. Pending orders, waitlists and open changes count."""
-    if details.type is not TravelType.TRAIN:
-        return None
+def is_overlapping(first: Details, second: Details) -> bool:
+    return first.starts_at < second.ends_at and second.starts_at < first.ends_at
+
+
+async def list_held_trains(
+    session: AsyncSession, *, user_id: UUID, ends_after: datetime, changed_order_id: UUID | None = None
+) -> list[Details]:
+    """Pending orders, waitlists and open changes count."""
     conditions = (
         Order.user_id == user_id,
         Order.type == TravelType.TRAIN,
         Order.status.in_(ACTIVE_STATUSES),
         Order.id.is_distinct_from(changed_order_id),
     )
-    offers = list(
-        await session.scalars(select(Order.offer).where(*conditions, Order.ends_at > details.starts_at))
-    )
+    offers = list(await session.scalars(select(Order.offer).where(*conditions, Order.ends_at > ends_after)))
     open_changes = (
         select(Amendment)
         .join(Order, Order.id == Amendment.order_id)
@@ -45,8 +46,19 @@ async def describe_overlap(
         )
     )
     offers += [amendment.get_change().offer for amendment in await session.scalars(open_changes)]
-    for held in (offer.details for offer in offers):
-        if held.starts_at < details.ends_at and details.starts_at < held.ends_at:
+    return [offer.details for offer in offers]
+
+
+async def describe_overlap(
+    session: AsyncSession, details: Details, *, user_id: UUID, changed_order_id: UUID | None = None
+) -> LocalizedText | None:
+    """Name the user's train that overlaps `details`."""
+    if details.type is not TravelType.TRAIN:
+        return None
+    for held in await list_held_trains(
+        session, user_id=user_id, ends_after=details.starts_at, changed_order_id=changed_order_id
+    ):
+        if is_overlapping(held, details):
             return OVERLAP_MESSAGE.interpolate(title=held.title, departure=held.starts_at)
     return None
 

@@ -1,0 +1,40 @@
+import { rejectRoomWithAlternative } from '../../alternative-factories';
+import { createCompany, createTrip, decideApproval, requestOutOfPolicyRoom } from '../../factories';
+import type { Scene } from '../scene';
+
+export const scenes: Record<string, Scene> = {
+  async approval({ page, server, openApp, press, capture }) {
+    const { approver, traveller } = await createCompany(server);
+    await decideApproval(approver, await createTrip(traveller));
+    await requestOutOfPolicyRoom(traveller);
+    await openApp(approver);
+    await press('waiting for you');
+    await press('Zhang Wei');
+    await press('Reject');
+    await capture('alternative-rejection', 'Suggest the');
+    await press('Close');
+    await page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height: 1400 });
+    await capture('alternative-approval', 'Closest option');
+  },
+
+  async traveller({ page, server, openApp, press, capture }) {
+    const company = await createCompany(server);
+    const order = await rejectRoomWithAlternative(company);
+    await openApp(company.traveller, `orders/${order.id}`);
+    await server.control.setGatewayModes({ is_sold_out: true });
+    await capture('alternative-suggested', 'suggests this instead');
+    await press('Check price and book');
+    await capture('alternative-sold-out', 'This option is sold out');
+    await server.control.setGatewayModes({});
+    await press('Search again');
+    await press('Search hotels');
+    // The list renders only the rows near the viewport.
+    const width = page.viewportSize()?.width ?? 390;
+    await page.setViewportSize({ width, height: 6000 });
+    await press('Harbourlight Hotel Lujiazui');
+    await page.setViewportSize({ width, height: 844 });
+    await press('Book ¥650');
+    await press('Request approval');
+    await capture('alternative-reason', 'Choose this instead');
+  },
+};

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useIsOnline } from '@/api/use-is-online';
+import { ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
+import type { PartialOrder } from '@/features/orders/cached-order';
+import { createSearchAction } from '@/features/orders/search-routes';
+import { useTranslation } from '@/locales/use-translation';
+
+import { AlternativeCard } from './alternative-card';
+import { useQuoteAlternative } from './queries';
+
+/** The alternative attached to `order`'s rejection. Opens its checkout at the current price. */
+export function SuggestedAlternative({ order }: { order: PartialOrder }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const quote = useQuoteAlternative(order.id);
+  if (!order.suggested_alternative) return null;
+
+  function openCheckout(): void {
+    quote.mutate(undefined, {
+      onSuccess: ({ offer_id }) => navigation.navigate('Checkout', { offerId: offer_id }),
+    });
+  }
+
+  return (
+    <AlternativeCard
+      title={t('alternatives.suggestedBy', { name: order.approval?.decider?.name ?? '' })}
+      alternative={order.suggested_alternative}
+    >
+      <ErrorBanner error={quote.error} onRetry={isOnline ? openCheckout : undefined} />
+      <Button
+        size="small"
+        title={t('alternatives.open')}
+        isLoading={quote.isPending}
+        isDisabled={!isOnline}
+        onPress={openCheckout}
+      />
+      {quote.isError && (
+        <Button
+          variant="link"
+          title={t('orders.detail.searchAgain')}
+          onPress={() => navigation.dispatch(createSearchAction(order))}
+        />
+      )}
+    </AlternativeCard>
+  );
+}
