@@ -137,6 +137,7 @@ def build_bodies(admin, ids, policy):
             "cost_centre_id": ids["cost_centre_id"],
         },
         "PUT /admin/integrations/{system}": build_integration_form(language="zh"),
+        "POST /admin/policy/simulation": policy | {"meal_max_diner_count": 1},
         "PUT /admin/policy": policy | {"meal_max_diner_count": 1},
         "PUT /admin/ticket-batches/{batch_id}/tracking": TRACKING_FORM,
         "PUT /bills/{month}/issue": {"fapiao_numbers": []},

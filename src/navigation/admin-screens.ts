@@ -21,6 +21,7 @@ import { PayoutsScreen } from '@/features/expenses/payouts-screen';
 import { IntegrationDetailScreen } from '@/features/integrations/integration-detail-screen';
 import { IntegrationEditorScreen } from '@/features/integrations/integration-editor-screen';
 import { IntegrationsScreen } from '@/features/integrations/integrations-screen';
+import { OrphanedOrdersScreen } from '@/features/orphaned-orders/orphaned-orders-screen';
 import { SupplierRatingDetailScreen } from '@/features/support/supplier-rating-detail-screen';
 import { SupplierRatingsScreen } from '@/features/support/supplier-ratings-screen';
 import { SupportSettingsScreen } from '@/features/support/support-settings-screen';
@@ -47,6 +48,7 @@ export const ADMIN_SCREENS: ScreenMap<AdminParamList> = {
   IntegrationEditor: IntegrationEditorScreen,
   Integrations: IntegrationsScreen,
   NewEmployee: NewEmployeeScreen,
+  OrphanedOrders: OrphanedOrdersScreen,
   Payouts: PayoutsScreen,
   PolicyEditor: PolicyEditorScreen,
   SupplierRatingDetail: SupplierRatingDetailScreen,

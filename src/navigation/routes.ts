@@ -130,6 +130,7 @@ export type AdminParamList = {
   BillingSettings: undefined;
   TicketBatches: undefined;
   TicketBatchDetail: { batchId: string };
+  OrphanedOrders: undefined;
   Payouts: undefined;
   Integrations: undefined;
   IntegrationDetail: { system: IntegrationSystem };

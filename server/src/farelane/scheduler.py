@@ -15,6 +15,7 @@ from farelane.expenses.jobs import delete_unattached_receipts
 from farelane.integrations.jobs import send_webhooks
 from farelane.notifications.jobs import send_notification_mails
 from farelane.orders.jobs import finish_supplier_operations, sync_bookings
+from farelane.refund_fees.jobs import send_fee_warnings
 from farelane.runtime import Runtime
 
 Job = Callable[[Runtime], Awaitable[None]]
@@ -23,6 +24,7 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     finish_supplier_operations: 2,
     sync_bookings: 2,
     check_pending_approvals: 15,
+    send_fee_warnings: 30,
     settle_accounts: 60,
     send_notification_mails: 2,
     send_invitation_mails: 5,

@@ -20,6 +20,7 @@ import { SetupChecklistCard } from './console/setup-checklist-card';
 /** `key` names the group of `admin` strings that holds the row's `title` and `summary`. */
 const ROWS = [
   { key: 'companyOrders', icon: 'confirmation-number', route: 'CompanyOrders' },
+  { key: 'orphanedOrders', icon: 'savings', route: 'OrphanedOrders' },
   { key: 'payouts', icon: 'payments', route: 'Payouts' },
   { key: 'reports', icon: 'insights', route: 'Reports' },
   { key: 'bills', icon: 'receipt-long', route: 'Bills' },

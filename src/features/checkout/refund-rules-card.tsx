@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import type { SupplierOffer } from '@/api/schema';
 import { Card } from '@/components/card';
@@ -7,18 +8,31 @@ import { Text } from '@/components/text';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
-function FeeRow({ label, feeFen }: { label: string; feeFen: number }): ReactNode {
+interface FeeRowProps {
+  label: string;
+  feeFen: number;
+  isCurrent?: boolean;
+}
+
+function FeeRow({ label, feeFen, isCurrent }: FeeRowProps): ReactNode {
   const { t } = useTranslation();
-  return (
+  const row = (
     <DetailRow
       label={label}
       value={feeFen ? formatMoney(feeFen) : t('checkout.free')}
       tone={feeFen ? undefined : 'success'}
     />
   );
+  if (!isCurrent) return row;
+  return (
+    <View accessible className="-mx-2 gap-0.5 rounded-field border border-primary p-2">
+      <Text className="font-bold text-caption text-primary">{t('checkout.refundRules.current')}</Text>
+      {row}
+    </View>
+  );
 }
 
-/** Lists the fee tiers that have not ended. A ride's fee depends on its state instead of the time. */
+/** Lists the fee tiers that have not ended and marks the first. A ride's fee depends on its state instead of the time. */
 export function RefundRulesCard({
   offer: { details, refund_fee_tiers: tiers },
 }: {
@@ -41,11 +55,12 @@ export function RefundRulesCard({
       : t(details.type === 'meal' ? 'checkout.refundRules.cancellationTitle' : 'checkout.refundRules.title');
   return (
     <Card title={title}>
-      {openTiers.map(({ until, fee_fen }) => (
+      {openTiers.map(({ until, fee_fen }, index) => (
         <FeeRow
           key={until}
           label={t('checkout.refundRules.until', { time: formatLocalTime(until) })}
           feeFen={fee_fen}
+          isCurrent={index === 0}
         />
       ))}
       {openTiers.length > 0 ? (

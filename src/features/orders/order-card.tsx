@@ -29,9 +29,12 @@ export function getAmountCaption(order: OrderView): TranslationKey {
 export function OrderCard({
   order,
   showsTraveller,
+  children,
 }: {
   order: OrderView;
   showsTraveller?: boolean;
+  /** Shown below the amount. */
+  children?: ReactNode;
 }): ReactNode {
   const translator = useTranslation();
   const navigation = useNavigation();
@@ -61,6 +64,7 @@ export function OrderCard({
         <Text className="text-caption text-muted">{order.reference}</Text>
         <Icon name="chevron-right" />
       </View>
+      {children}
     </Card>
   );
 }

@@ -76,6 +76,7 @@ export const checkout = {
     title: 'Refund fees',
     trainTitle: 'Refund fees for %{train}',
     cancellationTitle: 'Cancellation',
+    current: 'Applies now',
     beforeDriver: 'Before a driver accepts',
     beforeBoarding: 'Then until you get in',
     until: 'Until %{time}',

@@ -69,6 +69,7 @@ export const checkout: Translation<typeof en> = {
     title: '退订规则',
     trainTitle: '%{train} 退票规则',
     cancellationTitle: '取消规则',
+    current: '当前适用',
     beforeDriver: '司机接单前',
     beforeBoarding: '接单后至上车前',
     until: '%{time} 前',

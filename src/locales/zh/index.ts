@@ -1,4 +1,5 @@
 export { admin } from './admin';
+export { alternatives } from './alternatives';
 export { approvals } from './approvals';
 export { audit } from './audit';
 export { auth } from './auth';
@@ -17,8 +18,10 @@ export { meals } from './meals';
 export { notifications } from './notifications';
 export { offers } from './offers';
 export { orders } from './orders';
+export { orphanedOrders } from './orphaned-orders';
 export { places } from './places';
 export { points } from './points';
+export { policySimulation } from './policy-simulation';
 export { profile } from './profile';
 export { reports } from './reports';
 export { rides } from './rides';

@@ -78,6 +78,7 @@ async def complete_booking(locked: LockedOrder, booking: Booking) -> None:
     order.set_status(BOOKED_STATUS_BY_TYPE[order.type])
     order.booking = booking
     order.sync_due_at = locked.now
+    order.fee_warning_due_at = locked.now
     accounting.post_charge(locked)
     await record_event(locked, OrderEventKind.BOOKED)
     detail = BOOKED_DETAIL.interpolate(number=booking.confirmation_number)
@@ -116,6 +117,8 @@ async def complete_change(locked: LockedOrder, amendment: Amendment) -> None:
     order.set_status(OrderStatus.CHANGED)
     order.revision += 1
     order.sync_due_at = locked.now
+    order.fee_warning_due_at = locked.now
+    order.warned_fee_deadline = None
     order.trip_id = change.trip_id
     order.policy_reason = change.policy_reason
     order.lowest_price_fen = min(change.lowest_price_fen, change.offer.price_fen)

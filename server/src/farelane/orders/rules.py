@@ -5,17 +5,21 @@ from datetime import datetime
 from farelane.cities.catalog import get_local_date
 from farelane.orders.models import Order
 from farelane.suppliers.details import TravelType
-from farelane.suppliers.schemas import RideState, RideStatus
+from farelane.suppliers.schemas import FeeTier, RideState, RideStatus
 
 
 def get_ride_status(order: Order) -> RideStatus | None:
     return order.booking.ride_status if order.booking else None
 
 
+def find_fee_tier(order: Order, now: datetime) -> FeeTier | None:
+    return next((tier for tier in order.offer.refund_fee_tiers if now <= tier.until), None)
+
+
 def is_refundable(order: Order, now: datetime) -> bool:
     if ride_status := get_ride_status(order):
         return ride_status.state in (RideState.DRIVER_EN_ROUTE, RideState.DRIVER_ARRIVED)
-    return any(now <= tier.until for tier in order.offer.refund_fee_tiers)
+    return find_fee_tier(order, now) is not None
 
 
 def is_changeable(order: Order, now: datetime) -> bool:

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
 
 import type { PolicyRules } from '@/api/schema';
 import { Banner, ErrorBanner } from '@/components/banner';
@@ -11,12 +12,14 @@ import { getFormError, showFieldErrors } from '@/components/form/field-errors';
 import { SwitchRow } from '@/components/form/switch-row';
 import { BottomBar } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
+import { Sheet } from '@/components/sheet';
 import { showToast } from '@/components/toast';
 import { useTranslation } from '@/locales/use-translation';
 
 import { createPolicyFormValues, type PolicyFormValues, readPolicyRules } from './form-values';
 import { LimitFields } from './limit-fields';
-import { useUpdatePolicy } from './queries';
+import { useSimulatePolicy, useUpdatePolicy } from './queries';
+import { SimulationResult } from './simulation-result';
 
 export function PolicyForm({ rules }: { rules: PolicyRules }): ReactNode {
   const { t } = useTranslation();
@@ -28,15 +31,21 @@ export function PolicyForm({ rules }: { rules: PolicyRules }): ReactNode {
   });
   const requireRequest = useController({ control, name: 'require_request' }).field;
   const updatePolicy = useUpdatePolicy();
-  const submit = handleSubmit((values) =>
+  const simulatePolicy = useSimulatePolicy();
+  const runSimulation = handleSubmit((values) => {
+    updatePolicy.reset();
+    simulatePolicy.mutate(readPolicyRules(values), { onError: (error) => showFieldErrors(error, setError) });
+  });
+  const submit = handleSubmit((values) => {
+    simulatePolicy.reset();
     updatePolicy.mutate(readPolicyRules(values), {
       onSuccess: () => {
         showToast(t('admin.policy.saved'));
         navigation.dispatch(StackActions.popTo('AdminConsole'));
       },
       onError: (error) => showFieldErrors(error, setError),
-    }),
-  );
+    });
+  });
   return (
     <>
       <ScrollContent>
@@ -53,8 +62,33 @@ export function PolicyForm({ rules }: { rules: PolicyRules }): ReactNode {
       </ScrollContent>
       <BottomBar>
         <ErrorBanner error={getFormError(updatePolicy.error)} onRetry={submit} />
-        <Button title={t('admin.policy.save')} isLoading={updatePolicy.isPending} onPress={submit} />
+        <ErrorBanner error={getFormError(simulatePolicy.error)} onRetry={runSimulation} />
+        <View className="flex-row gap-3">
+          <Button
+            title={t('policySimulation.action')}
+            variant="outline"
+            className="flex-1 px-2"
+            isLoading={simulatePolicy.isPending}
+            isDisabled={updatePolicy.isPending}
+            onPress={runSimulation}
+          />
+          <Button
+            title={t('admin.policy.save')}
+            className="flex-1 px-2"
+            isLoading={updatePolicy.isPending}
+            onPress={submit}
+          />
+        </View>
       </BottomBar>
+      {simulatePolicy.data && (
+        <Sheet
+          title={t('policySimulation.title')}
+          onClose={simulatePolicy.reset}
+          footer={<Button title={t('admin.policy.save')} onPress={submit} />}
+        >
+          <SimulationResult simulation={simulatePolicy.data} />
+        </Sheet>
+      )}
       <DiscardGuard hasChanges={Object.keys(formState.dirtyFields).length > 0} />
     </>
   );

@@ -1,0 +1,38 @@
+import { bookFlight, bookOffer, createCompany, findOffer, HOTEL_QUERY } from '../../factories';
+import { bookFlightAndCancelTrip } from '../../refund-fee-factories';
+import type { Scene } from '../scene';
+
+export const scenes: Record<string, Scene> = {
+  async simulation({ page, server, openApp, press, capture }) {
+    const { admin, approver, traveller } = await createCompany(server);
+    await openApp(admin);
+    for (const name of ['Profile', 'Admin console', 'Travel policy', 'Preview effect']) await press(name);
+    await capture('policy-simulation-empty', 'No orders to compare yet');
+    await press('Close');
+    await bookFlight(traveller);
+    await bookFlight(traveller, 1480_00);
+    await bookOffer(approver, await findOffer(approver, HOTEL_QUERY, 450_00));
+    await page.getByLabel('Domestic fare').fill('1000');
+    await page.getByLabel('Tier 1 cities').fill('400');
+    await capture('policy-simulation-form', 'Preview effect');
+    await press('Preview effect');
+    await capture('policy-simulation', 'Most affected');
+  },
+
+  async refunds({ page, server, openApp, press, capture }) {
+    const company = await createCompany(server);
+    const { admin, approver } = company;
+    await openApp(admin);
+    for (const name of ['Profile', 'Admin console', 'Bookings to refund']) await press(name);
+    await capture('orphaned-orders-empty', 'Nothing to refund');
+    await press('Back');
+    await bookOffer(approver, await findOffer(approver, HOTEL_QUERY, 450_00));
+    await admin.api.post('/admin/employees/{employee_id}/deactivate', { path: { employee_id: approver.id } });
+    const order = await bookFlightAndCancelTrip({ ...company, approver: admin }, 800_00);
+    await press('Bookings to refund');
+    await capture('orphaned-orders', 'Trip cancelled');
+    await press(order.reference);
+    await page.getByText('Applies now').scrollIntoViewIfNeeded();
+    await capture('order-current-fee-tier', 'Applies now');
+  },
+};

@@ -1,0 +1,38 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.companies.models import User
+from farelane.core.pagination import Page, PageRequest, fetch_newest_first
+from farelane.core.schemas import build_schema
+from farelane.orders.models import Order
+from farelane.orders.rules import find_fee_tier, is_refundable
+from farelane.orders.statuses import BOOKED_STATUSES
+from farelane.orders.views import select_orders
+from farelane.refund_fees.schemas import OrphanedOrder, OrphanReason
+from farelane.trips.models import Trip, TripStatus
+
+
+def build_orphaned_order(order: Order, now: datetime) -> OrphanedOrder:
+    tier = find_fee_tier(order, now) if is_refundable(order, now) else None
+    reason = OrphanReason.TRIP_CANCELLED if order.traveller.is_active else OrphanReason.EMPLOYEE_DEACTIVATED
+    refund_fen = max(0, order.price_fen - tier.fee_fen) if tier else 0
+    return build_schema(OrphanedOrder, order, orphan_reason=reason, fee_tier=tier, refund_fen=refund_fen)
+
+
+async def list_orphaned_orders(
+    session: AsyncSession, *, company_id: UUID, page: PageRequest, now: datetime
+) -> Page[OrphanedOrder]:
+    trip_ids = select(Trip.id).where(Trip.company_id == company_id, Trip.status == TripStatus.CANCELLED)
+    user_ids = select(User.id).where(User.company_id == company_id, ~User.is_active)
+    statement = select_orders().where(
+        Order.company_id == company_id,
+        Order.status.in_(BOOKED_STATUSES),
+        Order.ends_at > now,
+        or_(Order.trip_id.in_(trip_ids), Order.user_id.in_(user_ids)),
+    )
+    rows = await fetch_newest_first(session, Order, statement, page)
+    items = [build_orphaned_order(order, now) for order in rows.items]
+    return Page[OrphanedOrder](items=items, next_cursor=rows.next_cursor)

@@ -1,0 +1,22 @@
+export const policySimulation = {
+  action: 'Preview effect',
+  title: 'Effect of these limits',
+  scope: {
+    one: 'Based on 1 order from the last %{days} days. Nothing changes until you save.',
+    other: 'Based on %{orders} orders from the last %{days} days. Nothing changes until you save.',
+  },
+  outOfPolicy: 'Orders out of policy',
+  excess: 'Amount above the limits',
+  points: 'Points earned',
+  current: 'With the saved policy: %{value}',
+  unchanged: 'No change',
+  noEffect: 'These limits would have made no difference to those orders.',
+  mostAffected: 'Most affected',
+  affectedCount: { one: '1 traveller', other: '%{travellers} travellers' },
+  travellerOrders: '%{outOfPolicy} of %{orders} out of policy',
+  travellerExcess: '%{amount} over',
+  travellerPoints: 'Points %{points}',
+  note: "Refunded orders, trip requests and cost centre budgets aren't counted.",
+  emptyTitle: 'No orders to compare yet',
+  emptyMessage: 'Nothing was booked in the last %{days} days. You can still save these limits.',
+};
