@@ -9,6 +9,7 @@ import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Text } from '@/components/text';
+import { SuggestedAlternative } from '@/features/alternatives/suggested-alternative';
 import { Inclusions } from '@/features/checkout/inclusions';
 import { RefundRulesCard } from '@/features/checkout/refund-rules-card';
 import { DetailsCard } from '@/features/offers/details-card';
@@ -57,6 +58,7 @@ function OrderSections({ order, staleSince }: { order: PartialOrder; staleSince?
   return (
     <>
       <OrderBanner order={order} />
+      <SuggestedAlternative order={order} />
       <BrokenConnectionBanner order={order} />
       <RideStatusCard order={order} staleSince={staleSince} />
       <TicketCard order={order} />

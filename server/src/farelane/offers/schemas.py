@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field
 
+from farelane.alternatives.schemas import Alternative
 from farelane.cities.catalog import CityId, StationId
 from farelane.cities.places import Latitude, Longitude, PlaceId
 from farelane.cities.schemas import CitySummary
@@ -133,6 +134,8 @@ class CheckoutTerms(ResponseSchema):
 
 class Checkout(CheckoutTerms, OfferView):
     """Everything that the user confirms before ordering."""
+
+    alternative: Alternative | None
 
 
 class TransferCheckout(CheckoutTerms, TransferView):

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.alternatives.queries import find_open_suggestion
 from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
 from farelane.approvals.progress import find_latest_progress
 from farelane.companies.models import Role, User
@@ -118,6 +119,7 @@ async def get_order_detail(
         is_cancelling_waitlist=is_cancelling,
         linked_order=linked_order,
         is_connection_broken=await is_connection_broken(session, order, linked_order),
+        suggested_alternative=await find_open_suggestion(session, order, now=now) if can_manage else None,
     )
 
 

@@ -3,6 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
+from farelane.alternatives import service as alternatives
+from farelane.alternatives.schemas import AlternativeQuote
 from farelane.auth.dependencies import CurrentAdmin, CurrentUser
 from farelane.core.idempotency import Idempotency
 from farelane.core.pagination import Page, PageQuery
@@ -97,6 +99,12 @@ async def cancel_waitlist(
     """Cancel a train waitlist, or a ride that has no driver yet, free of charge."""
     await waitlist.cancel_waitlist(runtime, user=user, order_id=order_id, idempotency=idempotency)
     return await get_order(order_id, user, session, runtime)
+
+
+@router.post("/{order_id}/alternative-quote")
+async def quote_alternative(order_id: UUID, user: CurrentUser, runtime: AppRuntime) -> AlternativeQuote:
+    """Re-quote the alternative that was attached to the order's rejection."""
+    return await alternatives.quote_alternative(runtime, user=user, order_id=order_id)
 
 
 @router.post("/{order_id}/refund-quote")

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from farelane.alternatives.schemas import Alternative
 from farelane.approvals.progress import ApprovalProgress
 from farelane.companies.schemas import Person
 from farelane.core.errors import ErrorResponse
@@ -88,6 +89,8 @@ class OrderDetail(OrderView):
     linked_order: OrderView | None
     # This leg is active, but `linked_order` failed or was cancelled and no other train replaces it.
     is_connection_broken: bool
+    # Attached to the rejection. None once it is ordered or off sale, or if the viewer may not order it.
+    suggested_alternative: Alternative | None
 
 
 class RefundQuoteView(ResponseSchema):
