@@ -39,13 +39,14 @@ test('one tap in the reason sheet replaces a ¥2,180 flight with its alternative
   await openFlightCheckout('¥2,180');
   await press('Request approval');
   await expectText(`Saves ${formatMoney(2180_00 - offer.price_fen)}`);
-  await expectText(new RegExp(`${verdict.points} points`));
 
   await press('Choose this instead');
   await press('Book');
 
-  await expectText(`You earned ${verdict.points} points`);
-  expect(await listOrders(traveller)).toMatchObject([{ status: 'ticketed', price_fen: offer.price_fen }]);
+  await expectText("You're booked");
+  expect(await listOrders(traveller)).toMatchObject([
+    { status: 'ticketed', price_fen: offer.price_fen, points_earned: verdict.points },
+  ]);
 });
 
 test('the reason sheet offers nothing when no flight is within policy', async () => {
@@ -67,7 +68,14 @@ test("the approver sees the alternative, the excess, the trip's budget and the e
 
   await openApproval(approver);
 
-  for (const text of ['Closest option within policy', 'Saves ¥200', '¥150', 'Budget ¥4,000', 'Expires'])
+  for (const text of [
+    'Closest option within policy',
+    'Saves ¥200',
+    'Save 5 points',
+    '¥150',
+    'Budget ¥4,000',
+    'Expires',
+  ])
     await expectText(text);
 });
 
