@@ -1,5 +1,5 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { useTranslation } from '@/locales/use-translation';
 
@@ -17,6 +17,11 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactNode
     if (action.type === 'GO_BACK' || action.type === 'POP') setBlockedAction(action);
     else navigation.dispatch(action);
   });
+  // A save can finish while the question is open. There is then nothing to discard, so the action proceeds.
+  useEffect(() => {
+    if (blockedAction && !hasChanges) navigation.dispatch(blockedAction);
+  }, [blockedAction, hasChanges, navigation]);
+
   if (!blockedAction) return null;
   return (
     <ConfirmSheet
