@@ -45,8 +45,8 @@ function createSceneContext(browser: Browser, page: Page, server: DevServer, met
     },
     async press(name) {
       const controls = CONTROL_ROLES.map((role) => page.getByRole(role, { name })).reduce((a, b) => a.or(b));
-      const hasSheet = await page.getByRole('dialog').isVisible();
-      await (hasSheet ? controls.and(page.locator('[role=dialog] *')) : controls).first().click();
+      const hasSheet = (await page.locator('[aria-modal=true]').count()) > 0;
+      await (hasSheet ? controls.and(page.locator('[aria-modal=true] *')) : controls).first().click();
     },
     async capture(name, expectedText) {
       await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
