@@ -19,14 +19,20 @@ export function showToast(message: string): void {
   useToastStore.setState({ toast: { message } });
 }
 
+function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
   const bottom = useSafeAreaInsets().bottom + 96;
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => useToastStore.setState({ toast: null }), DURATION_MS);
+    const timer = setTimeout(hideToast, DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
+  // The store outlives the tree, which Android unmounts while the app's process keeps running.
+  useEffect(() => hideToast, []);
 
   if (!toast) return null;
   return (

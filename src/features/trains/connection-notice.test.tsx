@@ -14,6 +14,8 @@ const TRANSFER = {
   ],
   connection_minutes: 540,
   is_same_station: true,
+  is_short_connection: false,
+  is_overnight: false,
 };
 
 test.each([
