@@ -5,6 +5,7 @@ from typing import Annotated
 
 from fastapi import Depends, FastAPI, Header, HTTPException, Request
 from fastapi.responses import JSONResponse
+from starlette.types import Lifespan
 
 from farelane.suppliers.gateway import GatewayError, SupplierGateway
 from farelane.suppliers.http_gateway import (
@@ -31,12 +32,14 @@ from farelane.suppliers.schemas import (
 )
 
 
-def create_gateway_app(gateway: SupplierGateway, *, token: str) -> FastAPI:
+def create_gateway_app(
+    gateway: SupplierGateway, *, token: str, lifespan: Lifespan[FastAPI] | None = None
+) -> FastAPI:
     async def require_token(authorization: Annotated[str, Header()] = "") -> None:
         if not secrets.compare_digest(authorization.encode(), f"Bearer {token}".encode()):
             raise HTTPException(401, "missing or invalid bearer token")
 
-    app = FastAPI(title="Farelane supplier gateway", dependencies=[Depends(require_token)])
+    app = FastAPI(title="Farelane supplier gateway", dependencies=[Depends(require_token)], lifespan=lifespan)
 
     @app.exception_handler(GatewayError)
     async def handle_gateway_error(_request: Request, error: GatewayError) -> JSONResponse:
