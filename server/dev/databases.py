@@ -5,15 +5,13 @@ import os
 import secrets
 from collections.abc import Iterator
 from contextlib import contextmanager
-from pathlib import Path
 
 import psycopg
-from alembic import command
-from alembic.config import Config
 from psycopg import sql
 from sqlalchemy import make_url
 
-SERVER_DIRECTORY = Path(__file__).parent.parent
+from farelane.migrations.upgrade import MIGRATIONS_DIRECTORY, upgrade_database
+
 DEFAULT_DATABASE_URL = "postgresql://127.0.0.1:5432/farelane_dev"
 TEMPLATE_LOCK_ID = 1
 
@@ -28,10 +26,6 @@ def connect_to_server() -> psycopg.Connection:
     return psycopg.connect(get_database_url("postgres"), autocommit=True, connect_timeout=5)
 
 
-def create_alembic_config(database_url: str) -> Config:
-    return Config(toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url})
-
-
 def prepare_database(database_name: str) -> str:
     """Create `database_name` if it is missing, migrate it and return its URL."""
     with connect_to_server() as connection:
@@ -39,13 +33,13 @@ def prepare_database(database_name: str) -> str:
             statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
             connection.execute(statement.format(sql.Identifier(database_name)))
     database_url = get_database_url(database_name)
-    command.upgrade(create_alembic_config(database_url), "head")
+    upgrade_database(database_url)
     return database_url
 
 
 def get_template_name() -> str:
     """The name depends on the migrations' content, so an edited migration gets a new template."""
-    paths = sorted((SERVER_DIRECTORY / "migrations" / "versions").glob("*.py"))
+    paths = sorted((MIGRATIONS_DIRECTORY / "versions").glob("*.py"))
     digest = hashlib.sha256(b"".join(path.read_bytes() for path in paths))
     return f"farelane_template_{digest.hexdigest()[:12]}"
 

@@ -14,6 +14,7 @@ from farelane.auth.tokens import serialize_private_key
 from farelane.companies.models import Company, Role, User
 from farelane.core.database import create_database_engine
 from farelane.core.events import Topic, publish_event
+from farelane.migrations.upgrade import upgrade_database
 from farelane.settings import DatabaseSettings, load_settings
 
 
@@ -65,6 +66,7 @@ def main() -> None:
     parser = argparse.ArgumentParser(prog="farelane", description=__doc__)
     commands = parser.add_subparsers(dest="command", required=True)
     commands.add_parser("generate-keys", help="print new secret keys as environment variables")
+    commands.add_parser("migrate", help="upgrade the database to this release's schema")
     commands.add_parser("list-companies", help="print each company's id, state, admins and name")
     activation = commands.add_parser("activate-company", help="let a company book on the operator's credit")
     activation.add_argument("company_id", type=UUID)
@@ -72,5 +74,8 @@ def main() -> None:
     arguments = parser.parse_args()
     if arguments.command == "generate-keys":
         print_keys()
+    elif arguments.command == "migrate":
+        upgrade_database(load_settings(DatabaseSettings).database_url)
+        print("The database is up to date.")
     else:
         asyncio.run(run_database_command(arguments))

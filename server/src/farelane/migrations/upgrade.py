@@ -1,0 +1,16 @@
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent
+
+
+def create_alembic_config(database_url: str) -> Config:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", "farelane:migrations")
+    return config
+
+
+def upgrade_database(database_url: str) -> None:
+    command.upgrade(create_alembic_config(database_url), "head")
