@@ -5,6 +5,7 @@ import os
 import secrets
 from collections.abc import Iterator
 from contextlib import contextmanager
+from pathlib import Path
 
 import psycopg
 from psycopg import sql
@@ -12,6 +13,7 @@ from sqlalchemy import make_url
 
 from farelane.migrations.upgrade import MIGRATIONS_DIRECTORY, upgrade_database
 
+SERVER_DIRECTORY = Path(__file__).parent.parent
 DEFAULT_DATABASE_URL = "postgresql://127.0.0.1:5432/farelane_dev"
 TEMPLATE_LOCK_ID = 1
 
