@@ -1,23 +1,20 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useTranslation } from '@/locales/use-translation';
 
 import { ErrorBanner } from './banner';
 import { Button } from './button';
-import { Sheet } from './sheet';
+import { Sheet, type SheetProps } from './sheet';
 import { Text } from './text';
 
-interface ConfirmSheetProps extends PropsWithChildren {
-  title: string;
+interface ConfirmSheetProps extends Omit<SheetProps, 'footer' | 'isFullHeight'> {
   message?: string;
   confirmTitle: string;
-  cancelTitle?: string;
   isDestructive?: boolean;
   isDisabled?: boolean;
   /** The mutation that `onConfirm` starts. */
   mutation?: { isPending: boolean; error: unknown };
   onConfirm(): void;
-  onClose(): void;
 }
 
 export function ConfirmSheet({
@@ -39,16 +36,16 @@ export function ConfirmSheet({
         isDisabled={props.isDisabled}
         onPress={onConfirm}
       />
-      <Button
-        title={props.cancelTitle ?? t('common.cancel')}
-        variant="link"
-        className="-mt-1"
-        onPress={onClose}
-      />
     </>
   );
   return (
-    <Sheet title={title} onClose={onClose} footer={footer}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={footer}
+      cancelTitle={props.cancelTitle ?? t('common.cancel')}
+      hasChanges={props.hasChanges}
+    >
       {message ? <Text className="text-row text-muted">{message}</Text> : null}
       {props.children}
     </Sheet>

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BookingEmployeeBanner } from '@/features/company-orders/booking-employee-banner';
+import { useBottomPadding } from '@/lib/use-keyboard';
 
 import { OfflineBanner, type OfflineBannerProps } from './offline-banner';
 
@@ -27,7 +27,7 @@ export function Screen({ header, children, ...bannerProps }: ScreenProps): React
 
 /** Holds a screen's main action, above the keyboard and the home indicator. */
 export function BottomBar({ children }: PropsWithChildren): ReactNode {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, 12);
+  const paddingBottom = useBottomPadding(12);
   return (
     <View className="gap-3 border-t border-border bg-surface px-4 pt-3" style={{ paddingBottom }}>
       {children}

@@ -1,10 +1,12 @@
 import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
-import { RefreshControl, type RefreshControlProps, ScrollView, View } from 'react-native';
+import { RefreshControl, type RefreshControlProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '@/api/use-is-online';
 import { mergeClasses } from '@/theme/merge-classes';
 import { useColors } from '@/theme/use-colors';
+
+import { FormScrollView } from './form/form-scroll-view';
 
 /** Spins only for the user's pull, not for a refetch in the background. */
 export function useRefreshControl(
@@ -31,12 +33,11 @@ interface ScrollContentProps extends PropsWithChildren {
 /** A scrolling column of cards, with the standard gutter and gap. */
 export function ScrollContent({ onRefresh, className, children }: ScrollContentProps): ReactNode {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: useSafeAreaInsets().bottom }}
     >
       <View className={mergeClasses('grow gap-4 p-4', className)}>{children}</View>
-    </ScrollView>
+    </FormScrollView>
   );
 }

@@ -1,83 +1,86 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import { Animated, Easing, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 
-import { useReducedMotion } from '@/lib/use-reduced-motion';
+import { useAnnouncement } from '@/lib/use-announcement';
 import { useTranslation } from '@/locales/use-translation';
-import { mergeClasses } from '@/theme/merge-classes';
 
-import { Icon } from './icon';
+import { Button } from './button';
+import { FormScrollView } from './form/form-scroll-view';
+import { SheetFrame } from './sheet-frame';
 import { Text } from './text';
-import { Touchable } from './touchable';
 
-interface SheetProps extends PropsWithChildren {
+export interface SheetProps extends PropsWithChildren {
   title: string;
   onClose(): void;
   /** Stays visible while the content scrolls. */
   footer?: ReactNode;
+  /** Adds a button below `footer` that closes the sheet. */
+  cancelTitle?: string;
+  /** True while closing would lose the user's input. The sheet then asks first. */
+  hasChanges?: boolean;
   /** Fills the screen, and leaves scrolling and padding to `children`, such as a search box and a list. */
   isFullHeight?: boolean;
 }
 
-/** Open while it is mounted. iOS presents one at a time, so change a sheet's content rather than open a second. */
-export function Sheet({ title, onClose, footer, isFullHeight, children }: SheetProps): ReactNode {
+type SheetFooterProps = PropsWithChildren<{ cancelTitle?: string; onCancel(): void }>;
+
+function SheetFooter({ cancelTitle, onCancel, children }: SheetFooterProps): ReactNode {
+  return (
+    <View className="gap-3 px-4 pt-3">
+      {children}
+      {cancelTitle ? (
+        <Button title={cancelTitle} variant="link" className="-mt-1" onPress={onCancel} />
+      ) : null}
+    </View>
+  );
+}
+
+function DiscardPrompt({ onDiscard, onCancel }: { onDiscard(): void; onCancel(): void }): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : 240));
-  useEffect(() => {
-    const easing = Easing.out(Easing.cubic);
-    Animated.timing(translateY, { toValue: 0, duration: 240, easing, useNativeDriver: true }).start();
-  }, [translateY]);
+  useAnnouncement(t('common.discard.title'));
+  return (
+    <>
+      <Text className="px-4 pb-2 pt-1 text-row text-muted">{t('common.discard.message')}</Text>
+      <SheetFooter cancelTitle={t('common.discard.cancel')} onCancel={onCancel}>
+        <Button title={t('common.discard.confirm')} variant="destructive" onPress={onDiscard} />
+      </SheetFooter>
+    </>
+  );
+}
+
+/** Open while it is mounted. iOS presents one at a time, so change a sheet's content rather than open a second. */
+export function Sheet({ title, onClose, footer, isFullHeight, children, ...props }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [isPrompting, setIsPrompting] = useState(false);
+  function requestClose(): void {
+    if (!props.hasChanges) return onClose();
+    Keyboard.dismiss();
+    setIsPrompting(true);
+  }
+  const cancelPrompt = (): void => setIsPrompting(false);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
+    <SheetFrame
+      title={isPrompting ? t('common.discard.title') : title}
+      isFullHeight={isFullHeight && !isPrompting}
+      onRequestClose={isPrompting ? cancelPrompt : requestClose}
     >
-      <Pressable aria-hidden onPress={onClose} className="absolute inset-0 bg-scrim/60" />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{
-          flex: 1,
-          justifyContent: 'flex-end',
-          paddingTop: insets.top + 12,
-          pointerEvents: 'box-none',
-        }}
-      >
-        <Animated.View style={{ flexShrink: 1, flexGrow: isFullHeight ? 1 : 0, transform: [{ translateY }] }}>
-          <View
-            aria-modal
-            className={mergeClasses('shrink rounded-t-sheet bg-surface', isFullHeight && 'flex-1')}
-            style={{ paddingBottom: Math.max(insets.bottom, 12) }}
-          >
-            <View className="mt-2 h-1 w-10 self-center rounded-full bg-input-border/50" />
-            <View className="flex-row items-center gap-2 py-1 pl-4 pr-1.5">
-              <Text role="heading" className="flex-1 font-bold text-header">
-                {title}
-              </Text>
-              <Touchable
-                aria-label={t('common.close')}
-                onPress={onClose}
-                className="h-11 w-11 items-center justify-center"
-              >
-                <Icon name="close" size={22} />
-              </Touchable>
-            </View>
-            {isFullHeight ? (
-              <View className="flex-1">{children}</View>
-            ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0 }}>
-                <View className="gap-4 px-4 pb-2 pt-1">{children}</View>
-              </ScrollView>
-            )}
-            {footer && <View className="gap-3 px-4 pt-3">{footer}</View>}
-          </View>
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Modal>
+      {isPrompting && <DiscardPrompt onDiscard={onClose} onCancel={cancelPrompt} />}
+      {/* The content stays mounted during the prompt, so that it keeps its state. */}
+      <View className={isFullHeight ? 'flex-1' : 'shrink'} style={{ display: isPrompting ? 'none' : 'flex' }}>
+        {isFullHeight ? (
+          <View className="flex-1">{children}</View>
+        ) : (
+          <FormScrollView style={{ flexGrow: 0 }}>
+            <View className="gap-4 px-4 pb-2 pt-1">{children}</View>
+          </FormScrollView>
+        )}
+        {footer && (
+          <SheetFooter cancelTitle={props.cancelTitle} onCancel={requestClose}>
+            {footer}
+          </SheetFooter>
+        )}
+      </View>
+    </SheetFrame>
   );
 }

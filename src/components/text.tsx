@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { mergeClasses } from '@/theme/merge-classes';
 
-const MAX_FONT_SCALE = 1.6;
+export const MAX_FONT_SCALE = 1.6;
 
 interface TextProps extends NativeTextProps {
   /** Gives all digits one width, for money and times. */

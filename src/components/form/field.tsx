@@ -1,9 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/lib/use-announcement';
 import { mergeClasses } from '@/theme/merge-classes';
 
 import { Text } from '../text';
+import type { ViewElement } from './form-scroll-view';
 
 export interface FieldProps {
   label: string;
@@ -13,6 +15,7 @@ export interface FieldProps {
 }
 
 export function FieldError({ error }: { error?: string }): ReactNode {
+  useAnnouncement(error);
   if (!error) return null;
   return (
     <Text role="alert" className="font-medium text-caption text-error">
@@ -22,9 +25,16 @@ export function FieldError({ error }: { error?: string }): ReactNode {
 }
 
 /** A label above a control, with its error or hint below. */
-export function Field({ label, hint, error, className, children }: PropsWithChildren<FieldProps>): ReactNode {
+export function Field({
+  label,
+  hint,
+  error,
+  className,
+  ref,
+  children,
+}: PropsWithChildren<FieldProps & { ref?: Ref<ViewElement> }>): ReactNode {
   return (
-    <View className={mergeClasses('gap-1.5', className)}>
+    <View ref={ref} className={mergeClasses('gap-1.5', className)}>
       <Text className="font-medium text-muted">{label}</Text>
       {children}
       <FieldError error={error} />

@@ -5,6 +5,7 @@ import { useTranslation } from '@/locales/use-translation';
 import { useColors } from '@/theme/use-colors';
 
 import { Icon } from '../icon';
+import { MAX_FONT_SCALE } from '../text';
 import { Touchable } from '../touchable';
 import { getOutlineClasses } from './field';
 
@@ -27,6 +28,7 @@ export function SearchBox(props: SearchBoxProps): ReactNode {
         autoCorrect={false}
         returnKeyType="search"
         maxLength={200}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={useColors().muted}
         className="min-w-0 flex-1 py-3 font-normal text-[16px] text-foreground"
         {...props}

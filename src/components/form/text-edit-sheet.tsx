@@ -31,7 +31,7 @@ export function TextEditSheet<Body>({
   onClose,
 }: TextEditSheetProps<Body>): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError } = useForm({ defaultValues: { text: initialText } });
+  const { control, formState, handleSubmit, setError } = useForm({ defaultValues: { text: initialText } });
   function closeSheet(): void {
     mutation.reset();
     onClose();
@@ -55,7 +55,7 @@ export function TextEditSheet<Body>({
     </>
   );
   return (
-    <Sheet title={title} footer={footer} onClose={closeSheet}>
+    <Sheet title={title} footer={footer} hasChanges={formState.isDirty} onClose={closeSheet}>
       <FormTextField
         control={control}
         name="text"

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from '@/components/form/form-scroll-view';
 import { HeaderBand } from '@/components/header';
 import { Icon } from '@/components/icon';
 import { Logo } from '@/components/logo';
@@ -47,7 +48,7 @@ export function AuthLayout({
           </View>
         </HeaderBand>
         <View className="-mt-6 flex-1 overflow-hidden rounded-t-sheet bg-surface">
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom }}>
+          <FormScrollView contentContainerStyle={{ paddingBottom }}>
             <View className="gap-5 px-6 pt-7">
               {title ? (
                 <View className="gap-1.5">
@@ -59,7 +60,7 @@ export function AuthLayout({
               ) : null}
               {children}
             </View>
-          </ScrollView>
+          </FormScrollView>
         </View>
       </KeyboardAvoidingView>
     </View>

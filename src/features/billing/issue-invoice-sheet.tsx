@@ -19,7 +19,7 @@ export function IssueInvoiceSheet({ bill, onClose }: { bill: BillDetail; onClose
   const { t } = useTranslation();
   const isIssued = bill.status === 'issued';
   const markIssued = useMarkInvoiceIssued(bill.month);
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { fapiao_numbers: bill.fapiao_numbers.join('\n') },
   });
   const submit = handleSubmit((values) =>
@@ -45,6 +45,7 @@ export function IssueInvoiceSheet({ bill, onClose }: { bill: BillDetail; onClose
       confirmTitle={t(isIssued ? 'common.save' : 'billing.invoice.markIssued')}
       mutation={{ isPending: markIssued.isPending, error: getFormError(markIssued.error) }}
       onConfirm={submit}
+      hasChanges={formState.isDirty}
       onClose={onClose}
     >
       <FormTextField

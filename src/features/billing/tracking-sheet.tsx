@@ -12,7 +12,7 @@ import { useRecordTracking } from './queries';
 export function TrackingSheet({ batch, onClose }: { batch: TicketBatchView; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const recordTracking = useRecordTracking(batch.id);
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { carrier: batch.carrier, tracking_number: batch.tracking_number ?? '' },
   });
   const submit = handleSubmit((values) =>
@@ -27,6 +27,7 @@ export function TrackingSheet({ batch, onClose }: { batch: TicketBatchView; onCl
       confirmTitle={t('common.save')}
       mutation={{ isPending: recordTracking.isPending, error: getFormError(recordTracking.error) }}
       onConfirm={submit}
+      hasChanges={formState.isDirty}
       onClose={onClose}
     >
       <FormTextField

@@ -25,7 +25,7 @@ interface CostCentreSheetProps {
 export function CostCentreSheet({ costCentre, onClose }: CostCentreSheetProps): ReactNode {
   const { t } = useTranslation();
   const { name = '', code = '', is_active = true, budget } = costCentre ?? {};
-  const { control, handleSubmit, setError } = useForm<CostCentreValues>({
+  const { control, formState, handleSubmit, setError } = useForm<CostCentreValues>({
     defaultValues: {
       name,
       code,
@@ -54,6 +54,7 @@ export function CostCentreSheet({ costCentre, onClose }: CostCentreSheetProps): 
     <Sheet
       title={t(costCentre ? 'admin.costCentres.edit' : 'admin.costCentres.add')}
       footer={footer}
+      hasChanges={formState.isDirty}
       onClose={onClose}
     >
       <FormTextField control={control} name="name" isRequired label={t('admin.costCentres.name')} />

@@ -35,6 +35,7 @@ export function PaymentSheet({ claim, onClose }: { claim: ClaimView; onClose(): 
       confirmTitle={t('expenses.payment.confirm')}
       mutation={{ isPending: payment.isPending, error: getFormError(payment.error) }}
       onConfirm={recordPayment}
+      hasChanges={reference !== ''}
       onClose={onClose}
     >
       <Card className="gap-2 bg-background p-3">
