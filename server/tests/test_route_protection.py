@@ -26,7 +26,7 @@ from tests.loopback import HANG_TIMEOUT_SECONDS
 from tests.responses import get_error, send_request
 from tests.routes import API, ROUTES, list_path_parameters
 
-PUBLIC_ROUTES = {"POST /auth/code", "POST /auth/verify"}
+PUBLIC_ROUTES = {"GET /health/live", "GET /health/ready", "POST /auth/code", "POST /auth/verify"}
 # A stream does not end. tests/notifications/test_event_stream.py checks its isolation.
 STREAMING_ROUTES = {"GET /events"}
 COMPANY_ROUTES = [route for route in ROUTES if route not in PUBLIC_ROUTES | STREAMING_ROUTES]

@@ -15,9 +15,11 @@ from farelane.companies.routes import router as companies_router
 from farelane.core.body_limit import BodyLimitMiddleware
 from farelane.core.error_handlers import register_error_handlers
 from farelane.core.errors import ErrorResponse
+from farelane.core.request_log import RequestLogMiddleware
 from farelane.employees.imports.routes import router as employee_imports_router
 from farelane.employees.routes import router as employees_router
 from farelane.expenses.routes import router as expenses_router
+from farelane.health.routes import router as health_router
 from farelane.home.routes import router as home_router
 from farelane.integrations.routes import router as integrations_router
 from farelane.notifications.routes import router as notifications_router
@@ -45,6 +47,7 @@ ROUTERS = [
     employee_imports_router,
     employees_router,
     expenses_router,
+    health_router,
     home_router,
     integrations_router,
     notifications_router,
@@ -71,6 +74,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     api.add_middleware(BodyLimitMiddleware)
+    api.add_middleware(RequestLogMiddleware)
     register_error_handlers(api)
     for router in ROUTERS:
         api.include_router(router)

@@ -4,13 +4,14 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from sqlalchemy.ext.asyncio import async_sessionmaker
+from starlette.types import Lifespan
 
 from farelane.api import create_api
 from farelane.auth.tokens import TokenSigner
 from farelane.core.database import create_database_engine
 from farelane.core.events import EventBroker
 from farelane.runtime import Dependencies, Runtime
-from farelane.scheduler import create_scheduler
+from farelane.scheduler import run_scheduler
 from farelane.settings import Settings
 
 
@@ -31,18 +32,18 @@ def create_runtime(settings: Settings, dependencies: Dependencies) -> Runtime:
 async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     listener = asyncio.create_task(runtime.event_broker.listen_forever())
-    scheduler = create_scheduler(runtime)
-    scheduler.start()
     try:
-        yield
+        async with run_scheduler(runtime):
+            yield
     finally:
-        scheduler.shutdown()
         listener.cancel()
         await asyncio.wait([listener])
         await runtime.engine.dispose()
 
 
-def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
-    app = create_api(lifespan=run_background_work)
+def create_app(
+    settings: Settings, dependencies: Dependencies, lifespan: Lifespan[FastAPI] = run_background_work
+) -> FastAPI:
+    app = create_api(lifespan)
     app.state.runtime = create_runtime(settings, dependencies)
     return app

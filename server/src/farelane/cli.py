@@ -8,14 +8,17 @@ from uuid import UUID
 from cryptography.fernet import Fernet
 from cryptography.hazmat.primitives.asymmetric import ec
 from sqlalchemy import func, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from farelane.auth.tokens import serialize_private_key
 from farelane.companies.models import Company, Role, User
 from farelane.core.database import create_database_engine
 from farelane.core.events import Topic, publish_event
 from farelane.migrations.upgrade import upgrade_database
-from farelane.settings import DatabaseSettings, load_settings
+from farelane.reencryption import ENCRYPTED_COLUMNS, reencrypt_column
+from farelane.serving import run_server
+from farelane.settings import DatabaseSettings, EncryptionSettings, load_settings, parse_encryption_keys
 
 
 def print_keys() -> None:
@@ -50,32 +53,70 @@ async def activate_company(session: AsyncSession, company_id: UUID) -> None:
     print(f"Activated {company.name!r}.")
 
 
+async def reencrypt_columns(engine: AsyncEngine) -> None:
+    keys = parse_encryption_keys(load_settings(EncryptionSettings).encryption_key)
+    unreadable_count = 0
+    for column in ENCRYPTED_COLUMNS:
+        counts = await reencrypt_column(engine, column, keys)
+        unreadable_count += counts.unreadable_count
+        print(
+            f"{column.class_.__tablename__}.{column.key}: {counts.reencrypted_count} re-encrypted, "
+            f"{counts.current_count} already current, {counts.unreadable_count} unreadable"
+        )
+    if unreadable_count:
+        raise SystemExit(
+            f"No key in ENCRYPTION_KEY decrypts {unreadable_count} of the values, which are unchanged. "
+            "Append their key and run this again."
+        )
+
+
 async def run_database_command(arguments: argparse.Namespace) -> None:
     engine = create_database_engine(load_settings(DatabaseSettings).database_url)
     try:
         async with AsyncSession(engine, expire_on_commit=False) as session:
-            if arguments.command == "list-companies":
-                await print_companies(session)
-            else:
-                await activate_company(session, arguments.company_id)
+            match arguments.command:
+                case "list-companies":
+                    await print_companies(session)
+                case "activate-company":
+                    await activate_company(session, arguments.company_id)
+                case "reencrypt":
+                    await reencrypt_columns(engine)
     finally:
         await engine.dispose()
 
 
-def main() -> None:
+def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="farelane", description=__doc__)
     commands = parser.add_subparsers(dest="command", required=True)
     commands.add_parser("generate-keys", help="print new secret keys as environment variables")
     commands.add_parser("migrate", help="upgrade the database to this release's schema")
+    serving = commands.add_parser("serve", help="serve the API and run the jobs")
+    serving.add_argument("--host", default="127.0.0.1", help="default: %(default)s")
+    serving.add_argument("--port", type=int, default=8000, help="default: %(default)s")
+    serving.add_argument("--workers", type=int, default=1, help="the process count, default: %(default)s")
     commands.add_parser("list-companies", help="print each company's id, state, admins and name")
     activation = commands.add_parser("activate-company", help="let a company book on the operator's credit")
     activation.add_argument("company_id", type=UUID)
+    commands.add_parser("reencrypt", help="encrypt every stored value with the first key of ENCRYPTION_KEY")
 
     arguments = parser.parse_args()
-    if arguments.command == "generate-keys":
-        print_keys()
-    elif arguments.command == "migrate":
-        upgrade_database(load_settings(DatabaseSettings).database_url)
-        print("The database is up to date.")
-    else:
-        asyncio.run(run_database_command(arguments))
+    if arguments.command == "serve" and (arguments.workers < 1 or not 0 <= arguments.port <= 65535):
+        serving.error("--workers must be at least 1, and --port from 0 to 65535")
+    return arguments
+
+
+def main() -> None:
+    arguments = parse_arguments()
+    try:
+        match arguments.command:
+            case "generate-keys":
+                print_keys()
+            case "migrate":
+                upgrade_database(load_settings(DatabaseSettings).database_url)
+                print("The database is up to date.")
+            case "serve":
+                run_server(host=arguments.host, port=arguments.port, worker_count=arguments.workers)
+            case _:
+                asyncio.run(run_database_command(arguments))
+    except OperationalError as error:
+        raise SystemExit(f"The database at DATABASE_URL failed: {error.orig}") from None

@@ -1,9 +1,10 @@
 """Triggers the jobs. Every process runs them all; each job claims its own rows."""
 
 import asyncio
-from collections.abc import Awaitable, Callable
-from contextlib import suppress
-from datetime import UTC
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
+from contextlib import asynccontextmanager, suppress
+from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
@@ -17,6 +18,8 @@ from farelane.notifications.jobs import send_notification_mails
 from farelane.orders.jobs import finish_supplier_operations, sync_bookings
 from farelane.refund_fees.jobs import send_fee_warnings
 from farelane.runtime import Runtime
+
+logger = logging.getLogger(__name__)
 
 Job = Callable[[Runtime], Awaitable[None]]
 
@@ -32,18 +35,59 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     delete_expired_rows: 3600,
     delete_unattached_receipts: 3600,
 }
+# Long enough for one supplier call or one mail.
+JOB_SHUTDOWN_TIMEOUT_SECONDS = 10
 
 
-async def run_job(job: Job, runtime: Runtime) -> None:
-    """A shutdown cancels running jobs. That is not an error, since their rows are retried."""
-    with suppress(asyncio.CancelledError):
-        await job(runtime)
+class JobRunner:
+    """Owns the running jobs, because APScheduler warns about each overlap and cancels them at shutdown."""
+
+    def __init__(self, runtime: Runtime) -> None:
+        self._runtime = runtime
+        self._task_by_job: dict[Job, asyncio.Task[None]] = {}
+        self._is_stopping = False
+
+    async def start_job(self, job: Job) -> None:
+        """Does nothing while the previous run of `job` is active."""
+        if job not in self._task_by_job and not self._is_stopping:
+            self._task_by_job[job] = asyncio.create_task(self._run_job(job))
+
+    async def stop_jobs(self, *, timeout_seconds: float) -> None:
+        """Wait for the running jobs. One that exceeds the timeout is cancelled, and its rows are retried."""
+        self._is_stopping = True
+        with suppress(TimeoutError):
+            await asyncio.wait_for(asyncio.gather(*self._task_by_job.values()), timeout_seconds)
+
+    async def _run_job(self, job: Job) -> None:
+        try:
+            await job(self._runtime)
+        except asyncio.CancelledError:
+            logger.warning("Job %s was cancelled at shutdown", job.__name__)
+        except Exception:
+            logger.exception("Job %s failed", job.__name__)
+        finally:
+            del self._task_by_job[job]
 
 
-def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:
+@asynccontextmanager
+async def run_scheduler(
+    runtime: Runtime, interval_seconds_by_job: Mapping[Job, float] = INTERVAL_SECONDS_BY_JOB
+) -> AsyncIterator[None]:
+    runner = JobRunner(runtime)
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None})
-    for job, interval_seconds in INTERVAL_SECONDS_BY_JOB.items():
+    for job, interval_seconds in interval_seconds_by_job.items():
+        # The first run is at start-up. Otherwise frequent restarts would keep an hourly job from running.
         scheduler.add_job(
-            run_job, "interval", args=[job, runtime], name=job.__name__, seconds=interval_seconds
+            runner.start_job,
+            "interval",
+            args=[job],
+            seconds=interval_seconds,
+            next_run_time=datetime.now(UTC),
         )
-    return scheduler
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.pause()
+        await runner.stop_jobs(timeout_seconds=JOB_SHUTDOWN_TIMEOUT_SECONDS)
+        scheduler.shutdown()

@@ -2,12 +2,32 @@ from email.utils import parseaddr
 from typing import Annotated, Literal, TypeVar
 
 from cryptography.fernet import Fernet
-from pydantic import Field, HttpUrl, IPvAnyNetwork, SecretStr, ValidationError, field_validator
+from pydantic import (
+    BeforeValidator,
+    Field,
+    HttpUrl,
+    IPvAnyNetwork,
+    SecretStr,
+    ValidationError,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
 from farelane.auth.tokens import parse_private_key
+
+
+def split_networks(networks: object) -> object:
+    return networks.replace(",", " ").split() if isinstance(networks, str) else networks
+
+
+# Addresses or CIDR networks, separated by commas.
+Networks = Annotated[list[IPvAnyNetwork], NoDecode, BeforeValidator(split_networks)]
+
+
+def parse_encryption_keys(keys: SecretStr) -> list[Fernet]:
+    return [Fernet(key.strip()) for key in keys.get_secret_value().split(",")]
 
 
 class DatabaseSettings(BaseSettings):
@@ -27,11 +47,21 @@ class DatabaseSettings(BaseSettings):
         return database_url
 
 
-class Settings(DatabaseSettings):
+class EncryptionSettings(DatabaseSettings):
+    # Fernet keys, separated by commas. The first encrypts, and any of them decrypts.
+    encryption_key: SecretStr
+
+    @field_validator("encryption_key")
+    @classmethod
+    def validate_encryption_keys(cls, keys: SecretStr) -> SecretStr:
+        parse_encryption_keys(keys)
+        return keys
+
+
+class Settings(EncryptionSettings):
     """Each field is read from the environment variable of the same name, in upper case."""
 
     token_private_key: SecretStr
-    encryption_key: SecretStr
     code_hash_key: SecretStr = Field(min_length=32)
 
     smtp_host: str
@@ -45,13 +75,8 @@ class Settings(DatabaseSettings):
     supplier_timeout_seconds: float = Field(default=7, gt=0, le=7)
 
     webhook_timeout_seconds: float = Field(default=10, gt=0, le=30)
-    # The non-public networks that webhooks may reach, separated by commas.
-    webhook_allowed_networks: Annotated[list[IPvAnyNetwork], NoDecode] = []
-
-    @field_validator("webhook_allowed_networks", mode="before")
-    @classmethod
-    def split_networks(cls, networks: object) -> object:
-        return networks.replace(",", " ").split() if isinstance(networks, str) else networks
+    # The non-public networks that webhooks may reach.
+    webhook_allowed_networks: Networks = []
 
     @field_validator("token_private_key")
     @classmethod
@@ -66,16 +91,16 @@ class Settings(DatabaseSettings):
             raise ValueError("expected an address, or a name and an address in angle brackets")
         return mail_from
 
-    @field_validator("encryption_key")
-    @classmethod
-    def validate_encryption_key(cls, key: SecretStr) -> SecretStr:
-        Fernet(key.get_secret_value())
-        return key
-
 
 class ProductionSettings(Settings):
     supplier_gateway_url: HttpUrl
     supplier_gateway_token: SecretStr
+    log_level: Literal["info", "warning", "error"] = "info"
+
+
+class ServingSettings(ProductionSettings):
+    # The proxies whose X-Forwarded-For is trusted. uvicorn's own command reads the same variable.
+    forwarded_allow_ips: Networks = []
 
 
 AnySettings = TypeVar("AnySettings", bound=DatabaseSettings)

@@ -13,6 +13,7 @@ from farelane.core.errors import (
     NotFoundError,
 )
 from farelane.core.language import LocalizedText, parse_accept_language
+from farelane.core.request_log import REQUEST_ID, REQUEST_ID_HEADER
 from farelane.core.validation_messages import get_validation_message
 
 
@@ -49,4 +50,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, _error: Exception) -> JSONResponse:
-        return render_error(request, InternalError(), {})
+        # Starlette calls this handler outside `RequestLogMiddleware`, which sets the header otherwise.
+        response = render_error(request, InternalError(), {})
+        response.headers[REQUEST_ID_HEADER] = REQUEST_ID.get()
+        return response

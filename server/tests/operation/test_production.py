@@ -1,28 +1,26 @@
 """The production entry point and the operator's commands, configured through the environment."""
 
-import asyncio
 import shlex
-import sys
 from dataclasses import replace
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
 
 from dev.api_client import book_offer, create_client
 from dev.gateway.http_app import create_gateway_app
-from farelane import cli
 from farelane.main import create_production_app
 from farelane.settings import ProductionSettings
-from tests.factories import create_admin, find_flight, invite_employee
-from tests.loopback import serve_on_loopback
+from tests.factories import create_admin, invite_employee
+from tests.loopback import reserve_closed_port, serve_on_loopback
+from tests.operation.factories import find_next_weeks_flight
 from tests.responses import get_error, post_order
 
 GATEWAY_TOKEN = "gateway-token"
 REQUIRED_VARIABLES = [
     "DATABASE_URL",
-    "TOKEN_PRIVATE_KEY",
     "ENCRYPTION_KEY",
+    "TOKEN_PRIVATE_KEY",
     "CODE_HASH_KEY",
     "SMTP_HOST",
     "MAIL_FROM",
@@ -32,31 +30,13 @@ REQUIRED_VARIABLES = [
 
 
 @pytest.fixture
-def run_command(capsys, monkeypatch):
-    async def run_command(*arguments):
-        """Run `farelane` with `arguments`, and return its output."""
-        monkeypatch.setattr(sys, "argv", ["farelane", *arguments])
-
-        def run_main():
-            try:
-                cli.main()
-            except SystemExit as error:
-                print(f"exit: {error}")
-
-        await asyncio.to_thread(run_main)
-        return capsys.readouterr().out
-
-    return run_command
-
-
-@pytest.fixture
 def empty_environment(database_url, monkeypatch):
     for name in ProductionSettings.model_fields:
         monkeypatch.delenv(name.upper(), raising=False)
 
 
 @pytest.fixture
-async def production(server, database_url, empty_environment, monkeypatch, run_command):
+async def unstarted_app(server, database_url, empty_environment, monkeypatch, run_command, restore_logging):
     """The production app with generated keys, the local SMTP server and the fake gateway over HTTP."""
     server.clock.set_now(datetime.now(UTC))
     keys = dict(assignment.split("=", 1) for assignment in shlex.split(await run_command("generate-keys")))
@@ -72,13 +52,13 @@ async def production(server, database_url, empty_environment, monkeypatch, run_c
         }
         for name, value in variables.items():
             monkeypatch.setenv(name, value)
-        app = create_production_app()
-        async with app.router.lifespan_context(app):
-            yield replace(server, app=app)
+        yield create_production_app()
 
 
-async def find_next_weeks_flight(member):
-    return await find_flight(member, departure_date=str(datetime.now(UTC).date() + timedelta(days=7)))
+@pytest.fixture
+async def production(server, unstarted_app):
+    async with unstarted_app.router.lifespan_context(unstarted_app):
+        yield replace(server, app=unstarted_app)
 
 
 def list_invalid_variables():
@@ -154,3 +134,23 @@ async def test_activating_an_unknown_company_exits_with_its_id(database_url, mon
     output = await run_command("activate-company", str(company_id))
 
     assert output.startswith(f"exit: No company has company_id={company_id}.")
+
+
+@pytest.mark.parametrize("command", ["migrate", "list-companies"])
+async def test_command_reports_an_unreachable_database(monkeypatch, run_command, command):
+    with reserve_closed_port() as port:
+        monkeypatch.setenv("DATABASE_URL", f"postgresql://127.0.0.1:{port}/farelane")
+
+        output = await run_command(command)
+
+    assert output.startswith("exit: The database at DATABASE_URL failed: connection failed")
+
+
+async def test_shutdown_closes_the_gateway_client(unstarted_app):
+    gateway = unstarted_app.state.runtime.gateway
+
+    async with unstarted_app.router.lifespan_context(unstarted_app):
+        await gateway.list_suppliers()
+
+    with pytest.raises(RuntimeError, match="client has been closed"):
+        await gateway.list_suppliers()

@@ -1,0 +1,36 @@
+import asyncio
+import logging
+
+from sqlalchemy import text
+from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from farelane.core.errors import ApiError
+from farelane.core.language import LocalizedText
+
+logger = logging.getLogger(__name__)
+
+DATABASE_TIMEOUT_SECONDS = 2
+
+
+class DatabaseUnavailableError(ApiError):
+    status_code = 503
+    code = "database_unavailable"
+    message = LocalizedText(en="The database isn't responding.", zh="数据库暂无响应。")
+
+
+async def ping_database(engine: AsyncEngine) -> None:
+    async with engine.connect() as connection:
+        await connection.execute(text("SELECT 1"))
+
+
+async def require_database(engine: AsyncEngine) -> None:
+    ping = asyncio.create_task(ping_database(engine))
+    try:
+        # Without the shield, the timeout would wait for psycopg to cancel the query on the silent server.
+        await asyncio.wait_for(asyncio.shield(ping), DATABASE_TIMEOUT_SECONDS)
+    except (TimeoutError, SQLAlchemyError) as error:
+        logger.warning("Readiness check failed: %s", getattr(error, "orig", error))
+        raise DatabaseUnavailableError from error
+    finally:
+        ping.cancel()

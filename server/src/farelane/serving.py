@@ -1,0 +1,31 @@
+"""`farelane serve`: uvicorn with the options that production needs."""
+
+import uvicorn
+
+from farelane.logs import configure_logging
+from farelane.settings import ServingSettings, load_settings
+
+# The app's own timeout, so every request that a user still waits for can finish.
+REQUEST_SHUTDOWN_TIMEOUT_SECONDS = 15
+# Above the 60 s of common proxies, so that a proxy does not reuse a connection while it is being closed.
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
+
+
+def run_server(*, host: str, port: int, worker_count: int) -> None:
+    # Loaded before the workers start, so that an invalid variable is reported once.
+    settings = load_settings(ServingSettings)
+    configure_logging(settings.log_level)
+    uvicorn.run(
+        "farelane.main:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=worker_count,
+        # An empty list trusts no peer, whereas uvicorn's default trusts loopback.
+        forwarded_allow_ips=[str(network) for network in settings.forwarded_allow_ips],
+        timeout_graceful_shutdown=REQUEST_SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        log_config=None,
+        # uvicorn logs the query string of a WebSocket request, and the API has no such route.
+        ws="none",
+    )

@@ -1,0 +1,56 @@
+import asyncio
+from contextlib import asynccontextmanager, suppress
+from dataclasses import replace
+
+import pytest
+from sqlalchemy import make_url
+
+from dev.api_client import create_client
+from farelane.app import create_app
+from tests.loopback import HANG_TIMEOUT_SECONDS, reserve_closed_port
+from tests.responses import get_error
+
+
+@asynccontextmanager
+async def create_client_for_port(server, port):
+    """Yield a client of an app that expects the database on loopback `port`."""
+    url = make_url(server.runtime.settings.database_url).set(host="127.0.0.1", port=port)
+    settings = server.runtime.settings.model_copy(update={"database_url": url.render_as_string(False)})
+    app = create_app(settings, server.runtime.dependencies)
+    yield create_client(replace(server, app=app))
+    await app.state.runtime.engine.dispose()
+
+
+@pytest.fixture
+async def client_without_database(server):
+    with reserve_closed_port() as port:
+        async with create_client_for_port(server, port) as client:
+            yield client
+
+
+async def test_server_with_a_database_is_ready(server):
+    response = await create_client(server).get("/health/ready")
+
+    assert (response.status_code, response.json()) == (200, {"status": "ok"})
+
+
+async def test_server_without_a_database_is_live(client_without_database):
+    assert (await client_without_database.get("/health/live")).status_code == 200
+
+
+async def test_server_without_a_database_is_not_ready(client_without_database):
+    assert get_error(await client_without_database.get("/health/ready")) == (503, "database_unavailable")
+
+
+async def test_server_is_not_ready_when_the_database_does_not_respond(server):
+    async def discard_input(reader, writer):
+        with suppress(ConnectionError):
+            await reader.read()
+        writer.close()
+
+    async with (
+        asyncio.timeout(HANG_TIMEOUT_SECONDS),
+        await asyncio.start_server(discard_input, "127.0.0.1", 0) as database,
+        create_client_for_port(server, database.sockets[0].getsockname()[1]) as client,
+    ):
+        assert get_error(await client.get("/health/ready")) == (503, "database_unavailable")
