@@ -90,9 +90,8 @@ async def serve(database_url: str, arguments: argparse.Namespace) -> None:
                 *(f"  {login.email}" for login in TEST_LOGINS),
             ]
             print("\n".join(lines) + "\n", end="", flush=True)
-        await asyncio.gather(
-            serve_app(server.app, api_socket), serve_app(create_control_app(server), control_socket)
-        )
+        control_app = create_control_app(server, is_temporary=arguments.temporary)
+        await asyncio.gather(serve_app(server.app, api_socket), serve_app(control_app, control_socket))
 
 
 def main() -> None:

@@ -1,6 +1,6 @@
 """The control API: reads the mailbox and steers the clock, the gateway, the receiver and the jobs."""
 
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -9,6 +9,7 @@ from pydantic import AwareDatetime, BaseModel
 from dev.demo import TEST_LOGINS, TestLogin
 from dev.gateway.modes import GatewayModes
 from dev.mailbox import Mail
+from dev.reset import reset_server
 from dev.stand_ins import DevServer
 from dev.webhook_receiver import ReceiverResponse, WebhookReceiver
 
@@ -31,7 +32,8 @@ def allow_browser_preview(app: FastAPI) -> None:
     )
 
 
-def create_control_app(server: DevServer) -> FastAPI:
+def create_control_app(server: DevServer, *, is_temporary: bool) -> FastAPI:
+    """`is_temporary` adds the route that deletes all data."""
     app = FastAPI(title="Farelane development controls")
     allow_browser_preview(app)
 
@@ -78,5 +80,11 @@ def create_control_app(server: DevServer) -> FastAPI:
     @app.post("/jobs/run", status_code=204)
     async def run_jobs() -> None:
         await server.run_jobs()
+
+    if is_temporary:
+
+        @app.post("/reset", status_code=204)
+        async def reset_state() -> None:
+            await reset_server(server, datetime.now(UTC))
 
     return app

@@ -1,4 +1,4 @@
-import asyncio
+import gc
 from datetime import UTC, datetime
 
 import pytest
@@ -6,10 +6,8 @@ from hypothesis import settings
 
 from dev.clock import ControllableClock
 from dev.databases import create_temporary_database
-from dev.gateway.fake import TIMEOUT_SECONDS
-from dev.gateway.modes import GatewayModes
+from dev.reset import reset_server
 from dev.stand_ins import create_dev_server
-from farelane.core.database import Base
 from tests.factories import create_admin, create_member
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -17,7 +15,6 @@ settings.load_profile("seeded")
 
 # A Monday, 10:00 in Beijing.
 START_TIME = datetime(2027, 3, 1, 2, 0, tzinfo=UTC)
-APPEND_ONLY_TABLES = ["ledger_entries", "points_transactions", "bills", "bill_lines", "audit_entries"]
 
 
 @pytest.fixture(scope="session")
@@ -30,29 +27,16 @@ def database_url():
 async def shared_server(database_url):
     """One app per process, because building its routes and compiling its SQL take longer than a test."""
     async with create_dev_server(database_url, ControllableClock()) as server:
+        # Excludes the modules and the app from every later garbage collection.
+        gc.freeze()
         yield server
-
-
-async def delete_all_rows(engine):
-    """DELETE is much faster than TRUNCATE on small tables, but the append-only tables refuse it."""
-    statements = [
-        f"TRUNCATE {table.name} CASCADE" if table.name in APPEND_ONLY_TABLES else f"DELETE FROM {table.name}"
-        for table in reversed(Base.metadata.sorted_tables)
-    ]
-    async with engine.begin() as connection:
-        await connection.exec_driver_sql("; ".join(statements))
 
 
 @pytest.fixture
 async def server(shared_server):
     """The app on an empty database. Jobs run only through `server.run_jobs()`."""
     server = shared_server
-    await asyncio.gather(delete_all_rows(server.runtime.engine), server.gateway.delete_all())
-    server.clock.set_now(START_TIME)
-    server.gateway.modes = GatewayModes()
-    server.gateway.timeout_seconds = TIMEOUT_SECONDS
-    server.mailbox.mails.clear()
-    server.webhook_receiver.reset_state()
+    await reset_server(server, START_TIME)
     original_settings = dict(server.runtime.settings)
     yield server
     for name, value in original_settings.items():

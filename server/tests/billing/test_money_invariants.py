@@ -22,13 +22,14 @@ from hypothesis.stateful import (
 from sqlalchemy import func, select
 
 from dev.api_client import Member, book_offer, decide_approval, refund_order
+from dev.reset import reset_server
 from dev.stand_ins import DevServer
 from farelane.billing.jobs import settle_accounts
 from farelane.companies.models import User
 from farelane.ledger.models import NET_COST_FEN
 from farelane.points.models import PointsTransaction
 from tests.billing.factories import set_time, update_billing_settings
-from tests.conftest import START_TIME, delete_all_rows
+from tests.conftest import START_TIME
 from tests.factories import (
     create_admin,
     create_member,
@@ -90,8 +91,7 @@ class Scenario:
 
 
 async def create_scenario(server, settlement_day):
-    await asyncio.gather(delete_all_rows(server.runtime.engine), server.gateway.delete_all())
-    server.clock.set_now(START_TIME)
+    await reset_server(server, START_TIME)
     admin = await create_admin(server)
     await update_billing_settings(admin, settlement_day=settlement_day)
     return Scenario(server, admin, await create_member(server, admin, "traveller"))
