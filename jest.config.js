@@ -1,8 +1,11 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULE_PACKAGES =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|jose|@noble|nativewind|victory|d3-|internmap|delaunator|robust-predicates';
 
-function createProject(displayName, platform, testMatch) {
+function createProject(displayName, platform, testMatch, options) {
   return {
+    ...options,
     displayName,
     testMatch,
     preset: `jest-expo/${platform}`,
@@ -19,16 +22,29 @@ function createProject(displayName, platform, testMatch) {
   };
 }
 
+const SERVER_HOOKS = {
+  globalSetup: '<rootDir>/tests/support/start-servers.ts',
+  globalTeardown: '<rootDir>/tests/support/stop-servers.ts',
+};
+
 module.exports = {
   projects: [
     createProject('unit', 'ios', ['<rootDir>/src/**/*.test.ts?(x)', '!**/*.android.test.*']),
-    createProject('acceptance', 'ios', ['<rootDir>/tests/acceptance/*.test.tsx']),
+    createProject('acceptance', 'ios', ['<rootDir>/tests/acceptance/*.test.tsx'], SERVER_HOOKS),
     // What differs by platform, and one whole flow.
-    createProject('android', 'android', [
-      '<rootDir>/src/**/*.android.test.ts?(x)',
-      '<rootDir>/tests/acceptance/company-creation.test.tsx',
-    ]),
+    createProject(
+      'android',
+      'android',
+      [
+        '<rootDir>/src/**/*.android.test.ts?(x)',
+        '<rootDir>/src/components/keyboard.test.tsx',
+        '<rootDir>/tests/acceptance/company-creation.test.tsx',
+      ],
+      SERVER_HOOKS,
+    ),
   ],
+  // A worker often waits for its server. The limit keeps the servers within PostgreSQL's default connections.
+  maxWorkers: Math.min(availableParallelism() + 1, 4),
   // The first run compiles React Native.
   testTimeout: 240_000,
 };

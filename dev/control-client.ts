@@ -32,6 +32,8 @@ export interface ControlClient {
   /** With status 200, the default `body` is a success in every format. */
   setReceiverResponse(statusCode: number, body?: string): Promise<void>;
   runJobs(): Promise<void>;
+  /** Deletes all data of a temporary server, and restores its clock and stand-ins. */
+  resetState(): Promise<void>;
 }
 
 export function createControlClient(baseURL: string): ControlClient {
@@ -49,5 +51,6 @@ export function createControlClient(baseURL: string): ControlClient {
     setReceiverResponse: (statusCode, body) =>
       http.put('/webhook-receiver/response', { status_code: statusCode, body }),
     runJobs: () => http.post('/jobs/run'),
+    resetState: () => http.post('/reset'),
   };
 }

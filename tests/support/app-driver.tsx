@@ -8,13 +8,15 @@ import { useLanguageStore } from '@/locales/language';
 
 import { faults } from './node-networking';
 import { createTestPhone } from './test-phone';
-import { type DevServer, startDevServer } from '../../dev/dev-server';
+import { createControlClient } from '../../dev/control-client';
+import type { DevServer } from '../../dev/dev-server';
 import type { SignIn } from '../../dev/factories';
 
-/** Gives the test file a server and a database of its own. */
+/** Returns this Jest worker's server, whose database is emptied before the file's first test. */
 export function setUpServer(): DevServer {
-  const server = {} as DevServer;
-  beforeAll(async () => void Object.assign(server, await startDevServer()));
+  const urls = JSON.parse(process.env.TEST_SERVER_URLS)[Number(process.env.JEST_WORKER_ID) - 1];
+  const server = { ...urls, control: createControlClient(urls.controlUrl) };
+  beforeAll(() => server.control.resetState());
   beforeEach(() => {
     // Responses arrive from a real server, at times that no `act` call can enclose.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -25,7 +27,6 @@ export function setUpServer(): DevServer {
     await server.control.setGatewayModes({});
     await server.control.setClock(new Date());
   });
-  afterAll(() => server.stop());
   return server;
 }
 

@@ -1,4 +1,4 @@
 import { configure } from '@testing-library/react-native';
 
-// Longer than the app's request timeout.
-configure({ asyncUtilTimeout: 20_000 });
+// Some tests wait for the app's 15 s request timeout, and a busy machine adds to that.
+configure({ asyncUtilTimeout: 45_000 });
