@@ -27,12 +27,22 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  primaryColor: palette.light.header,
   ios: { bundleIdentifier: APPLICATION_ID },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
-    adaptiveIcon: { foregroundImage: './assets/logo.png', backgroundColor: palette.light.header },
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // The system's pickers grant access to the chosen file, and shared files are in the app's cache.
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+    adaptiveIcon: {
+      foregroundImage: './assets/logo.png',
+      monochromeImage: './assets/logo.png',
+      backgroundColor: palette.light.header,
+    },
   },
   locales: {
     en: {
@@ -51,7 +61,8 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
+    ['expo-localization', { supportedLocales: ['en', 'zh-Hans'], supportsRTL: false }],
+    ['expo-status-bar', { style: 'light' }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',

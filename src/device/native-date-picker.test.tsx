@@ -21,3 +21,17 @@ test('Done reports the chosen calendar date', async () => {
 test('turning the calendar selects nothing until Done', async () => {
   expect(await renderPickerAndTurnTo(new Date(2027, 3, 5, 12))).not.toHaveBeenCalled();
 });
+
+test.each([
+  [{ minDate: '2027-03-08' }, '2027-03-08'],
+  [{ maxDate: '2027-03-01' }, '2027-03-01'],
+])('Done reports the bound %j when the value is beyond it', async (bounds, expectedDate) => {
+  const onSelect = jest.fn();
+  await render(
+    <IosDatePicker title="Date" value="2027-03-05" {...bounds} onSelect={onSelect} onClose={jest.fn()} />,
+  );
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+  expect(onSelect).toHaveBeenCalledWith(expectedDate);
+});

@@ -10,9 +10,15 @@ import { useColors } from '@/theme/use-colors';
 
 import type { DatePickerProps } from './device';
 
-/** The pickers take instants. Local noon keeps the calendar date across daylight saving changes. */
-function toLocalNoon(date: string): Date {
-  return dayjs(date).hour(12).toDate();
+/**
+ * The pickers take instants. Local noon keeps the calendar date across daylight saving changes. They display a
+ * `value` outside the bounds as the nearest bound without reporting a change, so it is clamped here.
+ */
+function getInitialInstant({ value, minDate = value, maxDate }: DatePickerProps): Date {
+  const date = value < minDate ? minDate : value;
+  return dayjs(maxDate && date > maxDate ? maxDate : date)
+    .hour(12)
+    .toDate();
 }
 
 function getBounds({ minDate, maxDate }: DatePickerProps): { minimumDate?: Date; maximumDate?: Date } {
@@ -26,7 +32,7 @@ export function IosDatePicker(props: DatePickerProps): ReactNode {
   const { t, language } = useTranslation();
   const colors = useColors();
   // iOS also reports a change of month or year, so a separate button confirms.
-  const [selected, setSelected] = useState(toLocalNoon(props.value));
+  const [selected, setSelected] = useState(() => getInitialInstant(props));
   return (
     <Sheet
       title={props.title}
@@ -48,15 +54,26 @@ export function IosDatePicker(props: DatePickerProps): ReactNode {
 }
 
 export function AndroidDatePicker(props: DatePickerProps): ReactNode {
+  const { t } = useTranslation();
+  // The dialog keeps its callbacks while it is open, so they must read the current props.
+  const selectDate = useEffectEvent((date: Date) => props.onSelect(toCalendarDate(date)));
+  const closePicker = useEffectEvent(() => props.onClose());
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: toLocalNoon(props.value),
-      onValueChange: (_event, date) => props.onSelect(toCalendarDate(date)),
-      onDismiss: props.onClose,
+      value: getInitialInstant(props),
+      positiveButton: { label: t('common.done') },
+      negativeButton: { label: t('common.cancel') },
+      onValueChange: (_event, date) => selectDate(date),
+      onDismiss: () => closePicker(),
+      onError: () => closePicker(),
       ...getBounds(props),
     });
   });
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    // `dismiss` rejects if the activity is destroyed, which has closed the dialog already.
+    return () => void DateTimePickerAndroid.dismiss('date').catch(() => {});
+  }, []);
   return null;
 }
