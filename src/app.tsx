@@ -30,9 +30,10 @@ function useStartup({ device, apiBaseUrl }: AppProps): boolean {
   const [isRestored, setIsRestored] = useState(false);
   useEffect(() => {
     setApiBaseUrl(apiBaseUrl);
-    void Promise.all([restoreSession(device.secureStorage), useLanguageStore.persist.rehydrate()]).finally(
-      () => setIsRestored(true),
-    );
+    void Promise.allSettled([
+      restoreSession(device.secureStorage),
+      useLanguageStore.persist.rehydrate(),
+    ]).then(() => setIsRestored(true));
     return device.subscribeToLinks(openLink);
   }, [device, apiBaseUrl]);
 

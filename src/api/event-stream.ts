@@ -12,10 +12,12 @@ interface StreamHandlers {
   /** Events are not replayed, so anything may have changed before this call. */
   onConnect(): void;
   onTopics(topics: Topic[]): void;
+  /** The server refused the token. */
+  onUnauthorized(): void;
 }
 
 /** Connects to GET /events and reconnects with backoff, until the returned function is called. */
-export function openEventStream({ onConnect, onTopics }: StreamHandlers): () => void {
+export function openEventStream({ onConnect, onTopics, onUnauthorized }: StreamHandlers): () => void {
   let source: EventSource | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
@@ -48,7 +50,10 @@ export function openEventStream({ onConnect, onTopics }: StreamHandlers): () => 
     });
     restartIdleTimer();
     // After dispatching an error, the library can start a timer of its own. Closing afterwards cancels it.
-    source.addEventListener('error', () => queueMicrotask(scheduleReconnect));
+    source.addEventListener('error', (event) => {
+      queueMicrotask(scheduleReconnect);
+      if (event.type === 'error' && event.xhrStatus === 401) onUnauthorized();
+    });
     // The library itself reopens a stream that the server ended.
     source.addEventListener('open', () => (isConnected = false));
     source.addEventListener('message', ({ data }) => {

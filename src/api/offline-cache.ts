@@ -1,11 +1,28 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 import { OFFLINE_RESOURCES } from './query-client';
 
 const STORAGE_KEY = 'offline-cache';
+/** Android cannot read back a value above 2 MB, and a UTF-16 code unit takes up to 3 bytes in UTF-8. */
+const MAX_CACHE_LENGTH = 650_000;
+
+/** Keeps the most recently fetched queries that fit in `MAX_CACHE_LENGTH`. */
+export function serializeCache({ clientState, ...client }: PersistedClient): string {
+  const newestFirst = [...clientState.queries].sort(
+    (left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt,
+  );
+  let remainingLength = MAX_CACHE_LENGTH;
+  const queries = newestFirst.filter((query) => {
+    const { length } = JSON.stringify(query);
+    if (length > remainingLength) return false;
+    remainingLength -= length;
+    return true;
+  });
+  return JSON.stringify({ ...client, clientState: { ...clientState, queries } });
+}
 
 export function clearOfflineCache(): Promise<void> {
   return AsyncStorage.removeItem(STORAGE_KEY);
@@ -23,7 +40,7 @@ export function createPersistOptions(
       isSignedIn() ? AsyncStorage.setItem(key, value) : undefined,
   };
   return {
-    persister: createAsyncStoragePersister({ key: STORAGE_KEY, storage }),
+    persister: createAsyncStoragePersister({ key: STORAGE_KEY, storage, serialize: serializeCache }),
     // A cache of another user or app version is discarded.
     buster: `${Constants.expoConfig?.version} ${email}`,
     maxAge: Infinity,

@@ -9,6 +9,11 @@ import { type Session, useSessionStore } from '@/features/auth/session';
 import { createPersistOptions } from './offline-cache';
 import { createQueryClient } from './query-client';
 
+/** iOS is `inactive` behind a permission prompt or Control Centre, which must not restart every query. */
+function updateFocus(state: typeof AppState.currentState): void {
+  focusManager.setFocused(state !== 'background');
+}
+
 /** Holds one session's server data. Give it a `key` that changes with `session`. */
 export function QueryProvider({
   session,
@@ -29,9 +34,9 @@ export function QueryProvider({
     [device],
   );
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    // `focusManager` outlives the tree, which Android can unmount in the background and mount in the foreground.
+    updateFocus(AppState.currentState);
+    const subscription = AppState.addEventListener('change', updateFocus);
     return () => subscription.remove();
   }, []);
 

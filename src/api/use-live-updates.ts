@@ -27,6 +27,8 @@ export function useLiveUpdates(): void {
           queryClient,
           topics.flatMap((topic) => RESOURCES_BY_TOPIC[topic]),
         ),
+      // The refetch gets a 401 too, which ends the session.
+      onUnauthorized: () => invalidateResources(queryClient, ['account']),
     });
   }, [queryClient, isOnline, isInForeground]);
 }

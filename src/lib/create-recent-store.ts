@@ -10,7 +10,7 @@ interface RecentStore<Item> {
   addItem(item: Item): void;
 }
 
-/** A short list of the user's latest choices. It survives a restart and is emptied at sign-out. */
+/** A short list of the user's latest choices. It survives a restart and is emptied whenever there is no session. */
 export function createRecentStore<Item>(
   name: string,
   maxCount: number,
@@ -22,8 +22,8 @@ export function createRecentStore<Item>(
       storage: createJSONStorage(() => AsyncStorage),
     }),
   );
-  useSessionStore.subscribe((state, previousState) => {
-    if (previousState.session && !state.session) useStore.setState({ items: [] });
+  useSessionStore.subscribe(({ session }) => {
+    if (!session) useStore.setState({ items: [] });
   });
   return {
     useItems: () => useStore((state) => state.items),

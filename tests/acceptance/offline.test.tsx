@@ -15,6 +15,7 @@ import {
 } from '../../dev/factories';
 import { expectText, findControl, launchApp, press, setUpServer } from '../support/app-driver';
 import { openFlightCheckout } from '../support/booking-steps';
+import { faults } from '../support/node-networking';
 
 const OFFLINE_MESSAGE = 'Offline – booking needs a connection';
 
@@ -73,6 +74,22 @@ test('orders and trips are readable after a restart without a connection', async
   await press('Orders');
   await press(new RegExp(order.reference));
   await expectText(order.policy_reason);
+});
+
+test('Home and Orders render from the cache before any request returns', async () => {
+  const { traveller } = await createCompany(server);
+  const order = await bookFlight(traveller);
+  const app = await launchApp(server, traveller);
+  await waitUntilStored('"queryKey":["home"]', `"items":[{"id":"${order.id}"`);
+  faults.isResponseLost = () => true;
+
+  await app.restart();
+
+  await expectText('Next booking');
+  await press('Orders');
+  await expectText(order.reference);
+  // This message would show that a request had timed out before the screen rendered.
+  expect(screen.queryByText('The server took too long to answer.')).toBeNull();
 });
 
 test('the filters apply to the cached list offline', async () => {

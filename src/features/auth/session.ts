@@ -32,24 +32,38 @@ async function createSession(credentials: Credentials): Promise<Session> {
   return { token: credentials.token, email: await verifyToken(credentials) };
 }
 
+/** Never rejects: a storage failure must not hide why the session ended. */
+async function removeStoredSession(): Promise<void> {
+  const { storage } = useSessionStore.getState();
+  await Promise.allSettled([storage?.removeItem(CREDENTIALS_KEY), clearOfflineCache()]);
+}
+
 export async function restoreSession(storage: SecureStorage): Promise<void> {
-  useSessionStore.setState({ storage, session: null, hasExpired: false });
+  // A read can fail temporarily, so a failure leaves the credentials for the next start.
+  const stored = await storage.getItem(CREDENTIALS_KEY).catch(() => null);
+  if (!stored) {
+    useSessionStore.setState({ storage, session: null, hasExpired: false });
+    return clearOfflineCache();
+  }
   try {
-    const stored = await storage.getItem(CREDENTIALS_KEY);
-    if (stored) useSessionStore.setState({ session: await createSession(JSON.parse(stored)) });
+    const session = await createSession(JSON.parse(stored));
+    useSessionStore.setState({ storage, session, hasExpired: false });
   } catch {
-    // The token has expired, or the keystore can no longer decrypt it.
+    useSessionStore.setState({ storage });
     await endSession('expired');
   }
 }
 
+/** If the keystore fails, the session lasts until the app's process ends. The sign-in code is already used. */
 export async function startSession(credentials: Credentials): Promise<void> {
   const session = await createSession(credentials);
-  await useSessionStore.getState().storage?.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
+  const { storage } = useSessionStore.getState();
+  // After a failed write, the next start must not restore an earlier user's credentials.
+  await storage?.setItem(CREDENTIALS_KEY, JSON.stringify(credentials)).catch(removeStoredSession);
   useSessionStore.setState({ session, hasExpired: false });
 }
 
 export async function endSession(cause: 'signedOut' | 'expired'): Promise<void> {
   useSessionStore.setState({ session: null, hasExpired: cause === 'expired' });
-  await Promise.all([useSessionStore.getState().storage?.removeItem(CREDENTIALS_KEY), clearOfflineCache()]);
+  await removeStoredSession();
 }

@@ -1,0 +1,25 @@
+import { serializeCache } from './offline-cache';
+
+function createQuery(dataUpdatedAt, characterCount) {
+  return { queryKey: ['orders', dataUpdatedAt], state: { dataUpdatedAt, data: '星'.repeat(characterCount) } };
+}
+
+const serializeQueries = (queries) => serializeCache({ clientState: { queries, mutations: [] } });
+
+function listKeptTimestamps(queries) {
+  return JSON.parse(serializeQueries(queries)).clientState.queries.map((query) => query.state.dataUpdatedAt);
+}
+
+test("a large cache stays below Android's limit of 2 MB", () => {
+  const queries = Array.from({ length: 1000 }, (_, index) => createQuery(index, 3000));
+
+  expect(Buffer.byteLength(serializeQueries(queries))).toBeLessThan(2_000_000);
+});
+
+test('the oldest query is dropped first', () => {
+  expect(listKeptTimestamps([1, 3, 2].map((timestamp) => createQuery(timestamp, 300_000)))).toEqual([3, 2]);
+});
+
+test('an oversized query does not displace older ones', () => {
+  expect(listKeptTimestamps([createQuery(1, 10), createQuery(2, 700_000)])).toEqual([1]);
+});
