@@ -1,62 +1,42 @@
-/** Usage: npm run screenshots -- [--width 320] [pattern]. The pattern matches "<file name>/<scene name>". */
+/**
+ * Usage: npm run screenshots -- [--width 320] [pattern]. The pattern matches "<file name>/<scene name>" and
+ * "states/<route name>". Without a pattern, a route that no scene captured is a failure.
+ */
 import { readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { parseArgs } from 'node:util';
-import type { Browser, Page } from 'playwright-core';
 
 import { launchChromium } from '../browser';
-import { type DevServer, startDevServer } from '../dev-server';
+import { startDevServer } from '../dev-server';
 import { connectToMetro } from '../metro';
-import { saveContactSheet } from './contact-sheet';
+import { listRouteNames } from './route-names';
 import type { Scene, SceneContext } from './scene';
+import { createSceneContext, OUTPUT_DIRECTORY } from './scene-context';
+import { createStateScene } from './state-scene';
 
 const SCENES_DIRECTORY = join(__dirname, 'scenes');
-const OUTPUT_DIRECTORY = 'screenshots';
-const BUNDLE_TIMEOUT_MS = 300_000;
-const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'] as const;
+const STATE_SCENE_PREFIX = 'states/';
 
 const { values, positionals } = parseArgs({
   options: { width: { type: 'string', default: '390' } },
   allowPositionals: true,
 });
 
-async function loadScenes(pattern: RegExp): Promise<[string, Scene][]> {
+async function loadScenes(routeNames: string[], pattern: RegExp): Promise<[string, Scene][]> {
   const scenes: [string, Scene][] = [];
   for (const fileName of readdirSync(SCENES_DIRECTORY)) {
     const module: { scenes: Record<string, Scene> } = await import(join(SCENES_DIRECTORY, fileName));
     for (const [name, scene] of Object.entries(module.scenes))
       scenes.push([`${basename(fileName, '.ts')}/${name}`, scene]);
   }
-  return scenes.filter(([name]) => pattern.test(name));
-}
-
-function createSceneContext(browser: Browser, page: Page, server: DevServer, metroUrl: string): SceneContext {
-  const parameters = new URLSearchParams({ api: server.apiUrl, control: server.controlUrl, hideLogins: '' });
-  return {
-    page,
-    server,
-    async openApp(user, path = '') {
-      await page.goto(`${metroUrl}/status`);
-      await page.evaluate((credentials) => {
-        localStorage.clear();
-        if (credentials) localStorage.setItem('credentials', JSON.stringify(credentials));
-      }, user?.credentials);
-      await page.goto(`${metroUrl}/preview.html?${parameters}#${path}`, { timeout: BUNDLE_TIMEOUT_MS });
-    },
-    async press(name) {
-      const controls = CONTROL_ROLES.map((role) => page.getByRole(role, { name })).reduce((a, b) => a.or(b));
-      const hasSheet = (await page.locator('[aria-modal=true]').count()) > 0;
-      await (hasSheet ? controls.and(page.locator('[aria-modal=true] *')) : controls).first().click();
-    },
-    async capture(name, expectedText) {
-      await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
-      await saveContactSheet(browser, page, join(OUTPUT_DIRECTORY, `${name}.png`));
-    },
-  };
+  for (const name of routeNames) scenes.push([STATE_SCENE_PREFIX + name, createStateScene(name)]);
+  const matches = scenes.filter(([name]) => pattern.test(name));
+  if (matches.length === 0) throw new Error(`No scene matches pattern=${pattern.source}`);
+  return matches;
 }
 
 /** Returns the scene's failures, including errors in the page's console. */
-async function runScene(scene: Scene, context: SceneContext): Promise<string[]> {
+async function runScene(name: string, scene: Scene, context: SceneContext): Promise<string[]> {
   const failures: string[] = [];
   context.page.on('pageerror', (error) => failures.push(error.message));
   context.page.on('console', (message) => {
@@ -64,32 +44,59 @@ async function runScene(scene: Scene, context: SceneContext): Promise<string[]> 
     const isRequestFailure = message.text().startsWith('Failed to load resource');
     if (message.type() === 'error' && !isRequestFailure) failures.push(message.text());
   });
-  await scene(context).catch((error: Error) => failures.push(error.message));
-  await context.server.control.setGatewayModes({});
-  await context.server.control.setClock(new Date());
+  const recordFailure = (error: Error): number => failures.push(error.message);
+  await scene(context).catch(recordFailure);
+  const path = join(OUTPUT_DIRECTORY, 'failures', `${name}.png`);
+  if (failures.length) await context.page.screenshot({ path }).catch(recordFailure);
   return failures;
 }
 
+async function resetEnvironment({ page, server }: SceneContext): Promise<void> {
+  await page.close();
+  await page.context().setOffline(false);
+  await page.context().clearPermissions();
+  await server.control.setGatewayModes({});
+  await server.control.setClock(new Date());
+}
+
+function reportResult(name: string, failures: string[]): void {
+  console.log([`${failures.length ? 'FAILED' : 'ok'} ${name}`, ...failures].join('\n  '));
+  if (failures.length) process.exitCode = 1;
+}
+
 async function main(): Promise<void> {
-  const scenes = await loadScenes(new RegExp(positionals[0] ?? ''));
+  const [pattern] = positionals;
+  const routeNames = listRouteNames();
+  const uncapturedRoutes = new Set(routeNames);
+  const scenes = await loadScenes(routeNames, new RegExp(pattern ?? ''));
   const browser = await launchChromium();
   const [server, metro] = await Promise.all([startDevServer(), connectToMetro()]);
   try {
+    // Scenes share a browser context and its window, which cost more CPU to open than the app does.
+    const viewport = { width: Number(values.width), height: 844 };
+    const browserContext = await browser.newContext({ viewport, locale: 'en-GB', reducedMotion: 'reduce' });
+    browserContext.setDefaultTimeout(25_000);
+    // Without Metro's sockets, an edit does not reload a page in the middle of a scene.
+    await browserContext.routeWebSocket(/./, () => undefined);
+    // The window closes with its last page.
+    await browserContext.newPage();
     for (const [name, scene] of scenes) {
-      const viewport = { width: Number(values.width), height: 844 };
-      const page = await browser.newPage({ viewport, locale: 'en-GB', reducedMotion: 'reduce' });
-      page.setDefaultTimeout(25_000);
-      const failures = await runScene(scene, createSceneContext(browser, page, server, metro.url));
-      console.log([`${failures.length ? 'FAILED' : 'ok'} ${name}`, ...failures].join('\n  '));
-      if (failures.length) {
-        process.exitCode = 1;
-        await page.screenshot({ path: join(OUTPUT_DIRECTORY, 'failures', `${name}.png`) });
-      }
-      await page.close();
+      const page = await browserContext.newPage();
+      // A route's loading, error and offline pictures do not show its content.
+      const onCapture = (routeName: string): void => {
+        if (!name.startsWith(STATE_SCENE_PREFIX)) uncapturedRoutes.delete(routeName);
+      };
+      const context = createSceneContext({ page, server, metroUrl: metro.url, onCapture });
+      reportResult(name, await runScene(name, scene, context));
+      await resetEnvironment(context);
     }
   } finally {
     metro.stop();
     await Promise.all([server.stop(), browser.close()]);
+  }
+  if (pattern === undefined) {
+    const failures = [...uncapturedRoutes].map((name) => `No scene captured route=${name}`);
+    reportResult(`coverage of ${routeNames.length} routes`, failures);
   }
 }
 

@@ -2,14 +2,20 @@ import type { Page } from 'playwright-core';
 
 import type { DevServer } from '../dev-server';
 import type { SignIn } from '../factories';
+import type { ApiTraffic } from './api-traffic';
 
 export interface SceneContext {
   page: Page;
   server: DevServer;
+  traffic: ApiTraffic;
   /** Opens the app in English: signed in as `user` if given, at the deep link `path` if given. */
   openApp(user?: SignIn, path?: string): Promise<void>;
   /** Presses the visible button, tab or option whose accessible name contains `name`. */
   press(name: string | RegExp): Promise<void>;
+  /** A dimension that is left out keeps its value. */
+  resizeViewport(size: { width?: number; height?: number }): Promise<void>;
+  /** Waits until the screen has stopped changing and no response is due. */
+  waitUntilSettled(): Promise<void>;
   /** Saves the current screen in both themes and both languages, once `expectedText` is visible. */
   capture(name: string, expectedText: string | RegExp): Promise<void>;
 }
