@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { isRetryable } from '@/api/api-error';
+import { useAnnouncement } from '@/lib/use-announcement';
 import { useTranslation } from '@/locales/use-translation';
 import { mergeClasses } from '@/theme/merge-classes';
 import { type Tone, TONES } from '@/theme/tones';
@@ -29,6 +30,7 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactNode {
   const { color, text, tint } = TONES[tone];
+  useAnnouncement(tone === 'error' ? (title ?? message) : undefined);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
@@ -43,7 +45,7 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
             onPress={() => action.onPress()}
             className="-mb-3 -mt-1.5 min-h-11 flex-row items-center pr-4"
           >
-            <Text className={mergeClasses('font-bold', text)}>{action.title}</Text>
+            <Text className={mergeClasses('shrink font-bold', text)}>{action.title}</Text>
             <Icon name="chevron-right" size={18} color={color} />
           </Touchable>
         )}

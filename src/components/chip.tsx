@@ -22,7 +22,12 @@ export function Chip({ label, isSelected = false, icon, onPress }: ChipProps): R
     onPress();
   }
   return (
-    <Touchable aria-label={label} aria-selected={isSelected} onPress={handlePress} className="py-1">
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={handlePress}
+      className="max-w-full py-1"
+    >
       <View
         className={mergeClasses(
           'min-h-9 flex-row items-center gap-1 rounded-chip border px-3.5',
@@ -30,7 +35,7 @@ export function Chip({ label, isSelected = false, icon, onPress }: ChipProps): R
         )}
       >
         {icon && <Icon name={icon} size={16} color={isSelected ? 'on-primary' : 'muted'} />}
-        <Text className={mergeClasses('font-medium', isSelected && 'text-on-primary')}>{label}</Text>
+        <Text className={mergeClasses('shrink font-medium', isSelected && 'text-on-primary')}>{label}</Text>
       </View>
     </Touchable>
   );

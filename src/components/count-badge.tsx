@@ -14,7 +14,9 @@ export function CountBadge({ count, className }: { count: number; className?: st
         className,
       )}
     >
-      <Text className="font-bold text-caption text-on-accent">{count > 99 ? '99+' : count}</Text>
+      <Text maxFontSizeMultiplier={1.2} className="font-bold text-caption text-on-accent">
+        {count > 99 ? '99+' : count}
+      </Text>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/locales/use-translation';
@@ -53,6 +53,7 @@ interface HeaderProps extends PropsWithChildren {
 export function Header({ title, subtitle, isTab, actions, children }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const lineCount = useWindowDimensions().fontScale > 1 ? 2 : 1;
   return (
     <HeaderBand className="gap-3">
       <View className="min-h-11 flex-row items-center gap-2">
@@ -68,13 +69,13 @@ export function Header({ title, subtitle, isTab, actions, children }: HeaderProp
         <View className="flex-1">
           <Text
             role="heading"
-            numberOfLines={1}
+            numberOfLines={lineCount}
             className={mergeClasses('font-bold text-on-header', isTab ? 'text-display' : 'text-header')}
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text numberOfLines={1} className="text-on-header/75">
+            <Text numberOfLines={lineCount} className="text-on-header/75">
               {subtitle}
             </Text>
           ) : null}

@@ -20,14 +20,15 @@ export function PriceBar({ amountFen, caption, button, children }: PriceBarProps
   return (
     <BottomBar>
       {children}
-      <View className="flex-row items-center justify-between gap-4">
-        <View accessible>
+      {/* The price takes the free width. A button that does not fit wraps, and fills its own line. */}
+      <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-2">
+        <View accessible className="shrink grow-[100]">
           <Text className="text-caption text-muted">{caption ?? t('common.paidByCompany')}</Text>
           <Text isTabular className="font-bold text-display text-primary">
             {formatMoney(amountFen)}
           </Text>
         </View>
-        <Button className="min-w-[45%] shrink" {...button} />
+        <Button className="min-w-[45%] shrink grow" {...button} />
       </View>
     </BottomBar>
   );

@@ -4,7 +4,6 @@ import {
   type GestureResponderEvent,
   Keyboard,
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   View,
   type ViewProps,
@@ -17,6 +16,7 @@ import { useTranslation } from '@/locales/use-translation';
 import { mergeClasses } from '@/theme/merge-classes';
 
 import { Icon } from './icon';
+import { ModalWindow } from './modal-window';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -61,13 +61,7 @@ export function SheetFrame({ title, isFullHeight, onRequestClose, children }: Sh
   }, []);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onRequestClose}
-    >
+    <ModalWindow onRequestClose={onRequestClose}>
       <Pressable aria-hidden onPress={onRequestClose} className="absolute inset-0 bg-scrim/60" />
       <KeyboardAvoidingView
         behavior="padding"
@@ -99,6 +93,6 @@ export function SheetFrame({ title, isFullHeight, onRequestClose, children }: Sh
           </View>
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalWindow>
   );
 }

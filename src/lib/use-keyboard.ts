@@ -1,20 +1,19 @@
-import { useSyncExternalStore } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 
-function subscribeToKeyboard(listener: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', listener),
-    Keyboard.addListener('keyboardDidHide', listener),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
+const useKeyboardStore = create(() => ({ height: 0 }));
+
+// Only iOS reports the keyboard before its animation.
+const EVENT_TENSE = Platform.OS === 'ios' ? 'Will' : 'Did';
+Keyboard.addListener(`keyboard${EVENT_TENSE}Show`, ({ endCoordinates: { height } }) =>
+  useKeyboardStore.setState({ height }),
+);
+Keyboard.addListener(`keyboard${EVENT_TENSE}Hide`, () => useKeyboardStore.setState({ height: 0 }));
 
 /** Returns 0 while the keyboard is hidden. On Android the height excludes the navigation bar. */
 export function useKeyboardHeight(): number {
-  return useSyncExternalStore(subscribeToKeyboard, () =>
-    Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0,
-  );
+  return useKeyboardStore((state) => state.height);
 }
 
 /** The padding that keeps a bar clear of the home indicator or navigation bar, unless the keyboard covers it. */

@@ -9,6 +9,7 @@ import { ADMIN_SCREENS } from './admin-screens';
 import { usePendingLink } from './links';
 import { MEMBER_SCREENS } from './member-screens';
 import type { MainParamList } from './routes';
+import { STACK_OPTIONS } from './stack-options';
 import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<MainParamList>();
@@ -20,7 +21,7 @@ export function MainNavigator(): ReactNode {
   usePendingLink();
   const screens = { ...MEMBER_SCREENS, ...(role === 'admin' && ADMIN_SCREENS) };
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name as keyof MainParamList} component={component as ComponentType} />

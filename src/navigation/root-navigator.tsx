@@ -9,6 +9,7 @@ import { useColors, useIsDark } from '@/theme/use-colors';
 
 import { MainNavigator } from './main-navigator';
 import type { SignInParamList } from './routes';
+import { STACK_OPTIONS } from './stack-options';
 
 const SignInStack = createNativeStackNavigator<SignInParamList>();
 
@@ -29,7 +30,7 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactNod
           <MainNavigator />
         </AccountGate>
       ) : (
-        <SignInStack.Navigator screenOptions={{ headerShown: false }}>
+        <SignInStack.Navigator screenOptions={STACK_OPTIONS}>
           <SignInStack.Screen name="Email" component={EmailScreen} />
           <SignInStack.Screen name="Code" component={CodeScreen} />
         </SignInStack.Navigator>

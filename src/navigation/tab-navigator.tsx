@@ -52,6 +52,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             <Icon name={TAB_ICONS[name]} size={24} color={isSelected ? 'accent-text' : 'muted'} />
             <Text
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.2}
               className={mergeClasses(
                 'text-caption',

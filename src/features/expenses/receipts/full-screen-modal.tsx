@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HeaderBand, HeaderButton } from '@/components/header';
+import { ModalWindow } from '@/components/modal-window';
 import { Text } from '@/components/text';
+import { useBottomPadding } from '@/lib/use-keyboard';
 import { useTranslation } from '@/locales/use-translation';
 
 interface FullScreenModalProps extends PropsWithChildren {
@@ -15,16 +16,10 @@ interface FullScreenModalProps extends PropsWithChildren {
 export function FullScreenModal({ title, onClose, children }: FullScreenModalProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <ModalWindow onRequestClose={onClose}>
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={{ flex: 1 }}>
-        <View aria-modal className="flex-1 bg-background">
+        <View aria-modal onAccessibilityEscape={onClose} className="flex-1 bg-background">
           <HeaderBand className="flex-row items-center gap-2">
             <Text role="heading" className="flex-1 font-bold text-header text-on-header">
               {title}
@@ -34,13 +29,13 @@ export function FullScreenModal({ title, onClose, children }: FullScreenModalPro
           {children}
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalWindow>
   );
 }
 
 /** The controls below a photo or the camera preview. */
 export function ModalToolbar({ children }: PropsWithChildren): ReactNode {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, 16);
+  const paddingBottom = useBottomPadding(16);
   return (
     <View className="gap-4 bg-header px-4 pt-4" style={{ paddingBottom }}>
       {children}

@@ -9,7 +9,7 @@ interface CameraPermissionState {
   requestPermission(): void;
 }
 
-/** Requests the permission on mount, and detects a grant in the system settings when the app resumes. */
+/** Requests the permission on mount, and detects a change in the system settings when the app resumes. */
 export function useCameraPermission(): CameraPermissionState {
   const { camera } = useDevice();
   const [permission, setPermission] = useState<CameraPermission | null>(null);
@@ -19,8 +19,8 @@ export function useCameraPermission(): CameraPermissionState {
 
   useEffect(() => {
     requestPermission();
-    const subscription = AppState.addEventListener('change', async (state) => {
-      if (state === 'active' && (await camera.getPermission()) === 'granted') setPermission('granted');
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') camera.getPermission().then(setPermission, () => setPermission('denied'));
     });
     return () => subscription.remove();
   }, [camera, requestPermission]);
