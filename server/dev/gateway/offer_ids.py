@@ -19,8 +19,8 @@ def encode_query(query: SearchQuery) -> str:
     return SEPARATOR.join(str(value) for _, value in query)
 
 
-def encode_offer_id(query: SearchQuery, index: int) -> str:
-    return f"{encode_query(query)}{SEPARATOR}{index}"
+def encode_offer_id(encoded_query: str, index: int) -> str:
+    return f"{encoded_query}{SEPARATOR}{index}"
 
 
 def decode_query(offer_id: str) -> SearchQuery | None:

@@ -2,12 +2,13 @@
 
 from collections.abc import Iterator
 from datetime import datetime, timedelta
+from functools import lru_cache
 
 from dev.gateway.flights.products import generate_flight_products
 from dev.gateway.hotels.products import generate_hotel_products
 from dev.gateway.meals.products import generate_meal_products
 from dev.gateway.modes import GatewayModes
-from dev.gateway.offer_ids import decode_query, encode_offer_id
+from dev.gateway.offer_ids import decode_query, encode_offer_id, encode_query
 from dev.gateway.products import Product
 from dev.gateway.rides.products import generate_ride_products
 from dev.gateway.suppliers import SUPPLIERS_BY_TRAVEL_TYPE
@@ -30,21 +31,24 @@ from farelane.suppliers.schemas import (
     TrainQuery,
 )
 
+# Unlike a ride's, the products of these queries do not depend on the time.
+ScheduledQuery = FlightQuery | HotelQuery | TrainQuery | MealQuery
+
 OFFER_LIFETIME = timedelta(minutes=15)
 
 
-def generate_products(query: SearchQuery, now: datetime) -> Iterator[Product]:
-    match query:
+@lru_cache(maxsize=64)
+def list_scheduled_products(query_class: type[ScheduledQuery], query_json: str) -> tuple[Product, ...]:
+    """The query is passed as JSON, since a model is not hashable. Callers must not modify the products."""
+    match query := query_class.model_validate_json(query_json):
         case FlightQuery():
-            return generate_flight_products(query)
+            return tuple(generate_flight_products(query))
         case HotelQuery():
-            return generate_hotel_products(query)
+            return tuple(generate_hotel_products(query))
         case TrainQuery():
-            return generate_train_products(query)
-        case CarQuery():
-            return generate_ride_products(query, now)
+            return tuple(generate_train_products(query))
         case MealQuery():
-            return generate_meal_products(query)
+            return tuple(generate_meal_products(query))
 
 
 def find_future_sales_opening(query: SearchQuery, now: datetime) -> datetime | None:
@@ -52,23 +56,40 @@ def find_future_sales_opening(query: SearchQuery, now: datetime) -> datetime | N
     return opens_at if opens_at > now else None
 
 
-def generate_offers(query: SearchQuery, now: datetime) -> Iterator[SupplierOffer]:
-    """Yield the offers that are on sale at `now`, with every supplier's agreement rates."""
+def list_products_on_sale(query: SearchQuery, now: datetime) -> dict[str, Product]:
+    """Return the products by offer id, with every supplier's agreement rates."""
     if find_future_sales_opening(query, now):
-        return
-    for index, product in enumerate(generate_products(query, now)):
-        if now < product.sales_end_at:
-            yield SupplierOffer(
-                id=encode_offer_id(query, index),
-                supplier=product.supplier,
-                rate_type=product.rate_type,
-                is_direct_store=product.is_direct_store,
-                price_fen=sum(component.amount_fen for component in product.price_components),
-                price_components=product.price_components,
-                refund_fee_tiers=product.refund_fee_tiers,
-                expires_at=now + OFFER_LIFETIME,
-                details=product.details,
-            )
+        return {}
+    products = (
+        generate_ride_products(query, now)
+        if isinstance(query, CarQuery)
+        else list_scheduled_products(type(query), query.model_dump_json())
+    )
+    encoded_query = encode_query(query)
+    return {
+        encode_offer_id(encoded_query, index): product
+        for index, product in enumerate(products)
+        if now < product.sales_end_at
+    }
+
+
+def build_offer(offer_id: str, product: Product, now: datetime) -> SupplierOffer:
+    return SupplierOffer(
+        id=offer_id,
+        supplier=product.supplier,
+        rate_type=product.rate_type,
+        is_direct_store=product.is_direct_store,
+        price_fen=sum(component.amount_fen for component in product.price_components),
+        price_components=product.price_components,
+        refund_fee_tiers=product.refund_fee_tiers,
+        expires_at=now + OFFER_LIFETIME,
+        details=product.details,
+    )
+
+
+def generate_offers(query: SearchQuery, now: datetime) -> Iterator[SupplierOffer]:
+    for offer_id, product in list_products_on_sale(query, now).items():
+        yield build_offer(offer_id, product, now)
 
 
 def search_offers(request: SearchRequest, *, now: datetime, modes: GatewayModes) -> SearchResult:
@@ -106,10 +127,8 @@ def apply_price_change(offer: SupplierOffer, change_fen: int) -> SupplierOffer:
 
 def reprice_offer(offer_id: str, *, now: datetime, modes: GatewayModes) -> SupplierOffer | Rejection:
     query = decode_query(offer_id)
-    if query and not modes.is_sold_out:
-        for offer in generate_offers(query, now):
-            if offer.id == offer_id:
-                return apply_price_change(offer, modes.price_change_fen)
+    if query and not modes.is_sold_out and (product := list_products_on_sale(query, now).get(offer_id)):
+        return apply_price_change(build_offer(offer_id, product, now), modes.price_change_fen)
     return Rejection(reason=RejectionReason.SOLD_OUT)
 
 
