@@ -10,8 +10,10 @@ import {
   requestOutOfPolicyRoom,
   updatePolicy,
 } from '../../dev/factories';
-import { expectText, launchApp, press, setUpServer, typeText } from '../support/app-driver';
+import { listOrders } from '../../dev/travel-factories';
+import { chooseCity, expectText, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 import { openFlightCheckout } from '../support/booking-steps';
+import { openTrainResults } from '../support/train-steps';
 
 const server = setUpServer();
 
@@ -28,10 +30,6 @@ async function startBooking(admin: Member, name: string) {
   await press(new RegExp(name));
 }
 
-async function listOrders({ api }: Member) {
-  return (await api.get('/orders')).items;
-}
-
 test("searching for a traveller leaves only that traveller's orders", async () => {
   const { admin, approver, traveller } = await createCompany(server);
   const flight = await bookFlight(traveller);
@@ -45,7 +43,7 @@ test("searching for a traveller leaves only that traveller's orders", async () =
   await expectText(flight.reference);
 });
 
-test("a flight booked for an employee becomes the employee's order, and they are notified", async () => {
+test("a flight booked for an employee becomes the employee's order", async () => {
   const { admin, traveller } = await createCompany(server);
   await startBooking(admin, 'Zhang Wei');
   await openFlightCheckout('¥800');
@@ -56,8 +54,34 @@ test("a flight booked for an employee becomes the employee's order, and they are
   await expectText('Booked for Zhang Wei');
   await expectText('Zhang Wei earned 120 points');
   expect(await listOrders(traveller)).toMatchObject([{ status: 'ticketed', price_fen: 800_00 }]);
+});
+
+test('an employee is notified of a hotel booked for them', async () => {
+  const { admin, traveller } = await createCompany(server);
+  await startBooking(admin, 'Zhang Wei');
+  await press('Hotel');
+  await chooseCity('City', 'Shanghai');
+  await press('Search hotels');
+  await press(/Harbourlight Hotel Lujiazui/);
+  await press('Book ¥450');
+
+  await press('Book');
+
+  await expectText('Booked for Zhang Wei');
   const { items } = await traveller.api.get('/notifications');
   expect(items.map(({ title }) => title.en)).toContain('Chen Jing placed an order for you');
+});
+
+test('a waitlist joined for an employee does not address the admin as the traveller', async () => {
+  await server.control.setGatewayModes({ waitlist_delay_seconds: null });
+  await startBooking((await createCompany(server)).admin, 'Zhang Wei');
+  await openTrainResults('Beijing', 'Shanghai');
+  await expectText("Traveller's limit: Second class");
+  await press('Waitlist G7 Second class');
+
+  await press('Join waitlist');
+
+  await expectText('Zhang Wei is on the waitlist');
 });
 
 test("an employee without an ID blocks the booking, with no link to the admin's own details", async () => {

@@ -34,7 +34,7 @@ test('check 5: a refund marks the order Refunded and restores the earlier balanc
   await press('Orders');
   await press(/¥800/);
   await press('Refund');
-  await expectText('The 20 points you earned will be taken back.');
+  await expectText('The 20 points earned on this order will be taken back.');
   await expectText('¥720');
 
   await press('Confirm refund');

@@ -7,6 +7,9 @@ import {
   addTravellerDetails,
   bookFlight,
   createAdmin,
+  createCompany,
+  createTrip,
+  decideApproval,
   FLIGHT_QUERY,
   type Member,
   TRAVEL_DATE,
@@ -39,8 +42,13 @@ async function searchFlights(origin = 'Beijing', destination = 'Shanghai') {
   await press('Search flights');
 }
 
+/** The list recycles its cells, so their order on screen is that of their offsets, not that of the tree. */
+function getCellOffset(element) {
+  return element.props.style?.top ?? getCellOffset(element.parent);
+}
+
 function getCards() {
-  return screen.getAllByRole('button', { name: /¥/ });
+  return screen.getAllByRole('button', { name: /¥/ }).sort((a, b) => getCellOffset(a) - getCellOffset(b));
 }
 
 test('searching without cities shows an error beside both fields', async () => {
@@ -202,6 +210,20 @@ test('a recent search opens its results again', async () => {
   await press(/Shanghai → Los Angeles/);
 
   await expectText('¥6,800');
+});
+
+test('from an approved trip, an in-policy flight is booked in 3 taps', async () => {
+  const { approver, traveller } = await createCompany(server);
+  const trip = await createTrip(traveller);
+  await decideApproval(approver, trip);
+  await launchApp(server, traveller, `trips/${trip.id}`);
+
+  for (const controlName of ['Outbound flight', /¥620.*In policy/, 'Book']) await press(controlName);
+
+  await expectText("You're booked");
+  expect((await traveller.api.get('/orders')).items).toMatchObject([
+    { status: 'ticketed', trip_id: trip.id },
+  ]);
 });
 
 test('results opened from an order say that they change it', async () => {

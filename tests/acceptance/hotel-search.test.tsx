@@ -1,9 +1,9 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import { App } from '@/app';
 import type { Device, MapProps } from '@/device/device';
-import { CREDENTIALS_KEY } from '@/features/auth/session';
+import { CREDENTIALS_KEY, useSessionStore } from '@/features/auth/session';
 import { addDays } from '@/lib/dates';
 import { TRANSLATORS } from '@/locales/use-translation';
 
@@ -21,6 +21,9 @@ import { createTestPhone } from '../support/test-phone';
 
 const server = setUpServer();
 const HOTEL_NAME = 'Harbourlight Hotel Lujiazui';
+
+// Ending the session empties the recent searches, whose area would prefill the form.
+beforeEach(() => useSessionStore.setState({ session: null }));
 
 async function fillSearchForm() {
   await press('Hotel');
@@ -112,14 +115,16 @@ test('the independent filter hides chain hotels', async () => {
   for (const card of getCards()) expect(card).toHaveTextContent(/· Independent/);
 });
 
-test('pressing a price pin shows the card of its hotel', async () => {
+test('a pin that hotels share zooms in to a pin that shows the card of its hotel', async () => {
   await openResults();
   await press('Show map');
+  await press(/^\d+ hotels from/);
+  const pin = screen.getAllByRole('button', { name: /, ¥[\d,]+ a night$/ }).at(-1);
 
-  await press(new RegExp(`^${HOTEL_NAME}, ¥`));
+  await fireEvent.press(pin);
 
   expect(getCards()).toHaveLength(1);
-  expect(getCards()[0]).toHaveTextContent(new RegExp(HOTEL_NAME));
+  expect(getCards()[0]).toHaveTextContent(new RegExp(pin.props.accessibilityLabel.split(', ')[0]));
 });
 
 test('a build without a map has no map toggle', async () => {

@@ -21,7 +21,7 @@ test('a meal in policy is booked with a voucher code', async () => {
 
   await press('Book');
 
-  await expectText('Show this code when you pay. It covers ¥68.');
+  await expectText('Show this code when paying. It covers ¥68.');
   const [order] = await listOrders(traveller);
   await expectText(order.booking.voucher_code);
   expect(order).toMatchObject({ status: 'confirmed', net_cost_fen: 68_00 });
@@ -30,17 +30,17 @@ test('a meal in policy is booked with a voucher code', async () => {
 test('paying the excess charges the company its cap, without approval', async () => {
   const traveller = await chooseRestaurant('Copper Cloud Hotpot');
   await press('Continue');
-  for (const text of ['You pay at the restaurant', '¥38', '¥100']) await expectText(text);
+  for (const text of ['Paid at the restaurant', '¥38', '¥100']) await expectText(text);
 
   await press('Book');
 
-  await expectText(/It covers ¥100, and you pay the other ¥38/);
+  await expectText(/It covers ¥100\. The other ¥38 is paid personally/);
   expect(await listOrders(traveller)).toMatchObject([{ status: 'confirmed', net_cost_fen: 100_00 }]);
 });
 
 test('asking for the full amount needs approval', async () => {
   const traveller = await chooseRestaurant('Copper Cloud Hotpot');
-  await press(/Ask approval for the full amount/);
+  await press(/Request approval for the full amount/);
   await press('Continue');
 
   await press('Request approval');

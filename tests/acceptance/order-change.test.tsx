@@ -78,7 +78,7 @@ test('a declined change returns to the order and says that it is unchanged', asy
   await press('Confirm change');
 
   await expectText('Change failed');
-  await expectText(/Your booking is unchanged/);
+  await expectText(/The booking is unchanged/);
 });
 
 test('a hotel change quotes the price difference to another room', async () => {

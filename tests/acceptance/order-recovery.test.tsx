@@ -135,7 +135,7 @@ test('a declined refund says that the booking is unchanged', async () => {
 
   await press('Confirm refund');
 
-  await expectText('The supplier declined the request. Your booking is unchanged.');
+  await expectText('The supplier declined the request. The booking is unchanged.');
 });
 
 test('withdrawing a pending order cancels it', async () => {

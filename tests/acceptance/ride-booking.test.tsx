@@ -91,7 +91,7 @@ test('without a driver nothing is charged, and the search opens again', async ()
   await expectText('No driver accepted in time. Nothing was charged.');
   expectNoWaitlistText();
   await press('Search again');
-  await expectText('Where are you going?');
+  await expectText('Choose a route');
 });
 
 test('a different final fare is shown beside the quote', async () => {

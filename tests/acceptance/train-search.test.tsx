@@ -48,14 +48,14 @@ async function searchTrains(origin = 'Beijing', destination = 'Shanghai', date =
   await press('Search trains');
 }
 
-test('each seat class shows its price and policy tag beside the control for its availability', async () => {
+test('each seat class shows its price, availability and policy verdict', async () => {
   await openSearch();
 
   await searchTrains();
 
-  expect((await findControl('Book G1 Second class')).parent.parent).toHaveTextContent(/¥553.*In policy/);
-  expect((await findControl('Book G1 First class')).parent.parent).toHaveTextContent(/¥930.*Out of policy/);
-  expect((await findControl('Waitlist G7 Second class')).parent.parent).toHaveTextContent(/¥626.*Sold out/);
+  expect(await findControl('Book G1 Second class')).toHaveTextContent(/¥553.*In policy/);
+  expect(await findControl('Book G1 First class')).toHaveTextContent(/¥930.*Out of policy/);
+  expect(await findControl('Waitlist G7 Second class')).toHaveTextContent(/¥626.*Waitlist/);
   expect(screen.queryByRole('button', { name: /G7 Business class/ })).toBeNull();
 });
 
@@ -120,7 +120,7 @@ test('a date beyond the sales window says when sales open and leads to a date on
   expect(await findControl('Book G1 Second class')).toBeVisible();
 });
 
-test('a route without a direct train suggests transfers, and the first opens checkout', async () => {
+test('the first transfer of a route without a direct train opens its checkout', async () => {
   const admin = await createAdmin(server);
   const [fastest] = (await admin.api.get('/offers', { query: createQuery('yangzhou', 'luoyang') })).transfers;
   await openSearch(admin);

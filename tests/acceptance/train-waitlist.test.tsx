@@ -70,7 +70,7 @@ describe('a waitlist', () => {
 
     await press('Leave the waitlist');
 
-    for (const text of ['Your ticket was issued first', 'Carriage', '−¥31.50']) await expectText(text);
+    for (const text of ['The ticket was issued first', 'Carriage', '−¥31.50']) await expectText(text);
     await press('Confirm refund');
     await expectText('This order was refunded');
     expect(await listOrders(traveller)).toMatchObject([{ status: 'refunded', net_cost_fen: 31_50 }]);
@@ -97,7 +97,7 @@ describe('a ticket', () => {
     await openTrainResults('Beijing', 'Shanghai');
     await press('Book G1 Second class');
     await press('Window');
-    await fireEvent(screen.getByLabelText('Mail the paper ticket to my company'), 'valueChange', true);
+    await fireEvent(screen.getByLabelText('Mail the paper ticket to the company'), 'valueChange', true);
 
     await press('Book');
 
@@ -105,7 +105,7 @@ describe('a ticket', () => {
     const [order] = await listOrders(traveller);
     expect(order).toMatchObject({ mail_to_company: true, options: { seat_preference: 'window' } });
     await expectText(order.booking.seat.number);
-    await expectText('Board with your ID. There is nothing to collect.');
+    await expectText("The passenger's ID is the ticket. There is nothing to collect.");
   });
 
   test('an overlapping train is blocked and the other train is named', async () => {
@@ -116,7 +116,7 @@ describe('a ticket', () => {
 
     await press('Book G3 Second class');
 
-    await expectText('This overlaps another of your trains');
+    await expectText('This overlaps another booked train');
     await expectText(/G1\b/);
     expect(screen.getByRole('button', { name: 'Book' })).toBeDisabled();
   });

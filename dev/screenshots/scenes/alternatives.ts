@@ -3,7 +3,7 @@ import { createCompany, createTrip, decideApproval, requestOutOfPolicyRoom } fro
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {
-  async approval({ page, server, openApp, press, capture }) {
+  async approval({ server, openApp, press, resizeViewport, capture }) {
     const { approver, traveller } = await createCompany(server);
     await decideApproval(approver, await createTrip(traveller));
     await requestOutOfPolicyRoom(traveller);
@@ -13,11 +13,11 @@ export const scenes: Record<string, Scene> = {
     await press('Reject');
     await capture('alternative-rejection', 'Suggest the');
     await press('Close');
-    await page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height: 1400 });
+    await resizeViewport({ height: 1400 });
     await capture('alternative-approval', 'Closest option');
   },
 
-  async traveller({ page, server, openApp, press, capture }) {
+  async traveller({ server, openApp, press, resizeViewport, capture }) {
     const company = await createCompany(server);
     const order = await rejectRoomWithAlternative(company);
     await openApp(company.traveller, `orders/${order.id}`);
@@ -29,10 +29,9 @@ export const scenes: Record<string, Scene> = {
     await press('Search again');
     await press('Search hotels');
     // The list renders only the rows near the viewport.
-    const width = page.viewportSize()?.width ?? 390;
-    await page.setViewportSize({ width, height: 6000 });
+    await resizeViewport({ height: 6000 });
     await press('Harbourlight Hotel Lujiazui');
-    await page.setViewportSize({ width, height: 844 });
+    await resizeViewport({ height: 844 });
     await press('Book ¥650');
     await press('Request approval');
     await capture('alternative-reason', 'Choose this instead');

@@ -2,43 +2,35 @@ import { getToday } from '@/lib/dates';
 
 import { bookFlight, createAdmin, createCompany, createTrip, decideApproval } from '../../factories';
 import type { Scene, SceneContext } from '../scene';
+import { chooseFromPicker } from '../search-steps';
 
 const OFFER_LIFETIME_SECONDS = 15 * 60;
 
 /** Chooses a Beijing to Shanghai fare from Home. */
-async function openCheckout({ page, press }: SceneContext, price: string): Promise<void> {
+async function openCheckout(context: SceneContext, price: string): Promise<void> {
+  const { page, press, resizeViewport } = context;
   await press(/^Flight/);
-  for (const [field, city] of [
-    ['From', 'Beijing'],
-    ['To', 'Shanghai'],
-  ] as const) {
-    await press(new RegExp(`^${field}:`));
-    await page.getByLabel('City, pinyin or airport code').fill(city);
-    await press(new RegExp(`^${city}`));
-  }
+  await chooseFromPicker(context, 'From', 'Beijing');
+  await chooseFromPicker(context, 'To', 'Shanghai');
   await press('Search flights');
   // The list renders only the rows near the viewport.
-  await setViewportHeight(page, 6000);
+  await resizeViewport({ height: 6000 });
   await page.getByText(price, { exact: true }).filter({ visible: true }).first().click();
-  await setViewportHeight(page, 844);
-}
-
-function setViewportHeight(page: SceneContext['page'], height: number): Promise<void> {
-  return page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height });
+  await resizeViewport({ height: 844 });
 }
 
 export const scenes: Record<string, Scene> = {
   async inPolicy(context) {
-    const { page, server, openApp, press, capture } = context;
+    const { server, openApp, press, resizeViewport, capture } = context;
     const { traveller, approver } = await createCompany(server);
     await decideApproval(approver, await createTrip(traveller, { start_date: getToday() }));
     await bookFlight(traveller, 620_00);
     await openApp(traveller);
     await openCheckout(context, '¥800');
-    await setViewportHeight(page, 1300);
+    await resizeViewport({ height: 1300 });
     await press(/^Use \d+ points/);
     await capture('checkout-flight', 'Paid with points');
-    await setViewportHeight(page, 844);
+    await resizeViewport({ height: 844 });
     await press(/^Book$/);
     await capture('checkout-booked', "You're booked");
   },

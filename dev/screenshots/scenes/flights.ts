@@ -1,15 +1,10 @@
 import { createAdmin, TRAVEL_DATE, updatePolicy } from '../../factories';
 import type { Scene, SceneContext } from '../scene';
-
-async function chooseCity({ page, press }: SceneContext, label: string, cityName: string): Promise<void> {
-  await press(new RegExp(`^${label}:`));
-  await page.getByRole('searchbox').fill(cityName);
-  await press(new RegExp(`^${cityName}`));
-}
+import { chooseFromPicker } from '../search-steps';
 
 async function searchFlights(context: SceneContext, origin: string, destination: string): Promise<void> {
-  await chooseCity(context, 'From', origin);
-  await chooseCity(context, 'To', destination);
+  await chooseFromPicker(context, 'From', origin);
+  await chooseFromPicker(context, 'To', destination);
   await context.press(/^Date:/);
   await context.page.getByLabel('YYYY-MM-DD').fill(TRAVEL_DATE);
   await context.press('Done');
@@ -25,6 +20,8 @@ export const scenes: Record<string, Scene> = {
     await capture('flights-search-errors', 'Choose a city to search.');
     await press(/^From:/);
     await capture('flights-city-picker', 'Popular in mainland China');
+    await page.getByRole('searchbox').fill('Atlantis');
+    await capture('flights-no-city', 'No city matches');
     await press('Close');
     await searchFlights(context, 'Beijing', 'Shanghai');
     await capture('flights-results', 'Lowest price');
@@ -50,14 +47,11 @@ export const scenes: Record<string, Scene> = {
     await capture('flights-results-notices', 'Request this trip');
   },
 
-  async emptyAndError(context) {
+  async empty(context) {
     const { server, openApp, press, capture } = context;
     await openApp(await createAdmin(server));
     await press(/^Flight$/);
     await searchFlights(context, 'Guangzhou', 'Shenzhen');
     await capture('flights-empty', 'No flights on this day');
-    await server.control.setGatewayModes({ read: 'fail' });
-    await press('Try the next day');
-    await capture('flights-error', "That didn't load");
   },
 };

@@ -1,6 +1,7 @@
 import { addDays } from '@/lib/dates';
 
 import { createAdmin, TRAVEL_DATE } from '../../factories';
+import { removeOffers } from '../empty-offers';
 import type { Scene, SceneContext } from '../scene';
 
 async function chooseDate({ page, press }: SceneContext, label: string, date: string): Promise<void> {
@@ -21,36 +22,40 @@ async function fillSearchForm(context: SceneContext): Promise<void> {
 
 export const scenes: Record<string, Scene> = {
   async results(context) {
-    const { server, press, capture } = context;
+    const { page, press, capture } = context;
     await fillSearchForm(context);
     await press('Search hotels');
     await capture('hotels-results', 'Lowest price');
     await press('Show map');
     await capture('hotels-map', 'Lowest price');
+    await press(/^\d+ hotels from/);
+    await capture('hotels-map-zoomed', 'Zoom out');
     await press('Filters');
     await press('5 stars');
     await press('In policy only');
     await capture('hotels-filters', 'Hotel class');
     await press(/^Show/);
     await capture('hotels-no-match', 'No hotel matches');
-    await server.control.setGatewayModes({ read: 'fail' });
+    await removeOffers(page);
     await chooseDate(context, 'Check-out', addDays(TRAVEL_DATE, 3));
-    await capture('hotels-error', "That didn't load");
+    await capture('hotels-empty', 'No rooms on these dates');
     await press('Back');
     await capture('hotels-search', 'Recent searches');
   },
 
   async detail(context) {
-    const { page, press, capture } = context;
+    const { page, press, resizeViewport, capture } = context;
     await fillSearchForm(context);
     await press(/^Area:/);
     await capture('hotels-area', 'Lujiazui');
     await press('Lujiazui');
     await press('Search hotels');
     await press('Harbourlight Hotel Lujiazui');
-    await page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height: 1500 });
+    await resizeViewport({ height: 1500 });
     await capture('hotels-detail', 'Rooms and rates');
-    await page.context().setOffline(true);
-    await capture('hotels-detail-offline', 'booking needs a connection');
+    await resizeViewport({ height: 844 });
+    await removeOffers(page);
+    await chooseDate(context, 'Check-out', addDays(TRAVEL_DATE, 3));
+    await capture('hotels-sold-out', 'Sold out on these dates');
   },
 };

@@ -6,13 +6,9 @@ import {
   refundOrder,
   requestOutOfPolicyRoom,
 } from '../../factories';
-import type { Scene, SceneContext } from '../scene';
+import type { Scene } from '../scene';
 
 const QUOTE_LIFETIME_SECONDS = 10 * 60;
-
-function setViewportHeight(page: SceneContext['page'], height: number): Promise<void> {
-  return page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height });
-}
 
 export const scenes: Record<string, Scene> = {
   async list({ page, server, openApp, press, capture }) {
@@ -24,20 +20,23 @@ export const scenes: Record<string, Scene> = {
     await requestOutOfPolicyRoom(traveller);
     await bookFlight(traveller);
     await capture('orders-list', 'Ticketed');
+    await press(/^Meal$/);
+    await capture('orders-no-match', 'No order matches');
+    await press('Clear filters');
     await page.context().setOffline(true);
     await press('In progress');
     await press(/Harbourlight/);
     await capture('orders-detail-offline', 'Net cost to company');
   },
 
-  async refund({ page, server, openApp, press, capture }) {
+  async refund({ server, openApp, press, resizeViewport, capture }) {
     const { traveller, approver } = await createCompany(server);
     await decideApproval(approver, await createTrip(traveller));
     const order = await bookFlight(traveller);
     await openApp(traveller, `orders/${order.id}`);
-    await setViewportHeight(page, 1750);
+    await resizeViewport({ height: 1750 });
     await capture('orders-detail', 'Confirmed by the supplier');
-    await setViewportHeight(page, 844);
+    await resizeViewport({ height: 844 });
     await press(/^Refund$/);
     await capture('orders-refund', 'Back to the company');
     await server.control.advanceClock(4 * 24 * 60 * 60);
@@ -47,26 +46,26 @@ export const scenes: Record<string, Scene> = {
     await capture('orders-refunded', 'This order was refunded');
   },
 
-  async pending({ page, server, openApp, press, capture }) {
+  async pending({ server, openApp, press, resizeViewport, capture }) {
     const { traveller } = await createCompany(server);
     await openApp(traveller, `orders/${(await requestOutOfPolicyRoom(traveller)).id}`);
-    await setViewportHeight(page, 1400);
+    await resizeViewport({ height: 1400 });
     await capture('orders-detail-pending', 'Waiting for Li Na');
-    await setViewportHeight(page, 844);
+    await resizeViewport({ height: 844 });
     await press('Withdraw request');
     await capture('orders-withdraw', 'Withdraw this request?');
   },
 
-  async change({ page, server, openApp, press, capture }) {
+  async change({ page, server, openApp, press, resizeViewport, capture }) {
     const { traveller } = await createCompany(server);
     await openApp(traveller, `orders/${(await bookFlight(traveller)).id}`);
     await press(/^Change$/);
     // The list renders only the rows near the viewport.
-    await setViewportHeight(page, 6000);
+    await resizeViewport({ height: 6000 });
     await page.getByText('¥2,180', { exact: true }).first().click();
-    await setViewportHeight(page, 1300);
+    await resizeViewport({ height: 1300 });
     await capture('orders-change', 'Cost of the change');
-    await setViewportHeight(page, 844);
+    await resizeViewport({ height: 844 });
     await server.control.advanceClock(QUOTE_LIFETIME_SECONDS);
     await server.control.setGatewayModes({ price_change_fen: 50_00 });
     await press('Request approval');

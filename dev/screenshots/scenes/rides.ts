@@ -1,4 +1,5 @@
 import { createAdmin } from '../../factories';
+import { removeOffers } from '../empty-offers';
 import type { Scene } from '../scene';
 import { chooseFromPicker } from '../search-steps';
 
@@ -7,7 +8,12 @@ export const scenes: Record<string, Scene> = {
     const { page, server, openApp, press, capture } = context;
     await openApp(await createAdmin(server));
     await press(/^Car$/);
-    await capture('rides-search', 'Where are you going?');
+    await capture('rides-search', 'Choose a route');
+    await press(/^Drop-off:/);
+    await capture('rides-place-picker', 'Popular cities');
+    await page.getByRole('searchbox').fill('Atlantis');
+    await capture('rides-no-place', 'No place matches');
+    await press('Close');
     await chooseFromPicker(context, 'Drop-off', 'Lujiazui');
     await press(/^Pickup:/);
     await page.context().grantPermissions([]);
@@ -15,6 +21,9 @@ export const scenes: Record<string, Scene> = {
     await capture('rides-location-blocked', 'Open Settings');
     await press(/^Shanghai Hongqiao Airport/);
     await capture('rides-quotes', 'Lowest price');
+    await removeOffers(page);
+    await chooseFromPicker(context, 'Drop-off', 'Xujiahui');
+    await capture('rides-empty', 'No cars for this route');
     await chooseFromPicker(context, 'Drop-off', 'Wangfujing');
     await capture('rides-too-far', 'within 200 km');
   },

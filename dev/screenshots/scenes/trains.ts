@@ -1,6 +1,7 @@
 import { addDays, getToday } from '@/lib/dates';
 
 import { createAdmin } from '../../factories';
+import { removeOffers } from '../empty-offers';
 import type { Scene } from '../scene';
 import { searchTrains } from '../search-steps';
 
@@ -24,25 +25,25 @@ export const scenes: Record<string, Scene> = {
   },
 
   async transfers(context) {
-    const { page, server, openApp, press, capture } = context;
+    const { server, openApp, press, resizeViewport, capture } = context;
     await openApp(await createAdmin(server));
     await press(/^Train$/);
     await searchTrains(context, 'Jinan', 'Hefei');
-    await page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height: 1400 });
+    await resizeViewport({ height: 1400 });
     await capture('trains-sold-out', 'Direct trains');
     await press('Back');
     await searchTrains(context, 'Yangzhou', 'Luoyang');
     await capture('trains-transfers', 'There is no direct train');
   },
 
-  async emptyAndError(context) {
-    const { server, openApp, press, capture } = context;
+  async empty(context) {
+    const { page, server, openApp, press, capture } = context;
     await openApp(await createAdmin(server));
     await press(/^Train$/);
     await searchTrains(context, 'Beijing', 'Shanghai', addDays(getToday(), 20));
     await capture('trains-not-on-sale', 'Not on sale yet');
-    await server.control.setGatewayModes({ read: 'fail' });
+    await removeOffers(page);
     await press(/^Show /);
-    await capture('trains-error', "That didn't load");
+    await capture('trains-empty', 'No trains on this day');
   },
 };

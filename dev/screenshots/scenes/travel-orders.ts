@@ -19,45 +19,42 @@ import {
   RIDE_MATCHING_SECONDS,
   WAITLIST_DELAY_SECONDS,
 } from '../../travel-factories';
-import type { Scene, SceneContext } from '../scene';
+import type { Scene } from '../scene';
 import { chooseFromPicker, searchTrains } from '../search-steps';
-
-function setViewportHeight({ page }: SceneContext, height: number): Promise<void> {
-  return page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height });
-}
 
 export const scenes: Record<string, Scene> = {
   async waitlist(context) {
-    const { server, openApp, press, capture } = context;
+    const { server, openApp, press, resizeViewport, capture } = context;
     await server.control.setGatewayModes({ waitlist_delay_seconds: null });
     await openApp((await createCompany(server)).traveller);
     await press(/^Train/);
     await searchTrains(context, 'Beijing', 'Shanghai');
     // The list renders only the rows near the viewport.
-    await setViewportHeight(context, 6000);
+    await resizeViewport({ height: 6000 });
     await press('Waitlist G7 Second class');
-    await setViewportHeight(context, 1500);
+    await resizeViewport({ height: 1500 });
     await capture('train-checkout', 'Charged if ticketed');
-    await setViewportHeight(context, 844);
+    await resizeViewport({ height: 844 });
     await press('Join waitlist');
     await capture('train-waitlisted', "You're on the waitlist");
     await press('View order');
     await press('Cancel waitlist');
+    await capture('train-waitlist-cancel', 'Leave the waitlist?');
     await server.control.setGatewayModes({});
     await server.control.advanceClock(WAITLIST_DELAY_SECONDS);
     await press('Leave the waitlist');
-    await capture('train-waitlist-confirmed', 'Your ticket was issued first');
+    await capture('train-waitlist-confirmed', 'The ticket was issued first');
   },
 
   async transfer(context) {
-    const { server, openApp, press, capture } = context;
+    const { server, openApp, press, resizeViewport, capture } = context;
     const { admin, approver, traveller } = await createCompany(server);
     await updatePolicy(admin, { train_max_seat: 'business' });
     await openApp(traveller);
     await press(/^Train/);
     await searchTrains(context, 'Yangzhou', 'Luoyang');
     await press(/^Book both/);
-    await setViewportHeight(context, 1200);
+    await resizeViewport({ height: 1200 });
     await capture('transfer-checkout', 'Price details');
     await server.control.setGatewayModes({ sold_out_arrival_city_id: 'luoyang' });
     await press(/^Book$/);
@@ -73,16 +70,16 @@ export const scenes: Record<string, Scene> = {
   },
 
   async ride(context) {
-    const { page, server, openApp, press, capture } = context;
+    const { page, server, openApp, press, resizeViewport, capture } = context;
     await server.control.setGatewayModes({ has_no_driver: true });
     await openApp((await createCompany(server)).traveller);
     await press(/^Car/);
     await chooseFromPicker(context, 'Pickup', 'Shanghai Hongqiao Airport');
     await chooseFromPicker(context, 'Drop-off', 'Lujiazui');
     await press('Request ¥68');
-    await setViewportHeight(context, 1100);
+    await resizeViewport({ height: 1100 });
     await capture('ride-checkout', 'Price details');
-    await setViewportHeight(context, 844);
+    await resizeViewport({ height: 844 });
     await press('Request ride');
     await capture('ride-matching', 'Nothing is charged until a driver accepts.');
     await server.control.setGatewayModes({ final_fare_change_fen: 12_00 });
@@ -97,22 +94,24 @@ export const scenes: Record<string, Scene> = {
   },
 
   async meal(context) {
-    const { server, openApp, press, capture } = context;
+    const { server, openApp, press, resizeViewport, capture } = context;
     await openApp((await createCompany(server)).traveller);
     await press(/^Meal/);
     await chooseFromPicker(context, 'Near', 'Lujiazui');
-    await setViewportHeight(context, 3000);
+    await resizeViewport({ height: 3000 });
     await press(/^Book Copper Cloud Hotpot/);
     await press('Continue');
-    await setViewportHeight(context, 1000);
-    await capture('meal-checkout', 'You pay at the restaurant');
+    await resizeViewport({ height: 1000 });
+    await capture('meal-checkout', 'Paid at the restaurant');
     await press(/^Book$/);
     await press('View order');
     await capture('meal-order', 'Net cost to company');
+    await press('Cancel booking');
+    await capture('meal-cancel', 'Cancellation fee');
   },
 
   async itinerary(context) {
-    const { server, openApp, capture } = context;
+    const { server, openApp, resizeViewport, capture } = context;
     const { approver, traveller } = await createCompany(server);
     const trip = await createTrip(traveller);
     await decideApproval(approver, trip);
@@ -121,7 +120,7 @@ export const scenes: Record<string, Scene> = {
     const hotelQuery = { ...HOTEL_QUERY, check_out_date: addDays(TRAVEL_DATE, 2) };
     await bookOffer(traveller, await findOffer(traveller, hotelQuery, 900_00));
     await openApp(traveller, `trips/${trip.id}`);
-    await setViewportHeight(context, 1700);
+    await resizeViewport({ height: 1700 });
     await capture('trip-itinerary', 'Staying another night');
   },
 };

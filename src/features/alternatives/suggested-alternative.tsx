@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { isRetryable } from '@/api/api-error';
 import { useIsOnline } from '@/api/use-is-online';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -31,18 +32,19 @@ export function SuggestedAlternative({ order }: { order: PartialOrder }): ReactN
       alternative={order.suggested_alternative}
     >
       <ErrorBanner error={quote.error} onRetry={isOnline ? openCheckout : undefined} />
-      <Button
-        size="small"
-        title={t('alternatives.open')}
-        isLoading={quote.isPending}
-        isDisabled={!isOnline}
-        onPress={openCheckout}
-      />
-      {quote.isError && (
+      {quote.isError && !isRetryable(quote.error) ? (
         <Button
-          variant="link"
+          size="small"
           title={t('orders.detail.searchAgain')}
           onPress={() => navigation.dispatch(createSearchAction(order))}
+        />
+      ) : (
+        <Button
+          size="small"
+          title={t('alternatives.open')}
+          isLoading={quote.isPending}
+          isDisabled={!isOnline}
+          onPress={openCheckout}
         />
       )}
     </AlternativeCard>

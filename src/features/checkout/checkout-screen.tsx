@@ -32,17 +32,17 @@ import { SubmitBar } from './submit-bar';
 import { TransferSummary } from './transfer-summary';
 import { TravellerCard } from './traveller-card';
 
-const KEPT_ROUTE_NAMES = ['Tabs', 'TripDetail', 'AdminConsole', 'CompanyOrders', 'BookForEmployee'];
+const RETAINED_ROUTE_NAMES = ['Tabs', 'TripDetail', 'AdminConsole', 'CompanyOrders', 'BookForEmployee'];
 
 /**
  * Removes the booking flow from the stack. Back then leads to the screen where it started. An active
  * ride skips the confirmation, because its live status is on the order.
  */
 function createConfirmationAction(state: NavigationState, order: OrderView): CommonActions.Action {
-  const keptRoutes = state.routes.filter(({ name }) => KEPT_ROUTE_NAMES.includes(name));
+  const retainedRoutes = state.routes.filter(({ name }) => RETAINED_ROUTE_NAMES.includes(name));
   const name = isRideActive(order) ? 'OrderDetail' : 'OrderConfirmation';
-  const routes = [...keptRoutes, { name, params: { orderId: order.id } }];
-  return CommonActions.reset({ ...state, routes, index: keptRoutes.length });
+  const routes = [...retainedRoutes, { name, params: { orderId: order.id } }];
+  return CommonActions.reset({ ...state, routes, index: retainedRoutes.length });
 }
 
 function getSubmitTitle(type: TravelType, isWaitlist: boolean): TranslationKey {

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import type { SupplierOffer } from '@/api/schema';
 import { Divider } from '@/components/card';
 import { FactRow, type LabelledValue } from '@/components/detail-row';
+import { formatDistance } from '@/features/places/format-distance';
 import { type Translator, useTranslation } from '@/locales/use-translation';
 
-function listInclusions({ t, localize }: Translator, { details, supplier }: SupplierOffer): LabelledValue[] {
+function listInclusions(translator: Translator, { details, supplier }: SupplierOffer): LabelledValue[] {
+  const { t, localize } = translator;
   const formatFlag = (isIncluded: boolean): string =>
     t(isIncluded ? 'checkout.inclusions.included' : 'checkout.inclusions.notIncluded');
   const formatWeight = (weight: number): string =>
@@ -22,7 +24,7 @@ function listInclusions({ t, localize }: Translator, { details, supplier }: Supp
         { label: t('checkout.inclusions.bed'), value: localize(details.room.bed) },
         {
           label: t('checkout.inclusions.roomSize'),
-          value: t('checkout.inclusions.area', { area: details.room.area_square_metres }),
+          value: t('hotels.detail.roomArea', { area: details.room.area_square_metres }),
         },
         { label: t('checkout.inclusions.breakfast'), value: formatFlag(details.has_breakfast) },
       ];
@@ -32,7 +34,7 @@ function listInclusions({ t, localize }: Translator, { details, supplier }: Supp
         { label: t('checkout.inclusions.seats'), value: String(details.seat_count) },
         {
           label: t('checkout.inclusions.distance'),
-          value: t('travel.kilometres', { distance: (details.distance_metres / 1000).toFixed(1) }),
+          value: formatDistance(translator, details.distance_metres),
         },
       ];
     case 'meal':

@@ -15,7 +15,7 @@ interface OfferSummaryProps {
   trailing?: ReactNode;
 }
 
-/** An offer with its tags, inclusions and policy gaps. */
+/** An offer with its tags, inclusions and policy violations. */
 export function OfferSummary({ offer, verdict, trailing }: OfferSummaryProps): ReactNode {
   return (
     <>

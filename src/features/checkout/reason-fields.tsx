@@ -37,7 +37,7 @@ function Assignees({ assignees }: { assignees: Person[] }): ReactNode {
   );
 }
 
-/** The policy gaps, who decides on them, and the traveller's reason. `children` follow the gaps. */
+/** The policy violations, who decides on them, and the traveller's reason. `children` follow the violations. */
 export function ReasonFields({ form, verdict, assignees, children }: ReasonFieldsProps): ReactNode {
   const { t, formatList } = useTranslation();
   const reason = useWatch({ control: form.control, name: 'policy_reason' }).trim();

@@ -5,6 +5,7 @@ import type { SupplierOffer } from '@/api/schema';
 import { Card } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
 import { Text } from '@/components/text';
+import { listOpenTiers } from '@/features/offers/fee-tiers';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -25,7 +26,7 @@ function FeeRow({ label, feeFen, isCurrent }: FeeRowProps): ReactNode {
   );
   if (!isCurrent) return row;
   return (
-    <View accessible className="-mx-2 gap-0.5 rounded-field border border-primary p-2">
+    <View accessible className="-mx-2 gap-0.5 rounded-field bg-primary/10 p-2">
       <Text className="font-bold text-caption text-primary">{t('checkout.refundRules.current')}</Text>
       {row}
     </View>
@@ -39,8 +40,8 @@ export function RefundRulesCard({
   offer: SupplierOffer;
 }): ReactNode {
   const { t, formatLocalTime } = useTranslation();
-  const [now] = useState(Date.now);
-  const openTiers = tiers.filter((tier) => Date.parse(tier.until) >= now);
+  const [nowMs] = useState(Date.now);
+  const openTiers = listOpenTiers(tiers, nowMs);
   if (details.type === 'car') {
     return (
       <Card title={t('checkout.refundRules.cancellationTitle')}>

@@ -22,7 +22,7 @@ import { ReasonFields, type ReasonValues } from './reason-fields';
 interface SubmitBarProps<Body> {
   /** Negative if the company gets money back. */
   amountFen: number;
-  /** Above the amount, in place of who pays it. */
+  /** Above the amount, instead of who pays it. */
   caption?: string;
   verdict: CheckoutVerdict;
   assignees: Person[];

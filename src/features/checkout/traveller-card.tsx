@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { TravelType } from '@/api/schema';
+import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card, Divider } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
@@ -12,7 +13,6 @@ import { useProfile } from '@/features/auth/profile-context';
 import { useBookingEmployee } from '@/features/company-orders/use-booking-employee';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 
-import { BoardingNote } from './boarding-note';
 import type { AnyCheckout } from './checkout-terms';
 
 const TRAVELLER_LABELS: Record<TravelType, TranslationKey> = {
@@ -36,9 +36,7 @@ export function TravellerCard({ type, checkout }: { type: TravelType; checkout: 
         <IconSquare name="person" />
         <View className="flex-1">
           <Text className="text-caption text-muted">{t(TRAVELLER_LABELS[type])}</Text>
-          <Text className="font-bold text-button">
-            {passenger?.document.masked_legal_name ?? (employee ?? profile).name}
-          </Text>
+          <Text className="font-bold text-button">{(employee ?? profile).name}</Text>
         </View>
         {passenger && !employee && (
           <Button
@@ -52,15 +50,18 @@ export function TravellerCard({ type, checkout }: { type: TravelType; checkout: 
         )}
       </View>
       {passenger && (
-        <DetailRow
-          label={t(`travel.documentTypes.${passenger.document.type}`)}
-          value={passenger.document.masked_number}
-        />
+        <>
+          <DetailRow label={t('checkout.passenger.legalName')} value={passenger.document.masked_legal_name} />
+          <DetailRow
+            label={t(`travel.documentTypes.${passenger.document.type}`)}
+            value={passenger.document.masked_number}
+          />
+        </>
       )}
       {passenger?.masked_mobile ? (
         <DetailRow label={t('checkout.passenger.mobile')} value={passenger.masked_mobile} />
       ) : null}
-      {type === 'train' && <BoardingNote />}
+      {type === 'train' && <Banner tone="primary" icon="badge" message={t('checkout.train.boarding')} />}
       <Divider className="-mx-4" />
       <DetailRow label={t('checkout.billing.trip')} value={trip?.purpose ?? t('checkout.billing.noTrip')} />
       <DetailRow label={t('checkout.billing.costCentre')} value={cost_centre_name ?? t('common.none')} />

@@ -1,4 +1,4 @@
-import type { City } from '@/api/schema';
+import type { City, Language } from '@/api/schema';
 
 /** Ignores case, width, accents, spaces and punctuation, so that "xian" matches "Xi'an". */
 function normalizeTerm(text: string): string {
@@ -12,7 +12,7 @@ function normalizeTerm(text: string): string {
 function rankCity(city: City, term: string): number {
   const names = [city.name.en, city.name.zh, `${city.name.zh}市`, city.pinyin].map(normalizeTerm);
   const initials = city.pinyin.replace(/\B\w|\s/g, '');
-  const places = [
+  const terminalNames = [
     ...city.airports.flatMap(({ name }) => [name.en, name.zh]),
     ...city.stations.flatMap(({ name }) => [`${name.en} Station`, `${name.zh}站`]),
   ].map(normalizeTerm);
@@ -20,10 +20,16 @@ function rankCity(city: City, term: string): number {
     names.includes(term),
     city.airports.some((airport) => airport.id.toLowerCase() === term),
     initials === term || names.some((name) => name.startsWith(term)),
-    places.some((name) => name.startsWith(term)),
+    terminalNames.some((name) => name.startsWith(term)),
     names.some((name) => name.includes(term)),
   ];
   return matches.includes(true) ? matches.indexOf(true) : Infinity;
+}
+
+/** By pinyin in Chinese, and by name in English. */
+export function sortCities(cities: City[], language: Language): City[] {
+  const getKey = (city: City): string => (language === 'zh' ? city.pinyin : city.name.en.toLowerCase());
+  return [...cities].sort((a, b) => (getKey(a) < getKey(b) ? -1 : 1));
 }
 
 /** Matches Chinese, English, pinyin, pinyin initials, airport codes, and airport and station names. */

@@ -1,5 +1,7 @@
 import { type DayPeriod, getDayPeriod, matchesSelection } from '@/features/offers/filter-values';
+import type { Flag } from '@/features/offers/flag-chips';
 import type { OfferOf } from '@/features/offers/queries';
+import { sortOffers } from '@/features/offers/sort-offers';
 
 export type FlightOffer = OfferOf<'flight'>;
 
@@ -25,6 +27,11 @@ export const EMPTY_FLIGHT_FILTERS: FlightFilters = {
   arrivalAirportIds: [],
 };
 
+export const FLIGHT_FLAGS: Flag<FlightFilters>[] = [
+  { name: 'isInPolicy', labelKey: 'offers.inPolicyOnly' },
+  { name: 'isNonstop', labelKey: 'travel.nonstop' },
+];
+
 const SORT_KEYS: Record<FlightSort, (view: FlightOffer) => number> = {
   price: ({ offer }) => offer.price_fen,
   departure: ({ offer }) => Date.parse(offer.details.departure.local_time),
@@ -43,8 +50,6 @@ export function filterFlights(views: FlightOffer[], filters: FlightFilters): Fli
   );
 }
 
-/** Ascending. The price breaks ties. */
 export function sortFlights(views: FlightOffer[], sort: FlightSort): FlightOffer[] {
-  const getKey = SORT_KEYS[sort];
-  return [...views].sort((a, b) => getKey(a) - getKey(b) || a.offer.price_fen - b.offer.price_fen);
+  return sortOffers(views, SORT_KEYS[sort]);
 }

@@ -1,14 +1,20 @@
 import { type ReactNode, useState } from 'react';
 
-import type { Cabin, FlightDetails, NamedEntity } from '@/api/schema';
-import { Chip, ChipGroup } from '@/components/chip';
-import type { Option } from '@/components/option-sheet';
-import { FilterGroup, FilterSheet } from '@/features/offers/filter-sheet';
-import { DAY_PERIODS, listDistinctEntities } from '@/features/offers/filter-values';
+import type { Cabin } from '@/api/schema';
+import { ChipGroup } from '@/components/chip';
+import { DepartureTimeGroup, EntityGroup } from '@/features/offers/filter-groups';
+import { FilterSheet } from '@/features/offers/filter-sheet';
+import { FlagChips } from '@/features/offers/flag-chips';
 import { useTranslation } from '@/locales/use-translation';
 
-import { CabinChips } from './cabin-chips';
-import { EMPTY_FLIGHT_FILTERS, filterFlights, type FlightFilters, type FlightOffer } from './filter-flights';
+import { CabinChoice } from './cabin-choice';
+import {
+  EMPTY_FLIGHT_FILTERS,
+  filterFlights,
+  FLIGHT_FLAGS,
+  type FlightFilters,
+  type FlightOffer,
+} from './filter-flights';
 
 interface FlightFilterSheetProps {
   /** The unfiltered results, which supply the options. */
@@ -25,15 +31,10 @@ export function FlightFilterSheet({
   onClose,
   ...applied
 }: FlightFilterSheetProps): ReactNode {
-  const { t, localize } = useTranslation();
+  const { t } = useTranslation();
   const [filters, setFilters] = useState(applied.filters);
   const [cabin, setCabin] = useState(applied.cabin);
-  const updateFilters = (changes: Partial<FlightFilters>): void => setFilters({ ...filters, ...changes });
-
-  function listOptions(getEntity: (flight: FlightDetails) => NamedEntity): Option<string>[] {
-    const entities = listDistinctEntities(views.map(({ offer }) => getEntity(offer.details)));
-    return entities.map(({ id, name }) => ({ value: id, label: localize(name) }));
-  }
+  const flights = views.map(({ offer }) => offer.details);
 
   // Another cabin needs another search, whose result count is unknown.
   const applyTitle =
@@ -48,57 +49,31 @@ export function FlightFilterSheet({
       onClose={onClose}
     >
       <ChipGroup>
-        <FlightFlagChips filters={filters} onChange={setFilters} />
+        <FlagChips flags={FLIGHT_FLAGS} filters={filters} onFiltersChange={setFilters} />
       </ChipGroup>
-      <FilterGroup
-        label={t('offers.filters.departureTime')}
-        options={DAY_PERIODS.map((period) => ({ value: period, label: t(`offers.periods.${period}`) }))}
+      <CabinChoice value={cabin} onChange={setCabin} />
+      <DepartureTimeGroup
         selection={filters.departurePeriods}
-        onChange={(departurePeriods) => updateFilters({ departurePeriods })}
+        onChange={(departurePeriods) => setFilters({ ...filters, departurePeriods })}
       />
-      <FilterGroup
+      <EntityGroup
         label={t('flights.filters.airline')}
-        options={listOptions((flight) => flight.carrier)}
+        entities={flights.map((flight) => flight.carrier)}
         selection={filters.carrierIds}
-        onChange={(carrierIds) => updateFilters({ carrierIds })}
+        onChange={(carrierIds) => setFilters({ ...filters, carrierIds })}
       />
-      <FilterGroup
+      <EntityGroup
         label={t('flights.filters.departureAirport')}
-        options={listOptions((flight) => flight.departure.airport)}
+        entities={flights.map((flight) => flight.departure.airport)}
         selection={filters.departureAirportIds}
-        onChange={(departureAirportIds) => updateFilters({ departureAirportIds })}
+        onChange={(departureAirportIds) => setFilters({ ...filters, departureAirportIds })}
       />
-      <FilterGroup
+      <EntityGroup
         label={t('flights.filters.arrivalAirport')}
-        options={listOptions((flight) => flight.arrival.airport)}
+        entities={flights.map((flight) => flight.arrival.airport)}
         selection={filters.arrivalAirportIds}
-        onChange={(arrivalAirportIds) => updateFilters({ arrivalAirportIds })}
+        onChange={(arrivalAirportIds) => setFilters({ ...filters, arrivalAirportIds })}
       />
-      <CabinChips value={cabin} onChange={setCabin} />
     </FilterSheet>
-  );
-}
-
-interface FlightFlagChipsProps {
-  filters: FlightFilters;
-  onChange(filters: FlightFilters): void;
-}
-
-/** The boolean filters, which the chip bar and the sheet both show. */
-export function FlightFlagChips({ filters, onChange }: FlightFlagChipsProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Chip
-        label={t('offers.inPolicyOnly')}
-        isSelected={filters.isInPolicy}
-        onPress={() => onChange({ ...filters, isInPolicy: !filters.isInPolicy })}
-      />
-      <Chip
-        label={t('travel.nonstop')}
-        isSelected={filters.isNonstop}
-        onPress={() => onChange({ ...filters, isNonstop: !filters.isNonstop })}
-      />
-    </>
   );
 }

@@ -12,7 +12,8 @@ export function FlightLeg({ flight }: { flight: FlightDetails }): ReactNode {
     terminal,
   }: FlightEndpoint): { localTime: string; name: string } => ({
     localTime: local_time,
-    name: [airport.id, localize(airport.name), terminal].filter(Boolean).join(' '),
+    // The no-break space keeps the terminal from wrapping onto a line of its own.
+    name: `${airport.id} ${[localize(airport.name), terminal].filter(Boolean).join('\u00a0')}`,
   });
   const stops = formatList(flight.stops.map((city) => localize(city.name)));
   return (

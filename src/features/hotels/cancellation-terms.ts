@@ -1,4 +1,5 @@
 import type { SupplierOffer } from '@/api/schema';
+import { listOpenTiers } from '@/features/offers/fee-tiers';
 
 export type CancellationTerms = { kind: 'free'; until: string } | { kind: 'fee' | 'nonRefundable' };
 
@@ -7,7 +8,7 @@ export function getCancellationTerms(
   offer: Pick<SupplierOffer, 'price_fen' | 'refund_fee_tiers'>,
   nowMs: number,
 ): CancellationTerms {
-  const tiers = offer.refund_fee_tiers.filter((tier) => Date.parse(tier.until) >= nowMs);
+  const tiers = listOpenTiers(offer.refund_fee_tiers, nowMs);
   const lastFreeTier = tiers.filter((tier) => tier.fee_fen === 0).at(-1);
   if (lastFreeTier) return { kind: 'free', until: lastFreeTier.until };
   return { kind: tiers.some((tier) => tier.fee_fen < offer.price_fen) ? 'fee' : 'nonRefundable' };

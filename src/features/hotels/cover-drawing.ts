@@ -68,9 +68,9 @@ export function createCoverDrawing(hotel: Pick<Hotel, 'id' | 'star_count'>): Cov
   const wingLeft = side < 0 ? left - 28 : left + width;
 
   const windows = { litWindows: '', unlitWindows: '' };
-  function addWindows(x: number, y: number, columns: number, rows: number): void {
-    for (let index = 0; index < columns * rows; index++) {
-      const [column, row] = [index % columns, Math.floor(index / columns)];
+  function addWindows(x: number, y: number, gridColumnCount: number, gridRowCount: number): void {
+    for (let index = 0; index < gridColumnCount * gridRowCount; index++) {
+      const [column, row] = [index % gridColumnCount, Math.floor(index / gridColumnCount)];
       const key = nextInteger(3) === 0 ? 'litWindows' : 'unlitWindows';
       windows[key] += drawRectangle(x + column * CELL_SIZE, y + row * CELL_SIZE, 6, 7);
     }

@@ -1,6 +1,8 @@
 import type { Hotel, Room } from '@/api/schema';
 import { matchesSelection } from '@/features/offers/filter-values';
+import type { Flag } from '@/features/offers/flag-chips';
 import type { OfferOf } from '@/features/offers/queries';
+import { sortOffers } from '@/features/offers/sort-offers';
 
 export type HotelOffer = OfferOf<'hotel'>;
 
@@ -25,6 +27,11 @@ export const EMPTY_HOTEL_FILTERS: HotelFilters = {
   starCounts: [],
   kinds: [],
 };
+
+export const HOTEL_FLAGS: Flag<HotelFilters>[] = [
+  { name: 'isInPolicy', labelKey: 'offers.inPolicyOnly' },
+  { name: 'hasBreakfast', labelKey: 'hotels.breakfast' },
+];
 
 export interface RoomRates {
   room: Room;
@@ -61,10 +68,8 @@ export function listCheapestOffers(views: HotelOffer[], filters: HotelFilters): 
   return [...viewsByHotelId.values()];
 }
 
-/** The price breaks ties. */
 export function sortHotels(views: HotelOffer[], sort: HotelSort): HotelOffer[] {
-  const getKey = SORT_KEYS[sort];
-  return [...views].sort((a, b) => getKey(a) - getKey(b) || a.offer.price_fen - b.offer.price_fen);
+  return sortOffers(views, SORT_KEYS[sort]);
 }
 
 /** Groups the offers of `hotelId` by room. Rooms and rates keep the order of `views`. */

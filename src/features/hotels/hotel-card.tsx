@@ -21,9 +21,9 @@ export const HotelCard = memo(function HotelCard({ view, onSelect }: HotelCardPr
   const { offer, verdict } = view;
   const { hotel } = offer.details;
   return (
-    <Card className="gap-2.5 px-4 py-3" onPress={() => onSelect(hotel.id)}>
+    <Card className="grow gap-2.5 px-4 py-3" onPress={() => onSelect(hotel.id)}>
       <CornerTabs view={view} />
-      <View className="flex-row gap-3">
+      <View className="grow flex-row gap-3">
         <HotelCover hotel={hotel} className="h-[88px] w-[88px] rounded-field" />
         <View className="flex-1">
           <HotelHeading hotel={hotel} />

@@ -29,7 +29,7 @@ export function HotelDetailScreen({ navigation, route }: ScreenProps<'HotelDetai
 
   function renderNotices(response: SearchResponse): ReactNode {
     return (
-      <SearchNotices response={response} tripPrefill={getStayTripPrefill(query)} onRetry={search.refetch} />
+      <SearchNotices response={response} tripPrefill={getStayTripPrefill(query)} onRefetch={search.refetch} />
     );
   }
 

@@ -1,41 +1,19 @@
 import { type ReactNode, useState } from 'react';
 
 import type { Place } from '@/api/schema';
-import { Chip, ChipGroup } from '@/components/chip';
+import { ChipGroup } from '@/components/chip';
 import { FilterGroup, FilterSheet } from '@/features/offers/filter-sheet';
+import { FlagChips } from '@/features/offers/flag-chips';
 import { useTranslation } from '@/locales/use-translation';
 
 import {
   EMPTY_HOTEL_FILTERS,
+  HOTEL_FLAGS,
   HOTEL_KINDS,
   type HotelFilters,
   type HotelOffer,
   listCheapestOffers,
 } from './filter-hotels';
-
-interface HotelFlagChipsProps {
-  filters: HotelFilters;
-  onChange(filters: HotelFilters): void;
-}
-
-/** The boolean filters, which the chip bar and the sheet both show. */
-export function HotelFlagChips({ filters, onChange }: HotelFlagChipsProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Chip
-        label={t('offers.inPolicyOnly')}
-        isSelected={filters.isInPolicy}
-        onPress={() => onChange({ ...filters, isInPolicy: !filters.isInPolicy })}
-      />
-      <Chip
-        label={t('hotels.breakfast')}
-        isSelected={filters.hasBreakfast}
-        onPress={() => onChange({ ...filters, hasBreakfast: !filters.hasBreakfast })}
-      />
-    </>
-  );
-}
 
 interface HotelFilterSheetProps {
   /** The unfiltered results. */
@@ -67,6 +45,9 @@ export function HotelFilterSheet({
       onReset={() => setFilters(EMPTY_HOTEL_FILTERS)}
       onClose={onClose}
     >
+      <ChipGroup>
+        <FlagChips flags={HOTEL_FLAGS} filters={filters} onFiltersChange={setFilters} />
+      </ChipGroup>
       <FilterGroup
         label={t('hotels.area')}
         options={districts.map(({ id, name }) => ({ value: id, label: localize(name) }))}
@@ -87,9 +68,6 @@ export function HotelFilterSheet({
         selection={filters.kinds}
         onChange={(kinds) => updateFilters({ kinds })}
       />
-      <ChipGroup label={t('hotels.filters.rate')}>
-        <HotelFlagChips filters={filters} onChange={setFilters} />
-      </ChipGroup>
     </FilterSheet>
   );
 }

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import type { Hotel } from '@/api/schema';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
+import { RatingBadge } from '@/features/offers/rating-badge';
 import { useTranslation } from '@/locales/use-translation';
 
 /** The name, class, guest rating, area and chain of a hotel. */
 export function HotelHeading({ hotel }: { hotel: Hotel }): ReactNode {
   const { t, localize } = useTranslation();
-  const rating = hotel.guest_rating.toFixed(1);
   const chainName = hotel.chain ? localize(hotel.chain.name) : t('hotels.kinds.independent');
   return (
     <View className="gap-1">
@@ -25,15 +25,7 @@ export function HotelHeading({ hotel }: { hotel: Hotel }): ReactNode {
             <Icon key={index} name="star" size={15} color="accent" />
           ))}
         </View>
-        <View className="rounded-md bg-primary px-1.5 py-px">
-          <Text
-            isTabular
-            aria-label={t('hotels.guestRating', { rating })}
-            className="font-bold text-caption text-on-primary"
-          >
-            {rating}
-          </Text>
-        </View>
+        <RatingBadge rating={hotel.guest_rating} />
       </View>
       <Text className="text-caption text-muted">
         {localize(hotel.district.name)} · {chainName}

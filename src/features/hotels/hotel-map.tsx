@@ -1,54 +1,93 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type MapProps, useDevice } from '@/device/device';
+import { Chip } from '@/components/chip';
+import { type MapMarker, type MapProps, useDevice } from '@/device/device';
 import { formatUnitPrice } from '@/features/policy/describe-policy';
 import { formatMoney } from '@/lib/money';
-import { useTranslation } from '@/locales/use-translation';
+import { type Translator, useTranslation } from '@/locales/use-translation';
 
+import { clusterHotels, type HotelCluster } from './cluster-hotels';
 import type { HotelOffer } from './filter-hotels';
-import { HotelCard } from './hotel-card';
+import { HotelCarousel } from './hotel-carousel';
+
+/**
+ * The map's share of the window's height, between the header and the cards. The measured height varies with
+ * the cards, so clustering by it would regroup the pins at each selection.
+ */
+const MAP_HEIGHT_FRACTION = 0.4;
+
+function createMarker(translator: Translator, cluster: HotelCluster): MapMarker {
+  const { t, localize, formatList } = translator;
+  const { hotel } = cluster[0].offer.details;
+  const count = cluster.length;
+  const priceFen = Math.min(...cluster.map(({ verdict }) => verdict.unit_price_fen));
+  const price = formatMoney(priceFen);
+  const nightlyPrice = formatUnitPrice(translator, priceFen, 'night');
+  return {
+    id: cluster[0].id,
+    coordinates: hotel.coordinates,
+    label: count > 1 ? t('hotels.map.cluster', { count, price }) : price,
+    accessibilityLabel:
+      count > 1
+        ? t('hotels.map.clusterLabel', { count, price: nightlyPrice })
+        : formatList([localize(hotel.name), nightlyPrice]),
+  };
+}
 
 interface HotelMapProps extends Pick<MapProps, 'isInMainland' | 'onUnavailable'> {
-  /** One offer for each hotel. The first is selected initially. */
+  /** One offer for each hotel, at least one. The first is selected initially. */
   views: HotelOffer[];
   header: ReactNode;
   onOpenHotel(hotelId: string): void;
 }
 
-/** Price pins, above the card of the selected hotel. */
+/** Price pins, above the cards of the selected pin's hotels. Pressing a shared pin zooms in on its hotels. */
 export function HotelMap({ views, header, onOpenHotel, ...mapProps }: HotelMapProps): ReactNode {
   const translator = useTranslation();
   const { Map: DeviceMap } = useDevice();
+  const { width, height } = useWindowDimensions();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, 16);
-  const [selectedHotelId, setSelectedHotelId] = useState<string>();
-  const selectedView = views.find(({ offer }) => offer.details.hotel.id === selectedHotelId) ?? views[0];
-  if (!DeviceMap || !selectedView) return null;
+  const [selectedId, setSelectedId] = useState<string>();
+  const [zoomedIds, setZoomedIds] = useState<string[]>([]);
+  const mapSize = { width, height: height * MAP_HEIGHT_FRACTION };
+  const zoomedViews = views.filter(({ id }) => zoomedIds.includes(id));
+  const isZoomed = zoomedViews.length > 0;
+  const clusters = clusterHotels(isZoomed ? zoomedViews : views, mapSize);
+  const findCluster = (id?: string): HotelCluster | undefined => clusters.find(([first]) => first.id === id);
+  const selectedCluster = findCluster(selectedId) ?? clusters[0];
+  if (!DeviceMap || !selectedCluster) return null;
 
-  // Later markers are drawn on top, so the first results go last.
-  const markers = [...views].reverse().map((view) => {
-    const { hotel } = view.offer.details;
-    const priceFen = view.verdict.unit_price_fen;
-    return {
-      id: hotel.id,
-      coordinates: hotel.coordinates,
-      label: formatMoney(priceFen),
-      accessibilityLabel: translator.formatList([
-        translator.localize(hotel.name),
-        formatUnitPrice(translator, priceFen, 'night'),
-      ]),
-      isSelected: view === selectedView,
-    };
-  });
+  function selectMarker(markerId: string): void {
+    setSelectedId(markerId);
+    const cluster = findCluster(markerId);
+    // Hotels in one street share a pin at every zoom level.
+    if (cluster && clusterHotels(cluster, mapSize).length > 1) setZoomedIds(cluster.map(({ id }) => id));
+  }
+
+  const markers = clusters.map((cluster) => ({
+    ...createMarker(translator, cluster),
+    isSelected: cluster === selectedCluster,
+  }));
   return (
     <>
       <View className="px-4 py-3">{header}</View>
       <View className="flex-1">
-        <DeviceMap markers={markers} onSelectMarker={setSelectedHotelId} {...mapProps} />
+        {/* The map frames its markers only when it mounts. */}
+        <DeviceMap key={zoomedIds.join()} markers={markers} onSelectMarker={selectMarker} {...mapProps} />
+        {isZoomed && (
+          <View className="absolute left-4 top-1">
+            <Chip
+              icon="zoom-out-map"
+              label={translator.t('hotels.map.zoomOut')}
+              onPress={() => setZoomedIds([])}
+            />
+          </View>
+        )}
       </View>
-      <View className="px-4 pt-3" style={{ paddingBottom }}>
-        <HotelCard view={selectedView} onSelect={onOpenHotel} />
+      <View className="pt-3" style={{ paddingBottom }}>
+        <HotelCarousel key={selectedCluster[0].id} views={selectedCluster} onOpenHotel={onOpenHotel} />
       </View>
     </>
   );

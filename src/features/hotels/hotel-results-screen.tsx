@@ -1,9 +1,6 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import { View } from 'react-native';
 
 import { Banner } from '@/components/banner';
-import { CardList } from '@/components/card-list';
-import { Chip, ChipBar } from '@/components/chip';
 import { Header, HeaderButton } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
@@ -12,20 +9,23 @@ import { useDevice } from '@/device/device';
 import { useCity } from '@/features/cities/queries';
 import { FilterButton, NoMatchState } from '@/features/offers/filter-sheet';
 import { countActiveFilters } from '@/features/offers/filter-values';
+import { OfferList } from '@/features/offers/offer-list';
 import { type SearchResponseOf, useOffers } from '@/features/offers/queries';
+import { ResultsChipBar } from '@/features/offers/results-chip-bar';
 import { SearchNotices } from '@/features/offers/search-notices';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import {
   EMPTY_HOTEL_FILTERS,
+  HOTEL_FLAGS,
   HOTEL_SORTS,
   type HotelSort,
   listCheapestOffers,
   sortHotels,
 } from './filter-hotels';
 import { HotelCard } from './hotel-card';
-import { HotelFilterSheet, HotelFlagChips } from './hotel-filter-sheet';
+import { HotelFilterSheet } from './hotel-filter-sheet';
 import { HotelMap } from './hotel-map';
 import { StayBar } from './stay-bar';
 import { getStayTripPrefill } from './stay-dates';
@@ -84,20 +84,15 @@ export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResu
   );
 
   function renderResults(response: SearchResponseOf<'hotel'>): ReactNode {
-    const notices = (
-      <View className="gap-3">
-        <SearchNotices response={response} tripPrefill={getStayTripPrefill(query)} onRetry={search.refetch} />
-        {mapState === 'unavailable' && <Banner tone="muted" message={t('hotels.map.unavailable')} />}
-      </View>
-    );
-    // A new key resets the map's region and the list's scroll offset.
-    const key = JSON.stringify([query, sort, filters]);
+    const noticesProps = { response, tripPrefill: getStayTripPrefill(query), onRefetch: search.refetch };
+    const criteria = [query, sort, filters];
     if (isMapVisible && views.length > 0) {
       return (
         <HotelMap
-          key={key}
+          // A new key resets the map's zoom and selection.
+          key={JSON.stringify(criteria)}
           views={views}
-          header={notices}
+          header={<SearchNotices {...noticesProps} />}
           isInMainland={city?.tier !== 'outside_mainland'}
           onOpenHotel={openHotel}
           onUnavailable={() => setMapState('unavailable')}
@@ -105,11 +100,14 @@ export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResu
       );
     }
     return (
-      <CardList
-        key={key}
+      <OfferList
+        {...noticesProps}
+        criteria={criteria}
         items={views}
         renderItem={(view) => <HotelCard view={view} onSelect={openHotel} />}
-        header={notices}
+        extraNotice={
+          mapState === 'unavailable' && <Banner tone="muted" message={t('hotels.map.unavailable')} />
+        }
         empty={
           allViews.length > 0 ? (
             <NoMatchState title={t('hotels.filters.empty')} onReset={() => setFilters(EMPTY_HOTEL_FILTERS)} />
@@ -117,24 +115,20 @@ export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResu
             <EmptyState icon="hotel" title={t('hotels.empty.title')} message={t('hotels.empty.message')} />
           )
         }
-        onRefresh={search.refetch}
       />
     );
   }
 
   return (
     <Screen isBooking header={header}>
-      <ChipBar>
-        {HOTEL_SORTS.map((option) => (
-          <Chip
-            key={option}
-            label={t(`hotels.sorts.${option}`)}
-            isSelected={option === sort}
-            onPress={() => setSort(option)}
-          />
-        ))}
-        <HotelFlagChips filters={filters} onChange={setFilters} />
-      </ChipBar>
+      <ResultsChipBar
+        sorts={HOTEL_SORTS}
+        sort={sort}
+        onSortChange={setSort}
+        flags={HOTEL_FLAGS}
+        filters={filters}
+        onFiltersChange={setFilters}
+      />
       <QueryContent query={search}>{renderResults}</QueryContent>
       {isSheetOpen && (
         <HotelFilterSheet

@@ -1,17 +1,17 @@
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsOnline } from '@/api/use-is-online';
-import { Button } from '@/components/button';
 import { Card, Divider } from '@/components/card';
 import { Icon, type IconName, IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
+import { BookButton } from '@/features/offers/book-button';
 import { RateTags } from '@/features/offers/rate-tags';
-import { PointsTag, PolicyTag } from '@/features/policy/policy-tags';
+import { describePoints } from '@/features/policy/describe-policy';
+import { PolicyTag } from '@/features/policy/policy-tags';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 import { mergeClasses } from '@/theme/merge-classes';
-import { TONES } from '@/theme/tones';
+import { type Tone, TONES } from '@/theme/tones';
 
 import { getCancellationTerms } from './cancellation-terms';
 import type { HotelOffer, RoomRates } from './filter-hotels';
@@ -23,30 +23,22 @@ interface RateSelection {
   onSelect(offerId: string): void;
 }
 
-function RateTerm({
-  icon,
-  text,
-  isBenefit,
-}: {
-  icon: IconName;
-  text: string;
-  isBenefit: boolean;
-}): ReactNode {
-  const tone = TONES[isBenefit ? 'success' : 'muted'];
+function RateTerm({ icon, text, tone }: { icon: IconName; text: string; tone: Tone }): ReactNode {
   return (
     <View className="shrink flex-row gap-1.5">
-      <Icon name={icon} size={15} color={tone.color} />
-      <Text className={mergeClasses('shrink text-caption', tone.text)}>{text}</Text>
+      <Icon name={icon} size={15} color={TONES[tone].color} />
+      <Text className={mergeClasses('shrink text-caption', TONES[tone].text)}>{text}</Text>
     </View>
   );
 }
 
 function RateRow({ view, fetchedAt, onSelect }: RateSelection & { view: HotelOffer }): ReactNode {
-  const { t, localize, formatLocalTime } = useTranslation();
-  const isOnline = useIsOnline();
+  const translator = useTranslation();
+  const { t, localize, formatLocalTime } = translator;
   const { offer, verdict } = view;
   const { has_breakfast: hasBreakfast, night_count: nightCount } = offer.details;
   const terms = getCancellationTerms(offer, fetchedAt);
+  const points = describePoints(translator, verdict);
   const isFree = terms.kind === 'free';
   return (
     <View className="gap-2">
@@ -55,35 +47,32 @@ function RateRow({ view, fetchedAt, onSelect }: RateSelection & { view: HotelOff
           <Text className="flex-1 font-semibold text-row">{localize(offer.supplier.name)}</Text>
           <NightlyPrice verdict={verdict} />
         </View>
-        <View className="flex-row justify-between gap-3">
+        <View className="flex-row flex-wrap-reverse gap-x-3 gap-y-1">
           <RateTerm
             icon={hasBreakfast ? 'free-breakfast' : 'no-meals'}
             text={t(hasBreakfast ? 'hotels.breakfast' : 'hotels.noBreakfast')}
-            isBenefit={hasBreakfast}
+            tone={hasBreakfast ? 'success' : 'muted'}
           />
-          <Text isTabular className="text-caption text-muted">
+          <Text isTabular className="ml-auto text-caption text-muted">
             {t('hotels.detail.total', { count: nightCount, price: formatMoney(offer.price_fen) })}
           </Text>
         </View>
         <RateTerm
           icon={isFree ? 'event-available' : 'event-busy'}
           text={t(`hotels.cancellation.${terms.kind}`, isFree ? { time: formatLocalTime(terms.until) } : {})}
-          isBenefit={isFree}
+          tone={isFree ? 'success' : 'muted'}
         />
+        {points && <RateTerm icon="stars" text={points} tone="accent" />}
       </View>
       <View className="flex-row items-center gap-3">
         <View className="flex-1 flex-row flex-wrap gap-1.5">
           <PolicyTag verdict={verdict} />
           <RateTags offer={offer} />
-          <PointsTag verdict={verdict} />
         </View>
-        <Button
-          size="small"
-          className="min-w-20"
-          variant={verdict.in_policy ? 'primary' : 'outline'}
+        <BookButton
+          isInPolicy={verdict.in_policy}
           title={t('hotels.detail.book')}
           accessibilityLabel={t('hotels.detail.bookAtPrice', { price: formatMoney(verdict.unit_price_fen) })}
-          isDisabled={!isOnline}
           onPress={() => onSelect(view.id)}
         />
       </View>

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { OfferView, Restaurant } from '@/api/schema';
-import { useIsOnline } from '@/api/use-is-online';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
+import { BookButton } from '@/features/offers/book-button';
 import { CornerTabs } from '@/features/offers/corner-tabs';
 import type { OfferOf } from '@/features/offers/queries';
+import { RatingBadge } from '@/features/offers/rating-badge';
 import { formatDistance } from '@/features/places/format-distance';
 import { PolicyTag } from '@/features/policy/policy-tags';
 import { formatMoney } from '@/lib/money';
@@ -33,10 +33,8 @@ function describeCompanyShare({ t }: Translator, view: OfferView): string {
 export function RestaurantCard({ view, onSelect }: { view: OfferOf<'meal'>; onSelect(): void }): ReactNode {
   const translator = useTranslation();
   const { t, localize } = translator;
-  const isOnline = useIsOnline();
   const { restaurant, distance_metres } = view.offer.details;
   const name = localize(restaurant.name);
-  const rating = restaurant.guest_rating.toFixed(1);
   return (
     <Card className="gap-2.5 px-4 py-3">
       <CornerTabs view={view} />
@@ -45,15 +43,7 @@ export function RestaurantCard({ view, onSelect }: { view: OfferOf<'meal'>; onSe
         <View className="flex-1 gap-1">
           <Text className="font-bold text-button">{name}</Text>
           <View className="flex-row items-center gap-2">
-            <View className="rounded-md bg-primary px-1.5 py-px">
-              <Text
-                isTabular
-                aria-label={t('meals.rating', { rating })}
-                className="font-bold text-caption text-on-primary"
-              >
-                {rating}
-              </Text>
-            </View>
+            <RatingBadge rating={restaurant.guest_rating} />
             <Text className="flex-1 text-caption text-muted">
               {localize(restaurant.cuisine.name)} · {formatDistance(translator, distance_metres)}
             </Text>
@@ -72,13 +62,10 @@ export function RestaurantCard({ view, onSelect }: { view: OfferOf<'meal'>; onSe
           <PolicyTag verdict={view.verdict} />
           <Text className="font-medium text-caption">{describeCompanyShare(translator, view)}</Text>
         </View>
-        <Button
-          size="small"
-          className="min-w-20"
-          variant={view.verdict.in_policy ? 'primary' : 'outline'}
+        <BookButton
+          isInPolicy={view.verdict.in_policy}
           title={t('meals.book')}
           accessibilityLabel={t('meals.bookLabel', { name })}
-          isDisabled={!isOnline}
           onPress={onSelect}
         />
       </View>

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Sheet } from '@/components/sheet';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { ChoiceGrid } from '@/features/offers/choice-grid';
 import type { DayPeriod } from '@/features/offers/filter-values';
 import { useTranslation } from '@/locales/use-translation';
-import { mergeClasses } from '@/theme/merge-classes';
 
 const HOURS_PER_PERIOD = 6;
 const PERIODS: { period: DayPeriod; startHour: number }[] = [
@@ -33,38 +30,22 @@ interface TimeSheetProps {
 export function TimeSheet({ value, onSelect, onClose }: TimeSheetProps): ReactNode {
   const { t } = useTranslation();
 
-  function renderTime(time: string): ReactNode {
-    const isSelected = time === value;
-    function selectTime(): void {
-      onSelect(time);
-      onClose();
-    }
-    return (
-      <View key={time} className="w-1/4 p-1">
-        <Touchable
-          role="radio"
-          aria-checked={isSelected}
-          onPress={selectTime}
-          className={mergeClasses(
-            'min-h-11 items-center justify-center rounded-field border',
-            isSelected ? 'border-primary bg-primary' : 'border-border bg-background',
-          )}
-        >
-          <Text isTabular className={mergeClasses('font-medium', isSelected && 'text-on-primary')}>
-            {time}
-          </Text>
-        </Touchable>
-      </View>
-    );
+  function selectTime(time: string): void {
+    onSelect(time);
+    onClose();
   }
 
   return (
     <Sheet title={t('meals.time')} onClose={onClose}>
       {PERIODS.map(({ period, startHour }) => (
-        <View key={period} className="gap-1">
-          <Text className="font-medium text-muted">{t(`meals.periods.${period}`)}</Text>
-          <View className="-mx-1 flex-row flex-wrap">{listHalfHours(startHour).map(renderTime)}</View>
-        </View>
+        <ChoiceGrid
+          key={period}
+          label={t(`meals.periods.${period}`)}
+          options={listHalfHours(startHour).map((time) => ({ value: time, label: time }))}
+          columnCount={4}
+          value={value}
+          onChange={selectTime}
+        />
       ))}
     </Sheet>
   );

@@ -1,9 +1,11 @@
-import type { NamedEntity } from '@/api/schema';
 import { formatClockTime } from '@/lib/dates';
 
 export const DAY_PERIODS = ['night', 'morning', 'afternoon', 'evening'] as const;
 
 export type DayPeriod = (typeof DAY_PERIODS)[number];
+
+/** Each filter is a flag or a selection. */
+export type FilterValues = Record<string, boolean | unknown[]>;
 
 export function getDayPeriod(localTime: string): DayPeriod {
   const clockTime = formatClockTime(localTime);
@@ -22,12 +24,6 @@ export function toggleValue<Value>(selection: Value[], value: Value): Value[] {
 }
 
 /** Counts the flags that are true and the selections that are not empty. */
-export function countActiveFilters(filters: Record<string, boolean | unknown[]>): number {
+export function countActiveFilters(filters: FilterValues): number {
   return Object.values(filters).filter((value) => (Array.isArray(value) ? value.length > 0 : value)).length;
-}
-
-/** In ascending order of id, so that the options keep their order between searches. */
-export function listDistinctEntities(entities: NamedEntity[]): NamedEntity[] {
-  const entitiesById = new Map(entities.map((entity) => [entity.id, entity]));
-  return [...entitiesById.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
 }

@@ -41,7 +41,7 @@ export function LegDiagram({ departure, arrival, durationMinutes, note }: LegDia
         </Text>
         <Text className="text-caption text-muted">{departure.name}</Text>
       </View>
-      <View className="w-[30%] items-center">
+      <View className="w-[26%] min-w-[68px] items-center">
         <Text className="text-caption text-muted">{formatDuration(durationMinutes)}</Text>
         <View className="my-0.5 flex-row items-center self-stretch">
           <View className="h-1.5 w-1.5 rounded-full bg-primary" />

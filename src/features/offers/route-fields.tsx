@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { City } from '@/api/schema';
+import { DateField } from '@/components/form/date-field';
 import { Icon, type IconName } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { Touchable } from '@/components/touchable';
@@ -11,10 +12,29 @@ import { useCity } from '@/features/cities/queries';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { useTranslation } from '@/locales/use-translation';
 
-import type { Route } from './use-route-title';
+import type { RouteEndpoint, RouteFormValues } from './route-query';
+import { getBookableDates } from './search-dates';
+
+type EndpointName = 'origin' | 'destination';
+type RouteType = 'flight' | 'train';
+
+const ICONS: Record<RouteType, Record<EndpointName, IconName>> = {
+  flight: { origin: 'flight-takeoff', destination: 'flight-land' },
+  train: { origin: 'train', destination: 'place' },
+};
+
+const CITY_FILTERS: Record<RouteType, (city: City) => boolean> = {
+  flight: (city) => city.airports.length > 0,
+  train: (city) => city.stations.length > 0,
+};
+
+function AirportCodes({ cityId, endpoint }: { cityId: string; endpoint: EndpointName }): ReactNode {
+  const codes = useCity(cityId)?.airports.map((airport) => airport.id);
+  return codes && <Pill tone={endpoint === 'origin' ? 'primary' : 'accent'} label={codes.join(' · ')} />;
+}
 
 /** Goes between two search fields, and overlaps both. */
-export function SwapButton({ onPress }: { onPress(): void }): ReactNode {
+function SwapButton({ onPress }: { onPress(): void }): ReactNode {
   const { t } = useTranslation();
   function handlePress(): void {
     playSelectionHaptic();
@@ -31,56 +51,56 @@ export function SwapButton({ onPress }: { onPress(): void }): ReactNode {
   );
 }
 
-interface RouteFieldsProps {
-  originIcon: IconName;
-  destinationIcon: IconName;
-  filter(city: City): boolean;
-  /** The tag beside a chosen city, such as its airport codes. */
-  getCode?(city: City): string;
-}
-
-/** Origin, destination and a swap button. Requires a `FormProvider` whose values extend `Route`. */
-export function RouteFields({ originIcon, destinationIcon, filter, getCode }: RouteFieldsProps): ReactNode {
+/** Origin, destination and date. Requires a `FormProvider` whose values extend `RouteFormValues`. */
+export function RouteFields({ type }: { type: RouteType }): ReactNode {
   const { t } = useTranslation();
-  const rules = { required: t('offers.cityRequired') };
-  const origin = useController<Route>({ name: 'origin_city_id', rules });
-  const destination = useController<Route>({ name: 'destination_city_id', rules });
-  const [originId, destinationId] = [origin.field.value, destination.field.value];
-  const [originCity, destinationCity] = [useCity(originId), useCity(destinationId)];
+  const rules = { validate: ({ cityId }: RouteEndpoint) => cityId !== '' || t('offers.cityRequired') };
+  const origin = useController<RouteFormValues, EndpointName>({ name: 'origin', rules });
+  const destination = useController<RouteFormValues, EndpointName>({ name: 'destination', rules });
+  const date = useController<RouteFormValues, 'departureDate'>({ name: 'departureDate' }).field;
 
-  function swapCities(): void {
-    origin.field.onChange(destinationId);
-    destination.field.onChange(originId);
+  function swapEndpoints(): void {
+    const [originValue, destinationValue] = [origin.field.value, destination.field.value];
+    origin.field.onChange(destinationValue);
+    destination.field.onChange(originValue);
   }
 
-  function renderCode(city: City | undefined, tone: 'primary' | 'accent'): ReactNode {
-    return city && getCode && <Pill tone={tone} label={getCode(city)} />;
+  function renderEndpoint({ field, fieldState }: typeof origin, opposite: typeof origin.field): ReactNode {
+    // Choosing the city of the opposite field reverses the route, so the two cities are never equal.
+    function selectEndpoint(cityId: string, stationId?: string): void {
+      if (cityId === opposite.value.cityId) opposite.onChange(field.value);
+      field.onChange({ cityId, stationId });
+    }
+    return (
+      <CityField
+        variant="search"
+        label={t(`offers.${field.name}`)}
+        icon={ICONS[type][field.name]}
+        filter={CITY_FILTERS[type]}
+        showsStations={type === 'train'}
+        value={field.value.cityId}
+        stationId={field.value.stationId}
+        error={fieldState.error?.message}
+        trailing={type === 'flight' && <AirportCodes cityId={field.value.cityId} endpoint={field.name} />}
+        onChange={selectEndpoint}
+      />
+    );
   }
 
-  // Choosing the city of the other field swaps the two, so they are never equal.
   return (
-    <View>
-      <CityField
+    <>
+      <View>
+        {renderEndpoint(origin, destination.field)}
+        <SwapButton onPress={swapEndpoints} />
+        {renderEndpoint(destination, origin.field)}
+      </View>
+      <DateField
         variant="search"
-        label={t('offers.from')}
-        icon={originIcon}
-        filter={filter}
-        value={originId}
-        error={origin.fieldState.error?.message}
-        trailing={renderCode(originCity, 'primary')}
-        onChange={(cityId) => (cityId === destinationId ? swapCities() : origin.field.onChange(cityId))}
+        label={t('offers.date')}
+        {...getBookableDates()}
+        value={date.value}
+        onChange={date.onChange}
       />
-      <SwapButton onPress={swapCities} />
-      <CityField
-        variant="search"
-        label={t('offers.to')}
-        icon={destinationIcon}
-        filter={filter}
-        value={destinationId}
-        error={destination.fieldState.error?.message}
-        trailing={renderCode(destinationCity, 'accent')}
-        onChange={(cityId) => (cityId === originId ? swapCities() : destination.field.onChange(cityId))}
-      />
-    </View>
+    </>
   );
 }

@@ -5,44 +5,50 @@ import type { SearchResponse } from '@/api/schema';
 import { Banner } from '@/components/banner';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
+import { useBookingEmployee } from '@/features/company-orders/use-booking-employee';
 import { describeLimit } from '@/features/policy/describe-policy';
 import { useTranslation } from '@/locales/use-translation';
 import type { TripPrefill } from '@/navigation/routes';
 
 import { BlockerBanner } from './blocker-banner';
 
-interface SearchNoticesProps {
+export interface SearchNoticesProps {
   response: SearchResponse;
   tripPrefill: TripPrefill;
-  onRetry(): void;
+  /** A `Banner` that follows the others. */
+  extraNotice?: ReactNode;
+  onRefetch(): Promise<unknown>;
 }
 
 /** Heads a result list: the policy limit, the covering trip, and anything that limits the results or booking. */
-export function SearchNotices({ response, tripPrefill, onRetry }: SearchNoticesProps): ReactNode {
+export function SearchNotices({
+  response,
+  tripPrefill,
+  extraNotice,
+  onRefetch,
+}: SearchNoticesProps): ReactNode {
   const translator = useTranslation();
   const { t, localize, formatList } = translator;
+  const employee = useBookingEmployee();
   const failedSuppliers = formatList(response.failed_suppliers.map((supplier) => localize(supplier.name)));
   return (
     <View className="gap-3">
-      <View className="flex-row items-center gap-1.5">
+      <View className="flex-row gap-1.5">
         <Icon name="verified-user" size={16} />
-        <Text className="font-medium text-caption text-muted">
-          {describeLimit(translator, response.limit)}
+        <Text numberOfLines={2} className="flex-1 font-medium text-caption text-muted">
+          {describeLimit(translator, response.limit, !employee)}
+          {response.trip && <Text className="text-caption text-muted"> · {response.trip.purpose}</Text>}
         </Text>
-        {response.trip && (
-          <Text numberOfLines={1} className="flex-1 text-caption text-muted">
-            · {response.trip.purpose}
-          </Text>
-        )}
       </View>
       <BlockerBanner blocker={response.blocker} tripPrefill={tripPrefill} />
       {failedSuppliers ? (
         <Banner
           tone="muted"
           message={t('travel.partialResults', { suppliers: failedSuppliers })}
-          action={{ title: t('common.retry'), onPress: onRetry }}
+          action={{ title: t('common.retry'), onPress: onRefetch }}
         />
       ) : null}
+      {extraNotice}
     </View>
   );
 }

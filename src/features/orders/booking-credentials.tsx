@@ -74,7 +74,7 @@ function DriverPanel({ driver }: { driver: Driver }): ReactNode {
   );
 }
 
-/** What the traveller needs on the spot: a seat, a voucher or a driver. Renders nothing unless `order` is booked. */
+/** The seat, voucher or driver of a booking. Renders nothing unless `order` is booked. */
 export function BookingCredentials({ order }: { order: OrderView }): ReactNode {
   const { booking } = order;
   if (!booking || !BOOKED_STATUSES.includes(order.status)) return null;

@@ -51,16 +51,18 @@ export function OrderCard({
       <FactRow facts={summarizeDetails(translator, details).facts} />
       <Divider className="-mx-4" />
       <View className="flex-row items-center gap-2">
-        <Text
-          isTabular
-          className={mergeClasses(
-            'font-bold text-header',
-            order.confirmed_at ? 'text-primary' : 'text-muted',
-          )}
-        >
-          {formatMoney(getDisplayedAmountFen(order))}
-        </Text>
-        <Text className="flex-1 text-caption text-muted">{translator.t(getAmountCaption(order))}</Text>
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+          <Text
+            isTabular
+            className={mergeClasses(
+              'font-bold text-header',
+              order.confirmed_at ? 'text-primary' : 'text-muted',
+            )}
+          >
+            {formatMoney(getDisplayedAmountFen(order))}
+          </Text>
+          <Text className="text-caption text-muted">{translator.t(getAmountCaption(order))}</Text>
+        </View>
         <Text className="text-caption text-muted">{order.reference}</Text>
         <Icon name="chevron-right" />
       </View>

@@ -17,18 +17,21 @@ import { OrderFeedback } from '@/features/support/order-feedback';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { BookingCard } from './booking-card';
 import { BookingCredentials } from './booking-credentials';
 import { type PartialOrder, resolveCachedOrder } from './cached-order';
 import { CostCard } from './cost-card';
 import { FlightStatusCard } from './flight-status-card';
+import { HistoryCard } from './history-card';
 import { OrderActions } from './order-actions';
+import { LinkedOrderSection, TripLink } from './order-links';
 import { BrokenConnectionBanner, OrderBanner, RequestedChangeCard } from './order-notices';
-import { BookingCard, HistoryCard, LinkedOrderSection, PolicyCard, TripLink } from './order-sections';
 import { ACTIVE_STATUSES, BOOKED_STATUSES, OrderStatusPill } from './order-status';
 import { useOrder } from './queries';
 import { ReturnFlightLink } from './return-flight-link';
 import { getRideStep } from './ride-state';
 import { RideStatusCard } from './ride-status-card';
+import { VerdictCard } from './verdict-card';
 
 /** A ride's status and driver are in its `RideStatusCard` instead. */
 function TicketCard({ order }: { order: OrderView }): ReactNode {
@@ -70,7 +73,7 @@ function OrderSections({ order, staleSince }: { order: PartialOrder; staleSince?
       <CostCard order={order} />
       <BookingCard order={order} />
       <TripLink order={order} />
-      <PolicyCard order={order} />
+      <VerdictCard order={order} />
       {ACTIVE_STATUSES.includes(order.status) && !hasBoarded && <RefundRulesCard offer={order.offer} />}
       {order.history && <HistoryCard history={order.history} type={order.type} />}
     </>

@@ -22,10 +22,7 @@ export function ReturnFlightLink({ order }: { order: OrderView }): ReactNode {
       <ListRow
         icon="flight-land"
         title={t('orders.detail.bookReturn')}
-        subtitle={t('orders.detail.returnRoute', {
-          origin: localize(details.arrival.city.name),
-          destination: localize(details.departure.city.name),
-        })}
+        subtitle={`${localize(details.arrival.city.name)} → ${localize(details.departure.city.name)}`}
         onPress={() => navigation.navigate('FlightSearch', { prefill: getReturnQuery(details) })}
       />
     </RowGroup>

@@ -32,7 +32,7 @@ export function InlineResults<Response extends SearchResponse>({
     const tripPrefill = firstView ? getTripPrefill(firstView.offer.details) : {};
     return (
       <View className="grow gap-3 p-4">
-        <SearchNotices response={response} tripPrefill={tripPrefill} onRetry={search.refetch} />
+        <SearchNotices response={response} tripPrefill={tripPrefill} onRefetch={search.refetch} />
         {firstView ? children(response) : empty}
       </View>
     );

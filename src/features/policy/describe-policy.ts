@@ -1,6 +1,8 @@
 import type { PolicyLimit, PriceUnit, Verdict } from '@/api/schema';
+import type { IconName } from '@/components/icon';
 import { formatMoney } from '@/lib/money';
 import type { Translator } from '@/locales/use-translation';
+import type { Tone } from '@/theme/tones';
 
 export type Violation = Verdict['violations'][number];
 
@@ -8,15 +10,32 @@ export function formatUnitPrice({ t }: Translator, amountFen: number, unit: Pric
   return t(`travel.unitPrice.${unit}`, { price: formatMoney(amountFen) });
 }
 
-/** "Your limit: ¥2,000, Economy". */
-export function describeLimit(translator: Translator, limit: PolicyLimit): string {
+export function describeVerdict(
+  { t }: Translator,
+  verdict: Pick<Verdict, 'in_policy'>,
+): { tone: Tone; icon: IconName; label: string } {
+  return verdict.in_policy
+    ? { tone: 'success', icon: 'check-circle', label: t('travel.inPolicy') }
+    : { tone: 'warning', icon: 'warning', label: t('travel.outOfPolicy') };
+}
+
+/** Undefined if the offer earns no points. */
+export function describePoints(
+  { t, formatNumber }: Translator,
+  { points }: Pick<Verdict, 'points'>,
+): string | undefined {
+  return points > 0 ? t('travel.earnPoints', { count: points, points: formatNumber(points) }) : undefined;
+}
+
+/** "Your limit: ¥2,000, Economy". `isOwn` is false if the traveller is not the user. */
+export function describeLimit(translator: Translator, limit: PolicyLimit, isOwn: boolean): string {
   const { t, formatList } = translator;
   const priceFen = limit.max_unit_price_fen;
   const parts = priceFen === null ? [] : [formatUnitPrice(translator, priceFen, limit.unit)];
   if (limit.max_cabin) parts.push(t(`travel.cabins.${limit.max_cabin}`));
   if (limit.max_seat_class) parts.push(t(`travel.seatClasses.${limit.max_seat_class}`));
   if (limit.max_diner_count) parts.push(t('travel.maxDiners', { count: limit.max_diner_count }));
-  return t('travel.limit', { limit: formatList(parts) });
+  return t(isOwn ? 'travel.limit' : 'companyOrders.booking.limit', { limit: formatList(parts) });
 }
 
 export function describeViolation(

@@ -5,7 +5,7 @@ import { useTranslation } from '@/locales/use-translation';
 
 import { describeViolation, type Violation } from './describe-policy';
 
-/** One banner for each policy gap, with its limit and actual value. */
+/** One banner for each policy violation, with its limit and actual value. */
 export function ViolationList({ violations }: { violations: Violation[] }): ReactNode {
   const translator = useTranslation();
   return violations.map((violation) => {

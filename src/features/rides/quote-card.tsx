@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { VehicleClass } from '@/api/schema';
-import { useIsOnline } from '@/api/use-is-online';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { type IconName, IconSquare } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { BookButton } from '@/features/offers/book-button';
 import { CornerTabs } from '@/features/offers/corner-tabs';
 import type { OfferOf } from '@/features/offers/queries';
 import { PolicyTag } from '@/features/policy/policy-tags';
@@ -28,7 +27,6 @@ interface QuoteCardProps {
 
 export function QuoteCard({ view, onSelect }: QuoteCardProps): ReactNode {
   const { t, localize, formatDuration } = useTranslation();
-  const isOnline = useIsOnline();
   const { offer, verdict } = view;
   const ride = offer.details;
   const price = formatMoney(offer.price_fen);
@@ -53,12 +51,10 @@ export function QuoteCard({ view, onSelect }: QuoteCardProps): ReactNode {
           <PolicyTag verdict={verdict} />
           <Pill icon="schedule" label={t('rides.wait', { duration: formatDuration(ride.wait_minutes) })} />
         </View>
-        <Button
-          size="small"
-          variant={verdict.in_policy ? 'primary' : 'outline'}
+        <BookButton
+          isInPolicy={verdict.in_policy}
           title={t('rides.request')}
           accessibilityLabel={t('rides.requestAtPrice', { price })}
-          isDisabled={!isOnline}
           onPress={() => onSelect(view.id)}
         />
       </View>

@@ -1,5 +1,6 @@
 import type { TrainDetails, TransferView } from '@/api/schema';
 import { type DayPeriod, getDayPeriod, matchesSelection } from '@/features/offers/filter-values';
+import type { Flag } from '@/features/offers/flag-chips';
 import type { OfferOf, SearchResponseOf } from '@/features/offers/queries';
 
 export type TrainOffer = OfferOf<'train'>;
@@ -38,6 +39,12 @@ export const EMPTY_TRAIN_FILTERS: TrainFilters = {
   departureStationIds: [],
   arrivalStationIds: [],
 };
+
+export const TRAIN_FLAGS: Flag<TrainFilters>[] = [
+  { name: 'isInPolicy', labelKey: 'offers.inPolicyOnly' },
+  { name: 'isHighSpeed', labelKey: 'trains.filters.highSpeed' },
+  { name: 'hasSeats', labelKey: 'trains.filters.hasSeats' },
+];
 
 /** A change replaces one ticket with one other, so it has no transfers. */
 export function getTrainResults(
@@ -78,7 +85,9 @@ export function groupByTrain(views: TrainOffer[]): Train[] {
   for (const view of views) {
     const { details } = view.offer;
     const id = [details.train_number, details.departure.station.id, details.arrival.station.id].join(' ');
-    trainsById.set(id, { id, details, views: [...(trainsById.get(id)?.views ?? []), view] });
+    const train = trainsById.get(id) ?? { id, details, views: [] };
+    train.views.push(view);
+    trainsById.set(id, train);
   }
   return [...trainsById.values()];
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/states';
-import { getBookableDates } from '@/features/offers/search-dates';
+import { NoDeparturesState } from '@/features/offers/no-departures-state';
 import { addDays, countDays, getLocalDate, getToday } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 import type { TrainQuery } from '@/navigation/routes';
@@ -35,21 +35,16 @@ export function NoTrainsState({ query, salesOpenAt, onChangeQuery }: NoTrainsSta
     );
   }
 
-  const nextDate = addDays(query.departure_date, 1);
   const allStationsAction = {
-    title: t('trains.empty.allStations'),
+    title: t('trains.allStations'),
     onPress: () => onChangeQuery({ origin_station_id: undefined, destination_station_id: undefined }),
   };
-  const nextDayAction =
-    nextDate <= getBookableDates().maxDate
-      ? { title: t('trains.empty.nextDay'), onPress: () => onChangeQuery({ departure_date: nextDate }) }
-      : undefined;
   return (
-    <EmptyState
-      icon="train"
-      title={t('trains.empty.title')}
-      message={t('trains.empty.message')}
-      action={query.origin_station_id || query.destination_station_id ? allStationsAction : nextDayAction}
+    <NoDeparturesState
+      type="train"
+      date={query.departure_date}
+      action={query.origin_station_id || query.destination_station_id ? allStationsAction : undefined}
+      onChangeQuery={onChangeQuery}
     />
   );
 }

@@ -1,21 +1,28 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Card } from '@/components/card';
-import { TrainLeg } from '@/features/offers/train-leg';
 
 import type { Train } from './filter-trains';
-import { SeatClassRow, type SeatSelection } from './seat-class-row';
+import { SeatClassTile, type SeatSelection } from './seat-class-tile';
+import { TrainLeg } from './train-leg';
 
+/** Filtering regroups the offers into new `Train`s, so the parts are memoized instead of the card. */
 export function TrainCard({ train, ...selection }: SeatSelection & { train: Train }): ReactNode {
   return (
-    <Card className="gap-0 p-0 pb-1">
-      <View className="px-4 py-2">
+    <Card className="gap-2 px-0 pb-3 pt-2.5">
+      <View className="px-4">
         <TrainLeg train={train.details} />
       </View>
-      {train.views.map((view) => (
-        <SeatClassRow key={view.id} view={view} {...selection} />
-      ))}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ flexGrow: 1, gap: 6, paddingHorizontal: 12 }}
+      >
+        {train.views.map((view) => (
+          <SeatClassTile key={view.offer.details.seat_class} view={view} {...selection} />
+        ))}
+      </ScrollView>
     </Card>
   );
 }

@@ -1,24 +1,26 @@
 import { type ReactNode, useState } from 'react';
 
-import { Chip, ChipGroup } from '@/components/chip';
-import type { Option } from '@/components/option-sheet';
-import { FilterGroup, FilterSheet } from '@/features/offers/filter-sheet';
-import { DAY_PERIODS, listDistinctEntities } from '@/features/offers/filter-values';
+import type { NamedEntity } from '@/api/schema';
+import { ChipGroup } from '@/components/chip';
+import { DepartureTimeGroup, EntityGroup } from '@/features/offers/filter-groups';
+import { FilterSheet } from '@/features/offers/filter-sheet';
+import { FlagChips } from '@/features/offers/flag-chips';
 import { useTranslation } from '@/locales/use-translation';
 
 import {
   EMPTY_TRAIN_FILTERS,
   filterResults,
   groupByTrain,
+  TRAIN_FLAGS,
   type TrainFilters,
   type TrainResults,
 } from './filter-trains';
 
-const FLAG_LABELS = [
-  ['isHighSpeed', 'trains.filters.highSpeed'],
-  ['hasSeats', 'trains.filters.hasSeats'],
-  ['isInPolicy', 'offers.inPolicyOnly'],
-] as const;
+/** The stations at which the journeys of `results` start or end. Transfer stations are left out. */
+function listStations({ views, transfers }: TrainResults, endpoint: 'departure' | 'arrival'): NamedEntity[] {
+  const outerLegs = transfers.map(({ legs }) => (endpoint === 'departure' ? legs[0] : legs[1]));
+  return [...views, ...outerLegs].map(({ offer }) => offer.details[endpoint].station);
+}
 
 interface TrainFilterSheetProps {
   /** The unfiltered results, which supply the options. */
@@ -34,17 +36,9 @@ export function TrainFilterSheet({
   onClose,
   ...applied
 }: TrainFilterSheetProps): ReactNode {
-  const { t, localize } = useTranslation();
+  const { t } = useTranslation();
   const [filters, setFilters] = useState(applied.filters);
-  const updateFilters = (changes: Partial<TrainFilters>): void => setFilters({ ...filters, ...changes });
   const { views, transfers } = filterResults(results, filters);
-
-  function listStations(endpoint: 'departure' | 'arrival'): Option<string>[] {
-    const outerLegs = results.transfers.map(({ legs }) => (endpoint === 'departure' ? legs[0] : legs[1]));
-    const stations = [...results.views, ...outerLegs].map(({ offer }) => offer.details[endpoint].station);
-    return listDistinctEntities(stations).map(({ id, name }) => ({ value: id, label: localize(name) }));
-  }
-
   return (
     <FilterSheet
       applyTitle={t('trains.filters.apply', { count: groupByTrain(views).length + transfers.length })}
@@ -53,44 +47,24 @@ export function TrainFilterSheet({
       onClose={onClose}
     >
       <ChipGroup>
-        <TrainFlagChips filters={filters} onChange={setFilters} />
+        <FlagChips flags={TRAIN_FLAGS} filters={filters} onFiltersChange={setFilters} />
       </ChipGroup>
-      <FilterGroup
-        label={t('offers.filters.departureTime')}
-        options={DAY_PERIODS.map((period) => ({ value: period, label: t(`offers.periods.${period}`) }))}
+      <DepartureTimeGroup
         selection={filters.departurePeriods}
-        onChange={(departurePeriods) => updateFilters({ departurePeriods })}
+        onChange={(departurePeriods) => setFilters({ ...filters, departurePeriods })}
       />
-      <FilterGroup
+      <EntityGroup
         label={t('trains.filters.departureStation')}
-        options={listStations('departure')}
+        entities={listStations(results, 'departure')}
         selection={filters.departureStationIds}
-        onChange={(departureStationIds) => updateFilters({ departureStationIds })}
+        onChange={(departureStationIds) => setFilters({ ...filters, departureStationIds })}
       />
-      <FilterGroup
+      <EntityGroup
         label={t('trains.filters.arrivalStation')}
-        options={listStations('arrival')}
+        entities={listStations(results, 'arrival')}
         selection={filters.arrivalStationIds}
-        onChange={(arrivalStationIds) => updateFilters({ arrivalStationIds })}
+        onChange={(arrivalStationIds) => setFilters({ ...filters, arrivalStationIds })}
       />
     </FilterSheet>
   );
-}
-
-interface TrainFlagChipsProps {
-  filters: TrainFilters;
-  onChange(filters: TrainFilters): void;
-}
-
-/** The boolean filters, which the chip bar and the sheet both show. */
-export function TrainFlagChips({ filters, onChange }: TrainFlagChipsProps): ReactNode {
-  const { t } = useTranslation();
-  return FLAG_LABELS.map(([flag, labelKey]) => (
-    <Chip
-      key={flag}
-      label={t(labelKey)}
-      isSelected={filters[flag]}
-      onPress={() => onChange({ ...filters, [flag]: !filters[flag] })}
-    />
-  ));
 }

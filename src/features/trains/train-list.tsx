@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { CardList } from '@/components/card-list';
 import { Text } from '@/components/text';
+import { OfferList, type OfferListProps } from '@/features/offers/offer-list';
 import { useSelectOffer } from '@/features/offers/use-select-offer';
 import { useTranslation } from '@/locales/use-translation';
 import type { BookingPurpose } from '@/navigation/routes';
@@ -23,14 +23,11 @@ type Row = { id: string } & (
   | { kind: 'train'; train: Train }
 );
 
-interface TrainListProps extends BookingPurpose {
+interface TrainListProps extends BookingPurpose, Omit<OfferListProps<Row>, 'items' | 'renderItem'> {
   trains: Train[];
   transfers: Transfer[];
   /** Whether the unfiltered results have a direct train. */
   hasDirectTrain: boolean;
-  header: ReactElement;
-  empty: ReactElement;
-  onRefresh(): Promise<unknown>;
 }
 
 /** The transfers, if there are any, and then the direct trains. */
@@ -44,6 +41,10 @@ export function TrainList({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const selectOffer = useSelectOffer({ changeOrderId });
+  const selectTransfer = useCallback(
+    (transferId: string) => navigation.navigate('TransferCheckout', { transferId }),
+    [navigation],
+  );
   const [isExpanded, setIsExpanded] = useState(false);
 
   const rows: Row[] = [];
@@ -77,12 +78,7 @@ export function TrainList({
           </View>
         );
       case 'transfer':
-        return (
-          <TransferCard
-            transfer={row.transfer}
-            onSelect={(transferId) => navigation.navigate('TransferCheckout', { transferId })}
-          />
-        );
+        return <TransferCard transfer={row.transfer} onSelect={selectTransfer} />;
       case 'expand':
         return (
           <Button
@@ -96,5 +92,5 @@ export function TrainList({
     }
   }
 
-  return <CardList items={rows} renderItem={renderRow} {...listProps} />;
+  return <OfferList items={rows} renderItem={renderRow} {...listProps} />;
 }

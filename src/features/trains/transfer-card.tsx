@@ -1,27 +1,25 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsOnline } from '@/api/use-is-online';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
-import { TrainLeg } from '@/features/offers/train-leg';
+import { BookButton } from '@/features/offers/book-button';
 import { PointsTag, PolicyTag } from '@/features/policy/policy-tags';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
 import { ConnectionNotice } from './connection-notice';
 import type { Transfer } from './filter-trains';
+import { TrainLeg } from './train-leg';
 
 interface TransferCardProps {
   transfer: Transfer;
   onSelect(transferId: string): void;
 }
 
-export function TransferCard({ transfer, onSelect }: TransferCardProps): ReactNode {
+export const TransferCard = memo(function TransferCard({ transfer, onSelect }: TransferCardProps): ReactNode {
   const { t, localize, formatDuration } = useTranslation();
-  const isOnline = useIsOnline();
   const [first, second] = [transfer.legs[0].offer.details, transfer.legs[1].offer.details];
   const city = localize(transfer.transfer_city.name);
   const seatClasses = new Set([first, second].map((leg) => t(`travel.seatClasses.${leg.seat_class}`)));
@@ -48,19 +46,17 @@ export function TransferCard({ transfer, onSelect }: TransferCardProps): ReactNo
           <PolicyTag verdict={transfer} />
           <PointsTag verdict={transfer} />
         </View>
-        <Button
-          size="small"
-          variant={transfer.in_policy ? 'primary' : 'outline'}
+        <BookButton
+          isInPolicy={transfer.in_policy}
           title={t('trains.transfers.book')}
           accessibilityLabel={t('trains.transfers.bookLabel', {
             first: first.train_number,
             second: second.train_number,
             city,
           })}
-          isDisabled={!isOnline}
           onPress={() => onSelect(transfer.id)}
         />
       </View>
     </Card>
   );
-}
+});

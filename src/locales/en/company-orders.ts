@@ -7,6 +7,8 @@ export const companyOrders = {
     choose: 'Who is travelling?',
     banner: 'Booking for %{name}',
     booked: 'Booked for %{name}',
+    waitlisted: '%{name} is on the waitlist',
+    limit: "Traveller's limit: %{limit}",
     rules: 'How it works',
     policyTitle: 'Their policy and approver apply',
     policyNote: "If it is outside the policy, it goes for approval. You can't approve it yourself.",

@@ -6,7 +6,6 @@ export const flights = {
   changeTitle: 'Change your flight',
   count: { one: '1 fare', other: '%{count} fares' },
   seatsLeft: { one: '1 seat left', other: '%{count} seats left' },
-  sorts: { price: 'Cheapest', departure: 'Earliest', duration: 'Fastest' },
   filters: {
     airline: 'Airline',
     departureAirport: 'Departure airport',
@@ -14,10 +13,5 @@ export const flights = {
     apply: { one: 'Show 1 fare', other: 'Show %{count} fares' },
     applyCabin: 'Show fares',
     empty: 'No flight matches your filters',
-  },
-  empty: {
-    title: 'No flights on this day',
-    message: 'Try another date, or a nearby city.',
-    action: 'Try the next day',
   },
 };

@@ -1,7 +1,7 @@
 /** Vocabulary that the search and result screens of every travel type share. */
 export const offers = {
-  from: 'From',
-  to: 'To',
+  origin: 'From',
+  destination: 'To',
   date: 'Date',
   swap: 'Swap cities',
   cityRequired: 'Choose a city to search.',
@@ -10,6 +10,20 @@ export const offers = {
   stripDateFormat: 'D MMM',
   lowestPrice: 'Lowest price',
   inPolicyOnly: 'In policy only',
+  rating: 'Rated %{rating} out of 5',
+  sorts: {
+    price: 'Cheapest',
+    departure: 'Earliest',
+    duration: 'Fastest',
+    rating: 'Top rated',
+    stars: 'Most stars',
+  },
+  noDepartures: {
+    flight: 'No flights on this day',
+    train: 'No trains on this day',
+    message: 'Try another date, or a nearby city.',
+    nextDay: 'Try the next day',
+  },
   filters: {
     title: 'Filters',
     titleWithCount: 'Filters (%{count})',

@@ -36,7 +36,6 @@ export const orders = {
     history: 'History',
     partial: "The history and actions will load when you're back online.",
     bookReturn: 'Book the return flight',
-    returnRoute: '%{origin} → %{destination}',
     searchAgain: 'Search again',
     actionsOffline: 'Offline – changes and refunds need a connection',
   },
@@ -48,9 +47,9 @@ export const orders = {
     refundedTitle: 'This order was refunded',
     refunded: 'The booking is no longer valid.',
     changedTitle: 'This order was changed',
-    changed: 'The details below are your current booking.',
-    stillValid: 'Your current booking stays valid until then.',
-    unchanged: '%{reason} Your booking is unchanged.',
+    changed: 'The details below are the current booking.',
+    stillValid: 'The current booking stays valid until then.',
+    unchanged: '%{reason} The booking is unchanged.',
     requestedChange: 'Requested change',
     refund: { processing: 'Refund in progress', failed: 'Refund failed' },
     change: { processing: 'Change in progress', failed: 'Change failed' },
@@ -65,7 +64,7 @@ export const orders = {
     declined: 'The supplier declined the request.',
   },
   cancellationReasons: {
-    rejected: 'Your approver rejected it. Nothing was charged.',
+    rejected: 'The approver rejected it. Nothing was charged.',
     withdrawn: 'It was withdrawn from approval. Nothing was charged.',
     approval_expired: 'It expired before anyone approved it. Nothing was charged.',
     waitlist_expired: 'No seat was released before departure. Nothing was charged.',
@@ -114,7 +113,7 @@ export const orders = {
     title: 'Connecting train',
     brokenTitle: 'Only one train was booked',
     broken:
-      "%{train} from %{origin} to %{destination} wasn't booked or charged. Find another train for that leg, or refund the one you have.",
+      "%{train} from %{origin} to %{destination} wasn't booked or charged. Find another train for that leg, or refund the booked one.",
     findTrain: 'Find another train',
     withdrawBoth: 'Both trains of this transfer will be cancelled, and nothing will be charged.',
   },
@@ -122,14 +121,13 @@ export const orders = {
     train: {
       action: 'Cancel waitlist',
       title: 'Leave the waitlist?',
-      message:
-        'It is free, and any points you used go back to your wallet. You will lose your place in the queue.',
+      message: 'It is free, and any points used are returned. The place in the queue is lost.',
       confirm: 'Leave the waitlist',
       done: 'Waitlist cancelled',
       cancelling: 'Cancelling the waitlist',
       cancellingHint:
         "The supplier hasn't answered yet. If a seat is released first, the ticket is issued and you can refund it.",
-      confirmed: 'Your ticket was issued first',
+      confirmed: 'The ticket was issued first',
       confirmedHint: 'A seat was released before we could cancel. The ticket is valid until you refund it.',
     },
     car: {
@@ -189,8 +187,8 @@ export const orders = {
   },
   meal: {
     voucher: 'Voucher code',
-    voucherHint: 'Show this code when you pay. It covers %{amount}.',
-    excessHint: 'Show this code when you pay. It covers %{amount}, and you pay the other %{excess}.',
+    voucherHint: 'Show this code when paying. It covers %{amount}.',
+    excessHint: 'Show this code when paying. It covers %{amount}. The other %{excess} is paid personally.',
   },
   flightStatus: {
     title: 'Flight status',
@@ -210,12 +208,12 @@ export const orders = {
     backToCompany: 'Back to the company',
     total: 'Total refund',
     pointsReturned: {
-      one: 'The point you used goes back to your wallet, and the rest to the company.',
-      other: 'The %{points} points you used go back to your wallet, and the rest to the company.',
+      one: 'The point used goes back to the wallet, and the rest to the company.',
+      other: 'The %{points} points used go back to the wallet, and the rest to the company.',
     },
     pointsReversed: {
-      one: 'The point you earned will be taken back.',
-      other: 'The %{points} points you earned will be taken back.',
+      one: 'The point earned on this order will be taken back.',
+      other: 'The %{points} points earned on this order will be taken back.',
     },
     requoted: 'That quote expired. Check the current fee and confirm again.',
     confirm: 'Confirm refund',
@@ -226,7 +224,7 @@ export const orders = {
     action: 'Withdraw request',
     title: 'Withdraw this request?',
     orderMessage: 'The order will be cancelled, and nothing will be charged.',
-    changeMessage: 'The change will be dropped. Your current booking stays valid.',
+    changeMessage: 'The change will be dropped. The current booking stays valid.',
     confirm: 'Withdraw',
     keep: 'Keep waiting',
   },
@@ -242,7 +240,7 @@ export const orders = {
     fee: 'Change fee',
     total: 'Total',
     confirm: 'Confirm change',
-    stillValid: 'Your current booking stays valid until the change is complete.',
+    stillValid: 'The current booking stays valid until the change is complete.',
     done: 'Order changed',
   },
 };

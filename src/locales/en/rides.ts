@@ -3,7 +3,7 @@ export const rides = {
   subtitle: 'Compare providers and ride now',
   pickup: 'Pickup',
   dropOff: 'Drop-off',
-  pickupPlaceholder: 'Where are you?',
+  pickupPlaceholder: 'Where from?',
   dropOffPlaceholder: 'Where to?',
   marker: '%{label} at %{place}',
   route: '%{distance} · about %{duration}',
@@ -13,8 +13,8 @@ export const rides = {
   requestAtPrice: 'Request %{price}',
   estimate: 'Prices are estimates. Your company pays the final fare.',
   prompt: {
-    title: 'Where are you going?',
-    message: 'Choose a pickup and a drop-off to compare prices across providers.',
+    title: 'Choose a route',
+    message: 'Set the pickup and the drop-off to compare prices across providers.',
   },
   empty: { title: 'No cars for this route', message: 'Try again in a moment, or choose another pickup.' },
 };

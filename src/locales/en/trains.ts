@@ -4,12 +4,10 @@ export const trains = {
   submit: 'Search trains',
   changeTitle: 'Change your train',
   count: { one: '1 direct train', other: '%{count} direct trains' },
-  sorts: { departure: 'Earliest', duration: 'Fastest', price: 'Cheapest' },
   seats: {
     available: 'Available',
     remaining: '%{count} left',
     soldOut: 'Sold out',
-    book: 'Book',
     bookLabel: 'Book %{train} %{seatClass}',
     waitlist: 'Waitlist',
     waitlistLabel: 'Waitlist %{train} %{seatClass}',
@@ -22,12 +20,7 @@ export const trains = {
     apply: { one: 'Show 1 result', other: 'Show %{count} results' },
     empty: 'No train matches your filters',
   },
-  empty: {
-    title: 'No trains on this day',
-    message: 'Try another date, or a nearby city.',
-    nextDay: 'Try the next day',
-    allStations: 'Search all stations',
-  },
+  allStations: 'Search all stations',
   sales: {
     title: 'Not on sale yet',
     message: 'Tickets for %{date} go on sale on %{time}.',

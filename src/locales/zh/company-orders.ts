@@ -10,6 +10,8 @@ export const companyOrders: Translation<typeof en> = {
     choose: '选择出行人',
     banner: '正在为 %{name} 预订',
     booked: '已为 %{name} 预订',
+    waitlisted: '已为 %{name} 提交候补',
+    limit: '出行人差标：%{limit}',
     rules: '代订须知',
     policyTitle: '按员工的差标和审批人执行',
     policyNote: '超标订单须经审批，代订人不能自行审批。',

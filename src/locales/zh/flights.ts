@@ -9,7 +9,6 @@ export const flights: Translation<typeof en> = {
   changeTitle: '选择改签航班',
   count: '%{count} 个报价',
   seatsLeft: '仅剩 %{count} 张',
-  sorts: { price: '低价优先', departure: '最早起飞', duration: '耗时最短' },
   filters: {
     airline: '航空公司',
     departureAirport: '出发机场',
@@ -18,5 +17,4 @@ export const flights: Translation<typeof en> = {
     applyCabin: '查看报价',
     empty: '没有符合筛选条件的航班',
   },
-  empty: { title: '当天没有航班', message: '试试其他日期或邻近城市。', action: '查看后一天' },
 };

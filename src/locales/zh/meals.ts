@@ -16,7 +16,6 @@ export const meals: Translation<typeof en> = {
   periods: { morning: '上午', afternoon: '下午', evening: '晚上', night: '凌晨' },
   hours: '%{opening}–%{closing} 营业',
   alwaysOpen: '24 小时营业',
-  rating: '评分 %{rating}，满分 5 分',
   perPerson: '/人',
   companyPays: '企业支付 %{price}',
   companyPaysUpTo: '共 %{total}，企业支付 %{price}',
@@ -27,7 +26,7 @@ export const meals: Translation<typeof en> = {
   empty: { title: '附近没有营业中的餐厅', message: '试试其他时间或地点。' },
   excess: {
     title: '超出餐标',
-    summary: '%{name} %{diners}共 %{total}，超出餐标 %{excess}。',
+    summary: '%{name}，%{diners}共 %{total}，超出餐标 %{excess}。',
     payAtTable: '超出部分到店自付',
     payAtTableHint: '企业支付 %{companyPaid}，个人支付 %{travellerPaid}。',
     noApproval: '无需审批。',

@@ -2,8 +2,8 @@ import type { offers as en } from '../en/offers';
 import type { Translation } from '../translation';
 
 export const offers: Translation<typeof en> = {
-  from: '出发城市',
-  to: '到达城市',
+  origin: '出发城市',
+  destination: '到达城市',
   date: '出发日期',
   swap: '交换出发和到达城市',
   cityRequired: '请选择城市。',
@@ -11,7 +11,21 @@ export const offers: Translation<typeof en> = {
   chooseDate: '选择日期',
   stripDateFormat: 'MM-DD',
   lowestPrice: '最低价',
-  inPolicyOnly: '仅看符合差标',
+  inPolicyOnly: '只看符合差标',
+  rating: '评分 %{rating}，满分 5 分',
+  sorts: {
+    price: '低价优先',
+    departure: '最早出发',
+    duration: '耗时最短',
+    rating: '好评优先',
+    stars: '高星优先',
+  },
+  noDepartures: {
+    flight: '当天没有航班',
+    train: '当天没有车次',
+    message: '试试其他日期或邻近城市。',
+    nextDay: '查看后一天',
+  },
   filters: {
     title: '筛选',
     titleWithCount: '筛选（%{count}）',

@@ -6,8 +6,8 @@ export const rides: Translation<typeof en> = {
   subtitle: '多平台比价，即时叫车',
   pickup: '上车点',
   dropOff: '目的地',
-  pickupPlaceholder: '你在哪里上车？',
-  dropOffPlaceholder: '你要去哪里？',
+  pickupPlaceholder: '从哪里出发？',
+  dropOffPlaceholder: '要去哪里？',
   marker: '%{label}：%{place}',
   route: '%{distance} · 约 %{duration}',
   seats: '可乘 %{count} 人',
@@ -15,6 +15,6 @@ export const rides: Translation<typeof en> = {
   request: '叫车',
   requestAtPrice: '叫车 %{price}',
   estimate: '以上为预估价，企业按实际车费支付。',
-  prompt: { title: '你要去哪里？', message: '选择上车点和目的地，即可比较各平台报价。' },
+  prompt: { title: '选择用车路线', message: '选择上车点和目的地，即可比较各平台报价。' },
   empty: { title: '该路线暂无可用车辆', message: '请稍后重试，或更换上车点。' },
 };

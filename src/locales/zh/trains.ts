@@ -7,12 +7,10 @@ export const trains: Translation<typeof en> = {
   submit: '查询车票',
   changeTitle: '选择改签车次',
   count: '%{count} 个直达车次',
-  sorts: { departure: '最早出发', duration: '耗时最短', price: '低价优先' },
   seats: {
     available: '有票',
     remaining: '仅剩 %{count} 张',
     soldOut: '无票',
-    book: '预订',
     bookLabel: '预订 %{train} %{seatClass}',
     waitlist: '候补',
     waitlistLabel: '候补 %{train} %{seatClass}',
@@ -25,12 +23,7 @@ export const trains: Translation<typeof en> = {
     apply: '查看 %{count} 个结果',
     empty: '没有符合筛选条件的车次',
   },
-  empty: {
-    title: '当天没有车次',
-    message: '试试其他日期或邻近城市。',
-    nextDay: '查看后一天',
-    allStations: '查询同城所有车站',
-  },
+  allStations: '查询同城所有车站',
   sales: { title: '尚未开售', message: '%{date}的车票将于 %{time} 开售。', showDate: '查看 %{date}' },
   direct: { title: '直达车次', hint: '车票已售完，候补成功才会扣费。' },
   transfers: {

@@ -39,7 +39,7 @@ export const travel: Translation<typeof en> = {
     dinerCount: '用餐人数超出差标',
     budget: '超出月度预算',
     budgetComparison: '本次需 %{actual}，“%{name}”预算剩余 %{remaining}',
-    comparison: '实际%{actual}，差标%{limit}',
+    comparison: '所选：%{actual}，差标：%{limit}',
   },
   blockers: {
     company_not_activated: '企业账户开通后即可预订。',

@@ -1,9 +1,10 @@
 import { useCities } from '@/features/cities/queries';
 import { useTranslation } from '@/locales/use-translation';
-import type { TrainQuery } from '@/navigation/routes';
+
+import type { RouteQuery } from './route-query';
 
 /** Returns a formatter that gives "Beijing South → Shanghai", or undefined until the cities have loaded. */
-export function useFormatRoute(): (query: TrainQuery) => string | undefined {
+export function useFormatRoute(): (query: RouteQuery) => string | undefined {
   const { localize } = useTranslation();
   const cities = useCities().data;
 

@@ -1,11 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { TrainDetails } from '@/api/schema';
+import { LegDiagram } from '@/features/offers/leg-diagram';
 import { useTranslation } from '@/locales/use-translation';
 
-import { LegDiagram } from './leg-diagram';
-
-export function TrainLeg({ train }: { train: TrainDetails }): ReactNode {
+export const TrainLeg = memo(function TrainLeg({ train }: { train: TrainDetails }): ReactNode {
   const { localize } = useTranslation();
   const { departure, arrival } = train;
   return (
@@ -16,4 +15,4 @@ export function TrainLeg({ train }: { train: TrainDetails }): ReactNode {
       note={train.train_number}
     />
   );
-}
+});

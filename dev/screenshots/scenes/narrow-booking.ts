@@ -1,0 +1,137 @@
+/** The densest booking screens on the narrowest phone, with long names and large amounts. */
+import { addDays, getToday } from '@/lib/dates';
+
+import {
+  addTravellerDetails,
+  bookFlight,
+  type Company,
+  createAdmin,
+  createMember,
+  createTrip,
+  decideApproval,
+  requestOutOfPolicyRoom,
+} from '../../factories';
+import { bookTrain } from '../../travel-factories';
+import type { Scene, SceneContext } from '../scene';
+import { chooseFromPicker, searchTrains } from '../search-steps';
+
+async function setUpNarrowPhone({ server, resizeViewport }: SceneContext): Promise<Company> {
+  await resizeViewport({ width: 320 });
+  const admin = await createAdmin(server);
+  const approver = await createMember(server, admin, {
+    name: 'Maximilian Oyelaran-Whitcombe',
+    role: 'approver',
+  });
+  const traveller = await createMember(server, admin, {
+    name: 'Alexandra Featherstonehaugh',
+    approver_id: approver.id,
+  });
+  await addTravellerDetails(traveller);
+  const passport = {
+    type: 'passport',
+    legal_name: 'FEATHERSTONEHAUGH/ALEXANDRA',
+    number: 'E12345678',
+  } as const;
+  await traveller.api.patch('/me/traveller-details', { body: { document: passport } });
+  const trip = await createTrip(traveller, {
+    purpose: 'Annual supplier conference and contract renewal with the regional partners',
+    start_date: getToday(),
+    budget_fen: 188_000_00,
+  });
+  await decideApproval(approver, trip);
+  return { admin, approver, traveller };
+}
+
+async function openEmployeeBooking({ openApp, press }: SceneContext, { admin }: Company): Promise<void> {
+  await openApp(admin);
+  for (const name of ['Profile', 'Admin console', 'Company orders', 'Book for an employee', 'Alexandra'])
+    await press(name);
+}
+
+export const scenes: Record<string, Scene> = {
+  async flight(context) {
+    const { openApp, press, resizeViewport, capture } = context;
+    const { traveller } = await setUpNarrowPhone(context);
+    await openApp(traveller);
+    await press(/^Flight$/);
+    await chooseFromPicker(context, 'From', 'Shanghai');
+    await chooseFromPicker(context, 'To', 'Los Angeles');
+    await press(/^Business$/);
+    await capture('narrow-flight-search', 'Cabin');
+    await press('Search flights');
+    await capture('narrow-flight-results', 'Out of policy');
+    await press('Out of policy');
+    await resizeViewport({ height: 1400 });
+    await capture('narrow-flight-checkout', 'Price details');
+    await resizeViewport({ height: 844 });
+    await press('Request approval');
+    await capture('narrow-flight-reason', 'Goes to');
+  },
+
+  async hotelForEmployee(context) {
+    const { page, press, resizeViewport, capture } = context;
+    await openEmployeeBooking(context, await setUpNarrowPhone(context));
+    await press(/^Hotel$/);
+    await chooseFromPicker(context, 'City', 'Shanghai');
+    await press(/^Check-out:/);
+    await page.getByLabel('YYYY-MM-DD').fill(addDays(getToday(), 30));
+    await press('Done');
+    await press('Search hotels');
+    await press('Most stars');
+    await capture('narrow-hotel-results', 'Out of policy');
+    await press('Show map');
+    await capture('narrow-hotel-map', 'Out of policy');
+    await press('Out of policy');
+    await resizeViewport({ height: 1400 });
+    await capture('narrow-hotel-detail', 'Rooms and rates');
+    await press(/^Book ¥/);
+    await capture('narrow-hotel-checkout', 'Price details');
+  },
+
+  async trainForEmployee(context) {
+    const { server, press, resizeViewport, capture } = context;
+    await openEmployeeBooking(context, await setUpNarrowPhone(context));
+    await server.control.setGatewayModes({ waitlist_delay_seconds: null });
+    await press(/^Train$/);
+    await searchTrains(context, 'Beijing', 'Shanghai');
+    await capture('narrow-train-results', "Traveller's limit");
+    await press('Back');
+    await searchTrains(context, 'Jinan', 'Hefei');
+    await resizeViewport({ height: 1400 });
+    await capture('narrow-train-transfers', 'Transfer suggestions');
+    await press(/^Waitlist \w+ Second class/);
+    await capture('narrow-train-checkout', 'Price details');
+    await resizeViewport({ height: 844 });
+    await press('Join waitlist');
+    await capture('narrow-train-waitlisted', 'is on the waitlist');
+  },
+
+  async homeAndOrders(context) {
+    const { openApp, press, resizeViewport, capture } = context;
+    const { traveller } = await setUpNarrowPhone(context);
+    await bookTrain(traveller);
+    await bookFlight(traveller);
+    await requestOutOfPolicyRoom(traveller);
+    await openApp(traveller);
+    await capture('narrow-home', 'Upcoming trips');
+    await press(/^\W*Orders$/);
+    await capture('narrow-orders', 'Awaiting approval');
+    await press('Amberwing');
+    await resizeViewport({ height: 1400 });
+    await capture('narrow-order-detail', 'Net cost to company');
+  },
+
+  async rideAndMeal(context) {
+    const { openApp, press, capture } = context;
+    await openApp((await setUpNarrowPhone(context)).traveller);
+    await press(/^Car$/);
+    await chooseFromPicker(context, 'Pickup', 'Shanghai Hongqiao Railway Station');
+    await chooseFromPicker(context, 'Drop-off', 'Shanghai Pudong Airport');
+    await capture('narrow-ride-quotes', 'Lowest price');
+    await press('Back');
+    await press(/^Meal$/);
+    await chooseFromPicker(context, 'Near', 'Lujiazui');
+    await press('Later');
+    await capture('narrow-meal-results', 'Company pays');
+  },
+};

@@ -1,0 +1,52 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { City } from '@/api/schema';
+import { Chip, ChipGroup } from '@/components/chip';
+import { Pill } from '@/components/pill';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { useTranslation } from '@/locales/use-translation';
+
+export interface CitySelection {
+  /** Offers each station of a city that has several, instead of showing airport codes. */
+  showsStations?: boolean;
+  onSelect(city: City, stationId?: string): void;
+}
+
+export const CityRow = memo(function CityRow({
+  city,
+  showsStations,
+  onSelect,
+}: CitySelection & { city: City }): ReactNode {
+  const { t, language, localize } = useTranslation();
+  const otherName = city.name[language === 'en' ? 'zh' : 'en'];
+  const hasStationChoice = showsStations && city.stations.length > 1;
+  return (
+    <View className="border-b border-border">
+      <Touchable onPress={() => onSelect(city)} className="min-h-14 flex-row items-center gap-1.5 py-2">
+        <View className="flex-1">
+          <Text className="font-medium text-row">{localize(city.name)}</Text>
+          <Text className="text-caption text-muted">
+            {otherName} · {localize(city.region)}
+          </Text>
+        </View>
+        {!showsStations && city.airports.map((airport) => <Pill key={airport.id} label={airport.id} />)}
+        {hasStationChoice && <Pill label={t('cities.allStations')} />}
+      </Touchable>
+      {hasStationChoice && (
+        <View className="-mt-1 pb-2">
+          <ChipGroup>
+            {city.stations.map(({ id, name }) => (
+              <Chip
+                key={id}
+                label={t('cities.station', { name: localize(name) })}
+                onPress={() => onSelect(city, id)}
+              />
+            ))}
+          </ChipGroup>
+        </View>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import { Header } from '@/components/header';
+import { useTranslation } from '@/locales/use-translation';
+import type { BookingPurpose } from '@/navigation/routes';
+
+import { DateStrip } from './date-strip';
+import { FilterButton } from './filter-sheet';
+import { countActiveFilters, type FilterValues } from './filter-values';
+import type { RouteQuery } from './route-query';
+import { getBookableDates } from './search-dates';
+import { useFormatRoute } from './use-format-route';
+
+interface RouteResultsHeaderProps extends BookingPurpose {
+  textGroup: 'flights' | 'trains';
+  query: RouteQuery;
+  /** The subtitle. During a change, the route replaces it. */
+  summary: string;
+  filters: FilterValues;
+  onChangeQuery(changes: { departure_date: string }): void;
+  onOpenFilters(): void;
+}
+
+export function RouteResultsHeader({ textGroup, query, ...props }: RouteResultsHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const routeTitle = useFormatRoute()(query);
+  return (
+    <Header
+      title={props.changeOrderId ? t(`${textGroup}.changeTitle`) : (routeTitle ?? t(`${textGroup}.title`))}
+      subtitle={props.changeOrderId ? routeTitle : props.summary}
+      actions={<FilterButton activeCount={countActiveFilters(props.filters)} onPress={props.onOpenFilters} />}
+    >
+      <DateStrip
+        value={query.departure_date}
+        bounds={getBookableDates()}
+        onChange={(date) => props.onChangeQuery({ departure_date: date })}
+      />
+    </Header>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import type { OrderEventKind, OrderEventView, TravelType } from '@/api/schema';
+import { Card } from '@/components/card';
+import { Timeline } from '@/components/timeline';
+import { type TranslationKey, useTranslation } from '@/locales/use-translation';
+import type { Tone } from '@/theme/tones';
+
+const EVENT_TONES: Record<OrderEventKind, Tone> = {
+  submitted: 'primary',
+  approved: 'success',
+  rejected: 'error',
+  withdrawn: 'muted',
+  approval_expired: 'muted',
+  waitlisted: 'accent',
+  waitlist_cancelled: 'muted',
+  waitlist_expired: 'muted',
+  no_driver: 'muted',
+  booked: 'success',
+  fare_adjusted: 'primary',
+  booking_failed: 'error',
+  refund_requested: 'primary',
+  refunded: 'success',
+  refund_failed: 'error',
+  change_requested: 'primary',
+  changed: 'success',
+  change_failed: 'error',
+  supplier_cancelled: 'error',
+};
+
+function getEventTitle(kind: OrderEventKind, type: TravelType): TranslationKey {
+  const hasRideTitle = kind === 'waitlisted' || kind === 'waitlist_cancelled' || kind === 'booked';
+  return type === 'car' && hasRideTitle ? `orders.ride.events.${kind}` : `orders.events.${kind}`;
+}
+
+export function HistoryCard({ history, type }: { history: OrderEventView[]; type: TravelType }): ReactNode {
+  const { t, formatInstant } = useTranslation();
+  const steps = history.map((event) => ({
+    id: event.id,
+    title: t(getEventTitle(event.kind, type)),
+    caption: [formatInstant(event.created_at), event.actor_name].filter(Boolean).join(' · '),
+    note: event.comment,
+    tone: EVENT_TONES[event.kind],
+  }));
+  return (
+    <Card title={t('orders.detail.history')}>
+      <Timeline steps={steps} />
+    </Card>
+  );
+}
