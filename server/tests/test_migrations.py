@@ -31,6 +31,15 @@ def test_concurrent_migrate_commands_both_succeed(monkeypatch, tmp_path):
         assert command.check(create_alembic_config(database_url)) is None
 
 
+def test_command_line_registers_every_table():
+    """Needs a new process, because this one has imported the whole app."""
+    script = "import farelane.cli; from farelane.core.database import Base; print(*Base.metadata.tables)"
+
+    output = subprocess.check_output([sys.executable, "-c", script], text=True)
+
+    assert set(output.split()) == set(Base.metadata.tables)
+
+
 def test_every_tenant_table_has_a_required_company_id():
     tables_without_company = {
         name

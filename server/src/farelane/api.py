@@ -5,6 +5,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from starlette.types import Lifespan
 
+import farelane.models  # noqa: F401
 from farelane.approvals.routes import router as approvals_router
 from farelane.audit.routes import router as audit_router
 from farelane.auth.routes import router as auth_router

@@ -11,6 +11,7 @@ from sqlalchemy import func, select, update
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
+import farelane.models  # noqa: F401
 from farelane.auth.tokens import serialize_private_key
 from farelane.companies.models import Company, Role, User
 from farelane.core.database import create_database_engine

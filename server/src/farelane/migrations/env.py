@@ -4,7 +4,7 @@ from alembic import context
 from alembic.autogenerate.api import AutogenContext
 from sqlalchemy import NullPool, create_engine, func, make_url, select
 
-import farelane.app  # noqa: F401  # Importing the app registers every model.
+import farelane.models  # noqa: F401
 from farelane.core.database import Base, PydanticJson
 from farelane.settings import DatabaseSettings, load_settings
 

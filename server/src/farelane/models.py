@@ -1,0 +1,22 @@
+"""Registers every table. Import this before any query or loader option is built.
+
+SQLAlchemy resolves foreign keys in no fixed order, so with only some models imported it fails intermittently.
+"""
+
+import farelane.approvals.models
+import farelane.audit.models
+import farelane.auth.models
+import farelane.billing.models
+import farelane.companies.models
+import farelane.core.idempotency
+import farelane.expenses.models
+import farelane.integrations.models
+import farelane.ledger.models
+import farelane.notifications.models
+import farelane.offers.models
+import farelane.orders.models
+import farelane.points.models
+import farelane.policies.models
+import farelane.reports.models
+import farelane.support.models
+import farelane.trips.models  # noqa: F401
