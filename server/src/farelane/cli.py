@@ -49,7 +49,7 @@ async def activate_company(session: AsyncSession, company_id: UUID) -> None:
         invited_users = update(User).where(User.company_id == company.id, User.invited_at.is_not(None))
         await session.execute(invited_users.values(invited_at=func.now(), invitation_mail_due_at=func.now()))
     company.is_activated = True
-    await publish_event(session, Topic.PROFILE, [company.id])
+    publish_event(session, Topic.PROFILE, [company.id])
     await session.commit()
     print(f"Activated {company.name!r}.")
 

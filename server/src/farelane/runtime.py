@@ -56,3 +56,13 @@ async def open_transaction(runtime: AppRuntime) -> AsyncIterator[AsyncSession]:
 
 # scope="function" commits before the response is sent, so a failed commit is not reported as success.
 Transaction = Annotated[AsyncSession, Depends(open_transaction, scope="function")]
+
+
+async def open_read_session(runtime: AppRuntime) -> AsyncIterator[AsyncSession]:
+    async with runtime.autocommit_sessions() as session:
+        yield session
+
+
+# For a route that only reads. It saves the round trips of BEGIN and COMMIT, and at READ COMMITTED each
+# statement has its own snapshot in a transaction too.
+ReadSession = Annotated[AsyncSession, Depends(open_read_session, scope="function")]

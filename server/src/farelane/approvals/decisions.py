@@ -9,8 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.alternatives.service import attach_alternative
 from farelane.approvals.auditing import audit_decision
 from farelane.approvals.errors import ApprovalClosedError, OwnApprovalError, PriceIncreasedError
-from farelane.approvals.inbox import can_decide, get_visible_approval
+from farelane.approvals.inbox import get_visible_approval
 from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
+from farelane.approvals.routing import can_decide
 from farelane.approvals.schemas import Decision, DecisionForm
 from farelane.approvals.service import close_approval
 from farelane.companies.access import lock_user
@@ -41,7 +42,7 @@ class Repricing:
 async def decide_approval(runtime: Runtime, *, decider: User, approval_id: UUID, form: DecisionForm) -> None:
     async with runtime.autocommit_sessions() as session:
         approval = await get_visible_approval(session, viewer=decider, approval_id=approval_id)
-        await require_decidable(session, approval, decider=decider, now=runtime.get_now())
+    require_decidable(approval, requester=approval.requester, decider=decider, now=runtime.get_now())
 
     is_approved = form.decision is Decision.APPROVE
     repricing = await reprice_subject(runtime, approval) if is_approved and approval.order_id else None
@@ -53,7 +54,7 @@ async def decide_approval(runtime: Runtime, *, decider: User, approval_id: UUID,
         now = runtime.get_now()
         requester = await lock_user(session, approval.requester_id)
         approval = await session.get_one(Approval, approval_id)
-        await require_decidable(session, approval, decider=decider, now=now)
+        require_decidable(approval, requester=requester, decider=decider, now=now)
         if repricing:
             approval.amount_fen = repricing.amount_fen
             approval.violations = repricing.violations
@@ -80,12 +81,10 @@ async def decide_approval(runtime: Runtime, *, decider: User, approval_id: UUID,
     await execute_calls(runtime, calls)
 
 
-async def require_decidable(
-    session: AsyncSession, approval: Approval, *, decider: User, now: datetime
-) -> None:
+def require_decidable(approval: Approval, *, requester: User, decider: User, now: datetime) -> None:
     if decider.id in approval.excluded_user_ids:
         raise OwnApprovalError
-    if approval.has_expired(now) or not await can_decide(session, viewer=decider, approval_id=approval.id):
+    if approval.has_expired(now) or not can_decide(decider, approval, requester=requester):
         raise ApprovalClosedError
 
 

@@ -1,46 +1,62 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, func, or_, select
+from sqlalchemy import Select, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.models import Approval
-from farelane.approvals.progress import LOAD_PEOPLE, list_assignees
-from farelane.approvals.routing import build_decidable_filter
-from farelane.approvals.schemas import ApprovalDetail, InboxFilter
-from farelane.companies.access import build_visibility_filter
-from farelane.companies.models import User
+from farelane.approvals.progress import list_assignees, select_approvals
+from farelane.approvals.routing import build_decidable_filter, can_decide
+from farelane.approvals.schemas import ApprovalDetail, ApprovalView, InboxFilter
+from farelane.companies.access import ViewerParameters, bind_viewer, build_visibility_filter
+from farelane.companies.models import Role, User
+from farelane.companies.views import build_person_view
 from farelane.core.errors import require_found
+from farelane.core.json_views import build_json_view
+from farelane.core.pagination import Page, PageRequest, fetch_newest_first
 from farelane.core.schemas import build_schema
 from farelane.expenses.detail import find_claim_detail
 from farelane.orders.models import Amendment, Order
 from farelane.orders.views import find_linked_order, select_orders
-from farelane.trips.models import Trip
-from farelane.trips.queries import build_draft_filter, select_trips
+from farelane.trips.queries import find_trip_view
+
+APPROVAL_VIEW = build_json_view(
+    ApprovalView,
+    Approval,
+    requester=build_person_view(Approval.requester_id),
+    decider=build_person_view(Approval.decider_id),
+)
 
 
-def select_inbox(viewer: User, inbox_filter: InboxFilter) -> Select[Approval]:
+@cache
+def select_inbox(role: Role, inbox_filter: InboxFilter) -> Select[ApprovalView]:
+    viewer = ViewerParameters(role)
     is_pending = inbox_filter is InboxFilter.PENDING
     condition = build_decidable_filter(viewer) if is_pending else Approval.decider_id == viewer.id
-    return select(Approval).options(*LOAD_PEOPLE).where(condition)
+    return select(APPROVAL_VIEW).where(condition)
 
 
-async def count_pending_approvals(session: AsyncSession, viewer: User) -> int:
-    statement = select(func.count()).select_from(Approval).where(build_decidable_filter(viewer))
-    return (await session.execute(statement)).scalar_one()
+async def list_approvals(
+    session: AsyncSession, *, viewer: User, inbox_filter: InboxFilter, page: PageRequest
+) -> Page[ApprovalView]:
+    statement = select_inbox(viewer.role, inbox_filter)
+    rows = await fetch_newest_first(session, Approval, statement, page, bind_viewer(viewer))
+    return Page[ApprovalView].model_validate(rows)
 
 
-async def get_visible_approval(session: AsyncSession, *, viewer: User, approval_id: UUID) -> Approval:
+@cache
+def select_visible_approval(role: Role) -> Select[Approval]:
+    viewer = ViewerParameters(role)
     is_visible = or_(
         build_visibility_filter(viewer, company_id=Approval.company_id, user_id=Approval.requester_id),
         Approval.decider_id == viewer.id,
     )
-    statement = select(Approval).options(*LOAD_PEOPLE).where(Approval.id == approval_id, is_visible)
-    return require_found(await session.scalar(statement.execution_options(populate_existing=True)))
+    return select_approvals().where(Approval.id == bindparam("approval_id"), is_visible)
 
 
-async def can_decide(session: AsyncSession, *, viewer: User, approval_id: UUID) -> bool:
-    statement = select(Approval.id).where(Approval.id == approval_id, build_decidable_filter(viewer))
-    return await session.scalar(statement) is not None
+async def get_visible_approval(session: AsyncSession, *, viewer: User, approval_id: UUID) -> Approval:
+    parameters = bind_viewer(viewer, approval_id=approval_id)
+    return require_found(await session.scalar(select_visible_approval(viewer.role), parameters))
 
 
 async def get_approval_detail(session: AsyncSession, *, viewer: User, approval_id: UUID) -> ApprovalDetail:
@@ -51,15 +67,14 @@ async def get_approval_detail(session: AsyncSession, *, viewer: User, approval_i
         else None
     )
     trip_id = order.trip_id if order else approval.trip_id
-    trip_statement = select_trips().where(Trip.id == trip_id, build_draft_filter(viewer))
     claim_id = approval.claim_id
     requested_order = None if approval.amendment_id else order
     return build_schema(
         ApprovalDetail,
         approval,
         assignees=await list_assignees(session, approval),
-        can_decide=await can_decide(session, viewer=viewer, approval_id=approval_id),
-        trip=await session.scalar(trip_statement) if trip_id else None,
+        can_decide=can_decide(viewer, approval, requester=approval.requester),
+        trip=await find_trip_view(session, viewer=viewer, trip_id=trip_id) if trip_id else None,
         order=order,
         excess_fen=max(0, requested_order.price_fen - requested_order.cap_fen) if requested_order else 0,
         alternative=requested_order.alternative if requested_order else None,

@@ -37,5 +37,5 @@ async def check_approval(runtime: Runtime, approval_id: UUID) -> None:
             return
         deciders = await list_eligible_deciders(session, requester, approval.excluded_user_ids)
         admins = [decider for decider in deciders if decider.role is Role.ADMIN]
-        await notify_users(session, admins, describe_request(approval, requester, REMINDER_TITLE), now=now)
+        notify_users(session, admins, describe_request(approval, requester, REMINDER_TITLE), now=now)
         approval.check_due_at = approval.expires_at

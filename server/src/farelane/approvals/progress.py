@@ -1,18 +1,18 @@
 """The state of an approval, as shown on the trip or order that waits for it."""
 
 from datetime import datetime
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
 from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
 from farelane.approvals.routing import route_approval
 from farelane.companies.schemas import Person
 from farelane.core.schemas import ResponseSchema, build_schema
-
-LOAD_PEOPLE = (joinedload(Approval.requester), joinedload(Approval.decider))
 
 
 class ApprovalState(ResponseSchema):
@@ -32,6 +32,21 @@ class ApprovalProgress(ApprovalState):
     assignees: list[Person]
 
 
+@cache
+def select_approvals() -> Select[Approval]:
+    """Select approvals with everything that `ApprovalState` reads."""
+    return (
+        select(Approval)
+        .options(joinedload(Approval.requester), joinedload(Approval.decider))
+        .execution_options(populate_existing=True)
+    )
+
+
+@cache
+def select_latest_approval(column: InstrumentedAttribute[Any]) -> Select[Approval]:
+    return select_approvals().where(column == bindparam("row_id")).order_by(Approval.id.desc()).limit(1)
+
+
 async def list_assignees(session: AsyncSession, approval: Approval) -> list[Person]:
     if approval.status is not ApprovalStatus.PENDING:
         return []
@@ -40,10 +55,10 @@ async def list_assignees(session: AsyncSession, approval: Approval) -> list[Pers
 
 
 async def find_latest_progress(
-    session: AsyncSession, condition: ColumnElement[bool]
+    session: AsyncSession, column: InstrumentedAttribute[Any], row_id: UUID
 ) -> ApprovalProgress | None:
-    statement = select(Approval).options(*LOAD_PEOPLE).where(condition).order_by(Approval.id.desc()).limit(1)
-    approval = await session.scalar(statement.execution_options(populate_existing=True))
+    """Return the latest of the approvals whose `column` is `row_id`."""
+    approval = await session.scalar(select_latest_approval(column), {"row_id": row_id})
     if approval is None:
         return None
     return build_schema(ApprovalProgress, approval, assignees=await list_assignees(session, approval))

@@ -45,5 +45,5 @@ async def reroute_approvals(session: AsyncSession, employee: User, *, now: datet
             audience |= {approval.requester, *assignees, *previous_assignees}
         if new_assignees := list(assignees - previous_assignees):
             content = describe_request(approval, approval.requester, REQUEST_TITLE)
-            await notify_users(session, new_assignees, content, now=now)
-    await publish_event(session, Topic.APPROVALS, [user.id for user in audience])
+            notify_users(session, new_assignees, content, now=now)
+    publish_event(session, Topic.APPROVALS, [user.id for user in audience])

@@ -2,9 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from farelane.approvals import decisions
-from farelane.approvals.inbox import get_approval_detail, select_inbox
-from farelane.approvals.models import Approval
+from farelane.approvals import decisions, inbox
 from farelane.approvals.schemas import (
     ApprovalDetail,
     ApprovalView,
@@ -13,28 +11,27 @@ from farelane.approvals.schemas import (
     InboxFilter,
 )
 from farelane.auth.dependencies import CurrentUser
-from farelane.core.pagination import Page, PageQuery, fetch_newest_first
-from farelane.runtime import AppRuntime, Transaction
+from farelane.core.pagination import Page, PageQuery
+from farelane.runtime import AppRuntime, ReadSession
 
 router = APIRouter(prefix="/approvals", tags=["approvals"])
 
 
 @router.get("")
 async def list_approvals(
-    user: CurrentUser, page: PageQuery, session: Transaction, status: InboxFilter = InboxFilter.PENDING
+    user: CurrentUser, page: PageQuery, session: ReadSession, status: InboxFilter = InboxFilter.PENDING
 ) -> Page[ApprovalView]:
-    rows = await fetch_newest_first(session, Approval, select_inbox(user, status), page)
-    return Page[ApprovalView].model_validate(rows)
+    return await inbox.list_approvals(session, viewer=user, inbox_filter=status, page=page)
 
 
 @router.get("/{approval_id}")
-async def get_approval(approval_id: UUID, user: CurrentUser, session: Transaction) -> ApprovalDetail:
-    return await get_approval_detail(session, viewer=user, approval_id=approval_id)
+async def get_approval(approval_id: UUID, user: CurrentUser, session: ReadSession) -> ApprovalDetail:
+    return await inbox.get_approval_detail(session, viewer=user, approval_id=approval_id)
 
 
 @router.post("/{approval_id}/decision", responses={409: {"model": DecisionConflict}})
 async def decide_approval(
-    approval_id: UUID, form: DecisionForm, user: CurrentUser, session: Transaction, runtime: AppRuntime
+    approval_id: UUID, form: DecisionForm, user: CurrentUser, session: ReadSession, runtime: AppRuntime
 ) -> ApprovalDetail:
     await decisions.decide_approval(runtime, decider=user, approval_id=approval_id, form=form)
-    return await get_approval_detail(session, viewer=user, approval_id=approval_id)
+    return await inbox.get_approval_detail(session, viewer=user, approval_id=approval_id)

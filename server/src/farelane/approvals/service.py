@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
-from farelane.approvals.routing import list_eligible_deciders, route_approval
+from farelane.approvals.routing import filter_assignees, list_eligible_deciders
 from farelane.companies.models import User
 from farelane.core.events import Topic, publish_event
 from farelane.core.language import LocalizedText
@@ -62,25 +62,19 @@ def describe_outcome(approval: Approval, decider: User | None) -> NotificationCo
     )
 
 
-async def publish_approval_event(session: AsyncSession, approval: Approval, requester: User) -> None:
-    deciders = await list_eligible_deciders(session, requester, approval.excluded_user_ids)
-    await publish_event(session, Topic.APPROVALS, [requester.id, *(decider.id for decider in deciders)])
-
-
-async def notify_assignees(
-    session: AsyncSession, approval: Approval, *, requester: User, now: datetime
-) -> None:
-    assignees = await route_approval(session, requester, approval.excluded_user_ids)
-    await notify_users(session, assignees, describe_request(approval, requester, REQUEST_TITLE), now=now)
-    await publish_approval_event(session, approval, requester)
+def publish_approval_event(session: AsyncSession, requester: User, deciders: list[User]) -> None:
+    publish_event(session, Topic.APPROVALS, [requester.id, *(decider.id for decider in deciders)])
 
 
 async def open_approval(session: AsyncSession, approval: Approval, *, requester: User, now: datetime) -> None:
     reminder_due_at = now + REMINDER_DELAY
     approval.check_due_at = min(reminder_due_at, approval.expires_at or reminder_due_at)
+    deciders = await list_eligible_deciders(session, requester, approval.excluded_user_ids)
     session.add(approval)
     await enqueue_approval_event(session, approval, requester=requester, now=now)
-    await notify_assignees(session, approval, requester=requester, now=now)
+    content = describe_request(approval, requester, REQUEST_TITLE)
+    notify_users(session, filter_assignees(deciders, requester), content, now=now)
+    publish_approval_event(session, requester, deciders)
 
 
 async def close_approval(
@@ -93,6 +87,7 @@ async def close_approval(
     decider: User | None = None,
     comment: str = "",
 ) -> None:
+    deciders = await list_eligible_deciders(session, requester, approval.excluded_user_ids)
     approval.status = status
     approval.decider_id = decider.id if decider else None
     approval.comment = comment
@@ -100,8 +95,8 @@ async def close_approval(
     approval.check_due_at = None
     await enqueue_approval_event(session, approval, requester=requester, now=now)
     if status in OUTCOME_TITLES:
-        await notify_users(session, [requester], describe_outcome(approval, decider), now=now)
-    await publish_approval_event(session, approval, requester)
+        notify_users(session, [requester], describe_outcome(approval, decider), now=now)
+    publish_approval_event(session, requester, deciders)
 
 
 async def list_pending_approvals(session: AsyncSession, condition: ColumnElement[bool]) -> list[Approval]:

@@ -9,7 +9,7 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import and_, select
+from sqlalchemy import and_, bindparam, select
 
 from farelane.auth.errors import UnauthenticatedError
 from farelane.auth.models import SignIn
@@ -17,6 +17,12 @@ from farelane.companies.models import Role, User
 from farelane.core.errors import ForbiddenError
 from farelane.core.language import Language, parse_accept_language
 from farelane.runtime import AppRuntime
+
+SELECT_CALLER = (
+    select(SignIn, User)
+    .outerjoin(User, and_(User.email == SignIn.email, User.is_active))
+    .where(SignIn.id == bindparam("sign_in_id"), SignIn.expires_at > bindparam("now"))
+)
 
 
 @dataclass(frozen=True)
@@ -33,13 +39,10 @@ async def authenticate_caller(
     sign_in_id = runtime.token_signer.read_sign_in_id(bearer.credentials) if bearer else None
     if sign_in_id is None:
         raise UnauthenticatedError
-    statement = (
-        select(SignIn, User)
-        .outerjoin(User, and_(User.email == SignIn.email, User.is_active))
-        .where(SignIn.id == sign_in_id, SignIn.expires_at > runtime.get_now())
-    )
     async with runtime.autocommit_sessions() as session:
-        row = (await session.execute(statement)).first()
+        row = (
+            await session.execute(SELECT_CALLER, {"sign_in_id": sign_in_id, "now": runtime.get_now()})
+        ).first()
     if row is None:
         raise UnauthenticatedError
     return Caller(*row)

@@ -9,11 +9,11 @@ from farelane.notifications.service import NotificationContent, notify_users
 
 
 async def publish_billing_change(session: AsyncSession, company_id: UUID) -> None:
-    await publish_event(session, Topic.BILLS, [admin.id for admin in await list_admins(session, company_id)])
+    publish_event(session, Topic.BILLS, [admin.id for admin in await list_admins(session, company_id)])
 
 
 async def notify_admins(
     session: AsyncSession, *, company_id: UUID, content: NotificationContent, now: datetime
 ) -> None:
-    await notify_users(session, await list_admins(session, company_id), content, now=now)
+    notify_users(session, await list_admins(session, company_id), content, now=now)
     await publish_billing_change(session, company_id)

@@ -25,7 +25,7 @@ from farelane.billing.ticket_batches.schemas import BatchTicketView, TicketBatch
 from farelane.companies.cost_centres import find_cost_centre
 from farelane.core.errors import require_found
 from farelane.core.pagination import Page, PageQuery
-from farelane.runtime import AppRuntime, Transaction
+from farelane.runtime import AppRuntime, ReadSession, Transaction
 
 router = APIRouter(tags=["billing"])
 
@@ -57,7 +57,7 @@ RequestedMonth = Annotated[queries.BillingMonth, Depends(get_requested_month)]
 
 
 @router.get("/admin/billing-settings")
-async def get_billing_settings(admin: CurrentAdmin, session: Transaction) -> BillingSettings:
+async def get_billing_settings(admin: CurrentAdmin, session: ReadSession) -> BillingSettings:
     return accounts.build_settings(await accounts.get_account(session, admin.company_id))
 
 
@@ -135,19 +135,19 @@ RequestedBatch = Annotated[TicketBatch, Depends(get_requested_batch)]
 
 @router.get("/admin/ticket-batches")
 async def list_ticket_batches(
-    admin: CurrentAdmin, page: PageQuery, session: Transaction
+    admin: CurrentAdmin, page: PageQuery, session: ReadSession
 ) -> Page[TicketBatchView]:
     return await batches.list_batches(session, company_id=admin.company_id, page=page)
 
 
 @router.get("/admin/ticket-batches/{batch_id}")
-async def get_ticket_batch(batch: RequestedBatch, session: Transaction) -> TicketBatchView:
+async def get_ticket_batch(batch: RequestedBatch, session: ReadSession) -> TicketBatchView:
     return batches.build_batch_view(await accounts.get_account(session, batch.company_id), batch)
 
 
 @router.get("/admin/ticket-batches/{batch_id}/tickets")
 async def list_batch_tickets(
-    batch: RequestedBatch, page: PageQuery, session: Transaction
+    batch: RequestedBatch, page: PageQuery, session: ReadSession
 ) -> Page[BatchTicketView]:
     return Page[BatchTicketView].model_validate(await manifest.fetch_tickets(session, batch.id, page))
 

@@ -56,4 +56,4 @@ async def send_budget_alert(session: AsyncSession, cost_centre_id: UUID | None, 
         body=BODY.interpolate(spent=format_fen(spent_fen), budget=format_fen(budget_fen)),
         target_type=TargetType.COST_CENTRES,
     )
-    await notify_users(session, await list_admins(session, cost_centre.company_id), content, now=now)
+    notify_users(session, await list_admins(session, cost_centre.company_id), content, now=now)

@@ -3,12 +3,19 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.budgets.usage import get_current_period, get_usage
 from farelane.companies.models import CostCentre
 from farelane.policies.schemas import BudgetViolation
+
+SELECT_BUDGETED_COST_CENTRE = select(CostCentre).where(
+    CostCentre.id == bindparam("cost_centre_id"), CostCentre.monthly_budget_fen.is_not(None)
+)
+LOCK_BUDGETED_COST_CENTRE = SELECT_BUDGETED_COST_CENTRE.with_for_update(key_share=True).execution_options(
+    populate_existing=True
+)
 
 
 async def find_budgeted_cost_centre(
@@ -20,12 +27,8 @@ async def find_budgeted_cost_centre(
     """
     if cost_centre_id is None:
         return None
-    statement = select(CostCentre).where(
-        CostCentre.id == cost_centre_id, CostCentre.monthly_budget_fen.is_not(None)
-    )
-    if for_update:
-        statement = statement.with_for_update(key_share=True).execution_options(populate_existing=True)
-    return await session.scalar(statement)
+    statement = LOCK_BUDGETED_COST_CENTRE if for_update else SELECT_BUDGETED_COST_CENTRE
+    return await session.scalar(statement, {"cost_centre_id": cost_centre_id})
 
 
 async def list_budget_violations(

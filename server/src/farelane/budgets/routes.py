@@ -3,13 +3,13 @@ from fastapi import APIRouter
 from farelane.auth.dependencies import CurrentAdmin
 from farelane.budgets.queries import list_usage_views
 from farelane.budgets.schemas import CostCentreUsageView
-from farelane.runtime import AppRuntime, Transaction
+from farelane.runtime import AppRuntime, ReadSession
 
 router = APIRouter(tags=["budgets"])
 
 
 @router.get("/admin/cost-centres")
 async def list_cost_centre_usage(
-    admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+    admin: CurrentAdmin, session: ReadSession, runtime: AppRuntime
 ) -> list[CostCentreUsageView]:
     return await list_usage_views(session, admin.company_id, now=runtime.get_now())

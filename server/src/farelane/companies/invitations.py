@@ -30,7 +30,7 @@ async def set_status(session: AsyncSession, user: User, status: EmployeeStatus, 
     async with reroute_approvals(session, user, now=now):
         for name, value in build_status_values(status, now).items():
             setattr(user, name, value)
-    await publish_event(session, Topic.PROFILE, [user.id])
+    publish_event(session, Topic.PROFILE, [user.id])
 
 
 def select_invited_users(email: str) -> Select[User]:

@@ -109,7 +109,7 @@ async def join_company(
         add_traveller(session, request, now=now)
     elif domain in PUBLIC_MAIL_DOMAINS:
         session.add(request)
-        await notify_users(session, await list_admins(session, company.id), describe_join(request), now=now)
+        notify_users(session, await list_admins(session, company.id), describe_join(request), now=now)
     else:
         raise DomainNotAllowedError(domain=domain)
 
@@ -175,7 +175,7 @@ async def confirm_join_request(
         session, company_id=request.company_id, email=request.email, language=request.language, now=now
     )
     user = invited_user or add_traveller(session, request, now=now)
-    await notify_users(session, [user], content, now=now)
+    notify_users(session, [user], content, now=now)
     record_audit_entry(
         session,
         AuditAction.JOIN_REQUEST_CONFIRMED,

@@ -17,7 +17,7 @@ from farelane.companies.schemas import (
     NewCompanyForm,
 )
 from farelane.core.pagination import Page, PageQuery, fetch_newest_first
-from farelane.runtime import AppRuntime, Transaction
+from farelane.runtime import AppRuntime, ReadSession, Transaction
 
 router = APIRouter(tags=["companies"])
 
@@ -75,7 +75,7 @@ async def accept_invitation(
 
 @router.get("/admin/join-requests")
 async def list_join_requests(
-    admin: CurrentAdmin, page: PageQuery, session: Transaction
+    admin: CurrentAdmin, page: PageQuery, session: ReadSession
 ) -> Page[JoinRequestView]:
     statement = select(JoinRequest).where(JoinRequest.company_id == admin.company_id)
     return Page[JoinRequestView].model_validate(
@@ -102,7 +102,7 @@ async def decline_join_request(join_request_id: UUID, admin: CurrentAdmin, sessi
 
 
 @router.get("/admin/company")
-async def get_company_settings(admin: CurrentAdmin, session: Transaction) -> CompanySettings:
+async def get_company_settings(admin: CurrentAdmin, session: ReadSession) -> CompanySettings:
     return CompanySettings.model_validate(await session.get_one(Company, admin.company_id))
 
 
@@ -125,7 +125,7 @@ async def rotate_invite_code(
 
 
 @router.get("/cost-centres")
-async def list_cost_centres(user: CurrentUser, session: Transaction) -> list[CostCentreView]:
+async def list_cost_centres(user: CurrentUser, session: ReadSession) -> list[CostCentreView]:
     rows = await cost_centres.list_cost_centres(session, user.company_id)
     return [CostCentreView.model_validate(row) for row in rows]
 

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
@@ -6,16 +7,21 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import (
     BigInteger,
+    ColumnElement,
     DateTime,
     Dialect,
     Enum,
     ForeignKey,
     ForeignKeyConstraint,
     MetaData,
+    SQLColumnExpression,
     Text,
     TypeDecorator,
     Uuid,
+    cast,
+    literal_column,
     make_url,
+    type_coerce,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
@@ -74,6 +80,13 @@ def create_tenant_foreign_key(column_name: str, table_name: str) -> ForeignKeyCo
     )
 
 
+def match_constants(column: SQLColumnExpression[Any], values: Iterable[StrEnum]) -> ColumnElement[bool]:
+    """Write `values` into the SQL text. With parameters, PostgreSQL could not choose a partial index for a
+    prepared statement, and would plan each execution again.
+    """
+    return column.in_([literal_column(f"'{value}'") for value in sorted(values)])
+
+
 class PydanticJson(TypeDecorator[Any]):
     """A JSONB column whose values are of the Pydantic type `value_type`. Assign a new value to change it."""
 
@@ -88,8 +101,12 @@ class PydanticJson(TypeDecorator[Any]):
     def process_bind_param(self, value: Any, dialect: Dialect) -> Any:
         return None if value is None else self.adapter.dump_python(value, mode="json")
 
+    def column_expression(self, column: ColumnElement[Any]) -> ColumnElement[Any]:
+        """Fetch the value as text, which Pydantic parses and validates in one pass."""
+        return type_coerce(cast(column, Text), self)
+
     def process_result_value(self, value: Any, dialect: Dialect) -> Any:
-        return None if value is None else self.adapter.validate_python(value)
+        return None if value is None else self.adapter.validate_json(value)
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:

@@ -9,13 +9,16 @@ from enum import StrEnum
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import make_url, text
+from sqlalchemy import event, make_url, text
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session
 
 logger = logging.getLogger(__name__)
 
 CHANNEL = "farelane_events"
 RECONNECT_DELAY_SECONDS = 1
+PENDING_PAYLOADS_KEY = "pending_event_payloads"
+NOTIFY = text(f"SELECT pg_notify('{CHANNEL}', payload) FROM unnest(CAST(:payloads AS text[])) AS payload")
 
 
 class Topic(StrEnum):
@@ -31,12 +34,17 @@ class Topic(StrEnum):
     TRIPS = "trips"
 
 
-async def publish_event(session: AsyncSession, topic: Topic, audience_ids: Iterable[UUID]) -> None:
+def publish_event(session: AsyncSession, topic: Topic, audience_ids: Iterable[UUID]) -> None:
     """Send `topic`, on commit, to the streams of the users or companies in `audience_ids`."""
-    await session.execute(
-        text("SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS text[])) AS payload"),
-        {"channel": CHANNEL, "payloads": [f"{audience_id} {topic}" for audience_id in audience_ids]},
-    )
+    payloads = session.info.setdefault(PENDING_PAYLOADS_KEY, set())
+    payloads.update(f"{audience_id} {topic}" for audience_id in audience_ids)
+
+
+@event.listens_for(Session, "before_commit")
+def send_pending_events(session: Session) -> None:
+    """One statement sends all of a transaction's events."""
+    if payloads := session.info.pop(PENDING_PAYLOADS_KEY, None):
+        session.connection().execute(NOTIFY, {"payloads": list(payloads)})
 
 
 class Subscription:

@@ -29,6 +29,9 @@ class IdempotencyRecord(Base, kw_only=True):
     created_at: Mapped[datetime]
 
 
+CLAIM_KEY = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.key)
+
+
 class IdempotencyKeyReusedError(ApiError):
     status_code = 422
     code = "idempotency_key_reused"
@@ -67,15 +70,16 @@ async def claim_idempotency_key(
 
     A concurrent repeat waits here until the first transaction ends. A rollback releases the key.
     """
-    claim = insert(IdempotencyRecord).values(
-        user_id=user_id,
-        key=request.key,
-        company_id=company_id,
-        request_hash=request.request_hash,
-        resource_id=resource_id,
-        created_at=now,
-    )
-    if await session.scalar(claim.on_conflict_do_nothing().returning(IdempotencyRecord.key)):
+    values = {
+        "user_id": user_id,
+        "key": request.key,
+        "company_id": company_id,
+        "request_hash": request.request_hash,
+        "resource_id": resource_id,
+        "created_at": now,
+    }
+    connection = await session.connection()
+    if await connection.scalar(CLAIM_KEY, values):
         return None
     record = await session.get_one(IdempotencyRecord, (user_id, request.key))
     if record.request_hash != request.request_hash:

@@ -1,6 +1,6 @@
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from typing import Annotated, Generic, TypeVar
+from typing import Annotated, Generic, Protocol, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
@@ -11,7 +11,11 @@ from farelane.core.database import Record
 from farelane.core.schemas import ResponseSchema
 
 Item = TypeVar("Item")
-Row = TypeVar("Row", bound=Record)
+Row = TypeVar("Row", bound="Record | Identified")
+
+
+class Identified(Protocol):
+    id: UUID
 
 
 class Page(ResponseSchema, Generic[Item]):
@@ -40,16 +44,25 @@ class RowPage(Generic[Row]):
     next_cursor: UUID | None
 
 
-async def fetch_page(session: AsyncSession, statement: Select[Row], page: PageRequest) -> RowPage[Row]:
+async def fetch_page(
+    session: AsyncSession,
+    statement: Select[Row],
+    page: PageRequest,
+    parameters: Mapping[str, object] | None = None,
+) -> RowPage[Row]:
     """Fetch one page of a `statement` that is already ordered and restricted to rows after the cursor."""
-    rows = (await session.scalars(statement.limit(page.limit + 1))).all()
+    rows = (await session.scalars(statement.limit(page.limit + 1), parameters)).all()
     items = rows[: page.limit]
     return RowPage(items, items[-1].id if len(rows) > page.limit else None)
 
 
 async def fetch_newest_first(
-    session: AsyncSession, model: type[Row], statement: Select[Row], page: PageRequest
+    session: AsyncSession,
+    model: type[Record],
+    statement: Select[Row],
+    page: PageRequest,
+    parameters: Mapping[str, object] | None = None,
 ) -> RowPage[Row]:
     if page.cursor:
         statement = statement.where(model.id < page.cursor)
-    return await fetch_page(session, statement.order_by(model.id.desc()), page)
+    return await fetch_page(session, statement.order_by(model.id.desc()), page, parameters)

@@ -21,7 +21,7 @@ from farelane.employees.schemas import (
 )
 from farelane.profiles.schemas import EmployeeView
 from farelane.profiles.service import select_employees
-from farelane.runtime import AppRuntime, Transaction
+from farelane.runtime import AppRuntime, ReadSession, Transaction
 
 MAX_RESENDS_PER_HOUR = 3
 
@@ -32,7 +32,7 @@ router = APIRouter(tags=["employees"])
 async def list_colleagues(
     user: CurrentUser,
     page: PageQuery,
-    session: Transaction,
+    session: ReadSession,
     search: ShortText = "",
     role: Annotated[list[Role] | None, Query()] = None,
     includes_invited: bool = False,
@@ -47,7 +47,7 @@ async def list_colleagues(
 
 
 @router.get("/admin/overview")
-async def get_admin_overview(admin: CurrentAdmin, session: Transaction) -> AdminOverview:
+async def get_admin_overview(admin: CurrentAdmin, session: ReadSession) -> AdminOverview:
     return await overview.get_admin_overview(session, admin.company_id)
 
 
@@ -60,7 +60,7 @@ async def dismiss_setup_checklist(admin: CurrentAdmin, session: Transaction) -> 
 async def list_employees(
     admin: CurrentAdmin,
     page: PageQuery,
-    session: Transaction,
+    session: ReadSession,
     search: ShortText = "",
     status: EmployeeStatus | None = None,
 ) -> Page[EmployeeView]:
@@ -86,7 +86,7 @@ async def add_employee(
 
 
 @router.get("/admin/employees/{employee_id}")
-async def get_employee(employee_id: UUID, admin: CurrentAdmin, session: Transaction) -> EmployeeView:
+async def get_employee(employee_id: UUID, admin: CurrentAdmin, session: ReadSession) -> EmployeeView:
     employee = await service.get_employee(session, company_id=admin.company_id, employee_id=employee_id)
     return EmployeeView.model_validate(employee)
 
@@ -103,7 +103,7 @@ async def update_employee(
 
 @router.get("/admin/employees/{employee_id}/deactivation-preview")
 async def preview_deactivation(
-    employee_id: UUID, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+    employee_id: UUID, admin: CurrentAdmin, session: ReadSession, runtime: AppRuntime
 ) -> DeactivationPreview:
     return await activation.preview_deactivation(
         session, company_id=admin.company_id, employee_id=employee_id, now=runtime.get_now()

@@ -148,4 +148,4 @@ async def update_employee(
     employee.department = form.department
     employee.cost_centre_id = form.cost_centre_id
     await audit_employee(session, AuditAction.EMPLOYEE_UPDATED, employee, admin=admin, before=before, now=now)
-    await publish_event(session, Topic.PROFILE, [employee.id])
+    publish_event(session, Topic.PROFILE, [employee.id])

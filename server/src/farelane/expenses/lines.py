@@ -3,19 +3,18 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.companies.models import User
 from farelane.core.errors import InvalidFieldError
 from farelane.core.language import LocalizedText
 from farelane.expenses.caps import calculate_item_cap
 from farelane.expenses.errors import OrderAlreadyClaimedError
 from farelane.expenses.models import Claim, ClaimItem, ClaimOrder, Receipt
-from farelane.expenses.queries import select_confirmed_orders
+from farelane.expenses.queries import build_confirmed_order_filter
 from farelane.expenses.receipts import UNATTACHED_RETENTION
 from farelane.expenses.schemas import ClaimForm
-from farelane.orders.models import Order
+from farelane.orders.models import ORDER_NET_COST_FEN, Order
 from farelane.policies.service import get_policy_rules
 from farelane.trips.models import Trip
 
@@ -25,6 +24,26 @@ UNKNOWN_ORDER = LocalizedText(en="Choose from your own confirmed orders.", zh="�
 RECEIPT_REQUIRED = LocalizedText(en="Add a photo or PDF of the receipt.", zh="请添加票据的照片或 PDF。")
 UNKNOWN_RECEIPT = LocalizedText(en="Upload this receipt again.", zh="请重新上传该票据。")
 FUTURE_DATE = LocalizedText(en="This date is in the future.", zh="日期不能晚于今天。")
+
+SELECT_CLAIMED_ORDERS = (
+    select(Order.id, Order.title, ORDER_NET_COST_FEN, Claim.reference)
+    .outerjoin(ClaimOrder, ClaimOrder.order_id == Order.id)
+    .outerjoin(Claim, Claim.id == ClaimOrder.claim_id)
+    .where(
+        build_confirmed_order_filter(bindparam("user_id")),
+        Order.id == any_(bindparam("order_ids", type_=ARRAY(Uuid))),
+    )
+)
+ATTACH_RECEIPTS = (
+    update(Receipt)
+    .where(
+        Receipt.id == any_(bindparam("receipt_ids", type_=ARRAY(Uuid))),
+        Receipt.user_id == bindparam("claimant_id"),
+    )
+    .values(delete_due_at=None)
+    .returning(Receipt.id)
+    .execution_options(synchronize_session=False)
+)
 
 
 async def delete_lines(session: AsyncSession, claim: Claim, *, now: datetime) -> None:
@@ -41,40 +60,39 @@ async def delete_lines(session: AsyncSession, claim: Claim, *, now: datetime) ->
     )
 
 
-async def add_orders(session: AsyncSession, claim: Claim, *, claimant: User, order_ids: list[UUID]) -> None:
-    statement = (
-        select_confirmed_orders(claimant)
-        .add_columns(Claim.reference)
-        .outerjoin(ClaimOrder, ClaimOrder.order_id == Order.id)
-        .outerjoin(Claim, Claim.id == ClaimOrder.claim_id)
-        .where(Order.id.in_(order_ids))
-    )
-    rows = (await session.execute(statement)).all()
+async def build_order_lines(session: AsyncSession, claim: Claim, order_ids: list[UUID]) -> list[ClaimOrder]:
+    if not order_ids:
+        return []
+    parameters = {"user_id": claim.user_id, "order_ids": order_ids}
+    rows = (await session.execute(SELECT_CLAIMED_ORDERS, parameters)).all()
     if len(rows) != len(set(order_ids)):
         raise InvalidFieldError("order_ids", UNKNOWN_ORDER)
-    for order, other_claim_reference in rows:
+    lines = []
+    for order_id, title, net_cost_fen, other_claim_reference in rows:
         if other_claim_reference:
-            raise OrderAlreadyClaimedError(title=order.title, reference=other_claim_reference)
-        session.add(
+            raise OrderAlreadyClaimedError(title=title, reference=other_claim_reference)
+        lines.append(
             ClaimOrder(
-                order_id=order.id,
+                order_id=order_id,
                 claim_id=claim.id,
                 company_id=claim.company_id,
-                saved_net_cost_fen=order.net_cost_fen,
+                saved_net_cost_fen=net_cost_fen,
             )
         )
+    return lines
 
 
-async def add_items(
+async def build_items(
     session: AsyncSession, claim: Claim, *, form: ClaimForm, trip: Trip | None, now: datetime
-) -> None:
-    attach_receipts = (
-        update(Receipt)
-        .where(Receipt.id.in_([item.receipt_id for item in form.items if item.receipt_id]))
-        .where(Receipt.user_id == claim.user_id)
-        .values(delete_due_at=None)
+) -> list[ClaimItem]:
+    """Also cancels the scheduled deletion of the items' receipts."""
+    if not form.items:
+        return []
+    receipt_ids = [item.receipt_id for item in form.items if item.receipt_id]
+    attached_ids = set(
+        await session.scalars(ATTACH_RECEIPTS, {"receipt_ids": receipt_ids, "claimant_id": claim.user_id})
     )
-    attached_ids = set(await session.scalars(attach_receipts.returning(Receipt.id)))
+    lines = []
     rules = await get_policy_rules(session, claim.company_id)
     for index, item in enumerate(form.items):
         if item.receipt_id is None and not form.is_draft:
@@ -83,7 +101,7 @@ async def add_items(
             raise InvalidFieldError(f"items.{index}.receipt_id", UNKNOWN_RECEIPT)
         if item.expense_date > (now + MAX_UTC_OFFSET).date():
             raise InvalidFieldError(f"items.{index}.expense_date", FUTURE_DATE)
-        session.add(
+        lines.append(
             ClaimItem(
                 company_id=claim.company_id,
                 claim_id=claim.id,
@@ -92,3 +110,4 @@ async def add_items(
                 **item.model_dump(),
             )
         )
+    return lines

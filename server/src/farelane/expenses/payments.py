@@ -51,9 +51,9 @@ async def apply_claim_decision(
     else:
         claim.status = ClaimStatus.APPROVED
         content = describe_payment(claim, NotificationKind.ACTION_REQUIRED, PAYABLE_TITLE)
-        await notify_users(session, filter_payers(admins, claim), content, now=now)
+        notify_users(session, filter_payers(admins, claim), content, now=now)
     await enqueue_claim_event(session, claim, ClaimStatus.APPROVED if is_approved else claim.status, now=now)
-    await publish_event(session, Topic.EXPENSES, [claim.user_id, *(admin.id for admin in admins)])
+    publish_event(session, Topic.EXPENSES, [claim.user_id, *(admin.id for admin in admins)])
 
 
 async def record_payment(
@@ -95,6 +95,6 @@ async def record_payment(
     )
     await enqueue_claim_event(session, claim, ClaimStatus.PAID, now=now)
     content = describe_payment(claim, NotificationKind.SUCCESS, PAID_TITLE)
-    await notify_users(session, [claimant], content, now=now)
+    notify_users(session, [claimant], content, now=now)
     admins = await list_admins(session, claim.company_id)
-    await publish_event(session, Topic.EXPENSES, [claimant_id, *(user.id for user in admins)])
+    publish_event(session, Topic.EXPENSES, [claimant_id, *(user.id for user in admins)])

@@ -1,17 +1,25 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, with_expression
 
-from farelane.companies.access import build_visibility_filter, list_admins
+from farelane.companies.access import (
+    Viewer,
+    ViewerParameters,
+    bind_viewer,
+    build_visibility_filter,
+    list_admins,
+)
 from farelane.companies.models import Role, User
 from farelane.core.errors import require_found
 from farelane.expenses.models import CLAIM_NET_COST_FEN, Claim, ClaimOrder, ClaimStatus
 from farelane.orders.models import ORDER_NET_COST_FEN, Order
-from farelane.orders.views import select_orders
+from farelane.orders.views import ORDER_VIEW, OrderView
 
 
+@cache
 def select_claims() -> Select[Claim]:
     """Select claims with everything that `ClaimView` reads."""
     return (
@@ -26,7 +34,7 @@ def select_claims() -> Select[Claim]:
     )
 
 
-def build_claim_visibility_filter(viewer: User) -> ColumnElement[bool]:
+def build_claim_visibility_filter(viewer: Viewer) -> ColumnElement[bool]:
     """A draft is private to its claimant."""
     return and_(
         build_visibility_filter(viewer, company_id=Claim.company_id, user_id=Claim.user_id),
@@ -34,9 +42,14 @@ def build_claim_visibility_filter(viewer: User) -> ColumnElement[bool]:
     )
 
 
+@cache
+def select_visible_claim(role: Role) -> Select[Claim]:
+    is_visible = build_claim_visibility_filter(ViewerParameters(role))
+    return select_claims().where(Claim.id == bindparam("claim_id"), is_visible)
+
+
 async def find_visible_claim(session: AsyncSession, *, viewer: User, claim_id: UUID) -> Claim | None:
-    statement = select_claims().where(Claim.id == claim_id, build_claim_visibility_filter(viewer))
-    return await session.scalar(statement)
+    return await session.scalar(select_visible_claim(viewer.role), bind_viewer(viewer, claim_id=claim_id))
 
 
 async def get_visible_claim(session: AsyncSession, *, viewer: User, claim_id: UUID) -> Claim:
@@ -47,13 +60,15 @@ async def load_claim(session: AsyncSession, claim_id: UUID) -> Claim:
     return (await session.scalars(select_claims().where(Claim.id == claim_id))).one()
 
 
-def select_confirmed_orders(user: User) -> Select[Order]:
-    return select_orders().where(Order.user_id == user.id, Order.confirmed_at.is_not(None))
+def build_confirmed_order_filter(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
+    return and_(Order.user_id == user_id, Order.confirmed_at.is_not(None))
 
 
-def select_claimable_orders(user: User, trip_id: UUID | None) -> Select[Order]:
+def select_claimable_orders(user: User, trip_id: UUID | None) -> Select[OrderView]:
     is_claimed = select(ClaimOrder.order_id).where(ClaimOrder.order_id == Order.id).exists()
-    statement = select_confirmed_orders(user).where(~is_claimed, ORDER_NET_COST_FEN != 0)
+    statement = select(ORDER_VIEW).where(
+        build_confirmed_order_filter(user.id), ~is_claimed, ORDER_NET_COST_FEN != 0
+    )
     return statement.where(Order.trip_id == trip_id) if trip_id else statement
 
 

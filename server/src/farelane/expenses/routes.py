@@ -23,7 +23,7 @@ from farelane.expenses.schemas import (
 )
 from farelane.orders.models import Order
 from farelane.orders.views import OrderView
-from farelane.runtime import AppRuntime, Transaction
+from farelane.runtime import AppRuntime, ReadSession, Transaction
 
 router = APIRouter(tags=["expenses"])
 
@@ -39,7 +39,7 @@ UPLOAD_BODY = {"required": True, "content": {"multipart/form-data": {"schema": U
 async def list_claims(
     user: CurrentUser,
     page: PageQuery,
-    session: Transaction,
+    session: ReadSession,
     status: Annotated[list[ClaimStatus] | None, Query()] = None,
 ) -> Page[ClaimView]:
     statement = select_claims().where(Claim.user_id == user.id)
@@ -50,7 +50,7 @@ async def list_claims(
 
 @router.get("/expenses/claimable-orders")
 async def list_claimable_orders(
-    user: CurrentUser, page: PageQuery, session: Transaction, trip_id: UUID | None = None
+    user: CurrentUser, page: PageQuery, session: ReadSession, trip_id: UUID | None = None
 ) -> Page[OrderView]:
     if trip_id:
         await service.get_own_trip(session, user=user, trip_id=trip_id)
@@ -69,7 +69,7 @@ async def create_claim(
 
 
 @router.get("/expenses/{claim_id}")
-async def get_claim(claim_id: UUID, user: CurrentUser, session: Transaction) -> ClaimDetail:
+async def get_claim(claim_id: UUID, user: CurrentUser, session: ReadSession) -> ClaimDetail:
     return await get_claim_detail(session, viewer=user, claim_id=claim_id)
 
 
@@ -105,21 +105,21 @@ async def upload_receipt(
 
 @router.get("/receipts/{receipt_id}", response_class=Response)
 async def download_receipt(
-    receipt_id: UUID, user: CurrentUser, session: Transaction, variant: ReceiptVariant = ReceiptVariant.FULL
+    receipt_id: UUID, user: CurrentUser, session: ReadSession, variant: ReceiptVariant = ReceiptVariant.FULL
 ) -> Response:
     return await receipts.build_receipt_response(session, viewer=user, receipt_id=receipt_id, variant=variant)
 
 
 @router.get("/admin/expenses")
 async def list_payouts(
-    admin: CurrentAdmin, page: PageQuery, session: Transaction, status: PayoutStatus = PayoutStatus.APPROVED
+    admin: CurrentAdmin, page: PageQuery, session: ReadSession, status: PayoutStatus = PayoutStatus.APPROVED
 ) -> PayoutQueue:
     return await payouts.get_payout_queue(session, admin=admin, status=status, page=page)
 
 
 @router.get("/admin/expenses/payouts.csv", response_class=Response)
 async def export_payouts(
-    admin: CurrentAdmin, language: RequestLanguage, session: Transaction, runtime: AppRuntime
+    admin: CurrentAdmin, language: RequestLanguage, session: ReadSession, runtime: AppRuntime
 ) -> StreamingResponse:
     return await payouts.export_payouts(runtime, session, admin=admin, language=language)
 

@@ -3,12 +3,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm.attributes import set_committed_value
 
 from farelane.approvals.models import Approval, ApprovalKind
 from farelane.approvals.service import open_approval, withdraw_approvals
-from farelane.companies.access import lock_user
+from farelane.companies.access import bind_viewer, lock_user
 from farelane.companies.models import User
 from farelane.core.codes import generate_code
 from farelane.core.errors import ForbiddenError, InvalidFieldError
@@ -16,20 +17,20 @@ from farelane.core.events import Topic, publish_event
 from farelane.core.idempotency import IdempotentRequest, claim_idempotency_key
 from farelane.core.language import LocalizedText
 from farelane.expenses.errors import ClaimNotEditableError, ClaimNotPendingError, EmptyClaimError
-from farelane.expenses.lines import add_items, add_orders, delete_lines
+from farelane.expenses.lines import build_items, build_order_lines, delete_lines
 from farelane.expenses.models import EDITABLE_STATUSES, Claim, ClaimStatus
-from farelane.expenses.queries import get_visible_claim, load_claim
+from farelane.expenses.queries import get_visible_claim
 from farelane.expenses.schemas import ClaimForm
 from farelane.integrations.events.claims import enqueue_claim_event
 from farelane.trips.models import Trip
-from farelane.trips.queries import select_own_trips
+from farelane.trips.queries import IS_OWN_TRIP
 
 REFERENCE_LENGTH = 10
 UNKNOWN_TRIP = LocalizedText(en="Choose one of your own trips.", zh="请选择你本人的行程。")
 
 
 async def get_own_trip(session: AsyncSession, *, user: User, trip_id: UUID) -> Trip:
-    trip = await session.scalar(select_own_trips(user).where(Trip.id == trip_id))
+    trip = await session.scalar(select(Trip).where(Trip.id == trip_id, IS_OWN_TRIP), bind_viewer(user))
     if trip is None:
         raise InvalidFieldError("trip_id", UNKNOWN_TRIP)
     return trip
@@ -83,24 +84,30 @@ async def save_claim(
     session: AsyncSession, claim: Claim, *, claimant: User, form: ClaimForm, now: datetime
 ) -> None:
     trip = await get_own_trip(session, user=claimant, trip_id=form.trip_id) if form.trip_id else None
-    await add_orders(session, claim, claimant=claimant, order_ids=form.order_ids)
-    await add_items(session, claim, form=form, trip=trip, now=now)
+    order_lines = await build_order_lines(session, claim, form.order_ids)
+    items = await build_items(session, claim, form=form, trip=trip, now=now)
     reset_to_draft(claim)
     claim.purpose = form.purpose
     claim.trip_id = form.trip_id
     claim.reimbursable_fen = sum(item.amount_fen for item in form.items)
-    session.add(claim)
+    # Submission reads these three, which `select_claims` would otherwise have to load.
+    set_committed_value(claim, "claimant", claimant)
+    set_committed_value(claim, "trip", trip)
+    set_committed_value(claim, "payer", None)
+    session.add_all([claim, *order_lines, *items])
     if not form.is_draft:
-        await submit_claim(session, await load_claim(session, claim.id), now=now)
-    await publish_event(session, Topic.EXPENSES, [claimant.id])
+        await submit_claim(
+            session, claim, net_cost_fen=sum(line.saved_net_cost_fen for line in order_lines), now=now
+        )
+    publish_event(session, Topic.EXPENSES, [claimant.id])
 
 
-async def submit_claim(session: AsyncSession, claim: Claim, *, now: datetime) -> None:
+async def submit_claim(session: AsyncSession, claim: Claim, *, net_cost_fen: int, now: datetime) -> None:
+    claim.status = ClaimStatus.SUBMITTED
+    claim.submitted_net_cost_fen = net_cost_fen
+    claim.submitted_at = now
     if claim.total_fen <= 0:
         raise EmptyClaimError
-    claim.status = ClaimStatus.SUBMITTED
-    claim.submitted_net_cost_fen = claim.net_cost_fen
-    claim.submitted_at = now
     approval = Approval(
         company_id=claim.company_id,
         kind=ApprovalKind.CLAIM,
@@ -121,7 +128,7 @@ async def withdraw_claim(session: AsyncSession, *, user: User, claim_id: UUID, n
         raise ClaimNotPendingError
     await withdraw_approvals(session, Approval.claim_id == claim_id, requester=claim.claimant, now=now)
     reset_to_draft(claim)
-    await publish_event(session, Topic.EXPENSES, [user.id])
+    publish_event(session, Topic.EXPENSES, [user.id])
 
 
 async def delete_claim(session: AsyncSession, *, user: User, claim_id: UUID, now: datetime) -> None:
@@ -130,4 +137,4 @@ async def delete_claim(session: AsyncSession, *, user: User, claim_id: UUID, now
     # Past decisions stay in their deciders' history.
     await session.execute(update(Approval).where(Approval.claim_id == claim_id).values(claim_id=None))
     await session.delete(claim)
-    await publish_event(session, Topic.EXPENSES, [user.id])
+    publish_event(session, Topic.EXPENSES, [user.id])

@@ -1,28 +1,75 @@
 from datetime import datetime
-from zoneinfo import ZoneInfo
+from functools import cache
 
+from sqlalchemy import ColumnElement, Date, DateTime, Select, bindparam, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.approvals.inbox import count_pending_approvals
-from farelane.companies.models import Company, User
+from farelane.approvals.models import Approval
+from farelane.approvals.routing import build_decidable_filter
+from farelane.companies.access import ViewerParameters, bind_viewer
+from farelane.companies.models import Company, Role, User
+from farelane.core.database import Record, match_constants
+from farelane.core.json_views import build_json_view
 from farelane.home.schemas import Home
-from farelane.notifications.service import count_unread_notifications
-from farelane.orders.queries import find_next_order
-from farelane.support.queries import count_unread_inbox_tickets, count_unread_tickets
-from farelane.trips.queries import list_upcoming_trips
+from farelane.notifications.models import Notification
+from farelane.orders.models import Order
+from farelane.orders.statuses import BOOKED_STATUSES
+from farelane.orders.views import ORDER_VIEW
+from farelane.support.models import Ticket, TicketStatus
+from farelane.support.staff import build_responder_filter
+from farelane.trips.models import Trip, TripStatus
+from farelane.trips.queries import SELECT_OWN_TRIPS
 
 UPCOMING_TRIP_COUNT = 3
+UPCOMING_TRIP_STATUSES = (TripStatus.DRAFT, TripStatus.PENDING, TripStatus.APPROVED)
+NOW = bindparam("now", type_=DateTime(timezone=True))
+
+
+def build_count(model: type[Record], *conditions: ColumnElement[bool]) -> ColumnElement[int]:
+    return select(func.count()).select_from(model).where(*conditions).scalar_subquery()
+
+
+@cache
+def select_home(role: Role) -> Select[Home]:
+    viewer = ViewerParameters(role)
+    today = select(cast(func.timezone(Company.time_zone, NOW), Date)).where(Company.id == viewer.company_id)
+    upcoming_trips = (
+        SELECT_OWN_TRIPS.where(
+            Trip.end_date >= today.scalar_subquery(), match_constants(Trip.status, UPCOMING_TRIP_STATUSES)
+        )
+        .order_by(Trip.start_date, Trip.id)
+        .limit(UPCOMING_TRIP_COUNT)
+    )
+    next_order = (
+        select(ORDER_VIEW)
+        .where(
+            Order.user_id == viewer.id, match_constants(Order.status, BOOKED_STATUSES), Order.ends_at > NOW
+        )
+        .order_by(Order.starts_at)
+        .limit(1)
+    )
+    return select(
+        build_json_view(
+            Home,
+            points_balance=select(User.points_balance).where(User.id == viewer.id).scalar_subquery(),
+            pending_approval_count=build_count(Approval, build_decidable_filter(viewer)),
+            unread_notification_count=build_count(
+                Notification, Notification.user_id == viewer.id, ~Notification.is_read
+            ),
+            unread_ticket_count=build_count(
+                Ticket, Ticket.requester_id == viewer.id, Ticket.requester_unread_count > 0
+            ),
+            unread_inbox_ticket_count=build_count(
+                Ticket,
+                build_responder_filter(viewer),
+                match_constants(Ticket.status, [TicketStatus.OPEN]),
+                Ticket.staff_unread_count > 0,
+            ),
+            next_order=next_order.scalar_subquery(),
+            upcoming_trips=func.array(upcoming_trips.scalar_subquery()),
+        )
+    )
 
 
 async def get_home(session: AsyncSession, *, user: User, now: datetime) -> Home:
-    company = await session.get_one(Company, user.company_id)
-    today = now.astimezone(ZoneInfo(company.time_zone)).date()
-    return Home(
-        points_balance=user.points_balance,
-        pending_approval_count=await count_pending_approvals(session, user),
-        unread_notification_count=await count_unread_notifications(session, user),
-        unread_ticket_count=await count_unread_tickets(session, user),
-        unread_inbox_ticket_count=await count_unread_inbox_tickets(session, user),
-        next_order=await find_next_order(session, user=user, now=now),
-        upcoming_trips=await list_upcoming_trips(session, user=user, today=today, limit=UPCOMING_TRIP_COUNT),
-    )
+    return (await session.scalars(select_home(user.role), bind_viewer(user, now=now))).one()

@@ -24,7 +24,7 @@ FAILURE_BODY = LocalizedText(
 
 async def publish_integration_change(session: AsyncSession, company_id: UUID) -> None:
     admins = await list_admins(session, company_id)
-    await publish_event(session, Topic.INTEGRATIONS, [admin.id for admin in admins])
+    publish_event(session, Topic.INTEGRATIONS, [admin.id for admin in admins])
 
 
 async def notify_failure(
@@ -37,4 +37,4 @@ async def notify_failure(
         target_type=TargetType.INTEGRATION,
         target_id=integration.system,
     )
-    await notify_users(session, await list_admins(session, integration.company_id), content, now=now)
+    notify_users(session, await list_admins(session, integration.company_id), content, now=now)

@@ -1,16 +1,25 @@
 """Adds deliveries to the business transaction, so that an event is sent only if that commits."""
 
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.core.language import LocalizedText
 from farelane.integrations.models import Integration, WebhookDelivery, WebhookEventType
 from farelane.integrations.payloads import EventData, EventPayload
+
+LOCKED_INTEGRATIONS_KEY = "locked_integrations"
+# FOR KEY SHARE keeps a concurrent disconnection from failing this transaction's foreign key at commit.
+LOCK_INTEGRATIONS = (
+    select(Integration)
+    .where(Integration.company_id == bindparam("company_id"))
+    .with_for_update(read=True, key_share=True)
+    .execution_options(autoflush=False)
+)
 
 
 @dataclass(frozen=True)
@@ -36,6 +45,17 @@ def build_delivery(
     )
 
 
+async def lock_integrations(session: AsyncSession, company_id: UUID) -> Sequence[Integration]:
+    """The lock lasts for the transaction, so its further events reuse the result."""
+    integrations_by_company_id: dict[UUID, Sequence[Integration]] = session.info.setdefault(
+        LOCKED_INTEGRATIONS_KEY, {}
+    )
+    if company_id not in integrations_by_company_id:
+        integrations = await session.scalars(LOCK_INTEGRATIONS, {"company_id": company_id})
+        integrations_by_company_id[company_id] = integrations.all()
+    return integrations_by_company_id[company_id]
+
+
 async def enqueue_event(
     session: AsyncSession,
     event_type: WebhookEventType,
@@ -45,14 +65,9 @@ async def enqueue_event(
     now: datetime,
 ) -> None:
     """Add a delivery for each subscribed integration. Without one, `load_content` is not called."""
-    # FOR KEY SHARE keeps a concurrent disconnection from failing this transaction's foreign key at commit.
-    statement = (
-        select(Integration)
-        .where(Integration.company_id == company_id, Integration.events.contains([event_type.value]))
-        .with_for_update(read=True, key_share=True)
-    )
-    if integrations := (await session.scalars(statement)).all():
+    integrations = await lock_integrations(session, company_id)
+    if subscribers := [integration for integration in integrations if event_type in integration.events]:
         content = await load_content()
         session.add_all(
-            build_delivery(integration, event_type, content, now=now) for integration in integrations
+            build_delivery(integration, event_type, content, now=now) for integration in subscribers
         )

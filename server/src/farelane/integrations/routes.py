@@ -8,14 +8,14 @@ from farelane.core.pagination import Page, PageQuery
 from farelane.integrations import deliveries, queries, service
 from farelane.integrations.models import DeliveryStatus, IntegrationSystem
 from farelane.integrations.schemas import DeliveryView, IntegrationCatalog, IntegrationForm
-from farelane.runtime import AppRuntime, Transaction
+from farelane.runtime import AppRuntime, ReadSession, Transaction
 
 router = APIRouter(tags=["integrations"])
 
 
 @router.get("/admin/integrations")
 async def get_integration_catalog(
-    admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+    admin: CurrentAdmin, session: ReadSession, runtime: AppRuntime
 ) -> IntegrationCatalog:
     """The three systems with their state, and the formats and events that an integration can have."""
     return await queries.get_catalog(session, runtime.settings, admin.company_id)
@@ -49,7 +49,7 @@ async def list_deliveries(
     system: IntegrationSystem,
     admin: CurrentAdmin,
     page: PageQuery,
-    session: Transaction,
+    session: ReadSession,
     status: DeliveryStatus | None = None,
 ) -> Page[DeliveryView]:
     rows = await deliveries.list_deliveries(

@@ -10,14 +10,14 @@ from farelane.notifications import service
 from farelane.notifications.models import Notification
 from farelane.notifications.schemas import NotificationView, StreamEvent
 from farelane.notifications.stream import generate_events
-from farelane.runtime import AppRuntime, Transaction
+from farelane.runtime import AppRuntime, ReadSession, Transaction
 
 router = APIRouter(tags=["notifications"])
 
 
 @router.get("/notifications")
 async def list_notifications(
-    user: CurrentUser, page: PageQuery, session: Transaction
+    user: CurrentUser, page: PageQuery, session: ReadSession
 ) -> Page[NotificationView]:
     statement = select(Notification).where(Notification.user_id == user.id)
     return Page[NotificationView].model_validate(

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
@@ -26,7 +26,7 @@ class NotificationContent:
         return f"{self.target_type}/{self.target_id}" if self.target_id else self.target_type
 
 
-async def notify_users(
+def notify_users(
     session: AsyncSession, users: Sequence[User], content: NotificationContent, *, now: datetime
 ) -> None:
     """Store a notification for each user. It is shown and mailed only if the transaction commits."""
@@ -43,12 +43,7 @@ async def notify_users(
         )
         for user in users
     )
-    await publish_event(session, Topic.NOTIFICATIONS, [user.id for user in users])
-
-
-async def count_unread_notifications(session: AsyncSession, user: User) -> int:
-    statement = select(func.count()).where(Notification.user_id == user.id, ~Notification.is_read)
-    return (await session.execute(statement)).scalar_one()
+    publish_event(session, Topic.NOTIFICATIONS, [user.id for user in users])
 
 
 async def mark_notification_read(session: AsyncSession, *, user: User, notification_id: UUID) -> None:

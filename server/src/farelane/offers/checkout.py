@@ -109,7 +109,7 @@ async def get_order_terms(
     cost_centre = await find_cost_centre(session, user=user, trip=eligibility.trip)
     budget_violations = await list_budget_violations(
         session,
-        cost_centre.id if cost_centre else None,
+        cost_centre.id if cost_centre and cost_centre.monthly_budget_fen is not None else None,
         amount_fen=sum(view.company_paid_fen for view in views),
         now=now,
         for_update=for_update,

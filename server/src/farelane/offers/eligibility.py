@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import date
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import Company, User
@@ -15,9 +15,12 @@ from farelane.policies.schemas import PolicyRules
 from farelane.suppliers.calls import REJECTION_MESSAGES
 from farelane.suppliers.details import CarDetails, Details, MealDetails
 from farelane.suppliers.schemas import RejectionReason
+from farelane.trips.coverage import find_covering_trip
 from farelane.trips.models import Trip
-from farelane.trips.queries import find_covering_trip
 
+SELECT_POLICY = (
+    select(Policy.rules, Company.is_activated).join(Company).where(Company.id == bindparam("company_id"))
+)
 BLOCKER_MESSAGES = {
     Blocker.COMPANY_NOT_ACTIVATED: LocalizedText(
         en="Your company can book once Farelane has activated its account.", zh="企业账户开通后即可预订。"
@@ -55,8 +58,7 @@ class Eligibility:
 async def check_eligibility(
     session: AsyncSession, *, user: User, city_ids: list[str], start_date: date, end_date: date
 ) -> Eligibility:
-    statement = select(Policy.rules, Company.is_activated).join(Company).where(Company.id == user.company_id)
-    rules, is_activated = (await session.execute(statement)).one()
+    rules, is_activated = (await session.execute(SELECT_POLICY, {"company_id": user.company_id})).one()
     trip = await find_covering_trip(
         session, user_id=user.id, city_ids=city_ids, start_date=start_date, end_date=end_date
     )

@@ -8,7 +8,7 @@ from farelane.offers.parties import RequestedParties
 from farelane.offers.schemas import Checkout, SearchParameters, SearchResponse, TransferCheckout
 from farelane.offers.store import get_stored_offer
 from farelane.offers.transfers import get_stored_legs
-from farelane.runtime import AppRuntime, Transaction
+from farelane.runtime import AppRuntime, ReadSession
 
 router = APIRouter(prefix="/offers", tags=["offers"])
 
@@ -24,7 +24,7 @@ async def search_offers(
 async def get_checkout(
     offer_id: str,
     parties: RequestedParties,
-    session: Transaction,
+    session: ReadSession,
     runtime: AppRuntime,
     pays_excess: bool = False,
 ) -> Checkout:
@@ -41,7 +41,7 @@ async def get_checkout(
 
 @router.get("/transfers/{transfer_id}")
 async def get_transfer_checkout(
-    transfer_id: str, parties: RequestedParties, session: Transaction, runtime: AppRuntime
+    transfer_id: str, parties: RequestedParties, session: ReadSession, runtime: AppRuntime
 ) -> TransferCheckout:
     legs = await get_stored_legs(session, user=parties.actor, transfer_id=transfer_id)
     return await checkout.get_transfer_checkout(

@@ -1,9 +1,11 @@
 import re
+import zlib
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from pydantic import TypeAdapter
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
@@ -12,6 +14,11 @@ from farelane.core.language import LocalizedText
 from farelane.offers.models import Search
 from farelane.policies.agreements import get_agreement_codes
 from farelane.suppliers.schemas import RateType, SupplierOffer
+
+OFFER_ADAPTER = TypeAdapter(SupplierOffer)
+SELECT_SEARCH = select(Search.compressed_offers, Search.lowest_price_fen).where(
+    Search.id == bindparam("search_id"), Search.user_id == bindparam("user_id")
+)
 
 
 class OfferNotFoundError(ApiError):
@@ -35,7 +42,7 @@ def store_offers(
     search = Search(
         company_id=user.company_id,
         user_id=user.id,
-        offers=[offer.model_dump(mode="json") for offer in offers],
+        compressed_offers=zlib.compress(b"\n".join(map(OFFER_ADAPTER.dump_json, offers)), zlib.Z_BEST_SPEED),
         lowest_price_fen=lowest_price_fen,
         created_at=now,
     )
@@ -45,17 +52,23 @@ def store_offers(
     ]
 
 
+async def read_search(session: AsyncSession, *, user: User, search_id: str) -> tuple[list[bytes], int]:
+    """Return each offer's JSON and the lowest price. There are no offers if `user` has no such search."""
+    row = (await session.execute(SELECT_SEARCH, {"search_id": UUID(search_id), "user_id": user.id})).first()
+    if row is None:
+        return [], 0
+    return zlib.decompress(row.compressed_offers).splitlines(), row.lowest_price_fen
+
+
 async def get_stored_offer(session: AsyncSession, *, user: User, offer_id: str) -> StoredOffer:
     match = re.fullmatch(r"([0-9a-f]{32})\.([0-9]{1,6})", offer_id)
     if match is None:
         raise OfferNotFoundError
-    statement = select(Search.offers[int(match[2])], Search.lowest_price_fen).where(
-        Search.id == UUID(match[1]), Search.user_id == user.id
-    )
-    offer, lowest_price_fen = (await session.execute(statement)).first() or (None, 0)
-    if offer is None:
+    lines, lowest_price_fen = await read_search(session, user=user, search_id=match[1])
+    index = int(match[2])
+    if index >= len(lines):
         raise OfferNotFoundError
-    stored = StoredOffer(offer_id, SupplierOffer.model_validate(offer), lowest_price_fen)
+    stored = StoredOffer(offer_id, OFFER_ADAPTER.validate_json(lines[index]), lowest_price_fen)
     if stored.offer.rate_type is RateType.AGREEMENT:
         await require_agreement(session, stored.offer, company_id=user.company_id)
     return stored
@@ -64,14 +77,10 @@ async def get_stored_offer(session: AsyncSession, *, user: User, offer_id: str) 
 async def list_sibling_offers(session: AsyncSession, *, user: User, offer_id: str) -> list[StoredOffer]:
     """Return the other offers of the valid `offer_id`'s search: none if `user` has no such search."""
     search_id, _, own_index = offer_id.partition(".")
-    search = await session.scalar(
-        select(Search).where(Search.id == UUID(search_id), Search.user_id == user.id)
-    )
-    if search is None:
-        return []
+    lines, lowest_price_fen = await read_search(session, user=user, search_id=search_id)
     return [
-        StoredOffer(f"{search_id}.{index}", SupplierOffer.model_validate(offer), search.lowest_price_fen)
-        for index, offer in enumerate(search.offers)
+        StoredOffer(f"{search_id}.{index}", OFFER_ADAPTER.validate_json(line), lowest_price_fen)
+        for index, line in enumerate(lines)
         if index != int(own_index)
     ]
 

@@ -2,11 +2,13 @@ from farelane.offers.schemas import ExcessOption, OfferView
 from farelane.offers.store import StoredOffer
 from farelane.policies.schemas import PolicyRules
 from farelane.policies.verdicts import evaluate_offer
-from farelane.suppliers.details import SeatAvailability, get_availability
+from farelane.suppliers.details import SeatAvailability, TravelType, get_availability
 from farelane.suppliers.schemas import SupplierOffer
 
 
 def find_excess_option(rules: PolicyRules, offer: SupplierOffer) -> ExcessOption | None:
+    if offer.details.type is not TravelType.MEAL:
+        return None
     verdict = evaluate_offer(rules, offer, pays_excess=True)
     if verdict.traveller_paid_fen == 0:
         return None

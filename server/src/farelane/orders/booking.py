@@ -198,7 +198,7 @@ async def submit_order(
         locked = LockedOrder(session, order, traveller, now)
         accounting.set_spent_points(locked, points)
         await record_event(locked, OrderEventKind.SUBMITTED, actor=user, comment=order.policy_reason)
-        await report_delegated_action(
+        report_delegated_action(
             locked, AuditAction.ORDER_SUBMITTED, actor=user, after=capture_offer(stored.offer)
         )
         locked_legs.append(locked)

@@ -108,7 +108,7 @@ async def submit_change(
         }
     )
     await record_event(locked, OrderEventKind.CHANGE_REQUESTED, actor=user, comment=policy_reason)
-    await report_delegated_action(
+    report_delegated_action(
         locked,
         AuditAction.ORDER_CHANGE_REQUESTED,
         actor=user,

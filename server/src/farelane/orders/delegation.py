@@ -34,7 +34,7 @@ def capture_offer(offer: SupplierOffer) -> Snapshot:
     }
 
 
-async def report_delegated_action(
+def report_delegated_action(
     locked: LockedOrder,
     action: AuditAction,
     *,
@@ -59,7 +59,7 @@ async def report_delegated_action(
         },
         now=locked.now,
     )
-    await notify_traveller(
+    notify_traveller(
         locked,
         NotificationKind.INFORMATION,
         title=TITLES[action].interpolate(name=actor.name),

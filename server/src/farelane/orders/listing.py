@@ -14,7 +14,7 @@ from farelane.core.language import Language
 from farelane.core.pagination import Page, PageRequest, fetch_newest_first
 from farelane.orders.models import Order
 from farelane.orders.statuses import OrderStatus
-from farelane.orders.views import OrderView, select_orders
+from farelane.orders.views import ORDER_VIEW, OrderView
 from farelane.suppliers.details import TravelType
 
 TITLE_JSON = type_coerce(Order.title, JSONB)
@@ -41,7 +41,7 @@ def build_search_filter(term: str, *, company_id: UUID) -> ColumnElement[bool]:
 async def fetch_orders(
     session: AsyncSession, *conditions: ColumnElement[bool], order_filter: OrderFilter, page: PageRequest
 ) -> Page[OrderView]:
-    statement = select_orders().where(*conditions)
+    statement = select(ORDER_VIEW).where(*conditions)
     if order_filter.type:
         statement = statement.where(Order.type == order_filter.type)
     if order_filter.status:

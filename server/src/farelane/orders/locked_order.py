@@ -2,11 +2,11 @@ from dataclasses import dataclass, replace
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.budgets.alerts import send_budget_alert
-from farelane.companies.access import lock_user
+from farelane.companies.access import LOCK_USERS
 from farelane.companies.models import User
 from farelane.core.events import Topic, publish_event
 from farelane.core.language import LocalizedText
@@ -19,6 +19,9 @@ from farelane.orders.models import Order, OrderEvent, OrderEventKind
 SPENDING_EVENT_KINDS = frozenset(
     {OrderEventKind.BOOKED, OrderEventKind.CHANGED, OrderEventKind.FARE_ADJUSTED, OrderEventKind.REFUNDED}
 )
+IS_LOCKED_ORDER = Order.id == bindparam("order_id")
+LOCK_TRAVELLER = LOCK_USERS.where(User.id == select(Order.user_id).where(IS_LOCKED_ORDER).scalar_subquery())
+RELOAD_ORDER = select(Order).where(IS_LOCKED_ORDER).execution_options(populate_existing=True)
 
 
 @dataclass(frozen=True)
@@ -32,11 +35,10 @@ class LockedOrder:
 
 
 async def lock_order(session: AsyncSession, order_id: UUID | None, *, now: datetime) -> LockedOrder:
-    user_id = (await session.execute(select(Order.user_id).where(Order.id == order_id))).scalar_one()
-    traveller = await lock_user(session, user_id)
-    return LockedOrder(
-        session, await session.get_one(Order, order_id, populate_existing=True), traveller, now
-    )
+    # The order is read by a second statement, whose snapshot starts after the lock is granted.
+    traveller = (await session.scalars(LOCK_TRAVELLER, {"order_id": order_id})).one()
+    order = (await session.scalars(RELOAD_ORDER, {"order_id": order_id})).one()
+    return LockedOrder(session, order, traveller, now)
 
 
 async def list_locked_legs(locked: LockedOrder) -> list[LockedOrder]:
@@ -65,10 +67,10 @@ async def record_event(
     await enqueue_order_event(locked.session, locked.order, kind, traveller=locked.traveller, now=locked.now)
     if kind in SPENDING_EVENT_KINDS:
         await send_budget_alert(locked.session, locked.order.cost_centre_id, now=locked.now)
-    await publish_event(locked.session, Topic.ORDERS, [locked.traveller.id])
+    publish_event(locked.session, Topic.ORDERS, [locked.traveller.id])
 
 
-async def notify_traveller(
+def notify_traveller(
     locked: LockedOrder, kind: NotificationKind, *, title: LocalizedText, detail: LocalizedText
 ) -> None:
     body = LocalizedText(en="{order}\n{detail}", zh="{order}\n{detail}")
@@ -79,4 +81,4 @@ async def notify_traveller(
         target_type=TargetType.ORDER,
         target_id=locked.order.id,
     )
-    await notify_users(locked.session, [locked.traveller], content, now=locked.now)
+    notify_users(locked.session, [locked.traveller], content, now=locked.now)

@@ -131,7 +131,12 @@ class Order(TenantRecord, kw_only=True):
         self.status = status
 
 
-ORDER_NET_COST_FEN = select(NET_COST_FEN).where(LedgerEntry.order_id == Order.id).scalar_subquery()
+ORDER_NET_COST_FEN = (
+    select(NET_COST_FEN)
+    .where(LedgerEntry.order_id == Order.id)
+    .correlate_except(LedgerEntry)
+    .scalar_subquery()
+)
 
 
 class AmendmentKind(StrEnum):

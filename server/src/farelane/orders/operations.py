@@ -11,7 +11,7 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select, update
 
 from farelane.core.encryption import decrypt_model
 from farelane.orders import outcomes
@@ -34,6 +34,14 @@ from farelane.suppliers.schemas import (
 
 # Allows for clock skew, and for a write that the gateway started just before its deadline.
 DEADLINE_MARGIN = timedelta(seconds=30)
+# Returns no row if the operation's result was already applied.
+CLOSE_OPERATION = (
+    update(SupplierOperation)
+    .where(SupplierOperation.id == bindparam("operation_id"), SupplierOperation.lookup_due_at.is_not(None))
+    .values(lookup_due_at=None)
+    .returning(SupplierOperation.id)
+    .execution_options(synchronize_session=False)
+)
 
 
 @dataclass(frozen=True)
@@ -140,10 +148,8 @@ async def look_up_open_operation(runtime: Runtime, order_id: UUID) -> None:
 async def apply_result(runtime: Runtime, operation: SupplierOperation, result: Success | Rejection) -> None:
     async with runtime.sessions.begin() as session:
         locked = await lock_order(session, operation.order_id, now=runtime.get_now())
-        operation = await session.get_one(SupplierOperation, operation.id)
-        if operation.lookup_due_at is None:
+        if await session.scalar(CLOSE_OPERATION, {"operation_id": operation.id}) is None:
             return
-        operation.lookup_due_at = None
 
         amendment = await session.get(Amendment, operation.amendment_id) if operation.amendment_id else None
         if operation.is_cancellation:

@@ -60,7 +60,7 @@ async def end_waitlist(locked: LockedOrder, reason: CancellationReason) -> None:
     accounting.set_spent_points(locked, 0)
     await record_event(locked, OrderEventKind(reason))
     if title := UNFULFILLED_TITLES.get(reason):
-        await notify_traveller(locked, NotificationKind.FAILURE, title=title, detail=UNFULFILLED_DETAIL)
+        notify_traveller(locked, NotificationKind.FAILURE, title=title, detail=UNFULFILLED_DETAIL)
 
 
 async def finish_waitlist_cancellation(locked: LockedOrder, result: Success | Rejection) -> None:
@@ -70,7 +70,7 @@ async def finish_waitlist_cancellation(locked: LockedOrder, result: Success | Re
         await end_waitlist(locked, CancellationReason.WAITLIST_CANCELLED)
     else:
         locked.order.sync_due_at = locked.now
-        await publish_event(locked.session, Topic.ORDERS, [locked.traveller.id])
+        publish_event(locked.session, Topic.ORDERS, [locked.traveller.id])
 
 
 async def complete_booking(locked: LockedOrder, booking: Booking) -> None:
@@ -82,7 +82,7 @@ async def complete_booking(locked: LockedOrder, booking: Booking) -> None:
     accounting.post_charge(locked)
     await record_event(locked, OrderEventKind.BOOKED)
     detail = BOOKED_DETAIL.interpolate(number=booking.confirmation_number)
-    await notify_traveller(locked, NotificationKind.SUCCESS, title=BOOKED_TITLE, detail=detail)
+    notify_traveller(locked, NotificationKind.SUCCESS, title=BOOKED_TITLE, detail=detail)
 
 
 async def fail_booking(locked: LockedOrder, reason: RejectionReason) -> None:
@@ -91,7 +91,7 @@ async def fail_booking(locked: LockedOrder, reason: RejectionReason) -> None:
     accounting.set_spent_points(locked, 0)
     await record_event(locked, OrderEventKind.BOOKING_FAILED)
     detail = BOOKING_FAILED_DETAIL.interpolate(reason=REJECTION_MESSAGES[reason])
-    await notify_traveller(locked, NotificationKind.FAILURE, title=BOOKING_FAILED_TITLE, detail=detail)
+    notify_traveller(locked, NotificationKind.FAILURE, title=BOOKING_FAILED_TITLE, detail=detail)
 
 
 async def complete_amendment(locked: LockedOrder, amendment: Amendment, booking: Booking) -> None:
@@ -109,7 +109,7 @@ async def complete_refund(locked: LockedOrder, amendment: Amendment) -> None:
     accounting.post_refund(locked, fee_fen=amendment.fee_fen)
     await record_event(locked, OrderEventKind.REFUNDED)
     detail = FEE_DETAIL.interpolate(fee=format_fen(amendment.fee_fen))
-    await notify_traveller(locked, NotificationKind.INFORMATION, title=REFUNDED_TITLE, detail=detail)
+    notify_traveller(locked, NotificationKind.INFORMATION, title=REFUNDED_TITLE, detail=detail)
 
 
 async def complete_change(locked: LockedOrder, amendment: Amendment) -> None:
@@ -125,7 +125,7 @@ async def complete_change(locked: LockedOrder, amendment: Amendment) -> None:
     accounting.post_change(locked, change.offer, change.verdict, fee_fen=amendment.fee_fen)
     await record_event(locked, OrderEventKind.CHANGED)
     detail = FEE_DETAIL.interpolate(fee=format_fen(amendment.fee_fen))
-    await notify_traveller(locked, NotificationKind.SUCCESS, title=CHANGED_TITLE, detail=detail)
+    notify_traveller(locked, NotificationKind.SUCCESS, title=CHANGED_TITLE, detail=detail)
 
 
 async def fail_amendment(locked: LockedOrder, amendment: Amendment, reason: RejectionReason) -> None:
@@ -134,4 +134,4 @@ async def fail_amendment(locked: LockedOrder, amendment: Amendment, reason: Reje
     event_kind, title = AMENDMENT_FAILURES[amendment.kind]
     await record_event(locked, event_kind)
     detail = AMENDMENT_FAILED_DETAIL.interpolate(reason=REJECTION_MESSAGES[reason])
-    await notify_traveller(locked, NotificationKind.FAILURE, title=title, detail=detail)
+    notify_traveller(locked, NotificationKind.FAILURE, title=title, detail=detail)

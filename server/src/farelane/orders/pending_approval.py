@@ -98,7 +98,7 @@ async def withdraw_pending_approval(locked: LockedOrder, *, actor: User | None) 
     )
     await cancel_unapproved(locked, approval, actor=actor)
     if actor:
-        await report_delegated_action(locked, AuditAction.ORDER_WITHDRAWN, actor=actor)
+        report_delegated_action(locked, AuditAction.ORDER_WITHDRAWN, actor=actor)
 
 
 def reevaluate_order(order: Order, offer: SupplierOffer) -> Verdict:

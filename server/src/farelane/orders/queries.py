@@ -1,31 +1,21 @@
-from datetime import datetime, timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.alternatives.queries import find_open_suggestion
-from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
-from farelane.approvals.progress import find_latest_progress
+from farelane.approvals.models import Approval, ApprovalKind
+from farelane.companies.access import ViewerParameters, bind_viewer
 from farelane.companies.models import Role, User
 from farelane.core.errors import ForbiddenError, require_found
-from farelane.core.schemas import build_schema
-from farelane.ledger.models import LedgerEntry
-from farelane.orders.models import Amendment, Order, OrderEvent, SupplierOperation
-from farelane.orders.rules import is_changeable, is_refundable
-from farelane.orders.schemas import OrderDetail
+from farelane.orders.models import Amendment, Order, SupplierOperation
 from farelane.orders.statuses import (
-    ACTIVE_STATUSES,
     BOOKED_STATUSES,
     OPEN_AMENDMENT_STATUSES,
     AmendmentStatus,
     OrderStatus,
 )
-from farelane.orders.views import find_linked_order, select_orders, select_visible_orders
-from farelane.trips.models import Trip
-
-# How far from a failed leg's departure another train on its route counts as its replacement.
-REPLACEMENT_PERIOD = timedelta(days=2)
+from farelane.orders.views import select_visible_orders
 
 
 def can_manage_order(user: User, order: Order) -> bool:
@@ -37,8 +27,14 @@ def is_amendable(order: Order, latest_amendment: Amendment | None) -> bool:
     return order.status in BOOKED_STATUSES and not has_open_amendment
 
 
+@cache
+def select_visible_order(role: Role) -> Select[Order]:
+    return select_visible_orders(ViewerParameters(role)).where(Order.id == bindparam("order_id"))
+
+
 async def get_visible_order(session: AsyncSession, *, viewer: User, order_id: UUID) -> Order:
-    return require_found(await session.scalar(select_visible_orders(viewer).where(Order.id == order_id)))
+    parameters = bind_viewer(viewer, order_id=order_id)
+    return require_found(await session.scalar(select_visible_order(viewer.role), parameters))
 
 
 async def get_managed_order(session: AsyncSession, *, user: User, order_id: UUID) -> Order:
@@ -59,8 +55,8 @@ async def find_latest_amendment(session: AsyncSession, order_id: UUID) -> Amendm
     return await session.scalar(statement.order_by(is_open.desc(), Amendment.requested_at.desc()).limit(1))
 
 
-def build_approval_filter(order: Order) -> ColumnElement[bool]:
-    """A transfer has one approval, which is stored on its first leg."""
+def build_approval_filter(order: Order | type[Order]) -> ColumnElement[bool]:
+    """A transfer has one approval, which is stored on its first leg. The class gives a correlated filter."""
     if order.linked_order_id is None:
         return Approval.order_id == order.id
     is_shared = and_(Approval.order_id == order.linked_order_id, Approval.kind == ApprovalKind.ORDER)
@@ -68,63 +64,9 @@ def build_approval_filter(order: Order) -> ColumnElement[bool]:
 
 
 async def is_cancelling_waitlist(session: AsyncSession, order: Order) -> bool:
+    if order.status is not OrderStatus.WAITLISTED:
+        return False
     statement = select(SupplierOperation.id).where(
         SupplierOperation.order_id == order.id, SupplierOperation.lookup_due_at.is_not(None)
     )
-    return order.status is OrderStatus.WAITLISTED and await session.scalar(statement) is not None
-
-
-async def is_connection_broken(session: AsyncSession, order: Order, linked: Order | None) -> bool:
-    if (
-        linked is None
-        or order.status not in ACTIVE_STATUSES
-        or linked.status not in (OrderStatus.FAILED, OrderStatus.CANCELLED)
-    ):
-        return False
-    statement = select(Order.offer).where(
-        Order.user_id == order.user_id,
-        Order.type == linked.type,
-        Order.status.in_(ACTIVE_STATUSES),
-        Order.starts_at.between(linked.starts_at - REPLACEMENT_PERIOD, linked.starts_at + REPLACEMENT_PERIOD),
-    )
-    return all(
-        offer.details.city_ids != linked.offer.details.city_ids for offer in await session.scalars(statement)
-    )
-
-
-async def get_order_detail(
-    session: AsyncSession, *, viewer: User, order_id: UUID, now: datetime
-) -> OrderDetail:
-    order = await get_visible_order(session, viewer=viewer, order_id=order_id)
-    history = select(OrderEvent).where(OrderEvent.order_id == order_id).order_by(OrderEvent.id)
-    entries = select(LedgerEntry).where(LedgerEntry.order_id == order_id).order_by(LedgerEntry.id)
-    approval = await find_latest_progress(session, build_approval_filter(order))
-    amendment = await find_latest_amendment(session, order_id)
-    can_manage = can_manage_order(viewer, order)
-    can_amend = can_manage and is_amendable(order, amendment)
-    is_cancelling = await is_cancelling_waitlist(session, order)
-    linked_order = await find_linked_order(session, order)
-    return build_schema(
-        OrderDetail,
-        order,
-        trip=await session.get(Trip, order.trip_id) if order.trip_id else None,
-        history=(await session.scalars(history)).all(),
-        ledger_entries=(await session.scalars(entries)).all(),
-        approval=approval,
-        amendment=amendment,
-        can_refund=can_amend and is_refundable(order, now),
-        can_change=can_amend and is_changeable(order, now),
-        can_withdraw=can_manage and approval is not None and approval.status is ApprovalStatus.PENDING,
-        can_cancel_waitlist=can_manage and order.status is OrderStatus.WAITLISTED and not is_cancelling,
-        is_cancelling_waitlist=is_cancelling,
-        linked_order=linked_order,
-        is_connection_broken=await is_connection_broken(session, order, linked_order),
-        suggested_alternative=await find_open_suggestion(session, order, now=now) if can_manage else None,
-    )
-
-
-async def find_next_order(session: AsyncSession, *, user: User, now: datetime) -> Order | None:
-    statement = select_orders().where(
-        Order.user_id == user.id, Order.status.in_(BOOKED_STATUSES), Order.ends_at > now
-    )
-    return await session.scalar(statement.order_by(Order.starts_at).limit(1))
+    return await session.scalar(statement) is not None

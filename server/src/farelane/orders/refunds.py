@@ -43,7 +43,7 @@ async def refund_order(
         amendment = await accept_quote(locked, quote_id=form.quote_id, kind=AmendmentKind.REFUND)
         await record_event(locked, OrderEventKind.REFUND_REQUESTED, actor=user)
         amounts = {AuditField.AMOUNT_FEN: locked.order.price_fen, AuditField.FEE_FEN: amendment.fee_fen}
-        await report_delegated_action(locked, AuditAction.ORDER_REFUND_REQUESTED, actor=user, after=amounts)
+        report_delegated_action(locked, AuditAction.ORDER_REFUND_REQUESTED, actor=user, after=amounts)
         return prepare_amendment_call(runtime, locked, amendment)
 
     try:

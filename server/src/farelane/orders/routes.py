@@ -10,10 +10,11 @@ from farelane.core.idempotency import Idempotency
 from farelane.core.pagination import Page, PageQuery
 from farelane.core.schemas import ShortText
 from farelane.orders import booking, changes, listing, refunds, waitlist
+from farelane.orders.detail import get_order_detail
 from farelane.orders.locked_order import lock_order
 from farelane.orders.models import Order
 from farelane.orders.pending_approval import withdraw_pending_approval
-from farelane.orders.queries import get_managed_order, get_order_detail
+from farelane.orders.queries import get_managed_order
 from farelane.orders.schemas import (
     ChangeConflict,
     ChangeForm,
@@ -29,9 +30,9 @@ from farelane.orders.schemas import (
     TransferForm,
 )
 from farelane.orders.views import OrderView
-from farelane.runtime import AppRuntime, Transaction
+from farelane.runtime import AppRuntime, ReadSession, Transaction
 
-# A `Transaction` takes its connection on first use. The routes that call a supplier use it only afterwards.
+# A session takes its connection on first use. The routes that call a supplier use it only afterwards.
 router = APIRouter(prefix="/orders", tags=["orders"])
 company_router = APIRouter(prefix="/admin/orders", tags=["orders"])
 
@@ -43,7 +44,7 @@ async def list_company_orders(
     admin: CurrentAdmin,
     order_filter: OrderFilterQuery,
     page: PageQuery,
-    session: Transaction,
+    session: ReadSession,
     search: ShortText = "",
 ) -> Page[OrderView]:
     return await listing.search_company_orders(
@@ -53,14 +54,14 @@ async def list_company_orders(
 
 @router.get("")
 async def list_orders(
-    user: CurrentUser, order_filter: OrderFilterQuery, page: PageQuery, session: Transaction
+    user: CurrentUser, order_filter: OrderFilterQuery, page: PageQuery, session: ReadSession
 ) -> Page[OrderView]:
     return await listing.fetch_orders(session, Order.user_id == user.id, order_filter=order_filter, page=page)
 
 
 @router.post("", status_code=201, responses={409: {"model": OrderConflict}})
 async def create_order(
-    form: OrderForm, user: CurrentUser, idempotency: Idempotency, session: Transaction, runtime: AppRuntime
+    form: OrderForm, user: CurrentUser, idempotency: Idempotency, session: ReadSession, runtime: AppRuntime
 ) -> OrderDetail:
     order_id = await booking.place_order(runtime, user=user, form=form, idempotency=idempotency)
     return await get_order(order_id, user, session, runtime)
@@ -68,7 +69,7 @@ async def create_order(
 
 @router.post("/transfers", status_code=201, responses={409: {"model": TransferConflict}})
 async def create_transfer_orders(
-    form: TransferForm, user: CurrentUser, idempotency: Idempotency, session: Transaction, runtime: AppRuntime
+    form: TransferForm, user: CurrentUser, idempotency: Idempotency, session: ReadSession, runtime: AppRuntime
 ) -> OrderDetail:
     """Order both legs. The response is the first leg, with the second as its `linked_order`."""
     order_id = await booking.place_order(runtime, user=user, form=form, idempotency=idempotency)
@@ -77,7 +78,7 @@ async def create_transfer_orders(
 
 @router.get("/{order_id}")
 async def get_order(
-    order_id: UUID, user: CurrentUser, session: Transaction, runtime: AppRuntime
+    order_id: UUID, user: CurrentUser, session: ReadSession, runtime: AppRuntime
 ) -> OrderDetail:
     return await get_order_detail(session, viewer=user, order_id=order_id, now=runtime.get_now())
 
@@ -94,7 +95,7 @@ async def withdraw_order(
 
 @router.post("/{order_id}/cancel-waitlist", responses={409: {"model": RefundConflict}})
 async def cancel_waitlist(
-    order_id: UUID, user: CurrentUser, idempotency: Idempotency, session: Transaction, runtime: AppRuntime
+    order_id: UUID, user: CurrentUser, idempotency: Idempotency, session: ReadSession, runtime: AppRuntime
 ) -> OrderDetail:
     """Cancel a train waitlist, or a ride that has no driver yet, free of charge."""
     await waitlist.cancel_waitlist(runtime, user=user, order_id=order_id, idempotency=idempotency)
@@ -118,7 +119,7 @@ async def refund_order(
     form: RefundForm,
     user: CurrentUser,
     idempotency: Idempotency,
-    session: Transaction,
+    session: ReadSession,
     runtime: AppRuntime,
 ) -> OrderDetail:
     await refunds.refund_order(runtime, user=user, order_id=order_id, form=form, idempotency=idempotency)
@@ -138,7 +139,7 @@ async def change_order(
     form: ChangeForm,
     user: CurrentUser,
     idempotency: Idempotency,
-    session: Transaction,
+    session: ReadSession,
     runtime: AppRuntime,
 ) -> OrderDetail:
     await changes.change_order(runtime, user=user, order_id=order_id, form=form, idempotency=idempotency)

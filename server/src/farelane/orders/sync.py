@@ -73,7 +73,7 @@ async def cancel_for_supplier(locked: LockedOrder) -> None:
     locked.order.cancellation_reason = CancellationReason.SUPPLIER_CANCELLED
     accounting.post_refund(locked, fee_fen=0)
     await record_event(locked, OrderEventKind.SUPPLIER_CANCELLED)
-    await notify_traveller(
+    notify_traveller(
         locked, NotificationKind.FAILURE, title=outcomes.SUPPLIER_CANCELLED_TITLE, detail=CANCELLED_DETAIL
     )
 
@@ -109,7 +109,7 @@ async def apply_final_fare(locked: LockedOrder) -> None:
     detail = FINAL_FARE_DETAIL.interpolate(quote=format_fen(order.price_fen), fare=format_fen(fare_fen))
     accounting.post_final_fare(locked, fare_fen)
     await record_event(locked, OrderEventKind.FARE_ADJUSTED)
-    await notify_traveller(locked, NotificationKind.INFORMATION, title=FINAL_FARE_TITLE, detail=detail)
+    notify_traveller(locked, NotificationKind.INFORMATION, title=FINAL_FARE_TITLE, detail=detail)
 
 
 async def apply_booking_state(locked: LockedOrder, booking: Booking) -> None:
@@ -130,8 +130,8 @@ async def apply_booking_state(locked: LockedOrder, booking: Booking) -> None:
         await cancel_for_supplier(locked)
     elif booking.flight_status and get_delay_minutes(booking) != previous_delay_minutes:
         detail = DEPARTURE_DETAIL.interpolate(time=f"{booking.flight_status.estimated_departure_time:%H:%M}")
-        await notify_traveller(locked, NotificationKind.INFORMATION, title=DEPARTURE_TITLE, detail=detail)
-    await publish_event(locked.session, Topic.ORDERS, [order.user_id])
+        notify_traveller(locked, NotificationKind.INFORMATION, title=DEPARTURE_TITLE, detail=detail)
+    publish_event(locked.session, Topic.ORDERS, [order.user_id])
 
 
 async def sync_orders(runtime: Runtime, order_ids: Sequence[UUID]) -> None:

@@ -1,15 +1,17 @@
 """An order as lists show it. Trips and approvals embed it too."""
 
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, with_expression
 
-from farelane.companies.access import build_visibility_filter
-from farelane.companies.models import User
+from farelane.companies.access import Viewer, build_visibility_filter
 from farelane.companies.schemas import Person
+from farelane.companies.views import build_person_view
+from farelane.core.json_views import build_json_view
 from farelane.core.language import LocalizedText
 from farelane.core.schemas import ResponseSchema
 from farelane.orders.models import ORDER_NET_COST_FEN, Order
@@ -48,8 +50,16 @@ class OrderView(ResponseSchema):
     created_at: datetime
 
 
+ORDER_VIEW = build_json_view(
+    OrderView, Order, traveller=build_person_view(Order.user_id), net_cost_fen=ORDER_NET_COST_FEN
+)
+
+
+@cache
 def select_orders() -> Select[Order]:
-    """Select orders with everything that `OrderView` reads."""
+    """Select the models with everything that `OrderView` reads. A query that only shows orders selects
+    `ORDER_VIEW`.
+    """
     return (
         select(Order)
         .options(joinedload(Order.traveller), with_expression(Order.net_cost_fen, ORDER_NET_COST_FEN))
@@ -57,7 +67,7 @@ def select_orders() -> Select[Order]:
     )
 
 
-def select_visible_orders(viewer: User) -> Select[Order]:
+def select_visible_orders(viewer: Viewer) -> Select[Order]:
     return select_orders().where(
         build_visibility_filter(viewer, company_id=Order.company_id, user_id=Order.user_id)
     )

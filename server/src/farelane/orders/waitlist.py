@@ -37,8 +37,8 @@ async def cancel_waitlist(
             raise NotWaitlistedError
         if order.status is not OrderStatus.WAITLISTED or await is_cancelling_waitlist(locked.session, order):
             return None
-        await publish_event(locked.session, Topic.ORDERS, [order.user_id])
-        await report_delegated_action(locked, AuditAction.WAITLIST_CANCELLATION_REQUESTED, actor=user)
+        publish_event(locked.session, Topic.ORDERS, [order.user_id])
+        report_delegated_action(locked, AuditAction.WAITLIST_CANCELLATION_REQUESTED, actor=user)
         return prepare_cancellation_call(runtime, locked)
 
     await amend_order(runtime, submit_cancellation, user=user, order_id=order_id, idempotency=idempotency)

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from farelane.auth.dependencies import CurrentAdmin, CurrentUser
 from farelane.policies import agreements, service
 from farelane.policies.schemas import AgreementForm, AgreementView, PolicyRules
-from farelane.runtime import AppRuntime, Transaction
+from farelane.runtime import AppRuntime, ReadSession, Transaction
 from farelane.suppliers.calls import call_supplier
 from farelane.suppliers.schemas import Supplier
 
@@ -13,7 +13,7 @@ router = APIRouter(tags=["policies"])
 
 
 @router.get("/policy")
-async def get_policy(user: CurrentUser, session: Transaction) -> PolicyRules:
+async def get_policy(user: CurrentUser, session: ReadSession) -> PolicyRules:
     return await service.get_policy_rules(session, user.company_id)
 
 
@@ -31,7 +31,7 @@ async def list_suppliers(_admin: CurrentAdmin, runtime: AppRuntime) -> list[Supp
 
 
 @router.get("/admin/agreements")
-async def list_agreements(admin: CurrentAdmin, session: Transaction) -> list[AgreementView]:
+async def list_agreements(admin: CurrentAdmin, session: ReadSession) -> list[AgreementView]:
     rows = await agreements.list_agreements(session, admin.company_id)
     return [AgreementView.model_validate(row) for row in rows]
 

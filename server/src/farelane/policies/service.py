@@ -42,4 +42,4 @@ async def update_policy_rules(
     before, after = capture_policy(policy.rules), capture_policy(rules)
     policy.rules = rules
     record_audit_entry(session, AuditAction.POLICY_UPDATED, actor=admin, before=before, after=after, now=now)
-    await publish_event(session, Topic.POLICY, [admin.company_id])
+    publish_event(session, Topic.POLICY, [admin.company_id])

@@ -5,14 +5,14 @@ from farelane.companies.access import lock_user
 from farelane.profiles import service, traveller_details
 from farelane.profiles.schemas import Account, MaskedTravellerDetails, ProfileForm, TravellerDetailsForm
 from farelane.profiles.traveller_details import mask_traveller_details, read_traveller_details
-from farelane.runtime import AppRuntime, Transaction
+from farelane.runtime import AppRuntime, ReadSession, Transaction
 from farelane.suppliers.schemas import DocumentType
 
 router = APIRouter(prefix="/me", tags=["profiles"])
 
 
 @router.get("")
-async def get_account(sign_in: CurrentSignIn, session: Transaction) -> Account:
+async def get_account(sign_in: CurrentSignIn, session: ReadSession) -> Account:
     return await service.get_account(session, sign_in.email)
 
 

@@ -35,7 +35,7 @@ async def send_fee_warnings(runtime: Runtime) -> None:
     await process_due_rows(runtime, Order.fee_warning_due_at, process_fee_warning, retry_delay=RETRY_DELAY)
 
 
-async def notify_fee_boundary(locked: LockedOrder, boundary: FeeBoundary) -> None:
+def notify_fee_boundary(locked: LockedOrder, boundary: FeeBoundary) -> None:
     deadline = DEADLINE.interpolate(time=boundary.deadline)
     if boundary.next_fee_fen is None:
         title = REFUND_PERIOD_TITLE
@@ -46,7 +46,7 @@ async def notify_fee_boundary(locked: LockedOrder, boundary: FeeBoundary) -> Non
         detail = FEE_INCREASE_DETAIL.interpolate(
             deadline=deadline, fee=format_fen(boundary.fee_fen), next_fee=format_fen(boundary.next_fee_fen)
         )
-    await notify_traveller(
+    notify_traveller(
         locked,
         NotificationKind.INFORMATION,
         title=title if boundary.fee_fen else FREE_PERIOD_TITLE,
@@ -74,5 +74,5 @@ async def process_fee_warning(runtime: Runtime, order_id: UUID) -> None:
             if locked.now < warning_time:
                 order.fee_warning_due_at = warning_time
                 return
-            await notify_fee_boundary(locked, boundary)
+            notify_fee_boundary(locked, boundary)
             order.warned_fee_deadline = boundary.deadline

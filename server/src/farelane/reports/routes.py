@@ -23,7 +23,7 @@ from farelane.reports.schemas import (
     SavedReportView,
 )
 from farelane.reports.scope import build_scope, get_filter_options
-from farelane.runtime import AppRuntime, Transaction
+from farelane.runtime import AppRuntime, ReadSession, Transaction
 
 router = APIRouter(prefix="/reports", tags=["reports"])
 
@@ -86,12 +86,12 @@ async def export_report_orders(
 
 
 @router.get("/filter-options")
-async def get_report_filter_options(viewer: Viewer, session: Transaction) -> ReportFilterOptions:
+async def get_report_filter_options(viewer: Viewer, session: ReadSession) -> ReportFilterOptions:
     return await get_filter_options(session, viewer)
 
 
 @router.get("/views")
-async def list_saved_reports(viewer: Viewer, session: Transaction) -> list[SavedReportView]:
+async def list_saved_reports(viewer: Viewer, session: ReadSession) -> list[SavedReportView]:
     reports = await saved_reports.list_saved_reports(session, viewer)
     return [SavedReportView.model_validate(report) for report in reports]
 

@@ -28,4 +28,4 @@ async def update_contacts(
     async with edit_company(session, admin=admin, now=now) as company:
         company.support_hotline = form.hotline
         company.support_email = form.email
-    await publish_event(session, Topic.SUPPORT, [company.id])
+    publish_event(session, Topic.SUPPORT, [company.id])

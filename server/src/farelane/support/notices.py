@@ -39,7 +39,7 @@ async def notify_responders(
         ticket, NotificationKind.ACTION_REQUIRED, REQUEST_TITLE, name=requester.name, text=text
     )
     responders = filter_responders(await list_staff(session, ticket))
-    await notify_users(session, [user for user in responders if user.id != actor.id], content, now=now)
+    notify_users(session, [user for user in responders if user.id != actor.id], content, now=now)
 
 
 async def notify_requester(
@@ -52,4 +52,4 @@ async def notify_requester(
     now: datetime,
 ) -> None:
     content = describe_ticket(ticket, NotificationKind.INFORMATION, title, name=actor.name, text=text)
-    await notify_users(session, [await session.get_one(User, ticket.requester_id)], content, now=now)
+    notify_users(session, [await session.get_one(User, ticket.requester_id)], content, now=now)

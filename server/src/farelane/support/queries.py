@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, exists, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, Select, case, exists, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, with_expression
 
@@ -16,7 +16,7 @@ from farelane.orders.statuses import OrderStatus
 from farelane.orders.views import select_orders
 from farelane.support.models import Ticket, TicketMessage, TicketStatus
 from farelane.support.schemas import TicketDetail, TicketMessageView
-from farelane.support.staff import STAFF_ROLES, build_responder_filter, build_staff_filter
+from farelane.support.staff import STAFF_ROLES, build_staff_filter
 
 IMMINENT_WINDOW = timedelta(hours=24)
 
@@ -119,19 +119,4 @@ async def get_ticket_detail(
         can_open_order=can_open_order,
         can_close=ticket.status is not TicketStatus.CLOSED,
         can_reopen=ticket.status is TicketStatus.CLOSED,
-    )
-
-
-async def count_tickets(session: AsyncSession, *conditions: ColumnElement[bool]) -> int:
-    return (await session.execute(select(func.count()).select_from(Ticket).where(*conditions))).scalar_one()
-
-
-async def count_unread_tickets(session: AsyncSession, user: User) -> int:
-    return await count_tickets(session, Ticket.requester_id == user.id, Ticket.requester_unread_count > 0)
-
-
-async def count_unread_inbox_tickets(session: AsyncSession, viewer: User) -> int:
-    is_unread = Ticket.staff_unread_count > 0
-    return await count_tickets(
-        session, build_responder_filter(viewer), Ticket.status == TicketStatus.OPEN, is_unread
     )

@@ -6,7 +6,7 @@ from farelane.auth.dependencies import CurrentAdmin, CurrentUser
 from farelane.core.idempotency import Idempotency
 from farelane.core.pagination import Page, PageQuery, fetch_newest_first
 from farelane.core.schemas import ShortText
-from farelane.runtime import AppRuntime, Transaction
+from farelane.runtime import AppRuntime, ReadSession, Transaction
 from farelane.suppliers.details import TravelType
 from farelane.support import contacts, queries, ratings, service
 from farelane.support.models import Rating, TicketStatus
@@ -28,7 +28,7 @@ router = APIRouter(tags=["support"])
 
 @router.get("/tickets")
 async def list_tickets(
-    user: CurrentUser, page: PageQuery, session: Transaction, runtime: AppRuntime
+    user: CurrentUser, page: PageQuery, session: ReadSession, runtime: AppRuntime
 ) -> Page[TicketView]:
     """The user's own tickets, by latest message."""
     rows = await queries.list_own_tickets(session, user=user, page=page, now=runtime.get_now())
@@ -47,7 +47,7 @@ async def create_ticket(
 
 @router.get("/tickets/{ticket_id}")
 async def get_ticket(
-    ticket_id: UUID, user: CurrentUser, session: Transaction, runtime: AppRuntime
+    ticket_id: UUID, user: CurrentUser, session: ReadSession, runtime: AppRuntime
 ) -> TicketDetail:
     return await queries.get_ticket_detail(session, viewer=user, ticket_id=ticket_id, now=runtime.get_now())
 
@@ -97,7 +97,7 @@ async def reopen_ticket(
 async def list_support_inbox(
     user: CurrentUser,
     page: PageQuery,
-    session: Transaction,
+    session: ReadSession,
     runtime: AppRuntime,
     status: TicketStatus = TicketStatus.OPEN,
 ) -> Page[TicketView]:
@@ -107,7 +107,7 @@ async def list_support_inbox(
 
 
 @router.get("/support/contacts")
-async def get_support_contacts(user: CurrentUser, session: Transaction) -> SupportContacts:
+async def get_support_contacts(user: CurrentUser, session: ReadSession) -> SupportContacts:
     return await contacts.get_contacts(session, user.company_id)
 
 
@@ -121,7 +121,7 @@ async def update_support_contacts(
 
 @router.get("/orders/{order_id}/rating")
 async def get_order_rating(
-    order_id: UUID, user: CurrentUser, session: Transaction, runtime: AppRuntime
+    order_id: UUID, user: CurrentUser, session: ReadSession, runtime: AppRuntime
 ) -> OrderRating:
     return await ratings.get_order_rating(session, viewer=user, order_id=order_id, now=runtime.get_now())
 
@@ -135,7 +135,7 @@ async def rate_order(
 
 
 @router.get("/admin/ratings/suppliers")
-async def list_supplier_ratings(admin: CurrentAdmin, session: Transaction) -> list[SupplierRatingSummary]:
+async def list_supplier_ratings(admin: CurrentAdmin, session: ReadSession) -> list[SupplierRatingSummary]:
     return await ratings.summarize_ratings(session, admin.company_id)
 
 
@@ -143,7 +143,7 @@ async def list_supplier_ratings(admin: CurrentAdmin, session: Transaction) -> li
 async def list_ratings(
     admin: CurrentAdmin,
     page: PageQuery,
-    session: Transaction,
+    session: ReadSession,
     supplier_id: ShortText = "",
     travel_type: TravelType | None = None,
     requires_comment: bool = False,

@@ -31,7 +31,7 @@ async def lock_ticket(session: AsyncSession, *, user: User, ticket_id: UUID) -> 
 
 async def publish_ticket_event(session: AsyncSession, ticket: Ticket) -> None:
     staff_ids = [user.id for user in await list_staff(session, ticket)]
-    await publish_event(session, Topic.SUPPORT, [ticket.requester_id, *staff_ids])
+    publish_event(session, Topic.SUPPORT, [ticket.requester_id, *staff_ids])
 
 
 def append_message(session: AsyncSession, ticket: Ticket, *, author: User, text: str, now: datetime) -> None:

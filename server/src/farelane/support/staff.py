@@ -3,6 +3,7 @@
 from sqlalchemy import ColumnElement, and_, exists, false, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.companies.access import Viewer
 from farelane.companies.models import Role, User
 from farelane.support.models import Ticket
 
@@ -25,14 +26,14 @@ def filter_responders(staff: list[User]) -> list[User]:
     return [user for user in staff if user.role is Role.AGENT] or staff
 
 
-def build_staff_filter(viewer: User) -> ColumnElement[bool]:
+def build_staff_filter(viewer: Viewer) -> ColumnElement[bool]:
     """Match the tickets that `viewer` may answer."""
     if viewer.role not in STAFF_ROLES:
         return false()
     return and_(Ticket.company_id == viewer.company_id, Ticket.requester_id != viewer.id)
 
 
-def build_responder_filter(viewer: User) -> ColumnElement[bool]:
+def build_responder_filter(viewer: Viewer) -> ColumnElement[bool]:
     """Match the tickets that `viewer` is asked to answer."""
     if viewer.role is not Role.ADMIN:
         return build_staff_filter(viewer)

@@ -4,12 +4,13 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from farelane.auth.dependencies import CurrentUser
+from farelane.companies.access import bind_viewer
 from farelane.core.idempotency import Idempotency
 from farelane.core.pagination import Page, PageQuery, fetch_newest_first
-from farelane.runtime import AppRuntime, Transaction
+from farelane.runtime import AppRuntime, ReadSession, Transaction
 from farelane.trips import service
 from farelane.trips.models import Trip, TripStatus
-from farelane.trips.queries import get_trip_detail, select_own_trips
+from farelane.trips.queries import SELECT_OWN_TRIPS, get_trip_detail
 from farelane.trips.schemas import TripDetail, TripForm, TripView
 
 router = APIRouter(prefix="/trips", tags=["trips"])
@@ -19,13 +20,15 @@ router = APIRouter(prefix="/trips", tags=["trips"])
 async def list_trips(
     user: CurrentUser,
     page: PageQuery,
-    session: Transaction,
+    session: ReadSession,
     status: Annotated[list[TripStatus] | None, Query()] = None,
 ) -> Page[TripView]:
-    statement = select_own_trips(user)
+    statement = SELECT_OWN_TRIPS
     if status:
         statement = statement.where(Trip.status.in_(status))
-    return Page[TripView].model_validate(await fetch_newest_first(session, Trip, statement, page))
+    return Page[TripView].model_validate(
+        await fetch_newest_first(session, Trip, statement, page, bind_viewer(user))
+    )
 
 
 @router.post("", status_code=201)
@@ -39,7 +42,7 @@ async def create_trip(
 
 
 @router.get("/{trip_id}")
-async def get_trip(trip_id: UUID, user: CurrentUser, session: Transaction, runtime: AppRuntime) -> TripDetail:
+async def get_trip(trip_id: UUID, user: CurrentUser, session: ReadSession, runtime: AppRuntime) -> TripDetail:
     return await get_trip_detail(session, viewer=user, trip_id=trip_id, now=runtime.get_now())
 
 

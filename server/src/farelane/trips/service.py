@@ -18,7 +18,7 @@ from farelane.integrations.events.trips import enqueue_trip_event
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent, notify_users
 from farelane.trips.models import Trip, TripStatus, TripTraveller
-from farelane.trips.queries import EDITABLE_STATUSES, can_manage_trip, get_visible_trip, select_trips
+from farelane.trips.queries import EDITABLE_STATUSES, can_manage_trip, get_visible_trip, load_trip_with_people
 from farelane.trips.schemas import TripForm
 
 UNKNOWN_TRAVELLER = LocalizedText(en="Choose travellers from your company.", zh="请选择本企业的在职同事。")
@@ -53,7 +53,7 @@ async def update_trip(
     session: AsyncSession, *, user: User, trip_id: UUID, form: TripForm, now: datetime
 ) -> None:
     requester = await lock_user(session, user.id)
-    trip = await get_visible_trip(session, viewer=user, trip_id=trip_id)
+    trip, _ = await get_visible_trip(session, viewer=user, trip_id=trip_id)
     if trip.user_id != user.id:
         raise ForbiddenError
     if trip.status not in EDITABLE_STATUSES:
@@ -109,7 +109,7 @@ async def save_trip(
     )
     await enqueue_trip_event(session, trip, now=now)
     await open_approval(session, approval, requester=requester, now=now)
-    await publish_event(session, Topic.TRIPS, approval.excluded_user_ids)
+    publish_event(session, Topic.TRIPS, approval.excluded_user_ids)
 
 
 async def set_trip_status(
@@ -118,7 +118,7 @@ async def set_trip_status(
     """Notify the trip's people when it starts or stops being approved, and its requester when it is
     cancelled while pending. `informed_user_id` is never notified.
     """
-    trip = (await session.scalars(select_trips().where(Trip.id == trip_id))).one()
+    trip = await load_trip_with_people(session, trip_id)
     people = {trip.requester, *trip.travellers}
     is_approval_changed = TripStatus.APPROVED in (trip.status, status)
     if is_approval_changed or (trip.status, status) == (TripStatus.PENDING, TripStatus.CANCELLED):
@@ -130,20 +130,18 @@ async def set_trip_status(
             target_type=TargetType.TRIP,
             target_id=trip.id,
         )
-        await notify_users(
-            session, [user for user in recipients if user.id != informed_user_id], content, now=now
-        )
+        notify_users(session, [user for user in recipients if user.id != informed_user_id], content, now=now)
     # A draft is private, and a repeated cancellation changes nothing.
     is_announced = trip.status not in (TripStatus.DRAFT, status)
     trip.status = status
     if is_announced:
         await enqueue_trip_event(session, trip, now=now)
-    await publish_event(session, Topic.TRIPS, [user.id for user in people])
+    publish_event(session, Topic.TRIPS, [user.id for user in people])
 
 
 async def cancel_trip(session: AsyncSession, *, user: User, trip_id: UUID, now: datetime) -> None:
     """The trip's orders stay as they are: the app refunds or withdraws the ones that the user picks."""
-    trip = await get_visible_trip(session, viewer=user, trip_id=trip_id)
+    trip, _ = await get_visible_trip(session, viewer=user, trip_id=trip_id)
     if not can_manage_trip(user, trip):
         raise ForbiddenError
     requester = await lock_user(session, trip.user_id)

@@ -43,7 +43,7 @@ async def import_employees(
         async with reroute_approvals(session, admin, now=now):
             await write_plan(session, plan, admin=admin, now=now)
         await audit_import(session, plan, report, admin=admin, now=now)
-        await publish_event(session, Topic.PROFILE, [admin.company_id])
+        publish_event(session, Topic.PROFILE, [admin.company_id])
     return report
 
 

@@ -9,7 +9,7 @@ from farelane.integrations.models import WebhookEventType
 from farelane.integrations.outbox import EventContent, enqueue_event
 from farelane.integrations.payloads import TripData
 from farelane.trips.models import Trip, TripStatus
-from farelane.trips.queries import select_trips
+from farelane.trips.queries import load_trip_with_people
 
 EVENTS_BY_STATUS = {
     TripStatus.PENDING: (
@@ -37,7 +37,7 @@ MESSAGE = LocalizedText(
 
 
 async def load_trip_content(session: AsyncSession, trip_id: UUID, heading: LocalizedText) -> EventContent:
-    trip = (await session.scalars(select_trips().where(Trip.id == trip_id))).one()
+    trip = await load_trip_with_people(session, trip_id)
     names = [city.name for city in (trip.origin, *trip.destinations)]
     message = MESSAGE.interpolate(
         heading=heading,
