@@ -1,9 +1,11 @@
-/** Exports the iOS and Android bundles into dist/, and fails if either contains development code. */
+/** Exports the iOS and Android bundles into dist/, and fails if either is too large or contains development code. */
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist';
+/** For bytecode whose debug information is in the source map. Without `--source-maps` it is about 20% larger. */
+const MAX_BUNDLE_BYTES = 6_500_000;
 const DEVELOPMENT_SOURCE = /^\/?(dev|tests)\/|^\/?src\/.*\.test\./;
 
 // Hermes's compiler is not built for Linux on Arm.
@@ -26,5 +28,9 @@ for (const mapPath of mapPaths) {
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
   if (developmentSources.length > 0) throw new Error(`${mapPath} contains ${developmentSources.join(', ')}`);
   const bundlePath = mapPath.replace(/\.map$/, '');
-  console.log(`${bundlePath}: ${(statSync(bundlePath).size / 1e6).toFixed(2)} MB, no development code`);
+  const byteCount = statSync(bundlePath).size;
+  if (hasHermesCompiler && byteCount > MAX_BUNDLE_BYTES) {
+    throw new Error(`${bundlePath} has ${byteCount} bytes, above MAX_BUNDLE_BYTES=${MAX_BUNDLE_BYTES}`);
+  }
+  console.log(`${bundlePath}: ${(byteCount / 1e6).toFixed(2)} MB, no development code`);
 }
