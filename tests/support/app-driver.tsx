@@ -6,7 +6,7 @@ import { App } from '@/app';
 import { CREDENTIALS_KEY } from '@/features/auth/session';
 import { useLanguageStore } from '@/locales/language';
 
-import { faults } from './node-networking';
+import { abortAllRequests, faults } from './node-networking';
 import { createTestPhone } from './test-phone';
 import { createControlClient } from '../../dev/control-client';
 import type { DevServer } from '../../dev/dev-server';
@@ -27,6 +27,7 @@ export function setUpServer(): DevServer {
     await server.control.setGatewayModes({});
     await server.control.setClock(new Date());
   });
+  afterAll(abortAllRequests);
   return server;
 }
 

@@ -34,6 +34,11 @@ function abortRequest(requestId) {
   cancelById.delete(requestId);
 }
 
+/** A response that arrives after its test file has ended would run code in a torn-down environment. */
+export function abortAllRequests() {
+  for (const requestId of cancelById.keys()) abortRequest(requestId);
+}
+
 function sendRequest(method, _name, url, headers, body, responseType, isIncremental, timeoutMs, onCreated) {
   const requestId = ++lastRequestId;
   const request = http.request(url, { method, headers, agent: false });
