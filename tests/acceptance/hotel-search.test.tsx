@@ -64,6 +64,14 @@ function UnavailableMap({ onUnavailable }: MapProps) {
   return null;
 }
 
+function getPins() {
+  return screen.getAllByRole('button', { name: /¥[\d,]+ a night$/ });
+}
+
+function countHotels(pin) {
+  return Number(/^\d+(?= hotels from)/.exec(pin.props.accessibilityLabel) ?? 1);
+}
+
 function getCards() {
   return screen.getAllByRole('button', { name: /\/night/ });
 }
@@ -115,16 +123,27 @@ test('the independent filter hides chain hotels', async () => {
   for (const card of getCards()) expect(card).toHaveTextContent(/· Independent/);
 });
 
-test('a pin that hotels share zooms in to a pin that shows the card of its hotel', async () => {
+test('pressing a price pin shows the card with its price', async () => {
   await openResults();
   await press('Show map');
-  await press(/^\d+ hotels from/);
-  const pin = screen.getAllByRole('button', { name: /, ¥[\d,]+ a night$/ }).at(-1);
+  const pin = getPins().at(-1);
+  const [price] = /¥[\d,]+/.exec(pin.props.accessibilityLabel);
 
   await fireEvent.press(pin);
 
-  expect(getCards()).toHaveLength(1);
-  expect(getCards()[0]).toHaveTextContent(new RegExp(pin.props.accessibilityLabel.split(', ')[0]));
+  expect(getCards()[0]).toHaveTextContent(new RegExp(`${price}/night`));
+});
+
+test('pressing a pin that hotels share zooms in on those hotels', async () => {
+  await openResults();
+  await press('Show map');
+  const [largestPin] = getPins().sort((a, b) => countHotels(b) - countHotels(a));
+  const hotelCount = countHotels(largestPin);
+
+  await fireEvent.press(largestPin);
+
+  expect(getPins().length).toBeGreaterThan(1);
+  expect(getPins().reduce((total, pin) => total + countHotels(pin), 0)).toBe(hotelCount);
 });
 
 test('a build without a map has no map toggle', async () => {

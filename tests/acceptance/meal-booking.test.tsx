@@ -30,7 +30,7 @@ test('a meal in policy is booked with a voucher code', async () => {
 test('paying the excess charges the company its cap, without approval', async () => {
   const traveller = await chooseRestaurant('Copper Cloud Hotpot');
   await press('Continue');
-  for (const text of ['Paid at the restaurant', '¥38', '¥100']) await expectText(text);
+  for (const text of ['Diner pays at the table', '¥38', '¥100']) await expectText(text);
 
   await press('Book');
 

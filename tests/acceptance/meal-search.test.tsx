@@ -59,7 +59,7 @@ test('a time that has passed shows its error beside the field', async () => {
 test('paying the excess at the table opens checkout in policy', async () => {
   await searchMeals();
   await press(/^Book Copper Cloud Hotpot/);
-  await expectText(/Your company pays ¥100, and the other ¥38 is paid personally\.\s*No approval needed\./);
+  await expectText(/Your company pays ¥100 and the diner pays ¥38\.\s*No approval needed\./);
 
   await press('Continue');
 

@@ -105,7 +105,7 @@ describe('a ticket', () => {
     const [order] = await listOrders(traveller);
     expect(order).toMatchObject({ mail_to_company: true, options: { seat_preference: 'window' } });
     await expectText(order.booking.seat.number);
-    await expectText("The passenger's ID is the ticket. There is nothing to collect.");
+    await expectText('Board with ID. There is no ticket to collect.');
   });
 
   test('an overlapping train is blocked and the other train is named', async () => {

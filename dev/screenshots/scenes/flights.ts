@@ -37,7 +37,7 @@ export const scenes: Record<string, Scene> = {
   },
 
   async international(context) {
-    const { server, openApp, press, capture } = context;
+    const { page, server, openApp, press, capture } = context;
     const admin = await createAdmin(server);
     await updatePolicy(admin, { require_request: true });
     await server.control.setGatewayModes({ failed_supplier_ids: ['wingpost'] });
@@ -45,6 +45,11 @@ export const scenes: Record<string, Scene> = {
     await press(/^Flight$/);
     await searchFlights(context, 'Shanghai', 'Los Angeles');
     await capture('flights-results-notices', 'Request this trip');
+    await page.getByText('Lowest price').hover();
+    await page.mouse.wheel(0, 900);
+    await context.waitUntilSettled();
+    await press('Fastest');
+    await capture('flights-results-sorted', 'Nonstop');
   },
 
   async empty(context) {

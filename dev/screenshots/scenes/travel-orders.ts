@@ -102,7 +102,7 @@ export const scenes: Record<string, Scene> = {
     await press(/^Book Copper Cloud Hotpot/);
     await press('Continue');
     await resizeViewport({ height: 1000 });
-    await capture('meal-checkout', 'Paid at the restaurant');
+    await capture('meal-checkout', 'Diner pays at the table');
     await press(/^Book$/);
     await press('View order');
     await capture('meal-order', 'Net cost to company');

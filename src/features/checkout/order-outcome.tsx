@@ -1,23 +1,16 @@
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
-import type { OrderDetail, OrderStatus, OrderView } from '@/api/schema';
+import type { OrderDetail, OrderView } from '@/api/schema';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { useProfile } from '@/features/auth/profile-context';
 import { describeBrokenConnection, describeOrderStatus } from '@/features/orders/describe-order';
 import { ACTIVE_STATUSES } from '@/features/orders/order-status';
 import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
-import { type TranslationKey, useTranslation } from '@/locales/use-translation';
+import { useTranslation } from '@/locales/use-translation';
 
 import { StatusDisc } from './status-disc';
-
-/** Replaces the titles that address the traveller, for an admin who booked for an employee. */
-const EMPLOYEE_TITLE_KEYS: Partial<Record<OrderStatus, TranslationKey>> = {
-  confirmed: 'companyOrders.booking.booked',
-  ticketed: 'companyOrders.booking.booked',
-  waitlisted: 'companyOrders.booking.waitlisted',
-};
 
 /** Returns both legs of a transfer if only one of them is active. */
 export function findBrokenConnection(
@@ -32,14 +25,13 @@ export function findBrokenConnection(
 /** What became of an order that was just placed. */
 export function OrderOutcome({ order }: { order: OrderDetail }): ReactNode {
   const translator = useTranslation();
+  const isOwnOrder = useProfile().id === order.traveller.id;
   const failedLeg = findBrokenConnection(order)?.failedLeg;
   // A transfer is complete only once the supplier has answered for both legs.
   const describedOrder = order.linked_order?.status === 'processing' ? order.linked_order : order;
   const { tone, icon, title, message } = failedLeg
     ? describeBrokenConnection(translator, failedLeg)
-    : describeOrderStatus(translator, describedOrder);
-  const isOwnOrder = useProfile().id === order.traveller.id;
-  const employeeTitleKey = isOwnOrder || failedLeg ? undefined : EMPLOYEE_TITLE_KEYS[describedOrder.status];
+    : describeOrderStatus(translator, describedOrder, isOwnOrder);
   const pointsKey = isOwnOrder ? 'checkout.confirmation.pointsEarned' : 'companyOrders.booking.pointsEarned';
   const pointsEarned = order.points_earned + (order.linked_order?.points_earned ?? 0);
   useEffect(() => {
@@ -50,7 +42,7 @@ export function OrderOutcome({ order }: { order: OrderDetail }): ReactNode {
     <View aria-live="polite" className="items-center gap-2 px-2 pb-1">
       <StatusDisc key={order.status} tone={tone} icon={icon} />
       <Text role="heading" className="text-center font-bold text-hero">
-        {employeeTitleKey ? translator.t(employeeTitleKey, { name: order.traveller.name }) : title}
+        {title}
       </Text>
       <Text className="text-center text-muted">{message}</Text>
       {pointsEarned > 0 && (

@@ -1,7 +1,7 @@
 import type { SupplierOffer } from '@/api/schema';
 import { listOpenTiers } from '@/features/offers/fee-tiers';
 
-export type CancellationTerms = { kind: 'free'; until: string } | { kind: 'fee' | 'nonRefundable' };
+type CancellationTerms = { kind: 'free'; until: string } | { kind: 'fee' | 'nonRefundable' };
 
 /** Summarizes the fee tiers that have not ended at `nowMs`. */
 export function getCancellationTerms(

@@ -4,9 +4,9 @@ import { getRegion } from '@/device/map-region';
 import type { HotelOffer } from './filter-hotels';
 
 /** The space that a pin with a price and a count takes, in dp. */
-const PIN_SIZE = { width: 96, height: 32 };
+const PIN_SIZE = { width: 104, height: 32 };
 
-export interface MapSize {
+interface MapSize {
   width: number;
   height: number;
 }

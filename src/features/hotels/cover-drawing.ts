@@ -13,7 +13,7 @@ const SKIES = ['day', 'dusk', 'night'] as const;
 export type Sky = (typeof SKIES)[number];
 
 /** Each string is SVG path data. */
-export interface CoverDrawing {
+interface CoverDrawing {
   sky: Sky;
   sun: { x: number; y: number };
   skyline: string;

@@ -10,7 +10,7 @@ export const HOTEL_SORTS = ['price', 'rating', 'stars'] as const;
 export const HOTEL_KINDS = ['chain', 'independent'] as const;
 
 export type HotelSort = (typeof HOTEL_SORTS)[number];
-export type HotelKind = (typeof HOTEL_KINDS)[number];
+type HotelKind = (typeof HOTEL_KINDS)[number];
 
 export type HotelFilters = {
   isInPolicy: boolean;

@@ -7,7 +7,7 @@ import type { TripPrefill } from '@/navigation/routes';
 
 import type { Details } from './travel-types';
 
-export interface DetailsSummary {
+interface DetailsSummary {
   title: string;
   subtitle: string;
   facts: LabelledValue[];

@@ -89,7 +89,7 @@ export function NoMatchState({ title, onReset }: { title: string; onReset(): voi
       icon="filter-alt-off"
       title={title}
       message={t('offers.filters.emptyHint')}
-      action={{ title: t('offers.filters.clear'), onPress: onReset }}
+      action={{ title: t('offers.filters.clear'), variant: 'outline', onPress: onReset }}
     />
   );
 }

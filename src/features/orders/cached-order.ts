@@ -6,7 +6,7 @@ import { flattenPages, type Page } from '@/api/use-paged-query';
 /** An order from a list has only the fields of `OrderView`. */
 export type PartialOrder = OrderView & Partial<OrderDetail>;
 
-export interface CachedOrder {
+interface CachedOrder {
   order: PartialOrder;
   updatedAt: number;
 }

@@ -1,16 +1,23 @@
-import type { OrderView } from '@/api/schema';
+import type { OrderStatus, OrderView } from '@/api/schema';
 import type { IconName } from '@/components/icon';
-import type { Translator } from '@/locales/use-translation';
+import type { TranslationKey, Translator } from '@/locales/use-translation';
 import type { Tone } from '@/theme/tones';
 
 import { ORDER_STATUS_TONES } from './order-status';
 
-export interface StatusDescription {
+interface StatusDescription {
   tone: Tone;
   icon: IconName;
   title: string;
   message: string;
 }
+
+/** Replaces the titles that address the traveller, for a user who views another employee's order. */
+const EMPLOYEE_TITLE_KEYS: Partial<Record<OrderStatus, TranslationKey>> = {
+  confirmed: 'companyOrders.booking.booked',
+  ticketed: 'companyOrders.booking.booked',
+  waitlisted: 'companyOrders.booking.waitlisted',
+};
 
 function describeStatusText({ t }: Translator, order: OrderView): Omit<StatusDescription, 'tone'> {
   switch (order.status) {
@@ -82,7 +89,7 @@ function describeRideText({ t }: Translator, order: OrderView): Omit<StatusDescr
   }
   if (order.cancellation_reason === 'no_driver') {
     return {
-      icon: 'no-transfer',
+      icon: 'person-off',
       title: t('orders.ride.states.no_driver'),
       message: t('orders.cancellationReasons.no_driver'),
     };
@@ -97,10 +104,22 @@ function describeRideText({ t }: Translator, order: OrderView): Omit<StatusDescr
   return undefined;
 }
 
-/** What the status of `order` means for the traveller. */
-export function describeOrderStatus(translator: Translator, order: OrderView): StatusDescription {
-  const text = describeRideText(translator, order) ?? describeStatusText(translator, order);
-  return { tone: ORDER_STATUS_TONES[order.status], ...text };
+/** What the status of `order` means. `isOwnOrder` is false if its traveller is not the user. */
+export function describeOrderStatus(
+  translator: Translator,
+  order: OrderView,
+  isOwnOrder: boolean,
+): StatusDescription {
+  const tone = ORDER_STATUS_TONES[order.status];
+  const rideText = describeRideText(translator, order);
+  if (rideText) return { tone, ...rideText };
+  const text = describeStatusText(translator, order);
+  const titleKey = isOwnOrder ? undefined : EMPLOYEE_TITLE_KEYS[order.status];
+  return {
+    tone,
+    ...text,
+    title: titleKey ? translator.t(titleKey, { name: order.traveller.name }) : text.title,
+  };
 }
 
 /** A transfer whose `failedLeg` was not booked, while its other leg is active. */

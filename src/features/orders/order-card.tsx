@@ -21,6 +21,7 @@ export function getDisplayedAmountFen(order: OrderView): number {
 }
 
 export function getAmountCaption(order: OrderView): TranslationKey {
+  if (order.status === 'refunded') return 'orders.costAfterRefund';
   if (order.confirmed_at) return 'common.paidByCompany';
   const hasEnded = order.status === 'cancelled' || order.status === 'failed';
   return hasEnded ? 'travel.facts.notCharged' : 'travel.facts.notChargedYet';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { AmendmentView } from '@/api/schema';
 import { Banner } from '@/components/banner';
 import { DetailRow } from '@/components/detail-row';
-import { Pill } from '@/components/pill';
+import { Section } from '@/components/section';
 import { ApprovalBanner } from '@/features/approvals/approval-banner';
 import { useProfile } from '@/features/auth/profile-context';
 import { DetailsCard } from '@/features/offers/details-card';
@@ -63,7 +63,10 @@ export function OrderBanner({ order }: { order: PartialOrder }): ReactNode {
   };
   const canSearchAgain = isOwnOrder && (status === 'failed' || status === 'cancelled');
   return (
-    <Banner {...describeOrderStatus(translator, order)} action={canSearchAgain ? searchAction : undefined} />
+    <Banner
+      {...describeOrderStatus(translator, order, isOwnOrder)}
+      action={canSearchAgain ? searchAction : undefined}
+    />
   );
 }
 
@@ -88,11 +91,10 @@ export function RequestedChangeCard({ amendment }: { amendment?: AmendmentView |
   const { t } = useTranslation();
   if (!amendment?.change || !['pending_approval', 'processing'].includes(amendment.status)) return null;
   return (
-    <DetailsCard
-      details={amendment.change.offer.details}
-      trailing={<Pill tone="warning" label={t('orders.notices.requestedChange')} />}
-    >
-      <DetailRow label={t('orders.change.cost')} value={formatSignedMoney(amendment.total_fen)} />
-    </DetailsCard>
+    <Section title={t('orders.notices.requestedChange')}>
+      <DetailsCard details={amendment.change.offer.details}>
+        <DetailRow label={t('orders.change.cost')} value={formatSignedMoney(amendment.total_fen)} />
+      </DetailsCard>
+    </Section>
   );
 }

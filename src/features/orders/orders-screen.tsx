@@ -20,7 +20,7 @@ export function OrdersScreen(): ReactNode {
 
   const empty = isFiltered ? (
     <EmptyState
-      icon="filter-list"
+      icon="filter-alt-off"
       title={t('orders.empty.filteredTitle')}
       message={t('orders.empty.filteredMessage')}
       action={{ title: t('orders.empty.clearFilters'), variant: 'outline', onPress: () => setFilter({}) }}

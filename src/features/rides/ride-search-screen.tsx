@@ -40,7 +40,7 @@ export function RideSearchScreen({ route }: ScreenProps<'RideSearch'>): ReactNod
     : t('rides.subtitle');
   const emptyState = (
     <EmptyState
-      icon="no-transfer"
+      icon="local-taxi"
       title={t('rides.empty.title')}
       message={t('rides.empty.message')}
       action={{ title: t('common.retry'), onPress: search.refetch }}

@@ -34,7 +34,7 @@ export const checkout = {
     points: 'Paid with points',
     quotedFare: 'Quoted fare',
     companyPays: 'Company pays',
-    travellerPays: 'Paid at the restaurant',
+    travellerPays: 'Diner pays at the table',
     estimate: 'The final fare follows the route driven.',
     components: {
       base_fare: 'Base fare',
@@ -51,7 +51,7 @@ export const checkout = {
     seatHint: 'If none is left, another seat in this class is assigned.',
     mailToCompany: 'Mail the paper ticket to the company',
     mailHint: "It goes out with the company's monthly batch.",
-    boarding: "The passenger's ID is the ticket. There is nothing to collect.",
+    boarding: 'Board with ID. There is no ticket to collect.',
     overlapTitle: 'This overlaps another booked train',
     waitlistTitle: 'Sold out, but the waitlist is open',
     waitlist:

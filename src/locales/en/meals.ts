@@ -25,7 +25,7 @@ export const meals = {
     title: 'Over the meal limit',
     summary: '%{name} costs %{total} for %{diners}, which is %{excess} over the limit.',
     payAtTable: 'Pay the excess at the table',
-    payAtTableHint: 'Your company pays %{companyPaid}, and the other %{travellerPaid} is paid personally.',
+    payAtTableHint: 'Your company pays %{companyPaid} and the diner pays %{travellerPaid}.',
     noApproval: 'No approval needed.',
     partyApproval: 'A party of this size still needs approval.',
     askApproval: 'Request approval for the full amount',

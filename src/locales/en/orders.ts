@@ -29,7 +29,7 @@ export const orders = {
     reason: 'Reason given',
     cost: 'Cost',
     price: 'Price',
-    travellerPaid: 'Paid by the traveller at the restaurant',
+    travellerPaid: 'Paid by the diner',
     netCost: 'Net cost to company',
     pointsEarned: 'Points earned',
     pointsSpent: 'Points used',
@@ -72,6 +72,7 @@ export const orders = {
     no_driver: 'No driver accepted in time. Nothing was charged.',
     supplier_cancelled: 'The supplier cancelled it and refunded the full price.',
   },
+  costAfterRefund: 'Cost after refund',
   cancelledTitle: 'This order was cancelled',
   ledger: {
     charge: 'Charge',

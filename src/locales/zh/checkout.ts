@@ -97,8 +97,8 @@ export const checkout: Translation<typeof en> = {
     changedTitle: '价格有变动',
     unchangedTitle: '价格未变',
     message: '原报价已过期，已重新询价，目前尚未预订。',
-    previous: '原价',
-    current: '现价',
+    previous: '原报价',
+    current: '新报价',
   },
   confirmation: {
     title: '预订结果',

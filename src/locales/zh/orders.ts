@@ -70,6 +70,7 @@ export const orders: Translation<typeof en> = {
     no_driver: '暂无司机接单，本单未扣费。',
     supplier_cancelled: '供应商取消了预订，已全额退款。',
   },
+  costAfterRefund: '退订后实付',
   cancelledTitle: '订单已取消',
   ledger: {
     charge: '订单扣款',
@@ -212,8 +213,8 @@ export const orders: Translation<typeof en> = {
   change: {
     action: '改签',
     title: '确认改签',
-    current: '原',
-    proposed: '新',
+    current: '原预订',
+    proposed: '改为',
     cost: '改签费用',
     currentPrice: '原价格',
     newPrice: '新价格',
