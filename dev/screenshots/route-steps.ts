@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { getToday } from '@/lib/dates';
 
-import { addTravellerDetails, bookFlight, createMember, type Member, updatePolicy } from '../factories';
+import {
+  addTravellerDetails,
+  bookFlight,
+  createMember,
+  type Member,
+  TRAVEL_DATE,
+  updatePolicy,
+} from '../factories';
 import { advancePastTravelDate, createTicket, rateOrder } from '../support-factories';
 import type { RouteName } from './route-names';
 import type { SceneContext } from './scene';
@@ -110,7 +117,14 @@ export const ROUTE_STEPS: Record<RouteName, Step[]> = {
   FlightResults: followFromHome(...SEARCH_FLIGHTS),
   HotelSearch: followFromHome(/^Hotel$/),
   HotelResults: followFromHome(...SEARCH_HOTELS),
-  HotelDetail: followFromHome(...SEARCH_HOTELS, /¥\d/),
+  // The route shares the results' query, so it loads only for other dates.
+  HotelDetail: followFromHome(
+    ...SEARCH_HOTELS,
+    /¥\d/,
+    /^Check-out:/,
+    ({ page }) => page.getByLabel('YYYY-MM-DD').fill(TRAVEL_DATE),
+    'Done',
+  ),
   TrainSearch: followFromHome(/^Train$/),
   TrainResults: followFromHome(...SEARCH_TRAINS),
   RideSearch: followFromHome(

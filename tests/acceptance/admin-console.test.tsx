@@ -133,14 +133,15 @@ describe('employees', () => {
     await openConsoleRow(admin, /^Employees:/);
 
     await press(/Wang Fang/);
-    await typeText('Department', 'Sales');
+    await typeText('Department (optional)', 'Sales');
     await press(/^Cost centre:/);
     await press(/East region/);
     await press(/^Approver:/);
     await press(/Li Na/);
     await press('Save');
 
-    await expectText('Sales · Approver: Li Na');
+    await expectText('Sales');
+    await expectText('Approver: Li Na');
     expect((await employee.api.get('/me')).profile?.cost_centre?.code).toBe('CC-100');
   });
 

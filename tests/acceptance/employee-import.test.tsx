@@ -47,7 +47,8 @@ describe('import', () => {
     await press('View employees');
 
     expect(await findControl(/王芳.*Invited/)).toBeVisible();
-    await expectText('Sales · Approver: Li Na');
+    await expectText('Sales');
+    await expectText('Approver: Li Na');
   });
 
   test('an invalid cell is listed by row and column, and the file cannot be applied', async () => {

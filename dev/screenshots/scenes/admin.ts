@@ -1,17 +1,12 @@
 import { addDays, getToday } from '@/lib/dates';
 
-import { createAdmin, createCompany, createMember, type Member, signIn } from '../../factories';
-import type { Scene, SceneContext } from '../scene';
-
-async function openConsole({ openApp, press }: SceneContext, admin: Member): Promise<void> {
-  await openApp(admin);
-  await press('Profile');
-  await press('Admin console');
-}
+import { createAdmin, createCompany, createMember, signIn } from '../../factories';
+import { openConsole } from '../admin-steps';
+import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {
   async employees(context) {
-    const { page, server, press, capture } = context;
+    const { page, server, press, resizeViewport, capture } = context;
     const { admin, approver } = await createCompany(server);
     await createMember(server, admin, {
       name: 'Alexandra Featherstonehaugh',
@@ -22,7 +17,9 @@ export const scenes: Record<string, Scene> = {
     const applicant = await signIn(server, 'liu.yang.test@qq.com');
     await applicant.api.post('/companies/join', { body: { invite_code, name: 'Liu Yang' } });
     await openConsole(context, admin);
+    await resizeViewport({ height: 1850 });
     await capture('admin-console', 'waiting to join');
+    await resizeViewport({ height: 844 });
     await press('Review');
     await capture('admin-employees', 'Alexandra');
     await page.getByRole('searchbox').fill('nobody');
@@ -39,10 +36,10 @@ export const scenes: Record<string, Scene> = {
   },
 
   async policy(context) {
-    const { page, server, press, capture } = context;
+    const { page, server, press, resizeViewport, capture } = context;
     await openConsole(context, await createAdmin(server));
-    await press('Travel policy');
-    await page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height: 1850 });
+    await press('Limits and trip requests');
+    await resizeViewport({ height: 1850 });
     await page.getByLabel('Tier 2 cities').fill('200000');
     await press('Save policy');
     await capture('admin-policy', '¥100,000');
@@ -55,6 +52,12 @@ export const scenes: Record<string, Scene> = {
     await capture('admin-company', 'Allowed e-mail domains');
     await press('Get a new code');
     await capture('admin-company-rotation', 'Replace the invite code?');
+    await press('Close');
+    await press('Company name');
+    await capture('admin-company-name', 'Rename the company');
+    await press('Close');
+    await press(/^Remove /);
+    await capture('admin-company-domain-removal', 'Current employees keep');
     await press('Close');
     await press('Add a domain');
     await page.getByRole('textbox', { name: 'E-mail domain' }).fill('qq.com');
@@ -109,19 +112,5 @@ export const scenes: Record<string, Scene> = {
     await capture('admin-agreement-editor', 'Agreement code');
     await press('Delete agreement');
     await capture('admin-agreement-delete', 'Delete this agreement?');
-  },
-
-  async unavailable(context) {
-    const { page, server, press, capture } = context;
-    await page.route('**/admin/overview', (route) => route.abort());
-    await openConsole(context, await createAdmin(server));
-    await capture('admin-console-error', "That didn't load");
-    await page.unroute('**/admin/overview');
-    await press('Retry');
-    await page.getByText('Limits and trip requests').waitFor();
-    await page.context().setOffline(true);
-    await press('Travel policy');
-    await capture('admin-policy-offline', "when you're back online");
-    await page.context().setOffline(false);
   },
 };

@@ -7,20 +7,13 @@ import {
   decideApproval,
   findOffer,
   FLIGHT_QUERY,
-  type Member,
   requestOutOfPolicyRoom,
   updateEmployee,
   updatePolicy,
 } from '../../factories';
-import type { Scene, SceneContext } from '../scene';
+import { openConsole } from '../admin-steps';
+import type { Scene } from '../scene';
 import { chooseFromPicker } from '../search-steps';
-
-async function openConsoleRow({ openApp, press }: SceneContext, admin: Member, title: string): Promise<void> {
-  await openApp(admin);
-  await press('Profile');
-  await press('Admin console');
-  await press(title);
-}
 
 export const scenes: Record<string, Scene> = {
   async log(context) {
@@ -39,7 +32,7 @@ export const scenes: Record<string, Scene> = {
       flight_max_cabin: 'premium_economy',
       flight_max_domestic_price_fen: 2400_00,
     });
-    await openConsoleRow(context, admin, 'Audit log');
+    await openConsole(context, admin, 'Audit log');
     await capture('audit-log', 'Travel policy changed');
     await press('Request rejected');
     await capture('audit-entry', 'View request');
@@ -47,23 +40,10 @@ export const scenes: Record<string, Scene> = {
     await press('Any time');
     await press('Choose dates');
     await capture('audit-filtered', 'Request rejected');
-  },
-
-  async states(context) {
-    const { page, server, press, capture } = context;
-    await page.route('**/admin/audit-log*', (route) => route.abort());
-    await openConsoleRow(context, await createAdmin(server), 'Audit log');
-    await capture('audit-error', "That didn't load");
-    await page.unroute('**/admin/audit-log*');
-    await press('Retry');
-    await capture('audit-empty', 'Nothing recorded yet');
-    await press('Back');
-    await press('Company orders');
-    await capture('company-orders-empty', 'No orders yet');
-    await page.context().setOffline(true);
-    await page.getByRole('searchbox').fill('Zhang');
-    await capture('company-orders-offline', "when you're back online");
-    await page.context().setOffline(false);
+    await press('All types');
+    await capture('audit-categories', 'Payments');
+    await press('Payments');
+    await capture('audit-no-match', 'Clear filters');
   },
 
   async companyOrders(context) {
@@ -71,7 +51,7 @@ export const scenes: Record<string, Scene> = {
     const { admin, traveller } = await createCompany(server);
     await requestOutOfPolicyRoom(await createMember(server, admin, { name: 'Alexandra Featherstonehaugh' }));
     await bookFlight(traveller);
-    await openConsoleRow(context, admin, 'Company orders');
+    await openConsole(context, admin, 'Company orders');
     await capture('company-orders', 'Zhang Wei');
     await press('Book for an employee');
     await press('zhang.wei@');
@@ -84,5 +64,14 @@ export const scenes: Record<string, Scene> = {
     await capture('book-for-employee-checkout', 'Price details');
     await press(/^Book$/);
     await capture('book-for-employee-confirmation', 'Zhang Wei earned');
+  },
+
+  async empty(context) {
+    const { server, press, capture } = context;
+    await openConsole(context, await createAdmin(server), 'Audit log');
+    await capture('audit-empty', 'Nothing recorded yet');
+    await press('Back');
+    await press('Company orders');
+    await capture('company-orders-empty', 'No orders yet');
   },
 };

@@ -1,5 +1,6 @@
 import { createAddress, inviteEmployee, submitFlightClaim } from '../../employee-factories';
 import { createAdmin, createCompany, signIn, updateEmployee } from '../../factories';
+import { openConsole } from '../admin-steps';
 import type { Scene, SceneContext } from '../scene';
 
 async function chooseFile({ page, press }: SceneContext, rows: string[]): Promise<void> {
@@ -12,20 +13,25 @@ async function chooseFile({ page, press }: SceneContext, rows: string[]): Promis
 }
 
 export const scenes: Record<string, Scene> = {
-  async management({ server, openApp, press, capture }) {
+  async management(context) {
+    const { server, press, capture } = context;
     const { admin, traveller, approver } = await createCompany(server);
     await submitFlightClaim(traveller);
     await updateEmployee(admin, traveller, { role: 'approver' });
     await inviteEmployee(admin, { department: 'Finance', role: 'approver', approver_id: traveller.id });
     await admin.api.post('/admin/employees/{employee_id}/deactivate', { path: { employee_id: approver.id } });
-    await openApp(admin);
-    await press('Profile');
-    await press('Admin console');
+    await openConsole(context, admin);
     await capture('employees-checklist', 'Get set up');
     await press('Bring in your colleagues');
     await capture('employees-list', 'Wang Fang');
     await press('Wang Fang');
     await capture('employees-invited', 'Invitation not accepted yet');
+    await press('Withdraw invitation');
+    await capture('employees-withdrawal', /^Withdraw .*\?$/);
+    await press('Cancel');
+    await press('Back');
+    await press(/^\W*(LN)?\W*Li Na/);
+    await capture('employees-deactivated', 'Reactivate');
     await press('Back');
     await press(/^Zhang Wei/);
     await press('Deactivate employee');

@@ -13,6 +13,7 @@ import {
   type Member,
   refundOrder,
 } from '../../factories';
+import { openConsole } from '../admin-steps';
 import type { Scene, SceneContext } from '../scene';
 
 /** Call before `openApp`, because it replaces the page's content. */
@@ -30,10 +31,6 @@ async function drawReceipt(page: Page): Promise<Buffer> {
     ].join('\n')}</pre>`,
   );
   return page.locator('pre').screenshot();
-}
-
-function setHeight(page: Page, height: number): Promise<void> {
-  return page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height });
 }
 
 async function chooseFile({ page, press }: SceneContext, buttonName: string, buffer: Buffer): Promise<void> {
@@ -70,7 +67,7 @@ async function createFlaggedClaim({ page, server }: SceneContext, member: Member
 
 export const scenes: Record<string, Scene> = {
   async form(context) {
-    const { page, server, openApp, press, capture } = context;
+    const { page, server, openApp, press, resizeViewport, capture } = context;
     const { traveller } = await createCompany(server);
     await bookFlight(traveller);
     await bookOffer(traveller, await findOffer(traveller, HOTEL_QUERY, 450_00));
@@ -95,18 +92,18 @@ export const scenes: Record<string, Scene> = {
     await page.getByText("The receipt wasn't uploaded").waitFor();
     await page.getByRole('button', { name: 'Meal', exact: true }).click();
     await press('Submit');
-    await setHeight(page, 1950);
-    await capture('claim-form-receipts', 'Check the marked fields');
+    await resizeViewport({ height: 1950 });
+    await capture('claim-form-receipts', 'Check the highlighted fields');
   },
 
   async detail(context) {
-    const { page, server, openApp, press, capture } = context;
+    const { server, openApp, press, resizeViewport, capture } = context;
     const { approver, traveller } = await createCompany(server);
     const claim = await createFlaggedClaim(context, traveller);
     await openApp(traveller, `expenses/${claim.id}`);
-    await setHeight(page, 1400);
+    await resizeViewport({ height: 1400 });
     await capture('claim-detail', 'Waiting for Li Na');
-    await setHeight(page, 844);
+    await resizeViewport({ height: 844 });
     await press('Withdraw claim');
     await capture('claim-withdrawal', 'Withdraw this claim?');
     await openApp(approver, `approvals/${claim.approval?.id}`);
@@ -125,19 +122,36 @@ export const scenes: Record<string, Scene> = {
     await openApp(traveller);
     await press('Expenses');
     await capture('expenses', 'Airport taxi');
-    await openApp(admin);
-    await press('Profile');
-    await press('Admin console');
+    await openConsole(context, admin);
     await press('Reimbursements');
     await capture('payouts', 'Total to pay');
     await press('Record payment');
     await capture('payout-payment', 'Pay to');
     await press('Mark as paid');
     await page.getByText('Payment recorded').waitFor();
-    await page.route('**/admin/expenses?*', (route) => route.abort());
     await press(/^Paid$/);
-    await capture('payouts-error', "That didn't load");
-    await page.context().setOffline(true);
-    await capture('payouts-offline', "You're offline");
+    await capture('payouts-paid', 'Total paid');
+    await press('Zhang Wei');
+    await capture('claim-paid', 'Recorded by');
+  },
+
+  async draft(context) {
+    const { server, press, capture } = context;
+    const { admin } = await createCompany(server);
+    const items = [createClaimItem(await uploadReceipt(server, admin, createPdf()))];
+    await createClaim(admin, { purpose: 'Airport taxi', items, is_draft: true });
+    await openConsole(context, admin, 'Reimbursements');
+    await capture('payouts-empty', 'Nothing to pay');
+    await press('Back');
+    await press('Back');
+    await press('Expenses');
+    await press('Airport taxi');
+    await capture('claim-draft', 'Only you can see it.');
+    await press('Delete claim');
+    await capture('claim-deletion', 'Delete this claim?');
+    await press('Close');
+    await press('Back');
+    await press('Rejected');
+    await capture('expenses-no-match', 'No claims with this status');
   },
 };

@@ -5,19 +5,20 @@ import {
   exhaustRetries,
   waitForAttempts,
 } from '../../integration-factories';
+import { openConsole } from '../admin-steps';
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {
-  async editor({ page, server, openApp, press, capture }) {
+  async editor({ page, server, openApp, press, resizeViewport, capture }) {
     await openApp(await createAdmin(server), 'admin/integrations');
     await capture('integrations-empty', 'Not connected');
     await press('Finance');
-    await page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height: 1350 });
+    await resizeViewport({ height: 1350 });
     await press('Generate');
     await page.getByLabel('Webhook address').fill('finance system');
     await press('Save');
     await capture('integration-editor', 'Enter a full web address');
-    await page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height: 844 });
+    await resizeViewport({ height: 844 });
     await press(/^Format:/);
     await capture('integration-format', 'Signed JSON');
     await press('DingTalk');
@@ -29,7 +30,8 @@ export const scenes: Record<string, Scene> = {
     await capture('integration-test-error', "couldn't reach the server");
   },
 
-  async failure({ server, openApp, press, capture }) {
+  async failure(context) {
+    const { server, press, capture } = context;
     const { admin, traveller } = await createCompany(server);
     await server.control.setReceiverResponse(200);
     await connectSystem(server, admin, 'finance', { events: ['order.booked', 'trip.submitted'] });
@@ -39,9 +41,7 @@ export const scenes: Record<string, Scene> = {
     await server.control.setReceiverResponse(500);
     await createTrip(traveller);
     await exhaustRetries(server, admin, 'finance');
-    await openApp(admin);
-    await press('Profile');
-    await press('Admin console');
+    await openConsole(context, admin);
     await capture('integrations-console', "wasn't delivered");
     await press('Review');
     await capture('integrations', 'Delivery failed');
@@ -49,5 +49,12 @@ export const scenes: Record<string, Scene> = {
     await capture('integration-log', 'HTTP 500');
     await press('Trip requested');
     await capture('integration-delivery', 'Attempt 4');
+    await press('Close');
+    await press('Dismiss');
+    await capture('integration-dismissal', /^Dismiss .*\?$/);
+    await press('Close');
+    await press('Edit');
+    await press('Disconnect');
+    await capture('integration-disconnection', /^Disconnect .*\?$/);
   },
 };

@@ -13,7 +13,7 @@ import {
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {
-  async tab({ page, server, openApp, press, capture }) {
+  async tab({ server, openApp, press, capture }) {
     const { admin, traveller } = await createCompany(server);
     await updateEmployee(admin, admin, { department: 'Finance' });
     await requestOutOfPolicyRoom(traveller);
@@ -28,10 +28,6 @@ export const scenes: Record<string, Scene> = {
     await press('Close');
     await press('Sign out');
     await capture('profile-sign-out', 'Sign out of Farelane?');
-    await press('Close');
-    await page.context().setOffline(true);
-    await capture('profile-offline', 'Offline');
-    await page.context().setOffline(false);
   },
 
   async details({ page, server, openApp, press, capture }) {
@@ -50,13 +46,16 @@ export const scenes: Record<string, Scene> = {
     await capture('profile-details', '002X');
     await press('Delete Resident ID');
     await capture('profile-document-delete', 'Delete this document?');
+    await press('Close');
+    await press('Mobile number');
+    await capture('profile-mobile', 'start with +');
   },
 
-  async policy({ page, server, openApp, press, capture }) {
+  async policy({ server, openApp, press, resizeViewport, capture }) {
     await openApp((await createCompany(server)).traveller);
     await press('Profile');
     await press('My travel policy');
-    await page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height: 1750 });
+    await resizeViewport({ height: 1750 });
     await capture('profile-policy', 'Li Na approves for you');
   },
 

@@ -1,21 +1,19 @@
 import { advanceToDate, bookFlightOn, createCompanyWithHistory, getMonthDate } from '../../billing-factories';
 import { createCompany, refundOrder } from '../../factories';
+import { openConsole } from '../admin-steps';
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {
-  async company({ page, server, openApp, press, capture }) {
-    const setHeight = (height: number): Promise<void> =>
-      page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height });
+  async company(context) {
+    const { page, server, press, resizeViewport, capture } = context;
     const { admin } = await createCompanyWithHistory(server, 3);
-    await openApp(admin);
-    await press('Profile');
-    await press('Admin console');
+    await openConsole(context, admin);
     await press('Spend, savings and compliance');
-    await setHeight(1500);
+    await resizeViewport({ height: 1500 });
     await capture('reports-overview', 'Spend by month');
     await page.getByText('Top travellers').scrollIntoViewIfNeeded();
     await capture('reports-rankings', 'Top travellers');
-    await setHeight(844);
+    await resizeViewport({ height: 844 });
     await press('Customise a report');
     await capture('reports-custom', 'All orders');
     await press('Filters');
@@ -26,14 +24,17 @@ export const scenes: Record<string, Scene> = {
     await press('Back');
     await press('Save report');
     await page.getByLabel('Report name').fill('Half-year spend by department');
+    await capture('reports-saving', 'Only you can see it.');
     await press('Save');
     await page.getByRole('dialog').waitFor({ state: 'hidden' });
     await press('Back');
     await press('Saved reports');
     await capture('reports-saved', 'Half-year spend');
+    await press('Delete Half-year');
+    await capture('reports-deletion', 'Delete this report?');
   },
 
-  async negativeMonth({ page, server, openApp, press, capture }) {
+  async negativeMonth({ server, openApp, press, resizeViewport, capture }) {
     const { approver, traveller } = await createCompany(server);
     const flight = await bookFlightOn(traveller, getMonthDate(1, 20), 1480_00);
     await bookFlightOn(traveller, getMonthDate(1, 22));
@@ -43,7 +44,7 @@ export const scenes: Record<string, Scene> = {
     await press('Profile');
     await press('Team reports');
     await press('12 months');
-    await page.setViewportSize({ width: page.viewportSize()?.width ?? 390, height: 1400 });
+    await resizeViewport({ height: 1400 });
     await capture('reports-negative-month', 'Spend by month');
     await press('This month');
     await capture('reports-refunds-only', 'No savings or missed savings');
@@ -52,19 +53,15 @@ export const scenes: Record<string, Scene> = {
     await capture('reports-custom-dates', 'All orders');
   },
 
-  async unavailable({ page, server, openApp, press, capture }) {
-    const { approver } = await createCompany(server);
-    await page.route('**/reports/overview*', (route) => route.abort());
-    await openApp(approver);
+  async empty({ server, openApp, press, capture }) {
+    await openApp((await createCompany(server)).approver);
     await press('Profile');
     await press('Team reports');
-    await capture('reports-error', "That didn't load");
-    await page.unroute('**/reports/overview*');
-    await press('Retry');
     await capture('reports-empty', 'No travel in this period');
-    await page.context().setOffline(true);
-    await press('This month');
-    await capture('reports-offline', "when you're back online");
-    await page.context().setOffline(false);
+    await press('Saved reports');
+    await capture('reports-saved-empty', 'No saved reports');
+    await press('Customise a report');
+    await press('By department');
+    await capture('reports-grouping', 'Group by');
   },
 };

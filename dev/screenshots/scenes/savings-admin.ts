@@ -1,12 +1,13 @@
 import { bookFlight, bookOffer, createCompany, findOffer, HOTEL_QUERY } from '../../factories';
 import { bookFlightAndCancelTrip } from '../../refund-fee-factories';
+import { openConsole } from '../admin-steps';
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {
-  async simulation({ page, server, openApp, press, capture }) {
+  async simulation(context) {
+    const { page, server, press, capture } = context;
     const { admin, approver, traveller } = await createCompany(server);
-    await openApp(admin);
-    for (const name of ['Profile', 'Admin console', 'Travel policy', 'Preview effect']) await press(name);
+    await openConsole(context, admin, 'Travel policy', 'Preview effect');
     await capture('policy-simulation-empty', 'No orders to compare yet');
     await press('Close');
     await bookFlight(traveller);
@@ -19,11 +20,11 @@ export const scenes: Record<string, Scene> = {
     await capture('policy-simulation', 'Most affected');
   },
 
-  async refunds({ page, server, openApp, press, capture }) {
+  async refunds(context) {
+    const { page, server, press, capture } = context;
     const company = await createCompany(server);
     const { admin, approver } = company;
-    await openApp(admin);
-    for (const name of ['Profile', 'Admin console', 'Bookings to refund']) await press(name);
+    await openConsole(context, admin, 'Bookings to refund');
     await capture('orphaned-orders-empty', 'Nothing to refund');
     await press('Back');
     await bookOffer(approver, await findOffer(approver, HOTEL_QUERY, 450_00));

@@ -1,4 +1,4 @@
-import { bookFlight, createCompany, TRAVEL_DATE } from '../../factories';
+import { bookFlight, createAdmin, createCompany, TRAVEL_DATE } from '../../factories';
 import {
   advancePastTravelDate,
   createCompanyWithAgent,
@@ -7,6 +7,7 @@ import {
   sendMessage,
   setSupportContacts,
 } from '../../support-factories';
+import { openConsole } from '../admin-steps';
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {
@@ -33,6 +34,7 @@ export const scenes: Record<string, Scene> = {
     await press(/^Discard$/);
     await press('New ticket');
     await press(/^Order \(optional\)/);
+    await capture('support-order-picker', 'Which order is it about?');
     await press('Ticketed');
     await capture('support-form', 'Whoever answers');
     await press('Back');
@@ -42,7 +44,7 @@ export const scenes: Record<string, Scene> = {
     await capture('support-search-offline', 'How do I cancel a booking?');
   },
 
-  async inbox({ page, server, openApp, press, capture }) {
+  async inbox({ server, openApp, press, capture }) {
     const { traveller, approver, agent } = await createCompanyWithAgent(server);
     await server.control.setClock(new Date(Date.now() - 95 * 60_000));
     await createTicket(approver);
@@ -63,7 +65,7 @@ export const scenes: Record<string, Scene> = {
     await capture('support-linked-order', 'Confirmation number');
     await press(/^Close$/);
     await press('Close ticket');
-    await page.getByRole('dialog').waitFor();
+    await capture('support-closing', 'Close this ticket?');
     await press('Close ticket');
     await capture('support-thread-closed', 'This ticket is closed.');
   },
@@ -78,16 +80,16 @@ export const scenes: Record<string, Scene> = {
     await capture('support-rating', 'Rate this booking');
   },
 
-  async admin({ page, server, openApp, press, capture }) {
+  async admin(context) {
+    const { page, server, press, capture } = context;
     const { admin, traveller } = await createCompany(server);
     const [firstOrder, secondOrder] = [await bookFlight(traveller), await bookFlight(traveller)];
     await advancePastTravelDate(server);
     await rateOrder(traveller, firstOrder, 2, 'Two hours late, and nobody at the gate could say why.');
     await rateOrder(traveller, secondOrder, 5);
-    await openApp(admin);
-    await press('Profile');
-    await press('Admin console');
+    await openConsole(context, admin);
     await press('Supplier ratings');
+    await capture('support-suppliers', '2 ratings');
     await press('2 ratings');
     await capture('support-supplier-ratings', 'Two hours late');
     await press('Back');
@@ -96,5 +98,32 @@ export const scenes: Record<string, Scene> = {
     await page.getByRole('textbox', { name: 'Hotline' }).fill('ask reception');
     await press('Save');
     await capture('support-settings', 'Enter a phone number');
+  },
+
+  async tickets({ server, openApp, press, capture }) {
+    const { traveller, agent } = await createCompanyWithAgent(server);
+    for (const subject of ['Invoice title is wrong', 'Late check-out', 'Seat next to a colleague'])
+      await createTicket(traveller, { subject });
+    await sendMessage(agent, await createTicket(traveller, { subject: 'Visa letter' }), 'It is on its way.');
+    await openApp(traveller);
+    await press('Profile');
+    await press('Help and support');
+    await press('See all');
+    await capture('support-tickets', 'Invoice title is wrong');
+  },
+
+  async empty(context) {
+    const { page, server, press, capture } = context;
+    await openConsole(context, await createAdmin(server), 'Supplier ratings');
+    await capture('support-suppliers-empty', 'No ratings yet');
+    await press('Back');
+    await press('Back');
+    await press('Support inbox');
+    await capture('support-inbox-empty', 'Nobody is waiting');
+    await press('Back');
+    await press('Help and support');
+    await capture('support-empty', 'No tickets yet');
+    await page.getByRole('searchbox').fill('submarine');
+    await capture('support-no-match', 'No answer matches');
   },
 };

@@ -19,6 +19,8 @@ export const scenes: Record<string, Scene> = {
     await press('New trip');
     await press('Submit');
     await capture('trip-form-errors', 'Check the highlighted fields.');
+    await press('Add a traveller');
+    await capture('trip-travellers', 'admin@');
   },
 
   async list({ page, server, openApp, press, capture }) {

@@ -47,7 +47,7 @@ function ApprovalContent({ approval, onRefresh }: ApprovalContentProps): ReactNo
           <Card>
             <TextField
               label={t('approvals.comment')}
-              placeholder={t('approvals.commentPlaceholder', { name: approval.requester.name })}
+              placeholder={t('approvals.commentPlaceholder')}
               error={
                 mutation.variables?.decision === 'approve'
                   ? getFieldErrors(mutation.error).comment

@@ -9,9 +9,10 @@ import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { describeViolation } from '@/features/policy/describe-policy';
-import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 import type { Tone } from '@/theme/tones';
+
+import { AmountHeading } from './amount-heading';
 
 const STATUS_TONES: Record<ApprovalStatus, Tone> = {
   pending: 'warning',
@@ -34,14 +35,7 @@ export function ApprovalRow({ approval }: { approval: ApprovalView }): ReactNode
     >
       <IconSquare name={travelType ? TRAVEL_ICONS[travelType] : kindIcon} size="card" />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-baseline gap-3">
-          <Text numberOfLines={1} className="flex-1 font-bold text-button">
-            {approval.requester.name}
-          </Text>
-          <Text isTabular className="font-bold text-header text-primary">
-            {formatMoney(approval.amount_fen)}
-          </Text>
-        </View>
+        <AmountHeading title={approval.requester.name} amountFen={approval.amount_fen} />
         <Text numberOfLines={2}>{localize(approval.title)}</Text>
         <Text className="text-caption text-muted">
           {t(`approvals.kinds.${kind}`)} · {formatInstant(approval.closed_at ?? approval.created_at)}

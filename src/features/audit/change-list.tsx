@@ -15,7 +15,7 @@ function ChangeRow({ change: { label, before, value } }: { change: ChangeText })
   return (
     <View accessible aria-label={accessibilityLabel} className="flex-row flex-wrap justify-between gap-x-2">
       <Text className="shrink text-muted">{label}</Text>
-      <Text className="min-w-0 shrink font-semibold">
+      <Text className="min-w-0 shrink grow text-right font-semibold">
         {before !== undefined && <Text className="text-muted">{`${before} → `}</Text>}
         {value}
       </Text>
@@ -35,8 +35,8 @@ export function ChangeList({
   if (changes.length === 0) return null;
   return (
     <View className="gap-2 rounded-field bg-background p-3">
-      {changes.slice(0, maxCount).map((change) => (
-        <ChangeRow key={change.field} change={change} />
+      {changes.slice(0, maxCount).map((change, index) => (
+        <ChangeRow key={index} change={change} />
       ))}
       {changes.length > maxCount && (
         <Text className="font-medium text-caption text-primary">

@@ -17,7 +17,6 @@ import { LANGUAGE_NAMES } from '@/locales/language';
 import type { Translator } from '@/locales/use-translation';
 
 export interface ChangeText {
-  field: AuditField;
   label: string;
   /** Undefined for a value that describes the action and replaced none. */
   before?: string;
@@ -65,9 +64,8 @@ export function describeChanges(
     const label = translator.t(`audit.fields.${field}`);
     const hasBothSides =
       (action.endsWith('_updated') && !field.endsWith('_changed')) || (before !== null && after !== null);
-    if (!hasBothSides) return { field, label, value: formatValue(translator, field, after ?? before) };
+    if (!hasBothSides) return { label, value: formatValue(translator, field, after ?? before) };
     return {
-      field,
       label,
       before: formatValue(translator, field, before),
       value: formatValue(translator, field, after),

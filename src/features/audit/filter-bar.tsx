@@ -5,10 +5,10 @@ import { Button } from '@/components/button';
 import { Chip, ChipBar } from '@/components/chip';
 import { OptionSheet } from '@/components/option-sheet';
 import { ColleaguePicker } from '@/features/employees/colleague-picker';
+import { DateRangeFields } from '@/features/reports/date-range-fields';
 import { useTranslation } from '@/locales/use-translation';
 
 import { applyPeriod, type AuditFilter, CATEGORY_ICONS, PERIODS } from './audit-filter';
-import { DateChip } from './date-chip';
 
 const CATEGORIES = Object.keys(CATEGORY_ICONS) as AuditCategory[];
 
@@ -53,20 +53,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
         />
       </ChipBar>
       {period === 'custom' && dates && (
-        <ChipBar>
-          <DateChip
-            label={t('audit.filters.from')}
-            value={dates.start_date}
-            maxDate={dates.end_date}
-            onChange={(start_date) => onChange({ ...filter, dates: { ...dates, start_date } })}
-          />
-          <DateChip
-            label={t('audit.filters.to')}
-            value={dates.end_date}
-            minDate={dates.start_date}
-            onChange={(end_date) => onChange({ ...filter, dates: { ...dates, end_date } })}
-          />
-        </ChipBar>
+        <DateRangeFields value={dates} onChange={(newDates) => onChange({ ...filter, dates: newDates })} />
       )}
       {openSheet === 'category' && (
         <OptionSheet

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import type { BillDetail } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
@@ -104,13 +105,18 @@ export function BillDetailScreen({ navigation, route }: ScreenProps<'BillDetail'
                         : undefined
                     }
                   >
-                    <QueryContent query={linesQuery}>
-                      {(lines) =>
-                        lines
-                          .slice(0, VISIBLE_LINE_COUNT)
-                          .map((line) => <BillLineCard key={line.id} line={line} />)
-                      }
-                    </QueryContent>
+                    {/* The query's states bring their own gutter. */}
+                    <View className="-m-4">
+                      <QueryContent query={linesQuery}>
+                        {(lines) => (
+                          <View className="gap-3 p-4">
+                            {lines.slice(0, VISIBLE_LINE_COUNT).map((line) => (
+                              <BillLineCard key={line.id} line={line} />
+                            ))}
+                          </View>
+                        )}
+                      </QueryContent>
+                    </View>
                   </Section>
                 </>
               )}

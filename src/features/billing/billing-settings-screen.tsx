@@ -2,20 +2,18 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import type { BillingSettings, BillingSettingsForm, MailingAddressForm } from '@/api/schema';
-import { ErrorBanner } from '@/components/banner';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
-import { DiscardGuard } from '@/components/form/discard-guard';
-import { getFormError, showFieldErrors } from '@/components/form/field-errors';
+import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
 import { SelectField } from '@/components/form/select-field';
 import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
-import { BottomBar, Screen } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
+import { SaveBar } from '@/features/admin/save-bar';
 import { useProfile } from '@/features/auth/profile-context';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -53,7 +51,7 @@ function SettingsForm({ settings }: { settings: BillingSettings }): ReactNode {
     defaultValues: createFormValues(settings),
   });
   const settlementDay = useController({ control, name: 'settlement_day' });
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     updateSettings.mutate(createRequestBody(values), {
       onSuccess: (savedSettings) => {
         reset(createFormValues(savedSettings));
@@ -65,7 +63,7 @@ function SettingsForm({ settings }: { settings: BillingSettings }): ReactNode {
   return (
     <>
       <ScrollContent>
-        <Card title={t('billing.settings.settlement')}>
+        <Card className="gap-4" title={t('billing.settings.settlement')}>
           <SelectField
             label={t('billing.settings.settlementDay')}
             hint={t('billing.settings.settlementHint')}
@@ -84,7 +82,7 @@ function SettingsForm({ settings }: { settings: BillingSettings }): ReactNode {
             />
           )}
         </Card>
-        <Card title={t('billing.settings.invoiceDetails')}>
+        <Card className="gap-4" title={t('billing.settings.invoiceDetails')}>
           <FormTextField
             control={control}
             name="legal_name"
@@ -100,8 +98,8 @@ function SettingsForm({ settings }: { settings: BillingSettings }): ReactNode {
             autoCorrect={false}
           />
         </Card>
-        <Card title={t('billing.settings.mailingAddress')}>
-          <Text className="-mt-1 text-muted">{t('billing.settings.mailingNote')}</Text>
+        <Card className="gap-4" title={t('billing.settings.mailingAddress')}>
+          <Text className="-mt-3 text-muted">{t('billing.settings.mailingNote')}</Text>
           <FormTextField
             control={control}
             name="mailing_address.recipient"
@@ -125,11 +123,7 @@ function SettingsForm({ settings }: { settings: BillingSettings }): ReactNode {
           />
         </Card>
       </ScrollContent>
-      <BottomBar>
-        <ErrorBanner error={getFormError(updateSettings.error)} onRetry={submit} />
-        <Button title={t('common.save')} isLoading={updateSettings.isPending} onPress={submit} />
-      </BottomBar>
-      <DiscardGuard hasChanges={formState.isDirty} />
+      <SaveBar mutation={updateSettings} hasChanges={formState.isDirty} onSave={submitForm} />
     </>
   );
 }

@@ -22,7 +22,7 @@ export function IssueInvoiceSheet({ bill, onClose }: { bill: BillDetail; onClose
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { fapiao_numbers: bill.fapiao_numbers.join('\n') },
   });
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     markIssued.mutate(
       { fapiao_numbers: values.fapiao_numbers.split(NUMBER_SEPARATOR).filter((number) => number.trim()) },
       {
@@ -44,7 +44,7 @@ export function IssueInvoiceSheet({ bill, onClose }: { bill: BillDetail; onClose
       message={isIssued ? undefined : t('billing.invoice.issueMessage')}
       confirmTitle={t(isIssued ? 'common.save' : 'billing.invoice.markIssued')}
       mutation={{ isPending: markIssued.isPending, error: getFormError(markIssued.error) }}
-      onConfirm={submit}
+      onConfirm={submitForm}
       hasChanges={formState.isDirty}
       onClose={onClose}
     >

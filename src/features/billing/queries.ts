@@ -15,7 +15,7 @@ import type {
 import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
 import type { BillLineFilter } from '@/navigation/routes';
 
-const meta = { invalidates: ['bills'] } as const;
+const BILLING_META = { invalidates: ['bills'] } as const;
 
 export function useBills(): UseQueryResult<BillSummary[]> {
   return useQuery({ queryKey: ['bills', 'list'], queryFn: () => api.get('/bills') });
@@ -37,7 +37,7 @@ export function useBillLines(month: string, filter: BillLineFilter = {}): PagedQ
 export function useMarkInvoiceIssued(month: string): UseMutationResult<BillDetail, Error, InvoiceIssueForm> {
   return useMutation({
     mutationFn: (body) => api.put('/bills/{month}/issue', { path: { month }, body }),
-    meta,
+    meta: BILLING_META,
   });
 }
 
@@ -51,7 +51,10 @@ export function useBillingSettings(): UseQueryResult<BillingSettings> {
 }
 
 export function useUpdateBillingSettings(): UseMutationResult<BillingSettings, Error, BillingSettingsForm> {
-  return useMutation({ mutationFn: (body) => api.put('/admin/billing-settings', { body }), meta });
+  return useMutation({
+    mutationFn: (body) => api.put('/admin/billing-settings', { body }),
+    meta: BILLING_META,
+  });
 }
 
 export function useTicketBatches(): PagedQuery<TicketBatchView> {
@@ -77,13 +80,13 @@ export function useRecordTracking(batchId: string): UseMutationResult<TicketBatc
   return useMutation({
     mutationFn: (body) =>
       api.put('/admin/ticket-batches/{batch_id}/tracking', { path: { batch_id: batchId }, body }),
-    meta,
+    meta: BILLING_META,
   });
 }
 
 export function useRecordReceipt(batchId: string): UseMutationResult<TicketBatchView, Error, void> {
   return useMutation({
     mutationFn: () => api.post('/admin/ticket-batches/{batch_id}/receipt', { path: { batch_id: batchId } }),
-    meta,
+    meta: BILLING_META,
   });
 }

@@ -15,7 +15,7 @@ export function TrackingSheet({ batch, onClose }: { batch: TicketBatchView; onCl
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { carrier: batch.carrier, tracking_number: batch.tracking_number ?? '' },
   });
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     recordTracking.mutate(values, {
       onSuccess: onClose,
       onError: (error) => showFieldErrors(error, setError),
@@ -26,7 +26,7 @@ export function TrackingSheet({ batch, onClose }: { batch: TicketBatchView; onCl
       title={t(batch.tracking_number ? 'billing.batches.editTracking' : 'billing.batches.addTracking')}
       confirmTitle={t('common.save')}
       mutation={{ isPending: recordTracking.isPending, error: getFormError(recordTracking.error) }}
-      onConfirm={submit}
+      onConfirm={submitForm}
       hasChanges={formState.isDirty}
       onClose={onClose}
     >

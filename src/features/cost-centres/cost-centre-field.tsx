@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useIsOnline } from '@/api/use-is-online';
+import { ErrorBanner } from '@/components/banner';
 import type { FieldProps } from '@/components/form/field';
 import { SelectField } from '@/components/form/select-field';
 import { useTranslation } from '@/locales/use-translation';
@@ -11,17 +13,20 @@ interface CostCentreFieldProps extends FieldProps {
   onChange(costCentreId: string | null): void;
 }
 
-export function CostCentreField({ error, ...props }: CostCentreFieldProps): ReactNode {
-  const { t, getErrorMessage } = useTranslation();
+export function CostCentreField(props: CostCentreFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const query = useCostCentres();
   const options = (query.data ?? [])
     .filter((costCentre) => costCentre.is_active || costCentre.id === props.value)
     .map(({ id, name, code }) => ({ value: id, label: name, description: code }));
   return (
-    <SelectField<string | null>
-      options={[{ value: null, label: t('common.none') }, ...options]}
-      error={query.error ? getErrorMessage(query.error) : error}
-      {...props}
-    />
+    <>
+      <SelectField<string | null>
+        options={[{ value: null, label: t('common.none') }, ...options]}
+        {...props}
+      />
+      {isOnline && !query.data && <ErrorBanner error={query.error} onRetry={query.refetch} />}
+    </>
   );
 }

@@ -6,6 +6,7 @@ import type { ClaimView } from '@/api/schema';
 import { Card } from '@/components/card';
 import { IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
+import { AmountHeading } from '@/features/approvals/amount-heading';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -18,14 +19,7 @@ export function ClaimRow({ claim }: { claim: ClaimView }): ReactNode {
     <Card onPress={() => navigation.navigate('ClaimDetail', { claimId: claim.id })} className="flex-row">
       <IconSquare name="receipt-long" size="card" />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-baseline gap-3">
-          <Text numberOfLines={2} className="flex-1 font-bold text-row">
-            {localize(claim.title)}
-          </Text>
-          <Text isTabular className="font-bold text-header text-primary">
-            {formatMoney(claim.total_fen)}
-          </Text>
-        </View>
+        <AmountHeading title={localize(claim.title)} titleLineCount={2} amountFen={claim.total_fen} />
         <Text isTabular>
           {claim.reimbursable_fen > 0
             ? `${t(claim.status === 'paid' ? 'expenses.reimbursed' : 'expenses.reimbursable')} ${formatMoney(claim.reimbursable_fen)}`

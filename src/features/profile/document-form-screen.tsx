@@ -36,7 +36,7 @@ function DocumentFields({ details, initialType }: DocumentFieldsProps): ReactNod
   const updateDetails = useUpdateTravellerDetails();
   const isMobileMissing = details.masked_mobile === null;
   const storedDocument = details.documents.find((document) => document.type === type);
-  const submit = handleSubmit(({ document, mobile }) =>
+  const submitForm = handleSubmit(({ document, mobile }) =>
     updateDetails.mutate(
       { document, mobile: isMobileMissing ? mobile : undefined },
       { onError: (error) => showFieldErrors(error, setError) },
@@ -94,8 +94,8 @@ function DocumentFields({ details, initialType }: DocumentFieldsProps): ReactNod
         <PrivacyNotice />
       </ScrollContent>
       <BottomBar>
-        <ErrorBanner error={getFormError(updateDetails.error)} onRetry={submit} />
-        <Button title={t('common.save')} isLoading={updateDetails.isPending} onPress={submit} />
+        <ErrorBanner error={getFormError(updateDetails.error)} onRetry={submitForm} />
+        <Button title={t('common.save')} isLoading={updateDetails.isPending} onPress={submitForm} />
       </BottomBar>
       <DiscardGuard hasChanges={formState.isDirty && !updateDetails.isSuccess} />
     </>

@@ -10,8 +10,8 @@ import type { ReportPeriod } from './definition';
 interface DateRangeFieldsProps {
   value: ReportPeriod;
   /** The report query's error, which can name a date field. */
-  error: unknown;
-  onChange(value: ReportPeriod): void;
+  error?: unknown;
+  onChange(dates: { start_date: string; end_date: string }): void;
 }
 
 /** Renders nothing for a relative period. */
@@ -20,8 +20,7 @@ export function DateRangeFields({ value, error, onChange }: DateRangeFieldsProps
   const { start_date: startDate, end_date: endDate } = value;
   if (!startDate || !endDate) return null;
   const fieldErrors = getFieldErrors(error);
-  const changeDates = (start_date: string, end_date: string): void =>
-    onChange({ period: 'custom', start_date, end_date });
+  const changeDates = (start_date: string, end_date: string): void => onChange({ start_date, end_date });
   return (
     <View className="flex-row gap-3 border-b border-border bg-surface px-4 py-3">
       <DateField

@@ -58,6 +58,7 @@ export function ReportOrdersScreen({ navigation, route }: ScreenProps<'ReportOrd
       {Boolean(query.data?.length) && (
         <BottomBar>
           <ShareButton
+            variant="primary"
             title={t('reports.custom.export')}
             downloadFile={() => api.download('/reports/orders.csv', { query: rowQuery })}
           />

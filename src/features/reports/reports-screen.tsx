@@ -23,6 +23,13 @@ import { useReportOverview } from './queries';
 import { TotalTiles } from './total-tiles';
 import { useOpenRowOrders } from './use-open-row-orders';
 
+const RANKINGS = [
+  { title: 'reports.charts.departments', grouping: 'department', field: 'departments' },
+  { title: 'reports.charts.costCentres', grouping: 'cost_centre', field: 'cost_centres' },
+  { title: 'reports.charts.routes', grouping: 'route', field: 'top_routes' },
+  { title: 'reports.charts.travellers', grouping: 'traveller', field: 'top_travellers' },
+] as const;
+
 function OverviewCharts({ report, period }: { report: ReportOverview; period: ReportPeriod }): ReactNode {
   const { t } = useTranslation();
   const openRowOrders = useOpenRowOrders(period);
@@ -32,30 +39,15 @@ function OverviewCharts({ report, period }: { report: ReportOverview; period: Re
       <CategoryCard rows={report.categories} onPressRow={(row) => openRowOrders('category', row)} />
       <MonthlySavingsCard report={report} onPressMonth={(month) => openRowOrders('month', month)} />
       <ComplianceCard report={report} period={period} />
-      <RankingCard
-        title={t('reports.charts.departments')}
-        grouping="department"
-        period={period}
-        rows={report.departments}
-      />
-      <RankingCard
-        title={t('reports.charts.costCentres')}
-        grouping="cost_centre"
-        period={period}
-        rows={report.cost_centres}
-      />
-      <RankingCard
-        title={t('reports.charts.routes')}
-        grouping="route"
-        period={period}
-        rows={report.top_routes}
-      />
-      <RankingCard
-        title={t('reports.charts.travellers')}
-        grouping="traveller"
-        period={period}
-        rows={report.top_travellers}
-      />
+      {RANKINGS.map(({ title, grouping, field }) => (
+        <RankingCard
+          key={grouping}
+          title={t(title)}
+          grouping={grouping}
+          period={period}
+          rows={report[field]}
+        />
+      ))}
     </>
   );
 }
@@ -90,7 +82,11 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactNode
           />
         ))}
       </ChipBar>
-      <DateRangeFields value={period} error={query.error} onChange={setPeriod} />
+      <DateRangeFields
+        value={period}
+        error={query.error}
+        onChange={(dates) => setPeriod({ ...period, ...dates })}
+      />
       <View className="flex-1 overflow-hidden">
         <QueryContent query={query}>
           {(report) => (

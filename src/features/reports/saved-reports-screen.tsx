@@ -90,7 +90,7 @@ export function SavedReportsScreen({ navigation }: ScreenProps<'SavedReports'>):
             />
             <BottomBar>
               <Button
-                icon="add"
+                icon="tune"
                 title={t('reports.custom.create')}
                 onPress={() =>
                   navigation.navigate('CustomReport', { definition: { group_by: 'department' } })

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import type { TicketView } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
@@ -33,7 +34,11 @@ function RecentTickets({ query }: { query: PagedQuery<TicketView> }): ReactNode 
   return (
     <Section title={t('support.tickets.title')} action={hasMore ? seeAll : undefined}>
       {isOnline && <ErrorBanner error={query.error} onRetry={query.refetch} />}
-      {isOnline && query.isPending && <LoadingState cardCount={1} />}
+      {isOnline && query.isPending && (
+        <View className="-m-4">
+          <LoadingState cardCount={1} />
+        </View>
+      )}
       {!isOnline && !tickets && (
         <Banner tone="muted" icon="cloud-off" message={t('support.tickets.offline')} />
       )}

@@ -3,19 +3,17 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { SupportContacts, SupportContactsForm } from '@/api/schema';
-import { ErrorBanner } from '@/components/banner';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { DiscardGuard } from '@/components/form/discard-guard';
-import { getFormError, showFieldErrors } from '@/components/form/field-errors';
+import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
 import { Header } from '@/components/header';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { QueryContent } from '@/components/query-content';
-import { BottomBar, Screen } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
+import { SaveBar } from '@/features/admin/save-bar';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useSupportContacts, useUpdateSupportContacts } from './queries';
@@ -29,7 +27,7 @@ function ContactFields({ contacts: { hotline, email } }: { contacts: SupportCont
     resetOptions: { keepDirtyValues: true },
   });
   const updateContacts = useUpdateSupportContacts();
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     updateContacts.mutate(values, {
       onSuccess: () => {
         showToast(t('common.saved'));
@@ -67,11 +65,7 @@ function ContactFields({ contacts: { hotline, email } }: { contacts: SupportCont
           />
         </RowGroup>
       </ScrollContent>
-      <BottomBar>
-        <ErrorBanner error={getFormError(updateContacts.error)} onRetry={submit} />
-        <Button title={t('common.save')} isLoading={updateContacts.isPending} onPress={submit} />
-      </BottomBar>
-      <DiscardGuard hasChanges={formState.isDirty} />
+      <SaveBar mutation={updateContacts} hasChanges={formState.isDirty} onSave={submitForm} />
     </>
   );
 }

@@ -26,7 +26,7 @@ export function TicketFormScreen({ navigation, route }: ScreenProps<'TicketForm'
   });
   const orderId = useController({ control, name: 'order_id' }).field;
   const createTicket = useCreateTicket();
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     createTicket.mutate(values, {
       onSuccess: (ticket) => navigation.replace('TicketThread', { ticketId: ticket.id }),
       onError: (error) => showFieldErrors(error, setError),
@@ -59,12 +59,12 @@ export function TicketFormScreen({ navigation, route }: ScreenProps<'TicketForm'
         </Card>
       </ScrollContent>
       <BottomBar>
-        <ErrorBanner error={getFormError(createTicket.error)} onRetry={submit} />
+        <ErrorBanner error={getFormError(createTicket.error)} onRetry={submitForm} />
         <Button
           title={t('support.form.submit')}
           isLoading={createTicket.isPending}
           isDisabled={!isOnline}
-          onPress={submit}
+          onPress={submitForm}
         />
       </BottomBar>
       <DiscardGuard hasChanges={formState.isDirty} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { TripView } from '@/api/schema';
+import { DetailRow } from '@/components/detail-row';
 import { Text } from '@/components/text';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
@@ -12,6 +13,9 @@ import { TONES } from '@/theme/tones';
 export function BudgetBar({ trip, showsBalance }: { trip: TripView; showsBalance?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { spent_fen: spentFen, budget_fen: budgetFen } = trip;
+  // Only an approved trip takes bookings, so an empty bar would say nothing.
+  if (trip.status !== 'approved' && spentFen === 0)
+    return <DetailRow label={t('trips.fields.budget')} value={formatMoney(budgetFen)} />;
   const isExceeded = spentFen > budgetFen;
   const tone = TONES[isExceeded ? 'warning' : 'primary'];
   const spentPercent = (100 * spentFen) / Math.max(budgetFen, spentFen, 1);

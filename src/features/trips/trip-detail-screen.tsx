@@ -10,6 +10,7 @@ import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { ApprovalBanner } from '@/features/approvals/approval-banner';
+import { DraftBanner } from '@/features/approvals/draft-banner';
 import { useProfile } from '@/features/auth/profile-context';
 import { useOrderList } from '@/features/orders/use-order-list';
 import { useTranslation } from '@/locales/use-translation';
@@ -27,16 +28,7 @@ function TripStatusBanner({ trip }: { trip: TripDetail }): ReactNode {
   const { t } = useTranslation();
   if (trip.status === 'cancelled')
     return <Banner tone="muted" icon="block" title={t('trips.detail.cancelled')} />;
-  if (trip.status === 'draft') {
-    return (
-      <Banner
-        tone="primary"
-        icon="edit-note"
-        title={t('trips.detail.draft')}
-        message={t('trips.detail.draftHint')}
-      />
-    );
-  }
+  if (trip.status === 'draft') return <DraftBanner />;
   return trip.approval && <ApprovalBanner approval={trip.approval} />;
 }
 

@@ -1,19 +1,15 @@
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
 import type { TripDetail } from '@/api/schema';
-import { ErrorBanner } from '@/components/banner';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { DiscardGuard } from '@/components/form/discard-guard';
-import { FieldError } from '@/components/form/field';
-import { getFormError, showFieldErrors } from '@/components/form/field-errors';
+import { showFieldErrors } from '@/components/form/field-errors';
 import { FormMoneyField, FormTextField, readFen } from '@/components/form/form-text-field';
-import { BottomBar } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { showToast } from '@/components/toast';
 import { ApprovalBanner } from '@/features/approvals/approval-banner';
+import { RequestFormBar } from '@/features/approvals/request-form-bar';
 import { useProfile } from '@/features/auth/profile-context';
 import { CityField } from '@/features/cities/city-field';
 import { CostCentreField } from '@/features/cost-centres/cost-centre-field';
@@ -41,7 +37,6 @@ export function TripEditor({ trip, prefill, onSaved }: TripEditorProps): ReactNo
   const { control, handleSubmit, setError, formState } = useForm<TripFormValues>({
     defaultValues: trip ? getSavedTripValues(trip) : getNewTripValues(profile, getToday(), prefill),
   });
-  const wasDraftSent = saveTrip.variables?.is_draft ?? false;
 
   function submitForm(isDraft: boolean): void {
     void handleSubmit((values) =>
@@ -49,7 +44,7 @@ export function TripEditor({ trip, prefill, onSaved }: TripEditorProps): ReactNo
         { ...values, budget_fen: readFen(values.budget_fen), is_draft: isDraft },
         {
           onSuccess: ({ id }) => {
-            showToast(t(isDraft ? 'trips.form.draftSaved' : 'trips.form.submitted'));
+            showToast(t(isDraft ? 'approvals.request.draftSaved' : 'approvals.request.submitted'));
             onSaved(id);
           },
           onError: (error) => showFieldErrors(error, setError),
@@ -108,27 +103,11 @@ export function TripEditor({ trip, prefill, onSaved }: TripEditorProps): ReactNo
           />
         </Card>
       </ScrollContent>
-      <BottomBar>
-        {Object.keys(formState.errors).length > 0 && <FieldError error={t('trips.form.checkFields')} />}
-        <ErrorBanner error={getFormError(saveTrip.error)} onRetry={() => submitForm(wasDraftSent)} />
-        <View className="flex-row gap-3">
-          <Button
-            className="flex-1 px-3"
-            variant="outline"
-            title={t('trips.form.saveDraft')}
-            isLoading={saveTrip.isPending && wasDraftSent}
-            isDisabled={saveTrip.isPending}
-            onPress={() => submitForm(true)}
-          />
-          <Button
-            className="flex-1 px-3"
-            title={t('trips.form.submit')}
-            isLoading={saveTrip.isPending && !wasDraftSent}
-            isDisabled={saveTrip.isPending}
-            onPress={() => submitForm(false)}
-          />
-        </View>
-      </BottomBar>
+      <RequestFormBar
+        mutation={saveTrip}
+        hasFieldErrors={Object.keys(formState.errors).length > 0}
+        onSave={submitForm}
+      />
       <DiscardGuard hasChanges={formState.isDirty} />
     </>
   );

@@ -21,8 +21,6 @@ export const audit = {
       month: 'Last 30 days',
       custom: 'Choose dates',
     },
-    from: 'From',
-    to: 'To',
     clear: 'Clear filters',
   },
   empty: {

@@ -33,7 +33,7 @@ export const expenses = {
   },
   form: {
     editTitle: 'Edit claim',
-    purposePlaceholder: 'For example, client visit in Shanghai',
+    purposePlaceholder: 'Client visit, team dinner…',
     noTrip: 'No trip',
     ordersHint: 'Already paid, so they are not reimbursed.',
     noOrders: 'You have no unclaimed orders.',
@@ -44,11 +44,6 @@ export const expenses = {
     removeItem: 'Remove receipt',
     incomplete: 'Needs attention',
     wholeNumber: 'Enter a whole number.',
-    checkFields: 'Check the marked fields.',
-    saveDraft: 'Save draft',
-    submit: 'Submit',
-    draftSaved: 'Draft saved',
-    submitted: 'Sent for approval',
   },
   file: {
     camera: 'Camera',
@@ -86,7 +81,6 @@ export const expenses = {
     claimant: 'Claimant',
     reference: 'Claim number',
     submittedAt: 'Submitted',
-    draftHint: 'Only you can see it until you submit it.',
     awaitingPaymentHint: 'A travel admin will record the payment of %{amount}.',
     nothingToPay: 'Nothing to pay out',
     nothingToPayHint: 'The company had already paid for everything in this claim.',
@@ -94,8 +88,6 @@ export const expenses = {
     adjustedTotal: 'Total after adjustments',
     orderAdjustment: '%{amount} since submission',
     invoice: 'Invoice %{number}',
-    editAndResubmit: 'Edit and resubmit',
-    editFirst: 'Edit the claim before you submit it',
   },
   flags: {
     title: 'Worth a second look',

@@ -20,7 +20,7 @@ export const profile = {
     notAdded: 'Not added',
     documents: 'Documents',
     emptyTitle: 'No documents yet',
-    emptyMessage: 'Add an ID once and it will be ready for every flight.',
+    emptyMessage: 'Add an ID once, for all flights and trains.',
     add: 'Add a document',
     replace: 'Replace',
     replaceNamed: 'Replace %{document}',

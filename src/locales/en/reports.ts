@@ -36,7 +36,7 @@ export const reports = {
       'Savings are what orders cost below their limit. Missed savings are what they cost above the lowest price on offer.',
     missed: 'Missed savings: %{amount}',
     compliance: 'Policy compliance',
-    violations: 'Commonest violations',
+    violations: 'Most common violations',
     noViolations: 'Every order was in policy.',
     complianceNote: 'An approved exception counts as out of policy.',
     showFigures: 'Figures',

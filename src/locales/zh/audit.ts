@@ -18,8 +18,6 @@ export const audit: Translation<typeof en> = {
     person: '操作人',
     period: '时间范围',
     periods: { all: '不限时间', today: '今天', week: '近 7 天', month: '近 30 天', custom: '自定义' },
-    from: '开始',
-    to: '结束',
     clear: '清除筛选',
   },
   empty: {

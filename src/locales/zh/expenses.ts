@@ -41,11 +41,6 @@ export const expenses: Translation<typeof en> = {
     removeItem: '删除票据',
     incomplete: '待完善',
     wholeNumber: '请输入整数。',
-    checkFields: '请检查标出的内容。',
-    saveDraft: '存草稿',
-    submit: '提交',
-    draftSaved: '草稿已保存',
-    submitted: '已提交审批',
   },
   file: {
     camera: '拍照',
@@ -83,7 +78,6 @@ export const expenses: Translation<typeof en> = {
     claimant: '报销人',
     reference: '报销单号',
     submittedAt: '提交时间',
-    draftHint: '提交前仅你本人可见。',
     awaitingPaymentHint: '差旅管理员将登记付款 %{amount}。',
     nothingToPay: '无需付款',
     nothingToPayHint: '该报销单的费用均已由企业支付。',
@@ -91,8 +85,6 @@ export const expenses: Translation<typeof en> = {
     adjustedTotal: '调整后总额',
     orderAdjustment: '提交后 %{amount}',
     invoice: '发票号码 %{number}',
-    editAndResubmit: '修改并重新提交',
-    editFirst: '请先修改再提交',
   },
   flags: {
     title: '请留意',

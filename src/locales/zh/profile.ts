@@ -20,7 +20,7 @@ export const profile: Translation<typeof en> = {
     notAdded: '未填写',
     documents: '证件',
     emptyTitle: '还没有证件',
-    emptyMessage: '添加一次，以后订机票无需再填。',
+    emptyMessage: '添加一次，订机票、火车票无需再填。',
     add: '添加证件',
     replace: '更换',
     replaceNamed: '更换%{document}',

@@ -3,17 +3,14 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { AgreementForm, AgreementView, Supplier } from '@/api/schema';
-import { ErrorBanner } from '@/components/banner';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { DiscardGuard } from '@/components/form/discard-guard';
-import { getFormError, showFieldErrors } from '@/components/form/field-errors';
+import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
-import { BottomBar } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { addDays, getToday } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 
+import { SaveBar } from '../save-bar';
 import { DeleteAgreementButton } from './delete-agreement-button';
 import { useSaveAgreement } from './queries';
 import { SupplierField } from './supplier-field';
@@ -45,7 +42,7 @@ export function AgreementFields({ agreement, suppliers }: AgreementFieldsProps):
   });
   const saveAgreement = useSaveAgreement(agreement?.id);
   const returnToList = (): void => navigation.dispatch(StackActions.popTo('Agreements'));
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     saveAgreement.mutate(values, {
       onSuccess: returnToList,
       onError: (error) => showFieldErrors(error, setError),
@@ -69,11 +66,7 @@ export function AgreementFields({ agreement, suppliers }: AgreementFieldsProps):
         <ValidityCard control={control} />
         {agreement && <DeleteAgreementButton agreement={agreement} onDeleted={returnToList} />}
       </ScrollContent>
-      <BottomBar>
-        <ErrorBanner error={getFormError(saveAgreement.error)} onRetry={submit} />
-        <Button title={t('common.save')} isLoading={saveAgreement.isPending} onPress={submit} />
-      </BottomBar>
-      <DiscardGuard hasChanges={formState.isDirty} />
+      <SaveBar mutation={saveAgreement} hasChanges={formState.isDirty} onSave={submitForm} />
     </>
   );
 }

@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import type { AgreementView } from '@/api/schema';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { useTranslation } from '@/locales/use-translation';
 
+import { useConfirmation } from '../use-confirmation';
 import { useDeleteAgreement } from './queries';
 
 interface DeleteAgreementButtonProps {
@@ -14,33 +15,22 @@ interface DeleteAgreementButtonProps {
 
 export function DeleteAgreementButton({ agreement, onDeleted }: DeleteAgreementButtonProps): ReactNode {
   const { t, localize } = useTranslation();
-  const deleteAgreement = useDeleteAgreement(agreement.id);
-  const [isConfirming, setIsConfirming] = useState(false);
-  function closeSheet(): void {
-    deleteAgreement.reset();
-    setIsConfirming(false);
-  }
-  function handleDeleted(): void {
-    closeSheet();
-    onDeleted();
-  }
+  const { openSheet, sheetProps } = useConfirmation(useDeleteAgreement(agreement.id), undefined, onDeleted);
   return (
     <>
       <Button
         variant="destructiveOutline"
         icon="delete-outline"
         title={t('admin.agreements.delete')}
-        onPress={() => setIsConfirming(true)}
+        onPress={openSheet}
       />
-      {isConfirming && (
+      {sheetProps && (
         <ConfirmSheet
           isDestructive
           title={t('admin.agreements.deleteTitle')}
           message={t('admin.agreements.deleteMessage', { supplier: localize(agreement.supplier.name) })}
           confirmTitle={t('common.delete')}
-          mutation={deleteAgreement}
-          onConfirm={() => deleteAgreement.mutate(undefined, { onSuccess: handleDeleted })}
-          onClose={closeSheet}
+          {...sheetProps}
         />
       )}
     </>

@@ -12,44 +12,33 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useTranslation } from '@/locales/use-translation';
 
+import { useConfirmation } from '../use-confirmation';
 import { useUpdateCompanySettings } from './queries';
 
 function DomainRow({ domain, settings }: { domain: string; settings: CompanySettings }): ReactNode {
   const { t } = useTranslation();
-  const updateSettings = useUpdateCompanySettings();
-  const [isRemoving, setIsRemoving] = useState(false);
-  const removeLabel = t('admin.company.removeDomain', { domain });
-  function closeSheet(): void {
-    updateSettings.reset();
-    setIsRemoving(false);
-  }
-  function removeDomain(): void {
-    const remainingDomains = settings.allowed_email_domains.filter((other) => other !== domain);
-    updateSettings.mutate(
-      { ...settings, allowed_email_domains: remainingDomains },
-      { onSuccess: closeSheet },
-    );
-  }
+  const { openSheet, sheetProps } = useConfirmation(useUpdateCompanySettings(), {
+    ...settings,
+    allowed_email_domains: settings.allowed_email_domains.filter((other) => other !== domain),
+  });
   return (
     <View className="flex-row items-center gap-2 rounded-field border border-border bg-background pl-3">
       <Icon name="alternate-email" size={18} />
       <Text className="flex-1 py-2 font-medium text-row">{domain}</Text>
       <Touchable
-        aria-label={removeLabel}
-        onPress={() => setIsRemoving(true)}
+        aria-label={t('admin.company.removeDomain', { domain })}
+        onPress={openSheet}
         className="h-11 w-11 items-center justify-center"
       >
         <Icon name="close" />
       </Touchable>
-      {isRemoving && (
+      {sheetProps && (
         <ConfirmSheet
           isDestructive
-          title={removeLabel}
+          title={t('admin.company.removeTitle', { domain })}
           message={t('admin.company.removeMessage')}
           confirmTitle={t('admin.company.remove')}
-          mutation={updateSettings}
-          onConfirm={removeDomain}
-          onClose={closeSheet}
+          {...sheetProps}
         />
       )}
     </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { BudgetStatus, BudgetView, CostCentreUsageView } from '@/api/schema';
-import { FactRow } from '@/components/detail-row';
+import { DetailRow } from '@/components/detail-row';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
@@ -68,7 +68,11 @@ export function CostCentreCard({ costCentre, onPress }: CostCentreCardProps): Re
       {(isActive || spentFen !== 0 || pendingFen !== 0) && (
         <View accessible className="gap-3 px-4 py-3">
           {budget && <BudgetBar budget={budget} spentFen={spentFen} pendingFen={pendingFen} />}
-          <FactRow facts={facts} />
+          <View className="gap-1.5">
+            {facts.map((fact) => (
+              <DetailRow key={fact.label} {...fact} />
+            ))}
+          </View>
         </View>
       )}
     </RowGroup>

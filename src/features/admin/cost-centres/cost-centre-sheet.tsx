@@ -35,7 +35,7 @@ export function CostCentreSheet({ costCentre, onClose }: CostCentreSheetProps): 
   });
   const isActive = useController({ control, name: 'is_active' }).field;
   const saveCostCentre = useSaveCostCentre(costCentre?.id);
-  const submit = handleSubmit(({ monthly_budget_fen: budgetText, ...values }) =>
+  const submitForm = handleSubmit(({ monthly_budget_fen: budgetText, ...values }) =>
     saveCostCentre.mutate(
       { ...values, monthly_budget_fen: budgetText.trim() ? readFen(budgetText) : null },
       {
@@ -46,8 +46,8 @@ export function CostCentreSheet({ costCentre, onClose }: CostCentreSheetProps): 
   );
   const footer = (
     <>
-      <ErrorBanner error={getFormError(saveCostCentre.error)} onRetry={submit} />
-      <Button title={t('common.save')} isLoading={saveCostCentre.isPending} onPress={submit} />
+      <ErrorBanner error={getFormError(saveCostCentre.error)} onRetry={submitForm} />
+      <Button title={t('common.save')} isLoading={saveCostCentre.isPending} onPress={submitForm} />
     </>
   );
   return (

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import type { EmployeeView } from '@/api/schema';
 import { Banner, ErrorBanner } from '@/components/banner';
@@ -50,7 +51,11 @@ function DeactivationSheet({ employee, onClose }: { employee: EmployeeView; onCl
       onConfirm={() => deactivateEmployee.mutate(undefined, { onSuccess: returnToList })}
       onClose={onClose}
     >
-      {previewQuery.isLoading && <LoadingState cardCount={1} />}
+      {previewQuery.isLoading && (
+        <View className="-m-4">
+          <LoadingState cardCount={1} />
+        </View>
+      )}
       {previewQuery.isPaused && (
         <Banner tone="muted" icon="cloud-off" message={t('common.offline.message')} />
       )}

@@ -14,7 +14,8 @@ export function EmployeeCard({ employee }: { employee: EmployeeView }): ReactNod
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, role, status, approver } = employee;
-  const assignments = [
+  const captions = [
+    employee.email,
     employee.department,
     approver && t('admin.employees.approvedBy', { name: approver.name }),
   ].filter(Boolean);
@@ -37,10 +38,11 @@ export function EmployeeCard({ employee }: { employee: EmployeeView }): ReactNod
             />
           )}
         </View>
-        <Text numberOfLines={1} className="text-caption text-muted">
-          {employee.email}
-        </Text>
-        {assignments.length > 0 && <Text className="text-caption text-muted">{assignments.join(' · ')}</Text>}
+        {captions.map((caption, index) => (
+          <Text key={index} numberOfLines={1} className="text-caption text-muted">
+            {caption}
+          </Text>
+        ))}
       </View>
       <Icon name="chevron-right" />
     </Card>

@@ -3,20 +3,17 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import type { EmployeeView, NewEmployeeForm, Role } from '@/api/schema';
-import { ErrorBanner } from '@/components/banner';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { DiscardGuard } from '@/components/form/discard-guard';
-import { getFormError, showFieldErrors } from '@/components/form/field-errors';
+import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
 import { SelectField } from '@/components/form/select-field';
-import { BottomBar } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { showToast } from '@/components/toast';
 import { useProfile } from '@/features/auth/profile-context';
 import { CostCentreField } from '@/features/cost-centres/cost-centre-field';
 import { useTranslation } from '@/locales/use-translation';
 
+import { SaveBar } from '../save-bar';
 import { AccessCard } from './access-card';
 import { ApproverField } from './approver-field';
 import { DeactivateButton } from './deactivate-button';
@@ -48,7 +45,7 @@ export function EmployeeFields({ employee }: { employee?: EmployeeView }): React
   const costCentreId = useController({ control, name: 'cost_centre_id' }).field;
   const saveEmployee = useSaveEmployee(employee?.id);
   const isDemotingSelf = isOwnRecord && role.value !== 'admin';
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     saveEmployee.mutate(values, {
       onSuccess: ({ email }) => {
         showToast(employee ? t('common.saved') : t('employees.invitation.sent', { email }));
@@ -114,15 +111,12 @@ export function EmployeeFields({ employee }: { employee?: EmployeeView }): React
         </Card>
         {employee && <DeactivateButton employee={employee} />}
       </ScrollContent>
-      <BottomBar>
-        <ErrorBanner error={getFormError(saveEmployee.error)} onRetry={submit} />
-        <Button
-          title={t(employee ? 'common.save' : 'employees.invitation.send')}
-          isLoading={saveEmployee.isPending}
-          onPress={submit}
-        />
-      </BottomBar>
-      <DiscardGuard hasChanges={formState.isDirty} />
+      <SaveBar
+        title={employee ? undefined : t('employees.invitation.send')}
+        mutation={saveEmployee}
+        hasChanges={formState.isDirty}
+        onSave={submitForm}
+      />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { ImportReport } from '@/api/schema';
 import { Button } from '@/components/button';
@@ -16,13 +17,16 @@ export function ImportResult({ report }: { report: ImportReport }): ReactNode {
   const count = report.added_count;
   return (
     <>
-      <ScrollContent>
-        <EmptyState
-          icon="check-circle"
-          tone="success"
-          title={t('employees.import.resultTitle')}
-          message={count > 0 ? t('employees.import.resultInvitations', { count }) : undefined}
-        />
+      <ScrollContent className="justify-center gap-0">
+        {/* Without the wrapper, the picture would grow and push the counts to the bottom. */}
+        <View>
+          <EmptyState
+            icon="check-circle"
+            tone="success"
+            title={t('employees.import.resultTitle')}
+            message={count > 0 ? t('employees.import.resultInvitations', { count }) : undefined}
+          />
+        </View>
         <CountsCard report={report} />
       </ScrollContent>
       <BottomBar>

@@ -7,6 +7,7 @@ import { Card, Divider } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { ChangeList } from '@/features/audit/change-list';
 import { useTranslation } from '@/locales/use-translation';
 
 export function CountsCard({ report }: { report: ImportReport }): ReactNode {
@@ -66,12 +67,14 @@ export function ChangeCard({
   isAddition: boolean;
 }): ReactNode {
   const { t, localize } = useTranslation();
-  function formatChange({ before, after }: FieldChange): string {
-    const values = isAddition ? [after] : [before, after];
-    return values.map((value) => (value ? localize(value) : t('common.none'))).join(' → ');
-  }
+  const formatValue = (value: FieldChange['after']): string => (value ? localize(value) : t('common.none'));
+  const changes = change.fields.map(({ label, before, after }) => ({
+    label: localize(label),
+    before: isAddition ? undefined : formatValue(before),
+    value: formatValue(after),
+  }));
   return (
-    <Card className="gap-2">
+    <Card>
       <View className="flex-row items-center gap-3">
         <Avatar name={change.name} />
         <View className="flex-1 gap-0.5">
@@ -86,10 +89,7 @@ export function ChangeCard({
             : t('employees.import.row', { row: change.row_number })}
         </Text>
       </View>
-      {change.fields.length > 0 && <Divider className="my-1" />}
-      {change.fields.map((field) => (
-        <DetailRow key={field.label.en} label={localize(field.label)} value={formatChange(field)} />
-      ))}
+      <ChangeList changes={changes} />
     </Card>
   );
 }

@@ -36,7 +36,7 @@ export function PolicyForm({ rules }: { rules: PolicyRules }): ReactNode {
     updatePolicy.reset();
     simulatePolicy.mutate(readPolicyRules(values), { onError: (error) => showFieldErrors(error, setError) });
   });
-  const submit = handleSubmit((values) => {
+  const submitForm = handleSubmit((values) => {
     simulatePolicy.reset();
     updatePolicy.mutate(readPolicyRules(values), {
       onSuccess: () => {
@@ -61,7 +61,7 @@ export function PolicyForm({ rules }: { rules: PolicyRules }): ReactNode {
         <LimitFields control={control} />
       </ScrollContent>
       <BottomBar>
-        <ErrorBanner error={getFormError(updatePolicy.error)} onRetry={submit} />
+        <ErrorBanner error={getFormError(updatePolicy.error)} onRetry={submitForm} />
         <ErrorBanner error={getFormError(simulatePolicy.error)} onRetry={runSimulation} />
         <View className="flex-row gap-3">
           <Button
@@ -76,7 +76,7 @@ export function PolicyForm({ rules }: { rules: PolicyRules }): ReactNode {
             title={t('admin.policy.save')}
             className="flex-1 px-2"
             isLoading={updatePolicy.isPending}
-            onPress={submit}
+            onPress={submitForm}
           />
         </View>
       </BottomBar>
@@ -84,7 +84,7 @@ export function PolicyForm({ rules }: { rules: PolicyRules }): ReactNode {
         <Sheet
           title={t('policySimulation.title')}
           onClose={simulatePolicy.reset}
-          footer={<Button title={t('admin.policy.save')} onPress={submit} />}
+          footer={<Button title={t('admin.policy.save')} onPress={submitForm} />}
         >
           <SimulationResult simulation={simulatePolicy.data} />
         </Sheet>

@@ -3,21 +3,13 @@ import type { ReactNode } from 'react';
 import type { ClaimDetail } from '@/api/schema';
 import { Banner } from '@/components/banner';
 import { ApprovalBanner } from '@/features/approvals/approval-banner';
+import { DraftBanner } from '@/features/approvals/draft-banner';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
 export function ClaimStatusBanner({ claim }: { claim: ClaimDetail }): ReactNode {
   const { t } = useTranslation();
-  if (claim.status === 'draft') {
-    return (
-      <Banner
-        tone="primary"
-        icon="edit-note"
-        title={t('expenses.statuses.draft')}
-        message={t('expenses.detail.draftHint')}
-      />
-    );
-  }
+  if (claim.status === 'draft') return <DraftBanner />;
   return (
     <>
       {claim.approval && <ApprovalBanner approval={claim.approval} />}

@@ -30,8 +30,8 @@ function OverviewCard({ claim }: { claim: ClaimDetail }): ReactNode {
   const { t, localize, formatInstant } = useTranslation();
   return (
     <Card>
-      <View className="flex-row items-start gap-3">
-        <Text role="heading" className="flex-1 font-bold text-title">
+      <View className="flex-row flex-wrap items-start gap-x-3 gap-y-1.5">
+        <Text role="heading" className="shrink grow font-bold text-title">
           {localize(claim.title)}
         </Text>
         <ClaimStatusPill status={claim.status} />

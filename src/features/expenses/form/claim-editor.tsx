@@ -1,20 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { getFieldErrors } from '@/api/api-error';
 import type { ClaimDetail } from '@/api/schema';
-import { ErrorBanner } from '@/components/banner';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { DiscardGuard } from '@/components/form/discard-guard';
-import { FieldError } from '@/components/form/field';
-import { getFormError, showFieldErrors } from '@/components/form/field-errors';
+import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
-import { BottomBar } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { showToast } from '@/components/toast';
 import { ApprovalBanner } from '@/features/approvals/approval-banner';
+import { RequestFormBar } from '@/features/approvals/request-form-bar';
 import { parseYuan } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -54,11 +50,7 @@ export function ClaimEditor({ claim, initialTripId, onSaved }: ClaimEditorProps)
     const upload = uploads.uploadsByItemKey[itemKey];
     return upload !== undefined && !upload.error;
   });
-  const isBusy = saveClaim.isPending || isUploading || selection.query.isLoading;
-  const wasDraftSent = saveClaim.variables?.is_draft ?? false;
   const serverErrors = getFieldErrors(saveClaim.error);
-  const listError = serverErrors.order_ids ?? serverErrors.items;
-  const hasFieldErrors = Object.keys(formState.errors).length > 0;
 
   function expandFirstInvalidItem(): void {
     const invalidItem = form
@@ -76,7 +68,7 @@ export function ClaimEditor({ claim, initialTripId, onSaved }: ClaimEditorProps)
       (values) =>
         saveClaim.mutate(createClaimBody(values, orderIds, isDraft), {
           onSuccess: ({ id }) => {
-            showToast(t(isDraft ? 'expenses.form.draftSaved' : 'expenses.form.submitted'));
+            showToast(t(isDraft ? 'approvals.request.draftSaved' : 'approvals.request.submitted'));
             onSaved(id);
           },
           onError: (error) => {
@@ -116,27 +108,13 @@ export function ClaimEditor({ claim, initialTripId, onSaved }: ClaimEditorProps)
           />
         </Card>
       </ScrollContent>
-      <BottomBar>
-        {hasFieldErrors && <FieldError error={listError ?? t('expenses.form.checkFields')} />}
-        <ErrorBanner error={getFormError(saveClaim.error)} onRetry={() => submitForm(wasDraftSent)} />
-        <View className="flex-row gap-3">
-          <Button
-            className="flex-1 px-3"
-            variant="outline"
-            title={t('expenses.form.saveDraft')}
-            isLoading={saveClaim.isPending && wasDraftSent}
-            isDisabled={isBusy}
-            onPress={() => submitForm(true)}
-          />
-          <Button
-            className="flex-1 px-3"
-            title={t('expenses.form.submit')}
-            isLoading={saveClaim.isPending && !wasDraftSent}
-            isDisabled={isBusy}
-            onPress={() => submitForm(false)}
-          />
-        </View>
-      </BottomBar>
+      <RequestFormBar
+        mutation={saveClaim}
+        hasFieldErrors={Object.keys(formState.errors).length > 0}
+        fieldError={serverErrors.order_ids ?? serverErrors.items}
+        isDisabled={isUploading || selection.query.isLoading}
+        onSave={submitForm}
+      />
       <DiscardGuard hasChanges={formState.isDirty || selection.hasChanges} />
     </>
   );

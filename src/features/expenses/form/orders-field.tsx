@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
+import { useIsOnline } from '@/api/use-is-online';
 import { ErrorBanner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { IconSquare } from '@/components/icon';
@@ -9,6 +10,7 @@ import { Text } from '@/components/text';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
+import { useColors } from '@/theme/use-colors';
 
 import { describeClaimOrder } from '../describe-claim-order';
 import type { OrderSelection } from './use-order-selection';
@@ -22,6 +24,8 @@ export function OrdersField({
 }): ReactNode {
   const translator = useTranslation();
   const { t } = translator;
+  const colors = useColors();
+  const isOnline = useIsOnline();
   const { query, orders, selectedOrders } = selection;
   return (
     <Card title={t('expenses.orders')} className="gap-1">
@@ -47,8 +51,9 @@ export function OrdersField({
           );
         })}
       </View>
-      {query.isPending && (
-        <Text className="text-muted">{t(query.isPaused ? 'common.offline.message' : 'common.loading')}</Text>
+      {!query.data && !isOnline && <Text className="text-muted">{t('common.offline.message')}</Text>}
+      {query.isLoading && (
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} className="py-3" />
       )}
       {query.data && orders.length === 0 && (
         <Text className="text-muted">
@@ -58,7 +63,7 @@ export function OrdersField({
       {query.data?.next_cursor && (
         <Text className="text-caption text-muted">{t('expenses.form.moreOrders')}</Text>
       )}
-      <ErrorBanner error={query.error} onRetry={query.refetch} />
+      {isOnline && <ErrorBanner error={query.error} onRetry={query.refetch} />}
     </Card>
   );
 }

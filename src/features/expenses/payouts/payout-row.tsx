@@ -9,6 +9,7 @@ import { Button } from '@/components/button';
 import { Card, Divider } from '@/components/card';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { AmountHeading } from '@/features/approvals/amount-heading';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -24,14 +25,7 @@ export function PayoutRow({ claim, onPay }: { claim: PayableClaimView; onPay(): 
       >
         <Avatar name={claim.claimant.name} />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-baseline gap-3">
-            <Text numberOfLines={1} className="flex-1 font-bold text-button">
-              {claim.claimant.name}
-            </Text>
-            <Text isTabular className="font-bold text-header text-primary">
-              {formatMoney(claim.reimbursable_fen)}
-            </Text>
-          </View>
+          <AmountHeading title={claim.claimant.name} amountFen={claim.reimbursable_fen} />
           <Text numberOfLines={2}>{localize(claim.title)}</Text>
           <Text className="text-caption text-muted">
             {claim.reference} · {formatInstant(claim.paid_at ?? claim.submitted_at ?? claim.created_at)}

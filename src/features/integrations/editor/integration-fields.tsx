@@ -3,17 +3,14 @@ import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import type { IntegrationCatalog, IntegrationSystem, Language, WebhookFormat } from '@/api/schema';
-import { ErrorBanner } from '@/components/banner';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { DiscardGuard } from '@/components/form/discard-guard';
 import { FieldError } from '@/components/form/field';
-import { getFormError, showFieldErrors } from '@/components/form/field-errors';
+import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
 import { SelectField } from '@/components/form/select-field';
-import { BottomBar } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { showToast } from '@/components/toast';
+import { SaveBar } from '@/features/admin/save-bar';
 import { LANGUAGE_NAMES } from '@/locales/language';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -56,7 +53,7 @@ export function IntegrationFields({ system, catalog }: IntegrationFieldsProps): 
   }
 
   const saveIntegration = useSaveIntegration(system);
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     saveIntegration.mutate(buildRequestBody(values), {
       onSuccess() {
         showToast(t('common.saved'));
@@ -109,13 +106,10 @@ export function IntegrationFields({ system, catalog }: IntegrationFieldsProps): 
         <EventsField control={control} availableEvents={catalog.events} />
         {integration && <DisconnectButton system={system} />}
       </ScrollContent>
-      <BottomBar>
+      <SaveBar mutation={saveIntegration} hasChanges={formState.isDirty} onSave={submitForm}>
         {/* The event list is taller than the screen, so its error stays beside the button. */}
         <FieldError error={formState.errors.events?.message} />
-        <ErrorBanner error={getFormError(saveIntegration.error)} onRetry={submit} />
-        <Button title={t('common.save')} isLoading={saveIntegration.isPending} onPress={submit} />
-      </BottomBar>
-      <DiscardGuard hasChanges={formState.isDirty} />
+      </SaveBar>
     </>
   );
 }

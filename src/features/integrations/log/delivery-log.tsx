@@ -23,15 +23,15 @@ const STATUS_FILTERS = [undefined, 'failed', 'pending', 'succeeded'] as const;
 function SendTestBar({ system, onSent }: { system: IntegrationSystem; onSent(): void }): ReactNode {
   const { t } = useTranslation();
   const sendTest = useSendTest(system);
-  const submit = (): void => sendTest.mutate(undefined, { onSuccess: onSent });
+  const sendTestEvent = (): void => sendTest.mutate(undefined, { onSuccess: onSent });
   return (
     <BottomBar>
-      <ErrorBanner error={sendTest.error} onRetry={submit} />
+      <ErrorBanner error={sendTest.error} onRetry={sendTestEvent} />
       <Button
         icon="send"
         title={t('integrations.log.sendTest')}
         isLoading={sendTest.isPending}
-        onPress={submit}
+        onPress={sendTestEvent}
       />
     </BottomBar>
   );

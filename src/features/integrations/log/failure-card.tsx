@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { IntegrationSystem } from '@/api/schema';
@@ -8,6 +8,7 @@ import { Card } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
+import { useConfirmation } from '@/features/admin/use-confirmation';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useResolveFailures } from '../queries';
@@ -20,15 +21,12 @@ interface FailureCardProps {
 export function FailureCard({ system, flaggedCount }: FailureCardProps): ReactNode {
   const { t } = useTranslation();
   const redeliverFailures = useResolveFailures(system, 'redeliver');
-  const dismissFailures = useResolveFailures(system, 'dismiss');
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { openSheet, sheetProps } = useConfirmation(useResolveFailures(system, 'dismiss'), undefined);
+
   function requestRedelivery(): void {
     redeliverFailures.mutate(undefined, { onSuccess: () => showToast(t('integrations.log.queued')) });
   }
-  function closeSheet(): void {
-    dismissFailures.reset();
-    setIsConfirming(false);
-  }
+
   return (
     <Card className="border-error">
       <View className="gap-1">
@@ -44,7 +42,7 @@ export function FailureCard({ system, flaggedCount }: FailureCardProps): ReactNo
           size="small"
           className="grow"
           title={t('integrations.failures.dismiss')}
-          onPress={() => setIsConfirming(true)}
+          onPress={openSheet}
         />
         <Button
           size="small"
@@ -54,14 +52,12 @@ export function FailureCard({ system, flaggedCount }: FailureCardProps): ReactNo
           onPress={requestRedelivery}
         />
       </View>
-      {isConfirming && (
+      {sheetProps && (
         <ConfirmSheet
           title={t('integrations.failures.dismissTitle')}
           message={t('integrations.failures.dismissMessage')}
           confirmTitle={t('integrations.failures.dismiss')}
-          mutation={dismissFailures}
-          onConfirm={() => dismissFailures.mutate(undefined, { onSuccess: closeSheet })}
-          onClose={closeSheet}
+          {...sheetProps}
         />
       )}
     </Card>

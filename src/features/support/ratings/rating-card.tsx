@@ -29,7 +29,7 @@ export function RatingCard({
     values: { score: rating?.score ?? 0, comment: rating?.comment ?? '' },
   });
   const rateOrder = useRateOrder(orderId);
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     rateOrder.mutate(values, {
       onSuccess: () => {
         showToast(t('support.rating.sent'));
@@ -72,7 +72,7 @@ export function RatingCard({
         <RatingSheet
           control={control}
           mutation={rateOrder}
-          onSubmit={submit}
+          onSubmit={submitForm}
           onClose={() => setIsEditing(false)}
         />
       )}

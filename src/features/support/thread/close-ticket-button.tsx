@@ -1,30 +1,24 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { HeaderButton } from '@/components/header';
+import { useConfirmation } from '@/features/admin/use-confirmation';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useCloseTicket } from '../queries';
 
 export function CloseTicketButton({ ticketId }: { ticketId: string }): ReactNode {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const closeTicket = useCloseTicket(ticketId);
-  function closeSheet(): void {
-    closeTicket.reset();
-    setIsConfirming(false);
-  }
+  const { openSheet, sheetProps } = useConfirmation(useCloseTicket(ticketId), undefined);
   return (
     <>
-      <HeaderButton icon="task-alt" label={t('support.thread.close')} onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
+      <HeaderButton icon="task-alt" label={t('support.thread.close')} onPress={openSheet} />
+      {sheetProps && (
         <ConfirmSheet
           title={t('support.thread.closeTitle')}
           message={t('support.thread.closeMessage')}
           confirmTitle={t('support.thread.close')}
-          mutation={closeTicket}
-          onConfirm={() => closeTicket.mutate(undefined, { onSuccess: closeSheet })}
-          onClose={closeSheet}
+          {...sheetProps}
         />
       )}
     </>

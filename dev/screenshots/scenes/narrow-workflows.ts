@@ -1,0 +1,136 @@
+/** The densest request and admin screens on the narrowest phone, with long names and large amounts. */
+import { addDays } from '@/lib/dates';
+
+import { createCompanyWithHistory } from '../../billing-factories';
+import { createCostCentre } from '../../budget-factories';
+import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../expense-factories';
+import {
+  addTravellerDetails,
+  bookFlight,
+  createAdmin,
+  createMember,
+  createTrip,
+  decideApproval,
+  type Member,
+  requestOutOfPolicyRoom,
+  TRAVEL_DATE,
+  updateEmployee,
+} from '../../factories';
+import { createTicket } from '../../support-factories';
+import { openConsole } from '../admin-steps';
+import type { Scene, SceneContext } from '../scene';
+
+const NARROW_WIDTH = 320;
+const DEPARTMENT = 'International business development and partnerships';
+const PURPOSE = 'Factory audits with the quality team before the spring product launch';
+
+async function createLongNamedPair({ server }: SceneContext): Promise<{ admin: Member; member: Member }> {
+  const admin = await createAdmin(server);
+  await updateEmployee(admin, admin, { name: 'Maximilian Oyelaran-Whitfield', department: DEPARTMENT });
+  const member = await createMember(server, admin, {
+    name: 'Alexandra Featherstonehaugh',
+    department: DEPARTMENT,
+    role: 'approver',
+    approver_id: admin.id,
+  });
+  await addTravellerDetails(member);
+  await createCostCentre(admin, [member], { name: DEPARTMENT, monthly_budget_fen: 9_876_543_21 });
+  return { admin, member };
+}
+
+async function createLargeClaim({ server }: SceneContext, member: Member): ReturnType<typeof createClaim> {
+  const receipt = await uploadReceipt(server, member, createPdf());
+  const item = createClaimItem(receipt, {
+    category: 'hotel',
+    amount_fen: 98_765_43,
+    unit_count: 14,
+    city_id: 'shanghai',
+    description: PURPOSE,
+    invoice_number: '27312000000048213356',
+  });
+  return createClaim(member, {
+    purpose: PURPOSE,
+    items: [item],
+    order_ids: [(await bookFlight(member, 1480_00)).id],
+  });
+}
+
+export const scenes: Record<string, Scene> = {
+  async requests(context) {
+    const { openApp, press, resizeViewport, capture } = context;
+    const { admin, member } = await createLongNamedPair(context);
+    await createLargeClaim(context, member);
+    await requestOutOfPolicyRoom(member);
+    const colleague = await createMember(context.server, admin, { name: 'Bartholomew Vandenbroucke' });
+    await createTrip(member, {
+      purpose: PURPOSE,
+      destination_city_ids: ['guangzhou', 'shenzhen', 'hangzhou'],
+      end_date: addDays(TRAVEL_DATE, 25),
+      traveller_ids: [member.id, colleague.id],
+      budget_fen: 888_888_88,
+    });
+    await resizeViewport({ width: NARROW_WIDTH });
+    await openApp(admin);
+    await press('waiting for you');
+    await capture('narrow-approvals', 'Trip request');
+    await press('Trip request');
+    await capture('narrow-approval-trip', 'Comment (optional)');
+    await press('Back');
+    await press('Expense claim');
+    await resizeViewport({ height: 1400 });
+    await capture('narrow-approval-claim', 'Own receipts');
+    await resizeViewport({ height: 844 });
+    await openApp(member);
+    await press('Trips');
+    await capture('narrow-trips', 'Rejected');
+    await press('Profile');
+    await capture('narrow-profile', 'Team reports');
+    await press('Expenses');
+    await capture('narrow-expenses', 'To reimburse');
+    await press('New claim');
+    await capture('narrow-claim-form', 'Add a receipt');
+  },
+
+  async administration(context) {
+    const { press, resizeViewport, capture } = context;
+    const { admin, member } = await createLongNamedPair(context);
+    await decideApproval(admin, await createLargeClaim(context, member));
+    await createTicket(member, { subject: PURPOSE, order_id: (await bookFlight(member)).id });
+    await resizeViewport({ width: NARROW_WIDTH });
+    await openConsole(context, admin);
+    await capture('narrow-console', 'Awaiting approval');
+    for (const [rowName, captureName, expectedText] of [
+      ['Reimbursements', 'narrow-payouts', 'Total to pay'],
+      ['Roles, approvers', 'narrow-employees', 'Alexandra'],
+      ['Team spend', 'narrow-cost-centres', 'left this month'],
+      ['Audit log', 'narrow-audit-log', 'Request approved'],
+      ['Company and invite code', 'narrow-company', 'Allowed e-mail domains'],
+    ] as const) {
+      await press(rowName);
+      await capture(captureName, expectedText);
+      await press('Back');
+    }
+    await press('Back');
+    await press('Support inbox');
+    await capture('narrow-support-inbox', 'Could you correct');
+  },
+
+  async finance(context) {
+    const { server, press, resizeViewport, capture } = context;
+    const { admin } = await createCompanyWithHistory(server, 3);
+    await resizeViewport({ width: NARROW_WIDTH });
+    await openConsole(context, admin, 'Bills and invoices');
+    await capture('narrow-bills', 'INV-000002');
+    await press('INV-000002');
+    await resizeViewport({ height: 2000 });
+    await capture('narrow-bill', 'Reconciliation');
+    await press('Back');
+    await press('Back');
+    await press('Spend, savings and compliance');
+    await capture('narrow-reports', 'Spend by month');
+    await resizeViewport({ height: 844 });
+    await press('Choose dates');
+    await press('Customise a report');
+    await capture('narrow-custom-report', 'All orders');
+  },
+};
