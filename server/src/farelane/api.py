@@ -14,6 +14,7 @@ from farelane.budgets.routes import router as budgets_router
 from farelane.cities.routes import router as cities_router
 from farelane.companies.routes import router as companies_router
 from farelane.core.body_limit import BodyLimitMiddleware
+from farelane.core.cache_control import CacheControlMiddleware
 from farelane.core.error_handlers import register_error_handlers
 from farelane.core.errors import ErrorResponse
 from farelane.core.request_log import RequestLogMiddleware
@@ -75,6 +76,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     api.add_middleware(BodyLimitMiddleware)
+    api.add_middleware(CacheControlMiddleware)
     api.add_middleware(RequestLogMiddleware)
     register_error_handlers(api)
     for router in ROUTERS:

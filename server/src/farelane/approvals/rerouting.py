@@ -3,43 +3,69 @@ from contextlib import asynccontextmanager
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from farelane.approvals.models import Approval, ApprovalStatus
 from farelane.approvals.routing import filter_assignees, filter_eligible_deciders, select_approving_users
 from farelane.approvals.service import REQUEST_TITLE, describe_request
-from farelane.companies.models import User
+from farelane.companies.models import Role, User
 from farelane.core.events import Topic, publish_event
 from farelane.notifications.service import notify_users
 
 
-async def route_pending_approvals(session: AsyncSession, company_id: UUID) -> dict[Approval, set[User]]:
-    """Return the assignees of each of the company's pending approvals, in two queries."""
-    candidates = (await session.scalars(select_approving_users(company_id))).all()
+async def route_pending_approvals(
+    session: AsyncSession, employee: User, *, is_company_wide: bool
+) -> dict[Approval, set[User]]:
+    """Return the assignees of the pending approvals of the company, or of `employee` and their reports."""
+    requester_ids = select(User.id).where(
+        User.company_id == employee.company_id
+        if is_company_wide
+        else or_(User.id == employee.id, User.approver_id == employee.id)
+    )
     statement = (
         select(Approval)
         .options(joinedload(Approval.requester))
-        .where(Approval.company_id == company_id, Approval.status == ApprovalStatus.PENDING)
+        .where(Approval.requester_id.in_(requester_ids), Approval.status == ApprovalStatus.PENDING)
     )
+    approvals = (await session.scalars(statement)).all()
+    if not approvals:
+        return {}
+    is_candidate = or_(
+        User.role == Role.ADMIN,
+        User.id.in_(requester_ids.with_only_columns(User.approver_id).correlate(None)),
+    )
+    candidates = (
+        await session.scalars(select_approving_users(employee.company_id).where(is_candidate))
+    ).all()
+    admins = [user for user in candidates if user.role is Role.ADMIN]
+    approvers_by_id: dict[UUID | None, list[User]] = {
+        user.id: [user] for user in candidates if user.role is not Role.ADMIN
+    }
     assignees_by_approval = {}
-    for approval in await session.scalars(statement):
-        deciders = filter_eligible_deciders(candidates, approval.requester, approval.excluded_user_ids)
-        assignees_by_approval[approval] = set(filter_assignees(deciders, approval.requester))
+    for approval in approvals:
+        requester = approval.requester
+        own_candidates = admins + approvers_by_id.get(requester.approver_id, [])
+        deciders = filter_eligible_deciders(own_candidates, requester, approval.excluded_user_ids)
+        assignees_by_approval[approval] = set(filter_assignees(deciders, requester))
     return assignees_by_approval
 
 
 @asynccontextmanager
-async def reroute_approvals(session: AsyncSession, employee: User, *, now: datetime) -> AsyncIterator[None]:
+async def reroute_approvals(
+    session: AsyncSession, employee: User, *, is_company_wide: bool, now: datetime
+) -> AsyncIterator[None]:
     """Wrap a change to the role, approver or active state of `employee`, and notify the new assignees.
 
-    Any of the company's approvals can move: a new admin is assigned all those that have no approver.
+    Pass `is_company_wide` if `employee` is or becomes an admin, who is assigned every approval that has no
+    approver, or if several employees change.
     """
-    previous_routing = await route_pending_approvals(session, employee.company_id)
+    previous_routing = await route_pending_approvals(session, employee, is_company_wide=is_company_wide)
     yield
     audience = {employee}
-    for approval, assignees in (await route_pending_approvals(session, employee.company_id)).items():
+    routing = await route_pending_approvals(session, employee, is_company_wide=is_company_wide)
+    for approval, assignees in routing.items():
         previous_assignees = previous_routing.get(approval, assignees)
         if assignees != previous_assignees:
             audience |= {approval.requester, *assignees, *previous_assignees}

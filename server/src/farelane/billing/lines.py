@@ -1,11 +1,24 @@
 """A bill's lines. A preview computes the columns that a closed bill stores, so both are read alike."""
 
 from dataclasses import dataclass
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import BigInteger, ColumnElement, Select, Subquery, case, cast, exists, func, select
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Select,
+    Subquery,
+    and_,
+    case,
+    cast,
+    exists,
+    func,
+    or_,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.billing.accounts import CompanyAccount
@@ -21,6 +34,7 @@ from farelane.trips.models import Trip
 
 # No date bounds this: an entry can commit any time after its `posted_at`, and must still be found.
 IS_UNBILLED = ~exists().where(BillLine.id == LedgerEntry.id)
+MAX_MONTH_DURATION = timedelta(days=31)
 
 # The category for an order that was confirmed in the bill's month, and for one confirmed before it.
 CATEGORIES_BY_KIND = {
@@ -49,7 +63,21 @@ def build_category_expression(period: Period) -> ColumnElement[str]:
     )
 
 
-def select_unbilled_lines(billing: CompanyAccount, period: Period) -> Subquery:
+def build_preview_filter(billing: CompanyAccount) -> ColumnElement[bool]:
+    """Match the unbilled entries without checking the company's whole history, as settlement does.
+
+    An entry misses its bill only by committing during the settlement, so it is from the previous month.
+    """
+    starts_at = billing.open_period.starts_at
+    return and_(
+        LedgerEntry.posted_at >= starts_at - MAX_MONTH_DURATION,
+        or_(LedgerEntry.posted_at >= starts_at, IS_UNBILLED),
+    )
+
+
+def select_unbilled_lines(
+    billing: CompanyAccount, period: Period, is_unbilled: ColumnElement[bool]
+) -> Subquery:
     """Select the lines of `period`. The open month also takes the entries that missed an earlier bill."""
     statement = (
         select(
@@ -73,7 +101,7 @@ def select_unbilled_lines(billing: CompanyAccount, period: Period) -> Subquery:
         .join(User, User.id == Order.user_id)
         .outerjoin(Trip, Trip.id == Order.trip_id)
         .where(LedgerEntry.company_id == billing.company.id, LedgerEntry.posted_at < period.ends_at)
-        .where(IS_UNBILLED)
+        .where(is_unbilled)
     )
     if period != billing.open_period:
         statement = statement.where(LedgerEntry.posted_at >= period.starts_at)

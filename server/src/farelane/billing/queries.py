@@ -12,7 +12,12 @@ from farelane.billing import subtotals
 from farelane.billing.accounts import CompanyAccount, get_account
 from farelane.billing.errors import BillNotClosedError
 from farelane.billing.labels import format_month
-from farelane.billing.lines import IS_UNBILLED, select_billed_lines, select_totals, select_unbilled_lines
+from farelane.billing.lines import (
+    build_preview_filter,
+    select_billed_lines,
+    select_totals,
+    select_unbilled_lines,
+)
 from farelane.billing.models import Bill
 from farelane.billing.periods import Period
 from farelane.billing.schemas import BillDetail, BillStatus, BillSummary
@@ -37,7 +42,7 @@ class BillingMonth:
 
     def select_lines(self) -> Subquery:
         if self.bill is None:
-            return select_unbilled_lines(self.billing, self.period)
+            return select_unbilled_lines(self.billing, self.period, build_preview_filter(self.billing))
         return select_billed_lines(self.bill.id)
 
 
@@ -86,7 +91,7 @@ async def list_previews(session: AsyncSession, billing: CompanyAccount, now: dat
     month = func.greatest(posting_month, billing.account.open_month).label("month")
     entries = (
         select(month, LedgerEntry.order_id, LedgerEntry.amount_fen)
-        .where(LedgerEntry.company_id == billing.company.id, IS_UNBILLED)
+        .where(LedgerEntry.company_id == billing.company.id, build_preview_filter(billing))
         .subquery()
     )
     rows = await session.execute(
@@ -116,16 +121,17 @@ async def get_bill_detail(session: AsyncSession, billing_month: BillingMonth) ->
         summary = summarize_preview(
             billing, period, (await session.execute(select_totals(lines))).one()._asdict()
         )
+    groups = await subtotals.fetch_line_groups(session, lines, period)
     return build_schema(
         BillDetail,
         summary,
         buyer=(bill and bill.buyer) or billing.buyer,
         issued_at=bill.issued_at.astimezone(billing.zone) if bill and bill.issued_at else None,
         fapiao_numbers=bill.fapiao_numbers if bill else [],
-        by_travel_type=await subtotals.sum_by_travel_type(session, lines),
-        by_cost_centre=await subtotals.sum_by_cost_centre(session, lines),
+        by_travel_type=subtotals.sum_by_travel_type(groups),
+        by_cost_centre=subtotals.sum_by_cost_centre(groups),
         reconciliation=await subtotals.reconcile_lines(
-            session, lines, company_id=billing.company.id, period=period
+            session, groups, company_id=billing.company.id, period=period
         ),
         can_download=bill is not None,
         can_mark_issued=summary.status is BillStatus.PENDING,

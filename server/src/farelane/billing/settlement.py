@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.billing.accounts import CompanyAccount, lock_account
 from farelane.billing.labels import format_month
-from farelane.billing.lines import select_billed_lines, select_totals, select_unbilled_lines
+from farelane.billing.lines import IS_UNBILLED, select_billed_lines, select_totals, select_unbilled_lines
 from farelane.billing.models import Bill, BillLine
 from farelane.billing.notices import notify_admins
 from farelane.billing.ticket_batches.creation import create_ticket_batch
@@ -55,7 +55,7 @@ async def close_open_month(session: AsyncSession, billing: CompanyAccount, *, no
 
 async def create_bill(session: AsyncSession, billing: CompanyAccount, *, now: datetime) -> Bill | None:
     bill_id, company_id = generate_id(), billing.company.id
-    lines = select_unbilled_lines(billing, billing.open_period)
+    lines = select_unbilled_lines(billing, billing.open_period, IS_UNBILLED)
     await session.execute(
         insert(BillLine).from_select(["bill_id", *lines.c.keys()], select(literal(bill_id), lines))
     )

@@ -3,17 +3,31 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import BigInteger, func, literal, select, type_coerce, union_all
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+    literal,
+    select,
+    type_coerce,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.billing.periods import Period
 from farelane.companies.models import Company, CostCentre
-from farelane.ledger.models import NET_COST_FEN, LedgerEntry
+from farelane.core.database import match_constants
 from farelane.orders.models import Amendment, AmendmentKind, Order
 from farelane.orders.statuses import ACTIVE_STATUSES, BOOKED_STATUSES, OPEN_AMENDMENT_STATUSES
+from farelane.reports.models import ReportEntry
 
 UNCHARGED_STATUSES = ACTIVE_STATUSES - BOOKED_STATUSES
 FARE_DIFFERENCE_FEN = type_coerce(Amendment.change, JSONB)["fare_difference_fen"].astext.cast(BigInteger)
@@ -33,41 +47,57 @@ async def get_current_period(session: AsyncSession, company_id: UUID, *, now: da
     return Period.from_instant(now, (await session.get_one(Company, company_id)).time_zone)
 
 
+@cache
+def select_usage() -> Select[UUID, int, int]:
+    """One statement reads one snapshot, so an order that is charged concurrently counts exactly once."""
+    cost_centre_ids = any_(bindparam("cost_centre_ids", type_=ARRAY(Uuid)))
+    spent_totals = (
+        select(
+            ReportEntry.cost_centre_id,
+            func.sum(ReportEntry.spend_fen).label("spent_fen"),
+            literal(0).label("pending_fen"),
+        )
+        .where(
+            ReportEntry.company_id == bindparam("company_id"),
+            ReportEntry.posted_at >= bindparam("starts_at"),
+            ReportEntry.posted_at < bindparam("ends_at"),
+            ReportEntry.cost_centre_id == cost_centre_ids,
+        )
+        .group_by(ReportEntry.cost_centre_id)
+    )
+    orders = (
+        select(Order.cost_centre_id, literal(0))
+        .where(Order.cost_centre_id == cost_centre_ids)
+        .group_by(Order.cost_centre_id)
+    )
+    order_totals = orders.add_columns(func.sum(Order.price_fen - Order.points_spent)).where(
+        match_constants(Order.status, UNCHARGED_STATUSES)
+    )
+    change_totals = (
+        orders.add_columns(func.sum(func.greatest(0, Amendment.fee_fen + FARE_DIFFERENCE_FEN)))
+        .join_from(Order, Amendment, Amendment.order_id == Order.id)
+        .where(
+            Amendment.kind == AmendmentKind.CHANGE, match_constants(Amendment.status, OPEN_AMENDMENT_STATUSES)
+        )
+    )
+    totals = union_all(spent_totals, order_totals, change_totals).subquery().c
+    return select(totals.cost_centre_id, func.sum(totals.spent_fen), func.sum(totals.pending_fen)).group_by(
+        totals.cost_centre_id
+    )
+
+
 async def get_usage_by_cost_centre_id(
     session: AsyncSession, *, company_id: UUID, cost_centre_ids: Sequence[UUID], period: Period
 ) -> dict[UUID, BudgetUsage]:
-    """One statement reads one snapshot, so an order that is charged concurrently counts exactly once."""
-    orders = (
-        select(Order.cost_centre_id)
-        .where(Order.company_id == company_id, Order.cost_centre_id.in_(cost_centre_ids))
-        .group_by(Order.cost_centre_id)
-    )
-    ledger_totals = (
-        orders.add_columns(NET_COST_FEN.label("spent_fen"), literal(0).label("pending_fen"))
-        .join_from(Order, LedgerEntry, LedgerEntry.order_id == Order.id)
-        .where(
-            LedgerEntry.company_id == company_id,
-            LedgerEntry.posted_at >= period.starts_at,
-            LedgerEntry.posted_at < period.ends_at,
-        )
-    )
-    order_totals = orders.add_columns(literal(0), func.sum(Order.price_fen - Order.points_spent)).where(
-        Order.status.in_(UNCHARGED_STATUSES)
-    )
-    change_totals = (
-        orders.add_columns(literal(0), func.sum(func.greatest(0, Amendment.fee_fen + FARE_DIFFERENCE_FEN)))
-        .join_from(Order, Amendment, Amendment.order_id == Order.id)
-        .where(Amendment.kind == AmendmentKind.CHANGE, Amendment.status.in_(OPEN_AMENDMENT_STATUSES))
-    )
-    totals = union_all(ledger_totals, order_totals, change_totals).subquery().c
-    rows = await session.execute(
-        select(totals.cost_centre_id, func.sum(totals.spent_fen), func.sum(totals.pending_fen)).group_by(
-            totals.cost_centre_id
-        )
-    )
+    parameters = {
+        "company_id": company_id,
+        "cost_centre_ids": list(cost_centre_ids),
+        "starts_at": period.starts_at,
+        "ends_at": period.ends_at,
+    }
     return dict.fromkeys(cost_centre_ids, BudgetUsage()) | {
         cost_centre_id: BudgetUsage(int(spent_fen), int(pending_fen))
-        for cost_centre_id, spent_fen, pending_fen in rows
+        for cost_centre_id, spent_fen, pending_fen in await session.execute(select_usage(), parameters)
     }
 
 

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.approvals.rerouting import reroute_approvals
 from farelane.companies.access import lock_user
 from farelane.companies.errors import DeactivatedMemberError
-from farelane.companies.models import EmployeeStatus, User
+from farelane.companies.models import EmployeeStatus, Role, User
 from farelane.core.events import Topic, publish_event
 from farelane.core.language import Language
 
@@ -27,7 +27,7 @@ def build_status_values(status: EmployeeStatus, now: datetime) -> dict[str, Any]
 
 async def set_status(session: AsyncSession, user: User, status: EmployeeStatus, *, now: datetime) -> None:
     """The caller holds the locks of the company and the user and, to activate, that of the address."""
-    async with reroute_approvals(session, user, now=now):
+    async with reroute_approvals(session, user, is_company_wide=user.role is Role.ADMIN, now=now):
         for name, value in build_status_values(status, now).items():
             setattr(user, name, value)
     publish_event(session, Topic.PROFILE, [user.id])

@@ -19,14 +19,19 @@ from sqlalchemy import (
     TypeDecorator,
     Uuid,
     cast,
+    event,
     literal_column,
     make_url,
     type_coerce,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.engine import AdaptedConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, MappedAsDataclass, mapped_column
 from uuid6 import uuid7
+
+# For each connection. psycopg's default of 100 is less than the routes and jobs use.
+MAX_PREPARED_STATEMENT_COUNT = 400
 
 
 class Base(MappedAsDataclass, DeclarativeBase, kw_only=True, eq=False, repr=False):
@@ -110,10 +115,18 @@ class PydanticJson(TypeDecorator[Any]):
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
-        connect_args={"options": "-c timezone=UTC"},
+        connect_args={"options": "-c timezone=UTC", "prepare_threshold": 1},
         pool_size=10,
+        # The connection that was used last has the most prepared statements.
+        pool_use_lifo=True,
         pool_pre_ping=True,
         hide_parameters=True,
     )
+
+    @event.listens_for(engine.sync_engine, "connect")
+    def configure_connection(connection: AdaptedConnection, _record: object) -> None:
+        connection.driver_connection.prepared_max = MAX_PREPARED_STATEMENT_COUNT
+
+    return engine

@@ -61,7 +61,8 @@ class Subscription:
     async def wait_for_topics(self, *, timeout_seconds: float) -> list[Topic]:
         """Return the pending topics, or an empty list after `timeout_seconds`."""
         try:
-            await asyncio.wait_for(self._has_topics.wait(), timeout_seconds)
+            async with asyncio.timeout(timeout_seconds):
+                await self._has_topics.wait()
         except TimeoutError:
             return []
         topics = sorted(self._topics)

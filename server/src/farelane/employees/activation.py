@@ -15,7 +15,7 @@ from farelane.audit.snapshots import (
 from farelane.auth.models import SignIn
 from farelane.companies.invitations import set_status
 from farelane.companies.membership import delete_join_request, is_active_member, lock_email
-from farelane.companies.models import IS_CURRENT_EMPLOYEE, EmployeeStatus, User
+from farelane.companies.models import IS_CURRENT_EMPLOYEE, EmployeeStatus, Role, User
 from farelane.employees.errors import LastAdminError, NotInvitedError
 from farelane.employees.schemas import DeactivationPreview
 from farelane.employees.service import audit_employee, get_employee, is_last_admin, lock_employee
@@ -47,7 +47,7 @@ async def preview_deactivation(
     report_count = select(func.count()).where(
         User.approver_id == employee_id, User.id != employee_id, IS_CURRENT_EMPLOYEE
     )
-    routing = await route_pending_approvals(session, company_id)
+    routing = await route_pending_approvals(session, employee, is_company_wide=employee.role is Role.ADMIN)
     return DeactivationPreview(
         future_orders=[OrderView.model_validate(order) for order in orders],
         open_claims=[ClaimView.model_validate(claim) for claim in claims],

@@ -141,7 +141,8 @@ async def update_employee(
     employee = await lock_employee(session, company_id=admin.company_id, employee_id=employee_id)
     await validate_employee_form(session, employee, form)
     before = await capture_employee(session, employee)
-    async with reroute_approvals(session, employee, now=now):
+    involves_admin = Role.ADMIN in (employee.role, form.role)
+    async with reroute_approvals(session, employee, is_company_wide=involves_admin, now=now):
         employee.role = form.role
         employee.approver_id = form.approver_id
     employee.name = form.name

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
+from farelane.core.database import match_constants
 from farelane.core.errors import require_found
 from farelane.core.idempotency import IdempotentRequest, claim_idempotency_key
 from farelane.core.language import LocalizedText
@@ -44,7 +45,7 @@ async def list_deliveries(
     )
     statement = select(WebhookDelivery).where(WebhookDelivery.integration_id == integration_id)
     if status:
-        statement = statement.where(WebhookDelivery.status == status)
+        statement = statement.where(match_constants(WebhookDelivery.status, [status]))
     return await fetch_newest_first(session, WebhookDelivery, statement, page)
 
 

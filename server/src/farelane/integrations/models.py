@@ -93,6 +93,13 @@ class WebhookDelivery(TenantRecord, kw_only=True):
         create_tenant_foreign_key("integration_id", "integrations"),
         CheckConstraint("(status = 'pending') = (due_at IS NOT NULL)", name="due_at"),
         Index(None, "integration_id", "id"),
+        Index(
+            "ix_webhook_deliveries_unsuccessful",
+            "integration_id",
+            "status",
+            "id",
+            postgresql_where=text("status <> 'succeeded'"),
+        ),
         Index(None, "integration_id", "due_at", "id", postgresql_where=text("due_at IS NOT NULL")),
         Index("ix_webhook_deliveries_flagged", "company_id", postgresql_where=text("is_flagged")),
         Index(None, "created_at"),

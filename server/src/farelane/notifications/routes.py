@@ -39,4 +39,5 @@ async def mark_notification_read(notification_id: UUID, user: CurrentUser, sessi
 async def stream_events(user: CurrentUser, runtime: AppRuntime) -> EventSourceResponse:
     """A `text/event-stream` that names the topics to refetch."""
     events = generate_events(runtime.event_broker, [user.id, user.company_id])
-    return EventSourceResponse(events, send_timeout=10)
+    # The stream sends its own heartbeat.
+    return EventSourceResponse(events, ping=0, send_timeout=10)

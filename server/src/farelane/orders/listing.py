@@ -1,29 +1,37 @@
 """The filters of an employee's order list and of the company's."""
 
 from dataclasses import dataclass
-from typing import Annotated
+from typing import Annotated, TypeVar
 from uuid import UUID
 
 from fastapi import Query
-from sqlalchemy import ColumnElement, or_, select, type_coerce
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import ColumnElement, Select, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
-from farelane.core.language import Language
-from farelane.core.pagination import Page, PageRequest, fetch_newest_first
+from farelane.core.pagination import Page, PageRequest, fetch_newest_first, fetch_page
 from farelane.orders.models import Order
 from farelane.orders.statuses import OrderStatus
 from farelane.orders.views import ORDER_VIEW, OrderView
 from farelane.suppliers.details import TravelType
 
-TITLE_JSON = type_coerce(Order.title, JSONB)
+Row = TypeVar("Row")
+
+SELECT_OWN_ORDERS = select(ORDER_VIEW).where(Order.user_id == bindparam("user_id"))
 
 
 @dataclass(frozen=True)
 class OrderFilter:
-    type: TravelType | None = None
-    status: Annotated[list[OrderStatus] | None, Query()] = None
+    type: TravelType | None
+    status: list[OrderStatus] | None
+
+
+async def get_order_filter(
+    travel_type: Annotated[TravelType | None, Query(alias="type")] = None,
+    status: Annotated[list[OrderStatus] | None, Query()] = None,
+) -> OrderFilter:
+    """FastAPI would call the class itself in a thread."""
+    return OrderFilter(travel_type, status)
 
 
 def build_search_filter(term: str, *, company_id: UUID) -> ColumnElement[bool]:
@@ -32,21 +40,23 @@ def build_search_filter(term: str, *, company_id: UUID) -> ColumnElement[bool]:
         User.company_id == company_id,
         or_(*(column.icontains(term, autoescape=True) for column in (User.name, User.email))),
     )
-    columns = [Order.reference, *(TITLE_JSON[language.value].astext for language in Language)]
-    return or_(
-        Order.user_id.in_(traveller_ids), *(column.icontains(term, autoescape=True) for column in columns)
-    )
+    return or_(Order.user_id.in_(traveller_ids), Order.search_text.contains(term.lower(), autoescape=True))
 
 
-async def fetch_orders(
-    session: AsyncSession, *conditions: ColumnElement[bool], order_filter: OrderFilter, page: PageRequest
-) -> Page[OrderView]:
-    statement = select(ORDER_VIEW).where(*conditions)
+def apply_filter(statement: Select[Row], order_filter: OrderFilter) -> Select[Row]:
     if order_filter.type:
         statement = statement.where(Order.type == order_filter.type)
     if order_filter.status:
         statement = statement.where(Order.status.in_(order_filter.status))
-    return Page[OrderView].model_validate(await fetch_newest_first(session, Order, statement, page))
+    return statement
+
+
+async def list_own_orders(
+    session: AsyncSession, *, user: User, order_filter: OrderFilter, page: PageRequest
+) -> Page[OrderView]:
+    statement = apply_filter(SELECT_OWN_ORDERS, order_filter)
+    rows = await fetch_newest_first(session, Order, statement, page, {"user_id": user.id})
+    return Page[OrderView].model_validate(rows)
 
 
 async def search_company_orders(
@@ -54,6 +64,12 @@ async def search_company_orders(
 ) -> Page[OrderView]:
     """Every word of `search` must match."""
     conditions = [build_search_filter(term, company_id=company_id) for term in set(search.split())]
-    return await fetch_orders(
-        session, Order.company_id == company_id, *conditions, order_filter=order_filter, page=page
+    # Selecting only the ids lets the scan stay in the index.
+    matching_ids = apply_filter(
+        select(Order.id).where(Order.company_id == company_id, *conditions), order_filter
     )
+    if page.cursor:
+        matching_ids = matching_ids.where(Order.id < page.cursor)
+    page_ids = matching_ids.order_by(Order.id.desc()).limit(page.limit + 1).correlate(None)
+    statement = select(ORDER_VIEW).where(Order.id.in_(page_ids)).order_by(Order.id.desc())
+    return Page[OrderView].model_validate(await fetch_page(session, statement, page))

@@ -21,11 +21,12 @@ ROUTE_KEY = Computed(
     "(offer #>> '{details,departure,city,id}') || ':' || (offer #>> '{details,arrival,city,id}')",
     persisted=True,
 )
-# With these in an index, a report reads neither the table nor its large JSON values.
-REPORT_COLUMNS = [
-    *("user_id", "type", "status", "department", "cost_centre_id", "route_key"),
-    *("price_fen", "cap_fen", "lowest_price_fen", "in_policy"),
-]
+# The limit keeps the value within the size of an index entry.
+SEARCH_TEXT = Computed(
+    "lower(reference || ' ' || left(title ->> 'en', 250) || ' ' || left(title ->> 'zh', 250))", persisted=True
+)
+# With these in an index, the search of a company's orders reads neither the table nor its JSON values.
+SEARCH_COLUMNS = ["user_id", "type", "status", "search_text"]
 
 
 class Order(TenantRecord, kw_only=True):
@@ -38,8 +39,8 @@ class Order(TenantRecord, kw_only=True):
         create_tenant_foreign_key("cost_centre_id", "cost_centres"),
         create_tenant_foreign_key("linked_order_id", "orders"),
         CheckConstraint("points_spent BETWEEN 0 AND price_fen / 2", name="points_spent"),
-        Index("ix_orders_report_columns", "company_id", "id", postgresql_include=REPORT_COLUMNS),
-        Index("ix_orders_out_of_policy", "company_id", postgresql_where=text("NOT in_policy")),
+        Index("ix_orders_search_columns", "company_id", "id", postgresql_include=SEARCH_COLUMNS),
+        Index(None, "ends_at", "company_id"),
         Index(None, "user_id", "id"),
         Index(None, "user_id", "ends_at"),
         Index(None, "fee_warning_due_at", postgresql_where=text("fee_warning_due_at IS NOT NULL")),
@@ -74,6 +75,9 @@ class Order(TenantRecord, kw_only=True):
     # "<origin id>:<destination id>", or None for a travel type without a route. Only queries read it.
     route_key: Mapped[str | None] = mapped_column(
         ROUTE_KEY, init=False, deferred=True, deferred_raiseload=True
+    )
+    search_text: Mapped[str | None] = mapped_column(
+        SEARCH_TEXT, init=False, deferred=True, deferred_raiseload=True
     )
 
     lowest_price_fen: Mapped[int]

@@ -12,7 +12,6 @@ from farelane.core.schemas import ShortText
 from farelane.orders import booking, changes, listing, refunds, waitlist
 from farelane.orders.detail import get_order_detail
 from farelane.orders.locked_order import lock_order
-from farelane.orders.models import Order
 from farelane.orders.pending_approval import withdraw_pending_approval
 from farelane.orders.queries import get_managed_order
 from farelane.orders.schemas import (
@@ -36,7 +35,7 @@ from farelane.runtime import AppRuntime, ReadSession, Transaction
 router = APIRouter(prefix="/orders", tags=["orders"])
 company_router = APIRouter(prefix="/admin/orders", tags=["orders"])
 
-OrderFilterQuery = Annotated[listing.OrderFilter, Depends()]
+OrderFilterQuery = Annotated[listing.OrderFilter, Depends(listing.get_order_filter)]
 
 
 @company_router.get("")
@@ -56,7 +55,7 @@ async def list_company_orders(
 async def list_orders(
     user: CurrentUser, order_filter: OrderFilterQuery, page: PageQuery, session: ReadSession
 ) -> Page[OrderView]:
-    return await listing.fetch_orders(session, Order.user_id == user.id, order_filter=order_filter, page=page)
+    return await listing.list_own_orders(session, user=user, order_filter=order_filter, page=page)
 
 
 @router.post("", status_code=201, responses={409: {"model": OrderConflict}})

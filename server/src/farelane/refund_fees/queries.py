@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
@@ -25,14 +25,15 @@ def build_orphaned_order(order: Order, now: datetime) -> OrphanedOrder:
 async def list_orphaned_orders(
     session: AsyncSession, *, company_id: UUID, page: PageRequest, now: datetime
 ) -> Page[OrphanedOrder]:
-    trip_ids = select(Trip.id).where(Trip.company_id == company_id, Trip.status == TripStatus.CANCELLED)
-    user_ids = select(User.id).where(User.company_id == company_id, ~User.is_active)
-    statement = select_orders().where(
-        Order.company_id == company_id,
-        Order.status.in_(BOOKED_STATUSES),
-        Order.ends_at > now,
-        or_(Order.trip_id.in_(trip_ids), Order.user_id.in_(user_ids)),
+    future_ids = select(Order.id).where(
+        Order.company_id == company_id, Order.status.in_(BOOKED_STATUSES), Order.ends_at > now
     )
+    # With OR instead of a union, PostgreSQL would scan the company's whole history in id order.
+    orphaned_ids = union(
+        future_ids.join(Trip, Trip.id == Order.trip_id).where(Trip.status == TripStatus.CANCELLED),
+        future_ids.join(User, User.id == Order.user_id).where(~User.is_active),
+    )
+    statement = select_orders().where(Order.id.in_(orphaned_ids))
     rows = await fetch_newest_first(session, Order, statement, page)
     items = [build_orphaned_order(order, now) for order in rows.items]
     return Page[OrphanedOrder](items=items, next_cursor=rows.next_cursor)

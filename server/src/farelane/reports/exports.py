@@ -13,10 +13,11 @@ from farelane.core.csv_files import BATCH_ROW_COUNT, Cell, convert_to_yuan, stre
 from farelane.core.language import Language, LocalizedText
 from farelane.orders.models import Order
 from farelane.reports.groupings import GROUPING_NAMES, get_category_name
+from farelane.reports.models import ReportEntry
 from farelane.reports.row_orders import select_order_spend
 from farelane.reports.schemas import Grouping, ReportRowQuery
 from farelane.reports.scope import ReportScope
-from farelane.reports.totals import MISSED_SAVINGS_FEN, SAVINGS_FEN, build_report_row, select_groups
+from farelane.reports.totals import build_report_row, select_groups
 from farelane.runtime import Runtime
 from farelane.trips.models import Trip
 
@@ -92,11 +93,10 @@ def export_report(
         )
         return [name, *list_amount_cells(row), row.order_count, row.in_policy_count, percentage]
 
-    groups = select_groups(scope, [grouping])
     return stream_statement(
         runtime,
         scope,
-        groups.where(groups.selected_columns.dimension.is_not(None)),
+        select_groups(scope, [grouping]),
         file_name=REPORT_FILE_NAME,
         header=[GROUPING_NAMES[grouping], *AMOUNT_HEADER, *COMPLIANCE_HEADER],
         build_cells=build_cells,
@@ -127,8 +127,8 @@ def export_orders(
     amounts = (
         select_order_spend(scope, query)
         .add_columns(
-            func.max(SAVINGS_FEN).label("savings_fen"),
-            func.max(MISSED_SAVINGS_FEN).label("missed_savings_fen"),
+            func.max(ReportEntry.savings_fen).label("savings_fen"),
+            func.max(ReportEntry.missed_savings_fen).label("missed_savings_fen"),
         )
         .subquery()
     )

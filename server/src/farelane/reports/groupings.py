@@ -3,13 +3,21 @@
 from typing import Any
 
 from sqlalchemy import ColumnElement, Text, cast, func
+from sqlalchemy.orm import InstrumentedAttribute
 
 from farelane.cities.catalog import CITY_BY_ID
 from farelane.core.language import LocalizedText
-from farelane.ledger.models import LedgerEntry
-from farelane.orders.models import Order
+from farelane.reports.models import ReportEntry
 from farelane.reports.schemas import Grouping
 
+COLUMN_BY_GROUPING: dict[Grouping, InstrumentedAttribute[Any]] = {
+    Grouping.MONTH: ReportEntry.month,
+    Grouping.CATEGORY: ReportEntry.type,
+    Grouping.DEPARTMENT: ReportEntry.department,
+    Grouping.COST_CENTRE: ReportEntry.cost_centre_id,
+    Grouping.TRAVELLER: ReportEntry.user_id,
+    Grouping.ROUTE: ReportEntry.route_key,
+}
 ROUTE_NAME = LocalizedText(en="{origin} to {destination}", zh="{origin}至{destination}")
 GROUPING_NAMES = {
     Grouping.MONTH: LocalizedText(en="Month", zh="月份"),
@@ -41,17 +49,9 @@ VIOLATION_NAMES = {
 OTHER_VIOLATION_NAME = LocalizedText(en="{category} outside the policy", zh="{category}不符合标准")
 
 
-def build_key_column(grouping: Grouping, time_zone: str) -> ColumnElement[str]:
+def build_key_column(grouping: Grouping) -> ColumnElement[str]:
     """Return the text key of an entry's group, which is empty if the order has no such attribute."""
-    columns: dict[Grouping, Any] = {
-        Grouping.MONTH: func.to_char(func.timezone(time_zone, LedgerEntry.posted_at), "YYYY-MM"),
-        Grouping.CATEGORY: Order.type,
-        Grouping.DEPARTMENT: Order.department,
-        Grouping.COST_CENTRE: Order.cost_centre_id,
-        Grouping.TRAVELLER: Order.user_id,
-        Grouping.ROUTE: Order.route_key,
-    }
-    return func.coalesce(cast(columns[grouping], Text), "")
+    return func.coalesce(cast(COLUMN_BY_GROUPING[grouping], Text), "")
 
 
 def repeat_text(text: str) -> LocalizedText:

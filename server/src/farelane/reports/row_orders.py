@@ -2,34 +2,33 @@
 
 from typing import Any
 
-from sqlalchemy import Select
+from sqlalchemy import BigInteger, Select, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.core.pagination import Page
-from farelane.ledger.models import NET_COST_FEN
 from farelane.orders.models import Order
-from farelane.orders.views import select_orders
+from farelane.orders.views import ORDER_VIEW
 from farelane.reports.groupings import build_key_column
+from farelane.reports.models import ReportEntry
 from farelane.reports.schemas import ReportOrder, ReportOrdersQuery, ReportRowQuery
 from farelane.reports.scope import ReportScope
 
 
 def select_order_spend(scope: ReportScope, query: ReportRowQuery) -> Select[*tuple[Any, ...]]:
     """Select each order's id and its spend within the row, newest first."""
-    statement = scope.select_entries(Order.id, NET_COST_FEN.label("spend_fen"))
+    spend_fen = cast(func.sum(ReportEntry.spend_fen), BigInteger)
+    statement = scope.select_entries(ReportEntry.order_id.label("id"), spend_fen.label("spend_fen"))
     if query.group_by:
-        statement = statement.where(
-            build_key_column(query.group_by, scope.company.time_zone) == query.group_key
-        )
-    return statement.group_by(Order.id).order_by(Order.id.desc())
+        statement = statement.where(build_key_column(query.group_by) == query.group_key)
+    return statement.group_by(ReportEntry.order_id).order_by(ReportEntry.order_id.desc())
 
 
 async def list_report_orders(
     session: AsyncSession, scope: ReportScope, query: ReportOrdersQuery
 ) -> Page[ReportOrder]:
     spend = select_order_spend(scope, query).limit(query.limit + 1)
-    page = (spend.where(Order.id < query.cursor) if query.cursor else spend).subquery()
-    statement = select_orders().add_columns(page.c.spend_fen).join(page, page.c.id == Order.id)
+    page = (spend.where(ReportEntry.order_id < query.cursor) if query.cursor else spend).subquery()
+    statement = select(ORDER_VIEW, page.c.spend_fen).join_from(Order, page, page.c.id == Order.id)
     rows = (await session.execute(statement.order_by(Order.id.desc()))).all()
     items = [ReportOrder(order=order, spend_fen=spend_fen) for order, spend_fen in rows[: query.limit]]
     return Page[ReportOrder](items=items, next_cursor=items[-1].order.id if len(rows) > query.limit else None)

@@ -15,7 +15,7 @@ from farelane.reports.schemas import (
     ViolationCount,
 )
 from farelane.reports.scope import ReportScope
-from farelane.reports.totals import build_report_row, select_groups, select_violation_counts
+from farelane.reports.totals import build_report_row, build_totals, select_groups, select_violation_counts
 
 TOP_ROW_COUNT = 10
 MAX_ROW_COUNT = 200
@@ -24,13 +24,11 @@ MAX_ROW_COUNT = 200
 async def fetch_groups(
     session: AsyncSession, scope: ReportScope, groupings: Sequence[Grouping], *, max_row_count: int
 ) -> tuple[ReportTotals, dict[Grouping, list[ReportRow]]]:
-    totals = ReportTotals()
+    groups = (await session.execute(select_groups(scope, groupings, max_row_count=max_row_count))).all()
+    totals = build_totals(groups[0]) if groups else ReportTotals()
     rows_by_grouping: dict[Grouping, list[ReportRow]] = defaultdict(list)
-    for group in await session.execute(select_groups(scope, groupings, max_row_count=max_row_count)):
-        if group.dimension is None:
-            totals = ReportTotals.model_validate(group)
-        else:
-            rows_by_grouping[Grouping(group.dimension)].append(build_report_row(group))
+    for group in groups:
+        rows_by_grouping[Grouping(group.dimension)].append(build_report_row(group))
     row_by_month = {row.key: row for row in rows_by_grouping[Grouping.MONTH]}
     rows_by_grouping[Grouping.MONTH] = [
         row_by_month.get(month) or ReportRow(key=month, name=get_group_name(Grouping.MONTH, month))

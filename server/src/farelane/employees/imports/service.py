@@ -40,7 +40,7 @@ async def import_employees(
         error.attachments["report"] = report
         raise error
     if mode is ImportMode.APPLY and report.can_apply:
-        async with reroute_approvals(session, admin, now=now):
+        async with reroute_approvals(session, admin, is_company_wide=True, now=now):
             await write_plan(session, plan, admin=admin, now=now)
         await audit_import(session, plan, report, admin=admin, now=now)
         publish_event(session, Topic.PROFILE, [admin.company_id])

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import CostCentre, User
@@ -14,6 +14,9 @@ from farelane.ledger.models import LedgerEntry
 from farelane.orders.models import Order, OrderEventKind
 from farelane.orders.statuses import OrderStatus
 
+SELECT_LEDGER_ENTRIES = (
+    select(LedgerEntry).where(LedgerEntry.order_id == bindparam("order_id")).order_by(LedgerEntry.id)
+)
 EVENTS_BY_KIND = {
     OrderEventKind.BOOKED: (
         WebhookEventType.ORDER_BOOKED,
@@ -46,8 +49,7 @@ MESSAGE = LocalizedText(
 async def load_order_content(
     session: AsyncSession, order: Order, traveller: User, heading: LocalizedText
 ) -> EventContent:
-    statement = select(LedgerEntry).where(LedgerEntry.order_id == order.id).order_by(LedgerEntry.id)
-    entries = (await session.scalars(statement)).all()
+    entries = (await session.scalars(SELECT_LEDGER_ENTRIES, {"order_id": order.id})).all()
     data = build_schema(
         OrderData,
         order,

@@ -1,3 +1,4 @@
+from sqlalchemy import inspect
 from datetime import datetime
 from uuid import UUID
 
@@ -36,8 +37,9 @@ MESSAGE = LocalizedText(
 )
 
 
-async def load_trip_content(session: AsyncSession, trip_id: UUID, heading: LocalizedText) -> EventContent:
-    trip = await load_trip_with_people(session, trip_id)
+async def load_trip_content(session: AsyncSession, trip: Trip, heading: LocalizedText) -> EventContent:
+    if "travellers" in inspect(trip).unloaded:
+        trip = await load_trip_with_people(session, trip.id)
     names = [city.name for city in (trip.origin, *trip.destinations)]
     message = MESSAGE.interpolate(
         heading=heading,
@@ -59,7 +61,7 @@ async def enqueue_trip_event(session: AsyncSession, trip: Trip, *, now: datetime
     await enqueue_event(
         session,
         event_type,
-        lambda: load_trip_content(session, trip.id, heading),
+        lambda: load_trip_content(session, trip, heading),
         company_id=trip.company_id,
         now=now,
     )
