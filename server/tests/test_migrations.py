@@ -23,7 +23,7 @@ def test_concurrent_migrate_commands_both_succeed(monkeypatch, tmp_path):
         with psycopg.connect(database_url) as connection:
             connection.execute("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
         monkeypatch.setenv("DATABASE_URL", database_url)
-        arguments = [Path(sys.executable).with_name("farelane"), "migrate"]
+        arguments = [sys.executable, Path(sys.executable).with_name("farelane"), "migrate"]
 
         processes = [subprocess.Popen(arguments, cwd=tmp_path) for _ in range(2)]
 

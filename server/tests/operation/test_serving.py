@@ -57,6 +57,7 @@ async def run_server(environment):
     """Yield the process and a client of it."""
     port = find_free_port()
     process = await asyncio.create_subprocess_exec(
+        sys.executable,
         Path(sys.executable).with_name("farelane"),
         "serve",
         f"--port={port}",

@@ -1,7 +1,6 @@
-from sqlalchemy import inspect
 from datetime import datetime
-from uuid import UUID
 
+from sqlalchemy import inspect
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.core.language import LocalizedText
