@@ -42,7 +42,7 @@ export function TravellerCard({ type, checkout }: { type: TravelType; checkout: 
           <Button
             variant="link"
             size="small"
-            className="-my-1 -mr-3 px-3"
+            className="-mx-3 -my-1 px-3"
             title={t('common.edit')}
             accessibilityLabel={t('checkout.passenger.edit')}
             onPress={() => navigation.navigate('TravellerDetails')}
