@@ -2,6 +2,7 @@
 
 import csv
 import io
+import zipfile
 
 import openpyxl
 
@@ -27,6 +28,19 @@ def build_workbook(*sheets, merged_ranges=()):
             sheet.merge_cells(merged_range)
     buffer = io.BytesIO()
     workbook.save(buffer)
+    return buffer.getvalue()
+
+
+def build_padded_workbook(closing_tag, padding):
+    """Insert `padding` before the first `closing_tag` in the XML of a valid workbook."""
+    buffer = io.BytesIO()
+    content = build_workbook([["Email", "Name"], ["wei@acme.example", "Wei"]])
+    with (
+        zipfile.ZipFile(io.BytesIO(content)) as source,
+        zipfile.ZipFile(buffer, "w", zipfile.ZIP_DEFLATED) as target,
+    ):
+        for name in source.namelist():
+            target.writestr(name, source.read(name).replace(closing_tag, padding + closing_tag, 1))
     return buffer.getvalue()
 
 

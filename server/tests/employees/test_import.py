@@ -4,7 +4,13 @@ import zipfile
 import pytest
 
 from dev.api_client import read_json, update_employee
-from tests.employees.import_files import build_csv, build_workbook, import_rows, post_import
+from tests.employees.import_files import (
+    build_csv,
+    build_padded_workbook,
+    build_workbook,
+    import_rows,
+    post_import,
+)
 from tests.factories import (
     create_admin,
     create_cost_centre,
@@ -267,6 +273,12 @@ async def test_imported_approver_is_notified_of_pending_items(admin, approver, c
         (lambda: b"\xd0\xcf\x11\xe0" + bytes(100), (422, "legacy_workbook")),
         (lambda: build_archive("xl/sharedStrings.xml", 101 * 2**20), (422, "workbook_too_large")),
         (lambda: build_archive("xl/styles.xml", 11 * 2**20), (422, "workbook_too_large")),
+        (lambda: build_padded_workbook(b"</row>", b"<c/>" * 200_000), (422, "workbook_too_complex")),
+        (
+            lambda: build_padded_workbook(b"</row>", b'<c r="%b"/>' % (b"A" * 2**21)),
+            (422, "workbook_too_complex"),
+        ),
+        (lambda: b"Email,Name\n" + b"," * 1_000_001, (422, "malformed_csv")),
         (lambda: build_csv([HEADER, *[ROWS[1]] * 50_001]), (422, "too_many_rows")),
         (lambda: bytes(11 * 2**20), (413, "body_too_large")),
     ],

@@ -33,6 +33,14 @@ class WorkbookTooLargeError(ImportFileError):
     )
 
 
+class WorkbookTooComplexError(ImportFileError):
+    code = "workbook_too_complex"
+    message = LocalizedText(
+        en="This workbook has too many cells or styles to read. Copy the employees into a new one.",
+        zh="该工作簿的单元格或样式过多，无法读取，请将员工名单复制到新的工作簿。",
+    )
+
+
 class MalformedCsvError(ImportFileError):
     code = "malformed_csv"
     message = LocalizedText(

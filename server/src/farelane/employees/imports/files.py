@@ -3,7 +3,6 @@
 import csv
 import io
 import re
-import zipfile
 from collections.abc import Iterator
 from contextlib import closing
 
@@ -11,7 +10,6 @@ import charset_normalizer
 from openpyxl.reader.excel import ExcelReader
 from openpyxl.utils import column_index_from_string
 
-from farelane.core.body_limit import BYTES_PER_MB
 from farelane.employees.imports import errors
 from farelane.employees.imports.tables import (
     MAX_COLUMN_COUNT,
@@ -20,11 +18,10 @@ from farelane.employees.imports.tables import (
     collect_rows,
     find_header,
 )
+from farelane.employees.imports.workbook_size import validate_workbook_size
 
-MAX_UNPACKED_MB = 100
-# openpyxl streams sheets and shared strings, but builds a whole tree from each other XML part.
-MAX_UNSTREAMED_MB = 10
-STREAMED_PREFIXES = ("xl/worksheets/sheet", "xl/sharedStrings", "xl/media/", "xl/calcChain")
+# `csv.reader` builds all the cells of a row before they can be counted.
+MAX_CSV_ROW_LENGTH = 1_000_000
 DELIMITERS = ",;\t|，"
 ZIP_SIGNATURE = b"PK\x03\x04"
 OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
@@ -33,12 +30,20 @@ MERGED_RANGE = re.compile(rb'mergeCell ref="([A-Z]{1,3})([0-9]{1,7}):[A-Z]{1,3}(
 
 def split_rows(text: str, delimiter: str, *, strict: bool) -> Iterator[list[str]]:
     """Without `strict`, an unclosed quotation mark would merge the following rows into one cell."""
-    lines = io.StringIO(text, newline="")
-    row_number = 1
+    row_number, row_length = 1, 0
+
+    def read_lines() -> Iterator[str]:
+        nonlocal row_length
+        for line in io.StringIO(text, newline=""):
+            row_length += len(line)
+            if row_length > MAX_CSV_ROW_LENGTH:
+                raise errors.MalformedCsvError(row_number=row_number)
+            yield line
+
     try:
-        for row in csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=strict):
+        for row in csv.reader(read_lines(), delimiter=delimiter, skipinitialspace=True, strict=strict):
             yield row
-            row_number += 1
+            row_number, row_length = row_number + 1, 0
     except csv.Error as error:
         raise errors.MalformedCsvError(row_number=row_number) from error
 
@@ -52,16 +57,6 @@ def read_csv(content: bytes) -> Table | None:
         if find_header(enumerate(split_rows(text, delimiter, strict=False))):
             return collect_rows(split_rows(text, delimiter, strict=True))
     return None
-
-
-def validate_unpacked_size(content: bytes) -> None:
-    """The declared sizes are reliable, because `zipfile` reads no more of a part than it declares."""
-    with zipfile.ZipFile(io.BytesIO(content)) as archive:
-        parts = archive.infolist()
-    unstreamed_parts = [part for part in parts if not part.filename.startswith(STREAMED_PREFIXES)]
-    for limit_mb, counted_parts in [(MAX_UNPACKED_MB, parts), (MAX_UNSTREAMED_MB, unstreamed_parts)]:
-        if sum(part.file_size for part in counted_parts) > limit_mb * BYTES_PER_MB:
-            raise errors.WorkbookTooLargeError(limit_mb=limit_mb)
 
 
 def fill_merged_cells(table: Table, sheet_xml: bytes) -> None:
@@ -80,7 +75,7 @@ def fill_merged_cells(table: Table, sheet_xml: bytes) -> None:
 def read_workbook(content: bytes) -> Table | None:
     """Read the first visible sheet that has a header."""
     try:
-        validate_unpacked_size(content)
+        validate_workbook_size(content)
         reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True)
         reader.read()
         path_by_title = {sheet.name: relation.target for sheet, relation in reader.parser.find_sheets()}

@@ -85,8 +85,8 @@ def parse_row(file: ImportFile, row_number: int) -> dict[Column, Any]:
             file.add_error(row_number, column, error.text)
         except ValidationError as error:
             file.add_error(row_number, column, get_validation_message(error.errors()[0]))
-    if any(table.cells_by_row_number[row_number][len(table.headings) :]):
-        file.errors.append(table.build_error(row_number, len(table.headings), errors.SURPLUS_CELL))
+    if surplus_index := table.find_surplus_index(row_number):
+        file.errors.append(table.build_error(row_number, surplus_index, errors.SURPLUS_CELL))
     return values
 
 

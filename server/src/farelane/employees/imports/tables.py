@@ -24,11 +24,24 @@ ZERO_WIDTH_CHARACTERS = dict.fromkeys(map(ord, "\u200b\u200e\u200f\u2060\ufeff")
 class Table:
     headings: list[str]
     index_by_column: dict[Column, int]
-    cells_by_row_number: dict[int, list[str]] = field(default_factory=dict)
+    # By row number and then column index. Ignored columns are left out, since they can fill the memory.
+    cells_by_row_number: dict[int, dict[int, str]] = field(default_factory=dict)
+
+    def add_row(self, row_number: int, cells: list[str]) -> None:
+        """Keep the cells of the known columns, and the first value to the right of the header."""
+        surplus_indexes = (index for index in range(len(self.headings), len(cells)) if cells[index])
+        indexes = [*self.index_by_column.values(), *islice(surplus_indexes, 1)]
+        self.cells_by_row_number[row_number] = {
+            index: cells[index] for index in indexes if index < len(cells)
+        }
 
     def get_cell(self, row_number: int, index: int) -> str:
-        cells = self.cells_by_row_number[row_number]
-        return cells[index] if index < len(cells) else ""
+        return self.cells_by_row_number[row_number].get(index, "")
+
+    def find_surplus_index(self, row_number: int) -> int | None:
+        return next(
+            (index for index in self.cells_by_row_number[row_number] if index >= len(self.headings)), None
+        )
 
     def build_error(self, row_number: int, index: int, message: LocalizedText) -> RowError:
         return RowError(
@@ -79,7 +92,7 @@ def collect_rows(rows: Iterable[Sequence[object]], *, has_fixed_width: bool = Fa
     for row_number, row in numbered_rows:
         cells = convert_row(row[:width] if has_fixed_width else row) if any(row) else []
         if any(cells) and cells != table.headings:
-            table.cells_by_row_number[row_number] = cells
+            table.add_row(row_number, cells)
         if len(table.cells_by_row_number) > MAX_ROW_COUNT or row_number > MAX_ROW_NUMBER:
             raise errors.TooManyRowsError(limit=MAX_ROW_COUNT)
     return table
