@@ -42,6 +42,12 @@ async def test_server_without_a_database_is_not_ready(client_without_database):
     assert get_error(await client_without_database.get("/health/ready")) == (503, "database_unavailable")
 
 
+async def test_request_without_a_database_is_told_to_try_again(client_without_database, admin):
+    response = await client_without_database.get("/orders", headers=admin.client.headers)
+
+    assert get_error(response) == (503, "database_unavailable")
+
+
 async def test_server_is_not_ready_when_the_database_does_not_respond(server):
     async def discard_input(reader, writer):
         with suppress(ConnectionError):

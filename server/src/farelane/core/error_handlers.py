@@ -1,12 +1,17 @@
+import logging
+
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from farelane.core.body_limit import get_body_limit_mb
 from farelane.core.errors import (
     ApiError,
     BodyTooLargeError,
+    DatabaseUnavailableError,
     ErrorResponse,
     InternalError,
     InvalidInputError,
@@ -15,6 +20,8 @@ from farelane.core.errors import (
 from farelane.core.language import LocalizedText, parse_accept_language
 from farelane.core.request_log import REQUEST_ID, REQUEST_ID_HEADER
 from farelane.core.validation_messages import get_validation_message
+
+logger = logging.getLogger(__name__)
 
 
 def render_error(request: Request, error: ApiError, field_errors: dict[str, LocalizedText]) -> JSONResponse:
@@ -47,6 +54,12 @@ def register_error_handlers(app: FastAPI) -> None:
             return render_error(request, BodyTooLargeError(limit_mb=get_body_limit_mb(request.scope)), {})
         is_unknown_route = error.status_code in (404, 405)
         return render_error(request, NotFoundError() if is_unknown_route else InvalidInputError(), {})
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
+        logger.error("Database unavailable", exc_info=error)
+        return render_error(request, DatabaseUnavailableError(), {})
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, _error: Exception) -> JSONResponse:

@@ -83,6 +83,14 @@ class InternalError(ApiError):
     message = LocalizedText(en="Something went wrong on our side. Try again.", zh="服务出现问题，请重试。")
 
 
+class DatabaseUnavailableError(ApiError):
+    status_code = 503
+    code = "database_unavailable"
+    message = LocalizedText(
+        en="The service is briefly unavailable. Try again in a moment.", zh="服务暂时不可用，请稍后重试。"
+    )
+
+
 def require_found(value: Value | None) -> Value:
     if value is None:
         raise NotFoundError

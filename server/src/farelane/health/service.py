@@ -5,18 +5,11 @@ from sqlalchemy import text
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from farelane.core.errors import ApiError
-from farelane.core.language import LocalizedText
+from farelane.core.errors import DatabaseUnavailableError
 
 logger = logging.getLogger(__name__)
 
 DATABASE_TIMEOUT_SECONDS = 2
-
-
-class DatabaseUnavailableError(ApiError):
-    status_code = 503
-    code = "database_unavailable"
-    message = LocalizedText(en="The database isn't responding.", zh="数据库暂无响应。")
 
 
 async def ping_database(engine: AsyncEngine) -> None:
