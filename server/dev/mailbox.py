@@ -40,10 +40,11 @@ class Mailbox:
 
 
 @asynccontextmanager
-async def serve_mailbox() -> AsyncIterator[Mailbox]:
+async def serve_mailbox(port: int = 0) -> AsyncIterator[Mailbox]:
+    """Serve on the loopback `port`, or on a free one."""
     mailbox = Mailbox()
     server = await asyncio.get_running_loop().create_server(
-        lambda: SMTP(mailbox, hostname="localhost"), "127.0.0.1", 0
+        lambda: SMTP(mailbox, hostname="localhost"), "127.0.0.1", port
     )
     mailbox.port = server.sockets[0].getsockname()[1]
     async with server:

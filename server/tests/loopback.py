@@ -10,10 +10,10 @@ from dev.sockets import create_listener
 HANG_TIMEOUT_SECONDS = 30
 
 
-async def wait_until(check_condition):
-    async with asyncio.timeout(HANG_TIMEOUT_SECONDS):
+async def wait_until(check_condition, *, timeout_seconds=HANG_TIMEOUT_SECONDS, interval_seconds=0.01):
+    async with asyncio.timeout(timeout_seconds):
         while not await check_condition():  # noqa: ASYNC110
-            await asyncio.sleep(0.01)
+            await asyncio.sleep(interval_seconds)
 
 
 @asynccontextmanager

@@ -25,9 +25,11 @@ from tests.responses import (
     send_request,
 )
 
-COUNT_BLOCKED_CONNECTIONS = text(
-    "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
+# A job's claim of due rows is not one of the requests.
+COUNT_BLOCKED_CONNECTIONS = text("""
+    SELECT count(*) FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock' AND strpos(query, 'SKIP LOCKED') = 0
+""")
 
 
 async def send_concurrently(server, *requests, table_name):
