@@ -40,7 +40,7 @@ async def list_approvals(
     session: AsyncSession, *, viewer: User, inbox_filter: InboxFilter, page: PageRequest
 ) -> Page[ApprovalView]:
     statement = select_inbox(viewer.role, inbox_filter)
-    rows = await fetch_newest_first(session, Approval, statement, page, bind_viewer(viewer))
+    rows = await fetch_newest_first(session, Approval, statement, page, **bind_viewer(viewer))
     return Page[ApprovalView].model_validate(rows)
 
 

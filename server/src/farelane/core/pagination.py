@@ -1,10 +1,11 @@
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Annotated, Generic, Protocol, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
-from sqlalchemy import Select
+from sqlalchemy import Integer, Select, bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.core.database import Record
@@ -44,16 +45,23 @@ class RowPage(Generic[Row]):
     next_cursor: UUID | None
 
 
-async def fetch_page(
-    session: AsyncSession,
-    statement: Select[Row],
-    page: PageRequest,
-    parameters: Mapping[str, object] | None = None,
-) -> RowPage[Row]:
-    """Fetch one page of a `statement` that is already ordered and restricted to rows after the cursor."""
-    rows = (await session.scalars(statement.limit(page.limit + 1), parameters)).all()
+def build_page(rows: Sequence[Row], page: PageRequest) -> RowPage[Row]:
+    """`rows` has one row more than the page if there is a next page."""
     items = rows[: page.limit]
     return RowPage(items, items[-1].id if len(rows) > page.limit else None)
+
+
+async def fetch_page(session: AsyncSession, statement: Select[Row], page: PageRequest) -> RowPage[Row]:
+    """Fetch one page of a `statement` that is already ordered and restricted to rows after the cursor."""
+    return build_page((await session.scalars(statement.limit(page.limit + 1))).all(), page)
+
+
+@lru_cache(maxsize=256)
+def select_newest_first(statement: Select[Row], model: type[Record], *, has_cursor: bool) -> Select[Row]:
+    """Cached by the identity of `statement`, so that a list that is built once is also paginated once."""
+    if has_cursor:
+        statement = statement.where(model.id < bindparam("cursor"))
+    return statement.order_by(model.id.desc()).limit(bindparam("row_count", type_=Integer))
 
 
 async def fetch_newest_first(
@@ -61,8 +69,10 @@ async def fetch_newest_first(
     model: type[Record],
     statement: Select[Row],
     page: PageRequest,
-    parameters: Mapping[str, object] | None = None,
+    **parameters: object,
 ) -> RowPage[Row]:
-    if page.cursor:
-        statement = statement.where(model.id < page.cursor)
-    return await fetch_page(session, statement.order_by(model.id.desc()), page, parameters)
+    statement = select_newest_first(statement, model, has_cursor=page.cursor is not None)
+    rows = await session.scalars(
+        statement, {"cursor": page.cursor, "row_count": page.limit + 1, **parameters}
+    )
+    return build_page(rows.all(), page)

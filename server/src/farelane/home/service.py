@@ -18,10 +18,10 @@ from farelane.orders.views import ORDER_VIEW
 from farelane.support.models import Ticket, TicketStatus
 from farelane.support.staff import build_responder_filter
 from farelane.trips.models import Trip, TripStatus
-from farelane.trips.queries import SELECT_OWN_TRIPS
+from farelane.trips.queries import select_own_trips
 
 UPCOMING_TRIP_COUNT = 3
-UPCOMING_TRIP_STATUSES = (TripStatus.DRAFT, TripStatus.PENDING, TripStatus.APPROVED)
+UPCOMING_TRIP_STATUSES = frozenset({TripStatus.DRAFT, TripStatus.PENDING, TripStatus.APPROVED})
 NOW = bindparam("now", type_=DateTime(timezone=True))
 
 
@@ -34,9 +34,8 @@ def select_home(role: Role) -> Select[Home]:
     viewer = ViewerParameters(role)
     today = select(cast(func.timezone(Company.time_zone, NOW), Date)).where(Company.id == viewer.company_id)
     upcoming_trips = (
-        SELECT_OWN_TRIPS.where(
-            Trip.end_date >= today.scalar_subquery(), match_constants(Trip.status, UPCOMING_TRIP_STATUSES)
-        )
+        select_own_trips(UPCOMING_TRIP_STATUSES)
+        .where(Trip.end_date >= today.scalar_subquery())
         .order_by(Trip.start_date, Trip.id)
         .limit(UPCOMING_TRIP_COUNT)
     )

@@ -1,6 +1,7 @@
 """The filters of an employee's order list and of the company's."""
 
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Annotated, TypeVar
 from uuid import UUID
 
@@ -9,6 +10,7 @@ from sqlalchemy import ColumnElement, Select, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
+from farelane.core.database import match_constants
 from farelane.core.pagination import Page, PageRequest, fetch_newest_first, fetch_page
 from farelane.orders.models import Order
 from farelane.orders.statuses import OrderStatus
@@ -17,13 +19,11 @@ from farelane.suppliers.details import TravelType
 
 Row = TypeVar("Row")
 
-SELECT_OWN_ORDERS = select(ORDER_VIEW).where(Order.user_id == bindparam("user_id"))
-
 
 @dataclass(frozen=True)
 class OrderFilter:
     type: TravelType | None
-    status: list[OrderStatus] | None
+    statuses: frozenset[OrderStatus]
 
 
 async def get_order_filter(
@@ -31,7 +31,7 @@ async def get_order_filter(
     status: Annotated[list[OrderStatus] | None, Query()] = None,
 ) -> OrderFilter:
     """FastAPI would call the class itself in a thread."""
-    return OrderFilter(travel_type, status)
+    return OrderFilter(travel_type, frozenset(status or ()))
 
 
 def build_search_filter(term: str, *, company_id: UUID) -> ColumnElement[bool]:
@@ -46,16 +46,20 @@ def build_search_filter(term: str, *, company_id: UUID) -> ColumnElement[bool]:
 def apply_filter(statement: Select[Row], order_filter: OrderFilter) -> Select[Row]:
     if order_filter.type:
         statement = statement.where(Order.type == order_filter.type)
-    if order_filter.status:
-        statement = statement.where(Order.status.in_(order_filter.status))
+    if order_filter.statuses:
+        statement = statement.where(match_constants(Order.status, order_filter.statuses))
     return statement
+
+
+@lru_cache
+def select_own_orders(order_filter: OrderFilter) -> Select[OrderView]:
+    return apply_filter(select(ORDER_VIEW).where(Order.user_id == bindparam("user_id")), order_filter)
 
 
 async def list_own_orders(
     session: AsyncSession, *, user: User, order_filter: OrderFilter, page: PageRequest
 ) -> Page[OrderView]:
-    statement = apply_filter(SELECT_OWN_ORDERS, order_filter)
-    rows = await fetch_newest_first(session, Order, statement, page, {"user_id": user.id})
+    rows = await fetch_newest_first(session, Order, select_own_orders(order_filter), page, user_id=user.id)
     return Page[OrderView].model_validate(rows)
 
 

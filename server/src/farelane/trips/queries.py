@@ -13,6 +13,7 @@ from farelane.companies.access import ViewerParameters, bind_viewer, build_visib
 from farelane.companies.models import CostCentre, Role, User
 from farelane.companies.schemas import CostCentreView, Person
 from farelane.companies.views import build_person_view
+from farelane.core.database import match_constants
 from farelane.core.errors import require_found
 from farelane.core.json_views import build_json_list, build_json_record, build_json_view
 from farelane.core.schemas import build_schema
@@ -51,8 +52,14 @@ IS_OWN_TRIP = and_(
     ),
     IS_SHARED_WITH_VIEWER,
 )
-SELECT_OWN_TRIPS = select(TRIP_VIEW).where(IS_OWN_TRIP)
 SELECT_TRIP_VIEW = select(TRIP_VIEW).where(Trip.id == bindparam("trip_id"), IS_SHARED_WITH_VIEWER)
+
+
+@cache
+def select_own_trips(statuses: frozenset[TripStatus]) -> Select[TripView]:
+    """Without `statuses`, select trips of every status."""
+    statement = select(TRIP_VIEW).where(IS_OWN_TRIP)
+    return statement.where(match_constants(Trip.status, statuses)) if statuses else statement
 
 
 @cache

@@ -10,7 +10,7 @@ from farelane.core.pagination import Page, PageQuery, fetch_newest_first
 from farelane.runtime import AppRuntime, ReadSession, Transaction
 from farelane.trips import service
 from farelane.trips.models import Trip, TripStatus
-from farelane.trips.queries import SELECT_OWN_TRIPS, get_trip_detail
+from farelane.trips.queries import get_trip_detail, select_own_trips
 from farelane.trips.schemas import TripDetail, TripForm, TripView
 
 router = APIRouter(prefix="/trips", tags=["trips"])
@@ -23,11 +23,9 @@ async def list_trips(
     session: ReadSession,
     status: Annotated[list[TripStatus] | None, Query()] = None,
 ) -> Page[TripView]:
-    statement = SELECT_OWN_TRIPS
-    if status:
-        statement = statement.where(Trip.status.in_(status))
+    statement = select_own_trips(frozenset(status or ()))
     return Page[TripView].model_validate(
-        await fetch_newest_first(session, Trip, statement, page, bind_viewer(user))
+        await fetch_newest_first(session, Trip, statement, page, **bind_viewer(user))
     )
 
 
