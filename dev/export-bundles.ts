@@ -4,7 +4,7 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist';
-/** For bytecode whose debug information is in the source map. Without `--source-maps` it is about 20% larger. */
+/** For bytecode whose debug information is in the source map. Without `--source-maps` it is about 25% larger. */
 const MAX_BUNDLE_BYTES = 6_500_000;
 const DEVELOPMENT_SOURCE = /^\/?(dev|tests)\/|^\/?src\/.*\.test\./;
 
