@@ -1,4 +1,4 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
@@ -12,6 +12,13 @@ import { createQueryClient } from './query-client';
 /** iOS is `inactive` behind a permission prompt or Control Centre, which must not restart every query. */
 function updateFocus(state: typeof AppState.currentState): void {
   focusManager.setFocused(state !== 'background');
+}
+
+/** As a child of the provider, it unmounts after the persister unsubscribes, so the cleared cache is not saved. */
+function ClearCacheOnUnmount(): null {
+  const queryClient = useQueryClient();
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+  return null;
 }
 
 /** Holds one session's server data. Give it a `key` that changes with `session`. */
@@ -28,7 +35,6 @@ export function QueryProvider({
     ),
   );
 
-  useEffect(() => () => queryClient.clear(), [queryClient]);
   useEffect(
     () => onlineManager.setEventListener((setOnline) => device.subscribeToNetwork(setOnline)),
     [device],
@@ -43,6 +49,7 @@ export function QueryProvider({
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       {children}
+      <ClearCacheOnUnmount />
     </PersistQueryClientProvider>
   );
 }
