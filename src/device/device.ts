@@ -2,6 +2,8 @@ import { type ComponentType, createContext, type Ref, use } from 'react';
 
 import type { Coordinates } from '@/api/schema';
 
+import type { Region } from './map-region';
+
 export type Unsubscribe = () => void;
 
 export interface SecureStorage {
@@ -33,6 +35,8 @@ export interface MapProps {
   markers: MapMarker[];
   isInMainland: boolean;
   onSelectMarker?(id: string): void;
+  /** Called with the visible region after a pan or a zoom has ended. */
+  onChangeRegion?(region: Region): void;
   /** Called if the map does not load, as on an Android phone without Google Play services. */
   onUnavailable(): void;
 }

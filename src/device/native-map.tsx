@@ -17,7 +17,13 @@ export function convertToGcj02({ longitude, latitude }: Coordinates): Coordinate
   return { longitude: converted[0], latitude: converted[1] };
 }
 
-export function NativeMap({ markers, isInMainland, onSelectMarker, onUnavailable }: MapProps): ReactNode {
+export function NativeMap({
+  markers,
+  isInMainland,
+  onSelectMarker,
+  onChangeRegion,
+  onUnavailable,
+}: MapProps): ReactNode {
   const [isReady, setIsReady] = useState(false);
   const reportUnavailable = useEffectEvent(onUnavailable);
   useEffect(() => {
@@ -34,6 +40,10 @@ export function NativeMap({ markers, isInMainland, onSelectMarker, onUnavailable
       style={StyleSheet.absoluteFill}
       initialRegion={getRegion(projectedMarkers.map((marker) => marker.coordinates))}
       toolbarEnabled={false}
+      // A rotated or tilted map reports its bounding box, which does not give its scale.
+      rotateEnabled={false}
+      pitchEnabled={false}
+      onRegionChangeComplete={onChangeRegion}
       onMapReady={() => setIsReady(true)}
     >
       {projectedMarkers.map((marker) => (

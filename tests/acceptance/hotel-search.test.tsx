@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import { App } from '@/app';
@@ -8,6 +8,7 @@ import { addDays } from '@/lib/dates';
 import { TRANSLATORS } from '@/locales/use-translation';
 
 import { createAdmin, TRAVEL_DATE } from '../../dev/factories';
+import { SchematicMap } from '../../dev/stand-ins/schematic-map';
 import {
   chooseCity,
   chooseDate,
@@ -144,6 +145,20 @@ test('pressing a pin that hotels share zooms in on those hotels', async () => {
 
   expect(getPins().length).toBeGreaterThan(1);
   expect(getPins().reduce((total, pin) => total + countHotels(pin), 0)).toBe(hotelCount);
+});
+
+test('a pinch zoom splits the pins that hotels share', async () => {
+  const Map = jest.fn(SchematicMap);
+  await openResultsWithMap(Map);
+  await press('Show map');
+  const initialPinCount = getPins().length;
+  const [{ onChangeRegion }] = Map.mock.lastCall;
+
+  await act(() =>
+    onChangeRegion({ latitude: 31.2, longitude: 121.5, latitudeDelta: 0.02, longitudeDelta: 0.02 }),
+  );
+
+  expect(getPins().length).toBeGreaterThan(initialPinCount);
 });
 
 test('a build without a map has no map toggle', async () => {

@@ -19,17 +19,23 @@ function getCoordinates({ offer }: HotelOffer): Coordinates {
 }
 
 /**
- * Groups the hotels whose pins would overlap on a map of `mapSize` that frames them all. Clusters and their
- * members keep the order of `views`, which must not be empty.
+ * Groups the hotels whose pins would overlap on a map of `mapSize` that spans `visibleLongitudeDelta`, or by
+ * default frames them all. Clusters and their members keep the order of `views`, which must not be empty.
  */
-export function clusterHotels(views: HotelOffer[], mapSize: MapSize): HotelCluster[] {
+export function clusterHotels(
+  views: HotelOffer[],
+  mapSize: MapSize,
+  visibleLongitudeDelta?: number,
+): HotelCluster[] {
   const region = getRegion(views.map(getCoordinates));
   // In the Mercator projection, a degree of latitude is longer than a degree of longitude by this factor.
   const stretchFactor = 1 / Math.cos((region.latitude * Math.PI) / 180);
-  const dpPerDegree = Math.min(
-    mapSize.width / region.longitudeDelta,
-    mapSize.height / (region.latitudeDelta * stretchFactor),
-  );
+  const dpPerDegree = visibleLongitudeDelta
+    ? mapSize.width / visibleLongitudeDelta
+    : Math.min(
+        mapSize.width / region.longitudeDelta,
+        mapSize.height / (region.latitudeDelta * stretchFactor),
+      );
   const hasOverlap = (a: Coordinates, b: Coordinates): boolean =>
     Math.abs(a.longitude - b.longitude) * dpPerDegree < PIN_SIZE.width &&
     Math.abs(a.latitude - b.latitude) * dpPerDegree * stretchFactor < PIN_SIZE.height;

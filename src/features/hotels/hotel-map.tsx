@@ -51,19 +51,26 @@ export function HotelMap({ views, header, onOpenHotel, ...mapProps }: HotelMapPr
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, 16);
   const [selectedId, setSelectedId] = useState<string>();
   const [zoomedIds, setZoomedIds] = useState<string[]>([]);
+  const [visibleLongitudeDelta, setVisibleLongitudeDelta] = useState<number>();
   const mapSize = { width, height: height * MAP_HEIGHT_FRACTION };
   const zoomedViews = views.filter(({ id }) => zoomedIds.includes(id));
   const isZoomed = zoomedViews.length > 0;
-  const clusters = clusterHotels(isZoomed ? zoomedViews : views, mapSize);
-  const findCluster = (id?: string): HotelCluster | undefined => clusters.find(([first]) => first.id === id);
+  const clusters = clusterHotels(isZoomed ? zoomedViews : views, mapSize, visibleLongitudeDelta);
+  const findCluster = (id?: string): HotelCluster | undefined =>
+    clusters.find((cluster) => cluster.some((view) => view.id === id));
   const selectedCluster = findCluster(selectedId) ?? clusters[0];
   if (!DeviceMap || !selectedCluster) return null;
+
+  function frameHotels(ids: string[]): void {
+    setZoomedIds(ids);
+    setVisibleLongitudeDelta(undefined);
+  }
 
   function selectMarker(markerId: string): void {
     setSelectedId(markerId);
     const cluster = findCluster(markerId);
     // Hotels in one street share a pin at every zoom level.
-    if (cluster && clusterHotels(cluster, mapSize).length > 1) setZoomedIds(cluster.map(({ id }) => id));
+    if (cluster && clusterHotels(cluster, mapSize).length > 1) frameHotels(cluster.map(({ id }) => id));
   }
 
   const markers = clusters.map((cluster) => ({
@@ -75,13 +82,19 @@ export function HotelMap({ views, header, onOpenHotel, ...mapProps }: HotelMapPr
       <View className="px-4 py-3">{header}</View>
       <View className="flex-1">
         {/* The map frames its markers only when it mounts. */}
-        <DeviceMap key={zoomedIds.join()} markers={markers} onSelectMarker={selectMarker} {...mapProps} />
+        <DeviceMap
+          key={zoomedIds.join()}
+          markers={markers}
+          onSelectMarker={selectMarker}
+          onChangeRegion={(region) => setVisibleLongitudeDelta(region.longitudeDelta)}
+          {...mapProps}
+        />
         {isZoomed && (
           <View className="absolute left-4 top-1">
             <Chip
               icon="zoom-out-map"
               label={translator.t('hotels.map.zoomOut')}
-              onPress={() => setZoomedIds([])}
+              onPress={() => frameHotels([])}
             />
           </View>
         )}
