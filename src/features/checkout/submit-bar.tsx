@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -56,7 +55,6 @@ function getSheetTitle(expiredAmountFen: number | null, amountFen: number): Tran
 export function SubmitBar<Body>({ amountFen, verdict, mutation, ...props }: SubmitBarProps<Body>): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
   const form = useForm<ReasonValues>({ defaultValues: { policy_reason: '' } });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [expiredAmountFen, setExpiredAmountFen] = useState<number | null>(null);
@@ -135,7 +133,7 @@ export function SubmitBar<Body>({ amountFen, verdict, mutation, ...props }: Subm
       >
         {!isSheetOpen && errorBanner}
       </PriceBar>
-      {isSheetOpen && isFocused && (
+      {isSheetOpen && (
         <Sheet
           title={t(getSheetTitle(expiredAmountFen, amountFen))}
           footer={sheetFooter}

@@ -1,9 +1,9 @@
 import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useDatePicker } from '@/components/form/use-date-picker';
 import { HeaderButton } from '@/components/header';
-import { Text } from '@/components/text';
+import { MAX_FONT_SCALE, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { countDays, getToday } from '@/lib/dates';
 import { playSelectionHaptic } from '@/lib/haptics';
@@ -12,6 +12,7 @@ import { mergeClasses } from '@/theme/merge-classes';
 
 import { type DateBounds, listNearbyDates } from './search-dates';
 
+/** At the default font size. */
 const MIN_CELL_WIDTH = 58;
 const RADIUS_DAYS = 10;
 
@@ -33,7 +34,7 @@ function DateCell({ date, width, isSelected, onPress }: DateCellProps): ReactNod
         aria-selected={isSelected}
         onPress={onPress}
         className={mergeClasses(
-          'min-h-11 items-center justify-center rounded-field',
+          'min-h-11 items-center justify-center rounded-field px-0.5',
           isSelected ? 'bg-on-header' : 'bg-header',
         )}
       >
@@ -69,7 +70,9 @@ export function DateStrip({ value, bounds, onChange }: DateStripProps): ReactNod
     ...bounds,
     onSelect: onChange,
   });
-  const [viewportWidth, setViewportWidth] = useState(MIN_CELL_WIDTH);
+  const minCellWidth =
+    MIN_CELL_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const [measuredWidth, setMeasuredWidth] = useState(0);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   // The range moves only when `value` reaches its edge, so that cells do not shift under a press.
@@ -78,7 +81,8 @@ export function DateStrip({ value, bounds, onChange }: DateStripProps): ReactNod
   const dates = listNearbyDates(centreDate, RADIUS_DAYS, bounds);
 
   // A whole number of cells fills the viewport, with `value` in the middle.
-  const visibleCount = Math.floor(viewportWidth / MIN_CELL_WIDTH);
+  const viewportWidth = Math.max(minCellWidth, measuredWidth);
+  const visibleCount = Math.floor(viewportWidth / minCellWidth);
   const cellWidth = viewportWidth / visibleCount;
   const offset = Math.max(0, dates.indexOf(value) - Math.floor((visibleCount - 1) / 2)) * cellWidth;
   useEffect(() => {
@@ -98,7 +102,7 @@ export function DateStrip({ value, bounds, onChange }: DateStripProps): ReactNod
         role="tablist"
         showsHorizontalScrollIndicator={false}
         snapToInterval={cellWidth}
-        onLayout={(event) => setViewportWidth(Math.max(MIN_CELL_WIDTH, event.nativeEvent.layout.width))}
+        onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
       >
         {dates.map((date) => (
           <DateCell

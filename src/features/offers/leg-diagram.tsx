@@ -51,7 +51,7 @@ export function LegDiagram({ departure, arrival, durationMinutes, note }: LegDia
         {note ? <Text className="text-center text-caption text-muted">{note}</Text> : null}
       </View>
       <View className="flex-1 items-end">
-        <View className="flex-row">
+        <View className="max-w-full flex-row flex-wrap justify-end">
           <Text isTabular className="font-bold text-figure">
             {arrivalTime}
           </Text>

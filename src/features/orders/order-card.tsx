@@ -63,8 +63,8 @@ export function OrderCard({
             {formatMoney(getDisplayedAmountFen(order))}
           </Text>
           <Text className="text-caption text-muted">{translator.t(getAmountCaption(order))}</Text>
+          <Text className="ml-auto text-caption text-muted">{order.reference}</Text>
         </View>
-        <Text className="text-caption text-muted">{order.reference}</Text>
         <Icon name="chevron-right" />
       </View>
       {children}
