@@ -13,6 +13,7 @@ import {
   setUpServer,
   typeText,
 } from '../support/app-driver';
+import { faults } from '../support/node-networking';
 
 const server = setUpServer();
 
@@ -295,4 +296,16 @@ describe('agreements', () => {
 
     await expectText('No agreements yet');
   });
+});
+
+test("the console's menu works after its overview fails to load", async () => {
+  await launchApp(server, await createAdmin(server));
+  faults.isConnectionReset = (_method, url) => url.endsWith('/admin/overview');
+  await press('Profile');
+  await press('Admin console');
+  await expectText(/We couldn't reach the server/);
+
+  await press(/^Company and invite code/);
+
+  await expectText('Allowed e-mail domains');
 });

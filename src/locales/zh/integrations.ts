@@ -46,7 +46,7 @@ export const integrations: Translation<typeof en> = {
     redeliver: '全部重推',
     dismiss: '忽略',
     dismissTitle: '忽略此提醒？',
-    dismissMessage: '这些事件不会再自动发送，仍可在推送记录中手动重推。',
+    dismissMessage: '这些事件不再自动发送，仍可手动重推。',
   },
   editor: {
     title: '接入设置',

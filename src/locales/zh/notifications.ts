@@ -7,5 +7,5 @@ export const notifications: Translation<typeof en> = {
   unread: '未读',
   unreadCount: '%{count} 条未读',
   empty: '暂无消息',
-  emptyHint: '审批结果和订单变动会显示在这里，并同时发送邮件。',
+  emptyHint: '审批结果和订单变动会通过消息和邮件告知。',
 };

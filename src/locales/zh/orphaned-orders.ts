@@ -9,5 +9,5 @@ export const orphanedOrders: Translation<typeof en> = {
   terms: '当地时间 %{time} 前手续费 %{fee}',
   freeTerms: '当地时间 %{time} 前可免费取消',
   emptyTitle: '暂无待退订单',
-  emptyMessage: '行程取消或员工停用后，仍有效的订单会显示在这里。',
+  emptyMessage: '已取消行程或已停用员工的订单会列在这里。',
 };

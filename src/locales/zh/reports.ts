@@ -89,7 +89,7 @@ export const reports: Translation<typeof en> = {
     nameHint: '仅自己可见。',
     filterCount: '%{count} 项筛选',
     emptyTitle: '还没有保存的报表',
-    emptyMessage: '选好时段、维度和筛选条件后保存，下次可直接查看。',
+    emptyMessage: '保存常用的时段和筛选，下次直接查看。',
     deleteNamed: '删除%{name}',
     deleteTitle: '删除这份报表？',
     deleteMessage: '“%{name}”将从我的报表中移除，订单不受影响。',
