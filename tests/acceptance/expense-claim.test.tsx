@@ -96,7 +96,7 @@ test("choosing a trip limits the claim to that trip's orders", async () => {
   await press(/Contract renewal/);
   await press('Save draft');
 
-  await expectText('Only you can see it until you submit it.');
+  await expectText('Only you can see it.');
   expect(await listClaims(traveller)).toMatchObject([{ trip: { id: trip.id }, total_fen: 800_00 }]);
 });
 
