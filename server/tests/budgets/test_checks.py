@@ -1,3 +1,5 @@
+import pytest
+
 from dev.api_client import decide_approval
 from tests.budgets.factories import build_violation, create_budget, get_usage, update_budget
 from tests.factories import (
@@ -125,6 +127,32 @@ async def test_cheaper_change_is_in_policy_although_the_budget_is_exceeded(admin
     await update_budget(admin, cost_centre, 100_00)
 
     assert (await change_flight(traveller, order, 620_00))["status"] == "changed"
+
+
+@pytest.mark.parametrize(("budget_fen", "price_fen"), [(0, 620_00), (5000_00, 900_00)])
+async def test_over_budget_order_stays_an_exception_after_a_change_that_needs_no_approval(
+    admin, approver, traveller, budget_fen, price_fen
+):
+    cost_centre = await create_budget(admin, 0, traveller)
+    order = await book_flight(traveller, 800_00, policy_reason=REASON)
+    await decide_approval(approver, order)
+    await update_budget(admin, cost_centre, budget_fen)
+
+    order = await change_flight(traveller, order, price_fen)
+
+    assert (order["status"], order["policy_reason"]) == ("changed", REASON)
+    assert order["verdict"]["violations"] == [build_violation(remaining_fen=0, actual_fen=800_00)]
+    assert (order["verdict"]["in_policy"], await get_points_balance(traveller)) == (False, 0)
+
+
+async def test_free_change_of_an_over_budget_order_is_quoted_without_points(admin, approver, traveller):
+    await create_budget(admin, 0, traveller)
+    order = await book_flight(traveller, 800_00, policy_reason=REASON)
+    await decide_approval(approver, order)
+
+    quote = await quote_change(traveller, order, await find_flight(traveller, 620_00))
+
+    assert (quote["change"]["verdict"]["points"], quote["assignees"]) == (0, [])
 
 
 async def test_one_of_two_concurrent_orders_gets_the_remainder(server, admin, traveller, colleague):

@@ -18,7 +18,7 @@ def disable_gateway_delay(gateway):
     [
         (GatewayModes(write="reject"), "declined"),
         (GatewayModes(is_sold_out=True), "sold_out"),
-        (GatewayModes(price_change_fen=1_00), "price_changed"),
+        (GatewayModes(price_change_fen=1_00, read="fail"), "price_changed"),
     ],
 )
 async def test_rejected_booking_fails_without_a_charge(admin, gateway, modes, expected_reason):

@@ -59,3 +59,18 @@ async def test_trips_cost_centre_takes_precedence_over_the_travellers(admin, col
     )
 
     assert (await book_flight(colleague))["cost_centre_name"] == "Expo"
+
+
+@pytest.mark.parametrize(
+    ("deactivated_names", "expected_name"),
+    [(["Expo"], "Sales"), (["Sales"], "Expo"), (["Expo", "Sales"], None)],
+)
+async def test_order_skips_a_deactivated_cost_centre(admin, colleague, deactivated_names, expected_name):
+    cost_centres = {name: await create_cost_centre(admin, name) for name in ("Sales", "Expo")}
+    await update_employee(admin, colleague, cost_centre_id=cost_centres["Sales"]["id"])
+    await create_approved_trip(colleague, admin, cost_centre_id=cost_centres["Expo"]["id"])
+    for name in deactivated_names:
+        form = cost_centres[name] | {"is_active": False}
+        await admin.send_json("PUT", f"/admin/cost-centres/{form['id']}", form)
+
+    assert (await book_flight(colleague))["cost_centre_name"] == expected_name

@@ -6,8 +6,8 @@ from datetime import datetime
 from farelane.alternatives.schemas import Alternative
 from farelane.cities.distances import compute_distance_metres
 from farelane.offers.store import StoredOffer
-from farelane.policies.schemas import BudgetViolation, Verdict
-from farelane.policies.verdicts import apply_limit
+from farelane.policies.schemas import Verdict
+from farelane.policies.verdicts import apply_limit, get_budget_violations
 from farelane.suppliers.details import (
     Details,
     HotelDetails,
@@ -56,9 +56,7 @@ def select_alternative(
     if apply_limit(verdict.limit, chosen, pays_excess=verdict.traveller_paid_fen > 0).in_policy:
         return None
     company_paid_fen = chosen.price_fen - verdict.traveller_paid_fen
-    remaining_amounts_fen = [
-        violation.remaining_fen for violation in verdict.violations if isinstance(violation, BudgetViolation)
-    ]
+    remaining_amounts_fen = [violation.remaining_fen for violation in get_budget_violations(verdict)]
     max_price_fen = min([company_paid_fen - 1, *remaining_amounts_fen])
     alternatives = [
         Alternative(

@@ -1,5 +1,6 @@
 """Checks an order or a change against its cost centre's budget."""
 
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -18,6 +19,23 @@ LOCK_BUDGETED_COST_CENTRE = SELECT_BUDGETED_COST_CENTRE.with_for_update(key_shar
 )
 
 
+@dataclass(frozen=True)
+class RemainingBudget:
+    cost_centre_name: str
+    remaining_fen: int
+
+    def list_violations(self, amount_fen: int) -> list[BudgetViolation]:
+        if amount_fen <= self.remaining_fen:
+            return []
+        return [
+            BudgetViolation(
+                cost_centre_name=self.cost_centre_name,
+                remaining_fen=self.remaining_fen,
+                actual_fen=amount_fen,
+            )
+        ]
+
+
 async def find_budgeted_cost_centre(
     session: AsyncSession, cost_centre_id: UUID | None, *, for_update: bool
 ) -> CostCentre | None:
@@ -31,6 +49,17 @@ async def find_budgeted_cost_centre(
     return await session.scalar(statement, {"cost_centre_id": cost_centre_id})
 
 
+async def find_remaining_budget(
+    session: AsyncSession, cost_centre: CostCentre | None, *, now: datetime
+) -> RemainingBudget | None:
+    """Return None, without a query, unless `cost_centre` has a budget."""
+    if cost_centre is None or cost_centre.monthly_budget_fen is None:
+        return None
+    period = await get_current_period(session, cost_centre.company_id, now=now)
+    usage = await get_usage(session, cost_centre, period)
+    return RemainingBudget(cost_centre.name, max(0, usage.get_remaining_fen(cost_centre.monthly_budget_fen)))
+
+
 async def list_budget_violations(
     session: AsyncSession, cost_centre_id: UUID | None, *, amount_fen: int, now: datetime, for_update: bool
 ) -> list[BudgetViolation]:
@@ -38,13 +67,5 @@ async def list_budget_violations(
     if amount_fen <= 0:
         return []
     cost_centre = await find_budgeted_cost_centre(session, cost_centre_id, for_update=for_update)
-    if cost_centre is None or cost_centre.monthly_budget_fen is None:
-        return []
-    period = await get_current_period(session, cost_centre.company_id, now=now)
-    usage = await get_usage(session, cost_centre, period)
-    remaining_fen = max(0, usage.get_remaining_fen(cost_centre.monthly_budget_fen))
-    if amount_fen <= remaining_fen:
-        return []
-    return [
-        BudgetViolation(cost_centre_name=cost_centre.name, remaining_fen=remaining_fen, actual_fen=amount_fen)
-    ]
+    budget = await find_remaining_budget(session, cost_centre, now=now)
+    return budget.list_violations(amount_fen) if budget else []

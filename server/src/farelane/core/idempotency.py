@@ -7,7 +7,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Header, Request
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -79,9 +79,24 @@ async def claim_idempotency_key(
         "created_at": now,
     }
     connection = await session.connection()
-    if await connection.scalar(CLAIM_KEY, values):
-        return None
-    record = await session.get_one(IdempotencyRecord, (user_id, request.key))
-    if record.request_hash != request.request_hash:
-        raise IdempotencyKeyReusedError
-    return record.resource_id
+    # The loop repeats only if the key is released between the two statements.
+    while not await connection.scalar(CLAIM_KEY, values):
+        if record := await session.get(IdempotencyRecord, (user_id, request.key)):
+            if record.request_hash != request.request_hash:
+                raise IdempotencyKeyReusedError
+            return record.resource_id
+    return None
+
+
+async def release_idempotency_key(
+    session: AsyncSession, request: IdempotentRequest, *, user_id: UUID, resource_id: UUID
+) -> None:
+    """Release the key of a request that is refused after its commit. A later claim of the key is kept."""
+    await session.execute(
+        delete(IdempotencyRecord).where(
+            IdempotencyRecord.user_id == user_id,
+            IdempotencyRecord.key == request.key,
+            IdempotencyRecord.request_hash == request.request_hash,
+            IdempotencyRecord.resource_id == resource_id,
+        )
+    )

@@ -74,12 +74,6 @@ def list_accepted_documents(details: Details) -> list[DocumentType]:
     return [DocumentType.PASSPORT] if is_international_route(*details.city_ids) else DOMESTIC_DOCUMENT_TYPES
 
 
-async def find_cost_centre(session: AsyncSession, *, user: User, trip: Trip | None) -> CostCentre | None:
-    """A trip's cost centre takes precedence over the traveller's."""
-    cost_centre_id = (trip.cost_centre_id if trip else None) or user.cost_centre_id
-    return await session.get(CostCentre, cost_centre_id) if cost_centre_id else None
-
-
 async def get_order_terms(
     session: AsyncSession,
     settings: Settings,
@@ -106,7 +100,7 @@ async def get_order_terms(
         needs_passport = accepted_types == [DocumentType.PASSPORT]
         blocker = Blocker.PASSPORT_REQUIRED if needs_passport else Blocker.TRAVELLER_DETAILS_REQUIRED
     views = [build_offer_view(leg, eligibility.rules, pays_excess=pays_excess) for leg in legs]
-    cost_centre = await find_cost_centre(session, user=user, trip=eligibility.trip)
+    cost_centre = eligibility.cost_centre
     budget_violations = await list_budget_violations(
         session,
         cost_centre.id if cost_centre and cost_centre.monthly_budget_fen is not None else None,

@@ -1,12 +1,12 @@
-"""Whether a user may book, and the trip that an order attaches to."""
+"""Whether a user may book, and the trip and cost centre that an order attaches to."""
 
 from dataclasses import dataclass
 from datetime import date
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Uuid, and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.companies.models import Company, User
+from farelane.companies.models import Company, CostCentre, User
 from farelane.core.errors import ApiError
 from farelane.core.language import LocalizedText
 from farelane.offers.schemas import Blocker
@@ -18,8 +18,21 @@ from farelane.suppliers.schemas import RejectionReason
 from farelane.trips.coverage import find_covering_trip
 from farelane.trips.models import Trip
 
-SELECT_POLICY = (
-    select(Policy.rules, Company.is_activated).join(Company).where(Company.id == bindparam("company_id"))
+TRIP_COST_CENTRE_ID = bindparam("trip_cost_centre_id", type_=Uuid())
+# The trip's cost centre takes precedence over the traveller's. A deactivated one is skipped.
+SELECT_POLICY_AND_COST_CENTRE = (
+    select(Policy.rules, Company.is_activated, CostCentre)
+    .join_from(Policy, Company)
+    .outerjoin(
+        CostCentre,
+        and_(
+            CostCentre.id.in_([TRIP_COST_CENTRE_ID, bindparam("user_cost_centre_id", type_=Uuid())]),
+            CostCentre.is_active,
+        ),
+    )
+    .where(Company.id == bindparam("company_id"))
+    .order_by(CostCentre.id.is_distinct_from(TRIP_COST_CENTRE_ID))
+    .limit(1)
 )
 BLOCKER_MESSAGES = {
     Blocker.COMPANY_NOT_ACTIVATED: LocalizedText(
@@ -52,19 +65,28 @@ class BookingBlockedError(ApiError):
 class Eligibility:
     rules: PolicyRules
     trip: Trip | None
+    cost_centre: CostCentre | None
     blocker: Blocker | None
 
 
 async def check_eligibility(
     session: AsyncSession, *, user: User, city_ids: list[str], start_date: date, end_date: date
 ) -> Eligibility:
-    rules, is_activated = (await session.execute(SELECT_POLICY, {"company_id": user.company_id})).one()
     trip = await find_covering_trip(
         session, user_id=user.id, city_ids=city_ids, start_date=start_date, end_date=end_date
     )
+    parameters = {
+        "company_id": user.company_id,
+        "trip_cost_centre_id": trip.cost_centre_id if trip else None,
+        "user_cost_centre_id": user.cost_centre_id,
+    }
+    rules, is_activated, cost_centre = (
+        await session.execute(SELECT_POLICY_AND_COST_CENTRE, parameters)
+    ).one()
     if not is_activated:
-        return Eligibility(rules, trip, Blocker.COMPANY_NOT_ACTIVATED)
-    return Eligibility(rules, trip, Blocker.TRIP_REQUIRED if rules.require_request and not trip else None)
+        return Eligibility(rules, trip, cost_centre, Blocker.COMPANY_NOT_ACTIVATED)
+    blocker = Blocker.TRIP_REQUIRED if rules.require_request and not trip else None
+    return Eligibility(rules, trip, cost_centre, blocker)
 
 
 async def check_offer_eligibility(

@@ -26,6 +26,8 @@ class SearchParameters(RequestSchema):
     type: TravelType
     # The traveller, if an admin searches for an employee.
     employee_id: UUID | None = None
+    # The order that the chosen offer would change. Its traveller replaces `employee_id`.
+    changed_order_id: UUID | None = None
     origin_city_id: CityId | None = None
     destination_city_id: CityId | None = None
     # A station replaces its city in a train search, and limits the results to that station.

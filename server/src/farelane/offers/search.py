@@ -1,4 +1,6 @@
+from farelane.budgets.checks import find_budgeted_cost_centre, find_remaining_budget
 from farelane.companies.models import User
+from farelane.offers.budget_verdicts import apply_change_budget, apply_order_budget
 from farelane.offers.connections import Connection
 from farelane.offers.eligibility import check_eligibility
 from farelane.offers.parties import resolve_parties
@@ -8,6 +10,7 @@ from farelane.offers.store import store_offers
 from farelane.offers.supplier_search import fetch_connections, fetch_offers
 from farelane.offers.transfers import store_transfer
 from farelane.offers.views import build_offer_view
+from farelane.orders.queries import get_managed_order
 from farelane.policies.agreements import get_agreement_codes
 from farelane.policies.verdicts import get_limit
 from farelane.runtime import Runtime
@@ -24,9 +27,14 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
     parties = await resolve_parties(runtime, actor=user, employee_id=parameters.employee_id)
     parsed = parse_query(parameters, runtime.get_now())
     async with runtime.autocommit_sessions() as session:
+        changed_order = (
+            await get_managed_order(session, user=user, order_id=parameters.changed_order_id)
+            if parameters.changed_order_id
+            else None
+        )
         eligibility = await check_eligibility(
             session,
-            user=parties.traveller,
+            user=changed_order.traveller if changed_order else parties.traveller,
             city_ids=parsed.city_ids,
             start_date=parsed.start_date,
             end_date=parsed.end_date,
@@ -34,6 +42,12 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
         agreement_codes = await get_agreement_codes(
             session, company_id=user.company_id, travel_type=parameters.type, travel_date=parsed.start_date
         )
+        cost_centre = (
+            await find_budgeted_cost_centre(session, changed_order.cost_centre_id, for_update=False)
+            if changed_order
+            else eligibility.cost_centre
+        )
+        budget = await find_remaining_budget(session, cost_centre, now=runtime.get_now())
 
     station_ids = {
         "origin_station_id": parameters.origin_station_id,
@@ -46,7 +60,10 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
     ]
     connections: list[Connection] = []
     has_failed_leg = False
-    if isinstance(parsed.query, TrainQuery) and not available_offers and not result.sales_open_at:
+    # A change replaces one ticket with one ticket, so it has no transfers.
+    if isinstance(parsed.query, TrainQuery) and not (
+        available_offers or result.sales_open_at or changed_order
+    ):
         connections, has_failed_leg = await fetch_connections(
             runtime, parsed.query, agreement_codes=agreement_codes, **station_ids
         )
@@ -58,11 +75,17 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
         lowest_price_fen = min((offer.price_fen for offer in available_offers or offers), default=0)
         stored = store_offers(session, offers, user=user, lowest_price_fen=lowest_price_fen, now=now)
         transfers = [
-            store_transfer(session, connection, user=user, rules=eligibility.rules, now=now)
+            store_transfer(session, connection, user=user, rules=eligibility.rules, budget=budget, now=now)
             for connection in connections
         ]
+    views = [build_offer_view(offer, eligibility.rules) for offer in stored]
+    for view in views:
+        if changed_order:
+            apply_change_budget(view, budget, order=changed_order)
+        else:
+            apply_order_budget([view], budget)
     return SearchResponse(
-        offers=[build_offer_view(offer, eligibility.rules) for offer in stored],
+        offers=views,
         failed_suppliers=result.failed_suppliers,
         transfers=transfers,
         are_transfers_incomplete=has_failed_leg,

@@ -4,7 +4,9 @@ from datetime import datetime, timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.budgets.checks import RemainingBudget
 from farelane.companies.models import User
+from farelane.offers.budget_verdicts import apply_order_budget
 from farelane.offers.connections import SHORT_CONNECTION_THRESHOLD, Connection, get_train_details
 from farelane.offers.schemas import OfferView, TransferView
 from farelane.offers.store import OfferNotFoundError, StoredOffer, get_stored_offer, store_offers
@@ -33,7 +35,13 @@ def build_transfer_view(first: OfferView, second: OfferView) -> TransferView:
 
 
 def store_transfer(
-    session: AsyncSession, connection: Connection, *, user: User, rules: PolicyRules, now: datetime
+    session: AsyncSession,
+    connection: Connection,
+    *,
+    user: User,
+    rules: PolicyRules,
+    budget: RemainingBudget | None,
+    now: datetime,
 ) -> TransferView:
     """Each leg is the cheapest available class of its train, so it is its own lowest price."""
     first, second = (
@@ -42,6 +50,7 @@ def store_transfer(
         )
         for leg in (connection.first, connection.second)
     )
+    apply_order_budget([first, second], budget)
     return build_transfer_view(first, second)
 
 

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
 from farelane.core.errors import require_found
-from farelane.core.idempotency import IdempotentRequest, claim_idempotency_key
+from farelane.core.idempotency import IdempotentRequest, claim_idempotency_key, release_idempotency_key
 from farelane.orders.errors import OrderNotAmendableError
 from farelane.orders.locked_order import LockedOrder, lock_order
 from farelane.orders.models import Amendment, AmendmentKind, ChangeTerms, Order
@@ -16,14 +16,18 @@ from farelane.orders.operations import SupplierCall, execute_call, look_up_open_
 from farelane.orders.queries import find_latest_amendment, get_managed_order, is_amendable
 from farelane.orders.statuses import AmendmentStatus
 from farelane.runtime import Runtime
-from farelane.suppliers.schemas import RefundQuote
+from farelane.suppliers.schemas import RefundQuote, RejectionReason
+
+STALE_QUOTE_REASONS = (RejectionReason.PRICE_CHANGED, RejectionReason.QUOTE_EXPIRED)
 
 
 class StaleQuoteError(Exception):
     """Ends the transaction, so that a new quote can be fetched without holding a connection."""
 
     def __init__(self, amendment: Amendment) -> None:
-        super().__init__(f"amendment_id={amendment.id} has expired, was used or predates a change")
+        super().__init__(
+            f"amendment_id={amendment.id} has expired, was used, was repriced or predates a change"
+        )
         self.amendment = amendment
 
 
@@ -75,6 +79,20 @@ async def accept_quote(locked: LockedOrder, *, quote_id: UUID, kind: AmendmentKi
         raise StaleQuoteError(amendment)
     amendment.requested_at = locked.now
     return amendment
+
+
+async def raise_if_quote_was_stale(
+    runtime: Runtime, quote_id: UUID, *, user: User, idempotency: IdempotentRequest
+) -> None:
+    """The supplier can reject the amounts of a submitted quote before its `expires_at`."""
+    async with runtime.autocommit_sessions() as session:
+        amendment = await session.get_one(Amendment, quote_id)
+    if amendment.failure_reason in STALE_QUOTE_REASONS:
+        async with runtime.sessions.begin() as session:
+            await release_idempotency_key(
+                session, idempotency, user_id=user.id, resource_id=amendment.order_id
+            )
+        raise StaleQuoteError(amendment)
 
 
 async def amend_order(

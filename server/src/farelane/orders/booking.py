@@ -1,6 +1,7 @@
 """The one booking path, for every travel type."""
 
 import asyncio
+from contextlib import suppress
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,7 +13,8 @@ from farelane.companies.models import User
 from farelane.core.codes import generate_code
 from farelane.core.database import generate_id
 from farelane.core.encryption import encrypt_model
-from farelane.core.idempotency import IdempotentRequest, claim_idempotency_key
+from farelane.core.errors import ApiError
+from farelane.core.idempotency import IdempotentRequest, claim_idempotency_key, release_idempotency_key
 from farelane.offers.checkout import (
     OrderTerms,
     allocate_points,
@@ -28,6 +30,7 @@ from farelane.offers.store import StoredOffer, get_stored_offer
 from farelane.offers.transfers import get_stored_legs
 from farelane.orders import accounting
 from farelane.orders.delegation import capture_offer, report_delegated_action
+from farelane.orders.detail import get_order_detail
 from farelane.orders.errors import InactiveTravellerError, OfferExpiredError, TooManyPointsError
 from farelane.orders.locked_order import LockedOrder, record_event
 from farelane.orders.models import Order, OrderEventKind
@@ -39,11 +42,11 @@ from farelane.orders.operations import (
 )
 from farelane.orders.overlaps import TrainOverlapError
 from farelane.orders.pending_approval import request_approval, require_policy_reason
-from farelane.orders.schemas import BookingForm, OrderForm, TransferForm
+from farelane.orders.schemas import BookingForm, OrderDetail, OrderForm, TransferForm
 from farelane.orders.statuses import OrderStatus
 from farelane.runtime import Runtime
 from farelane.suppliers.details import Details, SeatAvailability, TravelType, get_availability
-from farelane.suppliers.schemas import BookingOptions, Document, Passenger
+from farelane.suppliers.schemas import BookingOptions, Document, Passenger, RejectionReason
 
 REFERENCE_LENGTH = 10
 
@@ -58,8 +61,8 @@ class StaleOfferError(Exception):
 
 async def place_order(
     runtime: Runtime, *, user: User, form: OrderForm | TransferForm, idempotency: IdempotentRequest
-) -> UUID:
-    """Return the id of the order, or of a transfer's first leg."""
+) -> OrderDetail:
+    """Return the order, or a transfer's first leg. If the price is stale, raise with a fresh checkout."""
     parties = await resolve_parties(runtime, actor=user, employee_id=form.employee_id)
     order_id = generate_id()
     try:
@@ -84,7 +87,44 @@ async def place_order(
     if previous_id:
         await look_up_open_operation(runtime, previous_id)
     await execute_calls(runtime, calls)
-    return previous_id or order_id
+    async with runtime.autocommit_sessions() as session:
+        order = await get_order_detail(
+            session, viewer=user, order_id=previous_id or order_id, now=runtime.get_now()
+        )
+    if has_failed_on_price(order) and (
+        fresh_checkout := await find_fresh_checkout(runtime, parties=parties, form=form)
+    ):
+        async with runtime.sessions.begin() as session:
+            await release_idempotency_key(session, idempotency, user_id=user.id, resource_id=order.id)
+        raise OfferExpiredError(fresh_checkout)
+    return order
+
+
+def has_failed_on_price(order: OrderDetail) -> bool:
+    """False for a transfer of which one leg is or may be booked, since a new order would book it twice."""
+    legs = [order, order.linked_order] if order.linked_order else [order]
+    return all(leg.status is OrderStatus.FAILED for leg in legs) and any(
+        leg.failure_reason is RejectionReason.PRICE_CHANGED for leg in legs
+    )
+
+
+async def get_ordered_legs(
+    session: AsyncSession, *, user: User, form: OrderForm | TransferForm
+) -> list[StoredOffer]:
+    if isinstance(form, TransferForm):
+        return await get_stored_legs(session, user=user, transfer_id=form.transfer_id)
+    return [await get_stored_offer(session, user=user, offer_id=form.offer_id)]
+
+
+async def find_fresh_checkout(
+    runtime: Runtime, *, parties: BookingParties, form: OrderForm | TransferForm
+) -> Checkout | TransferCheckout | None:
+    """Return None if the offer is deleted or sold out, or if the supplier does not answer."""
+    with suppress(ApiError):
+        async with runtime.autocommit_sessions() as session:
+            legs = await get_ordered_legs(session, user=parties.actor, form=form)
+        return await requote_checkout(runtime, legs, parties=parties, form=form)
+    return None
 
 
 async def requote_checkout(
@@ -142,10 +182,7 @@ async def submit_order(
     user, traveller = parties.actor, await lock_user(session, parties.traveller.id)
     if not traveller.is_active:
         raise InactiveTravellerError(name=traveller.name)
-    if isinstance(form, TransferForm):
-        legs = await get_stored_legs(session, user=user, transfer_id=form.transfer_id)
-    else:
-        legs = [await get_stored_offer(session, user=user, offer_id=form.offer_id)]
+    legs = await get_ordered_legs(session, user=user, form=form)
     if (
         any(leg.offer.expires_at <= now for leg in legs)
         or sum(leg.offer.price_fen for leg in legs) != form.price_fen

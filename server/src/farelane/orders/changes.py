@@ -15,6 +15,7 @@ from farelane.orders.amendments import (
     accept_quote,
     amend_order,
     get_amendable_order,
+    raise_if_quote_was_stale,
     store_quote,
 )
 from farelane.orders.delegation import capture_offer, report_delegated_action
@@ -26,7 +27,7 @@ from farelane.orders.overlaps import require_no_overlap
 from farelane.orders.pending_approval import request_approval, require_policy_reason
 from farelane.orders.schemas import ChangeForm, ChangeQuoteView
 from farelane.orders.statuses import AmendmentStatus
-from farelane.policies.verdicts import add_budget_violations, evaluate_offer
+from farelane.policies.verdicts import build_change_verdict, evaluate_offer
 from farelane.runtime import Runtime
 from farelane.suppliers.calls import call_supplier, require_accepted
 
@@ -63,7 +64,9 @@ async def fetch_change_quote(
             now=runtime.get_now(),
             for_update=False,
         )
-        verdict = add_budget_violations(evaluate_offer(eligibility.rules, quote.offer), budget_violations)
+        verdict = build_change_verdict(
+            evaluate_offer(eligibility.rules, quote.offer), budget_violations, previous=order.verdict
+        )
         assignees = [] if verdict.in_policy else await route_approval(session, order.traveller, [user.id])
     change = ChangeTerms(
         offer=quote.offer,
@@ -98,7 +101,9 @@ async def submit_change(
         now=locked.now,
         for_update=True,
     )
-    verdict = add_budget_violations(evaluate_offer(eligibility.rules, change.offer), budget_violations)
+    verdict = build_change_verdict(
+        evaluate_offer(eligibility.rules, change.offer), budget_violations, previous=locked.order.verdict
+    )
     policy_reason = require_policy_reason(verdict, form.policy_reason)
     amendment.change = change.model_copy(
         update={
@@ -128,6 +133,7 @@ async def change_order(
     submit = partial(submit_change, runtime, user=user, form=form)
     try:
         await amend_order(runtime, submit, user=user, order_id=order_id, idempotency=idempotency)
+        await raise_if_quote_was_stale(runtime, form.quote_id, user=user, idempotency=idempotency)
     except StaleQuoteError as error:
         change = error.amendment.get_change()
         quote = await fetch_change_quote(

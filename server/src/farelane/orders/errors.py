@@ -7,8 +7,8 @@ from farelane.orders.schemas import ChangeQuoteView, RefundQuoteView
 class OfferExpiredError(ApiError):
     code = "offer_expired"
     message = LocalizedText(
-        en="This offer has expired. Check the current price and confirm again.",
-        zh="报价已过期，请确认最新价格后重新提交。",
+        en="This price is no longer valid. Check the current price and confirm again.",
+        zh="报价已失效，请确认最新价格后重新提交。",
     )
 
     def __init__(self, checkout: Checkout | TransferCheckout) -> None:
@@ -19,8 +19,8 @@ class OfferExpiredError(ApiError):
 class QuoteExpiredError(ApiError):
     code = "quote_expired"
     message = LocalizedText(
-        en="This quote has expired. Check the current fee and confirm again.",
-        zh="费用报价已过期，请确认最新费用后重新提交。",
+        en="This quote is no longer valid. Check the current fee and confirm again.",
+        zh="费用报价已失效，请确认最新费用后重新提交。",
     )
 
     def __init__(self, quote: RefundQuoteView | ChangeQuoteView) -> None:

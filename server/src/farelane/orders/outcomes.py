@@ -8,6 +8,7 @@ from farelane.orders import accounting
 from farelane.orders.locked_order import LockedOrder, notify_traveller, record_event
 from farelane.orders.models import Amendment, AmendmentKind, OrderEventKind
 from farelane.orders.statuses import BOOKED_STATUS_BY_TYPE, AmendmentStatus, CancellationReason, OrderStatus
+from farelane.policies.verdicts import keep_budget_exception
 from farelane.suppliers.calls import REJECTION_MESSAGES
 from farelane.suppliers.schemas import Booking, BookingStatus, Rejection, RejectionReason, Success
 
@@ -120,9 +121,10 @@ async def complete_change(locked: LockedOrder, amendment: Amendment) -> None:
     order.fee_warning_due_at = locked.now
     order.warned_fee_deadline = None
     order.trip_id = change.trip_id
-    order.policy_reason = change.policy_reason
+    verdict = keep_budget_exception(change.verdict, previous=order.verdict)
+    order.policy_reason = "" if verdict.in_policy else change.policy_reason or order.policy_reason
     order.lowest_price_fen = min(change.lowest_price_fen, change.offer.price_fen)
-    accounting.post_change(locked, change.offer, change.verdict, fee_fen=amendment.fee_fen)
+    accounting.post_change(locked, change.offer, verdict, fee_fen=amendment.fee_fen)
     await record_event(locked, OrderEventKind.CHANGED)
     detail = FEE_DETAIL.interpolate(fee=format_fen(amendment.fee_fen))
     notify_traveller(locked, NotificationKind.SUCCESS, title=CHANGED_TITLE, detail=detail)

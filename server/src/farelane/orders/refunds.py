@@ -9,6 +9,7 @@ from farelane.orders.amendments import (
     accept_quote,
     amend_order,
     get_amendable_order,
+    raise_if_quote_was_stale,
     store_quote,
 )
 from farelane.orders.delegation import report_delegated_action
@@ -48,5 +49,6 @@ async def refund_order(
 
     try:
         await amend_order(runtime, submit_refund, user=user, order_id=order_id, idempotency=idempotency)
+        await raise_if_quote_was_stale(runtime, form.quote_id, user=user, idempotency=idempotency)
     except StaleQuoteError as error:
         raise QuoteExpiredError(await quote_refund(runtime, user=user, order_id=order_id)) from error

@@ -60,19 +60,17 @@ async def list_orders(
 
 @router.post("", status_code=201, responses={409: {"model": OrderConflict}})
 async def create_order(
-    form: OrderForm, user: CurrentUser, idempotency: Idempotency, session: ReadSession, runtime: AppRuntime
+    form: OrderForm, user: CurrentUser, idempotency: Idempotency, runtime: AppRuntime
 ) -> OrderDetail:
-    order_id = await booking.place_order(runtime, user=user, form=form, idempotency=idempotency)
-    return await get_order(order_id, user, session, runtime)
+    return await booking.place_order(runtime, user=user, form=form, idempotency=idempotency)
 
 
 @router.post("/transfers", status_code=201, responses={409: {"model": TransferConflict}})
 async def create_transfer_orders(
-    form: TransferForm, user: CurrentUser, idempotency: Idempotency, session: ReadSession, runtime: AppRuntime
+    form: TransferForm, user: CurrentUser, idempotency: Idempotency, runtime: AppRuntime
 ) -> OrderDetail:
     """Order both legs. The response is the first leg, with the second as its `linked_order`."""
-    order_id = await booking.place_order(runtime, user=user, form=form, idempotency=idempotency)
-    return await get_order(order_id, user, session, runtime)
+    return await booking.place_order(runtime, user=user, form=form, idempotency=idempotency)
 
 
 @router.get("/{order_id}")

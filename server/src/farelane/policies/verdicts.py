@@ -121,6 +121,10 @@ def evaluate_input(limit: PolicyLimit, policy_input: PolicyInput, *, pays_excess
     )
 
 
+def get_budget_violations(verdict: Verdict) -> list[BudgetViolation]:
+    return [violation for violation in verdict.violations if isinstance(violation, BudgetViolation)]
+
+
 def add_budget_violations(verdict: Verdict, violations: list[BudgetViolation]) -> Verdict:
     if not violations:
         return verdict
@@ -132,6 +136,22 @@ def add_budget_violations(verdict: Verdict, violations: list[BudgetViolation]) -
 def reevaluate_offer(previous: Verdict, offer: SupplierOffer) -> Verdict:
     """Judge the repriced `offer` by the limit and payment choice of `previous`. Keep its budget violation."""
     verdict = apply_limit(previous.limit, offer, pays_excess=previous.traveller_paid_fen > 0)
-    return add_budget_violations(
-        verdict, [violation for violation in previous.violations if isinstance(violation, BudgetViolation)]
-    )
+    return add_budget_violations(verdict, get_budget_violations(previous))
+
+
+def build_change_verdict(
+    verdict: Verdict, violations: list[BudgetViolation], *, previous: Verdict
+) -> Verdict:
+    """Combine the new offer's `verdict` with the budget `violations` of the change's extra cost.
+
+    A budget violation in the order's `previous` verdict needs no second approval, but still rules out points.
+    """
+    verdict = add_budget_violations(verdict, violations)
+    return verdict.model_copy(update={"points": 0}) if get_budget_violations(previous) else verdict
+
+
+def keep_budget_exception(verdict: Verdict, *, previous: Verdict) -> Verdict:
+    """Return the verdict of a changed order. One that was approved over budget stays an exception."""
+    if get_budget_violations(verdict):
+        return verdict
+    return add_budget_violations(verdict, get_budget_violations(previous))
