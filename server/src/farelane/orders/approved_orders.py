@@ -4,17 +4,28 @@ import asyncio
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from farelane.companies.models import User
 from farelane.orders import outcomes
+from farelane.orders.errors import InactiveTravellerError, RequiredTripCancelledError
 from farelane.orders.locked_order import LockedOrder, list_locked_legs, record_event
 from farelane.orders.models import Order, OrderEventKind
 from farelane.orders.operations import SupplierCall
 from farelane.orders.pending_approval import book_approved_order, merge_violations, reevaluate_order
+from farelane.policies.models import Policy
 from farelane.policies.schemas import Violation
 from farelane.runtime import Runtime
 from farelane.suppliers.calls import call_supplier
 from farelane.suppliers.details import SeatAvailability, get_availability
 from farelane.suppliers.schemas import Rejection, RejectionReason, SupplierOffer
+from farelane.trips.models import Trip, TripStatus
+
+SELECT_RULES_OF_CANCELLED_TRIP = (
+    select(Policy.rules)
+    .join(Trip, Trip.company_id == Policy.company_id)
+    .where(Trip.id == bindparam("trip_id"), Trip.status == TripStatus.CANCELLED)
+)
 
 
 @dataclass(frozen=True)
@@ -54,9 +65,20 @@ async def reprice_orders(runtime: Runtime, order: Order) -> RepricedOrders | Rej
     return RepricedOrders(offer_by_order_id, amount_fen, merge_violations(verdicts))
 
 
+async def require_eligible_order(locked: LockedOrder) -> None:
+    """While an order waits for approval, its traveller can be deactivated and its trip can be cancelled."""
+    if not locked.traveller.is_active:
+        raise InactiveTravellerError(name=locked.traveller.name)
+    if trip_id := locked.order.trip_id:
+        rules = await locked.session.scalar(SELECT_RULES_OF_CANCELLED_TRIP, {"trip_id": trip_id})
+        if rules and rules.require_request:
+            raise RequiredTripCancelledError
+
+
 async def book_approved_orders(
     runtime: Runtime, locked: LockedOrder, result: RepricedOrders | Rejection, *, decider: User, comment: str
 ) -> list[SupplierCall]:
+    await require_eligible_order(locked)
     calls = []
     for leg in await list_locked_legs(locked):
         await record_event(leg, OrderEventKind.APPROVED, actor=decider, comment=comment)

@@ -55,6 +55,14 @@ class InactiveTravellerError(ApiError):
     )
 
 
+class RequiredTripCancelledError(ApiError):
+    code = "required_trip_cancelled"
+    message = LocalizedText(
+        en="This order's trip was cancelled, and your company requires one. You can only reject it.",
+        zh="该订单所属的行程已取消，而企业要求先有出差申请，因此只能驳回。",
+    )
+
+
 class OrderNotAmendableError(ApiError):
     code = "order_not_amendable"
     message = LocalizedText(
