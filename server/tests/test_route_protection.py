@@ -40,7 +40,7 @@ QUERIES = {
     "GET /admin/audit-log": {"actor_id": "{employee_id}"},
     "GET /bills/{month}/lines": {"cost_centre_id": "{cost_centre_id}"},
     "GET /expenses/claimable-orders": {"trip_id": "{trip_id}"},
-    "GET /offers": FLIGHT_QUERY | {"employee_id": "{traveller_id}"},
+    "GET /offers": FLIGHT_QUERY | {"employee_id": "{traveller_id}", "changed_order_id": "{order_id}"},
     "GET /offers/transfers/{transfer_id}": {"employee_id": "{traveller_id}"},
     "GET /offers/{offer_id}": {"employee_id": "{traveller_id}"},
     "GET /places/nearest": {"latitude": 31.2, "longitude": 121.5},
