@@ -305,7 +305,7 @@ test("the console's menu works after its overview fails to load", async () => {
   await press('Admin console');
   await expectText(/We couldn't reach the server/);
 
-  await press(/^Company and invite code/);
+  await press(/Company and invite code/);
 
   await expectText('Allowed e-mail domains');
 });
