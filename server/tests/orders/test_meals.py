@@ -2,7 +2,7 @@ import pytest
 
 from dev.api_client import book_offer, decide_approval, refund_order
 from tests.factories import MEAL_QUERY, find_meal, find_room, reload_order
-from tests.responses import get_error, list_invalid_fields, list_ledger_entries, post_order
+from tests.responses import get_error, list_invalid_fields, list_ledger_entries, post_order, send_request
 
 
 async def test_restaurants_are_listed_by_distance(admin):
@@ -83,3 +83,12 @@ async def test_excess_cannot_be_paid_for_another_travel_type(admin):
     response = await post_order(admin, await find_room(admin, 650_00), pays_excess=True)
 
     assert get_error(response) == (422, "reason_required")
+
+
+async def test_meal_has_no_change_quote(admin):
+    order = await book_offer(admin, await find_meal(admin))
+    form = {"offer_id": (await find_meal(admin, dining_time="19:00"))["id"]}
+
+    response = await send_request(admin, "POST", f"/orders/{order['id']}/change-quote", form)
+
+    assert get_error(response) == (409, "supplier_rejected")

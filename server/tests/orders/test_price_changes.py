@@ -1,7 +1,12 @@
 """The supplier changes a price while its offer or quote is unexpired."""
 
+from datetime import timedelta
+
+from sqlalchemy import update
+
 from dev.api_client import book_offer, create_idempotency_header
 from dev.gateway.modes import GatewayModes
+from farelane.orders.models import Amendment
 from tests.factories import (
     book_flight,
     book_transfer,
@@ -10,9 +15,10 @@ from tests.factories import (
     find_transfer,
     list_items,
     quote_change,
+    quote_refund,
     reload_order,
 )
-from tests.responses import get_error, post_change, post_order, send_request
+from tests.responses import get_error, post_change, post_order, post_refund, send_request
 
 
 async def test_order_returns_the_new_price_and_books_nothing(admin, gateway):
@@ -107,3 +113,18 @@ async def test_fresh_change_quote_is_confirmed_with_the_same_idempotency_key(adm
     order = (await post_change(admin, order, fresh_quote, headers)).json()
 
     assert (order["status"], order["price_fen"]) == ("changed", 910_00)
+
+
+async def test_refund_quote_that_the_supplier_ends_early_returns_a_fresh_one(admin, clock, engine):
+    order, headers = await book_flight(admin, 900_00), create_idempotency_header()
+    quote = await quote_refund(admin, order)
+    async with engine.begin() as connection:
+        await connection.execute(
+            update(Amendment).values(expires_at=Amendment.expires_at + timedelta(hours=1))
+        )
+    clock.advance(timedelta(minutes=11))
+    fresh_quote = (await post_refund(admin, order, quote, headers)).json()["quote"]
+
+    order = (await post_refund(admin, order, fresh_quote, headers)).json()
+
+    assert (order["status"], order["net_cost_fen"]) == ("refunded", 90_00)
