@@ -20,7 +20,7 @@ REMINDER_DELAY = timedelta(hours=4)
 KIND_LABELS = {
     ApprovalKind.TRIP: LocalizedText(en="trip request", zh="出差申请"),
     ApprovalKind.ORDER: LocalizedText(en="out-of-policy order", zh="超标订单"),
-    ApprovalKind.CHANGE: LocalizedText(en="out-of-policy change", zh="超标改签"),
+    ApprovalKind.CHANGE: LocalizedText(en="out-of-policy change", zh="超标变更"),
     ApprovalKind.CLAIM: LocalizedText(en="expense claim", zh="报销单"),
 }
 TARGET_TYPES = {ApprovalKind.TRIP: TargetType.TRIP, ApprovalKind.CLAIM: TargetType.CLAIM}

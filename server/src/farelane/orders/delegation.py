@@ -14,7 +14,7 @@ TITLES = {
         en="{name} placed an order for you", zh="{name} 为你提交了订单"
     ),
     AuditAction.ORDER_CHANGE_REQUESTED: LocalizedText(
-        en="{name} asked to change your booking", zh="{name} 为你申请了改签"
+        en="{name} asked to change your booking", zh="{name} 为你申请了变更订单"
     ),
     AuditAction.ORDER_REFUND_REQUESTED: LocalizedText(
         en="{name} asked to refund your booking", zh="{name} 为你申请了退订"

@@ -26,7 +26,7 @@ UNFULFILLED_TITLES = {
 }
 UNFULFILLED_DETAIL = LocalizedText(en="Nothing was charged.", zh="未产生费用。")
 REFUNDED_TITLE = LocalizedText(en="Your refund is complete", zh="退订成功")
-CHANGED_TITLE = LocalizedText(en="Your booking was changed", zh="改签成功")
+CHANGED_TITLE = LocalizedText(en="Your booking was changed", zh="订单变更成功")
 FEE_DETAIL = LocalizedText(en="Supplier fee: {fee}.", zh="手续费 {fee}。")
 AMENDMENT_FAILED_DETAIL = LocalizedText(
     en="{reason} Your booking is still valid.", zh="{reason}原预订仍然有效。"
@@ -38,7 +38,7 @@ AMENDMENT_FAILURES = {
     ),
     AmendmentKind.CHANGE: (
         OrderEventKind.CHANGE_FAILED,
-        LocalizedText(en="Your change failed", zh="改签失败"),
+        LocalizedText(en="Your change failed", zh="订单变更失败"),
     ),
 }
 

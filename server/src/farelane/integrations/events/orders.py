@@ -24,7 +24,7 @@ EVENTS_BY_KIND = {
     ),
     OrderEventKind.CHANGED: (
         WebhookEventType.ORDER_CHANGED,
-        LocalizedText(en="Order changed", zh="订单已改签"),
+        LocalizedText(en="Order changed", zh="订单已变更"),
     ),
     OrderEventKind.FARE_ADJUSTED: (
         WebhookEventType.ORDER_CHANGED,
