@@ -1,7 +1,6 @@
 """A bill's lines. A preview computes the columns that a closed bill stores, so both are read alike."""
 
 from dataclasses import dataclass
-from datetime import timedelta
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -22,7 +21,7 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.billing.accounts import CompanyAccount
-from farelane.billing.models import BillLine, LineCategory
+from farelane.billing.models import Bill, BillLine, LineCategory
 from farelane.billing.periods import Period
 from farelane.billing.schemas import BillLineView
 from farelane.companies.models import User
@@ -34,7 +33,6 @@ from farelane.trips.models import Trip
 
 # No date bounds this: an entry can commit any time after its `posted_at`, and must still be found.
 IS_UNBILLED = ~exists().where(BillLine.id == LedgerEntry.id)
-MAX_MONTH_DURATION = timedelta(days=31)
 
 # The category for an order that was confirmed in the bill's month, and for one confirmed before it.
 CATEGORIES_BY_KIND = {
@@ -53,11 +51,11 @@ class LineFilter:
     cost_centre_id: UUID | None = None
 
 
-def build_category_expression(period: Period) -> ColumnElement[str]:
+def build_category_expression(kind_column: ColumnElement[EntryKind], period: Period) -> ColumnElement[str]:
     is_earlier = Order.confirmed_at < period.starts_at
     return case(
         *(
-            (LedgerEntry.kind == kind, case((is_earlier, earlier.value), else_=current.value))
+            (kind_column == kind, case((is_earlier, earlier.value), else_=current.value))
             for kind, (current, earlier) in CATEGORIES_BY_KIND.items()
         )
     )
@@ -68,10 +66,16 @@ def build_preview_filter(billing: CompanyAccount) -> ColumnElement[bool]:
 
     An entry misses its bill only by committing during the settlement, so it is from the previous month.
     """
-    starts_at = billing.open_period.starts_at
+    previous_period = billing.open_period.get_previous_period()
+    previous_bill_id = select(Bill.id).where(
+        Bill.company_id == billing.company.id, Bill.month == previous_period.month
+    )
+    is_billed = exists().where(
+        BillLine.id == LedgerEntry.id, BillLine.bill_id == previous_bill_id.scalar_subquery()
+    )
     return and_(
-        LedgerEntry.posted_at >= starts_at - MAX_MONTH_DURATION,
-        or_(LedgerEntry.posted_at >= starts_at, IS_UNBILLED),
+        LedgerEntry.posted_at >= previous_period.starts_at,
+        or_(LedgerEntry.posted_at >= previous_period.ends_at, ~is_billed),
     )
 
 
@@ -79,15 +83,22 @@ def select_unbilled_lines(
     billing: CompanyAccount, period: Period, is_unbilled: ColumnElement[bool]
 ) -> Subquery:
     """Select the lines of `period`. The open month also takes the entries that missed an earlier bill."""
-    statement = (
+    statement = select(LedgerEntry.__table__).where(
+        LedgerEntry.company_id == billing.company.id, LedgerEntry.posted_at < period.ends_at, is_unbilled
+    )
+    if period != billing.open_period:
+        statement = statement.where(LedgerEntry.posted_at >= period.starts_at)
+    # Otherwise, for a page in id order, PostgreSQL scans the whole ledger from its oldest entry.
+    entries = statement.cte().prefix_with("MATERIALIZED")
+    return (
         select(
-            LedgerEntry.id,
-            LedgerEntry.company_id,
-            LedgerEntry.kind,
-            build_category_expression(period).label("category"),
-            LedgerEntry.amount_fen,
-            LedgerEntry.posted_at,
-            LedgerEntry.order_id,
+            entries.c.id,
+            entries.c.company_id,
+            entries.c.kind,
+            build_category_expression(entries.c.kind, period).label("category"),
+            entries.c.amount_fen,
+            entries.c.posted_at,
+            entries.c.order_id,
             Order.reference.label("order_reference"),
             Order.title.label("order_title"),
             Order.type.label("travel_type"),
@@ -97,15 +108,10 @@ def select_unbilled_lines(
             Order.cost_centre_name,
             Trip.purpose.label("trip_purpose"),
         )
-        .join(Order, Order.id == LedgerEntry.order_id)
+        .join_from(entries, Order, Order.id == entries.c.order_id)
         .join(User, User.id == Order.user_id)
         .outerjoin(Trip, Trip.id == Order.trip_id)
-        .where(LedgerEntry.company_id == billing.company.id, LedgerEntry.posted_at < period.ends_at)
-        .where(is_unbilled)
-    )
-    if period != billing.open_period:
-        statement = statement.where(LedgerEntry.posted_at >= period.starts_at)
-    return statement.subquery()
+    ).subquery()
 
 
 def select_billed_lines(bill_id: UUID) -> Subquery:

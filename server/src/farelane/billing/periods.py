@@ -1,7 +1,7 @@
 """Calendar months in a company's time zone. A month is written "YYYY-MM", which sorts chronologically."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Self
 from zoneinfo import ZoneInfo
 
@@ -30,6 +30,9 @@ class Period:
     def get_next_period(self) -> Self:
         year_offset, month_index = divmod(self.starts_at.month, 12)
         return type(self)(f"{self.starts_at.year + year_offset}-{month_index + 1:02}", self.time_zone)
+
+    def get_previous_period(self) -> Self:
+        return self.from_instant(self.starts_at - timedelta(days=1), self.time_zone)
 
     def get_settlement_time(self, settlement_day: int) -> datetime:
         """Return the local midnight that starts `settlement_day` of the following month."""

@@ -117,7 +117,8 @@ class PydanticJson(TypeDecorator[Any]):
 def create_database_engine(database_url: str) -> AsyncEngine:
     engine = create_async_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
-        connect_args={"options": "-c timezone=UTC", "prepare_threshold": 1},
+        # Compiling a query takes longer than it saves on any of ours.
+        connect_args={"options": "-c timezone=UTC -c jit=off", "prepare_threshold": 1},
         pool_size=10,
         # The connection that was used last has the most prepared statements.
         pool_use_lifo=True,

@@ -56,7 +56,7 @@ async def fetch_page(session: AsyncSession, statement: Select[Row], page: PageRe
     return build_page((await session.scalars(statement.limit(page.limit + 1))).all(), page)
 
 
-@lru_cache(maxsize=256)
+@lru_cache(maxsize=64)
 def select_newest_first(statement: Select[Row], model: type[Record], *, has_cursor: bool) -> Select[Row]:
     """Cached by the identity of `statement`, so that a list that is built once is also paginated once."""
     if has_cursor:

@@ -5,9 +5,12 @@ from typing import Any
 
 from sqlalchemy import (
     BigInteger,
+    ColumnElement,
     Row,
     Select,
+    Subquery,
     Text,
+    Uuid,
     case,
     cast,
     func,
@@ -31,14 +34,37 @@ MEASURES = {
     "savings_fen": func.coalesce(func.sum(ReportEntry.savings_fen), 0),
     "missed_savings_fen": func.coalesce(func.sum(ReportEntry.missed_savings_fen), 0),
 }
+# The groupings of one set are correlated, so all their combinations are still far fewer than the entries.
+RELATED_GROUPINGS = [
+    [Grouping.TRAVELLER, Grouping.DEPARTMENT, Grouping.COST_CENTRE],
+    [Grouping.MONTH, Grouping.CATEGORY, Grouping.ROUTE],
+]
 
 
-def select_group_totals(scope: ReportScope, grouping: Grouping) -> Select[*tuple[Any, ...]]:
-    return scope.select_entries(
-        literal(grouping.value).label("dimension"),
-        build_key_column(grouping).label("key"),
-        *(cast(measure, BigInteger).label(name) for name, measure in MEASURES.items()),
-    ).group_by(COLUMN_BY_GROUPING[grouping])
+def list_group_selects(scope: ReportScope, groupings: list[Grouping]) -> list[Select[*tuple[Any, ...]]]:
+    """Group the entries once, by all of `groupings`, and select each grouping's totals from those groups."""
+    groups = (
+        scope.select_entries(
+            *(build_key_column(grouping).label(grouping) for grouping in groupings),
+            *(measure.label(name) for name, measure in MEASURES.items()),
+        )
+        .group_by(*(COLUMN_BY_GROUPING[grouping] for grouping in groupings))
+        .cte()
+    )
+    sums = [cast(func.sum(groups.c[name]), BigInteger).label(name) for name in MEASURES]
+    return [
+        select(literal(grouping.value).label("dimension"), groups.c[grouping].label("key"), *sums).group_by(
+            groups.c[grouping]
+        )
+        for grouping in groupings
+    ]
+
+
+def build_record_name(
+    group: Subquery, model: type[User | CostCentre], grouping: Grouping
+) -> ColumnElement[str]:
+    record_id = cast(case((group.c.dimension == grouping.value, func.nullif(group.c.key, ""))), Uuid)
+    return select(model.name).where(model.id == record_id).scalar_subquery()
 
 
 def select_groups(
@@ -48,8 +74,11 @@ def select_groups(
 
     Months are chronological and other groups descend by spend. `max_row_count` applies to each grouping.
     """
-    # Unlike GROUPING SETS, a union lets PostgreSQL aggregate in parallel.
-    groups = union_all(*(select_group_totals(scope, grouping) for grouping in groupings)).subquery()
+    selects = []
+    for related in RELATED_GROUPINGS:
+        if requested := [grouping for grouping in related if grouping in groupings]:
+            selects += list_group_selects(scope, requested)
+    groups = union_all(*selects).subquery()
     totals = [
         func.sum(groups.c[name]).over(partition_by=groups.c.dimension).label(f"total_{name}")
         for name in MEASURES
@@ -57,12 +86,11 @@ def select_groups(
     spend_order = case((groups.c.dimension != Grouping.MONTH.value, groups.c.spend_fen)).desc()
     rank = func.row_number().over(partition_by=groups.c.dimension, order_by=[spend_order, groups.c.key])
     ranked = select(groups, *totals, rank.label("rank")).subquery()
-    statement = select(ranked, func.coalesce(User.name, CostCentre.name).label("record_name"))
-    for model, grouping in ((User, Grouping.TRAVELLER), (CostCentre, Grouping.COST_CENTRE)):
-        record_id = cast(
-            case((ranked.c.dimension == grouping.value, func.nullif(ranked.c.key, ""))), model.id.type
-        )
-        statement = statement.outerjoin_from(ranked, model, model.id == record_id)
+    record_name = func.coalesce(
+        build_record_name(ranked, User, Grouping.TRAVELLER),
+        build_record_name(ranked, CostCentre, Grouping.COST_CENTRE),
+    )
+    statement = select(ranked, record_name.label("record_name"))
     if max_row_count:
         statement = statement.where(
             (ranked.c.rank <= max_row_count) | (ranked.c.dimension == Grouping.MONTH.value)
