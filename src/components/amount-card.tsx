@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatMoney } from '@/lib/money';
 import type { Tone } from '@/theme/tones';
 
+import { AmountHeading } from './amount-heading';
 import { Card } from './card';
 import { type IconName, IconSquare } from './icon';
 import { Text } from './text';
@@ -26,17 +26,7 @@ export function AmountCard({ icon, tone, title, captions, amountFen, ...props }:
     <Card onPress={props.onPress} className="flex-row">
       <IconSquare name={icon} tone={tone} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-baseline gap-3">
-          <Text numberOfLines={3} className="flex-1 font-semibold text-row">
-            {title}
-          </Text>
-          <Text
-            isTabular
-            className={`font-bold text-button ${amountFen < 0 ? 'text-success' : 'text-primary'}`}
-          >
-            {formatMoney(amountFen)}
-          </Text>
-        </View>
+        <AmountHeading title={title} amountFen={amountFen} titleLineCount={3} />
         {captions.map((parts, index) => (
           <View key={index} className="flex-row items-center gap-2">
             <Text className="flex-1 text-caption text-muted">{parts.filter(Boolean).join(' · ')}</Text>

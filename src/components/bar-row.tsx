@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { TONES } from '@/theme/tones';
-
 import { Icon } from './icon';
+import { ProgressBar } from './progress-bar';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -39,12 +38,7 @@ export function BarRow({ label, value, caption, fraction, leading, onPress }: Ba
           </Text>
         </View>
         {fraction !== undefined && (
-          <View className="h-1.5 overflow-hidden rounded-full bg-border">
-            <View
-              className={`h-1.5 rounded-full ${TONES[fraction < 0 ? 'muted' : 'primary'].fill}`}
-              style={{ width: `${Math.abs(fraction) * 100}%` }}
-            />
-          </View>
+          <ProgressBar fraction={Math.abs(fraction)} tone={fraction < 0 ? 'muted' : 'primary'} />
         )}
         {caption ? <Text className="text-caption text-muted">{caption}</Text> : null}
       </View>

@@ -75,7 +75,7 @@ export function PagedList<Item extends { id: string }>({
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   }
   return (
-    <QueryContent query={query}>
+    <QueryContent query={query} header={props.header}>
       {(items) => (
         <CardList
           items={items}

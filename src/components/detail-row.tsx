@@ -6,6 +6,8 @@ import { type Tone, TONES } from '@/theme/tones';
 
 import { Text } from './text';
 
+const CHARACTER_WIDTH = 8.5;
+
 export interface LabelledValue {
   label: string;
   value: string;
@@ -36,12 +38,17 @@ export function DetailRow({ label, value, tone, isTotal }: DetailRowProps): Reac
   );
 }
 
-/** Two or three values side by side, each under its label. */
+/** An estimate, in dp. Chinese text can wrap anywhere, so only runs of Latin characters count. */
+function getLongestWordWidth(text: string): number {
+  return CHARACTER_WIDTH * Math.max(0, ...(text.match(/[!-~¥]+/g) ?? []).map((word) => word.length));
+}
+
+/** Two or three values side by side, each under its label. A value that would be split moves to a new line. */
 export function FactRow({ facts }: { facts: LabelledValue[] }): ReactNode {
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       {facts.map(({ label, value }) => (
-        <View key={label} className="flex-1 gap-0.5">
+        <View key={label} className="flex-1 gap-0.5" style={{ minWidth: getLongestWordWidth(value) }}>
           <Text className="text-caption text-muted">{label}</Text>
           <Text className="font-semibold">{value}</Text>
         </View>

@@ -14,6 +14,7 @@ export interface OfflineBannerProps {
   isBooking?: boolean;
 }
 
+/** Continues the header band. */
 export function OfflineBanner({ cachedAt, isBooking }: OfflineBannerProps): ReactNode {
   const { t, formatInstant } = useTranslation();
   if (useIsOnline()) return null;
@@ -21,11 +22,13 @@ export function OfflineBanner({ cachedAt, isBooking }: OfflineBannerProps): Reac
     ? t('common.offline.bannerWithTime', { time: formatInstant(cachedAt) })
     : t('common.offline.banner');
   return (
-    <View role="alert" className="flex-row items-center gap-2 bg-warning px-4 py-2">
-      <Icon name="cloud-off" size={16} color="on-primary" />
-      <Text className="flex-1 font-semibold text-caption text-on-primary">
-        {isBooking ? t('common.offline.booking') : cacheMessage}
-      </Text>
+    <View className="bg-header px-4 pb-3">
+      <View role="alert" className="flex-row items-center gap-2 rounded-field bg-warning px-3 py-2">
+        <Icon name="cloud-off" size={16} color="on-primary" />
+        <Text className="flex-1 font-semibold text-caption text-on-primary">
+          {isBooking ? t('common.offline.booking') : cacheMessage}
+        </Text>
+      </View>
     </View>
   );
 }

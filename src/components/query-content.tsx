@@ -5,24 +5,41 @@ import { View } from 'react-native';
 import { useIsOnline } from '@/api/use-is-online';
 
 import { ErrorBanner } from './banner';
+import { ScrollContent } from './scroll-content';
 import { ErrorState, LoadingState, OfflineState } from './states';
 
 interface QueryContentProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'> & { refetch(): Promise<unknown> };
   children(data: Data): ReactNode;
+  /** Stays above the loading, offline and error states. With data, `children` renders it. */
+  header?: ReactNode;
+  /** For data beside which a failed refetch would mislead, or whose content shows an error of its own. */
+  hidesRefetchError?: boolean;
 }
 
 /** Renders a query's loading, offline and error states. Data stays on screen when a refetch fails. */
-export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
+export function QueryContent<Data>({
+  query,
+  children,
+  header,
+  hidesRefetchError,
+}: QueryContentProps<Data>): ReactNode {
   const isOnline = useIsOnline();
   const error = isOnline && query.fetchStatus === 'idle' ? query.error : null;
   if (query.data === undefined) {
-    if (!isOnline) return <OfflineState />;
-    return error ? <ErrorState error={error} onRetry={query.refetch} /> : <LoadingState />;
+    const onlineState = error ? <ErrorState error={error} onRetry={query.refetch} /> : <LoadingState />;
+    const state = isOnline ? onlineState : <OfflineState />;
+    if (!header) return state;
+    return (
+      <ScrollContent>
+        {header}
+        <View className="-m-4 grow">{state}</View>
+      </ScrollContent>
+    );
   }
   return (
     <>
-      {error && (
+      {error && !hidesRefetchError && (
         <View className="px-4 pt-4">
           <ErrorBanner error={error} onRetry={query.refetch} />
         </View>

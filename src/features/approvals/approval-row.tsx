@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ApprovalStatus, ApprovalView } from '@/api/schema';
+import { AmountHeading } from '@/components/amount-heading';
 import { Card } from '@/components/card';
 import { IconSquare } from '@/components/icon';
 import { Pill } from '@/components/pill';
@@ -11,8 +12,6 @@ import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { describeViolation } from '@/features/policy/describe-policy';
 import { useTranslation } from '@/locales/use-translation';
 import type { Tone } from '@/theme/tones';
-
-import { AmountHeading } from './amount-heading';
 
 const STATUS_TONES: Record<ApprovalStatus, Tone> = {
   pending: 'warning',

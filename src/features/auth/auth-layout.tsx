@@ -2,6 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsOnline } from '@/api/use-is-online';
+import { Banner } from '@/components/banner';
 import { FormScrollView } from '@/components/form/form-scroll-view';
 import { HeaderBand } from '@/components/header';
 import { Icon } from '@/components/icon';
@@ -31,6 +33,7 @@ export function AuthLayout({
   children,
 }: PropsWithChildren<{ title?: string; hint?: string }>): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const paddingBottom = useSafeAreaInsets().bottom + 16;
   return (
     <View className="flex-1 bg-surface">
@@ -58,6 +61,14 @@ export function AuthLayout({
                   <Text className="text-row text-muted">{hint}</Text>
                 </View>
               ) : null}
+              {!isOnline && (
+                <Banner
+                  tone="warning"
+                  icon="cloud-off"
+                  title={t('common.offline.banner')}
+                  message={t('auth.offline')}
+                />
+              )}
               {children}
             </View>
           </FormScrollView>

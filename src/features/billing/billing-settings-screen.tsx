@@ -6,6 +6,7 @@ import { Card } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
 import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
+import { SaveBar } from '@/components/form/save-bar';
 import { SelectField } from '@/components/form/select-field';
 import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
@@ -13,7 +14,6 @@ import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
-import { SaveBar } from '@/features/admin/save-bar';
 import { useProfile } from '@/features/auth/profile-context';
 import { useTranslation } from '@/locales/use-translation';
 

@@ -41,7 +41,7 @@ export function OrderConfirmationScreen({ route, navigation }: ScreenProps<'Orde
 
   return (
     <Screen header={<Header title={t('checkout.confirmation.title')} />} cachedAt={query.dataUpdatedAt}>
-      <QueryContent query={query}>
+      <QueryContent query={query} hidesRefetchError>
         {(order) => {
           const viewedOrder = findBrokenConnection(order)?.activeLeg ?? order;
           return (

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ClaimView } from '@/api/schema';
+import { AmountHeading } from '@/components/amount-heading';
 import { Card } from '@/components/card';
 import { IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
-import { AmountHeading } from '@/features/approvals/amount-heading';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 

@@ -34,7 +34,7 @@ export function PointsScreen({ navigation }: ScreenProps<'Points'>): ReactNode {
 
   return (
     <Screen isBooking header={<Header title={t('points.title')} />}>
-      <QueryContent query={walletQuery}>
+      <QueryContent query={walletQuery} hidesRefetchError={transactionsQuery.isError}>
         {(wallet) => (
           <PagedList
             query={{ ...transactionsQuery, refetch: refetchAll }}

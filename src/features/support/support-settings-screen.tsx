@@ -6,6 +6,7 @@ import type { SupportContacts, SupportContactsForm } from '@/api/schema';
 import { Card } from '@/components/card';
 import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
+import { SaveBar } from '@/components/form/save-bar';
 import { Header } from '@/components/header';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { QueryContent } from '@/components/query-content';
@@ -13,7 +14,6 @@ import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
-import { SaveBar } from '@/features/admin/save-bar';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useSupportContacts, useUpdateSupportContacts } from './queries';

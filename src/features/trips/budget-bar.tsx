@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { TripView } from '@/api/schema';
 import { DetailRow } from '@/components/detail-row';
+import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
@@ -17,24 +18,18 @@ export function BudgetBar({ trip, showsBalance }: { trip: TripView; showsBalance
   if (trip.status !== 'approved' && spentFen === 0)
     return <DetailRow label={t('trips.fields.budget')} value={formatMoney(budgetFen)} />;
   const isExceeded = spentFen > budgetFen;
-  const tone = TONES[isExceeded ? 'warning' : 'primary'];
-  const spentPercent = (100 * spentFen) / Math.max(budgetFen, spentFen, 1);
+  const tone = isExceeded ? 'warning' : 'primary';
   return (
     <View accessible className="gap-2">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text isTabular className={mergeClasses('font-bold text-row', tone.text)}>
+        <Text isTabular className={mergeClasses('font-bold text-row', TONES[tone].text)}>
           {t('trips.budget.spent', { amount: formatMoney(spentFen) })}
         </Text>
         <Text isTabular className="text-caption text-muted">
           {t('trips.budget.total', { amount: formatMoney(budgetFen) })}
         </Text>
       </View>
-      <View className="h-1.5 overflow-hidden rounded-full bg-border">
-        <View
-          className={mergeClasses('h-1.5 rounded-full', tone.fill)}
-          style={{ width: `${spentPercent}%` }}
-        />
-      </View>
+      <ProgressBar fraction={spentFen / Math.max(budgetFen, spentFen, 1)} tone={tone} />
       {(isExceeded || showsBalance) && (
         <Text
           className={mergeClasses('text-caption', isExceeded ? 'font-semibold text-warning' : 'text-muted')}

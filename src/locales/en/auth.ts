@@ -1,4 +1,5 @@
 export const auth = {
+  offline: 'Connect to the internet to continue.',
   tagline: 'Business travel, paid by your company',
   email: {
     title: 'Sign in',

@@ -1,5 +1,4 @@
 export const common = {
-  add: 'Add',
   all: 'All',
   back: 'Back',
   cancel: 'Cancel',
@@ -15,10 +14,8 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   saved: 'Saved',
-  search: 'Search',
   signOut: 'Sign out',
   today: 'Today',
-  tomorrow: 'Tomorrow',
   paidByCompany: 'Paid by company',
   roles: { traveller: 'Traveller', approver: 'Approver', admin: 'Travel admin', agent: 'Support agent' },
   tabs: { Home: 'Home', Trips: 'Trips', Orders: 'Orders', Expenses: 'Expenses', Profile: 'Profile' },

@@ -2,6 +2,7 @@ import type { auth as en } from '../en/auth';
 import type { Translation } from '../translation';
 
 export const auth: Translation<typeof en> = {
+  offline: '请连接网络后继续。',
   tagline: '商务出行，企业支付',
   email: {
     title: '登录',

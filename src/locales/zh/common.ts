@@ -2,7 +2,6 @@ import type { common as en } from '../en/common';
 import type { Translation } from '../translation';
 
 export const common: Translation<typeof en> = {
-  add: '添加',
   all: '全部',
   back: '返回',
   cancel: '取消',
@@ -18,10 +17,8 @@ export const common: Translation<typeof en> = {
   retry: '重试',
   save: '保存',
   saved: '已保存',
-  search: '搜索',
   signOut: '退出登录',
   today: '今天',
-  tomorrow: '明天',
   paidByCompany: '企业支付',
   roles: { traveller: '员工', approver: '审批人', admin: '差旅管理员', agent: '客服' },
   tabs: { Home: '首页', Trips: '行程', Orders: '订单', Expenses: '报销', Profile: '我的' },

@@ -6,11 +6,11 @@ import type { AgreementForm, AgreementView, Supplier } from '@/api/schema';
 import { Card } from '@/components/card';
 import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
+import { SaveBar } from '@/components/form/save-bar';
 import { ScrollContent } from '@/components/scroll-content';
 import { addDays, getToday } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 
-import { SaveBar } from '../save-bar';
 import { DeleteAgreementButton } from './delete-agreement-button';
 import { useSaveAgreement } from './queries';
 import { SupplierField } from './supplier-field';

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import type { AgreementView } from '@/api/schema';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
+import { useConfirmation } from '@/components/use-confirmation';
 import { useTranslation } from '@/locales/use-translation';
 
-import { useConfirmation } from '../use-confirmation';
 import { useDeleteAgreement } from './queries';
 
 interface DeleteAgreementButtonProps {

@@ -10,9 +10,9 @@ import { TextEditSheet } from '@/components/form/text-edit-sheet';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useConfirmation } from '@/components/use-confirmation';
 import { useTranslation } from '@/locales/use-translation';
 
-import { useConfirmation } from '../use-confirmation';
 import { useUpdateCompanySettings } from './queries';
 
 function DomainRow({ domain, settings }: { domain: string; settings: CompanySettings }): ReactNode {

@@ -6,6 +6,7 @@ import type { SetupChecklist } from '@/api/schema';
 import { ErrorBanner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
+import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useTranslation } from '@/locales/use-translation';
@@ -47,12 +48,7 @@ export function SetupChecklistCard({ checklist }: { checklist: SetupChecklist })
           <Icon name="close" />
         </Touchable>
       </View>
-      <View aria-hidden className="h-1.5 overflow-hidden rounded-full bg-border">
-        <View
-          className="h-1.5 rounded-full bg-success"
-          style={{ width: `${(100 * doneCount) / items.length}%` }}
-        />
-      </View>
+      <ProgressBar fraction={doneCount / items.length} tone="success" />
       <ErrorBanner error={dismissChecklist.error} onRetry={dismissChecklist.mutate} />
       <View>
         {items.map(({ step, is_done: isDone }) => {

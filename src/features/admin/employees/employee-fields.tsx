@@ -6,6 +6,7 @@ import type { EmployeeView, NewEmployeeForm, Role } from '@/api/schema';
 import { Card } from '@/components/card';
 import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
+import { SaveBar } from '@/components/form/save-bar';
 import { SelectField } from '@/components/form/select-field';
 import { ScrollContent } from '@/components/scroll-content';
 import { showToast } from '@/components/toast';
@@ -13,7 +14,6 @@ import { useProfile } from '@/features/auth/profile-context';
 import { CostCentreField } from '@/features/cost-centres/cost-centre-field';
 import { useTranslation } from '@/locales/use-translation';
 
-import { SaveBar } from '../save-bar';
 import { AccessCard } from './access-card';
 import { ApproverField } from './approver-field';
 import { DeactivateButton } from './deactivate-button';

@@ -7,6 +7,7 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { FieldError } from '@/components/form/field';
 import { Icon } from '@/components/icon';
+import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 import type { PickedFile } from '@/device/device';
 import { useTranslation } from '@/locales/use-translation';
@@ -30,9 +31,7 @@ export function UploadProgress({ fraction }: { fraction: number }): ReactNode {
       <Text isTabular className="text-caption text-muted">
         {t('expenses.file.uploading', { percent })}
       </Text>
-      <View className="h-1.5 overflow-hidden rounded-full bg-border">
-        <View className="h-full rounded-full bg-primary" style={{ width: `${percent}%` }} />
-      </View>
+      <ProgressBar fraction={percent / 100} />
     </View>
   );
 }

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import type { PayableClaimView } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
+import { AmountHeading } from '@/components/amount-heading';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { Card, Divider } from '@/components/card';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { AmountHeading } from '@/features/approvals/amount-heading';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { IntegrationSystem } from '@/api/schema';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
-import { useConfirmation } from '@/features/admin/use-confirmation';
+import { useConfirmation } from '@/components/use-confirmation';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useDeleteIntegration } from '../queries';

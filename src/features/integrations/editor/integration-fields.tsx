@@ -7,10 +7,10 @@ import { Card } from '@/components/card';
 import { FieldError } from '@/components/form/field';
 import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
+import { SaveBar } from '@/components/form/save-bar';
 import { SelectField } from '@/components/form/select-field';
 import { ScrollContent } from '@/components/scroll-content';
 import { showToast } from '@/components/toast';
-import { SaveBar } from '@/features/admin/save-bar';
 import { LANGUAGE_NAMES } from '@/locales/language';
 import { useTranslation } from '@/locales/use-translation';
 

@@ -8,7 +8,7 @@ import { Card } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
-import { useConfirmation } from '@/features/admin/use-confirmation';
+import { useConfirmation } from '@/components/use-confirmation';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useResolveFailures } from '../queries';

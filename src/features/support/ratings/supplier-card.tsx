@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { SupplierRatingSummary } from '@/api/schema';
 import { Card, Divider } from '@/components/card';
 import { Icon, IconSquare } from '@/components/icon';
+import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { useTranslation } from '@/locales/use-translation';
@@ -18,12 +19,7 @@ function ScoreDistribution({ summary }: { summary: SupplierRatingSummary }): Rea
           <Text className="min-w-12 text-caption text-muted">
             {t('support.rating.stars', { count: score })}
           </Text>
-          <View className="h-1.5 flex-1 overflow-hidden rounded-full bg-border">
-            <View
-              className="h-1.5 rounded-full bg-accent"
-              style={{ width: `${(100 * count) / summary.rating_count}%` }}
-            />
-          </View>
+          <ProgressBar fraction={count / summary.rating_count} tone="accent" className="flex-1" />
           <Text isTabular className="min-w-7 text-right text-caption text-muted">
             {formatNumber(count)}
           </Text>

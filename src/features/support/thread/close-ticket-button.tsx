@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { HeaderButton } from '@/components/header';
-import { useConfirmation } from '@/features/admin/use-confirmation';
+import { useConfirmation } from '@/components/use-confirmation';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useCloseTicket } from '../queries';

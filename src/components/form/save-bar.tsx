@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { ErrorBanner } from '@/components/banner';
-import { Button } from '@/components/button';
-import { DiscardGuard } from '@/components/form/discard-guard';
-import { getFormError } from '@/components/form/field-errors';
-import { BottomBar } from '@/components/screen';
 import { useTranslation } from '@/locales/use-translation';
+
+import { ErrorBanner } from '../banner';
+import { Button } from '../button';
+import { DiscardGuard } from './discard-guard';
+import { getFormError } from './field-errors';
+import { BottomBar } from '../screen';
 
 interface SaveBarProps extends PropsWithChildren {
   /** Defaults to "Save". */
@@ -17,7 +18,7 @@ interface SaveBarProps extends PropsWithChildren {
   onSave(): void;
 }
 
-/** The end of an admin form: `children`, the save's error, its button, and the guard against losing input. */
+/** The end of a form: `children`, the save's error, its button, and the guard against losing input. */
 export function SaveBar({ title, mutation, onSave, hasChanges, children }: SaveBarProps): ReactNode {
   const { t } = useTranslation();
   return (
