@@ -83,7 +83,7 @@ test('a violation opens only the orders that have it', async () => {
   const { admin, flight, room } = await createCompanyWithOrders();
   await openReports(admin);
 
-  await press('Hotels over the cap: 1 order');
+  await press('Hotels over the limit: 1 order');
 
   await findControl(new RegExp(`${formatMoney(room.price_fen)}.*${room.reference}`));
   expect(screen.queryByText(flight.reference)).toBeNull();

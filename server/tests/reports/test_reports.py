@@ -66,7 +66,7 @@ async def test_violation_counts_and_opens_its_confirmed_orders(admin, orders):
     query = {"travel_types": violation["travel_type"], "violation_kind": violation["violation_kind"]}
     items = await list_items(admin, "/reports/orders", **query)
 
-    assert (violation["name"]["en"], violation["order_count"]) == ("Hotels over the cap", 1)
+    assert (violation["name"]["en"], violation["order_count"]) == ("Hotels over the limit", 1)
     assert [item["order"]["id"] for item in items] == [orders[1]["id"]]
 
 

@@ -75,7 +75,8 @@ class IncompatibleChangeError(ApiError):
     status_code = 422
     code = "incompatible_change"
     message = LocalizedText(
-        en="A change keeps the same kind of booking and the same cities.", zh="变更订单须保持出行类型和城市不变。"
+        en="A change keeps the same kind of booking and the same cities.",
+        zh="变更订单须保持出行类型和城市不变。",
     )
 
 

@@ -28,6 +28,7 @@ UNFULFILLED_DETAIL = LocalizedText(en="Nothing was charged.", zh="未产生费�
 REFUNDED_TITLE = LocalizedText(en="Your refund is complete", zh="退订成功")
 CHANGED_TITLE = LocalizedText(en="Your booking was changed", zh="订单变更成功")
 FEE_DETAIL = LocalizedText(en="Supplier fee: {fee}.", zh="手续费 {fee}。")
+NO_FEE_DETAIL = LocalizedText(en="There was no fee.", zh="未收取手续费。")
 AMENDMENT_FAILED_DETAIL = LocalizedText(
     en="{reason} Your booking is still valid.", zh="{reason}原预订仍然有效。"
 )
@@ -41,6 +42,10 @@ AMENDMENT_FAILURES = {
         LocalizedText(en="Your change failed", zh="订单变更失败"),
     ),
 }
+
+
+def describe_fee(fee_fen: int) -> LocalizedText:
+    return FEE_DETAIL.interpolate(fee=format_fen(fee_fen)) if fee_fen else NO_FEE_DETAIL
 
 
 async def accept_booking(locked: LockedOrder, booking: Booking) -> None:
@@ -109,7 +114,7 @@ async def complete_refund(locked: LockedOrder, amendment: Amendment) -> None:
     locked.order.sync_due_at = None
     accounting.post_refund(locked, fee_fen=amendment.fee_fen)
     await record_event(locked, OrderEventKind.REFUNDED)
-    detail = FEE_DETAIL.interpolate(fee=format_fen(amendment.fee_fen))
+    detail = describe_fee(amendment.fee_fen)
     notify_traveller(locked, NotificationKind.INFORMATION, title=REFUNDED_TITLE, detail=detail)
 
 
@@ -126,7 +131,7 @@ async def complete_change(locked: LockedOrder, amendment: Amendment) -> None:
     order.lowest_price_fen = min(change.lowest_price_fen, change.offer.price_fen)
     accounting.post_change(locked, change.offer, verdict, fee_fen=amendment.fee_fen)
     await record_event(locked, OrderEventKind.CHANGED)
-    detail = FEE_DETAIL.interpolate(fee=format_fen(amendment.fee_fen))
+    detail = describe_fee(amendment.fee_fen)
     notify_traveller(locked, NotificationKind.SUCCESS, title=CHANGED_TITLE, detail=detail)
 
 

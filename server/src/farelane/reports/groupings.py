@@ -36,11 +36,11 @@ CATEGORY_NAMES = {
     "flight": LocalizedText(en="Flights", zh="机票"),
     "hotel": LocalizedText(en="Hotels", zh="酒店"),
     "train": LocalizedText(en="Trains", zh="火车票"),
-    "car": LocalizedText(en="Rides", zh="用车"),
+    "car": LocalizedText(en="Car rides", zh="用车"),
     "meal": LocalizedText(en="Meals", zh="用餐"),
 }
 VIOLATION_NAMES = {
-    "price": LocalizedText(en="{category} over the cap", zh="{category}价格超标"),
+    "price": LocalizedText(en="{category} over the limit", zh="{category}价格超标"),
     "cabin": LocalizedText(en="{category} above the allowed cabin", zh="{category}舱位超标"),
     "seat_class": LocalizedText(en="{category} above the allowed seat", zh="{category}席别超标"),
     "diner_count": LocalizedText(en="{category} with too many diners", zh="{category}人数超标"),

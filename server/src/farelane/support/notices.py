@@ -15,7 +15,7 @@ REQUEST_TITLE = LocalizedText(en="{name} needs help: {subject}", zh="{name} 需�
 REPLY_TITLE = LocalizedText(en="{name} replied: {subject}", zh="{name} 回复了你：{subject}")
 CLOSED_TITLE = LocalizedText(en="{name} closed your ticket: {subject}", zh="{name} 关闭了你的工单：{subject}")
 CLOSED_BODY = LocalizedText(
-    en="If you still need help, reply to reopen it.", zh="如仍需帮助，回复即可重新打开工单。"
+    en="If you still need help, reopen it in the app.", zh="如仍需帮助，可在应用中重新打开工单。"
 )
 
 
