@@ -41,3 +41,11 @@ test("the empty state's button opens the trip request form", async () => {
 
   await expectText('Estimated budget');
 });
+
+test("a new company's admin reaches the setup checklist from Home", async () => {
+  await launchApp(server, await createAdmin(server));
+
+  await press(/Set up your company/);
+
+  await expectText('Set your spending limits');
+});

@@ -53,6 +53,16 @@ describe('tickets', () => {
     await expectText('Answered');
   });
 
+  test("a new ticket appears live on the agent's Home, which leads to the inbox", async () => {
+    const { traveller, agent } = await createCompanyWithAgent(server);
+    await launchApp(server, agent);
+    await createTicket(traveller);
+
+    await press(/1 ticket has a new message/);
+
+    await expectText('Invoice title is wrong');
+  });
+
   test('reading a reply clears the badge on Profile', async () => {
     const { traveller, agent } = await createCompanyWithAgent(server);
     await sendMessage(agent, await createTicket(traveller), 'It is corrected.');

@@ -4,8 +4,6 @@ import { View } from 'react-native';
 
 import type { Home } from '@/api/schema';
 import { Banner } from '@/components/banner';
-import { CountBadge } from '@/components/count-badge';
-import { ListRow, RowGroup } from '@/components/list-row';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
@@ -19,26 +17,16 @@ import { useTranslation } from '@/locales/use-translation';
 
 import { HomeHeader } from './home-header';
 import { useHome } from './queries';
+import { TaskRows } from './task-rows';
 import { TravelTiles } from './travel-tiles';
 
 function HomeSections({ home }: { home: Home }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { pending_approval_count: approvalCount, next_order: nextOrder, upcoming_trips: trips } = home;
+  const { next_order: nextOrder, upcoming_trips: trips } = home;
   return (
     <View className="grow gap-4 px-4 pt-4">
-      {approvalCount > 0 && (
-        <RowGroup>
-          <ListRow
-            icon="fact-check"
-            tone="accent"
-            title={t('home.approvals')}
-            subtitle={t('home.pendingApprovals', { count: approvalCount })}
-            trailing={<CountBadge count={approvalCount} />}
-            onPress={() => navigation.navigate('Approvals')}
-          />
-        </RowGroup>
-      )}
+      <TaskRows home={home} />
       {nextOrder && (
         <Section title={t('home.nextBooking')}>
           <DetailsCard
@@ -71,7 +59,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen header={<HomeHeader home={query.data} />} cachedAt={query.dataUpdatedAt}>
       <ScrollContent onRefresh={query.refetch}>
-        <TravelTiles />
+        <TravelTiles trips={query.data?.upcoming_trips} />
         {!company.is_activated && (
           <Banner
             tone="warning"

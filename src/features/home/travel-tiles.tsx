@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { TravelType } from '@/api/schema';
+import type { TravelType, TripView } from '@/api/schema';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
+import { getToday } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 import type { MemberParamList } from '@/navigation/routes';
 import { RAISED_SHADOW } from '@/theme/tokens';
@@ -19,10 +20,26 @@ const TILES = [
   { type: 'meal', routeName: 'MealSearch' },
 ] as const satisfies { type: TravelType; routeName: keyof MemberParamList }[];
 
+/** The first destination of the approved trip that is under way. */
+function findTripCityId(trips: TripView[]): string | undefined {
+  const today = getToday();
+  const trip = trips.find(
+    ({ status, start_date, end_date }) => status === 'approved' && start_date <= today && today <= end_date,
+  );
+  return trip?.destinations[0]?.id;
+}
+
 /** The raised card, with the lower end of the header band behind it. */
-export function TravelTiles(): ReactNode {
+export function TravelTiles({ trips = [] }: { trips?: TripView[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+
+  function openSearch(routeName: (typeof TILES)[number]['routeName']): void {
+    const startsFromPlace = routeName === 'RideSearch' || routeName === 'MealSearch';
+    if (startsFromPlace) navigation.navigate(routeName, { cityId: findTripCityId(trips) });
+    else navigation.navigate(routeName);
+  }
+
   return (
     <View className="-mx-4 -mt-4 px-4 pt-2.5">
       <View className="absolute inset-x-0 top-0 h-16 bg-header" />
@@ -34,7 +51,7 @@ export function TravelTiles(): ReactNode {
           <Touchable
             key={type}
             aria-label={t(`travel.types.${type}`)}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => openSearch(routeName)}
             className="flex-1 items-center gap-2 py-4"
           >
             <View className="h-12 w-12 items-center justify-center rounded-button bg-primary/10">

@@ -5,6 +5,8 @@ export const home = {
   notActivated: 'Booking opens soon',
   approvals: 'Approvals',
   pendingApprovals: { one: '1 request is waiting for you', other: '%{count} requests are waiting for you' },
+  unreadTickets: { one: '1 ticket has a new message', other: '%{count} tickets have new messages' },
+  setUpCompany: 'Set up your company',
   nextBooking: 'Next booking',
   upcomingTrips: 'Upcoming trips',
 };

@@ -8,6 +8,8 @@ export const home: Translation<typeof en> = {
   notActivated: '企业账户待开通',
   approvals: '待我审批',
   pendingApprovals: '有 %{count} 条申请等待处理',
+  unreadTickets: '%{count} 个工单有新消息',
+  setUpCompany: '完成企业初始设置',
   nextBooking: '即将出行',
   upcomingTrips: '近期行程',
 };

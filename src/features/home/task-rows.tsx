@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { Home } from '@/api/schema';
+import { CountBadge } from '@/components/count-badge';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { useAdminOverview } from '@/features/admin/console/queries';
+import { useProfile } from '@/features/auth/profile-context';
+import { useTranslation } from '@/locales/use-translation';
+
+/** Leads an admin to the console until its checklist is done or hidden. */
+function SetupRow(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const checklist = useAdminOverview().data?.setup_checklist;
+  if (!checklist?.is_visible) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="checklist"
+        title={t('home.setUpCompany')}
+        subtitle={t('employees.checklist.progress', {
+          doneCount: checklist.done_count,
+          stepCount: checklist.items.length,
+        })}
+        onPress={() => navigation.navigate('AdminConsole')}
+      />
+    </RowGroup>
+  );
+}
+
+/** The work that awaits the user: approvals, unread tickets and the company's setup. */
+export function TaskRows({ home }: { home: Home }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useProfile();
+  const { pending_approval_count: approvalCount, unread_inbox_ticket_count: ticketCount } = home;
+  return (
+    <>
+      {(approvalCount > 0 || ticketCount > 0) && (
+        <RowGroup>
+          {approvalCount > 0 && (
+            <ListRow
+              icon="fact-check"
+              tone="accent"
+              title={t('home.approvals')}
+              subtitle={t('home.pendingApprovals', { count: approvalCount })}
+              trailing={<CountBadge count={approvalCount} />}
+              onPress={() => navigation.navigate('Approvals')}
+            />
+          )}
+          {ticketCount > 0 && (
+            <ListRow
+              icon="support-agent"
+              tone="accent"
+              title={t('support.inbox.title')}
+              subtitle={t('home.unreadTickets', { count: ticketCount })}
+              trailing={<CountBadge count={ticketCount} />}
+              onPress={() => navigation.navigate('SupportInbox')}
+            />
+          )}
+        </RowGroup>
+      )}
+      {role === 'admin' && <SetupRow />}
+    </>
+  );
+}
