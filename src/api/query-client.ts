@@ -40,14 +40,14 @@ declare module '@tanstack/react-query' {
 
 /** What a server event, or a mutation of the same kind, makes stale. */
 export const RESOURCES_BY_TOPIC: Record<Topic, readonly Resource[]> = {
-  approvals: ['approvals', 'home', 'orders', 'trips', 'expenses'],
+  approvals: ['approvals', 'home', 'orders', 'trips', 'expenses', 'admin'],
   bills: ['bills'],
   expenses: ['expenses', 'approvals'],
   integrations: ['integrations', 'admin'],
   notifications: ['notifications', 'home', 'admin'],
   orders: ['orders', 'company-orders', 'trips', 'home', 'points', 'account', 'expenses', 'bills', 'reports'],
-  policy: ['policy', 'offers', 'checkout'],
-  profile: ['account', 'approvals', 'home', 'offers', 'checkout'],
+  policy: ['policy', 'offers', 'checkout', 'admin'],
+  profile: ['account', 'approvals', 'home', 'offers', 'checkout', 'admin'],
   support: ['support', 'home'],
   trips: ['trips', 'home', 'offers', 'checkout'],
 };

@@ -182,6 +182,16 @@ describe('setup checklist', () => {
     expect(await findControl('Say how to reach support: done')).toBeVisible();
   });
 
+  test('saving the policy marks its step as done', async () => {
+    await openConsole(await createAdmin(server));
+    await press('Set your spending limits');
+    await typeText('Domestic fare', '1500');
+
+    await press('Save policy');
+
+    expect(await findControl('Set your spending limits: done')).toBeVisible();
+  });
+
   test('dismissing hides the checklist', async () => {
     const admin = await createAdmin(server);
     await openConsole(admin);
