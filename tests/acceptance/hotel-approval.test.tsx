@@ -115,6 +115,17 @@ test('rejecting cancels the order and shows the comment to the traveller', async
   await expectText(/The ¥450 room will do/);
 });
 
+test('a rejected order leads back to its search', async () => {
+  const { approver, traveller } = await createCompany(server);
+  const order = await requestOutOfPolicyRoom(traveller);
+  await decideApproval(approver, order, 'reject', 'Too expensive.');
+  await launchApp(server, traveller, `orders/${order.id}`);
+
+  await press('Search again');
+
+  expect(await findControl(/^City: Shanghai/)).toBeVisible();
+});
+
 test('a price increase is booked only after the approver confirms it', async () => {
   const { traveller } = await openPendingApproval();
   await server.control.setGatewayModes({ price_change_fen: 40_00 });

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { addDays } from '@/lib/dates';
+import { addDays, getToday } from '@/lib/dates';
+import { TRANSLATORS } from '@/locales/use-translation';
 
-import { createCompany, createTrip, decideApproval, TRAVEL_DATE } from '../../dev/factories';
+import { bookFlight, createCompany, createTrip, decideApproval, TRAVEL_DATE } from '../../dev/factories';
 import { bookMeal, bookTrain, joinWaitlist, listOrders, requestRide } from '../../dev/travel-factories';
 import { expectText, findControl, launchApp, press, setUpServer } from '../support/app-driver';
 
@@ -60,6 +61,28 @@ test('the return gap books the reverse route on the last day', async () => {
   expect(await listOrders(traveller)).toMatchObject([
     { trip_id: trip.id, offer: { details: { departure } } },
   ]);
+});
+
+test("the return shortcut of a trip's flight searches the trip's last day", async () => {
+  const { traveller, trip } = await createApprovedTrip();
+  await launchApp(server, traveller, `orders/${(await bookFlight(traveller)).id}`);
+
+  await press(/Book the return flight/);
+
+  const expectedDate = TRANSLATORS.en.formatDateWithWeekday(trip.end_date);
+  expect(await findControl(/^Date:/)).toHaveAccessibleName(`Date: ${expectedDate}`);
+});
+
+test("during a trip, Home's ride search lists the places of the trip's city", async () => {
+  const { approver, traveller } = await createCompany(server);
+  await decideApproval(approver, await createTrip(traveller, { start_date: getToday() }));
+  await launchApp(server, traveller);
+  await expectText('Upcoming trips');
+
+  await press('Car');
+  await press(/^Pickup:/);
+
+  await expectText('In Shanghai');
 });
 
 test('an itinerary that was never opened is readable after an offline restart', async () => {

@@ -87,6 +87,7 @@ export function SubmitBar<Body>({ amountFen, verdict, mutation, ...props }: Subm
   const errorBanner = mutation.isError && !isShownElsewhere && (
     <ErrorBanner error={mutation.error} onRetry={isOnline ? () => sendBody(mutation.variables) : undefined} />
   );
+  const defaultCaption = t(needsReason ? 'checkout.paidIfApproved' : 'common.paidByCompany');
   const buttonState = { isLoading: mutation.isPending, isDisabled: !isOnline || props.isBlocked };
 
   const { alternative } = props;
@@ -124,7 +125,7 @@ export function SubmitBar<Body>({ amountFen, verdict, mutation, ...props }: Subm
     <>
       <PriceBar
         amountFen={Math.abs(amountFen)}
-        caption={amountFen < 0 ? t('orders.refund.backToCompany') : props.caption}
+        caption={amountFen < 0 ? t('orders.refund.backToCompany') : (props.caption ?? defaultCaption)}
         button={{
           ...buttonState,
           title: needsReason ? t('checkout.requestApproval') : props.title,

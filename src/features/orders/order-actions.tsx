@@ -12,6 +12,7 @@ import { useTranslation } from '@/locales/use-translation';
 import type { PartialOrder } from './cached-order';
 import { CancelWaitlistSheet } from './cancel-waitlist-sheet';
 import { getRefundTexts, getWaitlistTextGroup } from './describe-order';
+import { getChangeTextGroup } from './order-status';
 import { useWithdrawOrder } from './queries';
 import { type OrderSheetProps, RefundSheet } from './refund-sheet';
 import { createChangeAction } from './search-routes';
@@ -59,7 +60,7 @@ export function OrderActions({ order }: { order: PartialOrder }): ReactNode {
               <Button
                 {...buttonProps}
                 variant="outline"
-                title={t('orders.change.action')}
+                title={t(`${getChangeTextGroup(order)}.action`)}
                 onPress={() => navigation.dispatch(createChangeAction(order))}
               />
             )}

@@ -22,6 +22,7 @@ import { formatMoney, formatSignedMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { getChangeTextGroup } from './order-status';
 import { useChangeOrder, useChangeQuote, useOrder } from './queries';
 
 function ChangeComparison(props: { order: OrderView; quote: ChangeQuoteView }): ReactNode {
@@ -45,7 +46,7 @@ function ChangeComparison(props: { order: OrderView; quote: ChangeQuoteView }): 
         verdict={change.verdict}
         trailing={<Pill tone="primary" label={t('orders.change.proposed')} />}
       />
-      <Card title={t('orders.change.cost')}>
+      <Card title={t(`${getChangeTextGroup(order)}.cost`)}>
         <DetailRow label={t('orders.change.currentPrice')} value={formatMoney(order.price_fen)} />
         <DetailRow label={t('orders.change.newPrice')} value={formatMoney(change.offer.price_fen)} />
         <Divider />
@@ -54,7 +55,7 @@ function ChangeComparison(props: { order: OrderView; quote: ChangeQuoteView }): 
           value={formatSignedMoney(change.fare_difference_fen)}
         />
         <DetailRow
-          label={t('orders.change.fee')}
+          label={t(`${getChangeTextGroup(order)}.fee`)}
           value={fee_fen ? formatSignedMoney(fee_fen) : t('checkout.free')}
         />
         <Divider />
@@ -72,7 +73,7 @@ export function OrderChangeScreen({ route, navigation }: ScreenProps<'OrderChang
   const changeOrder = useChangeOrder(orderId, offerId);
 
   function returnToOrder(order: OrderDetail): void {
-    if (order.amendment?.status === 'completed') showToast(t('orders.change.done'));
+    if (order.amendment?.status === 'completed') showToast(t(`${getChangeTextGroup(order)}.done`));
     navigation.popTo('OrderDetail', { orderId });
   }
 
@@ -93,7 +94,7 @@ export function OrderChangeScreen({ route, navigation }: ScreenProps<'OrderChang
           <Banner tone="muted" message={t('orders.change.stillValid')} />
         </ScrollContent>
         <SubmitBar
-          title={t('orders.change.confirm')}
+          title={t(`${getChangeTextGroup(order)}.confirm`)}
           amountFen={quote.total_fen}
           verdict={verdict}
           assignees={quote.assignees}
@@ -107,8 +108,15 @@ export function OrderChangeScreen({ route, navigation }: ScreenProps<'OrderChang
   }
 
   return (
-    <Screen isBooking header={<Header title={t('orders.change.title')} />}>
-      <QueryContent query={orderQuery}>
+    <Screen
+      isBooking
+      header={
+        <Header
+          title={t(orderQuery.data ? `${getChangeTextGroup(orderQuery.data)}.title` : 'common.loading')}
+        />
+      }
+    >
+      <QueryContent query={orderQuery} hidesRefetchError={quoteQuery.isError}>
         {(order) => <QueryContent query={quoteQuery}>{(quote) => renderQuote(order, quote)}</QueryContent>}
       </QueryContent>
     </Screen>

@@ -65,7 +65,7 @@ function OrderSections({ order, staleSince }: { order: PartialOrder; staleSince?
       <BrokenConnectionBanner order={order} />
       <RideStatusCard order={order} staleSince={staleSince} />
       <TicketCard order={order} />
-      <RequestedChangeCard amendment={order.amendment} />
+      <RequestedChangeCard order={order} />
       {isBooked && flightStatus && <FlightStatusCard status={flightStatus} />}
       {order.linked_order && <LinkedOrderSection order={order.linked_order} />}
       <ReturnFlightLink order={order} />

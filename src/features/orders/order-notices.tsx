@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { AmendmentView } from '@/api/schema';
 import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
 import { DetailRow } from '@/components/detail-row';
 import { Section } from '@/components/section';
 import { ApprovalBanner } from '@/features/approvals/approval-banner';
@@ -13,7 +14,7 @@ import { useTranslation } from '@/locales/use-translation';
 
 import type { PartialOrder } from './cached-order';
 import { describeBrokenConnection, describeOrderStatus, getWaitlistTextGroup } from './describe-order';
-import { BOOKED_STATUSES } from './order-status';
+import { BOOKED_STATUSES, getChangeTextGroup } from './order-status';
 import { getRideStep } from './ride-state';
 import { createReplacementAction, createSearchAction } from './search-routes';
 
@@ -41,8 +42,20 @@ export function OrderBanner({ order }: { order: PartialOrder }): ReactNode {
     return <AmendmentBanner amendment={amendment} />;
   }
   const isRejected = order.cancellation_reason === 'rejected' || amendment?.status === 'cancelled';
+  const canSearchAgain = isOwnOrder && (status === 'failed' || status === 'cancelled');
+  const searchAction = {
+    title: translator.t('orders.detail.searchAgain'),
+    onPress: () => navigation.dispatch(createSearchAction(order)),
+  };
   if (approval?.status === 'pending' || (isRejected && approval?.status === 'rejected')) {
-    return <ApprovalBanner approval={approval} />;
+    return (
+      <>
+        <ApprovalBanner approval={approval} />
+        {canSearchAgain && !order.suggested_alternative && (
+          <Button variant="outline" size="small" {...searchAction} />
+        )}
+      </>
+    );
   }
   if (order.is_cancelling_waitlist) {
     const group = getWaitlistTextGroup(order);
@@ -57,11 +70,6 @@ export function OrderBanner({ order }: { order: PartialOrder }): ReactNode {
   }
   if (status === 'confirmed' || status === 'ticketed' || getRideStep(order)) return null;
 
-  const searchAction = {
-    title: translator.t('orders.detail.searchAgain'),
-    onPress: () => navigation.dispatch(createSearchAction(order)),
-  };
-  const canSearchAgain = isOwnOrder && (status === 'failed' || status === 'cancelled');
   return (
     <Banner
       {...describeOrderStatus(translator, order, isOwnOrder)}
@@ -87,13 +95,17 @@ export function BrokenConnectionBanner({ order }: { order: PartialOrder }): Reac
 }
 
 /** What the order becomes if its open change completes. */
-export function RequestedChangeCard({ amendment }: { amendment?: AmendmentView | null }): ReactNode {
+export function RequestedChangeCard({ order }: { order: PartialOrder }): ReactNode {
   const { t } = useTranslation();
+  const { amendment } = order;
   if (!amendment?.change || !['pending_approval', 'processing'].includes(amendment.status)) return null;
   return (
     <Section title={t('orders.notices.requestedChange')}>
       <DetailsCard details={amendment.change.offer.details}>
-        <DetailRow label={t('orders.change.cost')} value={formatSignedMoney(amendment.total_fen)} />
+        <DetailRow
+          label={t(`${getChangeTextGroup(order)}.cost`)}
+          value={formatSignedMoney(amendment.total_fen)}
+        />
       </DetailsCard>
     </Section>
   );

@@ -24,10 +24,18 @@ export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
   failed: 'error',
 };
 
+/** The locale group for changing `order`. Chinese has one verb for a ticket and another for a stay. */
+export function getChangeTextGroup({ type }: OrderView): `orders.change.${'ticket' | 'hotel'}` {
+  return type === 'hotel' ? 'orders.change.hotel' : 'orders.change.ticket';
+}
+
 /** A ride is labelled by its progress. Without a driver its status is `waitlisted`, which users never see. */
 export function getStatusLabel(order: OrderView): TranslationKey {
   const rideStep = getRideStep(order);
-  return rideStep ? `orders.ride.states.${rideStep}` : `travel.statuses.${order.status}`;
+  if (rideStep) return `orders.ride.states.${rideStep}`;
+  return order.status === 'changed'
+    ? `${getChangeTextGroup(order)}.status`
+    : `travel.statuses.${order.status}`;
 }
 
 export function OrderStatusPill({ order }: { order: OrderView }): ReactNode {

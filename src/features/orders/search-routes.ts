@@ -1,7 +1,7 @@
 /** The searches that start from an order. */
 import { StackActions, type StackActionType } from '@react-navigation/native';
 
-import type { FlightDetails, HotelDetails, OrderView, TrainDetails } from '@/api/schema';
+import type { FlightDetails, HotelDetails, OrderView, RouteGap, TrainDetails } from '@/api/schema';
 import { addDays, getLocalDate, getToday } from '@/lib/dates';
 import type { FlightQuery, HotelQuery, MainParamList, TrainQuery } from '@/navigation/routes';
 
@@ -56,12 +56,11 @@ function getJourneyQuery(train: TrainDetails, linkedOrder: OrderView | null | un
 }
 
 /** The reverse route, on the day after the arrival. */
-export function getReturnQuery({ departure, arrival, cabin }: FlightDetails): FlightQuery {
+export function getReturnRoute({ departure, arrival }: FlightDetails): Omit<RouteGap, 'kind'> {
   return {
-    origin_city_id: arrival.city.id,
-    destination_city_id: departure.city.id,
-    departure_date: clampToToday(addDays(getLocalDate(arrival.local_time), 1)),
-    cabin,
+    origin: arrival.city,
+    destination: departure.city,
+    date: clampToToday(addDays(getLocalDate(arrival.local_time), 1)),
   };
 }
 

@@ -4,6 +4,7 @@ export const checkout = {
   joinWaitlist: 'Join waitlist',
   requestRide: 'Request ride',
   requestApproval: 'Request approval',
+  paidIfApproved: 'Charged if approved',
   free: 'Free',
   passenger: {
     title: 'Passenger',

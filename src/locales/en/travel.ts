@@ -63,7 +63,6 @@ export const travel = {
     waitlisted: 'Waitlisted',
     confirmed: 'Confirmed',
     ticketed: 'Ticketed',
-    changed: 'Changed',
     refunded: 'Refunded',
     cancelled: 'Cancelled',
     failed: 'Failed',

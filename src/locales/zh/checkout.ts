@@ -7,6 +7,7 @@ export const checkout: Translation<typeof en> = {
   joinWaitlist: '提交候补',
   requestRide: '立即叫车',
   requestApproval: '申请审批',
+  paidIfApproved: '审批通过后扣费',
   free: '免费',
   passenger: {
     title: '乘客',

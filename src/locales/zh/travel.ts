@@ -60,7 +60,6 @@ export const travel: Translation<typeof en> = {
     waitlisted: '候补中',
     confirmed: '已确认',
     ticketed: '已出票',
-    changed: '已改签',
     refunded: '已退订',
     cancelled: '已取消',
     failed: '预订失败',
