@@ -39,6 +39,15 @@ async def submit_wrong_codes(client, code, attempt_count):
         await verify_code(client, f"{(int(code) + 1) % 1_000_000:06}")
 
 
+async def request_code_during_outage(server, client):
+    settings = server.runtime.settings
+    original_port = settings.smtp_port
+    with reserve_closed_port() as settings.smtp_port:
+        response = await request_code(client)
+    settings.smtp_port = original_port
+    return response
+
+
 async def test_new_address_signs_in_without_a_profile(server):
     account = (await (await sign_in(server, EMAIL)).get("/me")).json()
 
@@ -137,10 +146,31 @@ async def test_code_request_above_the_ip_limit_is_refused_for_a_new_address(clie
 
 
 async def test_code_request_reports_an_unreachable_smtp_server(server, client):
-    with reserve_closed_port() as port:
-        server.runtime.settings.smtp_port = port
+    assert get_error(await request_code_during_outage(server, client)) == (503, "code_not_sent")
 
-        assert get_error(await request_code(client)) == (503, "code_not_sent")
+
+async def test_unsent_codes_do_not_count_toward_the_address_limit(server, client):
+    for _ in range(MAX_REQUESTS_PER_EMAIL):
+        await request_code_during_outage(server, client)
+
+    responses = [await request_code(client) for _ in range(MAX_REQUESTS_PER_EMAIL + 1)]
+
+    assert [response.status_code for response in responses] == [204] * MAX_REQUESTS_PER_EMAIL + [429]
+
+
+async def test_unsent_code_leaves_the_earlier_code_valid(server, client, code):
+    await request_code_during_outage(server, client)
+
+    assert (await verify_code(client, code)).status_code == 200
+
+
+async def test_unsent_code_allows_no_further_attempts(server, client, engine, code):
+    await submit_wrong_codes(client, code, 5)
+
+    await request_code_during_outage(server, client)
+
+    async with engine.connect() as connection:
+        assert await connection.scalar(text("SELECT attempt_count FROM sign_in_codes")) == 5
 
 
 async def test_token_verifies_as_es256_with_the_returned_public_key(client, code):

@@ -4,7 +4,6 @@ from sqlalchemy import delete
 from farelane.auth import service
 from farelane.auth.dependencies import ClientIp, CurrentSignIn, RequestLanguage
 from farelane.auth.models import SignIn
-from farelane.auth.rate_limits import enforce_rate_limits
 from farelane.auth.schemas import CodeForm, Credentials, VerificationForm
 from farelane.runtime import AppRuntime, Transaction
 
@@ -15,8 +14,7 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 async def request_code(
     form: CodeForm, language: RequestLanguage, client_ip: ClientIp, runtime: AppRuntime
 ) -> None:
-    await enforce_rate_limits(runtime, action="code", email=form.email, client_ip=client_ip)
-    await service.send_code(runtime, email=form.email, language=language)
+    await service.send_code(runtime, email=form.email, language=language, client_ip=client_ip)
 
 
 @router.post("/verify")

@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from farelane.auth.errors import CodeNotSentError, InvalidCodeError
 from farelane.auth.models import SignIn, SignInCode
+from farelane.auth.rate_limits import enforce_rate_limits, revert_count
 from farelane.auth.schemas import Credentials
 from farelane.core.language import Language, LocalizedText
 from farelane.core.mail import MailError, send_mail
@@ -30,17 +31,14 @@ def hash_code(runtime: Runtime, *, email: str, code: str) -> str:
     return hmac.digest(key, f"{email} {code}".encode(), "sha256").hex()
 
 
-async def send_code(runtime: Runtime, *, email: str, language: Language) -> None:
-    """Mail a new code, which replaces any earlier one."""
+async def send_code(runtime: Runtime, *, email: str, language: Language, client_ip: str) -> None:
+    """Mail a new code, which replaces any earlier one.
+
+    A failed mail does not count toward the limit of `email`. Its code is therefore never stored, or each
+    failure would allow `MAX_ATTEMPT_COUNT` more guesses.
+    """
+    counted_request = await enforce_rate_limits(runtime, action="code", email=email, client_ip=client_ip)
     code = f"{secrets.randbelow(1_000_000):06}"
-    values = {
-        "code_hash": hash_code(runtime, email=email, code=code),
-        "attempt_count": 0,
-        "expires_at": runtime.get_now() + CODE_LIFETIME,
-    }
-    upsert = insert(SignInCode).values(email=email, **values)
-    async with runtime.sessions.begin() as session:
-        await session.execute(upsert.on_conflict_do_update(index_elements=[SignInCode.email], set_=values))
     try:
         await send_mail(
             runtime.settings,
@@ -50,7 +48,20 @@ async def send_code(runtime: Runtime, *, email: str, language: Language) -> None
         )
     except MailError as error:
         logger.exception("Sign-in code was not sent")
+        await revert_count(runtime, counted_request)
         raise CodeNotSentError from error
+    await store_code(runtime, email=email, code=code)
+
+
+async def store_code(runtime: Runtime, *, email: str, code: str) -> None:
+    values = {
+        "code_hash": hash_code(runtime, email=email, code=code),
+        "attempt_count": 0,
+        "expires_at": runtime.get_now() + CODE_LIFETIME,
+    }
+    upsert = insert(SignInCode).values(email=email, **values)
+    async with runtime.sessions.begin() as session:
+        await session.execute(upsert.on_conflict_do_update(index_elements=[SignInCode.email], set_=values))
 
 
 async def verify_code(runtime: Runtime, *, email: str, code: str) -> Credentials:
