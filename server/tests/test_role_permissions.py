@@ -64,7 +64,6 @@ ROUTES_BY_RULE = {
         "GET /me",
         "GET /me/traveller-details",
         "GET /notifications",
-        "GET /offers",
         "GET /orders",
         "GET /places",
         "GET /places/nearest",
@@ -91,6 +90,8 @@ ROUTES_BY_RULE = {
         "PUT /trips/{trip_id}",
     ],
     RECORD_MANAGERS: [
+        # Its query names the order to change.
+        "GET /offers",
         "POST /orders/{order_id}/alternative-quote",
         "POST /orders/{order_id}/cancel-waitlist",
         "POST /orders/{order_id}/change",

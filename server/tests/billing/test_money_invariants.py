@@ -19,7 +19,7 @@ from hypothesis.stateful import (
     rule,
     run_state_machine_as_test,
 )
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 
 from dev.api_client import Member, book_offer, decide_approval, refund_order
 from dev.reset import reset_server
@@ -139,9 +139,19 @@ async def check_points_balances_equal_transactions(scenario, _bills):
     assert [balance for balance, _ in rows] == [total for _, total in rows]
 
 
+async def check_report_entries_equal_their_view(scenario, _bills):
+    async with scenario.server.runtime.autocommit_sessions() as session:
+        stored_rows, expected_rows = [
+            (await session.execute(text(f"SELECT * FROM {relation_name} ORDER BY id"))).all()
+            for relation_name in ("report_entries", "report_entry_values")
+        ]
+    assert stored_rows == expected_rows
+
+
 INVARIANTS = [
     check_ledger_equals_bills_and_previews,
     check_report_spend_equals_bills_by_month,
+    check_report_entries_equal_their_view,
     check_bills_reconcile,
     check_closed_bills_are_unchanged,
     check_points_balances_equal_transactions,

@@ -126,7 +126,7 @@ async def mark_invoice_issued(
     )
 
 
-async def get_requested_batch(batch_id: UUID, admin: CurrentAdmin, session: Transaction) -> TicketBatch:
+async def get_requested_batch(batch_id: UUID, admin: CurrentAdmin, session: ReadSession) -> TicketBatch:
     return await batches.get_batch(session, company_id=admin.company_id, batch_id=batch_id)
 
 
