@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const alternatives: Translation<typeof en> = {
   offered: '符合差标，无需审批',
   saving: '可省 %{amount}',
-  choose: '改订此方案',
+  choose: '改选此方案',
   closest: '最接近的合规方案',
   priceNote: '以上为提交申请时的价格。',
   suggest: '推荐 %{price} 的合规方案',

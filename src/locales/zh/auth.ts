@@ -40,7 +40,7 @@ export const auth: Translation<typeof en> = {
     hint: '请确认这是你所在的企业，%{email} 只能加入一家企业。',
     role: '你的角色：%{role}',
     accept: '接受邀请',
-    acceptNamed: '接受 %{company} 的邀请',
+    acceptNamed: '接受邀请：%{company}',
     showForm: '加入或创建其他企业',
     showInvitations: '返回邀请列表',
   },

@@ -17,7 +17,7 @@ export const checkout: Translation<typeof en> = {
     legalName: '证件姓名',
     mobile: '手机号',
   },
-  billing: { trip: '出差申请', noTrip: '未关联', costCentre: '成本中心' },
+  billing: { trip: '所属行程', noTrip: '未关联', costCentre: '成本中心' },
   inclusions: {
     cabinBag: '手提行李',
     checkedBag: '托运行李',
@@ -54,7 +54,7 @@ export const checkout: Translation<typeof en> = {
     seatPreference: '座位偏好',
     seatHint: '如无法满足，将分配同席别的其他座位。',
     mailToCompany: '纸质车票邮寄到公司',
-    mailHint: '每月统一寄送给企业。',
+    mailHint: '每月统一寄送，你无需操作。',
     boarding: '刷证件进站乘车，无需取票。',
     overlapTitle: '与已有车票行程冲突',
     waitlistTitle: '已售罄，可候补',

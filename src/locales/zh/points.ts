@@ -15,7 +15,7 @@ export const points: Translation<typeof en> = {
     earnNote: '每为企业节省 ¥10 得 1 积分，预订确认后到账。',
     spend: '下单时抵扣',
     spendNote: '100 积分抵 ¥1，每单最多抵扣一半。',
-    refund: '退订时原路返还',
+    refund: '退订后积分还原',
     refundNote: '该订单获得的积分将扣回，使用的积分将退还。',
   },
   book: { flight: '订机票', hotel: '订酒店' },
