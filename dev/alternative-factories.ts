@@ -1,10 +1,8 @@
 import type { OrderDetail } from '@/api/schema';
 
-import { type Company, requestOutOfPolicyRoom } from './factories';
+import { type Company, type Member, requestOutOfPolicyRoom } from './factories';
 
-/** Requests the ¥650 room, and rejects it with the hotel's ¥450 room attached. */
-export async function rejectRoomWithAlternative({ approver, traveller }: Company): Promise<OrderDetail> {
-  const order = await requestOutOfPolicyRoom(traveller);
+export async function rejectWithAlternative(approver: Member, order: OrderDetail): Promise<void> {
   if (!order.approval) throw new Error(`order_id=${order.id} has no approval`);
   await approver.api.post('/approvals/{approval_id}/decision', {
     path: { approval_id: order.approval.id },
@@ -15,5 +13,11 @@ export async function rejectRoomWithAlternative({ approver, traveller }: Company
       suggests_alternative: true,
     },
   });
+}
+
+/** Requests the ¥650 room, and rejects it with the hotel's ¥450 room attached. */
+export async function rejectRoomWithAlternative({ approver, traveller }: Company): Promise<OrderDetail> {
+  const order = await requestOutOfPolicyRoom(traveller);
+  await rejectWithAlternative(approver, order);
   return order;
 }

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { formatMoney } from '@/lib/money';
 
-import { rejectRoomWithAlternative } from '../../dev/alternative-factories';
+import { rejectRoomWithAlternative, rejectWithAlternative } from '../../dev/alternative-factories';
 import {
   createCompany,
   createTrip,
@@ -99,6 +99,24 @@ test('a rejection with the alternative attached lets the traveller book it', asy
     { status: 'confirmed', price_fen: 450_00 },
     { status: 'cancelled', price_fen: 650_00 },
   ]);
+});
+
+test("the suggestion appears on the traveller's open confirmation", async () => {
+  const { approver, traveller } = await createCompany(server);
+  await launchApp(server, traveller);
+  await openFlightCheckout('¥2,180');
+  await press('Request approval');
+  await press('Meeting times');
+  await press('Send for approval');
+  await expectText('Waiting for Li Na');
+  const [{ id }] = await listOrders(traveller);
+
+  await rejectWithAlternative(
+    approver,
+    await traveller.api.get('/orders/{order_id}', { path: { order_id: id } }),
+  );
+
+  await expectText('Li Na suggests this instead');
 });
 
 test('a rejection without the alternative suggests nothing', async () => {

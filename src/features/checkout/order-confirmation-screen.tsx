@@ -7,6 +7,7 @@ import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { BottomBar, Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
+import { SuggestedAlternative } from '@/features/alternatives/suggested-alternative';
 import { ApprovalBanner } from '@/features/approvals/approval-banner';
 import { useOrder } from '@/features/orders/queries';
 import { ReturnFlightLink } from '@/features/orders/return-flight-link';
@@ -49,6 +50,7 @@ export function OrderConfirmationScreen({ route, navigation }: ScreenProps<'Orde
               <ScrollContent onRefresh={query.refetch}>
                 <OrderOutcome order={order} />
                 {order.approval && <ApprovalBanner approval={order.approval} />}
+                <SuggestedAlternative order={order} />
                 <ReceiptCard order={order} />
                 {order.linked_order && <ReceiptCard order={order.linked_order} />}
                 <ReturnFlightLink order={order} />
