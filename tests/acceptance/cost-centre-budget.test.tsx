@@ -2,11 +2,15 @@ import { createCostCentre } from '../../dev/budget-factories';
 import {
   addTravellerDetails,
   bookFlight,
+  bookOffer,
   createCompany,
+  decideApproval,
+  findOffer,
+  FLIGHT_QUERY,
   type Member,
   requestOutOfPolicyRoom,
 } from '../../dev/factories';
-import { expectText, launchApp, press, setUpServer, typeText } from '../support/app-driver';
+import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 import { openFlightCheckout } from '../support/booking-steps';
 
 const server = setUpServer();
@@ -88,6 +92,32 @@ test('an order above the remainder names the budget and awaits approval', async 
   expect((await traveller.api.get('/orders')).items).toMatchObject([
     { status: 'pending_approval', verdict: { points: 0, violations: [{ kind: 'budget' }] } },
   ]);
+});
+
+test('the results for a change compare only the extra cost with the remainder', async () => {
+  const { traveller } = await createCompanyWithBudget(900_00);
+  const order = await bookFlight(traveller, 800_00);
+  await launchApp(server, traveller, `orders/${order.id}`);
+
+  await press('Change');
+
+  await expectText('East China sales has ¥100 left this month. Spending more needs approval.');
+  await findControl(/¥620.*In policy/);
+});
+
+test('a cheaper change of an order approved over budget needs no approval and says what it keeps', async () => {
+  const { approver, traveller } = await createCompanyWithBudget(0);
+  const offer = await findOffer(traveller, FLIGHT_QUERY, 800_00);
+  const order = await bookOffer(traveller, offer, { policy_reason: 'The client is waiting.' });
+  await decideApproval(approver, order);
+  await launchApp(server, traveller, `orders/${order.id}`);
+  await press('Change');
+  await press(/¥620/);
+  await expectText('This booking was approved over budget. It stays an exception and earns no points.');
+
+  await press('Confirm change');
+
+  await expectText('This order was changed');
 });
 
 test('a budget that is spent after the checkout opened leads to the reason sheet', async () => {

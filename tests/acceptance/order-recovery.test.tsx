@@ -41,6 +41,21 @@ test('an expired offer is booked only after its new price is confirmed', async (
   expect(await listOrders(traveller)).toMatchObject([{ status: 'ticketed', price_fen: 860_00 }]);
 });
 
+test('a price that changes before the offer expires is booked after one confirmation', async () => {
+  const { traveller } = await launchAtCheckout('¥800');
+  await server.control.setGatewayModes({ price_change_fen: 60_00 });
+
+  await press('Book');
+  await expectText('¥860');
+  await press('Book');
+
+  await expectText("You're booked");
+  expect(await listOrders(traveller)).toMatchObject([
+    { status: 'ticketed', price_fen: 860_00 },
+    { status: 'failed', net_cost_fen: 0 },
+  ]);
+});
+
 test('a fresh quote above the cap asks for a reason and goes to approval', async () => {
   const { traveller } = await launchAtCheckout('¥1,480');
   await expireOffer(600_00);

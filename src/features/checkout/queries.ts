@@ -63,7 +63,11 @@ export function useCreateOrder(params: CheckoutParams): UseMutationResult<OrderD
       'transfer_id' in body
         ? api.post('/orders/transfers', { header, body: { ...body, employee_id: employeeId } })
         : api.post('/orders', { header, body: { ...body, employee_id: employeeId } }),
-    onSuccess: (order) => cacheOrder(queryClient, order),
+    onSuccess(order) {
+      cacheOrder(queryClient, order);
+      // The order has reduced the budget behind the cached verdicts. The next search refetches them.
+      void queryClient.invalidateQueries({ queryKey: ['offers'], refetchType: 'none' });
+    },
     async onError(error) {
       const freshCheckout = getErrorBody<OrderConflict | TransferConflict>(error, 'offer_expired')?.checkout;
       if (freshCheckout) {

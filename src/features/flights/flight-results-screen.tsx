@@ -29,7 +29,7 @@ import { FlightFilterSheet } from './flight-filter-sheet';
 export function FlightResultsScreen({ navigation, route }: ScreenProps<'FlightResults'>): ReactNode {
   const { t } = useTranslation();
   const { query, changeOrderId } = route.params;
-  const search = useOffers({ type: 'flight', ...query });
+  const search = useOffers({ type: 'flight', ...query, changed_order_id: changeOrderId });
   const selectOffer = useSelectOffer({ changeOrderId });
   const [sort, setSort] = useState<FlightSort>('price');
   const [filters, setFilters] = useState(EMPTY_FLIGHT_FILTERS);

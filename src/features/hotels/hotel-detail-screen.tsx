@@ -22,7 +22,7 @@ import { getStayTripPrefill } from './stay-dates';
 export function HotelDetailScreen({ navigation, route }: ScreenProps<'HotelDetail'>): ReactNode {
   const { t } = useTranslation();
   const { query, hotelId, changeOrderId } = route.params;
-  const search = useOffers({ type: 'hotel', ...query });
+  const search = useOffers({ type: 'hotel', ...query, changed_order_id: changeOrderId });
   const selectOffer = useSelectOffer({ changeOrderId });
   const rooms = groupRatesByRoom(search.data?.offers ?? [], hotelId);
   const hotel = rooms[0]?.views[0]?.offer.details.hotel;

@@ -33,7 +33,7 @@ import { getStayTripPrefill } from './stay-dates';
 export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResults'>): ReactNode {
   const { t, localize, formatList } = useTranslation();
   const { query, districtId, changeOrderId } = route.params;
-  const search = useOffers({ type: 'hotel', ...query });
+  const search = useOffers({ type: 'hotel', ...query, changed_order_id: changeOrderId });
   const city = useCity(query.city_id);
   const hasMap = useDevice().Map !== null;
   const [mapState, setMapState] = useState<'hidden' | 'visible' | 'unavailable'>('hidden');

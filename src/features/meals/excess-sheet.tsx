@@ -27,9 +27,11 @@ export function ExcessSheet({ view, option, onContinue, onClose }: ExcessSheetPr
   const { restaurant, diner_count } = view.offer.details;
   const total = formatMoney(view.offer.price_fen);
   const travellerPaid = formatMoney(option.traveller_paid_fen);
+  const isPartyTooLarge = view.verdict.violations.some(({ kind }) => kind === 'diner_count');
+  const approvalHint = isPartyTooLarge ? 'meals.excess.partyApproval' : 'meals.excess.budgetApproval';
   const excessHintLines = [
     t('meals.excess.payAtTableHint', { companyPaid: formatMoney(option.company_paid_fen), travellerPaid }),
-    t(option.in_policy ? 'meals.excess.noApproval' : 'meals.excess.partyApproval'),
+    t(option.in_policy ? 'meals.excess.noApproval' : approvalHint),
   ];
   const footer = (
     <Button title={t('common.continue')} isDisabled={!isOnline} onPress={() => onContinue(paysExcess)} />

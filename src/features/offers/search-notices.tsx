@@ -7,6 +7,7 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { useBookingEmployee } from '@/features/company-orders/use-booking-employee';
 import { describeLimit } from '@/features/policy/describe-policy';
+import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 import type { TripPrefill } from '@/navigation/routes';
 
@@ -31,6 +32,9 @@ export function SearchNotices({
   const { t, localize, formatList } = translator;
   const employee = useBookingEmployee();
   const failedSuppliers = formatList(response.failed_suppliers.map((supplier) => localize(supplier.name)));
+  const exceededBudget = [...response.offers, ...response.transfers.flatMap((transfer) => transfer.legs)]
+    .flatMap((view) => view.verdict.violations)
+    .find((violation) => violation.kind === 'budget');
   return (
     <View className="gap-3">
       <View className="flex-row gap-1.5">
@@ -41,6 +45,15 @@ export function SearchNotices({
         </Text>
       </View>
       <BlockerBanner blocker={response.blocker} tripPrefill={tripPrefill} />
+      {exceededBudget && (
+        <Banner
+          tone="muted"
+          message={t('travel.remainingBudget', {
+            name: exceededBudget.cost_centre_name,
+            amount: formatMoney(exceededBudget.remaining_fen),
+          })}
+        />
+      )}
       {failedSuppliers ? (
         <Banner
           tone="muted"

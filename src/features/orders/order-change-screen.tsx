@@ -90,6 +90,9 @@ export function OrderChangeScreen({ route, navigation }: ScreenProps<'OrderChang
         <ScrollContent onRefresh={refetchQuote}>
           <BlockerBanner blocker={quote.blocker} tripPrefill={getTripPrefill(offer.details)} />
           <ChangeComparison order={order} quote={quote} />
+          {order.verdict.violations.some(({ kind }) => kind === 'budget') && (
+            <Banner tone="muted" message={t('orders.change.budgetException')} />
+          )}
           <RefundRulesCard offer={offer} />
           <Banner tone="muted" message={t('orders.change.stillValid')} />
         </ScrollContent>

@@ -30,7 +30,7 @@ import { TrainList } from './train-list';
 export function TrainResultsScreen({ navigation, route }: ScreenProps<'TrainResults'>): ReactNode {
   const { t } = useTranslation();
   const { query, changeOrderId } = route.params;
-  const search = useOffers({ type: 'train', ...query });
+  const search = useOffers({ type: 'train', ...query, changed_order_id: changeOrderId });
   const [chosenSort, setChosenSort] = useState<TrainSort>();
   const [filters, setFilters] = useState(EMPTY_TRAIN_FILTERS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -110,7 +110,7 @@ export const admin = {
     remaining: '%{amount} left this month',
     excess: '%{amount} over budget',
     active: 'Active',
-    activeNote: "An inactive cost centre can't be chosen, and stays on past orders.",
+    activeNote: 'An inactive cost centre gets no new orders, and stays on past ones.',
     emptyTitle: 'No cost centres yet',
     emptyMessage: 'Add one for each team or project whose travel you account for separately.',
   },

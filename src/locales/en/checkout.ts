@@ -98,7 +98,7 @@ export const checkout = {
   requote: {
     changedTitle: 'The price has changed',
     unchangedTitle: 'The price is the same',
-    message: 'That offer expired, so we checked it again. Nothing has been booked yet.',
+    message: 'That quote is no longer valid, so we checked it again. Nothing has been booked yet.',
     previous: 'Was',
     current: 'Now',
   },

@@ -27,6 +27,7 @@ export const meals = {
     payAtTable: 'Pay the excess at the table',
     payAtTableHint: 'Your company pays %{companyPaid} and the diner pays %{travellerPaid}.',
     noApproval: 'No approval needed.',
+    budgetApproval: "The company's share is over the monthly budget, so it still needs approval.",
     partyApproval: 'A party of this size still needs approval.',
     askApproval: 'Request approval for the full amount',
     askApprovalHint: "Your company pays %{total}. Nothing is booked until it's approved.",

@@ -250,6 +250,7 @@ export const orders = {
     },
     current: 'Current',
     proposed: 'New',
+    budgetException: 'This booking was approved over budget. It stays an exception and earns no points.',
     currentPrice: 'Current price',
     newPrice: 'New price',
     difference: 'Price difference',

@@ -110,7 +110,7 @@ export const admin: Translation<typeof en> = {
     remaining: '本月剩余 %{amount}',
     excess: '已超预算 %{amount}',
     active: '启用',
-    activeNote: '停用后不可再选，历史订单不受影响。',
+    activeNote: '停用后新订单不再计入，历史订单不受影响。',
     emptyTitle: '还没有成本中心',
     emptyMessage: '为需单独核算的团队或项目添加成本中心。',
   },

@@ -97,7 +97,7 @@ export const checkout: Translation<typeof en> = {
   requote: {
     changedTitle: '价格有变动',
     unchangedTitle: '价格未变',
-    message: '原报价已过期，已重新询价，目前尚未预订。',
+    message: '原报价已失效，已重新询价，目前尚未预订。',
     previous: '原报价',
     current: '新报价',
   },
@@ -106,7 +106,7 @@ export const checkout: Translation<typeof en> = {
     status: '订单状态',
     reference: '订单号',
     viewOrder: '查看订单',
-    booked: { title: '预订成功', message: '本单由企业支付，无需垫付报销。' },
+    booked: { title: '预订成功', message: '由企业直接与供应商结算，无需报销。' },
     pending: { title: '已提交审批', message: '审批通过后将自动预订。' },
     waitlisted: { title: '候补已提交', message: '有余票时将自动出票；发车前仍未兑现则不扣费。' },
     pointsEarned: '本单获得 %{points} 积分',

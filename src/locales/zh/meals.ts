@@ -30,6 +30,7 @@ export const meals: Translation<typeof en> = {
     payAtTable: '超出部分到店自付',
     payAtTableHint: '企业支付 %{companyPaid}，个人支付 %{travellerPaid}。',
     noApproval: '无需审批。',
+    budgetApproval: '企业支付部分超出月度预算，仍需审批。',
     partyApproval: '用餐人数超标，仍需审批。',
     askApproval: '申请企业全额支付',
     askApprovalHint: '企业支付 %{total}，审批通过后才会预订。',

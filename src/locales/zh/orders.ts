@@ -231,6 +231,7 @@ export const orders: Translation<typeof en> = {
     },
     current: '原预订',
     proposed: '改为',
+    budgetException: '该订单为超预算特批，变更后仍计为超标，不获得积分。',
     currentPrice: '原价格',
     newPrice: '新价格',
     difference: '差价',

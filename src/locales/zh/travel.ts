@@ -50,6 +50,7 @@ export const travel: Translation<typeof en> = {
     requestTrip: '发起出差申请',
     addDetails: '去填写',
   },
+  remainingBudget: '“%{name}”本月预算剩余 %{amount}，超出须经审批。',
   partialResults: '%{suppliers}暂无响应，结果可能不完整。',
   nonstop: '直飞',
   via: '经停%{cities}',
