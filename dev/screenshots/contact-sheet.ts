@@ -54,7 +54,7 @@ export async function saveContactSheet(
     await waitUntilSettled();
     const missingTranslation = /\[missing .*?\]/.exec(await page.evaluate(() => document.body.innerText));
     if (missingTranslation) throw new Error(`${path} shows ${missingTranslation[0]}`);
-    images[variant.column] = await page.screenshot({ caret: 'initial' });
+    images[variant.column] = await page.screenshot({ animations: 'disabled', caret: 'initial' });
   }
   await applyVariant(page, VARIANTS[0]);
   await mkdir(dirname(path), { recursive: true });
