@@ -1,6 +1,6 @@
 import type { OrderView } from '@/api/schema';
 
-import { findCurrentCity, groupOrdersByDay } from './itinerary-days';
+import { findCurrentCity, groupOrdersByDay, sortDayOrders } from './itinerary-days';
 
 const createCity = (id: string) => ({ id, name: { en: id, zh: id } });
 
@@ -19,6 +19,26 @@ test('orders are grouped by local date and sorted by start time', () => {
     { date: '2027-03-05', orders: [{ id: 'shanghai' }, { id: 'suzhou' }] },
     { date: '2027-03-07', orders: [{ id: 'wuhan' }] },
   ]);
+});
+
+test.each([
+  ['suzhou', ['suzhou', 'stay']],
+  ['shanghai', ['stay', 'suzhou']],
+])('with an 18:00 train to Suzhou, a 14:00 check-in in %s gives the order %j', (cityId, expectedIds) => {
+  const details = {
+    type: 'hotel',
+    hotel: { city: createCity(cityId) },
+    check_in_time: '2027-03-05T14:00:00+08:00',
+  };
+  const stay = { ...suzhouOrder, id: 'stay', offer: { details } } as OrderView;
+
+  expect(sortDayOrders([stay, suzhouOrder]).map(({ id }) => id)).toEqual(expectedIds);
+});
+
+test('a cancelled order follows the active orders of its day', () => {
+  const cancelledOrder = createTrainOrder('wuxi', '2027-03-05T08:00:00+08:00', 'cancelled');
+
+  expect(sortDayOrders([cancelledOrder, suzhouOrder])).toEqual([suzhouOrder, cancelledOrder]);
 });
 
 test.each([

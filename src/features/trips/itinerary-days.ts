@@ -1,6 +1,6 @@
 import type { CitySummary, ItineraryDay, OrderView, TripDetail } from '@/api/schema';
 import { getStartTime } from '@/features/offers/describe-details';
-import { BOOKED_STATUSES } from '@/features/orders/order-status';
+import { ACTIVE_STATUSES, BOOKED_STATUSES } from '@/features/orders/order-status';
 import { getLocalDate } from '@/lib/dates';
 
 const getStartTimestamp = (order: OrderView): number => Date.parse(getStartTime(order.offer.details));
@@ -18,6 +18,31 @@ export function groupOrdersByDay(orders: OrderView[]): ItineraryDay[] {
     continuing_stays: [],
     gaps: [],
   }));
+}
+
+/** True if `order` is a flight or train that takes the traveller of `stay` to its hotel's city. */
+function leadsToStay({ traveller, offer: { details } }: OrderView, stay: OrderView): boolean {
+  const stayDetails = stay.offer.details;
+  return (
+    stayDetails.type === 'hotel' &&
+    'arrival' in details &&
+    traveller.id === stay.traveller.id &&
+    details.arrival.city.id === stayDetails.hotel.city.id
+  );
+}
+
+/** Sorts a day's orders by start time, except that a check-in follows its journey, and inactive orders go last. */
+export function sortDayOrders(orders: OrderView[]): OrderView[] {
+  const activeOrders = orders.filter(({ status }) => ACTIVE_STATUSES.includes(status));
+  const inactiveOrders = orders.filter((order) => !activeOrders.includes(order));
+  function getSortKey(order: OrderView): number {
+    const journeys = activeOrders.filter((journey) => leadsToStay(journey, order));
+    return Math.max(getStartTimestamp(order), ...journeys.map((journey) => getStartTimestamp(journey) + 1));
+  }
+  return [
+    ...[...activeOrders].sort((left, right) => getSortKey(left) - getSortKey(right)),
+    ...inactiveOrders,
+  ];
 }
 
 /** Where the traveller's last flight or train arrived before `now`, or else the first destination. */

@@ -10,6 +10,7 @@ import { useTranslation } from '@/locales/use-translation';
 
 import { GapCard } from './gap-card';
 import { ContinuingStayCard, ItineraryOrderCard } from './itinerary-cards';
+import { sortDayOrders } from './itinerary-days';
 
 function DaySection({ trip, day }: { trip: TripView; day: ItineraryDay }): ReactNode {
   const { t, formatDateWithWeekday } = useTranslation();
@@ -38,7 +39,7 @@ function DaySection({ trip, day }: { trip: TripView; day: ItineraryDay }): React
         </View>
         <View className="flex-1 gap-2">
           {renderGaps(true)}
-          {day.orders.map((order) => (
+          {sortDayOrders(day.orders).map((order) => (
             <ItineraryOrderCard key={order.id} order={order} />
           ))}
           {day.continuing_stays.map((stay) => (
