@@ -1,3 +1,14 @@
+/** English uses the same words for changing a ticket and a stay. */
+const changeTexts = {
+  action: 'Change',
+  title: 'Review change',
+  cost: 'Cost of the change',
+  fee: 'Change fee',
+  confirm: 'Confirm change',
+  done: 'Order changed',
+  status: 'Changed',
+};
+
 export const orders = {
   title: 'Orders',
   filters: {
@@ -230,24 +241,8 @@ export const orders = {
     keep: 'Keep waiting',
   },
   change: {
-    ticket: {
-      action: 'Change',
-      title: 'Review change',
-      cost: 'Cost of the change',
-      fee: 'Change fee',
-      confirm: 'Confirm change',
-      done: 'Order changed',
-      status: 'Changed',
-    },
-    hotel: {
-      action: 'Change',
-      title: 'Review change',
-      cost: 'Cost of the change',
-      fee: 'Change fee',
-      confirm: 'Confirm change',
-      done: 'Order changed',
-      status: 'Changed',
-    },
+    ticket: changeTexts,
+    hotel: changeTexts,
     current: 'Current',
     proposed: 'New',
     budgetException: 'This booking was approved over budget. It stays an exception and earns no points.',
