@@ -134,6 +134,13 @@ async def test_approver_sees_only_the_employees_they_approve_for(approver, order
     assert list_spend(report["rows"]) == [("Traveller", 890_00)]
 
 
+async def test_approver_who_is_their_own_approver_sees_none_of_their_own_orders(admin, approver):
+    await update_employee(admin, approver, approver_id=approver.id)
+    await book_flight(approver)
+
+    assert await list_items(approver, "/reports/orders") == []
+
+
 async def test_approver_gets_no_orders_of_another_team_through_a_filter(approver, colleague, orders):
     assert await list_items(approver, "/reports/orders", traveller_ids=colleague.id) == []
 

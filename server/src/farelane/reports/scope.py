@@ -41,9 +41,8 @@ def build_team_filter(viewer: User) -> ColumnElement[bool]:
     is_same_company = ReportEntry.company_id == viewer.company_id
     if viewer.role is Role.ADMIN:
         return is_same_company
-    return and_(
-        is_same_company, ReportEntry.user_id.in_(select(User.id).where(User.approver_id == viewer.id))
-    )
+    team_ids = select(User.id).where(User.approver_id == viewer.id, User.id != viewer.id)
+    return and_(is_same_company, ReportEntry.user_id.in_(team_ids))
 
 
 def build_order_filters(filters: ReportFilters) -> list[ColumnElement[bool]]:
