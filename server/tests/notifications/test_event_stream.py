@@ -8,7 +8,7 @@ import pytest
 from sqlalchemy import text
 
 from dev.api_client import decide_approval
-from farelane.core.events import CHANNEL, EventBroker, Topic
+from farelane.core.events import CHANNEL, EventBroker, Topic, publish_event
 from tests.factories import book_flight, create_admin, create_ticket, create_trip, update_policy
 from tests.loopback import HANG_TIMEOUT_SECONDS, serve_on_loopback
 
@@ -125,3 +125,17 @@ async def test_broker_listens_with_a_database_url_that_names_the_driver(database
             await update_policy(admin)
 
             assert await subscription.wait_for_topics(timeout_seconds=HANG_TIMEOUT_SECONDS) == [Topic.POLICY]
+
+
+async def test_event_of_a_rolled_back_transaction_is_not_sent_by_a_later_commit(server):
+    broker, audience_id = server.runtime.event_broker, uuid4()
+
+    async with run_broker(broker), server.runtime.sessions() as session:
+        with broker.subscribe([audience_id]) as subscription:
+            async with session.begin() as transaction:
+                publish_event(session, Topic.ORDERS, [audience_id])
+                await transaction.rollback()
+            async with session.begin():
+                publish_event(session, Topic.TRIPS, [audience_id])
+
+            assert await subscription.wait_for_topics(timeout_seconds=HANG_TIMEOUT_SECONDS) == [Topic.TRIPS]

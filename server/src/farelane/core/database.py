@@ -27,7 +27,14 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.engine import AdaptedConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
-from sqlalchemy.orm import DeclarativeBase, Mapped, MappedAsDataclass, mapped_column
+from sqlalchemy.orm import (
+    DeclarativeBase,
+    Mapped,
+    MappedAsDataclass,
+    Session,
+    SessionTransaction,
+    mapped_column,
+)
 from uuid6 import uuid7
 
 # For each connection. psycopg's default of 100 is less than the routes and jobs use.
@@ -114,10 +121,17 @@ class PydanticJson(TypeDecorator[Any]):
         return None if value is None else self.adapter.validate_json(value)
 
 
+@event.listens_for(Session, "after_transaction_end")
+def clear_session_info(session: Session, transaction: SessionTransaction) -> None:
+    """`session.info` holds one transaction's state: its pending events and the rows that it has locked."""
+    if transaction.parent is None:
+        session.info.clear()
+
+
 def create_database_engine(database_url: str) -> AsyncEngine:
     engine = create_async_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
-        # Compiling a query takes longer than it saves on any of ours.
+        # JIT compilation takes longer than it saves on any of our queries.
         connect_args={"options": "-c timezone=UTC -c jit=off", "prepare_threshold": 1},
         pool_size=10,
         # The connection that was used last has the most prepared statements.
