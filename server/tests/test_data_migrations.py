@@ -1,4 +1,4 @@
-"""Rows stored under an earlier revision open whole after the upgrade."""
+"""Rows stored under an earlier revision are read without loss after the upgrade."""
 
 import json
 import zlib

@@ -45,18 +45,22 @@ async def test_employee_edit_records_the_role_and_the_approver_by_name(admin, ap
     }
 
 
-async def test_added_employee_and_confirmed_join_are_recorded(server, admin):
+async def test_added_employee_is_recorded_with_the_role(admin):
     await factories.invite_employee(admin, role="admin")
+
+    [entry] = await factories.list_items(admin, AUDIT_PATH)
+
+    assert (entry["action"], read_changes(entry)["role"]) == ("employee_added", (None, "admin"))
+
+
+async def test_confirmed_join_is_recorded_with_the_role(server, admin):
     await factories.request_to_join(server, admin)
     [request_id] = await factories.list_ids(admin, "/admin/join-requests")
     await admin.send_json("POST", f"/admin/join-requests/{request_id}/confirm")
 
-    entries = await factories.list_items(admin, AUDIT_PATH)
+    [entry] = await factories.list_items(admin, AUDIT_PATH)
 
-    assert [(entry["action"], read_changes(entry)["role"]) for entry in entries] == [
-        ("join_request_confirmed", (None, "traveller")),
-        ("employee_added", (None, "admin")),
-    ]
+    assert (entry["action"], read_changes(entry)["role"]) == ("join_request_confirmed", (None, "traveller"))
 
 
 async def test_deactivation_and_reactivation_record_the_status(admin, colleague):

@@ -18,7 +18,7 @@ async def post_action(admin, employee, action):
     return await send_request(admin, "POST", f"/admin/employees/{employee.id}/{action}")
 
 
-async def test_deactivating_an_approver_moves_both_items_and_revokes_the_token(admin, approver, traveller):
+async def test_deactivating_an_approver_moves_pending_approvals_to_the_admin(admin, approver, traveller):
     trip, order = await create_trip(traveller), await request_out_of_policy_room(traveller)
 
     await post_action(admin, approver, "deactivate")
@@ -26,6 +26,11 @@ async def test_deactivating_an_approver_moves_both_items_and_revokes_the_token(a
     assert list_assignee_ids(await reload_trip(traveller, trip)) == [admin.id]
     assert list_assignee_ids(await reload_order(traveller, order)) == [admin.id]
     assert len(await list_notification_titles(admin)) == 2
+
+
+async def test_deactivation_revokes_the_token(admin, approver):
+    await post_action(admin, approver, "deactivate")
+
     assert get_error(await approver.client.get("/me")) == (401, "unauthenticated")
 
 

@@ -58,11 +58,11 @@ async def test_listing_an_address_does_not_stop_it_joining_another_company(serve
 
 
 async def test_another_company_cannot_claim_or_sign_out_a_member(server, colleague):
-    rival = await create_admin(server, "rival.example")
-    employee = await invite_employee(rival, email=colleague.email)
+    other_admin = await create_admin(server, "rival.example")
+    employee = await invite_employee(other_admin, email=colleague.email)
 
-    await rival.send_json("POST", f"/admin/employees/{employee['id']}/deactivate")
-    reactivated = await rival.send_json("POST", f"/admin/employees/{employee['id']}/reactivate")
+    await other_admin.send_json("POST", f"/admin/employees/{employee['id']}/deactivate")
+    reactivated = await other_admin.send_json("POST", f"/admin/employees/{employee['id']}/reactivate")
 
     assert reactivated["status"] == "invited"
     assert (await colleague.get_json("/me"))["profile"]["id"] == colleague.id

@@ -156,7 +156,7 @@ async def test_rejected_claim_can_be_edited_and_resubmitted(approver, traveller)
     assert (claim["approval"]["status"], get_amounts(claim)) == ("pending", (850_00, 800_00, 50_00))
 
 
-async def test_deleting_a_rejected_claim_releases_its_orders_and_keeps_the_decision(approver, traveller):
+async def test_deleting_a_rejected_claim_releases_its_orders(approver, traveller):
     order = await book_flight(traveller)
     claim = await create_claim(traveller, [order])
     await decide_approval(approver, claim, "reject", "Wrong trip")
@@ -164,6 +164,14 @@ async def test_deleting_a_rejected_claim_releases_its_orders_and_keeps_the_decis
     await traveller.send_json("DELETE", f"/expenses/{claim['id']}")
 
     assert await list_ids(traveller, "/expenses/claimable-orders") == [order["id"]]
+
+
+async def test_deleting_a_rejected_claim_keeps_the_decision(approver, traveller):
+    claim = await create_claim(traveller)
+    await decide_approval(approver, claim, "reject", "Wrong trip")
+
+    await traveller.send_json("DELETE", f"/expenses/{claim['id']}")
+
     approval = await approver.get_json(f"/approvals/{claim['approval']['id']}")
     assert (approval["status"], approval["claim"]) == ("rejected", None)
 

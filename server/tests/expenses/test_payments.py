@@ -26,12 +26,17 @@ async def test_queue_totals_cover_the_approved_claims_of_all_pages(admin, collea
     assert (len(queue["items"]), queue["claim_count"], queue["reimbursable_fen"]) == (1, 2, 120_00)
 
 
-async def test_payment_moves_the_claim_to_the_paid_list_and_notifies_the_claimant(admin, colleague):
+async def test_payment_moves_the_claim_to_the_paid_list(admin, colleague):
     claim = await create_approved_claim(colleague, admin)
 
     await post_payment(admin, claim)
 
     assert await list_ids(admin, "/admin/expenses", status="paid") == [claim["id"]]
+
+
+async def test_payment_notifies_the_claimant(admin, colleague):
+    await post_payment(admin, await create_approved_claim(colleague, admin))
+
     assert (await list_notification_titles(colleague))[0] == "Your expense claim was paid"
 
 

@@ -27,15 +27,18 @@ async def test_new_company_has_three_unconnected_systems(admin):
     ]
 
 
-async def test_url_and_secret_are_masked_in_responses_and_encrypted_at_rest(server, admin, receiver, engine):
+async def test_url_and_secret_are_masked_in_responses(server, admin, receiver):
     integration = await connect_system(server, admin, webhook_url=f"{receiver.url}/send?key={TOKEN}")
+
+    assert integration["masked_url"] == f"{receiver.url}/••••mnop"
+    assert integration["masked_secret"] == "••••LaSw"
+
+
+async def test_url_and_secret_are_encrypted_at_rest(server, admin, receiver, engine):
+    await connect_system(server, admin, webhook_url=f"{receiver.url}/send?key={TOKEN}")
 
     async with engine.connect() as connection:
         row = repr((await connection.execute(text("SELECT * FROM integrations"))).one())
-    assert (integration["masked_url"], integration["masked_secret"]) == (
-        f"{receiver.url}/••••mnop",
-        "••••LaSw",
-    )
     assert TOKEN not in row
     assert SECRET not in row
 

@@ -37,11 +37,10 @@ async def get_badges(member):
     return home["unread_ticket_count"], home["unread_inbox_ticket_count"]
 
 
-async def test_reply_answers_the_ticket_and_is_mailed(server, agent, colleague):
+async def test_reply_answers_the_ticket(agent, colleague):
     ticket = await create_ticket(colleague)
 
-    await post_message(agent, ticket, "Rebooked {you}")
-    await server.run_jobs()
+    await post_message(agent, ticket, "Rebooked")
 
     detail = await colleague.get_json(f"/tickets/{ticket['id']}")
     assert (detail["status"], detail["waiting_since"]) == ("answered", None)
@@ -49,6 +48,14 @@ async def test_reply_answers_the_ticket_and_is_mailed(server, agent, colleague):
         (True, False),
         (False, True),
     ]
+
+
+async def test_reply_is_mailed_with_a_link_to_the_ticket(server, agent, colleague):
+    ticket = await create_ticket(colleague)
+
+    await post_message(agent, ticket, "Rebooked {you}")
+    await server.run_jobs()
+
     mail = server.mailbox.list_mails(colleague.email)[-1]
     assert "Rebooked {you}" in mail.body
     assert f"farelane://tickets/{ticket['id']}" in mail.body

@@ -42,8 +42,8 @@ class FaultInjector:
         return [
             *(partial(self.apply_gateway_modes, modes) for modes in gateway_modes),
             *[self.kill_server_before_commit] * 8,
-            *[self.cut_connections_before_commit] * 5,
-            *[self.cut_connections_repeatedly] * 4,
+            *[self.terminate_connections_before_commit] * 5,
+            *[self.terminate_connections_repeatedly] * 4,
             *[self.kill_gateway] * 2,
         ]
 
@@ -93,14 +93,14 @@ class FaultInjector:
             {"server kills on an open operation": 1, "operations hit by a kill": operation_count}
         )
 
-    async def cut_connections(self):
+    async def terminate_connections(self):
         result = await self.cluster.execute_sql(TERMINATE_CONNECTIONS, names=APPLICATION_NAMES)
         self.counts["connections cut"] += sum(result.scalars())
 
-    async def cut_connections_before_commit(self, _actions):
+    async def terminate_connections_before_commit(self, _actions):
         async with self.block_supplier_results() as names:
-            await self.cut_connections()
+            await self.terminate_connections()
         self.counts["operations hit by a cut"] += len(names)
 
-    async def cut_connections_repeatedly(self, actions):
-        await self.wait_for_disruptions(actions, self.cut_connections)
+    async def terminate_connections_repeatedly(self, actions):
+        await self.wait_for_disruptions(actions, self.terminate_connections)
