@@ -66,3 +66,13 @@ async def open_read_session(runtime: AppRuntime) -> AsyncIterator[AsyncSession]:
 # For a route that only reads. It saves the round trips of BEGIN and COMMIT, and at READ COMMITTED each
 # statement has its own snapshot in a transaction too.
 ReadSession = Annotated[AsyncSession, Depends(open_read_session, scope="function")]
+
+
+async def open_snapshot_session(runtime: AppRuntime) -> AsyncIterator[AsyncSession]:
+    async with runtime.sessions.begin() as session:
+        await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        yield session
+
+
+# For a route whose statements must agree with each other while other transactions commit.
+SnapshotSession = Annotated[AsyncSession, Depends(open_snapshot_session, scope="function")]

@@ -4,7 +4,7 @@ from urllib.parse import quote
 from uuid import UUID
 
 from dev.api_client import refund_order
-from farelane.billing.exports import FETCH_ROW_COUNT
+from farelane.core.csv_files import BATCH_ROW_COUNT
 from farelane.ledger.models import EntryKind, LedgerEntry
 from tests.billing.factories import MARCH, download_file, read_csv_rows, settle_march
 from tests.factories import book_flight, create_approved_trip
@@ -29,7 +29,7 @@ async def test_amount_column_with_a_refund_and_points_sums_to_the_total(server, 
 async def test_csv_of_several_pages_has_every_line_once(server, admin):
     order = await book_flight(admin, 800_00)
     company_id = UUID((await admin.get_json("/admin/company"))["id"])
-    amounts = range(1, 2 * FETCH_ROW_COUNT + 1)
+    amounts = range(1, 2 * BATCH_ROW_COUNT + 1)
     async with server.runtime.sessions.begin() as session:
         session.add_all(
             LedgerEntry(

@@ -18,10 +18,6 @@ class Subject:
     id: UUID
     name: LocalizedText | str
 
-    @property
-    def localized_name(self) -> LocalizedText:
-        return LocalizedText(en=self.name, zh=self.name) if isinstance(self.name, str) else self.name
-
 
 def record_audit_entry(
     session: AsyncSession,
@@ -45,7 +41,7 @@ def record_audit_entry(
             action=action,
             category=CATEGORY_BY_ACTION[action],
             subject_id=subject.id if subject else None,
-            subject_name=subject.localized_name if subject else None,
+            subject_name=LocalizedText.from_text(subject.name) if subject else None,
             changes=changes,
             created_at=now,
         )

@@ -3,12 +3,12 @@
 from collections.abc import Sequence
 
 from farelane.billing.labels import ENTRY_KIND_NAMES
-from farelane.billing.pdf_document import GOLD, MARGIN_MM, MUTED, NAVY, WHITE, Document, Text
+from farelane.billing.pdf_document import GOLD, MARGIN_MM, NAVY, SECONDARY_TEXT_COLOUR, WHITE, Document, Text
 from farelane.billing.schemas import BillDetail, BillLineView, Subtotal
 from farelane.core.csv_files import convert_to_yuan
 from farelane.core.language import Language, LocalizedText
 
-BAND_HEIGHT_MM = 34
+HEADER_HEIGHT_MM = 34
 COLUMN_WIDTH_MM = 100
 TITLE = LocalizedText(en="Invoice {number}", zh="结算单 {number}")
 FOOTER = LocalizedText(en="{title} · Not a tax fapiao", zh="{title} · 本单不是税务发票")
@@ -51,11 +51,11 @@ def format_amount(amount_fen: int, symbol: str = "") -> str:
     return f"{'−' if amount_fen < 0 else ''}{symbol}{convert_to_yuan(abs(amount_fen)):,}"
 
 
-def write_band(document: Document, title: Text, month: Text) -> None:
+def write_page_header(document: Document, title: Text, month: Text) -> None:
     document.set_fill_color(NAVY)
-    document.rect(0, 0, document.w, BAND_HEIGHT_MM, style="F")
+    document.rect(0, 0, document.w, HEADER_HEIGHT_MM, style="F")
     document.set_fill_color(GOLD)
-    document.rect(0, BAND_HEIGHT_MM, document.w, 0.8, style="F")
+    document.rect(0, HEADER_HEIGHT_MM, document.w, 0.8, style="F")
     for heading, caption, align in (("Farelane", TAGLINE, "L"), (title, month, "R")):
         document.set_y(11)
         document.write_text(heading, size=17, colour=WHITE, is_bold=True, align=align)
@@ -63,9 +63,11 @@ def write_band(document: Document, title: Text, month: Text) -> None:
 
 
 def write_overview(document: Document, bill: BillDetail) -> None:
-    top = BAND_HEIGHT_MM + 9
+    top = HEADER_HEIGHT_MM + 9
     document.set_xy(MARGIN_MM + COLUMN_WIDTH_MM, top)
-    document.write_text(CREDIT if bill.total_fen < 0 else TOTAL, size=8.5, colour=MUTED, align="R")
+    document.write_text(
+        CREDIT if bill.total_fen < 0 else TOTAL, size=8.5, colour=SECONDARY_TEXT_COLOUR, align="R"
+    )
     document.write_text(format_amount(bill.total_fen, "¥"), size=22, colour=NAVY, is_bold=True, align="R")
     document.write_text(INVOICE_DATE.interpolate(date=bill.settlement_date), align="R")
     counts = COUNTS.interpolate(orders=f"{bill.order_count:,}", lines=f"{bill.line_count:,}")
@@ -73,7 +75,7 @@ def write_overview(document: Document, bill: BillDetail) -> None:
     totals_bottom = document.y
 
     document.set_y(top)
-    document.write_text(BILLED_TO, size=8.5, colour=MUTED)
+    document.write_text(BILLED_TO, size=8.5, colour=SECONDARY_TEXT_COLOUR)
     document.write_text(bill.buyer.name, size=13, is_bold=True, width=COLUMN_WIDTH_MM)
     if bill.buyer.credit_code:
         document.write_text(CREDIT_CODE.interpolate(code=bill.buyer.credit_code), width=COLUMN_WIDTH_MM)
@@ -83,10 +85,10 @@ def write_overview(document: Document, bill: BillDetail) -> None:
         )
 
     document.set_y(max(document.y, totals_bottom) + 5)
-    document.write_text(DISCLAIMER, size=8.5, colour=MUTED)
+    document.write_text(DISCLAIMER, size=8.5, colour=SECONDARY_TEXT_COLOUR)
     if bill.fapiao_numbers:
         numbers = FAPIAO_NUMBERS.interpolate(numbers=", ".join(bill.fapiao_numbers))
-        document.write_text(numbers, size=8.5, colour=MUTED)
+        document.write_text(numbers, size=8.5, colour=SECONDARY_TEXT_COLOUR)
 
 
 def write_subtotals(
@@ -120,7 +122,7 @@ def render_invoice(bill: BillDetail, lines: Sequence[BillLineView] | None, langu
     document = Document(language=language, footer_text=FOOTER.interpolate(title=title))
     document.set_title(title.translate(language))
     document.set_author("Farelane")
-    write_band(document, title, bill.title)
+    write_page_header(document, title, bill.title)
     write_overview(document, bill)
     write_subtotals(document, bill, SUMMARY, bill.reconciliation.categories)
     write_subtotals(document, bill, BY_TRAVEL_TYPE, bill.by_travel_type)

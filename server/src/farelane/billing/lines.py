@@ -25,7 +25,7 @@ from farelane.billing.models import Bill, BillLine, LineCategory
 from farelane.billing.periods import Period
 from farelane.billing.schemas import BillLineView
 from farelane.companies.models import User
-from farelane.core.pagination import Page, PageRequest
+from farelane.core.pagination import Page, PageRequest, build_page
 from farelane.ledger.models import EntryKind, LedgerEntry
 from farelane.orders.models import Order
 from farelane.suppliers.details import TravelType
@@ -62,7 +62,7 @@ def build_category_expression(kind_column: ColumnElement[EntryKind], period: Per
 
 
 def build_preview_filter(billing: CompanyAccount) -> ColumnElement[bool]:
-    """Match the unbilled entries without checking the company's whole history, as settlement does.
+    """Match the unbilled entries. Unlike `IS_UNBILLED`, this does not scan the company's whole history.
 
     An entry misses its bill only by committing during the settlement, so it is from the previous month.
     """
@@ -146,8 +146,5 @@ async def fetch_lines(
     if page.cursor:
         statement = statement.where(lines.c.id > page.cursor)
     rows = (await session.execute(statement.order_by(lines.c.id).limit(page.limit + 1))).all()
-    items = [
-        BillLineView(**row._asdict() | {"posted_at": row.posted_at.astimezone(zone)})
-        for row in rows[: page.limit]
-    ]
-    return Page[BillLineView](items=items, next_cursor=items[-1].id if len(rows) > page.limit else None)
+    items = [BillLineView(**row._asdict() | {"posted_at": row.posted_at.astimezone(zone)}) for row in rows]
+    return Page[BillLineView].model_validate(build_page(items, page))

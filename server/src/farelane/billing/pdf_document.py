@@ -20,10 +20,13 @@ Text = str | LocalizedText
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
 LATIN_FAMILY, CJK_FAMILY = "lato", "droid"
 MISSING_GLYPH = "□"
-NAVY, INK, MUTED = (26, 60, 94), (13, 17, 23), (97, 104, 114)
-WHITE, GOLD, TINT, RULE = (255, 255, 255), (201, 168, 76), (240, 243, 247), (218, 223, 230)
+NAVY, GOLD, WHITE = (26, 60, 94), (201, 168, 76), (255, 255, 255)
+TEXT_COLOUR = (13, 17, 23)
+SECONDARY_TEXT_COLOUR = (97, 104, 114)
+HEADER_FILL_COLOUR = (240, 243, 247)
+BORDER_COLOUR = (218, 223, 230)
 MARGIN_MM = 18
-# A heading starts a new page unless this much room is left for its first rows.
+# A heading starts a new page unless this height remains for its first rows.
 MIN_SECTION_HEIGHT_MM = 36
 PAGE_NUMBER = LocalizedText(en="Page {number} of {count}", zh="第 {number} 页，共 {count} 页")
 
@@ -69,7 +72,7 @@ class Document(FPDF):
         text: Text,
         *,
         size: float = 9.5,
-        colour: Colour = INK,
+        colour: Colour = TEXT_COLOUR,
         is_bold: bool = False,
         width: float = 0,
         align: str = "L",
@@ -99,8 +102,8 @@ class Document(FPDF):
     ) -> None:
         """The header repeats on each page, and no row is split between pages."""
         self.set_font(LATIN_FAMILY, "", 8.5)
-        self.set_text_color(INK)
-        self.set_draw_color(RULE)
+        self.set_text_color(TEXT_COLOUR)
+        self.set_draw_color(BORDER_COLOUR)
         self.set_fill_color(WHITE)
         with self.table(
             col_widths=tuple(widths),
@@ -109,7 +112,7 @@ class Document(FPDF):
             line_height=4.2,
             padding=(1.2, 2),
             borders_layout="HORIZONTAL_LINES",
-            headings_style=FontFace(color=MUTED, fill_color=TINT),
+            headings_style=FontFace(color=SECONDARY_TEXT_COLOUR, fill_color=HEADER_FILL_COLOUR),
         ) as table:
             for row in (header, *rows):
                 table.row([self.prepare_text(cell) for cell in row])
@@ -119,7 +122,7 @@ class Document(FPDF):
 
     def footer(self) -> None:
         self.set_y(-MARGIN_MM + 2)
-        self.write_text(self.footer_text, size=7.5, colour=MUTED, align="R")
+        self.write_text(self.footer_text, size=7.5, colour=SECONDARY_TEXT_COLOUR, align="R")
         self.set_y(-MARGIN_MM + 2)
         page_number = PAGE_NUMBER.interpolate(number=self.page_no(), count=self.page_count_alias)
-        self.write_text(page_number, size=7.5, colour=MUTED)
+        self.write_text(page_number, size=7.5, colour=SECONDARY_TEXT_COLOUR)

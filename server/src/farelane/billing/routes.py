@@ -1,10 +1,8 @@
-from collections.abc import AsyncIterator
 from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path, Response
 from fastapi.responses import StreamingResponse
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.auth.dependencies import CurrentAdmin, RequestLanguage
 from farelane.billing import accounts, exports, invoices, queries
@@ -25,7 +23,7 @@ from farelane.billing.ticket_batches.schemas import BatchTicketView, TicketBatch
 from farelane.companies.cost_centres import find_cost_centre
 from farelane.core.errors import require_found
 from farelane.core.pagination import Page, PageQuery
-from farelane.runtime import AppRuntime, ReadSession, Transaction
+from farelane.runtime import AppRuntime, ReadSession, SnapshotSession, Transaction
 
 router = APIRouter(tags=["billing"])
 
@@ -34,19 +32,11 @@ def describe_download(media_type: str) -> dict[int | str, dict[str, Any]]:
     return {200: {"content": {media_type: {"schema": {"type": "string", "format": "binary"}}}}}
 
 
-async def open_snapshot(runtime: AppRuntime) -> AsyncIterator[AsyncSession]:
-    """Read one snapshot, so that a response's figures agree while bookings and settlement commit."""
-    async with runtime.sessions.begin() as session:
-        await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-        yield session
-
-
-Snapshot = Annotated[AsyncSession, Depends(open_snapshot, scope="function")]
 Month = Annotated[str, Path(pattern=MONTH_PATTERN)]
 
 
 async def get_requested_month(
-    month: Month, admin: CurrentAdmin, session: Snapshot, runtime: AppRuntime
+    month: Month, admin: CurrentAdmin, session: SnapshotSession, runtime: AppRuntime
 ) -> queries.BillingMonth:
     return await queries.get_billing_month(
         session, company_id=admin.company_id, month=month, now=runtime.get_now()
@@ -69,13 +59,13 @@ async def update_billing_settings(
 
 
 @router.get("/bills")
-async def list_bills(admin: CurrentAdmin, session: Snapshot, runtime: AppRuntime) -> list[BillSummary]:
+async def list_bills(admin: CurrentAdmin, session: SnapshotSession, runtime: AppRuntime) -> list[BillSummary]:
     """Every closed bill and a preview of every unbilled month, newest first."""
     return await queries.list_bills(session, company_id=admin.company_id, now=runtime.get_now())
 
 
 @router.get("/bills/{month}")
-async def get_bill(billing_month: RequestedMonth, session: Snapshot) -> BillDetail:
+async def get_bill(billing_month: RequestedMonth, session: SnapshotSession) -> BillDetail:
     return await queries.get_bill_detail(session, billing_month)
 
 
@@ -84,7 +74,7 @@ async def list_bill_lines(
     billing_month: RequestedMonth,
     line_filter: Annotated[LineFilter, Depends()],
     page: PageQuery,
-    session: Snapshot,
+    session: SnapshotSession,
 ) -> Page[BillLineView]:
     billing = billing_month.billing
     if cost_centre_id := line_filter.cost_centre_id:
@@ -110,10 +100,7 @@ async def download_invoice(
     file_name, content = await invoices.generate_invoice(
         runtime, company_id=admin.company_id, month=month, language=language
     )
-    headers = {
-        "Content-Disposition": f"attachment; filename*=UTF-8''{file_name}",
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": f"attachment; filename*=UTF-8''{file_name}"}
     return Response(content, media_type="application/pdf", headers=headers)
 
 

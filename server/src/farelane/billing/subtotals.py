@@ -63,7 +63,7 @@ def sum_by_travel_type(groups: list[LineGroup]) -> list[TravelTypeSubtotal]:
 
 
 def get_cost_centre_label(name: str | None) -> LocalizedText:
-    return LocalizedText(en=name, zh=name) if name else NO_COST_CENTRE
+    return LocalizedText.from_text(name) if name else NO_COST_CENTRE
 
 
 def sum_by_cost_centre(groups: list[LineGroup]) -> list[CostCentreSubtotal]:

@@ -6,7 +6,7 @@ BYTES_PER_MB = 1024 * 1024
 MAX_BODY_MB = 1
 MAX_RECEIPT_MB = 20
 MAX_UPLOAD_MB_BY_PATH = {"/receipts": MAX_RECEIPT_MB, "/admin/employee-import": 10}
-# Room for boundaries and part headers, so that a file of exactly the limit is accepted.
+# An allowance for boundaries and part headers, so that a file of exactly the limit is accepted.
 MULTIPART_OVERHEAD_BYTES = 4096
 
 

@@ -3,12 +3,14 @@
 import asyncio
 import csv
 import io
-from collections.abc import AsyncIterable, AsyncIterator, Sequence
+from collections.abc import AsyncIterable, AsyncIterator, Iterable, Sequence
 from datetime import date
 from decimal import Decimal
 from urllib.parse import quote
 
 from fastapi.responses import StreamingResponse
+
+from farelane.core.language import Language, LocalizedText
 
 Cell = str | int | Decimal | date | None
 
@@ -51,17 +53,19 @@ async def generate_chunks(header: Sequence[str], rows: AsyncIterable[Sequence[Ce
 
 
 def stream_csv(
-    *, file_name: str, header: Sequence[str], rows: AsyncIterable[Sequence[Cell]]
+    *,
+    file_name: LocalizedText,
+    header: Iterable[LocalizedText],
+    rows: AsyncIterable[Sequence[Cell]],
+    language: Language,
 ) -> StreamingResponse:
     """Return a UTF-8 download named `file_name`, which includes its extension.
 
     `rows` is read after the request's transaction has ended, so it must open its own session.
     """
+    quoted_name = quote(file_name.translate(language), safe="")
     return StreamingResponse(
-        generate_chunks(header, rows),
+        generate_chunks([heading.translate(language) for heading in header], rows),
         media_type="text/csv; charset=utf-8",
-        headers={
-            "Content-Disposition": f"attachment; filename*=UTF-8''{quote(file_name, safe='')}",
-            "Cache-Control": "no-store",
-        },
+        headers={"Content-Disposition": f"attachment; filename*=UTF-8''{quoted_name}"},
     )

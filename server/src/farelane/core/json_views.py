@@ -1,6 +1,4 @@
-"""Has PostgreSQL assemble a response schema as JSON, so that a nested response takes one query and no ORM
-objects.
-"""
+"""Builds a response schema as JSON in SQL, so that a nested response takes one query and no ORM objects."""
 
 from typing import Any
 

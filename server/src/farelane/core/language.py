@@ -17,6 +17,11 @@ class LocalizedText(BaseModel):
     en: str
     zh: str
 
+    @classmethod
+    def from_text(cls, text: "str | LocalizedText") -> "LocalizedText":
+        """A string, such as one that a user typed, is the same in both languages."""
+        return cls(en=text, zh=text) if isinstance(text, str) else text
+
     def translate(self, language: Language) -> str:
         return self.zh if language is Language.ZH else self.en
 

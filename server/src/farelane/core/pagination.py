@@ -58,7 +58,7 @@ async def fetch_page(session: AsyncSession, statement: Select[Row], page: PageRe
 
 @lru_cache(maxsize=64)
 def select_newest_first(statement: Select[Row], model: type[Record], *, has_cursor: bool) -> Select[Row]:
-    """Cached by the identity of `statement`, so that a list that is built once is also paginated once."""
+    """Cached by the identity of `statement`, so that a prebuilt statement is not rebuilt on each request."""
     if has_cursor:
         statement = statement.where(model.id < bindparam("cursor"))
     return statement.order_by(model.id.desc()).limit(bindparam("row_count", type_=Integer))

@@ -23,10 +23,9 @@ from farelane.expenses.models import Claim, ClaimStatus
 from farelane.expenses.queries import select_claims
 from farelane.expenses.schemas import ClaimView
 from farelane.orders.models import Order
-from farelane.orders.statuses import OrderStatus
+from farelane.orders.statuses import ACTIVE_STATUSES
 from farelane.orders.views import OrderView, select_orders
 
-ENDED_STATUSES = (OrderStatus.REFUNDED, OrderStatus.CANCELLED, OrderStatus.FAILED)
 OPEN_CLAIM_STATUSES = (ClaimStatus.SUBMITTED, ClaimStatus.APPROVED)
 
 
@@ -36,7 +35,7 @@ async def preview_deactivation(
     employee = await get_employee(session, company_id=company_id, employee_id=employee_id)
     orders = await session.scalars(
         select_orders()
-        .where(Order.user_id == employee_id, Order.ends_at > now, Order.status.not_in(ENDED_STATUSES))
+        .where(Order.user_id == employee_id, Order.ends_at > now, Order.status.in_(ACTIVE_STATUSES))
         .order_by(Order.starts_at)
     )
     claims = await session.scalars(

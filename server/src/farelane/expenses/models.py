@@ -106,7 +106,7 @@ class Claim(TenantRecord, kw_only=True):
     def title(self) -> LocalizedText:
         purpose = self.purpose or (self.trip.purpose if self.trip else "")
         if purpose:
-            return LocalizedText(en=purpose, zh=purpose)
+            return LocalizedText.from_text(purpose)
         return DEFAULT_TITLE.interpolate(reference=self.reference)
 
     @property

@@ -91,8 +91,4 @@ async def export_payouts(
     file_name = FILE_NAME.interpolate(
         company=company.name, today=runtime.get_now().astimezone(time_zone).date()
     )
-    return stream_csv(
-        file_name=file_name.translate(language),
-        header=[column.translate(language) for column in HEADER],
-        rows=generate_rows(),
-    )
+    return stream_csv(file_name=file_name, header=HEADER, rows=generate_rows(), language=language)

@@ -26,7 +26,6 @@ UNATTACHED_RETENTION = timedelta(days=7)
 # Decoding 100 megapixels takes hundreds of MB, so the worker count bounds the memory in use.
 UPLOAD_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="receipt")
 DOWNLOAD_HEADERS = {
-    "Cache-Control": "private, no-store",
     "Content-Security-Policy": "default-src 'none'; sandbox",
     "X-Content-Type-Options": "nosniff",
 }

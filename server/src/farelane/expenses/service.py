@@ -90,7 +90,7 @@ async def save_claim(
     claim.purpose = form.purpose
     claim.trip_id = form.trip_id
     claim.reimbursable_fen = sum(item.amount_fen for item in form.items)
-    # Submission reads these three, which `select_claims` would otherwise have to load.
+    # Submission reads these relationships. Setting them saves a `select_claims` query.
     set_committed_value(claim, "claimant", claimant)
     set_committed_value(claim, "trip", trip)
     set_committed_value(claim, "payer", None)

@@ -84,7 +84,9 @@ async def requeue_deliveries(
     await publish_integration_change(session, integration.company_id)
 
 
-async def redeliver_one(session: AsyncSession, *, company_id: UUID, delivery_id: UUID, now: datetime) -> None:
+async def redeliver_event(
+    session: AsyncSession, *, company_id: UUID, delivery_id: UUID, now: datetime
+) -> None:
     statement = (
         select(Integration)
         .join(WebhookDelivery, WebhookDelivery.integration_id == Integration.id)
@@ -95,14 +97,16 @@ async def redeliver_one(session: AsyncSession, *, company_id: UUID, delivery_id:
     await requeue_deliveries(session, integration, WebhookDelivery.id == delivery_id, now=now)
 
 
-async def redeliver_flagged(
+async def redeliver_flagged_events(
     session: AsyncSession, *, company_id: UUID, system: IntegrationSystem, now: datetime
 ) -> None:
     integration = await lock_integration(session, company_id, system)
     await requeue_deliveries(session, integration, build_flag_filter(integration), now=now)
 
 
-async def dismiss_flagged(session: AsyncSession, *, company_id: UUID, system: IntegrationSystem) -> None:
+async def dismiss_flagged_events(
+    session: AsyncSession, *, company_id: UUID, system: IntegrationSystem
+) -> None:
     integration = await lock_integration(session, company_id, system)
     await session.execute(
         update(WebhookDelivery).where(build_flag_filter(integration)).values(is_flagged=False)

@@ -11,7 +11,7 @@ import httpx
 from farelane.core.language import LocalizedText
 from farelane.integrations.chat_text import disable_markup, truncate_to_bytes
 from farelane.integrations.models import Endpoint, WebhookFormat
-from farelane.integrations.signatures import sign_dingtalk, sign_feishu, sign_standard
+from farelane.integrations.signatures import sign_dingtalk_request, sign_feishu_request, sign_standard_request
 
 WECOM_MAX_TEXT_BYTES = 2048
 # Stays below Feishu's 20 KB request limit even if JSON escapes every character.
@@ -52,7 +52,7 @@ def build_standard_request(endpoint: Endpoint, message: OutgoingMessage) -> http
         "content-type": "application/json",
         "webhook-id": message.id,
         "webhook-timestamp": str(int(message.sent_at.timestamp())),
-        "webhook-signature": sign_standard(
+        "webhook-signature": sign_standard_request(
             endpoint.secret, message_id=message.id, sent_at=message.sent_at, body=message.payload
         ),
     }
@@ -63,7 +63,7 @@ def build_dingtalk_request(endpoint: Endpoint, message: OutgoingMessage) -> http
     url = httpx.URL(endpoint.url)
     if endpoint.secret:
         timestamp_ms = int(message.sent_at.timestamp() * 1000)
-        signature = sign_dingtalk(endpoint.secret, timestamp_ms=timestamp_ms)
+        signature = sign_dingtalk_request(endpoint.secret, timestamp_ms=timestamp_ms)
         url = url.copy_merge_params({"timestamp": timestamp_ms, "sign": signature})
     return httpx.Request("POST", url, json={"msgtype": "text", "text": {"content": message.render_text()}})
 
@@ -77,7 +77,7 @@ def build_feishu_request(endpoint: Endpoint, message: OutgoingMessage) -> httpx.
     body = {"msg_type": "text", "content": {"text": message.render_text()}}
     if endpoint.secret:
         timestamp_seconds = int(message.sent_at.timestamp())
-        signature = sign_feishu(endpoint.secret, timestamp_seconds=timestamp_seconds)
+        signature = sign_feishu_request(endpoint.secret, timestamp_seconds=timestamp_seconds)
         body |= {"timestamp": str(timestamp_seconds), "sign": signature}
     return httpx.Request("POST", endpoint.url, json=body)
 

@@ -77,20 +77,20 @@ async def create_test_delivery(
 async def redeliver_failures(
     system: IntegrationSystem, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> None:
-    await deliveries.redeliver_flagged(
+    await deliveries.redeliver_flagged_events(
         session, company_id=admin.company_id, system=system, now=runtime.get_now()
     )
 
 
 @router.post("/admin/integrations/{system}/failures/dismiss", status_code=204)
 async def dismiss_failures(system: IntegrationSystem, admin: CurrentAdmin, session: Transaction) -> None:
-    await deliveries.dismiss_flagged(session, company_id=admin.company_id, system=system)
+    await deliveries.dismiss_flagged_events(session, company_id=admin.company_id, system=system)
 
 
 @router.post("/admin/webhook-deliveries/{delivery_id}/redeliver", status_code=204)
 async def redeliver_event(
     delivery_id: UUID, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> None:
-    await deliveries.redeliver_one(
+    await deliveries.redeliver_event(
         session, company_id=admin.company_id, delivery_id=delivery_id, now=runtime.get_now()
     )

@@ -17,7 +17,7 @@ def is_standard_secret(secret: str) -> bool:
     return secret.startswith(STANDARD_SECRET_PREFIX) and len(key) in STANDARD_KEY_LENGTHS
 
 
-def sign_standard(secret: str, *, message_id: str, sent_at: datetime, body: str) -> str:
+def sign_standard_request(secret: str, *, message_id: str, sent_at: datetime, body: str) -> str:
     return Webhook(secret).sign(message_id, sent_at, body)
 
 
@@ -25,9 +25,9 @@ def calculate_hmac(*, key: str, message: str) -> str:
     return base64.b64encode(hmac.digest(key.encode(), message.encode(), "sha256")).decode()
 
 
-def sign_dingtalk(secret: str, *, timestamp_ms: int) -> str:
+def sign_dingtalk_request(secret: str, *, timestamp_ms: int) -> str:
     return calculate_hmac(key=secret, message=f"{timestamp_ms}\n{secret}")
 
 
-def sign_feishu(secret: str, *, timestamp_seconds: int) -> str:
+def sign_feishu_request(secret: str, *, timestamp_seconds: int) -> str:
     return calculate_hmac(key=f"{timestamp_seconds}\n{secret}", message="")

@@ -76,11 +76,7 @@ def stream_statement(
                     yield build_cells(row)
 
     file_name = file_name.interpolate(company=scope.company.name, start=scope.start_date, end=scope.end_date)
-    return stream_csv(
-        file_name=file_name.translate(language),
-        header=[column.translate(language) for column in header],
-        rows=generate_rows(),
-    )
+    return stream_csv(file_name=file_name, header=header, rows=generate_rows(), language=language)
 
 
 def export_report(

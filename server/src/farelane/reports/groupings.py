@@ -54,12 +54,8 @@ def build_key_column(grouping: Grouping) -> ColumnElement[str]:
     return func.coalesce(cast(COLUMN_BY_GROUPING[grouping], Text), "")
 
 
-def repeat_text(text: str) -> LocalizedText:
-    return LocalizedText(en=text, zh=text)
-
-
 def get_category_name(travel_type: str) -> LocalizedText:
-    return CATEGORY_NAMES.get(travel_type) or repeat_text(travel_type)
+    return CATEGORY_NAMES.get(travel_type) or LocalizedText.from_text(travel_type)
 
 
 def get_violation_name(travel_type: str, violation_kind: str) -> LocalizedText:
@@ -78,4 +74,4 @@ def get_group_name(grouping: Grouping, key: str, record_name: str | None = None)
             CITY_BY_ID[city_id].name if city_id in CITY_BY_ID else city_id for city_id in key.split(":")
         )
         return ROUTE_NAME.interpolate(origin=origin, destination=destination)
-    return repeat_text(record_name or key)
+    return LocalizedText.from_text(record_name or key)

@@ -8,19 +8,20 @@ from farelane.core.database import PydanticJson, TenantRecord, create_tenant_for
 from farelane.reports.schemas import ReportDefinition
 from farelane.suppliers.details import TravelType
 
-# With these in an index, a report reads one company's rows without the table, where companies interleave.
+# These allow an index-only scan. In the table, a company's rows are interleaved with other companies'.
 COVERED_COLUMNS = [
-    *(
-        "month",
-        "user_id",
-        "type",
-        "department",
-        "cost_centre_id",
-        "route_key",
-        "in_policy",
-        "violation_kinds",
-    ),
-    *("spend_fen", "is_counted", "savings_fen", "missed_savings_fen"),
+    "month",
+    "user_id",
+    "type",
+    "department",
+    "cost_centre_id",
+    "route_key",
+    "in_policy",
+    "violation_kinds",
+    "spend_fen",
+    "is_counted",
+    "savings_fen",
+    "missed_savings_fen",
 ]
 
 

@@ -34,12 +34,12 @@ async def get_report_viewer(user: CurrentUser) -> User:
     return user
 
 
-Viewer = Annotated[User, Depends(get_report_viewer)]
+ReportViewer = Annotated[User, Depends(get_report_viewer)]
 
 
 @router.get("/overview")
 async def get_report_overview(
-    query: Annotated[ReportFilters, Query()], viewer: Viewer, session: Transaction, runtime: AppRuntime
+    query: Annotated[ReportFilters, Query()], viewer: ReportViewer, session: Transaction, runtime: AppRuntime
 ) -> ReportOverview:
     scope = await build_scope(session, viewer=viewer, filters=query, now=runtime.get_now())
     return await service.get_overview(session, scope)
@@ -47,7 +47,10 @@ async def get_report_overview(
 
 @router.get("/custom")
 async def get_custom_report(
-    query: Annotated[ReportDefinition, Query()], viewer: Viewer, session: Transaction, runtime: AppRuntime
+    query: Annotated[ReportDefinition, Query()],
+    viewer: ReportViewer,
+    session: Transaction,
+    runtime: AppRuntime,
 ) -> CustomReport:
     scope = await build_scope(session, viewer=viewer, filters=query, now=runtime.get_now())
     return await service.get_custom_report(session, scope, query.group_by)
@@ -56,7 +59,7 @@ async def get_custom_report(
 @router.get("/custom.csv", response_class=Response)
 async def export_custom_report(
     query: Annotated[ReportDefinition, Query()],
-    viewer: Viewer,
+    viewer: ReportViewer,
     language: RequestLanguage,
     session: Transaction,
     runtime: AppRuntime,
@@ -67,7 +70,10 @@ async def export_custom_report(
 
 @router.get("/orders")
 async def list_report_orders(
-    query: Annotated[ReportOrdersQuery, Query()], viewer: Viewer, session: Transaction, runtime: AppRuntime
+    query: Annotated[ReportOrdersQuery, Query()],
+    viewer: ReportViewer,
+    session: Transaction,
+    runtime: AppRuntime,
 ) -> Page[ReportOrder]:
     scope = await build_scope(session, viewer=viewer, filters=query, now=runtime.get_now())
     return await row_orders.list_report_orders(session, scope, query)
@@ -76,7 +82,7 @@ async def list_report_orders(
 @router.get("/orders.csv", response_class=Response)
 async def export_report_orders(
     query: Annotated[ReportRowQuery, Query()],
-    viewer: Viewer,
+    viewer: ReportViewer,
     language: RequestLanguage,
     session: Transaction,
     runtime: AppRuntime,
@@ -86,19 +92,23 @@ async def export_report_orders(
 
 
 @router.get("/filter-options")
-async def get_report_filter_options(viewer: Viewer, session: ReadSession) -> ReportFilterOptions:
+async def get_report_filter_options(viewer: ReportViewer, session: ReadSession) -> ReportFilterOptions:
     return await get_filter_options(session, viewer)
 
 
 @router.get("/views")
-async def list_saved_reports(viewer: Viewer, session: ReadSession) -> list[SavedReportView]:
+async def list_saved_reports(viewer: ReportViewer, session: ReadSession) -> list[SavedReportView]:
     reports = await saved_reports.list_saved_reports(session, viewer)
     return [SavedReportView.model_validate(report) for report in reports]
 
 
 @router.post("/views", status_code=201)
 async def create_saved_report(
-    form: SavedReportForm, viewer: Viewer, idempotency: Idempotency, session: Transaction, runtime: AppRuntime
+    form: SavedReportForm,
+    viewer: ReportViewer,
+    idempotency: Idempotency,
+    session: Transaction,
+    runtime: AppRuntime,
 ) -> SavedReportView:
     report = await saved_reports.create_saved_report(
         session, user=viewer, form=form, idempotency=idempotency, now=runtime.get_now()
@@ -108,12 +118,12 @@ async def create_saved_report(
 
 @router.put("/views/{view_id}")
 async def update_saved_report(
-    view_id: UUID, form: SavedReportForm, viewer: Viewer, session: Transaction
+    view_id: UUID, form: SavedReportForm, viewer: ReportViewer, session: Transaction
 ) -> SavedReportView:
     report = await saved_reports.update_saved_report(session, user=viewer, report_id=view_id, form=form)
     return SavedReportView.model_validate(report)
 
 
 @router.delete("/views/{view_id}", status_code=204)
-async def delete_saved_report(view_id: UUID, viewer: Viewer, session: Transaction) -> None:
+async def delete_saved_report(view_id: UUID, viewer: ReportViewer, session: Transaction) -> None:
     await saved_reports.delete_saved_report(session, user=viewer, report_id=view_id)

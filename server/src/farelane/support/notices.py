@@ -25,7 +25,7 @@ def describe_ticket(
     return NotificationContent(
         kind=kind,
         title=title.interpolate(name=name, subject=ticket.subject),
-        body=LocalizedText(en=text, zh=text) if isinstance(text, str) else text,
+        body=LocalizedText.from_text(text),
         target_type=TargetType.TICKET,
         target_id=ticket.id,
     )

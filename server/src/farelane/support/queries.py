@@ -59,7 +59,7 @@ def select_cursor_key(viewer: User, sort_key: list[Any], cursor: UUID) -> Column
     return statement.correlate(None).scalar_subquery()
 
 
-async def fetch_recently_active(
+async def fetch_tickets_by_latest_message(
     session: AsyncSession, statement: Select[Ticket], *, viewer: User, page: PageRequest
 ) -> RowPage[Ticket]:
     sort_key: list[Any] = [Ticket.last_message_at, Ticket.id]
@@ -72,7 +72,7 @@ async def list_own_tickets(
     session: AsyncSession, *, user: User, page: PageRequest, now: datetime
 ) -> RowPage[Ticket]:
     statement = select_tickets(user, now).where(Ticket.requester_id == user.id)
-    return await fetch_recently_active(session, statement, viewer=user, page=page)
+    return await fetch_tickets_by_latest_message(session, statement, viewer=user, page=page)
 
 
 async def list_inbox(
@@ -82,7 +82,7 @@ async def list_inbox(
         raise ForbiddenError
     statement = select_tickets(viewer, now).where(build_staff_filter(viewer), Ticket.status == status)
     if status is not TicketStatus.OPEN:
-        return await fetch_recently_active(session, statement, viewer=viewer, page=page)
+        return await fetch_tickets_by_latest_message(session, statement, viewer=viewer, page=page)
     sort_key: list[Any] = [~build_imminent_filter(now), Ticket.opened_at, Ticket.id]
     if page.cursor:
         statement = statement.where(tuple_(*sort_key) > select_cursor_key(viewer, sort_key, page.cursor))

@@ -5,9 +5,8 @@ from fastapi.responses import StreamingResponse
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.billing.exports import FETCH_ROW_COUNT
 from farelane.billing.models import BatchTicket, TicketBatch
-from farelane.core.csv_files import Cell, convert_to_yuan, stream_csv
+from farelane.core.csv_files import BATCH_ROW_COUNT, Cell, convert_to_yuan, stream_csv
 from farelane.core.language import Language, LocalizedText
 from farelane.core.pagination import PageRequest, RowPage, fetch_newest_first
 from farelane.runtime import Runtime
@@ -32,7 +31,7 @@ async def generate_rows(runtime: Runtime, batch_id: UUID, language: Language) ->
     cursor = None
     while True:
         async with runtime.autocommit_sessions() as session:
-            page = await fetch_tickets(session, batch_id, PageRequest(cursor, FETCH_ROW_COUNT))
+            page = await fetch_tickets(session, batch_id, PageRequest(cursor, BATCH_ROW_COUNT))
         for ticket in page.items:
             yield [
                 ticket.departure_date,
@@ -47,8 +46,6 @@ async def generate_rows(runtime: Runtime, batch_id: UUID, language: Language) ->
 
 
 def export_manifest(runtime: Runtime, batch: TicketBatch, language: Language) -> StreamingResponse:
-    return stream_csv(
-        file_name=FILE_NAME.interpolate(month=batch.month).translate(language),
-        header=[name.translate(language) for name in HEADER],
-        rows=generate_rows(runtime, batch.id, language),
-    )
+    file_name = FILE_NAME.interpolate(month=batch.month)
+    rows = generate_rows(runtime, batch.id, language)
+    return stream_csv(file_name=file_name, header=HEADER, rows=rows, language=language)

@@ -21,9 +21,7 @@ def describe_employee(directory: Directory, employee: EmployeeState) -> dict[Col
 
 
 def localize_value(value: LocalizedText | str) -> LocalizedText | None:
-    if isinstance(value, LocalizedText):
-        return value
-    return LocalizedText(en=value, zh=value) if value else None
+    return LocalizedText.from_text(value) if value else None
 
 
 def describe_change(plan: ImportPlan, before: EmployeeState | None, after: EmployeeState) -> EmployeeChange:

@@ -3,7 +3,7 @@ from fastapi.responses import StreamingResponse
 
 from farelane.auth.dependencies import CurrentAdmin, RequestLanguage
 from farelane.core.csv_files import stream_csv
-from farelane.core.language import Language, LocalizedText
+from farelane.core.language import LocalizedText
 from farelane.employees.imports import service
 from farelane.employees.imports.columns import COLUMN_LABELS
 from farelane.employees.imports.schemas import ImportMode, ImportRefusal, ImportReport
@@ -13,10 +13,6 @@ EXPORT_FILE_NAME = LocalizedText(en="employees.csv", zh="员工名单.csv")
 TEMPLATE_FILE_NAME = LocalizedText(en="employee-template.csv", zh="员工导入模板.csv")
 
 router = APIRouter(prefix="/admin", tags=["employees"])
-
-
-def list_headings(language: Language) -> list[str]:
-    return [label.translate(language) for label in COLUMN_LABELS.values()]
 
 
 @router.post("/employee-import", responses={422: {"model": ImportRefusal}})
@@ -40,7 +36,7 @@ async def download_employee_template(
     """The example row is the admin's own, so that leaving it in the file changes nothing."""
     rows = service.generate_export_rows(runtime, admin.company_id, language, only_employee_id=admin.id)
     return stream_csv(
-        file_name=TEMPLATE_FILE_NAME.translate(language), header=list_headings(language), rows=rows
+        file_name=TEMPLATE_FILE_NAME, header=COLUMN_LABELS.values(), rows=rows, language=language
     )
 
 
@@ -49,6 +45,4 @@ async def export_employees(
     admin: CurrentAdmin, language: RequestLanguage, runtime: AppRuntime
 ) -> StreamingResponse:
     rows = service.generate_export_rows(runtime, admin.company_id, language)
-    return stream_csv(
-        file_name=EXPORT_FILE_NAME.translate(language), header=list_headings(language), rows=rows
-    )
+    return stream_csv(file_name=EXPORT_FILE_NAME, header=COLUMN_LABELS.values(), rows=rows, language=language)
