@@ -7,7 +7,7 @@ import httpx
 import pytest
 from sqlalchemy import text
 
-from dev.api_client import decide_approval
+from dev.api_client import decide_approval, join_company
 from farelane.core.events import CHANNEL, EventBroker, Topic, publish_event
 from tests.factories import book_flight, create_admin, create_ticket, create_trip, update_policy
 from tests.loopback import HANG_TIMEOUT_SECONDS, serve_on_loopback
@@ -70,6 +70,13 @@ async def test_request_reaches_the_approvers_stream(api_url, admin, colleague):
         await create_trip(colleague)
 
         assert await read_topics_until(events, "approvals") == {"approvals", "notifications"}
+
+
+async def test_join_reaches_the_admins_stream(server, api_url, admin):
+    async with open_stream(api_url, admin) as events:
+        await join_company(server, admin, email="new@acme.example", name="New")
+
+        assert await read_topics_until(events, "profile") == {"profile"}
 
 
 async def test_decision_reaches_the_requesters_stream(api_url, admin, colleague):

@@ -1,11 +1,11 @@
-"""The names that bills, CSV files and invoices share."""
+"""The names that bills, reports, CSV files and invoices share."""
 
 from farelane.billing.models import LineCategory
 from farelane.billing.periods import Period
 from farelane.core.language import LocalizedText
 from farelane.ledger.models import EntryKind
 
-NO_COST_CENTRE = LocalizedText(en="No cost centre", zh="未分配成本中心")
+NO_COST_CENTRE = LocalizedText(en="No cost centre", zh="未设成本中心")
 TRAVEL_TYPE_NAMES = {
     "flight": LocalizedText(en="Flights", zh="机票"),
     "hotel": LocalizedText(en="Hotels", zh="酒店"),

@@ -24,6 +24,7 @@ from farelane.companies.models import Company, JoinRequest, Role, User
 from farelane.companies.schemas import JoinForm, NewCompanyForm
 from farelane.core.codes import generate_code
 from farelane.core.errors import require_found
+from farelane.core.events import Topic, publish_event
 from farelane.core.language import Language, LocalizedText
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent, notify_users
@@ -89,6 +90,10 @@ async def create_company(
     return admin
 
 
+async def refresh_employee_lists(session: AsyncSession, company_id: UUID) -> None:
+    publish_event(session, Topic.PROFILE, [admin.id for admin in await list_admins(session, company_id)])
+
+
 async def join_company(
     session: AsyncSession, *, email: str, form: JoinForm, language: Language, now: datetime
 ) -> None:
@@ -98,6 +103,7 @@ async def join_company(
     company = await session.scalar(select(Company).where(Company.invite_code == invite_code))
     if company is None:
         raise InvalidInviteCodeError
+    await refresh_employee_lists(session, company.id)
     if await activate_listed_user(session, company_id=company.id, email=email, language=language, now=now):
         return
 
@@ -129,6 +135,7 @@ async def accept_invitation(
     user = require_found(await session.scalar(select_invited_users(email).where(User.id == invitation_id)))
     await reserve_email(session, email)
     await activate_listed_user(session, company_id=user.company_id, email=email, language=language, now=now)
+    await refresh_employee_lists(session, user.company_id)
 
 
 def add_traveller(session: AsyncSession, request: JoinRequest, *, now: datetime) -> User:

@@ -6,7 +6,7 @@ from typing import Annotated, TypeVar
 from uuid import UUID
 
 from fastapi import Query
-from sqlalchemy import ColumnElement, Select, bindparam, or_, select
+from sqlalchemy import ColumnElement, Select, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
@@ -40,7 +40,7 @@ def build_search_filter(term: str, *, company_id: UUID) -> ColumnElement[bool]:
         User.company_id == company_id,
         or_(*(column.icontains(term, autoescape=True) for column in (User.name, User.email))),
     )
-    return or_(Order.user_id.in_(traveller_ids), Order.search_text.contains(term.lower(), autoescape=True))
+    return or_(Order.user_id.in_(traveller_ids), func.strpos(Order.search_text, func.lower(term)) > 0)
 
 
 def apply_filter(statement: Select[Row], order_filter: OrderFilter) -> Select[Row]:

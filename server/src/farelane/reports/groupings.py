@@ -5,6 +5,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, Text, cast, func
 from sqlalchemy.orm import InstrumentedAttribute
 
+from farelane.billing.labels import NO_COST_CENTRE, TRAVEL_TYPE_NAMES
 from farelane.cities.catalog import CITY_BY_ID
 from farelane.core.language import LocalizedText
 from farelane.reports.models import ReportEntry
@@ -29,15 +30,8 @@ GROUPING_NAMES = {
 }
 EMPTY_KEY_NAMES = {
     Grouping.DEPARTMENT: LocalizedText(en="No department", zh="未设部门"),
-    Grouping.COST_CENTRE: LocalizedText(en="No cost centre", zh="未设成本中心"),
+    Grouping.COST_CENTRE: NO_COST_CENTRE,
     Grouping.ROUTE: LocalizedText(en="No route", zh="无线路"),
-}
-CATEGORY_NAMES = {
-    "flight": LocalizedText(en="Flights", zh="机票"),
-    "hotel": LocalizedText(en="Hotels", zh="酒店"),
-    "train": LocalizedText(en="Trains", zh="火车票"),
-    "car": LocalizedText(en="Car rides", zh="用车"),
-    "meal": LocalizedText(en="Meals", zh="用餐"),
 }
 VIOLATION_NAMES = {
     "price": LocalizedText(en="{category} over the limit", zh="{category}价格超标"),
@@ -55,7 +49,7 @@ def build_key_column(grouping: Grouping) -> ColumnElement[str]:
 
 
 def get_category_name(travel_type: str) -> LocalizedText:
-    return CATEGORY_NAMES.get(travel_type) or LocalizedText.from_text(travel_type)
+    return TRAVEL_TYPE_NAMES.get(travel_type) or LocalizedText.from_text(travel_type)
 
 
 def get_violation_name(travel_type: str, violation_kind: str) -> LocalizedText:

@@ -103,7 +103,7 @@ async def save_trip(
         requester_id=requester.id,
         excluded_user_ids=list({requester.id, *traveller_ids}),
         trip_id=trip.id,
-        title=LocalizedText(en=trip.purpose, zh=trip.purpose),
+        title=LocalizedText.from_text(trip.purpose),
         amount_fen=trip.budget_fen,
         created_at=now,
     )
@@ -126,7 +126,7 @@ async def set_trip_status(
         content = NotificationContent(
             kind=NotificationKind.INFORMATION,
             title=TRAVELLER_TITLES[status],
-            body=LocalizedText(en=trip.purpose, zh=trip.purpose),
+            body=LocalizedText.from_text(trip.purpose),
             target_type=TargetType.TRIP,
             target_id=trip.id,
         )
