@@ -25,7 +25,7 @@ function createOffer(index, onRender) {
   observeReads(details, 'aircraft', () => onRender(details.flight_number));
   return {
     id: details.flight_number,
-    verdict: { in_policy: index !== 1, points: 0 },
+    verdict: { in_policy: index !== 1, violations: [], points: 0 },
     offer: { price_fen: 500_00 + index, rate_type: 'public', supplier: ENTITY, details },
   };
 }
@@ -39,7 +39,7 @@ test.each(['In policy only', 'Fastest'])(
   async (chipLabel) => {
     const onRender = jest.fn();
     const offers = Array.from({ length: OFFER_COUNT }, (_, index) => createOffer(index, onRender));
-    const response = { offers, failed_suppliers: [], limit: { max_unit_price_fen: null } };
+    const response = { offers, transfers: [], failed_suppliers: [], limit: { max_unit_price_fen: null } };
     const query = { departure_date: DATE, cabin: 'economy' };
     await renderScreen(FlightResultsScreen, { offers: response, cities: [] }, { query });
     const previousFlights = listMountedFlights();
