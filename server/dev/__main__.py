@@ -61,7 +61,8 @@ def get_url(listener: socket.socket) -> str:
 
 
 async def serve_app(app: FastAPI, listener: socket.socket) -> None:
-    config = uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=2)
+    # Node keeps idle connections for uvicorn's default of 5 s, and could reuse one just as it closes.
+    config = uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=2, timeout_keep_alive=75)
     await uvicorn.Server(config).serve([listener])
 
 

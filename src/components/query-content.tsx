@@ -11,7 +11,7 @@ import { ErrorState, LoadingState, OfflineState } from './states';
 interface QueryContentProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'> & { refetch(): Promise<unknown> };
   children(data: Data): ReactNode;
-  /** Stays above the loading, offline and error states. With data, `children` renders it. */
+  /** Stays above the offline and error states. With data, `children` renders it. */
   header?: ReactNode;
   /** For data beside which a failed refetch would mislead, or whose content shows an error of its own. */
   hidesRefetchError?: boolean;
@@ -27,8 +27,9 @@ export function QueryContent<Data>({
   const isOnline = useIsOnline();
   const error = isOnline && query.fetchStatus === 'idle' ? query.error : null;
   if (query.data === undefined) {
-    const onlineState = error ? <ErrorState error={error} onRetry={query.refetch} /> : <LoadingState />;
-    const state = isOnline ? onlineState : <OfflineState />;
+    // No header while loading: it would remount with the data, and close a sheet that it had opened.
+    if (isOnline && !error) return <LoadingState />;
+    const state = error ? <ErrorState error={error} onRetry={query.refetch} /> : <OfflineState />;
     if (!header) return state;
     return (
       <ScrollContent>
