@@ -4,6 +4,7 @@ import {
   bookFlight,
   bookOffer,
   createCompany,
+  decideApproval,
   findOffer,
   FLIGHT_QUERY,
   requestOutOfPolicyRoom,
@@ -29,5 +30,19 @@ export const scenes: Record<string, Scene> = {
     await capture('budgets-sheet', 'Edit cost centre');
     await openApp(approver, `approvals/${order.approval?.id}`);
     await capture('budgets-approval', 'Over the monthly budget');
+  },
+
+  async exception({ server, openApp, press, resizeViewport, capture }) {
+    const { admin, approver, traveller } = await createCompany(server);
+    await createCostCentre(admin, [traveller], { monthly_budget_fen: 500_00 });
+    const flight = await findOffer(traveller, FLIGHT_QUERY, 800_00);
+    const order = await bookOffer(traveller, flight, { policy_reason: 'The client moved the meeting.' });
+    await decideApproval(approver, order);
+    await openApp(traveller, `orders/${order.id}`);
+    await press(/^Change$/);
+    await capture('budgets-results', 'left this month');
+    await press(/¥620/);
+    await resizeViewport({ height: 1300 });
+    await capture('budgets-exception', 'It stays an exception');
   },
 };
