@@ -6,7 +6,7 @@ from ipaddress import ip_network
 from cryptography.hazmat.primitives.asymmetric import ec
 from pydantic import SecretStr
 
-from farelane.auth.tokens import serialize_private_key
+from farelane.core.tokens import serialize_private_key
 from farelane.settings import Settings
 
 KEY_MATERIAL = b"farelane-development-key-only-00"

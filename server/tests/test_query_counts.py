@@ -10,8 +10,8 @@ from tests import factories
 from tests.billing.factories import MARCH, close_month_early
 from tests.expenses.factories import create_approved_claim, create_claim, create_item
 from tests.factories import create_member
-from tests.integrations.factories import connect_system, create_test_delivery
 from tests.routes import CONTEXT_BY_ROUTE
+from tests.webhooks.factories import connect_system, create_test_delivery
 
 # Their rows come from the bundled list or the gateway, not from the database.
 STATIC_LIST_PATHS = {"/cities", "/places", "/admin/suppliers"}

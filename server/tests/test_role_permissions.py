@@ -10,7 +10,6 @@ import pytest
 
 from dev.api_client import update_employee
 from tests import factories
-from tests.employees.import_files import build_csv
 from tests.expenses.factories import create_claim, create_pdf
 from tests.responses import send_request
 from tests.routes import ROUTES
@@ -22,6 +21,7 @@ from tests.test_route_protection import (
     create_records,
     get_run_order,
 )
+from tests.workflows.employees.import_files import build_csv
 
 ROLES = ("traveller", "approver", "admin", "agent")
 ALLOWED, FORBIDDEN, NOT_FOUND, INVALID = "allowed", 403, 404, 422

@@ -21,10 +21,10 @@ from tests import factories
 from tests.billing.factories import MARCH, TRACKING_FORM, build_settings_form, close_month_early
 from tests.expenses.factories import build_claim_form, create_claim, upload_receipt
 from tests.factories import AGREEMENT_FORM, FLIGHT_QUERY, create_admin, create_member, list_ids
-from tests.integrations.factories import build_integration_form, connect_system, create_test_delivery
 from tests.loopback import HANG_TIMEOUT_SECONDS
 from tests.responses import get_error, send_request
 from tests.routes import API, ROUTES, list_path_parameters
+from tests.webhooks.factories import build_integration_form, connect_system, create_test_delivery
 
 PUBLIC_ROUTES = {"GET /health/live", "GET /health/ready", "POST /auth/code", "POST /auth/verify"}
 # A stream does not end. tests/notifications/test_event_stream.py checks its isolation.

@@ -2,67 +2,75 @@
 
 from importlib.metadata import version
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from starlette.types import Lifespan
 
 import farelane.models  # noqa: F401
-from farelane.approvals.routes import router as approvals_router
 from farelane.audit.routes import router as audit_router
+from farelane.auth.dependencies import get_current_user
 from farelane.auth.routes import router as auth_router
 from farelane.billing.routes import router as billing_router
-from farelane.budgets.routes import router as budgets_router
 from farelane.cities.routes import router as cities_router
-from farelane.companies.routes import router as companies_router
+from farelane.company_settings.routes import router as company_settings_router
 from farelane.core.body_limit import BodyLimitMiddleware
 from farelane.core.cache_control import CacheControlMiddleware
 from farelane.core.error_handlers import register_error_handlers
 from farelane.core.errors import ErrorResponse
 from farelane.core.request_log import RequestLogMiddleware
-from farelane.employees.imports.routes import router as employee_imports_router
-from farelane.employees.routes import router as employees_router
 from farelane.expenses.routes import router as expenses_router
 from farelane.health.routes import router as health_router
-from farelane.home.routes import router as home_router
-from farelane.integrations.routes import router as integrations_router
 from farelane.notifications.routes import router as notifications_router
-from farelane.offers.routes import router as offers_router
-from farelane.orders.routes import company_router as company_orders_router
-from farelane.orders.routes import router as orders_router
 from farelane.points.routes import router as points_router
 from farelane.policies.routes import router as policies_router
 from farelane.profiles.routes import router as profiles_router
-from farelane.refund_fees.routes import router as refund_fees_router
 from farelane.reports.routes import router as reports_router
-from farelane.simulations.routes import router as simulations_router
 from farelane.support.routes import router as support_router
-from farelane.trips.routes import router as trips_router
+from farelane.travel.budgets.routes import router as budgets_router
+from farelane.travel.checkout.routes import offers_router as checkout_offers_router
+from farelane.travel.checkout.routes import orders_router as checkout_orders_router
+from farelane.travel.fulfilment.routes import company_router as orphaned_orders_router
+from farelane.travel.fulfilment.routes import router as fulfilment_router
+from farelane.travel.offers.routes import router as offers_router
+from farelane.travel.orders.routes import company_router as company_orders_router
+from farelane.travel.orders.routes import router as orders_router
+from farelane.travel.trips.routes import router as trips_router
+from farelane.webhooks.routes import router as webhooks_router
+from farelane.workflows.decisions.routes import router as decisions_router
+from farelane.workflows.employees.imports.routes import router as employee_imports_router
+from farelane.workflows.employees.routes import router as employees_router
+from farelane.workflows.home.routes import router as home_router
+from farelane.workflows.onboarding.routes import router as onboarding_router
+from farelane.workflows.simulations.routes import router as simulations_router
 
 ROUTERS = [
-    approvals_router,
     audit_router,
     auth_router,
     billing_router,
     budgets_router,
-    cities_router,
-    companies_router,
+    checkout_offers_router,
+    checkout_orders_router,
     company_orders_router,
+    company_settings_router,
+    decisions_router,
     employee_imports_router,
     employees_router,
     expenses_router,
+    fulfilment_router,
     health_router,
     home_router,
-    integrations_router,
     notifications_router,
     offers_router,
+    onboarding_router,
     orders_router,
+    orphaned_orders_router,
     points_router,
     policies_router,
     profiles_router,
-    refund_fees_router,
     reports_router,
     simulations_router,
     support_router,
     trips_router,
+    webhooks_router,
 ]
 
 
@@ -81,4 +89,6 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     register_error_handlers(api)
     for router in ROUTERS:
         api.include_router(router)
+    # `cities` is below `auth`, so it cannot require a user itself.
+    api.include_router(cities_router, dependencies=[Depends(get_current_user)])
     return api

@@ -7,9 +7,9 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 from starlette.types import Lifespan
 
 from farelane.api import create_api
-from farelane.auth.tokens import TokenSigner
 from farelane.core.database import create_database_engine
-from farelane.core.events import EventBroker
+from farelane.core.tokens import TokenSigner
+from farelane.core.topics import TopicBroker
 from farelane.runtime import Dependencies, Runtime
 from farelane.scheduler import run_scheduler
 from farelane.settings import Settings
@@ -24,14 +24,14 @@ def create_runtime(settings: Settings, dependencies: Dependencies) -> Runtime:
         sessions=async_sessionmaker(engine, expire_on_commit=False),
         autocommit_sessions=async_sessionmaker(engine.execution_options(isolation_level="AUTOCOMMIT")),
         token_signer=TokenSigner(settings.token_private_key.get_secret_value()),
-        event_broker=EventBroker(settings.database_url),
+        topic_broker=TopicBroker(settings.database_url),
     )
 
 
 @asynccontextmanager
 async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
-    listener = asyncio.create_task(runtime.event_broker.listen_forever())
+    listener = asyncio.create_task(runtime.topic_broker.listen_forever())
     try:
         async with run_scheduler(runtime):
             yield

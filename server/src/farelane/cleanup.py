@@ -4,9 +4,9 @@ from sqlalchemy import delete
 
 from farelane.auth.models import RateLimitCounter, SignIn, SignInCode
 from farelane.core.idempotency import IdempotencyRecord
-from farelane.integrations.models import WebhookDelivery
-from farelane.offers.models import Search
 from farelane.runtime import Runtime
+from farelane.travel.offers.models import Search
+from farelane.webhooks.models import WebhookDelivery
 
 SEARCH_RETENTION = timedelta(days=1)
 IDEMPOTENCY_RETENTION = timedelta(days=7)

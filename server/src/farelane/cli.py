@@ -12,10 +12,10 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 import farelane.models  # noqa: F401
-from farelane.auth.tokens import serialize_private_key
 from farelane.companies.models import Company, Role, User
 from farelane.core.database import create_database_engine
-from farelane.core.events import Topic, publish_event
+from farelane.core.tokens import serialize_private_key
+from farelane.core.topics import Topic, publish_topic
 from farelane.migrations.upgrade import upgrade_database
 from farelane.reencryption import ENCRYPTED_COLUMNS, reencrypt_column
 from farelane.serving import run_server
@@ -49,7 +49,7 @@ async def activate_company(session: AsyncSession, company_id: UUID) -> None:
         invited_users = update(User).where(User.company_id == company.id, User.invited_at.is_not(None))
         await session.execute(invited_users.values(invited_at=func.now(), invitation_mail_due_at=func.now()))
     company.is_activated = True
-    publish_event(session, Topic.PROFILE, [company.id])
+    publish_topic(session, Topic.PROFILE, [company.id])
     await session.commit()
     print(f"Activated {company.name!r}.")
 

@@ -1,4 +1,4 @@
-"""The loop that every job shares: claim the rows that are due, then process each on its own."""
+"""The loop that every job shares: lease the rows that are due, then process each on its own."""
 
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable, Iterator, Sequence
@@ -16,12 +16,12 @@ logger = logging.getLogger(__name__)
 BATCH_SIZE = 20
 
 
-async def claim_due_batches(
+async def lease_due_batches(
     runtime: Runtime, due_at: InstrumentedAttribute[datetime | None], *, retry_delay: timedelta
 ) -> AsyncIterator[Sequence[UUID]]:
     """Yield the ids of the rows whose `due_at` has passed, in batches.
 
-    Claiming a row postpones `due_at` by `retry_delay`. Other processes therefore skip the row, and it is
+    Leasing a row postpones `due_at` by `retry_delay`. Other processes therefore skip the row, and it is
     retried unless its handler sets `due_at` again.
     """
     model = due_at.class_
@@ -36,8 +36,8 @@ async def claim_due_batches(
             .cte()
         )
         async with runtime.sessions.begin() as session:
-            claim = update(model).where(model.id == due_ids.c.id).returning(model.id)
-            row_ids = (await session.scalars(claim.values({due_at: runtime.get_now() + retry_delay}))).all()
+            lease = update(model).where(model.id == due_ids.c.id).returning(model.id)
+            row_ids = (await session.scalars(lease.values({due_at: runtime.get_now() + retry_delay}))).all()
         if not row_ids:
             return
         yield sorted(row_ids)
@@ -59,7 +59,7 @@ async def process_due_rows(
     *,
     retry_delay: timedelta,
 ) -> None:
-    async for row_ids in claim_due_batches(runtime, due_at, retry_delay=retry_delay):
+    async for row_ids in lease_due_batches(runtime, due_at, retry_delay=retry_delay):
         for row_id in row_ids:
             with log_row_failure(row_id):
                 await process_row(runtime, row_id)

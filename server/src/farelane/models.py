@@ -10,13 +10,13 @@ import farelane.billing.models
 import farelane.companies.models
 import farelane.core.idempotency
 import farelane.expenses.models
-import farelane.integrations.models
 import farelane.ledger.models
 import farelane.notifications.models
-import farelane.offers.models
-import farelane.orders.models
 import farelane.points.models
 import farelane.policies.models
 import farelane.reports.models
 import farelane.support.models
-import farelane.trips.models  # noqa: F401
+import farelane.travel.offers.models
+import farelane.travel.orders.models
+import farelane.travel.trips.models
+import farelane.webhooks.models  # noqa: F401

@@ -11,8 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 from sqlalchemy.orm import InstrumentedAttribute
 
 from farelane.companies.models import User
-from farelane.integrations.models import Integration
-from farelane.orders.models import Order
+from farelane.travel.orders.models import Order
+from farelane.webhooks.models import Integration
 
 EncryptedColumn = InstrumentedAttribute[Any]
 

@@ -6,8 +6,8 @@ from typing import Annotated
 from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
-from farelane.auth.tokens import TokenSigner
-from farelane.core.events import EventBroker
+from farelane.core.tokens import TokenSigner
+from farelane.core.topics import TopicBroker
 from farelane.settings import Settings
 from farelane.suppliers.gateway import SupplierGateway
 
@@ -31,7 +31,7 @@ class Runtime:
     sessions: async_sessionmaker[AsyncSession]
     autocommit_sessions: async_sessionmaker[AsyncSession]
     token_signer: TokenSigner
-    event_broker: EventBroker
+    topic_broker: TopicBroker
 
     @property
     def gateway(self) -> SupplierGateway:

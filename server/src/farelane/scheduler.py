@@ -8,16 +8,16 @@ from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
-from farelane.approvals.jobs import check_pending_approvals
 from farelane.billing.jobs import settle_accounts
 from farelane.cleanup import delete_expired_rows
-from farelane.employees.jobs import send_invitation_mails
 from farelane.expenses.jobs import delete_unattached_receipts
-from farelane.integrations.jobs import send_webhooks
 from farelane.notifications.jobs import send_notification_mails
-from farelane.orders.jobs import finish_supplier_operations, sync_bookings
-from farelane.refund_fees.jobs import send_fee_warnings
 from farelane.runtime import Runtime
+from farelane.travel.fulfilment.jobs import finish_supplier_operations, sync_bookings
+from farelane.travel.refund_fees.jobs import send_fee_warnings
+from farelane.webhooks.jobs import send_webhooks
+from farelane.workflows.decisions.jobs import check_pending_approvals
+from farelane.workflows.employees.jobs import send_invitation_mails
 
 logger = logging.getLogger(__name__)
 

@@ -2,6 +2,8 @@ from email.utils import parseaddr
 from typing import Annotated, Literal, TypeVar
 
 from cryptography.fernet import Fernet
+from cryptography.hazmat.primitives import serialization
+from cryptography.hazmat.primitives.asymmetric import ec
 from pydantic import (
     BeforeValidator,
     Field,
@@ -14,8 +16,6 @@ from pydantic import (
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
-
-from farelane.auth.tokens import parse_private_key
 
 
 def split_networks(networks: object) -> object:
@@ -56,6 +56,13 @@ class EncryptionSettings(DatabaseSettings):
     def validate_encryption_keys(cls, keys: SecretStr) -> SecretStr:
         parse_encryption_keys(keys)
         return keys
+
+
+def parse_private_key(pem: str) -> ec.EllipticCurvePrivateKey:
+    private_key = serialization.load_pem_private_key(pem.encode(), password=None)
+    if not isinstance(private_key, ec.EllipticCurvePrivateKey) or private_key.curve.name != "secp256r1":
+        raise ValueError("expected an EC private key on the P-256 curve")
+    return private_key
 
 
 class Settings(EncryptionSettings):

@@ -6,9 +6,9 @@ from dev.api_client import decide_approval, update_employee
 from tests import factories
 from tests.audit.factories import AUDIT_PATH, get_latest_changes, get_latest_entry, list_actions, read_changes
 from tests.billing.factories import MARCH, close_month_early, update_billing_settings
-from tests.employees.import_files import import_rows
 from tests.expenses.factories import create_approved_claim, post_payment
 from tests.responses import get_error, send_request
+from tests.workflows.employees.import_files import import_rows
 
 
 async def test_policy_edit_records_its_actor_and_only_the_changed_limits(admin):

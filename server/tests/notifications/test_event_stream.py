@@ -8,7 +8,7 @@ import pytest
 from sqlalchemy import text
 
 from dev.api_client import decide_approval, join_company
-from farelane.core.events import CHANNEL, EventBroker, Topic, publish_event
+from farelane.core.topics import CHANNEL, Topic, TopicBroker, publish_topic
 from tests.factories import book_flight, create_admin, create_ticket, create_trip, update_policy
 from tests.loopback import HANG_TIMEOUT_SECONDS, serve_on_loopback
 
@@ -28,7 +28,7 @@ async def run_broker(broker):
 
 @pytest.fixture
 async def api_url(server):
-    async with run_broker(server.runtime.event_broker), serve_on_loopback(server.app) as url:
+    async with run_broker(server.runtime.topic_broker), serve_on_loopback(server.app) as url:
         yield url
 
 
@@ -124,7 +124,7 @@ async def test_stream_continues_after_a_topic_from_a_newer_release(api_url, admi
 
 
 async def test_broker_listens_with_a_database_url_that_names_the_driver(database_url, admin):
-    broker = EventBroker(database_url.replace("postgresql://", "postgresql+psycopg://"))
+    broker = TopicBroker(database_url.replace("postgresql://", "postgresql+psycopg://"))
     company_id = (await admin.get_json("/admin/company"))["id"]
 
     async with run_broker(broker):
@@ -135,14 +135,14 @@ async def test_broker_listens_with_a_database_url_that_names_the_driver(database
 
 
 async def test_event_of_a_rolled_back_transaction_is_not_sent_by_a_later_commit(server):
-    broker, audience_id = server.runtime.event_broker, uuid4()
+    broker, audience_id = server.runtime.topic_broker, uuid4()
 
     async with run_broker(broker), server.runtime.sessions() as session:
         with broker.subscribe([audience_id]) as subscription:
             async with session.begin() as transaction:
-                publish_event(session, Topic.ORDERS, [audience_id])
+                publish_topic(session, Topic.ORDERS, [audience_id])
                 await transaction.rollback()
             async with session.begin():
-                publish_event(session, Topic.TRIPS, [audience_id])
+                publish_topic(session, Topic.TRIPS, [audience_id])
 
             assert await subscription.wait_for_topics(timeout_seconds=HANG_TIMEOUT_SECONDS) == [Topic.TRIPS]

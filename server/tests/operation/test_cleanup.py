@@ -7,7 +7,7 @@ from dev.api_client import create_client
 from farelane.auth.models import RateLimitCounter, SignInCode
 from farelane.cleanup import delete_expired_rows
 from farelane.core.idempotency import IdempotencyRecord
-from farelane.offers.models import Search
+from farelane.travel.offers.models import Search
 from tests.factories import book_flight
 
 

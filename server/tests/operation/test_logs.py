@@ -16,8 +16,8 @@ from dev.api_client import create_client
 from dev.demo import RESIDENT_ID
 from farelane.logs import configure_logging
 from tests.factories import book_flight, create_admin
-from tests.integrations.factories import SECRET, connect_system, create_test_delivery, receive_payloads
 from tests.loopback import reserve_closed_port, serve_on_loopback
+from tests.webhooks.factories import SECRET, connect_system, create_test_delivery, receive_payloads
 
 logger = logging.getLogger("farelane.test")
 

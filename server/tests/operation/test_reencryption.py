@@ -10,13 +10,13 @@ from dev.demo import RESIDENT_ID
 from farelane.companies.models import User
 from farelane.core.database import Base
 from farelane.core.encryption import decrypt_model
-from farelane.orders.models import Order
 from farelane.reencryption import BATCH_SIZE, ENCRYPTED_COLUMNS
 from farelane.suppliers.schemas import Passenger
+from farelane.travel.orders.models import Order
 from tests.factories import book_flight
-from tests.integrations.factories import connect_system, get_integration
 from tests.loopback import wait_until
 from tests.test_concurrency import COUNT_BLOCKED_CONNECTIONS
+from tests.webhooks.factories import connect_system, get_integration
 
 NEW_KEY = Fernet.generate_key().decode()
 DETAILS_PATH = "/me/traveller-details"

@@ -7,11 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
 from farelane.approvals.routing import filter_assignees, list_eligible_deciders
+from farelane.approvals.webhooks import enqueue_approval_event
 from farelane.companies.models import User
-from farelane.core.events import Topic, publish_event
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
-from farelane.integrations.events.approvals import enqueue_approval_event
+from farelane.core.topics import Topic, publish_topic
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent, notify_users
 
@@ -62,8 +62,8 @@ def describe_outcome(approval: Approval, decider: User | None) -> NotificationCo
     )
 
 
-def publish_approval_event(session: AsyncSession, requester: User, deciders: list[User]) -> None:
-    publish_event(session, Topic.APPROVALS, [requester.id, *(decider.id for decider in deciders)])
+def publish_approval_change(session: AsyncSession, requester: User, deciders: list[User]) -> None:
+    publish_topic(session, Topic.APPROVALS, [requester.id, *(decider.id for decider in deciders)])
 
 
 async def open_approval(session: AsyncSession, approval: Approval, *, requester: User, now: datetime) -> None:
@@ -74,7 +74,7 @@ async def open_approval(session: AsyncSession, approval: Approval, *, requester:
     await enqueue_approval_event(session, approval, requester=requester, now=now)
     content = describe_request(approval, requester, REQUEST_TITLE)
     notify_users(session, filter_assignees(deciders, requester), content, now=now)
-    publish_approval_event(session, requester, deciders)
+    publish_approval_change(session, requester, deciders)
 
 
 async def close_approval(
@@ -96,7 +96,7 @@ async def close_approval(
     await enqueue_approval_event(session, approval, requester=requester, now=now)
     if status in OUTCOME_TITLES:
         notify_users(session, [requester], describe_outcome(approval, decider), now=now)
-    publish_approval_event(session, requester, deciders)
+    publish_approval_change(session, requester, deciders)
 
 
 async def list_pending_approvals(session: AsyncSession, condition: ColumnElement[bool]) -> list[Approval]:

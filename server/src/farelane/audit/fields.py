@@ -2,7 +2,6 @@ from collections.abc import Mapping
 from enum import StrEnum
 
 from farelane.core.language import LocalizedText
-from farelane.core.schemas import ResponseSchema
 
 
 class AuditField(StrEnum):
@@ -70,23 +69,3 @@ class AuditField(StrEnum):
 # An enum is stored as its value, and a date or time in ISO format.
 AuditValue = bool | int | str | list[str] | LocalizedText | None
 Snapshot = Mapping[AuditField, AuditValue]
-
-
-class AuditChange(ResponseSchema):
-    field: AuditField
-    # None if the field was empty or the subject did not exist.
-    before: AuditValue
-    after: AuditValue
-
-
-def read_value(snapshot: Snapshot, field: AuditField) -> AuditValue:
-    value = snapshot.get(field)
-    return None if value in ("", []) else value
-
-
-def list_changes(before: Snapshot, after: Snapshot) -> list[AuditChange]:
-    return [
-        AuditChange(field=field, before=read_value(before, field), after=read_value(after, field))
-        for field in {**after, **before}
-        if read_value(before, field) != read_value(after, field)
-    ]

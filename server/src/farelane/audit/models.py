@@ -5,9 +5,17 @@ from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from farelane.audit.actions import AuditAction, AuditCategory
-from farelane.audit.fields import AuditChange
+from farelane.audit.fields import AuditField, AuditValue
 from farelane.core.database import PydanticJson, TenantRecord, create_tenant_foreign_key
 from farelane.core.language import LocalizedText
+from farelane.core.schemas import ResponseSchema
+
+
+class AuditChange(ResponseSchema):
+    field: AuditField
+    # None if the field was empty or the subject did not exist.
+    before: AuditValue
+    after: AuditValue
 
 
 class AuditEntry(TenantRecord, kw_only=True):

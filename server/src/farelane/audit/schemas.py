@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from farelane.audit.actions import AuditAction, AuditCategory
-from farelane.audit.fields import AuditChange
+from farelane.audit.models import AuditChange
 from farelane.core.language import LocalizedText
 from farelane.core.schemas import ResponseSchema
 

@@ -7,8 +7,8 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.audit.actions import CATEGORY_BY_ACTION, AuditAction
-from farelane.audit.fields import Snapshot, list_changes
-from farelane.audit.models import AuditEntry
+from farelane.audit.fields import AuditField, AuditValue, Snapshot
+from farelane.audit.models import AuditChange, AuditEntry
 from farelane.companies.models import User
 from farelane.core.language import LocalizedText
 
@@ -17,6 +17,14 @@ from farelane.core.language import LocalizedText
 class Subject:
     id: UUID
     name: LocalizedText | str
+
+
+def list_changes(before: Snapshot, after: Snapshot) -> list[AuditChange]:
+    return [
+        AuditChange(field=field, before=read_value(before, field), after=read_value(after, field))
+        for field in {**after, **before}
+        if read_value(before, field) != read_value(after, field)
+    ]
 
 
 def record_audit_entry(
@@ -46,3 +54,8 @@ def record_audit_entry(
             created_at=now,
         )
     )
+
+
+def read_value(snapshot: Snapshot, field: AuditField) -> AuditValue:
+    value = snapshot.get(field)
+    return None if value in ("", []) else value

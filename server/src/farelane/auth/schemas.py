@@ -1,6 +1,4 @@
-from typing import Literal
-
-from farelane.core.schemas import Email, Name, RequestSchema, ResponseSchema
+from farelane.core.schemas import Email, Name, PublicKey, RequestSchema, ResponseSchema
 
 
 class CodeForm(RequestSchema):
@@ -9,15 +7,6 @@ class CodeForm(RequestSchema):
 
 class VerificationForm(CodeForm):
     code: Name
-
-
-class PublicKey(ResponseSchema):
-    """A JSON Web Key."""
-
-    kty: Literal["EC"]
-    crv: Literal["P-256"]
-    x: str
-    y: str
 
 
 class Credentials(ResponseSchema):

@@ -9,15 +9,13 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.audit.actions import AuditAction
+from farelane.audit.fields import AuditField, Snapshot
 from farelane.audit.service import record_audit_entry
-from farelane.audit.snapshots import (
-    capture_billing_settings,
-)
 from farelane.billing.models import BillingAccount, Buyer, MailingAddress
-from farelane.billing.periods import Period
 from farelane.billing.schemas import BillingSettings, BillingSettingsForm
 from farelane.companies.access import lock_company
 from farelane.companies.models import Company, User
+from farelane.core.periods import Period
 from farelane.core.schemas import build_schema
 
 
@@ -79,6 +77,16 @@ def build_settings(billing: CompanyAccount) -> BillingSettings:
         time_zone=billing.company.time_zone,
         next_settlement_date=billing.next_settlement_at.date(),
     )
+
+
+def capture_billing_settings(company: Company, account: BillingAccount) -> Snapshot:
+    mailing = account.mailing_address
+    return {
+        AuditField.SETTLEMENT_DAY: company.settlement_day,
+        AuditField.LEGAL_NAME: account.legal_name,
+        AuditField.CREDIT_CODE: account.credit_code,
+        AuditField.MAILING_ADDRESS: [mailing.recipient, mailing.phone, mailing.address] if mailing else None,
+    }
 
 
 async def update_settings(

@@ -5,13 +5,14 @@ from collections.abc import AsyncIterator
 from fastapi.responses import StreamingResponse
 from sqlalchemy import text
 
-from farelane.billing.labels import ENTRY_KIND_NAMES, TRAVEL_TYPE_NAMES
+from farelane.billing.labels import ENTRY_KIND_NAMES
 from farelane.billing.lines import fetch_lines
 from farelane.billing.queries import BillingMonth
 from farelane.billing.schemas import BillLineView
 from farelane.core.csv_files import BATCH_ROW_COUNT, Cell, convert_to_yuan, stream_csv
 from farelane.core.language import Language, LocalizedText
 from farelane.core.pagination import PageRequest
+from farelane.ledger.labels import TRAVEL_TYPE_NAMES
 from farelane.runtime import Runtime
 
 FILE_NAME = LocalizedText(en="{company} bill {month}.csv", zh="{company} {month} 账单.csv")

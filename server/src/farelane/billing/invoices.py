@@ -16,10 +16,10 @@ from farelane.billing.lines import fetch_lines
 from farelane.billing.notices import publish_billing_change
 from farelane.billing.queries import get_bill_detail, get_billing_month
 from farelane.billing.schemas import BillDetail, InvoiceIssueForm
+from farelane.billing.webhooks import enqueue_bill_event
 from farelane.companies.models import User
 from farelane.core.language import Language
 from farelane.core.pagination import PageRequest
-from farelane.integrations.events.bills import enqueue_bill_event
 from farelane.runtime import Runtime
 
 # A longer bill's invoice has the totals only, and refers to the CSV file for the lines.

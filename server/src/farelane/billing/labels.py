@@ -1,18 +1,10 @@
 """The names that bills, reports, CSV files and invoices share."""
 
 from farelane.billing.models import LineCategory
-from farelane.billing.periods import Period
 from farelane.core.language import LocalizedText
+from farelane.core.periods import Period
 from farelane.ledger.models import EntryKind
 
-NO_COST_CENTRE = LocalizedText(en="No cost centre", zh="未设成本中心")
-TRAVEL_TYPE_NAMES = {
-    "flight": LocalizedText(en="Flights", zh="机票"),
-    "hotel": LocalizedText(en="Hotels", zh="酒店"),
-    "train": LocalizedText(en="Trains", zh="火车票"),
-    "car": LocalizedText(en="Car rides", zh="用车"),
-    "meal": LocalizedText(en="Meals", zh="用餐"),
-}
 ENTRY_KIND_NAMES = {
     EntryKind.CHARGE: LocalizedText(en="Charge", zh="消费"),
     EntryKind.REFUND: LocalizedText(en="Refund", zh="退款"),

@@ -22,14 +22,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.billing.accounts import CompanyAccount
 from farelane.billing.models import Bill, BillLine, LineCategory
-from farelane.billing.periods import Period
 from farelane.billing.schemas import BillLineView
 from farelane.companies.models import User
 from farelane.core.pagination import Page, PageRequest, build_page
+from farelane.core.periods import Period
 from farelane.ledger.models import EntryKind, LedgerEntry
-from farelane.orders.models import Order
 from farelane.suppliers.details import TravelType
-from farelane.trips.models import Trip
+from farelane.travel.orders.models import Order
+from farelane.travel.trips.models import Trip
 
 # No date bounds this: an entry can commit any time after its `posted_at`, and must still be found.
 IS_UNBILLED = ~exists().where(BillLine.id == LedgerEntry.id)

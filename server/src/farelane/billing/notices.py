@@ -4,12 +4,12 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.access import list_admins
-from farelane.core.events import Topic, publish_event
+from farelane.core.topics import Topic, publish_topic
 from farelane.notifications.service import NotificationContent, notify_users
 
 
 async def publish_billing_change(session: AsyncSession, company_id: UUID) -> None:
-    publish_event(session, Topic.BILLS, [admin.id for admin in await list_admins(session, company_id)])
+    publish_topic(session, Topic.BILLS, [admin.id for admin in await list_admins(session, company_id)])
 
 
 async def notify_admins(

@@ -19,9 +19,9 @@ from farelane.billing.lines import (
     select_unbilled_lines,
 )
 from farelane.billing.models import Bill
-from farelane.billing.periods import Period
 from farelane.billing.schemas import BillDetail, BillStatus, BillSummary
 from farelane.core.errors import NotFoundError
+from farelane.core.periods import Period
 from farelane.core.schemas import build_schema
 from farelane.ledger.models import LedgerEntry
 

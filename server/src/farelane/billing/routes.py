@@ -8,7 +8,6 @@ from farelane.auth.dependencies import CurrentAdmin, RequestLanguage
 from farelane.billing import accounts, exports, invoices, queries
 from farelane.billing.lines import LineFilter, fetch_lines
 from farelane.billing.models import TicketBatch
-from farelane.billing.periods import MONTH_PATTERN
 from farelane.billing.schemas import (
     BillDetail,
     BillingSettings,
@@ -20,9 +19,10 @@ from farelane.billing.schemas import (
 from farelane.billing.ticket_batches import manifest
 from farelane.billing.ticket_batches import service as batches
 from farelane.billing.ticket_batches.schemas import BatchTicketView, TicketBatchView, TrackingForm
-from farelane.companies.cost_centres import find_cost_centre
+from farelane.companies.queries import find_cost_centre
 from farelane.core.errors import require_found
 from farelane.core.pagination import Page, PageQuery
+from farelane.core.periods import MONTH_PATTERN
 from farelane.runtime import AppRuntime, ReadSession, SnapshotSession, Transaction
 
 router = APIRouter(tags=["billing"])

@@ -12,10 +12,10 @@ from farelane.billing.lines import IS_UNBILLED, select_billed_lines, select_tota
 from farelane.billing.models import Bill, BillLine
 from farelane.billing.notices import notify_admins
 from farelane.billing.ticket_batches.creation import create_ticket_batch
+from farelane.billing.webhooks import enqueue_bill_event
 from farelane.core.database import generate_id
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
-from farelane.integrations.events.bills import enqueue_bill_event
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent
 

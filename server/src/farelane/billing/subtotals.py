@@ -8,12 +8,13 @@ from uuid import UUID
 from sqlalchemy import BigInteger, Subquery, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.billing.labels import CATEGORY_NAMES, NO_COST_CENTRE, TRAVEL_TYPE_NAMES
+from farelane.billing.labels import CATEGORY_NAMES
 from farelane.billing.lines import sum_amounts
 from farelane.billing.models import LineCategory
-from farelane.billing.periods import Period
 from farelane.billing.schemas import CategorySubtotal, CostCentreSubtotal, Reconciliation, TravelTypeSubtotal
 from farelane.core.language import LocalizedText
+from farelane.core.periods import Period
+from farelane.ledger.labels import NO_COST_CENTRE, TRAVEL_TYPE_NAMES
 from farelane.ledger.models import NET_COST_FEN, LedgerEntry
 from farelane.suppliers.details import TravelType
 

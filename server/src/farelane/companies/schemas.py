@@ -1,51 +1,11 @@
-from datetime import datetime
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, StringConstraints
-
-from farelane.companies.email_domains import PUBLIC_MAIL_DOMAINS, get_email_domain
-from farelane.core.errors import FieldValueError
-from farelane.core.language import LocalizedText
-from farelane.core.schemas import Fen, Name, RequestSchema, ResponseSchema, normalize_email
-
-INVALID_DOMAIN = LocalizedText(
-    en="“{domain}” isn't a mail domain. Enter the part after the @.",
-    zh="“{domain}”不是邮箱域名，请填写 @ 之后的部分。",
-)
-PUBLIC_DOMAIN = LocalizedText(
-    en="Anyone can get a {domain} address, so an admin confirms each of those instead.",
-    zh="{domain} 是公共邮箱，使用它加入的同事须由管理员逐一确认。",
-)
-
-
-def normalize_domain(value: str) -> str:
-    try:
-        domain = get_email_domain(normalize_email(f"user@{value.removeprefix('@')}"))
-    except FieldValueError as error:
-        raise FieldValueError(INVALID_DOMAIN.interpolate(domain=value)) from error
-    if domain in PUBLIC_MAIL_DOMAINS:
-        raise FieldValueError(PUBLIC_DOMAIN.interpolate(domain=domain))
-    return domain
-
-
-def normalize_domains(values: list[str]) -> list[str]:
-    return sorted({normalize_domain(value) for value in values})
+from farelane.core.schemas import ResponseSchema
 
 
 class Person(ResponseSchema):
     id: UUID
     name: str
-
-
-class NewCompanyForm(RequestSchema):
-    company_name: Name
-    name: Name
-
-
-class JoinForm(RequestSchema):
-    invite_code: Name
-    name: Name
 
 
 class CompanySummary(ResponseSchema):
@@ -54,36 +14,8 @@ class CompanySummary(ResponseSchema):
     is_activated: bool
 
 
-class CompanySettings(CompanySummary):
-    invite_code: str
-    allowed_email_domains: list[str]
-
-
-class CompanySettingsForm(RequestSchema):
-    name: Name
-    allowed_email_domains: Annotated[
-        list[Annotated[str, StringConstraints(max_length=200)]],
-        Field(max_length=50),
-        AfterValidator(normalize_domains),
-    ]
-
-
-class JoinRequestView(ResponseSchema):
-    id: UUID
-    name: str
-    email: str
-    created_at: datetime
-
-
 class CostCentreView(ResponseSchema):
     id: UUID
     code: str
     name: str
     is_active: bool
-
-
-class CostCentreForm(RequestSchema):
-    code: Name
-    name: Name
-    is_active: bool = True
-    monthly_budget_fen: Fen | None = None

@@ -29,7 +29,7 @@ class IdempotencyRecord(Base, kw_only=True):
     created_at: Mapped[datetime]
 
 
-CLAIM_KEY = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.key)
+RESERVE_KEY = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.key)
 
 
 class IdempotencyKeyReusedError(ApiError):
@@ -57,7 +57,7 @@ async def get_idempotent_request(
 Idempotency = Annotated[IdempotentRequest, Depends(get_idempotent_request)]
 
 
-async def claim_idempotency_key(
+async def reserve_idempotency_key(
     session: AsyncSession,
     request: IdempotentRequest,
     *,
@@ -80,7 +80,7 @@ async def claim_idempotency_key(
     }
     connection = await session.connection()
     # The loop repeats only if the key is released between the two statements.
-    while not await connection.scalar(CLAIM_KEY, values):
+    while not await connection.scalar(RESERVE_KEY, values):
         if record := await session.get(IdempotencyRecord, (user_id, request.key)):
             if record.request_hash != request.request_hash:
                 raise IdempotencyKeyReusedError
@@ -91,7 +91,7 @@ async def claim_idempotency_key(
 async def release_idempotency_key(
     session: AsyncSession, request: IdempotentRequest, *, user_id: UUID, resource_id: UUID
 ) -> None:
-    """Release the key of a request that is refused after its commit. A later claim of the key is kept."""
+    """Release the key of a request that is refused after its commit. A later reservation is kept."""
     await session.execute(
         delete(IdempotencyRecord).where(
             IdempotencyRecord.user_id == user_id,

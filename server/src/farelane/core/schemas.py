@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 from datetime import date
-from typing import Annotated, TypeVar
+from typing import Annotated, Literal, TypeVar
 
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints, ValidationInfo
@@ -88,3 +88,12 @@ Message = Annotated[str, StringConstraints(max_length=5000), AfterValidator(reje
 Email = Annotated[str, StringConstraints(max_length=254), AfterValidator(normalize_email)]
 Fen = Annotated[int, Field(strict=True), AfterValidator(create_amount_validator(100_000_000_00))]
 CalendarDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2100, 1, 1))]
+
+
+class PublicKey(ResponseSchema):
+    """A JSON Web Key."""
+
+    kty: Literal["EC"]
+    crv: Literal["P-256"]
+    x: str
+    y: str

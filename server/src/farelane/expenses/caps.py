@@ -5,7 +5,7 @@ from farelane.cities.schemas import CityTier
 from farelane.expenses.models import ExpenseCategory
 from farelane.expenses.schemas import ClaimItemForm
 from farelane.policies.schemas import PolicyRules
-from farelane.trips.models import Trip
+from farelane.travel.trips.models import Trip
 
 
 def list_possible_tiers(item: ClaimItemForm, trip: Trip | None) -> list[CityTier]:

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, contains_eager
 
 from farelane.approvals.models import Approval
-from farelane.approvals.progress import find_latest_progress
+from farelane.approvals.queries import find_latest_progress
 from farelane.companies.access import ViewerParameters, bind_viewer
 from farelane.companies.models import Role, User
 from farelane.core.errors import require_found
@@ -16,8 +16,8 @@ from farelane.core.schemas import build_schema
 from farelane.expenses.models import EDITABLE_STATUSES, Claim, ClaimItem, ClaimOrder, ClaimStatus, Receipt
 from farelane.expenses.queries import build_claim_visibility_filter, can_record_payment, find_visible_claim
 from farelane.expenses.schemas import ClaimDetail, ClaimItemView, ClaimOrderView
-from farelane.orders.models import Order
-from farelane.orders.views import ORDER_VIEW
+from farelane.travel.orders.models import Order
+from farelane.travel.orders.queries import ORDER_VIEW
 
 SELECT_ORDER_LINES = (
     select(ORDER_VIEW, ClaimOrder.saved_net_cost_fen)

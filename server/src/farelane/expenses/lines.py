@@ -14,9 +14,9 @@ from farelane.expenses.models import Claim, ClaimItem, ClaimOrder, Receipt
 from farelane.expenses.queries import build_confirmed_order_filter
 from farelane.expenses.receipts import UNATTACHED_RETENTION
 from farelane.expenses.schemas import ClaimForm
-from farelane.orders.models import ORDER_NET_COST_FEN, Order
 from farelane.policies.service import get_policy_rules
-from farelane.trips.models import Trip
+from farelane.travel.orders.models import ORDER_NET_COST_FEN, Order
+from farelane.travel.trips.models import Trip
 
 # A date is in the future only if it has not begun in any time zone.
 MAX_UTC_OFFSET = timedelta(hours=14)

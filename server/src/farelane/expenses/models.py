@@ -9,7 +9,7 @@ from farelane.companies.models import User
 from farelane.core.database import Base, TenantRecord, create_tenant_foreign_key
 from farelane.core.language import LocalizedText
 from farelane.ledger.models import NET_COST_FEN, LedgerEntry
-from farelane.trips.models import Trip
+from farelane.travel.trips.models import Trip
 
 DEFAULT_TITLE = LocalizedText(en="Claim {reference}", zh="报销单 {reference}")
 

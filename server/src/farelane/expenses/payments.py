@@ -10,15 +10,15 @@ from farelane.audit.fields import AuditField
 from farelane.audit.service import Subject, record_audit_entry
 from farelane.companies.access import list_admins, lock_user
 from farelane.companies.models import User
-from farelane.core.events import Topic, publish_event
-from farelane.core.idempotency import IdempotentRequest, claim_idempotency_key
+from farelane.core.idempotency import IdempotentRequest, reserve_idempotency_key
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
+from farelane.core.topics import Topic, publish_topic
 from farelane.expenses.errors import ClaimNotPayableError, OwnPaymentError
 from farelane.expenses.models import Claim, ClaimStatus
 from farelane.expenses.queries import can_record_payment, filter_payers, get_visible_claim, load_claim
 from farelane.expenses.schemas import ClaimPaymentForm
-from farelane.integrations.events.claims import enqueue_claim_event
+from farelane.expenses.webhooks import enqueue_claim_event
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent, notify_users
 
@@ -53,7 +53,7 @@ async def apply_claim_decision(
         content = describe_payment(claim, NotificationKind.ACTION_REQUIRED, PAYABLE_TITLE)
         notify_users(session, filter_payers(admins, claim), content, now=now)
     await enqueue_claim_event(session, claim, ClaimStatus.APPROVED if is_approved else claim.status, now=now)
-    publish_event(session, Topic.EXPENSES, [claim.user_id, *(admin.id for admin in admins)])
+    publish_topic(session, Topic.EXPENSES, [claim.user_id, *(admin.id for admin in admins)])
 
 
 async def record_payment(
@@ -66,7 +66,7 @@ async def record_payment(
     now: datetime,
 ) -> None:
     claimant_id = (await get_visible_claim(session, viewer=admin, claim_id=claim_id)).user_id
-    if await claim_idempotency_key(
+    if await reserve_idempotency_key(
         session, idempotency, user_id=admin.id, company_id=admin.company_id, resource_id=claim_id, now=now
     ):
         return
@@ -97,4 +97,4 @@ async def record_payment(
     content = describe_payment(claim, NotificationKind.SUCCESS, PAID_TITLE)
     notify_users(session, [claimant], content, now=now)
     admins = await list_admins(session, claim.company_id)
-    publish_event(session, Topic.EXPENSES, [claimant_id, *(user.id for user in admins)])
+    publish_topic(session, Topic.EXPENSES, [claimant_id, *(user.id for user in admins)])

@@ -15,8 +15,9 @@ from farelane.companies.access import (
 from farelane.companies.models import Role, User
 from farelane.core.errors import require_found
 from farelane.expenses.models import CLAIM_NET_COST_FEN, Claim, ClaimOrder, ClaimStatus
-from farelane.orders.models import ORDER_NET_COST_FEN, Order
-from farelane.orders.views import ORDER_VIEW, OrderView
+from farelane.travel.orders.models import ORDER_NET_COST_FEN, Order
+from farelane.travel.orders.queries import ORDER_VIEW
+from farelane.travel.orders.schemas import OrderView
 
 
 @cache

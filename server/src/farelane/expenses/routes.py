@@ -21,9 +21,9 @@ from farelane.expenses.schemas import (
     PayoutQueue,
     ReceiptView,
 )
-from farelane.orders.models import Order
-from farelane.orders.views import OrderView
 from farelane.runtime import AppRuntime, ReadSession, Transaction
+from farelane.travel.orders.models import Order
+from farelane.travel.orders.schemas import OrderView
 
 router = APIRouter(tags=["expenses"])
 

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, ValidationInfo, field_validator
 
-from farelane.approvals.progress import ApprovalProgress
+from farelane.approvals.schemas import ApprovalProgress
 from farelane.cities.catalog import CityId
 from farelane.companies.schemas import Person
 from farelane.core.errors import FieldValueError
@@ -15,8 +15,8 @@ from farelane.core.money import format_fen
 from farelane.core.pagination import Page
 from farelane.core.schemas import CalendarDate, RequestSchema, ResponseSchema, ShortText
 from farelane.expenses.models import ClaimStatus, ExpenseCategory, ReceiptType
-from farelane.orders.views import OrderView
-from farelane.trips.schemas import TripReference
+from farelane.travel.orders.schemas import OrderView
+from farelane.travel.trips.schemas import TripReference
 
 MAX_LINE_COUNT = 200
 MAX_ITEM_FEN = 1_000_000_00

@@ -13,17 +13,17 @@ from farelane.companies.access import bind_viewer, lock_user
 from farelane.companies.models import User
 from farelane.core.codes import generate_code
 from farelane.core.errors import ForbiddenError, InvalidFieldError
-from farelane.core.events import Topic, publish_event
-from farelane.core.idempotency import IdempotentRequest, claim_idempotency_key
+from farelane.core.idempotency import IdempotentRequest, reserve_idempotency_key
 from farelane.core.language import LocalizedText
+from farelane.core.topics import Topic, publish_topic
 from farelane.expenses.errors import ClaimNotEditableError, ClaimNotPendingError, EmptyClaimError
 from farelane.expenses.lines import build_items, build_order_lines, delete_lines
 from farelane.expenses.models import EDITABLE_STATUSES, Claim, ClaimStatus
 from farelane.expenses.queries import get_visible_claim
 from farelane.expenses.schemas import ClaimForm
-from farelane.integrations.events.claims import enqueue_claim_event
-from farelane.trips.models import Trip
-from farelane.trips.queries import IS_OWN_TRIP
+from farelane.expenses.webhooks import enqueue_claim_event
+from farelane.travel.trips.models import Trip
+from farelane.travel.trips.queries import IS_OWN_TRIP
 
 REFERENCE_LENGTH = 10
 UNKNOWN_TRIP = LocalizedText(en="Choose one of your own trips.", zh="请选择你本人的行程。")
@@ -63,7 +63,7 @@ async def create_claim(
     claim = Claim(
         company_id=user.company_id, user_id=user.id, reference=generate_code(REFERENCE_LENGTH), created_at=now
     )
-    previous_id = await claim_idempotency_key(
+    previous_id = await reserve_idempotency_key(
         session, idempotency, user_id=user.id, company_id=user.company_id, resource_id=claim.id, now=now
     )
     if previous_id:
@@ -99,7 +99,7 @@ async def save_claim(
         await submit_claim(
             session, claim, net_cost_fen=sum(line.saved_net_cost_fen for line in order_lines), now=now
         )
-    publish_event(session, Topic.EXPENSES, [claimant.id])
+    publish_topic(session, Topic.EXPENSES, [claimant.id])
 
 
 async def submit_claim(session: AsyncSession, claim: Claim, *, net_cost_fen: int, now: datetime) -> None:
@@ -128,7 +128,7 @@ async def withdraw_claim(session: AsyncSession, *, user: User, claim_id: UUID, n
         raise ClaimNotPendingError
     await withdraw_approvals(session, Approval.claim_id == claim_id, requester=claim.claimant, now=now)
     reset_to_draft(claim)
-    publish_event(session, Topic.EXPENSES, [user.id])
+    publish_topic(session, Topic.EXPENSES, [user.id])
 
 
 async def delete_claim(session: AsyncSession, *, user: User, claim_id: UUID, now: datetime) -> None:
@@ -137,4 +137,4 @@ async def delete_claim(session: AsyncSession, *, user: User, claim_id: UUID, now
     # Past decisions stay in their deciders' history.
     await session.execute(update(Approval).where(Approval.claim_id == claim_id).values(claim_id=None))
     await session.delete(claim)
-    publish_event(session, Topic.EXPENSES, [user.id])
+    publish_topic(session, Topic.EXPENSES, [user.id])

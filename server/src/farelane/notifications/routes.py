@@ -8,8 +8,8 @@ from farelane.auth.dependencies import CurrentUser
 from farelane.core.pagination import Page, PageQuery, fetch_newest_first
 from farelane.notifications import service
 from farelane.notifications.models import Notification
-from farelane.notifications.schemas import NotificationView, StreamEvent
-from farelane.notifications.stream import generate_events
+from farelane.notifications.schemas import NotificationView, StreamMessage
+from farelane.notifications.stream import generate_messages
 from farelane.runtime import AppRuntime, ReadSession, Transaction
 
 router = APIRouter(tags=["notifications"])
@@ -35,9 +35,9 @@ async def mark_notification_read(notification_id: UUID, user: CurrentUser, sessi
     await service.mark_notification_read(session, user=user, notification_id=notification_id)
 
 
-@router.get("/events", response_model=StreamEvent)
+@router.get("/events", response_model=StreamMessage)
 async def stream_events(user: CurrentUser, runtime: AppRuntime) -> EventSourceResponse:
     """A `text/event-stream` that names the topics to refetch."""
-    events = generate_events(runtime.event_broker, [user.id, user.company_id])
+    messages = generate_messages(runtime.topic_broker, [user.id, user.company_id])
     # The stream sends its own heartbeat.
-    return EventSourceResponse(events, ping=0, send_timeout=10)
+    return EventSourceResponse(messages, ping=0, send_timeout=10)

@@ -1,9 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from farelane.core.events import Topic
 from farelane.core.language import LocalizedText
 from farelane.core.schemas import ResponseSchema
+from farelane.core.topics import Topic
 from farelane.notifications.models import NotificationKind
 
 
@@ -17,7 +17,7 @@ class NotificationView(ResponseSchema):
     created_at: datetime
 
 
-class StreamEvent(ResponseSchema):
-    """The data of one server-sent event. An event without topics is a heartbeat."""
+class StreamMessage(ResponseSchema):
+    """One message of the stream. A message without topics is a heartbeat."""
 
     topics: list[Topic]

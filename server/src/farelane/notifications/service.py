@@ -8,8 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
 from farelane.core.errors import require_found
-from farelane.core.events import Topic, publish_event
 from farelane.core.language import LocalizedText
+from farelane.core.topics import Topic, publish_topic
 from farelane.notifications.models import Notification, NotificationKind, TargetType
 
 
@@ -43,7 +43,7 @@ def notify_users(
         )
         for user in users
     )
-    publish_event(session, Topic.NOTIFICATIONS, [user.id for user in users])
+    publish_topic(session, Topic.NOTIFICATIONS, [user.id for user in users])
 
 
 async def mark_notification_read(session: AsyncSession, *, user: User, notification_id: UUID) -> None:

@@ -6,17 +6,15 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.audit.actions import AuditAction
+from farelane.audit.fields import AuditField, Snapshot
 from farelane.audit.service import Subject, record_audit_entry
-from farelane.audit.snapshots import (
-    capture_agreement,
-)
 from farelane.companies.models import User
 from farelane.core.errors import InvalidFieldError, require_found
 from farelane.core.language import LocalizedText
 from farelane.policies.models import Agreement
 from farelane.policies.schemas import AgreementForm
 from farelane.runtime import Runtime
-from farelane.suppliers.calls import call_supplier
+from farelane.supplier_calls import call_supplier
 from farelane.suppliers.details import TravelType
 from farelane.suppliers.schemas import Supplier
 
@@ -52,6 +50,15 @@ async def resolve_supplier(runtime: Runtime, form: AgreementForm) -> Supplier:
         if supplier.id == form.supplier_id and supplier.travel_type is form.travel_type:
             return supplier
     raise InvalidFieldError("supplier_id", UNKNOWN_SUPPLIER)
+
+
+def capture_agreement(agreement: Agreement) -> Snapshot:
+    return {
+        AuditField.SUPPLIER: agreement.supplier.name,
+        AuditField.CODE: agreement.code,
+        AuditField.VALID_FROM: agreement.valid_from.isoformat(),
+        AuditField.VALID_UNTIL: agreement.valid_until.isoformat(),
+    }
 
 
 def create_agreement(

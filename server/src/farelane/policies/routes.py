@@ -6,7 +6,7 @@ from farelane.auth.dependencies import CurrentAdmin, CurrentUser
 from farelane.policies import agreements, service
 from farelane.policies.schemas import AgreementForm, AgreementView, PolicyRules
 from farelane.runtime import AppRuntime, ReadSession, Transaction
-from farelane.suppliers.calls import call_supplier
+from farelane.supplier_calls import call_supplier
 from farelane.suppliers.schemas import Supplier
 
 router = APIRouter(tags=["policies"])

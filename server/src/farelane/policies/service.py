@@ -4,12 +4,10 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.audit.actions import AuditAction
+from farelane.audit.fields import AuditField, Snapshot
 from farelane.audit.service import record_audit_entry
-from farelane.audit.snapshots import (
-    capture_policy,
-)
 from farelane.companies.models import User
-from farelane.core.events import Topic, publish_event
+from farelane.core.topics import Topic, publish_topic
 from farelane.policies.models import Policy
 from farelane.policies.schemas import HotelCaps, PolicyRules
 from farelane.suppliers.details import Cabin, SeatClass
@@ -35,6 +33,12 @@ async def get_policy_rules(session: AsyncSession, company_id: UUID) -> PolicyRul
     return (await session.get_one(Policy, company_id)).rules
 
 
+def capture_policy(rules: PolicyRules) -> Snapshot:
+    values = rules.model_dump(mode="json")
+    hotel_caps = {f"hotel_max_{tier}_fen": cap for tier, cap in values.pop("hotel_max_per_night_fen").items()}
+    return {AuditField(name): value for name, value in (values | hotel_caps).items()}
+
+
 async def update_policy_rules(
     session: AsyncSession, *, admin: User, rules: PolicyRules, now: datetime
 ) -> None:
@@ -42,4 +46,4 @@ async def update_policy_rules(
     before, after = capture_policy(policy.rules), capture_policy(rules)
     policy.rules = rules
     record_audit_entry(session, AuditAction.POLICY_UPDATED, actor=admin, before=before, after=after, now=now)
-    publish_event(session, Topic.POLICY, [admin.company_id])
+    publish_topic(session, Topic.POLICY, [admin.company_id])

@@ -3,8 +3,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from farelane.companies.access import lock_user
-from farelane.companies.invitations import select_invited_users
 from farelane.companies.models import Company, JoinRequest, User
+from farelane.companies.queries import select_invited_users
 from farelane.profiles.schemas import Account, Invitation, Profile, ProfileForm
 
 

@@ -11,15 +11,15 @@ from sqlalchemy import Row, Select, func, select
 from farelane.companies.models import User
 from farelane.core.csv_files import BATCH_ROW_COUNT, Cell, convert_to_yuan, stream_csv
 from farelane.core.language import Language, LocalizedText
-from farelane.orders.models import Order
+from farelane.ledger.models import ReportEntry
 from farelane.reports.groupings import GROUPING_NAMES, get_category_name
-from farelane.reports.models import ReportEntry
 from farelane.reports.row_orders import select_order_spend
 from farelane.reports.schemas import Grouping, ReportRowQuery
 from farelane.reports.scope import ReportScope
 from farelane.reports.totals import build_report_row, select_groups
 from farelane.runtime import Runtime
-from farelane.trips.models import Trip
+from farelane.travel.orders.models import Order
+from farelane.travel.trips.models import Trip
 
 ResultRow = Row[*tuple[Any, ...]]
 

@@ -5,10 +5,10 @@ from typing import Any
 from sqlalchemy import ColumnElement, Text, cast, func
 from sqlalchemy.orm import InstrumentedAttribute
 
-from farelane.billing.labels import NO_COST_CENTRE, TRAVEL_TYPE_NAMES
 from farelane.cities.catalog import CITY_BY_ID
 from farelane.core.language import LocalizedText
-from farelane.reports.models import ReportEntry
+from farelane.ledger.labels import NO_COST_CENTRE, TRAVEL_TYPE_NAMES
+from farelane.ledger.models import ReportEntry
 from farelane.reports.schemas import Grouping
 
 COLUMN_BY_GROUPING: dict[Grouping, InstrumentedAttribute[Any]] = {

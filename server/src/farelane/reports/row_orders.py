@@ -6,12 +6,12 @@ from sqlalchemy import BigInteger, Select, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.core.pagination import Page
-from farelane.orders.models import Order
-from farelane.orders.views import ORDER_VIEW
+from farelane.ledger.models import ReportEntry
 from farelane.reports.groupings import build_key_column
-from farelane.reports.models import ReportEntry
 from farelane.reports.schemas import ReportOrder, ReportOrdersQuery, ReportRowQuery
 from farelane.reports.scope import ReportScope
+from farelane.travel.orders.models import Order
+from farelane.travel.orders.queries import ORDER_VIEW
 
 
 def select_order_spend(scope: ReportScope, query: ReportRowQuery) -> Select[*tuple[Any, ...]]:

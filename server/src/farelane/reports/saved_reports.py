@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.companies.access import lock_user
 from farelane.companies.models import User
 from farelane.core.errors import ApiError, InvalidFieldError, require_found
-from farelane.core.idempotency import IdempotentRequest, claim_idempotency_key
+from farelane.core.idempotency import IdempotentRequest, reserve_idempotency_key
 from farelane.core.language import LocalizedText
 from farelane.reports.models import SavedReport
 from farelane.reports.schemas import SavedReportForm
@@ -59,7 +59,7 @@ async def create_saved_report(
         definition=form.definition,
         created_at=now,
     )
-    previous_id = await claim_idempotency_key(
+    previous_id = await reserve_idempotency_key(
         session, idempotency, user_id=user.id, company_id=user.company_id, resource_id=report.id, now=now
     )
     if previous_id:

@@ -18,9 +18,9 @@ from farelane.core.schemas import (
     reject_nul,
 )
 from farelane.core.validation_messages import REQUIRED
-from farelane.orders.views import OrderView
 from farelane.reports.periods import Period
 from farelane.suppliers.details import TravelType
+from farelane.travel.orders.schemas import OrderView
 
 MAX_FILTER_VALUE_COUNT = 50
 MAX_YEAR_COUNT = 10

@@ -13,7 +13,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from farelane.companies.models import Company, CostCentre, Role, User
 from farelane.core.errors import InvalidFieldError
 from farelane.core.language import LocalizedText
-from farelane.reports.models import ReportEntry
+from farelane.ledger.models import ReportEntry
 from farelane.reports.periods import resolve_period
 from farelane.reports.schemas import ReportFilterOptions, ReportFilters
 

@@ -21,8 +21,8 @@ from sqlalchemy import (
 
 from farelane.companies.models import CostCentre, User
 from farelane.core.schemas import build_schema
+from farelane.ledger.models import ReportEntry
 from farelane.reports.groupings import COLUMN_BY_GROUPING, build_key_column, get_group_name
-from farelane.reports.models import ReportEntry
 from farelane.reports.schemas import Grouping, ReportRow, ReportTotals
 from farelane.reports.scope import ReportScope
 

@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import Company, User
-from farelane.companies.service import edit_company
-from farelane.core.events import Topic, publish_event
+from farelane.company_settings.service import edit_company
+from farelane.core.topics import Topic, publish_topic
 from farelane.profiles.documents import compact_number
 from farelane.support.schemas import SupportContacts, SupportContactsForm
 
@@ -28,4 +28,4 @@ async def update_contacts(
     async with edit_company(session, admin=admin, now=now) as company:
         company.support_hotline = form.hotline
         company.support_email = form.email
-    publish_event(session, Topic.SUPPORT, [company.id])
+    publish_topic(session, Topic.SUPPORT, [company.id])

@@ -8,8 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 from farelane.companies.models import User
 from farelane.core.database import PydanticJson, TenantRecord, create_tenant_foreign_key
 from farelane.core.language import LocalizedText
-from farelane.orders.models import Order
 from farelane.suppliers.details import TravelType
+from farelane.travel.orders.models import Order
 
 
 class TicketStatus(StrEnum):

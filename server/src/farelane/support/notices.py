@@ -9,7 +9,7 @@ from farelane.core.language import LocalizedText
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent, notify_users
 from farelane.support.models import Ticket
-from farelane.support.staff import filter_responders, list_staff
+from farelane.support.staff import build_responder_filter, list_ticket_users
 
 REQUEST_TITLE = LocalizedText(en="{name} needs help: {subject}", zh="{name} 需要帮助：{subject}")
 REPLY_TITLE = LocalizedText(en="{name} replied: {subject}", zh="{name} 回复了你：{subject}")
@@ -38,7 +38,7 @@ async def notify_responders(
     content = describe_ticket(
         ticket, NotificationKind.ACTION_REQUIRED, REQUEST_TITLE, name=requester.name, text=text
     )
-    responders = filter_responders(await list_staff(session, ticket))
+    responders = await list_ticket_users(session, ticket, build_responder_filter())
     notify_users(session, [user for user in responders if user.id != actor.id], content, now=now)
 
 

@@ -11,12 +11,12 @@ from farelane.companies.models import User
 from farelane.core.errors import ForbiddenError, require_found
 from farelane.core.pagination import PageRequest, RowPage, fetch_page
 from farelane.core.schemas import build_schema
-from farelane.orders.models import Order
-from farelane.orders.statuses import OrderStatus
-from farelane.orders.views import select_orders
 from farelane.support.models import Ticket, TicketMessage, TicketStatus
 from farelane.support.schemas import TicketDetail, TicketMessageView
-from farelane.support.staff import STAFF_ROLES, build_staff_filter
+from farelane.support.staff import STAFF_ROLES, build_staff_filter, build_viewer_filter
+from farelane.travel.orders.models import Order
+from farelane.travel.orders.queries import select_orders
+from farelane.travel.orders.statuses import OrderStatus
 
 IMMINENT_WINDOW = timedelta(hours=24)
 
@@ -33,7 +33,7 @@ def build_imminent_filter(now: datetime) -> ColumnElement[bool]:
 
 
 def build_ticket_filter(viewer: User) -> ColumnElement[bool]:
-    return or_(Ticket.requester_id == viewer.id, build_staff_filter(viewer))
+    return or_(Ticket.requester_id == viewer.id, build_viewer_filter(viewer, build_staff_filter()))
 
 
 def select_tickets(viewer: User, now: datetime) -> Select[Ticket]:
@@ -80,7 +80,9 @@ async def list_inbox(
 ) -> RowPage[Ticket]:
     if viewer.role not in STAFF_ROLES:
         raise ForbiddenError
-    statement = select_tickets(viewer, now).where(build_staff_filter(viewer), Ticket.status == status)
+    statement = select_tickets(viewer, now).where(
+        build_viewer_filter(viewer, build_staff_filter()), Ticket.status == status
+    )
     if status is not TicketStatus.OPEN:
         return await fetch_tickets_by_latest_message(session, statement, viewer=viewer, page=page)
     sort_key: list[Any] = [~build_imminent_filter(now), Ticket.opened_at, Ticket.id]

@@ -9,13 +9,13 @@ from sqlalchemy.orm import aliased, joinedload
 from farelane.companies.models import User
 from farelane.core.database import generate_id
 from farelane.core.errors import ForbiddenError
-from farelane.orders.models import Order
-from farelane.orders.queries import get_visible_order
-from farelane.orders.statuses import BOOKED_STATUSES
 from farelane.suppliers.details import TravelType
 from farelane.support.errors import OrderNotFinishedError
 from farelane.support.models import Rating
 from farelane.support.schemas import OrderRating, RatingForm, RatingView, SupplierRatingSummary
+from farelane.travel.orders.models import Order
+from farelane.travel.orders.queries import get_visible_order
+from farelane.travel.orders.statuses import BOOKED_STATUSES
 
 
 def is_finished(order: Order, now: datetime) -> bool:

@@ -18,10 +18,10 @@ from farelane.core.schemas import (
     normalize_email,
     reject_nul,
 )
-from farelane.orders.views import OrderView
 from farelane.profiles.documents import compact_number
 from farelane.suppliers.details import TravelType
 from farelane.support.models import TicketStatus
+from farelane.travel.orders.schemas import OrderView
 
 INVALID_HOTLINE = LocalizedText(
     en="Enter a phone number, such as 400-820-1234.", zh="请输入电话号码，例如 400-820-1234。"

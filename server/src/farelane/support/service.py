@@ -9,16 +9,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.companies.models import User
 from farelane.core.database import generate_id
 from farelane.core.errors import require_found
-from farelane.core.events import Topic, publish_event
-from farelane.core.idempotency import IdempotentRequest, claim_idempotency_key
+from farelane.core.idempotency import IdempotentRequest, reserve_idempotency_key
 from farelane.core.schemas import collapse_whitespace
-from farelane.orders.queries import get_visible_order
+from farelane.core.topics import Topic, publish_topic
 from farelane.support import notices
 from farelane.support.errors import TicketFullError
 from farelane.support.models import Ticket, TicketMessage, TicketStatus
 from farelane.support.queries import build_ticket_filter
 from farelane.support.schemas import TicketForm
-from farelane.support.staff import list_staff
+from farelane.support.staff import build_staff_filter, list_ticket_users
+from farelane.travel.orders.queries import get_visible_order
 
 MAX_MESSAGE_COUNT = 500
 EXCERPT_LENGTH = 120
@@ -29,9 +29,9 @@ async def lock_ticket(session: AsyncSession, *, user: User, ticket_id: UUID) -> 
     return require_found(await session.scalar(statement.with_for_update(key_share=True)))
 
 
-async def publish_ticket_event(session: AsyncSession, ticket: Ticket) -> None:
-    staff_ids = [user.id for user in await list_staff(session, ticket)]
-    publish_event(session, Topic.SUPPORT, [ticket.requester_id, *staff_ids])
+async def publish_ticket_change(session: AsyncSession, ticket: Ticket) -> None:
+    staff_ids = [user.id for user in await list_ticket_users(session, ticket, build_staff_filter())]
+    publish_topic(session, Topic.SUPPORT, [ticket.requester_id, *staff_ids])
 
 
 def append_message(session: AsyncSession, ticket: Ticket, *, author: User, text: str, now: datetime) -> None:
@@ -68,7 +68,7 @@ async def create_ticket(
     session: AsyncSession, *, user: User, form: TicketForm, idempotency: IdempotentRequest, now: datetime
 ) -> UUID:
     ticket_id = generate_id()
-    if previous_id := await claim_idempotency_key(
+    if previous_id := await reserve_idempotency_key(
         session, idempotency, user_id=user.id, company_id=user.company_id, resource_id=ticket_id, now=now
     ):
         return previous_id
@@ -87,7 +87,7 @@ async def create_ticket(
     session.add(ticket)
     append_message(session, ticket, author=user, text=form.text, now=now)
     await open_ticket(session, ticket, actor=user, text=form.text, now=now)
-    await publish_ticket_event(session, ticket)
+    await publish_ticket_change(session, ticket)
     return ticket_id
 
 
@@ -101,7 +101,7 @@ async def add_message(
     now: datetime,
 ) -> None:
     """A further message in an open ticket keeps its waiting time and notifies nobody again."""
-    if await claim_idempotency_key(
+    if await reserve_idempotency_key(
         session, idempotency, user_id=user.id, company_id=user.company_id, resource_id=ticket_id, now=now
     ):
         return
@@ -112,7 +112,7 @@ async def add_message(
         await notices.notify_requester(session, ticket, notices.REPLY_TITLE, actor=user, text=text, now=now)
     elif ticket.status is not TicketStatus.OPEN:
         await open_ticket(session, ticket, actor=user, text=text, now=now)
-    await publish_ticket_event(session, ticket)
+    await publish_ticket_change(session, ticket)
 
 
 async def close_ticket(session: AsyncSession, *, user: User, ticket_id: UUID, now: datetime) -> None:
@@ -124,14 +124,14 @@ async def close_ticket(session: AsyncSession, *, user: User, ticket_id: UUID, no
         await notices.notify_requester(
             session, ticket, notices.CLOSED_TITLE, actor=user, text=notices.CLOSED_BODY, now=now
         )
-    await publish_ticket_event(session, ticket)
+    await publish_ticket_change(session, ticket)
 
 
 async def reopen_ticket(session: AsyncSession, *, user: User, ticket_id: UUID, now: datetime) -> None:
     ticket = await lock_ticket(session, user=user, ticket_id=ticket_id)
     if ticket.status is TicketStatus.CLOSED:
         await open_ticket(session, ticket, actor=user, text=ticket.last_message_excerpt, now=now)
-        await publish_ticket_event(session, ticket)
+        await publish_ticket_change(session, ticket)
 
 
 async def mark_ticket_read(session: AsyncSession, *, user: User, ticket_id: UUID) -> None:
@@ -142,4 +142,4 @@ async def mark_ticket_read(session: AsyncSession, *, user: User, ticket_id: UUID
     else:
         ticket.staff_unread_count = 0
     if session.is_modified(ticket):
-        await publish_ticket_event(session, ticket)
+        await publish_ticket_change(session, ticket)

@@ -1,7 +1,8 @@
 """Who answers a ticket: the company's agents or, without one, its admins. Nobody answers their own."""
 
-from sqlalchemy import ColumnElement, and_, exists, false, select
+from sqlalchemy import ColumnElement, and_, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from farelane.companies.access import Viewer
 from farelane.companies.models import Role, User
@@ -10,37 +11,30 @@ from farelane.support.models import Ticket
 STAFF_ROLES = (Role.AGENT, Role.ADMIN)
 
 
-async def list_staff(session: AsyncSession, ticket: Ticket) -> list[User]:
-    """Return everyone who may answer `ticket`."""
-    statement = select(User).where(
-        User.company_id == ticket.company_id,
-        User.role.in_(STAFF_ROLES),
-        User.is_active,
-        User.id != ticket.requester_id,
+def build_staff_filter(user: type[User] = User) -> ColumnElement[bool]:
+    """Match the pairs of a ticket and a `user` who may answer it."""
+    return and_(
+        user.company_id == Ticket.company_id,
+        user.role.in_(STAFF_ROLES),
+        user.is_active,
+        user.id != Ticket.requester_id,
     )
-    return list(await session.scalars(statement))
 
 
-def filter_responders(staff: list[User]) -> list[User]:
-    """Return those of `staff` who are asked to answer."""
-    return [user for user in staff if user.role is Role.AGENT] or staff
+def build_responder_filter() -> ColumnElement[bool]:
+    """Match the pairs of a ticket and a user who is asked to answer it."""
+    agent = aliased(User)
+    has_agent = exists().where(build_staff_filter(agent), agent.role == Role.AGENT).correlate(Ticket)
+    return and_(build_staff_filter(), or_(User.role == Role.AGENT, ~has_agent))
 
 
-def build_staff_filter(viewer: Viewer) -> ColumnElement[bool]:
-    """Match the tickets that `viewer` may answer."""
-    if viewer.role not in STAFF_ROLES:
-        return false()
-    return and_(Ticket.company_id == viewer.company_id, Ticket.requester_id != viewer.id)
+async def list_ticket_users(
+    session: AsyncSession, ticket: Ticket, pair_filter: ColumnElement[bool]
+) -> list[User]:
+    return list(await session.scalars(select(User).join(Ticket, pair_filter).where(Ticket.id == ticket.id)))
 
 
-def build_responder_filter(viewer: Viewer) -> ColumnElement[bool]:
-    """Match the tickets that `viewer` is asked to answer."""
-    if viewer.role is not Role.ADMIN:
-        return build_staff_filter(viewer)
-    has_agent = exists().where(
-        User.company_id == viewer.company_id,
-        User.role == Role.AGENT,
-        User.is_active,
-        User.id != Ticket.requester_id,
-    )
-    return and_(build_staff_filter(viewer), ~has_agent.correlate(Ticket))
+def build_viewer_filter(viewer: Viewer, pair_filter: ColumnElement[bool]) -> ColumnElement[bool]:
+    """Match the tickets that `pair_filter` pairs with `viewer`."""
+    is_paired = exists().where(User.id == viewer.id, pair_filter).correlate(Ticket)
+    return and_(Ticket.company_id == viewer.company_id, is_paired)

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.faults.generated.api_requests import RequestSender
-from tests.integrations.factories import SUCCESS
+from tests.webhooks.factories import SUCCESS
 
 
 @pytest.fixture

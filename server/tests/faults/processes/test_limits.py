@@ -7,10 +7,10 @@ import pytest
 from PIL import Image
 
 from farelane.core.body_limit import BYTES_PER_MB
-from tests.employees.import_files import IMPORT_PATH, build_padded_workbook, build_workbook
 from tests.expenses.factories import build_claim_form, encode_image
 from tests.factories import MEAL_QUERY, build_trip_form
 from tests.responses import get_error, send_request
+from tests.workflows.employees.import_files import IMPORT_PATH, build_padded_workbook, build_workbook
 
 # Decoding a 100-megapixel photo takes 400 MB, and an endless body any amount.
 MEMORY_CAP_MB = 320

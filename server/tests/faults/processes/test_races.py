@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import text
 
 from dev.api_client import book_offer
-from farelane.billing.periods import Period
+from farelane.core.periods import Period
 from tests.billing.factories import book_flight_on, list_bill_totals, list_line_amounts
 from tests.expenses.factories import post_claim
 from tests.factories import find_room, list_ids, quote_refund, reload_order

@@ -8,14 +8,14 @@ from farelane.billing.accounts import CompanyAccount
 from farelane.billing.labels import format_month
 from farelane.billing.models import BatchTicket, TicketBatch
 from farelane.billing.notices import notify_admins
-from farelane.billing.periods import Period
 from farelane.companies.models import User
 from farelane.core.database import generate_id
 from farelane.core.language import LocalizedText
+from farelane.core.periods import Period
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent
-from farelane.orders.models import Amendment, Order
-from farelane.orders.statuses import BOOKED_STATUSES, OPEN_AMENDMENT_STATUSES
+from farelane.travel.orders.models import Amendment, Order
+from farelane.travel.orders.statuses import BOOKED_STATUSES, OPEN_AMENDMENT_STATUSES
 
 BATCH_TITLE = LocalizedText(en="Paper train tickets for {month} are ready", zh="{month}纸质火车票已汇总")
 BATCH_BODY = LocalizedText(en="Tickets in this batch: {count}.", zh="本批共 {count} 张。")

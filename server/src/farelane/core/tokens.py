@@ -1,0 +1,39 @@
+from datetime import datetime
+from uuid import UUID
+
+import jwt
+from cryptography.hazmat.primitives import serialization
+from cryptography.hazmat.primitives.asymmetric import ec
+from jwt.algorithms import ECAlgorithm
+
+from farelane.core.schemas import PublicKey
+from farelane.settings import parse_private_key
+
+ALGORITHM = "ES256"
+ISSUER = "farelane"
+
+
+def serialize_private_key(private_key: ec.EllipticCurvePrivateKey) -> str:
+    return private_key.private_bytes(
+        serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
+    ).decode()
+
+
+class TokenSigner:
+    def __init__(self, private_key_pem: str) -> None:
+        private_key = parse_private_key(private_key_pem)
+        self._private_key = jwt.Key.load(private_key, ALGORITHM)
+        self._public_key = jwt.Key.load(private_key.public_key(), ALGORITHM)
+        self.public_jwk = PublicKey.model_validate(ECAlgorithm.to_jwk(private_key.public_key(), as_dict=True))
+
+    def sign_token(self, *, sign_in_id: UUID, email: str, expires_at: datetime) -> str:
+        claims = {"iss": ISSUER, "sub": email, "jti": str(sign_in_id), "exp": expires_at}
+        return jwt.encode(claims, self._private_key, ALGORITHM)
+
+    def read_sign_in_id(self, token: str) -> UUID | None:
+        """Return None for an invalid token. The caller checks expiry, on the sign-in's row."""
+        try:
+            claims = jwt.decode(token, self._public_key, [ALGORITHM], {"verify_exp": False}, issuer=ISSUER)
+        except jwt.InvalidTokenError:
+            return None
+        return UUID(claims["jti"])

@@ -1,0 +1,149 @@
+"""What each supplier result does to an order: status, money, history and notification."""
+
+from farelane.core.language import LocalizedText
+from farelane.core.money import format_fen
+from farelane.core.topics import Topic, publish_topic
+from farelane.notifications.models import NotificationKind
+from farelane.policies.verdicts import keep_budget_exception
+from farelane.supplier_calls import REJECTION_MESSAGES
+from farelane.suppliers.schemas import Booking, BookingStatus, Rejection, RejectionReason, Success
+from farelane.travel.fulfilment import accounting
+from farelane.travel.fulfilment.locked_order import LockedOrder, notify_traveller, record_history
+from farelane.travel.orders.models import Amendment, AmendmentKind, HistoryEntryKind
+from farelane.travel.orders.statuses import (
+    BOOKED_STATUS_BY_TYPE,
+    AmendmentStatus,
+    CancellationReason,
+    OrderStatus,
+)
+
+BOOKED_TITLE = LocalizedText(en="Your booking is confirmed", zh="预订成功")
+BOOKED_DETAIL = LocalizedText(en="Confirmation number {number}.", zh="确认号 {number}。")
+BOOKING_FAILED_TITLE = LocalizedText(en="Your booking failed", zh="预订失败")
+BOOKING_FAILED_DETAIL = LocalizedText(en="{reason} Nothing was charged.", zh="{reason}未产生费用。")
+SUPPLIER_CANCELLED_TITLE = LocalizedText(en="The supplier cancelled your booking", zh="供应商取消了你的预订")
+UNFULFILLED_TITLES = {
+    CancellationReason.SUPPLIER_CANCELLED: SUPPLIER_CANCELLED_TITLE,
+    CancellationReason.WAITLIST_EXPIRED: LocalizedText(
+        en="Your waitlist ended without a seat", zh="候补未成功"
+    ),
+    CancellationReason.NO_DRIVER: LocalizedText(en="No driver was found", zh="暂无司机接单"),
+}
+UNFULFILLED_DETAIL = LocalizedText(en="Nothing was charged.", zh="未产生费用。")
+REFUNDED_TITLE = LocalizedText(en="Your refund is complete", zh="退订成功")
+CHANGED_TITLE = LocalizedText(en="Your booking was changed", zh="订单变更成功")
+FEE_DETAIL = LocalizedText(en="Supplier fee: {fee}.", zh="手续费 {fee}。")
+NO_FEE_DETAIL = LocalizedText(en="There was no fee.", zh="未收取手续费。")
+AMENDMENT_FAILED_DETAIL = LocalizedText(
+    en="{reason} Your booking is still valid.", zh="{reason}原预订仍然有效。"
+)
+AMENDMENT_FAILURES = {
+    AmendmentKind.REFUND: (
+        HistoryEntryKind.REFUND_FAILED,
+        LocalizedText(en="Your refund failed", zh="退订失败"),
+    ),
+    AmendmentKind.CHANGE: (
+        HistoryEntryKind.CHANGE_FAILED,
+        LocalizedText(en="Your change failed", zh="订单变更失败"),
+    ),
+}
+
+
+def describe_fee(fee_fen: int) -> LocalizedText:
+    return FEE_DETAIL.interpolate(fee=format_fen(fee_fen)) if fee_fen else NO_FEE_DETAIL
+
+
+async def accept_booking(locked: LockedOrder, booking: Booking) -> None:
+    if booking.status is BookingStatus.CONFIRMED:
+        await complete_booking(locked, booking)
+        return
+    # A booking that has ended by the time of a late lookup also waits, uncharged, for the sync to end it.
+    locked.order.set_status(OrderStatus.WAITLISTED)
+    locked.order.booking = booking
+    locked.order.sync_due_at = locked.now
+    await record_history(locked, HistoryEntryKind.WAITLISTED)
+
+
+async def end_waitlist(locked: LockedOrder, reason: CancellationReason) -> None:
+    locked.order.set_status(OrderStatus.CANCELLED)
+    locked.order.cancellation_reason = reason
+    locked.order.sync_due_at = None
+    accounting.set_spent_points(locked, 0)
+    await record_history(locked, HistoryEntryKind(reason))
+    if title := UNFULFILLED_TITLES.get(reason):
+        notify_traveller(locked, NotificationKind.FAILURE, title=title, detail=UNFULFILLED_DETAIL)
+
+
+async def finish_waitlist_cancellation(locked: LockedOrder, result: Success | Rejection) -> None:
+    """After a rejection, the next sync finds out whether the supplier confirmed first."""
+    if isinstance(result, Success):
+        locked.order.booking = result.booking
+        await end_waitlist(locked, CancellationReason.WAITLIST_CANCELLED)
+    else:
+        locked.order.sync_due_at = locked.now
+        publish_topic(locked.session, Topic.ORDERS, [locked.traveller.id])
+
+
+async def complete_booking(locked: LockedOrder, booking: Booking) -> None:
+    order = locked.order
+    order.set_status(BOOKED_STATUS_BY_TYPE[order.type])
+    order.booking = booking
+    order.sync_due_at = locked.now
+    order.fee_warning_due_at = locked.now
+    accounting.post_charge(locked)
+    await record_history(locked, HistoryEntryKind.BOOKED)
+    detail = BOOKED_DETAIL.interpolate(number=booking.confirmation_number)
+    notify_traveller(locked, NotificationKind.SUCCESS, title=BOOKED_TITLE, detail=detail)
+
+
+async def fail_booking(locked: LockedOrder, reason: RejectionReason) -> None:
+    locked.order.set_status(OrderStatus.FAILED)
+    locked.order.failure_reason = reason
+    accounting.set_spent_points(locked, 0)
+    await record_history(locked, HistoryEntryKind.BOOKING_FAILED)
+    detail = BOOKING_FAILED_DETAIL.interpolate(reason=REJECTION_MESSAGES[reason])
+    notify_traveller(locked, NotificationKind.FAILURE, title=BOOKING_FAILED_TITLE, detail=detail)
+
+
+async def complete_amendment(locked: LockedOrder, amendment: Amendment, booking: Booking) -> None:
+    amendment.status = AmendmentStatus.COMPLETED
+    locked.order.booking = booking
+    if amendment.kind is AmendmentKind.REFUND:
+        await complete_refund(locked, amendment)
+    else:
+        await complete_change(locked, amendment)
+
+
+async def complete_refund(locked: LockedOrder, amendment: Amendment) -> None:
+    locked.order.set_status(OrderStatus.REFUNDED)
+    locked.order.sync_due_at = None
+    accounting.post_refund(locked, fee_fen=amendment.fee_fen)
+    await record_history(locked, HistoryEntryKind.REFUNDED)
+    detail = describe_fee(amendment.fee_fen)
+    notify_traveller(locked, NotificationKind.INFORMATION, title=REFUNDED_TITLE, detail=detail)
+
+
+async def complete_change(locked: LockedOrder, amendment: Amendment) -> None:
+    order, change = locked.order, amendment.get_change()
+    order.set_status(OrderStatus.CHANGED)
+    order.revision += 1
+    order.sync_due_at = locked.now
+    order.fee_warning_due_at = locked.now
+    order.warned_fee_deadline = None
+    order.trip_id = change.trip_id
+    verdict = keep_budget_exception(change.verdict, previous=order.verdict)
+    order.policy_reason = "" if verdict.in_policy else change.policy_reason or order.policy_reason
+    order.lowest_price_fen = min(change.lowest_price_fen, change.offer.price_fen)
+    accounting.post_change(locked, change.offer, verdict, fee_fen=amendment.fee_fen)
+    await record_history(locked, HistoryEntryKind.CHANGED)
+    detail = describe_fee(amendment.fee_fen)
+    notify_traveller(locked, NotificationKind.SUCCESS, title=CHANGED_TITLE, detail=detail)
+
+
+async def fail_amendment(locked: LockedOrder, amendment: Amendment, reason: RejectionReason) -> None:
+    amendment.status = AmendmentStatus.FAILED
+    amendment.failure_reason = reason
+    history_kind, title = AMENDMENT_FAILURES[amendment.kind]
+    await record_history(locked, history_kind)
+    detail = AMENDMENT_FAILED_DETAIL.interpolate(reason=REJECTION_MESSAGES[reason])
+    notify_traveller(locked, NotificationKind.FAILURE, title=title, detail=detail)

@@ -1,0 +1,54 @@
+from uuid import UUID
+
+from farelane.audit.actions import AuditAction
+from farelane.audit.fields import AuditField
+from farelane.companies.models import User
+from farelane.core.idempotency import IdempotentRequest
+from farelane.runtime import Runtime
+from farelane.supplier_calls import call_supplier, require_accepted
+from farelane.travel.fulfilment.amendments import (
+    StaleQuoteError,
+    accept_quote,
+    amend_order,
+    get_amendable_order,
+    raise_if_quote_was_stale,
+    store_quote,
+)
+from farelane.travel.fulfilment.errors import QuoteExpiredError
+from farelane.travel.fulfilment.locked_order import LockedOrder, record_history
+from farelane.travel.fulfilment.on_behalf import report_action_on_behalf
+from farelane.travel.fulfilment.operations import SupplierCall, prepare_amendment_call
+from farelane.travel.fulfilment.schemas import RefundForm, RefundQuoteView
+from farelane.travel.orders.models import AmendmentKind, HistoryEntryKind
+
+
+async def quote_refund(runtime: Runtime, *, user: User, order_id: UUID) -> RefundQuoteView:
+    order = await get_amendable_order(runtime, user=user, order_id=order_id)
+    quote = require_accepted(await call_supplier(runtime, runtime.gateway.quote_refund(order.booking_id)))
+    amendment = await store_quote(runtime, order, quote)
+    return RefundQuoteView(
+        id=amendment.id,
+        price_fen=order.price_fen,
+        fee_fen=quote.fee_fen,
+        refund_fen=order.price_fen - quote.fee_fen,
+        points_returned=order.points_spent,
+        points_reversed=order.points_earned,
+        expires_at=quote.expires_at,
+    )
+
+
+async def refund_order(
+    runtime: Runtime, *, user: User, order_id: UUID, form: RefundForm, idempotency: IdempotentRequest
+) -> None:
+    async def submit_refund(locked: LockedOrder) -> SupplierCall:
+        amendment = await accept_quote(locked, quote_id=form.quote_id, kind=AmendmentKind.REFUND)
+        await record_history(locked, HistoryEntryKind.REFUND_REQUESTED, actor=user)
+        amounts = {AuditField.AMOUNT_FEN: locked.order.price_fen, AuditField.FEE_FEN: amendment.fee_fen}
+        report_action_on_behalf(locked, AuditAction.ORDER_REFUND_REQUESTED, actor=user, after=amounts)
+        return prepare_amendment_call(runtime, locked, amendment)
+
+    try:
+        await amend_order(runtime, submit_refund, user=user, order_id=order_id, idempotency=idempotency)
+        await raise_if_quote_was_stale(runtime, form.quote_id, user=user, idempotency=idempotency)
+    except StaleQuoteError as error:
+        raise QuoteExpiredError(await quote_refund(runtime, user=user, order_id=order_id)) from error

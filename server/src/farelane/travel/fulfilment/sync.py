@@ -1,0 +1,156 @@
+"""Applies what the gateway reports about active bookings."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from farelane.core.language import LocalizedText
+from farelane.core.money import format_fen
+from farelane.core.topics import Topic, publish_topic
+from farelane.due_rows import log_row_failure
+from farelane.notifications.models import NotificationKind
+from farelane.runtime import Runtime
+from farelane.supplier_calls import call_supplier
+from farelane.suppliers.details import TravelType
+from farelane.suppliers.schemas import Booking, BookingStatus, RideState
+from farelane.travel.fulfilment import accounting, outcomes
+from farelane.travel.fulfilment.locked_order import LockedOrder, lock_order, notify_traveller, record_history
+from farelane.travel.fulfilment.pending_approval import withdraw_pending_approval
+from farelane.travel.orders.models import HistoryEntryKind, Order
+from farelane.travel.orders.queries import find_latest_amendment, is_cancelling_waitlist
+from farelane.travel.orders.rules import get_ride_status
+from farelane.travel.orders.statuses import BOOKED_STATUSES, AmendmentStatus, CancellationReason, OrderStatus
+
+LIVE_SYNC_INTERVAL = timedelta(seconds=3)
+# How long after its submission a waitlist is synced at `LIVE_SYNC_INTERVAL`.
+LIVE_WAITLIST_PERIOD = timedelta(hours=1)
+IMMINENT_PERIOD = timedelta(days=1)
+IMMINENT_SYNC_INTERVAL = timedelta(minutes=1)
+DISTANT_SYNC_INTERVAL = timedelta(minutes=30)
+# The supplier ends a waitlist at departure. If it has not by this much later, the server does.
+WAITLIST_EXPIRY_MARGIN = timedelta(minutes=5)
+# A delayed service ends later than scheduled.
+SYNC_PERIOD_AFTER_END = timedelta(hours=12)
+
+CANCELLED_DETAIL = LocalizedText(
+    en="It was refunded in full. Book another option if you still travel.",
+    zh="已全额退款，如仍需出行请重新预订。",
+)
+DEPARTURE_TITLE = LocalizedText(en="Your flight's departure time changed", zh="航班起飞时间有变")
+DEPARTURE_DETAIL = LocalizedText(en="Now expected at {time}, local time.", zh="预计当地时间 {time} 起飞。")
+FINAL_FARE_TITLE = LocalizedText(en="Your final fare differs from the quote", zh="实际车费与预估不同")
+FINAL_FARE_DETAIL = LocalizedText(en="Quoted {quote}, charged {fare}.", zh="预估 {quote}，实付 {fare}。")
+
+
+def get_delay_minutes(booking: Booking | None) -> int:
+    return booking.flight_status.delay_minutes if booking and booking.flight_status else 0
+
+
+def schedule_next_sync(locked: LockedOrder) -> None:
+    order, now = locked.order, locked.now
+    ride_status = get_ride_status(order)
+    if order.status is OrderStatus.WAITLISTED:
+        is_recent = now < order.created_at + LIVE_WAITLIST_PERIOD
+        order.sync_due_at = now + (LIVE_SYNC_INTERVAL if is_recent else IMMINENT_SYNC_INTERVAL)
+    elif (
+        order.status not in BOOKED_STATUSES
+        or now > order.ends_at + SYNC_PERIOD_AFTER_END
+        or (ride_status and ride_status.state is RideState.COMPLETED)
+    ):
+        order.sync_due_at = None
+    elif ride_status:
+        order.sync_due_at = now + LIVE_SYNC_INTERVAL
+    elif now > order.starts_at - IMMINENT_PERIOD:
+        order.sync_due_at = now + IMMINENT_SYNC_INTERVAL
+    else:
+        order.sync_due_at = now + DISTANT_SYNC_INTERVAL
+
+
+async def cancel_for_supplier(locked: LockedOrder) -> None:
+    locked.order.set_status(OrderStatus.CANCELLED)
+    locked.order.cancellation_reason = CancellationReason.SUPPLIER_CANCELLED
+    accounting.post_refund(locked, fee_fen=0)
+    await record_history(locked, HistoryEntryKind.SUPPLIER_CANCELLED)
+    notify_traveller(
+        locked, NotificationKind.FAILURE, title=outcomes.SUPPLIER_CANCELLED_TITLE, detail=CANCELLED_DETAIL
+    )
+
+
+def find_waitlist_ending(order: Order, booking: Booking, now: datetime) -> CancellationReason | None:
+    """Return None while the unconfirmed `booking` can still be confirmed."""
+    if booking.status is BookingStatus.SUPPLIER_CANCELLED:
+        return CancellationReason.SUPPLIER_CANCELLED
+    is_ride = order.type is TravelType.CAR
+    deadline = (order.ends_at if is_ride else order.starts_at) + WAITLIST_EXPIRY_MARGIN
+    if booking.status is BookingStatus.WAITLISTED and now < deadline:
+        return None
+    return CancellationReason.NO_DRIVER if is_ride else CancellationReason.WAITLIST_EXPIRED
+
+
+async def apply_waitlist_state(locked: LockedOrder, booking: Booking) -> None:
+    if await is_cancelling_waitlist(locked.session, locked.order):
+        # The cancellation's result comes first.
+        return
+    if booking.status is BookingStatus.CONFIRMED:
+        await outcomes.complete_booking(locked, booking)
+    elif reason := find_waitlist_ending(locked.order, booking, locked.now):
+        locked.order.booking = booking
+        await outcomes.end_waitlist(locked, reason)
+
+
+async def apply_final_fare(locked: LockedOrder) -> None:
+    order = locked.order
+    ride_status = get_ride_status(order)
+    fare_fen = ride_status.final_fare_fen if ride_status else None
+    if order.status not in BOOKED_STATUSES or fare_fen is None or fare_fen == order.price_fen:
+        return
+    detail = FINAL_FARE_DETAIL.interpolate(quote=format_fen(order.price_fen), fare=format_fen(fare_fen))
+    accounting.post_final_fare(locked, fare_fen)
+    await record_history(locked, HistoryEntryKind.FARE_ADJUSTED)
+    notify_traveller(locked, NotificationKind.INFORMATION, title=FINAL_FARE_TITLE, detail=detail)
+
+
+async def apply_booking_state(locked: LockedOrder, booking: Booking) -> None:
+    order = locked.order
+    if order.status not in BOOKED_STATUSES or booking == order.booking:
+        return
+    amendment = await find_latest_amendment(locked.session, order.id)
+    amendment_status = amendment.status if amendment else None
+    if amendment_status is AmendmentStatus.PROCESSING:
+        # The open operation's result comes first. The next sync sees what remains.
+        return
+
+    previous_delay_minutes = get_delay_minutes(order.booking)
+    order.booking = booking
+    if booking.status is BookingStatus.SUPPLIER_CANCELLED:
+        if amendment_status is AmendmentStatus.PENDING_APPROVAL:
+            await withdraw_pending_approval(locked, actor=None)
+        await cancel_for_supplier(locked)
+    elif booking.flight_status and get_delay_minutes(booking) != previous_delay_minutes:
+        detail = DEPARTURE_DETAIL.interpolate(time=f"{booking.flight_status.estimated_departure_time:%H:%M}")
+        notify_traveller(locked, NotificationKind.INFORMATION, title=DEPARTURE_TITLE, detail=detail)
+    publish_topic(locked.session, Topic.ORDERS, [order.user_id])
+
+
+async def sync_orders(runtime: Runtime, order_ids: Sequence[UUID]) -> None:
+    async with runtime.autocommit_sessions() as session:
+        orders = (await session.scalars(select(Order).where(Order.id.in_(order_ids)))).all()
+    bookings = await call_supplier(
+        runtime, runtime.gateway.get_bookings([order.booking_id for order in orders])
+    )
+    booking_by_id = {booking.id: booking for booking in bookings}
+    for order in orders:
+        with log_row_failure(order.id):
+            async with runtime.sessions.begin() as session:
+                locked = await lock_order(session, order.id, now=runtime.get_now())
+                booking = booking_by_id.get(order.booking_id)
+                # After a concurrent change or sync, `booking` can be older than the stored state.
+                if (locked.order.revision, locked.order.booking) == (order.revision, order.booking):
+                    if locked.order.status is OrderStatus.WAITLISTED and (latest := booking or order.booking):
+                        await apply_waitlist_state(locked, latest)
+                    elif booking:
+                        await apply_booking_state(locked, booking)
+                    await apply_final_fare(locked)
+                schedule_next_sync(locked)

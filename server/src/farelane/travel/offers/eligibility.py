@@ -1,0 +1,105 @@
+"""Whether a user may book, and the trip and cost centre that an order attaches to."""
+
+from dataclasses import dataclass
+from datetime import date
+
+from sqlalchemy import Uuid, and_, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.companies.models import Company, CostCentre, User
+from farelane.core.errors import ApiError
+from farelane.core.language import LocalizedText
+from farelane.policies.models import Policy
+from farelane.policies.schemas import PolicyRules
+from farelane.supplier_calls import REJECTION_MESSAGES
+from farelane.suppliers.details import CarDetails, Details, MealDetails
+from farelane.suppliers.schemas import RejectionReason
+from farelane.travel.offers.schemas import Blocker
+from farelane.travel.trips.coverage import find_covering_trip
+from farelane.travel.trips.models import Trip
+
+TRIP_COST_CENTRE_ID = bindparam("trip_cost_centre_id", type_=Uuid())
+# The trip's cost centre takes precedence over the traveller's. A deactivated one is skipped.
+SELECT_POLICY_AND_COST_CENTRE = (
+    select(Policy.rules, Company.is_activated, CostCentre)
+    .join_from(Policy, Company)
+    .outerjoin(
+        CostCentre,
+        and_(
+            CostCentre.id.in_([TRIP_COST_CENTRE_ID, bindparam("user_cost_centre_id", type_=Uuid())]),
+            CostCentre.is_active,
+        ),
+    )
+    .where(Company.id == bindparam("company_id"))
+    .order_by(CostCentre.id.is_distinct_from(TRIP_COST_CENTRE_ID))
+    .limit(1)
+)
+BLOCKER_MESSAGES = {
+    Blocker.COMPANY_NOT_ACTIVATED: LocalizedText(
+        en="Your company can book once Farelane has activated its account.", zh="企业账户开通后即可预订。"
+    ),
+    Blocker.TRIP_REQUIRED: LocalizedText(
+        en="Your company requires an approved trip request for these cities and dates.",
+        zh="企业要求先有覆盖这些城市和日期的出差申请，并通过审批。",
+    ),
+    Blocker.TRAVELLER_DETAILS_REQUIRED: LocalizedText(
+        en="Add your mobile number and an ID document first.", zh="请先填写手机号和出行证件。"
+    ),
+    Blocker.PASSPORT_REQUIRED: LocalizedText(
+        en="Add your mobile number and passport for an international flight.",
+        zh="国际航班需先填写手机号和护照。",
+    ),
+    Blocker.SOLD_OUT: REJECTION_MESSAGES[RejectionReason.SOLD_OUT],
+}
+
+
+class BookingBlockedError(ApiError):
+    code = "booking_blocked"
+    message = LocalizedText(en="{reason}", zh="{reason}")
+
+    def __init__(self, blocker: Blocker) -> None:
+        super().__init__(reason=BLOCKER_MESSAGES[blocker])
+
+
+@dataclass(frozen=True)
+class Eligibility:
+    rules: PolicyRules
+    trip: Trip | None
+    cost_centre: CostCentre | None
+    blocker: Blocker | None
+
+
+async def check_eligibility(
+    session: AsyncSession, *, user: User, city_ids: list[str], start_date: date, end_date: date
+) -> Eligibility:
+    trip = await find_covering_trip(
+        session, user_id=user.id, city_ids=city_ids, start_date=start_date, end_date=end_date
+    )
+    parameters = {
+        "company_id": user.company_id,
+        "trip_cost_centre_id": trip.cost_centre_id if trip else None,
+        "user_cost_centre_id": user.cost_centre_id,
+    }
+    rules, is_activated, cost_centre = (
+        await session.execute(SELECT_POLICY_AND_COST_CENTRE, parameters)
+    ).one()
+    if not is_activated:
+        return Eligibility(rules, trip, cost_centre, Blocker.COMPANY_NOT_ACTIVATED)
+    blocker = Blocker.TRIP_REQUIRED if rules.require_request and not trip else None
+    return Eligibility(rules, trip, cost_centre, blocker)
+
+
+async def check_offer_eligibility(
+    session: AsyncSession, *, user: User, details: Details, last_leg: Details | None = None
+) -> Eligibility:
+    """For a transfer, `details` is the first leg. The transfer city need not be on the trip."""
+    last_leg = last_leg or details
+    # A ride or meal that runs past midnight belongs to the day on which it starts.
+    ends_at = details.starts_at if isinstance(details, CarDetails | MealDetails) else last_leg.ends_at
+    return await check_eligibility(
+        session,
+        user=user,
+        city_ids=[details.city_ids[0], last_leg.city_ids[-1]],
+        start_date=details.starts_at.date(),
+        end_date=ends_at.date(),
+    )

@@ -1,0 +1,112 @@
+import re
+import zlib
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.companies.models import User
+from farelane.core.errors import ApiError
+from farelane.core.language import LocalizedText
+from farelane.policies.agreements import get_agreement_codes
+from farelane.runtime import Runtime
+from farelane.supplier_calls import call_supplier, require_accepted
+from farelane.suppliers.schemas import RateType, SupplierOffer
+from farelane.travel.offers.models import Search
+
+OFFER_ADAPTER = TypeAdapter(SupplierOffer)
+SELECT_SEARCH = select(Search.compressed_offers, Search.lowest_price_fen).where(
+    Search.id == bindparam("search_id"), Search.user_id == bindparam("user_id")
+)
+
+
+class OfferNotFoundError(ApiError):
+    status_code = 404
+    code = "offer_not_found"
+    message = LocalizedText(
+        en="This offer is no longer available. Search again.", zh="该报价已失效，请重新搜索。"
+    )
+
+
+@dataclass(frozen=True)
+class StoredOffer:
+    id: str
+    offer: SupplierOffer
+    lowest_price_fen: int
+
+
+def store_offers(
+    session: AsyncSession, offers: list[SupplierOffer], *, user: User, lowest_price_fen: int, now: datetime
+) -> list[StoredOffer]:
+    search = Search(
+        company_id=user.company_id,
+        user_id=user.id,
+        compressed_offers=zlib.compress(b"\n".join(map(OFFER_ADAPTER.dump_json, offers)), zlib.Z_BEST_SPEED),
+        lowest_price_fen=lowest_price_fen,
+        created_at=now,
+    )
+    session.add(search)
+    return [
+        StoredOffer(f"{search.id.hex}.{index}", offer, lowest_price_fen) for index, offer in enumerate(offers)
+    ]
+
+
+async def read_search(session: AsyncSession, *, user: User, search_id: str) -> tuple[list[bytes], int]:
+    """Return each offer's JSON and the lowest price. There are no offers if `user` has no such search."""
+    row = (await session.execute(SELECT_SEARCH, {"search_id": UUID(search_id), "user_id": user.id})).first()
+    if row is None:
+        return [], 0
+    return zlib.decompress(row.compressed_offers).splitlines(), row.lowest_price_fen
+
+
+async def get_stored_offer(session: AsyncSession, *, user: User, offer_id: str) -> StoredOffer:
+    match = re.fullmatch(r"([0-9a-f]{32})\.([0-9]{1,6})", offer_id)
+    if match is None:
+        raise OfferNotFoundError
+    lines, lowest_price_fen = await read_search(session, user=user, search_id=match[1])
+    index = int(match[2])
+    if index >= len(lines):
+        raise OfferNotFoundError
+    stored = StoredOffer(offer_id, OFFER_ADAPTER.validate_json(lines[index]), lowest_price_fen)
+    if stored.offer.rate_type is RateType.AGREEMENT:
+        await require_agreement(session, stored.offer, company_id=user.company_id)
+    return stored
+
+
+async def list_sibling_offers(session: AsyncSession, *, user: User, offer_id: str) -> list[StoredOffer]:
+    """Return the other offers of the valid `offer_id`'s search: none if `user` has no such search."""
+    search_id, _, own_index = offer_id.partition(".")
+    lines, lowest_price_fen = await read_search(session, user=user, search_id=search_id)
+    return [
+        StoredOffer(f"{search_id}.{index}", OFFER_ADAPTER.validate_json(line), lowest_price_fen)
+        for index, line in enumerate(lines)
+        if index != int(own_index)
+    ]
+
+
+async def require_agreement(session: AsyncSession, offer: SupplierOffer, *, company_id: UUID) -> None:
+    """An admin can delete or shorten an agreement after a search has returned its rates."""
+    agreement_codes = await get_agreement_codes(
+        session,
+        company_id=company_id,
+        travel_type=offer.details.type,
+        travel_date=offer.details.starts_at.date(),
+    )
+    if offer.supplier.id not in agreement_codes:
+        raise OfferNotFoundError
+
+
+async def requote_offer(runtime: Runtime, *, user: User, stored: StoredOffer) -> StoredOffer:
+    """Get the current price of `stored` and store it under a new offer id, with the rest of its search."""
+    offer = require_accepted(await call_supplier(runtime, runtime.gateway.reprice_offer(stored.offer.id)))
+    lowest_price_fen = min(stored.lowest_price_fen, offer.price_fen)
+    async with runtime.sessions.begin() as session:
+        siblings = await list_sibling_offers(session, user=user, offer_id=stored.id)
+        offers = [offer, *(sibling.offer for sibling in siblings)]
+        fresh, *_ = store_offers(
+            session, offers, user=user, lowest_price_fen=lowest_price_fen, now=runtime.get_now()
+        )
+    return fresh

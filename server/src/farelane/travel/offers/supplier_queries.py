@@ -1,0 +1,178 @@
+"""Turns the parameters of GET /offers into a gateway query."""
+
+from dataclasses import dataclass
+from datetime import date, datetime
+from typing import TypeVar, assert_never
+from zoneinfo import ZoneInfo
+
+from farelane.cities.catalog import CITY_BY_STATION_ID, get_city, get_local_date
+from farelane.cities.distances import compute_distance_km
+from farelane.cities.places import LOCATION_BY_ID, get_nearest_location
+from farelane.cities.schemas import Coordinates, Location
+from farelane.core.errors import InvalidFieldError
+from farelane.core.language import LocalizedText
+from farelane.core.validation_messages import REQUIRED
+from farelane.suppliers.details import TravelType
+from farelane.suppliers.schemas import (
+    MAX_NIGHT_COUNT,
+    CarQuery,
+    FlightQuery,
+    HotelQuery,
+    MealQuery,
+    SearchQuery,
+    TrainQuery,
+)
+from farelane.travel.offers.schemas import SearchParameters
+
+MAX_DAYS_AHEAD = 365
+MAX_RIDE_DISTANCE_KM = 200
+
+SAME_CITY = LocalizedText(en="Choose two different cities.", zh="出发和到达城市不能相同。")
+DATE_PASSED = LocalizedText(en="This date has passed.", zh="该日期已过。")
+DATE_TOO_FAR = LocalizedText(en="You can book up to {count} days ahead.", zh="最多可提前 {count} 天预订。")
+INVALID_STAY = LocalizedText(en="A stay is 1 to {count} nights.", zh="入住时长为 1 至 {count} 晚。")
+SAME_PLACE = LocalizedText(en="Choose two different places.", zh="上车点和目的地不能相同。")
+RIDE_TOO_LONG = LocalizedText(
+    en="Choose a place within {distance} km of the pickup.", zh="请选择距上车点 {distance} 公里以内的地点。"
+)
+TIME_PASSED = LocalizedText(en="This time has passed.", zh="该时间已过。")
+
+Value = TypeVar("Value")
+
+
+@dataclass(frozen=True)
+class ParsedQuery:
+    """A gateway query, with the cities and local dates that policy and trip checks read."""
+
+    query: SearchQuery
+    city_ids: list[str]
+    start_date: date
+    end_date: date
+
+
+def require_field(field: str, value: Value | None) -> Value:
+    if value is None:
+        raise InvalidFieldError(field, REQUIRED)
+    return value
+
+
+def require_bookable_date(field: str, value: date | None, *, city_id: str, now: datetime) -> date:
+    travel_date = require_field(field, value)
+    days_ahead = (travel_date - get_local_date(city_id, now)).days
+    if days_ahead < 0:
+        raise InvalidFieldError(field, DATE_PASSED)
+    if days_ahead > MAX_DAYS_AHEAD:
+        raise InvalidFieldError(field, DATE_TOO_FAR.interpolate(count=MAX_DAYS_AHEAD))
+    return travel_date
+
+
+def require_endpoint_city_id(field: str, *, city_id: str | None, station_id: str | None) -> str:
+    return CITY_BY_STATION_ID[station_id].id if station_id else require_field(field, city_id)
+
+
+def parse_route_query(parameters: SearchParameters, now: datetime) -> ParsedQuery:
+    origin_id = require_endpoint_city_id(
+        "origin_city_id", city_id=parameters.origin_city_id, station_id=parameters.origin_station_id
+    )
+    destination_id = require_endpoint_city_id(
+        "destination_city_id",
+        city_id=parameters.destination_city_id,
+        station_id=parameters.destination_station_id,
+    )
+    if origin_id == destination_id:
+        raise InvalidFieldError("destination_city_id", SAME_CITY)
+    departure_date = require_bookable_date(
+        "departure_date", parameters.departure_date, city_id=origin_id, now=now
+    )
+    query: SearchQuery
+    if parameters.type is TravelType.TRAIN:
+        query = TrainQuery(
+            origin_city_id=origin_id, destination_city_id=destination_id, departure_date=departure_date
+        )
+    else:
+        query = FlightQuery(
+            origin_city_id=origin_id,
+            destination_city_id=destination_id,
+            departure_date=departure_date,
+            cabin=parameters.cabin,
+        )
+    return ParsedQuery(query, [origin_id, destination_id], departure_date, departure_date)
+
+
+def parse_hotel_query(parameters: SearchParameters, now: datetime) -> ParsedQuery:
+    city_id = require_field("city_id", parameters.city_id)
+    check_in_date = require_bookable_date("check_in_date", parameters.check_in_date, city_id=city_id, now=now)
+    check_out_date = require_field("check_out_date", parameters.check_out_date)
+    if not 1 <= (check_out_date - check_in_date).days <= MAX_NIGHT_COUNT:
+        raise InvalidFieldError("check_out_date", INVALID_STAY.interpolate(count=MAX_NIGHT_COUNT))
+    query = HotelQuery(city_id=city_id, check_in_date=check_in_date, check_out_date=check_out_date)
+    return ParsedQuery(query, [city_id], check_in_date, check_out_date)
+
+
+def require_search_point(parameters: SearchParameters) -> Location:
+    """Return the chosen place, or the nearest place moved to the given coordinates."""
+    if parameters.place_id or (parameters.latitude is None and parameters.longitude is None):
+        return LOCATION_BY_ID[require_field("place_id", parameters.place_id)]
+    coordinates = Coordinates(
+        latitude=require_field("latitude", parameters.latitude),
+        longitude=require_field("longitude", parameters.longitude),
+    )
+    return get_nearest_location(coordinates).place.model_copy(update={"coordinates": coordinates})
+
+
+def parse_car_query(parameters: SearchParameters, now: datetime) -> ParsedQuery:
+    pickup = require_search_point(parameters)
+    drop_off = LOCATION_BY_ID[require_field("drop_off_place_id", parameters.drop_off_place_id)]
+    if pickup == drop_off:
+        raise InvalidFieldError("drop_off_place_id", SAME_PLACE)
+    if compute_distance_km(pickup.coordinates, drop_off.coordinates) > MAX_RIDE_DISTANCE_KM:
+        raise InvalidFieldError("drop_off_place_id", RIDE_TOO_LONG.interpolate(distance=MAX_RIDE_DISTANCE_KM))
+    query = CarQuery(
+        pickup_place_id=pickup.id,
+        pickup_latitude=pickup.coordinates.latitude,
+        pickup_longitude=pickup.coordinates.longitude,
+        drop_off_place_id=drop_off.id,
+    )
+    today = get_local_date(pickup.city.id, now)
+    return ParsedQuery(query, [pickup.city.id, drop_off.city.id], today, today)
+
+
+def parse_dining_time(parameters: SearchParameters, *, city_id: str, now: datetime) -> datetime:
+    time_zone = ZoneInfo(get_city(city_id).time_zone)
+    current_minute = now.astimezone(time_zone).replace(second=0, microsecond=0)
+    if parameters.dining_date is None and parameters.dining_time is None:
+        return current_minute
+    dining_date = require_bookable_date("dining_date", parameters.dining_date, city_id=city_id, now=now)
+    dining_time = datetime.combine(
+        dining_date, require_field("dining_time", parameters.dining_time), time_zone
+    )
+    if dining_time < current_minute:
+        raise InvalidFieldError("dining_time", TIME_PASSED)
+    return dining_time
+
+
+def parse_meal_query(parameters: SearchParameters, now: datetime) -> ParsedQuery:
+    centre = require_search_point(parameters)
+    dining_time = parse_dining_time(parameters, city_id=centre.city.id, now=now)
+    query = MealQuery(
+        city_id=centre.city.id,
+        latitude=centre.coordinates.latitude,
+        longitude=centre.coordinates.longitude,
+        dining_time=dining_time,
+        diner_count=parameters.diner_count,
+    )
+    return ParsedQuery(query, [centre.city.id], dining_time.date(), dining_time.date())
+
+
+def parse_query(parameters: SearchParameters, now: datetime) -> ParsedQuery:
+    match parameters.type:
+        case TravelType.FLIGHT | TravelType.TRAIN:
+            return parse_route_query(parameters, now)
+        case TravelType.HOTEL:
+            return parse_hotel_query(parameters, now)
+        case TravelType.CAR:
+            return parse_car_query(parameters, now)
+        case TravelType.MEAL:
+            return parse_meal_query(parameters, now)
+        case _:
+            assert_never(parameters.type)

@@ -1,0 +1,80 @@
+"""The filters of an employee's order list and of the company's."""
+
+from dataclasses import dataclass
+from functools import lru_cache
+from typing import Annotated, TypeVar
+from uuid import UUID
+
+from fastapi import Query
+from sqlalchemy import ColumnElement, Select, bindparam, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.companies.models import User
+from farelane.core.database import match_constants
+from farelane.core.pagination import Page, PageRequest, fetch_newest_first, fetch_page
+from farelane.suppliers.details import TravelType
+from farelane.travel.orders.models import Order
+from farelane.travel.orders.queries import ORDER_VIEW
+from farelane.travel.orders.schemas import OrderView
+from farelane.travel.orders.statuses import OrderStatus
+
+Row = TypeVar("Row")
+
+
+@dataclass(frozen=True)
+class OrderFilter:
+    type: TravelType | None
+    statuses: frozenset[OrderStatus]
+
+
+async def get_order_filter(
+    travel_type: Annotated[TravelType | None, Query(alias="type")] = None,
+    status: Annotated[list[OrderStatus] | None, Query()] = None,
+) -> OrderFilter:
+    """FastAPI would call the class itself in a thread."""
+    return OrderFilter(travel_type, frozenset(status or ()))
+
+
+def build_search_filter(term: str, *, company_id: UUID) -> ColumnElement[bool]:
+    """Match `term` in the reference, the title in either language, or the traveller's name or address."""
+    traveller_ids = select(User.id).where(
+        User.company_id == company_id,
+        or_(*(column.icontains(term, autoescape=True) for column in (User.name, User.email))),
+    )
+    return or_(Order.user_id.in_(traveller_ids), func.strpos(Order.search_text, func.lower(term)) > 0)
+
+
+def apply_filter(statement: Select[Row], order_filter: OrderFilter) -> Select[Row]:
+    if order_filter.type:
+        statement = statement.where(Order.type == order_filter.type)
+    if order_filter.statuses:
+        statement = statement.where(match_constants(Order.status, order_filter.statuses))
+    return statement
+
+
+@lru_cache
+def select_own_orders(order_filter: OrderFilter) -> Select[OrderView]:
+    return apply_filter(select(ORDER_VIEW).where(Order.user_id == bindparam("user_id")), order_filter)
+
+
+async def list_own_orders(
+    session: AsyncSession, *, user: User, order_filter: OrderFilter, page: PageRequest
+) -> Page[OrderView]:
+    rows = await fetch_newest_first(session, Order, select_own_orders(order_filter), page, user_id=user.id)
+    return Page[OrderView].model_validate(rows)
+
+
+async def search_company_orders(
+    session: AsyncSession, *, company_id: UUID, search: str, order_filter: OrderFilter, page: PageRequest
+) -> Page[OrderView]:
+    """Every word of `search` must match."""
+    conditions = [build_search_filter(term, company_id=company_id) for term in set(search.split())]
+    # Selecting only the ids lets the scan stay in the index.
+    matching_ids = apply_filter(
+        select(Order.id).where(Order.company_id == company_id, *conditions), order_filter
+    )
+    if page.cursor:
+        matching_ids = matching_ids.where(Order.id < page.cursor)
+    page_ids = matching_ids.order_by(Order.id.desc()).limit(page.limit + 1).correlate(None)
+    statement = select(ORDER_VIEW).where(Order.id.in_(page_ids)).order_by(Order.id.desc())
+    return Page[OrderView].model_validate(await fetch_page(session, statement, page))

@@ -1,0 +1,121 @@
+from datetime import datetime
+from functools import cache
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload, with_expression
+
+from farelane.approvals.models import Approval, ApprovalKind
+from farelane.companies.access import Viewer, ViewerParameters, bind_viewer, build_visibility_filter
+from farelane.companies.models import Role, User
+from farelane.companies.queries import build_person_view
+from farelane.core.errors import ForbiddenError, require_found
+from farelane.core.json_views import build_json_view
+from farelane.travel.orders.models import ORDER_NET_COST_FEN, Alternative, Amendment, Order, SupplierOperation
+from farelane.travel.orders.rules import is_on_sale
+from farelane.travel.orders.schemas import OrderView
+from farelane.travel.orders.statuses import (
+    ACTIVE_STATUSES,
+    BOOKED_STATUSES,
+    OPEN_AMENDMENT_STATUSES,
+    AmendmentStatus,
+    OrderStatus,
+)
+
+ORDER_VIEW = build_json_view(
+    OrderView, Order, traveller=build_person_view(Order.user_id), net_cost_fen=ORDER_NET_COST_FEN
+)
+
+
+def can_manage_order(user: User, order: Order) -> bool:
+    return user.id == order.user_id or user.role is Role.ADMIN
+
+
+def is_amendable(order: Order, latest_amendment: Amendment | None) -> bool:
+    has_open_amendment = latest_amendment is not None and latest_amendment.status in OPEN_AMENDMENT_STATUSES
+    return order.status in BOOKED_STATUSES and not has_open_amendment
+
+
+def select_visible_orders(viewer: Viewer) -> Select[Order]:
+    return select_orders().where(
+        build_visibility_filter(viewer, company_id=Order.company_id, user_id=Order.user_id)
+    )
+
+
+@cache
+def select_visible_order(role: Role) -> Select[Order]:
+    return select_visible_orders(ViewerParameters(role)).where(Order.id == bindparam("order_id"))
+
+
+async def get_visible_order(session: AsyncSession, *, viewer: User, order_id: UUID) -> Order:
+    parameters = bind_viewer(viewer, order_id=order_id)
+    return require_found(await session.scalar(select_visible_order(viewer.role), parameters))
+
+
+async def get_managed_order(session: AsyncSession, *, user: User, order_id: UUID) -> Order:
+    """Return an order that `user` may refund, change or withdraw."""
+    order = await get_visible_order(session, viewer=user, order_id=order_id)
+    if not can_manage_order(user, order):
+        raise ForbiddenError
+    return order
+
+
+async def find_latest_amendment(session: AsyncSession, order_id: UUID) -> Amendment | None:
+    """Return the refund or change that was requested last. Quotes are not requests."""
+    statement = select(Amendment).where(
+        Amendment.order_id == order_id, Amendment.status != AmendmentStatus.QUOTED
+    )
+    # An open amendment is the latest, even if another host's clock gave an older one a later time.
+    is_open = Amendment.status.in_(OPEN_AMENDMENT_STATUSES)
+    return await session.scalar(statement.order_by(is_open.desc(), Amendment.requested_at.desc()).limit(1))
+
+
+def build_approval_filter(order: Order | type[Order]) -> ColumnElement[bool]:
+    """A transfer has one approval, which is stored on its first leg. The class gives a correlated filter."""
+    if order.linked_order_id is None:
+        return Approval.order_id == order.id
+    is_shared = and_(Approval.order_id == order.linked_order_id, Approval.kind == ApprovalKind.ORDER)
+    return or_(Approval.order_id == order.id, is_shared)
+
+
+async def is_cancelling_waitlist(session: AsyncSession, order: Order) -> bool:
+    if order.status is not OrderStatus.WAITLISTED:
+        return False
+    statement = select(SupplierOperation.id).where(
+        SupplierOperation.order_id == order.id, SupplierOperation.lookup_due_at.is_not(None)
+    )
+    return await session.scalar(statement) is not None
+
+
+@cache
+def select_orders() -> Select[Order]:
+    """Select the models with everything that `OrderView` reads. A query that only shows orders selects
+    `ORDER_VIEW`.
+    """
+    return (
+        select(Order)
+        .options(joinedload(Order.traveller), with_expression(Order.net_cost_fen, ORDER_NET_COST_FEN))
+        .execution_options(populate_existing=True)
+    )
+
+
+async def find_linked_order(session: AsyncSession, order: Order) -> Order | None:
+    if order.linked_order_id is None:
+        return None
+    return await session.scalar(select_orders().where(Order.id == order.linked_order_id))
+
+
+async def find_open_suggestion(session: AsyncSession, order: Order, *, now: datetime) -> Alternative | None:
+    """Return the alternative attached to `order`'s rejection, unless it is off sale or already ordered."""
+    alternative = order.alternative if order.is_alternative_suggested else None
+    if alternative is None or not is_on_sale(alternative.offer.details, now):
+        return None
+    later_offers = select(Order.offer).where(
+        Order.user_id == order.user_id,
+        Order.id > order.id,
+        Order.type == order.type,
+        Order.status.in_(ACTIVE_STATUSES),
+    )
+    is_ordered = any(offer.id == alternative.offer.id for offer in await session.scalars(later_offers))
+    return None if is_ordered else alternative

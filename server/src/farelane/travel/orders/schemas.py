@@ -1,0 +1,39 @@
+from datetime import datetime
+from uuid import UUID
+
+from farelane.companies.schemas import Person
+from farelane.core.language import LocalizedText
+from farelane.core.schemas import ResponseSchema
+from farelane.policies.schemas import Verdict
+from farelane.suppliers.details import TravelType
+from farelane.suppliers.schemas import Booking, BookingOptions, RejectionReason, SupplierOffer
+from farelane.travel.orders.statuses import CancellationReason, OrderStatus
+
+
+class OrderView(ResponseSchema):
+    id: UUID
+    reference: str
+    type: TravelType
+    title: LocalizedText
+    status: OrderStatus
+    cancellation_reason: CancellationReason | None
+    failure_reason: RejectionReason | None
+    traveller: Person
+    trip_id: UUID | None
+    offer: SupplierOffer
+    verdict: Verdict
+    policy_reason: str
+    price_fen: int
+    lowest_price_fen: int
+    # The sum of the order's ledger entries. Zero until the supplier confirms.
+    net_cost_fen: int
+    points_earned: int
+    points_spent: int
+    cost_centre_name: str | None
+    options: BookingOptions
+    mail_to_company: bool
+    # The other leg of a transfer.
+    linked_order_id: UUID | None
+    booking: Booking | None
+    confirmed_at: datetime | None
+    created_at: datetime

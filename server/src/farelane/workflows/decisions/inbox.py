@@ -1,0 +1,86 @@
+from functools import cache
+from uuid import UUID
+
+from sqlalchemy import Select, bindparam, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.approvals.models import Approval
+from farelane.approvals.queries import list_pending_deciders, select_approvals
+from farelane.approvals.routing import build_decidable_filter, filter_assignees
+from farelane.companies.access import ViewerParameters, bind_viewer, build_visibility_filter
+from farelane.companies.models import Role, User
+from farelane.companies.queries import build_person_view
+from farelane.core.errors import require_found
+from farelane.core.json_views import build_json_view
+from farelane.core.pagination import Page, PageRequest, fetch_newest_first
+from farelane.core.schemas import build_schema
+from farelane.expenses.detail import find_claim_detail
+from farelane.travel.orders.models import Amendment, Order
+from farelane.travel.orders.queries import find_linked_order, select_orders
+from farelane.travel.trips.queries import find_trip_view
+from farelane.workflows.decisions.schemas import ApprovalDetail, ApprovalView, InboxFilter
+
+APPROVAL_VIEW = build_json_view(
+    ApprovalView,
+    Approval,
+    requester=build_person_view(Approval.requester_id),
+    decider=build_person_view(Approval.decider_id),
+)
+
+
+@cache
+def select_inbox(role: Role, inbox_filter: InboxFilter) -> Select[ApprovalView]:
+    viewer = ViewerParameters(role)
+    is_pending = inbox_filter is InboxFilter.PENDING
+    condition = build_decidable_filter(viewer) if is_pending else Approval.decider_id == viewer.id
+    return select(APPROVAL_VIEW).where(condition)
+
+
+async def list_approvals(
+    session: AsyncSession, *, viewer: User, inbox_filter: InboxFilter, page: PageRequest
+) -> Page[ApprovalView]:
+    statement = select_inbox(viewer.role, inbox_filter)
+    rows = await fetch_newest_first(session, Approval, statement, page, **bind_viewer(viewer))
+    return Page[ApprovalView].model_validate(rows)
+
+
+@cache
+def select_visible_approval(role: Role) -> Select[Approval]:
+    viewer = ViewerParameters(role)
+    is_visible = or_(
+        build_visibility_filter(viewer, company_id=Approval.company_id, user_id=Approval.requester_id),
+        Approval.decider_id == viewer.id,
+    )
+    return select_approvals().where(Approval.id == bindparam("approval_id"), is_visible)
+
+
+async def get_visible_approval(session: AsyncSession, *, viewer: User, approval_id: UUID) -> Approval:
+    parameters = bind_viewer(viewer, approval_id=approval_id)
+    return require_found(await session.scalar(select_visible_approval(viewer.role), parameters))
+
+
+async def get_approval_detail(session: AsyncSession, *, viewer: User, approval_id: UUID) -> ApprovalDetail:
+    approval = await get_visible_approval(session, viewer=viewer, approval_id=approval_id)
+    order = (
+        await session.scalar(select_orders().where(Order.id == approval.order_id))
+        if approval.order_id
+        else None
+    )
+    trip_id = order.trip_id if order else approval.trip_id
+    claim_id = approval.claim_id
+    requested_order = None if approval.amendment_id else order
+    deciders = await list_pending_deciders(session, approval)
+    return build_schema(
+        ApprovalDetail,
+        approval,
+        assignees=filter_assignees(deciders, approval.requester),
+        can_decide=any(decider.id == viewer.id for decider in deciders),
+        trip=await find_trip_view(session, viewer=viewer, trip_id=trip_id) if trip_id else None,
+        order=order,
+        excess_fen=max(0, requested_order.price_fen - requested_order.cap_fen) if requested_order else 0,
+        alternative=requested_order.alternative if requested_order else None,
+        is_alternative_suggested=requested_order is not None and requested_order.is_alternative_suggested,
+        linked_order=await find_linked_order(session, order) if order and not approval.amendment_id else None,
+        claim=await find_claim_detail(session, viewer=viewer, claim_id=claim_id) if claim_id else None,
+        amendment=await session.get(Amendment, approval.amendment_id) if approval.amendment_id else None,
+    )

@@ -1,0 +1,138 @@
+"""Applies a decision to the trip, order, change or claim that waits for it."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
+from farelane.approvals.routing import build_decidable_filter
+from farelane.approvals.service import close_approval
+from farelane.companies.access import lock_user
+from farelane.companies.models import User
+from farelane.expenses.payments import apply_claim_decision
+from farelane.policies.schemas import Violation
+from farelane.policies.verdicts import reevaluate_offer
+from farelane.runtime import Runtime
+from farelane.supplier_calls import call_supplier
+from farelane.suppliers.schemas import ChangeQuote, Rejection
+from farelane.travel.checkout.errors import NoAlternativeError
+from farelane.travel.fulfilment import outcomes
+from farelane.travel.fulfilment.approved_orders import RepricedOrders, book_approved_orders, reprice_orders
+from farelane.travel.fulfilment.locked_order import lock_order, record_history
+from farelane.travel.fulfilment.operations import SupplierCall, execute_calls
+from farelane.travel.fulfilment.pending_approval import cancel_unapproved, confirm_approved_change
+from farelane.travel.orders.models import Amendment, HistoryEntryKind, Order
+from farelane.travel.orders.rules import calculate_change_total
+from farelane.travel.trips.models import TripStatus
+from farelane.travel.trips.service import set_trip_status
+from farelane.workflows.decisions.auditing import audit_decision
+from farelane.workflows.decisions.errors import ApprovalClosedError, OwnApprovalError, PriceIncreasedError
+from farelane.workflows.decisions.inbox import get_visible_approval
+from farelane.workflows.decisions.schemas import Decision, DecisionForm
+
+
+@dataclass(frozen=True)
+class Repricing:
+    result: RepricedOrders | ChangeQuote | Rejection
+    amount_fen: int
+    violations: list[Violation]
+
+
+async def attach_alternative(session: AsyncSession, approval: Approval) -> None:
+    """Suggest the snapshot on the rejected `approval`'s order. The caller holds the requester's lock."""
+    order = await session.get_one(Order, approval.order_id) if approval.kind is ApprovalKind.ORDER else None
+    if order is None or order.alternative is None:
+        raise NoAlternativeError
+    order.is_alternative_suggested = True
+
+
+async def decide_approval(runtime: Runtime, *, decider: User, approval_id: UUID, form: DecisionForm) -> None:
+    async with runtime.autocommit_sessions() as session:
+        approval = await get_visible_approval(session, viewer=decider, approval_id=approval_id)
+    is_approved = form.decision is Decision.APPROVE
+    repricing = (
+        await reprice_subject(runtime, approval_id, decider=decider)
+        if is_approved and approval.order_id
+        else None
+    )
+    if repricing and not isinstance(repricing.result, Rejection) and repricing.amount_fen > form.amount_fen:
+        raise PriceIncreasedError(repricing.amount_fen)
+
+    calls: list[SupplierCall] = []
+    async with runtime.sessions.begin() as session:
+        now = runtime.get_now()
+        requester = await lock_user(session, approval.requester_id)
+        approval = await get_decidable_approval(session, approval_id, decider=decider, now=now)
+        if repricing:
+            approval.amount_fen = repricing.amount_fen
+            approval.violations = repricing.violations
+        if form.suggests_alternative and not is_approved:
+            await attach_alternative(session, approval)
+        status = ApprovalStatus.APPROVED if is_approved else ApprovalStatus.REJECTED
+        await close_approval(
+            session, approval, status, requester=requester, decider=decider, comment=form.comment, now=now
+        )
+        audit_decision(session, approval, requester=requester, decider=decider, now=now)
+        if approval.kind is ApprovalKind.TRIP:
+            trip_status = TripStatus.APPROVED if is_approved else TripStatus.REJECTED
+            await set_trip_status(
+                session, approval.trip_id, trip_status, informed_user_id=requester.id, now=now
+            )
+        elif approval.claim_id:
+            await apply_claim_decision(session, approval.claim_id, is_approved=is_approved, now=now)
+        elif repricing:
+            calls = await apply_approval(runtime, session, approval, repricing, decider=decider)
+        else:
+            await cancel_unapproved(
+                await lock_order(session, approval.order_id, now=now), approval, actor=decider
+            )
+    await execute_calls(runtime, calls)
+
+
+async def get_decidable_approval(
+    session: AsyncSession, approval_id: UUID, *, decider: User, now: datetime
+) -> Approval:
+    statement = select(Approval, build_decidable_filter(decider)).where(Approval.id == approval_id)
+    approval, can_decide = (await session.execute(statement)).one()
+    if decider.id in approval.excluded_user_ids:
+        raise OwnApprovalError
+    if approval.has_expired(now) or not can_decide:
+        raise ApprovalClosedError
+    return approval
+
+
+async def reprice_subject(runtime: Runtime, approval_id: UUID, *, decider: User) -> Repricing:
+    """Fetch the current price of the approval's order or change."""
+    async with runtime.autocommit_sessions() as session:
+        approval = await get_decidable_approval(session, approval_id, decider=decider, now=runtime.get_now())
+        order = await session.get_one(Order, approval.order_id)
+        amendment = await session.get(Amendment, approval.amendment_id) if approval.amendment_id else None
+    if amendment is None:
+        result = await reprice_orders(runtime, order)
+        terms = approval if isinstance(result, Rejection) else result
+        return Repricing(result, terms.amount_fen, terms.violations)
+    change = amendment.get_change()
+    quote = await call_supplier(runtime, runtime.gateway.quote_change(order.booking_id, change.offer.id))
+    if isinstance(quote, Rejection):
+        return Repricing(quote, approval.amount_fen, approval.violations)
+    violations = reevaluate_offer(change.verdict, quote.offer).violations
+    return Repricing(quote, calculate_change_total(order, quote), violations)
+
+
+async def apply_approval(
+    runtime: Runtime, session: AsyncSession, approval: Approval, repricing: Repricing, *, decider: User
+) -> list[SupplierCall]:
+    """Return the supplier calls for an approved order or change: none if it is no longer available."""
+    locked = await lock_order(session, approval.order_id, now=runtime.get_now())
+    result = repricing.result
+    if isinstance(result, RepricedOrders) or (isinstance(result, Rejection) and not approval.amendment_id):
+        return await book_approved_orders(runtime, locked, result, decider=decider, comment=approval.comment)
+    await record_history(locked, HistoryEntryKind.APPROVED, actor=decider, comment=approval.comment)
+    amendment = await session.get_one(Amendment, approval.amendment_id)
+    if isinstance(result, ChangeQuote):
+        return [confirm_approved_change(runtime, locked, amendment, result)]
+    await outcomes.fail_amendment(locked, amendment, result.reason)
+    return []

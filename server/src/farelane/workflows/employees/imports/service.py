@@ -1,0 +1,93 @@
+import asyncio
+from collections.abc import AsyncIterator
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import insert, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.approvals.rerouting import reroute_approvals
+from farelane.companies.access import lock_company
+from farelane.companies.models import EmployeeStatus, User
+from farelane.core.language import Language
+from farelane.core.topics import Topic, publish_topic
+from farelane.runtime import Runtime
+from farelane.workflows.employees.activation import revoke_sign_ins
+from farelane.workflows.employees.imports.auditing import audit_import
+from farelane.workflows.employees.imports.directory import EmployeeState, load_directory
+from farelane.workflows.employees.imports.errors import InvalidRowsError
+from farelane.workflows.employees.imports.plan import ImportPlan, create_plan
+from farelane.workflows.employees.imports.records import parse_file
+from farelane.workflows.employees.imports.report import build_report, describe_employee
+from farelane.workflows.employees.imports.schemas import ImportMode, ImportReport
+from farelane.workflows.onboarding.invitations import build_status_values
+
+# Preparing a statement's parameters occupies the event loop, so large writes are split.
+BATCH_ROW_COUNT = 1000
+
+
+async def import_employees(
+    session: AsyncSession, *, admin: User, content: bytes, mode: ImportMode, now: datetime
+) -> ImportReport:
+    file = await asyncio.to_thread(parse_file, content)
+    if mode is ImportMode.APPLY:
+        await lock_company(session, admin.company_id)
+    plan = await asyncio.to_thread(create_plan, file, await load_directory(session, admin.company_id))
+    report = await asyncio.to_thread(build_report, plan)
+    if mode is ImportMode.APPLY and report.error_count:
+        error = InvalidRowsError()
+        error.attachments["report"] = report
+        raise error
+    if mode is ImportMode.APPLY and report.can_apply:
+        async with reroute_approvals(session, admin, is_company_wide=True, now=now):
+            await write_plan(session, plan, admin=admin, now=now)
+        await audit_import(session, plan, report, admin=admin, now=now)
+        publish_topic(session, Topic.PROFILE, [admin.company_id])
+    return report
+
+
+def build_values(employee: EmployeeState) -> dict[str, Any]:
+    names = ("id", "name", "role", "department", "approver_id", "cost_centre_id")
+    return {name: getattr(employee, name) for name in names}
+
+
+async def write_plan(session: AsyncSession, plan: ImportPlan, *, admin: User, now: datetime) -> None:
+    """The bulk update also refreshes the users in `session`, which `reroute_approvals` relies on."""
+    updates = plan.list_updates()
+    shared_values = build_status_values(EmployeeStatus.INVITED, now) | {
+        "company_id": admin.company_id,
+        "language": admin.language,
+        "has_joined": False,
+        "points_balance": 0,
+        "created_at": now,
+    }
+    new_rows = [
+        build_values(state) | shared_values | {"email": state.email} for state in plan.list_additions()
+    ]
+    status_changes = [(before, after) for before, after in updates if before.status is not after.status]
+    writes = [
+        (insert(User).execution_options(render_nulls=True), new_rows),
+        (update(User), [build_values(after) for _, after in updates]),
+        (
+            update(User),
+            [build_status_values(after.status, now) | {"id": after.id} for _, after in status_changes],
+        ),
+    ]
+    for statement, rows in writes:
+        for start in range(0, len(rows), BATCH_ROW_COUNT):
+            await session.execute(statement, rows[start : start + BATCH_ROW_COUNT])
+    await revoke_sign_ins(
+        session, [before.email for before, _ in status_changes if before.status is EmployeeStatus.ACTIVE]
+    )
+
+
+async def generate_export_rows(
+    runtime: Runtime, company_id: UUID, language: Language, *, only_employee_id: UUID | None = None
+) -> AsyncIterator[list[str]]:
+    async with runtime.autocommit_sessions() as session:
+        directory = await load_directory(session, company_id)
+    for employee in directory.employee_by_id.values():
+        if only_employee_id in (None, employee.id):
+            values = describe_employee(directory, employee).values()
+            yield [value if isinstance(value, str) else value.translate(language) for value in values]

@@ -1,0 +1,45 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, ScalarSelect, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from farelane.approvals.models import Approval, ApprovalStatus
+from farelane.companies.models import IS_CURRENT_EMPLOYEE, Company, CostCentre, JoinRequest, User
+from farelane.core.database import TenantRecord
+from farelane.core.schemas import build_schema
+from farelane.policies.models import Agreement
+from farelane.policies.service import DEFAULT_RULES, get_policy_rules
+from farelane.webhooks.models import Integration, WebhookDelivery
+from farelane.workflows.employees.schemas import AdminOverview, SetupChecklist, SetupItem, SetupStep
+
+
+async def get_admin_overview(session: AsyncSession, company_id: UUID) -> AdminOverview:
+    def count_rows(model: type[TenantRecord], *conditions: ColumnElement[bool]) -> ScalarSelect[int]:
+        return select(func.count()).where(model.company_id == company_id, *conditions).scalar_subquery()
+
+    statement = select(
+        count_rows(User, User.is_active.is_(True)).label("employee_count"),
+        count_rows(User, User.invited_at.is_not(None)).label("invited_count"),
+        count_rows(User, IS_CURRENT_EMPLOYEE, User.approver_id != User.id).label("with_approver_count"),
+        count_rows(JoinRequest).label("join_request_count"),
+        count_rows(CostCentre, CostCentre.is_active.is_(True)).label("cost_centre_count"),
+        count_rows(Agreement).label("agreement_count"),
+        count_rows(Approval, Approval.status == ApprovalStatus.PENDING).label("pending_approval_count"),
+        count_rows(Integration).label("integration_count"),
+        count_rows(WebhookDelivery, WebhookDelivery.is_flagged.expression).label("flagged_delivery_count"),
+    )
+    counts = (await session.execute(statement)).one()
+    company = await session.get_one(Company, company_id)
+    is_done_by_step = {
+        SetupStep.POLICY: await get_policy_rules(session, company_id) != DEFAULT_RULES,
+        SetupStep.COST_CENTRES: counts.cost_centre_count > 0,
+        SetupStep.EMPLOYEES: counts.employee_count + counts.invited_count > 1,
+        SetupStep.APPROVERS: counts.with_approver_count > 0,
+        SetupStep.SUPPORT_CONTACTS: bool(company.support_hotline or company.support_email),
+    }
+    checklist = SetupChecklist(
+        items=[SetupItem(step=step, is_done=is_done) for step, is_done in is_done_by_step.items()],
+        done_count=sum(is_done_by_step.values()),
+        is_visible=not company.is_setup_checklist_dismissed and not all(is_done_by_step.values()),
+    )
+    return build_schema(AdminOverview, counts, setup_checklist=checklist)

@@ -1,0 +1,72 @@
+from enum import StrEnum
+from uuid import UUID
+
+from farelane.companies.models import EmployeeStatus, Role
+from farelane.companies.schemas import Person
+from farelane.core.schemas import Email, Name, RequestSchema, ResponseSchema, ShortText
+from farelane.expenses.schemas import ClaimView
+from farelane.travel.orders.schemas import OrderView
+
+
+class Colleague(Person):
+    email: str
+    department: str
+    status: EmployeeStatus
+
+
+class EmployeeForm(RequestSchema):
+    name: Name
+    role: Role
+    approver_id: UUID | None
+    department: ShortText
+    cost_centre_id: UUID | None
+
+
+class NewEmployeeForm(EmployeeForm):
+    email: Email
+
+
+class DeactivationPreview(ResponseSchema):
+    # The bookings and requests that have not ended, by start. Deactivation leaves them as they are.
+    future_orders: list[OrderView]
+    # The submitted and the approved, unpaid claims, oldest first. They can still be decided and paid.
+    open_claims: list[ClaimView]
+    # The pending approvals that the employee is asked to decide, which move to the admins.
+    assigned_approval_count: int
+    # The employees who have this one as their approver.
+    report_count: int
+    # The last admin cannot be deactivated.
+    is_last_admin: bool
+
+
+class SetupStep(StrEnum):
+    POLICY = "policy"
+    COST_CENTRES = "cost_centres"
+    EMPLOYEES = "employees"
+    APPROVERS = "approvers"
+    SUPPORT_CONTACTS = "support_contacts"
+
+
+class SetupItem(ResponseSchema):
+    step: SetupStep
+    is_done: bool
+
+
+class SetupChecklist(ResponseSchema):
+    items: list[SetupItem]
+    done_count: int
+    # False once every step is done, or an admin has dismissed the checklist.
+    is_visible: bool
+
+
+class AdminOverview(ResponseSchema):
+    setup_checklist: SetupChecklist
+    employee_count: int
+    invited_count: int
+    join_request_count: int
+    cost_centre_count: int
+    agreement_count: int
+    pending_approval_count: int
+    integration_count: int
+    # The webhook deliveries that failed their last retry and await an admin.
+    flagged_delivery_count: int

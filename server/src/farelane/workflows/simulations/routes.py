@@ -1,0 +1,18 @@
+from fastapi import APIRouter
+
+from farelane.auth.dependencies import CurrentAdmin
+from farelane.policies.schemas import PolicyRules
+from farelane.runtime import AppRuntime, Transaction
+from farelane.workflows.simulations import service
+from farelane.workflows.simulations.schemas import PolicySimulation
+
+router = APIRouter(tags=["policies"])
+
+
+@router.post("/admin/policy/simulation")
+async def simulate_policy(
+    rules: PolicyRules, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+) -> PolicySimulation:
+    return await service.simulate_policy(
+        session, company_id=admin.company_id, rules=rules, now=runtime.get_now()
+    )
