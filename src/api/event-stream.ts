@@ -1,7 +1,7 @@
 import EventSource from 'react-native-sse';
 
 import { getApiUrl, getRequestHeaders } from './client';
-import type { StreamEvent, Topic } from './schema';
+import type { StreamMessage, Topic } from './schema';
 
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
@@ -61,7 +61,7 @@ export function openEventStream({ onConnect, onTopics, onUnauthorized }: StreamH
       reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
       if (!isConnected) onConnect();
       isConnected = true;
-      if (data) onTopics((JSON.parse(data) as StreamEvent).topics);
+      if (data) onTopics((JSON.parse(data) as StreamMessage).topics);
     });
   }
 

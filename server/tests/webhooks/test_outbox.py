@@ -11,7 +11,7 @@ from sqlalchemy import select
 from farelane.app import create_runtime
 from farelane.travel.trips.models import TripStatus
 from farelane.travel.trips.service import set_trip_status
-from farelane.webhooks.attempts import LEASE_DURATION, claim_deliveries
+from farelane.webhooks.attempts import LEASE_DURATION, lease_deliveries
 from farelane.webhooks.jobs import send_webhooks
 from farelane.webhooks.models import WebhookDelivery
 from tests.factories import create_admin, create_trip
@@ -107,7 +107,7 @@ async def test_second_process_does_not_repeat_an_open_request(server, admin, slo
         start_second_process(server) as runtime,
         runtime.sessions.begin() as session,
     ):
-        assert await claim_deliveries(session, limit=1, now=runtime.get_now()) == []
+        assert await lease_deliveries(session, limit=1, now=runtime.get_now()) == []
 
 
 async def test_two_simultaneous_claims_get_a_delivery_once(server, admin):
@@ -116,7 +116,7 @@ async def test_two_simultaneous_claims_get_a_delivery_once(server, admin):
 
     async with server.runtime.sessions() as first, server.runtime.sessions() as second:
         claims = [
-            await claim_deliveries(session, limit=1, now=server.clock.get_now())
+            await lease_deliveries(session, limit=1, now=server.clock.get_now())
             for session in (first, second)
         ]
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import type { OrderEventKind, OrderEventView, TravelType } from '@/api/schema';
+import type { HistoryEntryKind, HistoryEntryView, TravelType } from '@/api/schema';
 import { Card } from '@/components/card';
 import { Timeline } from '@/components/timeline';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 import type { Tone } from '@/theme/tones';
 
-const EVENT_TONES: Record<OrderEventKind, Tone> = {
+const EVENT_TONES: Record<HistoryEntryKind, Tone> = {
   submitted: 'primary',
   approved: 'success',
   rejected: 'error',
@@ -28,12 +28,12 @@ const EVENT_TONES: Record<OrderEventKind, Tone> = {
   supplier_cancelled: 'error',
 };
 
-function getEventTitle(kind: OrderEventKind, type: TravelType): TranslationKey {
+function getEventTitle(kind: HistoryEntryKind, type: TravelType): TranslationKey {
   const hasRideTitle = kind === 'waitlisted' || kind === 'waitlist_cancelled' || kind === 'booked';
   return type === 'car' && hasRideTitle ? `orders.ride.events.${kind}` : `orders.events.${kind}`;
 }
 
-export function HistoryCard({ history, type }: { history: OrderEventView[]; type: TravelType }): ReactNode {
+export function HistoryCard({ history, type }: { history: HistoryEntryView[]; type: TravelType }): ReactNode {
   const { t, formatInstant } = useTranslation();
   const steps = history.map((event) => ({
     id: event.id,
