@@ -110,17 +110,17 @@ async def test_second_process_does_not_repeat_an_open_request(server, admin, slo
         assert await lease_deliveries(session, limit=1, now=runtime.get_now()) == []
 
 
-async def test_two_simultaneous_claims_get_a_delivery_once(server, admin):
+async def test_two_simultaneous_leases_get_a_delivery_once(server, admin):
     await connect_system(server, admin)
     await create_test_delivery(admin)
 
     async with server.runtime.sessions() as first, server.runtime.sessions() as second:
-        claims = [
+        leases = [
             await lease_deliveries(session, limit=1, now=server.clock.get_now())
             for session in (first, second)
         ]
 
-    assert [len(claimed) for claimed in claims] == [1, 0]
+    assert [len(leased) for leased in leases] == [1, 0]
 
 
 async def test_two_processes_send_each_delivery_once(server, admin, receiver):

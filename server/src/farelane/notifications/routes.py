@@ -1,3 +1,5 @@
+import time
+from collections.abc import AsyncIterator
 from uuid import UUID
 
 from fastapi import APIRouter
@@ -6,13 +8,17 @@ from sse_starlette import EventSourceResponse
 
 from farelane.auth.dependencies import CurrentUser
 from farelane.core.pagination import Page, PageQuery, fetch_newest_first
+from farelane.core.topics import TopicBroker
 from farelane.notifications import service
 from farelane.notifications.models import Notification
 from farelane.notifications.schemas import NotificationView, StreamMessage
-from farelane.notifications.stream import generate_messages
 from farelane.runtime import AppRuntime, ReadSession, Transaction
 
 router = APIRouter(tags=["notifications"])
+
+HEARTBEAT_INTERVAL_SECONDS = 20
+# The app reconnects when a stream ends, which authenticates it again.
+STREAM_LIFETIME_SECONDS = 15 * 60
 
 
 @router.get("/notifications")
@@ -33,6 +39,16 @@ async def mark_all_notifications_read(user: CurrentUser, session: Transaction) -
 @router.post("/notifications/{notification_id}/read", status_code=204)
 async def mark_notification_read(notification_id: UUID, user: CurrentUser, session: Transaction) -> None:
     await service.mark_notification_read(session, user=user, notification_id=notification_id)
+
+
+async def generate_messages(broker: TopicBroker, audience_ids: list[UUID]) -> AsyncIterator[str]:
+    deadline = time.monotonic() + STREAM_LIFETIME_SECONDS
+    with broker.subscribe(audience_ids) as subscription:
+        # The first message tells the app that it is subscribed, and can refetch without missing a change.
+        yield StreamMessage(topics=[]).model_dump_json()
+        while time.monotonic() < deadline:
+            topics = await subscription.wait_for_topics(timeout_seconds=HEARTBEAT_INTERVAL_SECONDS)
+            yield StreamMessage(topics=topics).model_dump_json()
 
 
 @router.get("/events", response_model=StreamMessage)

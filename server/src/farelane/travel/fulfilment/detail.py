@@ -16,8 +16,7 @@ from farelane.core.errors import require_found
 from farelane.core.json_views import build_json_list, build_json_record
 from farelane.core.schemas import build_schema
 from farelane.ledger.models import LedgerEntry
-from farelane.ledger.schemas import LedgerEntryView
-from farelane.travel.fulfilment.schemas import HistoryEntryView, OrderDetail
+from farelane.travel.fulfilment.schemas import HistoryEntryView, LedgerEntryView, OrderDetail
 from farelane.travel.orders.models import Amendment, HistoryEntry, Order
 from farelane.travel.orders.queries import (
     build_approval_filter,

@@ -6,7 +6,7 @@ from farelane.approvals.schemas import ApprovalProgress
 from farelane.companies.schemas import Person
 from farelane.core.errors import ErrorResponse
 from farelane.core.schemas import Message, Name, RequestSchema, ResponseSchema
-from farelane.ledger.schemas import LedgerEntryView
+from farelane.ledger.models import EntryKind
 from farelane.suppliers.schemas import FeeTier, RejectionReason
 from farelane.travel.offers.schemas import Blocker
 from farelane.travel.orders.models import Alternative, AmendmentKind, ChangeTerms, HistoryEntryKind
@@ -44,6 +44,13 @@ class AmendmentView(ResponseSchema):
     fee_fen: int
     total_fen: int
     change: ChangeTerms | None
+
+
+class LedgerEntryView(ResponseSchema):
+    id: UUID
+    kind: EntryKind
+    amount_fen: int
+    posted_at: datetime
 
 
 class OrderDetail(OrderView):

@@ -6,7 +6,6 @@ from farelane.supplier_calls import SupplierUnavailableError
 from farelane.suppliers.details import MealDetails, SeatAvailability, get_availability
 from farelane.suppliers.schemas import SupplierOffer, TrainQuery
 from farelane.travel.budgets.checks import find_budgeted_cost_centre, find_remaining_budget
-from farelane.travel.offers.budget_verdicts import apply_change_budget, apply_order_budget
 from farelane.travel.offers.connections import Connection
 from farelane.travel.offers.eligibility import check_eligibility
 from farelane.travel.offers.parties import resolve_parties
@@ -15,7 +14,7 @@ from farelane.travel.offers.store import store_offers
 from farelane.travel.offers.supplier_queries import parse_query
 from farelane.travel.offers.supplier_search import fetch_connections, fetch_offers
 from farelane.travel.offers.transfers import store_transfer
-from farelane.travel.offers.views import build_offer_view
+from farelane.travel.offers.views import apply_change_budget, apply_order_budget, build_offer_view
 from farelane.travel.orders.queries import get_managed_order
 
 

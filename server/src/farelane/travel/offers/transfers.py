@@ -7,11 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.companies.models import User
 from farelane.policies.schemas import PolicyRules
 from farelane.travel.budgets.checks import RemainingBudget
-from farelane.travel.offers.budget_verdicts import apply_order_budget
 from farelane.travel.offers.connections import SHORT_CONNECTION_THRESHOLD, Connection, get_train_details
 from farelane.travel.offers.schemas import OfferView, TransferView
 from farelane.travel.offers.store import OfferNotFoundError, StoredOffer, get_stored_offer, store_offers
-from farelane.travel.offers.views import build_offer_view
+from farelane.travel.offers.views import apply_order_budget, build_offer_view
 
 SEPARATOR = "_"
 MINUTE = timedelta(minutes=1)

@@ -1,9 +1,13 @@
+"""Offers with their verdicts under the policy and the remaining budget, as the checkout will apply them."""
+
 from farelane.policies.schemas import PolicyRules
-from farelane.policies.verdicts import evaluate_offer
+from farelane.policies.verdicts import add_budget_violations, build_change_verdict, evaluate_offer
 from farelane.suppliers.details import SeatAvailability, TravelType, get_availability
 from farelane.suppliers.schemas import SupplierOffer
+from farelane.travel.budgets.checks import RemainingBudget
 from farelane.travel.offers.schemas import ExcessOption, OfferView
 from farelane.travel.offers.store import StoredOffer
+from farelane.travel.orders.models import Order
 
 
 def find_excess_option(rules: PolicyRules, offer: SupplierOffer) -> ExcessOption | None:
@@ -31,3 +35,20 @@ def build_offer_view(stored: StoredOffer, rules: PolicyRules, *, pays_excess: bo
         company_paid_fen=offer.price_fen - verdict.traveller_paid_fen,
         excess_option=find_excess_option(rules, offer),
     )
+
+
+def apply_order_budget(legs: list[OfferView], budget: RemainingBudget | None) -> None:
+    """`legs` is one offer, or the two legs of a transfer, whose sum is checked."""
+    if budget is None:
+        return
+    violations = budget.list_violations(sum(leg.company_paid_fen for leg in legs))
+    for leg in legs:
+        leg.verdict = add_budget_violations(leg.verdict, violations)
+        if leg.excess_option and budget.list_violations(leg.excess_option.company_paid_fen):
+            leg.excess_option.in_policy = False
+
+
+def apply_change_budget(view: OfferView, budget: RemainingBudget | None, *, order: Order) -> None:
+    """Check the fare difference alone, because only the change quote has the supplier's fee."""
+    violations = budget.list_violations(view.offer.price_fen - order.price_fen) if budget else []
+    view.verdict = build_change_verdict(view.verdict, violations, previous=order.verdict)

@@ -10,6 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
 from farelane.approvals.routing import build_decidable_filter
 from farelane.approvals.service import close_approval
+from farelane.audit.actions import AuditAction
+from farelane.audit.fields import AuditField
+from farelane.audit.service import Subject, record_audit_entry
 from farelane.companies.access import lock_user
 from farelane.companies.models import User
 from farelane.expenses.payments import apply_claim_decision
@@ -28,7 +31,6 @@ from farelane.travel.orders.models import Amendment, HistoryEntryKind, Order
 from farelane.travel.orders.rules import calculate_change_total
 from farelane.travel.trips.models import TripStatus
 from farelane.travel.trips.service import set_trip_status
-from farelane.workflows.decisions.auditing import audit_decision
 from farelane.workflows.decisions.errors import ApprovalClosedError, OwnApprovalError, PriceIncreasedError
 from farelane.workflows.decisions.inbox import get_visible_approval
 from farelane.workflows.decisions.schemas import Decision, DecisionForm
@@ -47,6 +49,27 @@ async def attach_alternative(session: AsyncSession, approval: Approval) -> None:
     if order is None or order.alternative is None:
         raise NoAlternativeError
     order.is_alternative_suggested = True
+
+
+def audit_decision(
+    session: AsyncSession, approval: Approval, *, requester: User, decider: User, now: datetime
+) -> None:
+    is_approved = approval.status is ApprovalStatus.APPROVED
+    record_audit_entry(
+        session,
+        AuditAction.REQUEST_APPROVED if is_approved else AuditAction.REQUEST_REJECTED,
+        actor=decider,
+        subject=Subject(approval.id, approval.title),
+        before={AuditField.APPROVAL_STATUS: ApprovalStatus.PENDING},
+        after={
+            AuditField.EMPLOYEE: requester.name,
+            AuditField.APPROVAL_KIND: approval.kind,
+            AuditField.AMOUNT_FEN: approval.amount_fen,
+            AuditField.APPROVAL_STATUS: approval.status,
+            AuditField.COMMENT: approval.comment,
+        },
+        now=now,
+    )
 
 
 async def decide_approval(runtime: Runtime, *, decider: User, approval_id: UUID, form: DecisionForm) -> None:

@@ -22,8 +22,12 @@ from farelane.workflows.employees.auditing import capture_employee
 from farelane.workflows.employees.errors import LastAdminError, NotInvitedError
 from farelane.workflows.employees.schemas import DeactivationPreview
 from farelane.workflows.employees.service import audit_employee, get_employee, is_last_admin, lock_employee
-from farelane.workflows.onboarding.invitations import set_status
-from farelane.workflows.onboarding.service import delete_join_request, is_active_member, lock_email
+from farelane.workflows.onboarding.service import (
+    delete_join_request,
+    is_active_member,
+    lock_email,
+    set_status,
+)
 
 OPEN_CLAIM_STATUSES = (ClaimStatus.SUBMITTED, ClaimStatus.APPROVED)
 

@@ -21,7 +21,7 @@ from farelane.profiles.service import select_employees
 from farelane.workflows.employees.auditing import capture_employee
 from farelane.workflows.employees.errors import DuplicateEmployeeError, LastAdminError
 from farelane.workflows.employees.schemas import EmployeeForm, NewEmployeeForm
-from farelane.workflows.onboarding.invitations import build_status_values
+from farelane.workflows.onboarding.service import build_status_values
 
 INVALID_APPROVER = LocalizedText(
     en="Choose a colleague who is an approver or an admin.", zh="请选择角色为审批人或管理员的同事。"

@@ -1,20 +1,22 @@
-"""Creating a company and joining one."""
+"""Creating a company and joining one. An invited employee is inactive until they accept."""
 
 import re
 import unicodedata
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.approvals.rerouting import reroute_approvals
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField
 from farelane.audit.service import Subject, record_audit_entry
 from farelane.billing.accounts import create_billing_account
-from farelane.companies.access import list_admins, lock_company
+from farelane.companies.access import list_admins, lock_company, lock_user
 from farelane.companies.email_domains import PUBLIC_MAIL_DOMAINS, get_email_domain
-from farelane.companies.models import Company, JoinRequest, Role, User
+from farelane.companies.models import Company, EmployeeStatus, JoinRequest, Role, User
 from farelane.companies.queries import select_invited_users
 from farelane.company_settings.service import generate_invite_code
 from farelane.core.errors import require_found
@@ -25,10 +27,10 @@ from farelane.notifications.service import NotificationContent, notify_users
 from farelane.policies.service import create_default_policy
 from farelane.workflows.onboarding.errors import (
     AlreadyMemberError,
+    DeactivatedMemberError,
     DomainNotAllowedError,
     InvalidInviteCodeError,
 )
-from farelane.workflows.onboarding.invitations import activate_invited_user
 from farelane.workflows.onboarding.schemas import JoinForm, NewCompanyForm
 
 
@@ -115,6 +117,19 @@ async def join_company(
         raise DomainNotAllowedError(domain=domain)
 
 
+async def activate_invited_user(
+    session: AsyncSession, user_id: UUID, *, language: Language, now: datetime
+) -> User:
+    """The caller holds the locks of the address and the company."""
+    user = await lock_user(session, user_id)
+    if user.status is not EmployeeStatus.INVITED:
+        raise DeactivatedMemberError
+    user.has_joined = True
+    user.language = language
+    await set_status(session, user, EmployeeStatus.ACTIVE, now=now)
+    return user
+
+
 async def activate_listed_user(
     session: AsyncSession, *, company_id: UUID, email: str, language: Language, now: datetime
 ) -> User | None:
@@ -186,3 +201,21 @@ async def confirm_join_request(
         after={AuditField.EMAIL: user.email, AuditField.ROLE: user.role},
         now=now,
     )
+
+
+def build_status_values(status: EmployeeStatus, now: datetime) -> dict[str, Any]:
+    """Return the column values that give a user `status`. An invitation also queues its mail."""
+    invited_at = now if status is EmployeeStatus.INVITED else None
+    return {
+        "is_active": status is EmployeeStatus.ACTIVE,
+        "invited_at": invited_at,
+        "invitation_mail_due_at": invited_at,
+    }
+
+
+async def set_status(session: AsyncSession, user: User, status: EmployeeStatus, *, now: datetime) -> None:
+    """The caller holds the locks of the company and the user and, to activate, that of the address."""
+    async with reroute_approvals(session, user, is_company_wide=user.role is Role.ADMIN, now=now):
+        for name, value in build_status_values(status, now).items():
+            setattr(user, name, value)
+    publish_topic(session, Topic.PROFILE, [user.id])

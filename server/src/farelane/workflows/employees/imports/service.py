@@ -21,7 +21,7 @@ from farelane.workflows.employees.imports.plan import ImportPlan, create_plan
 from farelane.workflows.employees.imports.records import parse_file
 from farelane.workflows.employees.imports.report import build_report, describe_employee
 from farelane.workflows.employees.imports.schemas import ImportMode, ImportReport
-from farelane.workflows.onboarding.invitations import build_status_values
+from farelane.workflows.onboarding.service import build_status_values
 
 # Preparing a statement's parameters occupies the event loop, so large writes are split.
 BATCH_ROW_COUNT = 1000
