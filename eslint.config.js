@@ -2,6 +2,8 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
 
+const layerRules = require('./eslint.layers');
+
 const HERMES_MESSAGE = 'Hermes lacks this API, or implements it differently on iOS and Android.';
 const UNLABELLED = ':not(:has(> JSXAttribute[name.name="aria-label"])):not(:has(> JSXSpreadAttribute))';
 
@@ -62,7 +64,7 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}', 'dev/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
@@ -75,6 +77,7 @@ module.exports = defineConfig([
     files: ['index.ts', 'src/**'],
     ignores: ['**/*.test.*'],
     rules: {
+      ...layerRules,
       ...hermesRules,
       ...accessibilityRules,
       'no-restricted-imports': [
@@ -89,5 +92,10 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    // `getComponent` must load a screen synchronously.
+    files: ['src/features/*/routes.ts', 'src/shell/tab-navigator.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 ]);

@@ -4,8 +4,8 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from './src/app';
-import { getApiBaseUrl } from './src/device/api-base-url';
-import { nativeDevice } from './src/device/native-device';
+import { getApiBaseUrl } from './src/native/api-base-url';
+import { nativeDevice } from './src/native/native-device';
 
 const apiBaseUrl = getApiBaseUrl();
 

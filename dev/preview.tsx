@@ -5,7 +5,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 
 import { App } from '@/app';
-import { setLanguage } from '@/locales/language';
+import { setLanguage } from '@/session/language';
 
 import { createControlClient } from './control-client';
 import { browserDevice } from './stand-ins/browser-device';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { api } from '@/api/client';
 import { Chip, ChipGroup } from '@/components/chip';
-import { startSession, useSessionStore } from '@/features/auth/session';
+import { startSession, useSessionStore } from '@/session/session';
 
 import type { ControlClient, TestLogin } from './control-client';
 

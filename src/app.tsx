@@ -10,10 +10,10 @@ import { setApiBaseUrl } from '@/api/client';
 import { QueryProvider } from '@/api/query-provider';
 import { ToastHost } from '@/components/toast';
 import { type Device, DeviceContext } from '@/device/device';
-import { restoreSession, useSessionStore } from '@/features/auth/session';
-import { useLanguageStore } from '@/locales/language';
 import { openLink } from '@/navigation/links';
-import { RootNavigator } from '@/navigation/root-navigator';
+import { useLanguageStore } from '@/session/language';
+import { restoreSession, useSessionStore } from '@/session/session';
+import { RootNavigator } from '@/shell/root-navigator';
 import { FONTS } from '@/theme/fonts';
 import { useColors } from '@/theme/use-colors';
 

@@ -9,7 +9,7 @@ import { parseArgs } from 'node:util';
 import { launchChromium } from '../browser';
 import { startDevServer } from '../dev-server';
 import { connectToMetro } from '../metro';
-import { listRouteNames } from './route-names';
+import { ROUTE_STEPS } from './route-steps';
 import type { Scene, SceneContext } from './scene';
 import { createSceneContext, OUTPUT_DIRECTORY } from './scene-context';
 import { createStateScene } from './state-scene';
@@ -66,7 +66,7 @@ function reportResult(name: string, failures: string[]): void {
 
 async function main(): Promise<void> {
   const [pattern] = positionals;
-  const routeNames = listRouteNames();
+  const routeNames = Object.keys(ROUTE_STEPS);
   const uncapturedRoutes = new Set(routeNames);
   const scenes = await loadScenes(routeNames, new RegExp(pattern ?? ''));
   const browser = await launchChromium();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getToday } from '@/lib/dates';
+import type { Routes, SignInParamList, TabParamList } from '@/navigation/routes';
 
 import {
   addTravellerDetails,
@@ -11,9 +12,10 @@ import {
   updatePolicy,
 } from '../factories';
 import { advancePastTravelDate, createTicket, rateOrder } from '../support-factories';
-import type { RouteName } from './route-names';
 import type { SceneContext } from './scene';
 import { chooseFromPicker } from './search-steps';
+
+export type RouteName = keyof (SignInParamList & TabParamList & Routes);
 
 type Action = (context: SceneContext, admin: Member) => Promise<unknown>;
 /** An action, or the name of a control to press. */

@@ -1,6 +1,5 @@
 import { createAdmin } from '../factories';
-import type { RouteName } from './route-names';
-import { ROUTE_STEPS } from './route-steps';
+import { ROUTE_STEPS, type RouteName } from './route-steps';
 import type { Scene } from './scene';
 
 const ANY_TEXT = /\S/;

@@ -1,7 +1,7 @@
 import axios, { type AxiosError } from 'axios';
 
-import { endSession, useSessionStore } from '@/features/auth/session';
-import { useLanguageStore } from '@/locales/language';
+import { useLanguageStore } from '@/session/language';
+import { endSession, useSessionStore } from '@/session/session';
 
 import { createApiClient } from './create-client';
 

@@ -1,5 +1,7 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
+import { OFFLINE_RESOURCES } from '@/session/offline-cache';
+
 import type { Topic } from './schema';
 
 /** The first item of every query key. */
@@ -51,9 +53,6 @@ export const RESOURCES_BY_TOPIC: Record<Topic, readonly Resource[]> = {
   support: ['support', 'home'],
   trips: ['trips', 'home', 'offers', 'checkout'],
 };
-
-/** Orders and trips, Home's selection of them, and the account that they belong to. */
-export const OFFLINE_RESOURCES: readonly Resource[] = ['orders', 'trips', 'home', 'account'];
 
 export function invalidateResources(queryClient: QueryClient, resources: readonly Resource[]): void {
   void queryClient.invalidateQueries({ predicate: (query) => resources.includes(query.queryKey[0]) });

@@ -4,9 +4,9 @@ import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'rea
 import { AppState } from 'react-native';
 
 import { useDevice } from '@/device/device';
-import { type Session, useSessionStore } from '@/features/auth/session';
+import { createPersistOptions } from '@/session/offline-cache';
+import { type Session, useSessionStore } from '@/session/session';
 
-import { createPersistOptions } from './offline-cache';
 import { createQueryClient } from './query-client';
 
 /** iOS is `inactive` behind a permission prompt or Control Centre, which must not restart every query. */

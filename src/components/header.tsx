@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/locales/use-translation';
 import { mergeClasses } from '@/theme/merge-classes';
 
-import { CountBadge } from './count-badge';
 import { Icon, type IconName } from './icon';
+import { CountBadge } from './pill';
 import { Text } from './text';
 import { Touchable } from './touchable';
 

@@ -22,3 +22,19 @@ export function Pill({ label, tone = 'muted', icon }: PillProps): ReactNode {
     </View>
   );
 }
+
+export function CountBadge({ count, className }: { count: number; className?: string }): ReactNode {
+  if (count === 0) return null;
+  return (
+    <View
+      className={mergeClasses(
+        'min-h-5 min-w-5 items-center justify-center rounded-full bg-accent px-1.5',
+        className,
+      )}
+    >
+      <Text maxFontSizeMultiplier={1.2} className="font-bold text-caption text-on-accent">
+        {count > 99 ? '99+' : count}
+      </Text>
+    </View>
+  );
+}

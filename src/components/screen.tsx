@@ -1,10 +1,38 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 
-import { BookingEmployeeBanner } from '@/features/company-orders/booking-employee-banner';
+import { useIsOnline } from '@/api/use-is-online';
 import { useBottomPadding } from '@/lib/use-keyboard';
+import { useTranslation } from '@/locales/use-translation';
 
-import { OfflineBanner, type OfflineBannerProps } from './offline-banner';
+import { Icon } from './icon';
+import { Text } from './text';
+
+interface OfflineBannerProps {
+  /** The `dataUpdatedAt` of the cached query that the screen shows. */
+  cachedAt?: number;
+  /** True on screens that lead to a booking. */
+  isBooking?: boolean;
+}
+
+/** Continues the header band. */
+function OfflineBanner({ cachedAt, isBooking }: OfflineBannerProps): ReactNode {
+  const { t, formatInstant } = useTranslation();
+  if (useIsOnline()) return null;
+  const cacheMessage = cachedAt
+    ? t('common.offline.bannerWithTime', { time: formatInstant(cachedAt) })
+    : t('common.offline.banner');
+  return (
+    <View className="bg-header px-4 pb-3">
+      <View role="alert" className="flex-row items-center gap-2 rounded-field bg-warning px-3 py-2">
+        <Icon name="cloud-off" size={16} color="on-primary" />
+        <Text className="flex-1 font-semibold text-caption text-on-primary">
+          {isBooking ? t('common.offline.booking') : cacheMessage}
+        </Text>
+      </View>
+    </View>
+  );
+}
 
 interface ScreenProps extends PropsWithChildren, OfflineBannerProps {
   header: ReactNode;
@@ -16,7 +44,6 @@ export function Screen({ header, children, ...bannerProps }: ScreenProps): React
     <View className="flex-1 bg-background">
       {header}
       <OfflineBanner {...bannerProps} />
-      {bannerProps.isBooking && <BookingEmployeeBanner />}
       {/* Android needs the padding too: an edge-to-edge window is not resized for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {children}

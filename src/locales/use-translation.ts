@@ -6,9 +6,9 @@ import { I18n } from 'i18n-js';
 import { ApiError } from '@/api/api-error';
 import type { Language, LocalizedText } from '@/api/schema';
 import { formatClockTime, getLocalDate } from '@/lib/dates';
+import { useLanguageStore } from '@/session/language';
 
 import * as en from './en';
-import { useLanguageStore } from './language';
 import type { KeyPath } from './translation';
 import * as zh from './zh';
 

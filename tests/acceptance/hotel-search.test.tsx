@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 
 import { App } from '@/app';
 import type { Device, MapProps } from '@/device/device';
-import { CREDENTIALS_KEY, useSessionStore } from '@/features/auth/session';
 import { addDays } from '@/lib/dates';
 import { TRANSLATORS } from '@/locales/use-translation';
+import { CREDENTIALS_KEY, useSessionStore } from '@/session/session';
 
 import { createAdmin, TRAVEL_DATE } from '../../dev/factories';
 import { SchematicMap } from '../../dev/stand-ins/schematic-map';

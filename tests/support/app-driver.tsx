@@ -3,8 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 
 import { App } from '@/app';
-import { CREDENTIALS_KEY } from '@/features/auth/session';
-import { useLanguageStore } from '@/locales/language';
+import { useLanguageStore } from '@/session/language';
+import { CREDENTIALS_KEY } from '@/session/session';
 
 import { abortAllRequests, faults } from './node-networking';
 import { createTestPhone } from './test-phone';

@@ -5,7 +5,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 
 import { DeviceContext } from '@/device/device';
-import { ProfileContext } from '@/features/auth/profile-context';
+import { ProfileContext } from '@/session/profile-context';
 
 import { createTestPhone } from './test-phone';
 

@@ -8,15 +8,15 @@ import { Header } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { LoadingState } from '@/components/states';
-import { useProfile } from '@/features/auth/profile-context';
 import { useAccount } from '@/features/auth/queries';
 import { IntegrationFailureBanner } from '@/features/integrations/failure-banner';
 import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 
-import { ConsoleMenu } from './console/console-menu';
-import { OverviewTiles } from './console/overview-tiles';
-import { useAdminOverview } from './console/queries';
-import { SetupChecklistCard } from './console/setup-checklist-card';
+import { ConsoleMenu } from './console-menu';
+import { OverviewTiles } from './overview-tiles';
+import { useAdminOverview } from './queries';
+import { SetupChecklistCard } from './setup-checklist-card';
 
 function Overview({ overview }: { overview: AdminOverview }): ReactNode {
   const { t } = useTranslation();

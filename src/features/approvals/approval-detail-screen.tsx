@@ -10,15 +10,43 @@ import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
+import { ApprovalBanner } from '@/features/requests/approval-banner';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
+import type { Tone } from '@/theme/tones';
 
-import { ApprovalBanner } from './approval-banner';
 import { ApprovalSubject } from './approval-subject';
+import { type BookingOutcome, getBookingOutcome } from './booking-outcome';
 import { DecisionBar } from './decision-bar';
-import { OutcomeBanner } from './outcome-banner';
 import { useApproval, useDecideApproval } from './queries';
 import { RequesterCard } from './requester-card';
+
+const OUTCOME_TONES: Record<BookingOutcome, Tone> = {
+  succeeded: 'success',
+  processing: 'primary',
+  waitlisted: 'accent',
+  partial: 'warning',
+  failed: 'error',
+};
+
+/** Says whether an approved order or change was booked. */
+function OutcomeBanner({ approval }: { approval: ApprovalDetail }): ReactNode {
+  const { t } = useTranslation();
+  const outcome = getBookingOutcome(approval);
+  if (!outcome) return null;
+  const kind = approval.amendment ? 'change' : 'order';
+  const key = outcome === 'waitlisted' || outcome === 'partial' ? outcome : (`${kind}.${outcome}` as const);
+  const isSoldOut =
+    outcome === 'failed' && (approval.amendment ?? approval.order)?.failure_reason === 'sold_out';
+  return (
+    <Banner
+      tone={OUTCOME_TONES[outcome]}
+      icon={outcome === 'succeeded' ? 'confirmation-number' : undefined}
+      title={t(isSoldOut ? 'approvals.outcomes.soldOut' : `approvals.outcomes.${key}`)}
+      message={t(`approvals.outcomes.${key}Hint`, { name: approval.requester.name })}
+    />
+  );
+}
 
 interface ApprovalContentProps {
   approval: ApprovalDetail;

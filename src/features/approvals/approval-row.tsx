@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ApprovalStatus, ApprovalView } from '@/api/schema';
-import { AmountHeading } from '@/components/amount-heading';
+import { AmountHeading } from '@/components/amount-card';
 import { Card } from '@/components/card';
 import { IconSquare } from '@/components/icon';
 import { Pill } from '@/components/pill';

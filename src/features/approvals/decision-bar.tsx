@@ -11,12 +11,12 @@ import { DetailRow } from '@/components/detail-row';
 import { getFormError } from '@/components/form/field-errors';
 import { TextField } from '@/components/form/text-field';
 import { BottomBar } from '@/components/screen';
-import { SuggestionSwitch } from '@/features/alternatives/suggestion-switch';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
 import { PriceIncreaseSheet } from './price-increase-sheet';
 import type { DecisionMutation } from './queries';
+import { SuggestionSwitch } from './suggestion-switch';
 
 type OpenSheet = { name: 'rejection' } | { name: 'priceIncrease'; amountFen: number };
 

@@ -6,7 +6,7 @@ import { Avatar } from '@/components/avatar';
 import { Card } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
 import { Text } from '@/components/text';
-import { ViolationList } from '@/features/policy/violation-list';
+import { ViolationList } from '@/features/policy/policy-tags';
 import { useTranslation } from '@/locales/use-translation';
 
 /** Who asks, for which exception, and why. */

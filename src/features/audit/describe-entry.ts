@@ -13,8 +13,8 @@ import type {
   WebhookFormat,
 } from '@/api/schema';
 import { formatMoney } from '@/lib/money';
-import { LANGUAGE_NAMES } from '@/locales/language';
 import type { Translator } from '@/locales/use-translation';
+import { LANGUAGE_NAMES } from '@/session/language';
 
 export interface ChangeText {
   label: string;

@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import type { AuditCategory, Person } from '@/api/schema';
 import { Button } from '@/components/button';
 import { Chip, ChipBar } from '@/components/chip';
+import { DateRangeFields } from '@/components/form/date-range-fields';
 import { OptionSheet } from '@/components/option-sheet';
 import { ColleaguePicker } from '@/features/employees/colleague-picker';
-import { DateRangeFields } from '@/features/reports/date-range-fields';
 import { useTranslation } from '@/locales/use-translation';
 
 import { applyPeriod, type AuditFilter, CATEGORY_ICONS, PERIODS } from './audit-filter';

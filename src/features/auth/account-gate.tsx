@@ -5,13 +5,12 @@ import { View } from 'react-native';
 import { useIsOnline } from '@/api/use-is-online';
 import { Logo } from '@/components/logo';
 import { ErrorState, OfflineState } from '@/components/states';
+import { ProfileContext } from '@/session/profile-context';
 
-import { AuthLayout } from './auth-layout';
+import { AuthLayout, SignOutLink } from './auth-layout';
 import { CompanySetupScreen } from './company-setup-screen';
 import { JoinPendingScreen } from './join-pending-screen';
-import { ProfileContext } from './profile-context';
 import { useAccount } from './queries';
-import { SignOutLink } from './sign-out-link';
 
 /** Renders `children` once the signed-in address belongs to a company. */
 export function AccountGate({ children }: PropsWithChildren): ReactNode {

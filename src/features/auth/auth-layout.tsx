@@ -4,14 +4,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '@/api/use-is-online';
 import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
 import { FormScrollView } from '@/components/form/form-scroll-view';
 import { HeaderBand } from '@/components/header';
 import { Icon } from '@/components/icon';
 import { Logo } from '@/components/logo';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { LANGUAGE_NAMES, setLanguage } from '@/locales/language';
 import { useTranslation } from '@/locales/use-translation';
+import { LANGUAGE_NAMES, setLanguage } from '@/session/language';
+
+import { useSignOut } from './queries';
 
 function LanguageToggle(): ReactNode {
   const otherLanguage = useTranslation().language === 'en' ? 'zh' : 'en';
@@ -75,5 +78,18 @@ export function AuthLayout({
         </View>
       </KeyboardAvoidingView>
     </View>
+  );
+}
+
+export function SignOutLink(): ReactNode {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  return (
+    <Button
+      variant="link"
+      title={t('common.signOut')}
+      isLoading={signOut.isPending}
+      onPress={signOut.mutate}
+    />
   );
 }

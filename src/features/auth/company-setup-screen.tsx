@@ -10,10 +10,9 @@ import { FormTextField } from '@/components/form/form-text-field';
 import { SegmentedControl } from '@/components/segmented-control';
 import { useTranslation } from '@/locales/use-translation';
 
-import { AuthLayout } from './auth-layout';
+import { AuthLayout, SignOutLink } from './auth-layout';
 import { InvitationList } from './invitation-list';
 import { useCreateCompany, useJoinCompany } from './queries';
-import { SignOutLink } from './sign-out-link';
 
 /** A new address accepts an invitation, joins a company by its code, or creates one. */
 export function CompanySetupScreen({ account: { email, invitations } }: { account: Account }): ReactNode {

@@ -8,10 +8,10 @@ import { getFormError, showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
 import { useTranslation } from '@/locales/use-translation';
 import type { SignInScreenProps } from '@/navigation/routes';
+import { useSessionStore } from '@/session/session';
 
 import { AuthLayout } from './auth-layout';
 import { useRequestCode } from './queries';
-import { useSessionStore } from './session';
 
 export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNode {
   const { t } = useTranslation();

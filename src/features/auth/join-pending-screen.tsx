@@ -7,10 +7,9 @@ import { Button } from '@/components/button';
 import { EmptyState } from '@/components/states';
 import { useTranslation } from '@/locales/use-translation';
 
-import { AuthLayout } from './auth-layout';
+import { AuthLayout, SignOutLink } from './auth-layout';
 import { InvitationList } from './invitation-list';
 import { useAccount, useWithdrawJoinRequest } from './queries';
-import { SignOutLink } from './sign-out-link';
 
 interface JoinPendingScreenProps {
   account: Account;

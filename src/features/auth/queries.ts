@@ -2,8 +2,7 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 
 import { api } from '@/api/client';
 import type { Account, CodeForm, JoinForm, NewCompanyForm, VerificationForm } from '@/api/schema';
-
-import { endSession, startSession } from './session';
+import { endSession, startSession } from '@/session/session';
 
 const JOIN_POLL_INTERVAL_MS = 10_000;
 

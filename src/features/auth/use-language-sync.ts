@@ -5,8 +5,7 @@ import { api } from '@/api/client';
 import type { Language } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { useTranslation } from '@/locales/use-translation';
-
-import { useProfile } from './profile-context';
+import { useProfile } from '@/session/profile-context';
 
 /** The server writes the user's mail in the language that they last used in the app. */
 export function useLanguageSync(): void {

@@ -14,8 +14,8 @@ import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
-import { useProfile } from '@/features/auth/profile-context';
 import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 
 import { useBillingSettings, useUpdateBillingSettings } from './queries';
 

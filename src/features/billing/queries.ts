@@ -13,7 +13,8 @@ import type {
   TrackingForm,
 } from '@/api/schema';
 import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
-import type { BillLineFilter } from '@/navigation/routes';
+
+import type { BillLineFilter } from './routes';
 
 const BILLING_META = { invalidates: ['bills'] } as const;
 

@@ -6,7 +6,8 @@ import type { BillDetail } from '@/api/schema';
 import { BarRow, getBarScale } from '@/components/bar-row';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
-import type { BillLineFilter } from '@/navigation/routes';
+
+import type { BillLineFilter } from './routes';
 
 type Subtotal = Pick<BillDetail['by_travel_type'][number], 'name' | 'amount_fen'>;
 

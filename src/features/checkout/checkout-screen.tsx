@@ -3,20 +3,23 @@ import { type ReactNode, useState } from 'react';
 
 import { getFieldErrors } from '@/api/api-error';
 import type { OrderView, TravelType } from '@/api/schema';
+import { Banner } from '@/components/banner';
 import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
-import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
+import { BlockerBanner } from '@/features/offers/blocker-banner';
+import { BookingScreen } from '@/features/offers/booking-screen';
+import { RefundRulesCard } from '@/features/offers/refund-rules-card';
 import { isRideActive } from '@/features/orders/ride-state';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { BookingOptions } from './booking-options';
-import { CheckoutNotices } from './checkout-notices';
 import {
   type AnyCheckout,
   buildCheckoutBody,
   type CheckoutChoices,
+  getCheckoutTripPrefill,
   getCheckoutVerdict,
   getCompanyPaidFen,
   INITIAL_CHOICES,
@@ -27,10 +30,34 @@ import {
 import { OfferSummary } from './offer-summary';
 import { PriceCard } from './price-card';
 import { useCheckout, useCreateOrder } from './queries';
-import { RefundRulesCard } from './refund-rules-card';
 import { SubmitBar } from './submit-bar';
 import { TransferSummary } from './transfer-summary';
 import { TravellerCard } from './traveller-card';
+
+/** Heads the checkout: what prevents the order, and what makes it other than a plain booking. */
+function CheckoutNotices({ checkout }: { checkout: AnyCheckout }): ReactNode {
+  const { t, localize } = useTranslation();
+  return (
+    <>
+      <BlockerBanner blocker={checkout.blocker} tripPrefill={getCheckoutTripPrefill(checkout)} />
+      {checkout.overlap_message && (
+        <Banner
+          tone="error"
+          title={t('checkout.train.overlapTitle')}
+          message={localize(checkout.overlap_message)}
+        />
+      )}
+      {isWaitlistOffer(checkout) && (
+        <Banner
+          tone="primary"
+          icon="pending-actions"
+          title={t('checkout.train.waitlistTitle')}
+          message={t('checkout.train.waitlist')}
+        />
+      )}
+    </>
+  );
+}
 
 const RETAINED_ROUTE_NAMES = ['Tabs', 'TripDetail', 'AdminConsole', 'CompanyOrders', 'BookForEmployee'];
 
@@ -121,11 +148,11 @@ export function CheckoutScreen({
   }
 
   return (
-    <Screen isBooking header={<Header title={t('checkout.title')} />}>
+    <BookingScreen header={<Header title={t('checkout.title')} />}>
       {/* A new key discards the previous offer's policy reason and scroll position. */}
       <QueryContent key={JSON.stringify(route.params)} query={query}>
         {renderCheckout}
       </QueryContent>
-    </Screen>
+    </BookingScreen>
   );
 }

@@ -3,11 +3,9 @@ import { View } from 'react-native';
 
 import type { SupplierOffer, Verdict } from '@/api/schema';
 import { DetailsCard } from '@/features/offers/details-card';
+import { Inclusions } from '@/features/offers/inclusions';
 import { RateTags } from '@/features/offers/rate-tags';
-import { PointsTag, PolicyTag } from '@/features/policy/policy-tags';
-import { ViolationList } from '@/features/policy/violation-list';
-
-import { Inclusions } from './inclusions';
+import { PointsTag, PolicyTag, ViolationList } from '@/features/policy/policy-tags';
 
 interface OfferSummaryProps {
   offer: SupplierOffer;

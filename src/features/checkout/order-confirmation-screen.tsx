@@ -7,11 +7,11 @@ import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { BottomBar, Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
-import { SuggestedAlternative } from '@/features/alternatives/suggested-alternative';
-import { ApprovalBanner } from '@/features/approvals/approval-banner';
+import { ReturnFlightLink } from '@/features/order-detail/return-flight-link';
+import { SuggestedAlternative } from '@/features/order-detail/suggested-alternative';
 import { useOrder } from '@/features/orders/queries';
-import { ReturnFlightLink } from '@/features/orders/return-flight-link';
 import { createReplacementAction, createSearchAction } from '@/features/orders/search-routes';
+import { ApprovalBanner } from '@/features/requests/approval-banner';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 

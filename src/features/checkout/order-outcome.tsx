@@ -1,16 +1,40 @@
-import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Animated, View } from 'react-native';
 
 import type { OrderDetail, OrderView } from '@/api/schema';
+import { Icon, type IconName } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
-import { useProfile } from '@/features/auth/profile-context';
 import { describeBrokenConnection, describeOrderStatus } from '@/features/orders/describe-order';
 import { ACTIVE_STATUSES } from '@/features/orders/order-status';
 import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
+import { useReducedMotion } from '@/lib/use-reduced-motion';
 import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
+import { mergeClasses } from '@/theme/merge-classes';
+import { type Tone, TONES } from '@/theme/tones';
 
-import { StatusDisc } from './status-disc';
+/** Scales in when it mounts. */
+function StatusDisc({ tone, icon }: { tone: Tone; icon: IconName }): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  const [scale] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0.4));
+  useEffect(() => {
+    const animation = Animated.spring(scale, { toValue: 1, friction: 6, useNativeDriver: true });
+    animation.start();
+    return () => animation.stop();
+  }, [scale]);
+  return (
+    <Animated.View style={{ transform: [{ scale }] }}>
+      <View className={mergeClasses('rounded-full p-2.5', TONES[tone].tint)}>
+        <View
+          className={mergeClasses('h-16 w-16 items-center justify-center rounded-full', TONES[tone].fill)}
+        >
+          <Icon name={icon} size={36} color="on-primary" />
+        </View>
+      </View>
+    </Animated.View>
+  );
+}
 
 /** Returns both legs of a transfer if only one of them is active. */
 export function findBrokenConnection(

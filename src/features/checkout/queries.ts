@@ -12,16 +12,12 @@ import { getErrorBody, isRetryable } from '@/api/api-error';
 import { api } from '@/api/client';
 import type { OrderConflict, OrderDetail, TransferConflict } from '@/api/schema';
 import { useIdempotencyHeader } from '@/api/use-idempotency-header';
-import { useBookingEmployee } from '@/features/company-orders/use-booking-employee';
+import { useOtherTraveller } from '@/features/offers/booking';
 import { cacheOrder, ORDER_MUTATION_META } from '@/features/orders/queries';
 
 import type { AnyCheckout, CheckoutBody, CheckoutParams } from './checkout-terms';
 
-const getCheckoutKey = (params: CheckoutParams, employeeId?: string): QueryKey => [
-  'checkout',
-  params,
-  employeeId,
-];
+const getCheckoutKey = (params: CheckoutParams): QueryKey => ['checkout', params];
 
 function fetchCheckout(
   params: CheckoutParams,
@@ -42,9 +38,9 @@ function fetchCheckout(
 
 /** `params` names what the user chose. After a re-quote, the data has the id of the fresh offer or transfer. */
 export function useCheckout(params: CheckoutParams): UseQueryResult<AnyCheckout> {
-  const employeeId = useBookingEmployee()?.id;
+  const employeeId = useOtherTraveller()?.id;
   return useQuery({
-    queryKey: getCheckoutKey(params, employeeId),
+    queryKey: getCheckoutKey(params),
     queryFn: ({ client, queryKey }) =>
       fetchCheckout(params, client.getQueryData<AnyCheckout>(queryKey)?.id, employeeId),
     // Refetches on return from a screen that edits the traveller's details or trips.
@@ -56,8 +52,8 @@ export function useCheckout(params: CheckoutParams): UseQueryResult<AnyCheckout>
 export function useCreateOrder(params: CheckoutParams): UseMutationResult<OrderDetail, Error, CheckoutBody> {
   const queryClient = useQueryClient();
   const header = useIdempotencyHeader();
-  const employeeId = useBookingEmployee()?.id;
-  const queryKey = getCheckoutKey(params, employeeId);
+  const employeeId = useOtherTraveller()?.id;
+  const queryKey = getCheckoutKey(params);
   return useMutation({
     mutationFn: (body) =>
       'transfer_id' in body

@@ -7,8 +7,8 @@ import { Chip, ChipGroup } from '@/components/chip';
 import { FormTextField } from '@/components/form/form-text-field';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
-import { NoApproverBanner } from '@/features/approvals/approval-banner';
-import { ViolationList } from '@/features/policy/violation-list';
+import { ViolationList } from '@/features/policy/policy-tags';
+import { NoApproverBanner } from '@/features/requests/approval-banner';
 import { useTranslation } from '@/locales/use-translation';
 
 import type { CheckoutVerdict } from './checkout-terms';

@@ -6,7 +6,7 @@ import { Card, Divider } from '@/components/card';
 import { DetailRow, FactRow } from '@/components/detail-row';
 import { summarizeDetails } from '@/features/offers/describe-details';
 import { DetailsHeading } from '@/features/offers/details-card';
-import { BookingCredentials } from '@/features/orders/booking-credentials';
+import { BookingCredentials } from '@/features/order-detail/booking-credentials';
 import { getAmountCaption, getDisplayedAmountFen } from '@/features/orders/order-card';
 import { getStatusLabel, ORDER_STATUS_TONES } from '@/features/orders/order-status';
 import { formatMoney } from '@/lib/money';

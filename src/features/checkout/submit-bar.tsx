@@ -11,7 +11,7 @@ import { DiscardGuard } from '@/components/form/discard-guard';
 import { PriceBar } from '@/components/price-bar';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { AlternativeCard } from '@/features/alternatives/alternative-card';
+import { AlternativeCard } from '@/features/offers/alternative-card';
 import { AmountComparison } from '@/features/orders/amount-comparison';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 

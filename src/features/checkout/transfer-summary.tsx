@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { TransferView } from '@/api/schema';
 import { Banner } from '@/components/banner';
 import { Text } from '@/components/text';
-import { ConnectionNotice } from '@/features/trains/connection-notice';
+import { ConnectionNotice } from '@/features/offers/connection-notice';
 import { useTranslation } from '@/locales/use-translation';
 
 import { OfferSummary } from './offer-summary';

@@ -9,9 +9,9 @@ import { Card, Divider } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
 import { IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
-import { useProfile } from '@/features/auth/profile-context';
-import { useBookingEmployee } from '@/features/company-orders/use-booking-employee';
+import { useOtherTraveller } from '@/features/offers/booking';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 
 import type { AnyCheckout } from './checkout-terms';
 
@@ -28,7 +28,7 @@ export function TravellerCard({ type, checkout }: { type: TravelType; checkout: 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useProfile();
-  const employee = useBookingEmployee();
+  const employee = useOtherTraveller();
   const { passenger, trip, cost_centre_name } = checkout;
   return (
     <Card>

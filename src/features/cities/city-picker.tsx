@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import type { City } from '@/api/schema';
 import { SearchBox } from '@/components/form/search-box';
 import { QueryContent } from '@/components/query-content';
+import { ScrollReset } from '@/components/scroll-reset';
 import { Sheet } from '@/components/sheet';
 import { EmptyState } from '@/components/states';
-import { ScrollReset } from '@/features/offers/scroll-reset';
 import { useTranslation } from '@/locales/use-translation';
 
 import { CityRow, type CitySelection } from './city-row';

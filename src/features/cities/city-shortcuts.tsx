@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import type { City } from '@/api/schema';
 import { Chip, ChipGroup } from '@/components/chip';
 import { Text } from '@/components/text';
-import { createRecentStore } from '@/lib/create-recent-store';
 import { useTranslation } from '@/locales/use-translation';
+import { createRecentStore } from '@/session/create-recent-store';
 
 const MAX_RECENT_CITY_COUNT = 6;
 

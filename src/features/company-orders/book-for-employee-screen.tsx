@@ -5,7 +5,7 @@ import { ListRow, RowGroup } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Section } from '@/components/section';
-import { TravelTiles } from '@/features/home/travel-tiles';
+import { TravelTiles } from '@/features/offers/travel-tiles';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -16,16 +16,13 @@ const RULES = [
   { key: 'notice', icon: 'notifications' },
 ] as const;
 
-/** The booking screens above this one find the employee with `useBookingEmployee`. */
 export function BookForEmployeeScreen({ route }: ScreenProps<'BookForEmployee'>): ReactNode {
   const { t } = useTranslation();
+  const { traveller } = route.params;
   return (
-    <Screen
-      isBooking
-      header={<Header title={t('companyOrders.booking.action')} subtitle={route.params.name} />}
-    >
+    <Screen isBooking header={<Header title={t('companyOrders.booking.action')} subtitle={traveller.name} />}>
       <ScrollContent>
-        <TravelTiles />
+        <TravelTiles booking={{ traveller }} />
         <Section title={t('companyOrders.booking.rules')}>
           <RowGroup>
             {RULES.map(({ key, icon }) => (

@@ -33,9 +33,9 @@ export function CompanyOrdersScreen({ navigation }: ScreenProps<'CompanyOrders'>
     setFilter({});
   }
 
-  function startBooking({ id: employeeId, name }: Person): void {
+  function startBooking({ id, name }: Person): void {
     setIsPickerOpen(false);
-    navigation.navigate('BookForEmployee', { employeeId, name });
+    navigation.navigate('BookForEmployee', { traveller: { id, name } });
   }
 
   const empty =

@@ -1,5 +1,5 @@
 import { api } from '@/api/client';
-import type { OrderView } from '@/api/schema';
+import type { OrderView, OrphanedOrder } from '@/api/schema';
 import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
 import { getStatuses, type OrderFilter } from '@/features/orders/use-order-list';
 
@@ -7,5 +7,11 @@ import { getStatuses, type OrderFilter } from '@/features/orders/use-order-list'
 export function useCompanyOrders(search: string, filter: OrderFilter): PagedQuery<OrderView> {
   return usePagedQuery(['company-orders', search, filter], (cursor) =>
     api.get('/admin/orders', { query: { search, cursor, type: filter.type, status: getStatuses(filter) } }),
+  );
+}
+
+export function useOrphanedOrders(): PagedQuery<OrphanedOrder> {
+  return usePagedQuery(['company-orders', 'orphaned'], (cursor) =>
+    api.get('/admin/orphaned-orders', { query: { cursor } }),
   );
 }

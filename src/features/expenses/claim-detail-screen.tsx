@@ -1,20 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
+import type { ClaimDetail } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { Button } from '@/components/button';
 import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { BottomBar, Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
+import { showToast } from '@/components/toast';
+import { RequestEditBar } from '@/features/requests/request-edit-bar';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { ClaimEditBar } from './detail/claim-edit-bar';
 import { DeletionSheet, WithdrawalSheet } from './detail/claim-sheets';
 import { ClaimStatusBanner } from './detail/claim-status-banner';
 import { ClaimSummary } from './detail/claim-summary';
+import { createClaimBody, getSavedClaimValues } from './form/form-values';
 import { PaymentSheet } from './payouts/payment-sheet';
-import { useClaim } from './queries';
+import { useClaim, useSaveClaim } from './queries';
+
+/** The claimant's actions on a draft or rejected claim. */
+function ClaimEditBar({ claim }: { claim: ClaimDetail }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const saveClaim = useSaveClaim(claim.id);
+
+  function submitDraft(): void {
+    const orderIds = claim.orders.map(({ order }) => order.id);
+    saveClaim.mutate(createClaimBody(getSavedClaimValues(claim), orderIds, false), {
+      onSuccess: () => showToast(t('approvals.request.submitted')),
+    });
+  }
+
+  return (
+    <RequestEditBar
+      isDraft={claim.status === 'draft'}
+      mutation={saveClaim}
+      onEdit={() => navigation.navigate('ClaimForm', { claimId: claim.id })}
+      onSubmit={submitDraft}
+    />
+  );
+}
 
 export function ClaimDetailScreen({ route, navigation }: ScreenProps<'ClaimDetail'>): ReactNode {
   const { t } = useTranslation();

@@ -1,19 +1,51 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import type { ClaimView, PayoutStatus } from '@/api/schema';
+import { api } from '@/api/client';
+import type { ClaimView, PayoutQueue, PayoutStatus } from '@/api/schema';
 import { ErrorBanner } from '@/components/banner';
+import { Card } from '@/components/card';
 import { PagedList } from '@/components/card-list';
 import { Header } from '@/components/header';
+import { IconSquare } from '@/components/icon';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
+import { ShareButton } from '@/components/share-button';
 import { EmptyState } from '@/components/states';
+import { Text } from '@/components/text';
+import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
 import { PaymentSheet } from './payouts/payment-sheet';
 import { PayoutRow } from './payouts/payout-row';
-import { PayoutTotals } from './payouts/payout-totals';
 import { usePayouts, usePayoutTotals } from './queries';
+
+function PayoutTotals({ status, totals }: { status: PayoutStatus; totals: PayoutQueue }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <View accessible className="flex-row items-center gap-3">
+        <View className="flex-1 gap-0.5">
+          <Text className="text-muted">
+            {t(`expenses.payouts.totals.${status}`)} ·{' '}
+            {t('expenses.payouts.claimCount', { count: totals.claim_count })}
+          </Text>
+          <Text isTabular className="font-bold text-hero text-primary">
+            {formatMoney(totals.reimbursable_fen)}
+          </Text>
+        </View>
+        <IconSquare name="payments" size="card" tone={status === 'paid' ? 'success' : 'primary'} />
+      </View>
+      {status === 'approved' && (
+        <ShareButton
+          size="small"
+          title={t('expenses.payouts.export')}
+          downloadFile={() => api.download('/admin/expenses/payouts.csv', {})}
+        />
+      )}
+    </Card>
+  );
+}
 
 const STATUSES: PayoutStatus[] = ['approved', 'paid'];
 

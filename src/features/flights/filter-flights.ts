@@ -1,7 +1,6 @@
-import { type DayPeriod, getDayPeriod, matchesSelection } from '@/features/offers/filter-values';
+import { type DayPeriod, getDayPeriod, matchesSelection, sortOffers } from '@/features/offers/filter-values';
 import type { Flag } from '@/features/offers/flag-chips';
 import type { OfferOf } from '@/features/offers/queries';
-import { sortOffers } from '@/features/offers/sort-offers';
 
 export type FlightOffer = OfferOf<'flight'>;
 

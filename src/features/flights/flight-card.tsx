@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
 import { CornerTabs } from '@/features/offers/corner-tabs';
+import { FlightLeg } from '@/features/offers/leg-diagram';
 import { RateTags } from '@/features/offers/rate-tags';
 import { PolicyTag } from '@/features/policy/policy-tags';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
 import type { FlightOffer } from './filter-flights';
-import { FlightLeg } from './flight-leg';
 
 interface FlightCardProps {
   view: FlightOffer;

@@ -2,12 +2,13 @@ import { type ReactNode, useState } from 'react';
 
 import type { Cabin } from '@/api/schema';
 import { ChipGroup } from '@/components/chip';
+import { ChoiceGrid } from '@/features/offers/choice-grid';
 import { DepartureTimeGroup, EntityGroup } from '@/features/offers/filter-groups';
 import { FilterSheet } from '@/features/offers/filter-sheet';
 import { FlagChips } from '@/features/offers/flag-chips';
+import { CABINS } from '@/features/policy/describe-policy';
 import { useTranslation } from '@/locales/use-translation';
 
-import { CabinChoice } from './cabin-choice';
 import {
   EMPTY_FLIGHT_FILTERS,
   filterFlights,
@@ -15,6 +16,12 @@ import {
   type FlightFilters,
   type FlightOffer,
 } from './filter-flights';
+
+export function CabinChoice(props: { value: Cabin; onChange(cabin: Cabin): void }): ReactNode {
+  const { t } = useTranslation();
+  const options = CABINS.map((cabin) => ({ value: cabin, label: t(`travel.cabins.${cabin}`) }));
+  return <ChoiceGrid label={t('flights.cabin')} options={options} columnCount={2} {...props} />;
+}
 
 interface FlightFilterSheetProps {
   /** The unfiltered results, which supply the options. */

@@ -41,7 +41,7 @@ test.each(['In policy only', 'Fastest'])(
     const offers = Array.from({ length: OFFER_COUNT }, (_, index) => createOffer(index, onRender));
     const response = { offers, transfers: [], failed_suppliers: [], limit: { max_unit_price_fen: null } };
     const query = { departure_date: DATE, cabin: 'economy' };
-    await renderScreen(FlightResultsScreen, { offers: response, cities: [] }, { query });
+    await renderScreen(FlightResultsScreen, { offers: response, cities: [] }, { booking: {}, query });
     const previousFlights = listMountedFlights();
     onRender.mockClear();
 

@@ -2,15 +2,15 @@ import { type ReactNode, useState } from 'react';
 
 import type { Cabin } from '@/api/schema';
 import { QueryContent } from '@/components/query-content';
-import { Screen } from '@/components/screen';
+import { useSelectOffer } from '@/features/offers/booking';
+import { BookingScreen } from '@/features/offers/booking-screen';
 import { NoMatchState } from '@/features/offers/filter-sheet';
+import { ResultsChipBar } from '@/features/offers/flag-chips';
 import { NoDeparturesState } from '@/features/offers/no-departures-state';
 import { OfferList } from '@/features/offers/offer-list';
 import { useOffers } from '@/features/offers/queries';
-import { ResultsChipBar } from '@/features/offers/results-chip-bar';
 import { getRouteTripPrefill } from '@/features/offers/route-query';
 import { RouteResultsHeader } from '@/features/offers/route-results-header';
-import { useSelectOffer } from '@/features/offers/use-select-offer';
 import { useTranslation } from '@/locales/use-translation';
 import type { FlightQuery, ScreenProps } from '@/navigation/routes';
 
@@ -28,9 +28,9 @@ import { FlightFilterSheet } from './flight-filter-sheet';
 
 export function FlightResultsScreen({ navigation, route }: ScreenProps<'FlightResults'>): ReactNode {
   const { t } = useTranslation();
-  const { query, changeOrderId } = route.params;
-  const search = useOffers({ type: 'flight', ...query, changed_order_id: changeOrderId });
-  const selectOffer = useSelectOffer({ changeOrderId });
+  const { query } = route.params;
+  const search = useOffers({ type: 'flight', ...query });
+  const selectOffer = useSelectOffer();
   const [sort, setSort] = useState<FlightSort>('price');
   const [filters, setFilters] = useState(EMPTY_FLIGHT_FILTERS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -48,7 +48,7 @@ export function FlightResultsScreen({ navigation, route }: ScreenProps<'FlightRe
   const cabinName = t(`travel.cabins.${query.cabin}`);
   const header = (
     <RouteResultsHeader
-      {...route.params}
+      query={query}
       textGroup="flights"
       summary={
         allViews.length > 0 ? `${cabinName} · ${t('flights.count', { count: views.length })}` : cabinName
@@ -66,7 +66,7 @@ export function FlightResultsScreen({ navigation, route }: ScreenProps<'FlightRe
     );
 
   return (
-    <Screen isBooking header={header}>
+    <BookingScreen header={header}>
       <ResultsChipBar
         sorts={FLIGHT_SORTS}
         sort={sort}
@@ -97,6 +97,6 @@ export function FlightResultsScreen({ navigation, route }: ScreenProps<'FlightRe
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </Screen>
+    </BookingScreen>
   );
 }

@@ -3,8 +3,9 @@ import { Controller, FormProvider, useForm } from 'react-hook-form';
 
 import type { Cabin } from '@/api/schema';
 import { Header } from '@/components/header';
-import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
+import { useBooking } from '@/features/offers/booking';
+import { BookingScreen } from '@/features/offers/booking-screen';
 import { MAX_RECENT_SEARCH_COUNT, RecentSearches } from '@/features/offers/recent-searches';
 import { RouteFields } from '@/features/offers/route-fields';
 import {
@@ -15,11 +16,11 @@ import {
   type RouteFormValues,
 } from '@/features/offers/route-query';
 import { SearchForm } from '@/features/offers/search-form';
-import { createRecentStore } from '@/lib/create-recent-store';
 import { useTranslation } from '@/locales/use-translation';
 import type { FlightQuery, ScreenProps } from '@/navigation/routes';
+import { createRecentStore } from '@/session/create-recent-store';
 
-import { CabinChoice } from './cabin-choice';
+import { CabinChoice } from './flight-filter-sheet';
 
 const recentSearches = createRecentStore<FlightQuery>(
   'recent-flight-searches',
@@ -33,20 +34,21 @@ function getFormValues(query?: Partial<FlightQuery>): RouteFormValues & { cabin:
 
 export function FlightSearchScreen({ navigation, route }: ScreenProps<'FlightSearch'>): ReactNode {
   const { t, formatDateWithWeekday } = useTranslation();
+  const booking = useBooking();
   const searches = recentSearches.useItems().map(renewDepartureDate);
   const form = useForm({ defaultValues: getFormValues(route.params?.prefill ?? searches[0]) });
 
   function openResults(query: FlightQuery): void {
     form.reset(getFormValues(query));
     recentSearches.addItem(query);
-    navigation.navigate('FlightResults', { query });
+    navigation.navigate('FlightResults', { booking, query });
   }
 
   const submitForm = form.handleSubmit((values) =>
     openResults({ ...buildRouteQuery(values), cabin: values.cabin }),
   );
   return (
-    <Screen isBooking header={<Header title={t('flights.title')} subtitle={t('flights.subtitle')} />}>
+    <BookingScreen header={<Header title={t('flights.title')} subtitle={t('flights.subtitle')} />}>
       <ScrollContent>
         <FormProvider {...form}>
           <SearchForm submitTitle={t('flights.submit')} onSubmit={submitForm}>
@@ -67,6 +69,6 @@ export function FlightSearchScreen({ navigation, route }: ScreenProps<'FlightSea
           onSelect={openResults}
         />
       </ScrollContent>
-    </Screen>
+    </BookingScreen>
   );
 }

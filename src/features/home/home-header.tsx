@@ -8,8 +8,8 @@ import { HeaderBand, HeaderButton } from '@/components/header';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { useProfile } from '@/features/auth/profile-context';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 
 function getGreetingKey(hour: number): TranslationKey {
   if (hour < 5 || hour >= 18) return 'home.greetings.evening';

@@ -8,17 +8,17 @@ import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Section } from '@/components/section';
-import { useProfile } from '@/features/auth/profile-context';
 import { DetailsCard } from '@/features/offers/details-card';
+import { TravelTiles } from '@/features/offers/travel-tiles';
 import { OrderStatusPill } from '@/features/orders/order-status';
 import { NoTripsState } from '@/features/trips/no-trips-state';
 import { TripCard } from '@/features/trips/trip-card';
 import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 
 import { HomeHeader } from './home-header';
 import { useHome } from './queries';
 import { TaskRows } from './task-rows';
-import { TravelTiles } from './travel-tiles';
 
 function HomeSections({ home }: { home: Home }): ReactNode {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { Home } from '@/api/schema';
-import { CountBadge } from '@/components/count-badge';
 import { ListRow, RowGroup } from '@/components/list-row';
-import { useAdminOverview } from '@/features/admin/console/queries';
-import { useProfile } from '@/features/auth/profile-context';
+import { CountBadge } from '@/components/pill';
+import { useAdminOverview } from '@/features/admin/queries';
 import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 
 /** Leads an admin to the console until its checklist is done or hidden. */
 function SetupRow(): ReactNode {

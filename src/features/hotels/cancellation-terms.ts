@@ -1,5 +1,5 @@
 import type { SupplierOffer } from '@/api/schema';
-import { listOpenTiers } from '@/features/offers/fee-tiers';
+import { listOpenTiers } from '@/features/offers/describe-details';
 
 type CancellationTerms = { kind: 'free'; until: string } | { kind: 'fee' | 'nonRefundable' };
 

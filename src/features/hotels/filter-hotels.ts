@@ -1,8 +1,7 @@
 import type { Hotel, Room } from '@/api/schema';
-import { matchesSelection } from '@/features/offers/filter-values';
+import { matchesSelection, sortOffers } from '@/features/offers/filter-values';
 import type { Flag } from '@/features/offers/flag-chips';
 import type { OfferOf } from '@/features/offers/queries';
-import { sortOffers } from '@/features/offers/sort-offers';
 
 export type HotelOffer = OfferOf<'hotel'>;
 

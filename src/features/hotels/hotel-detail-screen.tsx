@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import type { SearchResponse } from '@/api/schema';
 import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
-import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Section } from '@/components/section';
 import { EmptyState } from '@/components/states';
+import { useSelectOffer } from '@/features/offers/booking';
+import { BookingScreen } from '@/features/offers/booking-screen';
 import { useOffers } from '@/features/offers/queries';
 import { SearchNotices } from '@/features/offers/search-notices';
-import { useSelectOffer } from '@/features/offers/use-select-offer';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -21,9 +21,9 @@ import { getStayTripPrefill } from './stay-dates';
 
 export function HotelDetailScreen({ navigation, route }: ScreenProps<'HotelDetail'>): ReactNode {
   const { t } = useTranslation();
-  const { query, hotelId, changeOrderId } = route.params;
-  const search = useOffers({ type: 'hotel', ...query, changed_order_id: changeOrderId });
-  const selectOffer = useSelectOffer({ changeOrderId });
+  const { booking, query, hotelId } = route.params;
+  const search = useOffers({ type: 'hotel', ...query });
+  const selectOffer = useSelectOffer();
   const rooms = groupRatesByRoom(search.data?.offers ?? [], hotelId);
   const hotel = rooms[0]?.views[0]?.offer.details.hotel;
 
@@ -34,12 +34,12 @@ export function HotelDetailScreen({ navigation, route }: ScreenProps<'HotelDetai
   }
 
   const header = (
-    <Header title={t(changeOrderId ? 'hotels.changeTitle' : 'hotels.detail.title')}>
+    <Header title={t(booking.changeOrderId ? 'hotels.changeTitle' : 'hotels.detail.title')}>
       <StayBar stay={query} onChange={(stay) => navigation.setParams({ query: { ...query, ...stay } })} />
     </Header>
   );
   return (
-    <Screen isBooking header={header}>
+    <BookingScreen header={header}>
       <QueryContent query={search}>
         {(response) => (
           <ScrollContent onRefresh={search.refetch}>
@@ -71,6 +71,6 @@ export function HotelDetailScreen({ navigation, route }: ScreenProps<'HotelDetai
           </ScrollContent>
         )}
       </QueryContent>
-    </Screen>
+    </BookingScreen>
   );
 }

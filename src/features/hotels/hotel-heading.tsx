@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Hotel } from '@/api/schema';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
-import { RatingBadge } from '@/features/offers/rating-badge';
+import { RatingBadge } from '@/features/offers/rate-tags';
 import { useTranslation } from '@/locales/use-translation';
 
 /** The name, class, guest rating, area and chain of a hotel. */

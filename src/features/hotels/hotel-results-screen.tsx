@@ -3,15 +3,15 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { Banner } from '@/components/banner';
 import { Header, HeaderButton } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
-import { Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
 import { useDevice } from '@/device/device';
 import { useCity } from '@/features/cities/queries';
+import { BookingScreen } from '@/features/offers/booking-screen';
 import { FilterButton, NoMatchState } from '@/features/offers/filter-sheet';
 import { countActiveFilters } from '@/features/offers/filter-values';
+import { ResultsChipBar } from '@/features/offers/flag-chips';
 import { OfferList } from '@/features/offers/offer-list';
 import { type SearchResponseOf, useOffers } from '@/features/offers/queries';
-import { ResultsChipBar } from '@/features/offers/results-chip-bar';
 import { SearchNotices } from '@/features/offers/search-notices';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
@@ -32,8 +32,9 @@ import { getStayTripPrefill } from './stay-dates';
 
 export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResults'>): ReactNode {
   const { t, localize, formatList } = useTranslation();
-  const { query, districtId, changeOrderId } = route.params;
-  const search = useOffers({ type: 'hotel', ...query, changed_order_id: changeOrderId });
+  const { booking, query, districtId } = route.params;
+  const { changeOrderId } = booking;
+  const search = useOffers({ type: 'hotel', ...query });
   const city = useCity(query.city_id);
   const hasMap = useDevice().Map !== null;
   const [mapState, setMapState] = useState<'hidden' | 'visible' | 'unavailable'>('hidden');
@@ -44,8 +45,8 @@ export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResu
   });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openHotel = useCallback(
-    (hotelId: string) => navigation.navigate('HotelDetail', { query, hotelId, changeOrderId }),
-    [navigation, query, changeOrderId],
+    (hotelId: string) => navigation.navigate('HotelDetail', { booking, query, hotelId }),
+    [navigation, query, booking],
   );
 
   const allViews = search.data?.offers ?? [];
@@ -120,7 +121,7 @@ export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResu
   }
 
   return (
-    <Screen isBooking header={header}>
+    <BookingScreen header={header}>
       <ResultsChipBar
         sorts={HOTEL_SORTS}
         sort={sort}
@@ -139,6 +140,6 @@ export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResu
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </Screen>
+    </BookingScreen>
   );
 }

@@ -5,16 +5,17 @@ import { DateField } from '@/components/form/date-field';
 import { SelectField } from '@/components/form/select-field';
 import { Header } from '@/components/header';
 import { Pill } from '@/components/pill';
-import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { CityField } from '@/features/cities/city-field';
 import { useCities } from '@/features/cities/queries';
+import { useBooking } from '@/features/offers/booking';
+import { BookingScreen } from '@/features/offers/booking-screen';
 import { MAX_RECENT_SEARCH_COUNT, RecentSearches } from '@/features/offers/recent-searches';
 import { getBookableDates } from '@/features/offers/search-dates';
 import { SearchForm } from '@/features/offers/search-form';
-import { createRecentStore } from '@/lib/create-recent-store';
 import { useTranslation } from '@/locales/use-translation';
 import type { HotelQuery, ScreenProps } from '@/navigation/routes';
+import { createRecentStore } from '@/session/create-recent-store';
 
 import { countNights, getCheckOutBounds, getInitialStay, moveStay, type Stay } from './stay-dates';
 
@@ -35,6 +36,7 @@ function getFormValues(search: Partial<HotelSearch> = {}): HotelSearch {
 
 export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearch'>): ReactNode {
   const { t, localize, formatDateRange } = useTranslation();
+  const booking = useBooking();
   const cities = useCities().data;
   const searches = recentSearches.useItems().map((search) => getFormValues(search));
   const { control, handleSubmit, reset, setValue } = useForm<HotelSearch>({
@@ -74,11 +76,11 @@ export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearc
     reset(search);
     recentSearches.addItem(search);
     const { districtId: selectedDistrictId, ...query } = search;
-    navigation.navigate('HotelResults', { query, districtId: selectedDistrictId ?? undefined });
+    navigation.navigate('HotelResults', { booking, query, districtId: selectedDistrictId ?? undefined });
   }
 
   return (
-    <Screen isBooking header={<Header title={t('hotels.title')} subtitle={t('hotels.subtitle')} />}>
+    <BookingScreen header={<Header title={t('hotels.title')} subtitle={t('hotels.subtitle')} />}>
       <ScrollContent>
         <SearchForm submitTitle={t('hotels.submit')} onSubmit={handleSubmit(openResults)}>
           <CityField
@@ -121,6 +123,6 @@ export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearc
           onSelect={openResults}
         />
       </ScrollContent>
-    </Screen>
+    </BookingScreen>
   );
 }

@@ -3,9 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { getFieldErrors } from '@/api/api-error';
 import { Card } from '@/components/card';
 import { Header } from '@/components/header';
-import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { EmptyState } from '@/components/states';
+import { useBooking } from '@/features/offers/booking';
+import { BookingScreen } from '@/features/offers/booking-screen';
 import { type OfferOf, useOffers } from '@/features/offers/queries';
 import { type ChosenPlace, getSearchPoint } from '@/features/places/chosen-place';
 import { InlineResults } from '@/features/places/inline-results';
@@ -20,6 +21,7 @@ import { RestaurantCard } from './restaurant-card';
 
 export function MealSearchScreen({ navigation, route }: ScreenProps<'MealSearch'>): ReactNode {
   const { t } = useTranslation();
+  const booking = useBooking();
   const [centre, setCentre] = useState<ChosenPlace>();
   const [dinerCount, setDinerCount] = useState(1);
   const [diningTime, setDiningTime] = useState<DiningTime>();
@@ -35,14 +37,14 @@ export function MealSearchScreen({ navigation, route }: ScreenProps<'MealSearch'
 
   function openCheckout(offerId: string, paysExcess?: boolean): void {
     setOverCapView(undefined);
-    navigation.navigate('Checkout', { offerId, paysExcess });
+    navigation.navigate('Checkout', { booking, offerId, paysExcess });
   }
 
   const emptyState = (
     <EmptyState icon="no-meals" title={t('meals.empty.title')} message={t('meals.empty.message')} />
   );
   return (
-    <Screen isBooking header={<Header title={t('meals.title')} subtitle={t('meals.subtitle')} />}>
+    <BookingScreen header={<Header title={t('meals.title')} subtitle={t('meals.subtitle')} />}>
       <ScrollContent onRefresh={query && search.refetch}>
         <Card className="gap-2 p-3">
           <PlaceField
@@ -86,6 +88,6 @@ export function MealSearchScreen({ navigation, route }: ScreenProps<'MealSearch'
           onClose={() => setOverCapView(undefined)}
         />
       )}
-    </Screen>
+    </BookingScreen>
   );
 }

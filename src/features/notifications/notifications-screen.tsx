@@ -1,18 +1,62 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import type { NotificationView } from '@/api/schema';
+import type { NotificationKind, NotificationView } from '@/api/schema';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { Card } from '@/components/card';
 import { PagedList } from '@/components/card-list';
 import { Header } from '@/components/header';
+import { type IconName, IconSquare } from '@/components/icon';
 import { BottomBar, Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
+import { Text } from '@/components/text';
 import { useHome } from '@/features/home/queries';
 import { useTranslation } from '@/locales/use-translation';
 import { openLink } from '@/navigation/links';
+import { mergeClasses } from '@/theme/merge-classes';
+import type { Tone } from '@/theme/tones';
 
-import { NotificationCard } from './notification-card';
 import { useMarkAllNotificationsRead, useMarkNotificationRead, useNotifications } from './queries';
+
+const KIND_ICONS: Record<NotificationKind, { name: IconName; tone: Tone }> = {
+  action_required: { name: 'fact-check', tone: 'warning' },
+  success: { name: 'check-circle', tone: 'success' },
+  failure: { name: 'error', tone: 'error' },
+  information: { name: 'info', tone: 'primary' },
+};
+
+interface NotificationCardProps {
+  notification: NotificationView;
+  onPress(): void;
+}
+
+function NotificationCard({ notification, onPress }: NotificationCardProps): ReactNode {
+  const { t, localize, formatInstant } = useTranslation();
+  const isUnread = !notification.is_read;
+  return (
+    <Card onPress={isUnread || notification.link_path ? onPress : undefined} className="flex-row">
+      <IconSquare {...KIND_ICONS[notification.kind]} />
+      <View className="flex-1 gap-1">
+        <Text className={mergeClasses('text-row', isUnread ? 'font-bold' : 'font-medium')}>
+          {localize(notification.title)}
+        </Text>
+        <Text numberOfLines={4} className="text-muted">
+          {localize(notification.body)}
+        </Text>
+        <View className="flex-row items-center gap-1.5 pt-0.5">
+          <Text className="flex-1 text-caption text-muted">{formatInstant(notification.created_at)}</Text>
+          {isUnread && (
+            <>
+              <View className="h-2 w-2 rounded-full bg-primary" />
+              <Text className="font-semibold text-caption text-primary">{t('notifications.unread')}</Text>
+            </>
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 
 import type { Blocker } from '@/api/schema';
 import { Banner } from '@/components/banner';
-import { useBookingEmployee } from '@/features/company-orders/use-booking-employee';
 import { useTranslation } from '@/locales/use-translation';
 import type { TripPrefill } from '@/navigation/routes';
+
+import { useOtherTraveller } from './booking';
 
 /** Says why the user cannot book yet, and opens the screen that resolves it. */
 export function BlockerBanner({
@@ -17,7 +18,7 @@ export function BlockerBanner({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const employee = useBookingEmployee();
+  const employee = useOtherTraveller();
   if (!blocker) return null;
   // Only the employee can resolve these.
   if (employee && blocker !== 'company_not_activated' && blocker !== 'sold_out') {

@@ -1,5 +1,5 @@
 /** How lists, cards and forms describe each travel type. */
-import type { FlightDetails, TrainDetails } from '@/api/schema';
+import type { FlightDetails, SupplierOffer, TrainDetails } from '@/api/schema';
 import type { LabelledValue } from '@/components/detail-row';
 import { formatClockTime, getLocalDate } from '@/lib/dates';
 import type { Translator } from '@/locales/use-translation';
@@ -132,4 +132,11 @@ export function getTripPrefill(details: Details): TripPrefill {
         end_date: getLocalDate(details.dining_time),
       };
   }
+}
+
+type FeeTiers = SupplierOffer['refund_fee_tiers'];
+
+/** The tiers that have not ended at `nowMs`. */
+export function listOpenTiers(tiers: FeeTiers, nowMs: number): FeeTiers {
+  return tiers.filter((tier) => Date.parse(tier.until) >= nowMs);
 }

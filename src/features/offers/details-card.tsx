@@ -5,12 +5,11 @@ import { Card, Divider } from '@/components/card';
 import { FactRow } from '@/components/detail-row';
 import { IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
-import { FlightLeg } from '@/features/flights/flight-leg';
-import { TrainLeg } from '@/features/trains/train-leg';
 import { getLocalDate } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 
 import { summarizeDetails } from './describe-details';
+import { FlightLeg, TrainLeg } from './leg-diagram';
 import { type Details, TRAVEL_ICONS } from './travel-types';
 
 /** The icon, title and subtitle of what is booked. `trailing` goes at the right. */

@@ -1,3 +1,4 @@
+import type { OfferView } from '@/api/schema';
 import { formatClockTime } from '@/lib/dates';
 
 export const DAY_PERIODS = ['night', 'morning', 'afternoon', 'evening'] as const;
@@ -26,4 +27,9 @@ export function toggleValue<Value>(selection: Value[], value: Value): Value[] {
 /** Counts the flags that are true and the selections that are not empty. */
 export function countActiveFilters(filters: FilterValues): number {
   return Object.values(filters).filter((value) => (Array.isArray(value) ? value.length > 0 : value)).length;
+}
+
+/** In ascending order of `getKey`. The price breaks ties. */
+export function sortOffers<View extends OfferView>(views: View[], getKey: (view: View) => number): View[] {
+  return [...views].sort((a, b) => getKey(a) - getKey(b) || a.offer.price_fen - b.offer.price_fen);
 }

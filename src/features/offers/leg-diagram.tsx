@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { FlightDetails, FlightEndpoint, TrainDetails } from '@/api/schema';
 import { Text } from '@/components/text';
 import { countDays, formatClockTime, getLocalDate } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
@@ -66,3 +67,38 @@ export function LegDiagram({ departure, arrival, durationMinutes, note }: LegDia
     </View>
   );
 }
+
+export function FlightLeg({ flight }: { flight: FlightDetails }): ReactNode {
+  const { t, localize, formatList } = useTranslation();
+  const describeEndpoint = ({
+    local_time,
+    airport,
+    terminal,
+  }: FlightEndpoint): { localTime: string; name: string } => ({
+    localTime: local_time,
+    // The no-break space keeps the terminal from wrapping onto a line of its own.
+    name: `${airport.id} ${[localize(airport.name), terminal].filter(Boolean).join('\u00a0')}`,
+  });
+  const stops = formatList(flight.stops.map((city) => localize(city.name)));
+  return (
+    <LegDiagram
+      departure={describeEndpoint(flight.departure)}
+      arrival={describeEndpoint(flight.arrival)}
+      durationMinutes={flight.duration_minutes}
+      note={stops ? t('travel.via', { cities: stops }) : t('travel.nonstop')}
+    />
+  );
+}
+
+export const TrainLeg = memo(function TrainLeg({ train }: { train: TrainDetails }): ReactNode {
+  const { localize } = useTranslation();
+  const { departure, arrival } = train;
+  return (
+    <LegDiagram
+      departure={{ localTime: departure.local_time, name: localize(departure.station.name) }}
+      arrival={{ localTime: arrival.local_time, name: localize(arrival.station.name) }}
+      durationMinutes={train.duration_minutes}
+      note={train.train_number}
+    />
+  );
+});

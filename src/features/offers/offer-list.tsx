@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { CardList } from '@/components/card-list';
+import { ScrollReset } from '@/components/scroll-reset';
 
-import { ScrollReset } from './scroll-reset';
 import { SearchNotices, type SearchNoticesProps } from './search-notices';
 
 export interface OfferListProps<Item> extends SearchNoticesProps {

@@ -2,8 +2,8 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { api } from '@/api/client';
 import type { OfferView, operations, SearchResponse, TravelType } from '@/api/schema';
-import { useBookingEmployee } from '@/features/company-orders/use-booking-employee';
 
+import { useBooking, useOtherTraveller } from './booking';
 import type { Details } from './travel-types';
 
 const OFFER_STALE_TIME_MS = 5 * 60_000;
@@ -22,8 +22,9 @@ export interface SearchResponseOf<Type extends TravelType> extends SearchRespons
 export function useOffers<Type extends TravelType>(
   parameters: (SearchParameters & { type: Type }) | undefined,
 ): UseQueryResult<SearchResponseOf<Type>> {
-  const employeeId = useBookingEmployee()?.id;
-  const query = parameters && { ...parameters, employee_id: employeeId };
+  const employeeId = useOtherTraveller()?.id;
+  const { changeOrderId } = useBooking();
+  const query = parameters && { ...parameters, employee_id: employeeId, changed_order_id: changeOrderId };
   return useQuery({
     queryKey: ['offers', query],
     // A search returns offers of the requested type only.

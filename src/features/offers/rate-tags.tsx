@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { SupplierOffer } from '@/api/schema';
 import { Pill } from '@/components/pill';
+import { Text } from '@/components/text';
 import { useTranslation } from '@/locales/use-translation';
 
 export function RateTags({ offer }: { offer: SupplierOffer }): ReactNode {
@@ -14,5 +16,22 @@ export function RateTags({ offer }: { offer: SupplierOffer }): ReactNode {
       />
       {offer.is_direct_store && <Pill tone="primary" label={t('travel.directStore')} />}
     </>
+  );
+}
+
+/** `rating` is the guests' mean score, out of 5. */
+export function RatingBadge({ rating }: { rating: number }): ReactNode {
+  const { t } = useTranslation();
+  const text = rating.toFixed(1);
+  return (
+    <View className="rounded-md bg-primary px-1.5 py-px">
+      <Text
+        isTabular
+        aria-label={t('offers.rating', { rating: text })}
+        className="font-bold text-caption text-on-primary"
+      >
+        {text}
+      </Text>
+    </View>
   );
 }

@@ -1,4 +1,6 @@
 /** What flight and train searches share: two endpoints and a date. */
+import { useCities } from '@/features/cities/queries';
+import { useTranslation } from '@/locales/use-translation';
 import type { TrainQuery, TripPrefill } from '@/navigation/routes';
 
 import { getInitialDate } from './search-dates';
@@ -51,5 +53,22 @@ export function getRouteTripPrefill(query: RouteQuery): TripPrefill {
     destination_city_ids: [query.destination_city_id],
     start_date: query.departure_date,
     end_date: query.departure_date,
+  };
+}
+
+/** Returns a formatter that gives "Beijing South → Shanghai", or undefined until the cities have loaded. */
+export function useFormatRoute(): (query: RouteQuery) => string | undefined {
+  const { localize } = useTranslation();
+  const cities = useCities().data;
+
+  function getEndpointName(cityId: string, stationId: string | undefined): string | undefined {
+    const city = cities?.find(({ id }) => id === cityId);
+    return city && localize((city.stations.find(({ id }) => id === stationId) ?? city).name);
+  }
+
+  return (query) => {
+    const origin = getEndpointName(query.origin_city_id, query.origin_station_id);
+    const destination = getEndpointName(query.destination_city_id, query.destination_station_id);
+    return origin && destination && `${origin} → ${destination}`;
   };
 }

@@ -2,16 +2,15 @@ import type { ReactNode } from 'react';
 
 import { Header } from '@/components/header';
 import { useTranslation } from '@/locales/use-translation';
-import type { BookingPurpose } from '@/navigation/routes';
 
+import { useBooking } from './booking';
 import { DateStrip } from './date-strip';
 import { FilterButton } from './filter-sheet';
 import { countActiveFilters, type FilterValues } from './filter-values';
-import type { RouteQuery } from './route-query';
+import { type RouteQuery, useFormatRoute } from './route-query';
 import { getBookableDates } from './search-dates';
-import { useFormatRoute } from './use-format-route';
 
-interface RouteResultsHeaderProps extends BookingPurpose {
+interface RouteResultsHeaderProps {
   textGroup: 'flights' | 'trains';
   query: RouteQuery;
   /** The subtitle. During a change, the route replaces it. */
@@ -23,11 +22,12 @@ interface RouteResultsHeaderProps extends BookingPurpose {
 
 export function RouteResultsHeader({ textGroup, query, ...props }: RouteResultsHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const { changeOrderId } = useBooking();
   const routeTitle = useFormatRoute()(query);
   return (
     <Header
-      title={props.changeOrderId ? t(`${textGroup}.changeTitle`) : (routeTitle ?? t(`${textGroup}.title`))}
-      subtitle={props.changeOrderId ? routeTitle : props.summary}
+      title={changeOrderId ? t(`${textGroup}.changeTitle`) : (routeTitle ?? t(`${textGroup}.title`))}
+      subtitle={changeOrderId ? routeTitle : props.summary}
       actions={<FilterButton activeCount={countActiveFilters(props.filters)} onPress={props.onOpenFilters} />}
     >
       <DateStrip

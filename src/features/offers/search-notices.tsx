@@ -5,13 +5,13 @@ import type { SearchResponse } from '@/api/schema';
 import { Banner } from '@/components/banner';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
-import { useBookingEmployee } from '@/features/company-orders/use-booking-employee';
 import { describeLimit } from '@/features/policy/describe-policy';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 import type { TripPrefill } from '@/navigation/routes';
 
 import { BlockerBanner } from './blocker-banner';
+import { useOtherTraveller } from './booking';
 
 export interface SearchNoticesProps {
   response: SearchResponse;
@@ -30,7 +30,7 @@ export function SearchNotices({
 }: SearchNoticesProps): ReactNode {
   const translator = useTranslation();
   const { t, localize, formatList } = translator;
-  const employee = useBookingEmployee();
+  const employee = useOtherTraveller();
   const failedSuppliers = formatList(response.failed_suppliers.map((supplier) => localize(supplier.name)));
   const exceededBudget = [...response.offers, ...response.transfers.flatMap((transfer) => transfer.legs)]
     .flatMap((view) => view.verdict.violations)

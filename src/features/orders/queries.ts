@@ -12,6 +12,7 @@ import { getErrorBody } from '@/api/api-error';
 import { api } from '@/api/client';
 import { RESOURCES_BY_TOPIC } from '@/api/query-client';
 import type {
+  AlternativeQuote,
   ChangeConflict,
   ChangeForm,
   ChangeQuoteView,
@@ -21,7 +22,7 @@ import type {
   RefundQuoteView,
 } from '@/api/schema';
 import { useIdempotencyHeader } from '@/api/use-idempotency-header';
-import { useProfile } from '@/features/auth/profile-context';
+import { useProfile } from '@/session/profile-context';
 
 import { isRideActive } from './ride-state';
 
@@ -53,10 +54,6 @@ const getChangeQuoteKey = (orderId: string, offerId: string): QueryKey => [
 
 export function cacheOrder(queryClient: QueryClient, order: OrderDetail): void {
   queryClient.setQueryData(getOrderKey(order.id), order);
-}
-
-export function readCachedOrder(queryClient: QueryClient, orderId: string): OrderDetail | undefined {
-  return queryClient.getQueryData(getOrderKey(orderId));
 }
 
 export function useOrder(orderId: string): UseQueryResult<OrderDetail> {
@@ -155,5 +152,11 @@ export function useChangeOrder(
       if (getErrorBody(error, 'reason_required')) await queryClient.invalidateQueries({ queryKey });
     },
     meta: ORDER_MUTATION_META,
+  });
+}
+
+export function useQuoteAlternative(orderId: string): UseMutationResult<AlternativeQuote, Error, void> {
+  return useMutation({
+    mutationFn: () => api.post('/orders/{order_id}/alternative-quote', { path: { order_id: orderId } }),
   });
 }

@@ -68,18 +68,20 @@ export function getReturnRoute({ departure, arrival }: FlightDetails): Omit<Rout
 export function createSearchAction({
   offer: { details },
   linked_order: linkedOrder,
+  traveller,
 }: PartialOrder): StackActionType {
+  const booking = { traveller };
   switch (details.type) {
     case 'flight':
-      return createPushAction('FlightSearch', { prefill: getFlightQuery(details) });
+      return createPushAction('FlightSearch', { booking, prefill: getFlightQuery(details) });
     case 'hotel':
-      return createPushAction('HotelSearch', { prefill: getHotelQuery(details) });
+      return createPushAction('HotelSearch', { booking, prefill: getHotelQuery(details) });
     case 'train':
-      return createPushAction('TrainSearch', { prefill: getJourneyQuery(details, linkedOrder) });
+      return createPushAction('TrainSearch', { booking, prefill: getJourneyQuery(details, linkedOrder) });
     case 'car':
-      return createPushAction('RideSearch', { cityId: details.pickup.city.id });
+      return createPushAction('RideSearch', { booking, cityId: details.pickup.city.id });
     case 'meal':
-      return createPushAction('MealSearch', { cityId: details.restaurant.city.id });
+      return createPushAction('MealSearch', { booking, cityId: details.restaurant.city.id });
   }
 }
 
@@ -87,18 +89,22 @@ export function createSearchAction({
 export function createReplacementAction(failedLeg: OrderView): StackActionType {
   const { details } = failedLeg.offer;
   if (details.type !== 'train') return createSearchAction(failedLeg);
-  return createPushAction('TrainResults', { query: getTrainQuery(details) });
+  return createPushAction('TrainResults', {
+    booking: { traveller: failedLeg.traveller },
+    query: getTrainQuery(details),
+  });
 }
 
 /** Opens the results from which the user chooses what `order` changes to. */
-export function createChangeAction({ id: changeOrderId, offer: { details } }: OrderView): StackActionType {
+export function createChangeAction({ id, traveller, offer: { details } }: OrderView): StackActionType {
+  const booking = { traveller, changeOrderId: id };
   switch (details.type) {
     case 'flight':
-      return createPushAction('FlightResults', { changeOrderId, query: getFlightQuery(details) });
+      return createPushAction('FlightResults', { booking, query: getFlightQuery(details) });
     case 'hotel':
-      return createPushAction('HotelResults', { changeOrderId, query: getHotelQuery(details) });
+      return createPushAction('HotelResults', { booking, query: getHotelQuery(details) });
     case 'train':
-      return createPushAction('TrainResults', { changeOrderId, query: getTrainQuery(details) });
+      return createPushAction('TrainResults', { booking, query: getTrainQuery(details) });
     case 'car':
     case 'meal':
       throw new Error(`An order of type=${details.type} cannot be changed`);

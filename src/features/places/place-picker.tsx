@@ -9,9 +9,9 @@ import { ScrollContent } from '@/components/scroll-content';
 import { Sheet } from '@/components/sheet';
 import { EmptyState } from '@/components/states';
 import { useCities } from '@/features/cities/queries';
-import { createRecentStore } from '@/lib/create-recent-store';
 import { useDebouncedValue } from '@/lib/use-debounced-value';
 import { useTranslation } from '@/locales/use-translation';
+import { createRecentStore } from '@/session/create-recent-store';
 
 import type { ChosenPlace } from './chosen-place';
 import { CurrentLocationButton } from './current-location-button';

@@ -1,22 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import type { PointsTransactionView } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { Button } from '@/components/button';
 import { PagedList } from '@/components/card-list';
 import { Header } from '@/components/header';
+import { ListRow, RowGroup } from '@/components/list-row';
 import { QueryContent } from '@/components/query-content';
 import { BottomBar, Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheet';
 import { EmptyState } from '@/components/states';
+import { Text } from '@/components/text';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
+import { mergeClasses } from '@/theme/merge-classes';
 
 import { PointsRules } from './points-rules';
 import { usePointsTransactions, useWallet } from './queries';
-import { TransactionCard } from './transaction-card';
 import { WalletSummary } from './wallet-summary';
+
+const ICONS = { earn: 'savings', spend: 'redeem', reverse: 'undo' } as const;
+
+function TransactionCard({ transaction }: { transaction: PointsTransactionView }): ReactNode {
+  const { t, localize, formatInstant, formatNumber } = useTranslation();
+  const navigation = useNavigation();
+  const { kind, delta } = transaction;
+  const isCredit = delta > 0;
+  const reversalKey = isCredit ? 'returned' : 'reversed';
+  const kindName = t(`points.kinds.${kind === 'reverse' ? reversalKey : kind}`);
+  return (
+    <RowGroup>
+      <ListRow
+        icon={ICONS[kind]}
+        tone={isCredit ? 'accent' : 'muted'}
+        title={localize(transaction.order_title)}
+        subtitle={`${kindName} · ${formatInstant(transaction.created_at)}`}
+        trailing={
+          <Text
+            isTabular
+            className={mergeClasses('-mr-2 font-bold text-title', isCredit && 'text-accent-text')}
+          >
+            {`${isCredit ? '+' : ''}${formatNumber(delta)}`}
+          </Text>
+        }
+        onPress={() => navigation.navigate('OrderDetail', { orderId: transaction.order_id })}
+      />
+    </RowGroup>
+  );
+}
 
 export function PointsScreen({ navigation }: ScreenProps<'Points'>): ReactNode {
   const { t } = useTranslation();

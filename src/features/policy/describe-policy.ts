@@ -1,4 +1,4 @@
-import type { PolicyLimit, PriceUnit, Verdict } from '@/api/schema';
+import type { Cabin, CityTier, PolicyLimit, PriceUnit, SeatClass, Verdict } from '@/api/schema';
 import type { IconName } from '@/components/icon';
 import { formatMoney } from '@/lib/money';
 import type { Translator } from '@/locales/use-translation';
@@ -87,3 +87,18 @@ export function describeViolation(
       };
   }
 }
+
+export const CITY_TIERS: CityTier[] = ['tier_1', 'tier_2', 'tier_3', 'outside_mainland'];
+
+/** In ascending order. */
+export const CABINS: Cabin[] = ['economy', 'premium_economy', 'business', 'first'];
+
+/** In ascending order. */
+export const SEAT_CLASSES: SeatClass[] = [
+  'hard_seat',
+  'second_class',
+  'hard_sleeper',
+  'first_class',
+  'soft_sleeper',
+  'business',
+];

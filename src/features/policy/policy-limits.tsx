@@ -7,8 +7,8 @@ import { Text } from '@/components/text';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
+import { CITY_TIERS } from './describe-policy';
 import { PolicyCard } from './policy-card';
-import { CITY_TIERS } from './policy-options';
 
 function LimitRow({ label, description, value }: LabelledValue & { description?: string }): ReactNode {
   return (

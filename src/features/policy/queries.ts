@@ -1,8 +1,21 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
-import type { PolicyRules } from '@/api/schema';
+import { RESOURCES_BY_TOPIC } from '@/api/query-client';
+import type { PolicyRules, PolicySimulation } from '@/api/schema';
 
 export function usePolicy(): UseQueryResult<PolicyRules> {
   return useQuery({ queryKey: ['policy'], queryFn: () => api.get('/policy') });
+}
+
+export function useUpdatePolicy(): UseMutationResult<PolicyRules, Error, PolicyRules> {
+  return useMutation({
+    mutationFn: (body) => api.put('/admin/policy', { body }),
+    meta: { invalidates: RESOURCES_BY_TOPIC.policy },
+  });
+}
+
+/** Writes nothing. It is a mutation because the admin starts it and its errors belong to the form. */
+export function useSimulatePolicy(): UseMutationResult<PolicySimulation, Error, PolicyRules> {
+  return useMutation({ mutationFn: (body) => api.post('/admin/policy/simulation', { body }) });
 }

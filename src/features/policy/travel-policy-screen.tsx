@@ -6,9 +6,9 @@ import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Section } from '@/components/section';
-import { useProfile } from '@/features/auth/profile-context';
 import { PointsRules } from '@/features/points/points-rules';
 import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 
 import { PolicyLimits } from './policy-limits';
 import { usePolicy } from './queries';

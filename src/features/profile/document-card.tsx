@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import type { MaskedDocument } from '@/api/schema';
+import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card, Divider } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
@@ -73,4 +74,9 @@ export function DocumentCard({ document }: { document: MaskedDocument }): ReactN
       {isDeleting && <DeleteDocumentSheet document={document} onClose={() => setIsDeleting(false)} />}
     </Card>
   );
+}
+
+export function PrivacyNotice(): ReactNode {
+  const { t } = useTranslation();
+  return <Banner tone="primary" icon="lock" message={t('profile.details.privacy')} />;
 }

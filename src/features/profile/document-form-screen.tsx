@@ -17,8 +17,8 @@ import { ScrollContent } from '@/components/scroll-content';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { PrivacyNotice } from './document-card';
 import { DOCUMENT_KEYBOARDS, DOCUMENT_TYPES } from './document-types';
-import { PrivacyNotice } from './privacy-notice';
 import { useTravellerDetails, useUpdateTravellerDetails } from './queries';
 
 interface DocumentFieldsProps {

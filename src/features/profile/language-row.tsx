@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import type { Language } from '@/api/schema';
 import { ListRow } from '@/components/list-row';
 import { OptionSheet } from '@/components/option-sheet';
-import { LANGUAGE_NAMES, setLanguage } from '@/locales/language';
 import { useTranslation } from '@/locales/use-translation';
+import { LANGUAGE_NAMES, setLanguage } from '@/session/language';
 
 const OPTIONS = (Object.keys(LANGUAGE_NAMES) as Language[]).map((value) => ({
   value,

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '@/components/avatar';
@@ -6,11 +6,34 @@ import type { LabelledValue } from '@/components/detail-row';
 import { TextEditSheet } from '@/components/form/text-edit-sheet';
 import { HeaderBand, HeaderButton } from '@/components/header';
 import { Text } from '@/components/text';
-import { useProfile } from '@/features/auth/profile-context';
 import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 
-import { FigureStrip } from './figure-strip';
 import { useUpdateProfile } from './queries';
+
+/** Two or three figures side by side, inside the header band. */
+function FigureStrip({ figures }: { figures: LabelledValue[] }): ReactNode {
+  return (
+    <View className="flex-row rounded-card bg-on-header/10 py-3">
+      {figures.map(({ label, value }, index) => (
+        <Fragment key={label}>
+          {index > 0 && <View className="my-1 w-px bg-on-header/20" />}
+          <View accessible className="flex-1 items-center gap-0.5 px-1">
+            <Text
+              isTabular
+              adjustsFontSizeToFit
+              numberOfLines={1}
+              className="font-bold text-figure text-on-header"
+            >
+              {value}
+            </Text>
+            <Text className="text-center text-caption text-on-header/75">{label}</Text>
+          </View>
+        </Fragment>
+      ))}
+    </View>
+  );
+}
 
 export function ProfileHeader({ figures }: { figures: LabelledValue[] }): ReactNode {
   const { t } = useTranslation();

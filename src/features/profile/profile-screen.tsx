@@ -1,22 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { CountBadge } from '@/components/count-badge';
+import { Button } from '@/components/button';
+import { ConfirmSheet } from '@/components/confirm-sheet';
 import { ListRow, RowGroup } from '@/components/list-row';
+import { CountBadge } from '@/components/pill';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Text } from '@/components/text';
-import { useProfile } from '@/features/auth/profile-context';
-import { useAccount } from '@/features/auth/queries';
+import { useAccount, useSignOut } from '@/features/auth/queries';
 import { useHome } from '@/features/home/queries';
 import { useWallet } from '@/features/points/queries';
-import { SupportRows } from '@/features/support/support-rows';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 
 import { LanguageRow } from './language-row';
 import { ProfileHeader } from './profile-header';
-import { SignOutButton } from './sign-out-button';
+import { SupportRows } from './support-rows';
+
+function SignOutButton(): ReactNode {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        variant="destructiveOutline"
+        icon="logout"
+        title={t('common.signOut')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          title={t('profile.signOut.title')}
+          message={t('profile.signOut.message')}
+          confirmTitle={t('common.signOut')}
+          mutation={signOut}
+          onConfirm={signOut.mutate}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
 
 const UNKNOWN_FIGURE = '–';
 

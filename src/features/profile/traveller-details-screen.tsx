@@ -13,9 +13,8 @@ import { EmptyState } from '@/components/states';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { DocumentCard } from './document-card';
+import { DocumentCard, PrivacyNotice } from './document-card';
 import { DOCUMENT_TYPES } from './document-types';
-import { PrivacyNotice } from './privacy-notice';
 import { useTravellerDetails, useUpdateTravellerDetails } from './queries';
 
 export function TravellerDetailsScreen({ navigation }: ScreenProps<'TravellerDetails'>): ReactNode {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { api } from '@/api/client';
 import type { ReportDefinition } from '@/api/schema';
+import { DateRangeFields } from '@/components/form/date-range-fields';
 import { TextEditSheet } from '@/components/form/text-edit-sheet';
 import { Header, HeaderButton } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
@@ -13,7 +14,6 @@ import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { CustomReportRows } from './custom-report-rows';
-import { DateRangeFields } from './date-range-fields';
 import { countFilters, EMPTY_FILTERS } from './definition';
 import { DefinitionBar } from './definition-bar';
 import { useCustomReport, useSaveReport } from './queries';

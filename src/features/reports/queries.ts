@@ -12,9 +12,9 @@ import type {
 } from '@/api/schema';
 import { useIdempotencyHeader } from '@/api/use-idempotency-header';
 import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
-import type { ReportRowQuery } from '@/navigation/routes';
 
 import type { ReportPeriod } from './definition';
+import type { ReportRowQuery } from './routes';
 
 export function useReportOverview(query: ReportPeriod): UseQueryResult<ReportOverview> {
   return useQuery({

@@ -3,26 +3,26 @@ import { type ReactNode, useState } from 'react';
 import { getFieldErrors } from '@/api/api-error';
 import { Card } from '@/components/card';
 import { Header } from '@/components/header';
-import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
+import { useSelectOffer } from '@/features/offers/booking';
+import { BookingScreen } from '@/features/offers/booking-screen';
+import { formatDistance } from '@/features/offers/format-distance';
 import { useOffers } from '@/features/offers/queries';
-import { useSelectOffer } from '@/features/offers/use-select-offer';
 import { type ChosenPlace, getSearchPoint } from '@/features/places/chosen-place';
-import { formatDistance } from '@/features/places/format-distance';
 import { InlineResults } from '@/features/places/inline-results';
 import { PlaceField } from '@/features/places/place-field';
+import { RouteMap } from '@/features/places/route-map';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { QuoteCard } from './quote-card';
-import { RouteMap } from './route-map';
 
 export function RideSearchScreen({ route }: ScreenProps<'RideSearch'>): ReactNode {
   const translator = useTranslation();
   const { t, formatDuration } = translator;
-  const selectOffer = useSelectOffer({});
+  const selectOffer = useSelectOffer();
   const [pickup, setPickup] = useState<ChosenPlace>();
   const [dropOff, setDropOff] = useState<ChosenPlace>();
   const query = pickup &&
@@ -47,7 +47,7 @@ export function RideSearchScreen({ route }: ScreenProps<'RideSearch'>): ReactNod
     />
   );
   return (
-    <Screen isBooking header={<Header title={t('rides.title')} subtitle={subtitle} />}>
+    <BookingScreen header={<Header title={t('rides.title')} subtitle={subtitle} />}>
       <ScrollContent onRefresh={query && search.refetch}>
         <Card className="gap-2 p-3">
           <PlaceField
@@ -86,6 +86,6 @@ export function RideSearchScreen({ route }: ScreenProps<'RideSearch'>): ReactNod
           <EmptyState icon="local-taxi" title={t('rides.prompt.title')} message={t('rides.prompt.message')} />
         )}
       </ScrollContent>
-    </Screen>
+    </BookingScreen>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import type { OrderView } from '@/api/schema';
 import { ListRow, RowGroup } from '@/components/list-row';
-import { useProfile } from '@/features/auth/profile-context';
 import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 
 import { useOrderRating } from './ratings/queries';
 import { RatingCard } from './ratings/rating-card';

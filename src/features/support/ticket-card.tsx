@@ -4,9 +4,8 @@ import { View } from 'react-native';
 
 import type { TicketStatus, TicketView } from '@/api/schema';
 import { Card } from '@/components/card';
-import { CountBadge } from '@/components/count-badge';
 import { Icon } from '@/components/icon';
-import { Pill } from '@/components/pill';
+import { CountBadge, Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { useTranslation } from '@/locales/use-translation';

@@ -3,17 +3,36 @@ import { type ReactNode, useEffect } from 'react';
 
 import type { TicketDetail } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
-import { Header } from '@/components/header';
+import { ConfirmSheet } from '@/components/confirm-sheet';
+import { Header, HeaderButton } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
+import { useConfirmation } from '@/components/use-confirmation';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { useMarkTicketRead, useTicket } from './queries';
-import { CloseTicketButton } from './thread/close-ticket-button';
+import { useCloseTicket, useMarkTicketRead, useTicket } from './queries';
 import { Composer } from './thread/composer';
 import { LinkedOrder } from './thread/linked-order';
 import { MessageList } from './thread/message-list';
+
+function CloseTicketButton({ ticketId }: { ticketId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { openSheet, sheetProps } = useConfirmation(useCloseTicket(ticketId), undefined);
+  return (
+    <>
+      <HeaderButton icon="task-alt" label={t('support.thread.close')} onPress={openSheet} />
+      {sheetProps && (
+        <ConfirmSheet
+          title={t('support.thread.closeTitle')}
+          message={t('support.thread.closeMessage')}
+          confirmTitle={t('support.thread.close')}
+          {...sheetProps}
+        />
+      )}
+    </>
+  );
+}
 
 /** Marks the ticket as read while its screen is focused, once for each latest message. */
 function useReadReceipt(ticketId: string, ticket: TicketDetail | undefined): void {

@@ -1,17 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { Card } from '@/components/card';
 import { Text } from '@/components/text';
+import { useBooking, useSelectOffer } from '@/features/offers/booking';
+import { TrainLeg } from '@/features/offers/leg-diagram';
 import { OfferList, type OfferListProps } from '@/features/offers/offer-list';
-import { useSelectOffer } from '@/features/offers/use-select-offer';
 import { useTranslation } from '@/locales/use-translation';
-import type { BookingPurpose } from '@/navigation/routes';
 
 import type { Train, Transfer } from './filter-trains';
-import { TrainCard } from './train-card';
+import { SeatClassTile, type SeatSelection } from './seat-class-tile';
 import { TransferCard } from './transfer-card';
+
+/** Filtering regroups the offers into new `Train`s, so the parts are memoized instead of the card. */
+function TrainCard({ train, ...selection }: SeatSelection & { train: Train }): ReactNode {
+  return (
+    <Card className="gap-2 px-0 pb-3 pt-2.5">
+      <View className="px-4">
+        <TrainLeg train={train.details} />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ flexGrow: 1, gap: 6, paddingHorizontal: 12 }}
+      >
+        {train.views.map((view) => (
+          <SeatClassTile key={view.offer.details.seat_class} view={view} {...selection} />
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}
 
 /** Keeps the waitlists of the direct trains within a short scroll. */
 const COLLAPSED_TRANSFER_COUNT = 2;
@@ -23,7 +44,7 @@ type Row = { id: string } & (
   | { kind: 'train'; train: Train }
 );
 
-interface TrainListProps extends BookingPurpose, Omit<OfferListProps<Row>, 'items' | 'renderItem'> {
+interface TrainListProps extends Omit<OfferListProps<Row>, 'items' | 'renderItem'> {
   trains: Train[];
   transfers: Transfer[];
   /** Whether the unfiltered results have a direct train. */
@@ -31,19 +52,14 @@ interface TrainListProps extends BookingPurpose, Omit<OfferListProps<Row>, 'item
 }
 
 /** The transfers, if there are any, and then the direct trains. */
-export function TrainList({
-  trains,
-  transfers,
-  hasDirectTrain,
-  changeOrderId,
-  ...listProps
-}: TrainListProps): ReactNode {
+export function TrainList({ trains, transfers, hasDirectTrain, ...listProps }: TrainListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const selectOffer = useSelectOffer({ changeOrderId });
+  const booking = useBooking();
+  const selectOffer = useSelectOffer();
   const selectTransfer = useCallback(
-    (transferId: string) => navigation.navigate('TransferCheckout', { transferId }),
-    [navigation],
+    (transferId: string) => navigation.navigate('TransferCheckout', { booking, transferId }),
+    [navigation, booking],
   );
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -88,7 +104,7 @@ export function TrainList({
           />
         );
       case 'train':
-        return <TrainCard train={row.train} allowsWaitlist={!changeOrderId} onSelect={selectOffer} />;
+        return <TrainCard train={row.train} allowsWaitlist={!booking.changeOrderId} onSelect={selectOffer} />;
     }
   }
 

@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 import type { SearchResponse } from '@/api/schema';
 import { Banner } from '@/components/banner';
 import { QueryContent } from '@/components/query-content';
-import { Screen } from '@/components/screen';
+import { BookingScreen } from '@/features/offers/booking-screen';
 import { NoMatchState } from '@/features/offers/filter-sheet';
+import { ResultsChipBar } from '@/features/offers/flag-chips';
 import { useOffers } from '@/features/offers/queries';
-import { ResultsChipBar } from '@/features/offers/results-chip-bar';
 import { getRouteTripPrefill } from '@/features/offers/route-query';
 import { RouteResultsHeader } from '@/features/offers/route-results-header';
 import { useTranslation } from '@/locales/use-translation';
@@ -29,8 +29,9 @@ import { TrainList } from './train-list';
 
 export function TrainResultsScreen({ navigation, route }: ScreenProps<'TrainResults'>): ReactNode {
   const { t } = useTranslation();
-  const { query, changeOrderId } = route.params;
-  const search = useOffers({ type: 'train', ...query, changed_order_id: changeOrderId });
+  const { query } = route.params;
+  const { changeOrderId } = route.params.booking;
+  const search = useOffers({ type: 'train', ...query });
   const [chosenSort, setChosenSort] = useState<TrainSort>();
   const [filters, setFilters] = useState(EMPTY_TRAIN_FILTERS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -65,7 +66,6 @@ export function TrainResultsScreen({ navigation, route }: ScreenProps<'TrainResu
         trains={trains}
         transfers={sortTransfers(results.transfers, sort)}
         hasDirectTrain={hasDirectTrain}
-        changeOrderId={changeOrderId}
         empty={emptyState}
         extraNotice={incompleteNotice}
         tripPrefill={getRouteTripPrefill(query)}
@@ -76,7 +76,7 @@ export function TrainResultsScreen({ navigation, route }: ScreenProps<'TrainResu
 
   const header = (
     <RouteResultsHeader
-      {...route.params}
+      query={query}
       textGroup="trains"
       summary={hasDirectTrain ? t('trains.count', { count: trains.length }) : t('trains.title')}
       filters={filters}
@@ -85,7 +85,7 @@ export function TrainResultsScreen({ navigation, route }: ScreenProps<'TrainResu
     />
   );
   return (
-    <Screen isBooking header={header}>
+    <BookingScreen header={header}>
       <ResultsChipBar
         sorts={TRAIN_SORTS}
         sort={sort}
@@ -103,6 +103,6 @@ export function TrainResultsScreen({ navigation, route }: ScreenProps<'TrainResu
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </Screen>
+    </BookingScreen>
   );
 }

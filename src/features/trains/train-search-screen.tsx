@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { Header } from '@/components/header';
-import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
+import { useBooking } from '@/features/offers/booking';
+import { BookingScreen } from '@/features/offers/booking-screen';
 import { MAX_RECENT_SEARCH_COUNT, RecentSearches } from '@/features/offers/recent-searches';
 import { RouteFields } from '@/features/offers/route-fields';
 import {
@@ -11,12 +12,12 @@ import {
   getRouteFormValues,
   listRouteCityIds,
   renewDepartureDate,
+  useFormatRoute,
 } from '@/features/offers/route-query';
 import { SearchForm } from '@/features/offers/search-form';
-import { useFormatRoute } from '@/features/offers/use-format-route';
-import { createRecentStore } from '@/lib/create-recent-store';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps, TrainQuery } from '@/navigation/routes';
+import { createRecentStore } from '@/session/create-recent-store';
 
 const recentSearches = createRecentStore<TrainQuery>(
   'recent-train-searches',
@@ -26,6 +27,7 @@ const recentSearches = createRecentStore<TrainQuery>(
 
 export function TrainSearchScreen({ navigation, route }: ScreenProps<'TrainSearch'>): ReactNode {
   const { t, formatDateWithWeekday } = useTranslation();
+  const booking = useBooking();
   const formatRoute = useFormatRoute();
   const searches = recentSearches.useItems().map(renewDepartureDate);
   const form = useForm({ defaultValues: getRouteFormValues(route.params?.prefill ?? searches[0]) });
@@ -33,7 +35,7 @@ export function TrainSearchScreen({ navigation, route }: ScreenProps<'TrainSearc
   function openResults(query: TrainQuery): void {
     form.reset(getRouteFormValues(query));
     recentSearches.addItem(query);
-    navigation.navigate('TrainResults', { query });
+    navigation.navigate('TrainResults', { booking, query });
   }
 
   function describeSearch(search: TrainQuery): string {
@@ -45,7 +47,7 @@ export function TrainSearchScreen({ navigation, route }: ScreenProps<'TrainSearc
 
   const submitForm = form.handleSubmit((values) => openResults(buildRouteQuery(values)));
   return (
-    <Screen isBooking header={<Header title={t('trains.title')} subtitle={t('trains.subtitle')} />}>
+    <BookingScreen header={<Header title={t('trains.title')} subtitle={t('trains.subtitle')} />}>
       <ScrollContent>
         <FormProvider {...form}>
           <SearchForm submitTitle={t('trains.submit')} onSubmit={submitForm}>
@@ -59,6 +61,6 @@ export function TrainSearchScreen({ navigation, route }: ScreenProps<'TrainSearc
           onSelect={openResults}
         />
       </ScrollContent>
-    </Screen>
+    </BookingScreen>
   );
 }

@@ -5,13 +5,13 @@ import { Card } from '@/components/card';
 import { IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
 import { BookButton } from '@/features/offers/book-button';
+import { ConnectionNotice } from '@/features/offers/connection-notice';
+import { TrainLeg } from '@/features/offers/leg-diagram';
 import { PointsTag, PolicyTag } from '@/features/policy/policy-tags';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
-import { ConnectionNotice } from './connection-notice';
 import type { Transfer } from './filter-trains';
-import { TrainLeg } from './train-leg';
 
 interface TransferCardProps {
   transfer: Transfer;

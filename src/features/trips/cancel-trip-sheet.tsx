@@ -7,10 +7,10 @@ import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
-import { useProfile } from '@/features/auth/profile-context';
 import { ACTIVE_STATUSES } from '@/features/orders/order-status';
 import { getRideStep } from '@/features/orders/ride-state';
 import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 
 import { OrderChoice, type OrderChoiceHandle } from './order-choice';
 import { useCancelTrip } from './queries';

@@ -48,7 +48,9 @@ function RouteGapCard({ gap: { kind, origin, destination, date } }: { gap: Route
         title={t('travel.types.flight')}
         accessibilityLabel={t(`trips.itinerary.${kind}.flight`)}
         isDisabled={!isOnline}
-        onPress={() => navigation.navigate('FlightResults', { query: { ...query, cabin: 'economy' } })}
+        onPress={() =>
+          navigation.navigate('FlightResults', { booking: {}, query: { ...query, cabin: 'economy' } })
+        }
       />
       <Button
         {...BUTTON_PROPS}
@@ -56,7 +58,7 @@ function RouteGapCard({ gap: { kind, origin, destination, date } }: { gap: Route
         title={t('travel.types.train')}
         accessibilityLabel={t(`trips.itinerary.${kind}.train`)}
         isDisabled={!isOnline}
-        onPress={() => navigation.navigate('TrainResults', { query })}
+        onPress={() => navigation.navigate('TrainResults', { booking: {}, query })}
       />
     </GapFrame>
   );
@@ -77,7 +79,7 @@ function HotelGapCard({ gap: { city, date, check_out_date, night_count } }: { ga
         icon="hotel"
         title={t('trips.itinerary.findHotel')}
         isDisabled={!isOnline}
-        onPress={() => navigation.navigate('HotelResults', { query })}
+        onPress={() => navigation.navigate('HotelResults', { booking: {}, query })}
       />
     </GapFrame>
   );

@@ -6,7 +6,6 @@ import type { OrderView, Person, StayReference } from '@/api/schema';
 import { Card } from '@/components/card';
 import { Icon, IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
-import { useProfile } from '@/features/auth/profile-context';
 import { formatArrivalTime, getStartTime, summarizeDetails } from '@/features/offers/describe-details';
 import { type Details, TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { getDisplayedAmountFen } from '@/features/orders/order-card';
@@ -14,6 +13,7 @@ import { ACTIVE_STATUSES, OrderStatusPill } from '@/features/orders/order-status
 import { formatClockTime } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { type Translator, useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 import { mergeClasses } from '@/theme/merge-classes';
 
 function formatSchedule(translator: Translator, details: Details): string {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
@@ -9,20 +10,44 @@ import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
-import { ApprovalBanner } from '@/features/approvals/approval-banner';
-import { DraftBanner } from '@/features/approvals/draft-banner';
-import { useProfile } from '@/features/auth/profile-context';
+import { showToast } from '@/components/toast';
 import { useOrderList } from '@/features/orders/use-order-list';
+import { ApprovalBanner, DraftBanner } from '@/features/requests/approval-banner';
+import { RequestEditBar } from '@/features/requests/request-edit-bar';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
+import { useProfile } from '@/session/profile-context';
 
 import { CancelTripSheet } from './cancel-trip-sheet';
 import { Itinerary } from './itinerary';
 import { groupOrdersByDay } from './itinerary-days';
-import { findCachedTrip, useTrip } from './queries';
-import { TripEditBar } from './trip-edit-bar';
+import { findCachedTrip, useSaveTrip, useTrip } from './queries';
+import { getSavedTripValues } from './trip-form-values';
 import { TripShortcuts } from './trip-shortcuts';
 import { TripSummary } from './trip-summary';
+
+/** The requester's actions on a draft or rejected trip. */
+function TripEditBar({ trip }: { trip: TripDetail }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const saveTrip = useSaveTrip(trip.id);
+
+  function submitDraft(): void {
+    saveTrip.mutate(
+      { ...getSavedTripValues(trip), budget_fen: trip.budget_fen, is_draft: false },
+      { onSuccess: () => showToast(t('approvals.request.submitted')) },
+    );
+  }
+
+  return (
+    <RequestEditBar
+      isDraft={trip.status === 'draft'}
+      mutation={saveTrip}
+      onEdit={() => navigation.navigate('TripForm', { tripId: trip.id })}
+      onSubmit={submitDraft}
+    />
+  );
+}
 
 function TripStatusBanner({ trip }: { trip: TripDetail }): ReactNode {
   const { t } = useTranslation();

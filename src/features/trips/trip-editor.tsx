@@ -8,14 +8,14 @@ import { showFieldErrors } from '@/components/form/field-errors';
 import { FormMoneyField, FormTextField, readFen } from '@/components/form/form-text-field';
 import { ScrollContent } from '@/components/scroll-content';
 import { showToast } from '@/components/toast';
-import { ApprovalBanner } from '@/features/approvals/approval-banner';
-import { RequestFormBar } from '@/features/approvals/request-form-bar';
-import { useProfile } from '@/features/auth/profile-context';
 import { CityField } from '@/features/cities/city-field';
 import { CostCentreField } from '@/features/cost-centres/cost-centre-field';
+import { ApprovalBanner } from '@/features/requests/approval-banner';
+import { RequestFormBar } from '@/features/requests/request-form-bar';
 import { getToday } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 import type { TripPrefill } from '@/navigation/routes';
+import { useProfile } from '@/session/profile-context';
 
 import { DestinationsField } from './destinations-field';
 import { useSaveTrip } from './queries';

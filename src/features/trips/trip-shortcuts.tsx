@@ -4,10 +4,10 @@ import { type ReactNode, useState } from 'react';
 import type { TripDetail } from '@/api/schema';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Section } from '@/components/section';
-import { useProfile } from '@/features/auth/profile-context';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { getToday } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 
 import { findCurrentCity } from './itinerary-days';
 

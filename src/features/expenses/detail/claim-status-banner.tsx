@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { ClaimDetail } from '@/api/schema';
 import { Banner } from '@/components/banner';
-import { ApprovalBanner } from '@/features/approvals/approval-banner';
-import { DraftBanner } from '@/features/approvals/draft-banner';
+import { ApprovalBanner, DraftBanner } from '@/features/requests/approval-banner';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 

@@ -9,8 +9,8 @@ import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
 import { ScrollContent } from '@/components/scroll-content';
 import { showToast } from '@/components/toast';
-import { ApprovalBanner } from '@/features/approvals/approval-banner';
-import { RequestFormBar } from '@/features/approvals/request-form-bar';
+import { ApprovalBanner } from '@/features/requests/approval-banner';
+import { RequestFormBar } from '@/features/requests/request-form-bar';
 import { parseYuan } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { PayableClaimView } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
-import { AmountHeading } from '@/components/amount-heading';
+import { AmountHeading } from '@/components/amount-card';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { Card, Divider } from '@/components/card';

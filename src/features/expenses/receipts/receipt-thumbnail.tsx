@@ -4,14 +4,29 @@ import { ActivityIndicator, Image, Keyboard, View } from 'react-native';
 import type { ReceiptView } from '@/api/schema';
 import { ErrorBanner } from '@/components/banner';
 import { Icon } from '@/components/icon';
+import { QueryContent } from '@/components/query-content';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useTranslation } from '@/locales/use-translation';
 import { useColors } from '@/theme/use-colors';
 
+import { FullScreenModal } from './full-screen-modal';
 import { useReceiptImage, useShareReceipt } from './queries';
-import { ReceiptViewer } from './receipt-viewer';
+import { ZoomableImage } from './zoomable-image';
+
+export function ReceiptViewer({ receipt, onClose }: { receipt: ReceiptView; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const query = useReceiptImage(receipt.id, 'full');
+  const aspectRatio = (receipt.width ?? 1) / (receipt.height ?? 1);
+  return (
+    <FullScreenModal title={t('expenses.viewer.title')} onClose={onClose}>
+      <QueryContent query={query}>
+        {(uri) => <ZoomableImage uri={uri} label={t('expenses.viewer.title')} aspectRatio={aspectRatio} />}
+      </QueryContent>
+    </FullScreenModal>
+  );
+}
 
 export const THUMBNAIL_CLASSES =
   'h-14 w-14 items-center justify-center overflow-hidden rounded-tag border border-border bg-background';

@@ -3,7 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import type { IntegrationCatalog, IntegrationSystem, Language, WebhookFormat } from '@/api/schema';
+import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { ConfirmSheet } from '@/components/confirm-sheet';
 import { FieldError } from '@/components/form/field';
 import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
@@ -11,14 +13,41 @@ import { SaveBar } from '@/components/form/save-bar';
 import { SelectField } from '@/components/form/select-field';
 import { ScrollContent } from '@/components/scroll-content';
 import { showToast } from '@/components/toast';
-import { LANGUAGE_NAMES } from '@/locales/language';
+import { useConfirmation } from '@/components/use-confirmation';
 import { useTranslation } from '@/locales/use-translation';
+import { LANGUAGE_NAMES } from '@/session/language';
 
-import { DisconnectButton } from './disconnect-button';
 import { EventsField } from './events-field';
 import { buildRequestBody, createFormValues } from './form-values';
 import { SecretField } from './secret-field';
-import { findIntegration, useSaveIntegration } from '../queries';
+import { findIntegration, useDeleteIntegration, useSaveIntegration } from '../queries';
+
+function DisconnectButton({ system }: { system: IntegrationSystem }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openSheet, sheetProps } = useConfirmation(useDeleteIntegration(system), undefined, () =>
+    navigation.dispatch(StackActions.popTo('Integrations')),
+  );
+  return (
+    <>
+      <Button
+        variant="destructiveOutline"
+        icon="link-off"
+        title={t('integrations.editor.disconnect')}
+        onPress={openSheet}
+      />
+      {sheetProps && (
+        <ConfirmSheet
+          isDestructive
+          title={t('integrations.editor.disconnectTitle')}
+          message={t('integrations.editor.disconnectMessage')}
+          confirmTitle={t('integrations.editor.disconnect')}
+          {...sheetProps}
+        />
+      )}
+    </>
+  );
+}
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({
   value: value as Language,

@@ -7,12 +7,12 @@ import { BarRow, getBarScale } from '@/components/bar-row';
 import { Divider } from '@/components/card';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/locales/use-translation';
-import type { ReportRowQuery } from '@/navigation/routes';
 
 import { ChartCard, LegendDot } from './chart-card';
 import { DonutChart } from './donut-chart';
 import type { ReportPeriod } from '../definition';
 import { formatRate } from '../format-figures';
+import type { ReportRowQuery } from '../routes';
 
 export function ComplianceCard({
   report,

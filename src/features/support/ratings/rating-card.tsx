@@ -1,18 +1,50 @@
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { type Control, useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { OrderRating, RatingForm } from '@/api/schema';
+import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { showFieldErrors } from '@/components/form/field-errors';
+import { getFormError, showFieldErrors } from '@/components/form/field-errors';
+import { FormTextField } from '@/components/form/form-text-field';
+import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useRateOrder } from './queries';
-import { RatingSheet } from './rating-sheet';
 import { StarInput, Stars } from './stars';
+
+interface RatingSheetProps {
+  control: Control<Required<RatingForm>>;
+  mutation: { isPending: boolean; error: unknown };
+  onSubmit(): void;
+  onClose(): void;
+}
+
+function RatingSheet({ control, mutation, onSubmit, onClose }: RatingSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const score = useController({ control, name: 'score' }).field;
+  const footer = (
+    <>
+      <ErrorBanner error={getFormError(mutation.error)} onRetry={onSubmit} />
+      <Button title={t('support.rating.submit')} isLoading={mutation.isPending} onPress={onSubmit} />
+    </>
+  );
+  return (
+    <Sheet title={t('support.rating.sheetTitle')} footer={footer} onClose={onClose}>
+      <StarInput score={score.value} onChange={score.onChange} />
+      <FormTextField
+        control={control}
+        name="comment"
+        multiline
+        label={t('support.rating.comment')}
+        hint={t('support.rating.commentHint')}
+      />
+    </Sheet>
+  );
+}
 
 /** Owns the form, so that a typed comment survives closing the sheet. */
 export function RatingCard({

@@ -1,0 +1,11 @@
+import type { Routes } from '@/navigation/routes';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    AdminConsole: undefined;
+  }
+}
+
+export const ADMIN_ROUTES = {
+  AdminConsole: { roles: ['admin'], load: () => require('./admin-console-screen').AdminConsoleScreen },
+} satisfies Partial<Routes>;

@@ -1,0 +1,16 @@
+import type { Routes } from '@/navigation/routes';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    AgreementEditor: { agreementId?: string } | undefined;
+    Agreements: undefined;
+  }
+}
+
+export const AGREEMENTS_ROUTES = {
+  AgreementEditor: {
+    roles: ['admin'],
+    load: () => require('./agreement-editor-screen').AgreementEditorScreen,
+  },
+  Agreements: { roles: ['admin'], load: () => require('./agreements-screen').AgreementsScreen },
+} satisfies Partial<Routes>;

@@ -1,0 +1,11 @@
+import type { Routes } from '@/navigation/routes';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    AuditLog: undefined;
+  }
+}
+
+export const AUDIT_ROUTES = {
+  AuditLog: { roles: ['admin'], load: () => require('./audit-log-screen').AuditLogScreen },
+} satisfies Partial<Routes>;

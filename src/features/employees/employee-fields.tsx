@@ -1,0 +1,122 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import type { EmployeeView, NewEmployeeForm, Role } from '@/api/schema';
+import { Card } from '@/components/card';
+import { showFieldErrors } from '@/components/form/field-errors';
+import { FormTextField } from '@/components/form/form-text-field';
+import { SaveBar } from '@/components/form/save-bar';
+import { SelectField } from '@/components/form/select-field';
+import { ScrollContent } from '@/components/scroll-content';
+import { showToast } from '@/components/toast';
+import { CostCentreField } from '@/features/cost-centres/cost-centre-field';
+import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
+
+import { AccessCard } from './access-card';
+import { ApproverField } from './approver-field';
+import { DeactivateButton } from './deactivate-button';
+import { useSaveEmployee } from './queries';
+
+const ROLES: Role[] = ['traveller', 'approver', 'admin', 'agent'];
+
+function createFormValues(employee?: EmployeeView): NewEmployeeForm {
+  return {
+    email: employee?.email ?? '',
+    name: employee?.name ?? '',
+    role: employee?.role ?? 'traveller',
+    approver_id: employee?.approver?.id ?? null,
+    department: employee?.department ?? '',
+    cost_centre_id: employee?.cost_centre?.id ?? null,
+  };
+}
+
+/** Without `employee`, the form invites a new one. */
+export function EmployeeFields({ employee }: { employee?: EmployeeView }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOwnRecord = useProfile().id === employee?.id;
+  const { control, handleSubmit, setError, formState } = useForm({
+    defaultValues: createFormValues(employee),
+  });
+  const role = useController({ control, name: 'role' }).field;
+  const approverId = useController({ control, name: 'approver_id' }).field;
+  const costCentreId = useController({ control, name: 'cost_centre_id' }).field;
+  const saveEmployee = useSaveEmployee(employee?.id);
+  const isDemotingSelf = isOwnRecord && role.value !== 'admin';
+  const submitForm = handleSubmit((values) =>
+    saveEmployee.mutate(values, {
+      onSuccess: ({ email }) => {
+        showToast(employee ? t('common.saved') : t('employees.invitation.sent', { email }));
+        navigation.dispatch(StackActions.popTo(isDemotingSelf ? 'Tabs' : 'Employees'));
+      },
+      onError: (error) => showFieldErrors(error, setError),
+    }),
+  );
+
+  return (
+    <>
+      <ScrollContent>
+        {employee && <AccessCard employee={employee} />}
+        <Card className="gap-4">
+          {!employee && (
+            <FormTextField
+              control={control}
+              name="email"
+              isRequired
+              label={t('employees.invitation.email')}
+              hint={t('employees.invitation.emailHint')}
+              inputMode="email"
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
+          )}
+          <FormTextField
+            control={control}
+            name="name"
+            isRequired
+            label={t('admin.employee.name')}
+            autoCapitalize="words"
+          />
+          <FormTextField control={control} name="department" label={t('admin.employee.department')} />
+          <CostCentreField
+            label={t('admin.employee.costCentre')}
+            error={formState.errors.cost_centre_id?.message}
+            value={costCentreId.value}
+            onChange={costCentreId.onChange}
+          />
+        </Card>
+        <Card className="gap-4">
+          <SelectField
+            label={t('admin.employee.role')}
+            hint={t(
+              isDemotingSelf ? 'admin.employee.ownRoleWarning' : `admin.employee.roleNotes.${role.value}`,
+            )}
+            error={formState.errors.role?.message}
+            options={ROLES.map((value) => ({
+              value,
+              label: t(`common.roles.${value}`),
+              description: t(`admin.employee.roleNotes.${value}`),
+            }))}
+            value={role.value}
+            onChange={role.onChange}
+          />
+          <ApproverField
+            employeeId={employee?.id}
+            initialApprover={employee?.approver ?? null}
+            error={formState.errors.approver_id?.message}
+            onChange={approverId.onChange}
+          />
+        </Card>
+        {employee && <DeactivateButton employee={employee} />}
+      </ScrollContent>
+      <SaveBar
+        title={employee ? undefined : t('employees.invitation.send')}
+        mutation={saveEmployee}
+        hasChanges={formState.isDirty}
+        onSave={submitForm}
+      />
+    </>
+  );
+}

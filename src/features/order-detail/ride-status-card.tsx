@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import type { CarDetails, Location, OrderView, RideStatus } from '@/api/schema';
+import { Banner } from '@/components/banner';
+import { Card } from '@/components/card';
+import { Text } from '@/components/text';
+import { Timeline, type TimelineStep } from '@/components/timeline';
+import { getRideStep, RIDE_STEPS, type RideStep } from '@/features/orders/ride-state';
+import { RouteMap } from '@/features/places/route-map';
+import { formatClockTime } from '@/lib/dates';
+import { formatMoney } from '@/lib/money';
+import { type Translator, useTranslation } from '@/locales/use-translation';
+import { useColors } from '@/theme/use-colors';
+
+import { BookingCredentials } from './booking-credentials';
+
+function listTimelineSteps(
+  { t, localize, formatDuration }: Translator,
+  ride: CarDetails,
+  status: RideStatus | null | undefined,
+  currentStep: RideStep,
+): TimelineStep[] {
+  const describeStop = ({ name }: Location, localTime?: string | null): string =>
+    localTime
+      ? t('orders.ride.expectedAt', { place: localize(name), time: formatClockTime(localTime) })
+      : localize(name);
+  const captions: Partial<Record<RideStep, string>> = {
+    driver_arrived: describeStop(ride.pickup, status?.estimated_pickup_time),
+    in_progress: formatDuration(ride.duration_minutes),
+    completed: describeStop(ride.drop_off, status?.estimated_drop_off_time),
+  };
+  return RIDE_STEPS.map((step, index) => ({
+    id: step,
+    title: t(`orders.ride.steps.${step}`),
+    caption: captions[step],
+    tone: step === currentStep && step !== 'completed' ? 'primary' : 'success',
+    isUpcoming: index > RIDE_STEPS.indexOf(currentStep),
+  }));
+}
+
+interface RideStatusCardProps {
+  order: OrderView;
+  /** When `order` was fetched. Set only while it cannot be refreshed. */
+  staleSince?: number;
+}
+
+/** Renders nothing unless `order` is a ride that is being matched or has a driver. */
+export function RideStatusCard({ order, staleSince }: RideStatusCardProps): ReactNode {
+  const translator = useTranslation();
+  const { t, formatInstant } = translator;
+  const colors = useColors();
+  const { details, price_fen: quoteFen } = order.offer;
+  const step = getRideStep(order);
+  if (!step || details.type !== 'car') return null;
+  const status = order.booking?.ride_status;
+  const finalFareFen = status?.final_fare_fen ?? quoteFen;
+  return (
+    <Card>
+      {staleSince !== undefined && step !== 'completed' && (
+        <Banner
+          tone="muted"
+          icon="history"
+          message={t('orders.ride.lastKnown', { time: formatInstant(staleSince) })}
+        />
+      )}
+      <View aria-live="polite" className="flex-row items-center gap-3">
+        <View className="flex-1 gap-0.5">
+          <Text role="heading" className="font-bold text-figure">
+            {t(`orders.ride.states.${step}`)}
+          </Text>
+          {step === 'matching' && <Text className="text-muted">{t('orders.ride.matchingHint')}</Text>}
+        </View>
+        {step === 'matching' && staleSince === undefined && (
+          <ActivityIndicator aria-hidden color={colors.primary} />
+        )}
+      </View>
+      {finalFareFen !== quoteFen && (
+        <Banner
+          tone="primary"
+          icon="receipt-long"
+          title={t('orders.ride.finalFare', { fare: formatMoney(finalFareFen) })}
+          message={t('orders.ride.fareDifference', { quote: formatMoney(quoteFen) })}
+        />
+      )}
+      <BookingCredentials order={order} />
+      <RouteMap pickup={{ place: details.pickup }} dropOff={{ place: details.drop_off }} />
+      <Timeline steps={listTimelineSteps(translator, details, status, step)} />
+    </Card>
+  );
+}

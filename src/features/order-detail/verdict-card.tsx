@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { OrderView } from '@/api/schema';
+import { Card } from '@/components/card';
+import { Text } from '@/components/text';
+import { describeLimit } from '@/features/policy/describe-policy';
+import { PolicyTag, ViolationList } from '@/features/policy/policy-tags';
+import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
+
+/** The policy verdict at the time of booking, with the reason given for a violation. */
+export function VerdictCard({ order }: { order: OrderView }): ReactNode {
+  const translator = useTranslation();
+  const { t } = translator;
+  const { verdict, traveller } = order;
+  const isOwnOrder = useProfile().id === traveller.id;
+  return (
+    <Card>
+      <View className="flex-row items-center justify-between gap-3">
+        <Text role="heading" className="shrink font-bold text-button">
+          {t('orders.detail.policy')}
+        </Text>
+        <PolicyTag verdict={verdict} />
+      </View>
+      {verdict.in_policy && (
+        <Text className="text-muted">{describeLimit(translator, verdict.limit, isOwnOrder)}</Text>
+      )}
+      <ViolationList violations={verdict.violations} />
+      {order.policy_reason ? (
+        <View className="gap-0.5">
+          <Text className="text-caption text-muted">{t('orders.detail.reason')}</Text>
+          <Text>{order.policy_reason}</Text>
+        </View>
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,95 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+
+import type { PolicyRules } from '@/api/schema';
+import { Banner, ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { DiscardGuard } from '@/components/form/discard-guard';
+import { getFormError, showFieldErrors } from '@/components/form/field-errors';
+import { SwitchRow } from '@/components/form/switch-row';
+import { BottomBar } from '@/components/screen';
+import { ScrollContent } from '@/components/scroll-content';
+import { Sheet } from '@/components/sheet';
+import { showToast } from '@/components/toast';
+import { useTranslation } from '@/locales/use-translation';
+
+import { createPolicyFormValues, type PolicyFormValues, readPolicyRules } from './form-values';
+import { LimitFields } from './limit-fields';
+import { useSimulatePolicy, useUpdatePolicy } from '../queries';
+import { SimulationResult } from './simulation-result';
+
+export function PolicyForm({ rules }: { rules: PolicyRules }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // Untouched fields follow `rules`, so that saving does not undo another admin's change.
+  const { control, handleSubmit, setError, formState } = useForm<PolicyFormValues>({
+    values: createPolicyFormValues(rules),
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
+  const requireRequest = useController({ control, name: 'require_request' }).field;
+  const updatePolicy = useUpdatePolicy();
+  const simulatePolicy = useSimulatePolicy();
+  const runSimulation = handleSubmit((values) => {
+    updatePolicy.reset();
+    simulatePolicy.mutate(readPolicyRules(values), { onError: (error) => showFieldErrors(error, setError) });
+  });
+  const submitForm = handleSubmit((values) => {
+    simulatePolicy.reset();
+    updatePolicy.mutate(readPolicyRules(values), {
+      onSuccess: () => {
+        showToast(t('admin.policy.saved'));
+        navigation.dispatch(StackActions.popTo('AdminConsole'));
+      },
+      onError: (error) => showFieldErrors(error, setError),
+    });
+  });
+  return (
+    <>
+      <ScrollContent>
+        <Banner tone="primary" message={t('admin.policy.note')} />
+        <Card>
+          <SwitchRow
+            label={t('admin.policy.requireRequest')}
+            description={t('admin.policy.requireRequestNote')}
+            value={requireRequest.value}
+            onChange={requireRequest.onChange}
+          />
+        </Card>
+        <LimitFields control={control} />
+      </ScrollContent>
+      <BottomBar>
+        <ErrorBanner error={getFormError(updatePolicy.error)} onRetry={submitForm} />
+        <ErrorBanner error={getFormError(simulatePolicy.error)} onRetry={runSimulation} />
+        <View className="flex-row gap-3">
+          <Button
+            title={t('policySimulation.action')}
+            variant="outline"
+            className="flex-1 px-2"
+            isLoading={simulatePolicy.isPending}
+            isDisabled={updatePolicy.isPending}
+            onPress={runSimulation}
+          />
+          <Button
+            title={t('admin.policy.save')}
+            className="flex-1 px-2"
+            isLoading={updatePolicy.isPending}
+            onPress={submitForm}
+          />
+        </View>
+      </BottomBar>
+      {simulatePolicy.data && (
+        <Sheet
+          title={t('policySimulation.title')}
+          onClose={simulatePolicy.reset}
+          footer={<Button title={t('admin.policy.save')} onPress={submitForm} />}
+        >
+          <SimulationResult simulation={simulatePolicy.data} />
+        </Sheet>
+      )}
+      <DiscardGuard hasChanges={Object.keys(formState.dirtyFields).length > 0} />
+    </>
+  );
+}

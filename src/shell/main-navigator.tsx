@@ -1,0 +1,30 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { useLiveUpdates } from '@/api/use-live-updates';
+import { useLanguageSync } from '@/features/auth/use-language-sync';
+import { usePendingLink } from '@/navigation/links';
+import type { MainParamList } from '@/navigation/routes';
+import { useProfile } from '@/session/profile-context';
+
+import { ROUTES } from './routes';
+import { STACK_OPTIONS } from './stack-options';
+import { TabNavigator } from './tab-navigator';
+
+const Stack = createNativeStackNavigator<MainParamList>();
+
+export function MainNavigator(): ReactNode {
+  const { role } = useProfile();
+  useLiveUpdates();
+  useLanguageSync();
+  usePendingLink(ROUTES);
+  const routes = Object.entries(ROUTES).filter(([, { roles }]) => roles?.includes(role) ?? true);
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {routes.map(([name, { load }]) => (
+        <Stack.Screen key={name} name={name as keyof MainParamList} getComponent={load} />
+      ))}
+    </Stack.Navigator>
+  );
+}
