@@ -37,6 +37,20 @@ export function getFieldErrors(error: unknown): Record<string, string> {
   return (error instanceof ApiError && error.body?.field_errors) || {};
 }
 
+/** Reads one record of a resource that only has a list route. Throws a 404 if `records` lacks `id`. */
+export function findRecord<Item extends { id: string }>(records: Item[], id: string): Item {
+  const record = records.find((item) => item.id === id);
+  if (!record) throw new ApiError('refusal', 404);
+  return record;
+}
+
+/** True if the record was deleted or the user lost access to it, so cached data must not be shown. */
+export function isUnavailable(error: unknown): boolean {
+  return (
+    error instanceof ApiError && error.body !== undefined && (error.status === 403 || error.status === 404)
+  );
+}
+
 /** Sending the same request again cannot overcome a refusal. */
 export function isRetryable(error: unknown): boolean {
   return !(error instanceof ApiError && error.kind === 'refusal');

@@ -3,7 +3,7 @@ import axios, { type AxiosError } from 'axios';
 import { useLanguageStore } from '@/session/language';
 import { endSession, useSessionStore } from '@/session/session';
 
-import { createApiClient } from './create-client';
+import { type ApiClient, createApiClient } from './create-client';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -37,4 +37,16 @@ http.interceptors.response.use(undefined, async (error: AxiosError) => {
   throw error;
 });
 
-export const api = createApiClient(http);
+const client = createApiClient(http);
+const pendingPosts = new Map<string, Promise<unknown>>();
+
+/** A double tap can precede the render that disables its button, so an identical POST joins the pending one. */
+const sendPost: typeof client.post = (path, ...options) => {
+  const key = JSON.stringify([getRequestHeaders(), path, options]);
+  const response =
+    pendingPosts.get(key) ?? client.post(path, ...options).finally(() => pendingPosts.delete(key));
+  pendingPosts.set(key, response);
+  return response as ReturnType<typeof client.post<typeof path>>;
+};
+
+export const api: ApiClient = { ...client, post: sendPost };

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { isUnavailable } from '@/api/api-error';
 import { useIsOnline } from '@/api/use-is-online';
 
 import { ErrorBanner } from './banner';
@@ -17,7 +18,7 @@ interface QueryContentProps<Data> {
   hidesRefetchError?: boolean;
 }
 
-/** Renders a query's loading, offline and error states. Data stays on screen when a refetch fails. */
+/** Renders a query's loading, offline and error states. A failed refetch keeps the data, unless it is gone. */
 export function QueryContent<Data>({
   query,
   children,
@@ -26,6 +27,7 @@ export function QueryContent<Data>({
 }: QueryContentProps<Data>): ReactNode {
   const isOnline = useIsOnline();
   const error = isOnline && query.fetchStatus === 'idle' ? query.error : null;
+  if (isUnavailable(query.error)) return <ErrorState error={query.error} onRetry={query.refetch} />;
   if (query.data === undefined) {
     // No header while loading: it would remount with the data, and close a sheet that it had opened.
     if (isOnline && !error) return <LoadingState />;

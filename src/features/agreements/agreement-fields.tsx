@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import type { AgreementForm, AgreementView, Supplier } from '@/api/schema';
+import type { AgreementView, Supplier } from '@/api/schema';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
@@ -11,10 +11,9 @@ import { FormTextField } from '@/components/form/form-text-field';
 import { SaveBar } from '@/components/form/save-bar';
 import { ScrollContent } from '@/components/scroll-content';
 import { useConfirmation } from '@/components/use-confirmation';
-import { addDays, getToday } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 
-import { useDeleteAgreement, useSaveAgreement } from './queries';
+import { createAgreementForm, useDeleteAgreement, useSaveAgreement } from './queries';
 import { SupplierField } from './supplier-field';
 import { ValidityCard } from './validity-card';
 
@@ -47,18 +46,6 @@ function DeleteAgreementButton({ agreement, onDeleted }: DeleteAgreementButtonPr
   );
 }
 
-const DEFAULT_VALIDITY_DAYS = 365;
-
-function createFormValues(agreement?: AgreementView): AgreementForm {
-  return {
-    travel_type: agreement?.supplier.travel_type ?? 'flight',
-    supplier_id: agreement?.supplier.id ?? '',
-    code: agreement?.code ?? '',
-    valid_from: agreement?.valid_from ?? getToday(),
-    valid_until: agreement?.valid_until ?? addDays(getToday(), DEFAULT_VALIDITY_DAYS - 1),
-  };
-}
-
 interface AgreementFieldsProps {
   /** Undefined for a new agreement. */
   agreement?: AgreementView;
@@ -69,9 +56,9 @@ export function AgreementFields({ agreement, suppliers }: AgreementFieldsProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { control, handleSubmit, setError, formState } = useForm({
-    defaultValues: createFormValues(agreement),
+    defaultValues: createAgreementForm(agreement),
   });
-  const saveAgreement = useSaveAgreement(agreement?.id);
+  const saveAgreement = useSaveAgreement(agreement);
   const returnToList = (): void => navigation.dispatch(StackActions.popTo('Agreements'));
   const submitForm = handleSubmit((values) =>
     saveAgreement.mutate(values, {

@@ -1,8 +1,12 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { api } from '@/api/client';
+import { mergeChanges } from '@/api/merge-changes';
 import type { AgreementForm, AgreementView, Supplier } from '@/api/schema';
+import { addDays, getToday } from '@/lib/dates';
 
+const DEFAULT_VALIDITY_DAYS = 365;
 const AGREEMENT_META = { invalidates: ['admin', 'offers', 'checkout'] } as const;
 
 export function useAgreements(): UseQueryResult<AgreementView[]> {
@@ -13,15 +17,30 @@ export function useSuppliers(): UseQueryResult<Supplier[]> {
   return useQuery({ queryKey: ['admin', 'suppliers'], queryFn: () => api.get('/admin/suppliers') });
 }
 
-/** Creates an agreement if `agreementId` is undefined. */
+export function createAgreementForm(agreement?: AgreementView): AgreementForm {
+  return {
+    travel_type: agreement?.supplier.travel_type ?? 'flight',
+    supplier_id: agreement?.supplier.id ?? '',
+    code: agreement?.code ?? '',
+    valid_from: agreement?.valid_from ?? getToday(),
+    valid_until: agreement?.valid_until ?? addDays(getToday(), DEFAULT_VALIDITY_DAYS - 1),
+  };
+}
+
+/** Creates an agreement if `agreement` is undefined. */
 export function useSaveAgreement(
-  agreementId?: string,
+  agreement?: AgreementView,
 ): UseMutationResult<AgreementView, Error, AgreementForm> {
+  const [initialBody] = useState(createAgreementForm(agreement));
   return useMutation({
-    mutationFn: (body) =>
-      agreementId
-        ? api.put('/admin/agreements/{agreement_id}', { path: { agreement_id: agreementId }, body })
-        : api.post('/admin/agreements', { body }),
+    async mutationFn(body) {
+      if (!agreement) return api.post('/admin/agreements', { body });
+      const current = (await api.get('/admin/agreements')).find(({ id }) => id === agreement.id) ?? agreement;
+      return api.put('/admin/agreements/{agreement_id}', {
+        path: { agreement_id: agreement.id },
+        body: mergeChanges(initialBody, body, createAgreementForm(current)),
+      });
+    },
     meta: AGREEMENT_META,
   });
 }

@@ -46,7 +46,7 @@ function createRequestBody(values: FormValues): BillingSettingsForm {
 function SettingsForm({ settings }: { settings: BillingSettings }): ReactNode {
   const { t, formatDate } = useTranslation();
   const { company } = useProfile();
-  const updateSettings = useUpdateBillingSettings();
+  const updateSettings = useUpdateBillingSettings(settings);
   const { control, handleSubmit, setError, reset, formState } = useForm({
     defaultValues: createFormValues(settings),
   });

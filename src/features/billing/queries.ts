@@ -1,6 +1,8 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { api } from '@/api/client';
+import { mergeChanges } from '@/api/merge-changes';
 import type {
   BatchTicketView,
   BillDetail,
@@ -51,9 +53,27 @@ export function useBillingSettings(): UseQueryResult<BillingSettings> {
   });
 }
 
-export function useUpdateBillingSettings(): UseMutationResult<BillingSettings, Error, BillingSettingsForm> {
+function createSettingsForm({
+  settlement_day,
+  legal_name,
+  credit_code,
+  mailing_address,
+}: BillingSettings): BillingSettingsForm {
+  return { settlement_day, legal_name, credit_code, mailing_address };
+}
+
+/** The form must start from `settings`, and reset to the result of each save. */
+export function useUpdateBillingSettings(
+  settings: BillingSettings,
+): UseMutationResult<BillingSettings, Error, BillingSettingsForm> {
+  const [initial, setInitial] = useState(settings);
   return useMutation({
-    mutationFn: (body) => api.put('/admin/billing-settings', { body }),
+    async mutationFn(edited) {
+      const current = await api.get('/admin/billing-settings');
+      const body = mergeChanges(createSettingsForm(initial), edited, createSettingsForm(current));
+      return api.put('/admin/billing-settings', { body });
+    },
+    onSuccess: (saved) => setInitial(saved),
     meta: BILLING_META,
   });
 }

@@ -11,7 +11,7 @@ import {
 import { getErrorBody, isRetryable } from '@/api/api-error';
 import { api } from '@/api/client';
 import type { OrderConflict, OrderDetail, TransferConflict } from '@/api/schema';
-import { useIdempotencyHeader } from '@/api/use-idempotency-header';
+import { useCreateOnce } from '@/components/form/use-create-once';
 import { useOtherTraveller } from '@/features/offers/booking';
 import { cacheOrder, ORDER_MUTATION_META } from '@/features/orders/queries';
 
@@ -51,14 +51,17 @@ export function useCheckout(params: CheckoutParams): UseQueryResult<AnyCheckout>
 /** An `offer_expired` error replaces the data of `useCheckout` with the fresh quote. */
 export function useCreateOrder(params: CheckoutParams): UseMutationResult<OrderDetail, Error, CheckoutBody> {
   const queryClient = useQueryClient();
-  const header = useIdempotencyHeader();
   const employeeId = useOtherTraveller()?.id;
   const queryKey = getCheckoutKey(params);
-  return useMutation({
-    mutationFn: (body) =>
+  const createOrder = useCreateOnce({
+    create: (body: CheckoutBody, header) =>
       'transfer_id' in body
         ? api.post('/orders/transfers', { header, body: { ...body, employee_id: employeeId } })
         : api.post('/orders', { header, body: { ...body, employee_id: employeeId } }),
+    fetch: (orderId) => api.get('/orders/{order_id}', { path: { order_id: orderId } }),
+  });
+  return useMutation({
+    mutationFn: createOrder,
     onSuccess(order) {
       cacheOrder(queryClient, order);
       // The order has reduced the budget behind the cached verdicts. The next search refetches them.

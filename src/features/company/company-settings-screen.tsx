@@ -15,7 +15,7 @@ import { useCompanySettings, useUpdateCompanySettings } from './queries';
 
 function CompanyNameCard({ settings }: { settings: CompanySettings }): ReactNode {
   const { t } = useTranslation();
-  const updateSettings = useUpdateCompanySettings();
+  const updateSettings = useUpdateCompanySettings(settings);
   const [isEditing, setIsEditing] = useState(false);
   const label = t('admin.company.name');
   return (

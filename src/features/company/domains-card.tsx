@@ -17,7 +17,7 @@ import { useUpdateCompanySettings } from './queries';
 
 function DomainRow({ domain, settings }: { domain: string; settings: CompanySettings }): ReactNode {
   const { t } = useTranslation();
-  const { openSheet, sheetProps } = useConfirmation(useUpdateCompanySettings(), {
+  const { openSheet, sheetProps } = useConfirmation(useUpdateCompanySettings(settings), {
     ...settings,
     allowed_email_domains: settings.allowed_email_domains.filter((other) => other !== domain),
   });
@@ -47,7 +47,7 @@ function DomainRow({ domain, settings }: { domain: string; settings: CompanySett
 
 export function DomainsCard({ settings }: { settings: CompanySettings }): ReactNode {
   const { t } = useTranslation();
-  const updateSettings = useUpdateCompanySettings();
+  const updateSettings = useUpdateCompanySettings(settings);
   const [isAdding, setIsAdding] = useState(false);
   const domains = settings.allowed_email_domains;
   return (

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
+import { mergeChanges } from '@/api/merge-changes';
 import type { CompanySettings, CompanySettingsForm } from '@/api/schema';
 
 const SETTINGS_KEY = ['admin', 'company'] as const;
@@ -15,13 +16,17 @@ export function useCompanySettings(): UseQueryResult<CompanySettings> {
   return useQuery({ queryKey: SETTINGS_KEY, queryFn: () => api.get('/admin/company') });
 }
 
-/** Caches the response at once, because the next edit sends the whole form again. */
-export function useUpdateCompanySettings(): UseMutationResult<CompanySettings, Error, CompanySettingsForm> {
+/** Applies a change to the displayed `settings`. Caches the response at once, since the next change starts from it. */
+export function useUpdateCompanySettings(
+  settings: CompanySettings,
+): UseMutationResult<CompanySettings, Error, CompanySettingsForm> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: ({ name, allowed_email_domains }) =>
-      api.put('/admin/company', { body: { name, allowed_email_domains } }),
-    onSuccess: (settings) => queryClient.setQueryData(SETTINGS_KEY, settings),
+    async mutationFn(edited) {
+      const { name, allowed_email_domains } = mergeChanges(settings, edited, await api.get('/admin/company'));
+      return api.put('/admin/company', { body: { name, allowed_email_domains } });
+    },
+    onSuccess: (saved) => queryClient.setQueryData(SETTINGS_KEY, saved),
     meta: { invalidates: ['admin', 'account'] },
   });
 }

@@ -34,7 +34,7 @@ export function CostCentreSheet({ costCentre, onClose }: CostCentreSheetProps): 
     },
   });
   const isActive = useController({ control, name: 'is_active' }).field;
-  const saveCostCentre = useSaveCostCentre(costCentre?.id);
+  const saveCostCentre = useSaveCostCentre(costCentre);
   const submitForm = handleSubmit(({ monthly_budget_fen: budgetText, ...values }) =>
     saveCostCentre.mutate(
       { ...values, monthly_budget_fen: budgetText.trim() ? readFen(budgetText) : null },

@@ -1,6 +1,8 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { api } from '@/api/client';
+import { mergeChanges } from '@/api/merge-changes';
 import type { CostCentreForm, CostCentreUsageView, CostCentreView } from '@/api/schema';
 
 export function useCostCentres(): UseQueryResult<CostCentreView[]> {
@@ -11,15 +13,24 @@ export function useCostCentreUsage(): UseQueryResult<CostCentreUsageView[]> {
   return useQuery({ queryKey: ['admin', 'cost-centres'], queryFn: () => api.get('/admin/cost-centres') });
 }
 
-/** Creates a cost centre if `costCentreId` is undefined. */
+function createCostCentreForm({ name, code, is_active, budget }: CostCentreUsageView): CostCentreForm {
+  return { name, code, is_active, monthly_budget_fen: budget?.amount_fen ?? null };
+}
+
+/** Creates a cost centre if `costCentre` is undefined. */
 export function useSaveCostCentre(
-  costCentreId?: string,
+  costCentre?: CostCentreUsageView,
 ): UseMutationResult<CostCentreView, Error, CostCentreForm> {
+  const [initial] = useState(costCentre);
   return useMutation({
-    mutationFn: (body) =>
-      costCentreId
-        ? api.put('/admin/cost-centres/{cost_centre_id}', { path: { cost_centre_id: costCentreId }, body })
-        : api.post('/admin/cost-centres', { body }),
+    async mutationFn(body) {
+      if (!initial) return api.post('/admin/cost-centres', { body });
+      const current = (await api.get('/admin/cost-centres')).find(({ id }) => id === initial.id) ?? initial;
+      return api.put('/admin/cost-centres/{cost_centre_id}', {
+        path: { cost_centre_id: initial.id },
+        body: mergeChanges(createCostCentreForm(initial), body, createCostCentreForm(current)),
+      });
+    },
     meta: { invalidates: ['cost-centres', 'admin', 'account', 'checkout'] },
   });
 }

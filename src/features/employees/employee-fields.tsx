@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import type { EmployeeView, NewEmployeeForm, Role } from '@/api/schema';
+import type { EmployeeView, Role } from '@/api/schema';
 import { Card } from '@/components/card';
 import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
@@ -17,20 +17,9 @@ import { useProfile } from '@/session/profile-context';
 import { AccessCard } from './access-card';
 import { ApproverField } from './approver-field';
 import { DeactivateButton } from './deactivate-button';
-import { useSaveEmployee } from './queries';
+import { createEmployeeForm, useSaveEmployee } from './queries';
 
 const ROLES: Role[] = ['traveller', 'approver', 'admin', 'agent'];
-
-function createFormValues(employee?: EmployeeView): NewEmployeeForm {
-  return {
-    email: employee?.email ?? '',
-    name: employee?.name ?? '',
-    role: employee?.role ?? 'traveller',
-    approver_id: employee?.approver?.id ?? null,
-    department: employee?.department ?? '',
-    cost_centre_id: employee?.cost_centre?.id ?? null,
-  };
-}
 
 /** Without `employee`, the form invites a new one. */
 export function EmployeeFields({ employee }: { employee?: EmployeeView }): ReactNode {
@@ -38,12 +27,12 @@ export function EmployeeFields({ employee }: { employee?: EmployeeView }): React
   const navigation = useNavigation();
   const isOwnRecord = useProfile().id === employee?.id;
   const { control, handleSubmit, setError, formState } = useForm({
-    defaultValues: createFormValues(employee),
+    defaultValues: createEmployeeForm(employee),
   });
   const role = useController({ control, name: 'role' }).field;
   const approverId = useController({ control, name: 'approver_id' }).field;
   const costCentreId = useController({ control, name: 'cost_centre_id' }).field;
-  const saveEmployee = useSaveEmployee(employee?.id);
+  const saveEmployee = useSaveEmployee(employee);
   const isDemotingSelf = isOwnRecord && role.value !== 'admin';
   const submitForm = handleSubmit((values) =>
     saveEmployee.mutate(values, {

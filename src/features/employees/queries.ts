@@ -1,6 +1,8 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { api } from '@/api/client';
+import { mergeChanges } from '@/api/merge-changes';
 import { RESOURCES_BY_TOPIC } from '@/api/query-client';
 import type {
   DeactivationPreview,
@@ -9,8 +11,8 @@ import type {
   JoinRequestView,
   NewEmployeeForm,
 } from '@/api/schema';
-import { useIdempotencyHeader } from '@/api/use-idempotency-header';
 import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
+import { useCreateOnce } from '@/components/form/use-create-once';
 
 export type JoinDecision = 'confirm' | 'decline';
 
@@ -24,25 +26,52 @@ export function useEmployees(search: string, status?: EmployeeStatus): PagedQuer
   );
 }
 
+function fetchEmployee(employeeId: string): Promise<EmployeeView> {
+  return api.get('/admin/employees/{employee_id}', { path: { employee_id: employeeId } });
+}
+
 /** Not cached between visits, so that the editor never starts from stale values. */
 export function useEmployee(employeeId: string): UseQueryResult<EmployeeView> {
   return useQuery({
     queryKey: ['admin', 'employee', employeeId],
-    queryFn: () => api.get('/admin/employees/{employee_id}', { path: { employee_id: employeeId } }),
+    queryFn: () => fetchEmployee(employeeId),
     gcTime: 0,
   });
 }
 
-/** Without `employeeId`, invites `email`. An existing employee's address cannot change. */
+export function createEmployeeForm(employee?: EmployeeView): NewEmployeeForm {
+  return {
+    email: employee?.email ?? '',
+    name: employee?.name ?? '',
+    role: employee?.role ?? 'traveller',
+    approver_id: employee?.approver?.id ?? null,
+    department: employee?.department ?? '',
+    cost_centre_id: employee?.cost_centre?.id ?? null,
+  };
+}
+
+/** An existing employee's address cannot change. */
+function updateEmployee({ id }: EmployeeView, { email, ...body }: NewEmployeeForm): Promise<EmployeeView> {
+  return api.put('/admin/employees/{employee_id}', { path: { employee_id: id }, body });
+}
+
+/** Without `employee`, invites `email`. */
 export function useSaveEmployee(
-  employeeId?: string,
+  employee?: EmployeeView,
 ): UseMutationResult<EmployeeView, Error, NewEmployeeForm> {
-  const header = useIdempotencyHeader();
+  const [initialBody] = useState(createEmployeeForm(employee));
+  const createEmployee = useCreateOnce({
+    create: (body: NewEmployeeForm, header) => api.post('/admin/employees', { header, body }),
+    fetch: fetchEmployee,
+    update: (saved, body) =>
+      saved.email === body.email.trim().toLowerCase() ? updateEmployee(saved, body) : undefined,
+  });
   return useMutation({
-    mutationFn: ({ email, ...body }) =>
-      employeeId
-        ? api.put('/admin/employees/{employee_id}', { path: { employee_id: employeeId }, body })
-        : api.post('/admin/employees', { header, body: { ...body, email } }),
+    async mutationFn(body) {
+      if (!employee) return createEmployee(body);
+      const current = await fetchEmployee(employee.id);
+      return updateEmployee(current, mergeChanges(initialBody, body, createEmployeeForm(current)));
+    },
     meta: EMPLOYEE_MUTATION_META,
   });
 }

@@ -23,6 +23,7 @@ import type {
 } from '@/api/schema';
 import { useIdempotencyHeader } from '@/api/use-idempotency-header';
 import { type Page, type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
+import { useCreateOnce } from '@/components/form/use-create-once';
 
 const MAX_PAGE_SIZE = 100;
 
@@ -33,10 +34,14 @@ export function useClaims(status: ClaimStatus | null): PagedQuery<ClaimView> {
   );
 }
 
+function fetchClaim(claimId: string): Promise<ClaimDetail> {
+  return api.get('/expenses/{claim_id}', { path: { claim_id: claimId } });
+}
+
 export function useClaim(claimId: string): UseQueryResult<ClaimDetail> {
   return useQuery({
     queryKey: ['expenses', 'detail', claimId],
-    queryFn: () => api.get('/expenses/{claim_id}', { path: { claim_id: claimId } }),
+    queryFn: () => fetchClaim(claimId),
   });
 }
 
@@ -73,14 +78,18 @@ function useClaimMutation<Variables>(
   });
 }
 
+function updateClaim(claimId: string, body: ClaimForm): Promise<ClaimDetail> {
+  return api.put('/expenses/{claim_id}', { path: { claim_id: claimId }, body });
+}
+
 /** Creates a claim if `claimId` is undefined. */
 export function useSaveClaim(claimId: string | undefined): UseMutationResult<ClaimDetail, Error, ClaimForm> {
-  const header = useIdempotencyHeader();
-  return useClaimMutation<ClaimForm>((body) =>
-    claimId
-      ? api.put('/expenses/{claim_id}', { path: { claim_id: claimId }, body })
-      : api.post('/expenses', { header, body }),
-  );
+  const createClaim = useCreateOnce({
+    create: (body: ClaimForm, header) => api.post('/expenses', { header, body }),
+    fetch: fetchClaim,
+    update: ({ id, status }, body) => (status === 'draft' ? updateClaim(id, body) : undefined),
+  });
+  return useClaimMutation<ClaimForm>((body) => (claimId ? updateClaim(claimId, body) : createClaim(body)));
 }
 
 export function useWithdrawClaim(claimId: string): UseMutationResult<ClaimDetail, Error, void> {

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
+import { mergeChanges } from '@/api/merge-changes';
 import { RESOURCES_BY_TOPIC } from '@/api/query-client';
 import type {
   DeliveryStatus,
@@ -34,12 +35,24 @@ export function findIntegration(
   return catalog.systems.find((view) => view.system === system)?.integration ?? null;
 }
 
+function createIntegrationForm({ format, events, language }: IntegrationView): IntegrationForm {
+  return { format, events, language };
+}
+
+/** The form must start from `initial`. */
 export function useSaveIntegration(
   system: IntegrationSystem,
+  initial: IntegrationView | null,
 ): UseMutationResult<IntegrationCatalog, Error, IntegrationForm> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (body) => api.put('/admin/integrations/{system}', { path: { system }, body }),
+    async mutationFn(edited) {
+      const current = initial && findIntegration(await api.get('/admin/integrations'), system);
+      const body = current
+        ? mergeChanges(createIntegrationForm(initial), edited, createIntegrationForm(current))
+        : edited;
+      return api.put('/admin/integrations/{system}', { path: { system }, body });
+    },
     onSuccess: (catalog) => void queryClient.setQueryData(CATALOG_KEY, catalog),
     meta: INTEGRATION_META,
   });

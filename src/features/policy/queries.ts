@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
+import { mergeChanges } from '@/api/merge-changes';
 import { RESOURCES_BY_TOPIC } from '@/api/query-client';
 import type { PolicyRules, PolicySimulation } from '@/api/schema';
 
@@ -8,9 +9,11 @@ export function usePolicy(): UseQueryResult<PolicyRules> {
   return useQuery({ queryKey: ['policy'], queryFn: () => api.get('/policy') });
 }
 
-export function useUpdatePolicy(): UseMutationResult<PolicyRules, Error, PolicyRules> {
+/** The form's untouched fields must follow `rules`. */
+export function useUpdatePolicy(rules: PolicyRules): UseMutationResult<PolicyRules, Error, PolicyRules> {
   return useMutation({
-    mutationFn: (body) => api.put('/admin/policy', { body }),
+    mutationFn: async (edited) =>
+      api.put('/admin/policy', { body: mergeChanges(rules, edited, await api.get('/policy')) }),
     meta: { invalidates: RESOURCES_BY_TOPIC.policy },
   });
 }

@@ -25,7 +25,7 @@ export function CustomReportScreen({ route }: ScreenProps<'CustomReport'>): Reac
   const [view, setView] = useState(route.params.view);
   const [sheet, setSheet] = useState<'filters' | 'save' | null>(null);
   const query = useCustomReport(definition);
-  const saveReport = useSaveReport(view?.id, setView);
+  const saveReport = useSaveReport(view, setView);
   const updateDefinition = (changes: ReportDefinition): void => setDefinition({ ...definition, ...changes });
   const closeSheet = (): void => setSheet(null);
   const header = (

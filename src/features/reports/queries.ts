@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { findRecord } from '@/api/api-error';
 import { api } from '@/api/client';
 import type {
   CustomReport,
@@ -10,8 +11,8 @@ import type {
   SavedReportForm,
   SavedReportView,
 } from '@/api/schema';
-import { useIdempotencyHeader } from '@/api/use-idempotency-header';
 import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
+import { useCreateOnce } from '@/components/form/use-create-once';
 
 import type { ReportPeriod } from './definition';
 import type { ReportRowQuery } from './routes';
@@ -48,17 +49,23 @@ export function useSavedReports(): UseQueryResult<SavedReportView[]> {
   return useQuery({ queryKey: ['report-views'], queryFn: () => api.get('/reports/views') });
 }
 
-/** Creates a view if `viewId` is undefined. */
+function updateSavedReport({ id }: SavedReportView, body: SavedReportForm): Promise<SavedReportView> {
+  return api.put('/reports/views/{view_id}', { path: { view_id: id }, body });
+}
+
+/** Replaces `view` if the name is unchanged, and otherwise creates another view. */
 export function useSaveReport(
-  viewId: string | undefined,
+  view: SavedReportView | undefined,
   onSuccess: (view: SavedReportView) => void,
 ): UseMutationResult<SavedReportView, Error, SavedReportForm> {
-  const header = useIdempotencyHeader();
+  const createView = useCreateOnce({
+    create: (body: SavedReportForm, header) => api.post('/reports/views', { header, body }),
+    fetch: async (viewId) => findRecord(await api.get('/reports/views'), viewId),
+    update: updateSavedReport,
+  });
   return useMutation({
     mutationFn: (body) =>
-      viewId
-        ? api.put('/reports/views/{view_id}', { path: { view_id: viewId }, body })
-        : api.post('/reports/views', { header, body }),
+      view?.name === body.name.trim() ? updateSavedReport(view, body) : createView(body),
     onSuccess,
     meta: { invalidates: ['report-views'] },
   });

@@ -5,7 +5,7 @@ export type ReportRowQuery = NonNullable<operations['export_report_orders']['par
 
 declare module '@/navigation/routes' {
   interface RouteParams {
-    /** Saving replaces `view` if it is given. */
+    /** Saving under the name of `view` replaces it. */
     CustomReport: { definition: ReportDefinition; view?: SavedReportView };
     ReportOrders: { title: string; query: ReportRowQuery };
     Reports: undefined;

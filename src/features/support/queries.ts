@@ -10,6 +10,7 @@ import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
 import { api } from '@/api/client';
+import { mergeChanges } from '@/api/merge-changes';
 import { RESOURCES_BY_TOPIC } from '@/api/query-client';
 import type {
   SupportContacts,
@@ -19,8 +20,8 @@ import type {
   TicketStatus,
   TicketView,
 } from '@/api/schema';
-import { useIdempotencyHeader } from '@/api/use-idempotency-header';
 import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
+import { useCreateOnce } from '@/components/form/use-create-once';
 
 const TICKET_MUTATION_META = { invalidates: RESOURCES_BY_TOPIC.support };
 
@@ -47,11 +48,12 @@ export function useHasAgent(isEnabled: boolean): UseQueryResult<boolean> {
   });
 }
 
+function fetchTicket(ticketId: string): Promise<TicketDetail> {
+  return api.get('/tickets/{ticket_id}', { path: { ticket_id: ticketId } });
+}
+
 export function useTicket(ticketId: string): UseQueryResult<TicketDetail> {
-  return useQuery({
-    queryKey: getTicketKey(ticketId),
-    queryFn: () => api.get('/tickets/{ticket_id}', { path: { ticket_id: ticketId } }),
-  });
+  return useQuery({ queryKey: getTicketKey(ticketId), queryFn: () => fetchTicket(ticketId) });
 }
 
 function useTicketMutation<Variables>(
@@ -66,8 +68,21 @@ function useTicketMutation<Variables>(
 }
 
 export function useCreateTicket(): UseMutationResult<TicketDetail, Error, TicketForm> {
-  const header = useIdempotencyHeader();
-  return useTicketMutation((body) => api.post('/tickets', { header, body }));
+  return useTicketMutation(
+    useCreateOnce({
+      create: (body: TicketForm, header) => api.post('/tickets', { header, body }),
+      fetch: fetchTicket,
+      // A ticket cannot be edited, so the edited text follows as a message.
+      update: ({ id, messages }, { text }) =>
+        messages.some((message) => message.text === text.trim())
+          ? undefined
+          : api.post('/tickets/{ticket_id}/messages', {
+              path: { ticket_id: id },
+              header: { 'idempotency-key': randomUUID() },
+              body: { text },
+            }),
+    }),
+  );
 }
 
 /** A retry of the same `text` reuses its idempotency key. Edited text, or the next message, gets a new one. */
@@ -104,9 +119,15 @@ export function useSupportContacts(): UseQueryResult<SupportContacts> {
   return useQuery({ queryKey: CONTACTS_KEY, queryFn: () => api.get('/support/contacts') });
 }
 
-export function useUpdateSupportContacts(): UseMutationResult<SupportContacts, Error, SupportContactsForm> {
+/** The form's untouched fields must follow `contacts`. */
+export function useUpdateSupportContacts(
+  contacts: SupportContactsForm,
+): UseMutationResult<SupportContacts, Error, SupportContactsForm> {
   return useMutation({
-    mutationFn: (body) => api.put('/admin/support-contacts', { body }),
+    async mutationFn(edited) {
+      const { hotline, email } = await api.get('/support/contacts');
+      return api.put('/admin/support-contacts', { body: mergeChanges(contacts, edited, { hotline, email }) });
+    },
     meta: { invalidates: ['account', 'admin'] },
   });
 }

@@ -26,7 +26,7 @@ function ContactFields({ contacts: { hotline, email } }: { contacts: SupportCont
     values: { hotline, email },
     resetOptions: { keepDirtyValues: true },
   });
-  const updateContacts = useUpdateSupportContacts();
+  const updateContacts = useUpdateSupportContacts({ hotline, email });
   const submitForm = handleSubmit((values) =>
     updateContacts.mutate(values, {
       onSuccess: () => {

@@ -14,8 +14,8 @@ import {
 import { api } from '@/api/client';
 import { RESOURCES_BY_TOPIC } from '@/api/query-client';
 import type { Home, TripDetail, TripForm, TripStatus, TripView } from '@/api/schema';
-import { useIdempotencyHeader } from '@/api/use-idempotency-header';
 import { flattenPages, type Page, type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
+import { useCreateOnce } from '@/components/form/use-create-once';
 import { getToday } from '@/lib/dates';
 
 const PREFETCHED_TRIP_COUNT = 5;
@@ -27,10 +27,14 @@ export function useTrips(status: TripStatus | null): PagedQuery<TripView> {
   );
 }
 
+function fetchTrip(tripId: string): Promise<TripDetail> {
+  return api.get('/trips/{trip_id}', { path: { trip_id: tripId } });
+}
+
 function getTripQueryOptions(tripId: string): UseQueryOptions<TripDetail> {
   return {
     queryKey: ['trips', 'detail', tripId],
-    queryFn: () => api.get('/trips/{trip_id}', { path: { trip_id: tripId } }),
+    queryFn: () => fetchTrip(tripId),
   };
 }
 
@@ -80,14 +84,18 @@ function useTripMutation<Variables>(
   });
 }
 
+function updateTrip(tripId: string, body: TripForm): Promise<TripDetail> {
+  return api.put('/trips/{trip_id}', { path: { trip_id: tripId }, body });
+}
+
 /** Creates a trip if `tripId` is undefined. */
 export function useSaveTrip(tripId: string | undefined): UseMutationResult<TripDetail, Error, TripForm> {
-  const header = useIdempotencyHeader();
-  return useTripMutation<TripForm>((body) =>
-    tripId
-      ? api.put('/trips/{trip_id}', { path: { trip_id: tripId }, body })
-      : api.post('/trips', { header, body }),
-  );
+  const createTrip = useCreateOnce({
+    create: (body: TripForm, header) => api.post('/trips', { header, body }),
+    fetch: fetchTrip,
+    update: ({ id, status }, body) => (status === 'draft' ? updateTrip(id, body) : undefined),
+  });
+  return useTripMutation<TripForm>((body) => (tripId ? updateTrip(tripId, body) : createTrip(body)));
 }
 
 export function useCancelTrip(tripId: string): UseMutationResult<TripDetail, Error, void> {

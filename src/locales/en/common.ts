@@ -14,6 +14,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   saved: 'Saved',
+  alreadySent: 'Your first try went through, so the changes you made after it were not sent.',
   signOut: 'Sign out',
   today: 'Today',
   paidByCompany: 'Paid by company',

@@ -17,6 +17,7 @@ export const common: Translation<typeof en> = {
   retry: '重试',
   save: '保存',
   saved: '已保存',
+  alreadySent: '上一次提交已成功，之后的修改未提交。',
   signOut: '退出登录',
   today: '今天',
   paidByCompany: '企业支付',

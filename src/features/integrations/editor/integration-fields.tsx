@@ -81,7 +81,7 @@ export function IntegrationFields({ system, catalog }: IntegrationFieldsProps): 
     setFormat(newFormat);
   }
 
-  const saveIntegration = useSaveIntegration(system);
+  const saveIntegration = useSaveIntegration(system, integration);
   const submitForm = handleSubmit((values) =>
     saveIntegration.mutate(buildRequestBody(values), {
       onSuccess() {

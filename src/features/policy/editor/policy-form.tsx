@@ -24,13 +24,13 @@ import { SimulationResult } from './simulation-result';
 export function PolicyForm({ rules }: { rules: PolicyRules }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // Untouched fields follow `rules`, so that saving does not undo another admin's change.
+  // The first `rules` can be stale, so untouched fields follow each refetch.
   const { control, handleSubmit, setError, formState } = useForm<PolicyFormValues>({
     values: createPolicyFormValues(rules),
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const requireRequest = useController({ control, name: 'require_request' }).field;
-  const updatePolicy = useUpdatePolicy();
+  const updatePolicy = useUpdatePolicy(rules);
   const simulatePolicy = useSimulatePolicy();
   const runSimulation = handleSubmit((values) => {
     updatePolicy.reset();
