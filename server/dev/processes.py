@@ -6,6 +6,7 @@ import subprocess
 import sys
 import time
 from collections.abc import Mapping
+from pathlib import Path
 from typing import IO, Self
 
 import httpx
@@ -32,14 +33,24 @@ class ServerProcess:
     """One uvicorn worker. It keeps its port across restarts, and `with` starts and stops it."""
 
     def __init__(
-        self, app_factory: str, environment: Mapping[str, str], *, output: IO[bytes] | None = None
+        self,
+        app_factory: str,
+        environment: Mapping[str, str],
+        *,
+        output: IO[bytes] | None = None,
+        directory: Path = SERVER_DIRECTORY,
     ) -> None:
-        """`environment` extends `os.environ`. `output`, if given, receives stdout and stderr."""
+        """`environment` extends `os.environ`. `output`, if given, receives stdout and stderr.
+
+        `directory` can be the `server` directory of another checkout, whose `.venv` is then used.
+        """
         self.port = find_free_port()
         self.url = f"http://{HOST}:{self.port}"
         self._app_factory = app_factory
         self._environment = environment
         self._output = output
+        self._directory = directory
+        self._python = sys.executable if directory == SERVER_DIRECTORY else directory / ".venv/bin/python"
 
     def __enter__(self) -> Self:
         self.start()
@@ -59,8 +70,8 @@ class ServerProcess:
             f"--timeout-keep-alive 600 --timeout-graceful-shutdown {SHUTDOWN_TIMEOUT_SECONDS}"
         )
         self._process = subprocess.Popen(
-            [sys.executable, "-m", "uvicorn", *options.split()],
-            cwd=SERVER_DIRECTORY,
+            [self._python, "-m", "uvicorn", *options.split()],
+            cwd=self._directory,
             env={**os.environ, **self._environment},
             stdout=self._output,
             stderr=self._output,
