@@ -3,7 +3,7 @@
 import asyncio
 from datetime import datetime
 
-from psycopg.errors import LockNotAvailable
+from asyncpg import LockNotAvailableError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -28,7 +28,7 @@ def build_delete_script() -> str:
         "SET CONSTRAINTS ALL IMMEDIATE",
         *(f"ALTER TABLE {name} ENABLE TRIGGER append_only" for name in APPEND_ONLY_TABLES),
     ]
-    return "; ".join(statements)
+    return f"DO $$ BEGIN {'; '.join(statements)}; END $$"
 
 
 async def delete_all_rows(engine: AsyncEngine, max_attempts: int = 100) -> None:
@@ -38,7 +38,7 @@ async def delete_all_rows(engine: AsyncEngine, max_attempts: int = 100) -> None:
                 await connection.exec_driver_sql(build_delete_script())
             return
         except OperationalError as error:
-            if not isinstance(error.orig, LockNotAvailable) or attempt == max_attempts:
+            if not isinstance(error.driver_exception, LockNotAvailableError) or attempt == max_attempts:
                 raise
 
 

@@ -11,7 +11,7 @@ from dev.mailbox import Mailbox, serve_mailbox
 from dev.settings import create_dev_settings
 from dev.webhook_receiver import WebhookReceiver, serve_webhook_receiver
 from farelane.app import create_app
-from farelane.core.database import create_database_engine
+from farelane.core.connections import create_database_engine
 from farelane.runtime import Dependencies, Runtime
 from farelane.scheduler import INTERVAL_SECONDS_BY_JOB
 

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 from starlette.types import Lifespan
 
 from farelane.api import create_api
-from farelane.core.database import create_database_engine
+from farelane.core.connections import create_database_engine
 from farelane.core.tokens import TokenSigner
 from farelane.core.topics import TopicBroker
 from farelane.runtime import Dependencies, Runtime

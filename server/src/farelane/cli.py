@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 import farelane.models  # noqa: F401
 from farelane.companies.models import Company, Role, User
-from farelane.core.database import create_database_engine
+from farelane.core.connections import create_database_engine
 from farelane.core.tokens import serialize_private_key
 from farelane.core.topics import Topic, publish_topic
 from farelane.migrations.upgrade import upgrade_database

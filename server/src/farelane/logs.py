@@ -7,7 +7,7 @@ import traceback
 from datetime import UTC, datetime
 from typing import Any
 
-import psycopg
+import asyncpg
 from aiosmtplib import SMTPResponseException
 from pydantic import ValidationError
 
@@ -19,17 +19,15 @@ from farelane.suppliers.gateway import GatewayError
 def get_safe_detail(error: BaseException) -> str | None:
     """An exception's message can quote input values, so only these known parts of it are logged."""
     match error:
-        case psycopg.Error(sqlstate=str(sqlstate)):
-            diagnostics = error.diag
-            names = [diagnostics.table_name, diagnostics.column_name, diagnostics.constraint_name]
-            return " ".join(filter(None, [sqlstate, *names]))
-        case ValidationError():
-            return f"{error.title}: {sorted({detail['type'] for detail in error.errors()})}"
         case SMTPResponseException():
             return str(error.code)
-        # Without a SQLSTATE, an `OperationalError` is a connection failure.
-        case GatewayError() | MailError() | OSError() | psycopg.OperationalError():
+        case GatewayError() | MailError() | OSError() | asyncpg.PostgresConnectionError():
             return str(error)
+        case asyncpg.PostgresError():
+            names = [error.sqlstate, error.table_name, error.column_name, error.constraint_name]
+            return " ".join(filter(None, names))
+        case ValidationError():
+            return f"{error.title}: {sorted({detail['type'] for detail in error.errors()})}"
     return None
 
 

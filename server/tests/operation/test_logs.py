@@ -100,13 +100,16 @@ async def test_smtp_connection_failure_is_logged_with_its_cause(server, read_log
 async def test_database_error_is_logged_without_its_value(engine, read_log):
     try:
         async with engine.connect() as connection:
-            await connection.execute(text("SELECT CAST(:value AS uuid)"), {"value": RESIDENT_ID})
+            await connection.execute(
+                text("SELECT CAST(CAST(:value AS text) AS uuid)"), {"value": RESIDENT_ID}
+            )
     except Exception:
         logger.exception("Failed")
 
     assert list_errors(read_log()[0]) == [
         "sqlalchemy.exc.DataError",
-        "psycopg.errors.InvalidTextRepresentation: 22P02",
+        "sqlalchemy.dialects.postgresql.asyncpg.AsyncAdapt_asyncpg_dbapi.DataError",
+        "asyncpg.exceptions.InvalidTextRepresentationError: 22P02",
     ]
 
 

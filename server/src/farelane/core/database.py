@@ -21,12 +21,9 @@ from sqlalchemy import (
     cast,
     event,
     literal_column,
-    make_url,
     type_coerce,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.engine import AdaptedConnection
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import (
     DeclarativeBase,
     Mapped,
@@ -36,9 +33,6 @@ from sqlalchemy.orm import (
     mapped_column,
 )
 from uuid6 import uuid7
-
-# For each connection. psycopg's default of 100 is less than the routes and jobs use.
-MAX_PREPARED_STATEMENT_COUNT = 400
 
 
 class Base(MappedAsDataclass, DeclarativeBase, kw_only=True, eq=False, repr=False):
@@ -126,22 +120,3 @@ def clear_session_info(session: Session, transaction: SessionTransaction) -> Non
     """`session.info` holds one transaction's state: its pending events and the rows that it has locked."""
     if transaction.parent is None:
         session.info.clear()
-
-
-def create_database_engine(database_url: str) -> AsyncEngine:
-    engine = create_async_engine(
-        make_url(database_url).set(drivername="postgresql+psycopg"),
-        # JIT compilation takes longer than it saves on any of our queries.
-        connect_args={"options": "-c timezone=UTC -c jit=off", "prepare_threshold": 1},
-        pool_size=10,
-        # The connection that was used last has the most prepared statements.
-        pool_use_lifo=True,
-        pool_pre_ping=True,
-        hide_parameters=True,
-    )
-
-    @event.listens_for(engine.sync_engine, "connect")
-    def configure_connection(connection: AdaptedConnection, _record: object) -> None:
-        connection.driver_connection.prepared_max = MAX_PREPARED_STATEMENT_COUNT
-
-    return engine

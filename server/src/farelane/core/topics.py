@@ -8,10 +8,11 @@ from contextlib import contextmanager
 from enum import StrEnum
 from uuid import UUID
 
-import psycopg
-from sqlalchemy import event, make_url, text
+from sqlalchemy import event, text
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session
+
+from farelane.core.connections import connect_to_database
 
 logger = logging.getLogger(__name__)
 
@@ -75,9 +76,7 @@ class TopicBroker:
     """Distributes the notifications of one database connection to this process's streams."""
 
     def __init__(self, database_url: str) -> None:
-        # libpq refuses SQLAlchemy's "postgresql+psycopg" scheme.
-        url = make_url(database_url).set(drivername="postgresql")
-        self._database_url = url.render_as_string(hide_password=False)
+        self._database_url = database_url
         self._subscriptions: defaultdict[UUID, set[Subscription]] = defaultdict(set)
 
     @contextmanager
@@ -104,16 +103,24 @@ class TopicBroker:
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen(self) -> None:
-        async with await psycopg.AsyncConnection.connect(self._database_url, autocommit=True) as connection:
-            await connection.execute(f"LISTEN {CHANNEL}")
+        connection = await connect_to_database(self._database_url)
+        try:
+            is_closed = asyncio.Event()
+            connection.add_termination_listener(lambda _connection: is_closed.set())
+            await connection.add_listener(CHANNEL, self._receive_notification)
             # Events sent while disconnected are lost, so every stream refetches everything.
             for audience_id in self._subscriptions:
                 self._dispatch(audience_id, list(Topic))
-            async for notification in connection.notifies():
-                audience, topic = notification.payload.split()
-                # During a rolling deployment, a newer process can send a topic that this one lacks.
-                if topic in list(Topic):
-                    self._dispatch(UUID(audience), [Topic(topic)])
+            await is_closed.wait()
+            raise ConnectionError("the LISTEN connection was closed")
+        finally:
+            connection.terminate()
+
+    def _receive_notification(self, _connection: object, _pid: int, _channel: str, payload: str) -> None:
+        audience, topic = payload.split()
+        # During a rolling deployment, a newer process can send a topic that this one lacks.
+        if topic in list(Topic):
+            self._dispatch(UUID(audience), [Topic(topic)])
 
     def _dispatch(self, audience_id: UUID, topics: list[Topic]) -> None:
         for subscription in self._subscriptions.get(audience_id, ()):

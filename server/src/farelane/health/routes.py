@@ -32,7 +32,7 @@ async def ping_database(engine: AsyncEngine) -> None:
 async def require_database(engine: AsyncEngine) -> None:
     ping = asyncio.create_task(ping_database(engine))
     try:
-        # Without the shield, the timeout would wait for psycopg to cancel the query on a stalled server.
+        # Without the shield, the timeout would wait for the driver to cancel the query on a stalled server.
         await asyncio.wait_for(asyncio.shield(ping), DATABASE_TIMEOUT_SECONDS)
     except (TimeoutError, SQLAlchemyError) as error:
         logger.warning("Readiness check failed: %s", getattr(error, "orig", error))

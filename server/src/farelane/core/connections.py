@@ -1,0 +1,86 @@
+"""The connection pool, and its recovery from connections that have died."""
+
+import time
+from functools import partial
+
+import asyncpg
+from sqlalchemy import Connection, Executable, event, make_url
+from sqlalchemy.engine import AdaptedConnection, ExceptionContext
+from sqlalchemy.exc import DisconnectionError, OperationalError
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.pool import ConnectionPoolEntry
+
+# JIT compilation takes longer than it saves on any of our queries.
+SERVER_SETTINGS = {"timezone": "UTC", "jit": "off"}
+CONNECT_TIMEOUT_SECONDS = 60
+# For each connection. The default of 100 is less than the routes and jobs use.
+MAX_PREPARED_STATEMENT_COUNT = 400
+MAX_IDLE_SECONDS_WITHOUT_PING = 1
+
+
+async def connect_to_database(database_url: str) -> asyncpg.Connection:
+    """asyncpg parses the URL itself, since SQLAlchemy does not translate parameters such as `sslmode`."""
+    url = make_url(database_url).set(drivername="postgresql")
+    timeout_seconds = int(str(url.query.get("connect_timeout", 0))) or CONNECT_TIMEOUT_SECONDS
+    dsn = url.difference_update_query(["connect_timeout"]).render_as_string(hide_password=False)
+    try:
+        return await asyncpg.connect(dsn, timeout=timeout_seconds, server_settings=SERVER_SETTINGS)
+    except (OSError, asyncpg.PostgresError) as error:
+        # SQLAlchemy translates this class to `OperationalError`.
+        raise asyncpg.ConnectionFailureError(str(error) or repr(error)) from error
+
+
+def record_checkin(_connection: AdaptedConnection, entry: ConnectionPoolEntry) -> None:
+    entry.info["checked_in_at"] = time.monotonic()
+
+
+def verify_connection(connection: AdaptedConnection, entry: ConnectionPoolEntry, _proxy: object) -> None:
+    """Make the pool replace a dead connection.
+
+    asyncpg notices a closed socket without a round trip. Only a ping finds one that a firewall has dropped.
+    """
+    if connection.driver_connection.is_closed():
+        raise DisconnectionError("the connection was closed while in the pool")
+    now = time.monotonic()
+    if now - entry.info.get("checked_in_at", now) > MAX_IDLE_SECONDS_WITHOUT_PING:
+        try:
+            connection.run_async(lambda driver_connection: driver_connection.execute("SELECT"))
+        except Exception as error:
+            raise DisconnectionError("the idle connection failed its ping") from error
+
+
+def translate_disconnection(context: ExceptionContext) -> None:
+    """asyncpg reports a lost connection with several classes, and callers handle only `OperationalError`."""
+    error = context.original_exception
+    if context.is_disconnect and isinstance(error, Exception):
+        raise OperationalError(None, None, error, connection_invalidated=True)
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    engine = create_async_engine(
+        "postgresql+asyncpg://",
+        connect_args={
+            "async_creator_fn": partial(connect_to_database, database_url),
+            "prepared_statement_cache_size": MAX_PREPARED_STATEMENT_COUNT,
+        },
+        pool_size=10,
+        # The connection that was used last has the most prepared statements.
+        pool_use_lifo=True,
+        hide_parameters=True,
+    )
+    event.listen(engine.sync_engine, "checkin", record_checkin)
+    event.listen(engine.sync_engine, "checkout", verify_connection)
+    event.listen(engine.sync_engine, "handle_error", translate_disconnection)
+    return engine
+
+
+def refuse_write(_connection: Connection, statement: Executable, *_arguments: object) -> None:
+    if not statement.is_select:
+        raise RuntimeError(f"a read session runs only SELECT, got {type(statement).__name__}")
+
+
+def create_read_engine(engine: AsyncEngine) -> AsyncEngine:
+    """Shares the pool of `engine`, sends no BEGIN or COMMIT, and refuses writes."""
+    read_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
+    event.listen(read_engine.sync_engine, "before_execute", refuse_write)
+    return read_engine

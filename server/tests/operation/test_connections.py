@@ -1,0 +1,111 @@
+import asyncio
+from contextlib import asynccontextmanager
+
+import pytest
+from sqlalchemy import make_url, text
+from sqlalchemy.exc import OperationalError
+
+from dev.api_client import create_client
+from farelane.core import connections
+from farelane.core.connections import connect_to_database, create_database_engine
+
+TERMINATE_OTHER_CONNECTIONS = """
+SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()
+"""
+
+
+@asynccontextmanager
+async def open_engine(url):
+    engine = create_database_engine(url.render_as_string(hide_password=False))
+    try:
+        yield engine
+    finally:
+        await engine.dispose()
+
+
+async def fetch_value(engine, query):
+    async with engine.connect() as connection:
+        return await connection.scalar(text(query))
+
+
+async def terminate_connections(database_url):
+    connection = await connect_to_database(database_url)
+    await connection.execute(TERMINATE_OTHER_CONNECTIONS)
+    await connection.close()
+
+
+@pytest.fixture
+async def firewall(database_url):
+    """A loopback proxy. After `forget_connections`, it resets each known connection at its next packet."""
+    url = make_url(database_url)
+    known_writers = set()
+
+    async def forward(reader, writer, client_writer):
+        while (packet := await reader.read(65536)) and client_writer in known_writers:
+            writer.write(packet)
+        writer.close()
+
+    async def accept(reader, writer):
+        known_writers.add(writer)
+        server_reader, server_writer = await asyncio.open_connection(url.host, url.port or 5432)
+        await asyncio.gather(forward(reader, server_writer, writer), forward(server_reader, writer, writer))
+
+    async with await asyncio.start_server(accept, "127.0.0.1", 0) as proxy:
+        proxy.url = url.set(host="127.0.0.1", port=proxy.sockets[0].getsockname()[1])
+        proxy.forget_connections = known_writers.clear
+        yield proxy
+
+
+async def test_request_succeeds_after_the_database_closed_its_connections(admin, database_url):
+    await terminate_connections(database_url)
+
+    assert (await admin.client.get("/orders")).status_code == 200
+
+
+async def test_sign_in_succeeds_after_the_database_closed_its_connections(server, database_url):
+    await terminate_connections(database_url)
+
+    response = await create_client(server).post("/auth/code", json={"email": "wei@acme.example"})
+
+    assert response.is_success
+
+
+async def test_idle_connection_that_a_firewall_dropped_is_replaced(firewall, monkeypatch):
+    monkeypatch.setattr(connections, "MAX_IDLE_SECONDS_WITHOUT_PING", 0)
+    async with open_engine(firewall.url) as engine:
+        await fetch_value(engine, "SELECT 1")
+        firewall.forget_connections()
+
+        assert await fetch_value(engine, "SELECT 1") == 1
+
+
+async def test_connection_lost_in_a_transaction_is_an_operational_error(engine, database_url):
+    async with engine.connect() as connection:
+        await connection.execute(text("SELECT 1"))
+        await terminate_connections(database_url)
+
+        with pytest.raises(OperationalError):
+            await connection.execute(text("SELECT 1"))
+
+
+async def test_database_url_accepts_libpq_parameters(database_url):
+    parameters = {"sslmode": "disable", "connect_timeout": "5", "application_name": "api"}
+
+    async with open_engine(make_url(database_url).update_query_dict(parameters)) as engine:
+        assert await fetch_value(engine, "SHOW application_name") == "api"
+
+
+async def test_database_url_accepts_a_socket_directory_as_host(tmp_path):
+    has_connected = asyncio.Event()
+
+    def accept(_reader, writer):
+        has_connected.set()
+        writer.close()
+
+    async with await asyncio.start_unix_server(accept, tmp_path / ".s.PGSQL.5432"):
+        async with open_engine(make_url(f"postgresql:///farelane?host={tmp_path}&port=5432")) as engine:
+            with pytest.raises(OperationalError):
+                await fetch_value(engine, "SELECT 1")
+
+    assert has_connected.is_set()
