@@ -46,7 +46,7 @@ RESIDENT_ID = "11010519491231002X"
 
 async def seed_demo_company(server: DevServer) -> None:
     """Does nothing if the company exists."""
-    async with server.runtime.autocommit_sessions() as session:
+    async with server.runtime.read_sessions() as session:
         if await session.scalar(select(User.id).where(User.email == ADMIN.email)):
             return
     print("Creating the demo company and its history...", file=sys.stderr)

@@ -1,10 +1,14 @@
 import asyncio
 import socket
 from contextlib import asynccontextmanager, contextmanager
+from dataclasses import replace
 
 import uvicorn
+from sqlalchemy import make_url
 
+from dev.api_client import create_client
 from dev.sockets import create_listener
+from farelane.app import create_app
 
 # Only bounds a hang. No test depends on how long anything takes.
 HANG_TIMEOUT_SECONDS = 30
@@ -36,3 +40,13 @@ def reserve_closed_port():
     with socket.socket() as reserved:
         reserved.bind(("127.0.0.1", 0))
         yield reserved.getsockname()[1]
+
+
+@asynccontextmanager
+async def create_client_for_port(server, port):
+    """Yield a client of an app that expects the database on loopback `port`."""
+    url = make_url(server.runtime.settings.database_url).set(host="127.0.0.1", port=port)
+    settings = server.runtime.settings.model_copy(update={"database_url": url.render_as_string(False)})
+    app = create_app(settings, server.runtime.dependencies)
+    yield create_client(replace(server, app=app))
+    await app.state.runtime.engine.dispose()

@@ -29,7 +29,7 @@ from tests.responses import (
 COUNT_BLOCKED_CONNECTIONS = text("""
     SELECT count(*) FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = 'Lock' AND strpos(query, 'SKIP LOCKED') = 0
-""")
+""").columns()
 
 
 async def send_concurrently(server, *requests, table_name):
@@ -39,7 +39,7 @@ async def send_concurrently(server, *requests, table_name):
     """
 
     async def are_all_blocked():
-        async with server.runtime.autocommit_sessions() as session:
+        async with server.runtime.read_sessions() as session:
             return await session.scalar(COUNT_BLOCKED_CONNECTIONS) >= len(requests)
 
     async with server.runtime.engine.begin() as connection:

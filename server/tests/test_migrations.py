@@ -7,6 +7,8 @@ from alembic import command
 
 from dev.databases import create_temporary_database
 from farelane.core.database import Base
+from farelane.ledger.models import ReportEntry
+from farelane.ledger.report_entries import VALUE_BY_COLUMN
 from farelane.migrations.upgrade import create_alembic_config
 
 GLOBAL_TABLES = {"companies", "rate_limit_counters", "sign_in_codes", "sign_ins"}
@@ -48,3 +50,7 @@ def test_every_tenant_table_has_a_required_company_id():
     }
 
     assert tables_without_company == GLOBAL_TABLES
+
+
+def test_report_entry_definition_has_every_column_of_the_model():
+    assert set(VALUE_BY_COLUMN) == set(ReportEntry.__table__.c.keys())

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 from starlette.types import Lifespan
 
 from farelane.api import create_api
-from farelane.core.connections import create_database_engine
+from farelane.core.connections import create_database_engine, create_read_engine
 from farelane.core.tokens import TokenSigner
 from farelane.core.topics import TopicBroker
 from farelane.runtime import Dependencies, Runtime
@@ -22,7 +22,7 @@ def create_runtime(settings: Settings, dependencies: Dependencies) -> Runtime:
         dependencies=dependencies,
         engine=engine,
         sessions=async_sessionmaker(engine, expire_on_commit=False),
-        autocommit_sessions=async_sessionmaker(engine.execution_options(isolation_level="AUTOCOMMIT")),
+        read_sessions=async_sessionmaker(create_read_engine(engine)),
         token_signer=TokenSigner(settings.token_private_key.get_secret_value()),
         topic_broker=TopicBroker(settings.database_url),
     )

@@ -29,7 +29,7 @@ class Runtime:
     dependencies: Dependencies
     engine: AsyncEngine
     sessions: async_sessionmaker[AsyncSession]
-    autocommit_sessions: async_sessionmaker[AsyncSession]
+    read_sessions: async_sessionmaker[AsyncSession]
     token_signer: TokenSigner
     topic_broker: TopicBroker
 
@@ -59,12 +59,14 @@ Transaction = Annotated[AsyncSession, Depends(open_transaction, scope="function"
 
 
 async def open_read_session(runtime: AppRuntime) -> AsyncIterator[AsyncSession]:
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         yield session
+        # A changed model would otherwise be discarded without an error.
+        await session.flush()
 
 
-# For a route that only reads. It saves the round trips of BEGIN and COMMIT, and at READ COMMITTED each
-# statement has its own snapshot in a transaction too.
+# Refuses writes. It saves the round trips of BEGIN and COMMIT, and at READ COMMITTED each statement has its
+# own snapshot in a transaction too.
 ReadSession = Annotated[AsyncSession, Depends(open_read_session, scope="function")]
 
 

@@ -98,7 +98,7 @@ async def create_scenario(server, settlement_day):
 
 
 async def check_ledger_equals_bills_and_previews(scenario, bills):
-    async with scenario.server.runtime.autocommit_sessions() as session:
+    async with scenario.server.runtime.read_sessions() as session:
         ledger_totals = (await session.execute(select(NET_COST_FEN, func.count()))).one()
     assert (
         sum(bill["total_fen"] for bill in bills),
@@ -134,13 +134,13 @@ async def check_points_balances_equal_transactions(scenario, _bills):
     deltas = select(func.coalesce(func.sum(PointsTransaction.delta), 0)).where(
         PointsTransaction.user_id == User.id
     )
-    async with scenario.server.runtime.autocommit_sessions() as session:
+    async with scenario.server.runtime.read_sessions() as session:
         rows = (await session.execute(select(User.points_balance, deltas.scalar_subquery()))).all()
     assert [balance for balance, _ in rows] == [total for _, total in rows]
 
 
 async def check_report_entries_equal_their_view(scenario, _bills):
-    async with scenario.server.runtime.autocommit_sessions() as session:
+    async with scenario.server.runtime.sessions() as session:
         stored_rows, expected_rows = [
             (await session.execute(text(f"SELECT * FROM {relation_name} ORDER BY id"))).all()
             for relation_name in ("report_entries", "report_entry_values")

@@ -58,7 +58,7 @@ async def late_entry(server, admin, engine):
     """March closes while a ¥900 booking that was posted in March has yet to commit."""
 
     async def is_booking_blocked():
-        async with server.runtime.autocommit_sessions() as session:
+        async with server.runtime.read_sessions() as session:
             return await session.scalar(COUNT_BLOCKED_CONNECTIONS) == 1
 
     await book_flight(admin, 800_00)

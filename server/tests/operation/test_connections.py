@@ -8,6 +8,7 @@ from sqlalchemy.exc import OperationalError
 from dev.api_client import create_client
 from farelane.core import connections
 from farelane.core.connections import connect_to_database, create_database_engine
+from tests.loopback import create_client_for_port
 
 TERMINATE_OTHER_CONNECTIONS = """
 SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
@@ -71,6 +72,16 @@ async def test_sign_in_succeeds_after_the_database_closed_its_connections(server
     assert response.is_success
 
 
+async def test_request_succeeds_on_a_recently_used_connection_that_a_firewall_dropped(
+    server, admin, firewall
+):
+    async with create_client_for_port(server, firewall.url.port) as client:
+        await client.get("/orders", headers=admin.client.headers)
+        firewall.forget_connections()
+
+        assert (await client.get("/orders", headers=admin.client.headers)).status_code == 200
+
+
 async def test_idle_connection_that_a_firewall_dropped_is_replaced(firewall, monkeypatch):
     monkeypatch.setattr(connections, "MAX_IDLE_SECONDS_WITHOUT_PING", 0)
     async with open_engine(firewall.url) as engine:
@@ -103,9 +114,11 @@ async def test_database_url_accepts_a_socket_directory_as_host(tmp_path):
         has_connected.set()
         writer.close()
 
-    async with await asyncio.start_unix_server(accept, tmp_path / ".s.PGSQL.5432"):
-        async with open_engine(make_url(f"postgresql:///farelane?host={tmp_path}&port=5432")) as engine:
-            with pytest.raises(OperationalError):
-                await fetch_value(engine, "SELECT 1")
+    async with (
+        await asyncio.start_unix_server(accept, tmp_path / ".s.PGSQL.5432"),
+        open_engine(make_url(f"postgresql:///farelane?host={tmp_path}&port=5432")) as engine,
+    ):
+        with pytest.raises(OperationalError):
+            await fetch_value(engine, "SELECT 1")
 
     assert has_connected.is_set()

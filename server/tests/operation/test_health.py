@@ -1,24 +1,11 @@
 import asyncio
-from contextlib import asynccontextmanager, suppress
-from dataclasses import replace
+from contextlib import suppress
 
 import pytest
-from sqlalchemy import make_url
 
 from dev.api_client import create_client
-from farelane.app import create_app
-from tests.loopback import HANG_TIMEOUT_SECONDS, reserve_closed_port
+from tests.loopback import HANG_TIMEOUT_SECONDS, create_client_for_port, reserve_closed_port
 from tests.responses import get_error
-
-
-@asynccontextmanager
-async def create_client_for_port(server, port):
-    """Yield a client of an app that expects the database on loopback `port`."""
-    url = make_url(server.runtime.settings.database_url).set(host="127.0.0.1", port=port)
-    settings = server.runtime.settings.model_copy(update={"database_url": url.render_as_string(False)})
-    app = create_app(settings, server.runtime.dependencies)
-    yield create_client(replace(server, app=app))
-    await app.state.runtime.engine.dispose()
 
 
 @pytest.fixture

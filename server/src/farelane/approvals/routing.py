@@ -20,9 +20,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from farelane.approvals.models import Approval, ApprovalStatus
-from farelane.companies.access import Viewer
 from farelane.companies.models import APPROVING_ROLES, Role, User
 from farelane.core.database import match_constants
+
+REQUESTER = aliased(User)
 
 
 def build_decider_filter(
@@ -58,13 +59,12 @@ async def route_approval(
     return filter_assignees(await list_eligible_deciders(session, requester, excluded_user_ids), requester)
 
 
-def build_decidable_filter(viewer: Viewer) -> ColumnElement[bool]:
+def build_decidable_filter(viewer: User) -> ColumnElement[bool]:
     """Match the pending approvals that `viewer` may decide."""
-    requester = aliased(User)
     is_decider = exists().where(
         User.id == viewer.id,
-        requester.id == Approval.requester_id,
-        build_decider_filter(requester, Approval.excluded_user_ids),
+        REQUESTER.id == Approval.requester_id,
+        build_decider_filter(REQUESTER, Approval.excluded_user_ids),
     )
     return and_(
         Approval.company_id == viewer.company_id,

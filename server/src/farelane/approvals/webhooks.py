@@ -8,7 +8,7 @@ from farelane.approvals.routing import route_approval
 from farelane.companies.models import User
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
-from farelane.core.schemas import ResponseSchema, build_schema, collapse_whitespace
+from farelane.core.schemas import ResponseSchema, collapse_whitespace
 from farelane.webhooks.models import WebhookEventType
 from farelane.webhooks.outbox import EventContent, enqueue_event
 from farelane.webhooks.payloads import EmployeeData
@@ -58,7 +58,20 @@ async def load_approval_content(session: AsyncSession, approval: Approval, reque
         )
     if approval.comment:
         message = WITH_COMMENT.interpolate(message=message, comment=collapse_whitespace(approval.comment))
-    data = build_schema(ApprovalData, approval, requester=requester, assignees=assignees, decider=decider)
+    data = ApprovalData(
+        id=approval.id,
+        kind=approval.kind,
+        status=approval.status,
+        title=approval.title,
+        amount_fen=approval.amount_fen,
+        comment=approval.comment,
+        trip_id=approval.trip_id,
+        order_id=approval.order_id,
+        claim_id=approval.claim_id,
+        requester=requester,
+        assignees=assignees,
+        decider=decider,
+    )
     return EventContent(data, message)
 
 

@@ -1,28 +1,27 @@
 """Route parameters that identify the caller.
 
-The rows are read outside the request's transaction, so that a route can call a supplier or stream events
-without holding a connection. They are read-only: call `lock_user` to change a user.
+A GET route that takes a `ReadSession` continues on the connection that authenticated it. For other routes
+that connection is released. The caller's rows are read-only: call `lock_user` to change a user.
 """
 
 from dataclasses import dataclass
+from datetime import datetime
+from inspect import get_annotations
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import and_, select
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.auth.errors import UnauthenticatedError
 from farelane.auth.models import SignIn
 from farelane.companies.models import Role, User
 from farelane.core.errors import ForbiddenError
 from farelane.core.language import Language, parse_accept_language
-from farelane.runtime import AppRuntime
-
-SELECT_CALLER = (
-    select(SignIn, User)
-    .outerjoin(User, and_(User.email == SignIn.email, User.is_active))
-    .where(SignIn.id == bindparam("sign_in_id"), SignIn.expires_at > bindparam("now"))
-)
+from farelane.runtime import AppRuntime, ReadSession
 
 
 @dataclass(frozen=True)
@@ -32,20 +31,36 @@ class Caller:
     user: User | None
 
 
+async def find_caller(session: AsyncSession, sign_in_id: UUID, *, now: datetime) -> Caller | None:
+    statement = (
+        select(SignIn, User)
+        .outerjoin(User, and_(User.email == SignIn.email, User.is_active))
+        .where(SignIn.id == sign_in_id, SignIn.expires_at > now)
+    )
+    try:
+        rows = await session.execute(statement)
+    except DBAPIError:
+        # As the request's first statement, this one finds a connection that has just died.
+        await session.invalidate()
+        rows = await session.execute(statement)
+    row = rows.first()
+    return Caller(*row) if row else None
+
+
 async def authenticate_caller(
+    request: Request,
     runtime: AppRuntime,
+    session: ReadSession,
     bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))],
 ) -> Caller:
     sign_in_id = runtime.token_signer.read_sign_in_id(bearer.credentials) if bearer else None
-    if sign_in_id is None:
+    caller = await find_caller(session, sign_in_id, now=runtime.get_now()) if sign_in_id else None
+    if caller is None:
         raise UnauthenticatedError
-    async with runtime.autocommit_sessions() as session:
-        row = (
-            await session.execute(SELECT_CALLER, {"sign_in_id": sign_in_id, "now": runtime.get_now()})
-        ).first()
-    if row is None:
-        raise UnauthenticatedError
-    return Caller(*row)
+    # Any other route may wait for a supplier, an upload or a second connection.
+    if request.method != "GET" or ReadSession not in get_annotations(request.scope["endpoint"]).values():
+        await session.close()
+    return caller
 
 
 CurrentCaller = Annotated[Caller, Depends(authenticate_caller)]

@@ -16,7 +16,6 @@ from farelane.billing.schemas import BillingSettings, BillingSettingsForm
 from farelane.companies.access import lock_company
 from farelane.companies.models import Company, User
 from farelane.core.periods import Period
-from farelane.core.schemas import build_schema
 
 
 @dataclass(frozen=True)
@@ -38,7 +37,11 @@ class CompanyAccount:
 
     @property
     def buyer(self) -> Buyer:
-        return build_schema(Buyer, self.account, name=self.account.legal_name or self.company.name)
+        return Buyer(
+            credit_code=self.account.credit_code,
+            mailing_address=self.account.mailing_address,
+            name=self.account.legal_name or self.company.name,
+        )
 
     def get_period(self, month: str) -> Period:
         return Period(month, self.company.time_zone)
@@ -70,9 +73,10 @@ async def lock_account(session: AsyncSession, company_id: UUID) -> CompanyAccoun
 
 
 def build_settings(billing: CompanyAccount) -> BillingSettings:
-    return build_schema(
-        BillingSettings,
-        billing.account,
+    return BillingSettings(
+        legal_name=billing.account.legal_name,
+        credit_code=billing.account.credit_code,
+        mailing_address=billing.account.mailing_address,
         settlement_day=billing.company.settlement_day,
         time_zone=billing.company.time_zone,
         next_settlement_date=billing.next_settlement_at.date(),

@@ -22,7 +22,6 @@ from farelane.billing.models import Bill
 from farelane.billing.schemas import BillDetail, BillStatus, BillSummary
 from farelane.core.errors import NotFoundError
 from farelane.core.periods import Period
-from farelane.core.schemas import build_schema
 from farelane.ledger.models import LedgerEntry
 
 EMPTY_TOTALS = {"total_fen": 0, "line_count": 0, "order_count": 0}
@@ -66,9 +65,12 @@ async def get_billing_month(
 
 
 def summarize_bill(billing: CompanyAccount, bill: Bill) -> BillSummary:
-    return build_schema(
-        BillSummary,
-        bill,
+    return BillSummary(
+        month=bill.month,
+        total_fen=bill.total_fen,
+        line_count=bill.line_count,
+        order_count=bill.order_count,
+        invoice_number=bill.invoice_number,
         title=format_month(billing.get_period(bill.month)),
         status=BillStatus.ISSUED if bill.issued_at else BillStatus.PENDING,
         settlement_date=bill.closed_at.astimezone(billing.zone).date(),
@@ -122,9 +124,8 @@ async def get_bill_detail(session: AsyncSession, billing_month: BillingMonth) ->
             billing, period, (await session.execute(select_totals(lines))).one()._asdict()
         )
     groups = await subtotals.fetch_line_groups(session, lines, period)
-    return build_schema(
-        BillDetail,
-        summary,
+    return BillDetail(
+        **dict(summary),
         buyer=(bill and bill.buyer) or billing.buyer,
         issued_at=bill.issued_at.astimezone(billing.zone) if bill and bill.issued_at else None,
         fapiao_numbers=bill.fapiao_numbers if bill else [],

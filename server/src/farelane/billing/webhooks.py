@@ -9,7 +9,7 @@ from farelane.billing.models import Bill
 from farelane.companies.models import CostCentre
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
-from farelane.core.schemas import ResponseSchema, build_schema
+from farelane.core.schemas import ResponseSchema
 from farelane.suppliers.details import TravelType
 from farelane.webhooks.models import WebhookEventType
 from farelane.webhooks.outbox import EventContent, enqueue_event
@@ -61,7 +61,21 @@ async def load_bill_content(session: AsyncSession, bill: Bill, heading: Localize
         number=bill.invoice_number,
         total=format_fen(bill.total_fen),
     )
-    return EventContent(build_schema(BillData, bill, subtotals=subtotals), message)
+    return EventContent(
+        BillData(
+            id=bill.id,
+            month=bill.month,
+            invoice_number=bill.invoice_number,
+            total_fen=bill.total_fen,
+            order_count=bill.order_count,
+            line_count=bill.line_count,
+            closed_at=bill.closed_at,
+            issued_at=bill.issued_at,
+            fapiao_numbers=bill.fapiao_numbers,
+            subtotals=subtotals,
+        ),
+        message,
+    )
 
 
 async def enqueue_bill_event(session: AsyncSession, bill: Bill, *, now: datetime) -> None:

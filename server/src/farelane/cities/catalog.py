@@ -5,9 +5,9 @@ from importlib.resources import files
 from typing import Annotated
 from zoneinfo import ZoneInfo
 
-from pydantic import AfterValidator, BeforeValidator, TypeAdapter
+from pydantic import AfterValidator, TypeAdapter
 
-from farelane.cities.schemas import City, CitySummary, CityTier
+from farelane.cities.schemas import City, CityTier
 from farelane.core.errors import FieldValueError
 from farelane.core.language import LocalizedText
 
@@ -16,7 +16,6 @@ UNKNOWN_STATION = LocalizedText(en="Choose a station from the list.", zh="请从
 
 CITIES = TypeAdapter(list[City]).validate_json(files("farelane.cities").joinpath("cities.json").read_bytes())
 CITY_BY_ID = {city.id: city for city in CITIES}
-SUMMARY_BY_ID = {city.id: CitySummary(id=city.id, name=city.name) for city in CITIES}
 CITY_BY_STATION_ID = {station.id: city for city in CITIES for station in city.stations}
 
 
@@ -47,11 +46,3 @@ def validate_station_id(station_id: str) -> str:
 
 StationId = Annotated[str, AfterValidator(validate_station_id)]
 CityId = Annotated[str, AfterValidator(validate_city_id)]
-
-
-def resolve_city_id(value: object) -> object:
-    return SUMMARY_BY_ID[value] if isinstance(value, str) else value
-
-
-# A response field that a query can fill with a city's id.
-CityReference = Annotated[CitySummary, BeforeValidator(resolve_city_id)]

@@ -11,7 +11,6 @@ from farelane.cities.distances import compute_distance_metres
 from farelane.cities.schemas import City, Coordinates, Location, LocationKind, NearestLocation
 from farelane.core.errors import ApiError, FieldValueError
 from farelane.core.language import LocalizedText
-from farelane.core.schemas import build_schema
 
 MAX_RESULT_COUNT = 20
 MAX_NEAREST_DISTANCE_METRES = 60_000
@@ -39,7 +38,7 @@ def generate_locations(city: City) -> Iterator[Location]:
             includes_city = place.name.zh.startswith(city.name.zh)
             name = NAME_TEMPLATES[kind].interpolate(city="" if includes_city else city.name, name=place.name)
             name = LocalizedText(en=name.en.strip(), zh=name.zh)
-            yield build_schema(Location, place, name=name, kind=kind, city=city)
+            yield Location(id=place.id, coordinates=place.coordinates, name=name, kind=kind, city=city)
 
 
 def normalize_text(text: str) -> str:

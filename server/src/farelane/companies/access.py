@@ -1,9 +1,8 @@
 """Who may see whose records, and the locks that serialize writes."""
 
-from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, and_, bindparam, or_, select
+from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -11,27 +10,10 @@ from farelane.companies.models import Company, Role, User
 from farelane.core.errors import require_found
 
 LOCK_USERS = select(User).with_for_update(key_share=True).execution_options(populate_existing=True)
-LOCK_USER = LOCK_USERS.where(User.id == bindparam("user_id"))
-
-
-@dataclass(frozen=True)
-class ViewerParameters:
-    """Any viewer with `role`, for a statement that is built once. `bind_viewer` supplies the values."""
-
-    role: Role
-    id = bindparam("viewer_id", type_=Uuid())
-    company_id = bindparam("viewer_company_id", type_=Uuid())
-
-
-Viewer = User | ViewerParameters
-
-
-def bind_viewer(viewer: User, **parameters: object) -> dict[str, object]:
-    return {"viewer_id": viewer.id, "viewer_company_id": viewer.company_id, **parameters}
 
 
 def build_visibility_filter(
-    viewer: Viewer, *, company_id: InstrumentedAttribute[UUID], user_id: InstrumentedAttribute[UUID]
+    viewer: User, *, company_id: InstrumentedAttribute[UUID], user_id: InstrumentedAttribute[UUID]
 ) -> ColumnElement[bool]:
     """Match the rows that `viewer` may see, given the columns that name a row's company and owner."""
     is_same_company = company_id == viewer.company_id
@@ -50,7 +32,7 @@ async def get_company_user(session: AsyncSession, *, company_id: UUID, user_id: 
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     """Serialize all writes to the user's orders, trips, approvals and points."""
-    return (await session.scalars(LOCK_USER, {"user_id": user_id})).one()
+    return (await session.scalars(LOCK_USERS.where(User.id == user_id))).one()
 
 
 async def lock_company(session: AsyncSession, company_id: UUID) -> Company:

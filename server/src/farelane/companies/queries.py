@@ -1,20 +1,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import CostCentre, User
-from farelane.companies.schemas import Person
 from farelane.core.errors import InvalidFieldError
-from farelane.core.json_views import build_json_record
 from farelane.core.language import LocalizedText
 
 UNKNOWN_COST_CENTRE = LocalizedText(en="Choose an active cost centre.", zh="请选择启用中的成本中心。")
-
-
-def build_person_view(user_id: SQLColumnExpression[UUID | None]) -> ColumnElement[Person]:
-    return build_json_record(Person, User, User.id == user_id)
 
 
 async def list_cost_centres(session: AsyncSession, company_id: UUID) -> Sequence[CostCentre]:

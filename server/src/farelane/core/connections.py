@@ -27,7 +27,7 @@ async def connect_to_database(database_url: str) -> asyncpg.Connection:
         return await asyncpg.connect(dsn, timeout=timeout_seconds, server_settings=SERVER_SETTINGS)
     except (OSError, asyncpg.PostgresError) as error:
         # SQLAlchemy translates this class to `OperationalError`.
-        raise asyncpg.ConnectionFailureError(str(error) or repr(error)) from error
+        raise asyncpg.ConnectionFailureError(f"connection failed: {str(error) or repr(error)}") from error
 
 
 def record_checkin(_connection: AdaptedConnection, entry: ConnectionPoolEntry) -> None:

@@ -1,11 +1,10 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
-from functools import lru_cache
-from typing import Annotated, Generic, Protocol, TypeVar
+from typing import Annotated, Any, Generic, Protocol, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
-from sqlalchemy import Integer, Select, bindparam
+from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.core.database import Record
@@ -13,6 +12,7 @@ from farelane.core.schemas import ResponseSchema
 
 Item = TypeVar("Item")
 Row = TypeVar("Row", bound="Record | Identified")
+Statement = TypeVar("Statement", bound=Select[*tuple[Any, ...]])
 
 
 class Identified(Protocol):
@@ -53,26 +53,18 @@ def build_page(rows: Sequence[Row], page: PageRequest) -> RowPage[Row]:
 
 async def fetch_page(session: AsyncSession, statement: Select[Row], page: PageRequest) -> RowPage[Row]:
     """Fetch one page of a `statement` that is already ordered and restricted to rows after the cursor."""
-    return build_page((await session.scalars(statement.limit(page.limit + 1))).all(), page)
+    return build_page((await session.scalars(statement.limit(page.limit + 1))).unique().all(), page)
 
 
-@lru_cache(maxsize=64)
-def select_newest_first(statement: Select[Row], model: type[Record], *, has_cursor: bool) -> Select[Row]:
-    """Cached by the identity of `statement`, so that a prebuilt statement is not rebuilt on each request."""
-    if has_cursor:
-        statement = statement.where(model.id < bindparam("cursor"))
-    return statement.order_by(model.id.desc()).limit(bindparam("row_count", type_=Integer))
+def restrict_to_page(statement: Statement, model: type[Record], page: PageRequest) -> Statement:
+    """Select the rows after the cursor, newest first, for `build_page`."""
+    if page.cursor:
+        statement = statement.where(model.id < page.cursor)
+    return statement.order_by(model.id.desc()).limit(page.limit + 1)
 
 
 async def fetch_newest_first(
-    session: AsyncSession,
-    model: type[Record],
-    statement: Select[Row],
-    page: PageRequest,
-    **parameters: object,
+    session: AsyncSession, model: type[Record], statement: Select[Row], page: PageRequest
 ) -> RowPage[Row]:
-    statement = select_newest_first(statement, model, has_cursor=page.cursor is not None)
-    rows = await session.scalars(
-        statement, {"cursor": page.cursor, "row_count": page.limit + 1, **parameters}
-    )
-    return build_page(rows.all(), page)
+    rows = await session.scalars(restrict_to_page(statement, model, page))
+    return build_page(rows.unique().all(), page)

@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 from datetime import date
-from typing import Annotated, Literal, TypeVar
+from typing import Annotated, Literal
 
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints, ValidationInfo
@@ -26,15 +26,6 @@ class RequestSchema(BaseModel):
 
 class ResponseSchema(BaseModel):
     model_config = ConfigDict(from_attributes=True, json_schema_serialization_defaults_required=True)
-
-
-Schema = TypeVar("Schema", bound=ResponseSchema)
-
-
-def build_schema(schema: type[Schema], row: object, **values: object) -> Schema:
-    """Build `schema` from `values`, reading its remaining fields from the attributes of `row`."""
-    attributes = {name: getattr(row, name) for name in schema.model_fields if name not in values}
-    return schema.model_validate(attributes | values, from_attributes=True)
 
 
 def reject_nul(value: str) -> str:

@@ -9,5 +9,5 @@ async def delete_unattached_receipts(runtime: Runtime) -> None:
     due_ids = (
         select(Receipt.id).where(Receipt.delete_due_at <= runtime.get_now()).with_for_update(skip_locked=True)
     )
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.sessions.begin() as session:
         await session.execute(delete(Receipt).where(Receipt.id.in_(due_ids)))

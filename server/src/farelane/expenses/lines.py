@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.core.errors import InvalidFieldError
@@ -25,26 +25,6 @@ RECEIPT_REQUIRED = LocalizedText(en="Add a photo or PDF of the receipt.", zh="�
 UNKNOWN_RECEIPT = LocalizedText(en="Upload this receipt again.", zh="请重新上传该票据。")
 FUTURE_DATE = LocalizedText(en="This date is in the future.", zh="日期不能晚于今天。")
 
-SELECT_CLAIMED_ORDERS = (
-    select(Order.id, Order.title, ORDER_NET_COST_FEN, Claim.reference)
-    .outerjoin(ClaimOrder, ClaimOrder.order_id == Order.id)
-    .outerjoin(Claim, Claim.id == ClaimOrder.claim_id)
-    .where(
-        build_confirmed_order_filter(bindparam("user_id")),
-        Order.id == any_(bindparam("order_ids", type_=ARRAY(Uuid))),
-    )
-)
-ATTACH_RECEIPTS = (
-    update(Receipt)
-    .where(
-        Receipt.id == any_(bindparam("receipt_ids", type_=ARRAY(Uuid))),
-        Receipt.user_id == bindparam("claimant_id"),
-    )
-    .values(delete_due_at=None)
-    .returning(Receipt.id)
-    .execution_options(synchronize_session=False)
-)
-
 
 async def delete_lines(session: AsyncSession, claim: Claim, *, now: datetime) -> None:
     """Release the claim's orders, and schedule the deletion of receipts that no other claim references."""
@@ -63,8 +43,13 @@ async def delete_lines(session: AsyncSession, claim: Claim, *, now: datetime) ->
 async def build_order_lines(session: AsyncSession, claim: Claim, order_ids: list[UUID]) -> list[ClaimOrder]:
     if not order_ids:
         return []
-    parameters = {"user_id": claim.user_id, "order_ids": order_ids}
-    rows = (await session.execute(SELECT_CLAIMED_ORDERS, parameters)).all()
+    statement = (
+        select(Order.id, Order.title, ORDER_NET_COST_FEN, Claim.reference)
+        .outerjoin(ClaimOrder, ClaimOrder.order_id == Order.id)
+        .outerjoin(Claim, Claim.id == ClaimOrder.claim_id)
+        .where(build_confirmed_order_filter(claim.user_id), Order.id.in_(order_ids))
+    )
+    rows = (await session.execute(statement)).all()
     if len(rows) != len(set(order_ids)):
         raise InvalidFieldError("order_ids", UNKNOWN_ORDER)
     lines = []
@@ -89,9 +74,14 @@ async def build_items(
     if not form.items:
         return []
     receipt_ids = [item.receipt_id for item in form.items if item.receipt_id]
-    attached_ids = set(
-        await session.scalars(ATTACH_RECEIPTS, {"receipt_ids": receipt_ids, "claimant_id": claim.user_id})
+    attach_receipts = (
+        update(Receipt)
+        .where(Receipt.id.in_(receipt_ids), Receipt.user_id == claim.user_id)
+        .values(delete_due_at=None)
+        .returning(Receipt.id)
+        .execution_options(synchronize_session=False)
     )
+    attached_ids = set(await session.scalars(attach_receipts))
     lines = []
     rules = await get_policy_rules(session, claim.company_id)
     for index, item in enumerate(form.items):

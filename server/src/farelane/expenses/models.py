@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, select, text
-from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from farelane.companies.models import User
 from farelane.core.database import Base, TenantRecord, create_tenant_foreign_key
@@ -12,6 +12,11 @@ from farelane.ledger.models import NET_COST_FEN, LedgerEntry
 from farelane.travel.trips.models import Trip
 
 DEFAULT_TITLE = LocalizedText(en="Claim {reference}", zh="报销单 {reference}")
+
+
+def build_claim_title(reference: str, purpose: str, trip_purpose: str | None) -> LocalizedText:
+    text = purpose or trip_purpose
+    return LocalizedText.from_text(text) if text else DEFAULT_TITLE.interpolate(reference=reference)
 
 
 class ClaimStatus(StrEnum):
@@ -93,37 +98,20 @@ class Claim(TenantRecord, kw_only=True):
     paid_at: Mapped[datetime | None] = mapped_column(default=None)
     created_at: Mapped[datetime]
 
-    net_cost_fen: Mapped[int] = query_expression()
     claimant: Mapped[User] = relationship(
         primaryjoin="foreign(Claim.user_id) == User.id", viewonly=True, lazy="raise", init=False
-    )
-    payer: Mapped[User | None] = relationship(
-        primaryjoin="foreign(Claim.payer_id) == User.id", viewonly=True, lazy="raise", init=False
     )
     trip: Mapped[Trip | None] = relationship(viewonly=True, lazy="raise", init=False)
 
     @property
     def title(self) -> LocalizedText:
-        purpose = self.purpose or (self.trip.purpose if self.trip else "")
-        if purpose:
-            return LocalizedText.from_text(purpose)
-        return DEFAULT_TITLE.interpolate(reference=self.reference)
-
-    @property
-    def company_paid_fen(self) -> int:
-        return self.net_cost_fen if self.submitted_net_cost_fen is None else self.submitted_net_cost_fen
+        return build_claim_title(self.reference, self.purpose, self.trip.purpose if self.trip else None)
 
     @property
     def total_fen(self) -> int:
-        return self.company_paid_fen + self.reimbursable_fen
-
-    @property
-    def adjustment_fen(self) -> int:
-        return self.net_cost_fen - self.company_paid_fen
-
-    @property
-    def adjusted_total_fen(self) -> int:
-        return self.net_cost_fen + self.reimbursable_fen
+        if self.submitted_net_cost_fen is None:
+            raise ValueError(f"claim_id={self.id} is a draft, whose total follows the ledger")
+        return self.submitted_net_cost_fen + self.reimbursable_fen
 
 
 class ClaimOrder(Base, kw_only=True):

@@ -51,7 +51,7 @@ async def apply_claim_decision(
     else:
         claim.status = ClaimStatus.APPROVED
         content = describe_payment(claim, NotificationKind.ACTION_REQUIRED, PAYABLE_TITLE)
-        notify_users(session, filter_payers(admins, claim), content, now=now)
+        notify_users(session, filter_payers(admins, claim.user_id), content, now=now)
     await enqueue_claim_event(session, claim, ClaimStatus.APPROVED if is_approved else claim.status, now=now)
     publish_topic(session, Topic.EXPENSES, [claim.user_id, *(admin.id for admin in admins)])
 
@@ -74,7 +74,7 @@ async def record_payment(
     claim = await get_visible_claim(session, viewer=admin, claim_id=claim_id)
     if claim.status is not ClaimStatus.APPROVED:
         raise ClaimNotPayableError
-    if not await can_record_payment(session, viewer=admin, claim=claim):
+    if not await can_record_payment(session, viewer=admin, status=claim.status, claimant_id=claim.user_id):
         raise OwnPaymentError
     claim.status = ClaimStatus.PAID
     claim.payer_id = admin.id

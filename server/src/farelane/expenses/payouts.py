@@ -7,17 +7,16 @@ from zoneinfo import ZoneInfo
 from fastapi.responses import StreamingResponse
 from sqlalchemy import BigInteger, ColumnElement, and_, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from farelane.companies.access import list_admins
 from farelane.companies.models import Company, User
 from farelane.core.csv_files import BATCH_ROW_COUNT, Cell, convert_to_yuan, stream_csv
 from farelane.core.language import Language, LocalizedText
-from farelane.core.pagination import PageRequest, fetch_newest_first
-from farelane.core.schemas import build_schema
+from farelane.core.pagination import PageRequest
 from farelane.expenses.models import Claim, ClaimStatus
-from farelane.expenses.queries import is_payable_by, select_claims
+from farelane.expenses.queries import is_payer, select_claims
 from farelane.expenses.schemas import PayableClaimView, PayoutQueue
+from farelane.expenses.summaries import fetch_claim_page
 from farelane.runtime import Runtime
 
 FILE_NAME = LocalizedText(en="{company}-payouts-{today}.csv", zh="{company}-报销付款清单-{today}.csv")
@@ -49,11 +48,15 @@ async def get_payout_queue(
     condition = build_payout_filter(admin, status)
     totals = select(func.count(), cast(func.coalesce(func.sum(Claim.reimbursable_fen), 0), BigInteger))
     claim_count, reimbursable_fen = (await session.execute(totals.where(condition))).one()
-    rows = await fetch_newest_first(session, Claim, select_claims().where(condition), page)
+    rows = await fetch_claim_page(session, page, condition)
     admins = await list_admins(session, admin.company_id)
     return PayoutQueue(
         items=[
-            build_schema(PayableClaimView, claim, can_record_payment=is_payable_by(claim, admin, admins))
+            PayableClaimView(
+                **dict(claim),
+                can_record_payment=status is PayoutStatus.APPROVED
+                and is_payer(admin, admins, claim.claimant.id),
+            )
             for claim in rows.items
         ],
         next_cursor=rows.next_cursor,
@@ -68,8 +71,7 @@ async def export_payouts(
     company = await session.get_one(Company, admin.company_id)
     time_zone = ZoneInfo(company.time_zone)
     statement = (
-        select(Claim)
-        .options(joinedload(Claim.claimant), joinedload(Claim.trip))
+        select_claims()
         .where(build_payout_filter(admin, PayoutStatus.APPROVED))
         .order_by(Claim.user_id, Claim.id)
         .execution_options(yield_per=BATCH_ROW_COUNT)

@@ -1,41 +1,30 @@
-from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select
+from sqlalchemy import ColumnElement, Select, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload, with_expression
+from sqlalchemy.orm import joinedload
 
 from farelane.companies.access import (
-    Viewer,
-    ViewerParameters,
-    bind_viewer,
     build_visibility_filter,
     list_admins,
 )
 from farelane.companies.models import Role, User
 from farelane.core.errors import require_found
-from farelane.expenses.models import CLAIM_NET_COST_FEN, Claim, ClaimOrder, ClaimStatus
+from farelane.expenses.models import Claim, ClaimOrder, ClaimStatus
 from farelane.travel.orders.models import ORDER_NET_COST_FEN, Order
-from farelane.travel.orders.queries import ORDER_VIEW
-from farelane.travel.orders.schemas import OrderView
+from farelane.travel.orders.queries import select_orders
 
 
-@cache
 def select_claims() -> Select[Claim]:
-    """Select claims with everything that `ClaimView` reads."""
+    """Select the models with what their notifications and webhooks read."""
     return (
         select(Claim)
-        .options(
-            joinedload(Claim.claimant),
-            joinedload(Claim.payer),
-            joinedload(Claim.trip),
-            with_expression(Claim.net_cost_fen, CLAIM_NET_COST_FEN),
-        )
+        .options(joinedload(Claim.claimant), joinedload(Claim.trip))
         .execution_options(populate_existing=True)
     )
 
 
-def build_claim_visibility_filter(viewer: Viewer) -> ColumnElement[bool]:
+def build_claim_visibility_filter(viewer: User) -> ColumnElement[bool]:
     """A draft is private to its claimant."""
     return and_(
         build_visibility_filter(viewer, company_id=Claim.company_id, user_id=Claim.user_id),
@@ -43,47 +32,39 @@ def build_claim_visibility_filter(viewer: Viewer) -> ColumnElement[bool]:
     )
 
 
-@cache
-def select_visible_claim(role: Role) -> Select[Claim]:
-    is_visible = build_claim_visibility_filter(ViewerParameters(role))
-    return select_claims().where(Claim.id == bindparam("claim_id"), is_visible)
-
-
-async def find_visible_claim(session: AsyncSession, *, viewer: User, claim_id: UUID) -> Claim | None:
-    return await session.scalar(select_visible_claim(viewer.role), bind_viewer(viewer, claim_id=claim_id))
-
-
 async def get_visible_claim(session: AsyncSession, *, viewer: User, claim_id: UUID) -> Claim:
-    return require_found(await find_visible_claim(session, viewer=viewer, claim_id=claim_id))
+    statement = select_claims().where(Claim.id == claim_id, build_claim_visibility_filter(viewer))
+    return require_found(await session.scalar(statement))
 
 
 async def load_claim(session: AsyncSession, claim_id: UUID) -> Claim:
     return (await session.scalars(select_claims().where(Claim.id == claim_id))).one()
 
 
-def build_confirmed_order_filter(user_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
+def build_confirmed_order_filter(user_id: UUID) -> ColumnElement[bool]:
     return and_(Order.user_id == user_id, Order.confirmed_at.is_not(None))
 
 
-def select_claimable_orders(user: User, trip_id: UUID | None) -> Select[OrderView]:
+def select_claimable_orders(user: User, trip_id: UUID | None) -> Select[Order]:
     is_claimed = select(ClaimOrder.order_id).where(ClaimOrder.order_id == Order.id).exists()
-    statement = select(ORDER_VIEW).where(
+    statement = select_orders().where(
         build_confirmed_order_filter(user.id), ~is_claimed, ORDER_NET_COST_FEN != 0
     )
     return statement.where(Order.trip_id == trip_id) if trip_id else statement
 
 
-def filter_payers(admins: list[User], claim: Claim) -> list[User]:
+def filter_payers(admins: list[User], claimant_id: UUID) -> list[User]:
     """Return the `admins` who may record the payment: the claimant only if there is no other."""
-    return [admin for admin in admins if admin.id != claim.user_id] or admins
+    return [admin for admin in admins if admin.id != claimant_id] or admins
 
 
-def is_payable_by(claim: Claim, viewer: User, admins: list[User]) -> bool:
-    payer_ids = [payer.id for payer in filter_payers(admins, claim)]
-    return claim.status is ClaimStatus.APPROVED and viewer.id in payer_ids
+def is_payer(viewer: User, admins: list[User], claimant_id: UUID) -> bool:
+    return any(payer.id == viewer.id for payer in filter_payers(admins, claimant_id))
 
 
-async def can_record_payment(session: AsyncSession, *, viewer: User, claim: Claim) -> bool:
-    return viewer.role is Role.ADMIN and is_payable_by(
-        claim, viewer, await list_admins(session, viewer.company_id)
-    )
+async def can_record_payment(
+    session: AsyncSession, *, viewer: User, status: ClaimStatus, claimant_id: UUID
+) -> bool:
+    if viewer.role is not Role.ADMIN or status is not ClaimStatus.APPROVED:
+        return False
+    return is_payer(viewer, await list_admins(session, viewer.company_id), claimant_id)

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Request, Response
 from fastapi.responses import StreamingResponse
+from sqlalchemy import true
 
 from farelane.auth.dependencies import CurrentAdmin, CurrentUser, RequestLanguage
 from farelane.core.idempotency import Idempotency
@@ -11,7 +12,7 @@ from farelane.expenses import payments, payouts, receipts, service
 from farelane.expenses.detail import get_claim_detail
 from farelane.expenses.models import Claim, ClaimStatus
 from farelane.expenses.payouts import PayoutStatus
-from farelane.expenses.queries import select_claimable_orders, select_claims
+from farelane.expenses.queries import select_claimable_orders
 from farelane.expenses.receipts import ReceiptVariant
 from farelane.expenses.schemas import (
     ClaimDetail,
@@ -21,6 +22,7 @@ from farelane.expenses.schemas import (
     PayoutQueue,
     ReceiptView,
 )
+from farelane.expenses.summaries import fetch_claim_page
 from farelane.runtime import AppRuntime, ReadSession, Transaction
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.schemas import OrderView
@@ -42,10 +44,10 @@ async def list_claims(
     session: ReadSession,
     status: Annotated[list[ClaimStatus] | None, Query()] = None,
 ) -> Page[ClaimView]:
-    statement = select_claims().where(Claim.user_id == user.id)
-    if status:
-        statement = statement.where(Claim.status.in_(status))
-    return Page[ClaimView].model_validate(await fetch_newest_first(session, Claim, statement, page))
+    has_status = Claim.status.in_(status) if status else true()
+    return Page[ClaimView].model_validate(
+        await fetch_claim_page(session, page, Claim.user_id == user.id, has_status)
+    )
 
 
 @router.get("/expenses/claimable-orders")

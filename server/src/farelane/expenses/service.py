@@ -5,11 +5,10 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm.attributes import set_committed_value
 
 from farelane.approvals.models import Approval, ApprovalKind
 from farelane.approvals.service import open_approval, withdraw_approvals
-from farelane.companies.access import bind_viewer, lock_user
+from farelane.companies.access import lock_user
 from farelane.companies.models import User
 from farelane.core.codes import generate_code
 from farelane.core.errors import ForbiddenError, InvalidFieldError
@@ -23,14 +22,14 @@ from farelane.expenses.queries import get_visible_claim
 from farelane.expenses.schemas import ClaimForm
 from farelane.expenses.webhooks import enqueue_claim_event
 from farelane.travel.trips.models import Trip
-from farelane.travel.trips.queries import IS_OWN_TRIP
+from farelane.travel.trips.queries import build_own_trip_filter
 
 REFERENCE_LENGTH = 10
 UNKNOWN_TRIP = LocalizedText(en="Choose one of your own trips.", zh="请选择你本人的行程。")
 
 
 async def get_own_trip(session: AsyncSession, *, user: User, trip_id: UUID) -> Trip:
-    trip = await session.scalar(select(Trip).where(Trip.id == trip_id, IS_OWN_TRIP), bind_viewer(user))
+    trip = await session.scalar(select(Trip).where(Trip.id == trip_id, build_own_trip_filter(user)))
     if trip is None:
         raise InvalidFieldError("trip_id", UNKNOWN_TRIP)
     return trip
@@ -90,10 +89,8 @@ async def save_claim(
     claim.purpose = form.purpose
     claim.trip_id = form.trip_id
     claim.reimbursable_fen = sum(item.amount_fen for item in form.items)
-    # Submission reads these relationships. Setting them saves a `select_claims` query.
-    set_committed_value(claim, "claimant", claimant)
-    set_committed_value(claim, "trip", trip)
-    set_committed_value(claim, "payer", None)
+    claim.claimant = claimant
+    claim.trip = trip
     session.add_all([claim, *order_lines, *items])
     if not form.is_draft:
         await submit_claim(

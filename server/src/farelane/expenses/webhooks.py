@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.companies.models import CostCentre
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
-from farelane.core.schemas import ResponseSchema, build_schema
+from farelane.core.schemas import ResponseSchema
 from farelane.expenses.models import Claim, ClaimItem, ClaimOrder, ClaimStatus, ExpenseCategory
 from farelane.webhooks.models import WebhookEventType
 from farelane.webhooks.outbox import EventContent, enqueue_event
@@ -65,9 +65,18 @@ async def load_claim_content(session: AsyncSession, claim: Claim, heading: Local
         select(ClaimOrder.order_id).where(ClaimOrder.claim_id == claim.id).order_by(ClaimOrder.order_id)
     )
     cost_centre_id = (claim.trip.cost_centre_id if claim.trip else None) or claim.claimant.cost_centre_id
-    data = build_schema(
-        ClaimData,
-        claim,
+    data = ClaimData(
+        id=claim.id,
+        reference=claim.reference,
+        status=claim.status,
+        title=claim.title,
+        claimant=claim.claimant,
+        trip_id=claim.trip_id,
+        reimbursable_fen=claim.reimbursable_fen,
+        total_fen=claim.total_fen,
+        payment_reference=claim.payment_reference,
+        paid_at=claim.paid_at,
+        company_paid_fen=claim.submitted_net_cost_fen,
         cost_centre=await session.get(CostCentre, cost_centre_id) if cost_centre_id else None,
         order_ids=(await session.scalars(order_ids)).all(),
         items=(await session.scalars(items)).all(),

@@ -64,7 +64,7 @@ COVERED_COLUMNS = [
 class ReportEntry(TenantRecord, kw_only=True):
     """A ledger entry with what reports filter, group and sum by, so that a report needs no join.
 
-    Read-only: triggers on `ledger_entries` and `orders` copy the rows from the view `report_entry_values`.
+    Read-only: the triggers in `report_entries.py` write the rows.
     """
 
     __tablename__ = "report_entries"

@@ -13,4 +13,6 @@ def create_alembic_config(database_url: str) -> Config:
 
 
 def upgrade_database(database_url: str) -> None:
-    command.upgrade(create_alembic_config(database_url), "head")
+    config = create_alembic_config(database_url)
+    config.attributes["is_upgrade_to_head"] = True
+    command.upgrade(config, "head")

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.audit.actions import AuditAction
@@ -19,13 +19,11 @@ from farelane.suppliers.details import TravelType
 from farelane.suppliers.schemas import Supplier
 
 UNKNOWN_SUPPLIER = LocalizedText(en="Choose a supplier from the list.", zh="请从列表中选择供应商。")
-SELECT_AGREEMENTS = (
-    select(Agreement).where(Agreement.company_id == bindparam("company_id")).order_by(Agreement.id)
-)
 
 
 async def list_agreements(session: AsyncSession, company_id: UUID) -> Sequence[Agreement]:
-    return (await session.scalars(SELECT_AGREEMENTS, {"company_id": company_id})).all()
+    statement = select(Agreement).where(Agreement.company_id == company_id).order_by(Agreement.id)
+    return (await session.scalars(statement)).all()
 
 
 async def lock_agreement(session: AsyncSession, *, company_id: UUID, agreement_id: UUID) -> Agreement:

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import BigInteger, Select, cast, func, select
+from sqlalchemy import BigInteger, Select, cast, func
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.core.pagination import Page
@@ -11,7 +11,7 @@ from farelane.reports.groupings import build_key_column
 from farelane.reports.schemas import ReportOrder, ReportOrdersQuery, ReportRowQuery
 from farelane.reports.scope import ReportScope
 from farelane.travel.orders.models import Order
-from farelane.travel.orders.queries import ORDER_VIEW
+from farelane.travel.orders.queries import select_orders
 
 
 def select_order_spend(scope: ReportScope, query: ReportRowQuery) -> Select[*tuple[Any, ...]]:
@@ -28,7 +28,7 @@ async def list_report_orders(
 ) -> Page[ReportOrder]:
     spend = select_order_spend(scope, query).limit(query.limit + 1)
     page = (spend.where(ReportEntry.order_id < query.cursor) if query.cursor else spend).subquery()
-    statement = select(ORDER_VIEW, page.c.spend_fen).join_from(Order, page, page.c.id == Order.id)
+    statement = select_orders().add_columns(page.c.spend_fen).join(page, page.c.id == Order.id)
     rows = (await session.execute(statement.order_by(Order.id.desc()))).all()
     items = [ReportOrder(order=order, spend_fen=spend_fen) for order, spend_fen in rows[: query.limit]]
     return Page[ReportOrder](items=items, next_cursor=items[-1].order.id if len(rows) > query.limit else None)

@@ -3,7 +3,6 @@ from collections.abc import Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.core.schemas import build_schema
 from farelane.reports.groupings import get_group_name, get_violation_name
 from farelane.reports.periods import list_months
 from farelane.reports.schemas import (
@@ -41,9 +40,9 @@ async def get_overview(session: AsyncSession, scope: ReportScope) -> ReportOverv
     # One extra row, because the orders without a route are removed from the top routes.
     totals, rows = await fetch_groups(session, scope, list(Grouping), max_row_count=TOP_ROW_COUNT + 1)
     violations = await session.execute(select_violation_counts(scope))
-    return build_schema(
-        ReportOverview,
-        scope,
+    return ReportOverview(
+        start_date=scope.start_date,
+        end_date=scope.end_date,
         totals=totals,
         months=rows[Grouping.MONTH],
         categories=rows[Grouping.CATEGORY],
@@ -52,7 +51,12 @@ async def get_overview(session: AsyncSession, scope: ReportScope) -> ReportOverv
         top_routes=[row for row in rows[Grouping.ROUTE] if row.key][:TOP_ROW_COUNT],
         top_travellers=rows[Grouping.TRAVELLER][:TOP_ROW_COUNT],
         violations=[
-            build_schema(ViolationCount, row, name=get_violation_name(row.travel_type, row.violation_kind))
+            ViolationCount(
+                travel_type=row.travel_type,
+                violation_kind=row.violation_kind,
+                order_count=row.order_count,
+                name=get_violation_name(row.travel_type, row.violation_kind),
+            )
             for row in violations
         ],
     )
@@ -60,9 +64,9 @@ async def get_overview(session: AsyncSession, scope: ReportScope) -> ReportOverv
 
 async def get_custom_report(session: AsyncSession, scope: ReportScope, grouping: Grouping) -> CustomReport:
     totals, rows = await fetch_groups(session, scope, [grouping], max_row_count=MAX_ROW_COUNT + 1)
-    return build_schema(
-        CustomReport,
-        scope,
+    return CustomReport(
+        start_date=scope.start_date,
+        end_date=scope.end_date,
         totals=totals,
         group_by=grouping,
         rows=rows[grouping][:MAX_ROW_COUNT],

@@ -20,7 +20,6 @@ from sqlalchemy import (
 )
 
 from farelane.companies.models import CostCentre, User
-from farelane.core.schemas import build_schema
 from farelane.ledger.models import ReportEntry
 from farelane.reports.groupings import COLUMN_BY_GROUPING, build_key_column, get_group_name
 from farelane.reports.schemas import Grouping, ReportRow, ReportTotals
@@ -104,7 +103,7 @@ def build_totals(group: Row[*tuple[Any, ...]]) -> ReportTotals:
 
 def build_report_row(group: Row[*tuple[Any, ...]]) -> ReportRow:
     name = get_group_name(Grouping(group.dimension), group.key, group.record_name)
-    return build_schema(ReportRow, group, name=name)
+    return ReportRow(**{name: getattr(group, name) for name in MEASURES}, key=group.key, name=name)
 
 
 def select_violation_counts(scope: ReportScope) -> Select[*tuple[Any, ...]]:

@@ -10,9 +10,8 @@ from farelane.companies.access import build_visibility_filter
 from farelane.companies.models import User
 from farelane.core.errors import ForbiddenError, require_found
 from farelane.core.pagination import PageRequest, RowPage, fetch_page
-from farelane.core.schemas import build_schema
 from farelane.support.models import Ticket, TicketMessage, TicketStatus
-from farelane.support.schemas import TicketDetail, TicketMessageView
+from farelane.support.schemas import TicketDetail, TicketFields, TicketMessageView
 from farelane.support.staff import STAFF_ROLES, build_staff_filter, build_viewer_filter
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import select_orders
@@ -104,14 +103,15 @@ async def get_ticket_detail(
     is_order_visible = build_visibility_filter(viewer, company_id=Order.company_id, user_id=Order.user_id)
     order_statement = select_orders().add_columns(is_order_visible).where(Order.id == ticket.order_id)
     order, can_open_order = (await session.execute(order_statement)).first() or (None, False)
-    return build_schema(
-        TicketDetail,
-        ticket,
+    return TicketDetail(
+        **dict(TicketFields.model_validate(ticket)),
         order=order,
         messages=[
-            build_schema(
-                TicketMessageView,
-                message,
+            TicketMessageView(
+                id=message.id,
+                author=message.author,
+                text=message.text,
+                created_at=message.created_at,
                 is_from_staff=message.author_id != ticket.requester_id,
                 is_own=message.author_id == viewer.id,
             )

@@ -4,11 +4,11 @@ from sqlalchemy import ColumnElement, and_, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from farelane.companies.access import Viewer
 from farelane.companies.models import Role, User
 from farelane.support.models import Ticket
 
 STAFF_ROLES = (Role.AGENT, Role.ADMIN)
+AGENT = aliased(User)
 
 
 def build_staff_filter(user: type[User] = User) -> ColumnElement[bool]:
@@ -23,8 +23,7 @@ def build_staff_filter(user: type[User] = User) -> ColumnElement[bool]:
 
 def build_responder_filter() -> ColumnElement[bool]:
     """Match the pairs of a ticket and a user who is asked to answer it."""
-    agent = aliased(User)
-    has_agent = exists().where(build_staff_filter(agent), agent.role == Role.AGENT).correlate(Ticket)
+    has_agent = exists().where(build_staff_filter(AGENT), AGENT.role == Role.AGENT).correlate(Ticket)
     return and_(build_staff_filter(), or_(User.role == Role.AGENT, ~has_agent))
 
 
@@ -34,7 +33,7 @@ async def list_ticket_users(
     return list(await session.scalars(select(User).join(Ticket, pair_filter).where(Ticket.id == ticket.id)))
 
 
-def build_viewer_filter(viewer: Viewer, pair_filter: ColumnElement[bool]) -> ColumnElement[bool]:
+def build_viewer_filter(viewer: User, pair_filter: ColumnElement[bool]) -> ColumnElement[bool]:
     """Match the tickets that `pair_filter` pairs with `viewer`."""
     is_paired = exists().where(User.id == viewer.id, pair_filter).correlate(Ticket)
     return and_(Ticket.company_id == viewer.company_id, is_paired)

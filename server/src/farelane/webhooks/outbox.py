@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.core.language import LocalizedText
@@ -14,13 +14,6 @@ from farelane.webhooks.models import Integration, WebhookDelivery, WebhookEventT
 from farelane.webhooks.payloads import EventPayload
 
 LOCKED_INTEGRATIONS_KEY = "locked_integrations"
-# FOR KEY SHARE keeps a concurrent disconnection from failing this transaction's foreign key at commit.
-LOCK_INTEGRATIONS = (
-    select(Integration)
-    .where(Integration.company_id == bindparam("company_id"))
-    .with_for_update(read=True, key_share=True)
-    .execution_options(autoflush=False)
-)
 
 
 @dataclass(frozen=True)
@@ -52,7 +45,13 @@ async def lock_integrations(session: AsyncSession, company_id: UUID) -> Sequence
         LOCKED_INTEGRATIONS_KEY, {}
     )
     if company_id not in integrations_by_company_id:
-        integrations = await session.scalars(LOCK_INTEGRATIONS, {"company_id": company_id})
+        # FOR KEY SHARE keeps a concurrent disconnection from failing this transaction's foreign key.
+        integrations = await session.scalars(
+            select(Integration)
+            .where(Integration.company_id == company_id)
+            .with_for_update(read=True, key_share=True)
+            .execution_options(autoflush=False)
+        )
         integrations_by_company_id[company_id] = integrations.all()
     return integrations_by_company_id[company_id]
 

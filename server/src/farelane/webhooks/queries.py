@@ -5,7 +5,6 @@ from sqlalchemy import ColumnElement, Select, and_, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.core.encryption import decrypt_model
-from farelane.core.schemas import build_schema
 from farelane.settings import Settings
 from farelane.webhooks.formats import RULES_BY_FORMAT
 from farelane.webhooks.models import Endpoint, Integration, IntegrationSystem, WebhookDelivery
@@ -51,9 +50,10 @@ def build_integration_view(
 ) -> IntegrationView:
     endpoint = decrypt_model(settings, Endpoint, integration.encrypted_endpoint)
     unflagged_state = IntegrationState.RETRYING if is_retrying else IntegrationState.CONNECTED
-    return build_schema(
-        IntegrationView,
-        integration,
+    return IntegrationView(
+        format=integration.format,
+        events=integration.events,
+        language=integration.language,
         masked_url=mask_url(endpoint.url),
         masked_secret=mask_value(endpoint.secret) if endpoint.secret else None,
         state=IntegrationState.FAILED if flagged_count else unflagged_state,

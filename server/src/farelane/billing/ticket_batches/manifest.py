@@ -30,7 +30,7 @@ async def fetch_tickets(session: AsyncSession, batch_id: UUID, page: PageRequest
 async def generate_rows(runtime: Runtime, batch_id: UUID, language: Language) -> AsyncIterator[list[Cell]]:
     cursor = None
     while True:
-        async with runtime.autocommit_sessions() as session:
+        async with runtime.read_sessions() as session:
             page = await fetch_tickets(session, batch_id, PageRequest(cursor, BATCH_ROW_COUNT))
         for ticket in page.items:
             yield [

@@ -13,7 +13,6 @@ from farelane.billing.ticket_batches.schemas import TicketBatchStatus, TicketBat
 from farelane.companies.models import User
 from farelane.core.errors import require_found
 from farelane.core.pagination import Page, PageRequest, fetch_newest_first
-from farelane.core.schemas import build_schema
 
 
 def get_batch_status(batch: TicketBatch) -> TicketBatchStatus:
@@ -24,9 +23,16 @@ def get_batch_status(batch: TicketBatch) -> TicketBatchStatus:
 
 def build_batch_view(billing: CompanyAccount, batch: TicketBatch) -> TicketBatchView:
     mailing_address = batch.mailing_address or billing.account.mailing_address
-    return build_schema(
-        TicketBatchView,
-        batch,
+    return TicketBatchView(
+        id=batch.id,
+        month=batch.month,
+        ticket_count=batch.ticket_count,
+        total_fen=batch.total_fen,
+        carrier=batch.carrier,
+        tracking_number=batch.tracking_number,
+        received_at=batch.received_at,
+        receiver_name=batch.receiver_name,
+        created_at=batch.created_at,
         title=format_month(billing.get_period(batch.month)),
         status=get_batch_status(batch),
         mailing_address=mailing_address,

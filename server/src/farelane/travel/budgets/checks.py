@@ -4,19 +4,12 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import CostCentre
 from farelane.policies.schemas import BudgetViolation
 from farelane.travel.budgets.usage import get_current_period, get_usage
-
-SELECT_BUDGETED_COST_CENTRE = select(CostCentre).where(
-    CostCentre.id == bindparam("cost_centre_id"), CostCentre.monthly_budget_fen.is_not(None)
-)
-LOCK_BUDGETED_COST_CENTRE = SELECT_BUDGETED_COST_CENTRE.with_for_update(key_share=True).execution_options(
-    populate_existing=True
-)
 
 
 @dataclass(frozen=True)
@@ -45,8 +38,12 @@ async def find_budgeted_cost_centre(
     """
     if cost_centre_id is None:
         return None
-    statement = LOCK_BUDGETED_COST_CENTRE if for_update else SELECT_BUDGETED_COST_CENTRE
-    return await session.scalar(statement, {"cost_centre_id": cost_centre_id})
+    statement = select(CostCentre).where(
+        CostCentre.id == cost_centre_id, CostCentre.monthly_budget_fen.is_not(None)
+    )
+    if for_update:
+        statement = statement.with_for_update(key_share=True).execution_options(populate_existing=True)
+    return await session.scalar(statement)
 
 
 async def find_remaining_budget(

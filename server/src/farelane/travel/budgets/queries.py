@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import CostCentre
 from farelane.companies.queries import list_cost_centres
-from farelane.core.schemas import build_schema
+from farelane.companies.schemas import CostCentreView
 from farelane.travel.budgets.alerts import get_reached_threshold
 from farelane.travel.budgets.schemas import BudgetStatus, BudgetView, CostCentreUsageView
 from farelane.travel.budgets.usage import BudgetUsage, get_current_period, get_usage_by_cost_centre_id
@@ -24,9 +24,8 @@ def build_budget_view(budget_fen: int, usage: BudgetUsage) -> BudgetView:
 
 def build_usage_view(cost_centre: CostCentre, usage: BudgetUsage) -> CostCentreUsageView:
     budget_fen = cost_centre.monthly_budget_fen
-    return build_schema(
-        CostCentreUsageView,
-        cost_centre,
+    return CostCentreUsageView(
+        **dict(CostCentreView.model_validate(cost_centre)),
         spent_fen=usage.spent_fen,
         pending_fen=usage.pending_fen,
         budget=None if budget_fen is None else build_budget_view(budget_fen, usage),

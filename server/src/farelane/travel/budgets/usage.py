@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from functools import cache
 from uuid import UUID
 
 from sqlalchemy import (
@@ -11,7 +10,6 @@ from sqlalchemy import (
     Select,
     Uuid,
     any_,
-    bindparam,
     func,
     literal,
     select,
@@ -43,10 +41,9 @@ async def get_current_period(session: AsyncSession, company_id: UUID, *, now: da
     return Period.from_instant(now, (await session.get_one(Company, company_id)).time_zone)
 
 
-@cache
-def select_usage() -> Select[UUID, int, int]:
+def select_usage(company_id: UUID, cost_centre_ids: Sequence[UUID], period: Period) -> Select[UUID, int, int]:
     """One statement reads one snapshot, so an order that is charged concurrently counts exactly once."""
-    cost_centre_ids = any_(bindparam("cost_centre_ids", type_=ARRAY(Uuid)))
+    any_id = any_(literal(list(cost_centre_ids), ARRAY(Uuid)))
     spent_totals = (
         select(
             ReportEntry.cost_centre_id,
@@ -54,16 +51,16 @@ def select_usage() -> Select[UUID, int, int]:
             literal(0).label("pending_fen"),
         )
         .where(
-            ReportEntry.company_id == bindparam("company_id"),
-            ReportEntry.posted_at >= bindparam("starts_at"),
-            ReportEntry.posted_at < bindparam("ends_at"),
-            ReportEntry.cost_centre_id == cost_centre_ids,
+            ReportEntry.company_id == company_id,
+            ReportEntry.posted_at >= period.starts_at,
+            ReportEntry.posted_at < period.ends_at,
+            ReportEntry.cost_centre_id == any_id,
         )
         .group_by(ReportEntry.cost_centre_id)
     )
     orders = (
         select(Order.cost_centre_id, literal(0))
-        .where(Order.cost_centre_id == cost_centre_ids)
+        .where(Order.cost_centre_id == any_id)
         .group_by(Order.cost_centre_id)
     )
     order_totals = orders.add_columns(func.sum(Order.price_fen - Order.points_spent)).where(
@@ -85,15 +82,10 @@ def select_usage() -> Select[UUID, int, int]:
 async def get_usage_by_cost_centre_id(
     session: AsyncSession, *, company_id: UUID, cost_centre_ids: Sequence[UUID], period: Period
 ) -> dict[UUID, BudgetUsage]:
-    parameters = {
-        "company_id": company_id,
-        "cost_centre_ids": list(cost_centre_ids),
-        "starts_at": period.starts_at,
-        "ends_at": period.ends_at,
-    }
+    rows = await session.execute(select_usage(company_id, cost_centre_ids, period))
     return dict.fromkeys(cost_centre_ids, BudgetUsage()) | {
         cost_centre_id: BudgetUsage(int(spent_fen), int(pending_fen))
-        for cost_centre_id, spent_fen, pending_fen in await session.execute(select_usage(), parameters)
+        for cost_centre_id, spent_fen, pending_fen in rows
     }
 
 

@@ -101,7 +101,7 @@ async def find_alternative(
 
 async def quote_alternative(runtime: Runtime, *, user: User, order_id: UUID) -> AlternativeQuote:
     """Reprice the order's snapshot, which outlives its search, and store the result for `user`."""
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         order = await get_managed_order(session, user=user, order_id=order_id)
         alternative = await find_open_suggestion(session, order, now=runtime.get_now())
     if alternative is None:

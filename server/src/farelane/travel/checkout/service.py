@@ -87,7 +87,7 @@ async def place_order(
     if previous_id:
         await look_up_open_operation(runtime, previous_id)
     await execute_calls(runtime, calls)
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         order = await get_order_detail(
             session, viewer=user, order_id=previous_id or order_id, now=runtime.get_now()
         )
@@ -121,7 +121,7 @@ async def find_fresh_checkout(
 ) -> Checkout | TransferCheckout | None:
     """Return None if the offer is deleted or sold out, or if the supplier does not answer."""
     with suppress(ApiError):
-        async with runtime.autocommit_sessions() as session:
+        async with runtime.read_sessions() as session:
             legs = await get_ordered_legs(session, user=parties.actor, form=form)
         return await requote_checkout(runtime, legs, parties=parties, form=form)
     return None
@@ -131,7 +131,7 @@ async def requote_checkout(
     runtime: Runtime, legs: list[StoredOffer], *, parties: BookingParties, form: OrderForm | TransferForm
 ) -> Checkout | TransferCheckout:
     legs = await asyncio.gather(*(requote_offer(runtime, user=parties.actor, stored=leg) for leg in legs))
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         if isinstance(form, TransferForm):
             return await get_transfer_checkout(
                 session, runtime.settings, parties=parties, legs=legs, now=runtime.get_now()

@@ -9,7 +9,6 @@ from farelane.approvals.routing import route_approval
 from farelane.cities.catalog import is_international_route
 from farelane.companies.models import CostCentre
 from farelane.core.language import LocalizedText
-from farelane.core.schemas import build_schema
 from farelane.points.rules import calculate_spendable_points
 from farelane.policies.verdicts import add_budget_violations
 from farelane.profiles.traveller_details import (
@@ -134,9 +133,11 @@ async def build_checkout_terms(
         passenger = MaskedPassenger(
             masked_mobile=mask_mobile(terms.mobile), document=mask_document(terms.document)
         )
-    return build_schema(
-        CheckoutTerms,
-        terms,
+    return CheckoutTerms(
+        trip=terms.trip,
+        blocker=terms.blocker,
+        overlap_message=terms.overlap_message,
+        spendable_points=terms.spendable_points,
         cost_centre_name=terms.cost_centre.name if terms.cost_centre else None,
         passenger=passenger,
         assignees=[]
@@ -159,9 +160,8 @@ async def get_checkout(
     terms = await get_order_terms(
         session, settings, parties=parties, legs=[stored], now=now, pays_excess=pays_excess
     )
-    return build_schema(
-        Checkout,
-        terms.views[0],
+    return Checkout(
+        **dict(terms.views[0]),
         alternative=await find_alternative(session, terms.views[0], parties=parties, now=now),
         **dict(await build_checkout_terms(session, terms, parties=parties)),
     )
@@ -177,6 +177,4 @@ async def get_transfer_checkout(
 ) -> TransferCheckout:
     terms = await get_order_terms(session, settings, parties=parties, legs=legs, now=now)
     view = build_transfer_view(*terms.views)
-    return build_schema(
-        TransferCheckout, view, **dict(await build_checkout_terms(session, terms, parties=parties))
-    )
+    return TransferCheckout(**dict(view), **dict(await build_checkout_terms(session, terms, parties=parties)))

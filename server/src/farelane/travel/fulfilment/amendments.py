@@ -37,7 +37,7 @@ async def require_amendable(session: AsyncSession, order: Order) -> None:
 
 
 async def get_amendable_order(runtime: Runtime, *, user: User, order_id: UUID) -> Order:
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         order = await get_managed_order(session, user=user, order_id=order_id)
         await require_amendable(session, order)
     return order
@@ -85,7 +85,7 @@ async def raise_if_quote_was_stale(
     runtime: Runtime, quote_id: UUID, *, user: User, idempotency: IdempotentRequest
 ) -> None:
     """The supplier can reject the amounts of a submitted quote before its `expires_at`."""
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         amendment = await session.get_one(Amendment, quote_id)
     if amendment.failure_reason in STALE_QUOTE_REASONS:
         async with runtime.sessions.begin() as session:

@@ -4,7 +4,7 @@ import asyncio
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from farelane.companies.models import User
 from farelane.policies.models import Policy
@@ -24,12 +24,6 @@ from farelane.travel.fulfilment.pending_approval import (
 )
 from farelane.travel.orders.models import HistoryEntryKind, Order
 from farelane.travel.trips.models import Trip, TripStatus
-
-SELECT_RULES_OF_CANCELLED_TRIP = (
-    select(Policy.rules)
-    .join(Trip, Trip.company_id == Policy.company_id)
-    .where(Trip.id == bindparam("trip_id"), Trip.status == TripStatus.CANCELLED)
-)
 
 
 @dataclass(frozen=True)
@@ -51,7 +45,7 @@ async def reprice_orders(runtime: Runtime, order: Order) -> RepricedOrders | Rej
     """One leg that is no longer available rejects both."""
     orders = [order]
     if order.linked_order_id:
-        async with runtime.autocommit_sessions() as session:
+        async with runtime.read_sessions() as session:
             orders.append(await session.get_one(Order, order.linked_order_id))
     results = await asyncio.gather(
         *(call_supplier(runtime, runtime.gateway.reprice_offer(leg.offer.id)) for leg in orders)
@@ -74,7 +68,11 @@ async def require_eligible_order(locked: LockedOrder) -> None:
     if not locked.traveller.is_active:
         raise InactiveTravellerError(name=locked.traveller.name)
     if trip_id := locked.order.trip_id:
-        rules = await locked.session.scalar(SELECT_RULES_OF_CANCELLED_TRIP, {"trip_id": trip_id})
+        rules = await locked.session.scalar(
+            select(Policy.rules)
+            .join(Trip, Trip.company_id == Policy.company_id)
+            .where(Trip.id == trip_id, Trip.status == TripStatus.CANCELLED)
+        )
         if rules and rules.require_request:
             raise RequiredTripCancelledError
 

@@ -6,7 +6,6 @@ from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField
 from farelane.companies.models import User
 from farelane.core.idempotency import IdempotentRequest
-from farelane.core.schemas import build_schema
 from farelane.policies.verdicts import build_change_verdict, evaluate_offer
 from farelane.runtime import Runtime
 from farelane.supplier_calls import call_supplier, require_accepted
@@ -35,7 +34,7 @@ from farelane.travel.orders.statuses import AmendmentStatus
 
 async def quote_change(runtime: Runtime, *, user: User, order_id: UUID, offer_id: str) -> ChangeQuoteView:
     order = await get_amendable_order(runtime, user=user, order_id=order_id)
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         stored = await get_stored_offer(session, user=user, offer_id=offer_id)
     current, proposed = order.offer.details, stored.offer.details
     if (proposed.type, proposed.city_ids) != (current.type, current.city_ids):
@@ -50,7 +49,7 @@ async def fetch_change_quote(
 ) -> ChangeQuoteView:
     result = await call_supplier(runtime, runtime.gateway.quote_change(order.booking_id, supplier_offer_id))
     quote = require_accepted(result)
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         await require_no_overlap(
             session, quote.offer.details, user_id=order.user_id, changed_order_id=order.id
         )
@@ -77,7 +76,15 @@ async def fetch_change_quote(
         policy_reason="",
     )
     amendment = await store_quote(runtime, order, quote, change=change)
-    return build_schema(ChangeQuoteView, amendment, blocker=eligibility.blocker, assignees=assignees)
+    return ChangeQuoteView(
+        id=amendment.id,
+        change=amendment.change,
+        fee_fen=amendment.fee_fen,
+        total_fen=amendment.total_fen,
+        expires_at=amendment.expires_at,
+        blocker=eligibility.blocker,
+        assignees=assignees,
+    )
 
 
 async def submit_change(

@@ -1,22 +1,17 @@
 """An order with its history, its approval and the actions that the viewer may take."""
 
 from datetime import datetime, timedelta
-from functools import cache
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.models import Approval, ApprovalStatus
 from farelane.approvals.queries import find_latest_progress
-from farelane.companies.access import bind_viewer
-from farelane.companies.models import Role, User
+from farelane.companies.models import User
 from farelane.core.errors import require_found
-from farelane.core.json_views import build_json_list, build_json_record
-from farelane.core.schemas import build_schema
-from farelane.ledger.models import LedgerEntry
-from farelane.travel.fulfilment.schemas import HistoryEntryView, LedgerEntryView, OrderDetail
+from farelane.ledger.queries import list_ledger_entries
+from farelane.travel.fulfilment.schemas import OrderDetail
 from farelane.travel.orders.models import Amendment, HistoryEntry, Order
 from farelane.travel.orders.queries import (
     build_approval_filter,
@@ -26,33 +21,15 @@ from farelane.travel.orders.queries import (
     find_open_suggestion,
     is_amendable,
     is_cancelling_waitlist,
-    select_visible_order,
+    select_visible_orders,
 )
 from farelane.travel.orders.rules import is_changeable, is_refundable
+from farelane.travel.orders.schemas import OrderView
 from farelane.travel.orders.statuses import ACTIVE_STATUSES, OrderStatus
 from farelane.travel.trips.models import Trip
-from farelane.travel.trips.schemas import TripReference
 
 # How far from a failed leg's departure another train on its route counts as its replacement.
 REPLACEMENT_PERIOD = timedelta(days=2)
-
-
-@cache
-def select_order_detail(role: Role) -> Select[*tuple[Any, ...]]:
-    latest_approval_id = (
-        select(Approval.id).where(build_approval_filter(Order)).order_by(Approval.id.desc()).limit(1)
-    )
-    return select_visible_order(role).add_columns(
-        build_json_record(TripReference, Trip, Trip.id == Order.trip_id),
-        build_json_list(
-            HistoryEntryView, HistoryEntry, HistoryEntry.order_id == Order.id, order_by=HistoryEntry.id
-        ),
-        build_json_list(
-            LedgerEntryView, LedgerEntry, LedgerEntry.order_id == Order.id, order_by=LedgerEntry.id
-        ),
-        latest_approval_id.scalar_subquery(),
-        select(Amendment.id).where(Amendment.order_id == Order.id).exists(),
-    )
 
 
 async def is_connection_broken(session: AsyncSession, order: Order, linked: Order | None) -> bool:
@@ -76,20 +53,29 @@ async def is_connection_broken(session: AsyncSession, order: Order, linked: Orde
 async def get_order_detail(
     session: AsyncSession, *, viewer: User, order_id: UUID, now: datetime
 ) -> OrderDetail:
-    rows = await session.execute(select_order_detail(viewer.role), bind_viewer(viewer, order_id=order_id))
-    order, trip, history, ledger_entries, approval_id, has_amendment = require_found(rows.first())
+    latest_approval_id = (
+        select(Approval.id).where(build_approval_filter(Order)).order_by(Approval.id.desc()).limit(1)
+    )
+    amendment_ids = select(Amendment.id).where(Amendment.order_id == Order.id)
+    rows = await session.execute(
+        select_visible_orders(viewer)
+        .add_columns(Trip, latest_approval_id.scalar_subquery(), amendment_ids.exists())
+        .outerjoin(Trip, Trip.id == Order.trip_id)
+        .where(Order.id == order_id)
+    )
+    order, trip, approval_id, has_amendment = require_found(rows.first())
+    history = select(HistoryEntry).where(HistoryEntry.order_id == order_id).order_by(HistoryEntry.id)
     approval = await find_latest_progress(session, Approval.id, approval_id) if approval_id else None
     amendment = await find_latest_amendment(session, order_id) if has_amendment else None
     can_manage = can_manage_order(viewer, order)
     can_amend = can_manage and is_amendable(order, amendment)
     is_cancelling = await is_cancelling_waitlist(session, order)
     linked_order = await find_linked_order(session, order)
-    return build_schema(
-        OrderDetail,
-        order,
+    return OrderDetail(
+        **dict(OrderView.model_validate(order)),
         trip=trip,
-        history=history,
-        ledger_entries=ledger_entries,
+        history=(await session.scalars(history)).all(),
+        ledger_entries=await list_ledger_entries(session, order_id),
         approval=approval,
         amendment=amendment,
         can_refund=can_amend and is_refundable(order, now),

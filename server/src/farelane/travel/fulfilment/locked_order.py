@@ -2,7 +2,7 @@ from dataclasses import dataclass, replace
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.access import LOCK_USERS
@@ -24,9 +24,6 @@ SPENDING_HISTORY_KINDS = frozenset(
         HistoryEntryKind.REFUNDED,
     }
 )
-IS_LOCKED_ORDER = Order.id == bindparam("order_id")
-LOCK_TRAVELLER = LOCK_USERS.where(User.id == select(Order.user_id).where(IS_LOCKED_ORDER).scalar_subquery())
-RELOAD_ORDER = select(Order).where(IS_LOCKED_ORDER).execution_options(populate_existing=True)
 
 
 @dataclass(frozen=True)
@@ -40,9 +37,10 @@ class LockedOrder:
 
 
 async def lock_order(session: AsyncSession, order_id: UUID | None, *, now: datetime) -> LockedOrder:
+    traveller_id = select(Order.user_id).where(Order.id == order_id).scalar_subquery()
+    traveller = (await session.scalars(LOCK_USERS.where(User.id == traveller_id))).one()
     # The order is read by a second statement, whose snapshot starts after the lock is granted.
-    traveller = (await session.scalars(LOCK_TRAVELLER, {"order_id": order_id})).one()
-    order = (await session.scalars(RELOAD_ORDER, {"order_id": order_id})).one()
+    order = await session.get_one(Order, order_id, populate_existing=True)
     return LockedOrder(session, order, traveller, now)
 
 

@@ -11,7 +11,7 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import select, update
 
 from farelane.core.encryption import decrypt_model
 from farelane.runtime import Runtime
@@ -35,13 +35,6 @@ from farelane.travel.orders.statuses import AmendmentStatus
 # Allows for clock skew, and for a write that the gateway started just before its deadline.
 DEADLINE_MARGIN = timedelta(seconds=30)
 # Returns no row if the operation's result was already applied.
-CLOSE_OPERATION = (
-    update(SupplierOperation)
-    .where(SupplierOperation.id == bindparam("operation_id"), SupplierOperation.lookup_due_at.is_not(None))
-    .values(lookup_due_at=None)
-    .returning(SupplierOperation.id)
-    .execution_options(synchronize_session=False)
-)
 
 
 @dataclass(frozen=True)
@@ -120,7 +113,7 @@ async def execute_call(runtime: Runtime, call: SupplierCall) -> None:
 
 
 async def look_up_operation(runtime: Runtime, operation_id: UUID) -> None:
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         operation = await session.get_one(SupplierOperation, operation_id)
     is_past_deadline = runtime.get_now() > operation.deadline + DEADLINE_MARGIN
     try:
@@ -140,7 +133,7 @@ async def look_up_open_operation(runtime: Runtime, order_id: UUID) -> None:
         SupplierOperation.order_id.in_([order_id, linked_order_id]),
         SupplierOperation.lookup_due_at.is_not(None),
     )
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         operation_ids = (await session.scalars(statement)).all()
     await asyncio.gather(*(look_up_operation(runtime, operation_id) for operation_id in operation_ids))
 
@@ -148,7 +141,14 @@ async def look_up_open_operation(runtime: Runtime, order_id: UUID) -> None:
 async def apply_result(runtime: Runtime, operation: SupplierOperation, result: Success | Rejection) -> None:
     async with runtime.sessions.begin() as session:
         locked = await lock_order(session, operation.order_id, now=runtime.get_now())
-        if await session.scalar(CLOSE_OPERATION, {"operation_id": operation.id}) is None:
+        closed_id = await session.scalar(
+            update(SupplierOperation)
+            .where(SupplierOperation.id == operation.id, SupplierOperation.lookup_due_at.is_not(None))
+            .values(lookup_due_at=None)
+            .returning(SupplierOperation.id)
+            .execution_options(synchronize_session=False)
+        )
+        if closed_id is None:
             return
 
         amendment = await session.get(Amendment, operation.amendment_id) if operation.amendment_id else None

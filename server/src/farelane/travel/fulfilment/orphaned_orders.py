@@ -6,11 +6,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
 from farelane.core.pagination import Page, PageRequest, fetch_newest_first
-from farelane.core.schemas import build_schema
 from farelane.travel.fulfilment.schemas import OrphanedOrder, OrphanReason
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import select_orders
 from farelane.travel.orders.rules import find_fee_tier, is_refundable
+from farelane.travel.orders.schemas import OrderView
 from farelane.travel.orders.statuses import BOOKED_STATUSES
 from farelane.travel.trips.models import Trip, TripStatus
 
@@ -19,7 +19,9 @@ def build_orphaned_order(order: Order, now: datetime) -> OrphanedOrder:
     tier = find_fee_tier(order, now) if is_refundable(order, now) else None
     reason = OrphanReason.TRIP_CANCELLED if order.traveller.is_active else OrphanReason.EMPLOYEE_DEACTIVATED
     refund_fen = max(0, order.price_fen - tier.fee_fen) if tier else 0
-    return build_schema(OrphanedOrder, order, orphan_reason=reason, fee_tier=tier, refund_fen=refund_fen)
+    return OrphanedOrder(
+        **dict(OrderView.model_validate(order)), orphan_reason=reason, fee_tier=tier, refund_fen=refund_fen
+    )
 
 
 async def list_orphaned_orders(

@@ -135,7 +135,7 @@ async def apply_booking_state(locked: LockedOrder, booking: Booking) -> None:
 
 
 async def sync_orders(runtime: Runtime, order_ids: Sequence[UUID]) -> None:
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         orders = (await session.scalars(select(Order).where(Order.id.in_(order_ids)))).all()
     bookings = await call_supplier(
         runtime, runtime.gateway.get_bookings([order.booking_id for order in orders])

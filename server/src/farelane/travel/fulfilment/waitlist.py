@@ -42,13 +42,13 @@ async def cancel_waitlist(
         return prepare_cancellation_call(runtime, locked)
 
     await amend_order(runtime, submit_cancellation, user=user, order_id=order_id, idempotency=idempotency)
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         order = await session.get_one(Order, order_id)
         if await is_cancelling_waitlist(session, order):
             return
     if order.status is OrderStatus.WAITLISTED:
         await sync_orders(runtime, [order_id])
-        async with runtime.autocommit_sessions() as session:
+        async with runtime.read_sessions() as session:
             order = await session.get_one(Order, order_id)
 
     if order.status is OrderStatus.WAITLISTED:

@@ -1,14 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import CostCentre, User
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
-from farelane.core.schemas import ResponseSchema, build_schema
-from farelane.ledger.models import EntryKind, LedgerEntry
+from farelane.core.schemas import ResponseSchema
+from farelane.ledger.models import EntryKind
+from farelane.ledger.queries import list_ledger_entries
 from farelane.suppliers.details import TravelType
 from farelane.travel.orders.models import HistoryEntryKind, Order
 from farelane.travel.orders.statuses import CancellationReason, OrderStatus
@@ -16,9 +16,6 @@ from farelane.webhooks.models import WebhookEventType
 from farelane.webhooks.outbox import EventContent, enqueue_event
 from farelane.webhooks.payloads import CostCentreData, EmployeeData, NamedData
 
-SELECT_LEDGER_ENTRIES = (
-    select(LedgerEntry).where(LedgerEntry.order_id == bindparam("order_id")).order_by(LedgerEntry.id)
-)
 EVENTS_BY_KIND = {
     HistoryEntryKind.BOOKED: (
         WebhookEventType.ORDER_BOOKED,
@@ -78,10 +75,20 @@ class OrderData(ResponseSchema):
 async def load_order_content(
     session: AsyncSession, order: Order, traveller: User, heading: LocalizedText
 ) -> EventContent:
-    entries = (await session.scalars(SELECT_LEDGER_ENTRIES, {"order_id": order.id})).all()
-    data = build_schema(
-        OrderData,
-        order,
+    entries = await list_ledger_entries(session, order.id)
+    data = OrderData(
+        id=order.id,
+        reference=order.reference,
+        type=order.type,
+        status=order.status,
+        cancellation_reason=order.cancellation_reason,
+        title=order.title,
+        department=order.department,
+        trip_id=order.trip_id,
+        starts_at=order.starts_at,
+        ends_at=order.ends_at,
+        in_policy=order.in_policy,
+        price_fen=order.price_fen,
         supplier=order.offer.supplier,
         traveller=traveller,
         cost_centre=await session.get(CostCentre, order.cost_centre_id) if order.cost_centre_id else None,

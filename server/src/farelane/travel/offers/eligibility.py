@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import date
 
-from sqlalchemy import Uuid, and_, bindparam, select
+from sqlalchemy import and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import Company, CostCentre, User
@@ -18,22 +18,7 @@ from farelane.travel.offers.schemas import Blocker
 from farelane.travel.trips.coverage import find_covering_trip
 from farelane.travel.trips.models import Trip
 
-TRIP_COST_CENTRE_ID = bindparam("trip_cost_centre_id", type_=Uuid())
 # The trip's cost centre takes precedence over the traveller's. A deactivated one is skipped.
-SELECT_POLICY_AND_COST_CENTRE = (
-    select(Policy.rules, Company.is_activated, CostCentre)
-    .join_from(Policy, Company)
-    .outerjoin(
-        CostCentre,
-        and_(
-            CostCentre.id.in_([TRIP_COST_CENTRE_ID, bindparam("user_cost_centre_id", type_=Uuid())]),
-            CostCentre.is_active,
-        ),
-    )
-    .where(Company.id == bindparam("company_id"))
-    .order_by(CostCentre.id.is_distinct_from(TRIP_COST_CENTRE_ID))
-    .limit(1)
-)
 BLOCKER_MESSAGES = {
     Blocker.COMPANY_NOT_ACTIVATED: LocalizedText(
         en="Your company can book once Farelane has activated its account.", zh="企业账户开通后即可预订。"
@@ -75,14 +60,17 @@ async def check_eligibility(
     trip = await find_covering_trip(
         session, user_id=user.id, city_ids=city_ids, start_date=start_date, end_date=end_date
     )
-    parameters = {
-        "company_id": user.company_id,
-        "trip_cost_centre_id": trip.cost_centre_id if trip else None,
-        "user_cost_centre_id": user.cost_centre_id,
-    }
-    rules, is_activated, cost_centre = (
-        await session.execute(SELECT_POLICY_AND_COST_CENTRE, parameters)
-    ).one()
+    trip_cost_centre_id = trip.cost_centre_id if trip else None
+    is_candidate = and_(CostCentre.id.in_([trip_cost_centre_id, user.cost_centre_id]), CostCentre.is_active)
+    rows = await session.execute(
+        select(Policy.rules, Company.is_activated, CostCentre)
+        .join_from(Policy, Company)
+        .outerjoin(CostCentre, is_candidate)
+        .where(Company.id == user.company_id)
+        .order_by(CostCentre.id.is_distinct_from(trip_cost_centre_id))
+        .limit(1)
+    )
+    rules, is_activated, cost_centre = rows.one()
     if not is_activated:
         return Eligibility(rules, trip, cost_centre, Blocker.COMPANY_NOT_ACTIVATED)
     blocker = Blocker.TRIP_REQUIRED if rules.require_request and not trip else None

@@ -30,7 +30,7 @@ async def resolve_parties(runtime: Runtime, *, actor: User, employee_id: UUID | 
         return BookingParties(actor, actor)
     if actor.role is not Role.ADMIN:
         raise ForbiddenError
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         employee = await get_company_user(session, company_id=actor.company_id, user_id=employee_id)
     return BookingParties(actor, employee)
 

@@ -25,7 +25,7 @@ def get_sort_key(offer: SupplierOffer) -> int:
 async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParameters) -> SearchResponse:
     parties = await resolve_parties(runtime, actor=user, employee_id=parameters.employee_id)
     parsed = parse_query(parameters, runtime.get_now())
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         changed_order = (
             await get_managed_order(session, user=user, order_id=parameters.changed_order_id)
             if parameters.changed_order_id

@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
@@ -18,9 +18,6 @@ from farelane.suppliers.schemas import RateType, SupplierOffer
 from farelane.travel.offers.models import Search
 
 OFFER_ADAPTER = TypeAdapter(SupplierOffer)
-SELECT_SEARCH = select(Search.compressed_offers, Search.lowest_price_fen).where(
-    Search.id == bindparam("search_id"), Search.user_id == bindparam("user_id")
-)
 
 
 class OfferNotFoundError(ApiError):
@@ -56,7 +53,10 @@ def store_offers(
 
 async def read_search(session: AsyncSession, *, user: User, search_id: str) -> tuple[list[bytes], int]:
     """Return each offer's JSON and the lowest price. There are no offers if `user` has no such search."""
-    row = (await session.execute(SELECT_SEARCH, {"search_id": UUID(search_id), "user_id": user.id})).first()
+    statement = select(Search.compressed_offers, Search.lowest_price_fen).where(
+        Search.id == UUID(search_id), Search.user_id == user.id
+    )
+    row = (await session.execute(statement)).first()
     if row is None:
         return [], 0
     return zlib.decompress(row.compressed_offers).splitlines(), row.lowest_price_fen

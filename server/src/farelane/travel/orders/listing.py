@@ -1,20 +1,19 @@
 """The filters of an employee's order list and of the company's."""
 
 from dataclasses import dataclass
-from functools import lru_cache
 from typing import Annotated, TypeVar
 from uuid import UUID
 
 from fastapi import Query
-from sqlalchemy import ColumnElement, Select, bindparam, func, or_, select
+from sqlalchemy import ColumnElement, Select, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
 from farelane.core.database import match_constants
-from farelane.core.pagination import Page, PageRequest, fetch_newest_first, fetch_page
+from farelane.core.pagination import Page, PageRequest, fetch_newest_first, fetch_page, restrict_to_page
 from farelane.suppliers.details import TravelType
 from farelane.travel.orders.models import Order
-from farelane.travel.orders.queries import ORDER_VIEW
+from farelane.travel.orders.queries import select_orders
 from farelane.travel.orders.schemas import OrderView
 from farelane.travel.orders.statuses import OrderStatus
 
@@ -52,15 +51,11 @@ def apply_filter(statement: Select[Row], order_filter: OrderFilter) -> Select[Ro
     return statement
 
 
-@lru_cache
-def select_own_orders(order_filter: OrderFilter) -> Select[OrderView]:
-    return apply_filter(select(ORDER_VIEW).where(Order.user_id == bindparam("user_id")), order_filter)
-
-
 async def list_own_orders(
     session: AsyncSession, *, user: User, order_filter: OrderFilter, page: PageRequest
 ) -> Page[OrderView]:
-    rows = await fetch_newest_first(session, Order, select_own_orders(order_filter), page, user_id=user.id)
+    statement = apply_filter(select_orders().where(Order.user_id == user.id), order_filter)
+    rows = await fetch_newest_first(session, Order, statement, page)
     return Page[OrderView].model_validate(rows)
 
 
@@ -73,8 +68,6 @@ async def search_company_orders(
     matching_ids = apply_filter(
         select(Order.id).where(Order.company_id == company_id, *conditions), order_filter
     )
-    if page.cursor:
-        matching_ids = matching_ids.where(Order.id < page.cursor)
-    page_ids = matching_ids.order_by(Order.id.desc()).limit(page.limit + 1).correlate(None)
-    statement = select(ORDER_VIEW).where(Order.id.in_(page_ids)).order_by(Order.id.desc())
+    page_ids = restrict_to_page(matching_ids, Order, page).correlate(None)
+    statement = select_orders().where(Order.id.in_(page_ids)).order_by(Order.id.desc())
     return Page[OrderView].model_validate(await fetch_page(session, statement, page))

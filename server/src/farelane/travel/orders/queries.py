@@ -1,30 +1,22 @@
 from datetime import datetime
-from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select
+from sqlalchemy import ColumnElement, Select, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, with_expression
 
 from farelane.approvals.models import Approval, ApprovalKind
-from farelane.companies.access import Viewer, ViewerParameters, bind_viewer, build_visibility_filter
+from farelane.companies.access import build_visibility_filter
 from farelane.companies.models import Role, User
-from farelane.companies.queries import build_person_view
 from farelane.core.errors import ForbiddenError, require_found
-from farelane.core.json_views import build_json_view
 from farelane.travel.orders.models import ORDER_NET_COST_FEN, Alternative, Amendment, Order, SupplierOperation
 from farelane.travel.orders.rules import is_on_sale
-from farelane.travel.orders.schemas import OrderView
 from farelane.travel.orders.statuses import (
     ACTIVE_STATUSES,
     BOOKED_STATUSES,
     OPEN_AMENDMENT_STATUSES,
     AmendmentStatus,
     OrderStatus,
-)
-
-ORDER_VIEW = build_json_view(
-    OrderView, Order, traveller=build_person_view(Order.user_id), net_cost_fen=ORDER_NET_COST_FEN
 )
 
 
@@ -37,20 +29,23 @@ def is_amendable(order: Order, latest_amendment: Amendment | None) -> bool:
     return order.status in BOOKED_STATUSES and not has_open_amendment
 
 
-def select_visible_orders(viewer: Viewer) -> Select[Order]:
+def select_orders() -> Select[Order]:
+    """Select orders with everything that `OrderView` reads."""
+    return (
+        select(Order)
+        .options(joinedload(Order.traveller), with_expression(Order.net_cost_fen, ORDER_NET_COST_FEN))
+        .execution_options(populate_existing=True)
+    )
+
+
+def select_visible_orders(viewer: User) -> Select[Order]:
     return select_orders().where(
         build_visibility_filter(viewer, company_id=Order.company_id, user_id=Order.user_id)
     )
 
 
-@cache
-def select_visible_order(role: Role) -> Select[Order]:
-    return select_visible_orders(ViewerParameters(role)).where(Order.id == bindparam("order_id"))
-
-
 async def get_visible_order(session: AsyncSession, *, viewer: User, order_id: UUID) -> Order:
-    parameters = bind_viewer(viewer, order_id=order_id)
-    return require_found(await session.scalar(select_visible_order(viewer.role), parameters))
+    return require_found(await session.scalar(select_visible_orders(viewer).where(Order.id == order_id)))
 
 
 async def get_managed_order(session: AsyncSession, *, user: User, order_id: UUID) -> Order:
@@ -86,18 +81,6 @@ async def is_cancelling_waitlist(session: AsyncSession, order: Order) -> bool:
         SupplierOperation.order_id == order.id, SupplierOperation.lookup_due_at.is_not(None)
     )
     return await session.scalar(statement) is not None
-
-
-@cache
-def select_orders() -> Select[Order]:
-    """Select the models with everything that `OrderView` reads. A query that only shows orders selects
-    `ORDER_VIEW`.
-    """
-    return (
-        select(Order)
-        .options(joinedload(Order.traveller), with_expression(Order.net_cost_fen, ORDER_NET_COST_FEN))
-        .execution_options(populate_existing=True)
-    )
 
 
 async def find_linked_order(session: AsyncSession, order: Order) -> Order | None:

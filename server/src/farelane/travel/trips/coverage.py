@@ -3,34 +3,13 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.core.database import match_constants
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.statuses import ACTIVE_STATUSES
 from farelane.travel.trips.models import Trip, TripStatus, TripTraveller
-
-TRANSFER_CITY_IDS = (
-    select(func.array_agg(Order.transfer_city_id))
-    .where(
-        Order.trip_id == Trip.id,
-        Order.user_id == bindparam("user_id"),
-        match_constants(Order.status, ACTIVE_STATUSES),
-    )
-    .scalar_subquery()
-)
-SELECT_TRIPS_COVERING_DATES = (
-    select(Trip, TRANSFER_CITY_IDS)
-    .join(TripTraveller, TripTraveller.trip_id == Trip.id)
-    .where(
-        TripTraveller.user_id == bindparam("user_id"),
-        Trip.status == TripStatus.APPROVED,
-        Trip.start_date <= bindparam("first_date"),
-        Trip.end_date >= bindparam("last_date"),
-    )
-    .order_by(Trip.id.desc())
-)
 
 
 async def find_covering_trip(
@@ -42,8 +21,17 @@ async def find_covering_trip(
     """
     # Across the date line, a flight can arrive on the day before it departs.
     first_date, last_date = sorted([start_date, end_date])
-    parameters = {"user_id": user_id, "first_date": first_date, "last_date": last_date}
-    for trip, hub_ids in await session.execute(SELECT_TRIPS_COVERING_DATES, parameters):
+    transfer_city_ids = select(func.array_agg(Order.transfer_city_id)).where(
+        Order.trip_id == Trip.id, Order.user_id == user_id, match_constants(Order.status, ACTIVE_STATUSES)
+    )
+    rows = await session.execute(
+        select(Trip, transfer_city_ids.scalar_subquery())
+        .join(TripTraveller, TripTraveller.trip_id == Trip.id)
+        .where(TripTraveller.user_id == user_id, Trip.status == TripStatus.APPROVED)
+        .where(Trip.start_date <= first_date, Trip.end_date >= last_date)
+        .order_by(Trip.id.desc())
+    )
+    for trip, hub_ids in rows:
         if {trip.origin_city_id, *trip.destination_city_ids, *(hub_ids or [])} >= set(city_ids):
             return trip
     return None

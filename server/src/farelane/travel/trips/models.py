@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, select
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from farelane.cities.catalog import get_city
 from farelane.cities.schemas import City
@@ -56,6 +56,7 @@ class Trip(TenantRecord, kw_only=True):
     cost_centre_id: Mapped[UUID | None] = mapped_column(init=False)
     created_at: Mapped[datetime]
 
+    spent_fen: Mapped[int] = query_expression()
     requester: Mapped[User] = relationship(viewonly=True, lazy="raise", init=False)
     cost_centre: Mapped[CostCentre | None] = relationship(viewonly=True, lazy="raise", init=False)
     travellers: Mapped[list[User]] = relationship(

@@ -4,7 +4,6 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from farelane.auth.dependencies import CurrentUser
-from farelane.companies.access import bind_viewer
 from farelane.core.idempotency import Idempotency
 from farelane.core.pagination import Page, PageQuery, fetch_newest_first
 from farelane.runtime import AppRuntime, ReadSession, Transaction
@@ -23,10 +22,8 @@ async def list_trips(
     session: ReadSession,
     status: Annotated[list[TripStatus] | None, Query()] = None,
 ) -> Page[TripView]:
-    statement = select_own_trips(frozenset(status or ()))
-    return Page[TripView].model_validate(
-        await fetch_newest_first(session, Trip, statement, page, **bind_viewer(user))
-    )
+    rows = await fetch_newest_first(session, Trip, select_own_trips(user, set(status or ())), page)
+    return Page[TripView].model_validate(rows)
 
 
 @router.post("", status_code=201)

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, ValidationInfo, field_validator
 
 from farelane.approvals.schemas import ApprovalProgress
-from farelane.cities.catalog import CityId, CityReference
+from farelane.cities.catalog import CityId
 from farelane.cities.schemas import CitySummary
 from farelane.companies.schemas import CostCentreView, Person
 from farelane.core.errors import FieldValueError
@@ -57,8 +57,8 @@ class TripView(TripReference):
     status: TripStatus
     requester: Person
     travellers: list[Person]
-    origin: CityReference
-    destinations: list[CityReference]
+    origin: CitySummary
+    destinations: list[CitySummary]
     start_date: date
     end_date: date
     cost_centre: CostCentreView | None

@@ -58,7 +58,7 @@ async def update_trip(
     session: AsyncSession, *, user: User, trip_id: UUID, form: TripForm, now: datetime
 ) -> None:
     requester = await lock_user(session, user.id)
-    trip, _ = await get_visible_trip(session, viewer=user, trip_id=trip_id)
+    trip = await get_visible_trip(session, viewer=user, trip_id=trip_id)
     if trip.user_id != user.id:
         raise ForbiddenError
     if trip.status not in EDITABLE_STATUSES:
@@ -146,7 +146,7 @@ async def set_trip_status(
 
 async def cancel_trip(session: AsyncSession, *, user: User, trip_id: UUID, now: datetime) -> None:
     """The trip's orders stay as they are: the app refunds or withdraws the ones that the user picks."""
-    trip, _ = await get_visible_trip(session, viewer=user, trip_id=trip_id)
+    trip = await get_visible_trip(session, viewer=user, trip_id=trip_id)
     if not can_manage_trip(user, trip):
         raise ForbiddenError
     requester = await lock_user(session, trip.user_id)

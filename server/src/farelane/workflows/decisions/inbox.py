@@ -1,62 +1,39 @@
-from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, or_, select
+from sqlalchemy import or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.models import Approval
 from farelane.approvals.queries import list_pending_deciders, select_approvals
 from farelane.approvals.routing import build_decidable_filter, filter_assignees
-from farelane.companies.access import ViewerParameters, bind_viewer, build_visibility_filter
-from farelane.companies.models import Role, User
-from farelane.companies.queries import build_person_view
+from farelane.companies.access import build_visibility_filter
+from farelane.companies.models import User
 from farelane.core.errors import require_found
-from farelane.core.json_views import build_json_view
 from farelane.core.pagination import Page, PageRequest, fetch_newest_first
-from farelane.core.schemas import build_schema
 from farelane.expenses.detail import find_claim_detail
 from farelane.travel.orders.models import Amendment, Order
 from farelane.travel.orders.queries import find_linked_order, select_orders
-from farelane.travel.trips.queries import find_trip_view
+from farelane.travel.trips.queries import find_shared_trip
 from farelane.workflows.decisions.schemas import ApprovalDetail, ApprovalView, InboxFilter
-
-APPROVAL_VIEW = build_json_view(
-    ApprovalView,
-    Approval,
-    requester=build_person_view(Approval.requester_id),
-    decider=build_person_view(Approval.decider_id),
-)
-
-
-@cache
-def select_inbox(role: Role, inbox_filter: InboxFilter) -> Select[ApprovalView]:
-    viewer = ViewerParameters(role)
-    is_pending = inbox_filter is InboxFilter.PENDING
-    condition = build_decidable_filter(viewer) if is_pending else Approval.decider_id == viewer.id
-    return select(APPROVAL_VIEW).where(condition)
 
 
 async def list_approvals(
     session: AsyncSession, *, viewer: User, inbox_filter: InboxFilter, page: PageRequest
 ) -> Page[ApprovalView]:
-    statement = select_inbox(viewer.role, inbox_filter)
-    rows = await fetch_newest_first(session, Approval, statement, page, **bind_viewer(viewer))
+    is_pending = inbox_filter is InboxFilter.PENDING
+    condition = build_decidable_filter(viewer) if is_pending else Approval.decider_id == viewer.id
+    rows = await fetch_newest_first(session, Approval, select_approvals().where(condition), page)
     return Page[ApprovalView].model_validate(rows)
 
 
-@cache
-def select_visible_approval(role: Role) -> Select[Approval]:
-    viewer = ViewerParameters(role)
+async def get_visible_approval(session: AsyncSession, *, viewer: User, approval_id: UUID) -> Approval:
     is_visible = or_(
         build_visibility_filter(viewer, company_id=Approval.company_id, user_id=Approval.requester_id),
         Approval.decider_id == viewer.id,
     )
-    return select_approvals().where(Approval.id == bindparam("approval_id"), is_visible)
-
-
-async def get_visible_approval(session: AsyncSession, *, viewer: User, approval_id: UUID) -> Approval:
-    parameters = bind_viewer(viewer, approval_id=approval_id)
-    return require_found(await session.scalar(select_visible_approval(viewer.role), parameters))
+    return require_found(
+        await session.scalar(select_approvals().where(Approval.id == approval_id, is_visible))
+    )
 
 
 async def get_approval_detail(session: AsyncSession, *, viewer: User, approval_id: UUID) -> ApprovalDetail:
@@ -70,12 +47,11 @@ async def get_approval_detail(session: AsyncSession, *, viewer: User, approval_i
     claim_id = approval.claim_id
     requested_order = None if approval.amendment_id else order
     deciders = await list_pending_deciders(session, approval)
-    return build_schema(
-        ApprovalDetail,
-        approval,
+    return ApprovalDetail(
+        **dict(ApprovalView.model_validate(approval)),
         assignees=filter_assignees(deciders, approval.requester),
         can_decide=any(decider.id == viewer.id for decider in deciders),
-        trip=await find_trip_view(session, viewer=viewer, trip_id=trip_id) if trip_id else None,
+        trip=await find_shared_trip(session, viewer=viewer, trip_id=trip_id) if trip_id else None,
         order=order,
         excess_fen=max(0, requested_order.price_fen - requested_order.cap_fen) if requested_order else 0,
         alternative=requested_order.alternative if requested_order else None,

@@ -73,7 +73,7 @@ def audit_decision(
 
 
 async def decide_approval(runtime: Runtime, *, decider: User, approval_id: UUID, form: DecisionForm) -> None:
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         approval = await get_visible_approval(session, viewer=decider, approval_id=approval_id)
     is_approved = form.decision is Decision.APPROVE
     repricing = (
@@ -129,7 +129,7 @@ async def get_decidable_approval(
 
 async def reprice_subject(runtime: Runtime, approval_id: UUID, *, decider: User) -> Repricing:
     """Fetch the current price of the approval's order or change."""
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         approval = await get_decidable_approval(session, approval_id, decider=decider, now=runtime.get_now())
         order = await session.get_one(Order, approval.order_id)
         amendment = await session.get(Amendment, approval.amendment_id) if approval.amendment_id else None

@@ -12,8 +12,7 @@ from farelane.audit.actions import AuditAction
 from farelane.auth.models import SignIn
 from farelane.companies.models import IS_CURRENT_EMPLOYEE, EmployeeStatus, Role, User
 from farelane.expenses.models import Claim, ClaimStatus
-from farelane.expenses.queries import select_claims
-from farelane.expenses.schemas import ClaimView
+from farelane.expenses.summaries import SELECT_CLAIM_SUMMARIES, build_claim_view
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import select_orders
 from farelane.travel.orders.schemas import OrderView
@@ -41,10 +40,10 @@ async def preview_deactivation(
         .where(Order.user_id == employee_id, Order.ends_at > now, Order.status.in_(ACTIVE_STATUSES))
         .order_by(Order.starts_at)
     )
-    claims = await session.scalars(
-        select_claims()
-        .where(Claim.user_id == employee_id, Claim.status.in_(OPEN_CLAIM_STATUSES))
-        .order_by(Claim.id)
+    claims = await session.execute(
+        SELECT_CLAIM_SUMMARIES.where(
+            Claim.user_id == employee_id, Claim.status.in_(OPEN_CLAIM_STATUSES)
+        ).order_by(Claim.id)
     )
     report_count = select(func.count()).where(
         User.approver_id == employee_id, User.id != employee_id, IS_CURRENT_EMPLOYEE
@@ -52,7 +51,7 @@ async def preview_deactivation(
     routing = await route_pending_approvals(session, employee, is_company_wide=employee.role is Role.ADMIN)
     return DeactivationPreview(
         future_orders=[OrderView.model_validate(order) for order in orders],
-        open_claims=[ClaimView.model_validate(claim) for claim in claims],
+        open_claims=[build_claim_view(row) for row in claims],
         assigned_approval_count=sum(employee in assignees for assignees in routing.values()),
         report_count=(await session.execute(report_count)).scalar_one(),
         is_last_admin=await is_last_admin(session, employee),

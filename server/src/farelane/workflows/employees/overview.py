@@ -6,7 +6,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.approvals.models import Approval, ApprovalStatus
 from farelane.companies.models import IS_CURRENT_EMPLOYEE, Company, CostCentre, JoinRequest, User
 from farelane.core.database import TenantRecord
-from farelane.core.schemas import build_schema
 from farelane.policies.models import Agreement
 from farelane.policies.service import DEFAULT_RULES, get_policy_rules
 from farelane.webhooks.models import Integration, WebhookDelivery
@@ -42,4 +41,4 @@ async def get_admin_overview(session: AsyncSession, company_id: UUID) -> AdminOv
         done_count=sum(is_done_by_step.values()),
         is_visible=not company.is_setup_checklist_dismissed and not all(is_done_by_step.values()),
     )
-    return build_schema(AdminOverview, counts, setup_checklist=checklist)
+    return AdminOverview(**counts._asdict(), setup_checklist=checklist)

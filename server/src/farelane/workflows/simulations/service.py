@@ -6,7 +6,6 @@ from sqlalchemy import Text, cast, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
-from farelane.core.schemas import build_schema
 from farelane.policies.schemas import PolicyRules
 from farelane.policies.service import get_policy_rules
 from farelane.travel.orders.models import Order
@@ -43,13 +42,11 @@ async def simulate_policy(
     ranked_ids = sorted(affected, key=lambda user_id: get_impact_key(affected[user_id]), reverse=True)
     listed_ids = ranked_ids[:MAX_TRAVELLER_COUNT]
     users = {user.id: user for user in await session.scalars(select(User).where(User.id.in_(listed_ids)))}
-    return build_schema(
-        PolicySimulation,
-        build_comparison(list(accumulators.values())),
+    return PolicySimulation(
+        **dict(build_comparison(list(accumulators.values()))),
         day_count=PERIOD.days,
         affected_traveller_count=len(affected),
         most_affected=[
-            build_schema(TravellerComparison, affected[user_id], traveller=users[user_id])
-            for user_id in listed_ids
+            TravellerComparison(**dict(affected[user_id]), traveller=users[user_id]) for user_id in listed_ids
         ],
     )

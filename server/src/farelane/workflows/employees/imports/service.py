@@ -85,7 +85,7 @@ async def write_plan(session: AsyncSession, plan: ImportPlan, *, admin: User, no
 async def generate_export_rows(
     runtime: Runtime, company_id: UUID, language: Language, *, only_employee_id: UUID | None = None
 ) -> AsyncIterator[list[str]]:
-    async with runtime.autocommit_sessions() as session:
+    async with runtime.read_sessions() as session:
         directory = await load_directory(session, company_id)
     for employee in directory.employee_by_id.values():
         if only_employee_id in (None, employee.id):
