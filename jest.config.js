@@ -1,17 +1,28 @@
 const { availableParallelism } = require('node:os');
 
+const { SCRIPT_PATTERN } = require('./tests/support/transformer');
+
+// Workers and dev servers inherit the time zone.
+process.env.TZ = 'Asia/Shanghai';
+
 const ES_MODULE_PACKAGES =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|jose|@noble|nativewind|victory|d3-|internmap|delaunator|robust-predicates';
 
 function createProject(displayName, platform, testMatch, options) {
   return {
-    ...options,
     displayName,
+    // Projects with one id share their cache of compiled files.
+    id: `farelane-${platform}`,
     testMatch,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/tests', '<rootDir>/dev'],
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/native-modules.ts'],
+    setupFiles: [
+      '<rootDir>/tests/support/pinned-clock.ts',
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/tests/support/native-modules.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    transform: { [SCRIPT_PATTERN]: ['<rootDir>/tests/support/transformer.js', { platform }] },
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: [
@@ -19,6 +30,7 @@ function createProject(displayName, platform, testMatch, options) {
       '/node_modules/@react-native/babel-preset/',
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
     ],
+    ...options,
   };
 }
 

@@ -7,7 +7,7 @@ import logging
 import signal
 import socket
 import sys
-from contextlib import AbstractContextManager, nullcontext
+from contextlib import AbstractContextManager, AsyncExitStack, nullcontext
 from datetime import UTC, datetime
 
 import psycopg
@@ -62,7 +62,9 @@ def get_url(listener: socket.socket) -> str:
 
 async def serve_app(app: FastAPI, listener: socket.socket) -> None:
     # Node keeps idle connections for uvicorn's default of 5 s, and could reuse one just as it closes.
-    config = uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=2, timeout_keep_alive=75)
+    config = uvicorn.Config(
+        app, lifespan="off", log_level="warning", timeout_graceful_shutdown=2, timeout_keep_alive=75
+    )
     await uvicorn.Server(config).serve([listener])
 
 
@@ -91,8 +93,10 @@ async def serve(database_url: str, arguments: argparse.Namespace) -> None:
                 *(f"  {login.email}" for login in TEST_LOGINS),
             ]
             print("\n".join(lines) + "\n", end="", flush=True)
-        control_app = create_control_app(server, is_temporary=arguments.temporary)
-        await asyncio.gather(serve_app(server.app, api_socket), serve_app(control_app, control_socket))
+        async with AsyncExitStack() as lifespan:
+            await server.start_background_work(lifespan)
+            control_app = create_control_app(server, lifespan, is_temporary=arguments.temporary)
+            await asyncio.gather(serve_app(server.app, api_socket), serve_app(control_app, control_socket))
 
 
 def main() -> None:

@@ -1,5 +1,6 @@
 """The control API: reads the mailbox and steers the clock, the gateway, the receiver and the jobs."""
 
+from contextlib import AsyncExitStack
 from datetime import UTC, datetime, timedelta
 
 from fastapi import FastAPI
@@ -32,8 +33,8 @@ def allow_browser_preview(app: FastAPI) -> None:
     )
 
 
-def create_control_app(server: DevServer, *, is_temporary: bool) -> FastAPI:
-    """`is_temporary` adds the route that deletes all data."""
+def create_control_app(server: DevServer, lifespan: AsyncExitStack, *, is_temporary: bool) -> FastAPI:
+    """`lifespan` holds the background work of `server`. `is_temporary` adds the route that deletes all data."""
     app = FastAPI(title="Farelane development controls")
     allow_browser_preview(app)
 
@@ -85,6 +86,11 @@ def create_control_app(server: DevServer, *, is_temporary: bool) -> FastAPI:
 
         @app.post("/reset", status_code=204)
         async def reset_state() -> None:
+            # A running job would lose the rows that it is processing.
+            await lifespan.aclose()
             await reset_server(server, datetime.now(UTC))
+            # A simulated timeout fails at once, so that no test waits for it.
+            server.gateway.timeout_seconds = 0
+            await server.start_background_work(lifespan)
 
     return app

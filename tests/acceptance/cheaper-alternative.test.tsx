@@ -79,18 +79,25 @@ test("the approver sees the alternative, the excess, the trip's budget and the e
     await expectText(text);
 });
 
-test('a rejection with the alternative attached lets the traveller book it', async () => {
+test('the approver attaches the alternative to a rejection', async () => {
   const { approver, traveller } = await createCompany(server);
-  const order = await requestOutOfPolicyRoom(traveller);
+  await requestOutOfPolicyRoom(traveller);
   await openApproval(approver);
+
   await press('Reject');
   await fireEvent(screen.getByLabelText('Suggest the ¥450 option'), 'valueChange', true);
   await typeText('Reason for rejecting', 'The smaller room will do.');
   await press('Reject request');
-  await expectText('Suggested to Zhang Wei');
 
-  await launchApp(server, traveller, `orders/${order.id}`);
+  await expectText('Suggested to Zhang Wei');
+});
+
+test('the traveller books the alternative of a rejection', async () => {
+  const company = await createCompany(server);
+  const { traveller } = company;
+  await launchApp(server, traveller, `orders/${(await rejectRoomWithAlternative(company)).id}`);
   await expectText('Li Na suggests this instead');
+
   await press('Check price and book');
   await press('Book');
 

@@ -3,7 +3,7 @@ import { expectText, launchApp, press, setUpServer, signInThroughApp, typeText }
 
 const server = setUpServer();
 
-test('the first sign-in creates a company and Home shows the empty trips state', async () => {
+test('check 1: the first sign-in creates a company and Home shows the empty trips state', async () => {
   await launchApp(server);
   await signInThroughApp(server, 'chen.jing@newco.example');
 

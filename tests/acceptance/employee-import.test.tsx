@@ -101,7 +101,7 @@ describe('import', () => {
 });
 
 describe('invitations', () => {
-  test('an added employee accepts the invitation and joins with the invited approver', async () => {
+  test('an added employee is invited, with an approver who is only invited too', async () => {
     const admin = await createAdmin(server);
     await inviteEmployee(admin, { role: 'approver' });
     const email = createAddress(admin, 'liu.yang');
@@ -112,10 +112,19 @@ describe('invitations', () => {
     await press(/^Approver:/);
     await press(/Wang Fang.*Invited/);
     await press('Send invitation');
-    await findControl(/Liu Yang.*Invited/);
 
+    expect(await findControl(/Liu Yang.*Invited/)).toBeVisible();
+    await expectText('Approver: Wang Fang');
+  });
+
+  test('an accepted invitation keeps its approver', async () => {
+    const admin = await createAdmin(server);
+    const approver = await inviteEmployee(admin, { role: 'approver' });
+    const email = createAddress(admin, 'liu.yang');
+    await inviteEmployee(admin, { email, name: 'Liu Yang', approver_id: approver.id });
     const invitee = await signIn(server, email);
     await launchApp(server, invitee);
+
     await press('Accept invitation from Xinghe Technology');
 
     await findControl('Profile');

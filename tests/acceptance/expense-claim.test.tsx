@@ -5,6 +5,7 @@ import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../de
 import {
   bookFlight,
   bookOffer,
+  createAdmin,
   createCompany,
   createTrip,
   decideApproval,
@@ -46,9 +47,25 @@ async function submitTaxiClaim(member: Member, content = createPdf(), fields = {
   return createClaim(member, { order_ids: [(await bookFlight(member)).id], items: [item] });
 }
 
-test('a claim of two confirmed orders totals their sum, and a second claim cannot include them', async () => {
+async function createApprovedClaim() {
+  const company = await createCompany(server);
+  const claim = await submitTaxiClaim(company.traveller);
+  await decideApproval(company.approver, claim);
+  return { ...company, claim };
+}
+
+async function openReimbursements(admin: Member) {
+  const app = await launchApp(server, admin);
+  await press(/Profile/);
+  await press(/Admin console/);
+  await press(/Reimbursements/);
+  return app;
+}
+
+test('check 8: a claim of two confirmed orders totals their sum', async () => {
   const { traveller } = await createCompany(server);
-  const orders = [await bookFlight(traveller, 800_00), await bookFlight(traveller, 900_00)];
+  await bookFlight(traveller, 800_00);
+  await bookFlight(traveller, 900_00);
   await openNewClaim(traveller);
   expect(await findControl(/¥800/)).toBeChecked();
   expect(await findControl(/¥900/)).toBeChecked();
@@ -58,14 +75,27 @@ test('a claim of two confirmed orders totals their sum, and a second claim canno
   await expectText('Waiting for Li Na');
   await expectText('¥1,700');
   expect(await listClaims(traveller)).toMatchObject([{ status: 'submitted', total_fen: 1700_00 }]);
-  await press('Back');
-  await press('New claim');
+});
+
+test('check 8: a second claim cannot include a claimed order', async () => {
+  const { traveller } = await createCompany(server);
+  const fields = { order_ids: [(await bookFlight(traveller)).id] };
+  await createClaim(traveller, fields);
+
+  await openNewClaim(traveller);
+
   await expectText('You have no unclaimed orders.');
-  await press('Submit');
-  await expectText('Add an order or a receipt: the total must be above ¥0.');
-  await expect(createClaim(traveller, { order_ids: [orders[0].id] })).rejects.toMatchObject({
+  await expect(createClaim(traveller, fields)).rejects.toMatchObject({
     body: { code: 'order_already_claimed' },
   });
+});
+
+test('an empty claim is refused', async () => {
+  await openNewClaim(await createAdmin(server));
+
+  await press('Submit');
+
+  await expectText('Add an order or a receipt: the total must be above ¥0.');
 });
 
 test('an order claimed elsewhere while the form is open is refused until it is unticked', async () => {
@@ -109,9 +139,6 @@ test('orders of ¥800 and ¥500 with a photographed ¥60 receipt total ¥1,360, 
   await press('Camera');
   await press('Take photo');
   await expectText('Photo attached');
-  await typeText('Amount', '26.0347');
-  await press('Submit');
-  await expectText('Enter an amount in yuan, with at most two decimals.');
 
   await typeText('Amount', '¥ 60');
   await press('Submit');
@@ -123,12 +150,23 @@ test('orders of ¥800 and ¥500 with a photographed ¥60 receipt total ¥1,360, 
   expect(await listClaims(traveller)).toMatchObject([{ total_fen: 1360_00, reimbursable_fen: 60_00 }]);
 });
 
+test('an amount with more than two decimals is refused', async () => {
+  const app = await openNewClaim(await createAdmin(server));
+  app.queueFile('invoice.pdf', createPdf());
+  await press('PDF');
+  await expectText('PDF attached');
+
+  await typeText('Amount', '26.0347');
+  await press('Submit');
+
+  await expectText('Enter an amount in yuan, with at most two decimals.');
+});
+
 test('a failed upload keeps the typed receipt, and Retry attaches the same file', async () => {
   const { traveller } = await createCompany(server);
   const app = await openNewClaim(traveller);
-  const pdf = createPdf();
   faults.isConnectionReset = (_method, url) => url.endsWith('/receipts');
-  app.queueFile('invoice.pdf', pdf);
+  app.queueFile('invoice.pdf', createPdf());
   await press('PDF');
   await typeText('Amount', '19.99');
   await expectText("The receipt wasn't uploaded");
@@ -142,7 +180,15 @@ test('a failed upload keeps the typed receipt, and Retry attaches the same file'
 
   await expectText('Waiting for Li Na');
   expect(await listClaims(traveller)).toMatchObject([{ reimbursable_fen: 19_99 }]);
+});
+
+test("a claim's PDF opens with its uploaded bytes", async () => {
+  const { traveller } = await createCompany(server);
+  const pdf = createPdf();
+  const app = await launchApp(server, traveller, `expenses/${(await submitTaxiClaim(traveller, pdf)).id}`);
+
   await press('Open receipt PDF');
+
   await waitFor(() => expect(app.sharedFiles).toHaveLength(1));
   expect(Buffer.from(app.sharedFiles[0].bytes)).toEqual(pdf);
 });
@@ -202,56 +248,72 @@ test('a denied camera can be requested again, and a blocked camera links to the 
   expect(app.openedUrls).toEqual(['app-settings:']);
 });
 
-test('the approver sees the flags and the photo and rejects, and the claimant corrects and resubmits', async () => {
+test('the approver sees that a receipt is over its limit and used twice', async () => {
   const { approver, traveller } = await createCompany(server);
   const receipt = await uploadReceipt(server, traveller, PHOTO);
   await createClaim(traveller, { items: [createClaimItem(receipt)], is_draft: true });
-  const claim = await submitTaxiClaim(traveller, PHOTO, { amount_fen: 6000_00 });
+  await submitTaxiClaim(traveller, PHOTO, { amount_fen: 6000_00 });
   await launchApp(server, approver);
+
   await press(/1 request is waiting for you/);
   await press(/Zhang Wei.*Expense claim/);
+
   await expectText(/over the ¥\d+ limit/);
   await expectText('Same file used twice');
+});
+
+test("the approver opens a receipt's photo", async () => {
+  const { approver, traveller } = await createCompany(server);
+  await launchApp(server, approver, `approvals/${(await submitTaxiClaim(traveller, PHOTO)).approval.id}`);
+
   await press('View receipt photo');
   await press('Zoom in');
+
   expect(screen.getByRole('img', { name: 'Receipt' }).props.source.uri).toMatch(
     /^data:image\/jpeg;base64,\/9j\//,
   );
-  await press('Close');
-  await press('Reject');
-  await typeText('Reason for rejecting', 'The receipt says ¥60.');
-  await press('Reject request');
-  await expectText('Rejected by Li Na');
+});
 
+test('a rejected claim is corrected and resubmitted', async () => {
+  const { approver, traveller } = await createCompany(server);
+  const claim = await submitTaxiClaim(traveller, createPdf(), { amount_fen: 6000_00 });
+  await decideApproval(approver, claim, 'reject', 'The receipt says ¥60.');
   await launchApp(server, traveller, `expenses/${claim.id}`);
   await expectText('The receipt says ¥60.');
+
   await press('Edit and resubmit');
   await press(/^Car.*¥6,000/);
   await typeText('Amount', '60');
   await press('Submit');
 
   await expectText('Waiting for Li Na');
-  expect((await listClaims(traveller))[0]).toMatchObject({
-    id: claim.id,
-    status: 'submitted',
-    total_fen: 860_00,
-  });
+  expect(await listClaims(traveller)).toMatchObject([
+    { id: claim.id, status: 'submitted', total_fen: 860_00 },
+  ]);
 });
 
-test('an approved claim is exported and paid at its reimbursable amount only', async () => {
-  const { admin, approver, traveller } = await createCompany(server);
-  const claim = await submitTaxiClaim(traveller);
-  await launchApp(server, approver, `approvals/${claim.approval.id}`);
-  await press('Approve');
-  await expectText('Approved by Li Na');
+test('the approver approves a claim', async () => {
+  const { approver, traveller } = await createCompany(server);
+  await launchApp(server, approver, `approvals/${(await submitTaxiClaim(traveller)).approval.id}`);
 
-  const app = await launchApp(server, admin);
-  await press(/Profile/);
-  await press(/Admin console/);
-  await press(/Reimbursements/);
+  await press('Approve');
+
+  await expectText('Approved by Li Na');
+});
+
+test("the payout list has an approved claim's reimbursable amount only", async () => {
+  const app = await openReimbursements((await createApprovedClaim()).admin);
+
   await press('Export payout list (CSV)');
+
   await waitFor(() => expect(app.sharedFiles).toHaveLength(1));
   expect(Buffer.from(app.sharedFiles[0].bytes).toString()).toMatch(/Zhang Wei.*,60\.00/);
+});
+
+test('a recorded payment appears on the claim', async () => {
+  const { admin, traveller, claim } = await createApprovedClaim();
+  await openReimbursements(admin);
+
   await press('Record payment: Zhang Wei, ¥60');
   await typeText('Payment reference (optional)', 'ICBC 20481');
   await press('Mark as paid');

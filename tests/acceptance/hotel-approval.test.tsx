@@ -36,7 +36,13 @@ async function openPendingApproval() {
   return { ...company, order };
 }
 
-test('a ¥650 room under a ¥500 cap asks for a reason and awaits approval', async () => {
+async function createTravellerWithApprovedRoom() {
+  const { approver, traveller } = await createCompany(server);
+  await decideApproval(approver, await requestOutOfPolicyRoom(traveller));
+  return traveller;
+}
+
+test('check 2: a ¥650 room under a ¥500 cap asks for a reason and awaits approval', async () => {
   const { traveller } = await createCompany(server);
   await launchApp(server, traveller);
   await press('Hotel');
@@ -59,7 +65,7 @@ test('a ¥650 room under a ¥500 cap asks for a reason and awaits approval', asy
   ]);
 });
 
-test('approving confirms the order and notifies the traveller in the app and by mail', async () => {
+test('check 3: approving confirms the order', async () => {
   const { traveller } = await openPendingApproval();
   await expectText("The client's workshop is in this hotel.");
 
@@ -67,11 +73,22 @@ test('approving confirms the order and notifies the traveller in the app and by 
 
   await expectText('Booked');
   expect(await listOrders(traveller)).toMatchObject([{ status: 'confirmed' }]);
-  await launchApp(server, traveller);
+});
+
+test("check 3: the traveller's notification of an approval opens the confirmed order", async () => {
+  await launchApp(server, await createTravellerWithApprovedRoom());
+
   await press(/^Notifications, \d unread/);
   await press(/Your out-of-policy order was approved/);
+
   await expectText('Confirmed');
+});
+
+test('check 3: an approval is mailed to the traveller', async () => {
+  const traveller = await createTravellerWithApprovedRoom();
+
   await server.control.runJobs();
+
   await waitFor(async () => {
     const subjects = (await server.control.listMails(traveller.email)).map((mail) => mail.subject);
     expect(subjects).toContainEqual(expect.stringContaining('Your out-of-policy order was approved'));
@@ -100,8 +117,8 @@ test('rejecting without a comment is refused', async () => {
   expect(await listOrders(traveller)).toMatchObject([{ status: 'pending_approval' }]);
 });
 
-test('rejecting cancels the order and shows the comment to the traveller', async () => {
-  const { traveller, order } = await openPendingApproval();
+test('rejecting cancels the order', async () => {
+  const { traveller } = await openPendingApproval();
 
   await press('Reject');
   await typeText('Reason for rejecting', 'The ¥450 room will do.');
@@ -111,7 +128,15 @@ test('rejecting cancels the order and shows the comment to the traveller', async
   expect(await listOrders(traveller)).toMatchObject([
     { status: 'cancelled', cancellation_reason: 'rejected' },
   ]);
+});
+
+test("a rejected order shows the approver's comment", async () => {
+  const { approver, traveller } = await createCompany(server);
+  const order = await requestOutOfPolicyRoom(traveller);
+  await decideApproval(approver, order, 'reject', 'The ¥450 room will do.');
+
   await launchApp(server, traveller, `orders/${order.id}`);
+
   await expectText(/The ¥450 room will do/);
 });
 
@@ -151,7 +176,7 @@ test('approving a sold-out room says that it was not booked', async () => {
 
 test("a second decision shows the server's message and the first decision", async () => {
   // Without the event stream, the screen stays stale until the approver decides.
-  faults.isResponseLost = (_method, url) => url.includes('/events');
+  faults.isResponseWithheld = (_method, url) => url.includes('/events');
   const { admin, order } = await openPendingApproval();
   await decideApproval(admin, order, 'reject', 'Not this quarter.');
 
@@ -162,9 +187,7 @@ test("a second decision shows the server's message and the first decision", asyn
 });
 
 test('marking all notifications as read clears the badge on Home', async () => {
-  const { approver, traveller } = await createCompany(server);
-  await decideApproval(approver, await requestOutOfPolicyRoom(traveller));
-  await launchApp(server, traveller);
+  await launchApp(server, await createTravellerWithApprovedRoom());
   await press(/^Notifications, \d unread/);
 
   await press('Mark all as read');

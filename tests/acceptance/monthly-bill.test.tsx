@@ -53,7 +53,7 @@ async function shareFile(app, buttonTitle: string) {
   return { ...file, text: Buffer.from(file.bytes).toString() };
 }
 
-test('a month with three orders closes into a bill that lists them with their total', async () => {
+test('check 9: a month with three orders closes into a bill that lists them with their total', async () => {
   const { admin, orders, totalFen } = await createSettledCompany();
   await openConsoleRow(admin, 'Bills and invoices');
 
@@ -63,19 +63,32 @@ test('a month with three orders closes into a bill that lists them with their to
   expect(screen.getAllByLabelText(`Bill total: ${formatMoney(totalFen)}`)[0]).toBeVisible();
   for (const order of orders)
     await findControl(new RegExp(`${formatMoney(order.price_fen)}.*${order.reference}`));
+});
+
+test('a travel type lists only its own lines', async () => {
+  const { admin, orders } = await createSettledCompany();
+  await launchApp(server, admin, `admin/bills/${MONTH}`);
+
   await press(`Hotels: ${formatMoney(orders[1].price_fen)}`);
+
   await findControl(new RegExp(orders[1].reference));
   expect(screen.queryByText(new RegExp(orders[0].reference))).toBeNull();
+});
+
+test("a bill's line opens its order", async () => {
+  const { admin, orders } = await createSettledCompany();
+  await launchApp(server, admin, `admin/bills/${MONTH}`);
+
   await press(new RegExp(orders[1].reference));
+
   await expectText('Check-in');
 });
 
-test("a bill's CSV sums to its total and its invoice is a PDF", async () => {
+test("a bill's CSV sums to its total", async () => {
   const { admin, totalFen } = await createSettledCompany();
   const app = await launchApp(server, admin, `admin/bills/${MONTH}`);
 
   const csv = await shareFile(app, 'Export CSV');
-  const invoice = await shareFile(app, 'Invoice PDF');
 
   const amountsFen = csv.text
     .trim()
@@ -85,6 +98,13 @@ test("a bill's CSV sums to its total and its invoice is a PDF", async () => {
   expect(amountsFen).toHaveLength(3);
   expect(amountsFen.reduce((sum, amountFen) => sum + amountFen)).toBe(totalFen);
   expect(csv.name).toMatch(new RegExp(`${MONTH}.*\\.csv$`));
+});
+
+test("a bill's invoice is a PDF", async () => {
+  const app = await launchApp(server, (await createSettledCompany()).admin, `admin/bills/${MONTH}`);
+
+  const invoice = await shareFile(app, 'Invoice PDF');
+
   expect([invoice.mimeType, invoice.text.slice(0, 5)]).toEqual(['application/pdf', '%PDF-']);
 });
 
@@ -127,29 +147,74 @@ test('billing settings are saved once the credit code is valid', async () => {
   });
 });
 
-test('a paper ticket batch gets an address and a tracking number, and is received', async () => {
-  const { admin, orders } = await createSettledCompany();
-  const app = await openConsoleRow(admin, 'Paper tickets');
-  await press(/1 ticket.*Preparing/);
-  await findControl(new RegExp(orders[2].reference));
-  expect((await shareFile(app, 'Export CSV')).text).toContain(orders[2].reference);
+describe('a paper ticket batch', () => {
+  async function openBatch(admin) {
+    const app = await openConsoleRow(admin, 'Paper tickets');
+    await press(/1 ticket/);
+    return app;
+  }
 
-  await press('Add mailing address');
-  await typeText('Recipient', 'Chen Jing');
-  await typeText('Phone', '13800138000');
-  await typeText('Address', '8 Jianguomen Avenue, Beijing');
-  await press('Save');
-  await expectText('Saved');
-  await press('Back');
-  await press('Add tracking number');
-  await typeText('Tracking number', 'sf 1234 5678');
-  await press('Save');
-  await expectText('SF12345678');
-  await press('Confirm receipt');
-  await expectText('Has the batch arrived?');
-  await press('Confirm receipt');
+  async function createAddressedBatch() {
+    const { admin } = await createSettledCompany();
+    const mailing_address = {
+      recipient: 'Chen Jing',
+      phone: '13800138000',
+      address: '8 Jianguomen Avenue, Beijing',
+    };
+    const body = { ...(await admin.api.get('/admin/billing-settings')), mailing_address };
+    await admin.api.put('/admin/billing-settings', { body });
+    const [batch] = (await admin.api.get('/admin/ticket-batches')).items;
+    return { admin, path: { batch_id: batch.id } };
+  }
 
-  await expectText('Received by');
-  await press('Back');
-  await findControl(/SF12345678.*Received/);
+  test('it exports the tickets that it lists', async () => {
+    const { admin, orders } = await createSettledCompany();
+    const app = await openBatch(admin);
+    await findControl(new RegExp(orders[2].reference));
+
+    const csv = await shareFile(app, 'Export CSV');
+
+    expect(csv.text).toContain(orders[2].reference);
+  });
+
+  test('it offers a tracking number once it has an address', async () => {
+    await openBatch((await createSettledCompany()).admin);
+
+    await press('Add mailing address');
+    await typeText('Recipient', 'Chen Jing');
+    await typeText('Phone', '13800138000');
+    await typeText('Address', '8 Jianguomen Avenue, Beijing');
+    await press('Save');
+    await expectText('Saved');
+    await press('Back');
+
+    expect(await findControl('Add tracking number')).toBeVisible();
+  });
+
+  test('its tracking number is normalised', async () => {
+    await openBatch((await createAddressedBatch()).admin);
+
+    await press('Add tracking number');
+    await typeText('Tracking number', 'sf 1234 5678');
+    await press('Save');
+
+    await expectText('SF12345678');
+  });
+
+  test('a confirmed receipt marks it as received', async () => {
+    const { admin, path } = await createAddressedBatch();
+    await admin.api.put('/admin/ticket-batches/{batch_id}/tracking', {
+      path,
+      body: { tracking_number: 'SF12345678' },
+    });
+    await openBatch(admin);
+
+    await press('Confirm receipt');
+    await expectText('Has the batch arrived?');
+    await press('Confirm receipt');
+
+    await expectText('Received by');
+    await press('Back');
+    await findControl(/SF12345678.*Received/);
+  });
 });

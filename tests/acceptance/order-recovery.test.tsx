@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { bookFlight, createCompany, type Member, requestOutOfPolicyRoom } from '../../dev/factories';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 import { openFlightCheckout } from '../support/booking-steps';
-import { faults } from '../support/node-networking';
+import { expiredTimeoutsMs, faults } from '../support/node-networking';
 
 const OFFER_LIFETIME_SECONDS = 15 * 60;
 const DAY_SECONDS = 24 * 60 * 60;
@@ -20,6 +20,10 @@ async function launchAtCheckout(price: string) {
 async function expireOffer(priceChangeFen: number) {
   await server.control.advanceClock(OFFER_LIFETIME_SECONDS);
   await server.control.setGatewayModes({ price_change_fen: priceChangeFen });
+}
+
+function isOrderCreation(method: string, url: string) {
+  return method === 'POST' && url.endsWith('/orders');
 }
 
 async function listOrders(member: Member) {
@@ -71,13 +75,21 @@ test('a fresh quote above the cap asks for a reason and goes to approval', async
   ]);
 });
 
+test('a booking without a response times out after 15 seconds', async () => {
+  await launchAtCheckout('¥800');
+  faults.isResponseLost = isOrderCreation;
+
+  await press('Book');
+
+  await expectText('The server took too long to answer.');
+  expect(expiredTimeoutsMs).toEqual([15_000]);
+});
+
 test('Retry after a lost response yields one order', async () => {
   const { traveller } = await launchAtCheckout('¥800');
-  faults.isResponseLost = (method, url) => method === 'POST' && url.endsWith('/orders');
-  const startedAt = Date.now();
+  faults.isResponseLost = isOrderCreation;
   await press('Book');
   await expectText('The server took too long to answer.');
-  expect(Date.now() - startedAt).toBeGreaterThanOrEqual(15_000);
   faults.isResponseLost = () => false;
 
   await press('Retry');

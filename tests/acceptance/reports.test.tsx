@@ -7,6 +7,7 @@ import { bookFlightOn } from '../../dev/billing-factories';
 import {
   addTravellerDetails,
   bookFlight,
+  createAdmin,
   createCompany,
   decideApproval,
   refundOrder,
@@ -54,11 +55,24 @@ async function openReports(admin) {
   return app;
 }
 
+async function saveExceptionsReport() {
+  await expectText('No saved reports');
+  await press('Customise a report');
+  await press('Filters');
+  await press('Out of policy');
+  await press('Show report');
+  await press('Save report');
+  await typeText('Report name', 'Exceptions');
+  await press('Save');
+  await expectText('Exceptions');
+  await press('Back');
+}
+
 async function expectLabel(label: string | RegExp) {
   expect(await screen.findByLabelText(label)).toBeVisible();
 }
 
-test('the compliance rate and the savings chart match the orders', async () => {
+test('check 12: the compliance rate and the savings chart match the orders', async () => {
   const { admin, flight, room, refundedFlight, adminFlight } = await createCompanyWithOrders();
   const orders = [flight, room, adminFlight];
   const spend = formatMoney(sumFen(orders, (order) => order.price_fen) + refundedFlight.net_cost_fen);
@@ -137,25 +151,24 @@ test('a filtered report exports the rows that it shows', async () => {
   ]);
 });
 
-test('a saved report reopens with its filters until it is deleted', async () => {
+test('a saved report reopens with its filters', async () => {
   const { admin, room } = await createCompanyWithOrders();
   await openReports(admin);
   await press('Saved reports');
-  await expectText('No saved reports');
-  await press('Customise a report');
-  await press('Filters');
-  await press('Out of policy');
-  await press('Show report');
-  await press('Save report');
-  await typeText('Report name', 'Exceptions');
-  await press('Save');
-  await press('Back');
+  await saveExceptionsReport();
 
   await press(/Exceptions.*By department · 1 filter/);
-  await findControl(new RegExp(`^Sales: ${formatMoney(room.price_fen)}, 1 order · 0% in policy`));
 
-  await press('Back');
+  await findControl(new RegExp(`^Sales: ${formatMoney(room.price_fen)}, 1 order · 0% in policy`));
+});
+
+test('a confirmed deletion removes a saved report', async () => {
+  await openReports(await createAdmin(server));
+  await press('Saved reports');
+  await saveExceptionsReport();
+
   await press('Delete Exceptions');
   await press('Delete');
+
   await expectText('No saved reports');
 });

@@ -37,8 +37,8 @@ function expectNoWaitlistText() {
   expect(screen.queryAllByText(/waitlist/i, { includeHiddenElements: true })).toEqual([]);
 }
 
-test('a ride with a note is followed live from matching to completion', async () => {
-  const user = await launchAtCheckout();
+test('a requested ride shows its note and route while a driver is sought', async () => {
+  await launchAtCheckout();
   await typeText('Note for the driver (optional)', 'Door 5');
 
   await press('Request ride');
@@ -47,11 +47,23 @@ test('a ride with a note is followed live from matching to completion', async ()
   await expectText('Door 5');
   expect(await screen.findByLabelText(/^Drop-off at .*Lujiazui/)).toBeVisible();
   expectNoWaitlistText();
+});
+
+test('a matched driver appears live, with their plate', async () => {
+  const { user } = await launchAtRide();
+
   await matchDriver();
+
   await expectText('Driver on the way');
   const { driver } = (await listOrders(user))[0].booking.ride_status;
   await expectText(driver.plate);
   await expectText(driver.name.en);
+});
+
+test('a ride is followed live to its completion', async () => {
+  const { user } = await launchAtRide();
+  await matchDriver();
+
   await advanceBookings(server, 6 * 60);
   await expectText('On the road');
   await advanceBookings(server, 40 * 60);

@@ -21,7 +21,7 @@ async function createSelfApprovedRequest() {
   return { admin, approver, path: { trip_id: trip.id } };
 }
 
-test('the request of a user who is their own approver is routed to the admin', async () => {
+test('check 10: the request of a user who is their own approver is routed to the admin', async () => {
   const { admin, approver, path } = await createSelfApprovedRequest();
   await expectText('Waiting for Chen Jing');
 

@@ -5,6 +5,7 @@ import {
   advancePastTravelDate,
   createCompanyWithAgent,
   createTicket,
+  rateOrder,
   sendMessage,
   setSupportContacts,
 } from '../../dev/support-factories';
@@ -35,20 +36,28 @@ function waitForEmptyComposer() {
 }
 
 describe('tickets', () => {
-  test("a ticket opened from an order reaches the agent, whose reply appears live in the traveller's thread", async () => {
+  test('a ticket opened from an order reaches the agent', async () => {
     const { traveller, agent } = await createCompanyWithAgent(server);
     const order = await bookFlight(traveller);
     await launchApp(server, traveller, `orders/${order.id}`);
     await press(/Get help/);
     await typeText('Subject', 'Window seat');
     await typeText('How can we help?', 'Can I sit by the window?');
+
     await press('Send ticket');
+
+    await expectText(/We'll notify you here/);
+    expect((await agent.api.get('/support/inbox')).items).toMatchObject([{ order: { id: order.id } }]);
+  });
+
+  test("an agent's reply appears live in the traveller's thread", async () => {
+    const { traveller, agent } = await createCompanyWithAgent(server);
+    const ticket = await createTicket(traveller);
+    await launchApp(server, traveller, `tickets/${ticket.id}`);
     await expectText(/We'll notify you here/);
 
-    const [ticket] = (await agent.api.get('/support/inbox')).items;
     await sendMessage(agent, ticket, 'You have seat 14A.');
 
-    expect(ticket.order?.id).toBe(order.id);
     await expectText('You have seat 14A.');
     await expectText('Answered');
   });
@@ -123,7 +132,7 @@ describe('tickets', () => {
 });
 
 describe('inbox', () => {
-  test('an imminent departure precedes a longer wait, and its thread shows the order', async () => {
+  test('an imminent departure precedes a longer wait', async () => {
     const { traveller, approver, agent } = await createCompanyWithAgent(server);
     await createTicket(approver);
     const order = await bookFlight(traveller);
@@ -133,6 +142,13 @@ describe('inbox', () => {
     await expectText('Travelling within 24h');
     const subjects = screen.getAllByText(/^(Stuck in traffic|Invoice title is wrong)$/);
     expect(subjects[0]).toHaveTextContent('Stuck in traffic');
+  });
+
+  test('a thread shows the agent its order', async () => {
+    const { traveller, agent } = await createCompanyWithAgent(server);
+    const order = await bookFlight(traveller);
+    await createTicket(traveller, { subject: 'Stuck in traffic', order_id: order.id });
+    await openProfileRow(agent, /Support inbox/);
 
     await press(/Stuck in traffic/);
     await screen.findByLabelText('Message');
@@ -181,17 +197,28 @@ describe('other channels', () => {
     expect(screen.queryByText('How do I cancel a booking?')).toBeNull();
   });
 
-  test("a finished order's rating reaches the admin under its supplier", async () => {
-    const { traveller, admin } = await createCompany(server);
+  test('a finished order is rated', async () => {
+    const { traveller } = await createCompany(server);
     const order = await bookFlight(traveller);
     await advancePastTravelDate(server);
     await launchApp(server, traveller, `orders/${order.id}`);
+
     await press('2 stars');
     await typeText('Comment (optional)', 'Two hours late.');
     await press('Send rating');
-    await expectText('Your rating');
 
+    await expectText('Your rating');
+    const rating = await traveller.api.get('/orders/{order_id}/rating', { path: { order_id: order.id } });
+    expect(rating).toMatchObject({ rating: { score: 2, comment: 'Two hours late.' } });
+  });
+
+  test('a rating reaches the admin under its supplier', async () => {
+    const { traveller, admin } = await createCompany(server);
+    const order = await bookFlight(traveller);
+    await advancePastTravelDate(server);
+    await rateOrder(traveller, order, 2, 'Two hours late.');
     await openProfileRow(admin, /Admin console/);
+
     await press(/Supplier ratings/);
     await press(/1 rating · 1 comment/);
 

@@ -27,7 +27,7 @@ async function listStatuses(traveller: Member) {
   return (await listOrders(traveller)).map((order) => order.status).sort();
 }
 
-test('one checkout books both legs, and each order leads to the other', async () => {
+test('one checkout books both legs', async () => {
   const traveller = await createTraveller();
   const transfer = await findTransfer(traveller);
   await launchAtCheckout(traveller);
@@ -39,25 +39,39 @@ test('one checkout books both legs, and each order leads to the other', async ()
   await expectText("You're booked");
   const [second, first] = await listOrders(traveller);
   expect([first.status, second.status, first.linked_order_id]).toEqual(['ticketed', 'ticketed', second.id]);
-  await press('View order');
+});
+
+test('the order of one leg leads to the other', async () => {
+  const traveller = await createTraveller();
+  await launchApp(server, traveller, `orders/${(await bookTransfer(traveller)).id}`);
+
   await press(/→ Luoyang/);
+
   await findControl(/Yangzhou →/);
 });
 
-test('out of policy, one approval shows and books both legs', async () => {
+test('an out-of-policy transfer requests one approval', async () => {
   const { admin, approver, traveller } = await createCompany(server);
   await updatePolicy(admin, { train_max_seat: 'hard_seat' });
   await launchAtCheckout(traveller);
+
   await press('Request approval');
   await typeText('Reason', 'There is no direct train');
   await press('Send for approval');
+
   await expectText('Sent for approval');
   const { items: approvals } = await approver.api.get('/approvals', { query: { status: 'pending' } });
   expect(approvals).toHaveLength(1);
+});
 
-  await launchApp(server, approver, `approvals/${approvals[0].id}`);
+test('one approval shows and books both legs', async () => {
+  const { admin, approver, traveller } = await createCompany(server);
+  await updatePolicy(admin, { train_max_seat: 'hard_seat' });
+  const order = await bookTransfer(traveller, 'There is no direct train');
+  await launchApp(server, approver, `approvals/${order.approval.id}`);
   await findControl(/Yangzhou →/);
   await findControl(/→ Luoyang/);
+
   await press('Approve');
 
   await expectText('Booked');

@@ -36,33 +36,53 @@ function waitForFlagToClear() {
   return waitFor(() => expect(screen.queryByText("1 event wasn't delivered")).toBeNull());
 }
 
-test('an endpoint that is down gets 3 retries, then the failure shows in the console and in Integrations', async () => {
-  const { admin, traveller } = await createCompany(server);
+test('saving an address and a generated secret connects the system', async () => {
   const url = await createReceiverUrl(server);
-  await openConsole(admin);
+  await openConsole(await createAdmin(server));
   await press(/Integrations/);
   await press(/Office automation/);
+
   await typeText('Webhook address', url);
   await press('Generate');
   await press('Save');
+
   await expectText('Nothing sent yet');
+});
+
+test("a connected system's events are replaced by the chosen ones", async () => {
+  const admin = await createAdmin(server);
+  await connectSystem(server, admin, 'oa', { events: ['trip.submitted', 'trip.approved'] });
+  await launchApp(server, admin, 'admin/integrations/oa');
   await press(/Office automation.*Connected/);
+
   await press('Select all');
   await press('Clear');
   await press('Trip requested');
   await press('Save');
-  await findControl(/1 event/);
 
+  expect(await findControl(/1 event/)).toBeVisible();
+});
+
+test('check 11: an endpoint that is down gets 3 retries, then the failure shows in Integrations', async () => {
+  const { admin, traveller } = await createCompany(server);
+  const url = await connectSystem(server, admin, 'oa');
+  await launchApp(server, admin, 'admin/integrations/oa');
   await createTrip(traveller);
   await expectText('Retrying');
+
   await exhaustRetries(server, admin, 'oa');
 
   await findControl(/Trip requested.*Failed.*HTTP 500.*4 attempts/);
   expect(await listReceivedRequests(url)).toHaveLength(4);
-  await press('Back');
-  await findControl(/Office automation.*Delivery failed/);
-  await press('Back');
+});
+
+test('a failed delivery is flagged in the console and on its system', async () => {
+  await openConsole((await createFlaggedDelivery()).admin);
   await expectText("1 event wasn't delivered");
+
+  await press(/Integrations/);
+
+  expect(await findControl(/Office automation.*Delivery failed/)).toBeVisible();
 });
 
 test("Redeliver, reached from the admin's notification, sends the same event and clears the flag", async () => {

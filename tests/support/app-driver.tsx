@@ -6,7 +6,7 @@ import { App } from '@/app';
 import { useLanguageStore } from '@/session/language';
 import { CREDENTIALS_KEY } from '@/session/session';
 
-import { abortAllRequests, faults } from './node-networking';
+import { abortAllRequests, resetFaults } from './node-networking';
 import { createTestPhone } from './test-phone';
 import { createControlClient } from '../../dev/control-client';
 import type { DevServer } from '../../dev/dev-server';
@@ -17,13 +17,10 @@ export function setUpServer(): DevServer {
   const urls = JSON.parse(process.env.TEST_SERVER_URLS)[Number(process.env.JEST_WORKER_ID) - 1];
   const server = { ...urls, control: createControlClient(urls.controlUrl) };
   beforeAll(() => server.control.resetState());
-  beforeEach(() => {
+  beforeEach(async () => {
     // Responses arrive from a real server, at times that no `act` call can enclose.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  });
-  afterEach(async () => {
-    faults.isResponseLost = () => false;
-    faults.isConnectionReset = () => false;
+    resetFaults();
     await server.control.setGatewayModes({});
     await server.control.setClock(new Date());
   });
@@ -51,6 +48,8 @@ export async function launchApp(server: DevServer, user?: SignIn, path?: string)
   };
 }
 
+const POLL_INTERVAL_MS = 15;
+
 /** Icons are glyphs of a private use area. Testing Library counts them in a control's name. */
 const ICON_GLYPHS = '[\\s\\uE000-\\uF8FF]*';
 
@@ -65,7 +64,10 @@ function waitForElement(description: string, queryElement: () => unknown) {
     const texts = screen.queryAllByText(/\w/).map((element) => element.children.join(''));
     return new Error(`Found no ${description}. The screen shows: ${texts.join(' | ')}`);
   };
-  return waitFor(() => queryElement() ?? Promise.reject(new Error(description)), { onTimeout });
+  return waitFor(() => queryElement() ?? Promise.reject(new Error(description)), {
+    onTimeout,
+    interval: POLL_INTERVAL_MS,
+  });
 }
 
 /** While a sheet is open, the user can reach only its controls. */

@@ -6,12 +6,25 @@ const emitter = new EventEmitter().setMaxListeners(0);
 const cancelById = new Map();
 let lastRequestId = 0;
 
-export const faults = {
-  /** Matching requests reach the server, and then time out on the phone. */
+const NO_FAULTS = {
+  /** Matching requests time out on the phone as soon as the server has answered them. */
   isResponseLost: (_method, _url) => false,
+  /** Matching requests reach the server, and then stay pending. */
+  isResponseWithheld: (_method, _url) => false,
   /** Matching requests fail with a network error before they are sent. */
   isConnectionReset: (_method, _url) => false,
 };
+
+/** Only a fault times a request out, so a slow machine cannot. */
+export const faults = { ...NO_FAULTS };
+
+/** The timeout that the app had set on each request whose response was lost. */
+export const expiredTimeoutsMs: number[] = [];
+
+export function resetFaults() {
+  Object.assign(faults, NO_FAULTS);
+  expiredTimeoutsMs.length = 0;
+}
 
 const BOUNDARY = 'test-boundary';
 
@@ -43,11 +56,7 @@ function sendRequest(method, _name, url, headers, body, responseType, isIncremen
   const requestId = ++lastRequestId;
   const request = http.request(url, { method, headers, agent: false });
   if (body?.getParts) request.setHeader('content-type', `multipart/form-data; boundary=${BOUNDARY}`);
-  const timer = timeoutMs ? setTimeout(() => complete('The request timed out.', true), timeoutMs) : undefined;
-  cancelById.set(requestId, () => {
-    clearTimeout(timer);
-    request.destroy();
-  });
+  cancelById.set(requestId, () => request.destroy());
 
   function complete(errorMessage, isTimeout = false) {
     if (!cancelById.has(requestId)) return;
@@ -58,7 +67,11 @@ function sendRequest(method, _name, url, headers, body, responseType, isIncremen
   request.on('error', (error) => complete(error.message));
   request.on('response', (response) => {
     response.on('error', (error) => complete(error.message));
-    if (faults.isResponseLost(method, url)) return;
+    if (faults.isResponseWithheld(method, url)) return;
+    if (faults.isResponseLost(method, url)) {
+      expiredTimeoutsMs.push(timeoutMs);
+      return complete('The request timed out.', true);
+    }
     let text = '';
     emitter.emit('didReceiveNetworkResponse', [requestId, response.statusCode, response.headers, url]);
     response.setEncoding(responseType === 'base64' ? 'base64' : 'utf8').on('data', (chunk) => {

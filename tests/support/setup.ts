@@ -1,7 +1,9 @@
 import { configure } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-// Some tests wait for the app's 15 s request timeout, and a busy machine adds to that.
+import './query-timers';
+
+// Only a failing test waits this long. On a busy machine, a screen can take many seconds.
 configure({ asyncUtilTimeout: 45_000 });
 
 // React reads the time for each component, and the preset's `jest.fn` would record every call.
