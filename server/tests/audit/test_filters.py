@@ -12,11 +12,17 @@ def test_every_action_has_a_category():
     assert set(CATEGORY_BY_ACTION) == set(AuditAction)
 
 
-async def test_category_and_actor_each_limit_the_entries(admin, approver, traveller):
+async def test_category_limits_the_entries(admin, approver, traveller):
     await factories.update_policy(admin, meal_max_diner_count=4)
     await decide_approval(approver, await factories.create_trip(traveller))
 
     assert await list_actions(admin, category="policy") == ["policy_updated"]
+
+
+async def test_actor_limits_the_entries(admin, approver, traveller):
+    await factories.update_policy(admin, meal_max_diner_count=4)
+    await decide_approval(approver, await factories.create_trip(traveller))
+
     assert await list_actions(admin, actor_id=approver.id) == ["request_approved"]
 
 

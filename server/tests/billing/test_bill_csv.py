@@ -46,8 +46,7 @@ async def test_csv_of_several_pages_has_every_line_once(server, admin):
     assert await sum_amount_column(admin) == 800_00 + sum(amounts)
 
 
-async def test_chinese_names_are_utf8_with_a_bom_and_an_encoded_file_name(server, admin):
-    await admin.send_json("PUT", "/admin/company", {"name": "星河科技", "allowed_email_domains": []})
+async def test_chinese_names_are_utf8_with_a_bom(server, admin):
     await admin.send_json("PATCH", "/me", {"name": "张伟"})
     await book_flight(admin)
     await settle_march(server, admin)
@@ -56,6 +55,15 @@ async def test_chinese_names_are_utf8_with_a_bom_and_an_encoded_file_name(server
 
     assert response.content.startswith(codecs.BOM_UTF8)
     assert read_csv_rows(response)[0]["出行人"] == "张伟"
+
+
+async def test_chinese_file_name_is_percent_encoded(server, admin):
+    await admin.send_json("PUT", "/admin/company", {"name": "星河科技", "allowed_email_domains": []})
+    await book_flight(admin)
+    await settle_march(server, admin)
+
+    response = await download_file(admin, CSV_PATH, "zh-CN")
+
     assert f"filename*=UTF-8''{quote('星河科技 2027-03 账单.csv')}" in response.headers["Content-Disposition"]
 
 

@@ -39,12 +39,20 @@ async def closed_bill(server, admin):
 
 
 @pytest.mark.usefixtures("cost_centre")
-async def test_bill_has_totals_by_travel_type_and_cost_centre(server, admin):
+async def test_bill_has_totals_by_travel_type(server, admin):
     await settle_march(server, admin)
 
     bill = await admin.get_json(f"/bills/{MARCH}")
 
     assert list_subtotals(bill["by_travel_type"]) == [("Flights", 1700_00), ("Hotels", 450_00)]
+
+
+@pytest.mark.usefixtures("cost_centre")
+async def test_bill_has_totals_by_cost_centre(server, admin):
+    await settle_march(server, admin)
+
+    bill = await admin.get_json(f"/bills/{MARCH}")
+
     assert list_subtotals(bill["by_cost_centre"]) == [("Sales", 1700_00), ("No cost centre", 450_00)]
 
 

@@ -35,15 +35,18 @@ async def test_unrelated_colleague_finds_no_record(server, admin, colleague, rol
     assert await list_read_statuses(viewer, colleague) == [404] * 3
 
 
-async def test_listed_traveller_sees_the_trip_and_its_spend_but_no_colleagues_order(
-    admin, approver, colleague
-):
+async def test_listed_traveller_sees_the_spend_but_no_colleagues_order(admin, approver, colleague):
     trip = await create_approved_trip(approver, admin, traveller_ids=[approver.id, colleague.id])
     await book_flight(approver, 800_00)
 
     trip = await reload_trip(colleague, trip)
 
     assert (trip["spent_fen"], trip["orders"]) == (800_00, [])
+
+
+async def test_trip_is_in_the_list_of_a_listed_traveller(admin, approver, colleague):
+    trip = await create_approved_trip(approver, admin, traveller_ids=[approver.id, colleague.id])
+
     assert await list_ids(colleague, "/trips") == [trip["id"]]
 
 

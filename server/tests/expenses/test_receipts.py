@@ -37,17 +37,26 @@ def create_padded_pdf(byte_count):
     return header.ljust(byte_count - len(body)) + body
 
 
-async def test_rotated_photo_reaches_the_approver_upright_and_without_location(approver, traveller):
+async def test_rotated_photo_reaches_the_approver_upright(approver, traveller):
     photo, exif = Image.new("L", (80, 40), "white"), Image.Exif()
     photo.paste("black", (0, 0, 40, 40))
     exif[ExifTags.Base.Orientation] = 6
+    item = await create_item(traveller, encode_image(photo, "JPEG", exif=exif))
+    await create_claim(traveller, items=[item])
+
+    image = await download_image(approver, item["receipt_id"])
+
+    assert (image.size, image.getpixel((20, 10))) == ((40, 80), (0, 0, 0))
+
+
+async def test_photo_reaches_the_approver_without_its_location(approver, traveller):
+    photo, exif = Image.new("L", (80, 40), "white"), Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "N", ExifTags.GPS.GPSLatitude: (31, 14, 0)}
     item = await create_item(traveller, encode_image(photo, "JPEG", exif=exif, comment="Shanghai"))
     await create_claim(traveller, items=[item])
 
     image = await download_image(approver, item["receipt_id"])
 
-    assert (image.size, image.getpixel((20, 10))) == ((40, 80), (0, 0, 0))
     assert (dict(image.getexif()), image.info.get("comment")) == ({}, None)
 
 
@@ -89,12 +98,18 @@ async def test_pdf_is_served_unchanged_as_a_sandboxed_attachment(admin):
     assert "sandbox" in response.headers["content-security-policy"]
 
 
-async def test_heic_named_as_a_jpeg_is_refused_by_name_and_keeps_the_draft(admin):
-    draft = await create_claim(admin, is_draft=True)
+async def test_heic_named_as_a_jpeg_is_refused_by_name(admin):
 
     response = await post_receipt(admin, HEIC_CONTENT)
 
     assert "HEIC" in response.json()["field_errors"]["file"]
+
+
+async def test_refused_upload_keeps_the_draft(admin):
+    draft = await create_claim(admin, is_draft=True)
+
+    await post_receipt(admin, HEIC_CONTENT)
+
     assert await reload_claim(admin, draft) == draft
 
 

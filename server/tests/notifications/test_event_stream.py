@@ -56,10 +56,14 @@ async def read_topics_until(events, last_topic):
     return topics
 
 
-async def test_ticket_and_reply_reach_the_other_sides_stream(api_url, admin, colleague):
+async def test_new_ticket_reaches_the_responders_stream(api_url, admin, colleague):
     async with open_stream(api_url, admin) as events:
-        ticket = await create_ticket(colleague)
+        await create_ticket(colleague)
         assert await read_topics_until(events, "support") == {"notifications", "support"}
+
+
+async def test_reply_reaches_the_requesters_stream(api_url, admin, colleague):
+    ticket = await create_ticket(colleague)
     async with open_stream(api_url, colleague) as events:
         await admin.send_json("POST", f"/tickets/{ticket['id']}/messages", {"text": "On it"})
         assert await read_topics_until(events, "support") == {"notifications", "support"}

@@ -100,10 +100,17 @@ async def test_failed_booking_returns_spent_points(admin, gateway):
     assert (await get_points_balance(admin), order["ledger_entries"]) == (120, [])
 
 
-async def test_points_are_deducted_at_submission_and_returned_on_withdrawal(admin):
+async def test_points_are_deducted_at_submission(admin):
+    await earn_points(admin)
+
+    await request_out_of_policy_room(admin, points_spent=120)
+
+    assert await get_points_balance(admin) == 0
+
+
+async def test_points_are_returned_on_withdrawal(admin):
     await earn_points(admin)
     order = await request_out_of_policy_room(admin, points_spent=120)
-    assert await get_points_balance(admin) == 0
 
     await admin.send_json("POST", f"/orders/{order['id']}/withdraw")
 

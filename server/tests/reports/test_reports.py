@@ -60,13 +60,18 @@ async def test_overview_breaks_spend_down_largest_first(admin, orders):
     assert list_spend(overview["top_routes"]) == [("Beijing to Shanghai", 890_00)]
 
 
-async def test_violation_counts_and_opens_its_confirmed_orders(admin, orders):
+async def test_violation_counts_its_confirmed_orders(admin, orders):
+    [violation] = (await admin.get_json("/reports/overview"))["violations"]
+
+    assert (violation["name"]["en"], violation["order_count"]) == ("Hotels over the limit", 1)
+
+
+async def test_violation_opens_its_confirmed_orders(admin, orders):
     [violation] = (await admin.get_json("/reports/overview"))["violations"]
 
     query = {"travel_types": violation["travel_type"], "violation_kind": violation["violation_kind"]}
     items = await list_items(admin, "/reports/orders", **query)
 
-    assert (violation["name"]["en"], violation["order_count"]) == ("Hotels over the limit", 1)
     assert [item["order"]["id"] for item in items] == [orders[1]["id"]]
 
 

@@ -66,14 +66,13 @@ async def test_second_rating_replaces_the_first(server, admin):
     assert [item["score"] for item in await list_items(admin, "/admin/ratings")] == [5]
 
 
-async def test_admin_sees_a_suppliers_summary_and_comments(server, admin, colleague):
+async def test_admin_sees_a_suppliers_summary(server, admin, colleague):
     order = await book_flight(colleague)
     await rate_order(server, colleague, order, score=2, comment="Late")
     await rate_order(server, admin, await book_flight(admin), score=5)
     supplier = order["offer"]["supplier"]
 
     summaries = await admin.get_json("/admin/ratings/suppliers")
-    comments = await list_items(admin, "/admin/ratings", supplier_id=supplier["id"], requires_comment=True)
 
     assert summaries == [
         {
@@ -86,4 +85,14 @@ async def test_admin_sees_a_suppliers_summary_and_comments(server, admin, collea
             "score_counts": [0, 1, 0, 0, 1],
         }
     ]
+
+
+async def test_admin_lists_only_the_ratings_with_a_comment(server, admin, colleague):
+    order = await book_flight(colleague)
+    await rate_order(server, colleague, order, score=2, comment="Late")
+    await rate_order(server, admin, await book_flight(admin), score=5)
+    supplier = order["offer"]["supplier"]
+
+    comments = await list_items(admin, "/admin/ratings", supplier_id=supplier["id"], requires_comment=True)
+
     assert [(item["traveller"]["id"], item["comment"]) for item in comments] == [(colleague.id, "Late")]

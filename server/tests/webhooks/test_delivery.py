@@ -93,16 +93,25 @@ async def test_successful_retry_ends_the_retrying_state(server, admin, receiver)
     assert await list_statuses(admin) == [("succeeded", False)]
 
 
-@pytest.mark.parametrize(
-    "path", ["/admin/webhook-deliveries/{id}/redeliver", "/admin/integrations/finance/failures/redeliver"]
-)
-async def test_redelivery_sends_the_same_message_and_clears_the_flag(
-    server, admin, receiver, flagged_delivery, path
-):
+REDELIVERY_PATHS = [
+    "/admin/webhook-deliveries/{id}/redeliver",
+    "/admin/integrations/finance/failures/redeliver",
+]
+
+
+@pytest.mark.parametrize("path", REDELIVERY_PATHS)
+async def test_redelivery_sends_the_same_message(server, admin, receiver, flagged_delivery, path):
     await admin.send_json("POST", path.format_map(flagged_delivery))
 
     assert len(await receive_payloads(server)) == 5
     assert receiver.requests[-1].headers["webhook-id"] == flagged_delivery["id"]
+
+
+@pytest.mark.parametrize("path", REDELIVERY_PATHS)
+async def test_successful_redelivery_clears_the_flag(server, admin, flagged_delivery, path):
+    await admin.send_json("POST", path.format_map(flagged_delivery))
+    await receive_payloads(server)
+
     assert await list_statuses(admin) == [("succeeded", False)]
 
 

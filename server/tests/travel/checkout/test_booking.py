@@ -174,9 +174,15 @@ async def test_departure_from_shanghai_to_los_angeles_reads_13_00_in_every_respo
     assert departure_times == ["2027-03-05T13:00:00+08:00"] * 5
 
 
-async def test_order_list_filters_by_type_and_status(admin):
+async def test_order_list_filters_by_type(admin):
     flight = await book_flight(admin)
-    room = await request_out_of_policy_room(admin)
+    await request_out_of_policy_room(admin)
 
     assert await list_ids(admin, "/orders", type="flight") == [flight["id"]]
+
+
+async def test_order_list_filters_by_status(admin):
+    await book_flight(admin)
+    room = await request_out_of_policy_room(admin)
+
     assert await list_ids(admin, "/orders", status=["pending_approval", "failed"]) == [room["id"]]

@@ -15,12 +15,27 @@ from tests.responses import (
 )
 
 
-async def test_order_belongs_to_the_employee_and_its_history_names_the_admin(admin, traveller):
+async def test_order_belongs_to_the_employee(admin, traveller):
     order = await factories.book_flight(admin, employee_id=traveller.id)
 
     assert await factories.list_ids(traveller, "/orders") == [order["id"]]
+
+
+async def test_order_history_names_the_admin(admin, traveller):
+    order = await factories.book_flight(admin, employee_id=traveller.id)
+
     assert (order["status"], order["history"][0]["actor_name"]) == ("ticketed", "Admin")
+
+
+async def test_employee_is_notified_of_the_order(admin, traveller):
+    await factories.book_flight(admin, employee_id=traveller.id)
+
     assert "Admin placed an order for you" in await list_notification_titles(traveller)
+
+
+async def test_employee_earns_the_points_of_the_order(admin, traveller):
+    await factories.book_flight(admin, employee_id=traveller.id)
+
     assert [await factories.get_points_balance(member) for member in (admin, traveller)] == [0, 120]
 
 
@@ -49,13 +64,19 @@ async def test_search_and_order_use_the_employees_trip(admin, approver, travelle
     assert (search["blocker"], search["trip"]["id"], order["trip_id"]) == (None, trip["id"], trip["id"])
 
 
-async def test_employee_without_a_document_blocks_the_checkout_and_the_order(server, admin):
+async def test_checkout_for_an_employee_without_a_document_has_a_blocker(server, admin):
     employee = await join_company(server, admin, email="new@acme.example", name="New")
     offer = await factories.find_flight(admin)
 
     checkout = await admin.get_json(f"/offers/{offer['id']}", employee_id=employee.id)
 
     assert (checkout["blocker"], checkout["passenger"]) == ("traveller_details_required", None)
+
+
+async def test_order_for_an_employee_without_a_document_is_refused(server, admin):
+    employee = await join_company(server, admin, email="new@acme.example", name="New")
+    offer = await factories.find_flight(admin)
+
     assert get_error(await post_order(admin, offer, employee_id=employee.id)) == (409, "booking_blocked")
 
 
@@ -125,19 +146,29 @@ async def test_order_for_a_deactivated_employee_is_refused(admin, colleague):
     assert get_error(response) == (409, "inactive_traveller")
 
 
-async def test_change_is_audited_with_both_prices_and_notified(admin, colleague):
+async def test_change_is_audited_with_both_prices(admin, colleague):
     await factories.change_flight(admin, await factories.book_flight(colleague), 900_00)
 
     action, changes = await get_latest_changes(admin)
 
     assert (action, changes["amount_fen"]) == ("order_change_requested", (800_00, 900_00))
+
+
+async def test_employee_is_notified_of_a_change(admin, colleague):
+    await factories.change_flight(admin, await factories.book_flight(colleague), 900_00)
+
     assert "Admin asked to change your booking" in await list_notification_titles(colleague)
 
 
-async def test_refund_is_audited_and_notified(admin, colleague):
+async def test_refund_is_audited(admin, colleague):
     await refund_order(admin, await factories.book_flight(colleague))
 
     assert await list_actions(admin) == ["order_refund_requested"]
+
+
+async def test_employee_is_notified_of_a_refund(admin, colleague):
+    await refund_order(admin, await factories.book_flight(colleague))
+
     assert "Admin asked to refund your booking" in await list_notification_titles(colleague)
 
 

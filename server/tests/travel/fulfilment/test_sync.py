@@ -12,7 +12,7 @@ from tests.factories import (
 )
 
 
-async def test_supplier_cancellation_refunds_in_full_and_notifies(server, admin, gateway):
+async def test_supplier_cancellation_refunds_in_full(server, admin, gateway):
     order = await book_flight(admin)
     await gateway.cancel_as_supplier(order["booking"]["id"])
 
@@ -21,6 +21,14 @@ async def test_supplier_cancellation_refunds_in_full_and_notifies(server, admin,
     order = await reload_order(admin, order)
     assert (order["status"], order["cancellation_reason"]) == ("cancelled", "supplier_cancelled")
     assert (order["net_cost_fen"], await get_points_balance(admin)) == (0, 0)
+
+
+async def test_supplier_cancellation_notifies_the_traveller(server, admin, gateway):
+    order = await book_flight(admin)
+    await gateway.cancel_as_supplier(order["booking"]["id"])
+
+    await server.run_jobs()
+
     assert (await list_notification_titles(admin))[0] == "The supplier cancelled your booking"
 
 

@@ -30,6 +30,9 @@ async def test_search_requires_every_word_literally(admin, orders, search):
     assert await list_ids(admin, PATH, search=search) == []
 
 
-async def test_type_and_status_each_limit_the_list(admin, orders):
+async def test_type_limits_the_list(admin, orders):
     assert await list_ids(admin, PATH, type="flight") == [orders["flight"]["id"]]
+
+
+async def test_status_limits_the_list(admin, orders):
     assert await list_ids(admin, PATH, status=["pending_approval", "failed"]) == [orders["room"]["id"]]

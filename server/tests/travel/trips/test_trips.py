@@ -123,13 +123,20 @@ async def test_cancelling_a_pending_trip_withdraws_its_approval(admin, colleague
     assert await list_ids(admin, "/approvals") == []
 
 
-async def test_cancelled_trip_keeps_its_orders_and_covers_no_new_one(admin, colleague):
+async def test_cancelled_trip_keeps_its_orders(admin, colleague):
     trip = await create_approved_trip(colleague, admin)
     await book_flight(colleague)
 
     trip = (await post_cancellation(colleague, trip)).json()
 
     assert [order["status"] for order in trip["orders"]] == ["ticketed"]
+
+
+async def test_cancelled_trip_covers_no_new_order(admin, colleague):
+    trip = await create_approved_trip(colleague, admin)
+
+    await post_cancellation(colleague, trip)
+
     assert (await book_flight(colleague))["trip_id"] is None
 
 

@@ -34,12 +34,23 @@ async def test_inbox_shows_the_policy_gap(approver, order):
     )
 
 
-async def test_approved_order_is_confirmed_and_earns_nothing(traveller, approver, order):
+async def test_approved_order_is_confirmed_without_points(traveller, approver, order):
     await decide_approval(approver, order)
 
     order = await reload_order(traveller, order)
     assert (order["status"], order["net_cost_fen"], order["points_earned"]) == ("confirmed", 650_00, 0)
+
+
+async def test_order_history_records_the_approval(traveller, approver, order):
+    await decide_approval(approver, order)
+
+    order = await reload_order(traveller, order)
     assert [event["kind"] for event in order["history"]] == ["submitted", "approved", "booked"]
+
+
+async def test_approval_notifies_the_traveller(traveller, approver, order):
+    await decide_approval(approver, order)
+
     assert "Your out-of-policy order was approved" in await list_notification_titles(traveller)
 
 

@@ -96,11 +96,21 @@ async def test_merged_department_applies_to_each_of_its_rows(admin):
     assert departments == {"张伟": "销售部, 华东", "李娜": "销售部, 华东", "Bo": ""}
 
 
-async def test_preview_lists_additions_and_stores_nothing(admin):
-    report = await import_rows(admin, [[*HEADER, "工号"], *ROWS], "preview")
+async def test_preview_lists_additions(admin):
+    report = await import_rows(admin, [HEADER, *ROWS], "preview")
 
     assert [(item["row_number"], item["name"]) for item in report["additions"]] == [(2, "张伟"), (3, "李娜")]
+
+
+async def test_preview_ignores_an_unknown_heading(admin):
+    report = await import_rows(admin, [[*HEADER, "工号"], *ROWS], "preview")
+
     assert (report["can_apply"], report["ignored_headings"]) == (True, ["工号"])
+
+
+async def test_preview_stores_nothing(admin):
+    await import_rows(admin, [HEADER, *ROWS], "preview")
+
     assert await describe_employees(admin) == {}
 
 

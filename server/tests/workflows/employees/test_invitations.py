@@ -23,7 +23,7 @@ async def accept_invitation(server, employee):
     return await load_member(client)
 
 
-async def test_invited_address_sees_the_invitation_and_no_company_data(server, admin):
+async def test_invited_address_sees_the_invitation(server, admin):
     employee = await invite_employee(admin, role="approver")
     client = await sign_in(server, EMAIL)
 
@@ -32,6 +32,14 @@ async def test_invited_address_sees_the_invitation_and_no_company_data(server, a
     assert account["invitations"] == [
         {"id": employee["id"], "company_name": "acme.example", "role": "approver"}
     ]
+
+
+async def test_invited_address_sees_no_company_data(server, admin):
+    await invite_employee(admin, role="approver")
+    client = await sign_in(server, EMAIL)
+
+    account = (await client.get("/me")).json()
+
     assert (account["profile"], (await client.get("/colleagues")).status_code) == (None, 401)
 
 
