@@ -34,7 +34,7 @@ def allow_browser_preview(app: FastAPI) -> None:
 
 
 def create_control_app(server: DevServer, lifespan: AsyncExitStack, *, is_temporary: bool) -> FastAPI:
-    """`lifespan` holds the background work of `server`. `is_temporary` adds the route that deletes all data."""
+    """`lifespan` holds the background work. `is_temporary` adds the route that deletes all data."""
     app = FastAPI(title="Farelane development controls")
     allow_browser_preview(app)
 
