@@ -1,7 +1,7 @@
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 
-import { COLORS, type Colors, FONT_FAMILIES, FONT_SIZES, RADII } from './src/theme/tokens';
+import { COLORS, type Colors, FONT_FAMILY, FONT_SIZES, RADII } from './src/theme/tokens';
 
 function convertToChannels(hexColor: string): string {
   return [1, 3, 5].map((index) => parseInt(hexColor.slice(index, index + 2), 16)).join(' ');
@@ -13,20 +13,21 @@ function createVariables(colors: Colors): Record<string, string> {
   );
 }
 
-const colors = Object.keys(COLORS.light).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]);
+const colors = [
+  ['transparent', 'transparent'],
+  ...Object.keys(COLORS.light).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]),
+];
 
 export default {
   content: ['./src/**/*.{ts,tsx}'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset has no ES module typings.
   presets: [require('nativewind/preset')],
   theme: {
-    colors: { transparent: 'transparent', ...Object.fromEntries(colors) },
+    colors: Object.fromEntries(colors),
     // `text-header` is a font size, so it must not also apply the `header` colour.
     textColor: Object.fromEntries(colors.filter(([name]) => name !== 'header')),
     fontSize: FONT_SIZES,
-    // Each weight is its own font file, so `font-bold` selects a family.
-    fontWeight: {},
-    fontFamily: FONT_FAMILIES,
+    fontFamily: { inter: FONT_FAMILY },
     extend: { borderRadius: RADII },
   },
   plugins: [

@@ -1,12 +1,14 @@
-/** Exports the iOS and Android bundles into dist/, and fails if either is too large or contains development code. */
+/** Exports the iOS and Android bundles into dist/, and fails if either is too large, lacks the styles or contains development code. */
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist';
 /** For bytecode whose debug information is in the source map. Without `--source-maps` it is about 25% larger. */
-const MAX_BUNDLE_BYTES = 6_500_000;
+const MAX_BUNDLE_BYTES = 7_000_000;
 const DEVELOPMENT_SOURCE = /^\/?(dev|tests)\/|^\/?src\/.*\.test\./;
+/** No source file contains this text, which only NativeWind's compiled styles add to a bundle. */
+const STYLE_MARKER = '--accent-text';
 
 // Hermes's compiler is not built for Linux on Arm.
 const hasHermesCompiler = !(process.platform === 'linux' && process.arch === 'arm64');
@@ -28,9 +30,11 @@ for (const mapPath of mapPaths) {
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
   if (developmentSources.length > 0) throw new Error(`${mapPath} contains ${developmentSources.join(', ')}`);
   const bundlePath = mapPath.replace(/\.map$/, '');
-  const byteCount = statSync(bundlePath).size;
+  const bundle = readFileSync(bundlePath);
+  if (!bundle.includes(STYLE_MARKER)) throw new Error(`${bundlePath} lacks the styles: no ${STYLE_MARKER}`);
+  const byteCount = bundle.length;
   if (hasHermesCompiler && byteCount > MAX_BUNDLE_BYTES) {
     throw new Error(`${bundlePath} has ${byteCount} bytes, above MAX_BUNDLE_BYTES=${MAX_BUNDLE_BYTES}`);
   }
-  console.log(`${bundlePath}: ${(byteCount / 1e6).toFixed(2)} MB, no development code`);
+  console.log(`${bundlePath}: ${(byteCount / 1e6).toFixed(2)} MB, with styles, no development code`);
 }

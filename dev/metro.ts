@@ -3,12 +3,8 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 
-/** Serves the preview's page, and lets Expo start without internet access. */
-export const EXPO_ENVIRONMENT = {
-  EXPO_PUBLIC_FOLDER: 'dev/public',
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-};
+/** Serves the preview's page. */
+export const EXPO_ENVIRONMENT = { EXPO_PUBLIC_FOLDER: 'dev/public', EXPO_NO_TELEMETRY: '1' };
 
 export interface Metro {
   url: string;
@@ -35,7 +31,7 @@ export async function connectToMetro(): Promise<Metro> {
   if (process.env.METRO_URL) return { url: process.env.METRO_URL, stop: () => undefined };
   const port = await findFreePort();
   const child = spawn('expo', ['start', '--localhost', '--port', String(port)], {
-    env: { ...process.env, ...EXPO_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: '1' },
+    env: { ...process.env, ...EXPO_ENVIRONMENT, EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const url = `http://localhost:${port}`;

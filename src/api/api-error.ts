@@ -21,9 +21,13 @@ function isErrorResponse(data: unknown): data is ErrorResponse {
   return typeof data === 'object' && data !== null && 'code' in data && 'field_errors' in data;
 }
 
-export function convertAxiosError(error: unknown): unknown {
+export function convertAxiosError(error: unknown, elapsedMs: number): unknown {
   if (!isAxiosError(error)) return error;
-  if (!error.response?.status) return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'network');
+  if (!error.response?.status) {
+    // React Native on Android reports OkHttp's call timeout as a network error.
+    const hasTimedOut = error.code === 'ETIMEDOUT' || elapsedMs >= (error.config?.timeout || Infinity);
+    return new ApiError(hasTimedOut ? 'timeout' : 'network');
+  }
   const { status, data } = error.response;
   return new ApiError(status < 500 ? 'refusal' : 'server', status, isErrorResponse(data) ? data : undefined);
 }

@@ -77,6 +77,7 @@ export function createApiClient(http: AxiosInstance): ApiClient {
     options: UntypedOptions,
     config: AxiosRequestConfig,
   ): Promise<AxiosResponse> {
+    const startedAt = Date.now();
     try {
       return await http.request({
         url: template.replace(/{(\w+)}/g, (_match, name: string) =>
@@ -90,7 +91,7 @@ export function createApiClient(http: AxiosInstance): ApiClient {
         ...config,
       });
     } catch (error) {
-      throw convertAxiosError(error);
+      throw convertAxiosError(error, Date.now() - startedAt);
     }
   }
 

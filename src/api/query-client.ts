@@ -1,7 +1,8 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { OFFLINE_RESOURCES } from '@/session/offline-cache';
 
+import { isUnavailable } from './api-error';
 import type { Topic } from './schema';
 
 /** The first item of every query key. */
@@ -60,6 +61,12 @@ export function invalidateResources(queryClient: QueryClient, resources: readonl
 
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({
+    queryCache: new QueryCache({
+      // Otherwise headers and the offline cache would keep showing a record that is gone.
+      onError(error, query) {
+        if (isUnavailable(error)) query.setState({ data: undefined });
+      },
+    }),
     mutationCache: new MutationCache({
       onSettled: (_data, _error, _variables, _result, mutation) =>
         invalidateResources(queryClient, mutation.meta?.invalidates ?? []),

@@ -1,9 +1,20 @@
 import { NavigationContext } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, use, useCallback, useSyncExternalStore } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useCallback,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { Modal } from 'react-native';
 
+/** False inside a `ModalWindow` until its native window has appeared. */
+export const IsWindowShownContext = createContext(true);
+
 /** Like React Navigation's `useIsFocused`, but returns true instead of throwing outside a screen. */
-export function useIsScreenFocused(): boolean {
+function useIsScreenFocused(): boolean {
   const navigation = use(NavigationContext);
   const subscribe = useCallback(
     (listener: () => void) => {
@@ -18,7 +29,11 @@ export function useIsScreenFocused(): boolean {
 }
 
 /** An edge-to-edge modal. It hides while its screen is covered, so that it cannot cover a deep link's screen. */
-export function ModalWindow(props: PropsWithChildren<{ onRequestClose(): void }>): ReactNode {
+export function ModalWindow({
+  onRequestClose,
+  children,
+}: PropsWithChildren<{ onRequestClose(): void }>): ReactNode {
+  const [isShown, setIsShown] = useState(false);
   return (
     <Modal
       transparent
@@ -26,7 +41,10 @@ export function ModalWindow(props: PropsWithChildren<{ onRequestClose(): void }>
       navigationBarTranslucent
       animationType="fade"
       visible={useIsScreenFocused()}
-      {...props}
-    />
+      onShow={() => setIsShown(true)}
+      onRequestClose={onRequestClose}
+    >
+      <IsWindowShownContext value={isShown}>{children}</IsWindowShownContext>
+    </Modal>
   );
 }

@@ -14,7 +14,7 @@ export function Text({ className, isTabular, style, ...props }: TextProps): Reac
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={mergeClasses('font-normal text-body text-foreground', className)}
+      className={mergeClasses('font-inter font-normal text-body text-foreground', className)}
       style={isTabular ? [{ fontVariant: ['tabular-nums'] }, style] : style}
       {...props}
     />

@@ -21,7 +21,9 @@ export function parseYuan(text: string): number | null {
     .normalize('NFKC')
     .replace('。', '.')
     .replace(/^\s*¥|元\s*$/g, '')
-    .trim();
+    .trim()
+    // A comma before the last one or two digits is a decimal comma. Before three, it groups thousands.
+    .replace(/^(\d*),(\d{0,2})$/, '$1.$2');
   const match = /^(\d{1,3}(?:,\d{3}){1,3}|\d{0,12})(?:\.(\d{0,2}))?$/.exec(normalized);
   const [, yuan = '', fen = ''] = match ?? [];
   if (!yuan && !fen) return null;

@@ -8,6 +8,7 @@ import { nativeDevice } from './native-device';
 import { getLinkPath } from './native-links';
 import { convertToGcj02 } from './native-map';
 
+jest.mock('expo-location/next', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1, setItemAsync: jest.fn() }));

@@ -8,9 +8,18 @@ import type { Language } from '@/api/schema';
 /** Each language's name in that language. */
 export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', zh: '简体中文' };
 
-export const useLanguageStore = create<{ language: Language }>()(
+interface LanguageState {
+  language: Language;
+  /** True if the user chose `language` on this phone since the last sign-out. */
+  isChosen: boolean;
+}
+
+export const useLanguageStore = create<LanguageState>()(
   persist(
-    (): { language: Language } => ({ language: getLocales()[0]?.languageCode === 'zh' ? 'zh' : 'en' }),
+    (): LanguageState => ({
+      language: getLocales()[0]?.languageCode === 'zh' ? 'zh' : 'en',
+      isChosen: false,
+    }),
     {
       name: 'language',
       storage: createJSONStorage(() => AsyncStorage),
@@ -20,5 +29,5 @@ export const useLanguageStore = create<{ language: Language }>()(
 );
 
 export function setLanguage(language: Language): void {
-  useLanguageStore.setState({ language });
+  useLanguageStore.setState({ language, isChosen: true });
 }

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import type { Credentials } from '@/api/schema';
 import type { SecureStorage } from '@/device/device';
 
+import { useLanguageStore } from './language';
 import { clearOfflineCache } from './offline-cache';
 import { verifyToken } from './verify-token';
 
@@ -65,5 +66,6 @@ export async function startSession(credentials: Credentials): Promise<void> {
 
 export async function endSession(cause: 'signedOut' | 'expired'): Promise<void> {
   useSessionStore.setState({ session: null, hasExpired: cause === 'expired' });
+  useLanguageStore.setState({ isChosen: false });
   await removeStoredSession();
 }

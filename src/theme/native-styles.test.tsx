@@ -5,10 +5,12 @@ import { processColor, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Pill } from '@/components/pill';
+import { Text } from '@/components/text';
 
 import tailwindConfig from '../../tailwind.config';
 
-const COMPONENT_CLASSES = 'bg-primary text-on-primary font-bold text-button text-error bg-error/10';
+const COMPONENT_CLASSES =
+  'bg-primary text-on-primary text-transparent font-inter font-bold text-button text-error bg-error/10';
 
 beforeEach(() => renderWithStyles(<View className={COMPONENT_CLASSES} />, { config: tailwindConfig }));
 
@@ -32,10 +34,21 @@ test.each([
   expect(screen.getByRole('button')).toHaveStyle({ backgroundColor });
 });
 
-test('bold text uses the bold font file', async () => {
+test('bold text sets a weight, which the system font for Chinese also follows', async () => {
   await render(<Button title="Book" onPress={jest.fn()} />);
 
-  expect(screen.getByText('Book')).toHaveStyle({ fontFamily: 'Inter_700Bold', fontSize: 16, lineHeight: 22 });
+  expect(screen.getByText('Book')).toHaveStyle({
+    fontFamily: 'Inter',
+    fontWeight: '700',
+    fontSize: 16,
+    lineHeight: 22,
+  });
+});
+
+test('text can be transparent', async () => {
+  await render(<Text className="text-transparent">123456</Text>);
+
+  expect(processColor(StyleSheet.flatten(screen.root.props.style).color)).toBe(processColor('transparent'));
 });
 
 test('a tint keeps its opacity', async () => {

@@ -5,12 +5,7 @@ export type Colors = Record<ColorName, string>;
 
 export const COLORS: Record<'light' | 'dark', Colors> = palette;
 
-export const FONT_FAMILIES = {
-  normal: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-};
+export const FONT_FAMILY = 'Inter';
 
 /** Font size and line height. */
 export const FONT_SIZES: Record<string, [string, string]> = {

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslation } from '@/locales/use-translation';
-import { useColors } from '@/theme/use-colors';
 
 import { Icon } from '../icon';
-import { MAX_FONT_SCALE } from '../text';
 import { Touchable } from '../touchable';
 import { getOutlineClasses } from './field';
+import { Input } from './input';
 
 interface SearchBoxProps {
   placeholder: string;
@@ -21,16 +20,13 @@ export function SearchBox(props: SearchBoxProps): ReactNode {
   return (
     <View className={getOutlineClasses({})}>
       <Icon name="search" />
-      <TextInput
+      <Input
         role="searchbox"
         aria-label={props.placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
         maxLength={200}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={useColors().muted}
-        className="min-w-0 flex-1 py-3 font-normal text-[16px] text-foreground"
         {...props}
       />
       {props.value ? (

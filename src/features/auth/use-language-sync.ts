@@ -4,19 +4,21 @@ import { useEffect } from 'react';
 import { api } from '@/api/client';
 import type { Language } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
-import { useTranslation } from '@/locales/use-translation';
+import { useLanguageStore } from '@/session/language';
 import { useProfile } from '@/session/profile-context';
 
-/** The server writes the user's mail in the language that they last used in the app. */
+/** A language that the user chose on this phone becomes their account's, for mail. Otherwise the app takes the account's. */
 export function useLanguageSync(): void {
-  const { language } = useTranslation();
+  const { language, isChosen } = useLanguageStore();
   const isOnline = useIsOnline();
-  const isSynced = useProfile().language === language;
+  const accountLanguage = useProfile().language;
   const { mutate } = useMutation({
     mutationFn: (newLanguage: Language) => api.patch('/me', { body: { language: newLanguage } }),
     meta: { invalidates: ['account'] },
   });
   useEffect(() => {
-    if (isOnline && !isSynced) mutate(language);
-  }, [isOnline, isSynced, language, mutate]);
+    if (language === accountLanguage) return;
+    if (!isChosen) useLanguageStore.setState({ language: accountLanguage });
+    else if (isOnline) mutate(language);
+  }, [isOnline, isChosen, language, accountLanguage, mutate]);
 }

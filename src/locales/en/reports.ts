@@ -84,7 +84,7 @@ export const reports = {
     title: 'Saved reports',
     save: 'Save report',
     name: 'Report name',
-    nameHint: 'Only you can see it.',
+    nameHint: 'Only you can see it. A new name saves another report.',
     filterCount: { one: '1 filter', other: '%{count} filters' },
     emptyTitle: 'No saved reports',
     emptyMessage: 'Choose a period, grouping and filters, then save them to come back to.',

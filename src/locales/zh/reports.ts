@@ -86,7 +86,7 @@ export const reports: Translation<typeof en> = {
     title: '我的报表',
     save: '保存报表',
     name: '报表名称',
-    nameHint: '仅自己可见。',
+    nameHint: '仅自己可见。换一个名称会另存为新报表。',
     filterCount: '%{count} 项筛选',
     emptyTitle: '还没有保存的报表',
     emptyMessage: '保存常用的时段和筛选，下次直接查看。',

@@ -5,7 +5,7 @@
 import type { ReactNode } from 'react';
 import { Line, type LineProps, Path, Rect, Text, type TextAnchor } from 'react-native-svg';
 
-import { FONT_FAMILIES } from '@/theme/tokens';
+import { FONT_FAMILY } from '@/theme/tokens';
 import { useColors } from '@/theme/use-colors';
 
 const FONT_SIZE = 12;
@@ -77,7 +77,7 @@ export function TickLabel({
       y={y + FONT_SIZE / 3}
       textAnchor={textAnchor}
       fill={useColors().muted}
-      fontFamily={FONT_FAMILIES.normal}
+      fontFamily={FONT_FAMILY}
       fontSize={FONT_SIZE}
     >
       {text}

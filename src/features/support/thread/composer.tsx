@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { ActivityIndicator, TextInput, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { getFieldErrors } from '@/api/api-error';
 import type { TicketDetail } from '@/api/schema';
@@ -9,6 +9,7 @@ import { Button } from '@/components/button';
 import { DiscardGuard } from '@/components/form/discard-guard';
 import { FieldError, getOutlineClasses } from '@/components/form/field';
 import { getFormError } from '@/components/form/field-errors';
+import { Input } from '@/components/form/input';
 import { Icon } from '@/components/icon';
 import { BottomBar } from '@/components/screen';
 import { Text } from '@/components/text';
@@ -62,14 +63,13 @@ export function Composer({ ticket }: { ticket: TicketDetail }): ReactNode {
       <FieldError error={fieldError} />
       <View className="flex-row items-end gap-2">
         <View className={mergeClasses(getOutlineClasses({ error: fieldError }), 'flex-1')}>
-          <TextInput
+          <Input
             multiline
             aria-label={t('support.thread.message')}
             placeholder={t('support.thread.placeholder')}
-            placeholderTextColor={colors.muted}
             value={draft}
             onChangeText={setDraft}
-            className="max-h-32 min-w-0 flex-1 py-3 font-normal text-[16px] text-foreground"
+            className="max-h-32"
           />
         </View>
         <Touchable
