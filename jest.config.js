@@ -57,6 +57,8 @@ module.exports = {
   ],
   // A worker often waits for its server. The limit keeps the servers within PostgreSQL's default connections.
   maxWorkers: Math.min(availableParallelism() + 1, 4),
+  // Freeing a worker's heap of over 1 GB can exceed the default of 500 ms on a busy machine.
+  workerGracefulExitTimeout: 5_000,
   // The first run compiles React Native.
   testTimeout: 240_000,
 };
