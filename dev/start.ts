@@ -10,7 +10,7 @@ const METRO_PORT = '8081';
 function findMissingPrerequisite(): string | undefined {
   const result = spawnSync('poetry', ['-C', 'server', 'run', 'python', '-c', 'import farelane, aiosmtpd']);
   if (result.error) return 'Poetry is missing. Install it: pipx install poetry';
-  if (result.status !== 0) return "The server's packages are missing. Run: poetry -C server install";
+  if (result.status !== 0) return "The server's packages are missing. Run: poetry -P server install";
 }
 
 async function main(): Promise<void> {
