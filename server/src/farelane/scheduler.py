@@ -11,9 +11,9 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from farelane.billing.jobs import settle_accounts
 from farelane.cleanup import delete_expired_rows
 from farelane.expenses.jobs import delete_unattached_receipts
-from farelane.notifications.jobs import send_notification_mails
+from farelane.notifications.jobs import send_routine_mails, send_urgent_mails
 from farelane.runtime import Runtime
-from farelane.travel.fulfilment.jobs import finish_supplier_operations, sync_bookings
+from farelane.travel.fulfilment.jobs import finish_supplier_operations, sync_bookings, sync_rides_and_waitlists
 from farelane.travel.refund_fees.jobs import send_fee_warnings
 from farelane.webhooks.jobs import send_webhooks
 from farelane.workflows.decisions.jobs import check_pending_approvals
@@ -25,11 +25,13 @@ Job = Callable[[Runtime], Awaitable[None]]
 
 INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     finish_supplier_operations: 2,
-    sync_bookings: 2,
+    sync_rides_and_waitlists: 1,
+    sync_bookings: 5,
     check_pending_approvals: 15,
     send_fee_warnings: 30,
     settle_accounts: 60,
-    send_notification_mails: 2,
+    send_urgent_mails: 2,
+    send_routine_mails: 5,
     send_invitation_mails: 5,
     send_webhooks: 1,
     delete_expired_rows: 3600,

@@ -1,3 +1,6 @@
+import math
+from datetime import timedelta
+
 from farelane.core.errors import ApiError
 from farelane.core.language import LocalizedText
 
@@ -33,3 +36,7 @@ class RateLimitedError(ApiError):
     message = LocalizedText(
         en="Too many attempts. Try again in {minutes} min.", zh="尝试次数过多，请 {minutes} 分钟后再试。"
     )
+
+    def __init__(self, delay: timedelta) -> None:
+        super().__init__(minutes=math.ceil(delay / timedelta(minutes=1)))
+        self.retry_after_seconds = math.ceil(delay.total_seconds())

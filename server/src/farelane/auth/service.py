@@ -10,7 +10,7 @@ from farelane.auth.models import SignIn, SignInCode
 from farelane.auth.rate_limits import enforce_rate_limits, revert_count
 from farelane.auth.schemas import Credentials
 from farelane.core.language import Language, LocalizedText
-from farelane.core.mail import MailError, send_mail
+from farelane.core.mail import Mail, MailError, open_mailer
 from farelane.runtime import Runtime
 
 logger = logging.getLogger(__name__)
@@ -39,13 +39,14 @@ async def send_code(runtime: Runtime, *, email: str, language: Language, client_
     """
     counted_request = await enforce_rate_limits(runtime, action="code", email=email, client_ip=client_ip)
     code = f"{secrets.randbelow(1_000_000):06}"
+    mail = Mail(
+        recipient=email,
+        subject=MAIL_SUBJECT.interpolate(code=code).translate(language),
+        body=MAIL_BODY.interpolate(code=code).translate(language),
+    )
     try:
-        await send_mail(
-            runtime.settings,
-            recipient=email,
-            subject=MAIL_SUBJECT.interpolate(code=code).translate(language),
-            body=MAIL_BODY.interpolate(code=code).translate(language),
-        )
+        async with open_mailer(runtime.settings) as mailer:
+            await mailer.send_mail(mail)
     except MailError as error:
         logger.exception("Sign-in code was not sent")
         await revert_count(runtime, counted_request)

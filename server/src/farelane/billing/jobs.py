@@ -3,16 +3,16 @@ from uuid import UUID
 
 from farelane.billing.models import BillingAccount
 from farelane.billing.settlement import settle_due_month
-from farelane.due_rows import process_due_rows
+from farelane.due_rows import RowQueue, process_due_rows
 from farelane.runtime import Runtime
 
-SETTLEMENT_RETRY_DELAY = timedelta(minutes=10)
+SETTLEMENTS = RowQueue(
+    name="settlements", due_at=BillingAccount.settlement_due_at, retry_delay=timedelta(minutes=10)
+)
 
 
 async def settle_accounts(runtime: Runtime) -> None:
-    await process_due_rows(
-        runtime, BillingAccount.settlement_due_at, settle_account, retry_delay=SETTLEMENT_RETRY_DELAY
-    )
+    await process_due_rows(runtime, SETTLEMENTS, settle_account)
 
 
 async def settle_account(runtime: Runtime, account_id: UUID) -> None:

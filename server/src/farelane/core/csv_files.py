@@ -1,4 +1,4 @@
-"""Streamed CSV downloads that open correctly in a spreadsheet."""
+"""CSV downloads that open correctly in a spreadsheet."""
 
 import asyncio
 import csv
@@ -6,15 +6,17 @@ import io
 from collections.abc import AsyncIterable, AsyncIterator, Iterable, Sequence
 from datetime import date
 from decimal import Decimal
-from urllib.parse import quote
 
 from fastapi.responses import StreamingResponse
 
+from farelane.core.downloads import GeneratedDownload
 from farelane.core.language import Language, LocalizedText
 
 Cell = str | int | Decimal | date | None
 
-BATCH_ROW_COUNT = 500
+BATCH_ROW_COUNT = 200
+# Long enough for the event loop to serve other requests between two batches.
+BATCH_PAUSE_SECONDS = 0.002
 BYTE_ORDER_MARK = "\ufeff"
 # Spreadsheets in East Asian locales also accept the full-width forms.
 FORMULA_PREFIXES = ("=", "+", "-", "@", "＝", "＋", "－", "＠")
@@ -46,8 +48,7 @@ async def generate_chunks(header: Sequence[str], rows: AsyncIterable[Sequence[Ce
         if len(batch) == BATCH_ROW_COUNT:
             yield encode_rows(batch)
             batch.clear()
-            # Neither buffered rows nor a fast client suspend this task, so it yields to the event loop.
-            await asyncio.sleep(0)
+            await asyncio.sleep(BATCH_PAUSE_SECONDS)
     if batch:
         yield encode_rows(batch)
 
@@ -63,9 +64,8 @@ def stream_csv(
 
     `rows` is read after the request's transaction has ended, so it must open its own session.
     """
-    quoted_name = quote(file_name.translate(language), safe="")
-    return StreamingResponse(
+    return GeneratedDownload(
         generate_chunks([heading.translate(language) for heading in header], rows),
+        file_name=file_name.translate(language),
         media_type="text/csv; charset=utf-8",
-        headers={"Content-Disposition": f"attachment; filename*=UTF-8''{quoted_name}"},
     )

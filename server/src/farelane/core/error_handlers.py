@@ -32,7 +32,8 @@ def render_error(request: Request, error: ApiError, field_errors: dict[str, Loca
         field_errors={field: text.translate(language) for field, text in field_errors.items()},
     )
     attachments = {name: model.model_dump(mode="json") for name, model in error.attachments.items()}
-    return JSONResponse(response.model_dump() | attachments, error.status_code)
+    headers = {"Retry-After": str(error.retry_after_seconds)} if error.retry_after_seconds else None
+    return JSONResponse(response.model_dump() | attachments, error.status_code, headers)
 
 
 def register_error_handlers(app: FastAPI) -> None:

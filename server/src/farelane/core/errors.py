@@ -21,6 +21,8 @@ class ApiError(Exception):
     message: ClassVar[LocalizedText]
     # The request field that the message is shown beside, if there is one.
     field: str | None = None
+    # The value of the Retry-After header, if the response has one.
+    retry_after_seconds: int | None = None
 
     def __init__(self, **parameters: object) -> None:
         super().__init__(f"{self.code}: {parameters}")
@@ -88,6 +90,16 @@ class DatabaseUnavailableError(ApiError):
     code = "database_unavailable"
     message = LocalizedText(
         en="The service is briefly unavailable. Try again in a moment.", zh="服务暂时不可用，请稍后重试。"
+    )
+
+
+class ServerBusyError(ApiError):
+    status_code = 503
+    code = "server_busy"
+    retry_after_seconds = 5
+    message = LocalizedText(
+        en="Farelane is busy and didn't start this. Try again in a few seconds.",
+        zh="系统繁忙，本次操作未执行，请几秒后重试。",
     )
 
 

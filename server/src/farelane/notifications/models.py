@@ -49,5 +49,7 @@ class Notification(TenantRecord, kw_only=True):
     # The deep link's path, such as "orders/<id>".
     link_path: Mapped[str | None]
     is_read: Mapped[bool] = mapped_column(default=False)
+    # The mails of other notifications do not wait behind this one.
+    is_routine: Mapped[bool] = mapped_column(default=False, server_default="false")
     mail_due_at: Mapped[datetime | None]
     created_at: Mapped[datetime]

@@ -20,6 +20,8 @@ class NotificationContent:
     body: LocalizedText
     target_type: TargetType | None = None
     target_id: UUID | str | None = None
+    # True for what many users receive at once and nobody waits for, such as a booking's confirmation.
+    is_routine: bool = False
 
     @property
     def link_path(self) -> str | None:
@@ -38,6 +40,7 @@ def notify_users(
             title=content.title,
             body=content.body,
             link_path=content.link_path,
+            is_routine=content.is_routine,
             mail_due_at=now,
             created_at=now,
         )

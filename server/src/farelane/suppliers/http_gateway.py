@@ -68,6 +68,8 @@ def create_gateway_client(*, base_url: str, token: str) -> httpx.AsyncClient:
         base_url=base_url,
         headers={"Authorization": f"Bearer {token}"},
         timeout=SOCKET_TIMEOUT_SECONDS,
+        # A call waits for seconds, so with any limit a burst of users would time out in the client's queue.
+        limits=httpx.Limits(max_connections=None, max_keepalive_connections=20),
         trust_env=False,
         follow_redirects=False,
     )

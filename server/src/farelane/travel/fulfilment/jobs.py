@@ -1,23 +1,50 @@
 from datetime import timedelta
 
-from farelane.due_rows import lease_due_batches, process_due_rows
+from farelane.due_rows import RowQueue, process_due_batches, process_due_rows
 from farelane.runtime import Runtime
+from farelane.suppliers.details import TravelType
 from farelane.travel.fulfilment.operations import look_up_operation
 from farelane.travel.fulfilment.sync import sync_orders
 from farelane.travel.orders.models import Order, SupplierOperation
+from farelane.travel.orders.statuses import OrderStatus
 
-LOOKUP_RETRY_DELAY = timedelta(seconds=10)
 SYNC_RETRY_DELAY = timedelta(seconds=15)
+SYNC_BATCH_SIZE = 20
+IS_RIDE_OR_WAITLIST = (Order.type == TravelType.CAR) | (Order.status == OrderStatus.WAITLISTED)
+
+OPEN_OPERATIONS = RowQueue(
+    name="supplier_operations",
+    due_at=SupplierOperation.lookup_due_at,
+    retry_delay=timedelta(seconds=10),
+    concurrency=100,
+)
+RIDES_AND_WAITLISTS = RowQueue(
+    name="rides_and_waitlists",
+    due_at=Order.sync_due_at,
+    retry_delay=SYNC_RETRY_DELAY,
+    condition=IS_RIDE_OR_WAITLIST,
+    batch_size=SYNC_BATCH_SIZE,
+    concurrency=50,
+)
+OTHER_BOOKINGS = RowQueue(
+    name="bookings",
+    due_at=Order.sync_due_at,
+    retry_delay=SYNC_RETRY_DELAY,
+    condition=~IS_RIDE_OR_WAITLIST,
+    batch_size=SYNC_BATCH_SIZE,
+    concurrency=20,
+)
 
 
 async def finish_supplier_operations(runtime: Runtime) -> None:
     """Finish the operations that a timeout, a crash or a `pending` answer left open."""
-    await process_due_rows(
-        runtime, SupplierOperation.lookup_due_at, look_up_operation, retry_delay=LOOKUP_RETRY_DELAY
-    )
+    await process_due_rows(runtime, OPEN_OPERATIONS, look_up_operation)
+
+
+async def sync_rides_and_waitlists(runtime: Runtime) -> None:
+    await process_due_batches(runtime, RIDES_AND_WAITLISTS, sync_orders)
 
 
 async def sync_bookings(runtime: Runtime) -> None:
-    """Poll the gateway for waitlists, ride progress, flight status and suppliers' own cancellations."""
-    async for order_ids in lease_due_batches(runtime, Order.sync_due_at, retry_delay=SYNC_RETRY_DELAY):
-        await sync_orders(runtime, order_ids)
+    """Poll the gateway for flight status and suppliers' own cancellations."""
+    await process_due_batches(runtime, OTHER_BOOKINGS, sync_orders)

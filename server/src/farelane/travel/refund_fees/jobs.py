@@ -3,7 +3,7 @@ from uuid import UUID
 
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
-from farelane.due_rows import process_due_rows
+from farelane.due_rows import RowQueue, process_due_rows
 from farelane.notifications.models import NotificationKind
 from farelane.runtime import Runtime
 from farelane.suppliers.details import TravelType
@@ -13,7 +13,9 @@ from farelane.travel.orders.queries import find_latest_amendment
 from farelane.travel.orders.statuses import BOOKED_STATUSES, AmendmentStatus
 from farelane.travel.refund_fees.boundaries import FeeBoundary, get_warning_time, list_fee_boundaries
 
-RETRY_DELAY = timedelta(minutes=1)
+FEE_WARNINGS = RowQueue(
+    name="fee_warnings", due_at=Order.fee_warning_due_at, retry_delay=timedelta(minutes=1), batch_size=20
+)
 
 FREE_PERIOD_TITLE = LocalizedText(en="Free cancellation ends soon", zh="免费取消即将截止")
 FEE_INCREASE_TITLE = LocalizedText(en="Your refund fee rises soon", zh="退订手续费即将上涨")
@@ -32,7 +34,7 @@ REFUND_PERIOD_DETAIL = LocalizedText(
 
 
 async def send_fee_warnings(runtime: Runtime) -> None:
-    await process_due_rows(runtime, Order.fee_warning_due_at, process_fee_warning, retry_delay=RETRY_DELAY)
+    await process_due_rows(runtime, FEE_WARNINGS, process_fee_warning)
 
 
 def notify_fee_boundary(locked: LockedOrder, boundary: FeeBoundary) -> None:
@@ -51,6 +53,7 @@ def notify_fee_boundary(locked: LockedOrder, boundary: FeeBoundary) -> None:
         NotificationKind.INFORMATION,
         title=title if boundary.fee_fen else FREE_PERIOD_TITLE,
         detail=detail,
+        is_routine=True,
     )
 
 
@@ -61,7 +64,7 @@ async def process_fee_warning(runtime: Runtime, order_id: UUID) -> None:
         order = locked.order
         amendment = await find_latest_amendment(session, order_id)
         if amendment and amendment.status is AmendmentStatus.PROCESSING:
-            # The refund or change can make the warning obsolete. The row is retried after `RETRY_DELAY`.
+            # The refund or change can make the warning obsolete. The row is retried when its lease ends.
             return
         order.fee_warning_due_at = None
         # A ride's fee depends on its state, not on the time.

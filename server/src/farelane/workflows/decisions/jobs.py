@@ -7,18 +7,22 @@ from farelane.approvals.service import close_approval, describe_request
 from farelane.companies.access import lock_user
 from farelane.companies.models import Role
 from farelane.core.language import LocalizedText
-from farelane.due_rows import process_due_rows
+from farelane.due_rows import RowQueue, process_due_rows
 from farelane.notifications.service import notify_users
 from farelane.runtime import Runtime
 from farelane.travel.fulfilment.locked_order import lock_order
 from farelane.travel.fulfilment.pending_approval import cancel_unapproved
+
+APPROVAL_CHECKS = RowQueue(
+    name="approval_checks", due_at=Approval.check_due_at, retry_delay=timedelta(minutes=1), batch_size=20
+)
 
 REMINDER_TITLE = LocalizedText(en="{name}'s {kind} is still waiting", zh="{name} 的{kind}仍在等待审批")
 
 
 async def check_pending_approvals(runtime: Runtime) -> None:
     """Expire the approvals whose service has started, and remind admins of those that have waited long."""
-    await process_due_rows(runtime, Approval.check_due_at, check_approval, retry_delay=timedelta(minutes=1))
+    await process_due_rows(runtime, APPROVAL_CHECKS, check_approval)
 
 
 async def check_approval(runtime: Runtime, approval_id: UUID) -> None:
