@@ -4,7 +4,7 @@ import hashlib
 import os
 import secrets
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import AbstractContextManager, contextmanager
 from pathlib import Path
 
 import psycopg
@@ -47,10 +47,9 @@ def get_template_name() -> str:
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of a clone of the migrated template, and drop the clone afterwards."""
+def clone_database(template_name: str) -> Iterator[str]:
+    """Yield the URL of a migrated copy of the database `template_name`, and drop the copy afterwards."""
     database_name = f"farelane_test_{secrets.token_hex(6)}"
-    template_name = get_template_name()
     with connect_to_server() as connection:
         # PostgreSQL refuses to clone a template that another process is connected to.
         connection.execute("SELECT pg_advisory_lock(%s)", [TEMPLATE_LOCK_ID])
@@ -64,3 +63,7 @@ def create_temporary_database() -> Iterator[str]:
     finally:
         with connect_to_server() as connection:
             connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(database_name)))
+
+
+def create_temporary_database() -> AbstractContextManager[str]:
+    return clone_database(get_template_name())

@@ -18,11 +18,40 @@ class Mail(BaseModel):
 
 class Mailbox:
     def __init__(self) -> None:
-        self.mails: list[Mail] = []
         self.port = 0
         self.prints_mail = False
+        self.reset_state()
+
+    def reset_state(self) -> None:
+        self.mails: list[Mail] = []
+        # The recipient of every attempt, accepted or not.
+        self.attempted_recipients: list[str] = []
+        self.connection_count = 0
+        # The faults to simulate.
+        self.delay_seconds = 0.0
+        self.refusal_by_recipient: dict[str, str] = {}
+        self.stalls_on_quit = False
+
+    def create_protocol(self) -> SMTP:
+        self.connection_count += 1
+        return SMTP(self, hostname="localhost")
+
+    async def handle_RCPT(  # noqa: N802
+        self, _server: SMTP, _session: Session, envelope: Envelope, address: str, _options: list[str]
+    ) -> str:
+        self.attempted_recipients.append(address)
+        if refusal := self.refusal_by_recipient.get(address):
+            return refusal
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
+
+    async def handle_QUIT(self, _server: SMTP, _session: Session, _envelope: Envelope) -> str:  # noqa: N802
+        if self.stalls_on_quit:
+            await asyncio.Event().wait()
+        return "221 Bye"
 
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
+        await asyncio.sleep(self.delay_seconds)
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
         mail = Mail(recipient=envelope.rcpt_tos[0], subject=message["Subject"], body=message.get_content())
         self.mails.append(mail)
@@ -43,9 +72,7 @@ class Mailbox:
 async def serve_mailbox(port: int = 0) -> AsyncIterator[Mailbox]:
     """Serve on the loopback `port`, or on a free one."""
     mailbox = Mailbox()
-    server = await asyncio.get_running_loop().create_server(
-        lambda: SMTP(mailbox, hostname="localhost"), "127.0.0.1", port
-    )
+    server = await asyncio.get_running_loop().create_server(mailbox.create_protocol, "127.0.0.1", port)
     mailbox.port = server.sockets[0].getsockname()[1]
     async with server:
         yield mailbox

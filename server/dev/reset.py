@@ -48,5 +48,5 @@ async def reset_server(server: DevServer, now: datetime) -> None:
     server.clock.set_now(now)
     server.gateway.modes = GatewayModes()
     server.gateway.timeout_seconds = TIMEOUT_SECONDS
-    server.mailbox.mails.clear()
+    server.mailbox.reset_state()
     server.webhook_receiver.reset_state()

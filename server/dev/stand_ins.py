@@ -54,5 +54,5 @@ async def create_dev_server(
         try:
             yield server
         finally:
-            await server.runtime.engine.dispose()
+            await server.runtime.close_connections()
             await gateway_engine.dispose()

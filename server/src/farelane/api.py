@@ -14,6 +14,8 @@ from farelane.cities.routes import router as cities_router
 from farelane.company_settings.routes import router as company_settings_router
 from farelane.core.body_limit import BodyLimitMiddleware
 from farelane.core.cache_control import CacheControlMiddleware
+from farelane.core.capacity import AdmissionMiddleware
+from farelane.core.connections import is_pool_busy
 from farelane.core.error_handlers import register_error_handlers
 from farelane.core.errors import ErrorResponse
 from farelane.core.request_log import RequestLogMiddleware
@@ -84,6 +86,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     api.add_middleware(BodyLimitMiddleware)
+    api.add_middleware(AdmissionMiddleware, is_busy=lambda: is_pool_busy(api.state.runtime.engine))
     api.add_middleware(CacheControlMiddleware)
     api.add_middleware(RequestLogMiddleware)
     register_error_handlers(api)

@@ -8,6 +8,7 @@ from starlette.types import Lifespan
 
 from farelane.api import create_api
 from farelane.core.connections import create_database_engine, create_read_engine
+from farelane.core.job_monitor import JobMonitor
 from farelane.core.tokens import TokenSigner
 from farelane.core.topics import TopicBroker
 from farelane.runtime import Dependencies, Runtime
@@ -21,10 +22,12 @@ def create_runtime(settings: Settings, dependencies: Dependencies) -> Runtime:
         settings=settings,
         dependencies=dependencies,
         engine=engine,
+        probe_engine=create_database_engine(settings.database_url, pool_size=1, max_overflow=0),
         sessions=async_sessionmaker(engine, expire_on_commit=False),
         read_sessions=async_sessionmaker(create_read_engine(engine)),
         token_signer=TokenSigner(settings.token_private_key.get_secret_value()),
         topic_broker=TopicBroker(settings.database_url),
+        job_monitor=JobMonitor(),
     )
 
 
@@ -38,7 +41,7 @@ async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
     finally:
         listener.cancel()
         await asyncio.wait([listener])
-        await runtime.engine.dispose()
+        await runtime.close_connections()
 
 
 def create_app(

@@ -15,7 +15,7 @@ DELIVERY_RETENTION = timedelta(days=90)
 
 async def delete_expired_rows(runtime: Runtime) -> None:
     now = runtime.get_now()
-    async with runtime.sessions.begin() as session:
+    async with runtime.job_monitor.watch_step("cleanup"), runtime.sessions.begin() as session:
         for model in (SignInCode, SignIn, RateLimitCounter):
             await session.execute(delete(model).where(model.expires_at < now))
         await session.execute(delete(Search).where(Search.created_at < now - SEARCH_RETENTION))

@@ -6,6 +6,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
+from farelane.core.job_monitor import JobMonitor
 from farelane.core.tokens import TokenSigner
 from farelane.core.topics import TopicBroker
 from farelane.settings import Settings
@@ -28,10 +29,13 @@ class Runtime:
     settings: Settings
     dependencies: Dependencies
     engine: AsyncEngine
+    # One connection, so that the readiness check never waits behind requests.
+    probe_engine: AsyncEngine
     sessions: async_sessionmaker[AsyncSession]
     read_sessions: async_sessionmaker[AsyncSession]
     token_signer: TokenSigner
     topic_broker: TopicBroker
+    job_monitor: JobMonitor
 
     @property
     def gateway(self) -> SupplierGateway:
@@ -39,6 +43,10 @@ class Runtime:
 
     def get_now(self) -> datetime:
         return self.dependencies.get_now()
+
+    async def close_connections(self) -> None:
+        await self.engine.dispose()
+        await self.probe_engine.dispose()
 
 
 async def get_runtime(request: Request) -> Runtime:

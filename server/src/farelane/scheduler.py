@@ -13,7 +13,11 @@ from farelane.cleanup import delete_expired_rows
 from farelane.expenses.jobs import delete_unattached_receipts
 from farelane.notifications.jobs import send_routine_mails, send_urgent_mails
 from farelane.runtime import Runtime
-from farelane.travel.fulfilment.jobs import finish_supplier_operations, sync_bookings, sync_rides_and_waitlists
+from farelane.travel.fulfilment.jobs import (
+    finish_supplier_operations,
+    sync_bookings,
+    sync_rides_and_waitlists,
+)
 from farelane.travel.refund_fees.jobs import send_fee_warnings
 from farelane.webhooks.jobs import send_webhooks
 from farelane.workflows.decisions.jobs import check_pending_approvals

@@ -8,7 +8,7 @@ from jwt.algorithms import ECAlgorithm
 from sqlalchemy import text
 
 from dev.api_client import create_client, sign_in
-from farelane.auth.rate_limits import MAX_REQUESTS_PER_EMAIL, MAX_REQUESTS_PER_IP
+from farelane.auth.rate_limits import EMAIL_LIMIT, IP_LIMIT
 from tests.loopback import reserve_closed_port
 from tests.responses import get_error, list_invalid_fields
 
@@ -123,13 +123,13 @@ async def test_code_mail_is_in_the_language_of_the_request(server, client):
 
 
 async def test_code_requests_above_the_address_limit_are_refused(client):
-    responses = [await request_code(client) for _ in range(MAX_REQUESTS_PER_EMAIL + 1)]
+    responses = [await request_code(client) for _ in range(EMAIL_LIMIT.max_count + 1)]
 
-    assert [response.status_code for response in responses] == [204] * MAX_REQUESTS_PER_EMAIL + [429]
+    assert [response.status_code for response in responses] == [204] * EMAIL_LIMIT.max_count + [429]
 
 
 async def test_address_limit_resets_after_an_hour(client, clock):
-    for _ in range(MAX_REQUESTS_PER_EMAIL + 1):
+    for _ in range(EMAIL_LIMIT.max_count + 1):
         await request_code(client)
 
     clock.advance(timedelta(hours=1))
@@ -140,7 +140,7 @@ async def test_address_limit_resets_after_an_hour(client, clock):
 async def test_code_request_above_the_ip_limit_is_refused_for_a_new_address(client, engine, code):
     statement = text("UPDATE rate_limit_counters SET request_count = :count WHERE key LIKE 'code:ip:%'")
     async with engine.begin() as connection:
-        await connection.execute(statement, {"count": MAX_REQUESTS_PER_IP})
+        await connection.execute(statement, {"count": IP_LIMIT.max_count})
 
     assert get_error(await request_code(client, "na@acme.example")) == (429, "rate_limited")
 
@@ -150,12 +150,12 @@ async def test_code_request_reports_an_unreachable_smtp_server(server, client):
 
 
 async def test_unsent_codes_do_not_count_toward_the_address_limit(server, client):
-    for _ in range(MAX_REQUESTS_PER_EMAIL):
+    for _ in range(EMAIL_LIMIT.max_count):
         await request_code_during_outage(server, client)
 
-    responses = [await request_code(client) for _ in range(MAX_REQUESTS_PER_EMAIL + 1)]
+    responses = [await request_code(client) for _ in range(EMAIL_LIMIT.max_count + 1)]
 
-    assert [response.status_code for response in responses] == [204] * MAX_REQUESTS_PER_EMAIL + [429]
+    assert [response.status_code for response in responses] == [204] * EMAIL_LIMIT.max_count + [429]
 
 
 async def test_unsent_code_leaves_the_earlier_code_valid(server, client, code):

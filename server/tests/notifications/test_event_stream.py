@@ -8,6 +8,9 @@ import pytest
 from sqlalchemy import text
 
 from dev.api_client import decide_approval, join_company
+from dev.database_proxy import serve_database_proxy
+from farelane.core import connections
+from farelane.core import topics as topics_module
 from farelane.core.topics import CHANNEL, Topic, TopicBroker, publish_topic
 from tests.factories import book_flight, create_admin, create_ticket, create_trip, update_policy
 from tests.loopback import HANG_TIMEOUT_SECONDS, serve_on_loopback
@@ -99,6 +102,34 @@ async def test_stream_omits_the_events_of_colleagues_and_other_companies(server,
         await update_policy(admin)
 
         assert await read_topics_until(events, "policy") == {"policy"}
+
+
+async def test_sign_out_ends_the_stream(api_url, colleague):
+    async with open_stream(api_url, colleague) as events:
+        await colleague.send_json("POST", "/auth/sign-out")
+
+        assert [topics async for topics in events] == [["profile"]]
+
+
+async def test_deactivation_ends_the_stream(api_url, admin, colleague):
+    async with open_stream(api_url, colleague) as events:
+        await admin.send_json("POST", f"/admin/employees/{colleague.id}/deactivate")
+
+        assert [topics async for topics in events][-1] == ["profile"]
+
+
+async def test_broker_reconnects_when_its_connection_stops_answering(database_url, monkeypatch):
+    monkeypatch.setattr(topics_module, "PING_INTERVAL_SECONDS", 0.1)
+    monkeypatch.setattr(connections, "PING_TIMEOUT_SECONDS", 0.1)
+    async with serve_database_proxy(database_url) as proxy:
+        broker = TopicBroker(proxy.url)
+        async with run_broker(broker):
+            with broker.subscribe([uuid4()]) as subscription:
+                proxy.stall_connections()
+
+                assert await subscription.wait_for_topics(timeout_seconds=HANG_TIMEOUT_SECONDS) == sorted(
+                    Topic
+                )
 
 
 async def test_open_stream_holds_no_database_connection(api_url, admin, engine):

@@ -6,6 +6,7 @@ from sqlalchemy import make_url, text
 from sqlalchemy.exc import OperationalError
 
 from dev.api_client import create_client
+from dev.database_proxy import serve_database_proxy
 from farelane.core import connections
 from farelane.core.connections import connect_to_database, create_database_engine
 from tests.loopback import create_client_for_port
@@ -37,24 +38,8 @@ async def terminate_connections(database_url):
 
 
 @pytest.fixture
-async def firewall(database_url):
-    """A loopback proxy. After `forget_connections`, it resets each known connection at its next packet."""
-    url = make_url(database_url)
-    known_writers = set()
-
-    async def forward(reader, writer, client_writer):
-        while (packet := await reader.read(65536)) and client_writer in known_writers:
-            writer.write(packet)
-        writer.close()
-
-    async def accept(reader, writer):
-        known_writers.add(writer)
-        server_reader, server_writer = await asyncio.open_connection(url.host, url.port or 5432)
-        await asyncio.gather(forward(reader, server_writer, writer), forward(server_reader, writer, writer))
-
-    async with await asyncio.start_server(accept, "127.0.0.1", 0) as proxy:
-        proxy.url = url.set(host="127.0.0.1", port=proxy.sockets[0].getsockname()[1])
-        proxy.forget_connections = known_writers.clear
+async def proxy(database_url):
+    async with serve_database_proxy(database_url) as proxy:
         yield proxy
 
 
@@ -77,18 +62,44 @@ async def test_request_succeeds_on_a_recently_used_connection_that_a_firewall_dr
 ):
     async with create_client_for_port(server, firewall.url.port) as client:
         await client.get("/orders", headers=admin.client.headers)
-        firewall.forget_connections()
+        proxy.forget_connections()
 
         assert (await client.get("/orders", headers=admin.client.headers)).status_code == 200
 
 
-async def test_idle_connection_that_a_firewall_dropped_is_replaced(firewall, monkeypatch):
+async def test_idle_connection_that_a_firewall_dropped_is_replaced(proxy, monkeypatch):
     monkeypatch.setattr(connections, "MAX_IDLE_SECONDS_WITHOUT_PING", 0)
-    async with open_engine(firewall.url) as engine:
+    async with open_engine(make_url(proxy.url)) as engine:
         await fetch_value(engine, "SELECT 1")
-        firewall.forget_connections()
+        proxy.forget_connections()
 
         assert await fetch_value(engine, "SELECT 1") == 1
+
+
+async def test_idle_connection_that_stopped_answering_is_replaced(proxy, monkeypatch):
+    monkeypatch.setattr(connections, "MAX_IDLE_SECONDS_WITHOUT_PING", 0)
+    monkeypatch.setattr(connections, "PING_TIMEOUT_SECONDS", 0.1)
+    async with open_engine(make_url(proxy.url)) as engine:
+        await fetch_value(engine, "SELECT 1")
+        proxy.stall_connections()
+
+        assert await fetch_value(engine, "SELECT 1") == 1
+
+
+async def test_statement_on_a_connection_that_stopped_answering_is_an_operational_error(proxy, monkeypatch):
+    monkeypatch.setattr(connections, "COMMAND_TIMEOUT_SECONDS", 1)
+    async with open_engine(make_url(proxy.url)) as engine, engine.connect() as connection:
+        proxy.stall_connections()
+
+        with pytest.raises(OperationalError):
+            await connection.execute(text("SELECT 1"))
+
+
+async def test_statement_past_its_deadline_is_an_operational_error(database_url, monkeypatch):
+    monkeypatch.setitem(connections.SERVER_SETTINGS, "statement_timeout", "500ms")
+    async with open_engine(make_url(database_url)) as engine:
+        with pytest.raises(OperationalError):
+            await fetch_value(engine, "SELECT pg_sleep(20)")
 
 
 async def test_connection_lost_in_a_transaction_is_an_operational_error(engine, database_url):

@@ -18,7 +18,7 @@ async def client_without_database(server):
 async def test_server_with_a_database_is_ready(server):
     response = await create_client(server).get("/health/ready")
 
-    assert (response.status_code, response.json()) == (200, {"status": "ok"})
+    assert (response.status_code, response.json()) == (200, {"status": "ok", "stuck_jobs": []})
 
 
 async def test_server_without_a_database_is_live(client_without_database):

@@ -56,7 +56,7 @@ function ActionCard({
 /** Says why an invited or deactivated employee has no access. Renders nothing for an active one. */
 export function AccessCard({ employee }: { employee: EmployeeView }): ReactNode {
   const { t } = useTranslation();
-  const { id, name, email, status } = employee;
+  const { id, name, email, status, is_invitation_undeliverable: isUndeliverable } = employee;
   const resendInvitation = useResendInvitation(id);
   const reactivateEmployee = useReactivateEmployee(id);
   const sentMessage = t('employees.invitation.sent', { email });
@@ -65,10 +65,12 @@ export function AccessCard({ employee }: { employee: EmployeeView }): ReactNode 
   if (status === 'invited') {
     return (
       <ActionCard
-        icon="schedule-send"
-        tone="warning"
-        title={t('employees.invitation.title')}
-        message={t('employees.invitation.message')}
+        icon={isUndeliverable ? 'cancel-schedule-send' : 'schedule-send'}
+        tone={isUndeliverable ? 'error' : 'warning'}
+        title={t(isUndeliverable ? 'employees.invitation.undeliverable' : 'employees.invitation.title')}
+        message={t(
+          isUndeliverable ? 'employees.invitation.undeliverableMessage' : 'employees.invitation.message',
+        )}
         actionTitle={t('employees.invitation.resend')}
         mutation={resendInvitation}
         onPress={() => resendInvitation.mutate(undefined, { onSuccess: () => showToast(sentMessage) })}

@@ -31,7 +31,10 @@ export function EmployeeCard({ employee }: { employee: EmployeeView }): ReactNod
           {role !== 'traveller' && (
             <Pill tone={role === 'admin' ? 'accent' : 'primary'} label={t(`common.roles.${role}`)} />
           )}
-          {status !== 'active' && (
+          {employee.is_invitation_undeliverable && (
+            <Pill tone="error" label={t('employees.invitation.undeliverable')} />
+          )}
+          {status !== 'active' && !employee.is_invitation_undeliverable && (
             <Pill
               tone={status === 'invited' ? 'warning' : 'muted'}
               label={t(`employees.statuses.${status}`)}

@@ -15,6 +15,9 @@ export const employees = {
     sent: 'Invitation sent to %{email}',
     title: 'Invitation not accepted yet',
     message: 'They join by signing in to Farelane with this address.',
+    undeliverable: 'Invitation not delivered',
+    undeliverableMessage:
+      'The mail server refused this address. If it is misspelt, withdraw the invitation and invite the right one.',
     resend: 'Resend invitation',
     withdraw: 'Withdraw invitation',
     withdrawTitle: 'Withdraw the invitation to %{name}?',

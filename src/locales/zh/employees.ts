@@ -18,6 +18,8 @@ export const employees: Translation<typeof en> = {
     sent: '邀请已发送至 %{email}',
     title: '尚未接受邀请',
     message: '对方使用该邮箱登录 Farelane 即可加入。',
+    undeliverable: '邀请未送达',
+    undeliverableMessage: '邮件服务器拒收了该邮箱。如果邮箱有误，请撤回邀请并重新邀请正确的邮箱。',
     resend: '重新发送邀请',
     withdraw: '撤回邀请',
     withdrawTitle: '撤回对 %{name} 的邀请？',

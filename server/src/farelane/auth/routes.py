@@ -5,6 +5,7 @@ from farelane.auth import service
 from farelane.auth.dependencies import ClientIp, CurrentSignIn, RequestLanguage
 from farelane.auth.models import SignIn
 from farelane.auth.schemas import CodeForm, Credentials, VerificationForm
+from farelane.core.topics import Topic, publish_topic
 from farelane.runtime import AppRuntime, Transaction
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -25,3 +26,5 @@ async def verify_code(form: VerificationForm, runtime: AppRuntime) -> Credential
 @router.post("/sign-out", status_code=204)
 async def sign_out(sign_in: CurrentSignIn, session: Transaction) -> None:
     await session.execute(delete(SignIn).where(SignIn.id == sign_in.id))
+    # The sign-in's streams authenticate again on this topic, and therefore end.
+    publish_topic(session, Topic.PROFILE, [sign_in.id])

@@ -20,6 +20,7 @@ from farelane.billing.ticket_batches import manifest
 from farelane.billing.ticket_batches import service as batches
 from farelane.billing.ticket_batches.schemas import BatchTicketView, TicketBatchView, TrackingForm
 from farelane.companies.queries import find_cost_centre
+from farelane.core.capacity import HEAVY_WORK
 from farelane.core.errors import require_found
 from farelane.core.pagination import Page, PageQuery
 from farelane.core.periods import MONTH_PATTERN
@@ -93,7 +94,12 @@ async def download_bill_csv(
     return exports.export_bill(runtime, billing_month, language)
 
 
-@router.get("/bills/{month}/invoice", response_class=Response, responses=describe_download("application/pdf"))
+@router.get(
+    "/bills/{month}/invoice",
+    response_class=Response,
+    responses=describe_download("application/pdf"),
+    dependencies=[HEAVY_WORK],
+)
 async def download_invoice(
     month: Month, admin: CurrentAdmin, language: RequestLanguage, runtime: AppRuntime
 ) -> Response:

@@ -81,6 +81,8 @@ class User(TenantRecord, kw_only=True):
     invited_at: Mapped[datetime | None] = mapped_column(default=None)
     # The outbox entry of the invitation's mail.
     invitation_mail_due_at: Mapped[datetime | None] = mapped_column(default=None)
+    # The SMTP server refused the latest invitation's address permanently.
+    is_invitation_undeliverable: Mapped[bool] = mapped_column(default=False, server_default="false")
     approver_id: Mapped[UUID | None] = mapped_column(default=None, index=True)
     department: Mapped[str] = mapped_column(default="")
     cost_centre_id: Mapped[UUID | None] = mapped_column(default=None)

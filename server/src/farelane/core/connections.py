@@ -6,13 +6,23 @@ from functools import partial
 import asyncpg
 from sqlalchemy import Connection, Executable, event, make_url
 from sqlalchemy.engine import AdaptedConnection, ExceptionContext
-from sqlalchemy.exc import DisconnectionError, OperationalError
+from sqlalchemy.exc import DisconnectionError, InvalidatePoolError, OperationalError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
-from sqlalchemy.pool import ConnectionPoolEntry
+from sqlalchemy.pool import ConnectionPoolEntry, QueuePool
 
-# JIT compilation takes longer than it saves on any of our queries.
-SERVER_SETTINGS = {"timezone": "UTC", "jit": "off"}
-CONNECT_TIMEOUT_SECONDS = 60
+SERVER_SETTINGS = {
+    "timezone": "UTC",
+    # JIT compilation takes longer than it saves on any of our queries.
+    "jit": "off",
+    "statement_timeout": "25s",
+    # Releases the locks of a process that can no longer reach its connection.
+    "idle_in_transaction_session_timeout": "30s",
+}
+# Above `statement_timeout`, so it ends only a statement whose connection has stopped answering.
+COMMAND_TIMEOUT_SECONDS = 30
+CONNECT_TIMEOUT_SECONDS = 10
+PING_TIMEOUT_SECONDS = 3
+POOL_SIZE = 10
 # For each connection. The default of 100 is less than the routes and jobs use.
 MAX_PREPARED_STATEMENT_COUNT = 400
 MAX_IDLE_SECONDS_WITHOUT_PING = 1
@@ -24,10 +34,24 @@ async def connect_to_database(database_url: str) -> asyncpg.Connection:
     timeout_seconds = int(str(url.query.get("connect_timeout", 0))) or CONNECT_TIMEOUT_SECONDS
     dsn = url.difference_update_query(["connect_timeout"]).render_as_string(hide_password=False)
     try:
-        return await asyncpg.connect(dsn, timeout=timeout_seconds, server_settings=SERVER_SETTINGS)
+        return await asyncpg.connect(
+            dsn,
+            timeout=timeout_seconds,
+            command_timeout=COMMAND_TIMEOUT_SECONDS,
+            server_settings=SERVER_SETTINGS,
+        )
     except (OSError, asyncpg.PostgresError) as error:
         # SQLAlchemy translates this class to `OperationalError`.
         raise asyncpg.ConnectionFailureError(f"connection failed: {str(error) or repr(error)}") from error
+
+
+async def ping_connection(connection: asyncpg.Connection) -> None:
+    try:
+        await connection.execute("SELECT", timeout=PING_TIMEOUT_SECONDS)
+    except TimeoutError:
+        # A graceful close would wait for the same connection.
+        connection.terminate()
+        raise
 
 
 def record_checkin(_connection: AdaptedConnection, entry: ConnectionPoolEntry) -> None:
@@ -44,26 +68,31 @@ def verify_connection(connection: AdaptedConnection, entry: ConnectionPoolEntry,
     now = time.monotonic()
     if now - entry.info.get("checked_in_at", now) > MAX_IDLE_SECONDS_WITHOUT_PING:
         try:
-            connection.run_async(lambda driver_connection: driver_connection.execute("SELECT"))
+            connection.run_async(ping_connection)
         except Exception as error:
-            raise DisconnectionError("the idle connection failed its ping") from error
+            # What broke this connection has probably broken the pool's others too.
+            raise InvalidatePoolError("the idle connection failed its ping") from error
 
 
 def translate_disconnection(context: ExceptionContext) -> None:
     """asyncpg reports a lost connection with several classes, and callers handle only `OperationalError`."""
     error = context.original_exception
     if context.is_disconnect and isinstance(error, Exception):
+        context.invalidate_pool_on_disconnect = True
         raise OperationalError(None, None, error, connection_invalidated=True)
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
+def create_database_engine(
+    database_url: str, *, pool_size: int = POOL_SIZE, max_overflow: int = 10
+) -> AsyncEngine:
     engine = create_async_engine(
         "postgresql+asyncpg://",
         connect_args={
             "async_creator_fn": partial(connect_to_database, database_url),
             "prepared_statement_cache_size": MAX_PREPARED_STATEMENT_COUNT,
         },
-        pool_size=10,
+        pool_size=pool_size,
+        max_overflow=max_overflow,
         # The connection that was used last has the most prepared statements.
         pool_use_lifo=True,
         hide_parameters=True,
@@ -72,6 +101,11 @@ def create_database_engine(database_url: str) -> AsyncEngine:
     event.listen(engine.sync_engine, "checkout", verify_connection)
     event.listen(engine.sync_engine, "handle_error", translate_disconnection)
     return engine
+
+
+def is_pool_busy(engine: AsyncEngine) -> bool:
+    """The overflow connections are left to jobs and to the requests that have started."""
+    return isinstance(engine.pool, QueuePool) and engine.pool.checkedout() >= POOL_SIZE
 
 
 def refuse_write(_connection: Connection, statement: Executable, *_arguments: object) -> None:

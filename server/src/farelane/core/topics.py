@@ -12,12 +12,13 @@ from sqlalchemy import event, text
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session
 
-from farelane.core.connections import connect_to_database
+from farelane.core.connections import connect_to_database, ping_connection
 
 logger = logging.getLogger(__name__)
 
 CHANNEL = "farelane_events"
 RECONNECT_DELAY_SECONDS = 1
+PING_INTERVAL_SECONDS = 10
 PENDING_PAYLOADS_KEY = "pending_event_payloads"
 NOTIFY = text(f"SELECT pg_notify('{CHANNEL}', payload) FROM unnest(CAST(:payloads AS text[])) AS payload")
 
@@ -111,7 +112,12 @@ class TopicBroker:
             # Events sent while disconnected are lost, so every stream refetches everything.
             for audience_id in self._subscriptions:
                 self._dispatch(audience_id, list(Topic))
-            await is_closed.wait()
+            while not is_closed.is_set():
+                try:
+                    await asyncio.wait_for(is_closed.wait(), PING_INTERVAL_SECONDS)
+                except TimeoutError:
+                    # A connection that has stopped answering is otherwise the same as a quiet one.
+                    await ping_connection(connection)
             raise ConnectionError("the LISTEN connection was closed")
         finally:
             connection.terminate()

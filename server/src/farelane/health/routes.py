@@ -15,13 +15,19 @@ from farelane.runtime import AppRuntime
 
 logger = logging.getLogger(__name__)
 
-DATABASE_TIMEOUT_SECONDS = 2
+DATABASE_TIMEOUT_SECONDS = 5
 
 router = APIRouter(prefix="/health", tags=["health"])
 
 
 class Health(BaseModel):
     status: Literal["ok"] = "ok"
+
+
+class Readiness(BaseModel):
+    # "degraded" while a job is stuck. The process still serves requests.
+    status: Literal["ok", "degraded"]
+    stuck_jobs: list[str]
 
 
 async def ping_database(engine: AsyncEngine) -> None:
@@ -47,6 +53,7 @@ async def check_liveness() -> Health:
 
 
 @router.get("/ready")
-async def check_readiness(runtime: AppRuntime) -> Health:
-    await require_database(runtime.engine)
-    return Health()
+async def check_readiness(runtime: AppRuntime) -> Readiness:
+    await require_database(runtime.probe_engine)
+    stuck_jobs = runtime.job_monitor.list_stuck_jobs()
+    return Readiness(status="degraded" if stuck_jobs else "ok", stuck_jobs=stuck_jobs)

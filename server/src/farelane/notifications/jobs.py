@@ -67,7 +67,7 @@ async def send_notification_mails(runtime: Runtime, notification_ids: list[UUID]
         .where(Notification.id.in_(notification_ids))
         .order_by(Notification.id)
     )
-    async with runtime.sessions() as session:
+    async with runtime.read_sessions() as session:
         rows = (await session.execute(statement)).all()
     async with open_mailer(runtime.settings) as mailer:
         for notification, user in rows:

@@ -6,13 +6,14 @@ from fastapi import APIRouter
 from sqlalchemy import select
 from sse_starlette import EventSourceResponse
 
-from farelane.auth.dependencies import CurrentUser
+from farelane.auth.dependencies import CurrentSignIn, CurrentUser, find_caller
+from farelane.companies.models import User
 from farelane.core.pagination import Page, PageQuery, fetch_newest_first
-from farelane.core.topics import TopicBroker
+from farelane.core.topics import Topic
 from farelane.notifications import service
 from farelane.notifications.models import Notification
 from farelane.notifications.schemas import NotificationView, StreamMessage
-from farelane.runtime import AppRuntime, ReadSession, Transaction
+from farelane.runtime import AppRuntime, ReadSession, Runtime, Transaction
 
 router = APIRouter(tags=["notifications"])
 
@@ -41,19 +42,30 @@ async def mark_notification_read(notification_id: UUID, user: CurrentUser, sessi
     await service.mark_notification_read(session, user=user, notification_id=notification_id)
 
 
-async def generate_messages(broker: TopicBroker, audience_ids: list[UUID]) -> AsyncIterator[str]:
+async def is_authenticated(runtime: Runtime, sign_in_id: UUID) -> bool:
+    async with runtime.read_sessions() as session:
+        caller = await find_caller(session, sign_in_id, now=runtime.get_now())
+    return caller is not None and caller.user is not None
+
+
+async def generate_messages(runtime: Runtime, user: User, sign_in_id: UUID) -> AsyncIterator[str]:
     deadline = time.monotonic() + STREAM_LIFETIME_SECONDS
-    with broker.subscribe(audience_ids) as subscription:
+    with runtime.topic_broker.subscribe([user.id, user.company_id, sign_in_id]) as subscription:
         # The first message tells the app that it is subscribed, and can refetch without missing a change.
         yield StreamMessage(topics=[]).model_dump_json()
         while time.monotonic() < deadline:
             topics = await subscription.wait_for_topics(timeout_seconds=HEARTBEAT_INTERVAL_SECONDS)
+            # Sign-out and deactivation publish this topic. The app learns of them when it refetches it.
+            if Topic.PROFILE in topics and not await is_authenticated(runtime, sign_in_id):
+                yield StreamMessage(topics=[Topic.PROFILE]).model_dump_json()
+                return
             yield StreamMessage(topics=topics).model_dump_json()
 
 
 @router.get("/events", response_model=StreamMessage)
-async def stream_events(user: CurrentUser, runtime: AppRuntime) -> EventSourceResponse:
+async def stream_events(
+    user: CurrentUser, sign_in: CurrentSignIn, runtime: AppRuntime
+) -> EventSourceResponse:
     """A `text/event-stream` that names the topics to refetch."""
-    messages = generate_messages(runtime.topic_broker, [user.id, user.company_id])
     # The stream sends its own heartbeat.
-    return EventSourceResponse(messages, ping=0, send_timeout=10)
+    return EventSourceResponse(generate_messages(runtime, user, sign_in.id), ping=0, send_timeout=10)

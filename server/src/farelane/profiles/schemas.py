@@ -18,6 +18,7 @@ class EmployeeView(ResponseSchema):
     role: Role
     status: EmployeeStatus
     is_active: bool
+    is_invitation_undeliverable: bool
     department: str
     approver: Person | None
     cost_centre: CostCentreView | None

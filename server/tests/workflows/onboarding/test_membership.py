@@ -1,7 +1,7 @@
 import pytest
 
 from dev.api_client import sign_in
-from farelane.auth.rate_limits import MAX_REQUESTS_PER_EMAIL
+from farelane.auth.rate_limits import EMAIL_LIMIT
 from tests.factories import (
     create_admin,
     get_invite_code,
@@ -98,7 +98,7 @@ async def test_only_the_new_invite_code_works_after_rotation(server, admin):
 
 async def test_invite_attempts_above_the_limit_are_refused_even_with_the_right_code(server, admin):
     client = await sign_in(server, "wei@acme.example")
-    for _ in range(MAX_REQUESTS_PER_EMAIL):
+    for _ in range(EMAIL_LIMIT.max_count):
         await post_join(client, "WRONG")
 
     assert get_error(await post_join(client, await get_invite_code(admin))) == (429, "rate_limited")

@@ -74,7 +74,12 @@ async def record_history(
 
 
 def notify_traveller(
-    locked: LockedOrder, kind: NotificationKind, *, title: LocalizedText, detail: LocalizedText
+    locked: LockedOrder,
+    kind: NotificationKind,
+    *,
+    title: LocalizedText,
+    detail: LocalizedText,
+    is_routine: bool = False,
 ) -> None:
     body = LocalizedText(en="{order}\n{detail}", zh="{order}\n{detail}")
     content = NotificationContent(
@@ -83,5 +88,6 @@ def notify_traveller(
         body=body.interpolate(order=locked.order.title, detail=detail),
         target_type=TargetType.ORDER,
         target_id=locked.order.id,
+        is_routine=is_routine,
     )
     notify_users(locked.session, [locked.traveller], content, now=locked.now)

@@ -86,6 +86,8 @@ async def finish_waitlist_cancellation(locked: LockedOrder, result: Success | Re
 
 async def complete_booking(locked: LockedOrder, booking: Booking) -> None:
     order = locked.order
+    # After an approval or a waitlist, the confirmation is news that the traveller is waiting for.
+    is_routine = order.in_policy and order.status is not OrderStatus.WAITLISTED
     order.set_status(BOOKED_STATUS_BY_TYPE[order.type])
     order.booking = booking
     order.sync_due_at = locked.now
@@ -93,7 +95,9 @@ async def complete_booking(locked: LockedOrder, booking: Booking) -> None:
     accounting.post_charge(locked)
     await record_history(locked, HistoryEntryKind.BOOKED)
     detail = BOOKED_DETAIL.interpolate(number=booking.confirmation_number)
-    notify_traveller(locked, NotificationKind.SUCCESS, title=BOOKED_TITLE, detail=detail)
+    notify_traveller(
+        locked, NotificationKind.SUCCESS, title=BOOKED_TITLE, detail=detail, is_routine=is_routine
+    )
 
 
 async def fail_booking(locked: LockedOrder, reason: RejectionReason) -> None:

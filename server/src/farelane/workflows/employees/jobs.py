@@ -6,7 +6,16 @@ from sqlalchemy.orm import joinedload
 from farelane.companies.access import list_admins
 from farelane.companies.models import User
 from farelane.core.language import LocalizedText
-from farelane.core.mail import MAIL_BATCH_SIZE, MAIL_CONCURRENCY, MAIL_LIFETIME, MAIL_RETRY_DELAY, Mail, Mailer, UndeliverableMailError, open_mailer
+from farelane.core.mail import (
+    MAIL_BATCH_SIZE,
+    MAIL_CONCURRENCY,
+    MAIL_LIFETIME,
+    MAIL_RETRY_DELAY,
+    Mail,
+    Mailer,
+    UndeliverableMailError,
+    open_mailer,
+)
 from farelane.core.topics import Topic, publish_topic
 from farelane.due_rows import RowQueue, log_row_failure, process_due_batches
 from farelane.runtime import Runtime
@@ -44,7 +53,7 @@ def build_mail(user: User) -> Mail:
 
 async def send_invitations(runtime: Runtime, user_ids: list[UUID]) -> None:
     statement = select(User).where(User.id.in_(user_ids)).options(joinedload(User.company))
-    async with runtime.sessions() as session:
+    async with runtime.read_sessions() as session:
         users = (await session.scalars(statement)).all()
     async with open_mailer(runtime.settings) as mailer:
         for user in users:

@@ -210,6 +210,7 @@ def build_status_values(status: EmployeeStatus, now: datetime) -> dict[str, Any]
         "is_active": status is EmployeeStatus.ACTIVE,
         "invited_at": invited_at,
         "invitation_mail_due_at": invited_at,
+        "is_invitation_undeliverable": False,
     }
 
 

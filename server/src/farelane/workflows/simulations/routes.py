@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from farelane.auth.dependencies import CurrentAdmin
+from farelane.core.capacity import HEAVY_WORK
 from farelane.policies.schemas import PolicyRules
 from farelane.runtime import AppRuntime, Transaction
 from farelane.workflows.simulations import service
@@ -9,7 +10,7 @@ from farelane.workflows.simulations.schemas import PolicySimulation
 router = APIRouter(tags=["policies"])
 
 
-@router.post("/admin/policy/simulation")
+@router.post("/admin/policy/simulation", dependencies=[HEAVY_WORK])
 async def simulate_policy(
     rules: PolicyRules, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> PolicySimulation:

@@ -2,6 +2,7 @@ from fastapi import APIRouter, UploadFile
 from fastapi.responses import StreamingResponse
 
 from farelane.auth.dependencies import CurrentAdmin, RequestLanguage
+from farelane.core.capacity import HEAVY_WORK
 from farelane.core.csv_files import stream_csv
 from farelane.core.language import LocalizedText
 from farelane.runtime import AppRuntime, Transaction
@@ -15,7 +16,7 @@ TEMPLATE_FILE_NAME = LocalizedText(en="employee-template.csv", zh="员工导入�
 router = APIRouter(prefix="/admin", tags=["employees"])
 
 
-@router.post("/employee-import", responses={422: {"model": ImportRefusal}})
+@router.post("/employee-import", responses={422: {"model": ImportRefusal}}, dependencies=[HEAVY_WORK])
 async def import_employees(
     file: UploadFile,
     admin: CurrentAdmin,
