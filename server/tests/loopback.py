@@ -49,4 +49,4 @@ async def create_client_for_port(server, port):
     settings = server.runtime.settings.model_copy(update={"database_url": url.render_as_string(False)})
     app = create_app(settings, server.runtime.dependencies)
     yield create_client(replace(server, app=app))
-    await app.state.runtime.engine.dispose()
+    await app.state.runtime.close_connections()

@@ -35,11 +35,17 @@ async def enforce_rate_limits(runtime: Runtime, *, action: str, email: str, clie
     """
     now = runtime.get_now()
     async with runtime.sessions.begin() as session:
-        await count_request(session, IP_LIMIT, key=f"{action}:ip:{client_ip}", now=now)
-        return await count_request(session, EMAIL_LIMIT, key=f"{action}:email:{email}", now=now)
+        await increment_counter(session, IP_LIMIT, key=f"{action}:ip:{client_ip}", now=now)
+        return await increment_counter(session, EMAIL_LIMIT, key=f"{action}:email:{email}", now=now)
 
 
-async def count_request(
+async def count_request(runtime: Runtime, limit: RateLimit, *, key: str) -> None:
+    """Commits on its own, so that a request that fails afterwards still counts."""
+    async with runtime.sessions.begin() as session:
+        await increment_counter(session, limit, key=key, now=runtime.get_now())
+
+
+async def increment_counter(
     session: AsyncSession, limit: RateLimit, *, key: str, now: datetime
 ) -> CountedRequest:
     """Raise if the request exceeds `limit`. The rollback then discards its count."""

@@ -25,8 +25,7 @@ SEARCH_LIMIT = RateLimit(120, timedelta(minutes=1), SearchLimitError)
 
 
 async def enforce_search_limit(user: CurrentUser, runtime: AppRuntime) -> None:
-    async with runtime.sessions.begin() as session:
-        await count_request(session, SEARCH_LIMIT, key=f"search:{user.id}", now=runtime.get_now())
+    await count_request(runtime, SEARCH_LIMIT, key=f"search:{user.id}")
 
 
 @router.get("", dependencies=[Depends(enforce_search_limit)])

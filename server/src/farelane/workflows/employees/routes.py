@@ -1,3 +1,4 @@
+from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
 
@@ -5,7 +6,7 @@ from fastapi import APIRouter, Query
 from sqlalchemy import select
 
 from farelane.auth.dependencies import CurrentAdmin, CurrentUser
-from farelane.auth.rate_limits import count_request
+from farelane.auth.rate_limits import RateLimit, count_request
 from farelane.companies.access import lock_company
 from farelane.companies.models import IS_CURRENT_EMPLOYEE, EmployeeStatus, Role, User
 from farelane.core.idempotency import Idempotency
@@ -23,7 +24,7 @@ from farelane.workflows.employees.schemas import (
     NewEmployeeForm,
 )
 
-MAX_RESENDS_PER_HOUR = 3
+RESEND_LIMIT = RateLimit(3, timedelta(hours=1))
 
 router = APIRouter(tags=["employees"])
 
@@ -130,7 +131,7 @@ async def reactivate_employee(
 async def resend_invitation(
     employee_id: UUID, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> None:
-    await count_request(runtime, key=f"invitation:{admin.id}:{employee_id}", max_count=MAX_RESENDS_PER_HOUR)
+    await count_request(runtime, RESEND_LIMIT, key=f"invitation:{admin.id}:{employee_id}")
     await activation.resend_invitation(
         session, company_id=admin.company_id, employee_id=employee_id, now=runtime.get_now()
     )
