@@ -57,9 +57,7 @@ async def test_sign_in_succeeds_after_the_database_closed_its_connections(server
     assert response.is_success
 
 
-async def test_request_succeeds_on_a_recently_used_connection_that_a_firewall_dropped(
-    server, admin, firewall
-):
+async def test_request_succeeds_on_a_recently_used_connection_that_a_firewall_dropped(server, admin, proxy):
     async with create_client_for_port(server, make_url(proxy.url).port) as client:
         await client.get("/orders", headers=admin.client.headers)
         proxy.forget_connections()
