@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 from inspect import get_annotations, isasyncgenfunction
 
 import pytest
+from fastapi import Request
 from sqlalchemy import event, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -54,5 +55,7 @@ async def test_read_session_refuses_an_update_statement(server):
 
 async def test_read_session_refuses_a_changed_model(server, admin):
     with pytest.raises(RuntimeError, match="only SELECT"):
-        async with asynccontextmanager(open_read_session)(server.runtime) as session:
+        async with asynccontextmanager(open_read_session)(
+            Request({"type": "http", "app": server.app})
+        ) as session:
             (await session.scalar(select(User))).name = "Changed"

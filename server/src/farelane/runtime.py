@@ -66,11 +66,11 @@ async def open_transaction(runtime: AppRuntime) -> AsyncIterator[AsyncSession]:
 Transaction = Annotated[AsyncSession, Depends(open_transaction, scope="function")]
 
 
-async def open_read_session(runtime: AppRuntime) -> AsyncIterator[AsyncSession]:
-    async with runtime.read_sessions() as session:
+async def open_read_session(request: Request) -> AsyncIterator[AsyncSession]:
+    async with request.app.state.runtime.read_sessions() as session:
         yield session
-        # A changed model would otherwise be discarded without an error.
-        await session.flush()
+        if session.new or session.dirty:
+            raise RuntimeError("a read session runs only SELECT, but one of its models was changed")
 
 
 # Refuses writes. It saves the round trips of BEGIN and COMMIT, and at READ COMMITTED each statement has its

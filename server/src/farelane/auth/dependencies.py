@@ -23,6 +23,8 @@ from farelane.core.errors import ForbiddenError
 from farelane.core.language import Language, parse_accept_language
 from farelane.runtime import AppRuntime, ReadSession
 
+SELECT_CALLERS = select(SignIn, User).outerjoin(User, and_(User.email == SignIn.email, User.is_active))
+
 
 @dataclass(frozen=True)
 class Caller:
@@ -32,11 +34,7 @@ class Caller:
 
 
 async def find_caller(session: AsyncSession, sign_in_id: UUID, *, now: datetime) -> Caller | None:
-    statement = (
-        select(SignIn, User)
-        .outerjoin(User, and_(User.email == SignIn.email, User.is_active))
-        .where(SignIn.id == sign_in_id, SignIn.expires_at > now)
-    )
+    statement = SELECT_CALLERS.where(SignIn.id == sign_in_id, SignIn.expires_at > now)
     try:
         rows = await session.execute(statement)
     except DBAPIError:

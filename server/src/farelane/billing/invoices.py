@@ -11,7 +11,6 @@ from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField, AuditValue
 from farelane.audit.service import Subject, record_audit_entry
 from farelane.billing.accounts import lock_account
-from farelane.billing.invoice_layout import render_invoice
 from farelane.billing.lines import fetch_lines
 from farelane.billing.notices import publish_billing_change
 from farelane.billing.queries import get_bill_detail, get_billing_month
@@ -43,9 +42,14 @@ async def generate_invoice(
             page = PageRequest(None, MAX_ITEMIZED_LINE_COUNT)
             zone = billing_month.billing.zone
             lines = (await fetch_lines(session, billing_month.select_lines(), page=page, zone=zone)).items
-    content = await asyncio.get_running_loop().run_in_executor(
-        RENDER_EXECUTOR, render_invoice, detail, lines, language
-    )
+
+    def render_pdf() -> bytes:
+        # fpdf takes 35 MB, so only a worker that renders an invoice imports it.
+        from farelane.billing.invoice_layout import render_invoice  # noqa: PLC0415
+
+        return render_invoice(detail, lines, language)
+
+    content = await asyncio.get_running_loop().run_in_executor(RENDER_EXECUTOR, render_pdf)
     return f"Farelane-{bill.invoice_number}-{bill.month}.pdf", content
 
 
