@@ -43,4 +43,5 @@ export const browserDevice: Device = {
     readPermission: () => (localStorage.getItem('camera-permission') as CameraPermission | null) ?? 'granted',
   }),
   openUrl: async (url) => void open(url),
+  openMap: async ({ name }) => alert(`A phone opens its map app at ${name}.`),
 };

@@ -14,7 +14,7 @@ from tests.routes import CONTEXT_BY_ROUTE
 from tests.webhooks.factories import connect_system, create_test_delivery
 
 # Their rows come from the bundled list or the gateway, not from the database.
-STATIC_LIST_PATHS = {"/cities", "/places", "/admin/suppliers"}
+STATIC_LIST_PATHS = {"/cities", "/places", "/rides/features", "/admin/suppliers"}
 
 
 def is_list_model(model):

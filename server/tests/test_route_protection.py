@@ -33,7 +33,7 @@ COMPANY_ROUTES = [route for route in ROUTES if route not in PUBLIC_ROUTES | STRE
 # tests/employees/test_import.py checks the isolation of this multipart body, which holds no id.
 COMPANY_ROUTES.remove("POST /admin/employee-import")
 # Parameters that name no company's record, with a valid value for those in paths.
-SHARED_PARAMETERS = {"document_type": "passport", "month": MARCH, "system": "finance"}
+SHARED_PARAMETERS = {"label": "home", "document_type": "passport", "month": MARCH, "system": "finance"}
 SHARED_ID_FIELDS = {"city_id", "origin_city_id", "destination_city_id", "destination_city_ids", "supplier_id"}
 SHARED_ID_FIELDS |= {"origin_station_id", "destination_station_id", "place_id", "drop_off_place_id"}
 QUERIES = {
@@ -43,6 +43,7 @@ QUERIES = {
     "GET /offers": FLIGHT_QUERY | {"employee_id": "{traveller_id}", "changed_order_id": "{order_id}"},
     "GET /offers/transfers/{transfer_id}": {"employee_id": "{traveller_id}"},
     "GET /offers/{offer_id}": {"employee_id": "{traveller_id}"},
+    "GET /places/match": {"address": "1 Park Road", "city_id": "shanghai"},
     "GET /places/nearest": {"latitude": 31.2, "longitude": 121.5},
 } | {
     f"GET /reports/{name}": {"cost_centre_ids": "{cost_centre_id}", "traveller_ids": "{employee_id}"}
@@ -144,6 +145,7 @@ def build_bodies(admin, ids, policy):
         "PUT /expenses/{claim_id}": claim,
         "PUT /reports/views/{view_id}": {"name": "Renamed", "definition": definition},
         "PUT /admin/support-contacts": {"hotline": "95555", "email": ""},
+        "PUT /me/places/{label}": {"place_id": "SHA"},
         "PUT /orders/{order_id}/rating": {"score": 5},
         "PUT /trips/{trip_id}": trip,
     }

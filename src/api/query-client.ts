@@ -22,6 +22,8 @@ export type Resource =
   | 'notifications'
   | 'offers'
   | 'orders'
+  | 'personal-places'
+  | 'ride-features'
   | 'places'
   | 'points'
   | 'policy'
@@ -48,7 +50,18 @@ export const RESOURCES_BY_TOPIC: Record<Topic, readonly Resource[]> = {
   expenses: ['expenses', 'approvals'],
   integrations: ['integrations', 'admin'],
   notifications: ['notifications', 'home', 'admin'],
-  orders: ['orders', 'company-orders', 'trips', 'home', 'points', 'account', 'expenses', 'bills', 'reports'],
+  orders: [
+    'orders',
+    'company-orders',
+    'personal-places',
+    'trips',
+    'home',
+    'points',
+    'account',
+    'expenses',
+    'bills',
+    'reports',
+  ],
   policy: ['policy', 'offers', 'checkout', 'admin'],
   profile: ['account', 'approvals', 'home', 'offers', 'checkout', 'admin'],
   support: ['support', 'home'],

@@ -33,12 +33,22 @@ export interface MapMarker {
 /** The map fills its parent and frames all markers. */
 export interface MapProps {
   markers: MapMarker[];
+  /** Framed instead if there is no marker. */
+  centre?: Coordinates;
   isInMainland: boolean;
   onSelectMarker?(id: string): void;
+  /** For a map with one marker. Called with the point that the user tapped or dragged it to. */
+  onMoveMarker?(coordinates: Coordinates): void;
   /** Called with the visible region after a pan or a zoom has ended. */
   onChangeRegion?(region: Region): void;
   /** Called if the map does not load, as on an Android phone without Google Play services. */
   onUnavailable(): void;
+}
+
+export interface MapDestination {
+  name: string;
+  coordinates: Coordinates;
+  isInMainland: boolean;
 }
 
 export interface PickedFile {
@@ -105,6 +115,8 @@ export interface Device {
   camera: DeviceCamera;
   /** Opens a `tel:` or `mailto:` address in the phone's own app. */
   openUrl(url: string): Promise<void>;
+  /** Shows `destination` in the phone's map app. Rejects if the phone has none. */
+  openMap(destination: MapDestination): Promise<void>;
 }
 
 export const DeviceContext = createContext<Device | null>(null);

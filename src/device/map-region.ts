@@ -24,3 +24,11 @@ export function getRegion(points: Coordinates[]): Region {
     longitudeDelta: longitudes.span,
   };
 }
+
+/** The points that a map frames when it mounts. */
+export function listFramedPoints(
+  markers: { coordinates: Coordinates }[],
+  centre?: Coordinates,
+): Coordinates[] {
+  return markers.length === 0 && centre ? [centre] : markers.map((marker) => marker.coordinates);
+}

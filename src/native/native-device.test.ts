@@ -4,9 +4,9 @@ import * as Network from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
 
+import { convertToGcj02 } from './map-coordinates';
 import { nativeDevice } from './native-device';
 import { getLinkPath } from './native-links';
-import { convertToGcj02 } from './native-map';
 
 jest.mock('expo-location/next', () => ({}));
 jest.mock('react-native-maps', () => ({}));

@@ -5,6 +5,7 @@ import { Platform, Share } from 'react-native';
 
 import type { Device } from '@/device/device';
 
+import { openMap } from './map-app';
 import { nativeCamera } from './native-camera';
 import { AndroidDatePicker, IosDatePicker } from './native-date-picker';
 import { pickDocument, shareFile } from './native-files';
@@ -39,6 +40,7 @@ export const nativeDevice: Device = {
   pickDocument,
   pickPhoto,
   camera: nativeCamera,
+  openMap,
 
   async openUrl(url) {
     await Linking.openURL(url);

@@ -1,4 +1,3 @@
-import gcoord from 'gcoord';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
@@ -6,20 +5,18 @@ import MapView, { Marker } from 'react-native-maps';
 import type { Coordinates } from '@/api/schema';
 import { MapPin } from '@/components/map-pin';
 import type { MapProps } from '@/device/device';
-import { getRegion } from '@/device/map-region';
+import { getRegion, listFramedPoints } from '@/device/map-region';
+
+import { convertToGcj02, convertToWgs84 } from './map-coordinates';
 
 const LOAD_TIMEOUT_MS = 8000;
 
-/** Maps of the mainland use GCJ-02, which is about 500 m from the WGS-84 that the API sends. */
-export function convertToGcj02({ longitude, latitude }: Coordinates): Coordinates {
-  const converted = gcoord.transform<[number, number]>([longitude, latitude], gcoord.WGS84, gcoord.GCJ02);
-  return { longitude: converted[0], latitude: converted[1] };
-}
-
 export function NativeMap({
   markers,
+  centre,
   isInMainland,
   onSelectMarker,
+  onMoveMarker,
   onChangeRegion,
   onUnavailable,
 }: MapProps): ReactNode {
@@ -31,24 +28,28 @@ export function NativeMap({
     return () => clearTimeout(timer);
   }, [isReady]);
 
-  const projectedMarkers = markers.map((marker) =>
-    isInMainland ? { ...marker, coordinates: convertToGcj02(marker.coordinates) } : marker,
-  );
+  const convertToMap = (point: Coordinates): Coordinates => (isInMainland ? convertToGcj02(point) : point);
+  const moveMarker = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: Coordinates } }): void =>
+    onMoveMarker?.(isInMainland ? convertToWgs84(coordinate) : coordinate);
   return (
     <MapView
       style={StyleSheet.absoluteFill}
-      initialRegion={getRegion(projectedMarkers.map((marker) => marker.coordinates))}
+      initialRegion={getRegion(listFramedPoints(markers, centre).map(convertToMap))}
       toolbarEnabled={false}
       // A rotated or tilted map reports its bounding box, which does not give its scale.
       rotateEnabled={false}
       pitchEnabled={false}
       onRegionChangeComplete={onChangeRegion}
+      onPress={moveMarker}
+      onPoiClick={moveMarker}
       onMapReady={() => setIsReady(true)}
     >
-      {projectedMarkers.map((marker) => (
+      {markers.map((marker) => (
         <Marker
           key={marker.id}
-          coordinate={marker.coordinates}
+          coordinate={convertToMap(marker.coordinates)}
+          draggable={onMoveMarker !== undefined}
+          onDragEnd={moveMarker}
           accessibilityLabel={marker.accessibilityLabel}
           zIndex={marker.isSelected ? 1 : 0}
           onPress={() => onSelectMarker?.(marker.id)}

@@ -92,10 +92,8 @@ test('a party above the diner limit is told that paying the excess still needs a
 test('the current location lists the restaurants near it', async () => {
   const app = await launchApp(server, await createAdmin(server));
   app.setLocation({ status: 'found', coordinates: { latitude: 31.197, longitude: 121.434 } });
-  await press('Meal');
-  await press(/^Near:/);
 
-  await press('Use current location');
+  await press('Meal');
 
   expect(await findControl(/^Book /)).toHaveAccessibleName(/Xujiahui/);
 });

@@ -103,7 +103,7 @@ test('without a driver nothing is charged, and the search opens again', async ()
   await expectText('No driver accepted in time. Nothing was charged.');
   expectNoWaitlistText();
   await press('Search again');
-  await expectText('Choose a route');
+  await expectText('Where to?');
 });
 
 test('a different final fare is shown beside the quote', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { parseYuan } from '@/lib/money';
 
@@ -23,7 +23,7 @@ async function searchRides(dropOffName = 'Lujiazui') {
 async function requestCurrentLocation() {
   await press('Car');
   await press(/^Pickup:/);
-  await press('Use current location');
+  await press('My location');
 }
 
 test('two places give quotes in order of price, with provider, class, wait, policy tag and points', async () => {
@@ -32,7 +32,7 @@ test('two places give quotes in order of price, with provider, class, wait, poli
   await searchRides();
 
   expect((await findControl('Request ¥68')).parent.parent).toHaveTextContent(
-    /Save 8 points.*Swiftreed Rides.*Economy.*In policy.*4 min away/,
+    /Swiftreed Rides.*Economy.*4 min away.*In policy.*Save 8 points/,
   );
   const prices = screen.getAllByText(/^¥[\d,.]+$/).map((element) => parseYuan(element.children.join('')));
   expect(prices).toEqual([...prices].sort((a, b) => a - b));
@@ -58,13 +58,13 @@ test('a phone without a map still reaches checkout', async () => {
   await expectText('Price details');
 });
 
-test('the current location becomes the pickup and is quoted', async () => {
+test('the current location fills the pickup when the screen opens', async () => {
   const app = await launchAsAdmin();
   app.setLocation({ status: 'found', coordinates: NEAR_XUJIAHUI });
 
-  await requestCurrentLocation();
+  await press('Car');
 
-  await expectText('Current location, near Xujiahui');
+  await findControl('Pickup: Near Xujiahui');
   await choosePlace('Drop-off', 'Lujiazui');
   expect(await findControl(/^Request ¥/)).toBeVisible();
 });
@@ -76,7 +76,6 @@ test('a denied permission leaves the picker open for manual entry', async () => 
   await requestCurrentLocation();
 
   await expectText("Farelane isn't allowed to use your location. Type a place instead.");
-  await press('Shanghai');
   await press(/^Lujiazui/);
   expect(await findControl(/^Pickup:/)).toHaveAccessibleName('Pickup: Lujiazui');
 });
@@ -129,4 +128,16 @@ test('going offline disables the quotes and says why', async () => {
 
   await expectText('Offline – booking needs a connection');
   expect(screen.getByRole('button', { name: 'Request ¥68' })).toBeDisabled();
+});
+
+test('a gateway without ride features offers neither Later nor an address', async () => {
+  await launchAsAdmin();
+  await server.control.setGatewayModes({ has_ride_features: false });
+  await press('Car');
+  await press(/^Drop-off:/);
+
+  await fireEvent.changeText(screen.getByRole('searchbox'), '世纪大道100号');
+
+  await expectText('No place matches');
+  expect(screen.queryByText('Later', { includeHiddenElements: true })).toBeNull();
 });

@@ -1,8 +1,10 @@
-import { press, typeText } from './app-driver';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-/** `placeName` is the start of a place's English name, such as "Lujiazui". */
+import { press } from './app-driver';
+
+/** `placeName` is a place's English name, such as "Lujiazui", or an address. */
 export async function choosePlace(fieldLabel: string, placeName: string) {
   await press(new RegExp(`^${fieldLabel}:`));
-  await typeText('Airport, station or district', placeName);
+  await fireEvent.changeText(await screen.findByRole('searchbox'), placeName);
   await press(new RegExp(`^${placeName}`));
 }

@@ -51,6 +51,7 @@ export function createTestPhone(initialLinkPath?: string) {
       readPermission: () => cameraPermission,
     }),
     openUrl: async (url) => void openedUrls.push(url),
+    openMap: async ({ name }) => void openedUrls.push(`map:${name}`),
   };
 
   return {

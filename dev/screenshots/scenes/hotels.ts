@@ -46,10 +46,11 @@ export const scenes: Record<string, Scene> = {
   async detail(context) {
     const { page, press, resizeViewport, capture } = context;
     await fillSearchForm(context);
-    await press(/^Area:/);
+    await press(/^Place or hotel name:/);
     await capture('hotels-area', 'Lujiazui');
-    await press('Lujiazui');
+    await press(/^Lujiazui/);
     await press('Search hotels');
+    await capture('hotels-near-place', 'Harbourlight Hotel Lujiazui');
     await press('Harbourlight Hotel Lujiazui');
     await resizeViewport({ height: 1500 });
     await capture('hotels-detail', 'Rooms and rates');

@@ -67,7 +67,7 @@ def find_initial_status(
     ):
         return None
     availability = get_availability(details)
-    if isinstance(details, CarDetails) or (
+    if (isinstance(details, CarDetails) and details.pickup_time is None) or (
         availability is SeatAvailability.WAITLIST and options.accepts_waitlist
     ):
         return BookingStatus.WAITLISTED

@@ -62,7 +62,9 @@ class FakeGateway(SupplierGateway):
             return await bookings.list_bookings(context)
 
     async def list_suppliers(self) -> list[Supplier]:
-        return list(SUPPLIERS)
+        if self.modes.has_ride_features:
+            return list(SUPPLIERS)
+        return [supplier.model_copy(update={"ride_features": []}) for supplier in SUPPLIERS]
 
     async def search_offers(self, request: SearchRequest) -> SearchResult:
         await self._apply_read_mode()

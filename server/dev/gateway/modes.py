@@ -24,5 +24,7 @@ class GatewayModes(BaseModel):
     # Train bookings to this city answer `sold_out`. A transfer's destination fails its second leg.
     sold_out_arrival_city_id: str | None = None
     has_no_driver: bool = False
+    # If false, no supplier declares a ride feature.
+    has_ride_features: bool = True
     # Added to a ride's quote when the ride is completed.
     final_fare_change_fen: int = 0

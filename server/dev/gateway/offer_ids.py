@@ -1,5 +1,7 @@
 """An offer id is its query's values and an index, such as `hotel~shanghai~2027-03-10~2027-03-12~4`."""
 
+from urllib.parse import unquote
+
 from pydantic import ValidationError
 
 from farelane.suppliers.details import TravelType
@@ -16,7 +18,11 @@ QUERY_CLASSES: dict[str, type[SearchQuery]] = {
 
 
 def encode_query(query: SearchQuery) -> str:
-    return SEPARATOR.join(str(value) for _, value in query)
+    """A default value is empty, and trailing empty values are omitted."""
+    values = query.model_dump(exclude_defaults=True) | {"type": query.type}
+    texts = (str(values.get(name, "")) for name in type(query).model_fields)
+    escaped_texts = (text.replace("%", "%25").replace(SEPARATOR, "%7E") for text in texts)
+    return SEPARATOR.join(escaped_texts).rstrip(SEPARATOR)
 
 
 def encode_offer_id(encoded_query: str, index: int) -> str:
@@ -30,6 +36,7 @@ def decode_query(offer_id: str) -> SearchQuery | None:
     if query_class is None:
         return None
     try:
-        return query_class.model_validate(dict(zip(query_class.model_fields, values, strict=False)))
+        fields = zip(query_class.model_fields, values[:-1], strict=False)
+        return query_class.model_validate({name: unquote(value) for name, value in fields if value})
     except ValidationError:
         return None

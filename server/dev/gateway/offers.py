@@ -60,6 +60,9 @@ def list_products_on_sale(query: SearchQuery, now: datetime) -> dict[str, Produc
     """Return the products by offer id, with every supplier's agreement rates."""
     if find_future_sales_opening(query, now):
         return {}
+    if isinstance(query, HotelQuery):
+        # Every search returns all of the city's hotels, at the same prices.
+        query = query.model_copy(update={"latitude": None, "longitude": None, "hotel_name": ""})
     products = (
         generate_ride_products(query, now)
         if isinstance(query, CarQuery)

@@ -3,6 +3,7 @@
 from collections.abc import Container
 from dataclasses import dataclass
 from datetime import datetime
+from random import Random
 
 from farelane.suppliers.details import Details, NamedEntity
 from farelane.suppliers.schemas import FeeTier, PriceComponent, PriceComponentKind, RateType
@@ -34,3 +35,8 @@ def round_price(yuan: float, *, step_yuan: int, reserved_prices: Container[int])
     while price in reserved_prices:
         price += step_yuan
     return price
+
+
+def generate_phone_number(random: Random) -> str:
+    """No exchange starts with 0, so the number cannot be reached."""
+    return f"+86 21 0000 {random.randint(1000, 9999)}"

@@ -41,7 +41,12 @@ def serialize_booking(context: CallContext, record: BookingRecord) -> Booking:
             )
         case CarDetails():
             booking.ride_status = compute_ride_status(
-                details, booking_id=record.id, status=status, booked_at=record.created_at, now=context.now
+                details,
+                booking_id=record.id,
+                status=status,
+                booked_at=record.created_at,
+                now=context.now,
+                flight_delay_minutes=context.modes.flight_delay_minutes,
             )
             booking.ride_status.final_fare_fen = record.final_fare_fen
         case MealDetails() if status is BookingStatus.CONFIRMED:

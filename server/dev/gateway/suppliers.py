@@ -2,7 +2,7 @@
 
 from farelane.core.language import LocalizedText
 from farelane.suppliers.details import NamedEntity, TravelType
-from farelane.suppliers.schemas import Supplier
+from farelane.suppliers.schemas import RideFeature, Supplier
 
 
 def create_entity(entity_id: str, en: str, zh: str) -> NamedEntity:
@@ -47,7 +47,12 @@ SUPPLIERS_BY_TRAVEL_TYPE = {
     TravelType.MEAL: [DINING_AGENCY],
 }
 SUPPLIERS = [
-    Supplier(id=supplier.id, name=supplier.name, travel_type=travel_type)
+    Supplier(
+        id=supplier.id,
+        name=supplier.name,
+        travel_type=travel_type,
+        ride_features=list(RideFeature) if travel_type is TravelType.CAR else [],
+    )
     for travel_type, suppliers in SUPPLIERS_BY_TRAVEL_TYPE.items()
     for supplier in suppliers
 ]

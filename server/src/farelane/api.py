@@ -35,6 +35,7 @@ from farelane.travel.fulfilment.routes import router as fulfilment_router
 from farelane.travel.offers.routes import router as offers_router
 from farelane.travel.orders.routes import company_router as company_orders_router
 from farelane.travel.orders.routes import router as orders_router
+from farelane.travel.places.routes import router as places_router
 from farelane.travel.trips.routes import router as trips_router
 from farelane.webhooks.routes import router as webhooks_router
 from farelane.workflows.decisions.routes import router as decisions_router
@@ -65,6 +66,7 @@ ROUTERS = [
     onboarding_router,
     orders_router,
     orphaned_orders_router,
+    places_router,
     points_router,
     policies_router,
     profiles_router,

@@ -18,5 +18,6 @@ import farelane.reports.models
 import farelane.support.models
 import farelane.travel.offers.models
 import farelane.travel.orders.models
+import farelane.travel.places.models
 import farelane.travel.trips.models
 import farelane.webhooks.models  # noqa: F401

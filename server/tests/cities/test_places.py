@@ -1,7 +1,5 @@
 import pytest
 
-from farelane.cities.catalog import CITIES
-from farelane.cities.places import LOCATION_BY_ID
 from tests.responses import get_error
 
 
@@ -46,5 +44,7 @@ async def test_coordinates_far_from_every_place_are_refused(admin):
     assert get_error(response) == (422, "outside_service_area")
 
 
-def test_every_bundled_place_has_its_own_id():
-    assert len(LOCATION_BY_ID) == sum(len(city.airports + city.stations + city.districts) for city in CITIES)
+async def test_city_centre_is_nearer_than_the_station_that_shares_its_coordinates(admin):
+    place = (await admin.get_json("/places/nearest", latitude=31.378, longitude=120.954))["place"]
+
+    assert place["id"] == "kunshan-city-centre"

@@ -3,7 +3,8 @@ from datetime import date, datetime, time, timedelta
 
 import pytest
 
-from farelane.cities.catalog import CITIES
+from dev.gateway.hotels.inventory import generate_hotels
+from farelane.cities.catalog import iterate_cities
 from farelane.suppliers.details import Cabin
 from farelane.suppliers.schemas import RateType
 from tests.suppliers.factories import (
@@ -126,15 +127,15 @@ async def test_city_without_an_airport_has_no_flights(gateway):
 
 
 async def test_every_city_with_an_airport_has_flights_to_lhasa(gateway):
-    city_ids = [city.id for city in CITIES if city.airports and city.id != "lhasa"]
+    city_ids = [city.id for city in iterate_cities() if city.airports and city.id != "lhasa"]
 
     assert [
         item for item in city_ids if not await list_offers(gateway, create_flight_query(item, "lhasa"))
     ] == []
 
 
-async def test_every_city_has_hotels(gateway):
-    assert [city.id for city in CITIES if not await list_offers(gateway, create_hotel_query(city.id))] == []
+def test_every_city_has_hotels():
+    assert [city.id for city in iterate_cities() if not generate_hotels(city.id)] == []
 
 
 async def test_stay_across_a_dst_transition_has_both_offsets(gateway):

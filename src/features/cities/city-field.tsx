@@ -7,7 +7,9 @@ import { CityPicker, type CityPickerProps } from './city-picker';
 import { useCity } from './queries';
 
 interface CityFieldProps
-  extends Omit<PickerFieldProps, 'text' | 'onPress'>, Pick<CityPickerProps, 'filter' | 'showsStations'> {
+  extends
+    Omit<PickerFieldProps, 'text' | 'onPress'>,
+    Pick<CityPickerProps, 'filter' | 'needsAirport' | 'showsStations'> {
   value: string | undefined;
   /** The chosen station of the city `value`. */
   stationId?: string;
@@ -19,6 +21,7 @@ export function CityField({
   stationId,
   onChange,
   filter,
+  needsAirport,
   showsStations,
   ...field
 }: CityFieldProps): ReactNode {
@@ -38,6 +41,7 @@ export function CityField({
         <CityPicker
           title={field.label}
           filter={filter}
+          needsAirport={needsAirport}
           showsStations={showsStations}
           onSelect={({ id }, chosenStationId) => onChange(id, chosenStationId)}
           onClose={() => setIsOpen(false)}

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { CityPicker } from './city-picker';
-import bundledCities from '../../../server/src/farelane/cities/cities.json';
+import { BUNDLED_CITIES } from '../../../tests/support/bundled-cities';
 import { observeReads, renderScreen } from '../../../tests/support/render-screen';
 
 function PickerScreen() {
@@ -10,7 +10,9 @@ function PickerScreen() {
 
 test('a keystroke that narrows the matches renders none of the remaining rows', async () => {
   const onRender = jest.fn();
-  const cities = bundledCities.map((city) => observeReads({ ...city }, 'region', () => onRender(city.id)));
+  const cities = BUNDLED_CITIES.filter((city) => city.is_popular).map((city) =>
+    observeReads({ ...city }, 'region', () => onRender(city.id)),
+  );
   await renderScreen(PickerScreen, { cities });
   await fireEvent.changeText(screen.getByRole('searchbox'), 'sh');
   expect(onRender).toHaveBeenCalledWith('shanghai');
@@ -21,4 +23,16 @@ test('a keystroke that narrows the matches renders none of the remaining rows', 
   expect(screen.getByText('Shanghai')).toBeVisible();
   expect(screen.queryByText('Shenzhen')).toBeNull();
   expect(onRender).not.toHaveBeenCalled();
+});
+
+test('a city without an airport chooses the city of the nearest one', async () => {
+  const onSelect = jest.fn();
+  await renderScreen(() => <CityPicker needsAirport title="To" onSelect={onSelect} onClose={jest.fn()} />, {
+    cities: BUNDLED_CITIES,
+  });
+  await fireEvent.changeText(screen.getByRole('searchbox'), '昆山');
+
+  await fireEvent.press(screen.getByText('No airport. Fly via Shanghai, 41 km away'));
+
+  expect(onSelect.mock.calls[0][0].id).toBe('shanghai');
 });

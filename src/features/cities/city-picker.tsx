@@ -10,18 +10,20 @@ import { Sheet } from '@/components/sheet';
 import { EmptyState } from '@/components/states';
 import { useTranslation } from '@/locales/use-translation';
 
-import { CityRow, type CitySelection } from './city-row';
+import { CityRow, type CitySelection, NearestAirportRow } from './city-row';
 import { CityShortcuts, recentCityIds } from './city-shortcuts';
 import { useCities } from './queries';
 import { searchCities, sortCities } from './search-cities';
 
 interface CitySearchProps extends CitySelection {
-  /** Restricts the list, for example to cities that have an airport. */
+  /** Restricts the list, for example to cities that have a station. */
   filter?(city: City): boolean;
+  /** Lists a city without an airport only as a search result, which then chooses the nearest airport's city. */
+  needsAirport?: boolean;
 }
 
 /** Holds the typed text, so that a keystroke does not render the sheet. */
-function CitySearch({ filter, ...selection }: CitySearchProps): ReactNode {
+export function CitySearch({ filter, needsAirport, ...selection }: CitySearchProps): ReactNode {
   const { t, language } = useTranslation();
   const query = useCities();
   const [text, setText] = useState('');
@@ -29,11 +31,15 @@ function CitySearch({ filter, ...selection }: CitySearchProps): ReactNode {
     () => sortCities(query.data?.filter((city) => filter?.(city) ?? true) ?? [], language),
     [query.data, filter, language],
   );
+  const listedCities = useMemo(
+    () => cities.filter((city) => !needsAirport || city.airports.length > 0),
+    [cities, needsAirport],
+  );
   const isSearching = text.trim() !== '';
   const header = (
     <>
       <ScrollReset resetKey={text} />
-      {!isSearching && <CityShortcuts cities={cities} onSelect={selection.onSelect} />}
+      {!isSearching && <CityShortcuts cities={listedCities} onSelect={selection.onSelect} />}
     </>
   );
   return (
@@ -49,9 +55,15 @@ function CitySearch({ filter, ...selection }: CitySearchProps): ReactNode {
       <QueryContent query={query}>
         {() => (
           <FlashList
-            data={isSearching ? searchCities(cities, text) : cities}
+            data={isSearching ? searchCities(cities, text) : listedCities}
             keyExtractor={(city) => city.id}
-            renderItem={({ item }) => <CityRow city={item} {...selection} />}
+            renderItem={({ item }) =>
+              needsAirport && item.nearest_airport ? (
+                <NearestAirportRow city={item} airport={item.nearest_airport} onSelect={selection.onSelect} />
+              ) : (
+                <CityRow city={item} {...selection} />
+              )
+            }
             ListHeaderComponent={header}
             ListEmptyComponent={
               <EmptyState icon="search-off" title={t('cities.empty')} message={t('cities.emptyHint')} />

@@ -1,12 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { City } from '@/api/schema';
+import type { City, NearestAirport } from '@/api/schema';
 import { Chip, ChipGroup } from '@/components/chip';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useTranslation } from '@/locales/use-translation';
+
+import { useCity } from './queries';
 
 export interface CitySelection {
   /** Offers each station of a city that has several, instead of showing airport codes. */
@@ -50,3 +52,29 @@ export const CityRow = memo(function CityRow({
     </View>
   );
 });
+
+interface NearestAirportRowProps extends Pick<CitySelection, 'onSelect'> {
+  city: City;
+  airport: NearestAirport;
+}
+
+/** A city without an airport. Pressing it chooses the city of `airport`. */
+export function NearestAirportRow({ city, airport, onSelect }: NearestAirportRowProps): ReactNode {
+  const { t, localize } = useTranslation();
+  const airportCity = useCity(airport.city_id);
+  if (!airportCity) return null;
+  return (
+    <Touchable
+      onPress={() => onSelect(airportCity)}
+      className="min-h-14 flex-row items-center gap-1.5 border-b border-border py-2"
+    >
+      <View className="flex-1">
+        <Text className="font-medium text-row">{localize(city.name)}</Text>
+        <Text className="text-caption text-muted">
+          {t('cities.nearestAirport', { city: localize(airportCity.name), distance: airport.distance_km })}
+        </Text>
+      </View>
+      <Pill tone="primary" icon="near-me" label={airport.id} />
+    </Touchable>
+  );
+}

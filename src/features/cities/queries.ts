@@ -16,3 +16,8 @@ export function useCities(): UseQueryResult<City[]> {
 export function useCity(cityId: string | undefined): City | undefined {
   return useCities().data?.find((city) => city.id === cityId);
 }
+
+/** True until the cities have loaded. */
+export function useIsInMainland(cityId: string): boolean {
+  return useCity(cityId)?.tier !== 'outside_mainland';
+}

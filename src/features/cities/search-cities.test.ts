@@ -1,10 +1,8 @@
-import type { City } from '@/api/schema';
-
 import { searchCities } from './search-cities';
-import cities from '../../../server/src/farelane/cities/cities.json';
+import { BUNDLED_CITIES } from '../../../tests/support/bundled-cities';
 
 function searchCityNames(text: string) {
-  return searchCities(cities as City[], text).map((city) => city.name.en);
+  return searchCities(BUNDLED_CITIES, text).map((city) => city.name.en);
 }
 
 test.each([
@@ -18,6 +16,7 @@ test.each([
   ['full-width letters', 'ＰＥＫ', 'Beijing'],
   ['an airport name', '虹桥', 'Shanghai'],
   ['a station name with its suffix', '北京南站', 'Beijing'],
+  ['a name without its umlaut', 'dusseldorf', 'Düsseldorf'],
   ['a name without its apostrophe', 'xian', "Xi'an"],
 ])('%s ranks its city first', (_description, text, expectedName) => {
   expect(searchCityNames(text)[0]).toBe(expectedName);
@@ -31,7 +30,7 @@ test('a prefix match ranks above a match inside a name', () => {
 });
 
 test('a popular city ranks above an equal match', () => {
-  const [city] = cities as City[];
+  const [city] = BUNDLED_CITIES;
   const candidates = [
     { ...city, id: 'other', is_popular: false },
     { ...city, id: 'popular', is_popular: true },

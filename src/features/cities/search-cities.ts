@@ -8,14 +8,31 @@ function normalizeTerm(text: string): string {
     .replace(/[\u0300-\u036f\s'’.-]/g, '');
 }
 
+interface SearchTerms {
+  names: string[];
+  initials: string;
+  terminalNames: string[];
+}
+
+/** Normalizing every city's names takes longer than a keystroke may, so it is done once. */
+const termsByCity = new WeakMap<City, SearchTerms>();
+
+function getSearchTerms(city: City): SearchTerms {
+  const terms = termsByCity.get(city) ?? {
+    names: [city.name.en, city.name.zh, `${city.name.zh}市`, city.pinyin].map(normalizeTerm),
+    initials: city.pinyin.replace(/\B\w|\s/g, ''),
+    terminalNames: [
+      ...city.airports.flatMap(({ name }) => [name.en, name.zh]),
+      ...city.stations.flatMap(({ name }) => [`${name.en} Station`, `${name.zh}站`]),
+    ].map(normalizeTerm),
+  };
+  termsByCity.set(city, terms);
+  return terms;
+}
+
 /** Lower is better. Infinity is no match. */
 function rankCity(city: City, term: string): number {
-  const names = [city.name.en, city.name.zh, `${city.name.zh}市`, city.pinyin].map(normalizeTerm);
-  const initials = city.pinyin.replace(/\B\w|\s/g, '');
-  const terminalNames = [
-    ...city.airports.flatMap(({ name }) => [name.en, name.zh]),
-    ...city.stations.flatMap(({ name }) => [`${name.en} Station`, `${name.zh}站`]),
-  ].map(normalizeTerm);
+  const { names, initials, terminalNames } = getSearchTerms(city);
   const matches = [
     names.includes(term),
     city.airports.some((airport) => airport.id.toLowerCase() === term),
@@ -28,8 +45,10 @@ function rankCity(city: City, term: string): number {
 
 /** By pinyin in Chinese, and by name in English. */
 export function sortCities(cities: City[], language: Language): City[] {
-  const getKey = (city: City): string => (language === 'zh' ? city.pinyin : city.name.en.toLowerCase());
-  return [...cities].sort((a, b) => (getKey(a) < getKey(b) ? -1 : 1));
+  return cities
+    .map((city) => ({ city, key: language === 'zh' ? city.pinyin : normalizeTerm(city.name.en) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ city }) => city);
 }
 
 /** Matches Chinese, English, pinyin, pinyin initials, airport codes, and airport and station names. */

@@ -28,7 +28,7 @@ interface CoverDrawing {
 }
 
 /** Returns a deterministic generator of integers from 0 to `bound - 1`: a Lehmer generator seeded with `seed`. */
-function createRandom(seed: string): (bound: number) => number {
+export function createRandom(seed: string): (bound: number) => number {
   const modulus = 2 ** 31 - 1;
   let state =
     [...seed].reduce((hash, character) => ((hash + character.charCodeAt(0)) * 48271) % modulus, 7) || 1;

@@ -1,19 +1,23 @@
-import type { Hotel, Room } from '@/api/schema';
+import type { Hotel, Room, SearchResponse } from '@/api/schema';
 import { matchesSelection, sortOffers } from '@/features/offers/filter-values';
 import type { Flag } from '@/features/offers/flag-chips';
 import type { OfferOf } from '@/features/offers/queries';
 
+import { getCancellationTerms } from './cancellation-terms';
+
 export type HotelOffer = OfferOf<'hotel'>;
 
-export const HOTEL_SORTS = ['price', 'rating', 'stars'] as const;
+export const HOTEL_SORTS = ['price', 'distance', 'rating', 'stars'] as const;
 export const HOTEL_KINDS = ['chain', 'independent'] as const;
 
+type HotelDistances = SearchResponse['distance_metres_by_hotel_id'];
 export type HotelSort = (typeof HOTEL_SORTS)[number];
 type HotelKind = (typeof HOTEL_KINDS)[number];
 
 export type HotelFilters = {
   isInPolicy: boolean;
   hasBreakfast: boolean;
+  hasFreeCancellation: boolean;
   districtIds: string[];
   starCounts: number[];
   kinds: HotelKind[];
@@ -22,6 +26,7 @@ export type HotelFilters = {
 export const EMPTY_HOTEL_FILTERS: HotelFilters = {
   isInPolicy: false,
   hasBreakfast: false,
+  hasFreeCancellation: false,
   districtIds: [],
   starCounts: [],
   kinds: [],
@@ -30,6 +35,7 @@ export const EMPTY_HOTEL_FILTERS: HotelFilters = {
 export const HOTEL_FLAGS: Flag<HotelFilters>[] = [
   { name: 'isInPolicy', labelKey: 'offers.inPolicyOnly' },
   { name: 'hasBreakfast', labelKey: 'hotels.breakfast' },
+  { name: 'hasFreeCancellation', labelKey: 'hotels.benefits.freeCancellation' },
 ];
 
 export interface RoomRates {
@@ -37,8 +43,9 @@ export interface RoomRates {
   views: HotelOffer[];
 }
 
-const SORT_KEYS: Record<HotelSort, (view: HotelOffer) => number> = {
+const SORT_KEYS: Record<HotelSort, (view: HotelOffer, distances: HotelDistances) => number> = {
   price: ({ offer }) => offer.price_fen,
+  distance: ({ offer }, distances) => distances[offer.details.hotel.id] ?? Infinity,
   rating: ({ offer }) => -offer.details.hotel.guest_rating,
   stars: ({ offer }) => -offer.details.hotel.star_count,
 };
@@ -47,17 +54,19 @@ function getHotelKind(hotel: Hotel): HotelKind {
   return hotel.chain ? 'chain' : 'independent';
 }
 
-function matchesFilters({ verdict, offer: { details } }: HotelOffer, filters: HotelFilters): boolean {
+function matchesFilters({ verdict, offer }: HotelOffer, filters: HotelFilters): boolean {
+  const { details } = offer;
   return (
     (!filters.isInPolicy || verdict.in_policy) &&
     (!filters.hasBreakfast || details.has_breakfast) &&
+    (!filters.hasFreeCancellation || getCancellationTerms(offer, Date.now()).kind === 'free') &&
     matchesSelection(filters.districtIds, details.hotel.district.id) &&
     matchesSelection(filters.starCounts, details.hotel.star_count) &&
     matchesSelection(filters.kinds, getHotelKind(details.hotel))
   );
 }
 
-/** Returns each hotel's cheapest offer that matches `filters`. `views` must be in ascending order of price. */
+/** Returns each hotel's cheapest offer that matches `filters`. A hotel's offers must be in ascending order of price. */
 export function listCheapestOffers(views: HotelOffer[], filters: HotelFilters): HotelOffer[] {
   const viewsByHotelId = new Map<string, HotelOffer>();
   for (const view of views) {
@@ -67,8 +76,12 @@ export function listCheapestOffers(views: HotelOffer[], filters: HotelFilters): 
   return [...viewsByHotelId.values()];
 }
 
-export function sortHotels(views: HotelOffer[], sort: HotelSort): HotelOffer[] {
-  return sortOffers(views, SORT_KEYS[sort]);
+export function sortHotels(
+  views: HotelOffer[],
+  sort: HotelSort,
+  distances: HotelDistances = {},
+): HotelOffer[] {
+  return sortOffers(views, (view) => SORT_KEYS[sort](view, distances));
 }
 
 /** Groups the offers of `hotelId` by room. Rooms and rates keep the order of `views`. */

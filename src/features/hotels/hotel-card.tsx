@@ -1,11 +1,13 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/card';
-import { CornerTabs } from '@/features/offers/corner-tabs';
-import { RateTags } from '@/features/offers/rate-tags';
+import { Text } from '@/components/text';
+import { describePoints } from '@/features/policy/describe-policy';
 import { PolicyTag } from '@/features/policy/policy-tags';
+import { useTranslation } from '@/locales/use-translation';
 
+import { getCancellationTerms } from './cancellation-terms';
 import type { HotelOffer } from './filter-hotels';
 import { HotelCover } from './hotel-cover';
 import { HotelHeading } from './hotel-heading';
@@ -14,27 +16,45 @@ import { NightlyPrice } from './nightly-price';
 interface HotelCardProps {
   /** The hotel's cheapest offer. */
   view: HotelOffer;
+  /** Such as "1.2 km from Lujiazui". */
+  distance: string | undefined;
   onSelect(hotelId: string): void;
 }
 
-export const HotelCard = memo(function HotelCard({ view, onSelect }: HotelCardProps): ReactNode {
+export const HotelCard = memo(function HotelCard({ view, distance, onSelect }: HotelCardProps): ReactNode {
+  const translator = useTranslation();
+  const { t } = translator;
+  const [mountedAt] = useState(Date.now);
   const { offer, verdict } = view;
-  const { hotel } = offer.details;
+  const { hotel, has_breakfast } = offer.details;
+  const points = describePoints(translator, verdict);
+  const benefits = [
+    has_breakfast && t('hotels.benefits.breakfast'),
+    getCancellationTerms(offer, mountedAt).kind === 'free' && t('hotels.benefits.freeCancellation'),
+  ].filter(Boolean);
   return (
-    <Card className="grow gap-2.5 px-4 py-3" onPress={() => onSelect(hotel.id)}>
-      <CornerTabs view={view} />
-      <View className="grow flex-row gap-3">
-        <HotelCover hotel={hotel} className="h-[88px] w-[88px] rounded-field" />
-        <View className="flex-1">
-          <HotelHeading hotel={hotel} />
-        </View>
+    <Card className="grow flex-row gap-0 p-0" onPress={() => onSelect(hotel.id)}>
+      <View className="w-[30%]">
+        <HotelCover hotel={hotel} className="flex-1" />
+        {view.is_lowest_price && (
+          <View className="absolute left-0 top-0 rounded-br-field bg-success px-2.5 py-0.5">
+            <Text className="font-bold text-caption text-on-primary">{t('offers.lowestPrice')}</Text>
+          </View>
+        )}
       </View>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 flex-row flex-wrap gap-1.5">
+      <View className="flex-1 gap-1 p-3">
+        <HotelHeading hotel={hotel} distance={distance} />
+        {benefits.length > 0 && (
+          <Text className="font-medium text-caption text-success">{benefits.join(' · ')}</Text>
+        )}
+        <Text className="grow text-caption text-muted">
+          {t(`travel.rateTypes.${offer.rate_type}`)}
+          {points ? <Text className="font-semibold text-caption text-accent-text"> · {points}</Text> : null}
+        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <PolicyTag verdict={verdict} />
-          <RateTags offer={offer} />
+          <NightlyPrice verdict={verdict} />
         </View>
-        <NightlyPrice verdict={verdict} />
       </View>
     </Card>
   );

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { HotelOffer } from './filter-hotels';
-import { HotelCard } from './hotel-card';
 
 const GUTTER = 16;
 const GAP = 8;
@@ -11,11 +10,11 @@ const PREVIEW_WIDTH = 12;
 
 interface HotelCarouselProps {
   views: HotelOffer[];
-  onOpenHotel(hotelId: string): void;
+  renderCard(view: HotelOffer): ReactNode;
 }
 
 /** One hotel card at a time, scrolling sideways. */
-export function HotelCarousel({ views, onOpenHotel }: HotelCarouselProps): ReactNode {
+export function HotelCarousel({ views, renderCard }: HotelCarouselProps): ReactNode {
   const cardWidth = useWindowDimensions().width - 2 * GUTTER - (views.length > 1 ? PREVIEW_WIDTH : 0);
   return (
     <ScrollView
@@ -27,7 +26,7 @@ export function HotelCarousel({ views, onOpenHotel }: HotelCarouselProps): React
     >
       {views.map((view) => (
         <View key={view.id} style={{ width: cardWidth }}>
-          <HotelCard view={view} onSelect={onOpenHotel} />
+          {renderCard(view)}
         </View>
       ))}
     </ScrollView>

@@ -1,79 +1,55 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { Image, StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
 
 import type { Hotel } from '@/api/schema';
 import { mergeClasses } from '@/theme/merge-classes';
-import { COLORS } from '@/theme/tokens';
 
-import { COVER_HEIGHT, COVER_WIDTH, createCoverDrawing, type Sky } from './cover-drawing';
+import { BuildingScene } from './building-scene';
+import { COVER_HEIGHT, COVER_WIDTH, createRandom } from './cover-drawing';
+import { BedroomScene, CourtyardScene, LobbyScene, PoolScene, SCENE_PALETTES } from './cover-scenes';
 
-const { light, dark } = COLORS;
-
-interface CoverColors {
-  sky: string;
-  skyOpacity: number;
-  sun: string;
-  skyline: string;
-  walls: string;
-  roof: string;
-  windows: string;
+/** The same hotel always gets the same scene, among those that suit it. */
+function renderScene(hotel: Hotel): ReactNode {
+  const nextInteger = createRandom(hotel.id + hotel.name.en);
+  const palette = SCENE_PALETTES[nextInteger(SCENE_PALETTES.length)];
+  const scenes = [BedroomScene, hotel.star_count >= 4 ? LobbyScene : CourtyardScene];
+  if (hotel.amenities.includes('pool')) scenes.push(PoolScene);
+  const Scene = scenes[nextInteger(scenes.length + 1)];
+  return Scene && palette ? <Scene {...palette} /> : <BuildingScene hotel={hotel} />;
 }
 
-/** Like a photograph, a cover has the same colours in both themes. */
-const COLORS_BY_SKY: Record<Sky, CoverColors> = {
-  day: {
-    sky: dark.primary,
-    skyOpacity: 0.45,
-    sun: dark.accent,
-    skyline: light.header,
-    walls: light.surface,
-    roof: light.header,
-    windows: light.header,
-  },
-  dusk: {
-    sky: dark.accent,
-    skyOpacity: 0.65,
-    sun: light.surface,
-    skyline: light['accent-text'],
-    walls: light.header,
-    roof: light['accent-text'],
-    windows: light.surface,
-  },
-  night: {
-    sky: light.header,
-    skyOpacity: 1,
-    sun: light.surface,
-    skyline: dark.primary,
-    walls: dark.primary,
-    roof: light.border,
-    windows: light.header,
-  },
-};
+interface HotelCoverProps {
+  hotel: Hotel;
+  photoIndex?: number;
+  /** Gives the size. */
+  className: string;
+}
 
-/** `className` gives the size. */
-export function HotelCover({ hotel, className }: { hotel: Hotel; className: string }): ReactNode {
-  const drawing = createCoverDrawing(hotel);
-  const colors = COLORS_BY_SKY[drawing.sky];
+/** The supplier's photo over a drawing, which shows until the photo has loaded or if there is none. */
+export function HotelCover({ hotel, photoIndex = 0, className }: HotelCoverProps): ReactNode {
+  const uri = hotel.photo_urls[photoIndex];
   return (
     <View aria-hidden className={mergeClasses('overflow-hidden bg-on-header', className)}>
       <Svg
+        style={StyleSheet.absoluteFill}
         width="100%"
         height="100%"
         viewBox={`0 0 ${COVER_WIDTH} ${COVER_HEIGHT}`}
         preserveAspectRatio="xMidYMax slice"
       >
-        <Rect width={COVER_WIDTH} height={COVER_HEIGHT} fill={colors.sky} fillOpacity={colors.skyOpacity} />
-        <Circle cx={drawing.sun.x} cy={drawing.sun.y} r={11} fill={colors.sun} />
-        <Path d={drawing.skyline} fill={colors.skyline} fillOpacity={0.2} />
-        <Path d={drawing.wing + drawing.tower} fill={colors.walls} />
-        <Path d={drawing.wing} fill={light.scrim} fillOpacity={0.14} />
-        <Path d={drawing.roof} fill={colors.roof} />
-        <Path d={drawing.unlitWindows} fill={colors.windows} fillOpacity={0.45} />
-        <Path d={drawing.litWindows + drawing.entrance} fill={dark.accent} />
-        <Path d={drawing.trees} fill={light.success} />
-        <Path d={drawing.ground} fill={dark['input-border']} />
+        {renderScene(hotel)}
       </Svg>
+      {uri ? (
+        <Image
+          // A recycled row would otherwise show the previous hotel's photo until this one has loaded.
+          key={uri}
+          testID="hotel-photo"
+          source={{ uri, cache: 'force-cache' }}
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 }

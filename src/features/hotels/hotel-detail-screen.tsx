@@ -14,6 +14,7 @@ import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { groupRatesByRoom } from './filter-hotels';
+import { buildHotelParameters } from './hotel-focus';
 import { HotelOverview } from './hotel-overview';
 import { RoomCard } from './room-card';
 import { StayBar } from './stay-bar';
@@ -21,8 +22,8 @@ import { getStayTripPrefill } from './stay-dates';
 
 export function HotelDetailScreen({ navigation, route }: ScreenProps<'HotelDetail'>): ReactNode {
   const { t } = useTranslation();
-  const { booking, query, hotelId } = route.params;
-  const search = useOffers({ type: 'hotel', ...query });
+  const { booking, query, focus, hotelId } = route.params;
+  const search = useOffers(buildHotelParameters(query, focus));
   const selectOffer = useSelectOffer();
   const rooms = groupRatesByRoom(search.data?.offers ?? [], hotelId);
   const hotel = rooms[0]?.views[0]?.offer.details.hotel;

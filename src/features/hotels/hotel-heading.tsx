@@ -7,14 +7,21 @@ import { Text } from '@/components/text';
 import { RatingBadge } from '@/features/offers/rate-tags';
 import { useTranslation } from '@/locales/use-translation';
 
-/** The name, class, guest rating, area and chain of a hotel. */
-export function HotelHeading({ hotel }: { hotel: Hotel }): ReactNode {
-  const { t, localize } = useTranslation();
+/** The name, class and guest rating of a hotel, then its area with `distance`, or else with its chain. */
+export function HotelHeading({ hotel, distance }: { hotel: Hotel; distance?: string }): ReactNode {
+  const { t, localize, formatNumber } = useTranslation();
   const chainName = hotel.chain ? localize(hotel.chain.name) : t('hotels.kinds.independent');
+  const count = hotel.review_count;
   return (
     <View className="gap-1">
-      <Text className="font-bold text-title">{localize(hotel.name)}</Text>
-      <View className="flex-row items-center gap-2">
+      <Text className="font-bold text-button">{localize(hotel.name)}</Text>
+      <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
+        <RatingBadge rating={hotel.guest_rating} />
+        {count ? (
+          <Text className="text-caption text-muted">
+            {t('hotels.reviews', { count, total: formatNumber(count) })}
+          </Text>
+        ) : null}
         <View
           accessible
           role="img"
@@ -22,13 +29,12 @@ export function HotelHeading({ hotel }: { hotel: Hotel }): ReactNode {
           className="flex-row"
         >
           {Array.from({ length: hotel.star_count }, (_, index) => (
-            <Icon key={index} name="star" size={15} color="accent" />
+            <Icon key={index} name="star" size={13} color="accent" />
           ))}
         </View>
-        <RatingBadge rating={hotel.guest_rating} />
       </View>
-      <Text className="text-caption text-muted">
-        {localize(hotel.district.name)} · {chainName}
+      <Text numberOfLines={2} className="text-caption text-muted">
+        {localize(hotel.district.name)} · {distance ?? chainName}
       </Text>
     </View>
   );

@@ -40,11 +40,11 @@ interface HotelMapProps extends Pick<MapProps, 'isInMainland' | 'onUnavailable'>
   /** One offer for each hotel, at least one. The first is selected initially. */
   views: HotelOffer[];
   header: ReactNode;
-  onOpenHotel(hotelId: string): void;
+  renderCard(view: HotelOffer): ReactNode;
 }
 
 /** Price pins, above the cards of the selected pin's hotels. Pressing a shared pin zooms in on its hotels. */
-export function HotelMap({ views, header, onOpenHotel, ...mapProps }: HotelMapProps): ReactNode {
+export function HotelMap({ views, header, renderCard, ...mapProps }: HotelMapProps): ReactNode {
   const translator = useTranslation();
   const { Map: DeviceMap } = useDevice();
   const { width, height } = useWindowDimensions();
@@ -100,7 +100,7 @@ export function HotelMap({ views, header, onOpenHotel, ...mapProps }: HotelMapPr
         )}
       </View>
       <View className="pt-3" style={{ paddingBottom }}>
-        <HotelCarousel key={selectedCluster[0].id} views={selectedCluster} onOpenHotel={onOpenHotel} />
+        <HotelCarousel key={selectedCluster[0].id} views={selectedCluster} renderCard={renderCard} />
       </View>
     </>
   );

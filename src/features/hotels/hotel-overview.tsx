@@ -7,7 +7,8 @@ import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/locales/use-translation';
 
-import { HotelCover } from './hotel-cover';
+import { HotelActions } from './hotel-actions';
+import { HotelGallery } from './hotel-gallery';
 import { HotelHeading } from './hotel-heading';
 
 const AMENITY_ICONS: Record<Amenity, IconName> = {
@@ -24,7 +25,7 @@ export function HotelOverview({ hotel }: { hotel: Hotel }): ReactNode {
   const { t, localize } = useTranslation();
   return (
     <Card>
-      <HotelCover hotel={hotel} className="-mx-4 -mt-4 h-[136px]" />
+      <HotelGallery hotel={hotel} />
       <HotelHeading hotel={hotel} />
       <View className="flex-row items-center gap-1.5">
         <Icon name="place" size={16} color="primary" />
@@ -32,6 +33,7 @@ export function HotelOverview({ hotel }: { hotel: Hotel }): ReactNode {
           {localize(hotel.address)}
         </Text>
       </View>
+      <HotelActions hotel={hotel} />
       {hotel.amenities.length > 0 && (
         <>
           <Divider />

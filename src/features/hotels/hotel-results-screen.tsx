@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 
 import { Banner } from '@/components/banner';
 import { Header, HeaderButton } from '@/components/header';
@@ -10,6 +10,7 @@ import { BookingScreen } from '@/features/offers/booking-screen';
 import { FilterButton, NoMatchState } from '@/features/offers/filter-sheet';
 import { countActiveFilters } from '@/features/offers/filter-values';
 import { ResultsChipBar } from '@/features/offers/flag-chips';
+import { formatDistance } from '@/features/offers/format-distance';
 import { OfferList } from '@/features/offers/offer-list';
 import { type SearchResponseOf, useOffers } from '@/features/offers/queries';
 import { SearchNotices } from '@/features/offers/search-notices';
@@ -20,37 +21,38 @@ import {
   EMPTY_HOTEL_FILTERS,
   HOTEL_FLAGS,
   HOTEL_SORTS,
+  type HotelOffer,
   type HotelSort,
   listCheapestOffers,
   sortHotels,
 } from './filter-hotels';
 import { HotelCard } from './hotel-card';
 import { HotelFilterSheet } from './hotel-filter-sheet';
+import { buildHotelParameters, describeFocus } from './hotel-focus';
 import { HotelMap } from './hotel-map';
 import { StayBar } from './stay-bar';
 import { getStayTripPrefill } from './stay-dates';
 
 export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResults'>): ReactNode {
-  const { t, localize, formatList } = useTranslation();
-  const { booking, query, districtId } = route.params;
+  const translator = useTranslation();
+  const { t, localize, formatList } = translator;
+  const { booking, query, focus } = route.params;
   const { changeOrderId } = booking;
-  const search = useOffers({ type: 'hotel', ...query });
+  const search = useOffers(buildHotelParameters(query, focus));
   const city = useCity(query.city_id);
   const hasMap = useDevice().Map !== null;
   const [mapState, setMapState] = useState<'hidden' | 'visible' | 'unavailable'>('hidden');
-  const [sort, setSort] = useState<HotelSort>('price');
-  const [filters, setFilters] = useState({
-    ...EMPTY_HOTEL_FILTERS,
-    districtIds: districtId ? [districtId] : [],
-  });
+  const [sort, setSort] = useState<HotelSort>(focus?.place ? 'distance' : 'price');
+  const [filters, setFilters] = useState(EMPTY_HOTEL_FILTERS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openHotel = useCallback(
-    (hotelId: string) => navigation.navigate('HotelDetail', { booking, query, hotelId }),
-    [navigation, query, booking],
+    (hotelId: string) => navigation.navigate('HotelDetail', { booking, query, focus, hotelId }),
+    [navigation, query, focus, booking],
   );
 
   const allViews = search.data?.offers ?? [];
-  const views = sortHotels(listCheapestOffers(allViews, filters), sort);
+  const distances = search.data?.distance_metres_by_hotel_id ?? {};
+  const views = sortHotels(listCheapestOffers(allViews, filters), sort, distances);
   const districts = city?.districts ?? [];
   const isMapVisible = mapState === 'visible';
 
@@ -60,7 +62,9 @@ export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResu
     allViews.length > 0 && t('hotels.count', { count: views.length }),
     formatList(
       districts.filter(({ id }) => filters.districtIds.includes(id)).map(({ name }) => localize(name)),
-    ) || t('hotels.allAreas'),
+    ) ||
+      describeFocus(translator, focus) ||
+      t('hotels.allAreas'),
   ];
   const mapToggle = hasMap && mapState !== 'unavailable' && (
     <HeaderButton
@@ -84,6 +88,17 @@ export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResu
     </Header>
   );
 
+  function renderCard(view: HotelOffer): ReactElement {
+    const metres = distances[view.offer.details.hotel.id];
+    const distance =
+      metres === undefined
+        ? undefined
+        : t(focus?.place ? 'hotels.distance.fromPlace' : 'hotels.distance.fromCentre', {
+            distance: formatDistance(translator, metres),
+          });
+    return <HotelCard view={view} distance={distance} onSelect={openHotel} />;
+  }
+
   function renderResults(response: SearchResponseOf<'hotel'>): ReactNode {
     const noticesProps = { response, tripPrefill: getStayTripPrefill(query), onRefetch: search.refetch };
     const criteria = [query, sort, filters];
@@ -95,7 +110,7 @@ export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResu
           views={views}
           header={<SearchNotices {...noticesProps} />}
           isInMainland={city?.tier !== 'outside_mainland'}
-          onOpenHotel={openHotel}
+          renderCard={renderCard}
           onUnavailable={() => setMapState('unavailable')}
         />
       );
@@ -105,13 +120,22 @@ export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResu
         {...noticesProps}
         criteria={criteria}
         items={views}
-        renderItem={(view) => <HotelCard view={view} onSelect={openHotel} />}
+        renderItem={renderCard}
         extraNotice={
           mapState === 'unavailable' && <Banner tone="muted" message={t('hotels.map.unavailable')} />
         }
         empty={
           allViews.length > 0 ? (
             <NoMatchState title={t('hotels.filters.empty')} onReset={() => setFilters(EMPTY_HOTEL_FILTERS)} />
+          ) : focus?.name ? (
+            <EmptyState
+              icon="search-off"
+              title={t('hotels.focus.noMatch', { name: focus.name })}
+              action={{
+                title: t('hotels.focus.showAll'),
+                onPress: () => navigation.setParams({ focus: undefined }),
+              }}
+            />
           ) : (
             <EmptyState icon="hotel" title={t('hotels.empty.title')} message={t('hotels.empty.message')} />
           )

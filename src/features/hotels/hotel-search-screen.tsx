@@ -2,12 +2,10 @@ import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { DateField } from '@/components/form/date-field';
-import { SelectField } from '@/components/form/select-field';
 import { Header } from '@/components/header';
 import { Pill } from '@/components/pill';
 import { ScrollContent } from '@/components/scroll-content';
 import { CityField } from '@/features/cities/city-field';
-import { useCities } from '@/features/cities/queries';
 import { useBooking } from '@/features/offers/booking';
 import { BookingScreen } from '@/features/offers/booking-screen';
 import { MAX_RECENT_SEARCH_COUNT, RecentSearches } from '@/features/offers/recent-searches';
@@ -17,35 +15,36 @@ import { useTranslation } from '@/locales/use-translation';
 import type { HotelQuery, ScreenProps } from '@/navigation/routes';
 import { createRecentStore } from '@/session/create-recent-store';
 
+import { FocusField } from './focus-field';
+import { describeFocus, type HotelFocus } from './hotel-focus';
 import { countNights, getCheckOutBounds, getInitialStay, moveStay, type Stay } from './stay-dates';
 
 interface HotelSearch extends HotelQuery {
-  /** Null for any area. */
-  districtId: string | null;
+  focus?: HotelFocus;
 }
 
 const recentSearches = createRecentStore<HotelSearch>(
   'recent-hotel-searches',
   MAX_RECENT_SEARCH_COUNT,
-  (search) => `${search.city_id} ${search.districtId}`,
+  (search) => JSON.stringify([search.city_id, search.focus]),
 );
 
 function getFormValues(search: Partial<HotelSearch> = {}): HotelSearch {
-  return { city_id: search.city_id ?? '', districtId: search.districtId ?? null, ...getInitialStay(search) };
+  return { city_id: search.city_id ?? '', focus: search.focus, ...getInitialStay(search) };
 }
 
 export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearch'>): ReactNode {
-  const { t, localize, formatDateRange } = useTranslation();
+  const translator = useTranslation();
+  const { t, formatDateRange } = translator;
   const booking = useBooking();
-  const cities = useCities().data;
   const searches = recentSearches.useItems().map((search) => getFormValues(search));
   const { control, handleSubmit, reset, setValue } = useForm<HotelSearch>({
     defaultValues: getFormValues(route.params?.prefill ?? searches[0]),
   });
   const city = useController({ control, name: 'city_id', rules: { required: t('offers.cityRequired') } });
-  const [check_in_date, check_out_date, districtId] = useWatch({
+  const [check_in_date, check_out_date, focus] = useWatch({
     control,
-    name: ['check_in_date', 'check_out_date', 'districtId'],
+    name: ['check_in_date', 'check_out_date', 'focus'],
   });
   const stay = { check_in_date, check_out_date };
 
@@ -55,19 +54,22 @@ export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearc
   }
 
   function selectCity(cityId: string): void {
-    if (cityId !== city.field.value) setValue('districtId', null);
+    if (cityId !== city.field.value) setValue('focus', undefined);
     city.field.onChange(cityId);
   }
 
-  function listDistrictOptions(cityId: string): { value: string; label: string }[] {
-    const districts = cities?.find(({ id }) => id === cityId)?.districts ?? [];
-    return districts.map(({ id, name }) => ({ value: id, label: localize(name) }));
+  function selectFocus(newFocus: HotelFocus | undefined): void {
+    setValue('focus', newFocus);
+    if (newFocus?.place) city.field.onChange(newFocus.place.city.id);
   }
 
   function describeSearch(search: HotelSearch): string {
-    const district = listDistrictOptions(search.city_id).find(({ value }) => value === search.districtId);
     const nights = t('travel.nights', { count: countNights(search) });
-    return [formatDateRange(search.check_in_date, search.check_out_date), nights, district?.label]
+    return [
+      formatDateRange(search.check_in_date, search.check_out_date),
+      nights,
+      describeFocus(translator, search.focus),
+    ]
       .filter(Boolean)
       .join(' · ');
   }
@@ -75,8 +77,8 @@ export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearc
   function openResults(search: HotelSearch): void {
     reset(search);
     recentSearches.addItem(search);
-    const { districtId: selectedDistrictId, ...query } = search;
-    navigation.navigate('HotelResults', { booking, query, districtId: selectedDistrictId ?? undefined });
+    const { focus: searchFocus, ...query } = search;
+    navigation.navigate('HotelResults', { booking, query, focus: searchFocus });
   }
 
   return (
@@ -107,14 +109,7 @@ export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearc
             trailing={<Pill tone="primary" label={t('travel.nights', { count: countNights(stay) })} />}
             onChange={(date) => setValue('check_out_date', date)}
           />
-          <SelectField<string | null>
-            variant="search"
-            icon="place"
-            label={t('hotels.area')}
-            options={[{ value: null, label: t('hotels.anyArea') }, ...listDistrictOptions(city.field.value)]}
-            value={districtId}
-            onChange={(id) => setValue('districtId', id)}
-          />
+          <FocusField cityId={city.field.value || undefined} value={focus} onChange={selectFocus} />
         </SearchForm>
         <RecentSearches
           searches={searches}

@@ -1,9 +1,11 @@
 import type { Routes } from '@/navigation/routes';
 
+import type { HotelFocus } from './hotel-focus';
+
 declare module '@/navigation/routes' {
   interface RouteParams {
-    HotelDetail: { booking: Booking; query: HotelQuery; hotelId: string };
-    HotelResults: { booking: Booking; query: HotelQuery; districtId?: string };
+    HotelDetail: { booking: Booking; query: HotelQuery; focus?: HotelFocus; hotelId: string };
+    HotelResults: { booking: Booking; query: HotelQuery; focus?: HotelFocus };
     HotelSearch: { booking?: Booking; prefill?: Partial<HotelQuery> } | undefined;
   }
 }

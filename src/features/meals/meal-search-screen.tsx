@@ -8,28 +8,34 @@ import { EmptyState } from '@/components/states';
 import { useBooking } from '@/features/offers/booking';
 import { BookingScreen } from '@/features/offers/booking-screen';
 import { type OfferOf, useOffers } from '@/features/offers/queries';
-import { type ChosenPlace, getSearchPoint } from '@/features/places/chosen-place';
+import { getBookableDates, getInitialDate } from '@/features/offers/search-dates';
 import { InlineResults } from '@/features/places/inline-results';
 import { PlaceField } from '@/features/places/place-field';
+import { getPlaceReference } from '@/features/places/place-reference';
+import { type Schedule, ScheduleFields } from '@/features/places/schedule-fields';
+import { useStartPlace } from '@/features/places/use-start-place';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { type DiningTime, DiningTimeFields } from './dining-time-fields';
 import { ExcessSheet } from './excess-sheet';
 import { PartyStepper } from './party-stepper';
 import { RestaurantCard } from './restaurant-card';
 
+const DEFAULT_TIME = '12:00';
+const TIME_STEP_MINUTES = 30;
+
 export function MealSearchScreen({ navigation, route }: ScreenProps<'MealSearch'>): ReactNode {
   const { t } = useTranslation();
   const booking = useBooking();
-  const [centre, setCentre] = useState<ChosenPlace>();
+  const { place: centre, setPlace: setCentre } = useStartPlace({ cityId: route.params?.cityId });
   const [dinerCount, setDinerCount] = useState(1);
-  const [diningTime, setDiningTime] = useState<DiningTime>();
+  const [schedule, setSchedule] = useState<Schedule>();
   const [overCapView, setOverCapView] = useState<OfferOf<'meal'>>();
   const query = centre && {
     type: 'meal' as const,
-    ...getSearchPoint(centre),
-    ...diningTime,
+    ...getPlaceReference(centre),
+    dining_date: schedule?.date,
+    dining_time: schedule?.time,
     diner_count: dinerCount,
   };
   const search = useOffers(query);
@@ -48,17 +54,23 @@ export function MealSearchScreen({ navigation, route }: ScreenProps<'MealSearch'
       <ScrollContent onRefresh={query && search.refetch}>
         <Card className="gap-2 p-3">
           <PlaceField
-            allowsCurrentLocation
             icon="place"
             label={t('meals.place')}
             placeholder={t('meals.placePlaceholder')}
-            cityId={centre?.place.city.id ?? route.params?.cityId}
+            cityId={centre?.city.id ?? route.params?.cityId}
             value={centre}
             error={fieldErrors.place_id}
             onChange={setCentre}
           />
           <PartyStepper value={dinerCount} onChange={setDinerCount} />
-          <DiningTimeFields value={diningTime} errors={fieldErrors} onChange={setDiningTime} />
+          <ScheduleFields
+            value={schedule}
+            getInitialValue={() => ({ date: getInitialDate(undefined), time: DEFAULT_TIME })}
+            bounds={getBookableDates()}
+            stepMinutes={TIME_STEP_MINUTES}
+            errors={{ date: fieldErrors.dining_date, time: fieldErrors.dining_time }}
+            onChange={setSchedule}
+          />
         </Card>
         {query ? (
           <InlineResults

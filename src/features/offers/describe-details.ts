@@ -69,8 +69,11 @@ export function summarizeDetails(translator: Translator, details: Details): Deta
         title: `${localize(details.pickup.name)} → ${localize(details.drop_off.name)}`,
         subtitle: `${localize(details.pickup.city.name)} · ${t(`travel.vehicleClasses.${details.vehicle_class}`)}`,
         facts: [
-          { label: t('travel.facts.date'), value: formatDay(details.request_time) },
-          { label: t('travel.facts.requested'), value: formatClockTime(details.request_time) },
+          { label: t('travel.facts.date'), value: formatDay(getStartTime(details)) },
+          {
+            label: t(details.pickup_time ? 'rides.pickup' : 'travel.facts.requested'),
+            value: formatClockTime(getStartTime(details)),
+          },
           { label: t('travel.facts.drive'), value: translator.formatDuration(details.duration_minutes) },
         ],
       };
@@ -96,7 +99,7 @@ export function getStartTime(details: Details): string {
     case 'hotel':
       return details.check_in_time;
     case 'car':
-      return details.request_time;
+      return details.pickup_time ?? details.request_time;
     case 'meal':
       return details.dining_time;
   }
@@ -122,8 +125,8 @@ export function getTripPrefill(details: Details): TripPrefill {
     case 'car':
       return {
         destination_city_ids: [...new Set([details.pickup.city.id, details.drop_off.city.id])],
-        start_date: getLocalDate(details.request_time),
-        end_date: getLocalDate(details.request_time),
+        start_date: getLocalDate(getStartTime(details)),
+        end_date: getLocalDate(getStartTime(details)),
       };
     case 'meal':
       return {

@@ -26,7 +26,7 @@ export function FlagChips<Filters>({ flags, filters, onFiltersChange }: FlagChip
   ));
 }
 
-type SortName = 'price' | 'departure' | 'duration' | 'rating' | 'stars';
+type SortName = 'price' | 'departure' | 'duration' | 'distance' | 'rating' | 'stars';
 
 interface ResultsChipBarProps<Sort, Filters> extends FlagChipsProps<Filters> {
   sorts: readonly Sort[];

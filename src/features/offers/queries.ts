@@ -8,7 +8,7 @@ import type { Details } from './travel-types';
 
 const OFFER_STALE_TIME_MS = 5 * 60_000;
 
-type SearchParameters = operations['search_offers']['parameters']['query'];
+export type SearchParameters = operations['search_offers']['parameters']['query'];
 
 export type OfferOf<Type extends TravelType> = OfferView & {
   offer: { details: Extract<Details, { type: Type }> };

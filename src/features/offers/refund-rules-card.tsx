@@ -34,7 +34,7 @@ function FeeRow({ label, feeFen, isCurrent }: FeeRowProps): ReactNode {
   );
 }
 
-/** Lists the fee tiers that have not ended and marks the first. A ride's fee depends on its state instead of the time. */
+/** Lists the fee tiers that have not ended and marks the first. An immediate ride's fee depends on its state. */
 export function RefundRulesCard({
   offer: { details, refund_fee_tiers: tiers },
 }: {
@@ -43,7 +43,7 @@ export function RefundRulesCard({
   const { t, formatLocalTime } = useTranslation();
   const [nowMs] = useState(Date.now);
   const openTiers = listOpenTiers(tiers, nowMs);
-  if (details.type === 'car') {
+  if (details.type === 'car' && !details.pickup_time) {
     return (
       <Card title={t('checkout.refundRules.cancellationTitle')}>
         <FeeRow label={t('checkout.refundRules.beforeDriver')} feeFen={0} />
@@ -54,7 +54,11 @@ export function RefundRulesCard({
   const title =
     details.type === 'train'
       ? t('checkout.refundRules.trainTitle', { train: details.train_number })
-      : t(details.type === 'meal' ? 'checkout.refundRules.cancellationTitle' : 'checkout.refundRules.title');
+      : t(
+          details.type === 'meal' || details.type === 'car'
+            ? 'checkout.refundRules.cancellationTitle'
+            : 'checkout.refundRules.title',
+        );
   return (
     <Card title={title}>
       {openTiers.map(({ until, fee_fen }, index) => (

@@ -23,10 +23,7 @@ const ICONS: Record<RouteType, Record<EndpointName, IconName>> = {
   train: { origin: 'train', destination: 'place' },
 };
 
-const CITY_FILTERS: Record<RouteType, (city: City) => boolean> = {
-  flight: (city) => city.airports.length > 0,
-  train: (city) => city.stations.length > 0,
-};
+const hasStation = (city: City): boolean => city.stations.length > 0;
 
 function AirportCodes({ cityId, endpoint }: { cityId: string; endpoint: EndpointName }): ReactNode {
   const codes = useCity(cityId)?.airports.map((airport) => airport.id);
@@ -76,7 +73,8 @@ export function RouteFields({ type }: { type: RouteType }): ReactNode {
         variant="search"
         label={t(`offers.${field.name}`)}
         icon={ICONS[type][field.name]}
-        filter={CITY_FILTERS[type]}
+        filter={type === 'train' ? hasStation : undefined}
+        needsAirport={type === 'flight'}
         showsStations={type === 'train'}
         value={field.value.cityId}
         stationId={field.value.stationId}

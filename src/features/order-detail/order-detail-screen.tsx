@@ -9,6 +9,7 @@ import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Text } from '@/components/text';
+import { HotelActions } from '@/features/hotels/hotel-actions';
 import { DetailsCard } from '@/features/offers/details-card';
 import { Inclusions } from '@/features/offers/inclusions';
 import { RefundRulesCard } from '@/features/offers/refund-rules-card';
@@ -16,6 +17,8 @@ import { type PartialOrder, resolveCachedOrder } from '@/features/orders/cached-
 import { ACTIVE_STATUSES, BOOKED_STATUSES, OrderStatusPill } from '@/features/orders/order-status';
 import { useOrder } from '@/features/orders/queries';
 import { getRideStep } from '@/features/orders/ride-state';
+import { AirportPickupLink } from '@/features/rides/airport-pickup-link';
+import { RideStatusCard } from '@/features/rides/ride-status-card';
 import { OrderFeedback } from '@/features/support/order-feedback';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
@@ -29,7 +32,6 @@ import { OrderActions } from './order-actions';
 import { LinkedOrderSection, TripLink } from './order-links';
 import { BrokenConnectionBanner, OrderBanner, RequestedChangeCard } from './order-notices';
 import { ReturnFlightLink } from './return-flight-link';
-import { RideStatusCard } from './ride-status-card';
 import { SuggestedAlternative } from './suggested-alternative';
 import { VerdictCard } from './verdict-card';
 
@@ -41,6 +43,7 @@ function TicketCard({ order }: { order: OrderView }): ReactNode {
     <DetailsCard details={details} trailing={!getRideStep(order) && <OrderStatusPill order={order} />}>
       {order.type !== 'car' && <BookingCredentials order={order} />}
       <Inclusions offer={order.offer} />
+      {details.type === 'hotel' && <HotelActions hotel={details.hotel} />}
       {order.booking && !order.booking.voucher_code && BOOKED_STATUSES.includes(order.status) && (
         <View className="flex-row items-center justify-between gap-3 rounded-field bg-background p-3">
           <Text className="shrink text-muted">{t('orders.detail.confirmationNumber')}</Text>
@@ -68,6 +71,7 @@ function OrderSections({ order, staleSince }: { order: PartialOrder; staleSince?
       <RequestedChangeCard order={order} />
       {isBooked && flightStatus && <FlightStatusCard status={flightStatus} />}
       {order.linked_order && <LinkedOrderSection order={order.linked_order} />}
+      <AirportPickupLink order={order} />
       <ReturnFlightLink order={order} />
       <OrderFeedback order={order} />
       <CostCard order={order} />

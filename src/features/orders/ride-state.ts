@@ -9,16 +9,18 @@ export const RIDE_STEPS = [
   'completed',
 ] as const satisfies RideState[];
 
-export type RideStep = (typeof RIDE_STEPS)[number];
+export type RideStep = (typeof RIDE_STEPS)[number] | 'scheduled';
 
-/** Undefined unless `order` is a ride that is being matched or has a driver. */
+/** Undefined unless `order` is a ride that is scheduled, is being matched or has a driver. */
 export function getRideStep({ type, status, booking }: OrderView): RideStep | undefined {
   if (type !== 'car') return undefined;
   if (status === 'waitlisted') return 'matching';
-  return status === 'confirmed' ? RIDE_STEPS.find((step) => step === booking?.ride_status?.state) : undefined;
+  if (status !== 'confirmed') return undefined;
+  const state = booking?.ride_status?.state;
+  return state === 'scheduled' ? state : RIDE_STEPS.find((step) => step === state);
 }
 
 export function isRideActive(order: OrderView): boolean {
   const step = getRideStep(order);
-  return step !== undefined && step !== 'completed';
+  return step !== undefined && step !== 'scheduled' && step !== 'completed';
 }

@@ -1,16 +1,23 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import type { Location } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { Banner, ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { useDevice } from '@/device/device';
 import { useTranslation } from '@/locales/use-translation';
 
-import type { ChosenPlace } from './chosen-place';
 import { useFindCurrentPlace } from './queries';
 
+interface CurrentLocationButtonProps {
+  /** Shares the button's row. */
+  trailing?: ReactNode;
+  onSelect(place: Location): void;
+}
+
 /** Finds the phone's position, or says why the user must type a place. */
-export function CurrentLocationButton({ onSelect }: { onSelect(choice: ChosenPlace): void }): ReactNode {
+export function CurrentLocationButton({ trailing, onSelect }: CurrentLocationButtonProps): ReactNode {
   const { t } = useTranslation();
   const device = useDevice();
   const isOnline = useIsOnline();
@@ -21,7 +28,7 @@ export function CurrentLocationButton({ onSelect }: { onSelect(choice: ChosenPla
     // This callback is dropped on unmount, so a late position cannot replace a typed place.
     lookup.mutate(undefined, {
       onSuccess(result) {
-        if (result.status === 'found') onSelect(result.choice);
+        if (result.status === 'found') onSelect(result.place);
       },
     });
   }
@@ -29,15 +36,19 @@ export function CurrentLocationButton({ onSelect }: { onSelect(choice: ChosenPla
   const settingsAction = { title: t('places.openSettings'), onPress: () => void device.openSettings() };
   return (
     <>
-      <Button
-        variant="outline"
-        size="small"
-        icon="my-location"
-        title={t('places.useCurrentLocation')}
-        isLoading={lookup.isPending}
-        isDisabled={!isOnline}
-        onPress={findCurrentPlace}
-      />
+      <View className="flex-row gap-2">
+        <Button
+          variant="outline"
+          size="small"
+          icon="my-location"
+          className="flex-1 px-2"
+          title={t('places.currentLocation')}
+          isLoading={lookup.isPending}
+          isDisabled={!isOnline}
+          onPress={findCurrentPlace}
+        />
+        {trailing}
+      </View>
       {status && status !== 'found' && (
         <Banner
           tone="warning"

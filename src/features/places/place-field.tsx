@@ -1,41 +1,34 @@
 import { type ReactNode, useState } from 'react';
 
+import type { Location } from '@/api/schema';
 import { PickerField, type PickerFieldProps } from '@/components/form/picker-field';
 import { useTranslation } from '@/locales/use-translation';
 
-import { type ChosenPlace, describePlace } from './chosen-place';
-import { PlacePicker, type PlacePickerProps } from './place-picker';
+import { PlacePicker } from './place-picker';
 
-interface PlaceFieldProps
-  extends
-    Omit<PickerFieldProps, 'text' | 'onPress' | 'variant'>,
-    Pick<PlacePickerProps, 'cityId' | 'allowsCurrentLocation'> {
-  value: ChosenPlace | undefined;
-  onChange(choice: ChosenPlace): void;
+interface PlaceFieldProps extends Omit<PickerFieldProps, 'text' | 'onPress' | 'variant'> {
+  cityId: string | undefined;
+  value: Location | undefined;
+  onChange(place: Location): void;
 }
 
-export function PlaceField({
-  value,
-  cityId,
-  allowsCurrentLocation,
-  onChange,
-  ...field
-}: PlaceFieldProps): ReactNode {
-  const translator = useTranslation();
+export function PlaceField({ value, cityId, onChange, ...field }: PlaceFieldProps): ReactNode {
+  const { localize } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <PickerField
         {...field}
         variant="search"
-        text={value && describePlace(translator, value)}
+        text={value && localize(value.name)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <PlacePicker
+          allowsAddress
+          allowsCurrentLocation
           title={field.label}
           cityId={cityId}
-          allowsCurrentLocation={allowsCurrentLocation}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}
         />

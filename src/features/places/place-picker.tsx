@@ -1,95 +1,106 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import type { Location } from '@/api/schema';
-import { Chip, ChipGroup } from '@/components/chip';
-import { SearchBox } from '@/components/form/search-box';
-import { QueryContent } from '@/components/query-content';
-import { ScrollContent } from '@/components/scroll-content';
+import type { City, Location, PlaceLabel } from '@/api/schema';
+import { ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
-import { EmptyState } from '@/components/states';
-import { useCities } from '@/features/cities/queries';
-import { useDebouncedValue } from '@/lib/use-debounced-value';
+import { CitySearch } from '@/features/cities/city-picker';
 import { useTranslation } from '@/locales/use-translation';
-import { createRecentStore } from '@/session/create-recent-store';
 
-import type { ChosenPlace } from './chosen-place';
-import { CurrentLocationButton } from './current-location-button';
-import { PlaceList } from './place-list';
-import { usePlaces } from './queries';
+import { recentPlaces, useLikelyCityId } from './known-places';
+import { type PinDraft, PinEditor } from './pin-editor';
+import { PlaceSearch, type PlaceSearchOptions } from './place-search';
+import { usePersonalPlaces, useSavePlace } from './queries';
 
-const recentPlaces = createRecentStore<Location>('recent-places', 3, (place) => place.id);
-
-export interface PlacePickerProps {
+export interface PlacePickerProps extends PlaceSearchOptions {
   title: string;
-  /** The city whose places are listed before the user types. */
+  /** The city that is searched first. */
   cityId: string | undefined;
-  allowsCurrentLocation?: boolean;
-  onSelect(choice: ChosenPlace): void;
+  /** Opens the picker on the map. */
+  initialPin?: PinDraft;
+  onSelect(place: Location): void;
   onClose(): void;
 }
 
-/** Choosing a place closes the picker. */
-export function PlacePicker({
-  title,
-  cityId,
-  allowsCurrentLocation,
-  onSelect,
-  onClose,
-}: PlacePickerProps): ReactNode {
-  const { t, localize } = useTranslation();
+/** One sheet for the search, the choice of a city, the pin and the saved places. Choosing a place closes it. */
+export function PlacePicker({ title, initialPin, onSelect, onClose, ...props }: PlacePickerProps): ReactNode {
+  const { t } = useTranslation();
+  const likelyCityId = useLikelyCityId();
+  const personal = usePersonalPlaces();
+  const saving = useSavePlace();
   const [text, setText] = useState('');
-  const searchText = useDebouncedValue(text.trim());
-  const query = usePlaces(searchText, cityId);
-  const recentItems = recentPlaces.useItems();
-  const cities = useCities().data ?? [];
-  const city = cities.find(({ id }) => id === cityId);
-  const popularCities = cities.filter(({ is_popular, tier }) => is_popular && tier !== 'outside_mainland');
+  const [chosenCityId, setChosenCityId] = useState(props.cityId);
+  const [isChoosingCity, setIsChoosingCity] = useState(false);
+  const [pinDraft, setPinDraft] = useState(initialPin);
+  const [editedLabel, setEditedLabel] = useState<PlaceLabel>();
 
-  function selectChoice(choice: ChosenPlace): void {
-    onSelect(choice);
-    onClose();
+  function showSuggestions(): void {
+    setEditedLabel(undefined);
+    setIsChoosingCity(false);
+    setPinDraft(undefined);
+    setText('');
+    saving.reset();
+  }
+
+  function savePlace(label: PlaceLabel, place: Location | null): void {
+    saving.mutate({ label, place }, { onSuccess: showSuggestions });
   }
 
   function selectPlace(place: Location): void {
-    recentPlaces.addItem(place);
-    selectChoice({ place });
+    if (editedLabel) return savePlace(editedLabel, place);
+    // A point without text, such as the phone's location, cannot be recognized in a list.
+    if (place.kind !== 'address' || place.address) recentPlaces.addItem(place);
+    onSelect(place);
+    onClose();
   }
 
-  function renderPlaces(places: Location[]): ReactNode {
-    if (searchText && places.length > 0) return <PlaceList places={places} onSelect={selectPlace} />;
-    if (searchText && !query.isPlaceholderData) {
-      return <EmptyState icon="search-off" title={t('places.empty')} message={t('places.emptyHint')} />;
+  function selectCity(city: City): void {
+    setChosenCityId(city.id);
+    setIsChoosingCity(false);
+  }
+
+  function renderContent(): ReactNode {
+    if (isChoosingCity) return <CitySearch onSelect={selectCity} />;
+    if (pinDraft) {
+      return <PinEditor draft={pinDraft} onSelect={selectPlace} onCancel={() => setPinDraft(undefined)} />;
     }
     return (
-      <>
-        <PlaceList title={t('places.recent')} places={recentItems} onSelect={selectPlace} />
-        {city ? (
-          <PlaceList
-            title={t('places.inCity', { city: localize(city.name) })}
-            places={places}
-            onSelect={selectPlace}
-          />
-        ) : (
-          <ChipGroup label={t('places.popularCities')}>
-            {popularCities.map(({ id, name }) => (
-              <Chip key={id} label={localize(name)} onPress={() => setText(localize(name))} />
-            ))}
-          </ChipGroup>
-        )}
-      </>
+      <PlaceSearch
+        {...(editedLabel ? { allowsAddress: true, allowsCurrentLocation: true } : props)}
+        cityId={chosenCityId ?? likelyCityId}
+        text={text}
+        onChangeText={setText}
+        onSelect={selectPlace}
+        onChooseCity={() => setIsChoosingCity(true)}
+        onPlacePin={setPinDraft}
+        onEditSaved={editedLabel ? undefined : setEditedLabel}
+      />
     );
   }
 
+  const removeButton = editedLabel && personal?.[editedLabel] && !pinDraft && (
+    <Button
+      variant="destructiveOutline"
+      size="small"
+      title={t('places.saved.remove')}
+      isDisabled={saving.isPending}
+      onPress={() => savePlace(editedLabel, null)}
+    />
+  );
   return (
-    <Sheet isFullHeight title={title} onClose={onClose}>
-      <View className="gap-3 px-4 pb-2">
-        <SearchBox autoFocus placeholder={t('places.search')} value={text} onChangeText={setText} />
-        {allowsCurrentLocation && !text && <CurrentLocationButton onSelect={selectChoice} />}
-      </View>
-      <QueryContent query={query}>
-        {(places) => <ScrollContent className="pt-2">{renderPlaces(places)}</ScrollContent>}
-      </QueryContent>
+    <Sheet
+      isFullHeight
+      title={editedLabel ? t(`places.saved.title.${editedLabel}`) : title}
+      footer={removeButton}
+      onClose={editedLabel ? showSuggestions : onClose}
+    >
+      {saving.error && (
+        <View className="px-4 pb-2">
+          <ErrorBanner error={saving.error} />
+        </View>
+      )}
+      {renderContent()}
     </Sheet>
   );
 }

@@ -10,4 +10,5 @@ export const cities = {
   all: 'All cities',
   empty: 'No city matches',
   emptyHint: 'Try its Chinese or English name, its pinyin or an airport code.',
+  nearestAirport: 'No airport. Fly via %{city}, %{distance} km away',
 };

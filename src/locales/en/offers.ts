@@ -15,6 +15,7 @@ export const offers = {
     price: 'Cheapest',
     departure: 'Earliest',
     duration: 'Fastest',
+    distance: 'Nearest',
     rating: 'Top rated',
     stars: 'Most stars',
   },

@@ -168,6 +168,7 @@ export const orders = {
   },
   ride: {
     states: {
+      scheduled: 'Ride scheduled',
       matching: 'Finding a driver',
       driver_en_route: 'Driver on the way',
       driver_arrived: 'Driver has arrived',
@@ -186,7 +187,7 @@ export const orders = {
     events: {
       waitlisted: 'Sent to nearby drivers',
       waitlist_cancelled: 'Ride cancelled',
-      booked: 'Driver accepted',
+      booked: 'Ride confirmed',
     },
     matchingHint: 'Nothing is charged until a driver accepts.',
     cancelledFree: 'It was cancelled before a driver accepted. Nothing was charged.',

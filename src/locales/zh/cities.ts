@@ -13,4 +13,5 @@ export const cities: Translation<typeof en> = {
   all: '全部城市',
   empty: '没有匹配的城市',
   emptyHint: '试试中文名、英文名、拼音或机场代码。',
+  nearestAirport: '无机场，可选邻近的%{city}，距 %{distance} 公里',
 };

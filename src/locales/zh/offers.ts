@@ -17,6 +17,7 @@ export const offers: Translation<typeof en> = {
     price: '低价优先',
     departure: '最早出发',
     duration: '耗时最短',
+    distance: '距离优先',
     rating: '好评优先',
     stars: '高星优先',
   },

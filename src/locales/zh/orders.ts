@@ -148,6 +148,7 @@ export const orders: Translation<typeof en> = {
   },
   ride: {
     states: {
+      scheduled: '已预约',
       matching: '正在呼叫司机',
       driver_en_route: '司机正在赶来',
       driver_arrived: '司机已到达',
@@ -163,7 +164,7 @@ export const orders: Translation<typeof en> = {
       in_progress: '前往目的地',
       completed: '下车',
     },
-    events: { waitlisted: '呼叫附近司机', waitlist_cancelled: '取消用车', booked: '司机已接单' },
+    events: { waitlisted: '呼叫附近司机', waitlist_cancelled: '取消用车', booked: '用车已确认' },
     matchingHint: '司机接单前不会扣费。',
     cancelledFree: '司机接单前已取消，本单未扣费。',
     expectedAt: '%{place} · 约 %{time}',

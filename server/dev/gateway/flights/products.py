@@ -12,7 +12,7 @@ from dev.gateway.geography import (
 )
 from dev.gateway.offer_ids import encode_query
 from dev.gateway.products import FEN_PER_YUAN, Product, create_price_components
-from farelane.cities.catalog import CITY_BY_ID, get_city, is_international_route
+from farelane.cities.catalog import find_city, get_city, is_international_route
 from farelane.cities.distances import compute_distance_km
 from farelane.cities.schemas import City, CityTier, Place
 from farelane.suppliers.details import Baggage, Cabin, FlightDetails, FlightEndpoint, NamedEntity
@@ -57,7 +57,7 @@ def generate_details(random: Random, query: FlightQuery, flight: ScheduledFlight
 
 
 def generate_flight_products(query: FlightQuery) -> Iterator[Product]:
-    origin, destination = CITY_BY_ID.get(query.origin_city_id), CITY_BY_ID.get(query.destination_city_id)
+    origin, destination = find_city(query.origin_city_id), find_city(query.destination_city_id)
     if origin is None or destination is None:
         return
     random = Random(encode_query(query))

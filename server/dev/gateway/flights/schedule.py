@@ -53,6 +53,11 @@ def list_airports(city: City, *, is_international: bool) -> list[Place]:
     ]
 
 
+def is_regional(city: City) -> bool:
+    """A regional city has no nonstop long-haul flights. Abroad, it is a city with one bundled district."""
+    return city.tier is CityTier.TIER_3 or len(city.districts) == 1
+
+
 def list_leg_distances(cities: list[City]) -> list[float]:
     return [compute_distance_km(start.coordinates, end.coordinates) for start, end in pairwise(cities)]
 
@@ -90,10 +95,7 @@ def generate_schedule(origin_city_id: str, destination_city_id: str) -> list[Sch
     airlines = random.sample(AIRLINES, len(AIRLINES))
     is_international = is_international_route(origin.id, destination.id)
     is_long_haul = distance_km > LONG_HAUL_DISTANCE_KM
-    requires_stop = distance_km > MAX_NONSTOP_DISTANCE_KM or CityTier.TIER_3 in (
-        origin.tier,
-        destination.tier,
-    )
+    requires_stop = distance_km > MAX_NONSTOP_DISTANCE_KM or any(map(is_regional, (origin, destination)))
 
     flights = []
     for index, departure_time in enumerate(departure_times):

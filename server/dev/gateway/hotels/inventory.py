@@ -5,6 +5,7 @@ from functools import lru_cache
 from random import Random
 
 from dev.gateway.geography import summarize_city
+from dev.gateway.products import generate_phone_number
 from dev.gateway.suppliers import HARBOURLIGHT, LANTERN_BAY, MAPLEWICK
 from farelane.cities.catalog import get_city
 from farelane.cities.schemas import City, CityTier, Coordinates
@@ -58,6 +59,8 @@ ROOM_TYPES = [
     (LocalizedText(en="Executive King", zh="行政大床房"), KING_BED),
 ]
 MAX_DISTRICT_OFFSET_DEGREES = 0.004
+# Applies instead in a city with one district, whose hotels would otherwise share a block.
+MAX_CITY_OFFSET_DEGREES = 0.025
 
 
 def generate_hotel(city: City, index: int) -> Hotel:
@@ -65,8 +68,9 @@ def generate_hotel(city: City, index: int) -> Hotel:
     random = Random(hotel_id)
     brand = BRANDS[index]
     district = city.districts[index % len(city.districts)]
+    max_offset = MAX_DISTRICT_OFFSET_DEGREES if len(city.districts) > 1 else MAX_CITY_OFFSET_DEGREES
     latitude, longitude = (
-        round(degrees + random.uniform(-1, 1) * MAX_DISTRICT_OFFSET_DEGREES, 5)
+        round(degrees + random.uniform(-1, 1) * max_offset, 5)
         for degrees in (district.coordinates.latitude, district.coordinates.longitude)
     )
     amenities = {Amenity.WIFI, *random.sample(OPTIONAL_AMENITIES, brand.star_count - 1)}
@@ -87,6 +91,8 @@ def generate_hotel(city: City, index: int) -> Hotel:
         ),
         coordinates=Coordinates(latitude=latitude, longitude=longitude),
         amenities=[amenity for amenity in Amenity if amenity in amenities],
+        review_count=random.randint(60, 900) * brand.star_count,
+        phone=generate_phone_number(random),
     )
 
 

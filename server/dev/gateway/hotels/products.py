@@ -7,7 +7,7 @@ from dev.gateway.hotels.inventory import generate_hotels, generate_rooms
 from dev.gateway.hotels.rates import CancellationPolicy, Rate, generate_rates
 from dev.gateway.offer_ids import encode_query
 from dev.gateway.products import FEN_PER_YUAN, Product, create_price_components
-from farelane.cities.catalog import CITY_BY_ID
+from farelane.cities.catalog import find_city
 from farelane.cities.schemas import City
 from farelane.suppliers.details import HotelDetails
 from farelane.suppliers.schemas import FeeTier, HotelQuery, PriceComponent, PriceComponentKind
@@ -41,7 +41,7 @@ def split_price(price_yuan: int) -> list[PriceComponent]:
 
 
 def generate_hotel_products(query: HotelQuery) -> Iterator[Product]:
-    city = CITY_BY_ID.get(query.city_id)
+    city = find_city(query.city_id)
     night_count = (query.check_out_date - query.check_in_date).days
     if city is None or night_count < 1:
         return

@@ -8,9 +8,9 @@ from random import Random
 from dev.gateway.geography import convert_to_local_time
 from dev.gateway.products import Product, create_price_components
 from dev.gateway.suppliers import DINING_AGENCY, create_entity
-from farelane.cities.catalog import CITY_BY_ID
+from farelane.cities.catalog import find_city
 from farelane.cities.distances import compute_distance_metres
-from farelane.cities.places import LOCATION_BY_ID
+from farelane.cities.places import list_locations
 from farelane.cities.schemas import Coordinates, Location
 from farelane.core.language import LocalizedText
 from farelane.suppliers.details import MealDetails, NamedEntity, Restaurant
@@ -117,13 +117,13 @@ def generate_restaurants(place: Location) -> Iterator[tuple[Brand, Restaurant]]:
 
 def generate_meal_products(query: MealQuery) -> Iterator[Product]:
     """Yield the restaurants of the nearest places that are open at the dining time."""
-    city = CITY_BY_ID.get(query.city_id)
+    city = find_city(query.city_id)
     if city is None:
         return
     centre = Coordinates(latitude=query.latitude, longitude=query.longitude)
     dining_time = convert_to_local_time(query.dining_time, city)
     places = sorted(
-        (place for place in LOCATION_BY_ID.values() if place.city.id == city.id),
+        list_locations(city.id),
         key=lambda place: compute_distance_metres(centre, place.coordinates),
     )
     for place in places[:NEAREST_PLACE_COUNT]:

@@ -8,7 +8,7 @@ from dev.gateway.products import FEN_PER_YUAN, Product, create_price_components
 from dev.gateway.suppliers import RAIL_AGENCY
 from dev.gateway.trains.schedule import generate_schedule
 from dev.gateway.trains.tariffs import create_refund_tiers
-from farelane.cities.catalog import CITY_BY_ID
+from farelane.cities.catalog import find_city
 from farelane.cities.schemas import City, Place
 from farelane.suppliers.details import ClassFare, NamedEntity, SeatAvailability, TrainDetails, TrainEndpoint
 from farelane.suppliers.schemas import PriceComponentKind, RateType, TrainQuery
@@ -35,7 +35,7 @@ def generate_seat_count(random: Random, availability: SeatAvailability) -> int |
 
 
 def generate_train_products(query: TrainQuery) -> Iterator[Product]:
-    origin, destination = CITY_BY_ID.get(query.origin_city_id), CITY_BY_ID.get(query.destination_city_id)
+    origin, destination = find_city(query.origin_city_id), find_city(query.destination_city_id)
     if origin is None or destination is None:
         return
     random = Random(encode_query(query))

@@ -1,26 +1,43 @@
-"""The bundled city list."""
+"""The bundled city list. A city is parsed on first use, so that a worker holds only the cities in use."""
 
+import json
+from collections.abc import Iterator
 from datetime import date, datetime
+from functools import cache
 from importlib.resources import files
 from typing import Annotated
 from zoneinfo import ZoneInfo
 
-from pydantic import AfterValidator, TypeAdapter
+from pydantic import AfterValidator
 
 from farelane.cities.schemas import City, CityTier
 from farelane.core.errors import FieldValueError
 from farelane.core.language import LocalizedText
 
 UNKNOWN_CITY = LocalizedText(en="Choose a city from the list.", zh="请从列表中选择城市。")
-UNKNOWN_STATION = LocalizedText(en="Choose a station from the list.", zh="请从列表中选择车站。")
 
-CITIES = TypeAdapter(list[City]).validate_json(files("farelane.cities").joinpath("cities.json").read_bytes())
-CITY_BY_ID = {city.id: city for city in CITIES}
-CITY_BY_STATION_ID = {station.id: city for city in CITIES for station in city.stations}
+CITY_JSON_BY_ID: dict[str, bytes] = {
+    json.loads(line)["id"]: line
+    for line in files("farelane.cities").joinpath("cities.jsonl").read_bytes().splitlines()
+}
 
 
+@cache
 def get_city(city_id: str) -> City:
-    return CITY_BY_ID[city_id]
+    return City.model_validate_json(CITY_JSON_BY_ID[city_id])
+
+
+def find_city(city_id: str) -> City | None:
+    return get_city(city_id) if city_id in CITY_JSON_BY_ID else None
+
+
+def iterate_cities() -> Iterator[City]:
+    """Parse every city without retaining it. This takes tens of milliseconds, so cache what is derived."""
+    return map(City.model_validate_json, CITY_JSON_BY_ID.values())
+
+
+def serialize_cities() -> bytes:
+    return b"[" + b",".join(CITY_JSON_BY_ID.values()) + b"]"
 
 
 def get_local_date(city_id: str, instant: datetime) -> date:
@@ -33,16 +50,9 @@ def is_international_route(origin_city_id: str, destination_city_id: str) -> boo
 
 
 def validate_city_id(city_id: str) -> str:
-    if city_id not in CITY_BY_ID:
+    if city_id not in CITY_JSON_BY_ID:
         raise FieldValueError(UNKNOWN_CITY)
     return city_id
 
 
-def validate_station_id(station_id: str) -> str:
-    if station_id not in CITY_BY_STATION_ID:
-        raise FieldValueError(UNKNOWN_STATION)
-    return station_id
-
-
-StationId = Annotated[str, AfterValidator(validate_station_id)]
 CityId = Annotated[str, AfterValidator(validate_city_id)]

@@ -1,11 +1,18 @@
 import math
-
-from farelane.cities.schemas import Coordinates
+from typing import Protocol
 
 EARTH_RADIUS_KM = 6371
 
 
-def compute_distance_km(start: Coordinates, end: Coordinates) -> float:
+class Point(Protocol):
+    @property
+    def latitude(self) -> float: ...
+
+    @property
+    def longitude(self) -> float: ...
+
+
+def compute_distance_km(start: Point, end: Point) -> float:
     """Return the great-circle distance."""
     start_latitude, end_latitude = math.radians(start.latitude), math.radians(end.latitude)
     longitude_delta = math.radians(end.longitude - start.longitude)
@@ -16,5 +23,5 @@ def compute_distance_km(start: Coordinates, end: Coordinates) -> float:
     return 2 * EARTH_RADIUS_KM * math.asin(min(1, math.sqrt(haversine)))
 
 
-def compute_distance_metres(start: Coordinates, end: Coordinates) -> int:
+def compute_distance_metres(start: Point, end: Point) -> int:
     return round(compute_distance_km(start, end) * 1000)

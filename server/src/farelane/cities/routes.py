@@ -1,16 +1,18 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
-from farelane.cities.catalog import CITIES, CityId
+from farelane.cities.addresses import create_address, match_address
+from farelane.cities.catalog import CityId, serialize_cities
+from farelane.cities.distances import compute_distance_metres
 from farelane.cities.places import Latitude, Longitude, get_nearest_location, search_locations
 from farelane.cities.schemas import City, Coordinates, Location, NearestLocation
-from farelane.core.schemas import ShortText
+from farelane.core.schemas import Name, ShortText
 
 router = APIRouter(tags=["cities"])
 
 
-@router.get("/cities")
-async def list_cities() -> list[City]:
-    return CITIES
+@router.get("/cities", response_model=list[City])
+async def list_cities() -> Response:
+    return Response(serialize_cities(), media_type="application/json")
 
 
 @router.get("/places")
@@ -19,5 +21,18 @@ async def search_places(text: ShortText = "", city_id: CityId | None = None) -> 
 
 
 @router.get("/places/nearest")
-async def get_nearest_place(latitude: Latitude, longitude: Longitude) -> NearestLocation:
-    return get_nearest_location(Coordinates(latitude=latitude, longitude=longitude))
+async def get_nearest_place(
+    latitude: Latitude, longitude: Longitude, address: ShortText = ""
+) -> NearestLocation:
+    coordinates = Coordinates(latitude=latitude, longitude=longitude)
+    place = get_nearest_location(coordinates)
+    return NearestLocation(
+        place=place,
+        distance_metres=compute_distance_metres(coordinates, place.coordinates),
+        point=create_address(place, address=address, coordinates=coordinates),
+    )
+
+
+@router.get("/places/match")
+async def match_place(address: Name, city_id: CityId | None = None) -> Location:
+    return match_address(address, city_id=city_id)

@@ -31,6 +31,12 @@ class CitySummary(ResponseSchema):
     name: LocalizedText
 
 
+class NearestAirport(ResponseSchema):
+    id: str
+    city_id: str
+    distance_km: int
+
+
 class City(CitySummary):
     pinyin: str
     # The province of a mainland city, otherwise the country or region. It distinguishes homonyms.
@@ -40,6 +46,8 @@ class City(CitySummary):
     coordinates: Coordinates
     time_zone: str
     airports: list[Place]
+    # None if the city has an airport. It is in the same country or region as the city.
+    nearest_airport: NearestAirport | None
     stations: list[Place]
     districts: list[Place]
 
@@ -48,15 +56,23 @@ class LocationKind(StrEnum):
     AIRPORT = "airport"
     STATION = "station"
     DISTRICT = "district"
+    # Typed text, a point, or both.
+    ADDRESS = "address"
 
 
 class Location(Place):
-    """A place with its city, and a name that is clear without the city."""
+    """A place with its city. The `id` of an address is that of the bundled place that it was matched to."""
 
     kind: LocationKind
     city: CitySummary
+    # What the user typed. Empty for a bundled place and for a point without text.
+    address: str = ""
+    # True if `coordinates` only indicate the area, so that a driver must go by the text.
+    is_approximate: bool = False
 
 
 class NearestLocation(ResponseSchema):
     place: Location
     distance_metres: int
+    # The requested point itself, as an address.
+    point: Location

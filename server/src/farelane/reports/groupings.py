@@ -5,7 +5,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, Text, cast, func
 from sqlalchemy.orm import InstrumentedAttribute
 
-from farelane.cities.catalog import CITY_BY_ID
+from farelane.cities.catalog import find_city
 from farelane.core.language import LocalizedText
 from farelane.ledger.labels import NO_COST_CENTRE, TRAVEL_TYPE_NAMES
 from farelane.ledger.models import ReportEntry
@@ -65,7 +65,7 @@ def get_group_name(grouping: Grouping, key: str, record_name: str | None = None)
         return get_category_name(key)
     if grouping is Grouping.ROUTE:
         origin, destination = (
-            CITY_BY_ID[city_id].name if city_id in CITY_BY_ID else city_id for city_id in key.split(":")
+            city.name if (city := find_city(city_id)) else city_id for city_id in key.split(":")
         )
         return ROUTE_NAME.interpolate(origin=origin, destination=destination)
     return LocalizedText.from_text(record_name or key)

@@ -170,6 +170,10 @@ class Hotel(ResponseSchema):
     address: LocalizedText
     coordinates: Coordinates
     amenities: list[Amenity]
+    review_count: int | None = Field(default=None, ge=0)
+    phone: str | None = None
+    # The first is the cover.
+    photo_urls: list[str] = Field(default_factory=list)
 
 
 class Room(ResponseSchema):
@@ -222,8 +226,6 @@ class VehicleClass(StrEnum):
 
 
 class CarDetails(ResponseSchema):
-    """An immediate ride."""
-
     type: Literal[TravelType.CAR] = TravelType.CAR
     pickup: Location
     drop_off: Location
@@ -231,17 +233,21 @@ class CarDetails(ResponseSchema):
     seat_count: int
     # When the ride was quoted, with the UTC offset of the pickup city.
     request_time: AwareDatetime
+    # None for an immediate ride. It carries the same offset.
+    pickup_time: AwareDatetime | None = None
+    # Set if the supplier moves the pickup by this flight's delay.
+    flight_number: str | None = None
     wait_minutes: int
     duration_minutes: int
     distance_metres: int
 
     @property
     def starts_at(self) -> datetime:
-        return self.request_time
+        return self.pickup_time or self.request_time
 
     @property
     def ends_at(self) -> datetime:
-        return self.request_time + timedelta(minutes=self.wait_minutes + self.duration_minutes)
+        return self.starts_at + timedelta(minutes=self.wait_minutes + self.duration_minutes)
 
     @property
     def city_ids(self) -> list[str]:

@@ -15,8 +15,17 @@ from farelane.suppliers.details import Cabin, Details, NamedEntity, TravelType
 MAX_NIGHT_COUNT = 30
 
 
+class RideFeature(StrEnum):
+    """The optional fields of a `CarQuery` that a supplier reads."""
+
+    ADDRESSES = "addresses"
+    SCHEDULING = "scheduling"
+    FLIGHT_TRACKING = "flight_tracking"
+
+
 class Supplier(NamedEntity):
     travel_type: TravelType
+    ride_features: list[RideFeature] = Field(default_factory=list)
 
 
 class FlightQuery(BaseModel):
@@ -32,6 +41,10 @@ class HotelQuery(BaseModel):
     city_id: str
     check_in_date: date
     check_out_date: date
+    # A gateway that returns only some of the city's hotels includes those near this point and of this name.
+    latitude: float | None = None
+    longitude: float | None = None
+    hotel_name: str = ""
 
 
 class TrainQuery(BaseModel):
@@ -48,6 +61,18 @@ class CarQuery(BaseModel):
     pickup_latitude: float
     pickup_longitude: float
     drop_off_place_id: str
+    # Null if the ride ends at the bundled place itself.
+    drop_off_latitude: float | None = None
+    drop_off_longitude: float | None = None
+    # The traveller's text for the driver. An approximate point only indicates the area.
+    pickup_address: str = ""
+    drop_off_address: str = ""
+    is_pickup_approximate: bool = False
+    is_drop_off_approximate: bool = False
+    # Null for an immediate ride.
+    pickup_time: AwareDatetime | None = None
+    # A flight that lands at the pickup. `pickup_time` assumes that it is on time.
+    flight_number: str | None = None
 
 
 class MealQuery(BaseModel):
@@ -239,6 +264,8 @@ class TrainSeat(ResponseSchema):
 
 
 class RideState(StrEnum):
+    # Booked for later. The driver has not set out.
+    SCHEDULED = "scheduled"
     MATCHING = "matching"
     DRIVER_EN_ROUTE = "driver_en_route"
     DRIVER_ARRIVED = "driver_arrived"
@@ -253,11 +280,13 @@ class Driver(ResponseSchema):
     rating: float = Field(ge=0, le=5)
     vehicle: LocalizedText
     plate: str
+    phone: str | None = None
 
 
 class RideStatus(ResponseSchema):
     state: RideState
-    # These three are None until a driver is matched. The times carry the UTC offset of the pickup city.
+    # None until a driver is matched, except for the times of a scheduled ride.
+    # The times carry the UTC offset of the pickup city.
     driver: Driver | None = None
     estimated_pickup_time: AwareDatetime | None = None
     estimated_drop_off_time: AwareDatetime | None = None

@@ -18,6 +18,7 @@ from farelane.suppliers.schemas import Booking, BookingStatus, RideState
 from farelane.travel.fulfilment import accounting, outcomes
 from farelane.travel.fulfilment.locked_order import LockedOrder, lock_order, notify_traveller, record_history
 from farelane.travel.fulfilment.pending_approval import withdraw_pending_approval
+from farelane.travel.fulfilment.ride_notices import notify_scheduled_ride_change
 from farelane.travel.orders.models import HistoryEntryKind, Order
 from farelane.travel.orders.queries import find_latest_amendment, is_cancelling_waitlist
 from farelane.travel.orders.rules import get_ride_status
@@ -60,7 +61,7 @@ def schedule_next_sync(locked: LockedOrder) -> None:
         or (ride_status and ride_status.state is RideState.COMPLETED)
     ):
         order.sync_due_at = None
-    elif ride_status:
+    elif ride_status and ride_status.state is not RideState.SCHEDULED:
         order.sync_due_at = now + LIVE_SYNC_INTERVAL
     elif now > order.starts_at - IMMINENT_PERIOD:
         order.sync_due_at = now + IMMINENT_SYNC_INTERVAL
@@ -123,7 +124,9 @@ async def apply_booking_state(locked: LockedOrder, booking: Booking) -> None:
         return
 
     previous_delay_minutes = get_delay_minutes(order.booking)
+    previous_ride_status = get_ride_status(order)
     order.booking = booking
+    notify_scheduled_ride_change(locked, previous_ride_status)
     if booking.status is BookingStatus.SUPPLIER_CANCELLED:
         if amendment_status is AmendmentStatus.PENDING_APPROVAL:
             await withdraw_pending_approval(locked, actor=None)

@@ -4,10 +4,11 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field
 
-from farelane.cities.catalog import CityId, StationId
-from farelane.cities.places import Latitude, Longitude, PlaceId
+from farelane.cities.addresses import PlaceReference
+from farelane.cities.catalog import CityId
+from farelane.cities.places import Latitude, Longitude, PlaceId, StationId
 from farelane.cities.schemas import CitySummary
-from farelane.core.schemas import CalendarDate, RequestSchema, ResponseSchema
+from farelane.core.schemas import CalendarDate, ResponseSchema, ShortText
 from farelane.policies.schemas import PolicyLimit, Verdict
 from farelane.suppliers.details import Cabin, NamedEntity, TravelType
 from farelane.suppliers.schemas import SupplierOffer
@@ -16,8 +17,11 @@ from farelane.travel.trips.schemas import TripReference
 MAX_DINER_COUNT = 20
 
 
-class SearchParameters(RequestSchema):
-    """The fields of every travel type's query. `type` determines which are required."""
+class SearchParameters(PlaceReference):
+    """The fields of every travel type's query. `type` determines which are required.
+
+    The inherited place is a ride's pickup, or the centre of a restaurant or hotel search.
+    """
 
     type: TravelType
     # The traveller, if an admin searches for an employee.
@@ -34,11 +38,18 @@ class SearchParameters(RequestSchema):
     city_id: CityId | None = None
     check_in_date: CalendarDate | None = None
     check_out_date: CalendarDate | None = None
-    # A ride's pickup or the centre of a restaurant search: a place, or else coordinates.
-    place_id: PlaceId | None = None
-    latitude: Latitude | None = None
-    longitude: Longitude | None = None
+    hotel_name: ShortText = ""
+    # These four are read like the inherited place.
     drop_off_place_id: PlaceId | None = None
+    drop_off_latitude: Latitude | None = None
+    drop_off_longitude: Longitude | None = None
+    drop_off_address: ShortText = ""
+    # Local to the pickup. Without both, the ride is immediate.
+    pickup_date: CalendarDate | None = None
+    pickup_time: time | None = None
+    # An airport pickup follows this flight instead. The time is its scheduled arrival.
+    flight_number: str | None = Field(default=None, pattern=r"^[A-Za-z0-9]{3,10}$")
+    flight_arrival_time: AwareDatetime | None = None
     # Local to the restaurant. Without both, the meal is immediate.
     dining_date: CalendarDate | None = None
     dining_time: time | None = None
@@ -93,8 +104,10 @@ class TransferView(ResponseSchema):
 
 
 class SearchResponse(ResponseSchema):
-    # In ascending order of price, or of distance for meals.
+    # In ascending order of price, or of distance for meals and for hotels near a place.
     offers: list[OfferView]
+    # From the searched place, or else from the city centre.
+    distance_metres_by_hotel_id: dict[str, int] = Field(default_factory=dict)
     failed_suppliers: list[NamedEntity]
     # By duration and then price. Only when no direct train has seats.
     transfers: list[TransferView]

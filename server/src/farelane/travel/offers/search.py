@@ -4,10 +4,11 @@ from farelane.policies.verdicts import get_limit
 from farelane.runtime import Runtime
 from farelane.supplier_calls import SupplierUnavailableError
 from farelane.suppliers.details import MealDetails, SeatAvailability, get_availability
-from farelane.suppliers.schemas import SupplierOffer, TrainQuery
+from farelane.suppliers.schemas import HotelQuery, SupplierOffer, TrainQuery
 from farelane.travel.budgets.checks import find_budgeted_cost_centre, find_remaining_budget
 from farelane.travel.offers.connections import Connection
 from farelane.travel.offers.eligibility import check_eligibility
+from farelane.travel.offers.hotels import arrange_hotels
 from farelane.travel.offers.parties import resolve_parties
 from farelane.travel.offers.schemas import SearchParameters, SearchResponse
 from farelane.travel.offers.store import store_offers
@@ -83,7 +84,7 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
             apply_change_budget(view, budget, order=changed_order)
         else:
             apply_order_budget([view], budget)
-    return SearchResponse(
+    response = SearchResponse(
         offers=views,
         failed_suppliers=result.failed_suppliers,
         transfers=transfers,
@@ -93,3 +94,6 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
         trip=eligibility.trip,
         blocker=eligibility.blocker,
     )
+    if isinstance(parsed.query, HotelQuery):
+        arrange_hotels(response, parsed.query)
+    return response

@@ -5,36 +5,30 @@ from datetime import date, datetime
 from typing import TypeVar, assert_never
 from zoneinfo import ZoneInfo
 
-from farelane.cities.catalog import CITY_BY_STATION_ID, get_city, get_local_date
-from farelane.cities.distances import compute_distance_km
-from farelane.cities.places import LOCATION_BY_ID, get_nearest_location
-from farelane.cities.schemas import Coordinates, Location
+from farelane.cities.addresses import resolve_place
+from farelane.cities.catalog import get_city, get_local_date
+from farelane.cities.places import get_location
 from farelane.core.errors import InvalidFieldError
 from farelane.core.language import LocalizedText
 from farelane.core.validation_messages import REQUIRED
 from farelane.suppliers.details import TravelType
 from farelane.suppliers.schemas import (
     MAX_NIGHT_COUNT,
-    CarQuery,
     FlightQuery,
     HotelQuery,
     MealQuery,
     SearchQuery,
     TrainQuery,
 )
+from farelane.travel.offers.ride_queries import build_car_query, resolve_stops
 from farelane.travel.offers.schemas import SearchParameters
 
 MAX_DAYS_AHEAD = 365
-MAX_RIDE_DISTANCE_KM = 200
 
 SAME_CITY = LocalizedText(en="Choose two different cities.", zh="出发和到达城市不能相同。")
 DATE_PASSED = LocalizedText(en="This date has passed.", zh="该日期已过。")
 DATE_TOO_FAR = LocalizedText(en="You can book up to {count} days ahead.", zh="最多可提前 {count} 天预订。")
 INVALID_STAY = LocalizedText(en="A stay is 1 to {count} nights.", zh="入住时长为 1 至 {count} 晚。")
-SAME_PLACE = LocalizedText(en="Choose two different places.", zh="上车点和目的地不能相同。")
-RIDE_TOO_LONG = LocalizedText(
-    en="Choose a place within {distance} km of the pickup.", zh="请选择距上车点 {distance} 公里以内的地点。"
-)
 TIME_PASSED = LocalizedText(en="This time has passed.", zh="该时间已过。")
 
 Value = TypeVar("Value")
@@ -67,7 +61,7 @@ def require_bookable_date(field: str, value: date | None, *, city_id: str, now: 
 
 
 def require_endpoint_city_id(field: str, *, city_id: str | None, station_id: str | None) -> str:
-    return CITY_BY_STATION_ID[station_id].id if station_id else require_field(field, city_id)
+    return get_location(station_id).city.id if station_id else require_field(field, city_id)
 
 
 def parse_route_query(parameters: SearchParameters, now: datetime) -> ParsedQuery:
@@ -105,36 +99,23 @@ def parse_hotel_query(parameters: SearchParameters, now: datetime) -> ParsedQuer
     check_out_date = require_field("check_out_date", parameters.check_out_date)
     if not 1 <= (check_out_date - check_in_date).days <= MAX_NIGHT_COUNT:
         raise InvalidFieldError("check_out_date", INVALID_STAY.interpolate(count=MAX_NIGHT_COUNT))
-    query = HotelQuery(city_id=city_id, check_in_date=check_in_date, check_out_date=check_out_date)
+    query = HotelQuery(
+        city_id=city_id,
+        check_in_date=check_in_date,
+        check_out_date=check_out_date,
+        hotel_name=parameters.hotel_name,
+    )
+    if parameters.place_id or parameters.latitude is not None or parameters.longitude is not None:
+        point = resolve_place(parameters).coordinates
+        query.latitude, query.longitude = point.latitude, point.longitude
     return ParsedQuery(query, [city_id], check_in_date, check_out_date)
 
 
-def require_search_point(parameters: SearchParameters) -> Location:
-    """Return the chosen place, or the nearest place moved to the given coordinates."""
-    if parameters.place_id or (parameters.latitude is None and parameters.longitude is None):
-        return LOCATION_BY_ID[require_field("place_id", parameters.place_id)]
-    coordinates = Coordinates(
-        latitude=require_field("latitude", parameters.latitude),
-        longitude=require_field("longitude", parameters.longitude),
-    )
-    return get_nearest_location(coordinates).place.model_copy(update={"coordinates": coordinates})
-
-
 def parse_car_query(parameters: SearchParameters, now: datetime) -> ParsedQuery:
-    pickup = require_search_point(parameters)
-    drop_off = LOCATION_BY_ID[require_field("drop_off_place_id", parameters.drop_off_place_id)]
-    if pickup == drop_off:
-        raise InvalidFieldError("drop_off_place_id", SAME_PLACE)
-    if compute_distance_km(pickup.coordinates, drop_off.coordinates) > MAX_RIDE_DISTANCE_KM:
-        raise InvalidFieldError("drop_off_place_id", RIDE_TOO_LONG.interpolate(distance=MAX_RIDE_DISTANCE_KM))
-    query = CarQuery(
-        pickup_place_id=pickup.id,
-        pickup_latitude=pickup.coordinates.latitude,
-        pickup_longitude=pickup.coordinates.longitude,
-        drop_off_place_id=drop_off.id,
-    )
-    today = get_local_date(pickup.city.id, now)
-    return ParsedQuery(query, [pickup.city.id, drop_off.city.id], today, today)
+    pickup, drop_off = resolve_stops(parameters)
+    query = build_car_query(parameters, pickup=pickup, drop_off=drop_off, now=now)
+    pickup_date = get_local_date(pickup.city.id, query.pickup_time or now)
+    return ParsedQuery(query, [pickup.city.id, drop_off.city.id], pickup_date, pickup_date)
 
 
 def parse_dining_time(parameters: SearchParameters, *, city_id: str, now: datetime) -> datetime:
@@ -152,7 +133,7 @@ def parse_dining_time(parameters: SearchParameters, *, city_id: str, now: dateti
 
 
 def parse_meal_query(parameters: SearchParameters, now: datetime) -> ParsedQuery:
-    centre = require_search_point(parameters)
+    centre = resolve_place(parameters)
     dining_time = parse_dining_time(parameters, city_id=centre.city.id, now=now)
     query = MealQuery(
         city_id=centre.city.id,

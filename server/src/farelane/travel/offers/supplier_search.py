@@ -2,15 +2,17 @@
 
 import asyncio
 from datetime import timedelta
+from functools import cache
 from itertools import chain
 
-from farelane.cities.catalog import CITIES, get_city
+from farelane.cities.catalog import get_city, iterate_cities
 from farelane.cities.distances import compute_distance_km
-from farelane.cities.schemas import CityTier
+from farelane.cities.schemas import City, CityTier
 from farelane.runtime import Runtime
 from farelane.supplier_calls import SupplierUnavailableError, call_supplier
 from farelane.suppliers.details import TrainDetails
 from farelane.suppliers.schemas import (
+    CarQuery,
     RateType,
     SearchQuery,
     SearchRequest,
@@ -19,8 +21,8 @@ from farelane.suppliers.schemas import (
     TrainQuery,
 )
 from farelane.travel.offers.connections import Connection, limit_connections, rank_connections
+from farelane.travel.offers.ride_queries import answers_car_query
 
-HUB_CITIES = [city for city in CITIES if city.stations and city.tier is not CityTier.TIER_3]
 MAX_HUB_COUNT = 3
 MAX_CONNECTION_COUNT = 10
 # The second leg departs on the day of the first, or on one of the next two.
@@ -43,7 +45,7 @@ async def fetch_offers(
     origin_station_id: str | None = None,
     destination_station_id: str | None = None,
 ) -> SearchResult:
-    """Search the gateway, and drop other stations' trains and the rates that the company has no code for."""
+    """Search the gateway, and drop offers that differ from `query` and rates without an agreement code."""
     request = SearchRequest(query=query, agreement_codes=agreement_codes)
     result = await call_supplier(runtime, runtime.gateway.search_offers(request))
     offers = [
@@ -51,10 +53,16 @@ async def fetch_offers(
         for offer in result.offers
         if (offer.rate_type is not RateType.AGREEMENT or offer.supplier.id in agreement_codes)
         and matches_stations(offer, origin_id=origin_station_id, destination_id=destination_station_id)
+        and (not isinstance(query, CarQuery) or answers_car_query(offer.details, query))
     ]
     if not offers and result.failed_suppliers:
         raise SupplierUnavailableError
     return result.model_copy(update={"offers": offers})
+
+
+@cache
+def list_hub_cities() -> list[City]:
+    return [city for city in iterate_cities() if city.stations and city.tier is not CityTier.TIER_3]
 
 
 def list_hub_ids(query: TrainQuery) -> list[str]:
@@ -63,7 +71,7 @@ def list_hub_ids(query: TrainQuery) -> list[str]:
     if not all(city.stations for city in ends):
         return []
     hubs = sorted(
-        (hub for hub in HUB_CITIES if hub.id not in (query.origin_city_id, query.destination_city_id)),
+        (hub for hub in list_hub_cities() if hub.id not in (query.origin_city_id, query.destination_city_id)),
         key=lambda hub: sum(compute_distance_km(hub.coordinates, city.coordinates) for city in ends),
     )
     return [hub.id for hub in hubs[:MAX_HUB_COUNT]]

@@ -18,7 +18,7 @@ def find_fee_tier(order: Order, now: datetime) -> FeeTier | None:
 
 def is_refundable(order: Order, now: datetime) -> bool:
     if ride_status := get_ride_status(order):
-        return ride_status.state in (RideState.DRIVER_EN_ROUTE, RideState.DRIVER_ARRIVED)
+        return ride_status.state in (RideState.SCHEDULED, RideState.DRIVER_EN_ROUTE, RideState.DRIVER_ARRIVED)
     return find_fee_tier(order, now) is not None
 
 

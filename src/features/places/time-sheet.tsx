@@ -13,21 +13,24 @@ const PERIODS: { period: DayPeriod; startHour: number }[] = [
   { period: 'night', startHour: 0 },
 ];
 
-function listHalfHours(startHour: number): string[] {
-  return Array.from({ length: HOURS_PER_PERIOD }, (_, index) =>
-    String(startHour + index).padStart(2, '0'),
-  ).flatMap((hour) => [`${hour}:00`, `${hour}:30`]);
+function listTimes(startHour: number, stepMinutes: number): string[] {
+  const formatPart = (value: number): string => String(value).padStart(2, '0');
+  return Array.from({ length: (HOURS_PER_PERIOD * 60) / stepMinutes }, (_, index) => {
+    const minutes = index * stepMinutes;
+    return `${formatPart(startHour + Math.floor(minutes / 60))}:${formatPart(minutes % 60)}`;
+  });
 }
 
 interface TimeSheetProps {
   /** HH:mm. */
   value: string;
+  stepMinutes: number;
   onSelect(time: string): void;
   onClose(): void;
 }
 
-/** A grid of half hours. Choosing closes the sheet. */
-export function TimeSheet({ value, onSelect, onClose }: TimeSheetProps): ReactNode {
+/** A grid of times. Choosing closes the sheet. */
+export function TimeSheet({ value, stepMinutes, onSelect, onClose }: TimeSheetProps): ReactNode {
   const { t } = useTranslation();
 
   function selectTime(time: string): void {
@@ -36,12 +39,12 @@ export function TimeSheet({ value, onSelect, onClose }: TimeSheetProps): ReactNo
   }
 
   return (
-    <Sheet title={t('meals.time')} onClose={onClose}>
+    <Sheet title={t('places.schedule.time')} onClose={onClose}>
       {PERIODS.map(({ period, startHour }) => (
         <ChoiceGrid
           key={period}
-          label={t(`meals.periods.${period}`)}
-          options={listHalfHours(startHour).map((time) => ({ value: time, label: time }))}
+          label={t(`places.schedule.periods.${period}`)}
+          options={listTimes(startHour, stepMinutes).map((time) => ({ value: time, label: time }))}
           columnCount={4}
           value={value}
           onChange={selectTime}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import type { CarDetails, Location, OrderView, RideStatus } from '@/api/schema';
@@ -6,14 +6,15 @@ import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
 import { Timeline, type TimelineStep } from '@/components/timeline';
+import { useDevice } from '@/device/device';
 import { getRideStep, RIDE_STEPS, type RideStep } from '@/features/orders/ride-state';
-import { RouteMap } from '@/features/places/route-map';
 import { formatClockTime } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { type Translator, useTranslation } from '@/locales/use-translation';
 import { useColors } from '@/theme/use-colors';
 
-import { BookingCredentials } from './booking-credentials';
+import { DriverPanel } from './driver-panel';
+import { RouteMap } from './route-map';
 
 function listTimelineSteps(
   { t, localize, formatDuration }: Translator,
@@ -35,8 +36,33 @@ function listTimelineSteps(
     title: t(`orders.ride.steps.${step}`),
     caption: captions[step],
     tone: step === currentStep && step !== 'completed' ? 'primary' : 'success',
-    isUpcoming: index > RIDE_STEPS.indexOf(currentStep),
+    isUpcoming:
+      index >
+      Math.max(
+        0,
+        RIDE_STEPS.findIndex((item) => item === currentStep),
+      ),
   }));
+}
+
+function describeStep(
+  { t, formatLocalTime }: Translator,
+  ride: CarDetails,
+  status: RideStatus | null | undefined,
+  step: RideStep,
+): string | undefined {
+  const pickupTime = status?.estimated_pickup_time ?? ride.pickup_time;
+  const dropOffTime = status?.estimated_drop_off_time;
+  if (step === 'matching') return t('orders.ride.matchingHint');
+  if (step === 'scheduled' && pickupTime) {
+    const parameters = { time: formatLocalTime(pickupTime), number: ride.flight_number ?? '' };
+    return t(ride.flight_number ? 'rides.status.followsFlight' : 'rides.status.scheduled', parameters);
+  }
+  if (step === 'driver_en_route' && pickupTime)
+    return t('rides.status.pickup', { time: formatClockTime(pickupTime) });
+  if (step === 'in_progress' && dropOffTime)
+    return t('rides.status.arrival', { time: formatClockTime(dropOffTime) });
+  return undefined;
 }
 
 interface RideStatusCardProps {
@@ -45,18 +71,30 @@ interface RideStatusCardProps {
   staleSince?: number;
 }
 
-/** Renders nothing unless `order` is a ride that is being matched or has a driver. */
+/** Renders nothing unless `order` is a ride that is scheduled, is being matched or has a driver. */
 export function RideStatusCard({ order, staleSince }: RideStatusCardProps): ReactNode {
   const translator = useTranslation();
   const { t, formatInstant } = translator;
   const colors = useColors();
+  const [isMapUnavailable, setIsMapUnavailable] = useState(false);
+  const hasMap = useDevice().Map !== null && !isMapUnavailable;
   const { details, price_fen: quoteFen } = order.offer;
   const step = getRideStep(order);
   if (!step || details.type !== 'car') return null;
   const status = order.booking?.ride_status;
+  const hint = describeStep(translator, details, status, step);
   const finalFareFen = status?.final_fare_fen ?? quoteFen;
   return (
     <Card>
+      {hasMap && (
+        <View className="-mx-4 -mt-4 h-48 bg-border">
+          <RouteMap
+            stops={{ pickup: details.pickup, dropOff: details.drop_off }}
+            cityId={details.pickup.city.id}
+            onUnavailable={() => setIsMapUnavailable(true)}
+          />
+        </View>
+      )}
       {staleSince !== undefined && step !== 'completed' && (
         <Banner
           tone="muted"
@@ -69,7 +107,7 @@ export function RideStatusCard({ order, staleSince }: RideStatusCardProps): Reac
           <Text role="heading" className="font-bold text-figure">
             {t(`orders.ride.states.${step}`)}
           </Text>
-          {step === 'matching' && <Text className="text-muted">{t('orders.ride.matchingHint')}</Text>}
+          {hint ? <Text className="text-muted">{hint}</Text> : null}
         </View>
         {step === 'matching' && staleSince === undefined && (
           <ActivityIndicator aria-hidden color={colors.primary} />
@@ -83,8 +121,7 @@ export function RideStatusCard({ order, staleSince }: RideStatusCardProps): Reac
           message={t('orders.ride.fareDifference', { quote: formatMoney(quoteFen) })}
         />
       )}
-      <BookingCredentials order={order} />
-      <RouteMap pickup={{ place: details.pickup }} dropOff={{ place: details.drop_off }} />
+      <DriverPanel order={order} />
       <Timeline steps={listTimelineSteps(translator, details, status, step)} />
     </Card>
   );
