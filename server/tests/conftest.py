@@ -74,6 +74,11 @@ async def approver(server, admin):
 
 
 @pytest.fixture
+async def finance(server, admin):
+    return await create_member(server, admin, "finance", role="finance")
+
+
+@pytest.fixture
 async def traveller(server, admin, approver):
     return await create_member(server, admin, "traveller", approver_id=approver.id)
 

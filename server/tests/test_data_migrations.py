@@ -13,7 +13,7 @@ from farelane.migrations.upgrade import create_alembic_config, upgrade_database
 from tests.factories import book_flight, find_flight
 
 SELECT_STORED_COLUMNS = """
-SELECT string_agg(quote_ident(column_name), ', ') FROM information_schema.columns
+SELECT quote_ident(column_name) FROM information_schema.columns
 WHERE table_schema = 'public' AND table_name = %s AND is_generated = 'NEVER'
 """
 
@@ -24,13 +24,21 @@ def old_database_url():
         with psycopg.connect(url) as connection:
             connection.execute("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
         command.upgrade(create_alembic_config(url), "0010")
+        with psycopg.connect(url) as connection:
+            for name in ("users", "orders"):
+                connection.execute(f"ALTER TABLE {name} ALTER department SET DEFAULT ''")
         yield url
 
 
 def copy_tables(source_url, target_url, table_names):
+    """Copy the columns that both revisions have."""
     with psycopg.connect(source_url) as source, psycopg.connect(target_url) as target:
         for name in table_names:
-            [(columns,)] = target.execute(SELECT_STORED_COLUMNS, [name])
+            source_columns, target_columns = (
+                {column for (column,) in connection.execute(SELECT_STORED_COLUMNS, [name])}
+                for connection in (source, target)
+            )
+            columns = ", ".join(source_columns & target_columns)
             with (
                 source.cursor().copy(f"COPY {name} ({columns}) TO STDOUT") as reader,
                 target.cursor().copy(f"COPY {name} ({columns}) FROM STDIN") as writer,
@@ -71,3 +79,36 @@ async def test_upgrade_keeps_the_offers_of_stored_searches(admin, database_url, 
 
     [(content,)] = fetch_rows(old_database_url, "SELECT compressed_offers FROM searches")
     assert [json.loads(line) for line in zlib.decompress(content).splitlines()] == offers
+
+
+def upgrade_with_departments(database_url, old_database_url, *, of_users, of_orders):
+    copy_tables(database_url, old_database_url, ["companies", "users", "orders", "ledger_entries"])
+    for name, text in [("users", of_users), ("orders", of_orders)]:
+        fetch_rows(old_database_url, f"UPDATE {name} SET department = %s RETURNING id", [text])
+    upgrade_database(old_database_url)
+
+
+async def test_upgrade_turns_a_text_with_slashes_into_a_branch(admin, database_url, old_database_url):
+    upgrade_with_departments(database_url, old_database_url, of_users="研发中心 / 平台部", of_orders="")
+
+    query = """SELECT own.path, parent.path FROM users
+        JOIN departments own ON own.id = department_id JOIN departments parent ON parent.id = own.parent_id"""
+    assert fetch_rows(old_database_url, query) == [("研发中心/平台部", "研发中心")]
+
+
+async def test_upgrade_archives_a_department_that_only_orders_have(admin, database_url, old_database_url):
+    await book_flight(admin)
+
+    upgrade_with_departments(database_url, old_database_url, of_users="Sales", of_orders="Marketing")
+
+    query = "SELECT path, is_archived FROM report_entries JOIN departments ON departments.id = department_id"
+    assert fetch_rows(old_database_url, query) == [("Marketing", True)]
+
+
+async def test_upgrade_makes_stored_names_searchable_by_pinyin(admin, database_url, old_database_url):
+    await admin.send_json("PATCH", "/me", {"name": "张伟"})
+    copy_tables(database_url, old_database_url, ["companies", "users"])
+
+    upgrade_database(old_database_url)
+
+    assert fetch_rows(old_database_url, "SELECT name_keys FROM users") == [("zhangwei zw",)]

@@ -12,6 +12,7 @@ from tests.expenses.factories import create_approved_claim, create_claim, create
 from tests.factories import create_member
 from tests.routes import CONTEXT_BY_ROUTE
 from tests.webhooks.factories import connect_system, create_test_delivery
+from tests.workflows.organisation import factories as organisation
 
 # Their rows come from the bundled list or the gateway, not from the database.
 STATIC_LIST_PATHS = {"/cities", "/places", "/rides/features", "/admin/suppliers"}
@@ -60,6 +61,9 @@ async def add_rows(server, admin, index):
     employee = await create_member(
         server, admin, f"employee{index}", approver_id=admin.id, cost_centre_id=cost_centre["id"]
     )
+    await organisation.create_department(admin, f"Department {index}", head_id=admin.id)
+    await organisation.create_grade(admin, f"P{index}")
+    await organisation.create_legal_entity(admin, f"Entity {index}", organisation.CREDIT_CODES[index])
     rated_order = await book_from_supplier(employee, index)
     await factories.rate_order(server, employee, rated_order)
     for requester in (employee, admin):
@@ -176,10 +180,10 @@ async def test_query_count_of_a_claim_is_constant_in_its_lines(server, admin):
 
 async def test_query_count_of_an_employee_edit_is_constant_in_pending_approvals(admin, colleague, engine):
     query_counts = []
-    for department in ("Sales", "Finance"):
+    for name in ("Wei", "Fang"):
         await factories.create_trip(colleague)
         with record_statements(engine) as statements:
-            await update_employee(admin, colleague, department=department)
+            await update_employee(admin, colleague, name=name)
         query_counts.append(len(statements))
 
     assert query_counts[0] == query_counts[1]

@@ -23,7 +23,7 @@ from tests.test_route_protection import (
 )
 from tests.workflows.employees.import_files import build_csv
 
-ROLES = ("traveller", "approver", "admin", "agent")
+ROLES = ("traveller", "approver", "admin", "agent", "finance")
 ALLOWED, FORBIDDEN, NOT_FOUND, INVALID = "allowed", 403, 404, 422
 
 
@@ -36,19 +36,25 @@ class Rule:
     owner_roles: tuple = ROLES
 
 
-EVERYONE = Rule("everyone", (ALLOWED, ALLOWED, ALLOWED, ALLOWED))
-ADMINS = Rule("admins", (FORBIDDEN, FORBIDDEN, ALLOWED, FORBIDDEN), ())
-REPORT_READERS = Rule("approvers and admins", (FORBIDDEN, ALLOWED, ALLOWED, FORBIDDEN), ())
-SUPPORT_STAFF = Rule("agents and admins", (FORBIDDEN, FORBIDDEN, ALLOWED, ALLOWED), ())
-DECIDERS = Rule("approver and admins, never the owner", (NOT_FOUND, ALLOWED, ALLOWED, NOT_FOUND), ())
-RECORD_READERS = Rule("owner, approver and admins", (NOT_FOUND, ALLOWED, ALLOWED, NOT_FOUND))
-RECORD_MANAGERS = Rule("owner and admins", (NOT_FOUND, FORBIDDEN, ALLOWED, NOT_FOUND))
-RECORD_AUTHOR = Rule("owner of a shared record", (NOT_FOUND, FORBIDDEN, FORBIDDEN, NOT_FOUND))
-TICKET_PARTIES = Rule("owner, agents and admins", (NOT_FOUND, NOT_FOUND, ALLOWED, ALLOWED))
-OWNER = Rule("owner of a private record", (NOT_FOUND, NOT_FOUND, NOT_FOUND, NOT_FOUND))
-CLAIMANT = Rule("owner of the orders and the trip", (INVALID, INVALID, INVALID, INVALID))
+EVERYONE = Rule("everyone", (ALLOWED, ALLOWED, ALLOWED, ALLOWED, ALLOWED))
+ADMINS = Rule("admins", (FORBIDDEN, FORBIDDEN, ALLOWED, FORBIDDEN, FORBIDDEN), ())
+FINANCE = Rule("finance and admins", (FORBIDDEN, FORBIDDEN, ALLOWED, FORBIDDEN, ALLOWED), ())
+REPORT_READERS = Rule("approvers, finance and admins", (FORBIDDEN, ALLOWED, ALLOWED, FORBIDDEN, ALLOWED), ())
+SUPPORT_STAFF = Rule("agents and admins", (FORBIDDEN, FORBIDDEN, ALLOWED, ALLOWED, FORBIDDEN), ())
+# Finance sees the request, and its decision is refused as a conflict.
+DECIDERS = Rule("approver and admins, never the owner", (NOT_FOUND, ALLOWED, ALLOWED, NOT_FOUND, ALLOWED), ())
+RECORD_READERS = Rule(
+    "owner, approver, finance and admins", (NOT_FOUND, ALLOWED, ALLOWED, NOT_FOUND, ALLOWED)
+)
+RECORD_MANAGERS = Rule("owner and admins", (NOT_FOUND, FORBIDDEN, ALLOWED, NOT_FOUND, FORBIDDEN))
+RECORD_AUTHOR = Rule("owner of a shared record", (NOT_FOUND, FORBIDDEN, FORBIDDEN, NOT_FOUND, FORBIDDEN))
+TICKET_PARTIES = Rule("owner, agents and admins", (NOT_FOUND, NOT_FOUND, ALLOWED, ALLOWED, NOT_FOUND))
+OWNER = Rule("owner of a private record", (NOT_FOUND, NOT_FOUND, NOT_FOUND, NOT_FOUND, NOT_FOUND))
+CLAIMANT = Rule("owner of the orders and the trip", (INVALID, INVALID, INVALID, INVALID, INVALID))
 REPORT_OWNER = Rule(
-    "owner of a saved report", (FORBIDDEN, NOT_FOUND, NOT_FOUND, FORBIDDEN), ("approver", "admin")
+    "owner of a saved report",
+    (FORBIDDEN, NOT_FOUND, NOT_FOUND, FORBIDDEN, NOT_FOUND),
+    ("approver", "admin", "finance"),
 )
 
 ROUTES_BY_RULE = {
@@ -144,32 +150,10 @@ ROUTES_BY_RULE = {
         "POST /reports/views",
     ],
     REPORT_OWNER: ["DELETE /reports/views/{view_id}", "PUT /reports/views/{view_id}"],
-    ADMINS: [
-        "DELETE /admin/agreements/{agreement_id}",
-        "DELETE /admin/integrations/{system}",
-        "DELETE /admin/join-requests/{join_request_id}",
-        "DELETE /admin/setup-checklist",
-        "GET /admin/agreements",
-        "GET /admin/audit-log",
+    FINANCE: [
         "GET /admin/billing-settings",
-        "GET /admin/company",
-        "GET /admin/cost-centres",
-        "GET /admin/employee-export",
-        "GET /admin/employee-import/template",
-        "GET /admin/employees",
-        "GET /admin/employees/{employee_id}",
-        "GET /admin/employees/{employee_id}/deactivation-preview",
         "GET /admin/expenses",
         "GET /admin/expenses/payouts.csv",
-        "GET /admin/integrations",
-        "GET /admin/integrations/{system}/deliveries",
-        "GET /admin/join-requests",
-        "GET /admin/orders",
-        "GET /admin/orphaned-orders",
-        "GET /admin/overview",
-        "GET /admin/ratings",
-        "GET /admin/ratings/suppliers",
-        "GET /admin/suppliers",
         "GET /admin/ticket-batches",
         "GET /admin/ticket-batches/{batch_id}",
         "GET /admin/ticket-batches/{batch_id}/csv",
@@ -179,32 +163,68 @@ ROUTES_BY_RULE = {
         "GET /bills/{month}/csv",
         "GET /bills/{month}/invoice",
         "GET /bills/{month}/lines",
+        "POST /admin/expenses/{claim_id}/payment",
+        "POST /admin/ticket-batches/{batch_id}/receipt",
+        "PUT /admin/billing-settings",
+        "PUT /admin/ticket-batches/{batch_id}/tracking",
+        "PUT /bills/{month}/issue",
+    ],
+    ADMINS: [
+        "DELETE /admin/agreements/{agreement_id}",
+        "DELETE /admin/departments/{department_id}",
+        "DELETE /admin/grades/{grade_id}",
+        "DELETE /admin/integrations/{system}",
+        "DELETE /admin/join-requests/{join_request_id}",
+        "DELETE /admin/legal-entities/{legal_entity_id}",
+        "DELETE /admin/setup-checklist",
+        "GET /admin/agreements",
+        "GET /admin/audit-log",
+        "GET /admin/company",
+        "GET /admin/cost-centres",
+        "GET /admin/departments",
+        "GET /admin/employee-export",
+        "GET /admin/employee-import/template",
+        "GET /admin/employees",
+        "GET /admin/employees/{employee_id}",
+        "GET /admin/employees/{employee_id}/deactivation-preview",
+        "GET /admin/grades",
+        "GET /admin/integrations",
+        "GET /admin/integrations/{system}/deliveries",
+        "GET /admin/join-requests",
+        "GET /admin/legal-entities",
+        "GET /admin/orders",
+        "GET /admin/orphaned-orders",
+        "GET /admin/overview",
+        "GET /admin/ratings",
+        "GET /admin/ratings/suppliers",
+        "GET /admin/suppliers",
         "POST /admin/agreements",
         "POST /admin/company/invite-code",
         "POST /admin/cost-centres",
+        "POST /admin/departments",
         "POST /admin/employee-import",
         "POST /admin/employees",
         "POST /admin/employees/{employee_id}/deactivate",
         "POST /admin/employees/{employee_id}/reactivate",
         "POST /admin/employees/{employee_id}/resend-invitation",
-        "POST /admin/expenses/{claim_id}/payment",
+        "POST /admin/grades",
         "POST /admin/integrations/{system}/failures/dismiss",
         "POST /admin/integrations/{system}/failures/redeliver",
         "POST /admin/integrations/{system}/test",
         "POST /admin/join-requests/{join_request_id}/confirm",
+        "POST /admin/legal-entities",
         "POST /admin/policy/simulation",
-        "POST /admin/ticket-batches/{batch_id}/receipt",
         "POST /admin/webhook-deliveries/{delivery_id}/redeliver",
         "PUT /admin/agreements/{agreement_id}",
-        "PUT /admin/billing-settings",
         "PUT /admin/company",
         "PUT /admin/cost-centres/{cost_centre_id}",
+        "PUT /admin/departments/{department_id}",
         "PUT /admin/employees/{employee_id}",
+        "PUT /admin/grades/{grade_id}",
         "PUT /admin/integrations/{system}",
+        "PUT /admin/legal-entities/{legal_entity_id}",
         "PUT /admin/policy",
         "PUT /admin/support-contacts",
-        "PUT /admin/ticket-batches/{batch_id}/tracking",
-        "PUT /bills/{month}/issue",
     ],
 }
 RULE_BY_ROUTE = {route: rule for rule, routes in ROUTES_BY_RULE.items() for route in routes}

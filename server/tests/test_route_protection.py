@@ -25,6 +25,7 @@ from tests.loopback import HANG_TIMEOUT_SECONDS
 from tests.responses import get_error, send_request
 from tests.routes import API, ROUTES, list_path_parameters
 from tests.webhooks.factories import build_integration_form, connect_system, create_test_delivery
+from tests.workflows.organisation import factories as organisation
 
 PUBLIC_ROUTES = {"GET /health/live", "GET /health/ready", "POST /auth/code", "POST /auth/verify"}
 # A stream does not end. tests/notifications/test_event_stream.py checks its isolation.
@@ -37,7 +38,7 @@ SHARED_PARAMETERS = {"label": "home", "document_type": "passport", "month": MARC
 SHARED_ID_FIELDS = {"city_id", "origin_city_id", "destination_city_id", "destination_city_ids", "supplier_id"}
 SHARED_ID_FIELDS |= {"origin_station_id", "destination_station_id", "place_id", "drop_off_place_id"}
 QUERIES = {
-    "GET /admin/audit-log": {"actor_id": "{employee_id}"},
+    "GET /admin/audit-log": {"actor_id": "{employee_id}", "employee_id": "{traveller_id}"},
     "GET /bills/{month}/lines": {"cost_centre_id": "{cost_centre_id}"},
     "GET /expenses/claimable-orders": {"trip_id": "{trip_id}"},
     "GET /offers": FLIGHT_QUERY | {"employee_id": "{traveller_id}", "changed_order_id": "{order_id}"},
@@ -78,12 +79,16 @@ async def create_records(server, domain):
         "claim_id": (await create_claim(admin, purpose=domain, is_draft=True))["id"],
         "cost_centre_id": (await factories.create_cost_centre(admin, domain))["id"],
         "delivery_id": (await create_test_delivery(admin))["id"],
+        "department_id": (await organisation.create_department(admin, domain))["id"],
         "employee_id": employee.id,
+        "grade_id": (await organisation.create_grade(admin, domain))["id"],
         "invitation_id": await create_invitation(server, admin),
         "join_request_id": (await list_ids(admin, "/admin/join-requests"))[0],
+        "legal_entity_id": (await organisation.create_legal_entity(admin, domain))["id"],
         "notification_id": (await list_ids(admin, "/notifications"))[0],
         "offer_id": offer["id"],
         "order_id": order["id"],
+        "parent_id": (await organisation.create_department(admin, "Parent"))["id"],
         "receipt_id": (await upload_receipt(admin))["id"],
         "refund_quote_id": (await factories.quote_refund(admin, order))["id"],
         "ticket_id": (await factories.create_ticket(admin, subject=domain, order_id=order["id"]))["id"],
@@ -104,14 +109,23 @@ def build_bodies(admin, ids, policy):
     claim = build_claim_form([{"id": ids["order_id"]}], [item], trip_id=ids["trip_id"])
     traveller = {"employee_id": ids["traveller_id"]}
     definition = {"cost_centre_ids": [ids["cost_centre_id"]], "traveller_ids": [ids["employee_id"]]}
+    department = {"name": "Renamed", "parent_id": ids["parent_id"], "head_id": ids["employee_id"]}
+    assignment = {name: ids[name] for name in ("cost_centre_id", "grade_id", "legal_entity_id")}
     return {
         "PATCH /me": {"name": "Renamed"},
         "PATCH /me/traveller-details": {"mobile": "13900139000"},
         "POST /admin/agreements": AGREEMENT_FORM,
         "POST /admin/cost-centres": {"code": "NEW", "name": "New"},
-        "POST /admin/employees": factories.build_employee_form(
-            approver_id=ids["employee_id"], cost_centre_id=ids["cost_centre_id"]
-        ),
+        "POST /admin/employees": factories.build_employee_form(approver_id=ids["employee_id"], **assignment),
+        "POST /admin/departments": department | {"name": "New"},
+        "PUT /admin/departments/{department_id}": department,
+        "POST /admin/grades": {"name": "New"},
+        "PUT /admin/grades/{grade_id}": {"name": "Renamed"},
+        "POST /admin/legal-entities": {"name": "New", "credit_code": organisation.CREDIT_CODES[1]},
+        "PUT /admin/legal-entities/{legal_entity_id}": {
+            "name": "Renamed",
+            "credit_code": organisation.CREDIT_CODES[0],
+        },
         "POST /admin/expenses/{claim_id}/payment": {"payment_reference": "TRANSFER-1"},
         "POST /approvals/{approval_id}/decision": {"decision": "approve", "amount_fen": 3000_00},
         "POST /companies": {"company_name": "New", "name": "New"},
@@ -135,7 +149,7 @@ def build_bodies(admin, ids, policy):
             "role": "approver",
             "approver_id": ids["employee_id"],
             "department": "",
-            "cost_centre_id": ids["cost_centre_id"],
+            **assignment,
         },
         "PUT /admin/integrations/{system}": build_integration_form(language="zh"),
         "POST /admin/policy/simulation": policy | {"meal_max_diner_count": 1},

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-import type { Cabin, Person, Role, TripForm } from '@/api/schema';
+import type { Cabin, Permission, Person, TripForm } from '@/api/schema';
 
 export type SignInParamList = {
   Email: undefined;
@@ -68,8 +68,8 @@ export type ScreenProps<Name extends keyof MainParamList> = NativeStackScreenPro
 interface RouteDefinition {
   /** Called when the route first opens, so that startup does not evaluate the screen's modules. */
   load(): ComponentType;
-  /** The roles that have the route. Defaults to every role. */
-  roles?: Role[];
+  /** What a user needs to have the route. Without it, everyone has the route. */
+  permission?: Permission;
   /** The pattern of the deep links and notifications that open the route. */
   path?: string;
 }

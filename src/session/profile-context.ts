@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import type { Profile } from '@/api/schema';
+import type { Permission, Profile } from '@/api/schema';
 
 export const ProfileContext = createContext<Profile | null>(null);
 
@@ -9,4 +9,10 @@ export function useProfile(): Profile {
   const profile = use(ProfileContext);
   if (!profile) throw new Error('useProfile requires a ProfileContext provider');
   return profile;
+}
+
+export function usePermissionCheck(): (permission: Permission) => boolean {
+  // A profile that an earlier release cached has none until it is fetched again.
+  const { permissions = [] }: Partial<Profile> = useProfile();
+  return (permission) => permissions.includes(permission);
 }

@@ -5,7 +5,7 @@ import { useLiveUpdates } from '@/api/use-live-updates';
 import { useLanguageSync } from '@/features/auth/use-language-sync';
 import { usePendingLink } from '@/navigation/links';
 import type { MainParamList } from '@/navigation/routes';
-import { useProfile } from '@/session/profile-context';
+import { usePermissionCheck } from '@/session/profile-context';
 
 import { ROUTES } from './routes';
 import { STACK_OPTIONS } from './stack-options';
@@ -14,11 +14,13 @@ import { TabNavigator } from './tab-navigator';
 const Stack = createNativeStackNavigator<MainParamList>();
 
 export function MainNavigator(): ReactNode {
-  const { role } = useProfile();
+  const hasPermission = usePermissionCheck();
   useLiveUpdates();
   useLanguageSync();
   usePendingLink(ROUTES);
-  const routes = Object.entries(ROUTES).filter(([, { roles }]) => roles?.includes(role) ?? true);
+  const routes = Object.entries(ROUTES).filter(
+    ([, { permission }]) => !permission || hasPermission(permission),
+  );
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />

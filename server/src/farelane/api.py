@@ -43,6 +43,7 @@ from farelane.workflows.employees.imports.routes import router as employee_impor
 from farelane.workflows.employees.routes import router as employees_router
 from farelane.workflows.home.routes import router as home_router
 from farelane.workflows.onboarding.routes import router as onboarding_router
+from farelane.workflows.organisation.routes import router as organisation_router
 from farelane.workflows.simulations.routes import router as simulations_router
 
 ROUTERS = [
@@ -65,6 +66,7 @@ ROUTERS = [
     offers_router,
     onboarding_router,
     orders_router,
+    organisation_router,
     orphaned_orders_router,
     places_router,
     points_router,

@@ -26,6 +26,15 @@ async def test_actor_limits_the_entries(admin, approver, traveller):
     assert await list_actions(admin, actor_id=approver.id) == ["request_approved"]
 
 
+async def test_leaver_limits_the_entries_to_their_actions_and_their_record(admin, approver, traveller):
+    await decide_approval(approver, await factories.create_trip(traveller))
+    await admin.send_json("POST", f"/admin/employees/{approver.id}/deactivate")
+
+    actions = await list_actions(admin, employee_id=approver.id)
+
+    assert actions == ["employee_deactivated", "request_approved", "employee_updated"]
+
+
 async def test_dates_are_inclusive_in_the_companys_time_zone(server, admin):
     for beijing_time in ("2027-03-01T23:59", "2027-03-02T00:00", "2027-03-02T23:59", "2027-03-03T00:00"):
         await set_time(server, beijing_time)

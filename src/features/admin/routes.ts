@@ -7,5 +7,8 @@ declare module '@/navigation/routes' {
 }
 
 export const ADMIN_ROUTES = {
-  AdminConsole: { roles: ['admin'], load: () => require('./admin-console-screen').AdminConsoleScreen },
+  AdminConsole: {
+    permission: 'manage_company',
+    load: () => require('./admin-console-screen').AdminConsoleScreen,
+  },
 } satisfies Partial<Routes>;

@@ -9,8 +9,8 @@ declare module '@/navigation/routes' {
 
 export const AGREEMENTS_ROUTES = {
   AgreementEditor: {
-    roles: ['admin'],
+    permission: 'manage_company',
     load: () => require('./agreement-editor-screen').AgreementEditorScreen,
   },
-  Agreements: { roles: ['admin'], load: () => require('./agreements-screen').AgreementsScreen },
+  Agreements: { permission: 'manage_company', load: () => require('./agreements-screen').AgreementsScreen },
 } satisfies Partial<Routes>;

@@ -7,5 +7,5 @@ declare module '@/navigation/routes' {
 }
 
 export const AUDIT_ROUTES = {
-  AuditLog: { roles: ['admin'], load: () => require('./audit-log-screen').AuditLogScreen },
+  AuditLog: { permission: 'manage_company', load: () => require('./audit-log-screen').AuditLogScreen },
 } satisfies Partial<Routes>;

@@ -16,20 +16,23 @@ declare module '@/navigation/routes' {
 
 export const BILLING_ROUTES = {
   BillDetail: {
-    roles: ['admin'],
+    permission: 'manage_finance',
     path: 'admin/bills/:month',
     load: () => require('./bill-detail-screen').BillDetailScreen,
   },
-  BillLines: { roles: ['admin'], load: () => require('./bill-lines-screen').BillLinesScreen },
+  BillLines: { permission: 'manage_finance', load: () => require('./bill-lines-screen').BillLinesScreen },
   BillingSettings: {
-    roles: ['admin'],
+    permission: 'manage_finance',
     load: () => require('./billing-settings-screen').BillingSettingsScreen,
   },
-  Bills: { roles: ['admin'], load: () => require('./bills-screen').BillsScreen },
+  Bills: { permission: 'manage_finance', load: () => require('./bills-screen').BillsScreen },
   TicketBatchDetail: {
-    roles: ['admin'],
+    permission: 'manage_finance',
     path: 'admin/ticket-batches/:batchId',
     load: () => require('./ticket-batch-detail-screen').TicketBatchDetailScreen,
   },
-  TicketBatches: { roles: ['admin'], load: () => require('./ticket-batches-screen').TicketBatchesScreen },
+  TicketBatches: {
+    permission: 'manage_finance',
+    load: () => require('./ticket-batches-screen').TicketBatchesScreen,
+  },
 } satisfies Partial<Routes>;

@@ -11,9 +11,15 @@ declare module '@/navigation/routes' {
 
 export const COMPANY_ORDERS_ROUTES = {
   BookForEmployee: {
-    roles: ['admin'],
+    permission: 'manage_orders',
     load: () => require('./book-for-employee-screen').BookForEmployeeScreen,
   },
-  CompanyOrders: { roles: ['admin'], load: () => require('./company-orders-screen').CompanyOrdersScreen },
-  OrphanedOrders: { roles: ['admin'], load: () => require('./orphaned-orders-screen').OrphanedOrdersScreen },
+  CompanyOrders: {
+    permission: 'manage_orders',
+    load: () => require('./company-orders-screen').CompanyOrdersScreen,
+  },
+  OrphanedOrders: {
+    permission: 'manage_orders',
+    load: () => require('./orphaned-orders-screen').OrphanedOrdersScreen,
+  },
 } satisfies Partial<Routes>;

@@ -8,7 +8,7 @@ declare module '@/navigation/routes' {
 
 export const COMPANY_ROUTES = {
   CompanySettings: {
-    roles: ['admin'],
+    permission: 'manage_company',
     load: () => require('./company-settings-screen').CompanySettingsScreen,
   },
 } satisfies Partial<Routes>;

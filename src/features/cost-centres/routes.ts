@@ -8,7 +8,7 @@ declare module '@/navigation/routes' {
 
 export const COST_CENTRES_ROUTES = {
   CostCentres: {
-    roles: ['admin'],
+    permission: 'manage_company',
     path: 'admin/cost-centres',
     load: () => require('./cost-centres-screen').CostCentresScreen,
   },

@@ -7,5 +7,8 @@ declare module '@/navigation/routes' {
 }
 
 export const EMPLOYEE_IMPORT_ROUTES = {
-  EmployeeImport: { roles: ['admin'], load: () => require('./employee-import-screen').EmployeeImportScreen },
+  EmployeeImport: {
+    permission: 'manage_company',
+    load: () => require('./employee-import-screen').EmployeeImportScreen,
+  },
 } satisfies Partial<Routes>;

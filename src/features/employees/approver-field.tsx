@@ -7,7 +7,7 @@ import { useTranslation } from '@/locales/use-translation';
 
 import { ColleaguePicker } from './colleague-picker';
 
-const APPROVING_ROLES: Role[] = ['approver', 'admin'];
+const APPROVING_ROLES: Role[] = ['approver', 'finance', 'admin'];
 
 interface ApproverFieldProps {
   /** Undefined for a new employee. */

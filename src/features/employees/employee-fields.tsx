@@ -19,7 +19,7 @@ import { ApproverField } from './approver-field';
 import { DeactivateButton } from './deactivate-button';
 import { createEmployeeForm, useSaveEmployee } from './queries';
 
-const ROLES: Role[] = ['traveller', 'approver', 'admin', 'agent'];
+const ROLES: Role[] = ['traveller', 'approver', 'finance', 'admin', 'agent'];
 
 /** Without `employee`, the form invites a new one. */
 export function EmployeeFields({ employee }: { employee?: EmployeeView }): ReactNode {

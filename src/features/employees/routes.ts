@@ -9,11 +9,17 @@ declare module '@/navigation/routes' {
 }
 
 export const EMPLOYEES_ROUTES = {
-  EmployeeEditor: { roles: ['admin'], load: () => require('./employee-editor-screen').EmployeeEditorScreen },
+  EmployeeEditor: {
+    permission: 'manage_company',
+    load: () => require('./employee-editor-screen').EmployeeEditorScreen,
+  },
   Employees: {
-    roles: ['admin'],
+    permission: 'manage_company',
     path: 'admin/employees',
     load: () => require('./employees-screen').EmployeesScreen,
   },
-  NewEmployee: { roles: ['admin'], load: () => require('./employee-editor-screen').NewEmployeeScreen },
+  NewEmployee: {
+    permission: 'manage_company',
+    load: () => require('./employee-editor-screen').NewEmployeeScreen,
+  },
 } satisfies Partial<Routes>;

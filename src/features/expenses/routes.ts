@@ -11,5 +11,5 @@ declare module '@/navigation/routes' {
 export const EXPENSES_ROUTES = {
   ClaimDetail: { path: 'expenses/:claimId', load: () => require('./claim-detail-screen').ClaimDetailScreen },
   ClaimForm: { load: () => require('./claim-form-screen').ClaimFormScreen },
-  Payouts: { roles: ['admin'], load: () => require('./payouts-screen').PayoutsScreen },
+  Payouts: { permission: 'manage_finance', load: () => require('./payouts-screen').PayoutsScreen },
 } satisfies Partial<Routes>;

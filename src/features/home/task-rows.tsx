@@ -6,7 +6,7 @@ import { ListRow, RowGroup } from '@/components/list-row';
 import { CountBadge } from '@/components/pill';
 import { useAdminOverview } from '@/features/admin/queries';
 import { useTranslation } from '@/locales/use-translation';
-import { useProfile } from '@/session/profile-context';
+import { usePermissionCheck } from '@/session/profile-context';
 
 /** Leads an admin to the console until its checklist is done or hidden. */
 function SetupRow(): ReactNode {
@@ -33,7 +33,7 @@ function SetupRow(): ReactNode {
 export function TaskRows({ home }: { home: Home }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role } = useProfile();
+  const hasPermission = usePermissionCheck();
   const { pending_approval_count: approvalCount, unread_inbox_ticket_count: ticketCount } = home;
   return (
     <>
@@ -61,7 +61,7 @@ export function TaskRows({ home }: { home: Home }): ReactNode {
           )}
         </RowGroup>
       )}
-      {role === 'admin' && <SetupRow />}
+      {hasPermission('manage_company') && <SetupRow />}
     </>
   );
 }

@@ -11,16 +11,16 @@ declare module '@/navigation/routes' {
 
 export const INTEGRATIONS_ROUTES = {
   IntegrationDetail: {
-    roles: ['admin'],
+    permission: 'manage_company',
     path: 'admin/integrations/:system',
     load: () => require('./integration-detail-screen').IntegrationDetailScreen,
   },
   IntegrationEditor: {
-    roles: ['admin'],
+    permission: 'manage_company',
     load: () => require('./integration-editor-screen').IntegrationEditorScreen,
   },
   Integrations: {
-    roles: ['admin'],
+    permission: 'manage_company',
     path: 'admin/integrations',
     load: () => require('./integrations-screen').IntegrationsScreen,
   },

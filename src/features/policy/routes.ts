@@ -8,6 +8,9 @@ declare module '@/navigation/routes' {
 }
 
 export const POLICY_ROUTES = {
-  PolicyEditor: { roles: ['admin'], load: () => require('./policy-editor-screen').PolicyEditorScreen },
+  PolicyEditor: {
+    permission: 'manage_company',
+    load: () => require('./policy-editor-screen').PolicyEditorScreen,
+  },
   TravelPolicy: { load: () => require('./travel-policy-screen').TravelPolicyScreen },
 } satisfies Partial<Routes>;

@@ -13,7 +13,7 @@ import { useHome } from '@/features/home/queries';
 import { useWallet } from '@/features/points/queries';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
-import { useProfile } from '@/session/profile-context';
+import { usePermissionCheck, useProfile } from '@/session/profile-context';
 
 import { LanguageRow } from './language-row';
 import { ProfileHeader } from './profile-header';
@@ -55,8 +55,9 @@ export function ProfileScreen(): ReactNode {
   const accountQuery = useAccount();
   const homeQuery = useHome();
   const walletQuery = useWallet();
-  const isAdmin = profile.role === 'admin';
-  const canApprove = isAdmin || profile.role === 'approver';
+  const hasPermission = usePermissionCheck();
+  const hasConsole = hasPermission('manage_company');
+  const canApprove = hasPermission('decide_requests');
   const approvalCount = homeQuery.data?.pending_approval_count;
   const unreadCount = homeQuery.data?.unread_notification_count;
   const inboxCount = canApprove ? approvalCount : unreadCount;
@@ -85,14 +86,14 @@ export function ProfileScreen(): ReactNode {
               trailing={<CountBadge count={approvalCount ?? 0} />}
               onPress={() => navigation.navigate('Approvals')}
             />
-            {!isAdmin && (
+            {!hasConsole && (
               <ListRow
                 icon="insights"
                 title={t('reports.teamTitle')}
                 onPress={() => navigation.navigate('Reports')}
               />
             )}
-            {isAdmin && (
+            {hasConsole && (
               <ListRow
                 icon="admin-panel-settings"
                 title={t('admin.console.title')}

@@ -12,7 +12,7 @@ import { ScrollContent } from '@/components/scroll-content';
 import { EmptyState } from '@/components/states';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
-import { useProfile } from '@/session/profile-context';
+import { usePermissionCheck } from '@/session/profile-context';
 
 import { CategoryCard } from './charts/category-card';
 import { ComplianceCard } from './charts/compliance-card';
@@ -54,12 +54,13 @@ function OverviewCharts({ report, period }: { report: ReportOverview; period: Re
 
 export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactNode {
   const { t } = useTranslation();
-  const isAdmin = useProfile().role === 'admin';
+  const hasPermission = usePermissionCheck();
+  const isCompanyWide = hasPermission('view_company_travel');
   const [period, setPeriod] = useState<ReportPeriod>({ period: DEFAULT_PERIOD });
   const query = useReportOverview(period);
   const header = (
     <Header
-      title={t(isAdmin ? 'reports.title' : 'reports.teamTitle')}
+      title={t(isCompanyWide ? 'reports.title' : 'reports.teamTitle')}
       actions={
         <HeaderButton
           icon="bookmarks"
@@ -98,7 +99,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactNode
                 <EmptyState
                   icon="insights"
                   title={t('reports.emptyTitle')}
-                  message={t(isAdmin ? 'reports.emptyMessage' : 'reports.emptyTeamMessage')}
+                  message={t(isCompanyWide ? 'reports.emptyMessage' : 'reports.emptyTeamMessage')}
                 />
               )}
             </ScrollContent>

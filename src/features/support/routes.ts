@@ -16,17 +16,17 @@ declare module '@/navigation/routes' {
 
 export const SUPPORT_ROUTES = {
   SupplierRatingDetail: {
-    roles: ['admin'],
+    permission: 'manage_company',
     load: () => require('./supplier-rating-detail-screen').SupplierRatingDetailScreen,
   },
   SupplierRatings: {
-    roles: ['admin'],
+    permission: 'manage_company',
     load: () => require('./supplier-ratings-screen').SupplierRatingsScreen,
   },
   Support: { load: () => require('./support-screen').SupportScreen },
   SupportInbox: { load: () => require('./support-inbox-screen').SupportInboxScreen },
   SupportSettings: {
-    roles: ['admin'],
+    permission: 'manage_company',
     load: () => require('./support-settings-screen').SupportSettingsScreen,
   },
   TicketForm: { load: () => require('./ticket-form-screen').TicketFormScreen },

@@ -78,6 +78,7 @@ export const admin = {
     roleNotes: {
       traveller: 'Books their own travel',
       approver: "Also decides their team's requests",
+      finance: 'Also handles bills, payouts, claim review and reports',
       admin: 'Manages the company and can decide any request',
       agent: "Also answers colleagues' support tickets",
     },

@@ -18,7 +18,13 @@ export const common = {
   signOut: 'Sign out',
   today: 'Today',
   paidByCompany: 'Paid by company',
-  roles: { traveller: 'Traveller', approver: 'Approver', admin: 'Travel admin', agent: 'Support agent' },
+  roles: {
+    traveller: 'Traveller',
+    approver: 'Approver',
+    finance: 'Finance',
+    admin: 'Travel admin',
+    agent: 'Support agent',
+  },
   tabs: { Home: 'Home', Trips: 'Trips', Orders: 'Orders', Expenses: 'Expenses', Profile: 'Profile' },
   colleagues: { search: 'Name, e-mail or department', empty: 'No colleague matches' },
   offline: {

@@ -78,6 +78,7 @@ export const admin: Translation<typeof en> = {
     roleNotes: {
       traveller: '为自己预订差旅',
       approver: '还可审批所负责员工的申请',
+      finance: '还可处理账单、报销付款、报销复核与报表',
       admin: '管理企业设置，可审批所有员工的申请',
       agent: '还可回复同事的客服工单',
     },

@@ -21,7 +21,7 @@ export const common: Translation<typeof en> = {
   signOut: '退出登录',
   today: '今天',
   paidByCompany: '企业支付',
-  roles: { traveller: '员工', approver: '审批人', admin: '差旅管理员', agent: '客服' },
+  roles: { traveller: '员工', approver: '审批人', finance: '财务', admin: '差旅管理员', agent: '客服' },
   tabs: { Home: '首页', Trips: '行程', Orders: '订单', Expenses: '报销', Profile: '我的' },
   colleagues: { search: '姓名、邮箱或部门', empty: '没有匹配的同事' },
   offline: {

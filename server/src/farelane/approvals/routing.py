@@ -20,7 +20,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from farelane.approvals.models import Approval, ApprovalStatus
-from farelane.companies.models import APPROVING_ROLES, Role, User
+from farelane.companies.models import Role, User
+from farelane.companies.permissions import APPROVING_ROLES
 from farelane.core.database import match_constants
 
 REQUESTER = aliased(User)

@@ -21,6 +21,15 @@ class AuditAction(StrEnum):
     BILLING_SETTINGS_UPDATED = "billing_settings_updated"
     COST_CENTRE_CREATED = "cost_centre_created"
     COST_CENTRE_UPDATED = "cost_centre_updated"
+    DEPARTMENT_CREATED = "department_created"
+    DEPARTMENT_UPDATED = "department_updated"
+    DEPARTMENT_DELETED = "department_deleted"
+    GRADE_CREATED = "grade_created"
+    GRADE_UPDATED = "grade_updated"
+    GRADE_DELETED = "grade_deleted"
+    LEGAL_ENTITY_CREATED = "legal_entity_created"
+    LEGAL_ENTITY_UPDATED = "legal_entity_updated"
+    LEGAL_ENTITY_DELETED = "legal_entity_deleted"
     EMPLOYEE_ADDED = "employee_added"
     EMPLOYEE_UPDATED = "employee_updated"
     EMPLOYEE_DEACTIVATED = "employee_deactivated"
@@ -55,6 +64,15 @@ ACTIONS_BY_CATEGORY = {
         AuditAction.BILLING_SETTINGS_UPDATED,
         AuditAction.COST_CENTRE_CREATED,
         AuditAction.COST_CENTRE_UPDATED,
+        AuditAction.DEPARTMENT_CREATED,
+        AuditAction.DEPARTMENT_UPDATED,
+        AuditAction.DEPARTMENT_DELETED,
+        AuditAction.GRADE_CREATED,
+        AuditAction.GRADE_UPDATED,
+        AuditAction.GRADE_DELETED,
+        AuditAction.LEGAL_ENTITY_CREATED,
+        AuditAction.LEGAL_ENTITY_UPDATED,
+        AuditAction.LEGAL_ENTITY_DELETED,
     ],
     AuditCategory.EMPLOYEES: [
         AuditAction.EMPLOYEE_ADDED,

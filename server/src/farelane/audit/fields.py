@@ -37,9 +37,15 @@ class AuditField(StrEnum):
     MAILING_ADDRESS = "mailing_address"
 
     EMAIL = "email"
+    EMPLOYEE_NUMBER = "employee_number"
+    # Masked.
+    MOBILE = "mobile"
     ROLE = "role"
     APPROVER = "approver"
     DEPARTMENT = "department"
+    HEAD = "head"
+    GRADE = "grade"
+    LEGAL_ENTITY = "legal_entity"
     COST_CENTRE = "cost_centre"
     EMPLOYEE_STATUS = "employee_status"
     ADDED_COUNT = "added_count"
@@ -69,3 +75,8 @@ class AuditField(StrEnum):
 # An enum is stored as its value, and a date or time in ISO format.
 AuditValue = bool | int | str | list[str] | LocalizedText | None
 Snapshot = Mapping[AuditField, AuditValue]
+
+
+def format_person(*, name: str, email: str) -> str:
+    """The address distinguishes two people who have the same name."""
+    return f"{name} ({email})"

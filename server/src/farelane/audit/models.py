@@ -27,6 +27,7 @@ class AuditEntry(TenantRecord, kw_only=True):
         Index(None, "company_id", "id"),
         Index(None, "company_id", "category", "id"),
         Index(None, "actor_id", "id"),
+        Index(None, "subject_id", "id"),
     )
 
     actor_id: Mapped[UUID]

@@ -3,7 +3,7 @@ from datetime import datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.audit.actions import AuditCategory
@@ -19,6 +19,8 @@ from farelane.core.schemas import END_BEFORE_START, CalendarDate
 class AuditFilter:
     category: AuditCategory | None = None
     actor_id: UUID | None = None
+    # Matches what the employee did, and the changes to their record.
+    employee_id: UUID | None = None
     # Inclusive, in the company's time zone.
     start_date: CalendarDate | None = None
     end_date: CalendarDate | None = None
@@ -37,6 +39,11 @@ async def fetch_entries(
     if audit_filter.actor_id:
         actor = await get_company_user(session, company_id=company_id, user_id=audit_filter.actor_id)
         statement = statement.where(AuditEntry.actor_id == actor.id)
+    if audit_filter.employee_id:
+        employee = await get_company_user(session, company_id=company_id, user_id=audit_filter.employee_id)
+        statement = statement.where(
+            or_(AuditEntry.actor_id == employee.id, AuditEntry.subject_id == employee.id)
+        )
     if start_date:
         statement = statement.where(AuditEntry.created_at >= datetime.combine(start_date, time.min, zone))
     if end_date:

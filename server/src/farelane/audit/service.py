@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,6 +11,7 @@ from farelane.audit.actions import CATEGORY_BY_ACTION, AuditAction
 from farelane.audit.fields import AuditField, AuditValue, Snapshot
 from farelane.audit.models import AuditChange, AuditEntry
 from farelane.companies.models import User
+from farelane.core.database import generate_id
 from farelane.core.language import LocalizedText
 
 
@@ -27,6 +29,30 @@ def list_changes(before: Snapshot, after: Snapshot) -> list[AuditChange]:
     ]
 
 
+def build_audit_values(
+    action: AuditAction,
+    *,
+    actor: User,
+    now: datetime,
+    subject: Subject | None = None,
+    before: Snapshot | None = None,
+    after: Snapshot | None = None,
+) -> dict[str, Any]:
+    """Return the column values of an entry, for a bulk insert."""
+    return {
+        "id": generate_id(),
+        "company_id": actor.company_id,
+        "actor_id": actor.id,
+        "actor_name": actor.name,
+        "action": action,
+        "category": CATEGORY_BY_ACTION[action],
+        "subject_id": subject.id if subject else None,
+        "subject_name": LocalizedText.from_text(subject.name) if subject else None,
+        "changes": list_changes(before or {}, after or {}),
+        "created_at": now,
+    }
+
+
 def record_audit_entry(
     session: AsyncSession,
     action: AuditAction,
@@ -38,22 +64,9 @@ def record_audit_entry(
     after: Snapshot | None = None,
 ) -> None:
     """Store the fields that differ. If `before` and `after` are both given and equal, store no entry."""
-    changes = list_changes(before or {}, after or {})
-    if before and after and not changes:
-        return
-    session.add(
-        AuditEntry(
-            company_id=actor.company_id,
-            actor_id=actor.id,
-            actor_name=actor.name,
-            action=action,
-            category=CATEGORY_BY_ACTION[action],
-            subject_id=subject.id if subject else None,
-            subject_name=LocalizedText.from_text(subject.name) if subject else None,
-            changes=changes,
-            created_at=now,
-        )
-    )
+    values = build_audit_values(action, actor=actor, now=now, subject=subject, before=before, after=after)
+    if values["changes"] or not (before and after):
+        session.add(AuditEntry(**values))
 
 
 def read_value(snapshot: Snapshot, field: AuditField) -> AuditValue:

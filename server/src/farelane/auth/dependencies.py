@@ -4,6 +4,7 @@ A GET route that takes a `ReadSession` continues on the connection that authenti
 that connection is released. The caller's rows are read-only: call `lock_user` to change a user.
 """
 
+from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from datetime import datetime
 from inspect import get_annotations
@@ -18,7 +19,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.auth.errors import UnauthenticatedError
 from farelane.auth.models import SignIn
-from farelane.companies.models import Role, User
+from farelane.companies.models import User
+from farelane.companies.permissions import Permission, has_permission
 from farelane.core.errors import ForbiddenError
 from farelane.core.language import Language, parse_accept_language
 from farelane.runtime import AppRuntime, ReadSession
@@ -78,10 +80,13 @@ CurrentSignIn = Annotated[SignIn, Depends(get_current_sign_in)]
 CurrentUser = Annotated[User, Depends(get_current_user)]
 
 
-async def get_current_admin(user: CurrentUser) -> User:
-    if user.role is not Role.ADMIN:
-        raise ForbiddenError
-    return user
+def require_permission(permission: Permission) -> Callable[[User], Awaitable[User]]:
+    async def get_permitted_user(user: CurrentUser) -> User:
+        if not has_permission(user, permission):
+            raise ForbiddenError
+        return user
+
+    return get_permitted_user
 
 
 async def get_request_language(request: Request) -> Language:
@@ -92,6 +97,7 @@ async def get_client_ip(request: Request) -> str:
     return request.client.host if request.client else "unknown"
 
 
-CurrentAdmin = Annotated[User, Depends(get_current_admin)]
+CurrentAdmin = Annotated[User, Depends(require_permission(Permission.MANAGE_COMPANY))]
+CurrentFinance = Annotated[User, Depends(require_permission(Permission.MANAGE_FINANCE))]
 RequestLanguage = Annotated[Language, Depends(get_request_language)]
 ClientIp = Annotated[str, Depends(get_client_ip)]

@@ -15,6 +15,7 @@ from farelane.billing.models import BillingAccount, Buyer, MailingAddress
 from farelane.billing.schemas import BillingSettings, BillingSettingsForm
 from farelane.companies.access import lock_company
 from farelane.companies.models import Company, User
+from farelane.companies.queries import build_invoice_title
 from farelane.core.periods import Period
 
 
@@ -37,11 +38,7 @@ class CompanyAccount:
 
     @property
     def buyer(self) -> Buyer:
-        return Buyer(
-            credit_code=self.account.credit_code,
-            mailing_address=self.account.mailing_address,
-            name=self.account.legal_name or self.company.name,
-        )
+        return Buyer(**dict(build_invoice_title(self.company)), mailing_address=self.account.mailing_address)
 
     def get_period(self, month: str) -> Period:
         return Period(month, self.company.time_zone)
@@ -74,8 +71,8 @@ async def lock_account(session: AsyncSession, company_id: UUID) -> CompanyAccoun
 
 def build_settings(billing: CompanyAccount) -> BillingSettings:
     return BillingSettings(
-        legal_name=billing.account.legal_name,
-        credit_code=billing.account.credit_code,
+        legal_name=billing.company.legal_name,
+        credit_code=billing.company.credit_code,
         mailing_address=billing.account.mailing_address,
         settlement_day=billing.company.settlement_day,
         time_zone=billing.company.time_zone,
@@ -87,27 +84,27 @@ def capture_billing_settings(company: Company, account: BillingAccount) -> Snaps
     mailing = account.mailing_address
     return {
         AuditField.SETTLEMENT_DAY: company.settlement_day,
-        AuditField.LEGAL_NAME: account.legal_name,
-        AuditField.CREDIT_CODE: account.credit_code,
+        AuditField.LEGAL_NAME: company.legal_name,
+        AuditField.CREDIT_CODE: company.credit_code,
         AuditField.MAILING_ADDRESS: [mailing.recipient, mailing.phone, mailing.address] if mailing else None,
     }
 
 
 async def update_settings(
-    session: AsyncSession, *, admin: User, form: BillingSettingsForm, now: datetime
+    session: AsyncSession, *, actor: User, form: BillingSettingsForm, now: datetime
 ) -> BillingSettings:
-    await lock_company(session, admin.company_id)
-    billing = await lock_account(session, admin.company_id)
+    await lock_company(session, actor.company_id)
+    billing = await lock_account(session, actor.company_id)
     before = capture_billing_settings(billing.company, billing.account)
     billing.company.settlement_day = form.settlement_day
-    billing.account.legal_name = form.legal_name
-    billing.account.credit_code = form.credit_code
+    billing.company.legal_name = form.legal_name
+    billing.company.credit_code = form.credit_code
     billing.account.mailing_address = (
         MailingAddress.model_validate(form.mailing_address) if form.mailing_address else None
     )
     billing.schedule_settlement()
     after = capture_billing_settings(billing.company, billing.account)
     record_audit_entry(
-        session, AuditAction.BILLING_SETTINGS_UPDATED, actor=admin, before=before, after=after, now=now
+        session, AuditAction.BILLING_SETTINGS_UPDATED, actor=actor, before=before, after=after, now=now
     )
     return build_settings(billing)

@@ -54,10 +54,10 @@ async def generate_invoice(
 
 
 async def mark_invoice_issued(
-    session: AsyncSession, *, admin: User, month: str, form: InvoiceIssueForm, now: datetime
+    session: AsyncSession, *, actor: User, month: str, form: InvoiceIssueForm, now: datetime
 ) -> BillDetail:
     """A repeat replaces the fapiao numbers, and keeps the first request's time and buyer."""
-    company_id = admin.company_id
+    company_id = actor.company_id
     billing = await lock_account(session, company_id)
     billing_month = await get_billing_month(session, company_id=company_id, month=month, now=now)
     bill = billing_month.get_closed_bill()
@@ -72,7 +72,7 @@ async def mark_invoice_issued(
         after |= {AuditField.BILL_MONTH: bill.month, AuditField.AMOUNT_FEN: bill.total_fen}
     bill.fapiao_numbers = form.fapiao_numbers
     subject = Subject(bill.id, bill.invoice_number)
-    record_audit_entry(session, action, actor=admin, subject=subject, before=before, after=after, now=now)
+    record_audit_entry(session, action, actor=actor, subject=subject, before=before, after=after, now=now)
     if is_changed:
         await enqueue_bill_event(session, bill, now=now)
     await publish_billing_change(session, company_id)

@@ -23,7 +23,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.billing.accounts import CompanyAccount
 from farelane.billing.models import Bill, BillLine, LineCategory
 from farelane.billing.schemas import BillLineView
-from farelane.companies.models import User
+from farelane.companies.models import CostCentre, LegalEntity, User, build_department_path
 from farelane.core.pagination import Page, PageRequest, build_page
 from farelane.core.periods import Period
 from farelane.ledger.models import EntryKind, LedgerEntry
@@ -103,13 +103,17 @@ def select_unbilled_lines(
             Order.title.label("order_title"),
             Order.type.label("travel_type"),
             User.name.label("traveller_name"),
-            Order.department,
+            build_department_path(Order.department_id).label("department"),
+            Order.legal_entity_id,
+            LegalEntity.name.label("legal_entity_name"),
             Order.cost_centre_id,
-            Order.cost_centre_name,
+            CostCentre.name.label("cost_centre_name"),
             Trip.purpose.label("trip_purpose"),
         )
         .join_from(entries, Order, Order.id == entries.c.order_id)
         .join(User, User.id == Order.user_id)
+        .outerjoin(LegalEntity, LegalEntity.id == Order.legal_entity_id)
+        .outerjoin(CostCentre, CostCentre.id == Order.cost_centre_id)
         .outerjoin(Trip, Trip.id == Order.trip_id)
     ).subquery()
 

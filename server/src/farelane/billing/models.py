@@ -32,8 +32,6 @@ class BillingAccount(TenantRecord, kw_only=True):
     __tablename__ = "billing_accounts"
     __table_args__ = (UniqueConstraint("company_id"),)
 
-    legal_name: Mapped[str] = mapped_column(default="")
-    credit_code: Mapped[str] = mapped_column(default="")
     mailing_address: Mapped[MailingAddress | None] = mapped_column(PydanticJson(MailingAddress), default=None)
     # The earliest month that is not settled.
     open_month: Mapped[str]
@@ -103,6 +101,8 @@ class BillLine(TenantRecord, kw_only=True):
     travel_type: Mapped[TravelType]
     traveller_name: Mapped[str]
     department: Mapped[str]
+    legal_entity_id: Mapped[UUID | None]
+    legal_entity_name: Mapped[str | None]
     cost_centre_id: Mapped[UUID | None]
     cost_centre_name: Mapped[str | None]
     trip_purpose: Mapped[str | None]

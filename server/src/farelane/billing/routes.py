@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Path, Response
 from fastapi.responses import StreamingResponse
 
-from farelane.auth.dependencies import CurrentAdmin, RequestLanguage
+from farelane.auth.dependencies import CurrentFinance, RequestLanguage
 from farelane.billing import accounts, exports, invoices, queries
 from farelane.billing.lines import LineFilter, fetch_lines
 from farelane.billing.models import TicketBatch
@@ -37,10 +37,10 @@ Month = Annotated[str, Path(pattern=MONTH_PATTERN)]
 
 
 async def get_requested_month(
-    month: Month, admin: CurrentAdmin, session: SnapshotSession, runtime: AppRuntime
+    month: Month, actor: CurrentFinance, session: SnapshotSession, runtime: AppRuntime
 ) -> queries.BillingMonth:
     return await queries.get_billing_month(
-        session, company_id=admin.company_id, month=month, now=runtime.get_now()
+        session, company_id=actor.company_id, month=month, now=runtime.get_now()
     )
 
 
@@ -48,21 +48,23 @@ RequestedMonth = Annotated[queries.BillingMonth, Depends(get_requested_month)]
 
 
 @router.get("/admin/billing-settings")
-async def get_billing_settings(admin: CurrentAdmin, session: ReadSession) -> BillingSettings:
-    return accounts.build_settings(await accounts.get_account(session, admin.company_id))
+async def get_billing_settings(actor: CurrentFinance, session: ReadSession) -> BillingSettings:
+    return accounts.build_settings(await accounts.get_account(session, actor.company_id))
 
 
 @router.put("/admin/billing-settings")
 async def update_billing_settings(
-    form: BillingSettingsForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+    form: BillingSettingsForm, actor: CurrentFinance, session: Transaction, runtime: AppRuntime
 ) -> BillingSettings:
-    return await accounts.update_settings(session, admin=admin, form=form, now=runtime.get_now())
+    return await accounts.update_settings(session, actor=actor, form=form, now=runtime.get_now())
 
 
 @router.get("/bills")
-async def list_bills(admin: CurrentAdmin, session: SnapshotSession, runtime: AppRuntime) -> list[BillSummary]:
+async def list_bills(
+    actor: CurrentFinance, session: SnapshotSession, runtime: AppRuntime
+) -> list[BillSummary]:
     """Every closed bill and a preview of every unbilled month, newest first."""
-    return await queries.list_bills(session, company_id=admin.company_id, now=runtime.get_now())
+    return await queries.list_bills(session, company_id=actor.company_id, now=runtime.get_now())
 
 
 @router.get("/bills/{month}")
@@ -101,10 +103,10 @@ async def download_bill_csv(
     dependencies=[HEAVY_WORK],
 )
 async def download_invoice(
-    month: Month, admin: CurrentAdmin, language: RequestLanguage, runtime: AppRuntime
+    month: Month, actor: CurrentFinance, language: RequestLanguage, runtime: AppRuntime
 ) -> Response:
     file_name, content = await invoices.generate_invoice(
-        runtime, company_id=admin.company_id, month=month, language=language
+        runtime, company_id=actor.company_id, month=month, language=language
     )
     headers = {"Content-Disposition": f"attachment; filename*=UTF-8''{file_name}"}
     return Response(content, media_type="application/pdf", headers=headers)
@@ -112,15 +114,15 @@ async def download_invoice(
 
 @router.put("/bills/{month}/issue")
 async def mark_invoice_issued(
-    month: Month, form: InvoiceIssueForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+    month: Month, form: InvoiceIssueForm, actor: CurrentFinance, session: Transaction, runtime: AppRuntime
 ) -> BillDetail:
     return await invoices.mark_invoice_issued(
-        session, admin=admin, month=month, form=form, now=runtime.get_now()
+        session, actor=actor, month=month, form=form, now=runtime.get_now()
     )
 
 
-async def get_requested_batch(batch_id: UUID, admin: CurrentAdmin, session: ReadSession) -> TicketBatch:
-    return await batches.get_batch(session, company_id=admin.company_id, batch_id=batch_id)
+async def get_requested_batch(batch_id: UUID, actor: CurrentFinance, session: ReadSession) -> TicketBatch:
+    return await batches.get_batch(session, company_id=actor.company_id, batch_id=batch_id)
 
 
 RequestedBatch = Annotated[TicketBatch, Depends(get_requested_batch)]
@@ -128,9 +130,9 @@ RequestedBatch = Annotated[TicketBatch, Depends(get_requested_batch)]
 
 @router.get("/admin/ticket-batches")
 async def list_ticket_batches(
-    admin: CurrentAdmin, page: PageQuery, session: ReadSession
+    actor: CurrentFinance, page: PageQuery, session: ReadSession
 ) -> Page[TicketBatchView]:
-    return await batches.list_batches(session, company_id=admin.company_id, page=page)
+    return await batches.list_batches(session, company_id=actor.company_id, page=page)
 
 
 @router.get("/admin/ticket-batches/{batch_id}")
@@ -158,13 +160,13 @@ async def download_batch_manifest(
 
 @router.put("/admin/ticket-batches/{batch_id}/tracking")
 async def record_batch_tracking(
-    batch_id: UUID, form: TrackingForm, admin: CurrentAdmin, session: Transaction
+    batch_id: UUID, form: TrackingForm, actor: CurrentFinance, session: Transaction
 ) -> TicketBatchView:
-    return await batches.record_tracking(session, company_id=admin.company_id, batch_id=batch_id, form=form)
+    return await batches.record_tracking(session, company_id=actor.company_id, batch_id=batch_id, form=form)
 
 
 @router.post("/admin/ticket-batches/{batch_id}/receipt")
 async def record_batch_receipt(
-    batch_id: UUID, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+    batch_id: UUID, actor: CurrentFinance, session: Transaction, runtime: AppRuntime
 ) -> TicketBatchView:
-    return await batches.record_receipt(session, admin=admin, batch_id=batch_id, now=runtime.get_now())
+    return await batches.record_receipt(session, actor=actor, batch_id=batch_id, now=runtime.get_now())

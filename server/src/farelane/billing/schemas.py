@@ -6,19 +6,15 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
-from stdnum.cn import uscc
 
 from farelane.billing.models import Buyer, LineCategory, MailingAddress
+from farelane.companies.credit_codes import normalize_credit_code
 from farelane.core.errors import FieldValueError
 from farelane.core.language import LocalizedText
-from farelane.core.schemas import Name, RequestSchema, ResponseSchema, ShortText
+from farelane.core.schemas import Name, RequestSchema, ResponseSchema, ShortText, compact_code
 from farelane.ledger.models import EntryKind
 from farelane.suppliers.details import TravelType
 
-INVALID_CREDIT_CODE = LocalizedText(
-    en="Check the code against the business licence. It has 18 digits and letters.",
-    zh="请对照营业执照核对，统一社会信用代码由 18 位数字和字母组成。",
-)
 INVALID_PHONE = LocalizedText(
     en="Enter a mobile number, or a landline with its area code.", zh="请输入手机号或带区号的座机号。"
 )
@@ -26,18 +22,6 @@ INVALID_FAPIAO_NUMBER = LocalizedText(
     en="“{number}” isn't a fapiao number, which has 8 or 20 digits.",
     zh="“{number}”不是有效的发票号码，发票号码为 8 位或 20 位数字。",
 )
-
-
-def compact_code(typed_code: str) -> str:
-    """Accept lower case, full-width characters, spaces and hyphens."""
-    return re.sub(r"[\s-]", "", unicodedata.normalize("NFKC", typed_code)).upper()
-
-
-def normalize_credit_code(typed_code: str) -> str:
-    code = compact_code(typed_code)
-    if code and not (code.isascii() and uscc.is_valid(code)):
-        raise FieldValueError(INVALID_CREDIT_CODE)
-    return code
 
 
 def normalize_phone(typed_number: str) -> str:

@@ -10,7 +10,7 @@ from farelane.billing.accounts import CompanyAccount, lock_account
 from farelane.billing.labels import format_month
 from farelane.billing.lines import IS_UNBILLED, select_billed_lines, select_totals, select_unbilled_lines
 from farelane.billing.models import Bill, BillLine
-from farelane.billing.notices import notify_admins
+from farelane.billing.notices import notify_finance
 from farelane.billing.ticket_batches.creation import create_ticket_batch
 from farelane.billing.webhooks import enqueue_bill_event
 from farelane.core.database import generate_id
@@ -45,7 +45,7 @@ async def close_open_month(session: AsyncSession, billing: CompanyAccount, *, no
             target_type=TargetType.BILL,
             target_id=bill.month,
         )
-        await notify_admins(session, company_id=bill.company_id, content=content, now=now)
+        await notify_finance(session, company_id=bill.company_id, content=content, now=now)
         await enqueue_bill_event(session, bill, now=now)
     billing.account.open_month = period.get_next_period().month
     # A run that catches up makes one batch, with its last month.

@@ -68,7 +68,7 @@ def get_cost_centre_label(name: str | None) -> LocalizedText:
 
 
 def sum_by_cost_centre(groups: list[LineGroup]) -> list[CostCentreSubtotal]:
-    # A cost centre that was renamed during the month is still one group, under its last name in sort order.
+    # The lines of an old bill can have several names for one cost centre. The last in sort order is shown.
     name_by_id = {
         group.cost_centre_id: group.cost_centre_name
         for group in sorted(groups, key=lambda group: group.cost_centre_name or "")

@@ -2,27 +2,45 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, and_, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.orm import InstrumentedAttribute, aliased
 
+from farelane.companies.departments import select_headed_ids
 from farelane.companies.models import Company, Role, User
+from farelane.companies.permissions import ROLES_BY_PERMISSION, Permission, has_permission
 from farelane.core.errors import require_found
 
+OWNER = aliased(User)
 LOCK_USERS = select(User).with_for_update(key_share=True).execution_options(populate_existing=True)
 
 
 def build_visibility_filter(
-    viewer: User, *, company_id: InstrumentedAttribute[UUID], user_id: InstrumentedAttribute[UUID]
+    viewer: User,
+    *,
+    company_id: InstrumentedAttribute[UUID],
+    user_id: InstrumentedAttribute[UUID],
+    department_id: InstrumentedAttribute[UUID | None] | None = None,
 ) -> ColumnElement[bool]:
-    """Match the rows that `viewer` may see, given the columns that name a row's company and owner."""
+    """Match the rows that `viewer` may see, given the columns that name a row's company and owner.
+
+    An approver sees the rows of their reports and of the departments that they head. With `department_id`,
+    that includes the rows which an owner left there before moving.
+    """
     is_same_company = company_id == viewer.company_id
-    if viewer.role is Role.ADMIN:
+    if has_permission(viewer, Permission.VIEW_COMPANY_TRAVEL):
         return is_same_company
-    if viewer.role is Role.APPROVER:
-        report_ids = select(User.id).where(User.approver_id == viewer.id).correlate(None)
-        return and_(is_same_company, or_(user_id == viewer.id, user_id.in_(report_ids)))
-    return and_(is_same_company, user_id == viewer.id)
+    if not has_permission(viewer, Permission.DECIDE_REQUESTS):
+        return and_(is_same_company, user_id == viewer.id)
+    headed_ids = select_headed_ids(viewer.id)
+    is_managed = or_(OWNER.approver_id == viewer.id, OWNER.department_id.in_(headed_ids))
+    conditions = [
+        user_id == viewer.id,
+        exists().where(OWNER.id == user_id, is_managed).correlate_except(OWNER),
+    ]
+    if department_id is not None:
+        conditions.append(department_id.in_(headed_ids))
+    return and_(is_same_company, or_(*conditions))
 
 
 async def get_company_user(session: AsyncSession, *, company_id: UUID, user_id: UUID) -> User:
@@ -42,6 +60,21 @@ async def lock_company(session: AsyncSession, company_id: UUID) -> Company:
     )
 
 
+async def list_permitted_users(session: AsyncSession, company_id: UUID, permission: Permission) -> list[User]:
+    is_permitted = User.role.in_(ROLES_BY_PERMISSION[permission])
+    users = select(User).where(User.company_id == company_id, is_permitted, User.is_active)
+    return list(await session.scalars(users.order_by(User.id)))
+
+
 async def list_admins(session: AsyncSession, company_id: UUID) -> list[User]:
-    admins = select(User).where(User.company_id == company_id, User.role == Role.ADMIN, User.is_active)
-    return list(await session.scalars(admins.order_by(User.id)))
+    return await list_permitted_users(session, company_id, Permission.MANAGE_COMPANY)
+
+
+async def list_finance_staff(session: AsyncSession, company_id: UUID) -> list[User]:
+    """Includes the admins."""
+    return await list_permitted_users(session, company_id, Permission.MANAGE_FINANCE)
+
+
+def filter_finance_recipients(staff: list[User]) -> list[User]:
+    """Admins are told of finance's work only if none of `staff` has the finance role."""
+    return [user for user in staff if user.role is Role.FINANCE] or staff

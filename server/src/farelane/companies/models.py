@@ -2,21 +2,30 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint, or_, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    Index,
+    SQLColumnExpression,
+    UniqueConstraint,
+    func,
+    or_,
+    select,
+    text,
+)
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship, validates
 
 from farelane.core.database import Record, TenantRecord, create_tenant_foreign_key
 from farelane.core.language import Language
+from farelane.core.pinyin import build_name_keys
 
 
 class Role(StrEnum):
     TRAVELLER = "traveller"
     APPROVER = "approver"
+    FINANCE = "finance"
     ADMIN = "admin"
     AGENT = "agent"
-
-
-APPROVING_ROLES = (Role.APPROVER, Role.ADMIN)
 
 
 class EmployeeStatus(StrEnum):
@@ -30,6 +39,9 @@ class Company(Record, kw_only=True):
     __table_args__ = (CheckConstraint("settlement_day BETWEEN 1 AND 28", name="settlement_day"),)
 
     name: Mapped[str]
+    # The invoice title of the employees who have no legal entity. Without `legal_name`, it is `name`.
+    legal_name: Mapped[str] = mapped_column(default="", server_default="")
+    credit_code: Mapped[str] = mapped_column(default="", server_default="")
     invite_code: Mapped[str] = mapped_column(unique=True)
     allowed_email_domains: Mapped[list[str]]
     support_hotline: Mapped[str] = mapped_column(default="", server_default="")
@@ -55,6 +67,47 @@ class CostCentre(TenantRecord, kw_only=True):
     budget_alert_percent: Mapped[int] = mapped_column(default=0, server_default="0")
 
 
+class Department(TenantRecord, kw_only=True):
+    __tablename__ = "departments"
+    __table_args__ = (
+        UniqueConstraint("id", "company_id"),
+        Index(None, "company_id", "path"),
+        create_tenant_foreign_key("parent_id", "departments"),
+        create_tenant_foreign_key("head_id", "users", closes_cycle=True),
+    )
+
+    name: Mapped[str]
+    parent_id: Mapped[UUID | None]
+    # The names from the top of the tree, joined by "/". Unique among the departments that are not archived.
+    path: Mapped[str]
+    head_id: Mapped[UUID | None] = mapped_column(default=None, index=True)
+    # A deleted department, which has no employees and remains for its orders.
+    is_archived: Mapped[bool] = mapped_column(default=False)
+
+
+class Grade(TenantRecord, kw_only=True):
+    __tablename__ = "grades"
+    __table_args__ = (UniqueConstraint("id", "company_id"), UniqueConstraint("company_id", "name"))
+
+    name: Mapped[str]
+
+
+class LegalEntity(TenantRecord, kw_only=True):
+    __tablename__ = "legal_entities"
+    __table_args__ = (UniqueConstraint("id", "company_id"), Index(None, "company_id"))
+
+    name: Mapped[str]
+    credit_code: Mapped[str]
+    # A deleted entity, which has no employees and remains for its orders.
+    is_archived: Mapped[bool] = mapped_column(default=False)
+
+
+def build_department_path(department_id: SQLColumnExpression[UUID | None]) -> ColumnElement[str]:
+    """Return the department's current path, which is empty if `department_id` is NULL."""
+    path = select(Department.path).where(Department.id == department_id).correlate_except(Department)
+    return func.coalesce(path.scalar_subquery(), "")
+
+
 class User(TenantRecord, kw_only=True):
     __tablename__ = "users"
     __table_args__ = (
@@ -67,11 +120,21 @@ class User(TenantRecord, kw_only=True):
         Index(None, "invitation_mail_due_at", postgresql_where=text("invitation_mail_due_at IS NOT NULL")),
         CheckConstraint("NOT is_active OR (has_joined AND invited_at IS NULL)", name="active_has_joined"),
         create_tenant_foreign_key("approver_id", "users"),
+        create_tenant_foreign_key("department_id", "departments"),
+        create_tenant_foreign_key("grade_id", "grades"),
+        create_tenant_foreign_key("legal_entity_id", "legal_entities"),
         create_tenant_foreign_key("cost_centre_id", "cost_centres"),
     )
 
     email: Mapped[str]
     name: Mapped[str]
+    # The pinyin and initials of `name`. Only searches read it.
+    name_keys: Mapped[str] = mapped_column(
+        init=False, server_default="", deferred=True, deferred_raiseload=True
+    )
+    employee_number: Mapped[str] = mapped_column(default="", server_default="")
+    # From the company's records. The number that suppliers get is in the traveller details.
+    mobile: Mapped[str] = mapped_column(default="", server_default="")
     role: Mapped[Role]
     language: Mapped[Language]
     is_active: Mapped[bool] = mapped_column(default=True)
@@ -84,17 +147,27 @@ class User(TenantRecord, kw_only=True):
     # The SMTP server refused the latest invitation's address permanently.
     is_invitation_undeliverable: Mapped[bool] = mapped_column(default=False, server_default="false")
     approver_id: Mapped[UUID | None] = mapped_column(default=None, index=True)
-    department: Mapped[str] = mapped_column(default="")
+    department_id: Mapped[UUID | None] = mapped_column(default=None, index=True)
+    grade_id: Mapped[UUID | None] = mapped_column(default=None)
+    legal_entity_id: Mapped[UUID | None] = mapped_column(default=None)
     cost_centre_id: Mapped[UUID | None] = mapped_column(default=None)
     points_balance: Mapped[int] = mapped_column(default=0)
     encrypted_traveller_details: Mapped[bytes | None] = mapped_column(default=None)
     created_at: Mapped[datetime]
 
+    department: Mapped[str] = column_property(build_department_path(department_id), expire_on_flush=False)
     company: Mapped[Company] = relationship(viewonly=True, lazy="raise", init=False)
     approver: Mapped["User | None"] = relationship(
         primaryjoin="foreign(User.approver_id) == remote(User.id)", viewonly=True, lazy="raise", init=False
     )
+    grade: Mapped[Grade | None] = relationship(viewonly=True, lazy="raise", init=False)
+    legal_entity: Mapped[LegalEntity | None] = relationship(viewonly=True, lazy="raise", init=False)
     cost_centre: Mapped[CostCentre | None] = relationship(viewonly=True, lazy="raise", init=False)
+
+    @validates("name")
+    def update_name_keys(self, _field: str, name: str) -> str:
+        self.name_keys = build_name_keys(name)
+        return name
 
     @property
     def status(self) -> EmployeeStatus:

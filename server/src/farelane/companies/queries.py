@@ -1,14 +1,20 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.companies.models import CostCentre, User
+from farelane.companies.models import IS_CURRENT_EMPLOYEE, Company, CostCentre, Grade, LegalEntity, User
+from farelane.companies.permissions import APPROVING_ROLES
+from farelane.companies.schemas import InvoiceTitle
 from farelane.core.errors import InvalidFieldError
 from farelane.core.language import LocalizedText
 
 UNKNOWN_COST_CENTRE = LocalizedText(en="Choose an active cost centre.", zh="请选择启用中的成本中心。")
+INVALID_APPROVER = LocalizedText(
+    en="Choose a colleague whose role is Approver, Finance or Admin.",
+    zh="请选择角色为审批人、财务或管理员的同事。",
+)
 
 
 async def list_cost_centres(session: AsyncSession, company_id: UUID) -> Sequence[CostCentre]:
@@ -36,3 +42,33 @@ async def validate_cost_centre(
 
 def select_invited_users(email: str) -> Select[User]:
     return select(User).where(User.email == email, User.invited_at.is_not(None))
+
+
+async def validate_approver(session: AsyncSession, *, company_id: UUID, user_id: UUID, field: str) -> None:
+    statement = select(User.id).where(
+        User.id == user_id, User.company_id == company_id, IS_CURRENT_EMPLOYEE, User.role.in_(APPROVING_ROLES)
+    )
+    if not await session.scalar(statement):
+        raise InvalidFieldError(field, INVALID_APPROVER)
+
+
+async def list_grades(session: AsyncSession, company_id: UUID) -> Sequence[Grade]:
+    """Shorter names come first, so that P9 precedes P10."""
+    statement = select(Grade).where(Grade.company_id == company_id)
+    return (await session.scalars(statement.order_by(func.length(Grade.name), Grade.name))).all()
+
+
+async def list_legal_entities(session: AsyncSession, company_id: UUID) -> Sequence[LegalEntity]:
+    statement = select(LegalEntity).where(LegalEntity.company_id == company_id, ~LegalEntity.is_archived)
+    return (await session.scalars(statement.order_by(LegalEntity.id))).all()
+
+
+def build_invoice_title(company: Company, legal_entity: LegalEntity | None = None) -> InvoiceTitle:
+    if legal_entity:
+        return InvoiceTitle.model_validate(legal_entity)
+    return InvoiceTitle(name=company.legal_name or company.name, credit_code=company.credit_code)
+
+
+async def get_invoice_title(session: AsyncSession, user: User) -> InvoiceTitle:
+    statement = select(Company, LegalEntity).outerjoin(LegalEntity, LegalEntity.id == user.legal_entity_id)
+    return build_invoice_title(*(await session.execute(statement.where(Company.id == user.company_id))).one())

@@ -1,7 +1,6 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.audit.actions import AuditAction
@@ -9,20 +8,22 @@ from farelane.audit.fields import AuditField, Snapshot
 from farelane.audit.service import Subject, record_audit_entry
 from farelane.companies.access import lock_company
 from farelane.companies.models import CostCentre, User
-from farelane.companies.queries import find_cost_centre
+from farelane.companies.queries import find_cost_centre, list_cost_centres
 from farelane.company_settings.schemas import CostCentreForm
 from farelane.core.errors import InvalidFieldError, require_found
 from farelane.core.language import LocalizedText
+from farelane.core.schemas import normalize_key
 from farelane.travel.budgets.alerts import send_budget_alert
 
 DUPLICATE_CODE = LocalizedText(en="Another cost centre has this code.", zh="该编码已被其他成本中心使用。")
 
 
-async def reserve_code(session: AsyncSession, *, company_id: UUID, code: str) -> None:
-    await lock_company(session, company_id)
-    if await session.scalar(
-        select(CostCentre.id).where(CostCentre.company_id == company_id, CostCentre.code == code)
-    ):
+async def validate_code(session: AsyncSession, cost_centre: CostCentre, code: str) -> None:
+    """The caller holds the company's lock. Finance systems ignore the case of a code."""
+    others = [
+        row for row in await list_cost_centres(session, cost_centre.company_id) if row is not cost_centre
+    ]
+    if normalize_key(code) in {normalize_key(other.code) for other in others}:
         raise InvalidFieldError("code", DUPLICATE_CODE)
 
 
@@ -39,7 +40,7 @@ async def create_cost_centre(
     session: AsyncSession, *, admin: User, form: CostCentreForm, now: datetime
 ) -> CostCentre:
     company_id = admin.company_id
-    await reserve_code(session, company_id=company_id, code=form.code)
+    await lock_company(session, company_id)
     cost_centre = CostCentre(
         company_id=company_id,
         code=form.code,
@@ -47,6 +48,7 @@ async def create_cost_centre(
         is_active=form.is_active,
         monthly_budget_fen=form.monthly_budget_fen,
     )
+    await validate_code(session, cost_centre, form.code)
     session.add(cost_centre)
     record_audit_entry(
         session,
@@ -68,7 +70,7 @@ async def update_cost_centre(
         await find_cost_centre(session, company_id=company_id, cost_centre_id=cost_centre_id)
     )
     if form.code != cost_centre.code:
-        await reserve_code(session, company_id=company_id, code=form.code)
+        await validate_code(session, cost_centre, form.code)
     before = capture_cost_centre(cost_centre)
     cost_centre.code = form.code
     cost_centre.name = form.name

@@ -76,13 +76,16 @@ class TenantRecord(Record, kw_only=True):
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), sort_order=-1)
 
 
-def create_tenant_foreign_key(column_name: str, table_name: str) -> ForeignKeyConstraint:
+def create_tenant_foreign_key(
+    column_name: str, table_name: str, *, closes_cycle: bool = False
+) -> ForeignKeyConstraint:
     """Reference a row of the same company. Checked at commit, so the order of inserts does not matter."""
     return ForeignKeyConstraint(
         [column_name, "company_id"],
         [f"{table_name}.id", f"{table_name}.company_id"],
         deferrable=True,
         initially="DEFERRED",
+        use_alter=closes_cycle,
     )
 
 

@@ -1,5 +1,7 @@
 """Base classes and field types of the API's schemas."""
 
+import re
+import unicodedata
 from collections.abc import Callable
 from datetime import date
 from typing import Annotated, Literal
@@ -45,6 +47,16 @@ def normalize_name(value: str) -> str:
     if name := collapse_whitespace(value):
         return name
     raise FieldValueError(REQUIRED)
+
+
+def normalize_key(text: str) -> str:
+    """Return the form in which names and codes are compared, which ignores case and character width."""
+    return unicodedata.normalize("NFKC", text).casefold()
+
+
+def compact_code(typed_code: str) -> str:
+    """Accept lower case, full-width characters, spaces and hyphens."""
+    return re.sub(r"[\s-]", "", unicodedata.normalize("NFKC", typed_code)).upper()
 
 
 def normalize_email(value: str) -> str:

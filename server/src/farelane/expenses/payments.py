@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField
 from farelane.audit.service import Subject, record_audit_entry
-from farelane.companies.access import list_admins, lock_user
+from farelane.companies.access import filter_finance_recipients, list_finance_staff, lock_user
 from farelane.companies.models import User
 from farelane.core.idempotency import IdempotentRequest, reserve_idempotency_key
 from farelane.core.language import LocalizedText
@@ -42,7 +42,7 @@ async def apply_claim_decision(
 ) -> None:
     """The caller holds the claimant's lock."""
     claim = await load_claim(session, claim_id)
-    admins = await list_admins(session, claim.company_id)
+    staff = await list_finance_staff(session, claim.company_id)
     if not is_approved:
         claim.status = ClaimStatus.REJECTED
     elif claim.reimbursable_fen == 0:
@@ -51,39 +51,41 @@ async def apply_claim_decision(
     else:
         claim.status = ClaimStatus.APPROVED
         content = describe_payment(claim, NotificationKind.ACTION_REQUIRED, PAYABLE_TITLE)
-        notify_users(session, filter_payers(admins, claim.user_id), content, now=now)
+        notify_users(
+            session, filter_finance_recipients(filter_payers(staff, claim.user_id)), content, now=now
+        )
     await enqueue_claim_event(session, claim, ClaimStatus.APPROVED if is_approved else claim.status, now=now)
-    publish_topic(session, Topic.EXPENSES, [claim.user_id, *(admin.id for admin in admins)])
+    publish_topic(session, Topic.EXPENSES, [claim.user_id, *(user.id for user in staff)])
 
 
 async def record_payment(
     session: AsyncSession,
     *,
-    admin: User,
+    actor: User,
     claim_id: UUID,
     form: ClaimPaymentForm,
     idempotency: IdempotentRequest,
     now: datetime,
 ) -> None:
-    claimant_id = (await get_visible_claim(session, viewer=admin, claim_id=claim_id)).user_id
+    claimant_id = (await get_visible_claim(session, viewer=actor, claim_id=claim_id)).user_id
     if await reserve_idempotency_key(
-        session, idempotency, user_id=admin.id, company_id=admin.company_id, resource_id=claim_id, now=now
+        session, idempotency, user_id=actor.id, company_id=actor.company_id, resource_id=claim_id, now=now
     ):
         return
     claimant = await lock_user(session, claimant_id)
-    claim = await get_visible_claim(session, viewer=admin, claim_id=claim_id)
+    claim = await get_visible_claim(session, viewer=actor, claim_id=claim_id)
     if claim.status is not ClaimStatus.APPROVED:
         raise ClaimNotPayableError
-    if not await can_record_payment(session, viewer=admin, status=claim.status, claimant_id=claim.user_id):
+    if not await can_record_payment(session, viewer=actor, status=claim.status, claimant_id=claim.user_id):
         raise OwnPaymentError
     claim.status = ClaimStatus.PAID
-    claim.payer_id = admin.id
+    claim.payer_id = actor.id
     claim.payment_reference = form.payment_reference
     claim.paid_at = now
     record_audit_entry(
         session,
         AuditAction.CLAIM_PAID,
-        actor=admin,
+        actor=actor,
         subject=Subject(claim.id, claim.title),
         after={
             AuditField.EMPLOYEE: claimant.name,
@@ -96,5 +98,5 @@ async def record_payment(
     await enqueue_claim_event(session, claim, ClaimStatus.PAID, now=now)
     content = describe_payment(claim, NotificationKind.SUCCESS, PAID_TITLE)
     notify_users(session, [claimant], content, now=now)
-    admins = await list_admins(session, claim.company_id)
-    publish_topic(session, Topic.EXPENSES, [claimant_id, *(user.id for user in admins)])
+    staff = await list_finance_staff(session, claim.company_id)
+    publish_topic(session, Topic.EXPENSES, [claimant_id, *(user.id for user in staff)])

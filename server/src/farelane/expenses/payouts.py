@@ -1,4 +1,4 @@
-"""The admins' queue of claims to pay, and its CSV."""
+"""Finance's queue of claims to pay, and its CSV."""
 
 from collections.abc import AsyncIterator
 from enum import StrEnum
@@ -8,7 +8,7 @@ from fastapi.responses import StreamingResponse
 from sqlalchemy import BigInteger, ColumnElement, and_, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.companies.access import list_admins
+from farelane.companies.access import list_finance_staff
 from farelane.companies.models import Company, User
 from farelane.core.csv_files import BATCH_ROW_COUNT, Cell, convert_to_yuan, stream_csv
 from farelane.core.language import Language, LocalizedText
@@ -36,26 +36,26 @@ class PayoutStatus(StrEnum):
     PAID = "paid"
 
 
-def build_payout_filter(admin: User, status: PayoutStatus) -> ColumnElement[bool]:
+def build_payout_filter(actor: User, status: PayoutStatus) -> ColumnElement[bool]:
     return and_(
-        Claim.company_id == admin.company_id, Claim.status == ClaimStatus(status), Claim.reimbursable_fen > 0
+        Claim.company_id == actor.company_id, Claim.status == ClaimStatus(status), Claim.reimbursable_fen > 0
     )
 
 
 async def get_payout_queue(
-    session: AsyncSession, *, admin: User, status: PayoutStatus, page: PageRequest
+    session: AsyncSession, *, actor: User, status: PayoutStatus, page: PageRequest
 ) -> PayoutQueue:
-    condition = build_payout_filter(admin, status)
+    condition = build_payout_filter(actor, status)
     totals = select(func.count(), cast(func.coalesce(func.sum(Claim.reimbursable_fen), 0), BigInteger))
     claim_count, reimbursable_fen = (await session.execute(totals.where(condition))).one()
     rows = await fetch_claim_page(session, page, condition)
-    admins = await list_admins(session, admin.company_id)
+    staff = await list_finance_staff(session, actor.company_id)
     return PayoutQueue(
         items=[
             PayableClaimView(
                 **dict(claim),
                 can_record_payment=status is PayoutStatus.APPROVED
-                and is_payer(admin, admins, claim.claimant.id),
+                and is_payer(actor, staff, claim.claimant.id),
             )
             for claim in rows.items
         ],
@@ -66,13 +66,13 @@ async def get_payout_queue(
 
 
 async def export_payouts(
-    runtime: Runtime, session: AsyncSession, *, admin: User, language: Language
+    runtime: Runtime, session: AsyncSession, *, actor: User, language: Language
 ) -> StreamingResponse:
-    company = await session.get_one(Company, admin.company_id)
+    company = await session.get_one(Company, actor.company_id)
     time_zone = ZoneInfo(company.time_zone)
     statement = (
         select_claims()
-        .where(build_payout_filter(admin, PayoutStatus.APPROVED))
+        .where(build_payout_filter(actor, PayoutStatus.APPROVED))
         .order_by(Claim.user_id, Claim.id)
         .execution_options(yield_per=BATCH_ROW_COUNT)
     )

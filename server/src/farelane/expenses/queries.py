@@ -6,9 +6,10 @@ from sqlalchemy.orm import joinedload
 
 from farelane.companies.access import (
     build_visibility_filter,
-    list_admins,
+    list_finance_staff,
 )
-from farelane.companies.models import Role, User
+from farelane.companies.models import User
+from farelane.companies.permissions import Permission, has_permission
 from farelane.core.errors import require_found
 from farelane.expenses.models import Claim, ClaimOrder, ClaimStatus
 from farelane.travel.orders.models import ORDER_NET_COST_FEN, Order
@@ -53,18 +54,18 @@ def select_claimable_orders(user: User, trip_id: UUID | None) -> Select[Order]:
     return statement.where(Order.trip_id == trip_id) if trip_id else statement
 
 
-def filter_payers(admins: list[User], claimant_id: UUID) -> list[User]:
-    """Return the `admins` who may record the payment: the claimant only if there is no other."""
-    return [admin for admin in admins if admin.id != claimant_id] or admins
+def filter_payers(staff: list[User], claimant_id: UUID) -> list[User]:
+    """Return the `staff` who may record the payment: the claimant only if there is no other."""
+    return [user for user in staff if user.id != claimant_id] or staff
 
 
-def is_payer(viewer: User, admins: list[User], claimant_id: UUID) -> bool:
-    return any(payer.id == viewer.id for payer in filter_payers(admins, claimant_id))
+def is_payer(viewer: User, staff: list[User], claimant_id: UUID) -> bool:
+    return any(payer.id == viewer.id for payer in filter_payers(staff, claimant_id))
 
 
 async def can_record_payment(
     session: AsyncSession, *, viewer: User, status: ClaimStatus, claimant_id: UUID
 ) -> bool:
-    if viewer.role is not Role.ADMIN or status is not ClaimStatus.APPROVED:
+    if not has_permission(viewer, Permission.MANAGE_FINANCE) or status is not ClaimStatus.APPROVED:
         return False
-    return is_payer(viewer, await list_admins(session, viewer.company_id), claimant_id)
+    return is_payer(viewer, await list_finance_staff(session, viewer.company_id), claimant_id)

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query, Request, Response
 from fastapi.responses import StreamingResponse
 from sqlalchemy import true
 
-from farelane.auth.dependencies import CurrentAdmin, CurrentUser, RequestLanguage
+from farelane.auth.dependencies import CurrentFinance, CurrentUser, RequestLanguage
 from farelane.core.idempotency import Idempotency
 from farelane.core.pagination import Page, PageQuery, fetch_newest_first
 from farelane.expenses import payments, payouts, receipts, service
@@ -114,28 +114,28 @@ async def download_receipt(
 
 @router.get("/admin/expenses")
 async def list_payouts(
-    admin: CurrentAdmin, page: PageQuery, session: ReadSession, status: PayoutStatus = PayoutStatus.APPROVED
+    actor: CurrentFinance, page: PageQuery, session: ReadSession, status: PayoutStatus = PayoutStatus.APPROVED
 ) -> PayoutQueue:
-    return await payouts.get_payout_queue(session, admin=admin, status=status, page=page)
+    return await payouts.get_payout_queue(session, actor=actor, status=status, page=page)
 
 
 @router.get("/admin/expenses/payouts.csv", response_class=Response)
 async def export_payouts(
-    admin: CurrentAdmin, language: RequestLanguage, session: ReadSession, runtime: AppRuntime
+    actor: CurrentFinance, language: RequestLanguage, session: ReadSession, runtime: AppRuntime
 ) -> StreamingResponse:
-    return await payouts.export_payouts(runtime, session, admin=admin, language=language)
+    return await payouts.export_payouts(runtime, session, actor=actor, language=language)
 
 
 @router.post("/admin/expenses/{claim_id}/payment")
 async def record_claim_payment(
     claim_id: UUID,
     form: ClaimPaymentForm,
-    admin: CurrentAdmin,
+    actor: CurrentFinance,
     idempotency: Idempotency,
     session: Transaction,
     runtime: AppRuntime,
 ) -> ClaimDetail:
     await payments.record_payment(
-        session, admin=admin, claim_id=claim_id, form=form, idempotency=idempotency, now=runtime.get_now()
+        session, actor=actor, claim_id=claim_id, form=form, idempotency=idempotency, now=runtime.get_now()
     )
-    return await get_claim_detail(session, viewer=admin, claim_id=claim_id)
+    return await get_claim_detail(session, viewer=actor, claim_id=claim_id)

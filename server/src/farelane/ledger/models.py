@@ -49,7 +49,7 @@ COVERED_COLUMNS = [
     "month",
     "user_id",
     "type",
-    "department",
+    "department_id",
     "cost_centre_id",
     "route_key",
     "in_policy",
@@ -72,6 +72,7 @@ class ReportEntry(TenantRecord, kw_only=True):
         Index("ix_report_entries_period", "company_id", "posted_at", postgresql_include=COVERED_COLUMNS),
         Index(None, "company_id", "order_id"),
         Index(None, "user_id", "posted_at"),
+        Index(None, "department_id", "posted_at"),
     )
 
     order_id: Mapped[UUID]
@@ -82,7 +83,7 @@ class ReportEntry(TenantRecord, kw_only=True):
 
     user_id: Mapped[UUID]
     type: Mapped[TravelType]
-    department: Mapped[str]
+    department_id: Mapped[UUID | None]
     cost_centre_id: Mapped[UUID | None]
     route_key: Mapped[str | None]
     in_policy: Mapped[bool]

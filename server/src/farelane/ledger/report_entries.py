@@ -14,7 +14,7 @@ VALUE_BY_COLUMN = {
     "spend_fen": "entry.amount_fen",
     "user_id": "orders.user_id",
     "type": "orders.type",
-    "department": "orders.department",
+    "department_id": "orders.department_id",
     "cost_centre_id": "orders.cost_centre_id",
     "route_key": "orders.route_key",
     "in_policy": "orders.in_policy",
@@ -26,7 +26,7 @@ VALUE_BY_COLUMN = {
 }
 # An update of one of these columns of `orders` refreshes the order's entries.
 SOURCE_COLUMNS = [
-    *("user_id", "type", "department", "cost_centre_id", "offer", "verdict", "in_policy"),
+    *("user_id", "type", "department_id", "cost_centre_id", "offer", "verdict", "in_policy"),
     *("price_fen", "cap_fen", "lowest_price_fen"),
 ]
 COLUMN_NAMES = ", ".join(VALUE_BY_COLUMN)

@@ -4,7 +4,15 @@ from uuid import UUID
 from pydantic import AfterValidator, ValidationInfo, field_validator
 
 from farelane.companies.models import EmployeeStatus, Role
-from farelane.companies.schemas import CompanySummary, CostCentreView, Person
+from farelane.companies.permissions import Permission
+from farelane.companies.schemas import (
+    CompanySummary,
+    CostCentreView,
+    GradeView,
+    InvoiceTitle,
+    LegalEntityView,
+    Person,
+)
 from farelane.core.language import Language
 from farelane.core.schemas import Name, RequestSchema, ResponseSchema
 from farelane.profiles.documents import normalize_document_number, normalize_mobile
@@ -19,7 +27,12 @@ class EmployeeView(ResponseSchema):
     status: EmployeeStatus
     is_active: bool
     is_invitation_undeliverable: bool
+    employee_number: str
+    mobile: str
+    # The department's path, or empty.
     department: str
+    grade: GradeView | None
+    legal_entity: LegalEntityView | None
     approver: Person | None
     cost_centre: CostCentreView | None
 
@@ -28,6 +41,8 @@ class Profile(EmployeeView):
     company: CompanySummary
     language: Language
     points_balance: int
+    permissions: list[Permission]
+    invoice_title: InvoiceTitle
 
 
 class Invitation(ResponseSchema):

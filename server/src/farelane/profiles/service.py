@@ -4,13 +4,19 @@ from sqlalchemy.orm import joinedload
 
 from farelane.companies.access import lock_user
 from farelane.companies.models import Company, JoinRequest, User
-from farelane.companies.queries import select_invited_users
-from farelane.profiles.schemas import Account, Invitation, Profile, ProfileForm
+from farelane.companies.permissions import list_permissions
+from farelane.companies.queries import build_invoice_title, select_invited_users
+from farelane.profiles.schemas import Account, EmployeeView, Invitation, Profile, ProfileForm
 
 
 def select_employees() -> Select[User]:
     """Select users with everything that `EmployeeView` reads."""
-    return select(User).options(joinedload(User.approver), joinedload(User.cost_centre))
+    return select(User).options(
+        joinedload(User.approver),
+        joinedload(User.grade),
+        joinedload(User.legal_entity),
+        joinedload(User.cost_centre),
+    )
 
 
 async def get_account(session: AsyncSession, email: str) -> Account:
@@ -18,7 +24,14 @@ async def get_account(session: AsyncSession, email: str) -> Account:
         select_employees().options(joinedload(User.company)).where(User.email == email, User.is_active)
     )
     if user:
-        profile = Profile.model_validate(user)
+        profile = Profile(
+            **dict(EmployeeView.model_validate(user)),
+            company=user.company,
+            language=user.language,
+            points_balance=user.points_balance,
+            permissions=list_permissions(user.role),
+            invoice_title=build_invoice_title(user.company, user.legal_entity),
+        )
         return Account(email=email, profile=profile, requested_company_name=None, invitations=[])
     company_name = await session.scalar(
         select(Company.name).join(JoinRequest).where(JoinRequest.email == email)

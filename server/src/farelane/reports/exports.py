@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 from fastapi.responses import StreamingResponse
 from sqlalchemy import Row, Select, func, select
 
-from farelane.companies.models import User
+from farelane.companies.models import CostCentre, User, build_department_path
 from farelane.core.csv_files import BATCH_ROW_COUNT, Cell, convert_to_yuan, stream_csv
 from farelane.core.language import Language, LocalizedText
 from farelane.ledger.models import ReportEntry
@@ -130,9 +130,11 @@ def export_orders(
     )
     statement = (
         select(amounts, Order.reference, Order.confirmed_at, Order.type, Order.offer, User.name, Trip.purpose)
-        .add_columns(Order.department, Order.cost_centre_name, Order.in_policy, Order.policy_reason)
+        .add_columns(build_department_path(Order.department_id).label("department"))
+        .add_columns(CostCentre.name.label("cost_centre_name"), Order.in_policy, Order.policy_reason)
         .join_from(amounts, Order, Order.id == amounts.c.id)
         .join(User, User.id == Order.user_id)
+        .outerjoin(CostCentre, CostCentre.id == Order.cost_centre_id)
         .outerjoin(Trip, Trip.id == Order.trip_id)
         .order_by(amounts.c.id.desc())
     )

@@ -14,7 +14,7 @@ from farelane.reports.schemas import Grouping
 COLUMN_BY_GROUPING: dict[Grouping, InstrumentedAttribute[Any]] = {
     Grouping.MONTH: ReportEntry.month,
     Grouping.CATEGORY: ReportEntry.type,
-    Grouping.DEPARTMENT: ReportEntry.department,
+    Grouping.DEPARTMENT: ReportEntry.department_id,
     Grouping.COST_CENTRE: ReportEntry.cost_centre_id,
     Grouping.TRAVELLER: ReportEntry.user_id,
     Grouping.ROUTE: ReportEntry.route_key,
@@ -58,7 +58,7 @@ def get_violation_name(travel_type: str, violation_kind: str) -> LocalizedText:
 
 
 def get_group_name(grouping: Grouping, key: str, record_name: str | None = None) -> LocalizedText:
-    """`record_name` is the name of the traveller or cost centre whose id is `key`."""
+    """`record_name` names the traveller, department or cost centre whose id is `key`."""
     if not key:
         return EMPTY_KEY_NAMES[grouping]
     if grouping is Grouping.CATEGORY:

@@ -4,9 +4,11 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query, Response
 from fastapi.responses import StreamingResponse
 
-from farelane.auth.dependencies import CurrentUser, RequestLanguage
-from farelane.companies.models import APPROVING_ROLES, User
-from farelane.core.errors import ForbiddenError
+from farelane.auth.dependencies import RequestLanguage, require_permission
+from farelane.companies.models import User
+from farelane.companies.permissions import (
+    Permission,
+)
 from farelane.core.idempotency import Idempotency
 from farelane.core.pagination import Page
 from farelane.reports import exports, row_orders, saved_reports, service
@@ -28,13 +30,7 @@ from farelane.runtime import AppRuntime, ReadSession, Transaction
 router = APIRouter(prefix="/reports", tags=["reports"])
 
 
-async def get_report_viewer(user: CurrentUser) -> User:
-    if user.role not in APPROVING_ROLES:
-        raise ForbiddenError
-    return user
-
-
-ReportViewer = Annotated[User, Depends(get_report_viewer)]
+ReportViewer = Annotated[User, Depends(require_permission(Permission.VIEW_REPORTS))]
 
 
 @router.get("/overview")

@@ -8,8 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.core.pagination import Page
 from farelane.ledger.models import ReportEntry
 from farelane.reports.groupings import build_key_column
-from farelane.reports.schemas import ReportOrder, ReportOrdersQuery, ReportRowQuery
-from farelane.reports.scope import ReportScope
+from farelane.reports.schemas import Grouping, ReportOrder, ReportOrdersQuery, ReportRowQuery
+from farelane.reports.scope import ReportScope, build_department_filter
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import select_orders
 
@@ -18,7 +18,9 @@ def select_order_spend(scope: ReportScope, query: ReportRowQuery) -> Select[*tup
     """Select each order's id and its spend within the row, newest first."""
     spend_fen = cast(func.sum(ReportEntry.spend_fen), BigInteger)
     statement = scope.select_entries(ReportEntry.order_id.label("id"), spend_fen.label("spend_fen"))
-    if query.group_by:
+    if query.group_by is Grouping.DEPARTMENT:
+        statement = statement.where(build_department_filter(scope.company.id, [query.group_key]))
+    elif query.group_by:
         statement = statement.where(build_key_column(query.group_by) == query.group_key)
     return statement.group_by(ReportEntry.order_id).order_by(ReportEntry.order_id.desc())
 

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.access import lock_user
+from farelane.companies.departments import is_in_subtree
 from farelane.companies.models import User
 from farelane.core.errors import ApiError, InvalidFieldError, require_found
 from farelane.core.idempotency import IdempotentRequest, reserve_idempotency_key
@@ -81,3 +82,15 @@ async def update_saved_report(
 
 async def delete_saved_report(session: AsyncSession, *, user: User, report_id: UUID) -> None:
     await session.delete(await lock_saved_report(session, user=user, report_id=report_id))
+
+
+async def replace_department_path(
+    session: AsyncSession, *, company_id: UUID, old_path: str, new_path: str
+) -> None:
+    """Keep the filters on a department, or on those below it, after it is renamed or moved."""
+    for report in await session.scalars(select(SavedReport).where(SavedReport.company_id == company_id)):
+        paths = [
+            new_path + path.removeprefix(old_path) if is_in_subtree(path, old_path) else path
+            for path in report.definition.departments
+        ]
+        report.definition = report.definition.model_copy(update={"departments": paths})

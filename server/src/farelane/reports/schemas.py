@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, ValidationInfo, computed_field, field_validator
 
+from farelane.companies.departments import DepartmentPath
 from farelane.companies.schemas import CostCentreView
 from farelane.core.errors import FieldValueError
 from farelane.core.language import LocalizedText
@@ -44,7 +45,8 @@ class ReportFilters(RequestSchema):
     start_date: CalendarDate | None = Field(default=None, validate_default=True)
     end_date: CalendarDate | None = Field(default=None, validate_default=True)
     travel_types: list[TravelType] = Field(default=[], max_length=MAX_FILTER_VALUE_COUNT)
-    departments: list[ShortText] = Field(default=[], max_length=MAX_FILTER_VALUE_COUNT)
+    # Paths. Each includes the departments below it.
+    departments: list[DepartmentPath] = Field(default=[], max_length=MAX_FILTER_VALUE_COUNT)
     cost_centre_ids: list[UUID] = Field(default=[], max_length=MAX_FILTER_VALUE_COUNT)
     traveller_ids: list[UUID] = Field(default=[], max_length=MAX_FILTER_VALUE_COUNT)
     in_policy: bool | None = None
@@ -102,6 +104,8 @@ class ReportRow(ReportTotals):
     # The `group_key` of the row's orders. Empty for those without a department, cost centre or route.
     key: str
     name: LocalizedText
+    # A department's level in the tree. Its figures include those of the deeper rows that follow it.
+    depth: int = 0
 
 
 class ViolationCount(ResponseSchema):

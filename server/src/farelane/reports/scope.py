@@ -4,13 +4,21 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from typing import Any
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Select, and_, func, select, text
+from sqlalchemy import ColumnElement, Select, and_, any_, func, or_, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from farelane.companies.models import Company, CostCentre, Role, User
+from farelane.companies.departments import (
+    list_paths_from_root,
+    select_headed_ids,
+    select_subtree_ids,
+    split_path,
+)
+from farelane.companies.models import Company, CostCentre, Department, User
+from farelane.companies.permissions import Permission, has_permission
 from farelane.core.errors import InvalidFieldError
 from farelane.core.language import LocalizedText
 from farelane.ledger.models import ReportEntry
@@ -37,24 +45,36 @@ class ReportScope:
 
 
 def build_team_filter(viewer: User) -> ColumnElement[bool]:
-    """Match the company's orders for an admin, otherwise those of the employees `viewer` approves for."""
+    """Match the company's orders or, for an approver, those of their reports and departments."""
     is_same_company = ReportEntry.company_id == viewer.company_id
-    if viewer.role is Role.ADMIN:
+    if has_permission(viewer, Permission.VIEW_COMPANY_TRAVEL):
         return is_same_company
     team_ids = select(User.id).where(User.approver_id == viewer.id, User.id != viewer.id)
-    return and_(is_same_company, ReportEntry.user_id.in_(team_ids))
+    # With arrays instead of subqueries, PostgreSQL can combine an index on each column.
+    is_in_team = ReportEntry.user_id == any_(func.array(team_ids.scalar_subquery()))
+    is_in_department = ReportEntry.department_id == any_(
+        func.array(select_headed_ids(viewer.id).scalar_subquery())
+    )
+    return and_(is_same_company, or_(is_in_team, is_in_department))
 
 
-def build_order_filters(filters: ReportFilters) -> list[ColumnElement[bool]]:
+def build_department_filter(company_id: UUID, paths: Sequence[str]) -> ColumnElement[bool]:
+    """Match the entries in or below one of `paths`. An empty path matches those without a department."""
+    is_in_subtree = ReportEntry.department_id.in_(select_subtree_ids(company_id, paths))
+    return or_(is_in_subtree, ReportEntry.department_id.is_(None)) if "" in paths else is_in_subtree
+
+
+def build_order_filters(company_id: UUID, filters: ReportFilters) -> list[ColumnElement[bool]]:
     values_by_column: dict[InstrumentedAttribute[Any], Sequence[object]] = {
         ReportEntry.type: filters.travel_types,
-        ReportEntry.department: filters.departments,
         ReportEntry.cost_centre_id: filters.cost_centre_ids,
         ReportEntry.user_id: filters.traveller_ids,
     }
     conditions: list[ColumnElement[bool]] = [
         column.in_(values) for column, values in values_by_column.items() if values
     ]
+    if filters.departments:
+        conditions.append(build_department_filter(company_id, filters.departments))
     if filters.in_policy is not None:
         conditions.append(ReportEntry.in_policy == filters.in_policy)
     if filters.violation_kind:
@@ -87,19 +107,21 @@ async def build_scope(
         ReportEntry.posted_at >= datetime.combine(start_date, time.min, time_zone),
         ReportEntry.posted_at < datetime.combine(end_date + timedelta(days=1), time.min, time_zone),
         build_team_filter(viewer),
-        *build_order_filters(filters),
+        *build_order_filters(company.id, filters),
     ]
     return ReportScope(company, start_date, end_date, conditions)
 
 
 async def get_filter_options(session: AsyncSession, viewer: User) -> ReportFilterOptions:
     """Return the values that the viewer's orders were charged under, including ones no longer in use."""
-    columns = (ReportEntry.department, ReportEntry.cost_centre_id)
+    columns = (ReportEntry.department_id, ReportEntry.cost_centre_id)
     statement = select(*columns).where(build_team_filter(viewer)).group_by(*columns)
     pairs = (await session.execute(statement)).all()
     cost_centre_ids = {cost_centre_id for _, cost_centre_id in pairs if cost_centre_id}
     cost_centres = select(CostCentre).where(CostCentre.id.in_(cost_centre_ids)).order_by(CostCentre.code)
+    department_ids = {department_id for department_id, _ in pairs if department_id}
+    paths = await session.scalars(select(Department.path).where(Department.id.in_(department_ids)))
     return ReportFilterOptions(
-        departments=sorted({department for department, _ in pairs if department}),
+        departments=sorted({item for path in paths for item in list_paths_from_root(path)}, key=split_path),
         cost_centres=(await session.scalars(cost_centres)).all(),
     )

@@ -3,6 +3,7 @@ from collections.abc import Sequence
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.reports.department_rows import list_branching_level, roll_up_departments
 from farelane.reports.groupings import get_group_name, get_violation_name
 from farelane.reports.periods import list_months
 from farelane.reports.schemas import (
@@ -28,6 +29,7 @@ async def fetch_groups(
     rows_by_grouping: dict[Grouping, list[ReportRow]] = defaultdict(list)
     for group in groups:
         rows_by_grouping[Grouping(group.dimension)].append(build_report_row(group))
+    rows_by_grouping[Grouping.DEPARTMENT] = roll_up_departments(rows_by_grouping[Grouping.DEPARTMENT])
     row_by_month = {row.key: row for row in rows_by_grouping[Grouping.MONTH]}
     rows_by_grouping[Grouping.MONTH] = [
         row_by_month.get(month) or ReportRow(key=month, name=get_group_name(Grouping.MONTH, month))
@@ -46,7 +48,7 @@ async def get_overview(session: AsyncSession, scope: ReportScope) -> ReportOverv
         totals=totals,
         months=rows[Grouping.MONTH],
         categories=rows[Grouping.CATEGORY],
-        departments=rows[Grouping.DEPARTMENT][:TOP_ROW_COUNT],
+        departments=list_branching_level(rows[Grouping.DEPARTMENT])[:TOP_ROW_COUNT],
         cost_centres=rows[Grouping.COST_CENTRE][:TOP_ROW_COUNT],
         top_routes=[row for row in rows[Grouping.ROUTE] if row.key][:TOP_ROW_COUNT],
         top_travellers=rows[Grouping.TRAVELLER][:TOP_ROW_COUNT],

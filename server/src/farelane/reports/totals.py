@@ -19,7 +19,7 @@ from sqlalchemy import (
     union_all,
 )
 
-from farelane.companies.models import CostCentre, User
+from farelane.companies.models import CostCentre, Department, User
 from farelane.ledger.models import ReportEntry
 from farelane.reports.groupings import COLUMN_BY_GROUPING, build_key_column, get_group_name
 from farelane.reports.schemas import Grouping, ReportRow, ReportTotals
@@ -38,6 +38,13 @@ RELATED_GROUPINGS = [
     [Grouping.TRAVELLER, Grouping.DEPARTMENT, Grouping.COST_CENTRE],
     [Grouping.MONTH, Grouping.CATEGORY, Grouping.ROUTE],
 ]
+RECORD_COLUMNS_BY_GROUPING = {
+    Grouping.TRAVELLER: (User.id, User.name),
+    Grouping.DEPARTMENT: (Department.id, Department.path),
+    Grouping.COST_CENTRE: (CostCentre.id, CostCentre.name),
+}
+# Every month is shown, and every department is needed for the totals of those above it.
+UNLIMITED_GROUPINGS = [Grouping.MONTH.value, Grouping.DEPARTMENT.value]
 
 
 def list_group_selects(scope: ReportScope, groupings: list[Grouping]) -> list[Select[*tuple[Any, ...]]]:
@@ -59,11 +66,10 @@ def list_group_selects(scope: ReportScope, groupings: list[Grouping]) -> list[Se
     ]
 
 
-def build_record_name(
-    group: Subquery, model: type[User | CostCentre], grouping: Grouping
-) -> ColumnElement[str]:
+def build_record_name(group: Subquery, grouping: Grouping) -> ColumnElement[str]:
     record_id = cast(case((group.c.dimension == grouping.value, func.nullif(group.c.key, ""))), Uuid)
-    return select(model.name).where(model.id == record_id).scalar_subquery()
+    id_column, name_column = RECORD_COLUMNS_BY_GROUPING[grouping]
+    return select(name_column).where(id_column == record_id).scalar_subquery()
 
 
 def select_groups(
@@ -86,13 +92,12 @@ def select_groups(
     rank = func.row_number().over(partition_by=groups.c.dimension, order_by=[spend_order, groups.c.key])
     ranked = select(groups, *totals, rank.label("rank")).subquery()
     record_name = func.coalesce(
-        build_record_name(ranked, User, Grouping.TRAVELLER),
-        build_record_name(ranked, CostCentre, Grouping.COST_CENTRE),
+        *(build_record_name(ranked, grouping) for grouping in RECORD_COLUMNS_BY_GROUPING)
     )
     statement = select(ranked, record_name.label("record_name"))
     if max_row_count:
         statement = statement.where(
-            (ranked.c.rank <= max_row_count) | (ranked.c.dimension == Grouping.MONTH.value)
+            (ranked.c.rank <= max_row_count) | ranked.c.dimension.in_(UNLIMITED_GROUPINGS)
         )
     return statement.order_by(ranked.c.dimension, ranked.c.rank)
 
@@ -103,7 +108,8 @@ def build_totals(group: Row[*tuple[Any, ...]]) -> ReportTotals:
 
 def build_report_row(group: Row[*tuple[Any, ...]]) -> ReportRow:
     name = get_group_name(Grouping(group.dimension), group.key, group.record_name)
-    return ReportRow(**{name: getattr(group, name) for name in MEASURES}, key=group.key, name=name)
+    key = group.record_name if group.dimension == Grouping.DEPARTMENT and group.key else group.key
+    return ReportRow(**{name: getattr(group, name) for name in MEASURES}, key=key, name=name)
 
 
 def select_violation_counts(scope: ReportScope) -> Select[*tuple[Any, ...]]:

@@ -5,9 +5,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from farelane.companies.models import Role, User
+from farelane.companies.permissions import ROLES_BY_PERMISSION, Permission
 from farelane.support.models import Ticket
 
-STAFF_ROLES = (Role.AGENT, Role.ADMIN)
+STAFF_ROLES = ROLES_BY_PERMISSION[Permission.ANSWER_TICKETS]
 AGENT = aliased(User)
 
 

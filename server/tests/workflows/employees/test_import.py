@@ -103,9 +103,9 @@ async def test_preview_lists_additions(admin):
 
 
 async def test_preview_ignores_an_unknown_heading(admin):
-    report = await import_rows(admin, [[*HEADER, "工号"], *ROWS], "preview")
+    report = await import_rows(admin, [[*HEADER, "性别"], *ROWS], "preview")
 
-    assert (report["can_apply"], report["ignored_headings"]) == (True, ["工号"])
+    assert (report["can_apply"], report["ignored_headings"]) == (True, ["性别"])
 
 
 async def test_preview_stores_nothing(admin):

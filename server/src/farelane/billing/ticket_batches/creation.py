@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.billing.accounts import CompanyAccount
 from farelane.billing.labels import format_month
 from farelane.billing.models import BatchTicket, TicketBatch
-from farelane.billing.notices import notify_admins
+from farelane.billing.notices import notify_finance
 from farelane.companies.models import User
 from farelane.core.database import generate_id
 from farelane.core.language import LocalizedText
@@ -76,4 +76,4 @@ async def create_ticket_batch(
         target_type=TargetType.TICKET_BATCH,
         target_id=batch_id,
     )
-    await notify_admins(session, company_id=company_id, content=content, now=now)
+    await notify_finance(session, company_id=company_id, content=content, now=now)

@@ -7,10 +7,9 @@ from uuid import UUID
 from pydantic import AfterValidator
 
 from farelane.billing.models import MailingAddress
-from farelane.billing.schemas import compact_code
 from farelane.core.errors import FieldValueError
 from farelane.core.language import LocalizedText
-from farelane.core.schemas import Name, RequestSchema, ResponseSchema, ShortText
+from farelane.core.schemas import Name, RequestSchema, ResponseSchema, ShortText, compact_code
 
 INVALID_TRACKING_NUMBER = LocalizedText(
     en="A tracking number has 6 to 40 digits and letters.", zh="快递单号由 6 至 40 位数字和字母组成。"

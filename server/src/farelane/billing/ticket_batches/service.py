@@ -73,14 +73,14 @@ async def record_tracking(
 
 
 async def record_receipt(
-    session: AsyncSession, *, admin: User, batch_id: UUID, now: datetime
+    session: AsyncSession, *, actor: User, batch_id: UUID, now: datetime
 ) -> TicketBatchView:
     """A repeat changes nothing. A batch can arrive without a recorded tracking number."""
-    billing = await lock_account(session, admin.company_id)
-    batch = await get_batch(session, company_id=admin.company_id, batch_id=batch_id)
+    billing = await lock_account(session, actor.company_id)
+    batch = await get_batch(session, company_id=actor.company_id, batch_id=batch_id)
     if batch.received_at is None:
         batch.mailing_address = batch.mailing_address or billing.account.mailing_address
         batch.received_at = now
-        batch.receiver_name = admin.name
-        await publish_billing_change(session, admin.company_id)
+        batch.receiver_name = actor.name
+        await publish_billing_change(session, actor.company_id)
     return build_batch_view(billing, batch)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.companies.models import CostCentre, User
+from farelane.companies.models import CostCentre, Department, User
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
 from farelane.core.schemas import ResponseSchema
@@ -76,6 +76,7 @@ async def load_order_content(
     session: AsyncSession, order: Order, traveller: User, heading: LocalizedText
 ) -> EventContent:
     entries = await list_ledger_entries(session, order.id)
+    department = await session.get(Department, order.department_id) if order.department_id else None
     data = OrderData(
         id=order.id,
         reference=order.reference,
@@ -83,7 +84,7 @@ async def load_order_content(
         status=order.status,
         cancellation_reason=order.cancellation_reason,
         title=order.title,
-        department=order.department,
+        department=department.path if department else "",
         trip_id=order.trip_id,
         starts_at=order.starts_at,
         ends_at=order.ends_at,

@@ -8,7 +8,8 @@ from fastapi import Depends
 
 from farelane.auth.dependencies import CurrentUser
 from farelane.companies.access import get_company_user
-from farelane.companies.models import Role, User
+from farelane.companies.models import User
+from farelane.companies.permissions import Permission, has_permission
 from farelane.core.errors import ForbiddenError
 from farelane.runtime import AppRuntime, Runtime
 
@@ -28,7 +29,7 @@ class BookingParties:
 async def resolve_parties(runtime: Runtime, *, actor: User, employee_id: UUID | None) -> BookingParties:
     if employee_id is None or employee_id == actor.id:
         return BookingParties(actor, actor)
-    if actor.role is not Role.ADMIN:
+    if not has_permission(actor, Permission.MANAGE_ORDERS):
         raise ForbiddenError
     async with runtime.read_sessions() as session:
         employee = await get_company_user(session, company_id=actor.company_id, user_id=employee_id)

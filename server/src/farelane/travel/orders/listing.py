@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, Select, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
+from farelane.companies.search import build_person_filter
 from farelane.core.database import match_constants
 from farelane.core.pagination import Page, PageRequest, fetch_newest_first, fetch_page, restrict_to_page
 from farelane.suppliers.details import TravelType
@@ -35,11 +36,8 @@ async def get_order_filter(
 
 
 def build_search_filter(term: str, *, company_id: UUID) -> ColumnElement[bool]:
-    """Match `term` in the reference, the title in either language, or the traveller's name or address."""
-    traveller_ids = select(User.id).where(
-        User.company_id == company_id,
-        or_(*(column.icontains(term, autoescape=True) for column in (User.name, User.email))),
-    )
+    """Match `term` in the reference, the title in either language, or the traveller."""
+    traveller_ids = select(User.id).where(User.company_id == company_id, build_person_filter(term))
     return or_(Order.user_id.in_(traveller_ids), func.strpos(Order.search_text, func.lower(term)) > 0)
 
 

@@ -60,6 +60,8 @@ class Order(TenantRecord, kw_only=True):
         create_tenant_foreign_key("user_id", "users"),
         create_tenant_foreign_key("trip_id", "trips"),
         create_tenant_foreign_key("cost_centre_id", "cost_centres"),
+        create_tenant_foreign_key("department_id", "departments"),
+        create_tenant_foreign_key("legal_entity_id", "legal_entities"),
         create_tenant_foreign_key("linked_order_id", "orders"),
         CheckConstraint("points_spent BETWEEN 0 AND price_fen / 2", name="points_spent"),
         Index("ix_orders_search_columns", "company_id", "id", postgresql_include=SEARCH_COLUMNS),
@@ -113,7 +115,9 @@ class Order(TenantRecord, kw_only=True):
     points_spent: Mapped[int] = mapped_column(default=0)
     cost_centre_id: Mapped[UUID | None]
     cost_centre_name: Mapped[str | None]
-    department: Mapped[str]
+    # The traveller's at the time of booking.
+    department_id: Mapped[UUID | None]
+    legal_entity_id: Mapped[UUID | None]
     encrypted_passenger: Mapped[bytes]
     options: Mapped[BookingOptions] = mapped_column(
         PydanticJson(BookingOptions), default_factory=BookingOptions, server_default="{}"

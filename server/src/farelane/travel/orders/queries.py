@@ -7,7 +7,8 @@ from sqlalchemy.orm import joinedload, with_expression
 
 from farelane.approvals.models import Approval, ApprovalKind
 from farelane.companies.access import build_visibility_filter
-from farelane.companies.models import Role, User
+from farelane.companies.models import User
+from farelane.companies.permissions import Permission, has_permission
 from farelane.core.errors import ForbiddenError, require_found
 from farelane.travel.orders.models import ORDER_NET_COST_FEN, Alternative, Amendment, Order, SupplierOperation
 from farelane.travel.orders.rules import is_on_sale
@@ -21,7 +22,7 @@ from farelane.travel.orders.statuses import (
 
 
 def can_manage_order(user: User, order: Order) -> bool:
-    return user.id == order.user_id or user.role is Role.ADMIN
+    return user.id == order.user_id or has_permission(user, Permission.MANAGE_ORDERS)
 
 
 def is_amendable(order: Order, latest_amendment: Amendment | None) -> bool:
@@ -40,7 +41,9 @@ def select_orders() -> Select[Order]:
 
 def select_visible_orders(viewer: User) -> Select[Order]:
     return select_orders().where(
-        build_visibility_filter(viewer, company_id=Order.company_id, user_id=Order.user_id)
+        build_visibility_filter(
+            viewer, company_id=Order.company_id, user_id=Order.user_id, department_id=Order.department_id
+        )
     )
 
 

@@ -10,7 +10,8 @@ from farelane.approvals.models import Approval
 from farelane.approvals.queries import find_latest_progress
 from farelane.cities.catalog import get_local_date
 from farelane.companies.access import build_visibility_filter
-from farelane.companies.models import Role, User
+from farelane.companies.models import User
+from farelane.companies.permissions import Permission, has_permission
 from farelane.core.database import match_constants
 from farelane.core.errors import require_found
 from farelane.travel.orders.models import Order
@@ -82,7 +83,7 @@ async def get_visible_trip(session: AsyncSession, *, viewer: User, trip_id: UUID
 
 
 def can_manage_trip(user: User, trip: Trip) -> bool:
-    return user.id == trip.user_id or user.role is Role.ADMIN
+    return user.id == trip.user_id or has_permission(user, Permission.MANAGE_ORDERS)
 
 
 async def get_trip_detail(session: AsyncSession, *, viewer: User, trip_id: UUID, now: datetime) -> TripDetail:

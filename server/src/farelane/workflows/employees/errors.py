@@ -1,6 +1,8 @@
 from farelane.core.errors import ApiError
 from farelane.core.language import LocalizedText
 
+DUPLICATE_EMPLOYEE_NUMBER = LocalizedText(en="{name} has this employee number.", zh="该工号已属于{name}。")
+
 
 class LastAdminError(ApiError):
     code = "last_admin"

@@ -41,9 +41,9 @@ async def list_colleagues(
     """An invited colleague can be chosen as an approver, but not as a traveller."""
     is_listed = IS_CURRENT_EMPLOYEE if includes_invited else User.is_active
     statement = select(User).where(is_listed, User.role.in_(role or Role))
-    rows = await service.search_users(
-        session, statement, company_id=user.company_id, search=search, page=page
-    )
+    if search:
+        statement = statement.where(service.build_colleague_filter(user.company_id, search))
+    rows = await service.fetch_user_page(session, statement, company_id=user.company_id, page=page)
     return Page[Colleague].model_validate(rows)
 
 
@@ -66,9 +66,9 @@ async def list_employees(
     status: EmployeeStatus | None = None,
 ) -> Page[EmployeeView]:
     statement = select_employees().where(service.FILTER_BY_STATUS[status]) if status else select_employees()
-    rows = await service.search_users(
-        session, statement, company_id=admin.company_id, search=search, page=page
-    )
+    if search:
+        statement = statement.where(service.build_employee_filter(admin.company_id, search))
+    rows = await service.fetch_user_page(session, statement, company_id=admin.company_id, page=page)
     return Page[EmployeeView].model_validate(rows)
 
 

@@ -1,11 +1,25 @@
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import AfterValidator, StringConstraints
+
+from farelane.companies.departments import DepartmentPath
 from farelane.companies.models import EmployeeStatus, Role
 from farelane.companies.schemas import Person
-from farelane.core.schemas import Email, Name, RequestSchema, ResponseSchema, ShortText
+from farelane.core.schemas import Email, Name, RequestSchema, ResponseSchema, ShortText, collapse_whitespace
 from farelane.expenses.schemas import ClaimView
+from farelane.profiles.documents import normalize_mobile
 from farelane.travel.orders.schemas import OrderView
+
+
+def normalize_directory_mobile(typed_number: str) -> str:
+    """A mainland number is kept without its country code, as HR files have it."""
+    return normalize_mobile(typed_number).removeprefix("+86") if typed_number else ""
+
+
+EmployeeNumber = Annotated[str, StringConstraints(max_length=40), AfterValidator(collapse_whitespace)]
+Mobile = Annotated[ShortText, AfterValidator(normalize_directory_mobile)]
 
 
 class Colleague(Person):
@@ -18,8 +32,14 @@ class EmployeeForm(RequestSchema):
     name: Name
     role: Role
     approver_id: UUID | None
-    department: ShortText
+    # A path. Its missing departments are created.
+    department: DepartmentPath
     cost_centre_id: UUID | None
+    # Each of these keeps its value if it is omitted.
+    employee_number: EmployeeNumber = ""
+    mobile: Mobile = ""
+    grade_id: UUID | None = None
+    legal_entity_id: UUID | None = None
 
 
 class NewEmployeeForm(EmployeeForm):

@@ -1,7 +1,5 @@
 """Creating a company and joining one. An invited employee is inactive until they accept."""
 
-import re
-import unicodedata
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -21,6 +19,7 @@ from farelane.companies.queries import select_invited_users
 from farelane.company_settings.service import generate_invite_code
 from farelane.core.errors import require_found
 from farelane.core.language import Language, LocalizedText
+from farelane.core.schemas import compact_code
 from farelane.core.topics import Topic, publish_topic
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent, notify_users
@@ -32,11 +31,6 @@ from farelane.workflows.onboarding.errors import (
     InvalidInviteCodeError,
 )
 from farelane.workflows.onboarding.schemas import JoinForm, NewCompanyForm
-
-
-def normalize_invite_code(typed_code: str) -> str:
-    """Accept lower case, full-width characters, spaces and hyphens."""
-    return re.sub(r"[\s-]", "", unicodedata.normalize("NFKC", typed_code)).upper()
 
 
 async def lock_email(session: AsyncSession, email: str) -> None:
@@ -96,7 +90,7 @@ async def join_company(
 ) -> None:
     """Add a traveller or, for a public mail domain, ask the company's admins to confirm."""
     await reserve_email(session, email)
-    invite_code = normalize_invite_code(form.invite_code)
+    invite_code = compact_code(form.invite_code)
     company = await session.scalar(select(Company).where(Company.invite_code == invite_code))
     if company is None:
         raise InvalidInviteCodeError

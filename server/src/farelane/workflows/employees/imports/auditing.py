@@ -1,49 +1,52 @@
+from collections.abc import Iterator
 from datetime import datetime
-
-from sqlalchemy.ext.asyncio import AsyncSession
+from typing import Any
 
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField, Snapshot
-from farelane.audit.service import Subject, record_audit_entry
-from farelane.companies.models import Role, User
-from farelane.workflows.employees.auditing import format_approver
+from farelane.audit.service import Subject, build_audit_values
+from farelane.companies.models import User
+from farelane.workflows.employees.auditing import build_employee_snapshot
 from farelane.workflows.employees.imports.directory import Directory, EmployeeState
 from farelane.workflows.employees.imports.plan import ImportPlan
 from farelane.workflows.employees.imports.schemas import ImportReport
 
-# A flush occupies the event loop, so a large import's entries are split.
-FLUSH_ENTRY_COUNT = 500
+
+def capture_state(directory: Directory, employee: EmployeeState) -> Snapshot:
+    return build_employee_snapshot(employee, directory.get_references(employee))
 
 
-def capture_access(directory: Directory, employee: EmployeeState) -> Snapshot:
-    approver = directory.employee_by_id[employee.approver_id] if employee.approver_id else None
-    return {
-        AuditField.ROLE: employee.role,
-        AuditField.APPROVER: format_approver(name=approver.name, email=approver.email) if approver else None,
-        AuditField.EMPLOYEE_STATUS: employee.status,
-    }
+def generate_audit_rows(
+    plan: ImportPlan, report: ImportReport, *, admin: User, now: datetime
+) -> Iterator[dict[str, Any]]:
+    """Yield an entry for each new or changed record, then one with the counts."""
 
+    def build_row(action: AuditAction, subject: Subject | None, **snapshots: Snapshot) -> dict[str, Any]:
+        return build_audit_values(action, actor=admin, subject=subject, now=now, **snapshots)
 
-async def audit_import(
-    session: AsyncSession, plan: ImportPlan, report: ImportReport, *, admin: User, now: datetime
-) -> None:
-    """Record the counts, each change of role, approver or status, and each addition above traveller."""
-    additions = [(None, state) for state in plan.list_additions() if state.role is not Role.TRAVELLER]
-    for entry_count, (before, after) in enumerate([*additions, *plan.list_updates()], start=1):
-        record_audit_entry(
-            session,
-            AuditAction.EMPLOYEE_UPDATED if before else AuditAction.EMPLOYEE_ADDED,
-            actor=admin,
-            subject=Subject(after.id, after.name),
-            before=capture_access(plan.before, before) if before else None,
-            after=capture_access(plan.after, after),
-            now=now,
+    for department in plan.new_departments:
+        subject = Subject(department.id, department.name)
+        yield build_row(
+            AuditAction.DEPARTMENT_CREATED, subject, after={AuditField.DEPARTMENT: department.path}
         )
-        if entry_count % FLUSH_ENTRY_COUNT == 0:
-            await session.flush()
+    for grade in plan.new_grades:
+        yield build_row(
+            AuditAction.GRADE_CREATED, Subject(grade.id, grade.name), after={AuditField.NAME: grade.name}
+        )
+    for state in plan.list_additions():
+        yield build_row(
+            AuditAction.EMPLOYEE_ADDED, Subject(state.id, state.name), after=capture_state(plan.after, state)
+        )
+    for before, after in plan.list_updates():
+        yield build_row(
+            AuditAction.EMPLOYEE_UPDATED,
+            Subject(after.id, after.name),
+            before=capture_state(plan.before, before),
+            after=capture_state(plan.after, after),
+        )
     counts = {
         AuditField.ADDED_COUNT: report.added_count,
         AuditField.UPDATED_COUNT: report.updated_count,
         AuditField.DEACTIVATED_COUNT: report.deactivated_count,
     }
-    record_audit_entry(session, AuditAction.EMPLOYEES_IMPORTED, actor=admin, after=counts, now=now)
+    yield build_row(AuditAction.EMPLOYEES_IMPORTED, None, after=counts)

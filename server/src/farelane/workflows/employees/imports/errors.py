@@ -88,7 +88,7 @@ class InvalidRowsError(ApiError):
 
 
 INVALID_ROLE = LocalizedText(
-    en="Use Traveller, Approver, Admin or Agent.", zh="请填写员工、审批人、管理员或客服。"
+    en="Use Traveller, Approver, Finance, Admin or Agent.", zh="请填写员工、审批人、财务、管理员或客服。"
 )
 INVALID_STATUS = LocalizedText(en="Use Active or Deactivated.", zh="请填写在职或已停用。")
 FORMULA_ERROR = LocalizedText(en="This cell's formula has an error.", zh="该单元格的公式有错误。")
@@ -96,8 +96,22 @@ SURPLUS_CELL = LocalizedText(
     en="This row has more cells than the heading. Put quotation marks around a value with a comma.",
     zh="该行的单元格多于表头，含逗号的内容请加上引号。",
 )
-DUPLICATE_EMAIL = LocalizedText(
-    en="Row {row_number} has the same address.", zh="与第 {row_number} 行的邮箱重复。"
+GARBLED_TEXT = LocalizedText(
+    en="This may be garbled Chinese. Choose the file's encoding, GBK or UTF-8.",
+    zh="这可能是乱码，请选择文件的编码：GBK 或 UTF-8。",
+)
+ROW_POSITION = LocalizedText(en="Row {row_number}", zh="第 {row_number} 行")
+SHEET_ROW_POSITION = LocalizedText(
+    en="Row {row_number} of “{sheet_name}”", zh="“{sheet_name}”第 {row_number} 行"
+)
+DUPLICATE_EMAIL = LocalizedText(en="{position} has the same address.", zh="与{position}的邮箱重复。")
+UNIDENTIFIED_LEAVER = LocalizedText(
+    en="An employee with this name stays active, because the row has neither their address nor their number.",
+    zh="该行没有邮箱或可匹配的工号，同名的在职员工不会被停用。",
+)
+UNKNOWN_LEGAL_ENTITY = LocalizedText(
+    en="No legal entity has this name or credit code. Add it under Legal entities first.",
+    zh="没有使用该名称或信用代码的法人主体，请先在“法人主体”中添加。",
 )
 UNKNOWN_APPROVER = LocalizedText(
     en="No current employee in the file or the company has this address or name.",
@@ -107,7 +121,7 @@ AMBIGUOUS_APPROVER = LocalizedText(
     en="Several employees have this name. Use the e-mail address.", zh="有多名同名员工，请填写邮箱。"
 )
 INELIGIBLE_APPROVER = LocalizedText(
-    en="This person's role must be Approver or Admin.", zh="此人的角色须为审批人或管理员。"
+    en="This person's role must be Approver, Finance or Admin.", zh="此人的角色须为审批人、财务或管理员。"
 )
 UNKNOWN_COST_CENTRE = LocalizedText(
     en="No active cost centre has this code or name. Add it under Cost centres first.",

@@ -1,28 +1,32 @@
 """Works out what a file makes of a company's employees, without the database."""
 
-import unicodedata
-from collections import defaultdict
 from copy import copy
-from dataclasses import dataclass
-from typing import Any
+from dataclasses import dataclass, field, replace
 from uuid import UUID
 
-from farelane.companies.models import APPROVING_ROLES, EmployeeStatus, Role
+from farelane.companies.models import Department, EmployeeStatus, Grade, Role
+from farelane.companies.permissions import ROLES_BY_PERMISSION, Permission
 from farelane.core.database import generate_id
-from farelane.workflows.employees.errors import LastAdminError
+from farelane.core.schemas import normalize_key
 from farelane.workflows.employees.imports import errors
 from farelane.workflows.employees.imports.columns import Column
 from farelane.workflows.employees.imports.directory import Directory, EmployeeState
-from farelane.workflows.employees.imports.records import ImportFile
+from farelane.workflows.employees.imports.records import ImportRow
 
 
-@dataclass(frozen=True)
+@dataclass
 class ImportPlan:
-    file: ImportFile
+    rows: list[ImportRow]
     before: Directory
     after: Directory
-    # The employees that the file lists, in its order.
-    row_number_by_id: dict[UUID, int]
+    # What each row describes. The state of a row without a usable address is only validated, not in `after`.
+    employee_by_row: dict[ImportRow, EmployeeState] = field(default_factory=dict)
+    # The rows of leavers whom the company does not have.
+    skipped_rows: list[ImportRow] = field(default_factory=list)
+    # The rows that list a deactivated employee as current.
+    returning_rows: list[ImportRow] = field(default_factory=list)
+    new_departments: list[Department] = field(default_factory=list)
+    new_grades: list[Grade] = field(default_factory=list)
 
     def list_additions(self) -> list[EmployeeState]:
         existing = self.before.employee_by_id
@@ -35,112 +39,76 @@ class ImportPlan:
         )
         return [(before, after) for before, after in pairs if before != after]
 
-    def list_references(self, column: Column) -> list[tuple[int, EmployeeState, str]]:
-        """Return the row number, employee and cell of each row that has a valid cell in `column`."""
+    def list_references(self, column: Column) -> list[tuple[ImportRow, EmployeeState, str]]:
+        """Return the row, employee and value of each row that has a valid cell in `column`."""
         return [
-            (row_number, self.after.employee_by_id[employee_id], values[column])
-            for employee_id, row_number in self.row_number_by_id.items()
-            if column in (values := self.file.values_by_row_number[row_number])
+            (row, employee, row.values[column])
+            for row, employee in self.employee_by_row.items()
+            if column in row.values
         ]
 
-
-def normalize_key(text: str) -> str:
-    return unicodedata.normalize("NFKC", text).casefold()
-
-
-def apply_values(employee: EmployeeState, values: dict[Column, Any]) -> None:
-    """A file activates nobody: a deactivated employee who is listed as current is invited again."""
-    employee.name = values.get(Column.NAME, employee.name)
-    employee.role = values.get(Column.ROLE) or employee.role
-    employee.department = values.get(Column.DEPARTMENT, employee.department)
-    status = values.get(Column.STATUS)
-    if status is EmployeeStatus.DEACTIVATED:
-        employee.status = status
-    elif status and employee.status is EmployeeStatus.DEACTIVATED:
-        employee.status = EmployeeStatus.INVITED
+    def map_rows_by_employee_id(self) -> dict[UUID, ImportRow]:
+        return {employee.id: row for row, employee in self.employee_by_row.items()}
 
 
-def resolve_approvers(plan: ImportPlan) -> None:
-    """A traveller who is named as an approver becomes one, unless the file states their role."""
-    matches_by_key = defaultdict(list)
-    for candidate in plan.after.employee_by_id.values():
-        if candidate.status is not EmployeeStatus.DEACTIVATED:
-            for key in {candidate.email, normalize_key(candidate.name)}:
-                matches_by_key[key].append(candidate)
-    stated_role_ids = {employee.id for _, employee, role in plan.list_references(Column.ROLE) if role}
-
-    for row_number, employee, cell in plan.list_references(Column.APPROVER):
-        key = normalize_key(cell)
-        current = plan.after.employee_by_id[employee.approver_id] if employee.approver_id else None
-        # An unchanged reference is accepted even if its target is no longer eligible.
-        if current and key in (current.email, normalize_key(current.name)):
-            continue
-        matches = [match for match in matches_by_key[key] if match.email == key or "@" not in key]
-        if not cell:
-            employee.approver_id = None
-        elif len(matches) != 1:
-            message = errors.AMBIGUOUS_APPROVER if matches else errors.UNKNOWN_APPROVER
-            plan.file.add_error(row_number, Column.APPROVER, message)
-        else:
-            [approver] = matches
-            employee.approver_id = approver.id
-            if approver is employee or approver.role in APPROVING_ROLES:
-                continue
-            if approver.role is Role.TRAVELLER and approver.id not in stated_role_ids:
-                approver.role = Role.APPROVER
-            else:
-                plan.file.add_error(row_number, Column.APPROVER, errors.INELIGIBLE_APPROVER)
+def apply_values(employee: EmployeeState, row: ImportRow) -> None:
+    employee.name = row.values.get(Column.NAME, employee.name)
+    employee.employee_number = row.values.get(Column.EMPLOYEE_NUMBER, employee.employee_number)
+    employee.mobile = row.values.get(Column.MOBILE, employee.mobile)
+    employee.role = row.values.get(Column.ROLE) or employee.role
+    if row.is_leaver:
+        employee.status = EmployeeStatus.DEACTIVATED
 
 
-def resolve_cost_centres(plan: ImportPlan) -> None:
-    """An exact code takes precedence over a name, or a code in another case."""
-    cost_centres = plan.after.cost_centre_by_id.values()
-    exact_matches = {item.code: [item] for item in cost_centres}
-    loose_matches = defaultdict(list)
-    for item in cost_centres:
-        for key in {normalize_key(item.code), normalize_key(item.name)}:
-            loose_matches[key].append(item)
-
-    for row_number, employee, cell in plan.list_references(Column.COST_CENTRE):
-        matches = exact_matches.get(cell) or loose_matches[normalize_key(cell)]
-        if any(match.id == employee.cost_centre_id for match in matches):
-            continue
-        active_ids = [match.id for match in matches if match.is_active]
-        if not cell or len(active_ids) == 1:
-            employee.cost_centre_id = active_ids[0] if cell else None
-        else:
-            message = errors.AMBIGUOUS_COST_CENTRE if active_ids else errors.UNKNOWN_COST_CENTRE
-            plan.file.add_error(row_number, Column.COST_CENTRE, message)
+def restore_leaver(employee: EmployeeState) -> None:
+    """A file activates nobody, and gives back no role that controls money."""
+    employee.status = EmployeeStatus.INVITED
+    if employee.role in ROLES_BY_PERMISSION[Permission.MANAGE_FINANCE]:
+        employee.role = Role.TRAVELLER
 
 
-def is_active_admin(employee: EmployeeState) -> bool:
-    return employee.role is Role.ADMIN and employee.status is EmployeeStatus.ACTIVE
+def identify_leavers_by_number(rows: list[ImportRow], directory: Directory) -> None:
+    """HR systems drop a leaver's address. A row without one can still name the employee by number."""
+    employee_by_number = {
+        normalize_key(employee.employee_number): employee
+        for employee in directory.employee_by_id.values()
+        if employee.employee_number
+    }
+    for row in rows:
+        employee = employee_by_number.get(normalize_key(row.values.get(Column.EMPLOYEE_NUMBER, "")))
+        if employee and row.is_leaver and Column.EMAIL not in row.values:
+            row.values[Column.EMAIL] = employee.email
+            del row.errors[row.index_by_column[Column.EMAIL]]
 
 
-def validate_admins(plan: ImportPlan) -> None:
-    if any(map(is_active_admin, plan.after.employee_by_id.values())):
-        return
-    for before, after in plan.list_updates():
-        if is_active_admin(before):
-            column = Column.STATUS if after.role is Role.ADMIN else Column.ROLE
-            plan.file.add_error(plan.row_number_by_id[after.id], column, LastAdminError.message)
-
-
-def create_plan(file: ImportFile, directory: Directory) -> ImportPlan:
-    """Adds the errors that depend on `directory` to `file.errors`."""
+def match_rows(rows: list[ImportRow], directory: Directory, *, restores_leavers: bool) -> ImportPlan:
+    """Give each row its employee, with the values that need no look-up."""
+    identify_leavers_by_number(rows, directory)
     employee_by_email = {employee.email: copy(employee) for employee in directory.employee_by_id.values()}
-    row_number_by_id = {}
-    for row_number, values in file.values_by_row_number.items():
-        email = values[Column.EMAIL]
-        if email not in employee_by_email:
-            if values.get(Column.STATUS) is EmployeeStatus.DEACTIVATED:
+    plan = ImportPlan(rows, directory, replace(directory, employee_by_id={}))
+    row_by_email: dict[str, ImportRow] = {}
+    for row in rows:
+        email = row.values.get(Column.EMAIL, "")
+        if row.is_leaver and email not in employee_by_email:
+            row.errors.clear()
+            plan.skipped_rows.append(row)
+            continue
+        employee = EmployeeState(id=generate_id(), email=email)
+        if email in row_by_email:
+            position = row_by_email[email].describe_position()
+            row.add_error(Column.EMAIL, errors.DUPLICATE_EMAIL.interpolate(position=position))
+        elif email:
+            row_by_email[email] = row
+            employee = employee_by_email.setdefault(email, employee)
+        is_listed_as_current = row.values.get(Column.STATUS) and not row.is_leaver
+        is_returning = employee.status is EmployeeStatus.DEACTIVATED and is_listed_as_current
+        if is_returning:
+            plan.returning_rows.append(row)
+            if not restores_leavers:
                 continue
-            employee_by_email[email] = EmployeeState(id=generate_id(), email=email)
-        apply_values(employee_by_email[email], values)
-        row_number_by_id[employee_by_email[email].id] = row_number
-    after = Directory({state.id: state for state in employee_by_email.values()}, directory.cost_centre_by_id)
-    plan = ImportPlan(file, directory, after, row_number_by_id)
-    resolve_approvers(plan)
-    resolve_cost_centres(plan)
-    validate_admins(plan)
+        apply_values(employee, row)
+        if is_returning:
+            restore_leaver(employee)
+        plan.employee_by_row[row] = employee
+    plan.after.employee_by_id.update({employee.id: employee for employee in employee_by_email.values()})
     return plan

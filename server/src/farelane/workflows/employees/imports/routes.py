@@ -1,4 +1,6 @@
-from fastapi import APIRouter, UploadFile
+from typing import Annotated
+
+from fastapi import APIRouter, Query, UploadFile
 from fastapi.responses import StreamingResponse
 
 from farelane.auth.dependencies import CurrentAdmin, RequestLanguage
@@ -8,7 +10,7 @@ from farelane.core.language import LocalizedText
 from farelane.runtime import AppRuntime, Transaction
 from farelane.workflows.employees.imports import service
 from farelane.workflows.employees.imports.columns import COLUMN_LABELS
-from farelane.workflows.employees.imports.schemas import ImportMode, ImportRefusal, ImportReport
+from farelane.workflows.employees.imports.schemas import ImportOptions, ImportRefusal, ImportReport
 
 EXPORT_FILE_NAME = LocalizedText(en="employees.csv", zh="员工名单.csv")
 TEMPLATE_FILE_NAME = LocalizedText(en="employee-template.csv", zh="员工导入模板.csv")
@@ -22,11 +24,11 @@ async def import_employees(
     admin: CurrentAdmin,
     session: Transaction,
     runtime: AppRuntime,
-    mode: ImportMode = ImportMode.PREVIEW,
+    options: Annotated[ImportOptions, Query()],
 ) -> ImportReport:
     """Send a CSV or XLSX file to preview it, then again to apply it. Repeating either is safe."""
     return await service.import_employees(
-        session, admin=admin, content=await file.read(), mode=mode, now=runtime.get_now()
+        session, admin=admin, content=await file.read(), options=options, now=runtime.get_now()
     )
 
 

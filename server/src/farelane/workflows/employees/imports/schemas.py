@@ -2,7 +2,7 @@ from enum import StrEnum
 
 from farelane.core.errors import ErrorResponse
 from farelane.core.language import LocalizedText
-from farelane.core.schemas import ResponseSchema
+from farelane.core.schemas import RequestSchema, ResponseSchema
 
 
 class ImportMode(StrEnum):
@@ -10,7 +10,24 @@ class ImportMode(StrEnum):
     APPLY = "apply"
 
 
+class CsvEncoding(StrEnum):
+    UTF_8 = "utf_8"
+    UTF_16 = "utf_16"
+    # Includes GBK.
+    GB18030 = "gb18030"
+
+
+class ImportOptions(RequestSchema):
+    mode: ImportMode = ImportMode.PREVIEW
+    # Confirms that the deactivated employees whom the file lists as current are invited again.
+    restores_leavers: bool = False
+    # Detected if it is omitted.
+    encoding: CsvEncoding | None = None
+
+
 class RowError(ResponseSchema):
+    # None for a CSV file.
+    sheet_name: str | None
     # As a spreadsheet shows them: the first row is 1 and the first column is "A".
     row_number: int
     column_letter: str
@@ -27,6 +44,7 @@ class FieldChange(ResponseSchema):
 
 
 class EmployeeChange(ResponseSchema):
+    sheet_name: str | None
     # None for an employee who is not in the file, and becomes an approver because a row names them.
     row_number: int | None
     name: str
@@ -44,11 +62,21 @@ class ImportReport(ResponseSchema):
     deactivated_count: int
     # Rows of people who have left and were never employees here.
     skipped_count: int
+    # Deactivated employees whom the file lists as current. They are updates only with `restores_leavers`.
+    returning_count: int
     error_count: int
     can_apply: bool
+    # True if a cell reads as text in two encodings. Send the file again with its `encoding`.
+    needs_encoding: bool
     additions: list[EmployeeChange]
     updates: list[EmployeeChange]
+    returning_names: list[str]
+    # Paths, with each parent before its children.
+    new_departments: list[str]
+    new_grades: list[str]
     errors: list[RowError]
+    # These do not prevent the import.
+    warnings: list[RowError]
     ignored_headings: list[str]
 
 

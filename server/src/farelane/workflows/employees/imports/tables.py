@@ -1,16 +1,12 @@
-"""Finds the header among a file's rows, and collects the rows under it as text."""
+"""Finds the header among a sheet's rows, and collects the rows under it as text."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from itertools import islice
 
-from openpyxl.utils import get_column_letter
-
 from farelane.core.csv_files import FORMULA_PREFIXES
-from farelane.core.language import LocalizedText
 from farelane.workflows.employees.imports import errors
 from farelane.workflows.employees.imports.columns import COLUMN_BY_LABEL, Column, normalize_label
-from farelane.workflows.employees.imports.schemas import RowError
 
 MAX_ROW_COUNT = 50_000
 MAX_COLUMN_COUNT = 200
@@ -20,12 +16,16 @@ MAX_ROW_NUMBER = 1_048_576
 ZERO_WIDTH_CHARACTERS = dict.fromkeys(map(ord, "\u200b\u200e\u200f\u2060\ufeff"))
 
 
-@dataclass
+@dataclass(eq=False)
 class Table:
     headings: list[str]
     index_by_column: dict[Column, int]
     # By row number and then column index. Ignored columns are left out, since they can fill the memory.
     cells_by_row_number: dict[int, dict[int, str]] = field(default_factory=dict)
+    # None for a CSV file.
+    sheet_name: str | None = None
+    # True for a CSV file that neither has a byte order mark nor came with its encoding.
+    is_encoding_guessed: bool = False
 
     def add_row(self, row_number: int, cells: list[str]) -> None:
         """Keep the cells of the known columns, and the first value to the right of the header."""
@@ -43,24 +43,23 @@ class Table:
             (index for index in self.cells_by_row_number[row_number] if index >= len(self.headings)), None
         )
 
-    def build_error(self, row_number: int, index: int, message: LocalizedText) -> RowError:
-        return RowError(
-            row_number=row_number,
-            column_letter=get_column_letter(index + 1),
-            column_heading=self.headings[index] if index < len(self.headings) else "",
-            value=self.get_cell(row_number, index)[:200],
-            message=message,
-        )
+    def list_ignored_headings(self) -> list[str]:
+        used_indexes = set(self.index_by_column.values())
+        return [
+            heading[:200]
+            for index, heading in enumerate(self.headings)
+            if heading and index not in used_indexes
+        ]
 
 
-def convert_cell(value: object) -> str:
+def clean_cell(cell: str) -> str:
     """Also removes the apostrophe that an export puts before text which resembles a formula."""
-    text = "" if value is None else " ".join(str(value).translate(ZERO_WIDTH_CHARACTERS).split())
+    text = " ".join(cell.translate(ZERO_WIDTH_CHARACTERS).split())
     return text[1:] if text.startswith("'") and text[1:].startswith(FORMULA_PREFIXES) else text
 
 
-def convert_row(row: Sequence[object]) -> list[str]:
-    return [convert_cell(value) for value in row[:MAX_COLUMN_COUNT]]
+def clean_row(row: Sequence[str]) -> list[str]:
+    return [clean_cell(cell) for cell in row[:MAX_COLUMN_COUNT]]
 
 
 def parse_header(headings: list[str]) -> Table | None:
@@ -74,12 +73,14 @@ def parse_header(headings: list[str]) -> Table | None:
     return Table(headings, index_by_column)
 
 
-def find_header(rows: Iterable[tuple[int, Sequence[object]]]) -> Table | None:
-    tables = (parse_header(convert_row(row)) for _, row in islice(rows, MAX_HEADER_ROW_NUMBER))
+def find_header(rows: Iterable[tuple[int, Sequence[str]]]) -> Table | None:
+    tables = (parse_header(clean_row(row)) for _, row in islice(rows, MAX_HEADER_ROW_NUMBER))
     return next(filter(None, tables), None)
 
 
-def collect_rows(rows: Iterable[Sequence[object]], *, has_fixed_width: bool = False) -> Table | None:
+def collect_rows(
+    rows: Iterable[Sequence[str]], *, has_fixed_width: bool = False, max_row_count: int = MAX_ROW_COUNT
+) -> Table | None:
     """Return None without a header. Skips title rows, blank rows and repeats of the header."""
     numbered_rows = enumerate(rows, start=1)
     table = find_header(numbered_rows)
@@ -90,9 +91,9 @@ def collect_rows(rows: Iterable[Sequence[object]], *, has_fixed_width: bool = Fa
         width = max(index for index, heading in enumerate(table.headings) if heading) + 1
         del table.headings[width:]
     for row_number, row in numbered_rows:
-        cells = convert_row(row[:width] if has_fixed_width else row) if any(row) else []
+        cells = clean_row(row[:width] if has_fixed_width else row) if any(row) else []
         if any(cells) and cells != table.headings:
             table.add_row(row_number, cells)
-        if len(table.cells_by_row_number) > MAX_ROW_COUNT or row_number > MAX_ROW_NUMBER:
+        if len(table.cells_by_row_number) > max_row_count or row_number > MAX_ROW_NUMBER:
             raise errors.TooManyRowsError(limit=MAX_ROW_COUNT)
     return table
