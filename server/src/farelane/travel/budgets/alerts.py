@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.access import list_admins
+from farelane.companies.models import CostCentre
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
 from farelane.notifications.models import NotificationKind, TargetType
@@ -37,8 +38,30 @@ def get_reached_threshold(*, spent_fen: int, budget_fen: int) -> int:
     )
 
 
+def is_new_alert(cost_centre: CostCentre, *, month: str, percent: int) -> bool:
+    return percent > 0 and (month, percent) > (
+        cost_centre.budget_alert_month,
+        cost_centre.budget_alert_percent,
+    )
+
+
+async def is_near_alert(session: AsyncSession, cost_centre_id: UUID | None, *, now: datetime) -> bool:
+    """Needs no lock, because an order that is being charged concurrently already counts as pending."""
+    cost_centre = await find_budgeted_cost_centre(session, cost_centre_id, for_update=False)
+    if cost_centre is None or cost_centre.monthly_budget_fen is None:
+        return False
+    period = await get_current_period(session, cost_centre.company_id, now=now)
+    usage = await get_usage(session, cost_centre, period)
+    percent = get_reached_threshold(
+        spent_fen=usage.spent_fen + usage.pending_fen, budget_fen=cost_centre.monthly_budget_fen
+    )
+    return is_new_alert(cost_centre, month=period.month, percent=percent)
+
+
 async def send_budget_alert(session: AsyncSession, cost_centre_id: UUID | None, *, now: datetime) -> None:
     """Call in each transaction that can raise the cost centre's spend or lower its budget."""
+    if not await is_near_alert(session, cost_centre_id, now=now):
+        return
     cost_centre = await find_budgeted_cost_centre(session, cost_centre_id, for_update=True)
     if cost_centre is None or cost_centre.monthly_budget_fen is None:
         return
@@ -46,8 +69,7 @@ async def send_budget_alert(session: AsyncSession, cost_centre_id: UUID | None, 
     period = await get_current_period(session, cost_centre.company_id, now=now)
     spent_fen = (await get_usage(session, cost_centre, period)).spent_fen
     percent = get_reached_threshold(spent_fen=spent_fen, budget_fen=budget_fen)
-    previous_alert = (cost_centre.budget_alert_month, cost_centre.budget_alert_percent)
-    if percent == 0 or (period.month, percent) <= previous_alert:
+    if not is_new_alert(cost_centre, month=period.month, percent=percent):
         return
     cost_centre.budget_alert_month, cost_centre.budget_alert_percent = period.month, percent
     content = NotificationContent(

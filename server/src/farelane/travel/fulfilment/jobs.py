@@ -4,7 +4,7 @@ from farelane.due_rows import RowQueue, process_due_batches, process_due_rows
 from farelane.runtime import Runtime
 from farelane.suppliers.details import TravelType
 from farelane.travel.fulfilment.operations import look_up_operation
-from farelane.travel.fulfilment.sync import sync_orders
+from farelane.travel.fulfilment.polling import sync_orders
 from farelane.travel.orders.models import Order, SupplierOperation
 from farelane.travel.orders.statuses import OrderStatus
 

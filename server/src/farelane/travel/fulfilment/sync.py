@@ -1,22 +1,15 @@
 """Applies what the gateway reports about active bookings."""
 
-from collections.abc import Sequence
 from datetime import datetime, timedelta
-from uuid import UUID
-
-from sqlalchemy import select
 
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
 from farelane.core.topics import Topic, publish_topic
-from farelane.due_rows import log_row_failure
 from farelane.notifications.models import NotificationKind
-from farelane.runtime import Runtime
-from farelane.supplier_calls import call_supplier
 from farelane.suppliers.details import TravelType
-from farelane.suppliers.schemas import Booking, BookingStatus, RideState
+from farelane.suppliers.schemas import Booking, BookingStatus
 from farelane.travel.fulfilment import accounting, outcomes
-from farelane.travel.fulfilment.locked_order import LockedOrder, lock_order, notify_traveller, record_history
+from farelane.travel.fulfilment.locked_order import LockedOrder, notify_traveller, record_history
 from farelane.travel.fulfilment.pending_approval import withdraw_pending_approval
 from farelane.travel.fulfilment.ride_notices import notify_scheduled_ride_change
 from farelane.travel.orders.models import HistoryEntryKind, Order
@@ -24,16 +17,8 @@ from farelane.travel.orders.queries import find_latest_amendment, is_cancelling_
 from farelane.travel.orders.rules import get_ride_status
 from farelane.travel.orders.statuses import BOOKED_STATUSES, AmendmentStatus, CancellationReason, OrderStatus
 
-LIVE_SYNC_INTERVAL = timedelta(seconds=3)
-# How long after its submission a waitlist is synced at `LIVE_SYNC_INTERVAL`.
-LIVE_WAITLIST_PERIOD = timedelta(hours=1)
-IMMINENT_PERIOD = timedelta(days=1)
-IMMINENT_SYNC_INTERVAL = timedelta(minutes=1)
-DISTANT_SYNC_INTERVAL = timedelta(minutes=30)
 # The supplier ends a waitlist at departure. If it has not by this much later, the server does.
 WAITLIST_EXPIRY_MARGIN = timedelta(minutes=5)
-# A delayed service ends later than scheduled.
-SYNC_PERIOD_AFTER_END = timedelta(hours=12)
 
 CANCELLED_DETAIL = LocalizedText(
     en="It was refunded in full. Book another option if you still travel.",
@@ -47,26 +32,6 @@ FINAL_FARE_DETAIL = LocalizedText(en="Quoted {quote}, charged {fare}.", zh="é¢„ä
 
 def get_delay_minutes(booking: Booking | None) -> int:
     return booking.flight_status.delay_minutes if booking and booking.flight_status else 0
-
-
-def schedule_next_sync(locked: LockedOrder) -> None:
-    order, now = locked.order, locked.now
-    ride_status = get_ride_status(order)
-    if order.status is OrderStatus.WAITLISTED:
-        is_recent = now < order.created_at + LIVE_WAITLIST_PERIOD
-        order.sync_due_at = now + (LIVE_SYNC_INTERVAL if is_recent else IMMINENT_SYNC_INTERVAL)
-    elif (
-        order.status not in BOOKED_STATUSES
-        or now > order.ends_at + SYNC_PERIOD_AFTER_END
-        or (ride_status and ride_status.state is RideState.COMPLETED)
-    ):
-        order.sync_due_at = None
-    elif ride_status and ride_status.state is not RideState.SCHEDULED:
-        order.sync_due_at = now + LIVE_SYNC_INTERVAL
-    elif now > order.starts_at - IMMINENT_PERIOD:
-        order.sync_due_at = now + IMMINENT_SYNC_INTERVAL
-    else:
-        order.sync_due_at = now + DISTANT_SYNC_INTERVAL
 
 
 async def cancel_for_supplier(locked: LockedOrder) -> None:
@@ -101,11 +66,15 @@ async def apply_waitlist_state(locked: LockedOrder, booking: Booking) -> None:
         await outcomes.end_waitlist(locked, reason)
 
 
-async def apply_final_fare(locked: LockedOrder) -> None:
-    order = locked.order
+def find_new_final_fare(order: Order) -> int | None:
     ride_status = get_ride_status(order)
     fare_fen = ride_status.final_fare_fen if ride_status else None
-    if order.status not in BOOKED_STATUSES or fare_fen is None or fare_fen == order.price_fen:
+    return fare_fen if order.status in BOOKED_STATUSES and fare_fen != order.price_fen else None
+
+
+async def apply_final_fare(locked: LockedOrder) -> None:
+    order = locked.order
+    if (fare_fen := find_new_final_fare(order)) is None:
         return
     detail = FINAL_FARE_DETAIL.interpolate(quote=format_fen(order.price_fen), fare=format_fen(fare_fen))
     accounting.post_final_fare(locked, fare_fen)
@@ -137,23 +106,20 @@ async def apply_booking_state(locked: LockedOrder, booking: Booking) -> None:
     publish_topic(locked.session, Topic.ORDERS, [order.user_id])
 
 
-async def sync_orders(runtime: Runtime, order_ids: Sequence[UUID]) -> None:
-    async with runtime.read_sessions() as session:
-        orders = (await session.scalars(select(Order).where(Order.id.in_(order_ids)))).all()
-    bookings = await call_supplier(
-        runtime, runtime.gateway.get_bookings([order.booking_id for order in orders])
+def has_news(order: Order, booking: Booking | None, now: datetime) -> bool:
+    """False if `apply_booking` would change nothing."""
+    if booking not in (None, order.booking) or find_new_final_fare(order) is not None:
+        return True
+    is_waitlisted = order.status is OrderStatus.WAITLISTED
+    return (
+        is_waitlisted and order.booking is not None and bool(find_waitlist_ending(order, order.booking, now))
     )
-    booking_by_id = {booking.id: booking for booking in bookings}
-    for order in orders:
-        with log_row_failure(order.id):
-            async with runtime.sessions.begin() as session:
-                locked = await lock_order(session, order.id, now=runtime.get_now())
-                booking = booking_by_id.get(order.booking_id)
-                # After a concurrent change or sync, `booking` can be older than the stored state.
-                if (locked.order.revision, locked.order.booking) == (order.revision, order.booking):
-                    if locked.order.status is OrderStatus.WAITLISTED and (latest := booking or order.booking):
-                        await apply_waitlist_state(locked, latest)
-                    elif booking:
-                        await apply_booking_state(locked, booking)
-                    await apply_final_fare(locked)
-                schedule_next_sync(locked)
+
+
+async def apply_booking(locked: LockedOrder, booking: Booking | None) -> None:
+    """`booking` is None if the gateway does not know it."""
+    if locked.order.status is OrderStatus.WAITLISTED and (latest := booking or locked.order.booking):
+        await apply_waitlist_state(locked, latest)
+    elif booking:
+        await apply_booking_state(locked, booking)
+    await apply_final_fare(locked)

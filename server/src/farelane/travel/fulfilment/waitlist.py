@@ -19,8 +19,8 @@ from farelane.travel.fulfilment.errors import NotWaitlistedError, WaitlistConfir
 from farelane.travel.fulfilment.locked_order import LockedOrder
 from farelane.travel.fulfilment.on_behalf import report_action_on_behalf
 from farelane.travel.fulfilment.operations import SupplierCall, prepare_cancellation_call
+from farelane.travel.fulfilment.polling import sync_orders
 from farelane.travel.fulfilment.refunds import quote_refund
-from farelane.travel.fulfilment.sync import sync_orders
 from farelane.travel.orders.models import HistoryEntry, HistoryEntryKind, Order
 from farelane.travel.orders.queries import is_cancelling_waitlist
 from farelane.travel.orders.statuses import BOOKED_STATUSES, OrderStatus
