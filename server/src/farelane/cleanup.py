@@ -1,9 +1,10 @@
 from datetime import timedelta
 
-from sqlalchemy import delete
+from sqlalchemy import delete, text
 
 from farelane.auth.models import RateLimitCounter, SignIn, SignInCode
 from farelane.core.idempotency import IdempotencyRecord
+from farelane.ledger.report_entries import MERGE_SUBTOTALS
 from farelane.runtime import Runtime
 from farelane.travel.offers.models import Search
 from farelane.webhooks.models import WebhookDelivery
@@ -29,3 +30,8 @@ async def delete_expired_rows(runtime: Runtime) -> None:
                 ~WebhookDelivery.is_flagged,
             )
         )
+
+
+async def merge_report_subtotals(runtime: Runtime) -> None:
+    async with runtime.sessions.begin() as session:
+        await session.execute(text(MERGE_SUBTOTALS))

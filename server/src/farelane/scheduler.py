@@ -9,7 +9,7 @@ from datetime import UTC, datetime
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from farelane.billing.jobs import settle_accounts
-from farelane.cleanup import delete_expired_rows
+from farelane.cleanup import delete_expired_rows, merge_report_subtotals
 from farelane.expenses.jobs import delete_unattached_receipts
 from farelane.notifications.jobs import send_routine_mails, send_urgent_mails
 from farelane.runtime import Runtime
@@ -39,6 +39,7 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     send_invitation_mails: 5,
     send_webhooks: 1,
     delete_expired_rows: 3600,
+    merge_report_subtotals: 3600,
     delete_unattached_receipts: 3600,
 }
 # Long enough for one supplier call or one mail.

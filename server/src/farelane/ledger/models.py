@@ -70,6 +70,7 @@ class ReportEntry(TenantRecord, kw_only=True):
     __tablename__ = "report_entries"
     __table_args__ = (
         Index("ix_report_entries_period", "company_id", "posted_at", postgresql_include=COVERED_COLUMNS),
+        Index("ix_report_entries_violations", "company_id", "posted_at", postgresql_where="NOT in_policy"),
         Index(None, "company_id", "order_id"),
         Index(None, "user_id", "posted_at"),
         Index(None, "department_id", "posted_at"),
@@ -95,3 +96,23 @@ class ReportEntry(TenantRecord, kw_only=True):
     # Both are None unless `is_counted`.
     savings_fen: Mapped[int | None]
     missed_savings_fen: Mapped[int | None]
+
+
+class ReportSubtotal(TenantRecord, kw_only=True):
+    """A part of the sums of one month's report entries in one group. A group's rows add up to its totals.
+
+    The triggers only append, so concurrent bookings wait for no shared row. A job merges the rows.
+    """
+
+    __tablename__ = "report_subtotals"
+    __table_args__ = (Index(None, "company_id", "dimension", "month"),)
+
+    month: Mapped[str]
+    dimension: Mapped[str]
+    key: Mapped[str]
+    entry_count: Mapped[int]
+    spend_fen: Mapped[int]
+    order_count: Mapped[int]
+    in_policy_count: Mapped[int]
+    savings_fen: Mapped[int]
+    missed_savings_fen: Mapped[int]

@@ -39,6 +39,8 @@ class ReportScope:
     start_date: date
     end_date: date
     conditions: list[ColumnElement[bool]]
+    # True for whole months of the whole company, without filters, which `report_subtotals` has summed.
+    has_subtotals: bool
 
     def select_entries(self, *columns: Any) -> Select[*tuple[Any, ...]]:
         return select(*columns).select_from(ReportEntry).where(*self.conditions)
@@ -103,13 +105,16 @@ async def build_scope(
         start_date, end_date = filters.start_date, filters.end_date
     else:
         start_date, end_date = resolve_period(filters.period, now.astimezone(time_zone).date())
+    order_filters = build_order_filters(company.id, filters)
     conditions = [
         ReportEntry.posted_at >= datetime.combine(start_date, time.min, time_zone),
         ReportEntry.posted_at < datetime.combine(end_date + timedelta(days=1), time.min, time_zone),
         build_team_filter(viewer),
-        *build_order_filters(company.id, filters),
+        *order_filters,
     ]
-    return ReportScope(company, start_date, end_date, conditions)
+    is_whole_months = start_date.day == (end_date + timedelta(days=1)).day == 1
+    is_whole_company = has_permission(viewer, Permission.VIEW_COMPANY_TRAVEL) and not order_filters
+    return ReportScope(company, start_date, end_date, conditions, is_whole_months and is_whole_company)
 
 
 async def get_filter_options(session: AsyncSession, viewer: User) -> ReportFilterOptions:

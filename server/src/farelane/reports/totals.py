@@ -20,7 +20,8 @@ from sqlalchemy import (
 )
 
 from farelane.companies.models import CostCentre, Department, User
-from farelane.ledger.models import ReportEntry
+from farelane.ledger.models import ReportEntry, ReportSubtotal
+from farelane.ledger.report_entries import KEY_BY_DIMENSION
 from farelane.reports.groupings import COLUMN_BY_GROUPING, build_key_column, get_group_name
 from farelane.reports.schemas import Grouping, ReportRow, ReportTotals
 from farelane.reports.scope import ReportScope
@@ -66,6 +67,31 @@ def list_group_selects(scope: ReportScope, groupings: list[Grouping]) -> list[Se
     ]
 
 
+def select_subtotals(scope: ReportScope, groupings: Sequence[Grouping]) -> Select[*tuple[Any, ...]]:
+    """Select the same rows as `list_group_selects`, without reading the entries."""
+    sums = [cast(func.sum(getattr(ReportSubtotal, name)), BigInteger).label(name) for name in MEASURES]
+    return (
+        select(ReportSubtotal.dimension, ReportSubtotal.key, *sums)
+        .where(
+            ReportSubtotal.company_id == scope.company.id,
+            ReportSubtotal.dimension.in_(groupings),
+            ReportSubtotal.month.between(f"{scope.start_date:%Y-%m}", f"{scope.end_date:%Y-%m}"),
+        )
+        .group_by(ReportSubtotal.dimension, ReportSubtotal.key)
+        .having(func.sum(ReportSubtotal.entry_count) > 0)
+    )
+
+
+def build_group_subquery(scope: ReportScope, groupings: Sequence[Grouping]) -> Subquery:
+    if scope.has_subtotals and KEY_BY_DIMENSION.keys() >= set(groupings):
+        return select_subtotals(scope, groupings).subquery()
+    selects = []
+    for related in RELATED_GROUPINGS:
+        if requested := [grouping for grouping in related if grouping in groupings]:
+            selects += list_group_selects(scope, requested)
+    return union_all(*selects).subquery()
+
+
 def build_record_name(group: Subquery, grouping: Grouping) -> ColumnElement[str]:
     record_id = cast(case((group.c.dimension == grouping.value, func.nullif(group.c.key, ""))), Uuid)
     id_column, name_column = RECORD_COLUMNS_BY_GROUPING[grouping]
@@ -79,11 +105,7 @@ def select_groups(
 
     Months are chronological and other groups descend by spend. `max_row_count` applies to each grouping.
     """
-    selects = []
-    for related in RELATED_GROUPINGS:
-        if requested := [grouping for grouping in related if grouping in groupings]:
-            selects += list_group_selects(scope, requested)
-    groups = union_all(*selects).subquery()
+    groups = build_group_subquery(scope, groupings)
     totals = [
         func.sum(groups.c[name]).over(partition_by=groups.c.dimension).label(f"total_{name}")
         for name in MEASURES
