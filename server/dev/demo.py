@@ -54,9 +54,20 @@ async def seed_demo_company(server: DevServer) -> None:
     server.clock.set_now(started_at)
     team = await create_team(server)
     await add_agreements(team.admin, get_local_date("beijing", started_at))
+    await add_rated_ticket(team)
     await add_history(server, team, started_at=started_at)
     start_date = get_local_date("beijing", server.clock.get_now()) + timedelta(days=5)
     await add_upcoming_travel(team.travellers[0], team.approver, start_date=start_date)
+
+
+async def add_rated_ticket(team: Team) -> None:
+    requester = team.travellers[0]
+    form = {"subject": "Late check-in", "text": "I land at 23:40. Will the hotel keep my room?"}
+    path = f"/tickets/{(await requester.send_json('POST', '/tickets', form))['id']}"
+    await team.admin.send_json("POST", f"{path}/messages", {"text": "Yes, it is prepaid for the night."})
+    await requester.send_json("POST", f"{path}/read")
+    await requester.send_json("POST", f"{path}/close")
+    await requester.send_json("PUT", f"{path}/rating", {"score": 5, "comment": "A quick answer."})
 
 
 async def create_team(server: DevServer) -> Team:

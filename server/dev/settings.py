@@ -4,7 +4,7 @@ import base64
 from ipaddress import ip_network
 
 from cryptography.hazmat.primitives.asymmetric import ec
-from pydantic import SecretStr
+from pydantic import HttpUrl, SecretStr
 
 from farelane.core.tokens import serialize_private_key
 from farelane.settings import Settings
@@ -23,5 +23,6 @@ def create_dev_settings(*, database_url: str, smtp_port: int) -> Settings:
         smtp_port=smtp_port,
         smtp_security="none",
         mail_from="Farelane <no-reply@farelane.example>",
+        public_url=HttpUrl("http://127.0.0.1:8000"),
         webhook_allowed_networks=[ip_network("127.0.0.0/8"), ip_network("::1/128")],
     )

@@ -49,6 +49,7 @@ RECORD_READERS = Rule(
 RECORD_MANAGERS = Rule("owner and admins", (NOT_FOUND, FORBIDDEN, ALLOWED, NOT_FOUND, FORBIDDEN))
 RECORD_AUTHOR = Rule("owner of a shared record", (NOT_FOUND, FORBIDDEN, FORBIDDEN, NOT_FOUND, FORBIDDEN))
 TICKET_PARTIES = Rule("owner, agents and admins", (NOT_FOUND, NOT_FOUND, ALLOWED, ALLOWED, NOT_FOUND))
+TICKET_REQUESTER = Rule("owner of a ticket", (NOT_FOUND, NOT_FOUND, FORBIDDEN, FORBIDDEN, NOT_FOUND))
 OWNER = Rule("owner of a private record", (NOT_FOUND, NOT_FOUND, NOT_FOUND, NOT_FOUND, NOT_FOUND))
 CLAIMANT = Rule("owner of the orders and the trip", (INVALID, INVALID, INVALID, INVALID, INVALID))
 REPORT_OWNER = Rule(
@@ -130,6 +131,7 @@ ROUTES_BY_RULE = {
         "POST /orders",
         "POST /orders/transfers",
     ],
+    TICKET_REQUESTER: ["PUT /tickets/{ticket_id}/rating"],
     TICKET_PARTIES: [
         "GET /tickets/{ticket_id}",
         "POST /tickets/{ticket_id}/close",
@@ -197,6 +199,7 @@ ROUTES_BY_RULE = {
         "GET /admin/overview",
         "GET /admin/ratings",
         "GET /admin/ratings/suppliers",
+        "GET /admin/ratings/tickets",
         "GET /admin/suppliers",
         "POST /admin/agreements",
         "POST /admin/company/invite-code",

@@ -27,7 +27,7 @@ from tests.routes import API, ROUTES, list_path_parameters
 from tests.webhooks.factories import build_integration_form, connect_system, create_test_delivery
 from tests.workflows.organisation import factories as organisation
 
-PUBLIC_ROUTES = {"GET /health/live", "GET /health/ready", "POST /auth/code", "POST /auth/verify"}
+PUBLIC_ROUTES = {"GET /open", "GET /health/live", "GET /health/ready", "POST /auth/code", "POST /auth/verify"}
 # A stream does not end. tests/notifications/test_event_stream.py checks its isolation.
 STREAMING_ROUTES = {"GET /events"}
 COMPANY_ROUTES = [route for route in ROUTES if route not in PUBLIC_ROUTES | STREAMING_ROUTES]
@@ -139,6 +139,7 @@ def build_bodies(admin, ids, policy):
         "POST /reports/views": {"name": "New", "definition": definition},
         "POST /tickets": {"subject": "Help", "text": "Help", "order_id": ids["order_id"]},
         "POST /tickets/{ticket_id}/messages": {"text": "Help"},
+        "PUT /tickets/{ticket_id}/rating": {"score": 5},
         "POST /trips": trip,
         "PUT /admin/agreements/{agreement_id}": AGREEMENT_FORM,
         "PUT /admin/billing-settings": build_settings_form(),

@@ -1,4 +1,4 @@
-import { createAdmin, signIn } from '../../factories';
+import { createAdmin, createCompany, signIn } from '../../factories';
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {
@@ -16,6 +16,15 @@ export const scenes: Record<string, Scene> = {
     await press('Create a company');
     await press('Create company');
     await capture('auth-create-errors', 'This is required.');
+  },
+
+  async deactivated({ server, openApp, capture }) {
+    const { admin, traveller } = await createCompany(server);
+    await admin.api.post('/admin/employees/{employee_id}/deactivate', {
+      path: { employee_id: traveller.id },
+    });
+    await openApp(await signIn(server, traveller.email));
+    await capture('auth-deactivated', 'Account deactivated');
   },
 
   async joinPending({ server, openApp, capture }) {

@@ -44,6 +44,24 @@ export const scenes: Record<string, Scene> = {
     await capture('support-search-offline', 'How do I cancel a booking?');
   },
 
+  async ticketRating({ page, server, openApp, press, capture }) {
+    const { admin, traveller, agent } = await createCompanyWithAgent(server);
+    const ticket = await createTicket(traveller);
+    await sendMessage(agent, ticket, 'Done. Your seat is now 12A.');
+    await agent.api.post('/tickets/{ticket_id}/close', { path: { ticket_id: ticket.id } });
+    await openApp(traveller, `tickets/${ticket.id}`);
+    await capture('support-ticket-rating', 'How was the help you got?');
+    await press('4 stars');
+    await page.getByLabel('Comment (optional)').fill('Quick and clear.');
+    await press('Send rating');
+    await capture('support-ticket-rated', 'Your rating');
+    await openApp(admin);
+    await press('Profile');
+    await press('Admin console');
+    await press('Support contacts');
+    await capture('support-satisfaction', 'Satisfaction with support');
+  },
+
   async inbox({ server, openApp, press, capture }) {
     const { traveller, approver, agent } = await createCompanyWithAgent(server);
     await server.control.setClock(new Date(Date.now() - 95 * 60_000));

@@ -77,6 +77,8 @@ class Settings(EncryptionSettings):
     smtp_password: SecretStr | None = None
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     mail_from: str
+    # The address at which phones reach this server. Mails link to it.
+    public_url: HttpUrl
 
     # An approval makes two supplier calls, and both must end within the app's 15 s timeout.
     supplier_timeout_seconds: float = Field(default=7, gt=0, le=7)

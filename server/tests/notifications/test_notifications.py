@@ -11,7 +11,7 @@ async def count_unread_notifications(member):
 
 
 def list_notification_mails(server, member):
-    return [mail for mail in server.mailbox.list_mails(member.email) if "farelane://" in mail.body]
+    return [mail for mail in server.mailbox.list_mails(member.email) if "/open?path=" in mail.body]
 
 
 async def run_jobs_without_smtp(server):
@@ -56,7 +56,7 @@ async def test_decision_is_mailed_in_the_recipients_language_with_a_link(server,
 
     [mail] = list_notification_mails(server, colleague)
     assert mail.subject == "你的出差申请已通过"
-    assert f"farelane://trips/{trip['id']}" in mail.body
+    assert f"/open?path=trips/{trip['id']}" in mail.body
 
 
 async def test_concurrent_and_later_job_runs_send_a_mail_once(server, admin, colleague, clock):

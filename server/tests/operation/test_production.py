@@ -24,6 +24,7 @@ REQUIRED_VARIABLES = [
     "CODE_HASH_KEY",
     "SMTP_HOST",
     "MAIL_FROM",
+    "PUBLIC_URL",
     "SUPPLIER_GATEWAY_URL",
     "SUPPLIER_GATEWAY_TOKEN",
 ]
@@ -47,6 +48,7 @@ async def unstarted_app(server, database_url, empty_environment, monkeypatch, ru
             "SMTP_PORT": str(server.mailbox.port),
             "SMTP_SECURITY": "none",
             "MAIL_FROM": "Farelane <no-reply@farelane.example>",
+            "PUBLIC_URL": "https://api.farelane.example",
             "SUPPLIER_GATEWAY_URL": gateway_url,
             "SUPPLIER_GATEWAY_TOKEN": GATEWAY_TOKEN,
         }

@@ -9,8 +9,8 @@ PATH = "/me/traveller-details"
 PERSONAL_VALUES = [RESIDENT_ID, "13800138000", "张伟"]
 
 
-async def patch_document(member, document_type, number):
-    document = {"type": document_type, "legal_name": "张伟", "number": number}
+async def patch_document(member, document_type, number, legal_name="ZHANG WEI"):
+    document = {"type": document_type, "legal_name": legal_name, "number": number}
     return await send_request(member, "PATCH", PATH, {"document": document})
 
 
@@ -31,7 +31,14 @@ async def test_profile_update_ignores_role_and_points(colleague):
 async def test_traveller_details_are_masked(admin):
     assert await admin.get_json(PATH) == {
         "masked_mobile": "138 •••• 8000",
-        "documents": [{"type": "resident_id", "masked_legal_name": "张•", "masked_number": "1101 •••• 002X"}],
+        "documents": [
+            {
+                "type": "resident_id",
+                "legal_name": "张伟",
+                "masked_legal_name": "张•",
+                "masked_number": "1101 •••• 002X",
+            }
+        ],
     }
 
 
@@ -64,6 +71,7 @@ async def test_personal_values_are_encrypted_at_rest(admin, engine):
     [
         ("resident_id", "110105 19491231 002x", "1101 •••• 002X"),
         ("passport", "ｅ１２３４５６７８", "E1 •••• 78"),
+        ("passport", "CFGHJKLMN", "CF •••• MN"),
         ("hong_kong_macao_permit", "H12345678", "H1 •••• 78"),
         ("taiwan_permit", "12345678", "12 •••• 78"),
     ],
@@ -82,11 +90,34 @@ async def test_valid_document_number_is_normalized(admin, document_type, number,
         pytest.param("resident_id", "110105209912310029", id="future birth date"),
         pytest.param("resident_id", "11010519491231", id="length"),
         pytest.param("passport", "E12/345", id="passport character"),
+        pytest.param("passport", "AAAAA", id="passport without a digit"),
         pytest.param("hong_kong_macao_permit", "A12345678", id="permit prefix"),
     ],
 )
 async def test_invalid_document_number_is_a_field_error(admin, document_type, number):
     assert list_invalid_fields(await patch_document(admin, document_type, number)) == ["document.number"]
+
+
+@pytest.mark.parametrize("legal_name", ["王芳", "123", "MÜLLER", "/"])
+async def test_passport_name_outside_the_latin_alphabet_is_a_field_error(admin, legal_name):
+    response = await patch_document(admin, "passport", "E12345678", legal_name)
+
+    assert list_invalid_fields(response) == ["document.legal_name"]
+
+
+@pytest.mark.parametrize(
+    ("legal_name", "expected_name"), [("ｗａｎｇ/fang", "WANG/FANG"), ("O’Neil, Jo-Ann", "O'NEIL, JO-ANN")]
+)
+async def test_passport_name_is_read_back_in_upper_case(admin, legal_name, expected_name):
+    await patch_document(admin, "passport", "E12345678", legal_name)
+
+    assert (await admin.get_json(PATH))["documents"][-1]["legal_name"] == expected_name
+
+
+async def test_resident_id_name_with_digits_is_a_field_error(admin):
+    response = await patch_document(admin, "resident_id", RESIDENT_ID, "123")
+
+    assert list_invalid_fields(response) == ["document.legal_name"]
 
 
 @pytest.mark.parametrize("mobile", ["1380013800", "12800138000", "+86 12345678", "mobile"])

@@ -58,7 +58,7 @@ async def test_reply_is_mailed_with_a_link_to_the_ticket(server, agent, colleagu
 
     mail = server.mailbox.list_mails(colleague.email)[-1]
     assert "Rebooked {you}" in mail.body
-    assert f"farelane://tickets/{ticket['id']}" in mail.body
+    assert f"/open?path=tickets/{ticket['id']}" in mail.body
 
 
 async def test_agent_is_asked_instead_of_the_admin(admin, agent, colleague):

@@ -142,6 +142,15 @@ async def test_failed_test_event_is_neither_retried_nor_flagged(server, admin, r
     assert (len(receiver.requests), await list_statuses(admin)) == (1, [("failed", False)])
 
 
+async def test_integration_whose_only_test_failed_is_not_connected(server, admin):
+    await connect_system(server, admin)
+    await create_test_delivery(admin)
+
+    await exhaust_retries(server)
+
+    assert (await get_integration(admin))["state"] == "failed"
+
+
 async def test_repeated_test_request_sends_once(server, admin):
     await connect_system(server, admin)
     headers = create_idempotency_header()

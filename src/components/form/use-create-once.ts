@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
 import { getErrorBody } from '@/api/api-error';
-import type { ErrorResponse } from '@/api/schema';
+import type { IdempotencyConflict } from '@/api/schema';
 import { useTranslation } from '@/locales/use-translation';
 
 import { showWarningToast } from '../toast';
@@ -26,11 +26,8 @@ export function useCreateOnce<Body, Saved>(
   const key = useRef<string>(undefined);
 
   async function resumeRecord(error: unknown, body: Body): Promise<Saved> {
-    const conflict = getErrorBody<ErrorResponse & { resource: { id: string } }>(
-      error,
-      'idempotency_key_reused',
-    );
-    if (!conflict) throw error;
+    const conflict = getErrorBody<IdempotencyConflict>(error, 'idempotency_key_reused');
+    if (!conflict?.resource) throw error;
     const saved = await options.fetch(conflict.resource.id);
     const updated = await options.update?.(saved, body);
     if (!updated) showWarningToast(t('common.alreadySent'));

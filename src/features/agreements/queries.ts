@@ -1,9 +1,11 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { findRecord } from '@/api/api-error';
 import { api } from '@/api/client';
 import { mergeChanges } from '@/api/merge-changes';
 import type { AgreementForm, AgreementView, Supplier } from '@/api/schema';
+import { useCreateOnce } from '@/components/form/use-create-once';
 import { addDays, getToday } from '@/lib/dates';
 
 const DEFAULT_VALIDITY_DAYS = 365;
@@ -27,19 +29,29 @@ export function createAgreementForm(agreement?: AgreementView): AgreementForm {
   };
 }
 
+async function fetchAgreement(agreementId: string): Promise<AgreementView> {
+  return findRecord(await api.get('/admin/agreements'), agreementId);
+}
+
+function updateAgreement({ id }: AgreementView, body: AgreementForm): Promise<AgreementView> {
+  return api.put('/admin/agreements/{agreement_id}', { path: { agreement_id: id }, body });
+}
+
 /** Creates an agreement if `agreement` is undefined. */
 export function useSaveAgreement(
   agreement?: AgreementView,
 ): UseMutationResult<AgreementView, Error, AgreementForm> {
   const [initialBody] = useState(createAgreementForm(agreement));
+  const createAgreement = useCreateOnce({
+    create: (body: AgreementForm, header) => api.post('/admin/agreements', { header, body }),
+    fetch: fetchAgreement,
+    update: updateAgreement,
+  });
   return useMutation({
     async mutationFn(body) {
-      if (!agreement) return api.post('/admin/agreements', { body });
-      const current = (await api.get('/admin/agreements')).find(({ id }) => id === agreement.id) ?? agreement;
-      return api.put('/admin/agreements/{agreement_id}', {
-        path: { agreement_id: agreement.id },
-        body: mergeChanges(initialBody, body, createAgreementForm(current)),
-      });
+      if (!agreement) return createAgreement(body);
+      const current = await fetchAgreement(agreement.id);
+      return updateAgreement(current, mergeChanges(initialBody, body, createAgreementForm(current)));
     },
     meta: AGREEMENT_META,
   });

@@ -8,15 +8,33 @@ import { Button } from '@/components/button';
 import { getFormError, showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
 import { SegmentedControl } from '@/components/segmented-control';
-import { useTranslation } from '@/locales/use-translation';
+import { type Translator, useTranslation } from '@/locales/use-translation';
 
 import { AuthLayout, SignOutLink } from './auth-layout';
 import { InvitationList } from './invitation-list';
 import { useCreateCompany, useJoinCompany } from './queries';
 
+/** Says why the address belongs to no company. */
+function describeStatus({ t }: Translator, account: Account): { title: string; hint: string } {
+  const { email, declining_company_name: decliningCompany, former_company_name: formerCompany } = account;
+  if (decliningCompany)
+    return {
+      title: t('auth.setup.declinedTitle'),
+      hint: t('auth.setup.declined', { company: decliningCompany }),
+    };
+  if (formerCompany)
+    return {
+      title: t('auth.setup.deactivatedTitle'),
+      hint: t('auth.setup.deactivated', { company: formerCompany }),
+    };
+  return { title: t('auth.setup.title'), hint: t('auth.setup.hint', { email }) };
+}
+
 /** A new address accepts an invitation, joins a company by its code, or creates one. */
-export function CompanySetupScreen({ account: { email, invitations } }: { account: Account }): ReactNode {
-  const { t } = useTranslation();
+export function CompanySetupScreen({ account }: { account: Account }): ReactNode {
+  const translator = useTranslation();
+  const { t } = translator;
+  const { email, invitations } = account;
   const [prefersForm, setPrefersForm] = useState(false);
   const [isJoining, setIsJoining] = useState(true);
   const { control, handleSubmit, setError } = useForm<JoinForm & NewCompanyForm>({
@@ -50,7 +68,7 @@ export function CompanySetupScreen({ account: { email, invitations } }: { accoun
     );
   }
   return (
-    <AuthLayout title={t('auth.setup.title')} hint={t('auth.setup.hint', { email })}>
+    <AuthLayout {...describeStatus(translator, account)}>
       <SegmentedControl
         options={[
           { value: true, label: t('auth.setup.join') },

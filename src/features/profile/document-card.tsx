@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import type { MaskedDocument } from '@/api/schema';
+import type { OwnDocument } from '@/api/schema';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card, Divider } from '@/components/card';
@@ -14,13 +14,7 @@ import { useTranslation } from '@/locales/use-translation';
 
 import { useDeleteDocument } from './queries';
 
-function DeleteDocumentSheet({
-  document,
-  onClose,
-}: {
-  document: MaskedDocument;
-  onClose(): void;
-}): ReactNode {
+function DeleteDocumentSheet({ document, onClose }: { document: OwnDocument; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const deleteDocument = useDeleteDocument();
   return (
@@ -39,7 +33,7 @@ function DeleteDocumentSheet({
   );
 }
 
-export function DocumentCard({ document }: { document: MaskedDocument }): ReactNode {
+export function DocumentCard({ document }: { document: OwnDocument }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isDeleting, setIsDeleting] = useState(false);
@@ -50,7 +44,7 @@ export function DocumentCard({ document }: { document: MaskedDocument }): ReactN
         <IconSquare name={document.type === 'passport' ? 'public' : 'badge'} />
         <Text className="flex-1 font-bold text-button">{typeName}</Text>
       </View>
-      <DetailRow label={t('profile.document.legalName')} value={document.masked_legal_name} />
+      <DetailRow label={t('profile.document.legalName')} value={document.legal_name} />
       <DetailRow label={t('profile.document.number')} value={document.masked_number} />
       <Divider />
       <View className="flex-row gap-3">

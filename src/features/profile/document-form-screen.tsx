@@ -30,7 +30,14 @@ function DocumentFields({ details, initialType }: DocumentFieldsProps): ReactNod
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { control, handleSubmit, setError, formState } = useForm<{ document: DocumentForm; mobile: string }>({
-    defaultValues: { document: { type: initialType, legal_name: '', number: '' }, mobile: '' },
+    defaultValues: {
+      document: {
+        type: initialType,
+        legal_name: details.documents.find(({ type }) => type === initialType)?.legal_name ?? '',
+        number: '',
+      },
+      mobile: '',
+    },
   });
   const { value: type, onChange: setType } = useController({ control, name: 'document.type' }).field;
   const updateDetails = useUpdateTravellerDetails();

@@ -6,7 +6,7 @@ import { ListRow, RowGroup } from '@/components/list-row';
 import { useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
 
-import { useOrderRating } from './ratings/queries';
+import { useOrderRating, useRateOrder } from './ratings/queries';
 import { RatingCard } from './ratings/rating-card';
 
 /** The rating of a finished order, and the traveller's link to a new ticket about the order. */
@@ -15,9 +15,17 @@ export function OrderFeedback({ order }: { order: OrderView }): ReactNode {
   const navigation = useNavigation();
   const isOwnOrder = useProfile().id === order.traveller.id;
   const orderRating = useOrderRating(order).data;
+  const rateOrder = useRateOrder(order.id);
   return (
     <>
-      {orderRating && <RatingCard orderId={order.id} orderRating={orderRating} />}
+      {orderRating && (
+        <RatingCard
+          subject="order"
+          rating={orderRating.rating}
+          canRate={orderRating.can_rate}
+          mutation={rateOrder}
+        />
+      )}
       {isOwnOrder && (
         <RowGroup>
           <ListRow

@@ -13,6 +13,7 @@ import { api } from '@/api/client';
 import { mergeChanges } from '@/api/merge-changes';
 import { RESOURCES_BY_TOPIC } from '@/api/query-client';
 import type {
+  RatingForm,
   SupportContacts,
   SupportContactsForm,
   TicketDetail,
@@ -106,6 +107,12 @@ export function useCloseTicket(ticketId: string): UseMutationResult<TicketDetail
 
 export function useReopenTicket(ticketId: string): UseMutationResult<TicketDetail, Error, void> {
   return useTicketMutation(() => api.post('/tickets/{ticket_id}/reopen', { path: { ticket_id: ticketId } }));
+}
+
+export function useRateTicket(ticketId: string): UseMutationResult<TicketDetail, Error, RatingForm> {
+  return useTicketMutation((body) =>
+    api.put('/tickets/{ticket_id}/rating', { path: { ticket_id: ticketId }, body }),
+  );
 }
 
 export function useMarkTicketRead(ticketId: string): UseMutationResult<void, Error, void> {

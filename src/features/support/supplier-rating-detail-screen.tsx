@@ -16,7 +16,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { useRatings, useSupplierRatings } from './ratings/queries';
 import { Stars } from './ratings/stars';
-import { SupplierCard } from './ratings/supplier-card';
+import { SupplierCard } from './ratings/summary-cards';
 
 function RatingListItem({ rating }: { rating: RatingDetail }): ReactNode {
   const { localize, formatInstant } = useTranslation();

@@ -9,7 +9,7 @@ import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { useSupplierRatings } from './ratings/queries';
-import { SupplierCard } from './ratings/supplier-card';
+import { SupplierCard } from './ratings/summary-cards';
 
 export function SupplierRatingsScreen({ navigation }: ScreenProps<'SupplierRatings'>): ReactNode {
   const { t } = useTranslation();

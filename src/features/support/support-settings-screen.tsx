@@ -17,6 +17,7 @@ import { showToast } from '@/components/toast';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useSupportContacts, useUpdateSupportContacts } from './queries';
+import { TicketSatisfactionCard } from './ratings/summary-cards';
 
 function ContactFields({ contacts: { hotline, email } }: { contacts: SupportContacts }): ReactNode {
   const { t } = useTranslation();
@@ -64,6 +65,7 @@ function ContactFields({ contacts: { hotline, email } }: { contacts: SupportCont
             onPress={() => navigation.navigate('SupportInbox')}
           />
         </RowGroup>
+        <TicketSatisfactionCard />
       </ScrollContent>
       <SaveBar mutation={updateContacts} hasChanges={formState.isDirty} onSave={submitForm} />
     </>

@@ -12,6 +12,8 @@ import { useTranslation } from '@/locales/use-translation';
 import { mergeClasses } from '@/theme/merge-classes';
 import type { Tone } from '@/theme/tones';
 
+import { Stars } from './ratings/stars';
+
 const STATUS_TONES: Record<TicketStatus, Tone> = { open: 'warning', answered: 'success', closed: 'muted' };
 
 interface TicketCardProps {
@@ -47,6 +49,7 @@ export function TicketCard({ ticket, heading }: TicketCardProps): ReactNode {
           </View>
         )}
       </View>
+      {status === 'closed' && ticket.rating_score !== null && <Stars score={ticket.rating_score} />}
       {order && (
         <View className="flex-row items-center gap-1.5">
           <Icon name={TRAVEL_ICONS[order.type]} size={16} />

@@ -22,6 +22,12 @@ export const auth = {
   setup: {
     title: 'Welcome',
     hint: "%{email} isn't part of a company yet.",
+    declinedTitle: 'Request declined',
+    declined:
+      '%{company} declined your request to join. Check with its travel admin, or sign in with your work e-mail.',
+    deactivatedTitle: 'Account deactivated',
+    deactivated:
+      'Your account at %{company} was deactivated. Its travel admin can restore it, or you can join another company.',
     join: 'Join a company',
     create: 'Create a company',
     name: 'Your name',

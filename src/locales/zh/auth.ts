@@ -25,6 +25,10 @@ export const auth: Translation<typeof en> = {
   setup: {
     title: '欢迎',
     hint: '%{email} 还未加入企业。',
+    declinedTitle: '申请未通过',
+    declined: '%{company} 未通过你的加入申请。请联系该企业的差旅管理员，或改用工作邮箱登录。',
+    deactivatedTitle: '账号已停用',
+    deactivated: '你在 %{company} 的账号已停用。可联系差旅管理员重新启用，或加入其他企业。',
     join: '加入企业',
     create: '创建企业',
     name: '你的姓名',

@@ -193,6 +193,8 @@ class JoinRequest(TenantRecord, kw_only=True):
     email: Mapped[str] = mapped_column(unique=True)
     name: Mapped[str]
     language: Mapped[Language]
+    # A declined request is kept for its applicant to read, until they join or create a company.
+    is_declined: Mapped[bool] = mapped_column(default=False, server_default="false")
     created_at: Mapped[datetime]
 
     company: Mapped[Company] = relationship(viewonly=True, lazy="raise", init=False)

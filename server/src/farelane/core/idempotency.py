@@ -7,13 +7,14 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Header, Request
+from pydantic import BaseModel
 from sqlalchemy import ForeignKey, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
 from farelane.core.database import Base, create_tenant_foreign_key
-from farelane.core.errors import ApiError
+from farelane.core.errors import ApiError, ErrorResponse
 from farelane.core.language import LocalizedText
 
 
@@ -32,13 +33,26 @@ class IdempotencyRecord(Base, kw_only=True):
 RESERVE_KEY = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.key)
 
 
+class ResourceReference(BaseModel):
+    id: UUID
+
+
+class IdempotencyConflict(ErrorResponse):
+    # With the code `idempotency_key_reused`: what the key's first request created.
+    resource: ResourceReference | None = None
+
+
 class IdempotencyKeyReusedError(ApiError):
     status_code = 422
     code = "idempotency_key_reused"
     message = LocalizedText(
-        en="This was already sent with different details. Check your orders and trips before trying again.",
-        zh="该请求已用不同的内容提交过，请先查看订单和行程再重试。",
+        en="Your first try went through. Go back and open it again to see what was saved.",
+        zh="上一次提交已成功，请返回后重新打开，查看已保存的内容。",
     )
+
+    def __init__(self, resource_id: UUID) -> None:
+        super().__init__(resource_id=resource_id)
+        self.attachments["resource"] = ResourceReference(id=resource_id)
 
 
 @dataclass(frozen=True)
@@ -54,7 +68,14 @@ async def get_idempotent_request(
     return IdempotentRequest(idempotency_key, digest.hexdigest())
 
 
+async def find_idempotent_request(
+    request: Request, idempotency_key: Annotated[UUID | None, Header()] = None
+) -> IdempotentRequest | None:
+    return await get_idempotent_request(request, idempotency_key) if idempotency_key else None
+
+
 Idempotency = Annotated[IdempotentRequest, Depends(get_idempotent_request)]
+OptionalIdempotency = Annotated[IdempotentRequest | None, Depends(find_idempotent_request)]
 
 
 async def reserve_idempotency_key(
@@ -83,7 +104,7 @@ async def reserve_idempotency_key(
     while not await connection.scalar(RESERVE_KEY, values):
         if record := await session.get(IdempotencyRecord, (user_id, request.key)):
             if record.request_hash != request.request_hash:
-                raise IdempotencyKeyReusedError
+                raise IdempotencyKeyReusedError(record.resource_id)
             return record.resource_id
     return None
 

@@ -15,8 +15,10 @@ from farelane.core.mail import (
     open_mailer,
 )
 from farelane.due_rows import RowQueue, log_row_failure, process_due_batches
+from farelane.notifications.link_page import build_link_url
 from farelane.notifications.models import Notification
 from farelane.runtime import Runtime
+from farelane.settings import Settings
 
 logger = logging.getLogger(__name__)
 
@@ -36,9 +38,7 @@ ROUTINE_MAILS = RowQueue(
     concurrency=MAIL_CONCURRENCY,
 )
 
-LINK_LINE = LocalizedText(
-    en="Open in Farelane: farelane://{path}", zh="在 Farelane 中打开：farelane://{path}"
-)
+LINK_LINE = LocalizedText(en="Open in Farelane: {url}", zh="在 Farelane 中打开：{url}")
 
 
 async def send_urgent_mails(runtime: Runtime) -> None:
@@ -49,10 +49,10 @@ async def send_routine_mails(runtime: Runtime) -> None:
     await process_due_batches(runtime, ROUTINE_MAILS, send_notification_mails)
 
 
-def build_mail(notification: Notification, user: User) -> Mail:
+def build_mail(settings: Settings, notification: Notification, user: User) -> Mail:
     paragraphs = [notification.body]
     if notification.link_path:
-        paragraphs.append(LINK_LINE.interpolate(path=notification.link_path))
+        paragraphs.append(LINK_LINE.interpolate(url=build_link_url(settings, notification.link_path)))
     return Mail(
         recipient=user.email,
         subject=notification.title.translate(user.language),
@@ -74,7 +74,7 @@ async def send_notification_mails(runtime: Runtime, notification_ids: list[UUID]
             with log_row_failure(notification.id):
                 if user.is_active and runtime.get_now() < notification.created_at + MAIL_LIFETIME:
                     try:
-                        await mailer.send_mail(build_mail(notification, user))
+                        await mailer.send_mail(build_mail(runtime.settings, notification, user))
                     except UndeliverableMailError:
                         logger.warning("Mail is undeliverable for notification_id=%s", notification.id)
                 completion = update(Notification).where(Notification.id == notification.id)

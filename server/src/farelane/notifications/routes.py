@@ -1,16 +1,19 @@
 import time
 from collections.abc import AsyncIterator
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
+from fastapi.responses import HTMLResponse
 from sqlalchemy import select
 from sse_starlette import EventSourceResponse
 
-from farelane.auth.dependencies import CurrentSignIn, CurrentUser, find_caller
+from farelane.auth.dependencies import CurrentSignIn, CurrentUser, RequestLanguage, find_caller
 from farelane.companies.models import User
 from farelane.core.pagination import Page, PageQuery, fetch_newest_first
 from farelane.core.topics import Topic
 from farelane.notifications import service
+from farelane.notifications.link_page import LINK_PATH_PATTERN, render_link_page
 from farelane.notifications.models import Notification
 from farelane.notifications.schemas import NotificationView, StreamMessage
 from farelane.runtime import AppRuntime, ReadSession, Runtime, Transaction
@@ -30,6 +33,14 @@ async def list_notifications(
     return Page[NotificationView].model_validate(
         await fetch_newest_first(session, Notification, statement, page)
     )
+
+
+@router.get("/open", response_class=HTMLResponse)
+async def open_link(
+    path: Annotated[str, Query(pattern=LINK_PATH_PATTERN)], language: RequestLanguage
+) -> HTMLResponse:
+    """The page that a mail's link leads to. It opens the app at `path`, and needs no sign-in."""
+    return HTMLResponse(render_link_page(path, language))
 
 
 @router.post("/notifications/read", status_code=204)

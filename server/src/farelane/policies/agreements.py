@@ -10,6 +10,7 @@ from farelane.audit.fields import AuditField, Snapshot
 from farelane.audit.service import Subject, record_audit_entry
 from farelane.companies.models import User
 from farelane.core.errors import InvalidFieldError, require_found
+from farelane.core.idempotency import IdempotentRequest, reserve_idempotency_key
 from farelane.core.language import LocalizedText
 from farelane.policies.models import Agreement
 from farelane.policies.schemas import AgreementForm
@@ -59,8 +60,14 @@ def capture_agreement(agreement: Agreement) -> Snapshot:
     }
 
 
-def create_agreement(
-    session: AsyncSession, *, admin: User, supplier: Supplier, form: AgreementForm, now: datetime
+async def create_agreement(
+    session: AsyncSession,
+    *,
+    admin: User,
+    supplier: Supplier,
+    form: AgreementForm,
+    idempotency: IdempotentRequest | None,
+    now: datetime,
 ) -> Agreement:
     agreement = Agreement(
         company_id=admin.company_id,
@@ -69,6 +76,11 @@ def create_agreement(
         valid_from=form.valid_from,
         valid_until=form.valid_until,
     )
+    previous_id = idempotency and await reserve_idempotency_key(
+        session, idempotency, user_id=admin.id, company_id=admin.company_id, resource_id=agreement.id, now=now
+    )
+    if previous_id:
+        return await lock_agreement(session, company_id=admin.company_id, agreement_id=previous_id)
     session.add(agreement)
     record_audit_entry(
         session,

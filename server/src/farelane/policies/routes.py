@@ -3,6 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from farelane.auth.dependencies import CurrentAdmin, CurrentUser
+from farelane.core.idempotency import IdempotencyConflict, OptionalIdempotency
 from farelane.policies import agreements, service
 from farelane.policies.schemas import AgreementForm, AgreementView, PolicyRules
 from farelane.runtime import AppRuntime, ReadSession, Transaction
@@ -36,13 +37,17 @@ async def list_agreements(admin: CurrentAdmin, session: ReadSession) -> list[Agr
     return [AgreementView.model_validate(row) for row in rows]
 
 
-@router.post("/admin/agreements", status_code=201)
+@router.post("/admin/agreements", status_code=201, responses={422: {"model": IdempotencyConflict}})
 async def create_agreement(
-    form: AgreementForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+    form: AgreementForm,
+    admin: CurrentAdmin,
+    idempotency: OptionalIdempotency,
+    session: Transaction,
+    runtime: AppRuntime,
 ) -> AgreementView:
     supplier = await agreements.resolve_supplier(runtime, form)
-    agreement = agreements.create_agreement(
-        session, admin=admin, supplier=supplier, form=form, now=runtime.get_now()
+    agreement = await agreements.create_agreement(
+        session, admin=admin, supplier=supplier, form=form, idempotency=idempotency, now=runtime.get_now()
     )
     return AgreementView.model_validate(agreement)
 

@@ -18,10 +18,16 @@ INVALID_MOBILE = LocalizedText(
 INVALID_NUMBER = LocalizedText(
     en="This number isn't valid. Check it against the document.", zh="证件号码无效，请对照证件核对。"
 )
+INVALID_NAME = LocalizedText(en="Enter the name as the document shows it.", zh="请按证件填写姓名。")
+INVALID_PASSPORT_NAME = LocalizedText(
+    en="Use the letters A to Z, as at the bottom of the passport's photo page, such as WANG FANG.",
+    zh="请按护照资料页底部填写拼音或英文姓名，例如 WANG FANG。",
+)
 
 NUMBER_PATTERNS = {
     DocumentType.RESIDENT_ID: r"[0-9]{17}[0-9X]",
-    DocumentType.PASSPORT: r"[A-Z0-9]{5,17}",
+    # Only some German passports issued before November 2021 have a number without a digit.
+    DocumentType.PASSPORT: r"(?=.*[0-9])[A-Z0-9]{5,17}|[CFGHJK][CFGHJKLMNPRTVWXYZ]{8}",
     DocumentType.HONG_KONG_MACAO_PERMIT: r"[HM][0-9]{8}([0-9]{2})?",
     DocumentType.TAIWAN_PERMIT: r"[0-9]{8}([0-9]{2})?",
 }
@@ -61,3 +67,14 @@ def normalize_document_number(document_type: DocumentType, typed_number: str) ->
     if document_type is DocumentType.RESIDENT_ID and not is_valid_resident_id(number):
         raise FieldValueError(INVALID_NUMBER)
     return number
+
+
+def normalize_legal_name(document_type: DocumentType, typed_name: str) -> str:
+    if document_type is DocumentType.PASSPORT:
+        name = unicodedata.normalize("NFKC", typed_name).upper().replace("’", "'")
+        if not re.fullmatch(r"[A-Z][A-Z /,.'-]*[A-Z]\.?", name):
+            raise FieldValueError(INVALID_PASSPORT_NAME)
+        return name
+    if any(map(str.isdigit, typed_name)) or not any(map(str.isalpha, typed_name)):
+        raise FieldValueError(INVALID_NAME)
+    return typed_name

@@ -15,7 +15,7 @@ from farelane.companies.schemas import (
 )
 from farelane.core.language import Language
 from farelane.core.schemas import Name, RequestSchema, ResponseSchema
-from farelane.profiles.documents import normalize_document_number, normalize_mobile
+from farelane.profiles.documents import normalize_document_number, normalize_legal_name, normalize_mobile
 from farelane.suppliers.schemas import DocumentType
 
 
@@ -57,6 +57,10 @@ class Account(ResponseSchema):
     profile: Profile | None
     # The company whose admins have yet to confirm this address.
     requested_company_name: str | None
+    # The company whose admins declined this address's last request to join.
+    declining_company_name: str | None = None
+    # The company that deactivated this address, while it belongs to no other.
+    former_company_name: str | None = None
     # Newest first. Empty while the address belongs to a company.
     invitations: list[Invitation]
 
@@ -72,6 +76,11 @@ class DocumentForm(RequestSchema):
     type: DocumentType
     legal_name: Name
     number: Name
+
+    @field_validator("legal_name")
+    @classmethod
+    def validate_legal_name(cls, name: str, info: ValidationInfo) -> str:
+        return normalize_legal_name(info.data["type"], name) if "type" in info.data else name
 
     @field_validator("number")
     @classmethod
@@ -92,6 +101,12 @@ class MaskedDocument(ResponseSchema):
     masked_number: str
 
 
+class OwnDocument(MaskedDocument):
+    """Only its holder gets this, to check the spelling."""
+
+    legal_name: str
+
+
 class MaskedTravellerDetails(ResponseSchema):
     masked_mobile: str | None
-    documents: list[MaskedDocument]
+    documents: list[OwnDocument]

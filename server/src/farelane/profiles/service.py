@@ -33,8 +33,15 @@ async def get_account(session: AsyncSession, email: str) -> Account:
             invoice_title=build_invoice_title(user.company, user.legal_entity),
         )
         return Account(email=email, profile=profile, requested_company_name=None, invitations=[])
-    company_name = await session.scalar(
-        select(Company.name).join(JoinRequest).where(JoinRequest.email == email)
+    request = await session.scalar(
+        select(JoinRequest).options(joinedload(JoinRequest.company)).where(JoinRequest.email == email)
+    )
+    former_company_name = await session.scalar(
+        select(Company.name)
+        .join(User, User.company_id == Company.id)
+        .where(User.email == email, User.has_joined, User.invited_at.is_(None))
+        .order_by(User.id.desc())
+        .limit(1)
     )
     invited_users = await session.scalars(
         select_invited_users(email).options(joinedload(User.company)).order_by(User.invited_at.desc())
@@ -42,7 +49,14 @@ async def get_account(session: AsyncSession, email: str) -> Account:
     invitations = [
         Invitation(id=row.id, company_name=row.company.name, role=row.role) for row in invited_users
     ]
-    return Account(email=email, profile=None, requested_company_name=company_name, invitations=invitations)
+    return Account(
+        email=email,
+        profile=None,
+        requested_company_name=request.company.name if request and not request.is_declined else None,
+        declining_company_name=request.company.name if request and request.is_declined else None,
+        former_company_name=former_company_name,
+        invitations=invitations,
+    )
 
 
 async def update_profile(session: AsyncSession, *, user: User, form: ProfileForm) -> None:

@@ -1,4 +1,6 @@
-"""The details that carriers need. They are stored encrypted and leave the server masked."""
+"""The details that carriers need. They are stored encrypted and leave the server masked,
+except that users can read their own legal names.
+"""
 
 import re
 
@@ -6,7 +8,12 @@ from pydantic import BaseModel
 
 from farelane.companies.models import User
 from farelane.core.encryption import decrypt_model, encrypt_model
-from farelane.profiles.schemas import MaskedDocument, MaskedTravellerDetails, TravellerDetailsForm
+from farelane.profiles.schemas import (
+    MaskedDocument,
+    MaskedTravellerDetails,
+    OwnDocument,
+    TravellerDetailsForm,
+)
 from farelane.settings import Settings
 from farelane.suppliers.schemas import DocumentType
 
@@ -65,5 +72,8 @@ def mask_document(document: StoredDocument) -> MaskedDocument:
 def mask_traveller_details(details: TravellerDetails) -> MaskedTravellerDetails:
     return MaskedTravellerDetails(
         masked_mobile=mask_mobile(details.mobile),
-        documents=[mask_document(document) for document in details.documents.values()],
+        documents=[
+            OwnDocument(**dict(mask_document(document)), legal_name=document.legal_name)
+            for document in details.documents.values()
+        ],
     )

@@ -13,3 +13,8 @@ class TicketFullError(ApiError):
 class OrderNotFinishedError(ApiError):
     code = "order_not_finished"
     message = LocalizedText(en="You can rate a booking once you've completed it.", zh="订单完成后才能评价。")
+
+
+class TicketNotClosedError(ApiError):
+    code = "ticket_not_closed"
+    message = LocalizedText(en="You can rate a ticket once it's closed.", zh="工单关闭后才能评价。")

@@ -24,6 +24,7 @@ class Ticket(TenantRecord, kw_only=True):
         UniqueConstraint("id", "company_id"),
         create_tenant_foreign_key("requester_id", "users"),
         create_tenant_foreign_key("order_id", "orders"),
+        CheckConstraint("rating_score BETWEEN 1 AND 5", name="rating_score"),
         Index(None, "requester_id", "last_message_at"),
         Index(None, "company_id", "status", "last_message_at"),
     )
@@ -40,6 +41,9 @@ class Ticket(TenantRecord, kw_only=True):
     staff_unread_count: Mapped[int] = mapped_column(default=0)
     last_message_excerpt: Mapped[str] = mapped_column(default="")
     last_message_at: Mapped[datetime]
+    # The requester's rating of the help. It stays if the ticket is reopened.
+    rating_score: Mapped[int | None] = mapped_column(default=None)
+    rating_comment: Mapped[str] = mapped_column(default="", server_default="")
     created_at: Mapped[datetime]
 
     # `select_tickets` computes these for one viewer and time.

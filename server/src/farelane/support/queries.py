@@ -121,4 +121,5 @@ async def get_ticket_detail(
         can_open_order=can_open_order,
         can_close=ticket.status is not TicketStatus.CLOSED,
         can_reopen=ticket.status is TicketStatus.CLOSED,
+        can_rate=ticket.status is TicketStatus.CLOSED and ticket.requester_id == viewer.id,
     )

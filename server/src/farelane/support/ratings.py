@@ -1,7 +1,8 @@
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Label, Select, SQLColumnExpression, func, select
 from sqlalchemy.dialects.postgresql import array, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, joinedload
@@ -11,8 +12,8 @@ from farelane.core.database import generate_id
 from farelane.core.errors import ForbiddenError
 from farelane.suppliers.details import TravelType
 from farelane.support.errors import OrderNotFinishedError
-from farelane.support.models import Rating
-from farelane.support.schemas import OrderRating, RatingForm, RatingView, SupplierRatingSummary
+from farelane.support.models import Rating, Ticket
+from farelane.support.schemas import OrderRating, RatingForm, RatingSummary, RatingView, SupplierRatingSummary
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import get_visible_order
 from farelane.travel.orders.statuses import BOOKED_STATUSES
@@ -56,6 +57,25 @@ async def rate_order(
     await session.execute(upsert.on_conflict_do_update(index_elements=[Rating.order_id], set_=values))
 
 
+def list_summary_columns(
+    score: SQLColumnExpression[Any], comment: SQLColumnExpression[str]
+) -> list[Label[Any]]:
+    """Return one aggregate for each field of `RatingSummary`."""
+    return [
+        func.coalesce(func.round(func.avg(score), 1), 0).label("average_score"),
+        func.count().label("rating_count"),
+        func.count().filter(comment != "").label("comment_count"),
+        array(func.count().filter(score == value) for value in range(1, 6)).label("score_counts"),
+    ]
+
+
+async def summarize_ticket_ratings(session: AsyncSession, company_id: UUID) -> RatingSummary:
+    statement = select(*list_summary_columns(Ticket.rating_score, Ticket.rating_comment)).where(
+        Ticket.company_id == company_id, Ticket.rating_score.is_not(None)
+    )
+    return RatingSummary.model_validate((await session.execute(statement)).one())
+
+
 async def summarize_ratings(session: AsyncSession, company_id: UUID) -> list[SupplierRatingSummary]:
     """Return one summary per supplier and travel type, lowest average first."""
     named = aliased(Rating)
@@ -70,10 +90,7 @@ async def summarize_ratings(session: AsyncSession, company_id: UUID) -> list[Sup
             Rating.supplier_id,
             Rating.travel_type,
             latest_name.scalar_subquery().label("supplier_name"),
-            func.round(func.avg(Rating.score), 1).label("average_score"),
-            func.count().label("rating_count"),
-            func.count().filter(Rating.comment != "").label("comment_count"),
-            array(func.count().filter(Rating.score == score) for score in range(1, 6)).label("score_counts"),
+            *list_summary_columns(Rating.score, Rating.comment),
         )
         .where(Rating.company_id == company_id)
         .group_by(Rating.supplier_id, Rating.travel_type)

@@ -15,6 +15,7 @@ from farelane.support.schemas import (
     OrderRating,
     RatingDetail,
     RatingForm,
+    RatingSummary,
     SupplierRatingSummary,
     SupportContacts,
     SupportContactsForm,
@@ -93,6 +94,14 @@ async def reopen_ticket(
     return await get_ticket(ticket_id, user, session, runtime)
 
 
+@router.put("/tickets/{ticket_id}/rating")
+async def rate_ticket(
+    ticket_id: UUID, form: RatingForm, user: CurrentUser, session: Transaction, runtime: AppRuntime
+) -> TicketDetail:
+    await service.rate_ticket(session, user=user, ticket_id=ticket_id, form=form)
+    return await get_ticket(ticket_id, user, session, runtime)
+
+
 @router.get("/support/inbox")
 async def list_support_inbox(
     user: CurrentUser,
@@ -137,6 +146,11 @@ async def rate_order(
 @router.get("/admin/ratings/suppliers")
 async def list_supplier_ratings(admin: CurrentAdmin, session: ReadSession) -> list[SupplierRatingSummary]:
     return await ratings.summarize_ratings(session, admin.company_id)
+
+
+@router.get("/admin/ratings/tickets")
+async def get_ticket_rating_summary(admin: CurrentAdmin, session: ReadSession) -> RatingSummary:
+    return await ratings.summarize_ticket_ratings(session, admin.company_id)
 
 
 @router.get("/admin/ratings")

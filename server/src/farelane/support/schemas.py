@@ -71,6 +71,8 @@ class TicketFields(ResponseSchema):
     is_imminent: bool
     last_message_excerpt: str
     last_message_at: datetime
+    rating_score: int | None
+    rating_comment: str
     created_at: datetime
 
 
@@ -96,6 +98,7 @@ class TicketDetail(TicketFields):
     can_open_order: bool
     can_close: bool
     can_reopen: bool
+    can_rate: bool
 
 
 class SupportContactsForm(RequestSchema):
@@ -135,13 +138,16 @@ class RatingDetail(RatingView):
     order: OrderReference
 
 
-class SupplierRatingSummary(ResponseSchema):
-    supplier_id: str
-    supplier_name: LocalizedText
-    travel_type: TravelType
-    # Rounded to one decimal place.
+class RatingSummary(ResponseSchema):
+    # Rounded to one decimal place. 0 if `rating_count` is 0.
     average_score: float
     rating_count: int
     comment_count: int
     # The number of ratings with a score of 1, 2, 3, 4 and 5.
     score_counts: list[int]
+
+
+class SupplierRatingSummary(RatingSummary):
+    supplier_id: str
+    supplier_name: LocalizedText
+    travel_type: TravelType

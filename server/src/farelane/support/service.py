@@ -8,15 +8,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
 from farelane.core.database import generate_id
-from farelane.core.errors import require_found
+from farelane.core.errors import ForbiddenError, require_found
 from farelane.core.idempotency import IdempotentRequest, reserve_idempotency_key
 from farelane.core.schemas import collapse_whitespace
 from farelane.core.topics import Topic, publish_topic
 from farelane.support import notices
-from farelane.support.errors import TicketFullError
+from farelane.support.errors import TicketFullError, TicketNotClosedError
 from farelane.support.models import Ticket, TicketMessage, TicketStatus
 from farelane.support.queries import build_ticket_filter
-from farelane.support.schemas import TicketForm
+from farelane.support.schemas import RatingForm, TicketForm
 from farelane.support.staff import build_staff_filter, list_ticket_users
 from farelane.travel.orders.queries import get_visible_order
 
@@ -132,6 +132,17 @@ async def reopen_ticket(session: AsyncSession, *, user: User, ticket_id: UUID, n
     if ticket.status is TicketStatus.CLOSED:
         await open_ticket(session, ticket, actor=user, text=ticket.last_message_excerpt, now=now)
         await publish_ticket_change(session, ticket)
+
+
+async def rate_ticket(session: AsyncSession, *, user: User, ticket_id: UUID, form: RatingForm) -> None:
+    """Store the rating, which replaces an earlier one."""
+    ticket = await lock_ticket(session, user=user, ticket_id=ticket_id)
+    if user.id != ticket.requester_id:
+        raise ForbiddenError
+    if ticket.status is not TicketStatus.CLOSED:
+        raise TicketNotClosedError
+    ticket.rating_score, ticket.rating_comment = form.score, form.comment
+    await publish_ticket_change(session, ticket)
 
 
 async def mark_ticket_read(session: AsyncSession, *, user: User, ticket_id: UUID) -> None:

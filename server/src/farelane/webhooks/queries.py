@@ -7,7 +7,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.core.encryption import decrypt_model
 from farelane.settings import Settings
 from farelane.webhooks.formats import RULES_BY_FORMAT
-from farelane.webhooks.models import Endpoint, Integration, IntegrationSystem, WebhookDelivery
+from farelane.webhooks.models import (
+    DeliveryStatus,
+    Endpoint,
+    Integration,
+    IntegrationSystem,
+    WebhookDelivery,
+    WebhookEventType,
+)
 from farelane.webhooks.schemas import (
     SUBSCRIBABLE_EVENTS,
     FormatOption,
@@ -46,7 +53,12 @@ def build_flag_filter(integration: Integration | type[Integration]) -> ColumnEle
 
 
 def build_integration_view(
-    settings: Settings, integration: Integration, *, flagged_count: int, is_retrying: bool
+    settings: Settings,
+    integration: Integration,
+    *,
+    flagged_count: int,
+    is_retrying: bool,
+    has_failed_test: bool,
 ) -> IntegrationView:
     endpoint = decrypt_model(settings, Endpoint, integration.encrypted_endpoint)
     unflagged_state = IntegrationState.RETRYING if is_retrying else IntegrationState.CONNECTED
@@ -56,7 +68,7 @@ def build_integration_view(
         language=integration.language,
         masked_url=mask_url(endpoint.url),
         masked_secret=mask_value(endpoint.secret) if endpoint.secret else None,
-        state=IntegrationState.FAILED if flagged_count else unflagged_state,
+        state=IntegrationState.FAILED if flagged_count or has_failed_test else unflagged_state,
         flagged_count=flagged_count,
     )
 
@@ -70,12 +82,27 @@ async def get_catalog(session: AsyncSession, settings: Settings, company_id: UUI
             WebhookDelivery.due_at.is_not(None),
             WebhookDelivery.retry_count > 0,
         ),
+        # A failed test is not flagged, so it decides the state until another delivery finishes.
+        select(
+            and_(
+                WebhookDelivery.event_type == WebhookEventType.TEST,
+                WebhookDelivery.status == DeliveryStatus.FAILED,
+            )
+        )
+        .where(WebhookDelivery.integration_id == Integration.id, WebhookDelivery.due_at.is_(None))
+        .order_by(WebhookDelivery.id.desc())
+        .limit(1)
+        .scalar_subquery(),
     ).where(Integration.company_id == company_id)
     view_by_system = {
         integration.system: build_integration_view(
-            settings, integration, flagged_count=flagged_count, is_retrying=is_retrying
+            settings,
+            integration,
+            flagged_count=flagged_count,
+            is_retrying=is_retrying,
+            has_failed_test=bool(has_failed_test),
         )
-        for integration, flagged_count, is_retrying in await session.execute(statement)
+        for integration, flagged_count, is_retrying, has_failed_test in await session.execute(statement)
     }
     return IntegrationCatalog(
         systems=[

@@ -131,6 +131,43 @@ async def test_declined_join_request_leaves_the_address_without_a_company(server
     assert (account["profile"], account["requested_company_name"]) == (None, None)
 
 
+async def decline_join_request(server, admin):
+    client = await request_to_join(server, admin)
+    [request_id] = await list_ids(admin, "/admin/join-requests")
+    await admin.send_json("DELETE", f"/admin/join-requests/{request_id}")
+    return client, request_id
+
+
+async def test_declined_applicant_is_told_by_which_company(server, admin):
+    client, _ = await decline_join_request(server, admin)
+
+    company = await admin.get_json("/admin/company")
+    assert (await get_account(client))["declining_company_name"] == company["name"]
+
+
+async def test_declined_join_request_leaves_the_admins_list_and_count(server, admin):
+    await decline_join_request(server, admin)
+
+    overview = await admin.get_json("/admin/overview")
+    assert (await list_ids(admin, "/admin/join-requests"), overview["join_request_count"]) == ([], 0)
+
+
+async def test_declined_join_request_cannot_be_confirmed(server, admin):
+    _, request_id = await decline_join_request(server, admin)
+
+    response = await admin.client.post(f"/admin/join-requests/{request_id}/confirm")
+
+    assert response.status_code == 404
+
+
+async def test_declined_applicant_can_ask_again(server, admin):
+    client, _ = await decline_join_request(server, admin)
+
+    await client.post("/companies/join", json={"invite_code": await get_invite_code(admin), "name": "Guest"})
+
+    assert len(await list_ids(admin, "/admin/join-requests")) == 1
+
+
 async def test_withdrawn_join_request_leaves_the_admins_list(server, admin):
     client = await request_to_join(server, admin)
 

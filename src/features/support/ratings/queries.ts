@@ -6,6 +6,7 @@ import type {
   OrderView,
   RatingDetail,
   RatingForm,
+  RatingSummary,
   SupplierRatingSummary,
   TravelType,
 } from '@/api/schema';
@@ -30,6 +31,13 @@ export function useSupplierRatings(): UseQueryResult<SupplierRatingSummary[]> {
   return useQuery({
     queryKey: ['support', 'supplier-ratings'],
     queryFn: () => api.get('/admin/ratings/suppliers'),
+  });
+}
+
+export function useTicketRatingSummary(): UseQueryResult<RatingSummary> {
+  return useQuery({
+    queryKey: ['support', 'ticket-ratings'],
+    queryFn: () => api.get('/admin/ratings/tickets'),
   });
 }
 

@@ -1,8 +1,9 @@
+import type { UseMutationResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { type Control, useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import type { OrderRating, RatingForm } from '@/api/schema';
+import type { RatingForm } from '@/api/schema';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -13,17 +14,18 @@ import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import { useTranslation } from '@/locales/use-translation';
 
-import { useRateOrder } from './queries';
 import { StarInput, Stars } from './stars';
 
 interface RatingSheetProps {
+  title: string;
+  hint: string;
   control: Control<Required<RatingForm>>;
   mutation: { isPending: boolean; error: unknown };
   onSubmit(): void;
   onClose(): void;
 }
 
-function RatingSheet({ control, mutation, onSubmit, onClose }: RatingSheetProps): ReactNode {
+function RatingSheet({ title, hint, control, mutation, onSubmit, onClose }: RatingSheetProps): ReactNode {
   const { t } = useTranslation();
   const score = useController({ control, name: 'score' }).field;
   const footer = (
@@ -33,36 +35,35 @@ function RatingSheet({ control, mutation, onSubmit, onClose }: RatingSheetProps)
     </>
   );
   return (
-    <Sheet title={t('support.rating.sheetTitle')} footer={footer} onClose={onClose}>
+    <Sheet title={title} footer={footer} onClose={onClose}>
       <StarInput score={score.value} onChange={score.onChange} />
       <FormTextField
         control={control}
         name="comment"
         multiline
         label={t('support.rating.comment')}
-        hint={t('support.rating.commentHint')}
+        hint={hint}
       />
     </Sheet>
   );
 }
 
+interface RatingCardProps {
+  subject: 'order' | 'ticket';
+  rating: Required<RatingForm> | null;
+  canRate: boolean;
+  mutation: UseMutationResult<unknown, Error, RatingForm>;
+}
+
 /** Owns the form, so that a typed comment survives closing the sheet. */
-export function RatingCard({
-  orderId,
-  orderRating,
-}: {
-  orderId: string;
-  orderRating: OrderRating;
-}): ReactNode {
+export function RatingCard({ subject, rating, canRate, mutation }: RatingCardProps): ReactNode {
   const { t } = useTranslation();
-  const { rating, can_rate: canRate } = orderRating;
   const [isEditing, setIsEditing] = useState(false);
   const { control, handleSubmit, setError, setValue } = useForm<Required<RatingForm>>({
     values: { score: rating?.score ?? 0, comment: rating?.comment ?? '' },
   });
-  const rateOrder = useRateOrder(orderId);
   const submitForm = handleSubmit((values) =>
-    rateOrder.mutate(values, {
+    mutation.mutate(values, {
       onSuccess: () => {
         showToast(t('support.rating.sent'));
         setIsEditing(false);
@@ -80,7 +81,7 @@ export function RatingCard({
   return (
     <>
       {rating ? (
-        <Card title={t(canRate ? 'support.rating.own' : 'support.rating.travellers')}>
+        <Card title={t(canRate ? 'support.rating.own' : `support.rating.${subject}.readOnlyTitle`)}>
           <View className="flex-row items-center justify-between gap-3">
             <Stars score={rating.score} size={24} />
             {canRate && (
@@ -96,14 +97,16 @@ export function RatingCard({
           {rating.comment ? <Text>{rating.comment}</Text> : null}
         </Card>
       ) : (
-        <Card title={t('support.rating.prompt')} className="gap-1 pb-2">
+        <Card title={t(`support.rating.${subject}.prompt`)} className="gap-1 pb-2">
           <StarInput score={0} onChange={startRating} />
         </Card>
       )}
       {isEditing && (
         <RatingSheet
+          hint={t(`support.rating.${subject}.commentHint`)}
+          title={t(`support.rating.${subject}.sheetTitle`)}
           control={control}
-          mutation={rateOrder}
+          mutation={mutation}
           onSubmit={submitForm}
           onClose={() => setIsEditing(false)}
         />

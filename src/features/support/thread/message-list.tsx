@@ -7,6 +7,9 @@ import { Text } from '@/components/text';
 import { useTranslation } from '@/locales/use-translation';
 import { mergeClasses } from '@/theme/merge-classes';
 
+import { useRateTicket } from '../queries';
+import { RatingCard } from '../ratings/rating-card';
+
 /** Within this distance of the end, the list follows new messages and the keyboard. */
 const AUTO_SCROLL_THRESHOLD = 120;
 
@@ -43,6 +46,8 @@ export function MessageList({ ticket, onRefresh }: MessageListProps): ReactNode 
   const { t } = useTranslation();
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const isNearEnd = useRef(true);
+  const rateTicket = useRateTicket(ticket.id);
+  const { rating_score: score, rating_comment: comment } = ticket;
 
   function trackScrollPosition({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
@@ -72,6 +77,14 @@ export function MessageList({ ticket, onRefresh }: MessageListProps): ReactNode 
           <Text className="px-6 text-center text-caption text-muted">
             {t('support.thread.awaitingReply')}
           </Text>
+        )}
+        {ticket.status === 'closed' && (
+          <RatingCard
+            subject="ticket"
+            rating={score ? { score, comment } : null}
+            canRate={ticket.can_rate}
+            mutation={rateTicket}
+          />
         )}
       </View>
     </ScrollView>

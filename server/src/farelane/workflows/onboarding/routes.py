@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from fastapi import APIRouter
-from sqlalchemy import select
 
 from farelane.auth.dependencies import ClientIp, CurrentAdmin, CurrentSignIn, RequestLanguage
 from farelane.auth.rate_limits import enforce_rate_limits
@@ -69,7 +68,7 @@ async def accept_invitation(
 async def list_join_requests(
     admin: CurrentAdmin, page: PageQuery, session: ReadSession
 ) -> Page[JoinRequestView]:
-    statement = select(JoinRequest).where(JoinRequest.company_id == admin.company_id)
+    statement = service.select_pending_requests(admin.company_id)
     return Page[JoinRequestView].model_validate(
         await fetch_newest_first(session, JoinRequest, statement, page)
     )
@@ -86,4 +85,4 @@ async def confirm_join_request(
 @router.delete("/admin/join-requests/{join_request_id}", status_code=204)
 async def decline_join_request(join_request_id: UUID, admin: CurrentAdmin, session: Transaction) -> None:
     request = await service.get_join_request(session, company_id=admin.company_id, request_id=join_request_id)
-    await session.delete(request)
+    request.is_declined = True

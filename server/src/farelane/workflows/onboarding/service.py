@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import Select, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.rerouting import reroute_approvals
@@ -168,8 +168,12 @@ def describe_join(request: JoinRequest) -> NotificationContent:
     )
 
 
+def select_pending_requests(company_id: UUID) -> Select[JoinRequest]:
+    return select(JoinRequest).where(JoinRequest.company_id == company_id, ~JoinRequest.is_declined)
+
+
 async def get_join_request(session: AsyncSession, *, company_id: UUID, request_id: UUID) -> JoinRequest:
-    statement = select(JoinRequest).where(JoinRequest.id == request_id, JoinRequest.company_id == company_id)
+    statement = select_pending_requests(company_id).where(JoinRequest.id == request_id)
     return require_found(await session.scalar(statement))
 
 

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { SupplierRatingSummary } from '@/api/schema';
+import type { RatingSummary, SupplierRatingSummary } from '@/api/schema';
 import { Card, Divider } from '@/components/card';
-import { Icon, IconSquare } from '@/components/icon';
+import { Icon, type IconName, IconSquare } from '@/components/icon';
 import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { useTranslation } from '@/locales/use-translation';
 
-function ScoreDistribution({ summary }: { summary: SupplierRatingSummary }): ReactNode {
+import { useTicketRatingSummary } from './queries';
+
+function ScoreDistribution({ summary }: { summary: RatingSummary }): ReactNode {
   const { t, formatNumber } = useTranslation();
   const rows = summary.score_counts.map((count, index) => ({ count, score: index + 1 })).reverse();
   return (
@@ -29,15 +31,16 @@ function ScoreDistribution({ summary }: { summary: SupplierRatingSummary }): Rea
   );
 }
 
-/** With `onPress` it is a list item; without, it also shows the distribution of scores. */
-export function SupplierCard({
-  summary,
-  onPress,
-}: {
-  summary: SupplierRatingSummary;
+interface SummaryCardProps {
+  icon: IconName;
+  title: string;
+  summary: RatingSummary;
   onPress?(): void;
-}): ReactNode {
-  const { t, localize } = useTranslation();
+}
+
+/** With `onPress` it is a list item; without, it also shows the distribution of scores. */
+function SummaryCard({ icon, title, summary, onPress }: SummaryCardProps): ReactNode {
+  const { t } = useTranslation();
   const score = summary.average_score.toFixed(1);
   const captions = [
     t('support.ratings.ratingCount', { count: summary.rating_count }),
@@ -46,9 +49,9 @@ export function SupplierCard({
   return (
     <Card onPress={onPress}>
       <View className="flex-row items-center gap-3">
-        <IconSquare name={TRAVEL_ICONS[summary.travel_type]} size="card" />
+        <IconSquare name={icon} size="card" />
         <View className="flex-1 gap-0.5">
-          <Text className="font-bold text-button">{localize(summary.supplier_name)}</Text>
+          <Text className="font-bold text-button">{title}</Text>
           <Text className="text-caption text-muted">{captions.filter(Boolean).join(' · ')}</Text>
         </View>
         <View className="flex-row items-center gap-1">
@@ -71,4 +74,23 @@ export function SupplierCard({
       )}
     </Card>
   );
+}
+
+export function SupplierCard(props: { summary: SupplierRatingSummary; onPress?(): void }): ReactNode {
+  const { travel_type, supplier_name } = props.summary;
+  return (
+    <SummaryCard
+      icon={TRAVEL_ICONS[travel_type]}
+      title={useTranslation().localize(supplier_name)}
+      {...props}
+    />
+  );
+}
+
+/** For admins. Renders nothing until a ticket has been rated. */
+export function TicketSatisfactionCard(): ReactNode {
+  const { t } = useTranslation();
+  const summary = useTicketRatingSummary().data;
+  if (!summary?.rating_count) return null;
+  return <SummaryCard icon="support-agent" title={t('support.ratings.tickets')} summary={summary} />;
 }
