@@ -117,12 +117,11 @@ async def list_bills(session: AsyncSession, *, company_id: UUID, now: datetime) 
 async def get_bill_detail(session: AsyncSession, billing_month: BillingMonth) -> BillDetail:
     billing, period, bill = billing_month.billing, billing_month.period, billing_month.bill
     lines = billing_month.select_lines()
-    if bill:
-        summary = summarize_bill(billing, bill)
-    else:
-        summary = summarize_preview(
-            billing, period, (await session.execute(select_totals(lines))).one()._asdict()
-        )
+    summary = (
+        summarize_bill(billing, bill)
+        if bill
+        else (await list_previews(session, billing, period.starts_at))[0]
+    )
     groups = await subtotals.fetch_line_groups(session, lines, period)
     return BillDetail(
         **dict(summary),

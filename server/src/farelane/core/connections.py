@@ -14,6 +14,8 @@ SERVER_SETTINGS = {
     "timezone": "UTC",
     # JIT compilation takes longer than it saves on any of our queries.
     "jit": "off",
+    # The default of 4 describes spinning disks, and makes a month's bill scan all the orders.
+    "random_page_cost": "1.1",
     "statement_timeout": "25s",
     # Releases the locks of a process that can no longer reach its connection.
     "idle_in_transaction_session_timeout": "30s",

@@ -30,13 +30,12 @@ def is_amendable(order: Order, latest_amendment: Amendment | None) -> bool:
     return order.status in BOOKED_STATUSES and not has_open_amendment
 
 
+ORDER_VIEW_OPTIONS = (joinedload(Order.traveller), with_expression(Order.net_cost_fen, ORDER_NET_COST_FEN))
+
+
 def select_orders() -> Select[Order]:
     """Select orders with everything that `OrderView` reads."""
-    return (
-        select(Order)
-        .options(joinedload(Order.traveller), with_expression(Order.net_cost_fen, ORDER_NET_COST_FEN))
-        .execution_options(populate_existing=True)
-    )
+    return select(Order).options(*ORDER_VIEW_OPTIONS).execution_options(populate_existing=True)
 
 
 def select_visible_orders(viewer: User) -> Select[Order]:

@@ -21,26 +21,23 @@ from farelane.travel.trips.models import TRIP_SPENT_FEN, Trip, TripStatus, TripT
 from farelane.travel.trips.schemas import TripDetail, TripView
 
 EDITABLE_STATUSES = (TripStatus.DRAFT, TripStatus.REJECTED)
+TRIP_VIEW_OPTIONS = (
+    joinedload(Trip.requester),
+    joinedload(Trip.cost_centre),
+    joinedload(Trip.travellers),
+    with_expression(Trip.spent_fen, TRIP_SPENT_FEN),
+)
+HAS_APPROVAL = exists().where(Approval.trip_id == Trip.id)
 
 
 def select_trips() -> Select[Trip]:
     """Select trips with everything that `TripView` reads. The result needs `unique()`."""
-    return (
-        select(Trip)
-        .options(
-            joinedload(Trip.requester),
-            joinedload(Trip.cost_centre),
-            joinedload(Trip.travellers),
-            with_expression(Trip.spent_fen, TRIP_SPENT_FEN),
-        )
-        .execution_options(populate_existing=True)
-    )
+    return select(Trip).options(*TRIP_VIEW_OPTIONS).execution_options(populate_existing=True)
 
 
 def build_shared_trip_filter(viewer: User) -> ColumnElement[bool]:
     """A draft is private to its requester, and stays so if it is cancelled without being submitted."""
-    has_approval = select(Approval.id).where(Approval.trip_id == Trip.id).exists()
-    return or_(Trip.user_id == viewer.id, and_(Trip.status != TripStatus.DRAFT, has_approval))
+    return or_(Trip.user_id == viewer.id, and_(Trip.status != TripStatus.DRAFT, HAS_APPROVAL))
 
 
 def build_own_trip_filter(user: User) -> ColumnElement[bool]:

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, Date, cast, func, select
+from sqlalchemy import ColumnElement, Date, cast, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.models import Approval
@@ -10,7 +10,7 @@ from farelane.companies.models import Company, User
 from farelane.core.database import Record, match_constants
 from farelane.notifications.models import Notification
 from farelane.support.models import Ticket, TicketStatus
-from farelane.support.staff import build_responder_filter, build_viewer_filter
+from farelane.support.staff import STAFF_ROLES, build_responder_filter, build_viewer_filter
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import select_orders
 from farelane.travel.orders.statuses import BOOKED_STATUSES
@@ -24,6 +24,14 @@ UPCOMING_TRIP_STATUSES = frozenset({TripStatus.DRAFT, TripStatus.PENDING, TripSt
 
 def build_count(model: type[Record], *conditions: ColumnElement[bool]) -> ColumnElement[int]:
     return select(func.count()).select_from(model).where(*conditions).scalar_subquery()
+
+
+def build_inbox_count(user: User) -> ColumnElement[int]:
+    if user.role not in STAFF_ROLES:
+        return literal(0)
+    is_responder = build_viewer_filter(user, build_responder_filter())
+    is_open = match_constants(Ticket.status, [TicketStatus.OPEN])
+    return build_count(Ticket, is_responder, is_open, Ticket.staff_unread_count > 0)
 
 
 async def list_upcoming_trips(session: AsyncSession, *, user: User, now: datetime) -> Sequence[Trip]:
@@ -51,12 +59,7 @@ async def get_home(session: AsyncSession, *, user: User, now: datetime) -> Home:
         build_count(Approval, build_decidable_filter(user)),
         build_count(Notification, Notification.user_id == user.id, ~Notification.is_read),
         build_count(Ticket, Ticket.requester_id == user.id, Ticket.requester_unread_count > 0),
-        build_count(
-            Ticket,
-            build_viewer_filter(user, build_responder_filter()),
-            match_constants(Ticket.status, [TicketStatus.OPEN]),
-            Ticket.staff_unread_count > 0,
-        ),
+        build_inbox_count(user),
     )
     approval_count, notification_count, ticket_count, inbox_count = (await session.execute(counts)).one()
     return Home(
