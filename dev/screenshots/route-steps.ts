@@ -11,6 +11,7 @@ import {
   TRAVEL_DATE,
   updatePolicy,
 } from '../factories';
+import { createGradePolicy } from '../policy-factories';
 import { advancePastTravelDate, createTicket, rateOrder } from '../support-factories';
 import type { SceneContext } from './scene';
 import { chooseFromPicker } from './search-steps';
@@ -178,6 +179,10 @@ export const ROUTE_STEPS: Record<RouteName, Step[]> = {
   BookForEmployee: [
     ({ server }, admin) => createMember(server, admin, { name: 'Zhang Wei' }),
     ...followFromConsole('Company orders', 'Book for an employee', 'zhang.wei@'),
+  ],
+  GradePolicyEditor: [
+    (_context, admin) => createGradePolicy(admin, []),
+    ...followFromConsole('Limits and trip requests', /^Senior managers/),
   ],
   PolicyEditor: followFromConsole('Limits and trip requests'),
   CompanySettings: followFromConsole('Company and invite code'),

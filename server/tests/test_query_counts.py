@@ -10,6 +10,7 @@ from tests import factories
 from tests.billing.factories import MARCH, close_month_early
 from tests.expenses.factories import create_approved_claim, create_claim, create_item
 from tests.factories import create_member
+from tests.policies.factories import create_policy
 from tests.routes import CONTEXT_BY_ROUTE
 from tests.webhooks.factories import connect_system, create_test_delivery
 from tests.workflows.organisation import factories as organisation
@@ -62,7 +63,7 @@ async def add_rows(server, admin, index):
         server, admin, f"employee{index}", approver_id=admin.id, cost_centre_id=cost_centre["id"]
     )
     await organisation.create_department(admin, f"Department {index}", head_id=admin.id)
-    await organisation.create_grade(admin, f"P{index}")
+    await create_policy(admin, [await organisation.create_grade(admin, f"P{index}")], f"Policy {index}")
     await organisation.create_legal_entity(admin, f"Entity {index}", organisation.CREDIT_CODES[index])
     rated_order = await book_from_supplier(employee, index)
     await factories.rate_order(server, employee, rated_order)

@@ -22,6 +22,7 @@ from tests.billing.factories import MARCH, TRACKING_FORM, build_settings_form, c
 from tests.expenses.factories import build_claim_form, create_claim, upload_receipt
 from tests.factories import AGREEMENT_FORM, FLIGHT_QUERY, create_admin, create_member, list_ids
 from tests.loopback import HANG_TIMEOUT_SECONDS
+from tests.policies.factories import create_policy
 from tests.responses import get_error, send_request
 from tests.routes import API, ROUTES, list_path_parameters
 from tests.webhooks.factories import build_integration_form, connect_system, create_test_delivery
@@ -45,6 +46,8 @@ QUERIES = {
     "GET /offers/transfers/{transfer_id}": {"employee_id": "{traveller_id}"},
     "GET /offers/{offer_id}": {"employee_id": "{traveller_id}"},
     "GET /places/match": {"address": "1 Park Road", "city_id": "shanghai"},
+    "POST /admin/policy/simulation": {"policy_id": "{policy_id}"},
+    "PUT /admin/policy": {"policy_id": "{policy_id}"},
     "GET /places/nearest": {"latitude": 31.2, "longitude": 121.5},
 } | {
     f"GET /reports/{name}": {"cost_centre_ids": "{cost_centre_id}", "traveller_ids": "{employee_id}"}
@@ -89,6 +92,7 @@ async def create_records(server, domain):
         "offer_id": offer["id"],
         "order_id": order["id"],
         "parent_id": (await organisation.create_department(admin, "Parent"))["id"],
+        "policy_id": (await create_policy(admin, name=domain))["id"],
         "receipt_id": (await upload_receipt(admin))["id"],
         "refund_quote_id": (await factories.quote_refund(admin, order))["id"],
         "ticket_id": (await factories.create_ticket(admin, subject=domain, order_id=order["id"]))["id"],
@@ -154,6 +158,8 @@ def build_bodies(admin, ids, policy):
         },
         "PUT /admin/integrations/{system}": build_integration_form(language="zh"),
         "POST /admin/policy/simulation": policy | {"meal_max_diner_count": 1},
+        "POST /admin/policies": {"name": "New", "grade_ids": [ids["grade_id"]]},
+        "PUT /admin/policies/{policy_id}": {"name": "Renamed", "grade_ids": [ids["grade_id"]]},
         "PUT /admin/policy": policy | {"meal_max_diner_count": 1},
         "PUT /admin/ticket-batches/{batch_id}/tracking": TRACKING_FORM,
         "PUT /bills/{month}/issue": {"fapiao_numbers": []},

@@ -9,6 +9,7 @@ import type {
   Language,
   Role,
   SeatClass,
+  TravelType,
   WebhookEventType,
   WebhookFormat,
 } from '@/api/schema';
@@ -27,6 +28,7 @@ export interface ChangeText {
 const STRING_FORMATTERS: Partial<Record<AuditField, (translator: Translator, value: string) => string>> = {
   flight_max_cabin: ({ t }, value) => t(`travel.cabins.${value as Cabin}`),
   train_max_seat: ({ t }, value) => t(`travel.seatClasses.${value as SeatClass}`),
+  request_exempt_types: ({ t }, value) => t(`travel.types.${value as TravelType}`),
   role: ({ t }, value) => t(`common.roles.${value as Role}`),
   employee_status: ({ t }, value) => t(`employees.statuses.${value as EmployeeStatus}`),
   approval_kind: ({ t }, value) => t(`approvals.kinds.${value as ApprovalKind}`),

@@ -1,4 +1,4 @@
-import type { Cabin, CityTier, PolicyLimit, PriceUnit, SeatClass, Verdict } from '@/api/schema';
+import type { Cabin, CityTier, PolicyLimit, PriceUnit, SeatClass, TravelType, Verdict } from '@/api/schema';
 import type { IconName } from '@/components/icon';
 import { formatMoney } from '@/lib/money';
 import type { Translator } from '@/locales/use-translation';
@@ -35,6 +35,7 @@ export function describeLimit(translator: Translator, limit: PolicyLimit, isOwn:
   if (limit.max_cabin) parts.push(t(`travel.cabins.${limit.max_cabin}`));
   if (limit.max_seat_class) parts.push(t(`travel.seatClasses.${limit.max_seat_class}`));
   if (limit.max_diner_count) parts.push(t('travel.maxDiners', { count: limit.max_diner_count }));
+  if (limit.min_advance_days) parts.push(t('policies.advance.limit', { count: limit.min_advance_days }));
   return t(isOwn ? 'travel.limit' : 'companyOrders.booking.limit', { limit: formatList(parts) });
 }
 
@@ -68,6 +69,23 @@ export function describeViolation(
           limit: t('travel.diners', { count: violation.limit }),
         }),
       };
+    case 'advance':
+      return {
+        title: t('policies.advance.violation'),
+        comparison: t('policies.advance.comparison', {
+          count: violation.actual_days,
+          limit: violation.limit_days,
+        }),
+      };
+    case 'lowest_fare':
+      return {
+        title: t('policies.lowestFare.violation'),
+        comparison: t('policies.lowestFare.comparison', {
+          actual: formatMoney(violation.actual_fen),
+          lowest: formatMoney(violation.lowest_fen),
+          limit: formatMoney(violation.limit_fen),
+        }),
+      };
     case 'budget':
       return {
         title: t('travel.violations.budget'),
@@ -87,6 +105,8 @@ export function describeViolation(
       };
   }
 }
+
+export const TRAVEL_TYPES: TravelType[] = ['flight', 'hotel', 'train', 'car', 'meal'];
 
 export const CITY_TIERS: CityTier[] = ['tier_1', 'tier_2', 'tier_3', 'outside_mainland'];
 

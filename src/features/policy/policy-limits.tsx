@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { PolicyRules } from '@/api/schema';
+import type { CityCap, PolicyRules } from '@/api/schema';
 import type { LabelledValue } from '@/components/detail-row';
 import { Text } from '@/components/text';
+import { useCity } from '@/features/cities/queries';
+import { getToday } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -24,6 +26,19 @@ function LimitRow({ label, description, value }: LabelledValue & { description?:
   );
 }
 
+function CityCapRow({ cap }: { cap: CityCap }): ReactNode {
+  const { t, localize, formatDateRange } = useTranslation();
+  const city = useCity(cap.city_id);
+  if (!city || (cap.end_date && cap.end_date < getToday())) return null;
+  return (
+    <LimitRow
+      label={localize(city.name)}
+      description={cap.start_date && cap.end_date ? formatDateRange(cap.start_date, cap.end_date) : undefined}
+      value={t('profile.policy.upTo', { amount: formatMoney(cap.max_per_night_fen) })}
+    />
+  );
+}
+
 export function PolicyLimits({ rules }: { rules: PolicyRules }): ReactNode {
   const { t, formatNumber } = useTranslation();
   const formatCap = (capFen: number): string => t('profile.policy.upTo', { amount: formatMoney(capFen) });
@@ -39,6 +54,19 @@ export function PolicyLimits({ rules }: { rules: PolicyRules }): ReactNode {
           label={t('profile.policy.international')}
           value={formatCap(rules.flight_max_international_price_fen)}
         />
+        {typeof rules.flight_min_advance_days === 'number' && (
+          <LimitRow
+            label={t('policies.advance.label')}
+            value={t('policies.advance.value', { count: rules.flight_min_advance_days })}
+          />
+        )}
+        {typeof rules.flight_max_above_lowest_fen === 'number' && (
+          <LimitRow
+            label={t('policies.lowestFare.label')}
+            description={t('policies.lowestFare.description')}
+            value={formatCap(rules.flight_max_above_lowest_fen)}
+          />
+        )}
       </PolicyCard>
       <PolicyCard topic="hotels" note={t('profile.policy.hotelsNote')}>
         {CITY_TIERS.map((tier) => (
@@ -48,6 +76,9 @@ export function PolicyLimits({ rules }: { rules: PolicyRules }): ReactNode {
             description={t(`profile.policy.tierCities.${tier}`)}
             value={formatCap(rules.hotel_max_per_night_fen[tier])}
           />
+        ))}
+        {rules.hotel_city_caps?.map((cap, index) => (
+          <CityCapRow key={index} cap={cap} />
         ))}
       </PolicyCard>
       <PolicyCard topic="trains">

@@ -1,24 +1,90 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { api } from '@/api/client';
 import { mergeChanges } from '@/api/merge-changes';
 import { RESOURCES_BY_TOPIC } from '@/api/query-client';
-import type { PolicyRules, PolicySimulation } from '@/api/schema';
+import type {
+  GradeUsage,
+  PolicyForm,
+  PolicyRules,
+  PolicySimulation,
+  PolicyView,
+  TravelPolicy,
+} from '@/api/schema';
+import { useCreateOnce } from '@/components/form/use-create-once';
 
-export function usePolicy(): UseQueryResult<PolicyRules> {
+const POLICY_META = { invalidates: RESOURCES_BY_TOPIC.policy };
+
+export function usePolicy(): UseQueryResult<TravelPolicy> {
   return useQuery({ queryKey: ['policy'], queryFn: () => api.get('/policy') });
 }
 
-/** The form's untouched fields must follow `rules`. */
-export function useUpdatePolicy(rules: PolicyRules): UseMutationResult<PolicyRules, Error, PolicyRules> {
+export function usePolicies(): UseQueryResult<PolicyView[]> {
+  return useQuery({ queryKey: ['admin', 'policies'], queryFn: () => api.get('/admin/policies') });
+}
+
+export function useGrades(): UseQueryResult<GradeUsage[]> {
+  return useQuery({ queryKey: ['admin', 'grades'], queryFn: () => api.get('/admin/grades') });
+}
+
+function fetchPolicy(policyId: string): Promise<PolicyView> {
+  return api.get('/admin/policies/{policy_id}', { path: { policy_id: policyId } });
+}
+
+export function usePolicyView(policyId: string): UseQueryResult<PolicyView> {
+  return useQuery({ queryKey: ['admin', 'policies', policyId], queryFn: () => fetchPolicy(policyId) });
+}
+
+function putPolicy({ id }: PolicyView, body: PolicyForm): Promise<PolicyView> {
+  return api.put('/admin/policies/{policy_id}', { path: { policy_id: id }, body });
+}
+
+export function createPolicyForm(policy?: PolicyView): PolicyForm {
+  return { name: policy?.name ?? '', grade_ids: policy?.grade_ids ?? [] };
+}
+
+/** Creates a policy if `policy` is undefined. */
+export function useSavePolicy(policy?: PolicyView): UseMutationResult<PolicyView, Error, PolicyForm> {
+  const [initialBody] = useState(createPolicyForm(policy));
+  const createPolicy = useCreateOnce<PolicyForm, PolicyView>({
+    create: (body, header) => api.post('/admin/policies', { body, header }),
+    fetch: fetchPolicy,
+    update: putPolicy,
+  });
   return useMutation({
-    mutationFn: async (edited) =>
-      api.put('/admin/policy', { body: mergeChanges(rules, edited, await api.get('/policy')) }),
-    meta: { invalidates: RESOURCES_BY_TOPIC.policy },
+    async mutationFn(body) {
+      if (!policy) return createPolicy(body);
+      return putPolicy(
+        policy,
+        mergeChanges(initialBody, body, createPolicyForm(await fetchPolicy(policy.id))),
+      );
+    },
+    meta: POLICY_META,
+  });
+}
+
+export function useDeletePolicy(policyId: string): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: () => api.delete('/admin/policies/{policy_id}', { path: { policy_id: policyId } }),
+    meta: POLICY_META,
+  });
+}
+
+/** The form's untouched fields must follow `policy.rules`. */
+export function useUpdateRules(policy: PolicyView): UseMutationResult<PolicyRules, Error, PolicyRules> {
+  return useMutation({
+    async mutationFn(rules) {
+      const body = mergeChanges(policy.rules, rules, (await fetchPolicy(policy.id)).rules);
+      return api.put('/admin/policy', { query: { policy_id: policy.id }, body });
+    },
+    meta: POLICY_META,
   });
 }
 
 /** Writes nothing. It is a mutation because the admin starts it and its errors belong to the form. */
-export function useSimulatePolicy(): UseMutationResult<PolicySimulation, Error, PolicyRules> {
-  return useMutation({ mutationFn: (body) => api.post('/admin/policy/simulation', { body }) });
+export function useSimulatePolicy(policyId: string): UseMutationResult<PolicySimulation, Error, PolicyRules> {
+  return useMutation({
+    mutationFn: (body) => api.post('/admin/policy/simulation', { query: { policy_id: policyId }, body }),
+  });
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import type { PolicyRules } from '@/api/schema';
 import { Header } from '@/components/header';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { QueryContent } from '@/components/query-content';
@@ -13,9 +14,14 @@ import { useProfile } from '@/session/profile-context';
 import { PolicyLimits } from './policy-limits';
 import { usePolicy } from './queries';
 
-function ApprovalRules({ isRequestRequired }: { isRequestRequired: boolean }): ReactNode {
-  const { t } = useTranslation();
+function ApprovalRules({ rules }: { rules: PolicyRules }): ReactNode {
+  const { t, formatList } = useTranslation();
   const { id, approver } = useProfile();
+  const isRequestRequired = rules.require_request;
+  const exemptTypes = isRequestRequired ? (rules.request_exempt_types ?? []) : [];
+  const exemptNote =
+    exemptTypes.length > 0 &&
+    t('policies.requestExempt', { types: formatList(exemptTypes.map((type) => t(`travel.types.${type}`))) });
   const requestKey = isRequestRequired ? 'requestRequired' : 'requestOptional';
   return (
     <RowGroup>
@@ -32,7 +38,7 @@ function ApprovalRules({ isRequestRequired }: { isRequestRequired: boolean }): R
         icon="assignment"
         tone={isRequestRequired ? 'warning' : 'primary'}
         title={t(`profile.policy.${requestKey}`)}
-        subtitle={t(`profile.policy.${requestKey}Note`)}
+        subtitle={[t(`profile.policy.${requestKey}Note`), exemptNote].filter(Boolean).join(' ')}
       />
     </RowGroup>
   );
@@ -43,13 +49,13 @@ export function TravelPolicyScreen(): ReactNode {
   const { company } = useProfile();
   const query = usePolicy();
   return (
-    <Screen header={<Header title={t('profile.policy.title')} subtitle={company.name} />}>
+    <Screen header={<Header title={t('profile.policy.title')} subtitle={query.data?.name || company.name} />}>
       <QueryContent query={query}>
         {(rules) => (
           <ScrollContent onRefresh={query.refetch}>
             <PolicyLimits rules={rules} />
             <Section title={t('profile.policy.approval')}>
-              <ApprovalRules isRequestRequired={rules.require_request} />
+              <ApprovalRules rules={rules} />
             </Section>
             <Section title={t('points.rules.title')}>
               <PointsRules />

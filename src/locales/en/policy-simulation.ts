@@ -8,6 +8,7 @@ export const policySimulation = {
   outOfPolicy: 'Orders out of policy',
   excess: 'Amount above the limits',
   points: 'Points earned',
+  missingRequest: 'Orders that lacked a required trip request',
   current: 'With the saved policy: %{value}',
   unchanged: 'No change',
   noEffect: 'These limits would have made no difference to those orders.',
@@ -15,8 +16,9 @@ export const policySimulation = {
   affectedCount: { one: '1 traveller', other: '%{travellers} travellers' },
   travellerOrders: '%{outOfPolicy} of %{orders} out of policy',
   travellerExcess: '%{amount} over',
+  travellerMissingRequest: '%{orders} without a trip request',
   travellerPoints: 'Points %{points}',
-  note: "Refunded orders, trip requests and cost centre budgets aren't counted.",
+  note: "Refunded orders and cost centre budgets aren't counted.",
   emptyTitle: 'No orders to compare yet',
   emptyMessage: 'Nothing was booked in the last %{days} days. You can still save these limits.',
 };

@@ -21,6 +21,7 @@ export { orders } from './orders';
 export { orphanedOrders } from './orphaned-orders';
 export { places } from './places';
 export { points } from './points';
+export { policies } from './policies';
 export { policySimulation } from './policy-simulation';
 export { profile } from './profile';
 export { reports } from './reports';

@@ -12,7 +12,9 @@ class AuditCategory(StrEnum):
 
 
 class AuditAction(StrEnum):
+    POLICY_CREATED = "policy_created"
     POLICY_UPDATED = "policy_updated"
+    POLICY_DELETED = "policy_deleted"
     AGREEMENT_CREATED = "agreement_created"
     AGREEMENT_UPDATED = "agreement_updated"
     AGREEMENT_DELETED = "agreement_deleted"
@@ -53,7 +55,9 @@ class AuditAction(StrEnum):
 
 ACTIONS_BY_CATEGORY = {
     AuditCategory.POLICY: [
+        AuditAction.POLICY_CREATED,
         AuditAction.POLICY_UPDATED,
+        AuditAction.POLICY_DELETED,
         AuditAction.AGREEMENT_CREATED,
         AuditAction.AGREEMENT_UPDATED,
         AuditAction.AGREEMENT_DELETED,

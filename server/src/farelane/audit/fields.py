@@ -19,6 +19,11 @@ class AuditField(StrEnum):
     MEAL_MAX_PER_PERSON_FEN = "meal_max_per_person_fen"
     MEAL_MAX_DINER_COUNT = "meal_max_diner_count"
     REQUIRE_REQUEST = "require_request"
+    REQUEST_EXEMPT_TYPES = "request_exempt_types"
+    HOTEL_CITY_CAPS = "hotel_city_caps"
+    FLIGHT_MIN_ADVANCE_DAYS = "flight_min_advance_days"
+    FLIGHT_MAX_ABOVE_LOWEST_FEN = "flight_max_above_lowest_fen"
+    GRADES = "grades"
 
     SUPPLIER = "supplier"
     CODE = "code"

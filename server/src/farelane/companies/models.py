@@ -87,9 +87,15 @@ class Department(TenantRecord, kw_only=True):
 
 class Grade(TenantRecord, kw_only=True):
     __tablename__ = "grades"
-    __table_args__ = (UniqueConstraint("id", "company_id"), UniqueConstraint("company_id", "name"))
+    __table_args__ = (
+        UniqueConstraint("id", "company_id"),
+        UniqueConstraint("company_id", "name"),
+        create_tenant_foreign_key("policy_id", "policies"),
+    )
 
     name: Mapped[str]
+    # None for the company's default policy.
+    policy_id: Mapped[UUID | None] = mapped_column(default=None)
 
 
 class LegalEntity(TenantRecord, kw_only=True):

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from enum import StrEnum
 from typing import Self
 
@@ -36,6 +37,12 @@ class LocalizedText(BaseModel):
             return self.translate(language).format(**values)
 
         return type(self)(en=render(Language.EN), zh=render(Language.ZH))
+
+
+def join_texts(texts: Sequence[LocalizedText], separator: LocalizedText) -> LocalizedText:
+    return LocalizedText(
+        en=separator.en.join(text.en for text in texts), zh=separator.zh.join(text.zh for text in texts)
+    )
 
 
 def parse_accept_language(header: str | None) -> Language:

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.companies.models import User
 from farelane.core.errors import InvalidFieldError
 from farelane.core.language import LocalizedText
 from farelane.expenses.caps import calculate_item_cap
@@ -14,7 +15,7 @@ from farelane.expenses.models import Claim, ClaimItem, ClaimOrder, Receipt
 from farelane.expenses.queries import build_confirmed_order_filter
 from farelane.expenses.receipts import UNATTACHED_RETENTION
 from farelane.expenses.schemas import ClaimForm
-from farelane.policies.service import get_policy_rules
+from farelane.policies.queries import get_user_policy
 from farelane.travel.orders.models import ORDER_NET_COST_FEN, Order
 from farelane.travel.trips.models import Trip
 
@@ -68,7 +69,7 @@ async def build_order_lines(session: AsyncSession, claim: Claim, order_ids: list
 
 
 async def build_items(
-    session: AsyncSession, claim: Claim, *, form: ClaimForm, trip: Trip | None, now: datetime
+    session: AsyncSession, claim: Claim, *, claimant: User, form: ClaimForm, trip: Trip | None, now: datetime
 ) -> list[ClaimItem]:
     """Also cancels the scheduled deletion of the items' receipts."""
     if not form.items:
@@ -83,7 +84,7 @@ async def build_items(
     )
     attached_ids = set(await session.scalars(attach_receipts))
     lines = []
-    rules = await get_policy_rules(session, claim.company_id)
+    rules = await get_user_policy(session, claimant)
     for index, item in enumerate(form.items):
         if item.receipt_id is None and not form.is_draft:
             raise InvalidFieldError(f"items.{index}.receipt_id", RECEIPT_REQUIRED)

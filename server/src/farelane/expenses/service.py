@@ -84,7 +84,7 @@ async def save_claim(
 ) -> None:
     trip = await get_own_trip(session, user=claimant, trip_id=form.trip_id) if form.trip_id else None
     order_lines = await build_order_lines(session, claim, form.order_ids)
-    items = await build_items(session, claim, form=form, trip=trip, now=now)
+    items = await build_items(session, claim, claimant=claimant, form=form, trip=trip, now=now)
     reset_to_draft(claim)
     claim.purpose = form.purpose
     claim.trip_id = form.trip_id

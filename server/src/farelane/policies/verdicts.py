@@ -1,19 +1,23 @@
 """The policy check. Pure functions that searches, bookings, changes and approvals all call."""
 
+from datetime import date, timedelta
 from typing import assert_never
 
-from farelane.cities.catalog import get_city, is_international_route
+from farelane.cities.catalog import is_international_route
 from farelane.points.rules import calculate_earned_points
 from farelane.policies.inputs import PolicyInput, build_policy_input
 from farelane.policies.schemas import (
+    AdvanceViolation,
     BudgetViolation,
     CabinViolation,
     DinerCountViolation,
+    FlightContext,
+    LowestFareViolation,
     PolicyLimit,
-    PolicyRules,
     PriceUnit,
     PriceViolation,
     SeatClassViolation,
+    TravelPolicy,
     Verdict,
     Violation,
 )
@@ -24,7 +28,28 @@ CABIN_RANKS = {cabin: rank for rank, cabin in enumerate(Cabin)}
 SEAT_CLASS_RANKS = {seat_class: rank for rank, seat_class in enumerate(SeatClass)}
 
 
-def get_limit(rules: PolicyRules, travel_type: TravelType, city_ids: list[str]) -> PolicyLimit:
+def get_hotel_limit(
+    rules: TravelPolicy, city_id: str, check_in_date: date | None, night_count: int
+) -> PolicyLimit:
+    nights = [check_in_date and check_in_date + timedelta(days=index) for index in range(night_count)]
+    caps_fen = [rules.get_hotel_cap_fen(city_id, night) for night in nights]
+    return PolicyLimit(
+        max_unit_price_fen=sum(caps_fen) // night_count,
+        unit=PriceUnit.NIGHT,
+        max_total_fen=sum(caps_fen) if len(set(caps_fen)) > 1 else None,
+        policy_name=rules.name,
+    )
+
+
+def get_limit(
+    rules: TravelPolicy,
+    travel_type: TravelType,
+    city_ids: list[str],
+    *,
+    start_date: date | None,
+    night_count: int,
+) -> PolicyLimit:
+    """Only a hotel's limit depends on `start_date` and `night_count`."""
     match travel_type:
         case TravelType.FLIGHT:
             max_price_fen = (
@@ -33,30 +58,53 @@ def get_limit(rules: PolicyRules, travel_type: TravelType, city_ids: list[str]) 
                 else rules.flight_max_domestic_price_fen
             )
             return PolicyLimit(
-                max_unit_price_fen=max_price_fen, unit=PriceUnit.TICKET, max_cabin=rules.flight_max_cabin
+                max_unit_price_fen=max_price_fen,
+                unit=PriceUnit.TICKET,
+                max_cabin=rules.flight_max_cabin,
+                min_advance_days=rules.flight_min_advance_days,
+                max_above_lowest_fen=rules.flight_max_above_lowest_fen,
+                policy_name=rules.name,
             )
         case TravelType.HOTEL:
-            max_price_fen = getattr(rules.hotel_max_per_night_fen, get_city(city_ids[0]).tier)
-            return PolicyLimit(max_unit_price_fen=max_price_fen, unit=PriceUnit.NIGHT)
+            return get_hotel_limit(rules, city_ids[0], start_date, night_count)
         case TravelType.TRAIN:
             return PolicyLimit(
-                max_unit_price_fen=None, unit=PriceUnit.TICKET, max_seat_class=rules.train_max_seat
+                max_unit_price_fen=None,
+                unit=PriceUnit.TICKET,
+                max_seat_class=rules.train_max_seat,
+                policy_name=rules.name,
             )
         case TravelType.CAR:
-            return PolicyLimit(max_unit_price_fen=rules.car_max_per_ride_fen, unit=PriceUnit.RIDE)
+            return PolicyLimit(
+                max_unit_price_fen=rules.car_max_per_ride_fen, unit=PriceUnit.RIDE, policy_name=rules.name
+            )
         case TravelType.MEAL:
             return PolicyLimit(
                 max_unit_price_fen=rules.meal_max_per_person_fen,
                 unit=PriceUnit.PERSON,
                 max_diner_count=rules.meal_max_diner_count,
+                policy_name=rules.name,
             )
         case _:
             assert_never(travel_type)
 
 
-def evaluate_offer(rules: PolicyRules, offer: SupplierOffer, *, pays_excess: bool = False) -> Verdict:
-    limit = get_limit(rules, offer.details.type, offer.details.city_ids)
-    return apply_limit(limit, offer, pays_excess=pays_excess)
+def evaluate_offer(
+    rules: TravelPolicy,
+    offer: SupplierOffer,
+    *,
+    flight_context: FlightContext | None,
+    pays_excess: bool = False,
+) -> Verdict:
+    details = offer.details
+    limit = get_limit(
+        rules,
+        details.type,
+        details.city_ids,
+        start_date=details.starts_at.date(),
+        night_count=details.unit_count,
+    )
+    return apply_limit(limit, offer, flight_context=flight_context, pays_excess=pays_excess)
 
 
 def get_cap_fen(limit: PolicyLimit, policy_input: PolicyInput) -> int:
@@ -67,7 +115,7 @@ def get_cap_fen(limit: PolicyLimit, policy_input: PolicyInput) -> int:
         }
         allowed_ranks = [rank for rank in fare_by_rank if rank <= SEAT_CLASS_RANKS[limit.max_seat_class]]
         return fare_by_rank[max(allowed_ranks)] if allowed_ranks else 0
-    return (limit.max_unit_price_fen or 0) * policy_input.unit_count
+    return limit.max_total_fen or (limit.max_unit_price_fen or 0) * policy_input.unit_count
 
 
 def list_detail_violations(limit: PolicyLimit, policy_input: PolicyInput) -> list[Violation]:
@@ -83,8 +131,28 @@ def list_detail_violations(limit: PolicyLimit, policy_input: PolicyInput) -> lis
     return []
 
 
-def apply_limit(limit: PolicyLimit, offer: SupplierOffer, *, pays_excess: bool = False) -> Verdict:
-    return evaluate_input(limit, build_policy_input(offer), pays_excess=pays_excess)
+def list_flight_violations(limit: PolicyLimit, context: FlightContext, *, price_fen: int) -> list[Violation]:
+    violations: list[Violation] = []
+    if limit.min_advance_days and context.advance_days < limit.min_advance_days:
+        violations.append(
+            AdvanceViolation(limit_days=limit.min_advance_days, actual_days=context.advance_days)
+        )
+    limit_fen, lowest_fen = limit.max_above_lowest_fen, context.nearby_lowest_fen
+    if limit_fen is not None and lowest_fen is not None and price_fen - lowest_fen > limit_fen:
+        violations.append(
+            LowestFareViolation(lowest_fen=lowest_fen, limit_fen=limit_fen, actual_fen=price_fen - lowest_fen)
+        )
+    return violations
+
+
+def apply_limit(
+    limit: PolicyLimit,
+    offer: SupplierOffer,
+    *,
+    flight_context: FlightContext | None = None,
+    pays_excess: bool = False,
+) -> Verdict:
+    return evaluate_input(limit, build_policy_input(offer, flight_context), pays_excess=pays_excess)
 
 
 def evaluate_input(limit: PolicyLimit, policy_input: PolicyInput, *, pays_excess: bool) -> Verdict:
@@ -109,6 +177,8 @@ def evaluate_input(limit: PolicyLimit, policy_input: PolicyInput, *, pays_excess
             )
         )
     violations += list_detail_violations(limit, policy_input)
+    if policy_input.flight_context:
+        violations += list_flight_violations(limit, policy_input.flight_context, price_fen=price_fen)
 
     return Verdict(
         in_policy=not violations,
@@ -118,6 +188,7 @@ def evaluate_input(limit: PolicyLimit, policy_input: PolicyInput, *, pays_excess
         violations=violations,
         points=0 if violations else points,
         traveller_paid_fen=traveller_paid_fen,
+        flight_context=policy_input.flight_context,
     )
 
 
@@ -135,7 +206,12 @@ def add_budget_violations(verdict: Verdict, violations: list[BudgetViolation]) -
 
 def reevaluate_offer(previous: Verdict, offer: SupplierOffer) -> Verdict:
     """Judge the repriced `offer` by the limit and payment choice of `previous`. Keep its budget violation."""
-    verdict = apply_limit(previous.limit, offer, pays_excess=previous.traveller_paid_fen > 0)
+    verdict = apply_limit(
+        previous.limit,
+        offer,
+        flight_context=previous.flight_context,
+        pays_excess=previous.traveller_paid_fen > 0,
+    )
     return add_budget_violations(verdict, get_budget_violations(previous))
 
 

@@ -38,6 +38,8 @@ VIOLATION_NAMES = {
     "cabin": LocalizedText(en="{category} above the allowed cabin", zh="{category}舱位超标"),
     "seat_class": LocalizedText(en="{category} above the allowed seat", zh="{category}席别超标"),
     "diner_count": LocalizedText(en="{category} with too many diners", zh="{category}人数超标"),
+    "advance": LocalizedText(en="{category} booked too late", zh="{category}未提前预订"),
+    "lowest_fare": LocalizedText(en="{category} above the lowest fare", zh="{category}高于邻近最低价"),
     "budget": LocalizedText(en="{category} over the monthly budget", zh="{category}超出月度预算"),
 }
 OTHER_VIOLATION_NAME = LocalizedText(en="{category} outside the policy", zh="{category}不符合标准")

@@ -24,6 +24,8 @@ POLICY_CHANGES = st.fixed_dictionaries(
         "car_max_per_ride_fen": st.integers(30_00, 200_00),
         "meal_max_per_person_fen": st.integers(40_00, 200_00),
         "meal_max_diner_count": st.integers(1, 4),
+        "flight_min_advance_days": st.none() | st.integers(1, 8),
+        "flight_max_above_lowest_fen": st.none() | st.integers(0, 300_00),
     }
 )
 QUERIES = [
@@ -91,6 +93,7 @@ async def test_simulated_verdict_equals_the_verdict_of_booking_under_that_policy
         "out_of_policy_count": int(not verdict["in_policy"]),
         "excess_fen": 0 if verdict["in_policy"] else max(0, rebooked["price_fen"] - verdict["cap_fen"]),
         "points": verdict["points"],
+        "missing_request_count": 0,
     }
 
 
@@ -118,7 +121,12 @@ async def test_travellers_are_ranked_by_impact_and_unaffected_ones_are_omitted(a
 
     simulation = await simulate_policy(admin, flight_max_domestic_price_fen=700_00)
 
-    assert simulation["change"] == {"out_of_policy_count": 2, "excess_fen": 880_00, "points": -172}
+    assert simulation["change"] == {
+        "out_of_policy_count": 2,
+        "excess_fen": 880_00,
+        "points": -172,
+        "missing_request_count": 0,
+    }
     assert [row["traveller"]["id"] for row in simulation["most_affected"]] == [colleague.id, traveller.id]
 
 

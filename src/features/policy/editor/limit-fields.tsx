@@ -7,12 +7,15 @@ import { useTranslation } from '@/locales/use-translation';
 
 import { CABINS, CITY_TIERS, SEAT_CLASSES } from '../describe-policy';
 import { PolicyCard } from '../policy-card';
+import { CityCapFields } from './city-cap-fields';
 import type { PolicyFormValues } from './form-values';
 
 export function LimitFields({ control }: { control: Control<PolicyFormValues> }): ReactNode {
   const { t } = useTranslation();
   const cabin = useController({ control, name: 'flight_max_cabin' }).field;
   const seatClass = useController({ control, name: 'train_max_seat' }).field;
+  const validateCount = (text: string): string | undefined =>
+    /^\d*$/.test(text.trim()) ? undefined : t('admin.policy.wholeNumber');
   return (
     <>
       <PolicyCard topic="flights" note={t('profile.policy.flightsNote')}>
@@ -32,6 +35,22 @@ export function LimitFields({ control }: { control: Control<PolicyFormValues> })
           name="flight_max_international_price_fen"
           label={t('profile.policy.international')}
         />
+        <FormTextField
+          control={control}
+          name="flight_min_advance_days"
+          label={t('policies.advance.field')}
+          placeholder={t('policies.noRule')}
+          inputMode="numeric"
+          validate={validateCount}
+        />
+        <FormMoneyField
+          control={control}
+          name="flight_max_above_lowest_fen"
+          isRequired={false}
+          label={t('policies.lowestFare.field')}
+          placeholder={t('policies.noRule')}
+          hint={t('policies.lowestFare.hint')}
+        />
       </PolicyCard>
       <PolicyCard topic="hotels" note={t('profile.policy.hotelsNote')}>
         {CITY_TIERS.map((tier) => (
@@ -43,6 +62,7 @@ export function LimitFields({ control }: { control: Control<PolicyFormValues> })
             hint={t(`profile.policy.tierCities.${tier}`)}
           />
         ))}
+        <CityCapFields control={control} />
       </PolicyCard>
       <PolicyCard topic="trains">
         <SelectField
@@ -63,7 +83,7 @@ export function LimitFields({ control }: { control: Control<PolicyFormValues> })
           isRequired
           label={t('profile.policy.diners')}
           inputMode="numeric"
-          validate={(text) => (/^\d+$/.test(text.trim()) ? undefined : t('admin.policy.wholeNumber'))}
+          validate={validateCount}
         />
       </PolicyCard>
     </>

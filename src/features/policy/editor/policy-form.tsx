@@ -1,15 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import type { PolicyRules } from '@/api/schema';
-import { Banner, ErrorBanner } from '@/components/banner';
+import type { PolicyView } from '@/api/schema';
+import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { Card } from '@/components/card';
 import { DiscardGuard } from '@/components/form/discard-guard';
 import { getFormError, showFieldErrors } from '@/components/form/field-errors';
-import { SwitchRow } from '@/components/form/switch-row';
 import { BottomBar } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Sheet } from '@/components/sheet';
@@ -18,20 +16,26 @@ import { useTranslation } from '@/locales/use-translation';
 
 import { createPolicyFormValues, type PolicyFormValues, readPolicyRules } from './form-values';
 import { LimitFields } from './limit-fields';
-import { useSimulatePolicy, useUpdatePolicy } from '../queries';
+import { useSimulatePolicy, useUpdateRules } from '../queries';
+import { RequestFields } from './request-fields';
 import { SimulationResult } from './simulation-result';
 
-export function PolicyForm({ rules }: { rules: PolicyRules }): ReactNode {
+interface PolicyFormProps {
+  policy: PolicyView;
+  header: ReactNode;
+  footer?: ReactNode;
+}
+
+export function PolicyForm({ policy, header, footer }: PolicyFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // The first `rules` can be stale, so untouched fields follow each refetch.
+  // The first `policy` can be stale, so untouched fields follow each refetch.
   const { control, handleSubmit, setError, formState } = useForm<PolicyFormValues>({
-    values: createPolicyFormValues(rules),
+    values: createPolicyFormValues(policy.rules),
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
-  const requireRequest = useController({ control, name: 'require_request' }).field;
-  const updatePolicy = useUpdatePolicy(rules);
-  const simulatePolicy = useSimulatePolicy();
+  const updatePolicy = useUpdateRules(policy);
+  const simulatePolicy = useSimulatePolicy(policy.id);
   const runSimulation = handleSubmit((values) => {
     updatePolicy.reset();
     simulatePolicy.mutate(readPolicyRules(values), { onError: (error) => showFieldErrors(error, setError) });
@@ -41,7 +45,7 @@ export function PolicyForm({ rules }: { rules: PolicyRules }): ReactNode {
     updatePolicy.mutate(readPolicyRules(values), {
       onSuccess: () => {
         showToast(t('admin.policy.saved'));
-        navigation.dispatch(StackActions.popTo('AdminConsole'));
+        navigation.dispatch(StackActions.popTo(policy.is_default ? 'AdminConsole' : 'PolicyEditor'));
       },
       onError: (error) => showFieldErrors(error, setError),
     });
@@ -49,16 +53,10 @@ export function PolicyForm({ rules }: { rules: PolicyRules }): ReactNode {
   return (
     <>
       <ScrollContent>
-        <Banner tone="primary" message={t('admin.policy.note')} />
-        <Card>
-          <SwitchRow
-            label={t('admin.policy.requireRequest')}
-            description={t('admin.policy.requireRequestNote')}
-            value={requireRequest.value}
-            onChange={requireRequest.onChange}
-          />
-        </Card>
+        {header}
+        <RequestFields control={control} />
         <LimitFields control={control} />
+        {footer}
       </ScrollContent>
       <BottomBar>
         <ErrorBanner error={getFormError(updatePolicy.error)} onRetry={submitForm} />

@@ -21,6 +21,8 @@ function TravellerRow({ comparison }: { comparison: TravellerComparison }): Reac
     }),
     proposed.excess_fen &&
       t('policySimulation.travellerExcess', { amount: formatMoney(proposed.excess_fen) }),
+    proposed.missing_request_count &&
+      t('policySimulation.travellerMissingRequest', { orders: formatNumber(proposed.missing_request_count) }),
     change.points &&
       t('policySimulation.travellerPoints', { points: formatChange(change.points, formatNumber) }),
   ];

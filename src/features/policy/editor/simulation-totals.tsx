@@ -18,10 +18,18 @@ export function SimulationTotals({ simulation }: { simulation: PolicySimulation 
     { field: 'out_of_policy_count', label: t('policySimulation.outOfPolicy'), formatValue: formatNumber },
     { field: 'excess_fen', label: t('policySimulation.excess'), formatValue: formatMoney },
     { field: 'points', label: t('policySimulation.points'), formatValue: formatNumber },
+    {
+      field: 'missing_request_count',
+      label: t('policySimulation.missingRequest'),
+      formatValue: formatNumber,
+    },
   ] as const;
+  const involvesRequests =
+    simulation.current.missing_request_count + simulation.proposed.missing_request_count > 0;
+  const shownRows = rows.filter(({ field }) => involvesRequests || field !== 'missing_request_count');
   return (
     <Card>
-      {rows.map(({ field, label, formatValue }, index) => {
+      {shownRows.map(({ field, label, formatValue }, index) => {
         const change = simulation.change[field];
         const proposedText = formatValue(simulation.proposed[field]);
         const currentText = t('policySimulation.current', { value: formatValue(simulation.current[field]) });

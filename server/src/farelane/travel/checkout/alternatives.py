@@ -52,7 +52,12 @@ def select_alternative(
 
     Return None if `chosen` is itself within that limit, as it is when only a budget is exceeded.
     """
-    if apply_limit(verdict.limit, chosen, pays_excess=verdict.traveller_paid_fen > 0).in_policy:
+    if apply_limit(
+        verdict.limit,
+        chosen,
+        flight_context=verdict.flight_context,
+        pays_excess=verdict.traveller_paid_fen > 0,
+    ).in_policy:
         return None
     company_paid_fen = chosen.price_fen - verdict.traveller_paid_fen
     remaining_amounts_fen = [violation.remaining_fen for violation in get_budget_violations(verdict)]
@@ -67,7 +72,11 @@ def select_alternative(
         for candidate in candidates
         if candidate.offer.price_fen <= max_price_fen
         and is_on_sale(candidate.offer.details, now)
-        and (candidate_verdict := apply_limit(verdict.limit, candidate.offer)).in_policy
+        and (
+            candidate_verdict := apply_limit(
+                verdict.limit, candidate.offer, flight_context=candidate.get_flight_context(now)
+            )
+        ).in_policy
     ]
     return min(alternatives, key=lambda item: get_sort_key(chosen, item.offer), default=None)
 

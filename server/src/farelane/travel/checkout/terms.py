@@ -90,7 +90,7 @@ async def get_order_terms(
     if blocker is None and accepted_types and not (document and traveller.mobile):
         needs_passport = accepted_types == [DocumentType.PASSPORT]
         blocker = Blocker.PASSPORT_REQUIRED if needs_passport else Blocker.TRAVELLER_DETAILS_REQUIRED
-    views = [build_offer_view(leg, eligibility.rules, pays_excess=pays_excess) for leg in legs]
+    views = [build_offer_view(leg, eligibility.rules, now=now, pays_excess=pays_excess) for leg in legs]
     cost_centre = eligibility.cost_centre
     budget_violations = await list_budget_violations(
         session,

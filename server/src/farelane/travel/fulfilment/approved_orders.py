@@ -4,10 +4,8 @@ import asyncio
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
-
 from farelane.companies.models import User
-from farelane.policies.models import Policy
+from farelane.policies.queries import get_user_policy
 from farelane.policies.schemas import Violation
 from farelane.runtime import Runtime
 from farelane.supplier_calls import call_supplier
@@ -67,13 +65,10 @@ async def require_eligible_order(locked: LockedOrder) -> None:
     """While an order waits for approval, its traveller can be deactivated and its trip can be cancelled."""
     if not locked.traveller.is_active:
         raise InactiveTravellerError(name=locked.traveller.name)
-    if trip_id := locked.order.trip_id:
-        rules = await locked.session.scalar(
-            select(Policy.rules)
-            .join(Trip, Trip.company_id == Policy.company_id)
-            .where(Trip.id == trip_id, Trip.status == TripStatus.CANCELLED)
-        )
-        if rules and rules.require_request:
+    trip = await locked.session.get(Trip, locked.order.trip_id) if locked.order.trip_id else None
+    if trip and trip.status is TripStatus.CANCELLED:
+        rules = await get_user_policy(locked.session, locked.traveller)
+        if rules.requires_request(locked.order.type):
             raise RequiredTripCancelledError
 
 

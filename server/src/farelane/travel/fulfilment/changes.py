@@ -6,6 +6,7 @@ from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField
 from farelane.companies.models import User
 from farelane.core.idempotency import IdempotentRequest
+from farelane.policies.schemas import FlightContext
 from farelane.policies.verdicts import build_change_verdict, evaluate_offer
 from farelane.runtime import Runtime
 from farelane.supplier_calls import call_supplier, require_accepted
@@ -40,12 +41,23 @@ async def quote_change(runtime: Runtime, *, user: User, order_id: UUID, offer_id
     if (proposed.type, proposed.city_ids) != (current.type, current.city_ids):
         raise IncompatibleChangeError
     return await fetch_change_quote(
-        runtime, order, user=user, supplier_offer_id=stored.offer.id, lowest_price_fen=stored.lowest_price_fen
+        runtime,
+        order,
+        user=user,
+        supplier_offer_id=stored.offer.id,
+        lowest_price_fen=stored.lowest_price_fen,
+        flight_context=stored.get_flight_context(order.created_at),
     )
 
 
 async def fetch_change_quote(
-    runtime: Runtime, order: Order, *, user: User, supplier_offer_id: str, lowest_price_fen: int
+    runtime: Runtime,
+    order: Order,
+    *,
+    user: User,
+    supplier_offer_id: str,
+    lowest_price_fen: int,
+    flight_context: FlightContext | None,
 ) -> ChangeQuoteView:
     result = await call_supplier(runtime, runtime.gateway.quote_change(order.booking_id, supplier_offer_id))
     quote = require_accepted(result)
@@ -64,7 +76,9 @@ async def fetch_change_quote(
             for_update=False,
         )
         verdict = build_change_verdict(
-            evaluate_offer(eligibility.rules, quote.offer), budget_violations, previous=order.verdict
+            evaluate_offer(eligibility.rules, quote.offer, flight_context=flight_context),
+            budget_violations,
+            previous=order.verdict,
         )
         assignees = [] if verdict.in_policy else await route_approval(session, order.traveller, [user.id])
     change = ChangeTerms(
@@ -109,7 +123,9 @@ async def submit_change(
         for_update=True,
     )
     verdict = build_change_verdict(
-        evaluate_offer(eligibility.rules, change.offer), budget_violations, previous=locked.order.verdict
+        evaluate_offer(eligibility.rules, change.offer, flight_context=change.verdict.flight_context),
+        budget_violations,
+        previous=locked.order.verdict,
     )
     policy_reason = require_policy_reason(verdict, form.policy_reason)
     amendment.change = change.model_copy(
@@ -149,5 +165,6 @@ async def change_order(
             user=user,
             supplier_offer_id=change.offer.id,
             lowest_price_fen=change.lowest_price_fen,
+            flight_context=change.verdict.flight_context,
         )
         raise QuoteExpiredError(quote) from error

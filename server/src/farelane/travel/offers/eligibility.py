@@ -10,9 +10,10 @@ from farelane.companies.models import Company, CostCentre, User
 from farelane.core.errors import ApiError
 from farelane.core.language import LocalizedText
 from farelane.policies.models import Policy
-from farelane.policies.schemas import PolicyRules
+from farelane.policies.queries import build_policy_id
+from farelane.policies.schemas import TravelPolicy
 from farelane.supplier_calls import REJECTION_MESSAGES
-from farelane.suppliers.details import CarDetails, Details, MealDetails
+from farelane.suppliers.details import CarDetails, Details, MealDetails, TravelType
 from farelane.suppliers.schemas import RejectionReason
 from farelane.travel.offers.schemas import Blocker
 from farelane.travel.trips.coverage import find_covering_trip
@@ -48,14 +49,20 @@ class BookingBlockedError(ApiError):
 
 @dataclass(frozen=True)
 class Eligibility:
-    rules: PolicyRules
+    rules: TravelPolicy
     trip: Trip | None
     cost_centre: CostCentre | None
     blocker: Blocker | None
 
 
 async def check_eligibility(
-    session: AsyncSession, *, user: User, city_ids: list[str], start_date: date, end_date: date
+    session: AsyncSession,
+    *,
+    user: User,
+    travel_type: TravelType,
+    city_ids: list[str],
+    start_date: date,
+    end_date: date,
 ) -> Eligibility:
     trip = await find_covering_trip(
         session, user_id=user.id, city_ids=city_ids, start_date=start_date, end_date=end_date
@@ -63,17 +70,18 @@ async def check_eligibility(
     trip_cost_centre_id = trip.cost_centre_id if trip else None
     is_candidate = and_(CostCentre.id.in_([trip_cost_centre_id, user.cost_centre_id]), CostCentre.is_active)
     rows = await session.execute(
-        select(Policy.rules, Company.is_activated, CostCentre)
+        select(Policy, Company.is_activated, CostCentre)
         .join_from(Policy, Company)
         .outerjoin(CostCentre, is_candidate)
-        .where(Company.id == user.company_id)
+        .where(Policy.id == build_policy_id(user.company_id, user.grade_id))
         .order_by(CostCentre.id.is_distinct_from(trip_cost_centre_id))
         .limit(1)
     )
-    rules, is_activated, cost_centre = rows.one()
+    policy, is_activated, cost_centre = rows.one()
+    rules = policy.to_travel_policy()
     if not is_activated:
         return Eligibility(rules, trip, cost_centre, Blocker.COMPANY_NOT_ACTIVATED)
-    blocker = Blocker.TRIP_REQUIRED if rules.require_request and not trip else None
+    blocker = Blocker.TRIP_REQUIRED if rules.requires_request(travel_type) and not trip else None
     return Eligibility(rules, trip, cost_centre, blocker)
 
 
@@ -87,6 +95,7 @@ async def check_offer_eligibility(
     return await check_eligibility(
         session,
         user=user,
+        travel_type=details.type,
         city_ids=[details.city_ids[0], last_leg.city_ids[-1]],
         start_date=details.starts_at.date(),
         end_date=ends_at.date(),

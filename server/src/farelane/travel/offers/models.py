@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import ARRAY, BigInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
 from farelane.core.database import TenantRecord, create_tenant_foreign_key
@@ -16,4 +17,6 @@ class Search(TenantRecord, kw_only=True):
     # One `SupplierOffer` a line, as JSON, compressed with zlib. Writing 100 offers as JSONB is much slower.
     compressed_offers: Mapped[bytes]
     lowest_price_fen: Mapped[int]
+    # For each offer of a flight search, the lowest fare that departs close to it.
+    nearby_lowest_fares_fen: Mapped[list[int]] = mapped_column(ARRAY(BigInteger), server_default="{}")
     created_at: Mapped[datetime] = mapped_column(index=True)

@@ -35,6 +35,7 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
         eligibility = await check_eligibility(
             session,
             user=changed_order.traveller if changed_order else parties.traveller,
+            travel_type=parameters.type,
             city_ids=parsed.city_ids,
             start_date=parsed.start_date,
             end_date=parsed.end_date,
@@ -78,7 +79,10 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
             store_transfer(session, connection, user=user, rules=eligibility.rules, budget=budget, now=now)
             for connection in connections
         ]
-    views = [build_offer_view(offer, eligibility.rules) for offer in stored]
+    views = [
+        build_offer_view(offer, eligibility.rules, now=changed_order.created_at if changed_order else now)
+        for offer in stored
+    ]
     for view in views:
         if changed_order:
             apply_change_budget(view, budget, order=changed_order)
@@ -90,7 +94,13 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
         transfers=transfers,
         are_transfers_incomplete=has_failed_leg,
         sales_open_at=result.sales_open_at,
-        limit=get_limit(eligibility.rules, parameters.type, parsed.city_ids),
+        limit=get_limit(
+            eligibility.rules,
+            parameters.type,
+            parsed.city_ids,
+            start_date=parsed.start_date,
+            night_count=(parsed.end_date - parsed.start_date).days,
+        ),
         trip=eligibility.trip,
         blocker=eligibility.blocker,
     )

@@ -12,6 +12,8 @@ from farelane.companies.models import User
 from farelane.core.errors import ApiError
 from farelane.core.language import LocalizedText
 from farelane.policies.agreements import get_agreement_codes
+from farelane.policies.inputs import build_flight_context, list_nearby_lowest_fares
+from farelane.policies.schemas import FlightContext
 from farelane.runtime import Runtime
 from farelane.supplier_calls import call_supplier, require_accepted
 from farelane.suppliers.schemas import RateType, SupplierOffer
@@ -33,6 +35,17 @@ class StoredOffer:
     id: str
     offer: SupplierOffer
     lowest_price_fen: int
+    nearby_lowest_fen: int | None = None
+
+    def get_flight_context(self, booked_at: datetime) -> FlightContext | None:
+        return build_flight_context(self.offer, nearby_lowest_fen=self.nearby_lowest_fen, booked_at=booked_at)
+
+
+def build_stored_offer(search: Search, index: int, offer: SupplierOffer) -> StoredOffer:
+    fares_fen = search.nearby_lowest_fares_fen
+    return StoredOffer(
+        f"{search.id.hex}.{index}", offer, search.lowest_price_fen, fares_fen[index] if fares_fen else None
+    )
 
 
 def store_offers(
@@ -43,34 +56,29 @@ def store_offers(
         user_id=user.id,
         compressed_offers=zlib.compress(b"\n".join(map(OFFER_ADAPTER.dump_json, offers)), zlib.Z_BEST_SPEED),
         lowest_price_fen=lowest_price_fen,
+        nearby_lowest_fares_fen=list_nearby_lowest_fares(offers),
         created_at=now,
     )
     session.add(search)
-    return [
-        StoredOffer(f"{search.id.hex}.{index}", offer, lowest_price_fen) for index, offer in enumerate(offers)
-    ]
+    return [build_stored_offer(search, index, offer) for index, offer in enumerate(offers)]
 
 
-async def read_search(session: AsyncSession, *, user: User, search_id: str) -> tuple[list[bytes], int]:
-    """Return each offer's JSON and the lowest price. There are no offers if `user` has no such search."""
-    statement = select(Search.compressed_offers, Search.lowest_price_fen).where(
-        Search.id == UUID(search_id), Search.user_id == user.id
-    )
-    row = (await session.execute(statement)).first()
-    if row is None:
-        return [], 0
-    return zlib.decompress(row.compressed_offers).splitlines(), row.lowest_price_fen
+async def find_search(session: AsyncSession, *, user: User, search_id: str) -> Search | None:
+    return await session.scalar(select(Search).where(Search.id == UUID(search_id), Search.user_id == user.id))
+
+
+def list_offer_lines(search: Search) -> list[bytes]:
+    return zlib.decompress(search.compressed_offers).splitlines()
 
 
 async def get_stored_offer(session: AsyncSession, *, user: User, offer_id: str) -> StoredOffer:
     match = re.fullmatch(r"([0-9a-f]{32})\.([0-9]{1,6})", offer_id)
-    if match is None:
+    if match is None or (search := await find_search(session, user=user, search_id=match[1])) is None:
         raise OfferNotFoundError
-    lines, lowest_price_fen = await read_search(session, user=user, search_id=match[1])
-    index = int(match[2])
+    lines, index = list_offer_lines(search), int(match[2])
     if index >= len(lines):
         raise OfferNotFoundError
-    stored = StoredOffer(offer_id, OFFER_ADAPTER.validate_json(lines[index]), lowest_price_fen)
+    stored = build_stored_offer(search, index, OFFER_ADAPTER.validate_json(lines[index]))
     if stored.offer.rate_type is RateType.AGREEMENT:
         await require_agreement(session, stored.offer, company_id=user.company_id)
     return stored
@@ -79,10 +87,12 @@ async def get_stored_offer(session: AsyncSession, *, user: User, offer_id: str) 
 async def list_sibling_offers(session: AsyncSession, *, user: User, offer_id: str) -> list[StoredOffer]:
     """Return the other offers of the valid `offer_id`'s search: none if `user` has no such search."""
     search_id, _, own_index = offer_id.partition(".")
-    lines, lowest_price_fen = await read_search(session, user=user, search_id=search_id)
+    search = await find_search(session, user=user, search_id=search_id)
+    if search is None:
+        return []
     return [
-        StoredOffer(f"{search_id}.{index}", OFFER_ADAPTER.validate_json(line), lowest_price_fen)
-        for index, line in enumerate(lines)
+        build_stored_offer(search, index, OFFER_ADAPTER.validate_json(line))
+        for index, line in enumerate(list_offer_lines(search))
         if index != int(own_index)
     ]
 

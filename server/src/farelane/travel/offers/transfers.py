@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
-from farelane.policies.schemas import PolicyRules
+from farelane.policies.schemas import TravelPolicy
 from farelane.travel.budgets.checks import RemainingBudget
 from farelane.travel.offers.connections import SHORT_CONNECTION_THRESHOLD, Connection, get_train_details
 from farelane.travel.offers.schemas import OfferView, TransferView
@@ -38,14 +38,16 @@ def store_transfer(
     connection: Connection,
     *,
     user: User,
-    rules: PolicyRules,
+    rules: TravelPolicy,
     budget: RemainingBudget | None,
     now: datetime,
 ) -> TransferView:
     """Each leg is the cheapest available class of its train, so it is its own lowest price."""
     first, second = (
         build_offer_view(
-            store_offers(session, [leg], user=user, lowest_price_fen=leg.price_fen, now=now)[0], rules
+            store_offers(session, [leg], user=user, lowest_price_fen=leg.price_fen, now=now)[0],
+            rules,
+            now=now,
         )
         for leg in (connection.first, connection.second)
     )

@@ -1,6 +1,8 @@
 """Offers with their verdicts under the policy and the remaining budget, as the checkout will apply them."""
 
-from farelane.policies.schemas import PolicyRules
+from datetime import datetime
+
+from farelane.policies.schemas import TravelPolicy
 from farelane.policies.verdicts import add_budget_violations, build_change_verdict, evaluate_offer
 from farelane.suppliers.details import SeatAvailability, TravelType, get_availability
 from farelane.suppliers.schemas import SupplierOffer
@@ -10,10 +12,10 @@ from farelane.travel.offers.store import StoredOffer
 from farelane.travel.orders.models import Order
 
 
-def find_excess_option(rules: PolicyRules, offer: SupplierOffer) -> ExcessOption | None:
+def find_excess_option(rules: TravelPolicy, offer: SupplierOffer) -> ExcessOption | None:
     if offer.details.type is not TravelType.MEAL:
         return None
-    verdict = evaluate_offer(rules, offer, pays_excess=True)
+    verdict = evaluate_offer(rules, offer, flight_context=None, pays_excess=True)
     if verdict.traveller_paid_fen == 0:
         return None
     return ExcessOption(
@@ -23,9 +25,13 @@ def find_excess_option(rules: PolicyRules, offer: SupplierOffer) -> ExcessOption
     )
 
 
-def build_offer_view(stored: StoredOffer, rules: PolicyRules, *, pays_excess: bool = False) -> OfferView:
+def build_offer_view(
+    stored: StoredOffer, rules: TravelPolicy, *, now: datetime, pays_excess: bool = False
+) -> OfferView:
     offer = stored.offer
-    verdict = evaluate_offer(rules, offer, pays_excess=pays_excess)
+    verdict = evaluate_offer(
+        rules, offer, flight_context=stored.get_flight_context(now), pays_excess=pays_excess
+    )
     is_available = get_availability(offer.details) is SeatAvailability.AVAILABLE
     return OfferView(
         id=stored.id,

@@ -147,7 +147,7 @@ class Order(TenantRecord, kw_only=True):
     def set_offer(self, offer: SupplierOffer, verdict: Verdict) -> None:
         self.offer = offer
         self.verdict = verdict
-        self.policy_input = build_policy_input(offer)
+        self.policy_input = build_policy_input(offer, verdict.flight_context)
         self.type = offer.details.type
         self.title = offer.details.title
         self.price_fen = offer.price_fen - verdict.traveller_paid_fen

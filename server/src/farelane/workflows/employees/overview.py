@@ -6,8 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.approvals.models import Approval, ApprovalStatus
 from farelane.companies.models import IS_CURRENT_EMPLOYEE, Company, CostCentre, JoinRequest, User
 from farelane.core.database import TenantRecord
-from farelane.policies.models import Agreement
-from farelane.policies.service import DEFAULT_RULES, get_policy_rules
+from farelane.policies.models import Agreement, Policy
+from farelane.policies.service import DEFAULT_RULES
 from farelane.webhooks.models import Integration, WebhookDelivery
 from farelane.workflows.employees.schemas import AdminOverview, SetupChecklist, SetupItem, SetupStep
 
@@ -29,8 +29,9 @@ async def get_admin_overview(session: AsyncSession, company_id: UUID) -> AdminOv
     )
     counts = (await session.execute(statement)).one()
     company = await session.get_one(Company, company_id)
+    policies = await session.scalars(select(Policy).where(Policy.company_id == company_id))
     is_done_by_step = {
-        SetupStep.POLICY: await get_policy_rules(session, company_id) != DEFAULT_RULES,
+        SetupStep.POLICY: any(policy.rules != DEFAULT_RULES for policy in policies),
         SetupStep.COST_CENTRES: counts.cost_centre_count > 0,
         SetupStep.EMPLOYEES: counts.employee_count + counts.invited_count > 1,
         SetupStep.APPROVERS: counts.with_approver_count > 0,

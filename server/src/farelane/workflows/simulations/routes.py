@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
 from farelane.auth.dependencies import CurrentAdmin
@@ -12,8 +14,13 @@ router = APIRouter(tags=["policies"])
 
 @router.post("/admin/policy/simulation", dependencies=[HEAVY_WORK])
 async def simulate_policy(
-    rules: PolicyRules, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+    rules: PolicyRules,
+    admin: CurrentAdmin,
+    session: Transaction,
+    runtime: AppRuntime,
+    policy_id: UUID | None = None,
 ) -> PolicySimulation:
+    """Without `policy_id`, compares `rules` with the default policy."""
     return await service.simulate_policy(
-        session, company_id=admin.company_id, rules=rules, now=runtime.get_now()
+        session, company_id=admin.company_id, policy_id=policy_id, rules=rules, now=runtime.get_now()
     )

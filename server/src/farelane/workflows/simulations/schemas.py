@@ -9,6 +9,8 @@ class PolicyTotals(ResponseSchema):
     # What the company pays above the caps.
     excess_fen: int
     points: int
+    # The orders that had no trip, and for which the policy requires a trip request.
+    missing_request_count: int
 
 
 class PolicyComparison(ResponseSchema):

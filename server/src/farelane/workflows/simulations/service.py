@@ -6,8 +6,8 @@ from sqlalchemy import Text, cast, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
-from farelane.policies.schemas import PolicyRules
-from farelane.policies.service import get_policy_rules
+from farelane.policies.queries import build_policy_id, get_policy
+from farelane.policies.schemas import PolicyRules, TravelPolicy
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.statuses import BOOKED_STATUSES
 from farelane.workflows.simulations.schemas import PolicyComparison, PolicySimulation, TravellerComparison
@@ -17,22 +17,38 @@ PERIOD = timedelta(days=90)
 MAX_TRAVELLER_COUNT = 5
 
 
-def get_impact_key(comparison: PolicyComparison) -> tuple[int, int, int]:
+def get_impact_key(comparison: PolicyComparison) -> tuple[int, ...]:
     change = comparison.change
-    return abs(change.out_of_policy_count), abs(change.excess_fen), abs(change.points)
+    return (
+        abs(change.out_of_policy_count),
+        abs(change.excess_fen),
+        abs(change.missing_request_count),
+        abs(change.points),
+    )
 
 
 async def simulate_policy(
-    session: AsyncSession, *, company_id: UUID, rules: PolicyRules, now: datetime
+    session: AsyncSession, *, company_id: UUID, policy_id: UUID | None, rules: PolicyRules, now: datetime
 ) -> PolicySimulation:
-    """Compare `rules` with the saved policy on the valid bookings of the last `PERIOD`. Writes nothing."""
-    current_rules = await get_policy_rules(session, company_id)
-    statement = select(Order.user_id, Order.price_fen, cast(Order.policy_input, Text)).where(
-        Order.company_id == company_id, Order.confirmed_at >= now - PERIOD, Order.status.in_(BOOKED_STATUSES)
+    """Compare `rules` with the saved policy on the last `PERIOD`'s valid bookings of those it applies to."""
+    policy = await get_policy(session, company_id=company_id, policy_id=policy_id)
+    traveller_ids = select(User.id).where(
+        User.company_id == company_id, build_policy_id(company_id, User.grade_id) == policy.id
+    )
+    statement = select(
+        Order.user_id, Order.price_fen, Order.trip_id.is_not(None), cast(Order.policy_input, Text)
+    ).where(
+        Order.company_id == company_id,
+        Order.user_id.in_(traveller_ids),
+        Order.confirmed_at >= now - PERIOD,
+        Order.status.in_(BOOKED_STATUSES),
     )
     rows = (await session.execute(statement)).all()
+    proposed = TravelPolicy(name=policy.name, **dict(rules))
     # In a thread, so that the event loop keeps serving other requests.
-    accumulators = await asyncio.to_thread(compare_policies, rows, current=current_rules, proposed=rules)
+    accumulators = await asyncio.to_thread(
+        compare_policies, rows, current=policy.to_travel_policy(), proposed=proposed
+    )
 
     affected = {
         user_id: build_comparison([accumulator])
