@@ -156,6 +156,7 @@ ROUTES_BY_RULE = {
         "GET /admin/billing-settings",
         "GET /admin/expenses",
         "GET /admin/expenses/payouts.csv",
+        "GET /admin/finance-overview",
         "GET /admin/ticket-batches",
         "GET /admin/ticket-batches/{batch_id}",
         "GET /admin/ticket-batches/{batch_id}/csv",

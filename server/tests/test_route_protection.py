@@ -40,7 +40,12 @@ SHARED_ID_FIELDS = {"city_id", "origin_city_id", "destination_city_id", "destina
 SHARED_ID_FIELDS |= {"origin_station_id", "destination_station_id", "place_id", "drop_off_place_id"}
 QUERIES = {
     "GET /admin/audit-log": {"actor_id": "{employee_id}", "employee_id": "{traveller_id}"},
-    "GET /bills/{month}/lines": {"cost_centre_id": "{cost_centre_id}"},
+    "GET /bills/{month}/csv": {"legal_entity_id": "{legal_entity_id}"},
+    "GET /bills/{month}/invoice": {"legal_entity_id": "{legal_entity_id}"},
+    "GET /bills/{month}/lines": {
+        "cost_centre_id": "{cost_centre_id}",
+        "legal_entity_id": "{legal_entity_id}",
+    },
     "GET /expenses/claimable-orders": {"trip_id": "{trip_id}"},
     "GET /offers": FLIGHT_QUERY | {"employee_id": "{traveller_id}", "changed_order_id": "{order_id}"},
     "GET /offers/transfers/{transfer_id}": {"employee_id": "{traveller_id}"},

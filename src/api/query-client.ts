@@ -17,6 +17,7 @@ export type Resource =
   | 'company-orders'
   | 'cost-centres'
   | 'expenses'
+  | 'finance-overview'
   | 'home'
   | 'integrations'
   | 'notifications'
@@ -46,8 +47,8 @@ declare module '@tanstack/react-query' {
 /** What a server event, or a mutation of the same kind, makes stale. */
 export const RESOURCES_BY_TOPIC: Record<Topic, readonly Resource[]> = {
   approvals: ['approvals', 'home', 'orders', 'trips', 'expenses', 'admin'],
-  bills: ['bills'],
-  expenses: ['expenses', 'approvals'],
+  bills: ['bills', 'finance-overview'],
+  expenses: ['expenses', 'approvals', 'finance-overview'],
   integrations: ['integrations', 'admin'],
   notifications: ['notifications', 'home', 'admin'],
   orders: [

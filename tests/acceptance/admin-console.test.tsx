@@ -134,7 +134,9 @@ describe('employees', () => {
     await openConsoleRow(admin, /^Employees:/);
 
     await press(/Wang Fang/);
-    await typeText('Department (optional)', 'Sales');
+    await press(/^Department:/);
+    await typeText('Search, or type a new name', 'Sales');
+    await press('Create “Sales”');
     await press(/^Cost centre:/);
     await press(/East region/);
     await press(/^Approver:/);
@@ -162,7 +164,7 @@ describe('employees', () => {
     await openConsoleRow((await createCompany(server)).admin, /^Employees:/);
     await expectText('Li Na');
 
-    await typeText('Name, e-mail or department', 'zhang');
+    await typeText('Name, pinyin, number or department', 'zhang');
 
     await waitFor(() => expect(screen.queryByText('Li Na')).toBeNull());
     await expectText('Zhang Wei');

@@ -49,14 +49,17 @@ test('a category leaves only its entries', async () => {
   await waitFor(() => expect(screen.queryByText('Request rejected')).toBeNull());
 });
 
-test("choosing a person leaves only that person's entries", async () => {
-  await openLogWithRejection();
+test('the log can be filtered by someone who has left', async () => {
+  const { admin, approver } = await createCompany(server);
+  await admin.api.post('/admin/employees/{employee_id}/deactivate', { path: { employee_id: approver.id } });
+  await openAuditLog(admin);
+  await expectText('Zhang Wei');
 
   await press('Anyone');
-  await press(/Li Na/);
+  await press(/Li Na.*Deactivated/);
 
-  await waitFor(() => expect(screen.queryAllByText('Employee changed')).toEqual([]));
-  await expectText('Request rejected');
+  await waitFor(() => expect(screen.queryAllByText('Zhang Wei')).toEqual([]));
+  await expectText('Employee deactivated');
 });
 
 test('dates without entries offer to clear the filters', async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createAddress, inviteEmployee, submitFlightClaim } from '../../dev/employee-factories';
 import { createAdmin, createCompany, type Member, signIn } from '../../dev/factories';
@@ -49,6 +49,34 @@ describe('import', () => {
     expect(await findControl(/王芳.*Invited/)).toBeVisible();
     await expectText('Sales');
     await expectText('Approver: Li Na');
+  });
+
+  test('a GBK file that also reads as UTF-8 is imported once its encoding is chosen', async () => {
+    const admin = await createAdmin(server);
+    const name = Buffer.from('c7aec6bd', 'hex');
+    await previewFile(
+      admin,
+      Buffer.concat([Buffer.from(`E-mail,Name\n${createAddress(admin, 'qp')},`), name]),
+    );
+
+    await press('Read as GBK');
+    await press('Import 1 change');
+
+    await expectText('Import complete');
+    expect(await listNames(admin)).toContain('钱平');
+  });
+
+  test('a leaver whom the file lists as active is invited only after a confirmation', async () => {
+    const { admin, traveller } = await createCompany(server);
+    await admin.api.post('/admin/employees/{employee_id}/deactivate', {
+      path: { employee_id: traveller.id },
+    });
+    await previewFile(admin, `Name,E-mail,Status\nZhang Wei,${traveller.email},Active`);
+    await expectText('This file changes nothing.');
+
+    await fireEvent(screen.getByLabelText('Invite them again'), 'valueChange', true);
+
+    await expectText('Deactivated → Invited');
   });
 
   test('an invalid cell is listed by row and column, and the file cannot be applied', async () => {

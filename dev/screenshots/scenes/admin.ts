@@ -17,10 +17,10 @@ export const scenes: Record<string, Scene> = {
     const applicant = await signIn(server, 'liu.yang.test@qq.com');
     await applicant.api.post('/companies/join', { body: { invite_code, name: 'Liu Yang' } });
     await openConsole(context, admin);
-    await resizeViewport({ height: 1850 });
-    await capture('admin-console', 'waiting to join');
+    await resizeViewport({ height: 1500 });
+    await capture('admin-console', 'Asking to join');
     await resizeViewport({ height: 844 });
-    await press('Review');
+    await press('Asking to join');
     await capture('admin-employees', 'Alexandra');
     await page.getByRole('searchbox').fill('nobody');
     await capture('admin-employees-empty', 'No colleague matches');

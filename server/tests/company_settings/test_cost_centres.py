@@ -35,3 +35,11 @@ async def test_deactivated_cost_centre_is_listed_last(admin):
 
     rows = await admin.get_json("/cost-centres")
     assert [(row["code"], row["is_active"]) for row in rows] == [("B", True), ("A", False)]
+
+
+async def test_code_that_differs_only_in_case_is_refused(admin):
+    await create_cost_centre(admin, "SAL-01")
+
+    response = await send_request(admin, "POST", "/admin/cost-centres", {"code": "sal-01", "name": "Other"})
+
+    assert list_invalid_fields(response) == ["code"]

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { AdminOverview } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { Banner, ErrorBanner } from '@/components/banner';
 import { Header } from '@/components/header';
@@ -11,47 +9,35 @@ import { LoadingState } from '@/components/states';
 import { useAccount } from '@/features/auth/queries';
 import { IntegrationFailureBanner } from '@/features/integrations/failure-banner';
 import { useTranslation } from '@/locales/use-translation';
-import { useProfile } from '@/session/profile-context';
+import { usePermissionCheck, useProfile } from '@/session/profile-context';
 
 import { ConsoleMenu } from './console-menu';
-import { OverviewTiles } from './overview-tiles';
-import { useAdminOverview } from './queries';
+import { useAdminOverview, useFinanceOverview } from './queries';
 import { SetupChecklistCard } from './setup-checklist-card';
+import { WaitingWork } from './waiting-work';
 
-function Overview({ overview }: { overview: AdminOverview }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <>
-      <IntegrationFailureBanner flaggedCount={overview.flagged_delivery_count} />
-      {overview.join_request_count > 0 && (
-        <Banner
-          tone="primary"
-          icon="person-add"
-          message={t('admin.console.joinRequests', { count: overview.join_request_count })}
-          action={{ title: t('admin.console.review'), onPress: () => navigation.navigate('Employees') }}
-        />
-      )}
-      <SetupChecklistCard checklist={overview.setup_checklist} />
-      <OverviewTiles overview={overview} />
-    </>
-  );
-}
-
-/** The menu stays usable if the overview fails. It waits for a first response, which would push it down. */
+/** The menu stays usable if an overview fails. It waits for their first responses, which would push it down. */
 export function AdminConsoleScreen(): ReactNode {
   const { t } = useTranslation();
   const { company } = useProfile();
+  const isAdmin = usePermissionCheck()('manage_company');
   const isOnline = useIsOnline();
   const accountQuery = useAccount();
-  const query = useAdminOverview();
+  const financeQuery = useFinanceOverview();
+  const adminQuery = useAdminOverview(isAdmin);
+  const queries = isAdmin ? [financeQuery, adminQuery] : [financeQuery];
+  const error = queries.find((query) => query.isError)?.error;
+  const overview = isAdmin ? adminQuery.data : undefined;
+  const refetchAll = (): Promise<unknown> =>
+    Promise.all([accountQuery, ...queries].map((query) => query.refetch()));
+  const title = t(isAdmin ? 'admin.console.title' : 'admin.console.financeTitle');
   return (
-    <Screen header={<Header title={t('admin.console.title')} subtitle={company.name} />}>
-      {query.isLoading && isOnline ? (
+    <Screen header={<Header title={title} subtitle={company.name} />}>
+      {isOnline && queries.some((query) => query.isLoading) ? (
         <LoadingState />
       ) : (
-        <ScrollContent onRefresh={() => Promise.all([query.refetch(), accountQuery.refetch()])}>
-          {isOnline && <ErrorBanner error={query.error} onRetry={query.refetch} />}
+        <ScrollContent onRefresh={refetchAll}>
+          {isOnline && <ErrorBanner error={error} onRetry={refetchAll} />}
           {!company.is_activated && (
             <Banner
               tone="warning"
@@ -59,7 +45,11 @@ export function AdminConsoleScreen(): ReactNode {
               message={t('admin.console.notActivatedMessage')}
             />
           )}
-          {query.data && <Overview overview={query.data} />}
+          {overview && <IntegrationFailureBanner flaggedCount={overview.flagged_delivery_count} />}
+          {financeQuery.data && queries.every((query) => query.data) && (
+            <WaitingWork counts={{ ...overview, ...financeQuery.data }} />
+          )}
+          {overview && <SetupChecklistCard checklist={overview.setup_checklist} />}
           <ConsoleMenu />
         </ScrollContent>
       )}

@@ -8,7 +8,7 @@ declare module '@/navigation/routes' {
 
 export const ADMIN_ROUTES = {
   AdminConsole: {
-    permission: 'manage_company',
+    permission: 'manage_finance',
     load: () => require('./admin-console-screen').AdminConsoleScreen,
   },
 } satisfies Partial<Routes>;

@@ -18,7 +18,8 @@ export type Period = (typeof PERIODS)[number];
 
 export interface AuditFilter {
   category?: AuditCategory;
-  actor?: Person;
+  /** Matches what they did, and the changes to their record. */
+  employee?: Person;
   period: Period;
   /** Inclusive. Undefined if `period` is `all`. */
   dates?: { start_date: string; end_date: string };

@@ -21,10 +21,10 @@ export function AuditLogScreen(): ReactNode {
 
   function filterByActor({ actor_id: id, actor_name: name }: AuditEntryView): void {
     setOpenEntry(null);
-    setFilter({ ...EMPTY_FILTER, actor: { id, name } });
+    setFilter({ ...EMPTY_FILTER, employee: { id, name } });
   }
 
-  const isFiltered = Boolean(filter.category ?? filter.actor ?? filter.dates);
+  const isFiltered = Boolean(filter.category ?? filter.employee ?? filter.dates);
   const empty = isFiltered ? (
     <EmptyState
       icon="filter-list"

@@ -19,15 +19,15 @@ interface FilterBarProps {
 
 export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<'category' | 'actor' | 'period' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'category' | 'employee' | 'period' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const { category, actor, period, dates } = filter;
+  const { category, employee, period, dates } = filter;
   const getCategoryLabel = (value?: AuditCategory): string =>
     t(value ? `audit.categories.${value}` : 'audit.filters.allCategories');
 
-  function selectActor(person?: Person): void {
+  function selectEmployee(person?: Person): void {
     closeSheet();
-    onChange({ ...filter, actor: person });
+    onChange({ ...filter, employee: person });
   }
 
   return (
@@ -41,9 +41,9 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
         />
         <Chip
           icon="person"
-          label={actor?.name ?? t('audit.filters.anyone')}
-          isSelected={Boolean(actor)}
-          onPress={() => setOpenSheet('actor')}
+          label={employee?.name ?? t('audit.filters.anyone')}
+          isSelected={Boolean(employee)}
+          onPress={() => setOpenSheet('employee')}
         />
         <Chip
           icon="event"
@@ -64,18 +64,18 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'actor' && (
+      {openSheet === 'employee' && (
         <ColleaguePicker
-          title={t('audit.filters.person')}
-          roles={['admin', 'approver']}
+          title={t('audit.filters.employee')}
+          includesLeavers
           control="radio"
-          selectedIds={actor ? [actor.id] : []}
+          selectedIds={employee ? [employee.id] : []}
           footer={
-            actor && (
-              <Button variant="outline" title={t('audit.filters.anyone')} onPress={() => selectActor()} />
+            employee && (
+              <Button variant="outline" title={t('audit.filters.anyone')} onPress={() => selectEmployee()} />
             )
           }
-          onPressColleague={selectActor}
+          onPressColleague={selectEmployee}
           onClose={closeSheet}
         />
       )}

@@ -16,6 +16,7 @@ import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { BillLineCard } from './bill-line-card';
+import { EntityCard } from './entity-card';
 import { InvoiceCard } from './invoice-card';
 import { IssueInvoiceSheet } from './issue-invoice-sheet';
 import { useBill, useBillLines } from './queries';
@@ -48,6 +49,7 @@ function BillSubtotals({ bill }: { bill: BillDetail }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
+      <EntityCard bill={bill} />
       <Card title={t('billing.bill.byTravelType')}>
         <SubtotalRows
           hasBars

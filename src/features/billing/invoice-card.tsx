@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { api } from '@/api/client';
 import type { BillDetail } from '@/api/schema';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
-import { ShareButton } from '@/components/share-button';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/locales/use-translation';
 
+import { DownloadButtons } from './download-buttons';
+
 export function InvoiceCard({ bill, onEditNumbers }: { bill: BillDetail; onEditNumbers(): void }): ReactNode {
   const { t, formatInstant } = useTranslation();
-  const path = { month: bill.month };
   const rows = [
     { label: t('billing.invoice.number'), value: bill.invoice_number },
     {
@@ -32,21 +31,7 @@ export function InvoiceCard({ bill, onEditNumbers }: { bill: BillDetail; onEditN
           </Text>
         </View>
       )}
-      <View className="flex-row flex-wrap items-end gap-3">
-        <ShareButton
-          size="small"
-          className="grow basis-36"
-          icon="picture-as-pdf"
-          title={t('billing.invoice.pdf')}
-          downloadFile={() => api.download('/bills/{month}/invoice', { path })}
-        />
-        <ShareButton
-          size="small"
-          className="grow basis-36"
-          title={t('billing.invoice.csv')}
-          downloadFile={() => api.download('/bills/{month}/csv', { path })}
-        />
-      </View>
+      <DownloadButtons month={bill.month} />
       <Text className="text-caption text-muted">{t('billing.invoice.note')}</Text>
       {bill.status === 'issued' && (
         <Button

@@ -18,7 +18,7 @@ import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
 
 import type { BillLineFilter } from './routes';
 
-const BILLING_META = { invalidates: ['bills'] } as const;
+const BILLING_META = { invalidates: ['bills', 'finance-overview', 'account'] } as const;
 
 export function useBills(): UseQueryResult<BillSummary[]> {
   return useQuery({ queryKey: ['bills', 'list'], queryFn: () => api.get('/bills') });

@@ -16,7 +16,7 @@ import { useTranslation } from '@/locales/use-translation';
 import { ImportGuide } from './import-guide';
 import { ImportPreview } from './import-preview';
 import { ImportResult } from './import-result';
-import { useImportEmployees } from './queries';
+import { type ImportRequest, useImportEmployees } from './queries';
 
 /** Android's file providers report a CSV file under any of the types after the first. */
 const SPREADSHEET_MIME_TYPES = [
@@ -33,21 +33,25 @@ export function EmployeeImportScreen(): ReactNode {
   const isOnline = useIsOnline();
   const previewImport = useImportEmployees('preview');
   const applyImport = useImportEmployees('apply');
+
+  function requestPreview(newRequest: ImportRequest): void {
+    applyImport.reset();
+    previewImport.mutate(newRequest);
+  }
+
   const pickFile = useMutation({
     mutationFn: () => device.pickDocument(SPREADSHEET_MIME_TYPES),
-    onSuccess(pickedFile) {
-      if (!pickedFile) return;
-      applyImport.reset();
-      previewImport.mutate(pickedFile);
+    onSuccess(file) {
+      if (file) requestPreview({ file, options: {} });
     },
   });
-  const file = previewImport.variables;
+  const request = previewImport.variables;
   // Applying checks the file again, against data that may have changed since the preview.
   const refusedReport = getErrorBody<ImportRefusal>(applyImport.error, 'invalid_rows')?.report;
   const report = refusedReport ?? previewImport.data;
   const changeCount = report?.can_apply ? report.added_count + report.updated_count : 0;
-  const header = <Header title={t('employees.import.title')} subtitle={file?.name} />;
-  const chooseTitle = t(file ? 'employees.import.chooseAnother' : 'employees.import.choose');
+  const header = <Header title={t('employees.import.title')} subtitle={request?.file.name} />;
+  const chooseTitle = t(request ? 'employees.import.chooseAnother' : 'employees.import.choose');
 
   if (applyImport.data) {
     return (
@@ -63,18 +67,29 @@ export function EmployeeImportScreen(): ReactNode {
           <LoadingState />
         </View>
       )}
-      {!previewImport.isPending && (report ? <ImportPreview report={report} /> : <ImportGuide />)}
+      {!previewImport.isPending &&
+        (request && report ? (
+          <ImportPreview
+            report={report}
+            options={request.options}
+            onChangeOptions={(changes) =>
+              requestPreview({ ...request, options: { ...request.options, ...changes } })
+            }
+          />
+        ) : (
+          <ImportGuide />
+        ))}
       <BottomBar>
         <ErrorBanner error={pickFile.error} onRetry={pickFile.mutate} />
-        {file && <ErrorBanner error={previewImport.error} onRetry={() => previewImport.mutate(file)} />}
-        {file && changeCount > 0 && (
+        {request && <ErrorBanner error={previewImport.error} onRetry={() => previewImport.mutate(request)} />}
+        {request && changeCount > 0 && (
           <>
-            <ErrorBanner error={applyImport.error} onRetry={() => applyImport.mutate(file)} />
+            <ErrorBanner error={applyImport.error} onRetry={() => applyImport.mutate(request)} />
             <Button
               title={t('employees.import.apply', { count: changeCount })}
               isLoading={applyImport.isPending}
               isDisabled={!isOnline}
-              onPress={() => applyImport.mutate(file)}
+              onPress={() => applyImport.mutate(request)}
             />
           </>
         )}

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import type { ImportReport } from '@/api/schema';
 import { Banner } from '@/components/banner';
 import { CardList } from '@/components/card-list';
 import { SegmentedControl } from '@/components/segmented-control';
@@ -9,21 +8,27 @@ import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/locales/use-translation';
 
+import { ImportNotices, type ImportNoticesProps } from './import-notices';
 import { ChangeCard, CountsCard, RowErrorCard } from './report-cards';
 
-const COUNT_FIELDS = { errors: 'error_count', additions: 'added_count', updates: 'updated_count' } as const;
+const LIST_NAMES = ['errors', 'warnings', 'additions', 'updates'] as const;
 
-type ListName = keyof typeof COUNT_FIELDS;
+type ListName = (typeof LIST_NAMES)[number];
 
-const LIST_NAMES = Object.keys(COUNT_FIELDS) as ListName[];
-
-export function ImportPreview({ report }: { report: ImportReport }): ReactNode {
+export function ImportPreview(props: ImportNoticesProps): ReactNode {
+  const { report } = props;
   const { t, formatNumber } = useTranslation();
   const [selectedName, setSelectedName] = useState<ListName>();
-  const listNames = LIST_NAMES.filter((name) => report[COUNT_FIELDS[name]] > 0);
+  const counts = {
+    errors: report.error_count,
+    warnings: report.warnings.length,
+    additions: report.added_count,
+    updates: report.updated_count,
+  };
+  const listNames = LIST_NAMES.filter((name) => counts[name] > 0);
   const listName = listNames.find((name) => name === selectedName) ?? listNames[0] ?? 'additions';
   const items = report[listName].map((entry, index) => ({ id: `${listName}:${index}`, entry }));
-  const totalCount = report[COUNT_FIELDS[listName]];
+  const totalCount = counts[listName];
   const header = (
     <View className="gap-3">
       {report.error_count > 0 && (
@@ -34,12 +39,7 @@ export function ImportPreview({ report }: { report: ImportReport }): ReactNode {
         />
       )}
       <CountsCard report={report} />
-      {report.deactivated_count > 0 && (
-        <Banner
-          tone="warning"
-          message={t('employees.import.deactivations', { count: report.deactivated_count })}
-        />
-      )}
+      <ImportNotices {...props} />
       {listNames.length > 1 && (
         <SegmentedControl
           options={listNames.map((value) => ({ value, label: t(`employees.import.tabs.${value}`) }))}
@@ -72,7 +72,7 @@ export function ImportPreview({ report }: { report: ImportReport }): ReactNode {
         }
         renderItem={({ entry }) =>
           'message' in entry ? (
-            <RowErrorCard error={entry} />
+            <RowErrorCard error={entry} tone={listName === 'errors' ? 'error' : 'warning'} />
           ) : (
             <ChangeCard change={entry} isAddition={listName === 'additions'} />
           )

@@ -42,14 +42,16 @@ export function CountsCard({ report }: { report: ImportReport }): ReactNode {
   );
 }
 
-export function RowErrorCard({ error }: { error: RowError }): ReactNode {
+export function RowErrorCard({ error, tone }: { error: RowError; tone: 'error' | 'warning' }): ReactNode {
   const { t, localize } = useTranslation();
   const cell = t('employees.import.cell', { row: error.row_number, column: error.column_letter });
   return (
     <Card className="gap-2">
       <View className="flex-row flex-wrap items-center gap-2">
-        <Pill tone="error" icon="error" label={cell} />
-        <Text className="shrink text-muted">{error.column_heading}</Text>
+        <Pill tone={tone} icon={tone} label={cell} />
+        <Text className="shrink text-muted">
+          {[error.sheet_name, error.column_heading].filter(Boolean).join(' · ')}
+        </Text>
       </View>
       <Text numberOfLines={2} className="font-semibold text-row">
         {error.value || t('employees.import.emptyCell')}
@@ -86,7 +88,9 @@ export function ChangeCard({
         <Text className="max-w-[30%] self-start text-right text-caption text-muted">
           {change.row_number === null
             ? t('employees.import.namedApprover')
-            : t('employees.import.row', { row: change.row_number })}
+            : [change.sheet_name, t('employees.import.row', { row: change.row_number })]
+                .filter(Boolean)
+                .join('\n')}
         </Text>
       </View>
       <ChangeList changes={changes} />

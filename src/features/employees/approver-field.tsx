@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import type { Person, Role } from '@/api/schema';
 import { Button } from '@/components/button';
+import type { FieldProps } from '@/components/form/field';
 import { PickerField } from '@/components/form/picker-field';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -9,24 +10,23 @@ import { ColleaguePicker } from './colleague-picker';
 
 const APPROVING_ROLES: Role[] = ['approver', 'finance', 'admin'];
 
-interface ApproverFieldProps {
-  /** Undefined for a new employee. */
-  employeeId?: string;
+interface ApproverFieldProps extends FieldProps {
+  /** The title of the button that chooses nobody. */
+  clearTitle: string;
   initialApprover: Person | null;
-  error?: string;
   onChange(approverId: string | null): void;
 }
 
+/** Chooses a colleague who can decide requests. */
 export function ApproverField({
-  employeeId,
+  clearTitle,
   initialApprover,
-  error,
   onChange,
+  ...field
 }: ApproverFieldProps): ReactNode {
   const { t } = useTranslation();
   const [approver, setApprover] = useState(initialApprover);
   const [isOpen, setIsOpen] = useState(false);
-  const label = t('admin.employee.approver');
   function selectApprover(person: Person | null): void {
     setApprover(person);
     onChange(person?.id ?? null);
@@ -34,31 +34,15 @@ export function ApproverField({
   }
   return (
     <>
-      <PickerField
-        label={label}
-        text={approver?.name ?? t('common.none')}
-        hint={t(
-          approver && approver.id === employeeId
-            ? 'admin.employee.ownApproverHint'
-            : 'admin.employee.approverHint',
-        )}
-        error={error}
-        onPress={() => setIsOpen(true)}
-      />
+      <PickerField {...field} text={approver?.name ?? t('common.none')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ColleaguePicker
-          title={label}
+          title={field.label}
           roles={APPROVING_ROLES}
           includesInvited
           control="radio"
           selectedIds={approver ? [approver.id] : []}
-          footer={
-            <Button
-              variant="outline"
-              title={t('admin.employee.noApprover')}
-              onPress={() => selectApprover(null)}
-            />
-          }
+          footer={<Button variant="outline" title={clearTitle} onPress={() => selectApprover(null)} />}
           onPressColleague={selectApprover}
           onClose={() => setIsOpen(false)}
         />

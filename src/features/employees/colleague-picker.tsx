@@ -17,6 +17,8 @@ interface ColleaguePickerProps {
   title: string;
   roles?: Role[];
   includesInvited?: boolean;
+  /** Lists everyone, whatever their role and status. Only admins may. */
+  includesLeavers?: boolean;
   control: 'radio' | 'checkbox';
   selectedIds: string[];
   onPressColleague(colleague: Colleague): void;
@@ -27,6 +29,7 @@ interface ColleaguePickerProps {
 export function ColleaguePicker({
   roles,
   includesInvited,
+  includesLeavers,
   control,
   selectedIds,
   onPressColleague,
@@ -35,8 +38,14 @@ export function ColleaguePicker({
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const search = useDebouncedValue(text.trim());
-  const query = usePagedQuery(['colleagues', search, roles, includesInvited], (cursor) =>
-    api.get('/colleagues', { query: { search, role: roles, includes_invited: includesInvited, cursor } }),
+  const query = usePagedQuery<Colleague>(
+    ['colleagues', search, roles, includesInvited, includesLeavers],
+    (cursor) =>
+      includesLeavers
+        ? api.get('/admin/employees', { query: { search, cursor } })
+        : api.get('/colleagues', {
+            query: { search, role: roles, includes_invited: includesInvited, cursor },
+          }),
   );
   return (
     <Sheet isFullHeight {...sheet}>
@@ -51,7 +60,8 @@ export function ColleaguePicker({
             control={control}
             label={colleague.name}
             description={[
-              colleague.status === 'invited' && t('employees.statuses.invited'),
+              colleague.status !== 'active' && t(`employees.statuses.${colleague.status}`),
+              colleague.employee_number,
               colleague.department,
               colleague.email,
             ]

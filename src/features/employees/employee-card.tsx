@@ -15,8 +15,8 @@ export function EmployeeCard({ employee }: { employee: EmployeeView }): ReactNod
   const navigation = useNavigation();
   const { name, role, status, approver } = employee;
   const captions = [
-    employee.email,
-    employee.department,
+    [employee.employee_number, employee.email].filter(Boolean).join(' · '),
+    [employee.department, employee.grade?.name].filter(Boolean).join(' · '),
     approver && t('admin.employees.approvedBy', { name: approver.name }),
   ].filter(Boolean);
   return (

@@ -10,13 +10,13 @@ import { SaveBar } from '@/components/form/save-bar';
 import { SelectField } from '@/components/form/select-field';
 import { ScrollContent } from '@/components/scroll-content';
 import { showToast } from '@/components/toast';
-import { CostCentreField } from '@/features/cost-centres/cost-centre-field';
 import { useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
 
 import { AccessCard } from './access-card';
 import { ApproverField } from './approver-field';
 import { DeactivateButton } from './deactivate-button';
+import { PlacementCard } from './placement-card';
 import { createEmployeeForm, useSaveEmployee } from './queries';
 
 const ROLES: Role[] = ['traveller', 'approver', 'finance', 'admin', 'agent'];
@@ -31,7 +31,6 @@ export function EmployeeFields({ employee }: { employee?: EmployeeView }): React
   });
   const role = useController({ control, name: 'role' }).field;
   const approverId = useController({ control, name: 'approver_id' }).field;
-  const costCentreId = useController({ control, name: 'cost_centre_id' }).field;
   const saveEmployee = useSaveEmployee(employee);
   const isDemotingSelf = isOwnRecord && role.value !== 'admin';
   const submitForm = handleSubmit((values) =>
@@ -68,14 +67,16 @@ export function EmployeeFields({ employee }: { employee?: EmployeeView }): React
             label={t('admin.employee.name')}
             autoCapitalize="words"
           />
-          <FormTextField control={control} name="department" label={t('admin.employee.department')} />
-          <CostCentreField
-            label={t('admin.employee.costCentre')}
-            error={formState.errors.cost_centre_id?.message}
-            value={costCentreId.value}
-            onChange={costCentreId.onChange}
+          <FormTextField
+            control={control}
+            name="employee_number"
+            label={t('admin.employee.number')}
+            autoCapitalize="characters"
+            autoCorrect={false}
           />
+          <FormTextField control={control} name="mobile" label={t('admin.employee.mobile')} inputMode="tel" />
         </Card>
+        <PlacementCard control={control} />
         <Card className="gap-4">
           <SelectField
             label={t('admin.employee.role')}
@@ -92,7 +93,13 @@ export function EmployeeFields({ employee }: { employee?: EmployeeView }): React
             onChange={role.onChange}
           />
           <ApproverField
-            employeeId={employee?.id}
+            label={t('admin.employee.approver')}
+            hint={t(
+              approverId.value === employee?.id
+                ? 'admin.employee.ownApproverHint'
+                : 'admin.employee.approverHint',
+            )}
+            clearTitle={t('admin.employee.noApprover')}
             initialApprover={employee?.approver ?? null}
             error={formState.errors.approver_id?.message}
             onChange={approverId.onChange}

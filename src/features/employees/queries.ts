@@ -39,13 +39,19 @@ export function useEmployee(employeeId: string): UseQueryResult<EmployeeView> {
   });
 }
 
-export function createEmployeeForm(employee?: EmployeeView): NewEmployeeForm {
+export type EmployeeValues = Required<NewEmployeeForm>;
+
+export function createEmployeeForm(employee?: EmployeeView): EmployeeValues {
   return {
     email: employee?.email ?? '',
     name: employee?.name ?? '',
+    employee_number: employee?.employee_number ?? '',
+    mobile: employee?.mobile ?? '',
     role: employee?.role ?? 'traveller',
     approver_id: employee?.approver?.id ?? null,
     department: employee?.department ?? '',
+    grade_id: employee?.grade?.id ?? null,
+    legal_entity_id: employee?.legal_entity?.id ?? null,
     cost_centre_id: employee?.cost_centre?.id ?? null,
   };
 }
@@ -58,7 +64,7 @@ function updateEmployee({ id }: EmployeeView, { email, ...body }: NewEmployeeFor
 /** Without `employee`, invites `email`. */
 export function useSaveEmployee(
   employee?: EmployeeView,
-): UseMutationResult<EmployeeView, Error, NewEmployeeForm> {
+): UseMutationResult<EmployeeView, Error, EmployeeValues> {
   const [initialBody] = useState(createEmployeeForm(employee));
   const createEmployee = useCreateOnce({
     create: (body: NewEmployeeForm, header) => api.post('/admin/employees', { header, body }),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
+import type { Profile } from '@/api/schema';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { ListRow, RowGroup } from '@/components/list-row';
@@ -15,6 +16,7 @@ import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 import { usePermissionCheck, useProfile } from '@/session/profile-context';
 
+import { InvoiceTitleRow } from './invoice-title-row';
 import { LanguageRow } from './language-row';
 import { ProfileHeader } from './profile-header';
 import { SupportRows } from './support-rows';
@@ -56,8 +58,10 @@ export function ProfileScreen(): ReactNode {
   const homeQuery = useHome();
   const walletQuery = useWallet();
   const hasPermission = usePermissionCheck();
-  const hasConsole = hasPermission('manage_company');
+  const hasConsole = hasPermission('manage_finance');
   const canApprove = hasPermission('decide_requests');
+  // A profile that an earlier release cached has none.
+  const { invoice_title: invoiceTitle }: Partial<Profile> = profile;
   const approvalCount = homeQuery.data?.pending_approval_count;
   const unreadCount = homeQuery.data?.unread_notification_count;
   const inboxCount = canApprove ? approvalCount : unreadCount;
@@ -96,7 +100,9 @@ export function ProfileScreen(): ReactNode {
             {hasConsole && (
               <ListRow
                 icon="admin-panel-settings"
-                title={t('admin.console.title')}
+                title={t(
+                  hasPermission('manage_company') ? 'admin.console.title' : 'admin.console.financeTitle',
+                )}
                 onPress={() => navigation.navigate('AdminConsole')}
               />
             )}
@@ -119,6 +125,7 @@ export function ProfileScreen(): ReactNode {
             title={t('profile.policy.title')}
             onPress={() => navigation.navigate('TravelPolicy')}
           />
+          {invoiceTitle?.credit_code ? <InvoiceTitleRow title={invoiceTitle} /> : null}
         </RowGroup>
         <RowGroup>
           <ListRow

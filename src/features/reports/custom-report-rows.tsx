@@ -18,6 +18,9 @@ import { formatRate, formatRowName } from './format-figures';
 import { TotalTiles } from './total-tiles';
 import { useOpenRowOrders } from './use-open-row-orders';
 
+const INDENT_WIDTH = 16;
+const MAX_INDENT_COUNT = 4;
+
 interface CustomReportRowsProps {
   report: CustomReport;
   definition: ReportDefinition;
@@ -77,15 +80,17 @@ export function CustomReportRows({
         )
       }
       renderItem={(row) => (
-        <Card className="py-2">
-          <BarRow
-            label={formatRowName(translator, grouping, row)}
-            value={formatMoney(row.spend_fen)}
-            fraction={row.spend_fen / scale}
-            caption={formatRowCaption(translator, row)}
-            onPress={() => openRowOrders(grouping, row)}
-          />
-        </Card>
+        <View style={{ marginLeft: Math.min(row.depth, MAX_INDENT_COUNT) * INDENT_WIDTH }}>
+          <Card className="py-2">
+            <BarRow
+              label={formatRowName(translator, grouping, row)}
+              value={formatMoney(row.spend_fen)}
+              fraction={row.spend_fen / scale}
+              caption={formatRowCaption(translator, row)}
+              onPress={() => openRowOrders(grouping, row)}
+            />
+          </Card>
+        </View>
       )}
     />
   );

@@ -13,6 +13,7 @@ export const audit = {
     allCategories: 'All types',
     anyone: 'Anyone',
     person: 'Done by',
+    employee: 'Done by or about',
     period: 'Dates',
     periods: {
       all: 'Any time',

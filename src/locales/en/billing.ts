@@ -19,6 +19,7 @@ export const billing = {
     noLinesTitle: 'Nothing charged',
     noLinesMessage: 'An order appears here once the supplier confirms it.',
   },
+  entities: { title: 'By legal entity', pdf: 'Statement PDF' },
   entryKinds: {
     charge: 'Charge',
     refund: 'Refund',

@@ -7,6 +7,16 @@ export const profile = {
   name: 'Your name',
   nameHint: 'Colleagues and approvers see this name.',
   signedInAs: 'Signed in as %{email}',
+  invoiceTitle: {
+    title: 'Invoice title',
+    note: 'Give these details when you ask for a fapiao.',
+    name: 'Company name',
+    creditCode: 'Tax number',
+    text: 'Company name: %{name}\nTax number: %{code}',
+    copyField: '%{label}: %{value}, copy',
+    copyAll: 'Copy both',
+    copied: 'Copied',
+  },
   signOut: {
     title: 'Sign out of Farelane?',
     message: "The orders and trips saved on this phone are removed. They'll be back when you sign in again.",

@@ -14,8 +14,9 @@ export const audit: Translation<typeof en> = {
   filters: {
     category: '类别',
     allCategories: '全部类别',
-    anyone: '全部操作人',
+    anyone: '全部人员',
     person: '操作人',
+    employee: '操作人或被修改的员工',
     period: '时间范围',
     periods: { all: '不限时间', today: '今天', week: '近 7 天', month: '近 30 天', custom: '自定义' },
     clear: '清除筛选',

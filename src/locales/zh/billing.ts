@@ -22,6 +22,7 @@ export const billing: Translation<typeof en> = {
     noLinesTitle: '暂无消费',
     noLinesMessage: '订单经供应商确认后将显示在这里。',
   },
+  entities: { title: '按法人主体', pdf: '对账单 PDF' },
   entryKinds: {
     charge: '消费',
     refund: '退款',

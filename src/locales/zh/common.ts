@@ -23,7 +23,7 @@ export const common: Translation<typeof en> = {
   paidByCompany: '企业支付',
   roles: { traveller: '员工', approver: '审批人', finance: '财务', admin: '差旅管理员', agent: '客服' },
   tabs: { Home: '首页', Trips: '行程', Orders: '订单', Expenses: '报销', Profile: '我的' },
-  colleagues: { search: '姓名、邮箱或部门', empty: '没有匹配的同事' },
+  colleagues: { search: '姓名、拼音、工号或部门', empty: '没有匹配的同事' },
   offline: {
     banner: '当前无网络',
     bannerWithTime: '当前无网络，显示 %{time} 保存的内容',

@@ -10,6 +10,16 @@ export const profile: Translation<typeof en> = {
   name: '姓名',
   nameHint: '同事和审批人将看到此姓名。',
   signedInAs: '当前账号 %{email}',
+  invoiceTitle: {
+    title: '发票抬头',
+    note: '开发票时请提供以下信息。',
+    name: '单位名称',
+    creditCode: '税号',
+    text: '单位名称：%{name}\n税号：%{code}',
+    copyField: '%{label}：%{value}，复制',
+    copyAll: '复制全部',
+    copied: '已复制',
+  },
   signOut: { title: '确定退出登录？', message: '本机保存的订单和行程将被清除，重新登录后即可恢复。' },
   details: {
     title: '出行人信息',

@@ -27,6 +27,7 @@ HEADER = [
     LocalizedText(en="Trip purpose", zh="出差事由"),
     LocalizedText(en="Entry", zh="费用项"),
     LocalizedText(en="Amount (CNY)", zh="金额（元）"),
+    LocalizedText(en="Legal entity", zh="法人主体"),
 ]
 
 
@@ -42,6 +43,7 @@ def build_row(line: BillLineView, language: Language) -> list[Cell]:
         line.trip_purpose,
         ENTRY_KIND_NAMES[line.kind].translate(language),
         convert_to_yuan(line.amount_fen),
+        line.legal_entity_name,
     ]
 
 
@@ -65,6 +67,7 @@ async def generate_rows(
 
 def export_bill(runtime: Runtime, billing_month: BillingMonth, language: Language) -> StreamingResponse:
     bill = billing_month.get_closed_bill()
-    file_name = FILE_NAME.interpolate(company=billing_month.billing.company.name, month=bill.month)
+    company_name, part = billing_month.billing.company.name, billing_month.part
+    file_name = FILE_NAME.interpolate(company=part.name if part else company_name, month=bill.month)
     rows = generate_rows(runtime, billing_month, language)
     return stream_csv(file_name=file_name, header=HEADER, rows=rows, language=language)

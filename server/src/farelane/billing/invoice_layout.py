@@ -11,6 +11,7 @@ from farelane.core.language import Language, LocalizedText
 HEADER_HEIGHT_MM = 34
 COLUMN_WIDTH_MM = 100
 TITLE = LocalizedText(en="Invoice {number}", zh="结算单 {number}")
+STATEMENT_TITLE = LocalizedText(en="Statement, part of {number}", zh="对账单（{number} 分主体）")
 FOOTER = LocalizedText(en="{title} · Not a tax fapiao", zh="{title} · 本单不是税务发票")
 TAGLINE = LocalizedText(en="Corporate travel settlement", zh="企业差旅月度结算")
 BILLED_TO = LocalizedText(en="Billed to", zh="结算单位")
@@ -26,6 +27,10 @@ DISCLAIMER = LocalizedText(
 FAPIAO_NUMBERS = LocalizedText(en="Fapiao numbers: {numbers}", zh="对应发票号码：{numbers}")
 SUMMARY = (LocalizedText(en="Summary", zh="账单构成"), LocalizedText(en="Item", zh="项目"))
 BY_TRAVEL_TYPE = (LocalizedText(en="By travel type", zh="按类型"), LocalizedText(en="Travel type", zh="类型"))
+BY_LEGAL_ENTITY = (
+    LocalizedText(en="By legal entity", zh="按法人主体"),
+    LocalizedText(en="Legal entity", zh="法人主体"),
+)
 BY_COST_CENTRE = (
     LocalizedText(en="By cost centre", zh="按成本中心"),
     LocalizedText(en="Cost centre", zh="成本中心"),
@@ -116,15 +121,19 @@ def build_line_row(line: BillLineView) -> list[Text]:
     ]
 
 
-def render_invoice(bill: BillDetail, lines: Sequence[BillLineView] | None, language: Language) -> bytes:
+def render_invoice(
+    bill: BillDetail, lines: Sequence[BillLineView] | None, language: Language, *, is_statement: bool = False
+) -> bytes:
     """`lines` is None for a bill that is too long to itemize. This blocks, so call it in a thread."""
-    title = TITLE.interpolate(number=bill.invoice_number)
+    title = (STATEMENT_TITLE if is_statement else TITLE).interpolate(number=bill.invoice_number)
     document = Document(language=language, footer_text=FOOTER.interpolate(title=title))
     document.set_title(title.translate(language))
     document.set_author("Farelane")
     write_page_header(document, title, bill.title)
     write_overview(document, bill)
     write_subtotals(document, bill, SUMMARY, bill.reconciliation.categories)
+    if bill.by_legal_entity:
+        write_subtotals(document, bill, BY_LEGAL_ENTITY, bill.by_legal_entity)
     write_subtotals(document, bill, BY_TRAVEL_TYPE, bill.by_travel_type)
     write_subtotals(document, bill, BY_COST_CENTRE, bill.by_cost_centre)
     document.write_heading(LINES)

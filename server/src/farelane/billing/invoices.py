@@ -11,9 +11,10 @@ from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField, AuditValue
 from farelane.audit.service import Subject, record_audit_entry
 from farelane.billing.accounts import lock_account
+from farelane.billing.entities import EntityKey
 from farelane.billing.lines import fetch_lines
 from farelane.billing.notices import publish_billing_change
-from farelane.billing.queries import get_bill_detail, get_billing_month
+from farelane.billing.queries import get_bill_detail, get_billing_month, get_statement
 from farelane.billing.schemas import BillDetail, InvoiceIssueForm
 from farelane.billing.webhooks import enqueue_bill_event
 from farelane.companies.models import User
@@ -28,17 +29,20 @@ RENDER_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="invoice"
 
 
 async def generate_invoice(
-    runtime: Runtime, *, company_id: UUID, month: str, language: Language
+    runtime: Runtime, *, company_id: UUID, month: str, entity_key: EntityKey | None, language: Language
 ) -> tuple[str, bytes]:
     """Return the file name and the PDF. No connection is held during rendering."""
     async with runtime.sessions.begin() as session:
         billing_month = await get_billing_month(
-            session, company_id=company_id, month=month, now=runtime.get_now()
+            session, company_id=company_id, month=month, entity_key=entity_key, now=runtime.get_now()
         )
         bill = billing_month.get_closed_bill()
-        detail = await get_bill_detail(session, billing_month)
+        part = billing_month.part
+        detail = await (
+            get_statement(session, billing_month, part) if part else get_bill_detail(session, billing_month)
+        )
         lines = None
-        if bill.line_count <= MAX_ITEMIZED_LINE_COUNT:
+        if detail.line_count <= MAX_ITEMIZED_LINE_COUNT:
             page = PageRequest(None, MAX_ITEMIZED_LINE_COUNT)
             zone = billing_month.billing.zone
             lines = (await fetch_lines(session, billing_month.select_lines(), page=page, zone=zone)).items
@@ -47,10 +51,11 @@ async def generate_invoice(
         # fpdf takes 35 MB, so only a worker that renders an invoice imports it.
         from farelane.billing.invoice_layout import render_invoice  # noqa: PLC0415
 
-        return render_invoice(detail, lines, language)
+        return render_invoice(detail, lines, language, is_statement=part is not None)
 
     content = await asyncio.get_running_loop().run_in_executor(RENDER_EXECUTOR, render_pdf)
-    return f"Farelane-{bill.invoice_number}-{bill.month}.pdf", content
+    suffix = f"-{part.name.translate(language)}" if part else ""
+    return f"Farelane-{bill.invoice_number}-{bill.month}{suffix}.pdf", content
 
 
 async def mark_invoice_issued(

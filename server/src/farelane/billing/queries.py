@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.billing import subtotals
 from farelane.billing.accounts import CompanyAccount, get_account
+from farelane.billing.entities import BillPart, EntityKey, get_bill_part, sum_by_legal_entity
 from farelane.billing.errors import BillNotClosedError
 from farelane.billing.labels import format_month
 from farelane.billing.lines import (
@@ -18,7 +19,7 @@ from farelane.billing.lines import (
     select_totals,
     select_unbilled_lines,
 )
-from farelane.billing.models import Bill
+from farelane.billing.models import Bill, Buyer
 from farelane.billing.schemas import BillDetail, BillStatus, BillSummary
 from farelane.core.errors import NotFoundError
 from farelane.core.periods import Period
@@ -33,6 +34,8 @@ class BillingMonth:
     period: Period
     # None for a preview.
     bill: Bill | None
+    # Limits the lines and totals to one legal entity's.
+    part: BillPart | None = None
 
     def get_closed_bill(self) -> Bill:
         if self.bill is None:
@@ -41,8 +44,10 @@ class BillingMonth:
 
     def select_lines(self) -> Subquery:
         if self.bill is None:
-            return select_unbilled_lines(self.billing, self.period, build_preview_filter(self.billing))
-        return select_billed_lines(self.bill.id)
+            lines = select_unbilled_lines(self.billing, self.period, build_preview_filter(self.billing))
+        else:
+            lines = select_billed_lines(self.bill.id)
+        return self.part.filter_lines(lines) if self.part else lines
 
 
 def list_unbilled_periods(billing: CompanyAccount, now: datetime) -> list[Period]:
@@ -54,14 +59,15 @@ def list_unbilled_periods(billing: CompanyAccount, now: datetime) -> list[Period
 
 
 async def get_billing_month(
-    session: AsyncSession, *, company_id: UUID, month: str, now: datetime
+    session: AsyncSession, *, company_id: UUID, month: str, entity_key: EntityKey | None = None, now: datetime
 ) -> BillingMonth:
     billing = await get_account(session, company_id)
     period = billing.get_period(month)
     bill = await session.scalar(select(Bill).where(Bill.company_id == company_id, Bill.month == month))
     if bill is None and period not in list_unbilled_periods(billing, now):
         raise NotFoundError
-    return BillingMonth(billing, period, bill)
+    part = await get_bill_part(session, company_id=company_id, key=entity_key) if entity_key else None
+    return BillingMonth(billing, period, bill, part)
 
 
 def summarize_bill(billing: CompanyAccount, bill: Bill) -> BillSummary:
@@ -130,9 +136,21 @@ async def get_bill_detail(session: AsyncSession, billing_month: BillingMonth) ->
         fapiao_numbers=bill.fapiao_numbers if bill else [],
         by_travel_type=subtotals.sum_by_travel_type(groups),
         by_cost_centre=subtotals.sum_by_cost_centre(groups),
+        by_legal_entity=await sum_by_legal_entity(session, lines),
         reconciliation=await subtotals.reconcile_lines(
             session, groups, company_id=billing.company.id, period=period
         ),
         can_download=bill is not None,
         can_mark_issued=summary.status is BillStatus.PENDING,
     )
+
+
+async def get_statement(session: AsyncSession, billing_month: BillingMonth, part: BillPart) -> BillDetail:
+    """Return the bill with the totals and the buyer of `part`. An entity has the name that its lines have."""
+    detail = await get_bill_detail(session, billing_month)
+    totals = (await session.execute(select_totals(billing_month.select_lines()))).one()._asdict()
+    buyer = detail.buyer
+    if part.entity:
+        name = next((subtotal.name.en for subtotal in detail.by_legal_entity), part.entity.name)
+        buyer = Buyer(name=name, credit_code=part.entity.credit_code, mailing_address=None)
+    return detail.model_copy(update=totals | {"buyer": buyer, "by_legal_entity": [], "fapiao_numbers": []})

@@ -1,4 +1,5 @@
 from typing import Annotated, Any
+from urllib.parse import quote
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path, Response
@@ -6,6 +7,7 @@ from fastapi.responses import StreamingResponse
 
 from farelane.auth.dependencies import CurrentFinance, RequestLanguage
 from farelane.billing import accounts, exports, invoices, queries
+from farelane.billing.entities import EntityKey
 from farelane.billing.lines import LineFilter, fetch_lines
 from farelane.billing.models import TicketBatch
 from farelane.billing.schemas import (
@@ -37,10 +39,14 @@ Month = Annotated[str, Path(pattern=MONTH_PATTERN)]
 
 
 async def get_requested_month(
-    month: Month, actor: CurrentFinance, session: SnapshotSession, runtime: AppRuntime
+    month: Month,
+    actor: CurrentFinance,
+    session: SnapshotSession,
+    runtime: AppRuntime,
+    legal_entity_id: EntityKey | None = None,
 ) -> queries.BillingMonth:
     return await queries.get_billing_month(
-        session, company_id=actor.company_id, month=month, now=runtime.get_now()
+        session, company_id=actor.company_id, month=month, entity_key=legal_entity_id, now=runtime.get_now()
     )
 
 
@@ -68,7 +74,12 @@ async def list_bills(
 
 
 @router.get("/bills/{month}")
-async def get_bill(billing_month: RequestedMonth, session: SnapshotSession) -> BillDetail:
+async def get_bill(
+    month: Month, actor: CurrentFinance, session: SnapshotSession, runtime: AppRuntime
+) -> BillDetail:
+    billing_month = await queries.get_billing_month(
+        session, company_id=actor.company_id, month=month, now=runtime.get_now()
+    )
     return await queries.get_bill_detail(session, billing_month)
 
 
@@ -103,12 +114,16 @@ async def download_bill_csv(
     dependencies=[HEAVY_WORK],
 )
 async def download_invoice(
-    month: Month, actor: CurrentFinance, language: RequestLanguage, runtime: AppRuntime
+    month: Month,
+    actor: CurrentFinance,
+    language: RequestLanguage,
+    runtime: AppRuntime,
+    legal_entity_id: EntityKey | None = None,
 ) -> Response:
     file_name, content = await invoices.generate_invoice(
-        runtime, company_id=actor.company_id, month=month, language=language
+        runtime, company_id=actor.company_id, month=month, entity_key=legal_entity_id, language=language
     )
-    headers = {"Content-Disposition": f"attachment; filename*=UTF-8''{file_name}"}
+    headers = {"Content-Disposition": f"attachment; filename*=UTF-8''{quote(file_name, safe='')}"}
     return Response(content, media_type="application/pdf", headers=headers)
 
 

@@ -100,6 +100,11 @@ class CostCentreSubtotal(Subtotal):
     cost_centre_id: UUID | None
 
 
+class LegalEntitySubtotal(Subtotal):
+    legal_entity_id: UUID | None
+    credit_code: str
+
+
 class CategorySubtotal(Subtotal):
     category: LineCategory
 
@@ -124,6 +129,8 @@ class BillDetail(BillSummary):
     fapiao_numbers: list[str]
     by_travel_type: list[TravelTypeSubtotal]
     by_cost_centre: list[CostCentreSubtotal]
+    # Empty if no line has a legal entity.
+    by_legal_entity: list[LegalEntitySubtotal]
     reconciliation: Reconciliation
     can_download: bool
     can_mark_issued: bool
@@ -142,5 +149,6 @@ class BillLineView(ResponseSchema):
     travel_type: TravelType
     traveller_name: str
     department: str
+    legal_entity_name: str | None
     cost_centre_name: str | None
     trip_purpose: str | None

@@ -24,6 +24,7 @@ Mobile = Annotated[ShortText, AfterValidator(normalize_directory_mobile)]
 
 class Colleague(Person):
     email: str
+    employee_number: str
     department: str
     status: EmployeeStatus
 

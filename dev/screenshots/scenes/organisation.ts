@@ -1,0 +1,61 @@
+import { createAdmin, createCompany, createMember, updateEmployee } from '../../factories';
+import { createGroupWithBill } from '../../organisation-factories';
+import { openConsole } from '../admin-steps';
+import type { Scene } from '../scene';
+
+export const scenes: Record<string, Scene> = {
+  async departments(context) {
+    const { server, page, press, capture, resizeViewport } = context;
+    const { admin, approver, traveller } = await createCompany(server);
+    const grade = await admin.api.post('/admin/grades', { body: { name: 'P6' } });
+    await admin.api.post('/admin/departments', { body: { name: 'Sales', head_id: approver.id } });
+    await updateEmployee(admin, approver, { department: 'Sales/International business development' });
+    await updateEmployee(admin, admin, { department: '研发中心/平台部' });
+    await updateEmployee(admin, traveller, {
+      department: 'Sales/East China/Key accounts',
+      employee_number: 'XH0042',
+      mobile: '13800138000',
+      grade_id: grade.id,
+    });
+    await openConsole(context, admin, /^Departments:/);
+    await capture('organisation-departments', 'Key accounts');
+    await press('Head: Li Na');
+    await capture('organisation-department-editor', 'Delete department');
+    for (const name of ['Back', 'Back', /^Grades:/, 'P6']) await press(name);
+    await capture('organisation-grades', 'Edit grade');
+    for (const name of ['Close', 'Back', /^Employees:/, /^\W*(ZW)?\W*Zhang Wei/]) await press(name);
+    await resizeViewport({ height: 1200 });
+    await capture('organisation-employee', 'Employee number');
+    await resizeViewport({ width: 320, height: 640 });
+    await press(/^Department:/);
+    await page.getByRole('searchbox').fill('East');
+    await capture('organisation-department-picker', 'Create “East”');
+  },
+
+  async entities(context) {
+    const { server, openApp, press, capture, resizeViewport } = context;
+    const { admin, traveller, month } = await createGroupWithBill(server);
+    await openConsole(context, admin, /^Legal entities:/);
+    await capture('organisation-entities', '91110105MA00EXAM1E');
+    for (const name of ['Back', /^Reports:/, 'Customise a report', /month/i, 'Department']) await press(name);
+    await capture('organisation-report', 'South China');
+    await openApp(await createMember(server, admin, { name: 'Sun Li', role: 'finance' }));
+    for (const name of ['Profile', 'Finance console']) await press(name);
+    await capture('organisation-finance-console', 'Invoices to issue');
+    await resizeViewport({ width: 320, height: 1300 });
+    await openApp(admin, `admin/bills/${month}`);
+    await capture('organisation-bill', 'By legal entity');
+    await resizeViewport({ height: 640 });
+    await openApp(traveller);
+    for (const name of ['Profile', 'Invoice title']) await press(name);
+    await capture('organisation-invoice-title', 'Tax number');
+  },
+
+  async empty(context) {
+    const { server, press, capture } = context;
+    await openConsole(context, await createAdmin(server), /^Departments:/);
+    await capture('organisation-departments-empty', 'No departments yet');
+    for (const name of ['Back', /^Legal entities:/, 'Add a legal entity']) await press(name);
+    await capture('organisation-entity-new', 'business licence');
+  },
+};
