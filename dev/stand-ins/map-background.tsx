@@ -19,7 +19,11 @@ export const MapBackground = memo(function MapBackground(props: { region: Region
   const labels = (useCities().data ?? [])
     .flatMap((city) => city.districts)
     .map((district) => ({ ...district, ...convertToPixels(district.coordinates) }))
-    .filter(({ x, y }) => x > 0 && x < size.width && y > 0 && y < size.height);
+    .filter(({ x, y }) => x > 0 && x < size.width && y > 0 && y < size.height)
+    .filter(
+      ({ x, y }, index, all) =>
+        !all.slice(0, index).some((other) => Math.abs(other.x - x) < 84 && Math.abs(other.y - y) < 14),
+    );
   const lineProps = { fill: 'none', strokeLinecap: 'round' } as const;
   return (
     <Svg aria-hidden {...size} style={{ pointerEvents: 'none' }}>

@@ -40,6 +40,11 @@ BILLING_SETTINGS = {
     },
 }
 
+SAVED_PLACES = [
+    ("home", "beijing-wangjing", "望京西园四区"),
+    ("office", "beijing-guomao-cbd", "建国门外大街1号"),
+]
+
 # The example number of the national standard GB 11643.
 RESIDENT_ID = "11010519491231002X"
 
@@ -108,6 +113,8 @@ async def add_upcoming_travel(traveller: Member, approver: Member, *, start_date
     """An approved trip with a flight, a refunded flight and a room that awaits approval; a pending trip."""
     trip = await request_trip(traveller, "Contract renewal in Lujiazui", "shanghai", start_date)
     await api.decide_approval(approver, trip, comment="Good luck.")
+    for label, place_id, address in SAVED_PLACES:
+        await traveller.send_json("PUT", f"/me/places/{label}", {"place_id": place_id, "address": address})
     await request_trip(traveller, "Supplier audit", "chengdu", start_date + timedelta(days=12))
 
     route = {

@@ -2,6 +2,8 @@ import type { Coordinates } from '@/api/schema';
 
 const MIN_SPAN_DEGREES = 0.02;
 const MARGIN_FACTOR = 1.5;
+/** The map of a route is short, and a pin stands above its point. */
+const ROUTE_MARGIN_FACTOR = 2.2;
 
 export interface Region extends Coordinates {
   latitudeDelta: number;
@@ -10,7 +12,8 @@ export interface Region extends Coordinates {
 
 function getExtent(values: number[]): { centre: number; span: number } {
   const [min, max] = [Math.min(...values), Math.max(...values)];
-  return { centre: (min + max) / 2, span: Math.max(MIN_SPAN_DEGREES, (max - min) * MARGIN_FACTOR) };
+  const factor = values.length === 2 ? ROUTE_MARGIN_FACTOR : MARGIN_FACTOR;
+  return { centre: (min + max) / 2, span: Math.max(MIN_SPAN_DEGREES, (max - min) * factor) };
 }
 
 /** Returns a region that frames `points`, which must not be empty. */

@@ -32,7 +32,7 @@ test('two places give quotes in order of price, with provider, class, wait, poli
   await searchRides();
 
   expect((await findControl('Request ¥68')).parent.parent).toHaveTextContent(
-    /Swiftreed Rides.*Economy.*4 min away.*In policy.*Save 8 points/,
+    /Swiftreed Rides.*Economy.*4 min away.*In policy.*\+8 points/,
   );
   const prices = screen.getAllByText(/^¥[\d,.]+$/).map((element) => parseYuan(element.children.join('')));
   expect(prices).toEqual([...prices].sort((a, b) => a - b));

@@ -4,6 +4,12 @@ import { createAdmin, TRAVEL_DATE } from '../../factories';
 import { removeOffers } from '../empty-offers';
 import type { Scene, SceneContext } from '../scene';
 
+/** Coloured rectangles stand in for a supplier's photos. */
+const PHOTO_URLS = ['peru', 'teal'].map(
+  (color) =>
+    `data:image/svg+xml;base64,${btoa(`<svg xmlns="http://www.w3.org/2000/svg" width="40" height="30"><rect width="40" height="30" fill="${color}"/></svg>`)}`,
+);
+
 async function chooseDate({ page, press }: SceneContext, label: string, date: string): Promise<void> {
   await press(new RegExp(`^${label}:`));
   await page.getByLabel('YYYY-MM-DD').fill(date);
@@ -41,6 +47,24 @@ export const scenes: Record<string, Scene> = {
     await capture('hotels-empty', 'No rooms on these dates');
     await press('Back');
     await capture('hotels-search', 'Recent searches');
+  },
+
+  async photos(context) {
+    const { page, press, resizeViewport, capture } = context;
+    await page.route('**/offers?*', async (route) => {
+      const response = await route.fetch();
+      const json = await response.json();
+      json.offers[0].offer.details.hotel.photo_urls = PHOTO_URLS;
+      await route.fulfill({ response, json });
+    });
+    await fillSearchForm(context);
+    await press('Search hotels');
+    await resizeViewport({ height: 2000 });
+    await capture('hotels-covers', 'Lowest price');
+    await resizeViewport({ width: 320, height: 640 });
+    await capture('hotels-covers-narrow', 'Lowest price');
+    await press('Lowest price');
+    await capture('hotels-photos', 'Directions');
   },
 
   async detail(context) {

@@ -19,8 +19,12 @@ def find_duplicates(ids: Iterable[str]) -> list[str]:
     return [value for value, count in Counter(ids).items() if count > 1]
 
 
-async def test_city_list_is_the_serialization_of_every_city(admin):
-    assert await admin.get_json("/cities") == [city.model_dump(mode="json") for city in CITIES]
+@pytest.mark.parametrize("encoding", ["gzip", "identity"])
+async def test_city_list_has_every_city_in_the_accepted_encoding(admin, encoding):
+    response = await admin.client.get("/cities", headers={"Accept-Encoding": encoding})
+
+    assert response.headers.get("Content-Encoding", "identity") == encoding
+    assert response.json() == [city.model_dump(mode="json") for city in CITIES]
 
 
 def test_at_least_300_cities_are_abroad():

@@ -87,7 +87,7 @@ export function createCoverDrawing(hotel: Pick<Hotel, 'id' | 'star_count'>): Cov
   );
   return {
     sky,
-    sun: { x: CENTRE_X + side * 48, y: 24 + nextInteger(14) },
+    sun: { x: CENTRE_X + side * 26, y: 24 + nextInteger(14) },
     skyline: skyline.join(''),
     wing: drawRectangle(wingLeft, GROUND_Y - wingHeight, 28, wingHeight),
     tower: drawRectangle(left, top, width, height),

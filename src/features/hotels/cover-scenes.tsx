@@ -40,8 +40,8 @@ export function BedroomScene({ wall, wood, fabric, sky }: ScenePalette): ReactNo
       <Path d="M157 112h86l5 10v5h-96v-5z" fill={fabric} />
       <Rect x={168} y={84} width={30} height={16} rx={6} fill={LINEN} />
       <Rect x={202} y={84} width={30} height={16} rx={6} fill={LINEN} />
-      <Path d="M153 0h1v52h-1zM246 0h1v52h-1zM330 70h2v52h-2z" fill={SLATE} />
-      <Path d="M147 62l4-11h5l4 11zM240 62l4-11h5l4 11zM318 72l6-18h14l6 18z" fill={LIGHT} />
+      <Path d="M167 0h1v48h-1zM232 0h1v48h-1zM330 70h2v52h-2z" fill={SLATE} />
+      <Path d="M161 58l4-11h5l4 11zM226 58l4-11h5l4 11zM318 72l6-18h14l6 18z" fill={LIGHT} />
       <Path d="M278 126V96q0-8 8-8h20q8 0 8 8v30z" fill={fabric} />
       <Path d="M362 108h18l-3 18h-12z" fill={LINEN} />
       <Ellipse cx={371} cy={90} rx={13} ry={20} fill={LEAF} />

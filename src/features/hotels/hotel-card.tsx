@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
-import { describePoints } from '@/features/policy/describe-policy';
 import { PolicyTag } from '@/features/policy/policy-tags';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -22,12 +21,11 @@ interface HotelCardProps {
 }
 
 export const HotelCard = memo(function HotelCard({ view, distance, onSelect }: HotelCardProps): ReactNode {
-  const translator = useTranslation();
-  const { t } = translator;
+  const { t } = useTranslation();
   const [mountedAt] = useState(Date.now);
   const { offer, verdict } = view;
   const { hotel, has_breakfast } = offer.details;
-  const points = describePoints(translator, verdict);
+  const points = verdict.points > 0 && t('places.points', { count: verdict.points });
   const benefits = [
     has_breakfast && t('hotels.benefits.breakfast'),
     getCancellationTerms(offer, mountedAt).kind === 'free' && t('hotels.benefits.freeCancellation'),

@@ -13,7 +13,7 @@ import { BedroomScene, CourtyardScene, LobbyScene, PoolScene, SCENE_PALETTES } f
 function renderScene(hotel: Hotel): ReactNode {
   const nextInteger = createRandom(hotel.id + hotel.name.en);
   const palette = SCENE_PALETTES[nextInteger(SCENE_PALETTES.length)];
-  const scenes = [BedroomScene, hotel.star_count >= 4 ? LobbyScene : CourtyardScene];
+  const scenes = [LobbyScene, BedroomScene, CourtyardScene];
   if (hotel.amenities.includes('pool')) scenes.push(PoolScene);
   const Scene = scenes[nextInteger(scenes.length + 1)];
   return Scene && palette ? <Scene {...palette} /> : <BuildingScene hotel={hotel} />;
@@ -28,7 +28,8 @@ interface HotelCoverProps {
 
 /** The supplier's photo over a drawing, which shows until the photo has loaded or if there is none. */
 export function HotelCover({ hotel, photoIndex = 0, className }: HotelCoverProps): ReactNode {
-  const uri = hotel.photo_urls[photoIndex];
+  // A hotel in the offline cache can predate `photo_urls`.
+  const uri = hotel.photo_urls?.[photoIndex];
   return (
     <View aria-hidden className={mergeClasses('overflow-hidden bg-on-header', className)}>
       <Svg

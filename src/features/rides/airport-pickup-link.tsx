@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 
-import type { OrderView } from '@/api/schema';
+import type { FlightDetails, OrderView } from '@/api/schema';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { BOOKED_STATUSES } from '@/features/orders/order-status';
 import { usePersonalPlaces } from '@/features/places/queries';
@@ -12,15 +13,12 @@ import { useProfile } from '@/session/profile-context';
 import { useRideFeatures } from './queries';
 import { MAX_DAYS_AHEAD } from './ride-query';
 
-function PickupRow({
-  flight,
-}: {
-  flight: Extract<OrderView['offer']['details'], { type: 'flight' }>;
-}): ReactNode {
+function PickupRow({ flight }: { flight: FlightDetails }): ReactNode {
   const { t, localize } = useTranslation();
   const navigation = useNavigation();
   const tracksFlights = useRideFeatures().includes('flight_tracking');
-  const booked = usePersonalPlaces()?.booked ?? [];
+  const personal = usePersonalPlaces();
+  const booked = personal?.booked ?? [];
   const { airport, city, local_time: arrivalTime } = flight.arrival;
   const pickup = booked.find(
     ({ location }) => location.kind === 'airport' && location.id === airport.id,
@@ -28,6 +26,23 @@ function PickupRow({
   const dropOff = booked.find(
     ({ type, location }) => type === 'hotel' && location.city.id === city.id,
   )?.location;
+  // A flight number recurs daily.
+  const existingRide = personal?.airport_pickups.find(
+    (ride) =>
+      ride.flight_number === flight.flight_number && dayjs(ride.pickup_time).diff(arrivalTime, 'day') === 0,
+  );
+  if (existingRide) {
+    return (
+      <RowGroup>
+        <ListRow
+          icon="local-taxi"
+          tone="success"
+          title={t('rides.airportPickup.view')}
+          onPress={() => navigation.navigate('OrderDetail', { orderId: existingRide.order_id })}
+        />
+      </RowGroup>
+    );
+  }
   if (!tracksFlights || !pickup) return null;
   const params = { pickup, dropOff, flight: { number: flight.flight_number, arrivalTime } };
   return (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/text';
 import { BookButton } from '@/features/offers/book-button';
 import type { OfferOf } from '@/features/offers/queries';
-import { PointsTag, PolicyTag } from '@/features/policy/policy-tags';
+import { PolicyTag } from '@/features/policy/policy-tags';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -31,9 +31,13 @@ export function QuoteRow({ view, onSelect }: QuoteRowProps): ReactNode {
       <View className="flex-1 gap-0.5">
         <Text className="font-semibold text-row">{localize(offer.supplier.name)}</Text>
         <Text className="text-caption text-muted">{captionParts.filter(Boolean).join(' · ')}</Text>
-        <View className="flex-row flex-wrap gap-1 pt-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-2 pt-0.5">
           <PolicyTag verdict={verdict} />
-          <PointsTag verdict={verdict} />
+          {verdict.points > 0 && (
+            <Text className="font-semibold text-caption text-accent-text">
+              {t('places.points', { count: verdict.points })}
+            </Text>
+          )}
         </View>
       </View>
       <View className="items-center gap-0.5">

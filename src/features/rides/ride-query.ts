@@ -5,11 +5,12 @@ import type { SearchParameters } from '@/features/offers/queries';
 import type { DateBounds } from '@/features/offers/search-dates';
 import { getPlaceReference } from '@/features/places/place-reference';
 import type { Schedule } from '@/features/places/schedule-fields';
-import { addDays, getToday, toCalendarDate } from '@/lib/dates';
+import { addDays, formatClockTime, getLocalDate, getToday } from '@/lib/dates';
 
 /** Bounds the date picker and the offer of an airport pickup. The server enforces the limit. */
 export const MAX_DAYS_AHEAD = 7;
 export const TIME_STEP_MINUTES = 15;
+const MAINLAND_UTC_OFFSET_MINUTES = 8 * 60;
 
 export type StopName = 'pickup' | 'dropOff';
 export type Stops = Record<StopName, Location | undefined>;
@@ -25,11 +26,13 @@ export function getPickupDates(): DateBounds {
   return { minDate: getToday(), maxDate: addDays(getToday(), MAX_DAYS_AHEAD) };
 }
 
-/** An hour from now, rounded down to a step. */
-export function getInitialSchedule(): Schedule {
-  const time = dayjs().add(1, 'hour');
-  const rounded = time.subtract(time.minute() % TIME_STEP_MINUTES, 'minute');
-  return { date: toCalendarDate(rounded), time: rounded.format('HH:mm') };
+/** An hour from now, rounded down to a step. Outside the mainland, the phone's zone stands in for the city's. */
+export function getInitialSchedule(isInMainland: boolean): Schedule {
+  const offsetMinutes = isInMainland ? MAINLAND_UTC_OFFSET_MINUTES : dayjs().utcOffset();
+  const localMinutes = Date.now() / 60_000 + offsetMinutes + 60;
+  const roundedMinutes = Math.floor(localMinutes / TIME_STEP_MINUTES) * TIME_STEP_MINUTES;
+  const localTime = new Date(roundedMinutes * 60_000).toISOString();
+  return { date: getLocalDate(localTime), time: formatClockTime(localTime) };
 }
 
 /** Undefined until both stops are chosen. */

@@ -7,6 +7,7 @@ import { Header } from '@/components/header';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
 import { useDevice } from '@/device/device';
+import { useIsInMainland } from '@/features/cities/queries';
 import { useSelectOffer } from '@/features/offers/booking';
 import { BookingScreen } from '@/features/offers/booking-screen';
 import { formatDistance } from '@/features/offers/format-distance';
@@ -57,6 +58,7 @@ export function RideSearchScreen({ route: { params = {} } }: ScreenProps<'RideSe
   const search = useOffers(query);
   const errors = getFieldErrors(search.error);
   const cityId = (start.place ?? dropOff)?.city.id ?? params.cityId ?? likelyCityId;
+  const isInMainland = useIsInMainland(cityId);
   const placePin =
     hasMap && allowsAddress ? (stopName: StopName) => setPicker({ stopName, isOnMap: true }) : undefined;
 
@@ -102,7 +104,7 @@ export function RideSearchScreen({ route: { params = {} } }: ScreenProps<'RideSe
         {!flight && features.includes('scheduling') && (
           <ScheduleFields
             value={schedule}
-            getInitialValue={getInitialSchedule}
+            getInitialValue={() => getInitialSchedule(isInMainland)}
             bounds={getPickupDates()}
             stepMinutes={TIME_STEP_MINUTES}
             errors={{ date: errors.pickup_date, time: errors.pickup_time }}

@@ -53,7 +53,7 @@ export const hotels = {
   },
   reviews: { one: '1 review', other: '%{total} reviews' },
   benefits: { breakfast: 'Breakfast', freeCancellation: 'Free cancellation' },
-  distance: { fromPlace: '%{distance} away', fromCentre: '%{distance} from the centre' },
+  distance: { fromPlace: '%{distance} away', fromCentre: '%{distance} to centre' },
   openMap: 'Directions',
   noMapApp: 'Install a map app to get directions.',
   call: 'Call the hotel, %{phone}',

@@ -15,6 +15,7 @@ export const places = {
   currentLocation: 'My location',
   city: 'Change city, %{city}',
   booked: 'From your bookings',
+  points: { one: '+1 point', other: '+%{count} points' },
   approximate: 'Approximate',
   kinds: { airport: 'Airport', station: 'Railway station', district: 'District', address: 'Address' },
   labels: { home: 'Home', office: 'Office' },

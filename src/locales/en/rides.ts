@@ -11,7 +11,7 @@ export const rides = {
   requestAtPrice: 'Request %{price}',
   estimate: 'Prices are estimates. Your company pays the final fare.',
   empty: { title: 'No cars for this route', message: 'Try again in a moment, or choose another pickup.' },
-  subtitle: 'Compare providers, paid by your company',
+  subtitle: 'Paid by your company',
   locating: 'Finding your location…',
   approximate: 'Approximate pin. The driver goes by the address.',
   movePin: 'Move the pin, %{label}',
@@ -20,6 +20,7 @@ export const rides = {
   callDriver: 'Call the driver',
   airportPickup: {
     title: 'Airport pickup',
+    view: 'Your airport pickup',
     book: 'Book an airport pickup',
     summary: 'At %{airport}, even if the flight is late',
     flight: '%{number} lands %{time}',

@@ -18,6 +18,7 @@ export const places: Translation<typeof en> = {
   currentLocation: '当前位置',
   city: '切换城市，当前为%{city}',
   booked: '我的行程',
+  points: '可得 %{count} 积分',
   approximate: '大致位置',
   kinds: { airport: '机场', station: '火车站', district: '商圈', address: '地址' },
   labels: { home: '家', office: '公司' },

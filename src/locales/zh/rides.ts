@@ -23,6 +23,7 @@ export const rides: Translation<typeof en> = {
   callDriver: '联系司机',
   airportPickup: {
     title: '接机',
+    view: '查看接机订单',
     book: '预约接机',
     summary: '%{airport}上车，航班延误自动顺延',
     flight: '%{number}，%{time} 到达',

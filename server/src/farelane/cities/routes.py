@@ -1,4 +1,7 @@
-from fastapi import APIRouter, Response
+import gzip
+from functools import cache
+
+from fastapi import APIRouter, Request, Response
 
 from farelane.cities.addresses import create_address, match_address
 from farelane.cities.catalog import CityId, serialize_cities
@@ -10,8 +13,17 @@ from farelane.core.schemas import Name, ShortText
 router = APIRouter(tags=["cities"])
 
 
+@cache
+def compress_cities() -> bytes:
+    return gzip.compress(serialize_cities(), compresslevel=6)
+
+
 @router.get("/cities", response_model=list[City])
-async def list_cities() -> Response:
+async def list_cities(request: Request) -> Response:
+    if "gzip" in request.headers.get("accept-encoding", ""):
+        return Response(
+            compress_cities(), media_type="application/json", headers={"Content-Encoding": "gzip"}
+        )
     return Response(serialize_cities(), media_type="application/json")
 
 

@@ -107,6 +107,16 @@ async def test_airport_pickup_follows_the_delay_of_the_flight(server, admin):
     assert (await list_notification_titles(admin))[0] == "Your pickup time changed"
 
 
+async def test_airport_pickup_is_listed_until_it_is_cancelled(admin):
+    order = await book_cheapest_ride(admin, **FLIGHT)
+    [pickup] = (await admin.get_json("/me/places"))["airport_pickups"]
+
+    await refund_order(admin, order)
+
+    assert (pickup["order_id"], pickup["flight_number"]) == (order["id"], "2Q1234")
+    assert (await admin.get_json("/me/places"))["airport_pickups"] == []
+
+
 async def test_scheduled_ride_without_a_flight_ignores_delays(server, admin):
     order = await book_cheapest_ride(admin, **LATER)
     server.gateway.modes = GatewayModes(flight_delay_minutes=90)

@@ -34,7 +34,12 @@ async def test_admin_does_not_see_the_places_of_an_employee(server, admin):
     await employee.send_json("PUT", "/me/places/home", HOME)
     await book_flight(employee)
 
-    assert await admin.get_json("/me/places") == {"home": None, "office": None, "booked": []}
+    assert await admin.get_json("/me/places") == {
+        "home": None,
+        "office": None,
+        "booked": [],
+        "airport_pickups": [],
+    }
 
 
 async def test_place_without_a_point_is_a_field_error(admin):

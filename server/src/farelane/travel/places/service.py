@@ -12,11 +12,19 @@ from farelane.cities.schemas import Location
 from farelane.companies.models import User
 from farelane.core.database import generate_id
 from farelane.core.language import Language
-from farelane.suppliers.details import Details, FlightDetails, Hotel, HotelDetails, TrainDetails, TravelType
+from farelane.suppliers.details import (
+    CarDetails,
+    Details,
+    FlightDetails,
+    Hotel,
+    HotelDetails,
+    TrainDetails,
+    TravelType,
+)
 from farelane.travel.orders.models import Order
-from farelane.travel.orders.statuses import BOOKED_STATUSES
+from farelane.travel.orders.statuses import ACTIVE_STATUSES, BOOKED_STATUSES
 from farelane.travel.places.models import PlaceLabel, SavedPlace
-from farelane.travel.places.schemas import BookedPlace, PersonalPlaces
+from farelane.travel.places.schemas import AirportPickup, BookedPlace, PersonalPlaces
 
 # An order's places are listed from this long before it starts, until `PERIOD_AFTER_END` after it ends.
 PERIOD_BEFORE_START = timedelta(days=8)
@@ -29,7 +37,8 @@ def find_hotel_location(hotel: Hotel, language: Language) -> Location | None:
         place = get_nearest_location(hotel.coordinates)
     except OutsideServiceAreaError:
         return None
-    return create_address(place, address=hotel.name.translate(language), coordinates=hotel.coordinates)
+    location = create_address(place, address=hotel.name.translate(language), coordinates=hotel.coordinates)
+    return location.model_copy(update={"name": hotel.name})
 
 
 def list_order_locations(details: Details, language: Language) -> list[Location]:
@@ -72,6 +81,20 @@ async def list_booked_places(
     return list(place_by_name.values())
 
 
+async def list_airport_pickups(session: AsyncSession, *, user: User, now: datetime) -> list[AirportPickup]:
+    statement = select(Order.id, Order.offer).where(
+        Order.user_id == user.id,
+        Order.type == TravelType.CAR,
+        Order.status.in_(ACTIVE_STATUSES),
+        Order.ends_at > now - PERIOD_AFTER_END,
+    )
+    return [
+        AirportPickup(order_id=order_id, flight_number=ride.flight_number, pickup_time=ride.starts_at)
+        for order_id, offer in await session.execute(statement)
+        if isinstance(ride := offer.details, CarDetails) and ride.flight_number
+    ]
+
+
 async def get_personal_places(
     session: AsyncSession, *, user: User, language: Language, now: datetime
 ) -> PersonalPlaces:
@@ -81,6 +104,7 @@ async def get_personal_places(
         home=location_by_label.get(PlaceLabel.HOME),
         office=location_by_label.get(PlaceLabel.OFFICE),
         booked=await list_booked_places(session, user=user, language=language, now=now),
+        airport_pickups=await list_airport_pickups(session, user=user, now=now),
     )
 
 
