@@ -63,14 +63,17 @@ class ServerProcess:
     def pid(self) -> int:
         return self._process.pid
 
-    def start(self) -> None:
-        """Block until the process accepts connections."""
+    def build_command(self) -> list[str]:
         options = (
             f"--factory {self._app_factory} --host {HOST} --port {self.port} --log-level warning "
             f"--timeout-keep-alive 600 --timeout-graceful-shutdown {SHUTDOWN_TIMEOUT_SECONDS}"
         )
+        return [str(self._python), "-m", "uvicorn", *options.split()]
+
+    def start(self) -> None:
+        """Block until the process accepts connections."""
         self._process = subprocess.Popen(
-            [self._python, "-m", "uvicorn", *options.split()],
+            self.build_command(),
             cwd=self._directory,
             env={**os.environ, **self._environment},
             stdout=self._output,

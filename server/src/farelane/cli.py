@@ -18,7 +18,7 @@ from farelane.core.tokens import serialize_private_key
 from farelane.core.topics import Topic, publish_topic
 from farelane.migrations.upgrade import upgrade_database
 from farelane.reencryption import ENCRYPTED_COLUMNS, reencrypt_column
-from farelane.serving import run_server
+from farelane.serving import DEFAULT_WORKER_COUNT, run_server
 from farelane.settings import DatabaseSettings, EncryptionSettings, load_settings, parse_encryption_keys
 
 
@@ -94,7 +94,9 @@ def parse_arguments() -> argparse.Namespace:
     serving = commands.add_parser("serve", help="serve the API and run the jobs")
     serving.add_argument("--host", default="127.0.0.1", help="default: %(default)s")
     serving.add_argument("--port", type=int, default=8000, help="default: %(default)s")
-    serving.add_argument("--workers", type=int, default=1, help="the process count, default: %(default)s")
+    serving.add_argument(
+        "--workers", type=int, default=DEFAULT_WORKER_COUNT, help="the process count, default: %(default)s"
+    )
     commands.add_parser("list-companies", help="print each company's id, state, admins and name")
     activation = commands.add_parser("activate-company", help="let a company book on the operator's credit")
     activation.add_argument("company_id", type=UUID)

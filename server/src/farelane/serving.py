@@ -1,10 +1,14 @@
 """`farelane serve`: uvicorn with the options that production needs."""
 
+import os
+
 import uvicorn
 
 from farelane.logs import configure_logging
 from farelane.settings import ServingSettings, load_settings
 
+# A process uses one core. More than two would come close to PostgreSQL's default of 100 connections.
+DEFAULT_WORKER_COUNT = min(os.cpu_count() or 1, 2)
 # The app's own timeout, so every request that a user still waits for can finish.
 REQUEST_SHUTDOWN_TIMEOUT_SECONDS = 15
 # Above the 60 s of common proxies, so that a proxy does not reuse a connection while it is being closed.
