@@ -32,7 +32,7 @@ OTHER_BOOKINGS = RowQueue(
     retry_delay=SYNC_RETRY_DELAY,
     condition=~IS_RIDE_OR_WAITLIST,
     batch_size=SYNC_BATCH_SIZE,
-    concurrency=20,
+    concurrency=30,
 )
 
 
