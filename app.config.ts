@@ -88,7 +88,6 @@ const config: ExpoConfig = {
         cameraPermission: CAMERA_PURPOSE.en,
         microphonePermission: false,
         recordAudioAndroid: false,
-        barcodeScannerEnabled: false,
       },
     ],
     [

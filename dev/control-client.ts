@@ -31,6 +31,8 @@ export interface ControlClient {
   getWebhookReceiver(): Promise<WebhookReceiver>;
   /** With status 200, the default `body` is a success in every format. */
   setReceiverResponse(statusCode: number, body?: string): Promise<void>;
+  /** `fields` replace those of `SampleInvoice` in server/dev/invoices/sample.py. */
+  createInvoice(format: 'pdf' | 'ofd' | 'xml' | 'photo', fields?: object): Promise<Uint8Array>;
   runJobs(): Promise<void>;
   /** Deletes all data of a temporary server, and restores its clock and stand-ins. */
   resetState(): Promise<void>;
@@ -50,6 +52,10 @@ export function createControlClient(baseURL: string): ControlClient {
     getWebhookReceiver: () => http.get('/webhook-receiver'),
     setReceiverResponse: (statusCode, body) =>
       http.put('/webhook-receiver/response', { status_code: statusCode, body }),
+    createInvoice: async (format, fields = {}) =>
+      new Uint8Array(
+        await http.post<never, ArrayBuffer>(`/invoices/${format}`, fields, { responseType: 'arraybuffer' }),
+      ),
     runJobs: () => http.post('/jobs/run'),
     resetState: () => http.post('/reset'),
   };

@@ -4,22 +4,39 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { text } from 'node:stream/consumers';
 
-import type { ClaimDetail, ClaimForm, ClaimItemForm, ReceiptView } from '@/api/schema';
+import type { ClaimDetail, ClaimForm, ClaimItemForm, PerDiemRules, ReceiptView } from '@/api/schema';
 import { getToday } from '@/lib/dates';
 
 import type { DevServer } from './dev-server';
 import { createIdempotencyHeader, type Member } from './factories';
 
-/** Has only the header and trailer that the server checks. Each call returns different bytes. */
+export const PER_DIEM_RULES: PerDiemRules = {
+  daily_fen: { tier_1: 200_00, tier_2: 150_00, tier_3: 100_00, outside_mainland: 400_00 },
+  day_counting: 'whole_days',
+  breakfast_deduction_percent: 20,
+  lunch_deduction_percent: 40,
+  dinner_deduction_percent: 40,
+};
+
+/** One blank page. Each call returns different bytes. */
 export function createPdf(): Buffer {
-  return Buffer.from(`%PDF-1.7\n% ${randomUUID()}\nstartxref\n0\n%%EOF\n`);
+  return Buffer.from(`%PDF-1.7
+% ${randomUUID()}
+1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
+2 0 obj <</Type/Pages/Kids[3 0 R]/Count 1>> endobj
+3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 60 40]>> endobj
+trailer <</Root 1 0 R>>
+startxref
+0
+%%EOF
+`);
 }
 
 /** Uses node:http, because tests have React Native's `FormData`, which cannot hold bytes. */
 export async function uploadReceipt(
   server: DevServer,
   member: Member,
-  content: Buffer,
+  content: Uint8Array,
 ): Promise<ReceiptView> {
   const boundary = randomUUID();
   const body = Buffer.concat([

@@ -1,6 +1,6 @@
 import type { CameraPermission, Device } from '@/device/device';
 
-import { pickFile, saveFile } from './browser-files';
+import { pickFile, pickFiles, saveFile } from './browser-files';
 import { getCurrentLocation } from './browser-location';
 import { createFileCamera } from './file-camera';
 import { SchematicMap } from './schematic-map';
@@ -37,7 +37,8 @@ export const browserDevice: Device = {
   shareText: (text) => navigator.clipboard.writeText(text),
   shareFile: saveFile,
   pickDocument: pickFile,
-  pickPhoto: () => pickFile(['image/*']),
+  pickDocuments: () => pickFiles([]),
+  pickPhotos: () => pickFiles(['image/*']),
   camera: createFileCamera({
     pickFile: () => pickFile(['image/*']),
     readPermission: () => (localStorage.getItem('camera-permission') as CameraPermission | null) ?? 'granted',

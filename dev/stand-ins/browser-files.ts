@@ -1,14 +1,20 @@
 import type { DownloadedFile, PickedFile } from '@/device/device';
 
-export function pickFile(mimeTypes: string[]): Promise<PickedFile | null> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept: mimeTypes.join() });
+export function pickFiles(mimeTypes: string[], multiple = true): Promise<PickedFile[]> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: mimeTypes.join(),
+    multiple,
+  });
   return new Promise((resolve) => {
-    input.oncancel = input.onchange = () => {
-      const file = input.files?.[0];
-      resolve(file ? { name: file.name, formValue: file } : null);
-    };
+    input.oncancel = input.onchange = () =>
+      resolve(Array.from(input.files ?? [], (file) => ({ name: file.name, formValue: file })));
     input.click();
   });
+}
+
+export async function pickFile(mimeTypes: string[]): Promise<PickedFile | null> {
+  return (await pickFiles(mimeTypes, false))[0] ?? null;
 }
 
 export async function saveFile({ name, mimeType, bytes }: DownloadedFile): Promise<void> {

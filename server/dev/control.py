@@ -2,13 +2,16 @@
 
 from contextlib import AsyncExitStack
 from datetime import UTC, datetime, timedelta
+from typing import Literal
 
-from fastapi import FastAPI
+from fastapi import FastAPI, Response
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import AwareDatetime, BaseModel
 
 from dev.demo import TEST_LOGINS, TestLogin
 from dev.gateway.modes import GatewayModes
+from dev.invoices.formats import create_ofd, create_pdf, create_xml
+from dev.invoices.sample import SampleInvoice, create_photo
 from dev.mailbox import Mail
 from dev.reset import reset_server
 from dev.stand_ins import DevServer
@@ -77,6 +80,14 @@ def create_control_app(server: DevServer, lifespan: AsyncExitStack, *, is_tempor
     @app.put("/webhook-receiver/response", status_code=204)
     async def set_receiver_response(response: ReceiverResponse) -> None:
         server.webhook_receiver.response = response
+
+    @app.post("/invoices/{file_format}")
+    def create_invoice(
+        file_format: Literal["pdf", "ofd", "xml", "photo"], invoice: SampleInvoice
+    ) -> Response:
+        if file_format == "photo":
+            return Response(create_photo(invoice))
+        return Response({"pdf": create_pdf, "ofd": create_ofd, "xml": create_xml}[file_format](invoice))
 
     @app.post("/jobs/run", status_code=204)
     async def run_jobs() -> None:

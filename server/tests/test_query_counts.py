@@ -8,7 +8,13 @@ from sqlalchemy import event
 from dev.api_client import book_offer, update_employee
 from tests import factories
 from tests.billing.factories import MARCH, close_month_early
-from tests.expenses.factories import create_approved_claim, create_claim, create_item
+from tests.expenses.factories import (
+    create_approved_claim,
+    create_claim,
+    create_item,
+    save_exchange_rate,
+    upload_receipt,
+)
 from tests.factories import create_member
 from tests.policies.factories import create_policy
 from tests.routes import CONTEXT_BY_ROUTE
@@ -29,6 +35,8 @@ LIST_PATHS = [
     if route.startswith("GET")
     and is_list_model(context.response_model)
     and context.path not in STATIC_LIST_PATHS
+    # It lists the days of one trip.
+    and context.path != "/expenses/per-diem"
     # The lists inside one record have their own tests below.
     and "{" not in context.path
 ]
@@ -80,6 +88,8 @@ async def add_rows(server, admin, index):
     await factories.create_trip(employee)
     await create_claim(admin, [await factories.book_flight(admin)])
     await create_approved_claim(employee, admin)
+    await upload_receipt(admin)
+    await save_exchange_rate(admin, valid_from=f"2027-02-0{index + 1}")
     await admin.send_json("POST", "/reports/views", {"name": f"View {index}", "definition": {}})
     await factories.create_trip(
         admin, traveller_ids=[admin.id, employee.id], cost_centre_id=cost_centre["id"]

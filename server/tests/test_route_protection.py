@@ -19,7 +19,13 @@ from dev.api_client import create_client
 from farelane.core.database import Base
 from tests import factories
 from tests.billing.factories import MARCH, TRACKING_FORM, build_settings_form, close_month_early
-from tests.expenses.factories import build_claim_form, create_claim, upload_receipt
+from tests.expenses.factories import (
+    build_claim_form,
+    create_category,
+    create_claim,
+    save_exchange_rate,
+    upload_receipt,
+)
 from tests.factories import AGREEMENT_FORM, FLIGHT_QUERY, create_admin, create_member, list_ids
 from tests.loopback import HANG_TIMEOUT_SECONDS
 from tests.policies.factories import create_policy
@@ -37,6 +43,8 @@ COMPANY_ROUTES.remove("POST /admin/employee-import")
 # Parameters that name no company's record, with a valid value for those in paths.
 SHARED_PARAMETERS = {"label": "home", "document_type": "passport", "month": MARCH, "system": "finance"}
 SHARED_ID_FIELDS = {"city_id", "origin_city_id", "destination_city_id", "destination_city_ids", "supplier_id"}
+# `GET /expenses/per-diem` only leaves the claim with this id out of the user's own claims.
+SHARED_ID_FIELDS |= {"claim_id"}
 SHARED_ID_FIELDS |= {"origin_station_id", "destination_station_id", "place_id", "drop_off_place_id"}
 QUERIES = {
     "GET /admin/audit-log": {"actor_id": "{employee_id}", "employee_id": "{traveller_id}"},
@@ -47,6 +55,7 @@ QUERIES = {
         "legal_entity_id": "{legal_entity_id}",
     },
     "GET /expenses/claimable-orders": {"trip_id": "{trip_id}"},
+    "GET /expenses/per-diem": {"trip_id": "{trip_id}"},
     "GET /offers": FLIGHT_QUERY | {"employee_id": "{traveller_id}", "changed_order_id": "{order_id}"},
     "GET /offers/transfers/{transfer_id}": {"employee_id": "{traveller_id}"},
     "GET /offers/{offer_id}": {"employee_id": "{traveller_id}"},
@@ -83,6 +92,7 @@ async def create_records(server, domain):
         "agreement_id": (await factories.create_agreement(admin, code=domain))["id"],
         "approval_id": employee_trip["approval"]["id"],
         "batch_id": (await list_ids(admin, "/admin/ticket-batches"))[0],
+        "category_id": (await create_category(admin, domain))["id"],
         "change_quote_id": (await factories.quote_change(admin, order, offer))["id"],
         "claim_id": (await create_claim(admin, purpose=domain, is_draft=True))["id"],
         "cost_centre_id": (await factories.create_cost_centre(admin, domain))["id"],
@@ -98,6 +108,7 @@ async def create_records(server, domain):
         "order_id": order["id"],
         "parent_id": (await organisation.create_department(admin, "Parent"))["id"],
         "policy_id": (await create_policy(admin, name=domain))["id"],
+        "rate_id": (await save_exchange_rate(admin))["id"],
         "receipt_id": (await upload_receipt(admin))["id"],
         "refund_quote_id": (await factories.quote_refund(admin, order))["id"],
         "ticket_id": (await factories.create_ticket(admin, subject=domain, order_id=order["id"]))["id"],
@@ -115,6 +126,7 @@ def build_bodies(admin, ids, policy):
         admin, traveller_ids=[ids["employee_id"]], cost_centre_id=ids["cost_centre_id"]
     )
     item = {"expense_date": "2027-03-01", "category": "car", "amount_fen": 1, "receipt_id": ids["receipt_id"]}
+    item |= {"category": "other", "company_category_id": ids["category_id"]}
     claim = build_claim_form([{"id": ids["order_id"]}], [item], trip_id=ids["trip_id"])
     traveller = {"employee_id": ids["traveller_id"]}
     definition = {"cost_centre_ids": [ids["cost_centre_id"]], "traveller_ids": [ids["employee_id"]]}
@@ -139,7 +151,11 @@ def build_bodies(admin, ids, policy):
         "POST /approvals/{approval_id}/decision": {"decision": "approve", "amount_fen": 3000_00},
         "POST /companies": {"company_name": "New", "name": "New"},
         "POST /companies/join": {"invite_code": "UNKNOWN", "name": "New"},
+        "POST /admin/expense-categories": {"name": "New"},
         "POST /expenses": claim,
+        "POST /expenses/preview": {"trip_id": ids["trip_id"], "items": [item]},
+        "PUT /admin/exchange-rates": {"currency": "USD", "valid_from": "2027-03-01", "yuan_per_unit": "7"},
+        "PUT /admin/expense-categories/{category_id}": {"name": "Renamed"},
         "POST /orders": {"offer_id": ids["offer_id"], "price_fen": 900_00} | traveller,
         "POST /orders/transfers": {"transfer_id": ids["transfer_id"], "price_fen": 0} | traveller,
         "POST /orders/{order_id}/change": {"quote_id": ids["change_quote_id"]},

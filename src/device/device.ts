@@ -83,6 +83,8 @@ export interface CameraPreviewProps {
   ref: Ref<CameraHandle>;
   isTorchOn: boolean;
   onReady(): void;
+  /** Called repeatedly while a QR code is in view. */
+  onScanCode(text: string): void;
   onUnavailable(): void;
 }
 
@@ -110,8 +112,10 @@ export interface Device {
   shareFile(file: DownloadedFile): Promise<void>;
   /** Resolves to null if the user cancels. */
   pickDocument(mimeTypes: string[]): Promise<PickedFile | null>;
-  /** Resolves to a resized JPEG from the photo library, or to null if the user cancels. */
-  pickPhoto(): Promise<PickedFile | null>;
+  /** Offers files of every type, since phones know no type for OFD. Resolves to none if the user cancels. */
+  pickDocuments(): Promise<PickedFile[]>;
+  /** Resolves to resized JPEGs from the photo library, or to none if the user cancels. */
+  pickPhotos(): Promise<PickedFile[]>;
   camera: DeviceCamera;
   /** Opens a `tel:` or `mailto:` address in the phone's own app. */
   openUrl(url: string): Promise<void>;

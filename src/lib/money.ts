@@ -15,17 +15,26 @@ export function formatYuanInput(amountFen: number): string {
   return fen ? `${yuan}.${String(fen).padStart(2, '0')}` : String(yuan);
 }
 
-/** Converts a typed amount in yuan to fen. Returns null rather than round or guess. */
-export function parseYuan(text: string): number | null {
+/** The text of an amount in minor units: 4550 with 2 decimals gives "45.50". */
+export function formatDecimal(minorUnitCount: number, decimalCount: number): string {
+  return (minorUnitCount / 10 ** decimalCount).toFixed(decimalCount);
+}
+
+/** Converts a typed number to units of its last decimal. Returns null rather than round or guess. */
+export function parseDecimal(text: string, decimalCount: number): number | null {
   const normalized = text
     .normalize('NFKC')
     .replace('。', '.')
-    .replace(/^\s*¥|元\s*$/g, '')
     .trim()
     // A comma before the last one or two digits is a decimal comma. Before three, it groups thousands.
     .replace(/^(\d*),(\d{0,2})$/, '$1.$2');
-  const match = /^(\d{1,3}(?:,\d{3}){1,3}|\d{0,12})(?:\.(\d{0,2}))?$/.exec(normalized);
-  const [, yuan = '', fen = ''] = match ?? [];
-  if (!yuan && !fen) return null;
-  return Number(yuan.replaceAll(',', '')) * 100 + Number(fen.padEnd(2, '0'));
+  const match = /^(\d{1,3}(?:,\d{3}){1,3}|\d{0,12})(?:\.(\d*))?$/.exec(normalized);
+  const [, whole = '', fraction = ''] = match ?? [];
+  if ((!whole && !fraction) || fraction.length > decimalCount) return null;
+  return Number(whole.replaceAll(',', '') + fraction.padEnd(decimalCount, '0'));
+}
+
+/** Converts a typed amount in yuan to fen. */
+export function parseYuan(text: string): number | null {
+  return parseDecimal(text.normalize('NFKC').replace(/^\s*¥|元\s*$/g, ''), 2);
 }

@@ -11,12 +11,18 @@ function convertPermission({ granted, canAskAgain }: PermissionResponse): Camera
   return canAskAgain ? 'denied' : 'blocked';
 }
 
-function NativeCameraPreview({ ref, isTorchOn, onReady, onUnavailable }: CameraPreviewProps): ReactNode {
+function NativeCameraPreview({
+  ref,
+  isTorchOn,
+  onReady,
+  onScanCode,
+  onUnavailable,
+}: CameraPreviewProps): ReactNode {
   const viewRef = useRef<CameraView>(null);
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       if (!viewRef.current) throw new Error('takePhoto requires a mounted CameraView');
-      return convertToJpeg((await viewRef.current.takePictureAsync()).uri);
+      return convertToJpeg(await viewRef.current.takePictureAsync());
     },
   }));
   return (
@@ -24,6 +30,8 @@ function NativeCameraPreview({ ref, isTorchOn, onReady, onUnavailable }: CameraP
       ref={viewRef}
       facing="back"
       enableTorch={isTorchOn}
+      barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+      onBarcodeScanned={({ data }) => onScanCode(data)}
       onCameraReady={onReady}
       onMountError={onUnavailable}
       style={{ flex: 1 }}

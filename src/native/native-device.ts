@@ -8,12 +8,12 @@ import type { Device } from '@/device/device';
 import { openMap } from './map-app';
 import { nativeCamera } from './native-camera';
 import { AndroidDatePicker, IosDatePicker } from './native-date-picker';
-import { pickDocument, shareFile } from './native-files';
+import { pickDocument, pickDocuments, shareFile } from './native-files';
 import { subscribeToLinks } from './native-links';
 import { getCurrentLocation } from './native-location';
 import { NativeMap } from './native-map';
 import { subscribeToNetwork } from './native-network';
-import { pickPhoto } from './native-photos';
+import { pickPhotos } from './native-photos';
 
 const hasMap = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasGoogleMapsApiKey;
 
@@ -38,7 +38,8 @@ export const nativeDevice: Device = {
   },
   shareFile,
   pickDocument,
-  pickPhoto,
+  pickDocuments,
+  pickPhotos,
   camera: nativeCamera,
   openMap,
 

@@ -20,6 +20,11 @@ export async function pickDocument(mimeTypes: string[]): Promise<PickedFile | nu
   return asset ? createPickedFile(asset.uri, asset.name, asset.mimeType) : null;
 }
 
+export async function pickDocuments(): Promise<PickedFile[]> {
+  const { assets } = await DocumentPicker.getDocumentAsync({ multiple: true });
+  return (assets ?? []).map(({ uri, name, mimeType }) => createPickedFile(uri, name, mimeType));
+}
+
 /** `name` can contain a company's name, which must not act as a path or a URL. A long one keeps its end. */
 function sanitizeFileName(name: string): string {
   return name

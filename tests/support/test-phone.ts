@@ -45,10 +45,12 @@ export function createTestPhone(initialLinkPath?: string) {
     shareText: async (text) => void sharedTexts.push(text),
     shareFile: async (file) => void sharedFiles.push(file),
     pickDocument: async () => filesToPick.shift() ?? null,
-    pickPhoto: async () => filesToPick.shift() ?? null,
+    pickDocuments: async () => filesToPick.splice(0),
+    pickPhotos: async () => filesToPick.splice(0),
     camera: createFileCamera({
       pickFile: async () => filesToPick.shift() ?? null,
       readPermission: () => cameraPermission,
+      subscribeToCodes: (listener) => subscribe('code', listener),
     }),
     openUrl: async (url) => void openedUrls.push(url),
     openMap: async ({ name }) => void openedUrls.push(`map:${name}`),
@@ -67,6 +69,7 @@ export function createTestPhone(initialLinkPath?: string) {
     },
     setLocation: (result: LocationResult) => void (location = result),
     setCameraPermission: (permission: CameraPermission) => void (cameraPermission = permission),
+    showCodeToCamera: (text: string) => void emitter.emit('code', text),
     openLink: (path: string) => void emitter.emit('link', path),
     setOnline(newState: boolean) {
       isOnline = newState;

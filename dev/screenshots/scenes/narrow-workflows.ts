@@ -78,7 +78,7 @@ export const scenes: Record<string, Scene> = {
     await press('Back');
     await press('Expense claim');
     await resizeViewport({ height: 1400 });
-    await capture('narrow-approval-claim', 'Own receipts');
+    await capture('narrow-approval-claim', 'Paid personally');
     await resizeViewport({ height: 844 });
     await openApp(member);
     await press('Trips');
@@ -88,7 +88,7 @@ export const scenes: Record<string, Scene> = {
     await press('Expenses');
     await capture('narrow-expenses', 'To reimburse');
     await press('New claim');
-    await capture('narrow-claim-form', 'Add a receipt');
+    await capture('narrow-claim-form', 'Scan a receipt');
   },
 
   async administration(context) {

@@ -19,6 +19,8 @@ from farelane.core.connections import is_pool_busy
 from farelane.core.error_handlers import register_error_handlers
 from farelane.core.errors import ErrorResponse
 from farelane.core.request_log import RequestLogMiddleware
+from farelane.expenses.options.routes import router as expense_options_router
+from farelane.expenses.receipts.routes import router as receipts_router
 from farelane.expenses.routes import router as expenses_router
 from farelane.health.routes import router as health_router
 from farelane.notifications.routes import router as notifications_router
@@ -59,6 +61,8 @@ ROUTERS = [
     employee_imports_router,
     employees_router,
     expenses_router,
+    expense_options_router,
+    receipts_router,
     fulfilment_router,
     health_router,
     home_router,

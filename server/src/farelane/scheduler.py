@@ -10,7 +10,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from farelane.billing.jobs import settle_accounts
 from farelane.cleanup import delete_expired_rows, merge_report_subtotals
-from farelane.expenses.jobs import delete_unattached_receipts
+from farelane.expenses.jobs import draft_claims_of_ended_trips
 from farelane.notifications.jobs import send_routine_mails, send_urgent_mails
 from farelane.runtime import Runtime
 from farelane.travel.fulfilment.jobs import (
@@ -40,7 +40,7 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     send_webhooks: 1,
     delete_expired_rows: 3600,
     merge_report_subtotals: 3600,
-    delete_unattached_receipts: 3600,
+    draft_claims_of_ended_trips: 600,
 }
 # Long enough for one supplier call or one mail.
 JOB_SHUTDOWN_TIMEOUT_SECONDS = 10

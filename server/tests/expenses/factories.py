@@ -4,6 +4,9 @@ from uuid import uuid4
 from PIL import Image
 
 from dev import api_client as api
+from dev.invoices.formats import create_xml
+from dev.invoices.sample import SampleInvoice
+from tests.factories import update_policy
 from tests.responses import send_request
 
 
@@ -58,3 +61,33 @@ async def create_approved_claim(member, decider, **fields):
 async def post_payment(admin, claim, headers=None):
     path = f"/admin/expenses/{claim['id']}/payment"
     return await send_request(admin, "POST", path, {"payment_reference": "TRANSFER-1"}, headers)
+
+
+async def create_invoice_item(member, create_file=create_xml, **invoice_fields):
+    """Return the item that the invoice's suggestion gives."""
+    receipt = await upload_receipt(member, create_file(SampleInvoice(**invoice_fields)))
+    return receipt["suggestion"] | {"receipt_id": receipt["id"]}
+
+
+async def preview_item(member, item, **fields):
+    return (await member.send_json("POST", "/expenses/preview", {"items": [item]} | fields))["items"][0]
+
+
+async def set_per_diem(admin, **changes):
+    rules = {
+        "daily_fen": {"tier_1": 200_00, "tier_2": 150_00, "tier_3": 100_00, "outside_mainland": 400_00},
+        "day_counting": "whole_days",
+        "breakfast_deduction_percent": 20,
+        "lunch_deduction_percent": 40,
+        "dinner_deduction_percent": 40,
+    }
+    await update_policy(admin, per_diem=rules | changes)
+
+
+async def save_exchange_rate(admin, currency="EUR", yuan_per_unit="7.85", valid_from="2027-02-01"):
+    form = {"currency": currency, "valid_from": valid_from, "yuan_per_unit": yuan_per_unit}
+    return await admin.send_json("PUT", "/admin/exchange-rates", form)
+
+
+async def create_category(admin, name="Conference fee"):
+    return await admin.send_json("POST", "/admin/expense-categories", {"name": name})

@@ -3,7 +3,7 @@ import pytest
 from dev.api_client import book_offer, create_idempotency_header, decide_approval, refund_order
 from tests import factories
 from tests.expenses.factories import build_claim_form, create_claim, create_item, post_claim, reload_claim
-from tests.factories import book_flight, list_ids, list_items
+from tests.factories import book_flight, create_approved_trip, list_ids, list_items
 from tests.responses import get_error, list_invalid_fields, post_decision, send_request
 from tests.test_concurrency import list_outcomes, send_concurrently
 
@@ -218,3 +218,27 @@ async def test_later_refund_adjusts_a_submitted_claim_and_reprices_a_draft(admin
     [line] = claim["orders"]
     assert (claim["total_fen"], claim["adjustment_fen"]) == expected_amounts
     assert (line["amount_fen"], line["adjustment_fen"]) == expected_amounts
+
+
+async def test_order_of_another_trip_is_refused(admin, traveller):
+    await create_approved_trip(traveller, admin)
+    order = await book_flight(traveller)
+    other_trip = await create_approved_trip(traveller, admin, start_date="2027-03-20", end_date="2027-03-21")
+
+    response = await post_claim(traveller, [order], trip_id=other_trip["id"])
+
+    assert "another trip" in response.json()["field_errors"]["order_ids"]
+
+
+async def test_draft_keeps_an_item_without_an_amount(admin):
+    draft = await create_claim(admin, items=[await create_item(admin, amount_fen=None)], is_draft=True)
+
+    assert draft["items"][0]["amount_fen"] == 0
+
+
+async def test_item_without_an_amount_cannot_be_submitted(admin):
+    response = await post_claim(
+        admin, items=[await create_item(admin), await create_item(admin, amount_fen=None)]
+    )
+
+    assert list_invalid_fields(response) == ["items.1.amount_fen"]

@@ -8,6 +8,7 @@ import { Card } from '@/components/card';
 import { IconSquare } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { ClaimFlagPills } from '@/features/expenses/claim-flags';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { describeViolation } from '@/features/policy/describe-policy';
 import { useTranslation } from '@/locales/use-translation';
@@ -54,6 +55,7 @@ export function ApprovalRow({ approval }: { approval: ApprovalView }): ReactNode
             ))}
           </View>
         )}
+        <ClaimFlagPills flags={approval.claim_flags} />
       </View>
     </Card>
   );

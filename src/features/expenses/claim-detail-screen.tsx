@@ -16,7 +16,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { DeletionSheet, WithdrawalSheet } from './detail/claim-sheets';
 import { ClaimStatusBanner } from './detail/claim-status-banner';
 import { ClaimSummary } from './detail/claim-summary';
-import { createClaimBody, getSavedClaimValues } from './form/form-values';
+import { createClaimBody, getSavedClaimValues, listPerDiemDates } from './form/form-values';
 import { PaymentSheet } from './payouts/payment-sheet';
 import { useClaim, useSaveClaim } from './queries';
 
@@ -27,8 +27,12 @@ function ClaimEditBar({ claim }: { claim: ClaimDetail }): ReactNode {
   const saveClaim = useSaveClaim(claim.id);
 
   function submitDraft(): void {
-    const orderIds = claim.orders.map(({ order }) => order.id);
-    saveClaim.mutate(createClaimBody(getSavedClaimValues(claim), orderIds, false), {
+    const fields = {
+      order_ids: claim.orders.map(({ order }) => order.id),
+      per_diem_dates: listPerDiemDates(claim),
+      is_draft: false,
+    };
+    saveClaim.mutate(createClaimBody(getSavedClaimValues(claim), fields), {
       onSuccess: () => showToast(t('approvals.request.submitted')),
     });
   }

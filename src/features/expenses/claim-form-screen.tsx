@@ -19,7 +19,7 @@ function SavedClaimEditor({ claimId, onSaved }: { claimId: string; onSaved(): vo
 
 export function ClaimFormScreen({ route, navigation }: ScreenProps<'ClaimForm'>): ReactNode {
   const { t } = useTranslation();
-  const { claimId, tripId } = route.params ?? {};
+  const { claimId, tripId, receipts } = route.params ?? {};
   return (
     <Screen header={<Header title={t(claimId ? 'expenses.form.editTitle' : 'expenses.newClaim')} />}>
       {claimId ? (
@@ -27,6 +27,7 @@ export function ClaimFormScreen({ route, navigation }: ScreenProps<'ClaimForm'>)
       ) : (
         <ClaimEditor
           initialTripId={tripId}
+          initialReceipts={receipts}
           onSaved={(id) => navigation.replace('ClaimDetail', { claimId: id })}
         />
       )}

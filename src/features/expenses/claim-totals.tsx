@@ -1,62 +1,70 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DetailRow } from '@/components/detail-row';
+import type { ClaimStatus } from '@/api/schema';
 import { Text } from '@/components/text';
 import { formatMoney } from '@/lib/money';
-import { useTranslation } from '@/locales/use-translation';
+import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 import { mergeClasses } from '@/theme/merge-classes';
 
-interface AmountTileProps {
-  label: string;
-  amountFen: number;
-  isEmphasized?: boolean;
-}
-
-function AmountTile({ label, amountFen, isEmphasized }: AmountTileProps): ReactNode {
-  const amount = formatMoney(amountFen);
-  return (
-    <View
-      accessible
-      aria-label={`${label}: ${amount}`}
-      className={mergeClasses(
-        'min-w-[40%] grow gap-0.5 rounded-field p-3',
-        isEmphasized ? 'bg-primary/10' : 'bg-background',
-      )}
-    >
-      <Text className="text-caption text-muted">{label}</Text>
-      <Text isTabular className={mergeClasses('font-bold text-figure', isEmphasized && 'text-primary')}>
-        {amount}
-      </Text>
-    </View>
-  );
+export function getOwedLabelKey(status: ClaimStatus, isClaimant: boolean): TranslationKey {
+  if (status === 'paid') return 'expenses.reimbursed';
+  return isClaimant && status !== 'rejected' ? 'expenses.youGetBack' : 'expenses.reimbursable';
 }
 
 interface ClaimTotalsProps {
-  companyPaidFen: number;
+  /** Says whose `reimbursableFen` is, such as "You get back". */
+  label: string;
   reimbursableFen: number;
-  totalFen: number;
-  isPaid?: boolean;
+  companyPaidFen: number;
+  isOnHeader?: boolean;
 }
 
+/** Leads with what the employee is owed. The claim's total follows only where it differs. */
 export function ClaimTotals({
-  companyPaidFen,
+  label,
   reimbursableFen,
-  totalFen,
-  isPaid,
+  companyPaidFen,
+  isOnHeader,
 }: ClaimTotalsProps): ReactNode {
   const { t } = useTranslation();
+  const amount = formatMoney(reimbursableFen);
+  const captionColor = isOnHeader ? 'text-on-header/75' : 'text-muted';
+  const secondaryAmounts = [
+    [t('common.paidByCompany'), formatMoney(companyPaidFen)],
+    [t('expenses.total'), formatMoney(companyPaidFen + reimbursableFen)],
+  ];
   return (
-    <>
-      <View className="flex-row flex-wrap gap-2">
-        <AmountTile label={t('common.paidByCompany')} amountFen={companyPaidFen} />
-        <AmountTile
-          isEmphasized
-          label={t(isPaid ? 'expenses.reimbursed' : 'expenses.reimbursable')}
-          amountFen={reimbursableFen}
-        />
+    <View className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-1">
+      <View accessible aria-label={`${label}: ${amount}`}>
+        <Text className={captionColor}>{label}</Text>
+        <Text
+          isTabular
+          className={mergeClasses('font-bold text-hero', isOnHeader ? 'text-on-header' : 'text-primary')}
+        >
+          {amount}
+        </Text>
       </View>
-      <DetailRow isTotal label={t('expenses.total')} value={formatMoney(totalFen)} />
-    </>
+      {companyPaidFen !== 0 && (
+        <View className="gap-0.5 pb-1">
+          {secondaryAmounts.map(([name, value]) => (
+            <View
+              key={name}
+              accessible
+              aria-label={`${name}: ${value}`}
+              className="flex-row justify-between gap-2"
+            >
+              <Text className={mergeClasses('text-caption', captionColor)}>{name}</Text>
+              <Text
+                isTabular
+                className={mergeClasses('font-semibold text-caption', isOnHeader && 'text-on-header')}
+              >
+                {value}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
   );
 }

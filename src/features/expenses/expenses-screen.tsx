@@ -16,6 +16,8 @@ import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
 import { ClaimStatusPill } from './claim-status-pill';
+import { getOwedLabelKey } from './claim-totals';
+import { InboxShortcut } from './inbox/inbox-shortcut';
 import { useClaims } from './queries';
 
 function ClaimRow({ claim }: { claim: ClaimView }): ReactNode {
@@ -25,12 +27,14 @@ function ClaimRow({ claim }: { claim: ClaimView }): ReactNode {
     <Card onPress={() => navigation.navigate('ClaimDetail', { claimId: claim.id })} className="flex-row">
       <IconSquare name="receipt-long" size="card" />
       <View className="flex-1 gap-0.5">
-        <AmountHeading title={localize(claim.title)} titleLineCount={2} amountFen={claim.total_fen} />
-        <Text isTabular>
-          {claim.reimbursable_fen > 0
-            ? `${t(claim.status === 'paid' ? 'expenses.reimbursed' : 'expenses.reimbursable')} ${formatMoney(claim.reimbursable_fen)}`
-            : t('common.paidByCompany')}
-        </Text>
+        <AmountHeading title={localize(claim.title)} titleLineCount={2} amountFen={claim.reimbursable_fen} />
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text isTabular className="text-caption text-muted">
+            {claim.company_paid_fen !== 0 &&
+              `${t('common.paidByCompany')} ${formatMoney(claim.company_paid_fen)}`}
+          </Text>
+          <Text className="text-caption text-muted">{t(getOwedLabelKey(claim.status, true))}</Text>
+        </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 pt-1.5">
           <ClaimStatusPill status={claim.status} />
           <Text className="text-caption text-muted">
@@ -84,6 +88,7 @@ export function ExpensesScreen(): ReactNode {
       <PagedList
         key={status}
         query={query}
+        header={status ? undefined : <InboxShortcut />}
         renderItem={(claim) => <ClaimRow claim={claim} />}
         empty={empty}
       />

@@ -1,4 +1,5 @@
 import {
+  skipToken,
   useMutation,
   type UseMutationOptions,
   type UseMutationResult,
@@ -12,6 +13,7 @@ import { RESOURCES_BY_TOPIC } from '@/api/query-client';
 import type {
   ClaimDetail,
   ClaimForm,
+  ClaimOptions,
   ClaimPaymentForm,
   ClaimStatus,
   ClaimView,
@@ -19,6 +21,7 @@ import type {
   PayableClaimView,
   PayoutQueue,
   PayoutStatus,
+  PerDiemDay,
   TripView,
 } from '@/api/schema';
 import { useIdempotencyHeader } from '@/api/use-idempotency-header';
@@ -26,6 +29,7 @@ import { type Page, type PagedQuery, usePagedQuery } from '@/api/use-paged-query
 import { useCreateOnce } from '@/components/form/use-create-once';
 
 const MAX_PAGE_SIZE = 100;
+const OPTIONS_STALE_TIME_MS = 60_000;
 
 /** A null `status` lists all claims. */
 export function useClaims(status: ClaimStatus | null): PagedQuery<ClaimView> {
@@ -56,6 +60,30 @@ export function useClaimableOrders(tripId: string | null): UseQueryResult<Page<O
       api.get('/expenses/claimable-orders', { query: { trip_id: tripId, limit: MAX_PAGE_SIZE } }),
     staleTime: 'static',
     gcTime: 0,
+  });
+}
+
+/** Not refetched, for the same reason as the orders. The days of `claimId` count as unclaimed. */
+export function usePerDiemDays(
+  tripId: string | null,
+  claimId: string | undefined,
+): UseQueryResult<PerDiemDay[]> {
+  return useQuery({
+    queryKey: ['expenses', 'per-diem', tripId, claimId],
+    queryFn: tripId
+      ? () => api.get('/expenses/per-diem', { query: { trip_id: tripId, claim_id: claimId } })
+      : skipToken,
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
+export function useClaimOptions(): UseQueryResult<ClaimOptions> {
+  return useQuery({
+    queryKey: ['expenses', 'options'],
+    queryFn: () => api.get('/expense-options'),
+    // Each item of a form reads the options when it mounts.
+    staleTime: OPTIONS_STALE_TIME_MS,
   });
 }
 

@@ -1,15 +1,28 @@
+import type { InboxReceipt } from '@/api/schema';
 import type { Routes } from '@/navigation/routes';
 
 declare module '@/navigation/routes' {
   interface RouteParams {
     ClaimDetail: { claimId: string };
-    ClaimForm: { claimId?: string; tripId?: string } | undefined;
+    ClaimForm: { claimId?: string; tripId?: string; receipts?: InboxReceipt[] } | undefined;
+    ReceiptInbox: undefined;
+    ExpenseCategories: undefined;
+    ExchangeRates: undefined;
     Payouts: undefined;
   }
 }
 
 export const EXPENSES_ROUTES = {
   ClaimDetail: { path: 'expenses/:claimId', load: () => require('./claim-detail-screen').ClaimDetailScreen },
+  ReceiptInbox: { path: 'receipts', load: () => require('./inbox/receipt-inbox-screen').ReceiptInboxScreen },
+  ExpenseCategories: {
+    permission: 'manage_finance',
+    load: () => require('./settings/categories-screen').ExpenseCategoriesScreen,
+  },
+  ExchangeRates: {
+    permission: 'manage_finance',
+    load: () => require('./settings/exchange-rates-screen').ExchangeRatesScreen,
+  },
   ClaimForm: { load: () => require('./claim-form-screen').ClaimFormScreen },
   Payouts: { permission: 'manage_finance', load: () => require('./payouts-screen').PayoutsScreen },
 } satisfies Partial<Routes>;

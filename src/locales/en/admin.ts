@@ -154,6 +154,8 @@ export const admin = {
   support: { title: 'Support contacts', summary: 'Hotline, e-mail and tickets' },
   ratings: { title: 'Supplier ratings', summary: "Travellers' scores and comments" },
   integrations: { title: 'Integrations', summary: 'Office, finance and chat systems' },
+  expenseCategories: { title: 'Expense categories', summary: 'Your own categories for claims' },
+  exchangeRates: { title: 'Exchange rates', summary: 'For receipts in a foreign currency' },
   payouts: { title: 'Reimbursements', summary: 'Approved claims to pay' },
   costCentres: {
     title: 'Cost centres',

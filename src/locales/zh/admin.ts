@@ -153,6 +153,8 @@ export const admin: Translation<typeof en> = {
   support: { title: '客服设置', summary: '热线、邮箱与工单' },
   ratings: { title: '供应商评价', summary: '出行人的评分与评论' },
   integrations: { title: '系统集成', summary: '对接 OA、财务与协同办公' },
+  expenseCategories: { title: '费用类型', summary: '自定义报销费用类型' },
+  exchangeRates: { title: '汇率', summary: '用于折算外币票据' },
   payouts: { title: '报销付款', summary: '待付款的报销单' },
   costCentres: {
     title: '成本中心',

@@ -65,6 +65,8 @@ class Approval(TenantRecord, kw_only=True):
     amount_fen: Mapped[int]
     travel_type: Mapped[TravelType | None] = mapped_column(default=None)
     violations: Mapped[list[Violation]] = mapped_column(PydanticJson(list[Violation]), default_factory=list)
+    # A claim's flags at submission.
+    claim_flags: Mapped[list[str]] = mapped_column(default_factory=list, server_default="{}")
     expires_at: Mapped[datetime | None] = mapped_column(default=None)
     # When the job next reminds the admins or expires the approval.
     check_due_at: Mapped[datetime | None] = mapped_column(default=None)

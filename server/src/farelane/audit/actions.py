@@ -40,6 +40,9 @@ class AuditAction(StrEnum):
     JOIN_REQUEST_CONFIRMED = "join_request_confirmed"
     REQUEST_APPROVED = "request_approved"
     REQUEST_REJECTED = "request_rejected"
+    EXPENSE_CATEGORY_SAVED = "expense_category_saved"
+    EXCHANGE_RATE_SAVED = "exchange_rate_saved"
+    EXCHANGE_RATE_DELETED = "exchange_rate_deleted"
     CLAIM_PAID = "claim_paid"
     INVOICE_ISSUED = "invoice_issued"
     INVOICE_UPDATED = "invoice_updated"
@@ -61,6 +64,9 @@ ACTIONS_BY_CATEGORY = {
         AuditAction.AGREEMENT_CREATED,
         AuditAction.AGREEMENT_UPDATED,
         AuditAction.AGREEMENT_DELETED,
+        AuditAction.EXPENSE_CATEGORY_SAVED,
+        AuditAction.EXCHANGE_RATE_SAVED,
+        AuditAction.EXCHANGE_RATE_DELETED,
     ],
     AuditCategory.COMPANY: [
         AuditAction.COMPANY_UPDATED,

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import exists, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import aliased, contains_eager, joinedload
 
 from farelane.approvals.models import Approval
 from farelane.approvals.queries import find_latest_progress
@@ -12,7 +12,7 @@ from farelane.companies.models import User
 from farelane.core.errors import require_found
 from farelane.expenses.models import EDITABLE_STATUSES, Claim, ClaimItem, ClaimOrder, ClaimStatus, Receipt
 from farelane.expenses.queries import build_claim_visibility_filter, can_record_payment
-from farelane.expenses.schemas import ClaimDetail, ClaimItemView, ClaimOrderView, ClaimView
+from farelane.expenses.schemas import ClaimDetail, ClaimItemView, ClaimOrderView, ClaimView, StoredItem
 from farelane.expenses.summaries import SELECT_CLAIM_SUMMARIES, build_claim_view
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import select_orders
@@ -57,33 +57,23 @@ async def list_item_lines(session: AsyncSession, *, viewer: User, claim_id: UUID
     rows = await session.execute(
         select(
             ClaimItem,
-            Receipt,
             FILE_MATCHES.exists(),
             INVOICE_MATCHES.exists(),
             duplicate_claim_id.scalar_subquery(),
         )
-        .outerjoin(Receipt, Receipt.id == ClaimItem.receipt_id)
+        .outerjoin(ClaimItem.receipt)
+        .options(contains_eager(ClaimItem.receipt), joinedload(ClaimItem.company_category))
         .where(ClaimItem.claim_id == claim_id)
         .order_by(ClaimItem.line_index)
     )
     return [
         ClaimItemView(
-            id=item.id,
-            expense_date=item.expense_date,
-            category=item.category,
-            amount_fen=item.amount_fen,
-            unit_count=item.unit_count,
-            city_id=item.city_id,
-            description=item.description,
-            invoice_number=item.invoice_number,
-            cap_fen=item.cap_fen,
-            excess_fen=item.excess_fen,
-            receipt=receipt,
+            **dict(StoredItem.model_validate(item)),
             is_duplicate_file=is_duplicate_file,
             is_duplicate_invoice=is_duplicate_invoice,
             duplicate_claim_id=other_claim_id,
         )
-        for item, receipt, is_duplicate_file, is_duplicate_invoice, other_claim_id in rows
+        for item, is_duplicate_file, is_duplicate_invoice, other_claim_id in rows
     ]
 
 

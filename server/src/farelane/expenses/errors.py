@@ -46,36 +46,25 @@ class OwnPaymentError(ApiError):
     )
 
 
-class ReceiptError(ApiError):
-    status_code = 422
-    field = "file"
-
-
-class UnsupportedReceiptError(ReceiptError):
-    code = "receipt_unsupported"
+class DayAlreadyClaimedError(ApiError):
+    code = "per_diem_already_claimed"
+    field = "per_diem_dates"
     message = LocalizedText(
-        en="Choose a JPEG, PNG or WebP photo, or a PDF.", zh="请选择 JPEG、PNG、WebP 图片或 PDF 文件。"
+        en="The per diem for {day} is already in claim {reference}.",
+        zh="{day} 的出差补贴已在报销单 {reference} 中。",
     )
 
 
-class HeicReceiptError(ReceiptError):
-    code = "receipt_heic"
+class ReceiptAlreadyClaimedError(ApiError):
+    code = "receipt_already_claimed"
     message = LocalizedText(
-        en="This photo is in HEIC format, which isn't supported. Save it as a JPEG and try again.",
-        zh="该照片为 HEIC 格式，暂不支持。请另存为 JPEG 后重试。",
+        en="This receipt or its invoice number is already in your claim {reference}.",
+        zh="该票据或其发票号码已在你的报销单 {reference} 中。",
     )
 
 
-class CorruptReceiptError(ReceiptError):
-    code = "receipt_corrupt"
+class ReceiptClaimedByColleagueError(ReceiptAlreadyClaimedError):
     message = LocalizedText(
-        en="This file is damaged or incomplete. Take the photo or save the file again.",
-        zh="文件已损坏或不完整，请重新拍摄或保存。",
-    )
-
-
-class ReceiptResolutionError(ReceiptError):
-    code = "receipt_resolution_too_high"
-    message = LocalizedText(
-        en="This photo is larger than the limit of 100 megapixels.", zh="照片超过 1 亿像素的上限。"
+        en="A colleague has already claimed this receipt or its invoice number.",
+        zh="该票据或其发票号码已被其他同事报销。",
     )

@@ -2,12 +2,15 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, select, text
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, select, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from farelane.companies.models import User
-from farelane.core.database import Base, TenantRecord, create_tenant_foreign_key
+from farelane.core.database import Base, PydanticJson, TenantRecord, create_tenant_foreign_key
 from farelane.core.language import LocalizedText
+from farelane.core.schemas import ResponseSchema
+from farelane.expenses.documents.document import ReceiptType
+from farelane.expenses.documents.invoice import Invoice
 from farelane.ledger.models import NET_COST_FEN, LedgerEntry
 from farelane.travel.trips.models import Trip
 
@@ -37,11 +40,84 @@ class ExpenseCategory(StrEnum):
     CAR = "car"
     MEAL = "meal"
     OTHER = "other"
+    PER_DIEM = "per_diem"
+    MILEAGE = "mileage"
 
 
-class ReceiptType(StrEnum):
-    JPEG = "image/jpeg"
-    PDF = "application/pdf"
+class ClaimFlag(StrEnum):
+    OVER_CAP = "over_cap"
+    # The same file or invoice number is on another item of the claim.
+    DUPLICATE = "duplicate"
+    # Only in a preview, since it blocks submission.
+    ALREADY_CLAIMED = "already_claimed"
+    COMPANY_PAID = "company_paid"
+    OUTSIDE_TRIP = "outside_trip"
+    BUYER_MISMATCH = "buyer_mismatch"
+    ABOVE_INVOICE = "above_invoice"
+    OTHER_PASSENGER = "other_passenger"
+
+
+class Meal(StrEnum):
+    BREAKFAST = "breakfast"
+    LUNCH = "lunch"
+    DINNER = "dinner"
+
+
+class PerDiem(ResponseSchema):
+    daily_fen: int
+    is_half_day: bool
+    provided_meals: list[Meal]
+    deduction_fen: int
+
+
+class Mileage(ResponseSchema):
+    distance_metres: int
+    fen_per_km: int
+
+
+class ForeignAmount(ResponseSchema):
+    currency: str
+    # In units of the currency's last decimal, such as cents or yen.
+    amount_minor: int
+    decimal_count: int
+    is_from_card_statement: bool
+    # The company's rate. None with a card statement, and in a draft whose date has no rate.
+    yuan_per_unit: str | None
+
+
+class CompanyCategory(TenantRecord, kw_only=True):
+    """A company's own subdivision of `ExpenseCategory.OTHER`."""
+
+    __tablename__ = "company_categories"
+    __table_args__ = (UniqueConstraint("id", "company_id"), UniqueConstraint("company_id", "name"))
+
+    name: Mapped[str]
+    is_tax_deductible: Mapped[bool] = mapped_column(default=False)
+    is_archived: Mapped[bool] = mapped_column(default=False)
+
+
+class ExchangeRate(TenantRecord, kw_only=True):
+    __tablename__ = "exchange_rates"
+    __table_args__ = (UniqueConstraint("company_id", "currency", "valid_from"),)
+
+    currency: Mapped[str]
+    valid_from: Mapped[date]
+    # A decimal number.
+    yuan_per_unit: Mapped[str]
+
+
+class TripDraftCheck(Base, kw_only=True):
+    """Records that the job has considered a draft for this traveller of an ended trip."""
+
+    __tablename__ = "trip_draft_checks"
+    __table_args__ = (
+        create_tenant_foreign_key("trip_id", "trips"),
+        create_tenant_foreign_key("user_id", "users"),
+    )
+
+    trip_id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))
 
 
 class Receipt(TenantRecord, kw_only=True):
@@ -52,7 +128,7 @@ class Receipt(TenantRecord, kw_only=True):
         UniqueConstraint("id", "company_id"),
         UniqueConstraint("company_id", "upload_hash", "user_id"),
         create_tenant_foreign_key("user_id", "users"),
-        Index(None, "delete_due_at", postgresql_where=text("delete_due_at IS NOT NULL")),
+        Index(None, "user_id", "id"),
     )
 
     user_id: Mapped[UUID]
@@ -60,13 +136,15 @@ class Receipt(TenantRecord, kw_only=True):
     upload_hash: Mapped[str]
     content_type: Mapped[ReceiptType]
     byte_count: Mapped[int]
-    # In pixels. These and `thumbnail` are None for a PDF.
+    # In pixels, of the photo or a PDF's first page. None if there is no `thumbnail`.
     width: Mapped[int | None]
     height: Mapped[int | None]
+    # None unless the file is a PDF. A PDF that was stored without it shows one page.
+    page_count: Mapped[int | None]
+    invoice: Mapped[Invoice | None] = mapped_column(PydanticJson(Invoice))
+    # Stored without compression, so that a download can read it in slices.
     content: Mapped[bytes] = mapped_column(deferred=True, deferred_raiseload=True)
     thumbnail: Mapped[bytes | None] = mapped_column(deferred=True, deferred_raiseload=True)
-    # None while a claim item references the receipt.
-    delete_due_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
 
 
@@ -89,6 +167,8 @@ class Claim(TenantRecord, kw_only=True):
     trip_id: Mapped[UUID | None] = mapped_column(default=None)
     purpose: Mapped[str] = mapped_column(default="")
     reimbursable_fen: Mapped[int] = mapped_column(default=0)
+    # The flags of its items.
+    flags: Mapped[list[ClaimFlag]] = mapped_column(ARRAY(Text), default_factory=list, server_default="{}")
     # Both are None for a draft, whose amounts follow the ledger.
     submitted_net_cost_fen: Mapped[int | None] = mapped_column(default=None)
     submitted_at: Mapped[datetime | None] = mapped_column(default=None)
@@ -131,13 +211,14 @@ class ClaimOrder(Base, kw_only=True):
 
 
 class ClaimItem(TenantRecord, kw_only=True):
-    """A line that the claimant paid."""
+    """A line that is reimbursed: a receipt, a day's per diem or mileage."""
 
     __tablename__ = "claim_items"
     __table_args__ = (
         create_tenant_foreign_key("claim_id", "claims"),
         create_tenant_foreign_key("receipt_id", "receipts"),
-        CheckConstraint("amount_fen > 0", name="amount"),
+        create_tenant_foreign_key("company_category_id", "company_categories"),
+        CheckConstraint("amount_fen >= 0", name="amount"),
         Index(None, "company_id", "invoice_number", postgresql_where=text("invoice_number IS NOT NULL")),
     )
 
@@ -145,17 +226,40 @@ class ClaimItem(TenantRecord, kw_only=True):
     line_index: Mapped[int]
     expense_date: Mapped[date]
     category: Mapped[ExpenseCategory]
+    company_category_id: Mapped[UUID | None] = mapped_column(default=None)
+    # Zero only in a draft.
     amount_fen: Mapped[int]
-    unit_count: Mapped[int]
+    # At most one of these three says how `amount_fen` was calculated.
+    foreign_amount: Mapped[ForeignAmount | None] = mapped_column(PydanticJson(ForeignAmount), default=None)
+    mileage: Mapped[Mileage | None] = mapped_column(PydanticJson(Mileage), default=None)
+    per_diem: Mapped[PerDiem | None] = mapped_column(PydanticJson(PerDiem), default=None)
+    unit_count: Mapped[int] = mapped_column(default=1)
     city_id: Mapped[str | None]
-    description: Mapped[str]
-    invoice_number: Mapped[str | None]
-    # None only in a draft.
-    receipt_id: Mapped[UUID | None] = mapped_column(index=True)
-    # The policy's cap when the claim was last saved. None for a category without one.
-    cap_fen: Mapped[int | None]
+    description: Mapped[str] = mapped_column(default="")
+    # The number that was read from the receipt, or else the one that was typed.
+    invoice_number: Mapped[str | None] = mapped_column(default=None)
+    # None for per diem and mileage, and otherwise only in a draft.
+    receipt_id: Mapped[UUID | None] = mapped_column(default=None, index=True)
+    # The cap and the flags are those of the claim's last save. `cap_fen` is None for a category without one.
+    cap_fen: Mapped[int | None] = mapped_column(default=None)
+    flags: Mapped[list[ClaimFlag]] = mapped_column(ARRAY(Text), default_factory=list, server_default="{}")
 
     receipt: Mapped[Receipt | None] = relationship(viewonly=True, lazy="raise", init=False)
+    company_category: Mapped[CompanyCategory | None] = relationship(viewonly=True, lazy="raise", init=False)
+
+    @property
+    def invoice(self) -> Invoice | None:
+        return self.receipt.invoice if self.receipt else None
+
+    @property
+    def service_date(self) -> date:
+        """The travel date on a ticket, whatever date was entered."""
+        return (self.invoice and self.invoice.travel_date) or self.expense_date
+
+    @property
+    def document_keys(self) -> list[str]:
+        """What identifies the receipt across claims: its file's hash and its invoice number."""
+        return [key for key in (self.receipt and self.receipt.upload_hash, self.invoice_number) if key]
 
     @property
     def excess_fen(self) -> int:

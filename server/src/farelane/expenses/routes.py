@@ -1,40 +1,37 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Request, Response
+from fastapi import APIRouter, Query, Response
 from fastapi.responses import StreamingResponse
 from sqlalchemy import true
 
 from farelane.auth.dependencies import CurrentFinance, CurrentUser, RequestLanguage
 from farelane.core.idempotency import Idempotency
 from farelane.core.pagination import Page, PageQuery, fetch_newest_first
-from farelane.expenses import payments, payouts, receipts, service
+from farelane.expenses import payments, payouts, service
 from farelane.expenses.detail import get_claim_detail
 from farelane.expenses.models import Claim, ClaimStatus
 from farelane.expenses.payouts import PayoutStatus
+from farelane.expenses.per_diem import list_per_diem_days
+from farelane.expenses.preview import preview_claim
 from farelane.expenses.queries import select_claimable_orders
-from farelane.expenses.receipts import ReceiptVariant
 from farelane.expenses.schemas import (
     ClaimDetail,
     ClaimForm,
     ClaimPaymentForm,
+    ClaimPreview,
+    ClaimPreviewForm,
     ClaimView,
     PayoutQueue,
-    ReceiptView,
+    PerDiemDay,
 )
 from farelane.expenses.summaries import fetch_claim_page
+from farelane.policies.queries import get_user_policy
 from farelane.runtime import AppRuntime, ReadSession, Transaction
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.schemas import OrderView
 
 router = APIRouter(tags=["expenses"])
-
-UPLOAD_SCHEMA = {
-    "type": "object",
-    "properties": {"file": {"type": "string", "format": "binary"}},
-    "required": ["file"],
-}
-UPLOAD_BODY = {"required": True, "content": {"multipart/form-data": {"schema": UPLOAD_SCHEMA}}}
 
 
 @router.get("/expenses")
@@ -60,13 +57,29 @@ async def list_claimable_orders(
     return Page[OrderView].model_validate(rows)
 
 
+@router.get("/expenses/per-diem")
+async def list_per_diem(
+    trip_id: UUID, user: CurrentUser, session: ReadSession, runtime: AppRuntime, claim_id: UUID | None = None
+) -> list[PerDiemDay]:
+    trip = await service.get_own_trip(session, user=user, trip_id=trip_id)
+    rules = await get_user_policy(session, user)
+    return await list_per_diem_days(
+        session, user_id=user.id, trip=trip, rules=rules, claim_id=claim_id, now=runtime.get_now()
+    )
+
+
+@router.post("/expenses/preview")
+async def preview_claim_items(
+    form: ClaimPreviewForm, user: CurrentUser, session: ReadSession, runtime: AppRuntime
+) -> ClaimPreview:
+    return await preview_claim(session, runtime, user=user, form=form)
+
+
 @router.post("/expenses", status_code=201)
 async def create_claim(
     form: ClaimForm, user: CurrentUser, idempotency: Idempotency, session: Transaction, runtime: AppRuntime
 ) -> ClaimDetail:
-    claim_id = await service.create_claim(
-        session, user=user, form=form, idempotency=idempotency, now=runtime.get_now()
-    )
+    claim_id = await service.create_claim(session, runtime, user=user, form=form, idempotency=idempotency)
     return await get_claim_detail(session, viewer=user, claim_id=claim_id)
 
 
@@ -79,7 +92,7 @@ async def get_claim(claim_id: UUID, user: CurrentUser, session: ReadSession) -> 
 async def update_claim(
     claim_id: UUID, form: ClaimForm, user: CurrentUser, session: Transaction, runtime: AppRuntime
 ) -> ClaimDetail:
-    await service.update_claim(session, user=user, claim_id=claim_id, form=form, now=runtime.get_now())
+    await service.update_claim(session, runtime, user=user, claim_id=claim_id, form=form)
     return await get_claim_detail(session, viewer=user, claim_id=claim_id)
 
 
@@ -92,24 +105,8 @@ async def withdraw_claim(
 
 
 @router.delete("/expenses/{claim_id}", status_code=204)
-async def delete_claim(claim_id: UUID, user: CurrentUser, session: Transaction, runtime: AppRuntime) -> None:
-    await service.delete_claim(session, user=user, claim_id=claim_id, now=runtime.get_now())
-
-
-@router.post("/receipts", status_code=201, openapi_extra={"requestBody": UPLOAD_BODY})
-async def upload_receipt(
-    request: Request, user: CurrentUser, session: Transaction, runtime: AppRuntime
-) -> ReceiptView:
-    file = await receipts.read_upload(request)
-    receipt = await receipts.store_receipt(session, user=user, file=file, now=runtime.get_now())
-    return ReceiptView.model_validate(receipt)
-
-
-@router.get("/receipts/{receipt_id}", response_class=Response)
-async def download_receipt(
-    receipt_id: UUID, user: CurrentUser, session: ReadSession, variant: ReceiptVariant = ReceiptVariant.FULL
-) -> Response:
-    return await receipts.build_receipt_response(session, viewer=user, receipt_id=receipt_id, variant=variant)
+async def delete_claim(claim_id: UUID, user: CurrentUser, session: Transaction) -> None:
+    await service.delete_claim(session, user=user, claim_id=claim_id)
 
 
 @router.get("/admin/expenses")

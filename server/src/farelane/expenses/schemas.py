@@ -8,30 +8,52 @@ from pydantic import AfterValidator, Field, ValidationInfo, field_validator
 
 from farelane.approvals.schemas import ApprovalProgress
 from farelane.cities.catalog import CityId
+from farelane.cities.schemas import CitySummary
 from farelane.companies.schemas import Person
 from farelane.core.errors import FieldValueError
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
 from farelane.core.pagination import Page
 from farelane.core.schemas import CalendarDate, RequestSchema, ResponseSchema, ShortText
-from farelane.expenses.models import ClaimStatus, ExpenseCategory, ReceiptType
+from farelane.expenses.models import ClaimFlag, ClaimStatus, ExpenseCategory, ForeignAmount, Mileage, PerDiem
+from farelane.expenses.options.currencies import CurrencyCode
+from farelane.expenses.options.schemas import CompanyCategoryView
+from farelane.expenses.receipts.schemas import ReceiptView
 from farelane.travel.orders.schemas import OrderView
 from farelane.travel.trips.schemas import TripReference
 
 MAX_LINE_COUNT = 200
 MAX_ITEM_FEN = 1_000_000_00
+MAX_DISTANCE_KM = 5000
+MAX_PER_DIEM_DAY_COUNT = 366
 TOO_MANY_LINES = LocalizedText(
     en="A claim can have at most {count} orders and receipts.", zh="一张报销单最多 {count} 条订单和票据。"
 )
 ITEM_AMOUNT_OUT_OF_RANGE = LocalizedText(
     en="Enter an amount from ¥0.01 to {maximum}.", zh="请输入 ¥0.01 至 {maximum} 之间的金额。"
-)
+).interpolate(maximum=format_fen(MAX_ITEM_FEN))
+DISTANCE_OUT_OF_RANGE = LocalizedText(
+    en="Enter a distance above 0 and up to {maximum} km.", zh="请输入大于 0 且不超过 {maximum} 公里的里程。"
+).interpolate(maximum=MAX_DISTANCE_KM)
+PER_DIEM_ITEM = LocalizedText(en="Choose per diem by its dates.", zh="出差补贴请按日期选择。")
 
 
 def validate_item_amount(amount_fen: int) -> int:
     if not 0 < amount_fen <= MAX_ITEM_FEN:
-        raise FieldValueError(ITEM_AMOUNT_OUT_OF_RANGE.interpolate(maximum=format_fen(MAX_ITEM_FEN)))
+        raise FieldValueError(ITEM_AMOUNT_OUT_OF_RANGE)
     return amount_fen
+
+
+def validate_distance(distance_metres: int) -> int:
+    if not 0 < distance_metres <= MAX_DISTANCE_KM * 1000:
+        raise FieldValueError(DISTANCE_OUT_OF_RANGE)
+    return distance_metres
+
+
+def validate_item_category(category: ExpenseCategory) -> ExpenseCategory:
+    if category is ExpenseCategory.PER_DIEM:
+        raise FieldValueError(PER_DIEM_ITEM)
+    return category
 
 
 def normalize_invoice_number(value: str | None) -> str | None:
@@ -39,20 +61,43 @@ def normalize_invoice_number(value: str | None) -> str | None:
     return re.sub(r"[\W_]", "", unicodedata.normalize("NFKC", value or "")).upper() or None
 
 
+class ForeignAmountForm(RequestSchema):
+    currency: CurrencyCode
+    # In units of the currency's last decimal, such as cents or yen.
+    amount_minor: int = Field(ge=1, le=10**13, strict=True)
+
+
 class ClaimItemForm(RequestSchema):
     expense_date: CalendarDate
-    category: ExpenseCategory
-    amount_fen: Annotated[int, Field(strict=True), AfterValidator(validate_item_amount)]
+    category: Annotated[ExpenseCategory, AfterValidator(validate_item_category)]
+    # Ignored unless `category` is `other`.
+    company_category_id: UUID | None = None
+    # Required on submission, except for mileage. With `foreign_amount` it is the amount on the card
+    # statement, and omitting it selects the company's rate.
+    amount_fen: Annotated[int, Field(strict=True), AfterValidator(validate_item_amount)] | None = None
+    foreign_amount: ForeignAmountForm | None = None
+    distance_metres: Annotated[int, Field(strict=True), AfterValidator(validate_distance)] | None = None
     # The nights of a hotel stay or the diners of a meal.
     unit_count: int = Field(default=1, ge=1, le=366, strict=True)
     # The city of a hotel or the destination of a flight, which selects its cap.
     city_id: CityId | None = None
     description: ShortText = ""
+    # A number that was read from the receipt replaces it.
     invoice_number: Annotated[
         Annotated[str, Field(max_length=50)] | None, AfterValidator(normalize_invoice_number)
     ] = None
-    # Required on submission.
+    # Required on submission, except for mileage.
     receipt_id: UUID | None = None
+
+    @field_validator("company_category_id")
+    @classmethod
+    def ignore_unless_other(cls, category_id: UUID | None, info: ValidationInfo) -> UUID | None:
+        return category_id if info.data.get("category") is ExpenseCategory.OTHER else None
+
+
+class ClaimPreviewForm(RequestSchema):
+    trip_id: UUID | None = None
+    items: list[ClaimItemForm] = Field(max_length=MAX_LINE_COUNT)
 
 
 class ClaimForm(RequestSchema):
@@ -60,6 +105,8 @@ class ClaimForm(RequestSchema):
     trip_id: UUID | None = None
     order_ids: list[UUID] = Field(max_length=MAX_LINE_COUNT)
     items: list[ClaimItemForm] = Field(max_length=MAX_LINE_COUNT)
+    # Days of `trip_id`.
+    per_diem_dates: list[CalendarDate] = Field(default=[], max_length=MAX_PER_DIEM_DAY_COUNT)
     # False submits the claim for approval.
     is_draft: bool
 
@@ -76,27 +123,44 @@ class ClaimPaymentForm(RequestSchema):
     payment_reference: ShortText = ""
 
 
-class ReceiptView(ResponseSchema):
-    id: UUID
-    content_type: ReceiptType
-    byte_count: int
-    width: int | None
-    height: int | None
+class PerDiemDay(ResponseSchema):
+    expense_date: date
+    city: CitySummary
+    per_diem: PerDiem
+    amount_fen: int
+    # The claimant's other claim that has this day.
+    claim_reference: str | None
 
 
-class ClaimItemView(ResponseSchema):
+class ItemAssessment(ResponseSchema):
+    # Zero in a draft's item that lacks an amount or a rate.
+    amount_fen: int
+    foreign_amount: ForeignAmount | None
+    mileage: Mileage | None
+    cap_fen: int | None
+    # The amount above `cap_fen`, or zero.
+    excess_fen: int
+    flags: list[ClaimFlag]
+
+
+class ClaimPreview(ResponseSchema):
+    items: list[ItemAssessment]
+
+
+class StoredItem(ItemAssessment):
     id: UUID
     expense_date: date
     category: ExpenseCategory
-    amount_fen: int
+    company_category: CompanyCategoryView | None
+    per_diem: PerDiem | None
     unit_count: int
     city_id: str | None
     description: str
     invoice_number: str | None
     receipt: ReceiptView | None
-    cap_fen: int | None
-    # The amount above `cap_fen`, or zero.
-    excess_fen: int
+
+
+class ClaimItemView(StoredItem):
     is_duplicate_file: bool
     is_duplicate_invoice: bool
     # Another claim with the same file or invoice number, if the viewer may open one.
@@ -122,6 +186,7 @@ class ClaimView(ResponseSchema):
     reimbursable_fen: int
     adjustment_fen: int
     adjusted_total_fen: int
+    flags: list[ClaimFlag]
     submitted_at: datetime | None
     payer: Person | None
     payment_reference: str

@@ -15,12 +15,18 @@ from farelane.core.errors import ForbiddenError, InvalidFieldError
 from farelane.core.idempotency import IdempotentRequest, reserve_idempotency_key
 from farelane.core.language import LocalizedText
 from farelane.core.topics import Topic, publish_topic
+from farelane.expenses.duplicates import reserve_documents
 from farelane.expenses.errors import ClaimNotEditableError, ClaimNotPendingError, EmptyClaimError
-from farelane.expenses.lines import build_items, build_order_lines, delete_lines
-from farelane.expenses.models import EDITABLE_STATUSES, Claim, ClaimStatus
+from farelane.expenses.item_checks import flag_items
+from farelane.expenses.items import build_items, check_completeness
+from farelane.expenses.lines import build_order_lines, delete_lines
+from farelane.expenses.models import EDITABLE_STATUSES, Claim, ClaimFlag, ClaimItem, ClaimStatus
+from farelane.expenses.per_diem import build_per_diem_items
 from farelane.expenses.queries import get_visible_claim
 from farelane.expenses.schemas import ClaimForm
 from farelane.expenses.webhooks import enqueue_claim_event
+from farelane.policies.queries import get_user_policy
+from farelane.runtime import Runtime
 from farelane.travel.trips.models import Trip
 from farelane.travel.trips.queries import build_own_trip_filter
 
@@ -56,46 +62,67 @@ def reset_to_draft(claim: Claim) -> None:
     claim.submitted_at = None
 
 
+def initialize_claim(user: User, now: datetime) -> Claim:
+    reference = generate_code(REFERENCE_LENGTH)
+    return Claim(company_id=user.company_id, user_id=user.id, reference=reference, created_at=now)
+
+
 async def create_claim(
-    session: AsyncSession, *, user: User, form: ClaimForm, idempotency: IdempotentRequest, now: datetime
+    session: AsyncSession, runtime: Runtime, *, user: User, form: ClaimForm, idempotency: IdempotentRequest
 ) -> UUID:
-    claim = Claim(
-        company_id=user.company_id, user_id=user.id, reference=generate_code(REFERENCE_LENGTH), created_at=now
-    )
+    now = runtime.get_now()
+    claim = initialize_claim(user, now)
     previous_id = await reserve_idempotency_key(
         session, idempotency, user_id=user.id, company_id=user.company_id, resource_id=claim.id, now=now
     )
     if previous_id:
         return previous_id
-    await save_claim(session, claim, claimant=await lock_user(session, user.id), form=form, now=now)
+    await save_claim(session, runtime, claim, claimant=await lock_user(session, user.id), form=form)
     return claim.id
 
 
 async def update_claim(
-    session: AsyncSession, *, user: User, claim_id: UUID, form: ClaimForm, now: datetime
+    session: AsyncSession, runtime: Runtime, *, user: User, claim_id: UUID, form: ClaimForm
 ) -> None:
     claim = await lock_editable_claim(session, user=user, claim_id=claim_id)
-    await delete_lines(session, claim, now=now)
-    await save_claim(session, claim, claimant=claim.claimant, form=form, now=now)
+    await delete_lines(session, claim)
+    await save_claim(session, runtime, claim, claimant=claim.claimant, form=form)
+
+
+async def build_claim_items(
+    session: AsyncSession, runtime: Runtime, claim: Claim, form: ClaimForm
+) -> list[ClaimItem]:
+    if not form.items and not form.per_diem_dates:
+        return []
+    now = runtime.get_now()
+    rules = await get_user_policy(session, claim.claimant)
+    items = await build_items(session, claim, form.items, rules)
+    if not form.is_draft:
+        check_completeness(items, now)
+        await reserve_documents(session, claim, items)
+    await flag_items(session, items, claimant=claim.claimant, trip=claim.trip, settings=runtime.settings)
+    return items + await build_per_diem_items(
+        session, claim, form.per_diem_dates, rules=rules, first_index=len(items), now=now
+    )
 
 
 async def save_claim(
-    session: AsyncSession, claim: Claim, *, claimant: User, form: ClaimForm, now: datetime
+    session: AsyncSession, runtime: Runtime, claim: Claim, *, claimant: User, form: ClaimForm
 ) -> None:
-    trip = await get_own_trip(session, user=claimant, trip_id=form.trip_id) if form.trip_id else None
+    """The caller holds the claimant's lock."""
+    claim.trip = await get_own_trip(session, user=claimant, trip_id=form.trip_id) if form.trip_id else None
+    claim.trip_id = form.trip_id
+    claim.claimant = claimant
     order_lines = await build_order_lines(session, claim, form.order_ids)
-    items = await build_items(session, claim, claimant=claimant, form=form, trip=trip, now=now)
+    items = await build_claim_items(session, runtime, claim, form)
     reset_to_draft(claim)
     claim.purpose = form.purpose
-    claim.trip_id = form.trip_id
-    claim.reimbursable_fen = sum(item.amount_fen for item in form.items)
-    claim.claimant = claimant
-    claim.trip = trip
+    claim.reimbursable_fen = sum(item.amount_fen for item in items)
+    claim.flags = [flag for flag in ClaimFlag if any(flag in item.flags for item in items)]
     session.add_all([claim, *order_lines, *items])
     if not form.is_draft:
-        await submit_claim(
-            session, claim, net_cost_fen=sum(line.saved_net_cost_fen for line in order_lines), now=now
-        )
+        net_cost_fen = sum(line.saved_net_cost_fen for line in order_lines)
+        await submit_claim(session, claim, net_cost_fen=net_cost_fen, now=runtime.get_now())
     publish_topic(session, Topic.EXPENSES, [claimant.id])
 
 
@@ -113,6 +140,7 @@ async def submit_claim(session: AsyncSession, claim: Claim, *, net_cost_fen: int
         claim_id=claim.id,
         title=claim.title,
         amount_fen=claim.total_fen,
+        claim_flags=list(claim.flags),
         created_at=now,
     )
     await enqueue_claim_event(session, claim, ClaimStatus.SUBMITTED, now=now)
@@ -128,9 +156,9 @@ async def withdraw_claim(session: AsyncSession, *, user: User, claim_id: UUID, n
     publish_topic(session, Topic.EXPENSES, [user.id])
 
 
-async def delete_claim(session: AsyncSession, *, user: User, claim_id: UUID, now: datetime) -> None:
+async def delete_claim(session: AsyncSession, *, user: User, claim_id: UUID) -> None:
     claim = await lock_editable_claim(session, user=user, claim_id=claim_id)
-    await delete_lines(session, claim, now=now)
+    await delete_lines(session, claim)
     # Past decisions stay in their deciders' history.
     await session.execute(update(Approval).where(Approval.claim_id == claim_id).values(claim_id=None))
     await session.delete(claim)

@@ -24,6 +24,9 @@ def describe_city_cap(cap: CityCap) -> LocalizedText:
 def capture_rules(rules: PolicyRules) -> Snapshot:
     values = rules.model_dump(mode="json")
     values |= {f"hotel_max_{tier}_fen": cap for tier, cap in values.pop("hotel_max_per_night_fen").items()}
+    per_diem = values.pop("per_diem") or {}
+    values |= {f"per_diem_{tier}_fen": rate for tier, rate in per_diem.pop("daily_fen", {}).items()}
+    values |= per_diem
     city_caps = [describe_city_cap(cap) for cap in rules.hotel_city_caps]
     values["hotel_city_caps"] = join_texts(city_caps, LocalizedText(en="; ", zh="；")) if city_caps else None
     return {AuditField(name): value for name, value in values.items()}

@@ -67,6 +67,25 @@ class CityCap(BaseModel):
         )
 
 
+class DayCounting(StrEnum):
+    WHOLE_DAYS = "whole_days"
+    # Leaving from noon on, or returning before noon, makes that day count half.
+    NOON_CUTOFF = "noon_cutoff"
+
+
+class DailyRates(HotelCaps):
+    """The per diem of each `CityTier`."""
+
+
+class PerDiemRules(BaseModel):
+    daily_fen: DailyRates
+    day_counting: DayCounting
+    # Of the daily rate, for a meal that the company booked.
+    breakfast_deduction_percent: int = Field(ge=0, le=100)
+    lunch_deduction_percent: int = Field(ge=0, le=100)
+    dinner_deduction_percent: int = Field(ge=0, le=100)
+
+
 class PolicyRules(BaseModel):
     flight_max_cabin: Cabin
     flight_max_domestic_price_fen: CapFen
@@ -74,6 +93,11 @@ class PolicyRules(BaseModel):
     hotel_max_per_night_fen: HotelCaps
     train_max_seat: SeatClass
     car_max_per_ride_fen: CapFen
+    # None pays no per diem, or no mileage.
+    per_diem: PerDiemRules | None = None
+    mileage_fen_per_km: (
+        Annotated[int, Field(strict=True), AfterValidator(create_amount_validator(100_00))] | None
+    ) = None
     meal_max_per_person_fen: CapFen
     meal_max_diner_count: int = Field(ge=1, le=20)
     require_request: bool

@@ -10,24 +10,24 @@ import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { formatMoney, formatSignedMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 
 import { ClaimStatusPill } from '../claim-status-pill';
-import { ClaimTotals } from '../claim-totals';
-import { ItemRow } from './item-row';
+import { ClaimTotals, getOwedLabelKey } from '../claim-totals';
+import { ItemRow, PerDiemRow } from './item-row';
 import { OrderRow } from './order-row';
 
 function FlagsBanner({ claim }: { claim: ClaimDetail }): ReactNode {
   const { t } = useTranslation();
-  const messages = [
-    claim.over_cap_count > 0 && t('expenses.flags.overCapCount', { count: claim.over_cap_count }),
-    claim.duplicate_count > 0 && t('expenses.flags.duplicateCount', { count: claim.duplicate_count }),
-  ].filter(Boolean);
-  if (messages.length === 0 || claim.status === 'paid') return null;
-  return <Banner tone="warning" title={t('expenses.flags.title')} message={messages.join('\n')} />;
+  const flags = new Set([...claim.flags, ...(claim.duplicate_count > 0 ? ['duplicate' as const] : [])]);
+  if (flags.size === 0 || claim.status === 'paid') return null;
+  const labels = [...flags].map((flag) => t(`expenses.flags.labels.${flag}`));
+  return <Banner tone="warning" title={t('expenses.flags.title')} message={labels.join(' · ')} />;
 }
 
 function OverviewCard({ claim }: { claim: ClaimDetail }): ReactNode {
   const { t, localize, formatInstant } = useTranslation();
+  const isClaimant = useProfile().id === claim.claimant.id;
   return (
     <Card>
       <View className="flex-row flex-wrap items-start gap-x-3 gap-y-1.5">
@@ -37,10 +37,9 @@ function OverviewCard({ claim }: { claim: ClaimDetail }): ReactNode {
         <ClaimStatusPill status={claim.status} />
       </View>
       <ClaimTotals
-        companyPaidFen={claim.company_paid_fen}
+        label={t(getOwedLabelKey(claim.status, isClaimant))}
         reimbursableFen={claim.reimbursable_fen}
-        totalFen={claim.total_fen}
-        isPaid={claim.status === 'paid'}
+        companyPaidFen={claim.company_paid_fen}
       />
       {claim.adjustment_fen !== 0 && (
         <>
@@ -55,7 +54,7 @@ function OverviewCard({ claim }: { claim: ClaimDetail }): ReactNode {
         </>
       )}
       <Divider className="-mx-4" />
-      <DetailRow label={t('expenses.detail.claimant')} value={claim.claimant.name} />
+      {!isClaimant && <DetailRow label={t('expenses.detail.claimant')} value={claim.claimant.name} />}
       {claim.trip && <DetailRow label={t('expenses.fields.trip')} value={claim.trip.purpose} />}
       <DetailRow label={t('expenses.detail.reference')} value={claim.reference} />
       {claim.submitted_at && (
@@ -82,16 +81,27 @@ function PaymentCard({ claim }: { claim: ClaimDetail }): ReactNode {
 /** The content of a claim, as its claimant, approver and admins see it. */
 export function ClaimSummary({ claim }: { claim: ClaimDetail }): ReactNode {
   const { t } = useTranslation();
+  const items = claim.items.filter((item) => !item.per_diem);
+  const perDiemItems = claim.items.filter((item) => item.per_diem);
   return (
     <>
-      <FlagsBanner claim={claim} />
       <OverviewCard claim={claim} />
+      <FlagsBanner claim={claim} />
       <PaymentCard claim={claim} />
-      {claim.items.length > 0 && (
+      {items.length > 0 && (
         <Section title={t('expenses.receipts')}>
           <RowGroup>
-            {claim.items.map((item) => (
+            {items.map((item) => (
               <ItemRow key={item.id} item={item} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {perDiemItems.length > 0 && (
+        <Section title={t('expenses.categories.per_diem')}>
+          <RowGroup>
+            {perDiemItems.map((item) => (
+              <PerDiemRow key={item.id} item={item} />
             ))}
           </RowGroup>
         </Section>

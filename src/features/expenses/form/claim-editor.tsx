@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { getFieldErrors } from '@/api/api-error';
-import type { ClaimDetail } from '@/api/schema';
+import type { ClaimDetail, InboxReceipt } from '@/api/schema';
 import { Card } from '@/components/card';
 import { DiscardGuard } from '@/components/form/discard-guard';
 import { showFieldErrors } from '@/components/form/field-errors';
@@ -11,46 +12,74 @@ import { ScrollContent } from '@/components/scroll-content';
 import { showToast } from '@/components/toast';
 import { ApprovalBanner } from '@/features/requests/approval-banner';
 import { RequestFormBar } from '@/features/requests/request-form-bar';
-import { parseYuan } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
 import { ClaimTotals } from '../claim-totals';
 import { useSaveClaim } from '../queries';
-import { type ClaimFormValues, createClaimBody, getSavedClaimValues } from './form-values';
+import {
+  type ClaimFormValues,
+  createClaimBody,
+  createReceiptItemValues,
+  getReceiptChanges,
+  getSavedClaimValues,
+} from './form-values';
 import { ItemsField } from './items-field';
 import { OrdersField } from './orders-field';
+import { PerDiemField } from './per-diem-field';
 import { TripField } from './trip-field';
-import { useOrderSelection } from './use-order-selection';
-import { useReceiptUploads } from './use-receipt-uploads';
+import { getItemAmountFen, useItemAssessments } from './use-item-assessments';
+import { useOrderSelection, usePerDiemSelection } from './use-selection';
+import { isInProgress, useReceiptUploads } from '../receipts/use-receipt-uploads';
 
 interface ClaimEditorProps {
   /** The draft or rejected claim to edit. */
   claim?: ClaimDetail;
   initialTripId?: string;
+  initialReceipts?: InboxReceipt[];
   onSaved(claimId: string): void;
 }
 
-export function ClaimEditor({ claim, initialTripId, onSaved }: ClaimEditorProps): ReactNode {
+function sumAmounts(amountsFen: number[]): number {
+  return amountsFen.reduce((sum, amountFen) => sum + amountFen, 0);
+}
+
+export function ClaimEditor({
+  initialTripId,
+  initialReceipts = [],
+  onSaved,
+  ...props
+}: ClaimEditorProps): ReactNode {
   const { t } = useTranslation();
-  const saveClaim = useSaveClaim(claim?.id);
-  const form = useForm<ClaimFormValues>({
-    defaultValues: claim
+  const [claim] = useState(props.claim);
+  const [defaultValues] = useState<ClaimFormValues>(() =>
+    claim
       ? getSavedClaimValues(claim)
-      : { purpose: '', trip_id: initialTripId ?? null, items: [] },
-  });
+      : { purpose: '', trip_id: initialTripId ?? null, items: initialReceipts.map(createReceiptItemValues) },
+  );
+  const saveClaim = useSaveClaim(claim?.id);
+  const form = useForm({ defaultValues });
   const { control, formState } = form;
   const [tripId, items] = useWatch({ control, name: ['trip_id', 'items'] });
-  const selection = useOrderSelection(claim, tripId);
-  const uploads = useReceiptUploads(form);
+  const orders = useOrderSelection(claim, tripId);
+  const perDiem = usePerDiemSelection(claim, tripId);
+  const assessments = useItemAssessments(tripId, items);
   const [expandedItemKey, setExpandedItemKey] = useState<string>();
-
-  const companyPaidFen = selection.selectedOrders.reduce((sum, order) => sum + order.net_cost_fen, 0);
-  const reimbursableFen = items.reduce((sum, item) => sum + (parseYuan(item.amount_fen) ?? 0), 0);
-  const isUploading = items.some(({ itemKey }) => {
-    const upload = uploads.uploadsByItemKey[itemKey];
-    return upload !== undefined && !upload.error;
-  });
+  const uploads = useReceiptUploads(attachReceipt);
   const serverErrors = getFieldErrors(saveClaim.error);
+  const isUploading = items.some(({ itemKey }) => isInProgress(uploads.uploadsByKey[itemKey]));
+  // Saving without the trip's days would remove them from the claim.
+  const isLoading = orders.query.isLoading || (tripId !== null && !perDiem.query.data);
+
+  function attachReceipt(itemKey: string, receipt: InboxReceipt): void {
+    const index = form.getValues('items').findIndex((item) => item.itemKey === itemKey);
+    if (index < 0) return;
+    const item = form.getValues(`items.${index}`);
+    const changes = getReceiptChanges(item, receipt);
+    form.setValue(`items.${index}`, { ...item, ...changes }, { shouldDirty: true });
+    form.clearErrors(`items.${index}.receipt_id`);
+    // An item that the invoice completed needs no input.
+    if (changes.amount_fen) setExpandedItemKey((key) => (key === itemKey ? undefined : key));
+  }
 
   function expandFirstInvalidItem(): void {
     const invalidItem = form
@@ -60,13 +89,17 @@ export function ClaimEditor({ claim, initialTripId, onSaved }: ClaimEditorProps)
   }
 
   function submitForm(isDraft: boolean): void {
-    const orderIds = selection.selectedOrders.map(({ id }) => id);
+    const fields = {
+      order_ids: orders.selectedLines.map(({ id }) => id),
+      per_diem_dates: perDiem.selectedLines.map((day) => day.expense_date),
+      is_draft: isDraft,
+    };
     // Validation does not clear server errors of fields without an input, such as `order_ids`.
     form.clearErrors();
     saveClaim.reset();
     void form.handleSubmit(
       (values) =>
-        saveClaim.mutate(createClaimBody(values, orderIds, isDraft), {
+        saveClaim.mutate(createClaimBody(values, fields), {
           onSuccess: ({ id }) => {
             showToast(t(isDraft ? 'approvals.request.draftSaved' : 'approvals.request.submitted'));
             onSaved(id);
@@ -82,8 +115,27 @@ export function ClaimEditor({ claim, initialTripId, onSaved }: ClaimEditorProps)
 
   return (
     <>
-      <ScrollContent>
+      <View className="bg-header px-4 pb-3">
+        <ClaimTotals
+          isOnHeader
+          label={t('expenses.youGetBack')}
+          reimbursableFen={sumAmounts([
+            ...items.map((item) => getItemAmountFen(item, assessments)),
+            ...perDiem.selectedLines.map((day) => day.amount_fen),
+          ])}
+          companyPaidFen={sumAmounts(orders.selectedLines.map((order) => order.net_cost_fen))}
+        />
+      </View>
+      <ScrollContent className="gap-3">
         {claim?.status === 'rejected' && claim.approval && <ApprovalBanner approval={claim.approval} />}
+        <ItemsField
+          control={control}
+          items={items}
+          assessments={assessments}
+          uploads={uploads}
+          expandedItemKey={expandedItemKey}
+          onExpand={setExpandedItemKey}
+        />
         <Card className="gap-4">
           <TripField control={control} savedTrip={claim?.trip} />
           <FormTextField
@@ -93,29 +145,17 @@ export function ClaimEditor({ claim, initialTripId, onSaved }: ClaimEditorProps)
             placeholder={t('expenses.form.purposePlaceholder')}
           />
         </Card>
-        <OrdersField selection={selection} hasTrip={tripId !== null} />
-        <ItemsField
-          control={control}
-          uploads={uploads}
-          expandedItemKey={expandedItemKey}
-          onExpand={setExpandedItemKey}
-        />
-        <Card>
-          <ClaimTotals
-            companyPaidFen={companyPaidFen}
-            reimbursableFen={reimbursableFen}
-            totalFen={companyPaidFen + reimbursableFen}
-          />
-        </Card>
+        <PerDiemField selection={perDiem} />
+        <OrdersField selection={orders} hasTrip={tripId !== null} />
       </ScrollContent>
       <RequestFormBar
         mutation={saveClaim}
         hasFieldErrors={Object.keys(formState.errors).length > 0}
-        fieldError={serverErrors.order_ids ?? serverErrors.items}
-        isDisabled={isUploading || selection.query.isLoading}
+        fieldError={serverErrors.order_ids ?? serverErrors.per_diem_dates ?? serverErrors.items}
+        isDisabled={isUploading || isLoading}
         onSave={submitForm}
       />
-      <DiscardGuard hasChanges={formState.isDirty || selection.hasChanges} />
+      <DiscardGuard hasChanges={formState.isDirty || orders.hasChanges || perDiem.hasChanges} />
     </>
   );
 }

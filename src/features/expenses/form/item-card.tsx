@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { View } from 'react-native';
 
+import type { ItemAssessment } from '@/api/schema';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
@@ -9,58 +10,70 @@ import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import type { PickedFile } from '@/device/device';
-import { formatMoney, parseYuan } from '@/lib/money';
+import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
 import { CATEGORY_ICONS, getCategoryLabelKey } from '../categories';
-import { AttachmentField, UploadProgress } from './attachment-field';
+import { describeFlags, WarningLines } from '../claim-flags';
+import { describeCalculation } from '../describe-item';
+import { useClaimOptions } from '../queries';
+import { AttachmentField } from './attachment-field';
 import type { ClaimFormValues, ItemValues } from './form-values';
 import { ItemFields } from './item-fields';
-import type { ReceiptUpload } from './use-receipt-uploads';
-import { ReceiptThumbnail, THUMBNAIL_CLASSES } from '../receipts/receipt-thumbnail';
+import { ItemThumbnail } from '../receipts/receipt-thumbnail';
+import { UploadStatus } from '../receipts/upload-status';
+import { isInProgress, type ReceiptUpload } from '../receipts/use-receipt-uploads';
 
 interface ItemCardProps {
   control: Control<ClaimFormValues>;
   index: number;
   item: ItemValues;
+  amountFen: number;
+  assessment: ItemAssessment | undefined;
   upload: ReceiptUpload | undefined;
   hasErrors: boolean;
   isExpanded: boolean;
   onToggle(): void;
-  onUpload(file: PickedFile): void;
+  onPick(files: PickedFile[]): void;
   onRemove(): void;
 }
 
 export function ItemCard({ control, index, item, upload, isExpanded, ...props }: ItemCardProps): ReactNode {
-  const { t, formatDate } = useTranslation();
-  const amountFen = parseYuan(item.amount_fen);
-  const isUploading = upload !== undefined && !upload.error;
-  const isIncomplete = props.hasErrors || amountFen === null || (!item.receipt && !isUploading);
+  const translator = useTranslation();
+  const { t, formatDate } = translator;
+  const { amountFen, assessment } = props;
+  const companyCategory = useClaimOptions().data?.company_categories.find(
+    ({ id }) => id === item.company_category_id,
+  );
+  const isMileage = item.category === 'mileage';
+  const isUploading = isInProgress(upload);
+  const isIncomplete = !isUploading && (props.hasErrors || amountFen === 0 || !(item.receipt || isMileage));
+  const calculation = assessment && describeCalculation(translator, assessment);
   return (
-    <Card>
+    <Card className="p-3">
       <View className="flex-row items-center gap-3">
-        {item.receipt ? (
-          <ReceiptThumbnail receipt={item.receipt} />
-        ) : (
-          <View className={THUMBNAIL_CLASSES}>
-            <Icon name={CATEGORY_ICONS[item.category]} size={24} />
-          </View>
-        )}
+        <ItemThumbnail
+          receipt={item.receipt}
+          icon={isUploading ? 'receipt' : CATEGORY_ICONS[item.category]}
+        />
         <Touchable
           aria-expanded={isExpanded}
           onPress={props.onToggle}
           className="min-h-14 flex-1 flex-row items-center gap-2"
         >
           <View className="flex-1 items-start gap-0.5">
-            <Text className="font-semibold text-row">{t(getCategoryLabelKey(item.category))}</Text>
+            <Text numberOfLines={2} className="font-semibold text-row">
+              {companyCategory?.name ?? t(getCategoryLabelKey(item.category))}
+            </Text>
             <Text numberOfLines={1} className="max-w-full text-caption text-muted">
               {[formatDate(item.expense_date), item.description].filter(Boolean).join(' · ')}
             </Text>
+            {calculation ? <Text className="text-caption text-muted">{calculation}</Text> : null}
             {isIncomplete && !isExpanded && (
               <Pill tone="error" icon="error" label={t('expenses.form.incomplete')} />
             )}
           </View>
-          {amountFen !== null && (
+          {amountFen > 0 && (
             <Text isTabular className="font-semibold text-row">
               {formatMoney(amountFen)}
             </Text>
@@ -68,11 +81,14 @@ export function ItemCard({ control, index, item, upload, isExpanded, ...props }:
           <Icon name={isExpanded ? 'expand-less' : 'expand-more'} size={22} />
         </Touchable>
       </View>
-      {isUploading && <UploadProgress fraction={upload.fraction} />}
+      {upload && <UploadStatus upload={upload} onRetry={() => props.onPick([upload.file])} />}
+      {assessment && <WarningLines messages={describeFlags(translator, assessment, item.receipt?.invoice)} />}
       {/* Collapsed fields stay mounted, because the form validates only mounted fields. */}
-      <View className="gap-4" style={{ display: isExpanded ? 'flex' : 'none' }}>
-        <AttachmentField control={control} index={index} upload={upload} onUpload={props.onUpload} />
-        <ItemFields control={control} index={index} />
+      <View className="gap-4 p-1" style={{ display: isExpanded ? 'flex' : 'none' }}>
+        {!isMileage && !isUploading && (
+          <AttachmentField control={control} index={index} onPick={props.onPick} />
+        )}
+        <ItemFields control={control} index={index} item={item} />
         <Button
           variant="destructiveOutline"
           size="small"

@@ -1,58 +1,51 @@
 import type { ReactNode } from 'react';
-import { type Control, Controller, useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { Controller } from 'react-hook-form';
 
-import { Chip, ChipGroup } from '@/components/chip';
 import { DateField } from '@/components/form/date-field';
-import { FormMoneyField, FormTextField } from '@/components/form/form-text-field';
+import { FormTextField } from '@/components/form/form-text-field';
 import { CityField } from '@/features/cities/city-field';
 import { getToday } from '@/lib/dates';
+import { parseDecimal } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
-import { CATEGORIES, CATEGORY_ICONS, getCategoryLabelKey, hasCity, hasUnitCount } from '../categories';
-import { type ClaimFormValues, parseUnitCount } from './form-values';
+import { hasCity, hasUnitCount } from '../categories';
+import { KM_DECIMAL_COUNT } from '../describe-item';
+import { AmountFields, type ItemFieldsProps } from './amount-fields';
+import { CategoryField } from './category-field';
 
-export function ItemFields({
-  control,
-  index,
-}: {
-  control: Control<ClaimFormValues>;
-  index: number;
-}): ReactNode {
+export function ItemFields({ control, index, item }: ItemFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { field: categoryField } = useController({ control, name: `items.${index}.category` });
-  const category = categoryField.value;
+  const { category } = item;
+  const isMileage = category === 'mileage';
   return (
     <>
-      <ChipGroup label={t('expenses.fields.category')}>
-        {CATEGORIES.map((option) => (
-          <Chip
-            key={option}
-            icon={CATEGORY_ICONS[option]}
-            label={t(getCategoryLabelKey(option))}
-            isSelected={option === category}
-            onPress={() => categoryField.onChange(option)}
-          />
-        ))}
-      </ChipGroup>
-      <View className="flex-row gap-3">
-        <FormMoneyField
-          className="flex-[2]"
+      {isMileage ? (
+        <FormTextField
           control={control}
-          name={`items.${index}.amount_fen`}
-          label={t('expenses.fields.amount')}
+          name={`items.${index}.distance_metres`}
+          label={t('expenses.mileage.distance')}
+          suffix={t('expenses.mileage.unit')}
+          inputMode="decimal"
+          isRequired
+          validate={(text) =>
+            parseDecimal(text, KM_DECIMAL_COUNT) === null ? t('expenses.mileage.invalidDistance') : undefined
+          }
         />
-        {hasUnitCount(category) && (
-          <FormTextField
-            className="flex-1"
-            control={control}
-            name={`items.${index}.unit_count`}
-            inputMode="numeric"
-            label={t(category === 'hotel' ? 'expenses.fields.nights' : 'expenses.fields.diners')}
-            validate={(text) => (parseUnitCount(text) === null ? t('expenses.form.wholeNumber') : undefined)}
-          />
-        )}
-      </View>
+      ) : (
+        <>
+          <CategoryField control={control} index={index} />
+          <AmountFields control={control} index={index} item={item} />
+        </>
+      )}
+      {hasUnitCount(category) && (
+        <FormTextField
+          control={control}
+          name={`items.${index}.unit_count`}
+          inputMode="numeric"
+          label={t(category === 'hotel' ? 'expenses.fields.nights' : 'expenses.fields.diners')}
+          validate={(text) => (parseDecimal(text, 0) === null ? t('expenses.form.wholeNumber') : undefined)}
+        />
+      )}
       <Controller
         control={control}
         name={`items.${index}.expense_date`}
@@ -80,17 +73,19 @@ export function ItemFields({
           )}
         />
       )}
-      <FormTextField
-        control={control}
-        name={`items.${index}.invoice_number`}
-        label={t('expenses.fields.invoiceNumber')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      {!isMileage && !item.receipt?.invoice && !item.foreign_amount.currency && (
+        <FormTextField
+          control={control}
+          name={`items.${index}.invoice_number`}
+          label={t('expenses.fields.invoiceNumber')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
       <FormTextField
         control={control}
         name={`items.${index}.description`}
-        label={t('expenses.fields.description')}
+        label={t(isMileage ? 'expenses.mileage.route' : 'expenses.fields.description')}
       />
     </>
   );

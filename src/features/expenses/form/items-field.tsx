@@ -1,58 +1,100 @@
-import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
-import { type Control, useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { type Control, useFieldArray, useFormState } from 'react-hook-form';
 
+import type { InboxReceipt } from '@/api/schema';
+import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { Text } from '@/components/text';
 import type { PickedFile } from '@/device/device';
-import { getToday } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 
-import { type ClaimFormValues, createItemValues } from './form-values';
+import { useClaimOptions } from '../queries';
+import {
+  type ClaimFormValues,
+  createItemValues,
+  createReceiptItemValues,
+  type ItemValues,
+} from './form-values';
+import { InboxField } from './inbox-field';
 import { ItemCard } from './item-card';
-import type { ReceiptUploads } from './use-receipt-uploads';
+import { getItemAmountFen, type ItemAssessments } from './use-item-assessments';
 import { ReceiptSources } from '../receipts/receipt-sources';
+import type { ReceiptUploads } from '../receipts/use-receipt-uploads';
 
 interface ItemsFieldProps {
   control: Control<ClaimFormValues>;
+  items: ItemValues[];
+  assessments: ItemAssessments;
   uploads: ReceiptUploads;
   expandedItemKey: string | undefined;
   onExpand(itemKey: string | undefined): void;
 }
 
-export function ItemsField({ control, uploads, expandedItemKey, onExpand }: ItemsFieldProps): ReactNode {
+export function ItemsField({ control, items, assessments, uploads, ...props }: ItemsFieldProps): ReactNode {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
-  const items = useWatch({ control, name: 'items' });
   const { errors } = useFormState({ control });
+  const hasMileage = Boolean(useClaimOptions().data?.mileage_fen_per_km);
+  const { expandedItemKey, onExpand } = props;
 
-  function addItem(file: PickedFile): void {
-    const itemKey = randomUUID();
-    append(createItemValues(itemKey, getToday()), { shouldFocus: false });
-    onExpand(itemKey);
-    uploads.startUpload(itemKey, file);
+  function appendItems(newItems: ItemValues[]): void {
+    append(newItems, { shouldFocus: false });
+    const incompleteItem = newItems.find((item) => !item.amount_fen);
+    if (incompleteItem) onExpand(incompleteItem.itemKey);
   }
+
+  function addFiles(files: PickedFile[]): void {
+    appendItems(
+      files.map((file) => {
+        const item = createItemValues();
+        uploads.startUpload(item.itemKey, file);
+        return item;
+      }),
+    );
+  }
+
+  /** Files after the first become items of their own. */
+  function attachFiles(itemKey: string, [file, ...otherFiles]: PickedFile[]): void {
+    if (file) uploads.startUpload(itemKey, file);
+    if (otherFiles.length > 0) addFiles(otherFiles);
+  }
+
+  const addReceipts = (receipts: InboxReceipt[]): void => appendItems(receipts.map(createReceiptItemValues));
 
   return (
     <>
-      {fields.map((field, index) => (
-        <ItemCard
-          key={field.id}
-          control={control}
-          index={index}
-          item={items.find(({ itemKey }) => itemKey === field.itemKey) ?? field}
-          upload={uploads.uploadsByItemKey[field.itemKey]}
-          hasErrors={Boolean(errors.items?.[index])}
-          isExpanded={field.itemKey === expandedItemKey}
-          onToggle={() => onExpand(field.itemKey === expandedItemKey ? undefined : field.itemKey)}
-          onUpload={(file) => uploads.startUpload(field.itemKey, file)}
-          onRemove={() => remove(index)}
-        />
-      ))}
-      <Card title={t('expenses.form.addReceipt')}>
-        <Text className="-mt-2 text-caption text-muted">{t('expenses.form.receiptsHint')}</Text>
-        <ReceiptSources onPick={addItem} />
+      <Card className="p-3">
+        <ReceiptSources onPick={addFiles} />
+        {hasMileage && (
+          <Button
+            variant="link"
+            size="small"
+            icon="route"
+            className="-my-1"
+            title={t('expenses.mileage.add')}
+            onPress={() => appendItems([createItemValues('mileage')])}
+          />
+        )}
       </Card>
+      {fields.map((field, index) => {
+        const item = items.find(({ itemKey }) => itemKey === field.itemKey) ?? field;
+        return (
+          <ItemCard
+            key={field.id}
+            control={control}
+            index={index}
+            item={item}
+            amountFen={getItemAmountFen(item, assessments)}
+            assessment={assessments[item.itemKey]}
+            upload={uploads.uploadsByKey[item.itemKey]}
+            hasErrors={Boolean(errors.items?.[index])}
+            isExpanded={item.itemKey === expandedItemKey}
+            onToggle={() => onExpand(item.itemKey === expandedItemKey ? undefined : item.itemKey)}
+            onPick={(files) => attachFiles(item.itemKey, files)}
+            onRemove={() => remove(index)}
+          />
+        );
+      })}
+      <InboxField attachedIds={items.map((item) => item.receipt_id)} onAdd={addReceipts} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { useIsOnline } from '@/api/use-is-online';
 import { ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconSquare } from '@/components/icon';
 import { OptionRow } from '@/components/option-row';
@@ -13,7 +14,7 @@ import { useTranslation } from '@/locales/use-translation';
 import { useColors } from '@/theme/use-colors';
 
 import { describeClaimOrder } from '../describe-claim-order';
-import type { OrderSelection } from './use-order-selection';
+import type { OrderSelection } from './use-selection';
 
 export function OrdersField({
   selection,
@@ -26,7 +27,7 @@ export function OrdersField({
   const { t } = translator;
   const colors = useColors();
   const isOnline = useIsOnline();
-  const { query, orders, selectedOrders } = selection;
+  const { query, lines: orders, selectedLines: selectedOrders } = selection;
   return (
     <Card title={t('expenses.orders')} className="gap-1">
       {orders.length > 0 && <Text className="text-caption text-muted">{t('expenses.form.ordersHint')}</Text>}
@@ -46,11 +47,20 @@ export function OrdersField({
                 </Text>
               }
               isSelected={selectedOrders.includes(order)}
-              onPress={() => selection.toggleOrder(order.id)}
+              onPress={() => selection.setSelected([order], !selectedOrders.includes(order))}
             />
           );
         })}
       </View>
+      {orders.length > 1 && selectedOrders.length < orders.length && (
+        <Button
+          variant="link"
+          size="small"
+          className="-mb-2"
+          title={t('expenses.form.selectAll')}
+          onPress={() => selection.setSelected(orders, true)}
+        />
+      )}
       {!query.data && !isOnline && <Text className="text-muted">{t('common.offline.message')}</Text>}
       {query.isLoading && (
         <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} className="py-3" />

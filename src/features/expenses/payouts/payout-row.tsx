@@ -13,6 +13,8 @@ import { Touchable } from '@/components/touchable';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
+import { ClaimFlagPills } from '../claim-flags';
+
 export function PayoutRow({ claim, onPay }: { claim: PayableClaimView; onPay(): void }): ReactNode {
   const { t, localize, formatInstant } = useTranslation();
   const navigation = useNavigation();
@@ -30,6 +32,7 @@ export function PayoutRow({ claim, onPay }: { claim: PayableClaimView; onPay(): 
           <Text className="text-caption text-muted">
             {claim.reference} · {formatInstant(claim.paid_at ?? claim.submitted_at ?? claim.created_at)}
           </Text>
+          {claim.status === 'approved' && <ClaimFlagPills flags={claim.flags} />}
         </View>
       </Touchable>
       {claim.status === 'approved' && (

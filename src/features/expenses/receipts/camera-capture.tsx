@@ -13,6 +13,8 @@ import { useColors } from '@/theme/use-colors';
 import { FullScreenModal, ModalToolbar } from './full-screen-modal';
 import { useCameraPermission } from './use-camera-permission';
 
+const INVOICE_QR_PATTERN = /^01,\d\d,/;
+
 interface CameraCaptureProps {
   onCapture(file: PickedFile): void;
   onClose(): void;
@@ -23,12 +25,21 @@ function Viewfinder({ onCapture, onClose }: CameraCaptureProps): ReactNode {
   const colors = useColors();
   const { Preview } = useDevice().camera;
   const cameraRef = useRef<CameraHandle>(null);
+  const hasScannedRef = useRef(false);
   const [status, setStatus] = useState<'starting' | 'ready' | 'unavailable'>('starting');
   const [isTorchOn, setIsTorchOn] = useState(false);
   const capture = useMutation({ mutationFn: (camera: CameraHandle) => camera.takePhoto() });
 
   function takePhoto(): void {
     if (cameraRef.current) capture.mutate(cameraRef.current, { onSuccess: (file) => onCapture(file) });
+  }
+
+  /** The server reads the code from the photo. After a failure the shutter takes over, so it cannot loop. */
+  function captureInvoice(text: string): void {
+    if (status !== 'ready' || hasScannedRef.current || !capture.isIdle || !INVOICE_QR_PATTERN.test(text))
+      return;
+    hasScannedRef.current = true;
+    takePhoto();
   }
 
   if (status === 'unavailable') {
@@ -49,6 +60,7 @@ function Viewfinder({ onCapture, onClose }: CameraCaptureProps): ReactNode {
           ref={cameraRef}
           isTorchOn={isTorchOn}
           onReady={() => setStatus('ready')}
+          onScanCode={captureInvoice}
           onUnavailable={() => setStatus('unavailable')}
         />
         <View

@@ -10,10 +10,12 @@ import { useTranslation } from '@/locales/use-translation';
 
 interface FullScreenModalProps extends PropsWithChildren {
   title: string;
+  /** A `HeaderButton` before the close button. */
+  action?: ReactNode;
   onClose(): void;
 }
 
-export function FullScreenModal({ title, onClose, children }: FullScreenModalProps): ReactNode {
+export function FullScreenModal({ title, action, onClose, children }: FullScreenModalProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ModalWindow onRequestClose={onClose}>
@@ -24,6 +26,7 @@ export function FullScreenModal({ title, onClose, children }: FullScreenModalPro
             <Text role="heading" className="flex-1 font-bold text-header text-on-header">
               {title}
             </Text>
+            {action}
             <HeaderButton icon="close" label={t('common.close')} onPress={onClose} />
           </HeaderBand>
           {children}

@@ -1,54 +1,52 @@
 import { type ReactNode, useState } from 'react';
-import { ActivityIndicator, Image, Keyboard, View } from 'react-native';
+import { Image, Keyboard, View } from 'react-native';
 
-import type { ReceiptView } from '@/api/schema';
-import { ErrorBanner } from '@/components/banner';
-import { Icon } from '@/components/icon';
-import { QueryContent } from '@/components/query-content';
-import { Sheet } from '@/components/sheet';
+import type { ReceiptType, ReceiptView } from '@/api/schema';
+import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useTranslation } from '@/locales/use-translation';
-import { useColors } from '@/theme/use-colors';
 
-import { FullScreenModal } from './full-screen-modal';
-import { useReceiptImage, useShareReceipt } from './queries';
-import { ZoomableImage } from './zoomable-image';
+import { useReceiptThumbnail } from './queries';
+import { ReceiptViewer } from './receipt-viewer';
 
-export function ReceiptViewer({ receipt, onClose }: { receipt: ReceiptView; onClose(): void }): ReactNode {
-  const { t } = useTranslation();
-  const query = useReceiptImage(receipt.id, 'full');
-  const aspectRatio = (receipt.width ?? 1) / (receipt.height ?? 1);
-  return (
-    <FullScreenModal title={t('expenses.viewer.title')} onClose={onClose}>
-      <QueryContent query={query}>
-        {(uri) => <ZoomableImage uri={uri} label={t('expenses.viewer.title')} aspectRatio={aspectRatio} />}
-      </QueryContent>
-    </FullScreenModal>
-  );
-}
-
-export const THUMBNAIL_CLASSES =
+const FRAME_CLASSES =
   'h-14 w-14 items-center justify-center overflow-hidden rounded-tag border border-border bg-background';
+const FORMAT_NAMES: Record<ReceiptType, string | null> = {
+  'image/jpeg': null,
+  'application/pdf': 'PDF',
+  'application/ofd': 'OFD',
+  'application/xml': 'XML',
+};
 
-function PhotoThumbnail({ receipt }: { receipt: ReceiptView }): ReactNode {
+/** Opens the viewer. */
+export function ReceiptThumbnail({ receipt }: { receipt: ReceiptView }): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const uri = useReceiptImage(receipt.id, 'thumbnail').data;
+  const uri = useReceiptThumbnail(receipt).data;
+  const formatName = FORMAT_NAMES[receipt.content_type];
   function openViewer(): void {
     Keyboard.dismiss();
     setIsOpen(true);
   }
   return (
     <>
-      <Touchable aria-label={t('expenses.file.viewPhoto')} onPress={openViewer} className={THUMBNAIL_CLASSES}>
+      <Touchable aria-label={t('expenses.file.view')} onPress={openViewer} className={FRAME_CLASSES}>
         {uri ? (
           <Image source={{ uri }} style={{ width: '100%', height: '100%' }} />
         ) : (
-          <Icon name="image" size={24} />
+          <View className="pb-3">
+            <Icon name={formatName ? 'receipt-long' : 'image'} size={24} color="primary" />
+          </View>
         )}
-        <View className="absolute bottom-0 right-0 rounded-tl-tag bg-scrim/60 p-0.5">
-          <Icon name="zoom-in" size={14} color="on-header" />
+        <View className="absolute bottom-0 right-0 rounded-tl-tag bg-header px-1">
+          {formatName ? (
+            <Text maxFontSizeMultiplier={1} className="font-bold text-caption text-on-header">
+              {formatName}
+            </Text>
+          ) : (
+            <Icon name="zoom-in" size={16} color="on-header" />
+          )}
         </View>
       </Touchable>
       {isOpen && <ReceiptViewer receipt={receipt} onClose={() => setIsOpen(false)} />}
@@ -56,44 +54,12 @@ function PhotoThumbnail({ receipt }: { receipt: ReceiptView }): ReactNode {
   );
 }
 
-function PdfThumbnail({ receipt }: { receipt: ReceiptView }): ReactNode {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const share = useShareReceipt(receipt.id);
-  function sharePdf(): void {
-    share.mutate();
-  }
+/** Shows `icon` for an item without a receipt. */
+export function ItemThumbnail({ receipt, icon }: { receipt: ReceiptView | null; icon: IconName }): ReactNode {
+  if (receipt) return <ReceiptThumbnail receipt={receipt} />;
   return (
-    <>
-      <Touchable
-        aria-label={t('expenses.file.openPdf')}
-        disabled={share.isPending}
-        onPress={sharePdf}
-        className={THUMBNAIL_CLASSES}
-      >
-        {share.isPending ? (
-          <ActivityIndicator color={colors.primary} />
-        ) : (
-          <Icon name="description" size={24} color="primary" />
-        )}
-        <Text maxFontSizeMultiplier={1} className="font-bold text-caption text-primary">
-          {t('expenses.file.pdf')}
-        </Text>
-      </Touchable>
-      {share.error && (
-        <Sheet title={t('common.errors.title')} onClose={share.reset}>
-          <ErrorBanner error={share.error} onRetry={sharePdf} />
-        </Sheet>
-      )}
-    </>
-  );
-}
-
-/** Opens a photo in the viewer and a PDF in the share sheet. */
-export function ReceiptThumbnail({ receipt }: { receipt: ReceiptView }): ReactNode {
-  return receipt.content_type === 'application/pdf' ? (
-    <PdfThumbnail receipt={receipt} />
-  ) : (
-    <PhotoThumbnail receipt={receipt} />
+    <View className={FRAME_CLASSES}>
+      <Icon name={icon} size={24} />
+    </View>
   );
 }

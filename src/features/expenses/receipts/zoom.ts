@@ -1,4 +1,4 @@
-export const MAX_SCALE = 6;
+const DEFAULT_MAX_SCALE = 6;
 
 export interface Size {
   width: number;
@@ -23,10 +23,20 @@ export function clampOffset({ scale, x, y }: Zoom, viewport: Size, aspectRatio: 
   return { scale, x: Math.min(maxX, Math.max(-maxX, x)), y: Math.min(maxY, Math.max(-maxY, y)) };
 }
 
+/** A long screenshot fits as a narrow strip, so it may grow to twice the viewport's width. */
+export function getMaxScale(viewport: Size, aspectRatio: number): number {
+  return Math.max(DEFAULT_MAX_SCALE, (2 * viewport.width) / (viewport.height * aspectRatio) || 0);
+}
+
 /** Multiplies the scale by `factor`. The image point at `focus`, relative to the viewport's centre, stays fixed. */
-export function scaleAroundFocus(zoom: Zoom, factor: number, focus: { x: number; y: number }): Zoom {
+export function scaleAroundFocus(
+  zoom: Zoom,
+  factor: number,
+  focus: { x: number; y: number },
+  maxScale: number,
+): Zoom {
   'worklet';
-  const scale = Math.min(MAX_SCALE, Math.max(1, zoom.scale * factor));
+  const scale = Math.min(maxScale, Math.max(1, zoom.scale * factor));
   const ratio = scale / zoom.scale;
   return { scale, x: focus.x - (focus.x - zoom.x) * ratio, y: focus.y - (focus.y - zoom.y) * ratio };
 }

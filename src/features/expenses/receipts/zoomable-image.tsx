@@ -13,7 +13,7 @@ import { HeaderButton } from '@/components/header';
 import { useTranslation } from '@/locales/use-translation';
 
 import { ModalToolbar } from './full-screen-modal';
-import { clampOffset, INITIAL_ZOOM, scaleAroundFocus, type Zoom } from './zoom';
+import { clampOffset, getMaxScale, INITIAL_ZOOM, scaleAroundFocus, type Zoom } from './zoom';
 
 const BUTTON_FACTOR = 2;
 const DOUBLE_TAP_FACTOR = 3;
@@ -29,11 +29,12 @@ export function ZoomableImage({ uri, label, aspectRatio }: ZoomableImageProps): 
   const { t } = useTranslation();
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const zoom = useSharedValue(INITIAL_ZOOM);
+  const maxScale = getMaxScale(viewport, aspectRatio);
 
   function calculateZoom(factor: number, focalX: number, focalY: number): Zoom {
     'worklet';
     const focus = { x: focalX - viewport.width / 2, y: focalY - viewport.height / 2 };
-    return clampOffset(scaleAroundFocus(zoom.get(), factor, focus), viewport, aspectRatio);
+    return clampOffset(scaleAroundFocus(zoom.get(), factor, focus, maxScale), viewport, aspectRatio);
   }
 
   function zoomAroundCentre(factor: number): void {
@@ -87,6 +88,8 @@ export function ZoomableImage({ uri, label, aspectRatio }: ZoomableImageProps): 
               aria-label={label}
               source={{ uri }}
               resizeMode="contain"
+              // By default Android may decode the image at the view's size, which zooming then blurs.
+              resizeMethod="none"
               style={{ flex: 1 }}
             />
           </Animated.View>

@@ -92,6 +92,8 @@ def parse_pdf(content: bytes) -> Document:
             # The text of several invoices on one page cannot be told apart.
             invoice=merge_invoices(sources) if len(qr_invoices) <= 1 else None,
             thumbnail=encode_thumbnail(image),
+            width=image.width,
+            height=image.height,
             page_count=len(pdf),
         )
 

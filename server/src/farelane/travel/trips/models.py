@@ -42,6 +42,7 @@ class Trip(TenantRecord, kw_only=True):
         create_tenant_foreign_key("cost_centre_id", "cost_centres"),
         CheckConstraint("start_date <= end_date", name="dates"),
         Index(None, "user_id", "id"),
+        Index(None, "end_date"),
     )
 
     # The requester, who need not be one of the travellers.

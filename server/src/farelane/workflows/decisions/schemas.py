@@ -6,6 +6,7 @@ from farelane.approvals.schemas import ApprovalProgress, ApprovalState
 from farelane.core.errors import ErrorResponse, FieldValueError
 from farelane.core.language import LocalizedText
 from farelane.core.schemas import Message, RequestSchema, ResponseSchema
+from farelane.expenses.models import ClaimFlag
 from farelane.expenses.schemas import ClaimDetail
 from farelane.policies.schemas import Violation
 from farelane.suppliers.details import TravelType
@@ -49,6 +50,7 @@ class ApprovalView(ApprovalState):
     # None for a trip or a claim.
     travel_type: TravelType | None
     violations: list[Violation]
+    claim_flags: list[ClaimFlag]
 
 
 class ApprovalDetail(ApprovalView, ApprovalProgress):

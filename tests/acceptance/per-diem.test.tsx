@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { addDays, getToday } from '@/lib/dates';
+
+import { PER_DIEM_RULES } from '../../dev/expense-factories';
+import { createCompany, createTrip, decideApproval, updatePolicy } from '../../dev/factories';
+import { expectText, launchApp, press, setUpServer, typeText } from '../support/app-driver';
+
+const server = setUpServer();
+const SECONDS_PER_DAY = 24 * 60 * 60;
+
+test("a trip's day is claimed without a receipt", async () => {
+  const { admin, approver, traveller } = await createCompany(server);
+  await updatePolicy(admin, { per_diem: PER_DIEM_RULES });
+  await decideApproval(approver, await createTrip(traveller, { start_date: getToday() }));
+  await launchApp(server, traveller);
+  await press(/Expenses/);
+  await press('New claim');
+
+  await press(/^Trip:/);
+  await press(/Contract renewal/);
+  await screen.findByLabelText('You get back: ¥200');
+  await press('Submit');
+
+  await expectText('Waiting for Li Na');
+  await expectText('¥200 a day');
+});
+
+test('mileage is the distance times the rate', async () => {
+  const { admin, traveller } = await createCompany(server);
+  await updatePolicy(admin, { mileage_fen_per_km: 1_20 });
+  await launchApp(server, traveller);
+  await press(/Expenses/);
+  await press('New claim');
+
+  await press('Add mileage in your own car');
+  await typeText('Distance', '42.5');
+  await screen.findByLabelText('You get back: ¥51');
+  await press('Submit');
+
+  await expectText('Waiting for Li Na');
+  await expectText('42.5 km × ¥1.20');
+});
+
+// Last, because it moves the server's clock.
+test("an ended trip's draft has its three days, and one can be left out", async () => {
+  const { admin, approver, traveller } = await createCompany(server);
+  await updatePolicy(admin, { per_diem: PER_DIEM_RULES });
+  await decideApproval(
+    approver,
+    await createTrip(traveller, { start_date: getToday(), end_date: addDays(getToday(), 2) }),
+  );
+  await server.control.advanceClock(3 * SECONDS_PER_DAY);
+  await server.control.runJobs();
+  await launchApp(server, traveller);
+  await press(/Expenses/);
+  await press(/Contract renewal.*¥600/);
+
+  await press('Edit');
+  await press(/Shanghai.*¥200/);
+  await press('Submit');
+
+  await expectText('Waiting for Li Na');
+  expect((await traveller.api.get('/expenses')).items).toMatchObject([{ reimbursable_fen: 400_00 }]);
+});
