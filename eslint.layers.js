@@ -16,6 +16,7 @@ const LAYERS = [
   prefixFeatures('order-detail'),
   prefixFeatures('support', 'trips'),
   prefixFeatures('flights', 'hotels', 'meals', 'rides', 'trains'),
+  prefixFeatures('travellers'),
   prefixFeatures('employees'),
   prefixFeatures('orders', 'places'),
   prefixFeatures('offers'),

@@ -58,10 +58,16 @@ export async function findTransfer({ api }: Member): Promise<TransferView> {
   return transfer;
 }
 
+/** Returns the first leg. */
 export async function bookTransfer(member: Member, policyReason = ''): Promise<OrderDetail> {
-  const { id, price_fen } = await findTransfer(member);
-  const body = { transfer_id: id, price_fen, policy_reason: policyReason };
-  return member.api.post('/orders/transfers', { header: createIdempotencyHeader(), body });
+  const items = (await findTransfer(member)).legs.map(({ id, offer }, index) => ({
+    offer_id: id,
+    price_fen: offer.price_fen,
+    is_connection: index > 0,
+  }));
+  const body = { items, policy_reason: policyReason };
+  const { id } = await member.api.post('/bookings', { header: createIdempotencyHeader(), body });
+  return member.api.get('/orders/{order_id}', { path: { order_id: id } });
 }
 
 /** Newest first. */

@@ -3,14 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getToday } from '@/lib/dates';
 import type { Routes, SignInParamList, TabParamList } from '@/navigation/routes';
 
-import {
-  addTravellerDetails,
-  bookFlight,
-  createMember,
-  type Member,
-  TRAVEL_DATE,
-  updatePolicy,
-} from '../factories';
+import { addTravellerDetails, bookFlight, createMember, type Member, TRAVEL_DATE } from '../factories';
 import { createGradePolicy } from '../policy-factories';
 import { advancePastTravelDate, createTicket, rateOrder } from '../support-factories';
 import type { SceneContext } from './scene';
@@ -139,10 +132,8 @@ export const ROUTE_STEPS: Record<RouteName, Step[]> = {
   MealSearch: followFromHome(/^Meal$/, findOption('Near', 'Lujiazui'), /^Lujiazui/),
 
   Checkout: followFromHome(...SEARCH_FLIGHTS, FLIGHT_FARE),
-  TransferCheckout: [
-    (_context, admin) => updatePolicy(admin, { train_max_seat: 'business' }),
-    ...followFromHome(...SEARCH_TRAINS, /^Book both/),
-  ],
+  GuestForm: followFromHome(/^Flight$/, /^Travellers:/, 'Add a guest'),
+  Arrangers: followFromHome('Profile', 'Arrangers'),
   OrderConfirmation: [
     (_context, admin) => addTravellerDetails(admin),
     ...followFromHome(...SEARCH_FLIGHTS, FLIGHT_FARE, pressBook),

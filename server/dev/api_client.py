@@ -94,6 +94,11 @@ async def book_offer(member: Member, offer: Any, **fields: Any) -> Any:
     return await member.send_json("POST", "/orders", build_order_form(offer, **fields))
 
 
+def build_transfer_items(transfer: Any) -> list[dict[str, Any]]:
+    first, second = transfer["legs"]
+    return [build_order_form(first), build_order_form(second, is_connection=True)]
+
+
 async def refund_order(member: Member, order: Any) -> Any:
     quote = await member.send_json("POST", f"/orders/{order['id']}/refund-quote")
     return await member.send_json("POST", f"/orders/{order['id']}/refund", {"quote_id": quote["id"]})

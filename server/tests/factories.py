@@ -33,6 +33,7 @@ MEAL_QUERY = {
     "diner_count": 2,
 }
 PASSPORT = {"type": "passport", "legal_name": "ZHANG WEI", "number": "E12345678"}
+GUEST_FORM = {"name": "Sun Li", "mobile": "13900139000", "document": PASSPORT | {"legal_name": "SUN LI"}}
 AGREEMENT_FORM = {
     "supplier_id": "wingpost",
     "travel_type": "flight",
@@ -94,10 +95,18 @@ async def find_transfer(member):
     return (await member.get_json("/offers", **TRAIN_QUERY | TRANSFER_ROUTE))["transfers"][0]
 
 
+async def book_items(member, items, **fields):
+    return await member.send_json("POST", "/bookings", {"items": items} | fields)
+
+
 async def book_transfer(member, **fields):
-    transfer = await find_transfer(member)
-    form = {"transfer_id": transfer["id"], "price_fen": transfer["price_fen"]} | fields
-    return await member.send_json("POST", "/orders/transfers", form)
+    """Return the first leg, whose `linked_order` is the second."""
+    booking = await book_items(member, api.build_transfer_items(await find_transfer(member)), **fields)
+    return await reload_order(member, booking["orders"][0])
+
+
+async def create_guest(host, **fields):
+    return await host.send_json("POST", "/guests", GUEST_FORM | fields)
 
 
 async def book_ride(member, price_fen=68_00, **fields):

@@ -14,6 +14,10 @@ async def post_order(member, offer, headers=None, **fields):
     return await send_request(member, "POST", "/orders", build_order_form(offer, **fields), headers)
 
 
+async def post_booking(member, items, headers=None, **fields):
+    return await send_request(member, "POST", "/bookings", {"items": items} | fields, headers)
+
+
 async def post_refund(member, order, quote, headers=None):
     path = f"/orders/{order['id']}/refund"
     return await send_request(member, "POST", path, {"quote_id": quote["id"]}, headers)

@@ -4,7 +4,7 @@ Each route is called with the records of a colleague, whom an approver approves 
 is then called by the records' owner, who has the same role.
 """
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import pytest
 
@@ -84,7 +84,9 @@ ROUTES_BY_RULE = {
         "GET /policy",
         "GET /support/contacts",
         "GET /tickets",
+        "GET /travellers",
         "GET /trips",
+        "POST /guests",
         "PATCH /me",
         "PATCH /me/traveller-details",
         "POST /auth/sign-out",
@@ -124,6 +126,7 @@ ROUTES_BY_RULE = {
         "GET /receipts/{receipt_id}",
         "GET /receipts/{receipt_id}/page",
         "GET /trips/{trip_id}",
+        "GET /trips/{trip_id}/companion-orders",
     ],
     CLAIMANT: [
         "GET /expenses/claimable-orders",
@@ -133,12 +136,16 @@ ROUTES_BY_RULE = {
     ],
     OWNER: [
         "DELETE /receipts/{receipt_id}",
-        "GET /offers/transfers/{transfer_id}",
+        "DELETE /guests/{guest_id}",
+        "GET /bookings/{booking_id}",
         "GET /offers/{offer_id}",
         "POST /me/invitations/{invitation_id}/accept",
         "POST /notifications/{notification_id}/read",
         "POST /orders",
-        "POST /orders/transfers",
+        "POST /orders/{order_id}/same-quote",
+        "PATCH /guests/{guest_id}",
+        "POST /bookings",
+        "POST /bookings/preview",
     ],
     TICKET_REQUESTER: ["PUT /tickets/{ticket_id}/rating"],
     TICKET_PARTIES: [
@@ -149,6 +156,11 @@ ROUTES_BY_RULE = {
         "POST /tickets/{ticket_id}/reopen",
     ],
     DECIDERS: ["POST /approvals/{approval_id}/decision"],
+    replace(ADMINS, name="admins, and the employee of the path"): [
+        "DELETE /employees/{employee_id}/arrangers/{arranger_id}",
+        "GET /employees/{employee_id}/arrangers",
+        "PUT /employees/{employee_id}/arrangers/{arranger_id}",
+    ],
     SUPPORT_STAFF: ["GET /support/inbox"],
     REPORT_READERS: [
         "GET /reports/custom",
@@ -299,9 +311,8 @@ async def test_role_gets_the_listed_outcome_on_every_route(server, role):
     caller.server, caller.admin, caller.own_ids = server, admin, ids
     caller.policy = await owner.get_json("/policy")
     # A search is private, so the member changes the owner's order to an offer of their own.
-    ids_by_route = {
-        CHANGE_QUOTE_ROUTE: ids | {"offer_id": (await factories.find_flight(member, 900_00))["id"]}
-    }
+    member_offer_ids = ids | {"offer_id": (await factories.find_flight(member, 900_00))["id"]}
+    ids_by_route = dict.fromkeys([CHANGE_QUOTE_ROUTE, "GET /offers"], member_offer_ids)
 
     outcomes, expected_outcomes = {}, {}
     for route in sorted(RULE_BY_ROUTE, key=get_role_run_order):

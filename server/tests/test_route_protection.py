@@ -56,8 +56,10 @@ QUERIES = {
     },
     "GET /expenses/claimable-orders": {"trip_id": "{trip_id}"},
     "GET /expenses/per-diem": {"trip_id": "{trip_id}"},
-    "GET /offers": FLIGHT_QUERY | {"employee_id": "{traveller_id}", "changed_order_id": "{order_id}"},
-    "GET /offers/transfers/{transfer_id}": {"employee_id": "{traveller_id}"},
+    "GET /offers": FLIGHT_QUERY
+    | {"employee_id": "{traveller_id}", "traveller_ids": "{traveller_id}"}
+    | {"changed_order_id": "{order_id}", "previous_offer_id": "{offer_id}"},
+    "GET /orders": {"employee_id": "{traveller_id}"},
     "GET /offers/{offer_id}": {"employee_id": "{traveller_id}"},
     "GET /places/match": {"address": "1 Park Road", "city_id": "shanghai"},
     "POST /admin/policy/simulation": {"policy_id": "{policy_id}"},
@@ -91,6 +93,8 @@ async def create_records(server, domain):
     return admin, {
         "agreement_id": (await factories.create_agreement(admin, code=domain))["id"],
         "approval_id": employee_trip["approval"]["id"],
+        "arranger_id": admin.id,
+        "booking_id": order["booking_id"],
         "batch_id": (await list_ids(admin, "/admin/ticket-batches"))[0],
         "category_id": (await create_category(admin, domain))["id"],
         "change_quote_id": (await factories.quote_change(admin, order, offer))["id"],
@@ -100,6 +104,7 @@ async def create_records(server, domain):
         "department_id": (await organisation.create_department(admin, domain))["id"],
         "employee_id": employee.id,
         "grade_id": (await organisation.create_grade(admin, domain))["id"],
+        "guest_id": (await factories.create_guest(admin))["id"],
         "invitation_id": await create_invitation(server, admin),
         "join_request_id": (await list_ids(admin, "/admin/join-requests"))[0],
         "legal_entity_id": (await organisation.create_legal_entity(admin, domain))["id"],
@@ -112,7 +117,6 @@ async def create_records(server, domain):
         "receipt_id": (await upload_receipt(admin))["id"],
         "refund_quote_id": (await factories.quote_refund(admin, order))["id"],
         "ticket_id": (await factories.create_ticket(admin, subject=domain, order_id=order["id"]))["id"],
-        "transfer_id": (await factories.find_transfer(admin))["id"],
         "traveller_id": employee.id,
         "trip_id": (await factories.create_trip(admin, purpose=domain, is_draft=True))["id"],
         "view_id": (await admin.send_json("POST", "/reports/views", {"name": domain, "definition": {}}))[
@@ -129,6 +133,10 @@ def build_bodies(admin, ids, policy):
     item |= {"category": "other", "company_category_id": ids["category_id"]}
     claim = build_claim_form([{"id": ids["order_id"]}], [item], trip_id=ids["trip_id"])
     traveller = {"employee_id": ids["traveller_id"]}
+    booking = {
+        "items": [{"offer_id": ids["offer_id"], "price_fen": 900_00}],
+        "traveller_ids": [ids["traveller_id"]],
+    }
     definition = {"cost_centre_ids": [ids["cost_centre_id"]], "traveller_ids": [ids["employee_id"]]}
     department = {"name": "Renamed", "parent_id": ids["parent_id"], "head_id": ids["employee_id"]}
     assignment = {name: ids[name] for name in ("cost_centre_id", "grade_id", "legal_entity_id")}
@@ -149,6 +157,10 @@ def build_bodies(admin, ids, policy):
         },
         "POST /admin/expenses/{claim_id}/payment": {"payment_reference": "TRANSFER-1"},
         "POST /approvals/{approval_id}/decision": {"decision": "approve", "amount_fen": 3000_00},
+        "PATCH /guests/{guest_id}": {"name": "Renamed"},
+        "POST /bookings": booking,
+        "POST /bookings/preview": booking,
+        "POST /guests": factories.GUEST_FORM,
         "POST /companies": {"company_name": "New", "name": "New"},
         "POST /companies/join": {"invite_code": "UNKNOWN", "name": "New"},
         "POST /admin/expense-categories": {"name": "New"},
@@ -157,7 +169,6 @@ def build_bodies(admin, ids, policy):
         "PUT /admin/exchange-rates": {"currency": "USD", "valid_from": "2027-03-01", "yuan_per_unit": "7"},
         "PUT /admin/expense-categories/{category_id}": {"name": "Renamed"},
         "POST /orders": {"offer_id": ids["offer_id"], "price_fen": 900_00} | traveller,
-        "POST /orders/transfers": {"transfer_id": ids["transfer_id"], "price_fen": 0} | traveller,
         "POST /orders/{order_id}/change": {"quote_id": ids["change_quote_id"]},
         "POST /orders/{order_id}/change-quote": {"offer_id": ids["offer_id"]},
         "POST /orders/{order_id}/refund": {"quote_id": ids["refund_quote_id"]},

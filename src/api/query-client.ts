@@ -34,6 +34,7 @@ export type Resource =
   | 'reports'
   | 'support'
   | 'traveller-details'
+  | 'travellers'
   | 'trips';
 
 declare module '@tanstack/react-query' {
@@ -66,7 +67,7 @@ export const RESOURCES_BY_TOPIC: Record<Topic, readonly Resource[]> = {
   policy: ['policy', 'offers', 'checkout', 'admin'],
   profile: ['account', 'approvals', 'home', 'offers', 'checkout', 'admin'],
   support: ['support', 'home'],
-  trips: ['trips', 'home', 'offers', 'checkout'],
+  trips: ['trips', 'home', 'offers', 'checkout', 'travellers'],
 };
 
 export function invalidateResources(queryClient: QueryClient, resources: readonly Resource[]): void {

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
-import type { Cabin, Permission, Person, TripForm } from '@/api/schema';
+import type { Cabin, ItemSelection, Permission, Person, TripForm } from '@/api/schema';
 
 export type SignInParamList = {
   Email: undefined;
@@ -17,10 +17,32 @@ export type TabParamList = {
   Profile: undefined;
 };
 
+/** An employee, or a guest of the signed-in user. */
+export interface Traveller extends Person {
+  is_guest?: boolean;
+}
+
+export interface RouteLeg {
+  type: 'flight' | 'train';
+  query: FlightQuery | TrainQuery;
+}
+
+export interface Itinerary {
+  legCount: number;
+  isRoundTrip: boolean;
+  /** What the user chose for the earlier legs. */
+  chosenItems: ItemSelection[];
+  nextLegs: RouteLeg[];
+}
+
 /** The `booking` parameter, which each screen of a booking flow passes unchanged to the next. */
 export interface Booking {
-  /** Defaults to the signed-in user. */
-  traveller?: Person;
+  /** Defaults to the signed-in user alone. */
+  travellers?: Traveller[];
+  /** In a hotel, every two travellers share one room. */
+  sharesRoom?: boolean;
+  /** Set while the legs of a round trip or a multi-city journey are chosen. */
+  itinerary?: Itinerary;
   /** If set, choosing an offer quotes a change of that order instead of a new order. */
   changeOrderId?: string;
 }

@@ -23,6 +23,7 @@ import { REPORTS_ROUTES } from '@/features/reports/routes';
 import { RIDES_ROUTES } from '@/features/rides/routes';
 import { SUPPORT_ROUTES } from '@/features/support/routes';
 import { TRAINS_ROUTES } from '@/features/trains/routes';
+import { TRAVELLERS_ROUTES } from '@/features/travellers/routes';
 import { TRIPS_ROUTES } from '@/features/trips/routes';
 import type { Routes } from '@/navigation/routes';
 
@@ -52,5 +53,6 @@ export const ROUTES: Routes = {
   ...RIDES_ROUTES,
   ...SUPPORT_ROUTES,
   ...TRAINS_ROUTES,
+  ...TRAVELLERS_ROUTES,
   ...TRIPS_ROUTES,
 };

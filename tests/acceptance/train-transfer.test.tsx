@@ -38,7 +38,11 @@ test('one checkout books both legs', async () => {
 
   await expectText("You're booked");
   const [second, first] = await listOrders(traveller);
-  expect([first.status, second.status, first.linked_order_id]).toEqual(['ticketed', 'ticketed', second.id]);
+  expect([first.status, second.status, first.booking_id]).toEqual([
+    'ticketed',
+    'ticketed',
+    second.booking_id,
+  ]);
 });
 
 test('the order of one leg leads to the other', async () => {
@@ -86,9 +90,9 @@ test('a failed second leg is reported, and another train is searched on its rout
 
   await press('Book');
 
-  await expectText('Only one train was booked');
+  await expectText('Only partly booked');
   expect(await listStatuses(traveller)).toEqual(['failed', 'ticketed']);
-  await press('Find another train');
+  await press('Find a replacement');
   await findControl('Earliest');
   await expectText(`${transferCity.name.en} → Luoyang`);
 });

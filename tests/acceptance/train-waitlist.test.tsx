@@ -116,7 +116,7 @@ describe('a ticket', () => {
 
     await press('Book G3 Second class');
 
-    await expectText('This overlaps another booked train');
+    await expectText('This clashes with another of your orders');
     await expectText(/G1\b/);
     expect(screen.getByRole('button', { name: 'Book' })).toBeDisabled();
   });

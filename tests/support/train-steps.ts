@@ -4,6 +4,7 @@ import { TRAVEL_DATE } from '../../dev/factories';
 /** From Home to the trains on `TRAVEL_DATE`. */
 export async function openTrainResults(origin: string, destination: string) {
   await press('Train');
+  await press('One way');
   await chooseCity('From', origin);
   await chooseCity('To', destination);
   await chooseDate('Date', TRAVEL_DATE);

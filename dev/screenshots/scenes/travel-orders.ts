@@ -58,7 +58,7 @@ export const scenes: Record<string, Scene> = {
     await capture('transfer-checkout', 'Price details');
     await server.control.setGatewayModes({ sold_out_arrival_city_id: 'luoyang' });
     await press(/^Book$/);
-    await capture('transfer-broken', 'Only one train was booked');
+    await capture('transfer-broken', 'Only partly booked');
     await press('View order');
     await capture('transfer-order', 'Connecting train');
     await server.control.setGatewayModes({});

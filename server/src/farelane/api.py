@@ -30,14 +30,14 @@ from farelane.profiles.routes import router as profiles_router
 from farelane.reports.routes import router as reports_router
 from farelane.support.routes import router as support_router
 from farelane.travel.budgets.routes import router as budgets_router
-from farelane.travel.checkout.routes import offers_router as checkout_offers_router
-from farelane.travel.checkout.routes import orders_router as checkout_orders_router
+from farelane.travel.checkout.routes import router as checkout_router
 from farelane.travel.fulfilment.routes import company_router as orphaned_orders_router
 from farelane.travel.fulfilment.routes import router as fulfilment_router
 from farelane.travel.offers.routes import router as offers_router
 from farelane.travel.orders.routes import company_router as company_orders_router
 from farelane.travel.orders.routes import router as orders_router
 from farelane.travel.places.routes import router as places_router
+from farelane.travel.travellers.routes import router as travellers_router
 from farelane.travel.trips.routes import router as trips_router
 from farelane.webhooks.routes import router as webhooks_router
 from farelane.workflows.decisions.routes import router as decisions_router
@@ -53,8 +53,7 @@ ROUTERS = [
     auth_router,
     billing_router,
     budgets_router,
-    checkout_offers_router,
-    checkout_orders_router,
+    checkout_router,
     company_orders_router,
     company_settings_router,
     decisions_router,
@@ -79,6 +78,7 @@ ROUTERS = [
     reports_router,
     simulations_router,
     support_router,
+    travellers_router,
     trips_router,
     webhooks_router,
 ]

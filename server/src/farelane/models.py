@@ -14,6 +14,7 @@ import farelane.ledger.models
 import farelane.notifications.models
 import farelane.points.models
 import farelane.policies.models
+import farelane.profiles.models
 import farelane.reports.models
 import farelane.support.models
 import farelane.travel.offers.models

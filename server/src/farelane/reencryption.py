@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 from sqlalchemy.orm import InstrumentedAttribute
 
 from farelane.companies.models import User
+from farelane.profiles.models import Guest
 from farelane.travel.orders.models import Order
 from farelane.webhooks.models import Integration
 
@@ -18,6 +19,7 @@ EncryptedColumn = InstrumentedAttribute[Any]
 
 ENCRYPTED_COLUMNS: list[EncryptedColumn] = [
     User.encrypted_traveller_details,
+    Guest.encrypted_traveller_details,
     Order.encrypted_passenger,
     Integration.encrypted_endpoint,
 ]

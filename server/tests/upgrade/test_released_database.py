@@ -65,8 +65,6 @@ def drop_unexpected_keys(actual, expected):
 @pytest.mark.parametrize(
     ("record_kind", "path_template"),
     [
-        ("orders", "/orders/{id}"),
-        ("transfer_legs", "/orders/{id}"),
         ("trips", "/trips/{id}"),
         ("claims", "/expenses/{id}"),
         ("bills", "/bills/{month}"),
@@ -79,6 +77,22 @@ async def test_records_keep_their_values(admin, record_kind, path_template):
     records = [await admin.get_json(path_template.format_map(record)) for record in expected_records]
 
     assert drop_unexpected_keys(records, expected_records) == expected_records
+
+
+@pytest.mark.parametrize("record_kind", ["orders", "transfer_legs"])
+async def test_orders_keep_their_values_and_their_other_leg(admin, record_kind):
+    expected_orders = EXPECTED[record_kind]
+
+    orders = [await admin.get_json(f"/orders/{order['id']}") for order in expected_orders]
+
+    orders = [order | {"linked_order_id": (order["linked_order"] or {}).get("id")} for order in orders]
+    assert drop_unexpected_keys(orders, expected_orders) == expected_orders
+
+
+async def test_legs_of_a_transfer_become_one_booking(admin):
+    legs = [await admin.get_json(f"/orders/{leg['id']}") for leg in EXPECTED["transfer_legs"]]
+
+    assert {leg["booking_id"] for leg in legs} == {min(leg["id"] for leg in legs)}
 
 
 async def test_receipts_keep_their_bytes(admin):

@@ -9,6 +9,7 @@ import { Text } from '@/components/text';
 import { ClaimSummary } from '@/features/expenses/detail/claim-summary';
 import { AlternativeCard } from '@/features/offers/alternative-card';
 import { DetailsCard } from '@/features/offers/details-card';
+import { getPassenger } from '@/features/orders/describe-order';
 import { TripCard } from '@/features/trips/trip-card';
 import { TripSummary } from '@/features/trips/trip-summary';
 import { formatMoney, formatSignedMoney } from '@/lib/money';
@@ -18,10 +19,12 @@ function OrderSubject({
   order,
   excessFen = 0,
   showsLowestPrice,
+  showsPassenger,
 }: {
   order: OrderView;
   excessFen?: number;
   showsLowestPrice?: boolean;
+  showsPassenger?: boolean;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -31,7 +34,16 @@ function OrderSubject({
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
     >
       <Divider className="-mx-4" />
-      <DetailRow label={t('approvals.amounts.order')} value={formatMoney(order.price_fen)} />
+      {(showsPassenger || order.guest_id) && (
+        <DetailRow
+          label={t(order.guest_id ? 'travellers.guests.label' : 'orders.detail.traveller')}
+          value={getPassenger(order).name}
+        />
+      )}
+      <DetailRow
+        label={t(order.shared_room_id ? 'checkout.sharedRoom.share' : 'approvals.amounts.order')}
+        value={formatMoney(order.price_fen)}
+      />
       {order.verdict.traveller_paid_fen > 0 && (
         <DetailRow
           label={t('orders.detail.travellerPaid')}
@@ -92,10 +104,11 @@ export function ApprovalSubject({ approval }: { approval: ApprovalDetail }): Rea
             <ChangeSubject amendment={amendment} change={amendment.change} />
           </Section>
         </>
-      ) : approval.linked_order ? (
-        <Section title={t('approvals.transfer')}>
-          <OrderSubject order={order} />
-          <OrderSubject order={approval.linked_order} />
+      ) : approval.orders.length > 1 ? (
+        <Section title={t('checkout.items.covered', { count: approval.orders.length })}>
+          {approval.orders.map((coveredOrder) => (
+            <OrderSubject key={coveredOrder.id} showsPassenger order={coveredOrder} />
+          ))}
         </Section>
       ) : (
         <OrderSubject showsLowestPrice order={order} excessFen={approval.excess_fen} />

@@ -1,11 +1,12 @@
 import type { ApprovalDetail, OrderView } from '@/api/schema';
 
-/** `partial` is a transfer of which only one leg was booked. */
+/** `partial` is several orders of which only some were booked. */
 export type BookingOutcome = 'succeeded' | 'processing' | 'waitlisted' | 'partial' | 'failed';
 
 function getOrderOutcome({ type, status, confirmed_at }: OrderView): BookingOutcome {
   if (status === 'waitlisted') return type === 'train' ? 'waitlisted' : 'processing';
-  if (status === 'processing') return 'processing';
+  // A shared room also waits for the other guest's approval.
+  if (status === 'processing' || status === 'pending_approval') return 'processing';
   return confirmed_at === null ? 'failed' : 'succeeded';
 }
 
@@ -13,7 +14,7 @@ function getOrderOutcome({ type, status, confirmed_at }: OrderView): BookingOutc
 export function getBookingOutcome({
   status,
   order,
-  linked_order,
+  orders,
   amendment,
 }: ApprovalDetail): BookingOutcome | null {
   if (status !== 'approved' || !order) return null;
@@ -21,8 +22,7 @@ export function getBookingOutcome({
     if (amendment.status === 'processing') return 'processing';
     return amendment.status === 'completed' ? 'succeeded' : 'failed';
   }
-  const outcome = getOrderOutcome(order);
-  const linkedOutcome = linked_order ? getOrderOutcome(linked_order) : outcome;
-  if (outcome === linkedOutcome) return outcome;
-  return [outcome, linkedOutcome].includes('processing') ? 'processing' : 'partial';
+  const outcomes = orders.map(getOrderOutcome);
+  if (new Set(outcomes).size === 1) return getOrderOutcome(order);
+  return outcomes.includes('processing') ? 'processing' : 'partial';
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { TravelType } from '@/api/schema';
+import { Banner } from '@/components/banner';
 import { Card, Divider } from '@/components/card';
 import { Chip, ChipGroup } from '@/components/chip';
 import { SwitchRow } from '@/components/form/switch-row';
@@ -59,6 +60,7 @@ export function BookingOptions({ type, choices, fieldErrors, onChange }: Booking
         value={choices.mail_to_company}
         onChange={(value) => onChange({ mail_to_company: value })}
       />
+      <Banner tone="primary" icon="badge" message={t('checkout.train.boarding')} />
     </Card>
   );
 }

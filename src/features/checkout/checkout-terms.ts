@@ -1,15 +1,21 @@
-/** What the checkout derives from one offer, or from the two legs of a transfer. */
-import type { Checkout, OfferView, OrderForm, TransferCheckout, TransferForm, Verdict } from '@/api/schema';
+/** What the checkout derives from a booking's items and orders. */
+import type {
+  BookingCheckout,
+  BookingForm,
+  Checkout,
+  CheckoutItem,
+  ItemSelection,
+  Person,
+  Verdict,
+} from '@/api/schema';
 import { getTripPrefill } from '@/features/offers/describe-details';
-import type { MainParamList, TripPrefill } from '@/navigation/routes';
+import { getFirst, listDistinct } from '@/lib/lists';
+import type { TripPrefill } from '@/navigation/routes';
 
-export type AnyCheckout = Checkout | TransferCheckout;
-export type CheckoutParams = MainParamList['Checkout' | 'TransferCheckout'];
-export type CheckoutBody = OrderForm | TransferForm;
 export type CheckoutVerdict = Pick<Verdict, 'in_policy' | 'violations'>;
 
 export interface CheckoutChoices extends Required<
-  Pick<OrderForm, 'seat_preference' | 'mail_to_company' | 'driver_note'>
+  Pick<BookingForm, 'seat_preference' | 'mail_to_company' | 'driver_note'>
 > {
   isSpendingPoints: boolean;
 }
@@ -21,59 +27,78 @@ export const INITIAL_CHOICES: CheckoutChoices = {
   isSpendingPoints: false,
 };
 
-export function isTransfer(checkout: AnyCheckout): checkout is TransferCheckout {
-  return 'legs' in checkout;
+export function listItemOrders({ orders }: BookingCheckout, itemIndex: number): Checkout[] {
+  return orders.filter((order) => order.item_index === itemIndex);
 }
 
-export function listOffers(checkout: AnyCheckout): OfferView[] {
-  return isTransfer(checkout) ? checkout.legs : [checkout];
+export function sumCompanyPaidFen(orders: Checkout[]): number {
+  return orders.reduce((total, order) => total + order.company_paid_fen, 0);
 }
 
-export function isWaitlistOffer(checkout: AnyCheckout): boolean {
-  return listOffers(checkout).some(
+export function hasWaitlistItem({ items }: BookingCheckout): boolean {
+  return items.some(
     ({ offer: { details } }) => details.type === 'train' && details.availability === 'waitlist',
   );
 }
 
-export function getCompanyPaidFen(checkout: AnyCheckout, isSpendingPoints: boolean): number {
-  if (isSpendingPoints) return checkout.price_after_points_fen;
-  return isTransfer(checkout) ? checkout.price_fen : checkout.company_paid_fen;
+export function getCompanyPaidFen(checkout: BookingCheckout, isSpendingPoints: boolean): number {
+  // One point is one fen.
+  return checkout.company_paid_fen - (isSpendingPoints ? checkout.spendable_points : 0);
 }
 
-/** A violation that both legs share is listed once. */
-export function getCheckoutVerdict(checkout: AnyCheckout): CheckoutVerdict {
-  if (!isTransfer(checkout)) return checkout.verdict;
-  const violations = checkout.legs.flatMap((leg) => leg.verdict.violations);
-  const distinctViolations = new Map(violations.map((violation) => [JSON.stringify(violation), violation]));
-  return { in_policy: checkout.in_policy, violations: [...distinctViolations.values()] };
-}
-
-/** From the origin of the first offer to the destination of the last. */
-export function getCheckoutTripPrefill(checkout: AnyCheckout): TripPrefill {
-  const [first, second] = listOffers(checkout).map(({ offer }) => getTripPrefill(offer.details));
+/** A violation that several orders share is listed once. A guest's order needs approval without one. */
+export function getCheckoutVerdict({ orders }: BookingCheckout): CheckoutVerdict {
+  const violations = orders.flatMap((order) => order.verdict.violations);
   return {
-    ...first,
-    ...(second && { destination_city_ids: second.destination_city_ids, end_date: second.end_date }),
+    in_policy: !orders.some((order) => order.needs_approval),
+    violations: listDistinct(violations, (violation) => JSON.stringify(violation)),
   };
 }
 
-export function buildCheckoutBody(
-  checkout: AnyCheckout,
-  { isSpendingPoints, driver_note, ...trainOptions }: CheckoutChoices,
+export function listAssignees({ orders }: BookingCheckout): Person[] {
+  return listDistinct(
+    orders.flatMap((order) => order.assignees),
+    ({ id }) => id,
+  );
+}
+
+/** A trip that would cover every item. A transfer city is not one of its destinations. */
+export function getCheckoutTripPrefill({ items }: BookingCheckout): TripPrefill {
+  const prefills = items.map(({ offer }) => getTripPrefill(offer.details));
+  const first = getFirst(prefills);
+  const destinationIds = prefills
+    .flatMap((prefill, index) =>
+      items[index + 1]?.is_connection ? [] : (prefill.destination_city_ids ?? []),
+    )
+    .filter((cityId) => cityId !== first.origin_city_id);
+  const endDates = prefills.map((prefill) => prefill.end_date).sort();
+  return { ...first, destination_city_ids: [...new Set(destinationIds)], end_date: endDates.at(-1) };
+}
+
+export function getSelection({
+  offer_id,
+  is_connection,
+  pays_excess,
+  shares_room,
+}: CheckoutItem): ItemSelection {
+  return { offer_id, is_connection, pays_excess, shares_room };
+}
+
+/** The form repeats the amounts that are on screen. */
+export function buildBookingForm(
+  checkout: BookingCheckout,
+  { isSpendingPoints, ...options }: CheckoutChoices,
   policyReason: string,
-): CheckoutBody {
-  const fields = {
-    ...trainOptions,
+): BookingForm {
+  return {
+    ...options,
+    items: checkout.items.map((item, index) => ({
+      ...getSelection(item),
+      price_fen: item.offer.price_fen,
+      traveller_paid_fen: getFirst(listItemOrders(checkout, index)).verdict.traveller_paid_fen,
+    })),
+    traveller_ids: listItemOrders(checkout, 0).map(({ traveller }) => traveller.id),
     points_spent: isSpendingPoints ? checkout.spendable_points : 0,
     policy_reason: policyReason,
-  };
-  if (isTransfer(checkout)) return { ...fields, transfer_id: checkout.id, price_fen: checkout.price_fen };
-  return {
-    ...fields,
-    offer_id: checkout.id,
-    price_fen: checkout.offer.price_fen,
-    driver_note,
-    // The order repeats the split that is on screen.
-    pays_excess: checkout.verdict.traveller_paid_fen > 0,
   };
 }

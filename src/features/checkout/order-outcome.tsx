@@ -1,15 +1,16 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Animated, View } from 'react-native';
 
-import type { OrderDetail, OrderView } from '@/api/schema';
+import type { OrderStatus, OrderView } from '@/api/schema';
 import { Icon, type IconName } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
-import { describeBrokenConnection, describeOrderStatus } from '@/features/orders/describe-order';
+import { describeOrderStatus, getPassenger, type StatusDescription } from '@/features/orders/describe-order';
 import { ACTIVE_STATUSES } from '@/features/orders/order-status';
 import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
+import { getFirst } from '@/lib/lists';
 import { useReducedMotion } from '@/lib/use-reduced-motion';
-import { useTranslation } from '@/locales/use-translation';
+import { type Translator, useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
 import { mergeClasses } from '@/theme/merge-classes';
 import { type Tone, TONES } from '@/theme/tones';
@@ -36,35 +37,58 @@ function StatusDisc({ tone, icon }: { tone: Tone; icon: IconName }): ReactNode {
   );
 }
 
-/** Returns both legs of a transfer if only one of them is active. */
-export function findBrokenConnection(
-  order: OrderDetail,
-): { activeLeg: OrderView; failedLeg: OrderView } | undefined {
-  const legs = order.linked_order ? [order, order.linked_order] : [];
-  const activeLeg = legs.find(({ status }) => ACTIVE_STATUSES.includes(status));
-  const failedLeg = legs.find(({ status }) => status === 'failed' || status === 'cancelled');
-  return activeLeg && failedLeg && { activeLeg, failedLeg };
+export function isUnbooked({ status }: OrderView): boolean {
+  return status === 'failed' || status === 'cancelled';
 }
 
-/** What became of an order that was just placed. */
-export function OrderOutcome({ order }: { order: OrderDetail }): ReactNode {
+/** The least settled first: a booking is complete only once all of its orders are. */
+const OUTCOME_STATUSES: OrderStatus[] = ['processing', 'pending_approval', 'waitlisted'];
+
+function describeBooking(translator: Translator, orders: OrderView[], userId: string): StatusDescription {
+  const { t, localize, formatList } = translator;
+  const unbookedOrders = orders.filter(isUnbooked);
+  const activeOrders = orders.filter(({ status }) => ACTIVE_STATUSES.includes(status));
+  if (unbookedOrders.length > 0 && activeOrders.length > 0) {
+    const titles = [...new Set(unbookedOrders.map(({ title }) => localize(title)))];
+    return {
+      tone: 'warning',
+      icon: 'priority-high',
+      title: t('checkout.partial.title'),
+      message: t('checkout.partial.message', { items: formatList(titles) }),
+    };
+  }
+  const order = getFirst([
+    ...OUTCOME_STATUSES.flatMap((status) => orders.filter((candidate) => candidate.status === status)),
+    ...activeOrders,
+    ...orders,
+  ]);
+  const isUserTravelling = orders.some((candidate) => getPassenger(candidate).id === userId);
+  const names = formatList([...new Set(orders.map((candidate) => getPassenger(candidate).name))]);
+  return describeOrderStatus(
+    translator,
+    { ...order, traveller: { ...order.traveller, name: names } },
+    isUserTravelling,
+  );
+}
+
+/** What became of the orders of a booking that was just made. */
+export function BookingOutcome({ orders }: { orders: OrderView[] }): ReactNode {
   const translator = useTranslation();
-  const isOwnOrder = useProfile().id === order.traveller.id;
-  const failedLeg = findBrokenConnection(order)?.failedLeg;
-  // A transfer is complete only once the supplier has answered for both legs.
-  const describedOrder = order.linked_order?.status === 'processing' ? order.linked_order : order;
-  const { tone, icon, title, message } = failedLeg
-    ? describeBrokenConnection(translator, failedLeg)
-    : describeOrderStatus(translator, describedOrder, isOwnOrder);
-  const pointsKey = isOwnOrder ? 'checkout.confirmation.pointsEarned' : 'companyOrders.booking.pointsEarned';
-  const pointsEarned = order.points_earned + (order.linked_order?.points_earned ?? 0);
+  const userId = useProfile().id;
+  const { tone, icon, title, message } = describeBooking(translator, orders, userId);
+  const { traveller } = orders.find((order) => order.traveller.id === userId) ?? getFirst(orders);
+  const pointsKey =
+    traveller.id === userId ? 'checkout.confirmation.pointsEarned' : 'companyOrders.booking.pointsEarned';
+  const pointsEarned = orders
+    .filter((order) => order.traveller.id === traveller.id)
+    .reduce((total, order) => total + order.points_earned, 0);
   useEffect(() => {
     if (tone === 'error') playErrorHaptic();
     else if (tone === 'success' || tone === 'warning' || tone === 'accent') playSuccessHaptic();
   }, [tone]);
   return (
     <View aria-live="polite" className="items-center gap-2 px-2 pb-1">
-      <StatusDisc key={order.status} tone={tone} icon={icon} />
+      <StatusDisc key={title} tone={tone} icon={icon} />
       <Text role="heading" className="text-center font-bold text-hero">
         {title}
       </Text>
@@ -74,7 +98,7 @@ export function OrderOutcome({ order }: { order: OrderDetail }): ReactNode {
           tone="accent"
           icon="stars"
           label={translator.t(pointsKey, {
-            name: order.traveller.name,
+            name: traveller.name,
             count: pointsEarned,
             points: translator.formatNumber(pointsEarned),
           })}

@@ -1,36 +1,42 @@
 import type { ReactNode } from 'react';
 
+import type { BookingCheckout } from '@/api/schema';
 import { Card, Divider } from '@/components/card';
 import { DetailRow, type LabelledValue } from '@/components/detail-row';
 import { SwitchRow } from '@/components/form/switch-row';
 import { Text } from '@/components/text';
-import { summarizeDetails } from '@/features/offers/describe-details';
+import { getOfferName } from '@/features/offers/describe-details';
+import { getFirst } from '@/lib/lists';
 import { formatMoney } from '@/lib/money';
 import { type Translator, useTranslation } from '@/locales/use-translation';
 
-import { type AnyCheckout, getCompanyPaidFen, isTransfer } from './checkout-terms';
+import { getCompanyPaidFen, listItemOrders, sumCompanyPaidFen } from './checkout-terms';
 
 interface PriceCardProps {
-  checkout: AnyCheckout;
+  checkout: BookingCheckout;
   isSpendingPoints: boolean;
   isDisabled: boolean;
   onSpendingChange(isSpendingPoints: boolean): void;
 }
 
-/** The price components of an offer, or the fare of each leg of a transfer. */
-function listPriceLines(translator: Translator, checkout: AnyCheckout): LabelledValue[] {
-  if (isTransfer(checkout)) {
-    return checkout.legs.map(({ offer }) => ({
-      label: summarizeDetails(translator, offer.details).subtitle,
-      value: formatMoney(offer.price_fen),
-    }));
+/** The price components of a single order, or else the total of each item. */
+function listPriceLines(translator: Translator, checkout: BookingCheckout): LabelledValue[] {
+  if (checkout.orders.length > 1) {
+    return checkout.items.map(({ offer }, index) => {
+      const orders = listItemOrders(checkout, index);
+      const count = orders.length - orders.filter((order) => order.roommate_name).length / 2;
+      const name = getOfferName(translator, offer.details);
+      return {
+        label: count > 1 ? `${name} × ${count}` : name,
+        value: formatMoney(sumCompanyPaidFen(orders)),
+      };
+    });
   }
-  if (checkout.offer.details.type === 'car') {
-    return [
-      { label: translator.t('checkout.price.quotedFare'), value: formatMoney(checkout.offer.price_fen) },
-    ];
+  const { offer } = getFirst(checkout.items);
+  if (offer.details.type === 'car') {
+    return [{ label: translator.t('checkout.price.quotedFare'), value: formatMoney(offer.price_fen) }];
   }
-  return checkout.offer.price_components.map(({ kind, amount_fen }) => ({
+  return offer.price_components.map(({ kind, amount_fen }) => ({
     label: translator.t(`checkout.price.components.${kind}`),
     value: formatMoney(amount_fen),
   }));
@@ -39,14 +45,15 @@ function listPriceLines(translator: Translator, checkout: AnyCheckout): Labelled
 export function PriceCard({ checkout, isSpendingPoints, ...props }: PriceCardProps): ReactNode {
   const translator = useTranslation();
   const { t, formatNumber } = translator;
-  const travellerPaidFen = isTransfer(checkout) ? 0 : checkout.verdict.traveller_paid_fen;
-  const isEstimate = !isTransfer(checkout) && checkout.offer.details.type === 'car';
+  const travellerPaidFen = checkout.traveller_paid_fen;
+  const isEstimate = checkout.items.some(({ offer }) => offer.details.type === 'car');
+  const pointsBalance = Math.max(...checkout.orders.map((order) => order.points_balance));
   // One point is one fen.
   const points = checkout.spendable_points;
   return (
     <Card title={t('checkout.price.title')}>
-      {listPriceLines(translator, checkout).map((line) => (
-        <DetailRow key={line.label} {...line} />
+      {listPriceLines(translator, checkout).map((line, index) => (
+        <DetailRow key={index} {...line} />
       ))}
       {points > 0 && isSpendingPoints && (
         <DetailRow tone="accent" label={t('checkout.price.points')} value={formatMoney(-points)} />
@@ -73,7 +80,7 @@ export function PriceCard({ checkout, isSpendingPoints, ...props }: PriceCardPro
             label={t('checkout.points.spend', { count: points, points: formatNumber(points) })}
             description={t('checkout.points.description', {
               amount: formatMoney(points),
-              balance: formatNumber(checkout.points_balance),
+              balance: formatNumber(pointsBalance),
             })}
             value={isSpendingPoints}
             isDisabled={props.isDisabled}

@@ -10,65 +10,56 @@ import {
 
 import { getErrorBody, isRetryable } from '@/api/api-error';
 import { api } from '@/api/client';
-import type { OrderConflict, OrderDetail, TransferConflict } from '@/api/schema';
+import type { BookingCheckout, BookingConflict, BookingDetail, BookingForm } from '@/api/schema';
 import { useCreateOnce } from '@/components/form/use-create-once';
-import { useOtherTraveller } from '@/features/offers/booking';
-import { cacheOrder, ORDER_MUTATION_META } from '@/features/orders/queries';
+import { ORDER_MUTATION_META, ORDER_POLL_INTERVAL_MS } from '@/features/orders/queries';
+import type { MainParamList } from '@/navigation/routes';
+import { useProfile } from '@/session/profile-context';
 
-import type { AnyCheckout, CheckoutBody, CheckoutParams } from './checkout-terms';
+import { getSelection } from './checkout-terms';
+
+type CheckoutParams = MainParamList['Checkout'];
 
 const getCheckoutKey = (params: CheckoutParams): QueryKey => ['checkout', params];
+const getBookingKey = (bookingId: string): QueryKey => ['orders', 'booking', bookingId];
 
-function fetchCheckout(
-  params: CheckoutParams,
-  currentId: string | undefined,
-  employeeId: string | undefined,
-): Promise<AnyCheckout> {
-  if ('transferId' in params) {
-    return api.get('/offers/transfers/{transfer_id}', {
-      path: { transfer_id: currentId ?? params.transferId },
-      query: { employee_id: employeeId },
-    });
-  }
-  return api.get('/offers/{offer_id}', {
-    path: { offer_id: currentId ?? params.offerId },
-    query: { pays_excess: params.paysExcess, employee_id: employeeId },
-  });
+function fetchBooking(bookingId: string): Promise<BookingDetail> {
+  return api.get('/bookings/{booking_id}', { path: { booking_id: bookingId } });
 }
 
-/** `params` names what the user chose. After a re-quote, the data has the id of the fresh offer or transfer. */
-export function useCheckout(params: CheckoutParams): UseQueryResult<AnyCheckout> {
-  const employeeId = useOtherTraveller()?.id;
+/** `params` names what the user chose. After a re-quote, the data has the ids of the fresh offers. */
+export function useCheckout(params: CheckoutParams): UseQueryResult<BookingCheckout> {
   return useQuery({
     queryKey: getCheckoutKey(params),
-    queryFn: ({ client, queryKey }) =>
-      fetchCheckout(params, client.getQueryData<AnyCheckout>(queryKey)?.id, employeeId),
+    queryFn({ client, queryKey }) {
+      const current = client.getQueryData<BookingCheckout>(queryKey);
+      const items = current?.items.map(getSelection) ?? params.items;
+      const traveller_ids = params.booking.travellers?.map(({ id }) => id);
+      return api.post('/bookings/preview', { body: { items, traveller_ids } });
+    },
     // Refetches on return from a screen that edits the traveller's details or trips.
     subscribed: useIsFocused(),
   });
 }
 
 /** An `offer_expired` error replaces the data of `useCheckout` with the fresh quote. */
-export function useCreateOrder(params: CheckoutParams): UseMutationResult<OrderDetail, Error, CheckoutBody> {
+export function useCreateBooking(
+  params: CheckoutParams,
+): UseMutationResult<BookingDetail, Error, BookingForm> {
   const queryClient = useQueryClient();
-  const employeeId = useOtherTraveller()?.id;
   const queryKey = getCheckoutKey(params);
-  const createOrder = useCreateOnce({
-    create: (body: CheckoutBody, header) =>
-      'transfer_id' in body
-        ? api.post('/orders/transfers', { header, body: { ...body, employee_id: employeeId } })
-        : api.post('/orders', { header, body: { ...body, employee_id: employeeId } }),
-    fetch: (orderId) => api.get('/orders/{order_id}', { path: { order_id: orderId } }),
-  });
   return useMutation({
-    mutationFn: createOrder,
-    onSuccess(order) {
-      cacheOrder(queryClient, order);
-      // The order has reduced the budget behind the cached verdicts. The next search refetches them.
+    mutationFn: useCreateOnce({
+      create: (body: BookingForm, header) => api.post('/bookings', { header, body }),
+      fetch: fetchBooking,
+    }),
+    onSuccess(booking) {
+      queryClient.setQueryData(getBookingKey(booking.id), booking);
+      // The orders have reduced the budget behind the cached verdicts. The next search refetches them.
       void queryClient.invalidateQueries({ queryKey: ['offers'], refetchType: 'none' });
     },
     async onError(error) {
-      const freshCheckout = getErrorBody<OrderConflict | TransferConflict>(error, 'offer_expired')?.checkout;
+      const freshCheckout = getErrorBody<BookingConflict>(error, 'offer_expired')?.checkout;
       if (freshCheckout) {
         await queryClient.cancelQueries({ queryKey });
         queryClient.setQueryData(queryKey, freshCheckout);
@@ -78,5 +69,18 @@ export function useCreateOrder(params: CheckoutParams): UseMutationResult<OrderD
       }
     },
     meta: ORDER_MUTATION_META,
+  });
+}
+
+/** Polls while another employee's order is processing, because only they receive its stream messages. */
+export function useBookingDetail(bookingId: string): UseQueryResult<BookingDetail> {
+  const userId = useProfile().id;
+  return useQuery({
+    queryKey: getBookingKey(bookingId),
+    queryFn: () => fetchBooking(bookingId),
+    refetchInterval: ({ state }) =>
+      state.data?.orders.some(({ status, traveller }) => status === 'processing' && traveller.id !== userId)
+        ? ORDER_POLL_INTERVAL_MS
+        : false,
   });
 }

@@ -13,7 +13,19 @@ import { useTranslation } from '@/locales/use-translation';
 
 import type { CheckoutVerdict } from './checkout-terms';
 
-const SUGGESTION_KEYS = ['schedule', 'soldOut', 'client', 'shortNotice'] as const;
+const SUGGESTION_KEYS = {
+  reason: (['schedule', 'soldOut', 'client', 'shortNotice'] as const).map(
+    (key) => `checkout.reason.suggestions.${key}` as const,
+  ),
+  guestReason: (['interview', 'client', 'adviser'] as const).map(
+    (key) => `checkout.guestReason.suggestions.${key}` as const,
+  ),
+};
+
+/** The locale group of the reason. Only a guest's booking needs approval without a violation. */
+export function getReasonGroup({ in_policy, violations }: CheckoutVerdict): keyof typeof SUGGESTION_KEYS {
+  return in_policy || violations.length > 0 ? 'reason' : 'guestReason';
+}
 
 export interface ReasonValues {
   policy_reason: string;
@@ -41,7 +53,8 @@ function Assignees({ assignees }: { assignees: Person[] }): ReactNode {
 export function ReasonFields({ form, verdict, assignees, children }: ReasonFieldsProps): ReactNode {
   const { t, formatList } = useTranslation();
   const reason = useWatch({ control: form.control, name: 'policy_reason' }).trim();
-  const suggestions = SUGGESTION_KEYS.map((key) => t(`checkout.reason.suggestions.${key}`));
+  const group = getReasonGroup(verdict);
+  const suggestions = SUGGESTION_KEYS[group].map((key) => t(key));
 
   function applySuggestion(suggestion: string): void {
     if (reason.includes(suggestion)) return;
@@ -61,8 +74,8 @@ export function ReasonFields({ form, verdict, assignees, children }: ReasonField
           multiline
           control={form.control}
           name="policy_reason"
-          label={t('checkout.reason.label')}
-          placeholder={t('checkout.reason.placeholder')}
+          label={t(`checkout.${group}.label`)}
+          placeholder={t(`checkout.${group}.placeholder`)}
         />
         <ChipGroup>
           {suggestions.map((suggestion) => (

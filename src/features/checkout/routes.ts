@@ -1,12 +1,12 @@
+import type { ItemSelection } from '@/api/schema';
 import type { Routes } from '@/navigation/routes';
 
 declare module '@/navigation/routes' {
   interface RouteParams {
-    /** `paysExcess` is the traveller's choice for a meal above the cap. */
-    Checkout: { booking: Booking; offerId: string; paysExcess?: boolean };
+    /** Flights and trains are listed in the order of travel. */
+    Checkout: { booking: Booking; items: ItemSelection[] };
     OrderChange: { booking: Booking; orderId: string; offerId: string };
-    OrderConfirmation: { orderId: string };
-    TransferCheckout: { booking: Booking; transferId: string };
+    OrderConfirmation: { bookingId: string };
   }
 }
 
@@ -14,5 +14,4 @@ export const CHECKOUT_ROUTES = {
   Checkout: { load: () => require('./checkout-screen').CheckoutScreen },
   OrderChange: { load: () => require('./order-change-screen').OrderChangeScreen },
   OrderConfirmation: { load: () => require('./order-confirmation-screen').OrderConfirmationScreen },
-  TransferCheckout: { load: () => require('./checkout-screen').CheckoutScreen },
 } satisfies Partial<Routes>;

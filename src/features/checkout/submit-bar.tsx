@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { getErrorBody, getFieldErrors } from '@/api/api-error';
-import type { Alternative, OrderDetail, Person } from '@/api/schema';
+import type { Alternative, Person } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { Banner, ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -16,11 +16,14 @@ import { AmountComparison } from '@/features/orders/amount-comparison';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 
 import type { CheckoutVerdict } from './checkout-terms';
-import { ReasonFields, type ReasonValues } from './reason-fields';
+import { getReasonGroup, ReasonFields, type ReasonValues } from './reason-fields';
+import { useLeavingNotice } from './use-leaving-notice';
 
-interface SubmitBarProps<Body> {
+interface SubmitBarProps<Body, Result> {
   /** Negative if the company gets money back. */
   amountFen: number;
+  /** The excess of a meal, which the diner pays. */
+  travellerPaidFen?: number;
   /** Above the amount, instead of who pays it. */
   caption?: string;
   verdict: CheckoutVerdict;
@@ -33,9 +36,9 @@ interface SubmitBarProps<Body> {
   /** The button's title for an offer in policy. */
   title: string;
   /** On an expiry error, it must replace the quote from which the other props derive. */
-  mutation: UseMutationResult<OrderDetail, Error, Body>;
+  mutation: UseMutationResult<Result, Error, Body>;
   buildBody(policyReason: string): Body;
-  onSubmitted(order: OrderDetail): void;
+  onSubmitted(result: Result): void;
   onChooseAlternative?(offerId: string): void;
 }
 
@@ -43,30 +46,64 @@ function isExpiryError(error: unknown): boolean {
   return Boolean(getErrorBody(error, 'offer_expired') ?? getErrorBody(error, 'quote_expired'));
 }
 
-function getSheetTitle(expiredAmountFen: number | null, amountFen: number): TranslationKey {
-  if (expiredAmountFen === null) return 'checkout.reason.title';
-  return expiredAmountFen === amountFen ? 'checkout.requote.unchangedTitle' : 'checkout.requote.changedTitle';
+interface Amounts {
+  amountFen: number;
+  travellerPaidFen: number;
+}
+
+function getSheetTitle(expired: Amounts | null, current: Amounts, verdict: CheckoutVerdict): TranslationKey {
+  if (expired === null) return `checkout.${getReasonGroup(verdict)}.title`;
+  if (expired.amountFen !== current.amountFen) return 'checkout.requote.changedTitle';
+  return expired.travellerPaidFen === current.travellerPaidFen
+    ? 'checkout.requote.unchangedTitle'
+    : 'checkout.requote.shareChangedTitle';
+}
+
+function FreshQuote({ expired, current }: { expired: Amounts; current: Amounts }): ReactNode {
+  const { t } = useTranslation();
+  const hasShareChanged = expired.travellerPaidFen !== current.travellerPaidFen;
+  return (
+    <>
+      <Text className="text-row text-muted">{t('checkout.requote.message')}</Text>
+      {hasShareChanged && (
+        <>
+          <Text className="font-semibold">{t('checkout.price.travellerPays')}</Text>
+          <AmountComparison previousFen={expired.travellerPaidFen} currentFen={current.travellerPaidFen} />
+          <Text className="font-semibold">{t('checkout.price.companyPays')}</Text>
+        </>
+      )}
+      <AmountComparison previousFen={expired.amountFen} currentFen={current.amountFen} />
+    </>
+  );
 }
 
 /**
  * Submits an order or a change. One sheet asks for the policy reason and confirms a fresh quote, because a
  * re-quote can need both.
  */
-export function SubmitBar<Body>({ amountFen, verdict, mutation, ...props }: SubmitBarProps<Body>): ReactNode {
+export function SubmitBar<Body, Result>({
+  amountFen,
+  travellerPaidFen = 0,
+  verdict,
+  mutation,
+  ...props
+}: SubmitBarProps<Body, Result>): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const form = useForm<ReasonValues>({ defaultValues: { policy_reason: '' } });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [expiredAmountFen, setExpiredAmountFen] = useState<number | null>(null);
+  const amounts = { amountFen, travellerPaidFen };
+  const [expiredAmounts, setExpiredAmounts] = useState<Amounts | null>(null);
+  const watchSubmission = useLeavingNotice();
   // The server can require a reason although `verdict` is in policy, if the policy changed after the quote.
   const [wasReasonRefused, setWasReasonRefused] = useState(false);
   const needsReason = !verdict.in_policy || wasReasonRefused;
 
   function sendBody(body: Body): void {
-    mutation.mutate(body, {
-      onSuccess(order) {
+    watchSubmission(mutation.mutateAsync(body), {
+      onSuccess(result) {
         setIsSheetOpen(false);
-        props.onSubmitted(order);
+        props.onSubmitted(result);
       },
       onError(error) {
         const reasonError = getFieldErrors(error).policy_reason;
@@ -74,7 +111,7 @@ export function SubmitBar<Body>({ amountFen, verdict, mutation, ...props }: Subm
           form.setError('policy_reason', { message: reasonError });
           setWasReasonRefused(true);
         }
-        if (isExpiryError(error)) setExpiredAmountFen(amountFen);
+        if (isExpiryError(error)) setExpiredAmounts(amounts);
         if (reasonError || isExpiryError(error)) setIsSheetOpen(true);
       },
     });
@@ -136,16 +173,11 @@ export function SubmitBar<Body>({ amountFen, verdict, mutation, ...props }: Subm
       </PriceBar>
       {isSheetOpen && (
         <Sheet
-          title={t(getSheetTitle(expiredAmountFen, amountFen))}
+          title={t(getSheetTitle(expiredAmounts, amounts, verdict))}
           footer={sheetFooter}
           onClose={() => setIsSheetOpen(false)}
         >
-          {expiredAmountFen !== null && (
-            <>
-              <Text className="text-row text-muted">{t('checkout.requote.message')}</Text>
-              <AmountComparison previousFen={expiredAmountFen} currentFen={amountFen} />
-            </>
-          )}
+          {expiredAmounts && <FreshQuote expired={expiredAmounts} current={amounts} />}
           {needsReason && (
             <ReasonFields form={form} verdict={verdict} assignees={props.assignees}>
               {alternativeCard}
@@ -153,7 +185,9 @@ export function SubmitBar<Body>({ amountFen, verdict, mutation, ...props }: Subm
           )}
         </Sheet>
       )}
-      <DiscardGuard hasChanges={form.formState.isDirty || Boolean(props.hasChanges)} />
+      <DiscardGuard
+        hasChanges={(form.formState.isDirty || Boolean(props.hasChanges)) && !mutation.isPending}
+      />
     </>
   );
 }

@@ -10,10 +10,7 @@ declare module '@/navigation/routes' {
 }
 
 export const COMPANY_ORDERS_ROUTES = {
-  BookForEmployee: {
-    permission: 'manage_orders',
-    load: () => require('./book-for-employee-screen').BookForEmployeeScreen,
-  },
+  BookForEmployee: { load: () => require('./book-for-employee-screen').BookForEmployeeScreen },
   CompanyOrders: {
     permission: 'manage_orders',
     load: () => require('./company-orders-screen').CompanyOrdersScreen,

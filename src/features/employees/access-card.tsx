@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { type IconName, IconSquare } from '@/components/icon';
+import { ListRow, RowGroup } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import { useTranslation } from '@/locales/use-translation';
@@ -53,15 +55,27 @@ function ActionCard({
   );
 }
 
-/** Says why an invited or deactivated employee has no access. Renders nothing for an active one. */
+/** Says why an invited or deactivated employee has no access. For an active one, it opens their arrangers. */
 export function AccessCard({ employee }: { employee: EmployeeView }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { id, name, email, status, is_invitation_undeliverable: isUndeliverable } = employee;
   const resendInvitation = useResendInvitation(id);
   const reactivateEmployee = useReactivateEmployee(id);
   const sentMessage = t('employees.invitation.sent', { email });
 
-  if (status === 'active') return null;
+  if (status === 'active') {
+    return (
+      <RowGroup>
+        <ListRow
+          icon="support-agent"
+          title={t('travellers.arrangers.title')}
+          subtitle={t('travellers.arrangers.theirs', { name })}
+          onPress={() => navigation.navigate('Arrangers', { employee: { id, name } })}
+        />
+      </RowGroup>
+    );
+  }
   if (status === 'invited') {
     return (
       <ActionCard

@@ -4,55 +4,63 @@ import { Controller, FormProvider, useForm } from 'react-hook-form';
 import type { Cabin } from '@/api/schema';
 import { Header } from '@/components/header';
 import { ScrollContent } from '@/components/scroll-content';
-import { useBooking } from '@/features/offers/booking';
+import { createFirstLegAction, useBooking } from '@/features/offers/booking';
 import { BookingScreen } from '@/features/offers/booking-screen';
 import { MAX_RECENT_SEARCH_COUNT, RecentSearches } from '@/features/offers/recent-searches';
-import { RouteFields } from '@/features/offers/route-fields';
+import { listRouteCityIds } from '@/features/offers/route-query';
 import {
-  buildRouteQuery,
-  getRouteFormValues,
-  listRouteCityIds,
-  renewDepartureDate,
-  type RouteFormValues,
-} from '@/features/offers/route-query';
+  formatSearchDates,
+  getRouteSearch,
+  getRouteSearchValues,
+  listLegQueries,
+  renewSearchDates,
+  type RouteSearch,
+  type RouteSearchValues,
+} from '@/features/offers/route-search';
+import { RouteSearchFields } from '@/features/offers/route-search-fields';
 import { SearchForm } from '@/features/offers/search-form';
+import { TravellersField } from '@/features/travellers/travellers-field';
 import { useTranslation } from '@/locales/use-translation';
-import type { FlightQuery, ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/navigation/routes';
 import { createRecentStore } from '@/session/create-recent-store';
 
 import { CabinChoice } from './flight-filter-sheet';
 
-const recentSearches = createRecentStore<FlightQuery>(
+type FlightSearch = RouteSearch & { cabin: Cabin };
+type FlightSearchValues = RouteSearchValues & { cabin: Cabin };
+
+const recentSearches = createRecentStore<FlightSearch>(
   'recent-flight-searches',
   MAX_RECENT_SEARCH_COUNT,
-  (query) => listRouteCityIds(query).join(' '),
+  (search) => listRouteCityIds(search).join(' '),
 );
 
-function getFormValues(query?: Partial<FlightQuery>): RouteFormValues & { cabin: Cabin } {
-  return { ...getRouteFormValues(query), cabin: query?.cabin ?? 'economy' };
+function getFormValues(search?: Partial<FlightSearch>): FlightSearchValues {
+  return { ...getRouteSearchValues(search), cabin: search?.cabin ?? 'economy' };
 }
 
 export function FlightSearchScreen({ navigation, route }: ScreenProps<'FlightSearch'>): ReactNode {
-  const { t, formatDateWithWeekday } = useTranslation();
+  const translator = useTranslation();
+  const { t } = translator;
   const booking = useBooking();
-  const searches = recentSearches.useItems().map(renewDepartureDate);
+  const searches = recentSearches.useItems().map(renewSearchDates);
   const form = useForm({ defaultValues: getFormValues(route.params?.prefill ?? searches[0]) });
 
-  function openResults(query: FlightQuery): void {
-    form.reset(getFormValues(query));
-    recentSearches.addItem(query);
-    navigation.navigate('FlightResults', { booking, query });
+  function openResults(values: FlightSearchValues): void {
+    const { cabin, kind } = values;
+    form.reset(values);
+    recentSearches.addItem({ ...getRouteSearch(values), cabin });
+    const queries = listLegQueries(values).map((query) => ({ ...query, cabin }));
+    navigation.dispatch(createFirstLegAction(booking, 'flight', queries, kind === 'roundTrip'));
   }
 
-  const submitForm = form.handleSubmit((values) =>
-    openResults({ ...buildRouteQuery(values), cabin: values.cabin }),
-  );
   return (
     <BookingScreen header={<Header title={t('flights.title')} subtitle={t('flights.subtitle')} />}>
       <ScrollContent>
         <FormProvider {...form}>
-          <SearchForm submitTitle={t('flights.submit')} onSubmit={submitForm}>
-            <RouteFields type="flight" />
+          <SearchForm submitTitle={t('flights.submit')} onSubmit={form.handleSubmit(openResults)}>
+            <RouteSearchFields type="flight" />
+            <TravellersField />
             <Controller
               control={form.control}
               name="cabin"
@@ -60,13 +68,13 @@ export function FlightSearchScreen({ navigation, route }: ScreenProps<'FlightSea
             />
           </SearchForm>
         </FormProvider>
-        <RecentSearches
+        <RecentSearches<FlightSearch>
           searches={searches}
           getCityIds={listRouteCityIds}
           describeSearch={(search) =>
-            `${formatDateWithWeekday(search.departure_date)} · ${t(`travel.cabins.${search.cabin}`)}`
+            `${formatSearchDates(translator, search)} · ${t(`travel.cabins.${search.cabin}`)}`
           }
-          onSelect={openResults}
+          onSelect={(search) => openResults(getFormValues(search))}
         />
       </ScrollContent>
     </BookingScreen>

@@ -11,6 +11,7 @@ import { BookingScreen } from '@/features/offers/booking-screen';
 import { MAX_RECENT_SEARCH_COUNT, RecentSearches } from '@/features/offers/recent-searches';
 import { getBookableDates } from '@/features/offers/search-dates';
 import { SearchForm } from '@/features/offers/search-form';
+import { TravellersField } from '@/features/travellers/travellers-field';
 import { useTranslation } from '@/locales/use-translation';
 import type { HotelQuery, ScreenProps } from '@/navigation/routes';
 import { createRecentStore } from '@/session/create-recent-store';
@@ -110,6 +111,7 @@ export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearc
             onChange={(date) => setValue('check_out_date', date)}
           />
           <FocusField cityId={city.field.value || undefined} value={focus} onChange={selectFocus} />
+          <TravellersField />
         </SearchForm>
         <RecentSearches
           searches={searches}

@@ -43,7 +43,7 @@ export function MealSearchScreen({ navigation, route }: ScreenProps<'MealSearch'
 
   function openCheckout(offerId: string, paysExcess?: boolean): void {
     setOverCapView(undefined);
-    navigation.navigate('Checkout', { booking, offerId, paysExcess });
+    navigation.navigate('Checkout', { booking, items: [{ offer_id: offerId, pays_excess: paysExcess }] });
   }
 
   const emptyState = (

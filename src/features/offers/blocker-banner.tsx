@@ -4,43 +4,51 @@ import type { ReactNode } from 'react';
 import type { Blocker } from '@/api/schema';
 import { Banner } from '@/components/banner';
 import { useTranslation } from '@/locales/use-translation';
-import type { TripPrefill } from '@/navigation/routes';
+import type { Traveller, TripPrefill } from '@/navigation/routes';
+import { useProfile } from '@/session/profile-context';
 
-import { useOtherTraveller } from './booking';
+import { useOtherTravellers } from './booking';
 
-/** Says why the user cannot book yet, and opens the screen that resolves it. */
-export function BlockerBanner({
-  blocker,
-  tripPrefill,
-}: {
+interface BlockerBannerProps {
   blocker: Blocker | null;
   tripPrefill: TripPrefill;
-}): ReactNode {
+  /** Whom `blocker` concerns. Defaults to the booking's first traveller. */
+  traveller?: Traveller | null;
+}
+
+/** Says why the user cannot book yet, and opens the screen that resolves it. */
+export function BlockerBanner({ blocker, tripPrefill, ...props }: BlockerBannerProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const employee = useOtherTraveller();
+  const profile = useProfile();
+  const firstTraveller = useOtherTravellers()?.[0];
+  const traveller: Traveller = props.traveller ?? firstTraveller ?? profile;
+  const { id, name } = traveller;
   if (!blocker) return null;
-  // Only the employee can resolve these.
-  if (employee && blocker !== 'company_not_activated' && blocker !== 'sold_out') {
-    return (
-      <Banner tone="warning" message={t(`companyOrders.blockers.${blocker}`, { name: employee.name })} />
-    );
+  if (blocker === 'company_not_activated' || blocker === 'sold_out' || blocker === 'departs_before_arrival') {
+    return <Banner tone="warning" message={t(`travel.blockers.${blocker}`)} />;
   }
-  const actions = {
-    company_not_activated: undefined,
-    sold_out: undefined,
-    trip_required: {
-      title: t('travel.blockers.requestTrip'),
-      onPress: () => navigation.navigate('TripForm', { prefill: tripPrefill }),
-    },
-    traveller_details_required: {
+  const documentType = blocker === 'passport_required' ? 'passport' : undefined;
+  if (traveller.is_guest) {
+    const action = {
       title: t('travel.blockers.addDetails'),
-      onPress: () => navigation.navigate('DocumentForm'),
-    },
-    passport_required: {
-      title: t('travel.blockers.addDetails'),
-      onPress: () => navigation.navigate('DocumentForm', { type: 'passport' }),
-    },
-  };
-  return <Banner tone="warning" message={t(`travel.blockers.${blocker}`)} action={actions[blocker]} />;
+      onPress: () => navigation.navigate('GuestForm', { guestId: id, documentType }),
+    };
+    return <Banner tone="warning" message={t('travellers.guests.needsPassport', { name })} action={action} />;
+  }
+  // Only the employee can resolve these.
+  if (id !== profile.id || blocker === 'shared_trip_required') {
+    return <Banner tone="warning" message={t(`companyOrders.blockers.${blocker}`, { name })} />;
+  }
+  const action =
+    blocker === 'trip_required'
+      ? {
+          title: t('travel.blockers.requestTrip'),
+          onPress: () => navigation.navigate('TripForm', { prefill: tripPrefill }),
+        }
+      : {
+          title: t('travel.blockers.addDetails'),
+          onPress: () => navigation.navigate('DocumentForm', { type: documentType }),
+        };
+  return <Banner tone="warning" message={t(`travel.blockers.${blocker}`)} action={action} />;
 }

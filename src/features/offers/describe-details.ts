@@ -143,3 +143,9 @@ type FeeTiers = SupplierOffer['refund_fee_tiers'];
 export function listOpenTiers(tiers: FeeTiers, nowMs: number): FeeTiers {
   return tiers.filter((tier) => Date.parse(tier.until) >= nowMs);
 }
+
+/** The shortest name that tells an item from the others of a booking. */
+export function getOfferName(translator: Translator, details: Details): string {
+  if (details.type === 'flight') return details.flight_number;
+  return details.type === 'train' ? details.train_number : summarizeDetails(translator, details).title;
+}

@@ -3,7 +3,7 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { api } from '@/api/client';
 import type { OfferView, operations, SearchResponse, TravelType } from '@/api/schema';
 
-import { useBooking, useOtherTraveller } from './booking';
+import { useBooking, useOtherTravellers } from './booking';
 import type { Details } from './travel-types';
 
 const OFFER_STALE_TIME_MS = 5 * 60_000;
@@ -22,9 +22,15 @@ export interface SearchResponseOf<Type extends TravelType> extends SearchRespons
 export function useOffers<Type extends TravelType>(
   parameters: (SearchParameters & { type: Type }) | undefined,
 ): UseQueryResult<SearchResponseOf<Type>> {
-  const employeeId = useOtherTraveller()?.id;
-  const { changeOrderId } = useBooking();
-  const query = parameters && { ...parameters, employee_id: employeeId, changed_order_id: changeOrderId };
+  const travellers = useOtherTravellers();
+  const { changeOrderId, sharesRoom, itinerary } = useBooking();
+  const query = parameters && {
+    ...parameters,
+    traveller_ids: changeOrderId ? undefined : travellers?.map(({ id }) => id),
+    shares_room: sharesRoom,
+    changed_order_id: changeOrderId,
+    previous_offer_id: itinerary?.chosenItems.at(-1)?.offer_id,
+  };
   return useQuery({
     queryKey: ['offers', query],
     // A search returns offers of the requested type only.

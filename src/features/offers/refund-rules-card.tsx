@@ -8,7 +8,7 @@ import { Text } from '@/components/text';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
-import { listOpenTiers } from './describe-details';
+import { getOfferName, listOpenTiers } from './describe-details';
 
 interface FeeRowProps {
   label: string;
@@ -37,10 +37,13 @@ function FeeRow({ label, feeFen, isCurrent }: FeeRowProps): ReactNode {
 /** Lists the fee tiers that have not ended and marks the first. An immediate ride's fee depends on its state. */
 export function RefundRulesCard({
   offer: { details, refund_fee_tiers: tiers },
+  showsName,
 }: {
   offer: SupplierOffer;
+  showsName?: boolean;
 }): ReactNode {
-  const { t, formatLocalTime } = useTranslation();
+  const translator = useTranslation();
+  const { t, formatLocalTime } = translator;
   const [nowMs] = useState(Date.now);
   const openTiers = listOpenTiers(tiers, nowMs);
   if (details.type === 'car' && !details.pickup_time) {
@@ -52,8 +55,10 @@ export function RefundRulesCard({
     );
   }
   const title =
-    details.type === 'train'
-      ? t('checkout.refundRules.trainTitle', { train: details.train_number })
+    showsName || details.type === 'train'
+      ? t(`checkout.refundRules.${details.type === 'hotel' ? 'stayTitle' : 'ticketTitle'}`, {
+          name: getOfferName(translator, details),
+        })
       : t(
           details.type === 'meal' || details.type === 'car'
             ? 'checkout.refundRules.cancellationTitle'

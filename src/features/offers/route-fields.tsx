@@ -3,7 +3,6 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { City } from '@/api/schema';
-import { DateField } from '@/components/form/date-field';
 import { Icon, type IconName } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { Touchable } from '@/components/touchable';
@@ -12,11 +11,12 @@ import { useCity } from '@/features/cities/queries';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { useTranslation } from '@/locales/use-translation';
 
-import type { RouteEndpoint, RouteFormValues } from './route-query';
-import { getBookableDates } from './search-dates';
+import type { RouteEndpoint } from './route-query';
+import type { RouteSearchValues } from './route-search';
 
 type EndpointName = 'origin' | 'destination';
-type RouteType = 'flight' | 'train';
+type EndpointPath = `legs.${number}.${EndpointName}`;
+export type RouteType = 'flight' | 'train';
 
 const ICONS: Record<RouteType, Record<EndpointName, IconName>> = {
   flight: { origin: 'flight-takeoff', destination: 'flight-land' },
@@ -48,13 +48,15 @@ function SwapButton({ onPress }: { onPress(): void }): ReactNode {
   );
 }
 
-/** Origin, destination and date. Requires a `FormProvider` whose values extend `RouteFormValues`. */
-export function RouteFields({ type }: { type: RouteType }): ReactNode {
+/** The origin and destination of one leg. Requires a `FormProvider` of `RouteSearchValues`. */
+export function RouteFields({ type, legIndex }: { type: RouteType; legIndex: number }): ReactNode {
   const { t } = useTranslation();
   const rules = { validate: ({ cityId }: RouteEndpoint) => cityId !== '' || t('offers.cityRequired') };
-  const origin = useController<RouteFormValues, EndpointName>({ name: 'origin', rules });
-  const destination = useController<RouteFormValues, EndpointName>({ name: 'destination', rules });
-  const date = useController<RouteFormValues, 'departureDate'>({ name: 'departureDate' }).field;
+  const origin = useController<RouteSearchValues, EndpointPath>({ name: `legs.${legIndex}.origin`, rules });
+  const destination = useController<RouteSearchValues, EndpointPath>({
+    name: `legs.${legIndex}.destination`,
+    rules,
+  });
 
   function swapEndpoints(): void {
     const [originValue, destinationValue] = [origin.field.value, destination.field.value];
@@ -62,7 +64,11 @@ export function RouteFields({ type }: { type: RouteType }): ReactNode {
     destination.field.onChange(originValue);
   }
 
-  function renderEndpoint({ field, fieldState }: typeof origin, opposite: typeof origin.field): ReactNode {
+  function renderEndpoint(
+    name: EndpointName,
+    { field, fieldState }: typeof origin,
+    opposite: typeof origin.field,
+  ): ReactNode {
     // Choosing the city of the opposite field reverses the route, so the two cities are never equal.
     function selectEndpoint(cityId: string, stationId?: string): void {
       if (cityId === opposite.value.cityId) opposite.onChange(field.value);
@@ -71,34 +77,25 @@ export function RouteFields({ type }: { type: RouteType }): ReactNode {
     return (
       <CityField
         variant="search"
-        label={t(`offers.${field.name}`)}
-        icon={ICONS[type][field.name]}
+        label={t(`offers.${name}`)}
+        icon={ICONS[type][name]}
         filter={type === 'train' ? hasStation : undefined}
         needsAirport={type === 'flight'}
         showsStations={type === 'train'}
         value={field.value.cityId}
         stationId={field.value.stationId}
         error={fieldState.error?.message}
-        trailing={type === 'flight' && <AirportCodes cityId={field.value.cityId} endpoint={field.name} />}
+        trailing={type === 'flight' && <AirportCodes cityId={field.value.cityId} endpoint={name} />}
         onChange={selectEndpoint}
       />
     );
   }
 
   return (
-    <>
-      <View>
-        {renderEndpoint(origin, destination.field)}
-        <SwapButton onPress={swapEndpoints} />
-        {renderEndpoint(destination, origin.field)}
-      </View>
-      <DateField
-        variant="search"
-        label={t('offers.date')}
-        {...getBookableDates()}
-        value={date.value}
-        onChange={date.onChange}
-      />
-    </>
+    <View>
+      {renderEndpoint('origin', origin, destination.field)}
+      <SwapButton onPress={swapEndpoints} />
+      {renderEndpoint('destination', destination, origin.field)}
+    </View>
   );
 }

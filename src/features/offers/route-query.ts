@@ -42,11 +42,6 @@ export function listRouteCityIds(query: RouteQuery): string[] {
   return [query.origin_city_id, query.destination_city_id];
 }
 
-/** Moves a recent search whose date has passed to tomorrow. */
-export function renewDepartureDate<Query extends RouteQuery>(query: Query): Query {
-  return { ...query, departure_date: getInitialDate(query.departure_date) };
-}
-
 export function getRouteTripPrefill(query: RouteQuery): TripPrefill {
   return {
     origin_city_id: query.origin_city_id,

@@ -11,7 +11,7 @@ import { useTranslation } from '@/locales/use-translation';
 import type { TripPrefill } from '@/navigation/routes';
 
 import { BlockerBanner } from './blocker-banner';
-import { useOtherTraveller } from './booking';
+import { useOtherTravellers } from './booking';
 
 export interface SearchNoticesProps {
   response: SearchResponse;
@@ -30,7 +30,7 @@ export function SearchNotices({
 }: SearchNoticesProps): ReactNode {
   const translator = useTranslation();
   const { t, localize, formatList } = translator;
-  const employee = useOtherTraveller();
+  const travellers = useOtherTravellers();
   const failedSuppliers = formatList(response.failed_suppliers.map((supplier) => localize(supplier.name)));
   const exceededBudget = [...response.offers, ...response.transfers.flatMap((transfer) => transfer.legs)]
     .flatMap((view) => view.verdict.violations)
@@ -40,11 +40,15 @@ export function SearchNotices({
       <View className="flex-row gap-1.5">
         <Icon name="verified-user" size={16} />
         <Text numberOfLines={2} className="flex-1 font-medium text-caption text-muted">
-          {describeLimit(translator, response.limit, !employee)}
+          {describeLimit(translator, response.limit, !travellers)}
           {response.trip && <Text className="text-caption text-muted"> · {response.trip.purpose}</Text>}
         </Text>
       </View>
-      <BlockerBanner blocker={response.blocker} tripPrefill={tripPrefill} />
+      <BlockerBanner
+        blocker={response.blocker}
+        traveller={response.blocked_traveller}
+        tripPrefill={tripPrefill}
+      />
       {exceededBudget && (
         <Banner
           tone="muted"

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import type { OrderView } from '@/api/schema';
 import { Card } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
+import type { PartialOrder } from '@/features/orders/cached-order';
 import { useTranslation } from '@/locales/use-translation';
 
-export function BookingCard({ order }: { order: OrderView }): ReactNode {
+export function BookingCard({ order }: { order: PartialOrder }): ReactNode {
   const { t, localize } = useTranslation();
   const { details } = order.offer;
   const { seat_preference: seatPreference, driver_note: driverNote } = order.options;
@@ -14,7 +14,14 @@ export function BookingCard({ order }: { order: OrderView }): ReactNode {
       {details.type === 'hotel' && (
         <DetailRow label={t('orders.detail.address')} value={localize(details.hotel.address)} />
       )}
-      <DetailRow label={t('orders.detail.traveller')} value={order.traveller.name} />
+      {order.guest_name ? <DetailRow label={t('travellers.guests.label')} value={order.guest_name} /> : null}
+      <DetailRow
+        label={t(order.guest_name ? 'travellers.guests.host' : 'orders.detail.traveller')}
+        value={order.traveller.name}
+      />
+      {order.roommate_name ? (
+        <DetailRow label={t('checkout.sharedRoom.with')} value={order.roommate_name} />
+      ) : null}
       {seatPreference && (
         <DetailRow
           label={t('orders.train.seatPreference')}

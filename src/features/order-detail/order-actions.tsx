@@ -17,12 +17,12 @@ import { useTranslation } from '@/locales/use-translation';
 import { CancelWaitlistSheet } from './cancel-waitlist-sheet';
 import { type OrderSheetProps, RefundSheet } from './refund-sheet';
 
-function WithdrawSheet({ order, onClose }: OrderSheetProps): ReactNode {
+function WithdrawSheet({ order, onClose }: OrderSheetProps & { order: PartialOrder }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const withdraw = useWithdrawOrder(order.id);
-  const orderMessage = order.linked_order_id
-    ? 'orders.connection.withdrawBoth'
+  const orderMessage = order.is_approval_shared
+    ? 'checkout.items.withdrawAll'
     : 'orders.withdraw.orderMessage';
   return (
     <ConfirmSheet

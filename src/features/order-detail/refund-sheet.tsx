@@ -18,7 +18,7 @@ import { useTranslation } from '@/locales/use-translation';
 import { useColors } from '@/theme/use-colors';
 
 function RefundTerms({ quote, feeLabel }: { quote: RefundQuoteView; feeLabel: string }): ReactNode {
-  const { t, formatNumber } = useTranslation();
+  const { t, formatNumber, localize } = useTranslation();
   const describePoints = (key: 'pointsReturned' | 'pointsReversed', count: number): ReactNode =>
     count > 0 && (
       <Banner tone="accent" message={t(`orders.refund.${key}`, { count, points: formatNumber(count) })} />
@@ -37,6 +37,16 @@ function RefundTerms({ quote, feeLabel }: { quote: RefundQuoteView; feeLabel: st
         label={t(quote.points_returned ? 'orders.refund.total' : 'orders.refund.backToCompany')}
         value={formatMoney(quote.refund_fen)}
       />
+      {quote.other_leg_title && (
+        <Banner
+          tone="warning"
+          icon="link-off"
+          message={t('checkout.transfer.otherLegStays', { leg: localize(quote.other_leg_title) })}
+        />
+      )}
+      {quote.roommate_name && (
+        <Banner tone="warning" message={t('checkout.sharedRoom.refund', { name: quote.roommate_name })} />
+      )}
       {describePoints('pointsReturned', quote.points_returned)}
       {describePoints('pointsReversed', quote.points_reversed)}
     </View>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { FlightDetails, OrderView, RouteGap } from '@/api/schema';
 import { ListRow, RowGroup } from '@/components/list-row';
+import { getPassenger } from '@/features/orders/describe-order';
 import { ACTIVE_STATUSES } from '@/features/orders/order-status';
 import { getReturnRoute } from '@/features/orders/search-routes';
 import { useTrip } from '@/features/trips/queries';
@@ -42,7 +43,7 @@ function TripReturnRow({ tripId, cabin }: { tripId: string; cabin: Cabin }): Rea
 
 /** Renders nothing unless `order` is the user's own flight, booked or still open. */
 export function ReturnFlightLink({ order }: { order: OrderView }): ReactNode {
-  const isOwnOrder = useProfile().id === order.traveller.id;
+  const isOwnOrder = useProfile().id === getPassenger(order).id;
   const { details } = order.offer;
   const isActive = ACTIVE_STATUSES.includes(order.status);
   if (details.type !== 'flight' || !isOwnOrder || !isActive) return null;

@@ -7,6 +7,7 @@ import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { AlternativeCard } from '@/features/offers/alternative-card';
 import type { PartialOrder } from '@/features/orders/cached-order';
+import { getPassenger } from '@/features/orders/describe-order';
 import { useQuoteAlternative } from '@/features/orders/queries';
 import { createSearchAction } from '@/features/orders/search-routes';
 import { useTranslation } from '@/locales/use-translation';
@@ -22,7 +23,10 @@ export function SuggestedAlternative({ order }: { order: PartialOrder }): ReactN
   function openCheckout(): void {
     quote.mutate(undefined, {
       onSuccess: ({ offer_id }) =>
-        navigation.navigate('Checkout', { booking: { traveller: order.traveller }, offerId: offer_id }),
+        navigation.navigate('Checkout', {
+          booking: { travellers: [getPassenger(order)] },
+          items: [{ offer_id }],
+        }),
     });
   }
 

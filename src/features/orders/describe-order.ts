@@ -1,11 +1,12 @@
 import type { OrderStatus, OrderView } from '@/api/schema';
 import type { IconName } from '@/components/icon';
 import type { TranslationKey, Translator } from '@/locales/use-translation';
+import type { Traveller } from '@/navigation/routes';
 import type { Tone } from '@/theme/tones';
 
 import { ORDER_STATUS_TONES } from './order-status';
 
-interface StatusDescription {
+export interface StatusDescription {
   tone: Tone;
   icon: IconName;
   title: string;
@@ -18,6 +19,11 @@ const EMPLOYEE_TITLE_KEYS: Partial<Record<OrderStatus, TranslationKey>> = {
   ticketed: 'companyOrders.booking.booked',
   waitlisted: 'companyOrders.booking.waitlisted',
 };
+
+/** The order's guest, or else its employee. */
+export function getPassenger({ traveller, guest_id, guest_name }: OrderView): Traveller {
+  return guest_id && guest_name ? { id: guest_id, name: guest_name, is_guest: true } : traveller;
+}
 
 function describeStatusText({ t }: Translator, order: OrderView): Omit<StatusDescription, 'tone'> {
   switch (order.status) {
@@ -65,6 +71,12 @@ function describeStatusText({ t }: Translator, order: OrderView): Omit<StatusDes
         message: order.cancellation_reason
           ? t(`orders.cancellationReasons.${order.cancellation_reason}`)
           : '',
+      };
+    case 'repriced':
+      return {
+        icon: 'update',
+        title: t('checkout.requote.changedTitle'),
+        message: t('checkout.requote.notBooked'),
       };
     case 'failed': {
       const reason = t(`orders.failureReasons.${order.failure_reason ?? 'declined'}`);

@@ -13,7 +13,7 @@ import { formatMoney } from '@/lib/money';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 import { mergeClasses } from '@/theme/merge-classes';
 
-import { OrderStatusPill } from './order-status';
+import { ACTIVE_STATUSES, OrderStatusPill } from './order-status';
 
 /** The net cost once the supplier has confirmed, and the price before that. */
 export function getDisplayedAmountFen(order: OrderView): number {
@@ -23,7 +23,7 @@ export function getDisplayedAmountFen(order: OrderView): number {
 export function getAmountCaption(order: OrderView): TranslationKey {
   if (order.status === 'refunded') return 'orders.costAfterRefund';
   if (order.confirmed_at) return 'common.paidByCompany';
-  const hasEnded = order.status === 'cancelled' || order.status === 'failed';
+  const hasEnded = !ACTIVE_STATUSES.includes(order.status);
   return hasEnded ? 'travel.facts.notCharged' : 'travel.facts.notChargedYet';
 }
 
@@ -42,10 +42,14 @@ export function OrderCard({
   const { details } = order.offer;
   return (
     <Card onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}>
-      {showsTraveller && (
+      {(showsTraveller || order.guest_name) && (
         <View className="-mx-4 -mt-4 flex-row items-center gap-1.5 bg-primary/10 px-4 py-2">
           <Icon name="person" size={16} color="primary" />
-          <Text className="flex-1 font-semibold text-primary">{order.traveller.name}</Text>
+          <Text className="flex-1 font-semibold text-primary">
+            {order.guest_name
+              ? translator.t('travellers.guests.of', { guest: order.guest_name, host: order.traveller.name })
+              : order.traveller.name}
+          </Text>
         </View>
       )}
       <DetailsHeading details={details} trailing={<OrderStatusPill order={order} />} />

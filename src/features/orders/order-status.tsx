@@ -22,6 +22,7 @@ export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
   refunded: 'muted',
   cancelled: 'muted',
   failed: 'error',
+  repriced: 'muted',
 };
 
 /** The locale group for changing `order`. Chinese has one verb for a ticket and another for a stay. */

@@ -26,7 +26,7 @@ import { useProfile } from '@/session/profile-context';
 
 import { isRideActive } from './ride-state';
 
-const POLL_INTERVAL_MS = 15_000;
+export const ORDER_POLL_INTERVAL_MS = 15_000;
 
 /** An active ride updates even without the event stream. Only its traveller receives an order's events. */
 function needsPolling(order: OrderDetail, userId: string): boolean {
@@ -62,7 +62,7 @@ export function useOrder(orderId: string): UseQueryResult<OrderDetail> {
     queryKey: getOrderKey(orderId),
     queryFn: () => api.get('/orders/{order_id}', { path: { order_id: orderId } }),
     refetchInterval: ({ state }) =>
-      state.data && needsPolling(state.data, userId) ? POLL_INTERVAL_MS : false,
+      state.data && needsPolling(state.data, userId) ? ORDER_POLL_INTERVAL_MS : false,
   });
 }
 

@@ -6,6 +6,7 @@ import { addDays, getLocalDate, getToday } from '@/lib/dates';
 import type { FlightQuery, HotelQuery, MainParamList, TrainQuery } from '@/navigation/routes';
 
 import type { PartialOrder } from './cached-order';
+import { getPassenger } from './describe-order';
 import { ACTIVE_STATUSES } from './order-status';
 
 function createPushAction<Name extends keyof MainParamList>(
@@ -65,19 +66,19 @@ export function getReturnRoute({ departure, arrival }: FlightDetails): Omit<Rout
 }
 
 /** Opens the search form with the query that found `order`, or both legs of its transfer. */
-export function createSearchAction({
-  offer: { details },
-  linked_order: linkedOrder,
-  traveller,
-}: PartialOrder): StackActionType {
-  const booking = { traveller };
+export function createSearchAction(order: PartialOrder): StackActionType {
+  const { details } = order.offer;
+  const booking = { travellers: [getPassenger(order)] };
   switch (details.type) {
     case 'flight':
       return createPushAction('FlightSearch', { booking, prefill: getFlightQuery(details) });
     case 'hotel':
       return createPushAction('HotelSearch', { booking, prefill: getHotelQuery(details) });
     case 'train':
-      return createPushAction('TrainSearch', { booking, prefill: getJourneyQuery(details, linkedOrder) });
+      return createPushAction('TrainSearch', {
+        booking,
+        prefill: getJourneyQuery(details, order.linked_order),
+      });
     case 'car':
       return createPushAction('RideSearch', { booking, cityId: details.pickup.city.id });
     case 'meal':
@@ -85,19 +86,10 @@ export function createSearchAction({
   }
 }
 
-/** Opens the trains that could replace `failedLeg` of a transfer. */
-export function createReplacementAction(failedLeg: OrderView): StackActionType {
-  const { details } = failedLeg.offer;
-  if (details.type !== 'train') return createSearchAction(failedLeg);
-  return createPushAction('TrainResults', {
-    booking: { traveller: failedLeg.traveller },
-    query: getTrainQuery(details),
-  });
-}
-
-/** Opens the results from which the user chooses what `order` changes to. */
-export function createChangeAction({ id, traveller, offer: { details } }: OrderView): StackActionType {
-  const booking = { traveller, changeOrderId: id };
+/** Opens the results of the query that found `order`. A ride or meal has none, so it opens the search. */
+function createResultsAction(order: OrderView, changeOrderId?: string): StackActionType {
+  const { details } = order.offer;
+  const booking = { travellers: [getPassenger(order)], changeOrderId };
   switch (details.type) {
     case 'flight':
       return createPushAction('FlightResults', { booking, query: getFlightQuery(details) });
@@ -107,6 +99,16 @@ export function createChangeAction({ id, traveller, offer: { details } }: OrderV
       return createPushAction('TrainResults', { booking, query: getTrainQuery(details) });
     case 'car':
     case 'meal':
-      throw new Error(`An order of type=${details.type} cannot be changed`);
+      return createSearchAction(order);
   }
+}
+
+/** Opens the offers that could replace `failedOrder`. */
+export function createReplacementAction(failedOrder: OrderView): StackActionType {
+  return createResultsAction(failedOrder);
+}
+
+/** Opens the results from which the user chooses what `order` changes to. */
+export function createChangeAction(order: OrderView): StackActionType {
+  return createResultsAction(order, order.id);
 }

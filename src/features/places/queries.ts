@@ -11,7 +11,7 @@ import {
 import { api } from '@/api/client';
 import type { Coordinates, Location, PersonalPlaces, PlaceLabel } from '@/api/schema';
 import { type LocationFailure, useDevice } from '@/device/device';
-import { useOtherTraveller } from '@/features/offers/booking';
+import { useOtherTravellers } from '@/features/offers/booking';
 import { useTranslation } from '@/locales/use-translation';
 
 import { getPlaceReference } from './place-reference';
@@ -65,7 +65,7 @@ export function useFindCurrentPlace(): UseMutationResult<CurrentPlaceResult, Err
 
 /** Undefined until loaded, and in a booking for someone else. */
 export function usePersonalPlaces(): PersonalPlaces | undefined {
-  const isOwnBooking = useOtherTraveller() === undefined;
+  const isOwnBooking = useOtherTravellers() === undefined;
   // The text that a driver gets for a booked hotel is in the request's language.
   const { language } = useTranslation();
   const { data } = useQuery({

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { Location } from '@/api/schema';
-import { useOtherTraveller } from '@/features/offers/booking';
+import { useOtherTravellers } from '@/features/offers/booking';
 
 import { useFindCurrentPlace, usePersonalPlaces } from './queries';
 
@@ -17,7 +17,7 @@ interface StartPlace {
  */
 export function useStartPlace(options: { initialPlace?: Location; cityId?: string }): StartPlace {
   const [chosenPlace, setPlace] = useState(options.initialPlace);
-  const isOwnBooking = useOtherTraveller() === undefined;
+  const isOwnBooking = useOtherTravellers() === undefined;
   const lookup = useFindCurrentPlace();
   const currentHotel = usePersonalPlaces()?.booked.find((place) => place.is_current)?.location;
   const findCurrentPlace = useEffectEvent(() => {

@@ -121,6 +121,11 @@ export function ProfileScreen(): ReactNode {
             onPress={() => navigation.navigate('TravellerDetails')}
           />
           <ListRow
+            icon="support-agent"
+            title={t('travellers.arrangers.title')}
+            onPress={() => navigation.navigate('Arrangers')}
+          />
+          <ListRow
             icon="policy"
             title={t('profile.policy.title')}
             onPress={() => navigation.navigate('TravelPolicy')}

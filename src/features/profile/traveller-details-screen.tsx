@@ -10,11 +10,11 @@ import { BottomBar, Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Section } from '@/components/section';
 import { EmptyState } from '@/components/states';
+import { DOCUMENT_TYPES } from '@/features/travellers/document-types';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { DocumentCard, PrivacyNotice } from './document-card';
-import { DOCUMENT_TYPES } from './document-types';
 import { useTravellerDetails, useUpdateTravellerDetails } from './queries';
 
 export function TravellerDetailsScreen({ navigation }: ScreenProps<'TravellerDetails'>): ReactNode {

@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
-import { useBooking, useSelectOffer } from '@/features/offers/booking';
+import { useBooking, useSelectItems, useSelectOffer } from '@/features/offers/booking';
 import { TrainLeg } from '@/features/offers/leg-diagram';
 import { OfferList, type OfferListProps } from '@/features/offers/offer-list';
 import { useTranslation } from '@/locales/use-translation';
@@ -54,12 +53,13 @@ interface TrainListProps extends Omit<OfferListProps<Row>, 'items' | 'renderItem
 /** The transfers, if there are any, and then the direct trains. */
 export function TrainList({ trains, transfers, hasDirectTrain, ...listProps }: TrainListProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const booking = useBooking();
   const selectOffer = useSelectOffer();
+  const selectItems = useSelectItems();
   const selectTransfer = useCallback(
-    (transferId: string) => navigation.navigate('TransferCheckout', { booking, transferId }),
-    [navigation, booking],
+    ({ legs }: Transfer) =>
+      selectItems(legs.map(({ id }, index) => ({ offer_id: id, is_connection: index > 0 }))),
+    [selectItems],
   );
   const [isExpanded, setIsExpanded] = useState(false);
 

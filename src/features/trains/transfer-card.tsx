@@ -15,7 +15,7 @@ import type { Transfer } from './filter-trains';
 
 interface TransferCardProps {
   transfer: Transfer;
-  onSelect(transferId: string): void;
+  onSelect(transfer: Transfer): void;
 }
 
 export const TransferCard = memo(function TransferCard({ transfer, onSelect }: TransferCardProps): ReactNode {
@@ -54,7 +54,7 @@ export const TransferCard = memo(function TransferCard({ transfer, onSelect }: T
             second: second.train_number,
             city,
           })}
-          onPress={() => onSelect(transfer.id)}
+          onPress={() => onSelect(transfer)}
         />
       </View>
     </Card>

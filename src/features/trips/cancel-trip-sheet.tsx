@@ -1,28 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useRef, useState } from 'react';
 
-import type { OrderView, TripDetail } from '@/api/schema';
+import type { TripDetail } from '@/api/schema';
 import { Banner, ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
-import { ACTIVE_STATUSES } from '@/features/orders/order-status';
-import { getRideStep } from '@/features/orders/ride-state';
 import { useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
 
-import { OrderChoice, type OrderChoiceHandle } from './order-choice';
+import { listOrderChoices, OrderChoice, type OrderChoiceHandle } from './order-choice';
 import { useCancelTrip } from './queries';
-
-/** The active orders that need a choice. A pending transfer needs one, because a withdrawal cancels both legs. */
-function listUndecidedOrders(orders: OrderView[]): OrderView[] {
-  return orders.filter((order, index) => {
-    const isSecondLeg = orders.slice(0, index).some(({ id }) => id === order.linked_order_id);
-    if (order.status === 'pending_approval') return !isSecondLeg;
-    return ACTIVE_STATUSES.includes(order.status) && getRideStep(order) !== 'completed';
-  });
-}
 
 /** Cancels the trip, then ends the orders that the user chose. It stays open to report failures. */
 export function CancelTripSheet({ trip, onClose }: { trip: TripDetail; onClose(): void }): ReactNode {
@@ -31,7 +20,7 @@ export function CancelTripSheet({ trip, onClose }: { trip: TripDetail; onClose()
   const isAdmin = profile.role === 'admin';
   // Fixed when the sheet opens, so that an order stays listed after its refund.
   const [orders] = useState(() =>
-    listUndecidedOrders(trip.orders).filter((order) => isAdmin || order.traveller.id === profile.id),
+    listOrderChoices(trip.orders.filter((order) => isAdmin || order.traveller.id === profile.id)),
   );
   const choices = useRef<(OrderChoiceHandle | null)[]>([]);
   const cancelTrip = useCancelTrip(trip.id);

@@ -9,7 +9,7 @@ import { OptionRow } from '@/components/option-row';
 import { Text } from '@/components/text';
 import { DetailsHeading } from '@/features/offers/details-card';
 import { getRefundTexts, getWaitlistTextGroup } from '@/features/orders/describe-order';
-import { OrderStatusPill } from '@/features/orders/order-status';
+import { ACTIVE_STATUSES, OrderStatusPill } from '@/features/orders/order-status';
 import {
   useCancelWaitlist,
   useRefundOrder,
@@ -97,6 +97,9 @@ function RefundChoice(props: OrderChoiceProps): ReactNode {
           }
         />
       )}
+      {quote?.roommate_name && !isLocked && (
+        <Banner tone="warning" message={t('checkout.sharedRoom.refund', { name: quote.roommate_name })} />
+      )}
       {quoteQuery.isFetching && <Text className="text-muted">{t('trips.cancellation.loadingFee')}</Text>}
       {!isLocked && !quoteQuery.isFetching && (
         <ErrorBanner error={quoteQuery.error} onRetry={quoteQuery.refetch} />
@@ -115,11 +118,7 @@ function WithdrawalChoice(props: OrderChoiceProps): ReactNode {
       <ChoiceOptions
         {...props}
         label={t('trips.cancellation.withdraw')}
-        description={t(
-          props.order.linked_order_id
-            ? 'trips.cancellation.withdrawBothHint'
-            : 'trips.cancellation.withdrawHint',
-        )}
+        description={t('trips.cancellation.withdrawHint')}
         cancelOrder={() => withdrawal.mutateAsync().then(() => true)}
       />
       <ErrorBanner error={withdrawal.error} />
@@ -153,7 +152,18 @@ function WaitlistChoice(props: OrderChoiceProps): ReactNode {
   );
 }
 
-/** Asks whether to keep an active order of a trip that is being cancelled. Keeping is the default. */
+/** The active orders that need a choice. Those of one approval, or of one shared room, end together. */
+export function listOrderChoices(orders: OrderView[]): OrderView[] {
+  const getGroupId = (order: OrderView): string =>
+    (order.status === 'pending_approval' ? order.approval_id : order.shared_room_id) ?? order.id;
+  return orders
+    .filter((order) => ACTIVE_STATUSES.includes(order.status) && getRideStep(order) !== 'completed')
+    .filter(
+      (order, index, all) => all.findIndex((other) => getGroupId(other) === getGroupId(order)) === index,
+    );
+}
+
+/** Asks whether to keep an active order of a cancelled trip or a partly failed booking. Keeping is the default. */
 export function OrderChoice(props: OrderChoiceProps): ReactNode {
   const { t } = useTranslation();
   if (props.order.status === 'pending_approval') return <WithdrawalChoice {...props} />;

@@ -19,6 +19,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useProfile } from '@/session/profile-context';
 
 import { CancelTripSheet } from './cancel-trip-sheet';
+import { CompanionOrders } from './companion-orders';
 import { Itinerary } from './itinerary';
 import { groupOrdersByDay } from './itinerary-days';
 import { findCachedTrip, useSaveTrip, useTrip } from './queries';
@@ -70,6 +71,7 @@ function TripContent({ trip, onRefresh }: { trip: TripDetail; onRefresh(): Promi
         <TripSummary trip={trip} />
         {(isApproved || trip.orders.length > 0) && <Itinerary trip={trip} days={trip.days} />}
         {isApproved && trip.travellers.some(({ id }) => id === profile.id) && <TripShortcuts trip={trip} />}
+        {isApproved && <CompanionOrders trip={trip} />}
         {trip.can_cancel && (
           <Button
             variant="destructiveOutline"

@@ -25,7 +25,6 @@ export const approvals = {
   reason: 'Reason',
   expires: 'Expires',
   trip: 'Trip',
-  transfer: 'Two trains, one decision',
   currentBooking: 'Current booking',
   requestedChange: 'Change to',
   lowestPrice: 'Lowest price in this search',
@@ -80,8 +79,8 @@ export const approvals = {
     },
     waitlisted: 'On the waitlist',
     waitlistedHint: "Nothing is charged until a seat is released. We'll tell %{name} either way.",
-    partial: 'Only one train was booked',
-    partialHint: 'The other was not charged. %{name} can book another train or refund this one.',
+    partial: 'Only some orders were booked',
+    partialHint: 'The others were not charged. %{name} can replace them or refund the rest.',
     soldOut: 'It sold out before it could be booked',
   },
 };

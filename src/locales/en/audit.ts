@@ -133,6 +133,7 @@ export const audit = {
     mailing_address: 'Mailing address',
     email: 'E-mail',
     role: 'Role',
+    arrangers: 'Arrangers',
     approver: 'Approver',
     department: 'Department',
     employee_number: 'Employee number',

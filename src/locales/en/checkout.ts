@@ -14,7 +14,13 @@ export const checkout = {
     legalName: 'Legal name',
     mobile: 'Mobile',
   },
-  billing: { trip: 'Trip', noTrip: 'Not linked to a trip', costCentre: 'Cost centre' },
+  billing: {
+    trip: 'Trip',
+    noTrip: 'Not linked to a trip',
+    costCentre: 'Cost centre',
+    share: 'Amount',
+    needsApproval: 'Needs approval',
+  },
   inclusions: {
     cabinBag: 'Cabin bag',
     checkedBag: 'Checked bag',
@@ -53,7 +59,6 @@ export const checkout = {
     mailToCompany: 'Mail the paper ticket to the company',
     mailHint: "It goes out with the company's monthly batch.",
     boarding: 'Board with ID. There is no ticket to collect.',
-    overlapTitle: 'This overlaps another booked train',
     waitlistTitle: 'Sold out, but the waitlist is open',
     waitlist:
       'The ticket is issued as soon as a seat is released. Nothing is charged until then, and cancelling is free.',
@@ -61,8 +66,44 @@ export const checkout = {
   },
   transfer: {
     connection: 'Change in %{city}',
-    separateTickets: 'Two tickets, each refunded or changed on its own.',
-    oneApproval: 'One approval covers both trains.',
+    otherLegStays: 'The other leg stays booked: %{leg}. Refund it from its own order.',
+  },
+  items: {
+    separateOrders: 'Each is its own order, refunded or changed on its own.',
+    oneApproval: 'They wait for approval together.',
+    covered: '%{count} orders, one decision',
+    withdrawAll: 'Every order of this request will be cancelled, and nothing will be charged.',
+  },
+  sharedRoom: {
+    title: '%{first} and %{second} share a room',
+    message: 'Their limits add up to %{limit} a night, and each is charged half.',
+    share: 'Half of a shared room',
+    with: 'Shared with',
+    refund: 'This room is shared with %{name}. The refund cancels their stay too, and you split the fee.',
+  },
+  conflict: {
+    title: 'This clashes with another of your orders',
+    titleFor: "This clashes with another of %{name}'s orders",
+    viewOrder: 'View that order',
+  },
+  partial: {
+    title: 'Only partly booked',
+    message: 'Not booked, and not charged: %{items}.',
+    replace: 'Find a replacement',
+    refundRest: 'Refund the rest',
+    refundHint: 'Choose what to refund. Each fee is shown first.',
+    confirm: 'Confirm',
+  },
+  leaving: {
+    continues: 'Your booking continues. See Orders for the result.',
+    unknown: "We didn't get your booking's result. Check Orders before booking again.",
+    refused: 'Nothing was booked. %{reason}',
+  },
+  guestReason: {
+    title: 'Ask for approval',
+    label: 'Reason',
+    placeholder: 'Why is your guest travelling?',
+    suggestions: { interview: 'Job interview', client: 'Visiting client', adviser: 'Outside expert' },
   },
   ride: { note: 'Note for the driver (optional)', notePlaceholder: 'Terminal 2, door 5' },
   points: {
@@ -71,7 +112,8 @@ export const checkout = {
   },
   refundRules: {
     title: 'Refund fees',
-    trainTitle: 'Refund fees for %{train}',
+    ticketTitle: 'Refund fees for %{name}',
+    stayTitle: 'Refund fees for %{name}',
     cancellationTitle: 'Cancellation',
     current: 'Applies now',
     beforeDriver: 'Before a driver accepts',
@@ -97,6 +139,8 @@ export const checkout = {
   },
   requote: {
     changedTitle: 'The price has changed',
+    shareChangedTitle: "The diner's share has changed",
+    notBooked: 'Nothing was booked or charged at the earlier price.',
     unchangedTitle: 'The price is the same',
     message: 'That quote is no longer valid, so we checked it again. Nothing has been booked yet.',
     previous: 'Was',

@@ -21,6 +21,8 @@ export const companyOrders = {
     pointsEarned: { one: '%{name} earned 1 point', other: '%{name} earned %{points} points' },
   },
   blockers: {
+    shared_trip_required:
+      'You can book for %{name} only within the cities and dates of a trip that you share.',
     trip_required: '%{name} needs an approved trip request for these cities and dates.',
     traveller_details_required: 'Ask %{name} to add a mobile number and an ID to their profile first.',
     passport_required: 'Ask %{name} to add a mobile number and a passport to their profile first.',

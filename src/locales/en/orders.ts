@@ -127,7 +127,6 @@ export const orders = {
     broken:
       "%{train} from %{origin} to %{destination} wasn't booked or charged. Find another train for that leg, or refund the booked one.",
     findTrain: 'Find another train',
-    withdrawBoth: 'Both trains of this transfer will be cancelled, and nothing will be charged.',
   },
   waitlist: {
     train: {

@@ -50,6 +50,7 @@ export const travel = {
     traveller_details_required: 'The carrier needs your legal name, mobile number and ID.',
     passport_required: 'An international flight needs your passport and mobile number.',
     sold_out: 'This class has sold out and has no waitlist. Choose another class or train.',
+    departs_before_arrival: 'A flight or train departs before the previous one arrives. Choose a later one.',
     requestTrip: 'Request this trip',
     addDetails: 'Add details',
   },
@@ -67,6 +68,7 @@ export const travel = {
     refunded: 'Refunded',
     cancelled: 'Cancelled',
     failed: 'Failed',
+    repriced: 'Not booked',
   },
   facts: {
     date: 'Date',

@@ -74,7 +74,6 @@ export const trips = {
     keep: 'Keep',
     withdraw: 'Withdraw',
     waitlistHint: 'Nothing is charged yet · free to cancel',
-    withdrawBothHint: 'Awaiting approval · withdraws both trains of the transfer',
     rideInProgress: "This ride has started, so it can't be cancelled.",
     loadingFee: 'Checking the refund fee…',
     fee: 'Fee %{fee} · %{refund} back to the company',

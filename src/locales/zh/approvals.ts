@@ -23,7 +23,6 @@ export const approvals: Translation<typeof en> = {
   reason: '超标原因',
   expires: '审批截止',
   trip: '所属行程',
-  transfer: '中转两程，一并审批',
   currentBooking: '原订单',
   requestedChange: '变更为',
   lowestPrice: '同次搜索最低价',
@@ -78,8 +77,8 @@ export const approvals: Translation<typeof en> = {
     },
     waitlisted: '已进入候补',
     waitlistedHint: '兑现前不扣费，结果将通知 %{name}。',
-    partial: '仅一程预订成功',
-    partialHint: '另一程未扣费，%{name} 可另选车次或退票。',
+    partial: '部分订单预订成功',
+    partialHint: '未订成的订单未扣费，%{name} 可重新预订，或退掉其余订单。',
     soldOut: '已售罄，未能预订',
   },
 };

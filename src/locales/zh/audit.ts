@@ -130,6 +130,7 @@ export const audit: Translation<typeof en> = {
     mailing_address: '收件地址',
     email: '邮箱',
     role: '角色',
+    arrangers: '代订人',
     approver: '审批人',
     department: '部门',
     employee_number: '工号',

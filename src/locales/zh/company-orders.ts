@@ -24,6 +24,7 @@ export const companyOrders: Translation<typeof en> = {
     pointsEarned: '%{name} 获得 %{points} 积分',
   },
   blockers: {
+    shared_trip_required: '只能在共同行程的城市和日期范围内为 %{name} 预订。',
     trip_required: '%{name} 须先有覆盖这些城市和日期的出差申请，并通过审批。',
     traveller_details_required: '请先让 %{name} 填写手机号和出行证件。',
     passport_required: '请先让 %{name} 填写手机号和护照。',

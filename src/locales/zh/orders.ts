@@ -113,7 +113,6 @@ export const orders: Translation<typeof en> = {
     brokenTitle: '仅一程预订成功',
     broken: '%{origin}至%{destination}的 %{train} 未订成，也未扣费。可为该程另选车次，或退掉已订的车票。',
     findTrain: '另选车次',
-    withdrawBoth: '撤回后两程订单都将取消，不会扣费。',
   },
   waitlist: {
     train: {

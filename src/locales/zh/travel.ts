@@ -47,6 +47,7 @@ export const travel: Translation<typeof en> = {
     traveller_details_required: '承运方需要你的证件姓名、手机号和证件号码。',
     passport_required: '国际航班需要你的护照和手机号。',
     sold_out: '该席别已售罄且不可候补，请选择其他席别或车次。',
+    departs_before_arrival: '后一程的出发时间早于前一程的到达时间，请重新选择。',
     requestTrip: '发起出差申请',
     addDetails: '去填写',
   },
@@ -64,6 +65,7 @@ export const travel: Translation<typeof en> = {
     refunded: '已退订',
     cancelled: '已取消',
     failed: '预订失败',
+    repriced: '未预订',
   },
   facts: {
     date: '日期',

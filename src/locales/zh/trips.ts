@@ -71,7 +71,6 @@ export const trips: Translation<typeof en> = {
     keep: '保留',
     withdraw: '撤回',
     waitlistHint: '尚未扣费 · 可免费取消',
-    withdrawBothHint: '待审批 · 中转两程一并撤回',
     rideInProgress: '用车已开始，无法取消。',
     loadingFee: '正在查询退订费…',
     fee: '退订费 %{fee} · 退回企业 %{refund}',

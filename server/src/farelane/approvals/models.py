@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from farelane.companies.models import User
@@ -35,6 +35,7 @@ class Approval(TenantRecord, kw_only=True):
 
     __tablename__ = "approvals"
     __table_args__ = (
+        UniqueConstraint("id", "company_id"),
         create_tenant_foreign_key("requester_id", "users"),
         create_tenant_foreign_key("decider_id", "users"),
         create_tenant_foreign_key("trip_id", "trips"),

@@ -58,6 +58,7 @@ class AuditField(StrEnum):
     MOBILE = "mobile"
     ROLE = "role"
     APPROVER = "approver"
+    ARRANGERS = "arrangers"
     DEPARTMENT = "department"
     HEAD = "head"
     GRADE = "grade"

@@ -8,6 +8,7 @@ from pydantic import BaseModel
 
 from farelane.companies.models import User
 from farelane.core.encryption import decrypt_model, encrypt_model
+from farelane.profiles.models import Guest
 from farelane.profiles.schemas import (
     MaskedDocument,
     MaskedTravellerDetails,
@@ -29,18 +30,20 @@ class TravellerDetails(BaseModel):
     documents: dict[DocumentType, StoredDocument] = {}
 
 
-def read_traveller_details(settings: Settings, user: User) -> TravellerDetails:
-    if user.encrypted_traveller_details is None:
+def read_traveller_details(settings: Settings, passenger: User | Guest) -> TravellerDetails:
+    if passenger.encrypted_traveller_details is None:
         return TravellerDetails()
-    return decrypt_model(settings, TravellerDetails, user.encrypted_traveller_details)
+    return decrypt_model(settings, TravellerDetails, passenger.encrypted_traveller_details)
 
 
-def update_traveller_details(settings: Settings, user: User, form: TravellerDetailsForm) -> TravellerDetails:
-    details = read_traveller_details(settings, user)
+def update_traveller_details(
+    settings: Settings, passenger: User | Guest, form: TravellerDetailsForm
+) -> TravellerDetails:
+    details = read_traveller_details(settings, passenger)
     details.mobile = form.mobile or details.mobile
     if form.document:
         details.documents[form.document.type] = StoredDocument(**form.document.model_dump())
-    user.encrypted_traveller_details = encrypt_model(settings, details)
+    passenger.encrypted_traveller_details = encrypt_model(settings, details)
     return details
 
 

@@ -217,6 +217,8 @@ class BookingRequest(WriteRequest):
     # The gateway rejects with `price_changed` if it cannot book at this price.
     price_fen: int
     passenger: Passenger
+    # The other guests of a hotel room.
+    roommates: list[Passenger] = []
     options: BookingOptions = BookingOptions()
     # The part of `price_fen` that the traveller pays at the restaurant. The company is charged the rest.
     traveller_paid_fen: int = 0

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from dev.api_client import book_offer, create_idempotency_header, decide_approval
+from dev.api_client import book_offer, build_transfer_items, create_idempotency_header, decide_approval
 from tests.factories import (
     TRAIN_QUERY,
     TRANSFER_ROUTE,
@@ -14,21 +14,31 @@ from tests.factories import (
     get_points_balance,
     list_ids,
     list_items,
+    quote_change,
+    quote_refund,
     reload_order,
     reload_trip,
     sync_order,
     update_policy,
 )
-from tests.responses import get_error, send_request
+from tests.responses import get_error, post_booking, post_order, send_request
 
 
 def list_statuses(order):
     return [order["status"], order["linked_order"]["status"]]
 
 
-async def post_transfer(member, transfer, headers=None):
-    form = {"transfer_id": transfer["id"], "price_fen": transfer["price_fen"]}
-    return await send_request(member, "POST", "/orders/transfers", form, headers)
+async def list_leg_offers(member, leg, departure_date):
+    """Return the available trains on the route of the order `leg`, by departure."""
+    details = leg["offer"]["details"]
+    route = {
+        "origin_city_id": details["departure"]["city"]["id"],
+        "destination_city_id": details["arrival"]["city"]["id"],
+    }
+    offers = (await member.get_json("/offers", type="train", departure_date=departure_date, **route))[
+        "offers"
+    ]
+    return [view for view in offers if view["offer"]["details"]["availability"] == "available"]
 
 
 @pytest.fixture
@@ -62,41 +72,76 @@ async def test_checkout_covers_both_legs(admin):
     await earn_points(admin)
     transfer = await find_transfer(admin)
 
-    checkout = await admin.get_json(f"/offers/transfers/{transfer['id']}")
+    checkout = await admin.send_json("POST", "/bookings/preview", {"items": build_transfer_items(transfer)})
 
-    assert (
-        checkout["price_after_points_fen"] == sum(leg["offer"]["price_fen"] for leg in transfer["legs"]) - 120
-    )
+    assert (checkout["company_paid_fen"], checkout["spendable_points"]) == (transfer["price_fen"], 120)
+    assert checkout["items"][1]["transfer"]["transfer_city"] == transfer["transfer_city"]
 
 
-async def test_repeated_request_books_two_linked_tickets_once(admin):
+async def test_repeated_request_books_both_tickets_once(admin):
     transfer, headers = await find_transfer(admin), create_idempotency_header()
 
-    order, repeat = [(await post_transfer(admin, transfer, headers)).json() for _ in range(2)]
+    booking, repeat = [
+        (await post_booking(admin, build_transfer_items(transfer), headers)).json() for _ in range(2)
+    ]
 
-    assert (list_statuses(order), order["linked_order"]["linked_order_id"]) == (
-        ["ticketed"] * 2,
-        repeat["id"],
-    )
+    assert booking == repeat
     assert sum(item["net_cost_fen"] for item in await list_items(admin, "/orders")) == transfer["price_fen"]
 
 
-async def test_legs_that_do_not_connect_are_not_found(admin):
-    first, second = (await find_transfer(admin))["legs"]
+async def test_legs_that_do_not_connect_are_refused(admin):
+    legs = (await find_transfer(admin))["legs"]
 
-    response = await post_transfer(admin, {"id": f"{second['id']}_{first['id']}", "price_fen": 0})
+    response = await post_booking(admin, build_transfer_items({"legs": legs[::-1]}))
 
-    assert get_error(response) == (404, "offer_not_found")
+    assert get_error(response) == (422, "invalid_connection")
 
 
 async def test_expired_transfer_returns_a_fresh_checkout(admin, clock):
     transfer = await find_transfer(admin)
     clock.advance(timedelta(minutes=16))
 
-    response = await post_transfer(admin, transfer)
+    response = await post_booking(admin, build_transfer_items(transfer))
 
-    assert get_error(response) == (409, "offer_expired")
-    assert list_statuses((await post_transfer(admin, response.json()["checkout"])).json()) == ["ticketed"] * 2
+    fresh_transfer = response.json()["checkout"]["items"][1]["transfer"]
+    assert (await post_booking(admin, build_transfer_items(fresh_transfer))).status_code == 201
+
+
+async def test_change_that_misses_the_other_leg_is_refused_and_names_it(admin):
+    order = await book_transfer(admin)
+    later_train, *_ = await list_leg_offers(admin, order, "2027-03-09")
+
+    response = await send_request(
+        admin, "POST", f"/orders/{order['id']}/change-quote", {"offer_id": later_train["id"]}
+    )
+
+    assert get_error(response) == (409, "missed_connection")
+    assert response.json()["order"]["id"] == order["linked_order"]["id"]
+
+
+async def test_second_leg_can_be_changed_to_a_later_train(admin):
+    second_leg = (await book_transfer(admin))["linked_order"]
+    later_train, *_ = await list_leg_offers(admin, second_leg, "2027-03-09")
+
+    quote = await quote_change(admin, second_leg, later_train)
+
+    assert quote["change"]["offer"]["id"] == later_train["offer"]["id"]
+
+
+async def test_replacement_that_misses_the_remaining_leg_is_refused(admin, gateway):
+    gateway.modes.sold_out_arrival_city_id = "luoyang"
+    order = await book_transfer(admin)
+    earlier_train, *_ = await list_leg_offers(admin, order["linked_order"], "2027-03-04")
+
+    response = await post_order(admin, earlier_train, policy_reason="The only seat")
+
+    assert (get_error(response), response.json()["order"]["id"]) == ((409, "missed_connection"), order["id"])
+
+
+async def test_refund_quote_names_the_other_leg(admin):
+    order = await book_transfer(admin)
+
+    assert (await quote_refund(admin, order))["other_leg_title"] == order["linked_order"]["title"]
 
 
 async def test_one_approval_books_both_legs(pending_order, traveller, approver):
@@ -109,7 +154,7 @@ async def test_one_approval_books_both_legs(pending_order, traveller, approver):
         approval_id,
         pending_order["price_fen"] + second_leg["price_fen"],
     )
-    assert [approval[field]["status"] for field in ("order", "linked_order")] == ["ticketed"] * 2
+    assert [order["status"] for order in approval["orders"]] == ["ticketed"] * 2
 
 
 async def test_rejection_cancels_both_legs(pending_order, traveller, approver):
@@ -119,7 +164,7 @@ async def test_rejection_cancels_both_legs(pending_order, traveller, approver):
 
 
 async def test_withdrawing_the_second_leg_cancels_both(pending_order, traveller):
-    order = await traveller.send_json("POST", f"/orders/{pending_order['linked_order_id']}/withdraw")
+    order = await traveller.send_json("POST", f"/orders/{pending_order['linked_order']['id']}/withdraw")
 
     assert list_statuses(order) == ["cancelled"] * 2
 

@@ -120,7 +120,7 @@ async def test_expired_offer_is_requoted_for_the_employee(admin, approver, trave
 
 
 async def test_both_legs_of_a_transfer_belong_to_the_employee(admin, traveller):
-    order = await factories.book_transfer(admin, employee_id=traveller.id)
+    order = await factories.book_transfer(admin, traveller_ids=[traveller.id])
 
     assert {leg["traveller"]["id"] for leg in (order, order["linked_order"])} == {traveller.id}
 

@@ -16,8 +16,7 @@ from farelane.suppliers.details import Details, HotelDetails, MealDetails, Train
 from farelane.suppliers.schemas import RateType, SupplierOffer
 from farelane.travel.checkout.errors import NoAlternativeError
 from farelane.travel.checkout.schemas import AlternativeQuote
-from farelane.travel.offers.parties import BookingParties
-from farelane.travel.offers.schemas import OfferView
+from farelane.travel.checkout.terms import OrderTerms
 from farelane.travel.offers.store import StoredOffer, list_sibling_offers, requote_offer
 from farelane.travel.orders.models import Alternative
 from farelane.travel.orders.overlaps import is_overlapping, list_held_trains
@@ -82,28 +81,31 @@ def select_alternative(
 
 
 async def find_alternative(
-    session: AsyncSession, view: OfferView, *, parties: BookingParties, now: datetime
+    session: AsyncSession, all_terms: list[OrderTerms], *, booker: User, now: datetime
 ) -> Alternative | None:
-    """Select among the offers of `view`'s search that the traveller could order."""
-    if view.verdict.in_policy:
+    """For a booking of one order, select among the offers of its search that the traveller could order."""
+    view, traveller = all_terms[0].view, all_terms[0].traveller
+    if len(all_terms) > 1 or view.verdict.in_policy:
         return None
-    details, traveller = view.offer.details, parties.traveller
+    details = view.offer.details
     agreement_codes = await get_agreement_codes(
         session,
-        company_id=traveller.company_id,
+        company_id=booker.company_id,
         travel_type=details.type,
         travel_date=details.starts_at.date(),
     )
     held_trains = (
-        await list_held_trains(session, user_id=traveller.id, ends_after=now)
+        await list_held_trains(
+            session, user_id=traveller.employee.id, guest_id=traveller.guest_id, ends_after=now
+        )
         if details.type is TravelType.TRAIN
         else []
     )
     candidates = [
         stored
-        for stored in await list_sibling_offers(session, user=parties.actor, offer_id=view.id)
+        for stored in await list_sibling_offers(session, user=booker, offer_id=view.id)
         if (stored.offer.rate_type is not RateType.AGREEMENT or stored.offer.supplier.id in agreement_codes)
-        and not any(is_overlapping(held, stored.offer.details) for held in held_trains)
+        and not any(is_overlapping(held, stored.offer.details) for _, held in held_trains)
     ]
     return select_alternative(view.offer, view.verdict, candidates, now=now)
 

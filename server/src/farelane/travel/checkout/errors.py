@@ -1,6 +1,7 @@
 from farelane.core.errors import ApiError
 from farelane.core.language import LocalizedText
-from farelane.travel.checkout.schemas import Checkout, TransferCheckout
+from farelane.travel.checkout.schemas import BookingCheckout
+from farelane.travel.fulfilment.errors import ReasonRequiredError
 
 
 class NoAlternativeError(ApiError):
@@ -17,8 +18,9 @@ class OfferExpiredError(ApiError):
         zh="报价已失效，请确认最新价格后重新提交。",
     )
 
-    def __init__(self, checkout: Checkout | TransferCheckout) -> None:
+    def __init__(self, checkout: BookingCheckout) -> None:
         super().__init__()
+        self.checkout = checkout
         self.attachments["checkout"] = checkout
 
 
@@ -28,4 +30,28 @@ class TooManyPointsError(ApiError):
     field = "points_spent"
     message = LocalizedText(
         en="You can use up to {count} points on this order.", zh="本单最多可用 {count} 积分。"
+    )
+
+
+class InvalidConnectionError(ApiError):
+    status_code = 422
+    code = "invalid_connection"
+    message = LocalizedText(
+        en="These two trains don't connect. Choose a suggested transfer.",
+        zh="两趟车无法衔接，请选择推荐的中转方案。",
+    )
+
+
+class SingleTravellerError(ApiError):
+    status_code = 422
+    code = "single_traveller"
+    message = LocalizedText(
+        en="A ride or a meal is booked in one person's name.", zh="用车和用餐只能以一人的名义预订。"
+    )
+
+
+class GuestReasonRequiredError(ReasonRequiredError):
+    message = LocalizedText(
+        en="A guest's booking needs approval. Tell your approver why they are travelling.",
+        zh="为访客预订须经审批，请填写来访事由。",
     )

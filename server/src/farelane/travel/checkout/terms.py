@@ -1,180 +1,200 @@
-"""The terms of an order. The checkout screen shows them and the booking applies them."""
+"""The terms of a booking's orders. The checkout screen shows them and the booking applies them."""
 
 from dataclasses import dataclass
 from datetime import datetime
+from itertools import pairwise
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.approvals.routing import route_approval
-from farelane.cities.catalog import is_international_route
-from farelane.companies.models import CostCentre
-from farelane.core.language import LocalizedText
+from farelane.companies.models import CostCentre, User
 from farelane.points.rules import calculate_spendable_points
-from farelane.policies.verdicts import add_budget_violations
-from farelane.profiles.traveller_details import (
-    StoredDocument,
-    mask_document,
-    mask_mobile,
-    read_traveller_details,
-)
+from farelane.policies.verdicts import add_budget_violations, apply_limit
+from farelane.profiles.passengers import PassengerDetails, select_passenger_details
 from farelane.settings import Settings
-from farelane.suppliers.details import Details, LegDetails, SeatAvailability, get_availability
-from farelane.suppliers.schemas import DocumentType
+from farelane.suppliers.details import LegDetails, SeatAvailability, TravelType, get_availability
 from farelane.travel.budgets.checks import list_budget_violations
-from farelane.travel.checkout.alternatives import find_alternative
-from farelane.travel.checkout.schemas import Checkout, CheckoutTerms, MaskedPassenger, TransferCheckout
-from farelane.travel.offers.eligibility import check_offer_eligibility
-from farelane.travel.offers.parties import BookingParties
+from farelane.travel.checkout.errors import SingleTravellerError
+from farelane.travel.checkout.items import Item, group_journeys
+from farelane.travel.offers.eligibility import Eligibility, check_offer_eligibility, find_traveller_blocker
 from farelane.travel.offers.schemas import Blocker, OfferView
-from farelane.travel.offers.store import StoredOffer
-from farelane.travel.offers.transfers import build_transfer_view
+from farelane.travel.offers.transfers import find_missed_connection
 from farelane.travel.offers.views import build_offer_view
-from farelane.travel.orders.overlaps import describe_overlap
+from farelane.travel.orders.overlaps import ScheduleConflictError, find_overlap
+from farelane.travel.orders.shared_rooms import build_offer_share, build_room_limit, build_share_limit
+from farelane.travel.orders.transfer_legs import find_remaining_leg
+from farelane.travel.travellers.resolution import Traveller
 from farelane.travel.trips.models import Trip
 
-# In order of preference.
-DOMESTIC_DOCUMENT_TYPES = [
-    DocumentType.RESIDENT_ID,
-    DocumentType.HONG_KONG_MACAO_PERMIT,
-    DocumentType.TAIWAN_PERMIT,
-    DocumentType.PASSPORT,
-]
 
-
-@dataclass(frozen=True)
+@dataclass
 class OrderTerms:
-    # One offer, or the two legs of a transfer.
-    views: list[OfferView]
+    """One item for one traveller."""
+
+    item: Item
+    traveller: Traveller
+    view: OfferView
     trip: Trip | None
     cost_centre: CostCentre | None
-    mobile: str | None
-    document: StoredDocument | None
+    passenger: PassengerDetails
     blocker: Blocker | None
-    overlap_message: LocalizedText | None
-    spendable_points: int
+    conflict: ScheduleConflictError | None
+    transfer_city_id: str | None
+    # The rest depends on the booking's other orders.
+    roommate: Traveller | None = None
+    needs_approval: bool = False
+    spendable_points: int = 0
 
     @property
-    def in_policy(self) -> bool:
-        return all(view.verdict.in_policy for view in self.views)
+    def needs_reason(self) -> bool:
+        return self.traveller.is_guest or not self.view.verdict.in_policy
 
 
-def list_accepted_documents(details: Details) -> list[DocumentType]:
-    """Return an empty list if the travel type needs no document."""
-    if not isinstance(details, LegDetails):
-        return []
-    return [DocumentType.PASSPORT] if is_international_route(*details.city_ids) else DOMESTIC_DOCUMENT_TYPES
+def find_blocker(
+    item: Item, traveller: Traveller, eligibility: Eligibility, passenger: PassengerDetails
+) -> Blocker | None:
+    if get_availability(item.details) is SeatAvailability.SOLD_OUT:
+        return Blocker.SOLD_OUT
+    blocker = find_traveller_blocker(traveller, eligibility)
+    if blocker or passenger.is_complete:
+        return blocker
+    return Blocker.PASSPORT_REQUIRED if passenger.needs_passport else Blocker.TRAVELLER_DETAILS_REQUIRED
 
 
-async def get_order_terms(
-    session: AsyncSession,
-    settings: Settings,
-    *,
-    parties: BookingParties,
-    legs: list[StoredOffer],
-    now: datetime,
-    pays_excess: bool = False,
-    for_update: bool = False,
-) -> OrderTerms:
-    """`legs` is one offer, or the two legs of a transfer. `for_update` locks the cost centre's budget."""
-    user = parties.traveller
-    details = [leg.offer.details for leg in legs]
-    eligibility = await check_offer_eligibility(session, user=user, details=details[0], last_leg=details[-1])
-    traveller = read_traveller_details(settings, user)
-    accepted_types = list_accepted_documents(details[0])
-    document = next(
-        (traveller.documents[kind] for kind in accepted_types if kind in traveller.documents), None
-    )
-
-    is_sold_out = SeatAvailability.SOLD_OUT in map(get_availability, details)
-    blocker = Blocker.SOLD_OUT if is_sold_out else eligibility.blocker
-    if blocker is None and accepted_types and not (document and traveller.mobile):
-        needs_passport = accepted_types == [DocumentType.PASSPORT]
-        blocker = Blocker.PASSPORT_REQUIRED if needs_passport else Blocker.TRAVELLER_DETAILS_REQUIRED
-    views = [build_offer_view(leg, eligibility.rules, now=now, pays_excess=pays_excess) for leg in legs]
-    cost_centre = eligibility.cost_centre
-    budget_violations = await list_budget_violations(
+async def list_journey_terms(
+    session: AsyncSession, settings: Settings, journey: list[Item], traveller: Traveller, *, now: datetime
+) -> list[OrderTerms]:
+    employee, first = traveller.employee, journey[0]
+    eligibility = await check_offer_eligibility(
         session,
-        cost_centre.id if cost_centre and cost_centre.monthly_budget_fen is not None else None,
-        amount_fen=sum(view.company_paid_fen for view in views),
-        now=now,
-        for_update=for_update,
+        user=employee,
+        details=first.details,
+        last_leg=journey[-1].details,
+        is_guest=traveller.is_guest,
     )
-    for view in views:
-        view.verdict = add_budget_violations(view.verdict, budget_violations)
-    overlap_messages = [await describe_overlap(session, leg, user_id=user.id) for leg in details]
-    return OrderTerms(
-        views=views,
-        trip=eligibility.trip,
-        cost_centre=cost_centre,
-        mobile=traveller.mobile,
-        document=document,
-        blocker=blocker,
-        overlap_message=next(filter(None, overlap_messages), None),
-        # Only their owner spends points.
-        spendable_points=0 if parties.is_on_behalf else sum(allocate_points(user.points_balance, views)),
-    )
-
-
-def allocate_points(points: int, views: list[OfferView]) -> list[int]:
-    """Spend as many of `points` on each offer as it allows, in order."""
-    allocations: list[int] = []
-    for view in views:
-        allocations.append(
-            calculate_spendable_points(balance=points - sum(allocations), price_fen=view.company_paid_fen)
+    transfer_city_id = first.details.city_ids[-1] if len(journey) > 1 else None
+    missed_connection = None
+    if len(journey) == 1 and first.details.type is TravelType.TRAIN:
+        leg = await find_remaining_leg(
+            session, first.details, user_id=employee.id, guest_id=traveller.guest_id
         )
-    return allocations
+        transfer_city_id = leg.transfer_city_id if leg else None
+        missed_connection = find_missed_connection(first.stored.offer, leg)
 
-
-async def build_checkout_terms(
-    session: AsyncSession, terms: OrderTerms, *, parties: BookingParties
-) -> CheckoutTerms:
-    passenger = None
-    if terms.document:
-        passenger = MaskedPassenger(
-            masked_mobile=mask_mobile(terms.mobile), document=mask_document(terms.document)
+    terms = []
+    for item in journey:
+        passenger = select_passenger_details(settings, traveller.passenger, item.details)
+        blocker = find_blocker(item, traveller, eligibility, passenger)
+        overlap = await find_overlap(session, item.details, user_id=employee.id, guest_id=traveller.guest_id)
+        # Outside a shared trip, the booker may not learn of a trip companion's travel.
+        is_private = blocker is Blocker.SHARED_TRIP_REQUIRED
+        terms.append(
+            OrderTerms(
+                item=item,
+                traveller=traveller,
+                view=build_offer_view(item.stored, eligibility.rules, now=now, pays_excess=item.pays_excess),
+                trip=None if is_private else eligibility.trip,
+                cost_centre=eligibility.cost_centre,
+                passenger=passenger,
+                blocker=blocker,
+                conflict=None if is_private else missed_connection or overlap,
+                transfer_city_id=transfer_city_id,
+            )
         )
-    return CheckoutTerms(
-        trip=terms.trip,
-        blocker=terms.blocker,
-        overlap_message=terms.overlap_message,
-        spendable_points=terms.spendable_points,
-        cost_centre_name=terms.cost_centre.name if terms.cost_centre else None,
-        passenger=passenger,
-        assignees=[]
-        if terms.in_policy
-        else await route_approval(session, parties.traveller, [parties.actor.id]),
-        points_balance=0 if parties.is_on_behalf else parties.traveller.points_balance,
-        price_after_points_fen=sum(view.company_paid_fen for view in terms.views) - terms.spendable_points,
-    )
+    return terms
 
 
-async def get_checkout(
+def share_rooms(item_terms: list[OrderTerms]) -> None:
+    """Pair the travellers of one hotel item. An odd one out keeps a whole room."""
+    for room in zip(item_terms[::2], item_terms[1::2], strict=False):
+        limits = [terms.view.verdict.limit for terms in room]
+        room_limit = build_room_limit(limits, night_count=room[0].item.details.unit_count)
+        for guest_index, terms in enumerate(room):
+            terms.roommate = room[1 - guest_index].traveller
+            terms.view.offer = build_offer_share(terms.view.offer, guest_index)
+            limit = build_share_limit(room_limit, guest_index)
+            limit.policy_name = limits[guest_index].policy_name
+            terms.view.verdict = apply_limit(limit, terms.view.offer)
+            terms.view.company_paid_fen = terms.view.offer.price_fen
+
+
+def block_misordered_legs(all_terms: list[OrderTerms], items: list[Item]) -> None:
+    legs = [item for item in items if isinstance(item.details, LegDetails)]
+    indexes = {
+        leg.index for previous, leg in pairwise(legs) if leg.details.starts_at < previous.details.ends_at
+    }
+    for terms in all_terms:
+        if terms.item.index in indexes:
+            terms.blocker = Blocker.DEPARTS_BEFORE_ARRIVAL
+
+
+async def apply_budgets(
+    session: AsyncSession, all_terms: list[OrderTerms], *, now: datetime, for_update: bool
+) -> None:
+    """Check each budget against the sum of its orders. The cost centres are locked by id."""
+    terms_by_cost_centre_id: dict[UUID, list[OrderTerms]] = {}
+    for terms in all_terms:
+        if terms.cost_centre and terms.cost_centre.monthly_budget_fen is not None:
+            terms_by_cost_centre_id.setdefault(terms.cost_centre.id, []).append(terms)
+    for cost_centre_id in sorted(terms_by_cost_centre_id):
+        views = [terms.view for terms in terms_by_cost_centre_id[cost_centre_id]]
+        amount_fen = sum(view.company_paid_fen for view in views)
+        violations = await list_budget_violations(
+            session, cost_centre_id, amount_fen=amount_fen, now=now, for_update=for_update
+        )
+        for view in views:
+            view.verdict = add_budget_violations(view.verdict, violations)
+
+
+def mark_waiting_orders(all_terms: list[OrderTerms]) -> None:
+    """If one order of a traveller needs approval, all of theirs wait for it, and so do their roommate's."""
+    waiting_ids = {terms.traveller.id for terms in all_terms if terms.needs_reason}
+    waiting_ids |= {
+        terms.roommate.id for terms in all_terms if terms.roommate and terms.traveller.id in waiting_ids
+    }
+    for terms in all_terms:
+        terms.needs_approval = terms.traveller.id in waiting_ids
+
+
+def apply_points(all_terms: list[OrderTerms], *, booker: User) -> None:
+    """A guest earns no points. The booker's balance is allocated to their own orders, in order."""
+    allocated_points = 0
+    for terms in all_terms:
+        if terms.traveller.is_guest:
+            terms.view.verdict.points = 0
+        elif terms.traveller.id == booker.id:
+            terms.spendable_points = calculate_spendable_points(
+                balance=terms.traveller.employee.points_balance - allocated_points,
+                price_fen=terms.view.company_paid_fen,
+            )
+            allocated_points += terms.spendable_points
+
+
+async def list_order_terms(
     session: AsyncSession,
     settings: Settings,
     *,
-    parties: BookingParties,
-    stored: StoredOffer,
+    booker: User,
+    travellers: list[Traveller],
+    items: list[Item],
     now: datetime,
-    pays_excess: bool = False,
-) -> Checkout:
-    terms = await get_order_terms(
-        session, settings, parties=parties, legs=[stored], now=now, pays_excess=pays_excess
-    )
-    return Checkout(
-        **dict(terms.views[0]),
-        alternative=await find_alternative(session, terms.views[0], parties=parties, now=now),
-        **dict(await build_checkout_terms(session, terms, parties=parties)),
-    )
-
-
-async def get_transfer_checkout(
-    session: AsyncSession,
-    settings: Settings,
-    *,
-    parties: BookingParties,
-    legs: list[StoredOffer],
-    now: datetime,
-) -> TransferCheckout:
-    terms = await get_order_terms(session, settings, parties=parties, legs=legs, now=now)
-    view = build_transfer_view(*terms.views)
-    return TransferCheckout(**dict(view), **dict(await build_checkout_terms(session, terms, parties=parties)))
+    for_update: bool = False,
+) -> list[OrderTerms]:
+    """Return the terms by item and then by traveller. `for_update` locks the cost centres' budgets."""
+    if len(travellers) > 1 and any(item.details.type in (TravelType.CAR, TravelType.MEAL) for item in items):
+        raise SingleTravellerError
+    all_terms = [
+        terms
+        for journey in group_journeys(items)
+        for traveller in travellers
+        for terms in await list_journey_terms(session, settings, journey, traveller, now=now)
+    ]
+    all_terms.sort(key=lambda terms: terms.item.index)
+    for item in items:
+        if item.shares_room:
+            share_rooms([terms for terms in all_terms if terms.item is item])
+    block_misordered_legs(all_terms, items)
+    await apply_budgets(session, all_terms, now=now, for_update=for_update)
+    mark_waiting_orders(all_terms)
+    apply_points(all_terms, booker=booker)
+    return all_terms

@@ -41,6 +41,9 @@ def post_points(locked: LockedOrder, kind: PointsKind, delta: int) -> None:
 
 
 def set_earned_points(locked: LockedOrder, points: int) -> None:
+    """A guest's order earns none."""
+    if locked.order.guest_id:
+        return
     delta = points - locked.order.points_earned
     post_points(locked, PointsKind.EARN if delta > 0 else PointsKind.REVERSE, delta)
     locked.order.points_earned = points

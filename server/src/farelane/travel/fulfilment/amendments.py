@@ -13,7 +13,7 @@ from farelane.runtime import Runtime
 from farelane.suppliers.schemas import RefundQuote, RejectionReason
 from farelane.travel.fulfilment.errors import OrderNotAmendableError
 from farelane.travel.fulfilment.locked_order import LockedOrder, lock_order
-from farelane.travel.fulfilment.operations import SupplierCall, execute_call, look_up_open_operation
+from farelane.travel.fulfilment.operations import SupplierCall, execute_calls, look_up_open_operation
 from farelane.travel.orders.models import Amendment, AmendmentKind, ChangeTerms, Order
 from farelane.travel.orders.queries import find_latest_amendment, get_managed_order, is_amendable
 from farelane.travel.orders.statuses import AmendmentStatus
@@ -32,7 +32,7 @@ class StaleQuoteError(Exception):
 
 
 async def require_amendable(session: AsyncSession, order: Order) -> None:
-    if not is_amendable(order, await find_latest_amendment(session, order.id)):
+    if not is_amendable(order, await find_latest_amendment(session, order)):
         raise OrderNotAmendableError
 
 
@@ -114,4 +114,4 @@ async def amend_order(
     if is_repeat:
         await look_up_open_operation(runtime, order_id)
     elif call:
-        await execute_call(runtime, call)
+        await execute_calls(runtime, [call])

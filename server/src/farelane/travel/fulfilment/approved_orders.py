@@ -1,64 +1,94 @@
-"""Reprices and books an order that waited for approval, with its other leg if it is a transfer."""
+"""Reprices and books the orders that waited for one approval."""
 
 import asyncio
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import select
+
+from farelane.approvals.models import Approval
+from farelane.approvals.service import list_pending_approvals
 from farelane.companies.models import User
 from farelane.policies.queries import get_user_policy
-from farelane.policies.schemas import Violation
+from farelane.policies.schemas import Verdict, Violation
+from farelane.policies.verdicts import reevaluate_offer
 from farelane.runtime import Runtime
 from farelane.supplier_calls import call_supplier
 from farelane.suppliers.details import SeatAvailability, get_availability
 from farelane.suppliers.schemas import Rejection, RejectionReason, SupplierOffer
-from farelane.travel.fulfilment import outcomes
+from farelane.travel.fulfilment import accounting, outcomes
 from farelane.travel.fulfilment.errors import InactiveTravellerError, RequiredTripCancelledError
-from farelane.travel.fulfilment.locked_order import LockedOrder, list_locked_legs, record_history
-from farelane.travel.fulfilment.operations import SupplierCall
-from farelane.travel.fulfilment.pending_approval import (
-    book_approved_order,
-    merge_violations,
-    reevaluate_order,
+from farelane.travel.fulfilment.locked_order import (
+    LockedOrder,
+    list_locked_orders,
+    list_room_orders,
+    record_history,
 )
+from farelane.travel.fulfilment.operations import SupplierCall, prepare_booking_call
+from farelane.travel.fulfilment.pending_approval import merge_violations
 from farelane.travel.orders.models import HistoryEntryKind, Order
+from farelane.travel.orders.shared_rooms import get_order_share
+from farelane.travel.orders.statuses import OrderStatus
+from farelane.travel.orders.transfer_legs import is_other_leg
 from farelane.travel.trips.models import Trip, TripStatus
 
 
 @dataclass(frozen=True)
 class RepricedOrders:
-    offer_by_order_id: dict[UUID, SupplierOffer]
-    # What the company would pay for all of them.
+    # The supplier's whole offer, or why the order cannot be booked.
+    result_by_order_id: dict[UUID, SupplierOffer | Rejection]
+    # What the company would pay for all of them. An order that cannot be booked counts at its earlier price.
     amount_fen: int
     violations: list[Violation]
 
 
-def is_bookable(order: Order, offer: SupplierOffer) -> bool:
-    availability = get_availability(offer.details)
-    return availability is SeatAvailability.AVAILABLE or (
-        availability is SeatAvailability.WAITLIST and order.options.accepts_waitlist
-    )
+def reevaluate_order(order: Order, offer: SupplierOffer) -> tuple[SupplierOffer, Verdict]:
+    """Judge `order`'s share of the repriced `offer` by the limit and payment choice of its submission."""
+    share = get_order_share(order, offer)
+    return share, reevaluate_offer(order.verdict, share)
 
 
-async def reprice_orders(runtime: Runtime, order: Order) -> RepricedOrders | Rejection:
-    """One leg that is no longer available rejects both."""
-    orders = [order]
-    if order.linked_order_id:
-        async with runtime.read_sessions() as session:
-            orders.append(await session.get_one(Order, order.linked_order_id))
-    results = await asyncio.gather(
-        *(call_supplier(runtime, runtime.gateway.reprice_offer(leg.offer.id)) for leg in orders)
+def check_bookability(order: Order, result: SupplierOffer | Rejection) -> SupplierOffer | Rejection:
+    if isinstance(result, Rejection):
+        return result
+    availability = get_availability(result.details)
+    if availability is SeatAvailability.SOLD_OUT or (
+        availability is SeatAvailability.WAITLIST and not order.options.accepts_waitlist
+    ):
+        return Rejection(reason=RejectionReason.SOLD_OUT)
+    # A decider cannot confirm a rise in what the diner pays.
+    if reevaluate_order(order, result)[1].traveller_paid_fen > order.verdict.traveller_paid_fen:
+        return Rejection(reason=RejectionReason.PRICE_CHANGED)
+    return result
+
+
+async def reprice_orders(runtime: Runtime, approval_id: UUID) -> RepricedOrders:
+    """A leg that is no longer available also rejects the other leg of its transfer."""
+    async with runtime.read_sessions() as session:
+        orders = (
+            await session.scalars(select(Order).filter_by(approval_id=approval_id).order_by(Order.id))
+        ).all()
+    offer_ids = list({order.offer.id for order in orders})
+    offers = await asyncio.gather(
+        *(call_supplier(runtime, runtime.gateway.reprice_offer(id_)) for id_ in offer_ids)
     )
-    offer_by_order_id, amount_fen, verdicts = {}, 0, []
-    for leg, result in zip(orders, results, strict=True):
-        if isinstance(result, Rejection):
-            return result
-        if not is_bookable(leg, result):
-            return Rejection(reason=RejectionReason.SOLD_OUT)
-        offer_by_order_id[leg.id] = result
-        verdict = reevaluate_order(leg, result)
-        amount_fen += result.price_fen - verdict.traveller_paid_fen
+    own_results = {
+        order: check_bookability(order, offers[offer_ids.index(order.offer.id)]) for order in orders
+    }
+
+    result_by_order_id, amount_fen, verdicts = {}, 0, []
+    for order, own_result in own_results.items():
+        leg_results = [result for leg, result in own_results.items() if is_other_leg(order, leg)]
+        result = next(
+            (item for item in (own_result, *leg_results) if isinstance(item, Rejection)), own_result
+        )
+        result_by_order_id[order.id] = result
+        share, verdict = (
+            (order.offer, order.verdict) if isinstance(result, Rejection) else reevaluate_order(order, result)
+        )
+        amount_fen += share.price_fen - verdict.traveller_paid_fen
         verdicts.append(verdict)
-    return RepricedOrders(offer_by_order_id, amount_fen, merge_violations(verdicts))
+    return RepricedOrders(result_by_order_id, amount_fen, merge_violations(verdicts))
 
 
 async def require_eligible_order(locked: LockedOrder) -> None:
@@ -72,15 +102,39 @@ async def require_eligible_order(locked: LockedOrder) -> None:
             raise RequiredTripCancelledError
 
 
+async def has_pending_approval(room: list[LockedOrder], *, decided_id: UUID) -> bool:
+    other_ids = {locked.order.approval_id for locked in room} - {decided_id}
+    return bool(other_ids and await list_pending_approvals(room[0].session, Approval.id.in_(other_ids)))
+
+
+def start_processing(locked: LockedOrder, offer: SupplierOffer) -> None:
+    order = locked.order
+    accounting.reprice_order(locked, *reevaluate_order(order, offer))
+    order.lowest_price_fen = min(order.lowest_price_fen, order.price_fen)
+    order.set_status(OrderStatus.PROCESSING)
+
+
 async def book_approved_orders(
-    runtime: Runtime, locked: LockedOrder, result: RepricedOrders | Rejection, *, decider: User, comment: str
+    runtime: Runtime, first: LockedOrder, approval: Approval, repriced: RepricedOrders, *, decider: User
 ) -> list[SupplierCall]:
-    await require_eligible_order(locked)
+    """A room whose guests have different approvals is booked by the last of them."""
+    locked_orders = await list_locked_orders(first, Order.approval_id == approval.id)
+    for locked in locked_orders:
+        await require_eligible_order(locked)
+        await record_history(locked, HistoryEntryKind.APPROVED, actor=decider, comment=approval.comment)
     calls = []
-    for leg in await list_locked_legs(locked):
-        await record_history(leg, HistoryEntryKind.APPROVED, actor=decider, comment=comment)
-        if isinstance(result, Rejection):
-            await outcomes.fail_booking(leg, result.reason)
-        else:
-            calls.append(book_approved_order(runtime, leg, result.offer_by_order_id[leg.order.id]))
+    for locked in locked_orders:
+        if locked.order.status is not OrderStatus.PENDING_APPROVAL:
+            continue
+        room = await list_room_orders(locked)
+        if await has_pending_approval(room, decided_id=approval.id):
+            continue
+        result = repriced.result_by_order_id[locked.order.id]
+        for share in room:
+            if isinstance(result, Rejection):
+                await outcomes.fail_booking(share, result.reason)
+            else:
+                start_processing(share, result)
+        if not isinstance(result, Rejection):
+            calls.append(prepare_booking_call(runtime, room))
     return calls

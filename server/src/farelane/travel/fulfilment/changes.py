@@ -1,6 +1,8 @@
 from functools import partial
 from uuid import UUID
 
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from farelane.approvals.routing import route_approval
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField
@@ -10,6 +12,7 @@ from farelane.policies.schemas import FlightContext
 from farelane.policies.verdicts import build_change_verdict, evaluate_offer
 from farelane.runtime import Runtime
 from farelane.supplier_calls import call_supplier, require_accepted
+from farelane.suppliers.schemas import SupplierOffer
 from farelane.travel.budgets.checks import list_budget_violations
 from farelane.travel.fulfilment.amendments import (
     StaleQuoteError,
@@ -19,22 +22,41 @@ from farelane.travel.fulfilment.amendments import (
     raise_if_quote_was_stale,
     store_quote,
 )
-from farelane.travel.fulfilment.errors import IncompatibleChangeError, QuoteExpiredError
+from farelane.travel.fulfilment.errors import (
+    IncompatibleChangeError,
+    QuoteExpiredError,
+    SharedRoomChangeError,
+)
 from farelane.travel.fulfilment.locked_order import LockedOrder, record_history
 from farelane.travel.fulfilment.on_behalf import capture_offer, report_action_on_behalf
 from farelane.travel.fulfilment.operations import SupplierCall, prepare_amendment_call
-from farelane.travel.fulfilment.pending_approval import request_approval, require_policy_reason
+from farelane.travel.fulfilment.pending_approval import request_change_approval, require_policy_reason
 from farelane.travel.fulfilment.schemas import ChangeForm, ChangeQuoteView
 from farelane.travel.offers.eligibility import BookingBlockedError, check_offer_eligibility
 from farelane.travel.offers.store import get_stored_offer
+from farelane.travel.offers.transfers import find_missed_connection
 from farelane.travel.orders.models import AmendmentKind, ChangeTerms, HistoryEntryKind, Order
-from farelane.travel.orders.overlaps import require_no_overlap
+from farelane.travel.orders.overlaps import find_overlap
 from farelane.travel.orders.rules import calculate_change_total
 from farelane.travel.orders.statuses import AmendmentStatus
+from farelane.travel.orders.transfer_legs import find_active_other_leg
+
+
+async def require_no_conflict(session: AsyncSession, order: Order, offer: SupplierOffer) -> None:
+    """Refuse a change to an `offer` that misses the order's other leg or overlaps another order."""
+    conflict = find_missed_connection(
+        offer, await find_active_other_leg(session, order)
+    ) or await find_overlap(
+        session, offer.details, user_id=order.user_id, guest_id=order.guest_id, changed_order_id=order.id
+    )
+    if conflict:
+        raise conflict
 
 
 async def quote_change(runtime: Runtime, *, user: User, order_id: UUID, offer_id: str) -> ChangeQuoteView:
     order = await get_amendable_order(runtime, user=user, order_id=order_id)
+    if order.shared_room_id:
+        raise SharedRoomChangeError
     async with runtime.read_sessions() as session:
         stored = await get_stored_offer(session, user=user, offer_id=offer_id)
     current, proposed = order.offer.details, stored.offer.details
@@ -59,14 +81,14 @@ async def fetch_change_quote(
     lowest_price_fen: int,
     flight_context: FlightContext | None,
 ) -> ChangeQuoteView:
-    result = await call_supplier(runtime, runtime.gateway.quote_change(order.booking_id, supplier_offer_id))
+    result = await call_supplier(
+        runtime, runtime.gateway.quote_change(order.supplier_booking_id, supplier_offer_id)
+    )
     quote = require_accepted(result)
     async with runtime.read_sessions() as session:
-        await require_no_overlap(
-            session, quote.offer.details, user_id=order.user_id, changed_order_id=order.id
-        )
+        await require_no_conflict(session, order, quote.offer)
         eligibility = await check_offer_eligibility(
-            session, user=order.traveller, details=quote.offer.details
+            session, user=order.traveller, details=quote.offer.details, is_guest=order.guest_id is not None
         )
         budget_violations = await list_budget_violations(
             session,
@@ -107,11 +129,12 @@ async def submit_change(
     """Check the change against the current policy and trips. Return None if it waits for approval."""
     amendment = await accept_quote(locked, quote_id=form.quote_id, kind=AmendmentKind.CHANGE)
     change = amendment.get_change()
-    await require_no_overlap(
-        locked.session, change.offer.details, user_id=locked.traveller.id, changed_order_id=locked.order.id
-    )
+    await require_no_conflict(locked.session, locked.order, change.offer)
     eligibility = await check_offer_eligibility(
-        locked.session, user=locked.traveller, details=change.offer.details
+        locked.session,
+        user=locked.traveller,
+        details=change.offer.details,
+        is_guest=locked.order.guest_id is not None,
     )
     if eligibility.blocker:
         raise BookingBlockedError(eligibility.blocker)
@@ -146,7 +169,7 @@ async def submit_change(
     if verdict.in_policy:
         return prepare_amendment_call(runtime, locked, amendment)
     amendment.status = AmendmentStatus.PENDING_APPROVAL
-    await request_approval(locked, amendment, actor=user)
+    await request_change_approval(locked, amendment, actor=user)
     return None
 
 

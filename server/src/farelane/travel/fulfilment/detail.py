@@ -1,6 +1,6 @@
 """An order with its history, its approval and the actions that the viewer may take."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -15,10 +15,10 @@ from farelane.travel.fulfilment.schemas import OrderDetail
 from farelane.travel.orders.models import Amendment, HistoryEntry, Order
 from farelane.travel.orders.queries import (
     build_approval_filter,
-    can_manage_order,
+    build_managed_filter,
     find_latest_amendment,
-    find_linked_order,
     find_open_suggestion,
+    find_roommate_order,
     is_amendable,
     is_cancelling_waitlist,
     select_visible_orders,
@@ -26,28 +26,23 @@ from farelane.travel.orders.queries import (
 from farelane.travel.orders.rules import is_changeable, is_refundable
 from farelane.travel.orders.schemas import OrderView
 from farelane.travel.orders.statuses import ACTIVE_STATUSES, OrderStatus
+from farelane.travel.orders.transfer_legs import find_other_leg
 from farelane.travel.trips.models import Trip
 
-# How far from a failed leg's departure another train on its route counts as its replacement.
-REPLACEMENT_PERIOD = timedelta(days=2)
+
+def is_connection_broken(order: Order, other_leg: Order | None) -> bool:
+    return (
+        other_leg is not None
+        and order.status in ACTIVE_STATUSES
+        and other_leg.status in (OrderStatus.FAILED, OrderStatus.CANCELLED)
+    )
 
 
-async def is_connection_broken(session: AsyncSession, order: Order, linked: Order | None) -> bool:
-    if (
-        linked is None
-        or order.status not in ACTIVE_STATUSES
-        or linked.status not in (OrderStatus.FAILED, OrderStatus.CANCELLED)
-    ):
+async def is_approval_shared(session: AsyncSession, order: Order) -> bool:
+    if order.status is not OrderStatus.PENDING_APPROVAL:
         return False
-    statement = select(Order.offer).where(
-        Order.user_id == order.user_id,
-        Order.type == linked.type,
-        Order.status.in_(ACTIVE_STATUSES),
-        Order.starts_at.between(linked.starts_at - REPLACEMENT_PERIOD, linked.starts_at + REPLACEMENT_PERIOD),
-    )
-    return all(
-        offer.details.city_ids != linked.offer.details.city_ids for offer in await session.scalars(statement)
-    )
+    other_ids = select(Order.id).where(Order.approval_id == order.approval_id, Order.id != order.id)
+    return order.shared_room_id is not None or bool(await session.scalar(select(other_ids.exists())))
 
 
 async def get_order_detail(
@@ -59,18 +54,20 @@ async def get_order_detail(
     amendment_ids = select(Amendment.id).where(Amendment.order_id == Order.id)
     rows = await session.execute(
         select_visible_orders(viewer)
-        .add_columns(Trip, latest_approval_id.scalar_subquery(), amendment_ids.exists())
+        .add_columns(
+            Trip, latest_approval_id.scalar_subquery(), amendment_ids.exists(), build_managed_filter(viewer)
+        )
         .outerjoin(Trip, Trip.id == Order.trip_id)
         .where(Order.id == order_id)
     )
-    order, trip, approval_id, has_amendment = require_found(rows.first())
+    order, trip, approval_id, has_amendment, can_manage = require_found(rows.first())
     history = select(HistoryEntry).where(HistoryEntry.order_id == order_id).order_by(HistoryEntry.id)
     approval = await find_latest_progress(session, Approval.id, approval_id) if approval_id else None
-    amendment = await find_latest_amendment(session, order_id) if has_amendment else None
-    can_manage = can_manage_order(viewer, order)
+    amendment = await find_latest_amendment(session, order) if has_amendment or order.shared_room_id else None
+    roommate_order = await find_roommate_order(session, order)
     can_amend = can_manage and is_amendable(order, amendment)
     is_cancelling = await is_cancelling_waitlist(session, order)
-    linked_order = await find_linked_order(session, order)
+    linked_order = await find_other_leg(session, order)
     return OrderDetail(
         **dict(OrderView.model_validate(order)),
         trip=trip,
@@ -84,6 +81,8 @@ async def get_order_detail(
         can_cancel_waitlist=can_manage and order.status is OrderStatus.WAITLISTED and not is_cancelling,
         is_cancelling_waitlist=is_cancelling,
         linked_order=linked_order,
-        is_connection_broken=await is_connection_broken(session, order, linked_order),
+        is_connection_broken=is_connection_broken(order, linked_order),
+        is_approval_shared=await is_approval_shared(session, order),
+        roommate_name=roommate_order.passenger_name if roommate_order else None,
         suggested_alternative=await find_open_suggestion(session, order, now=now) if can_manage else None,
     )

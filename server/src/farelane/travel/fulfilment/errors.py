@@ -58,6 +58,14 @@ class IncompatibleChangeError(ApiError):
     )
 
 
+class SharedRoomChangeError(ApiError):
+    code = "shared_room_change"
+    message = LocalizedText(
+        en="A shared room can't be changed. Refund it and book again.",
+        zh="合住房间不可变更，请退订后重新预订。",
+    )
+
+
 class NothingToWithdrawError(ApiError):
     code = "nothing_to_withdraw"
     message = LocalizedText(

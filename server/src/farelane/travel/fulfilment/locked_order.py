@@ -2,7 +2,7 @@ from dataclasses import dataclass, replace
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.access import LOCK_USERS
@@ -14,6 +14,7 @@ from farelane.notifications.service import NotificationContent, notify_users
 from farelane.travel.budgets.alerts import send_budget_alert
 from farelane.travel.fulfilment.webhooks import enqueue_order_event
 from farelane.travel.orders.models import HistoryEntry, HistoryEntryKind, Order
+from farelane.travel.orders.shared_rooms import build_room_filter
 
 # The history entries whose ledger entries can have a positive sum.
 SPENDING_HISTORY_KINDS = frozenset(
@@ -37,20 +38,35 @@ class LockedOrder:
 
 
 async def lock_order(session: AsyncSession, order_id: UUID | None, *, now: datetime) -> LockedOrder:
-    traveller_id = select(Order.user_id).where(Order.id == order_id).scalar_subquery()
-    traveller = (await session.scalars(LOCK_USERS.where(User.id == traveller_id))).one()
-    # The order is read by a second statement, whose snapshot starts after the lock is granted.
+    """Lock every employee of the order's booking, by id, since an approval or a room can span them."""
+    booking_id = select(Order.booking_id).where(Order.id == order_id).correlate(None).scalar_subquery()
+    employee_ids = select(Order.user_id).where(Order.booking_id == booking_id)
+    employees = (await session.scalars(LOCK_USERS.where(User.id.in_(employee_ids)).order_by(User.id))).all()
+    # The order is read by a second statement, whose snapshot starts after the locks are granted.
     order = await session.get_one(Order, order_id, populate_existing=True)
-    return LockedOrder(session, order, traveller, now)
+    return LockedOrder(session, order, next(user for user in employees if user.id == order.user_id), now)
 
 
-async def list_locked_legs(locked: LockedOrder) -> list[LockedOrder]:
-    """Return `locked` and, in a transfer, its other leg, in travel order. One lock covers both."""
-    if locked.order.linked_order_id is None:
+async def list_locked_orders(locked: LockedOrder, *conditions: ColumnElement[bool]) -> list[LockedOrder]:
+    """Return the orders of `locked`'s booking that meet `conditions`. Its locks cover all of them."""
+    statement = (
+        select(Order, User)
+        .join(User, User.id == Order.user_id)
+        .where(Order.booking_id == locked.order.booking_id, *conditions)
+        .order_by(Order.id)
+        .execution_options(populate_existing=True)
+    )
+    return [
+        replace(locked, order=order, traveller=user)
+        for order, user in await locked.session.execute(statement)
+    ]
+
+
+async def list_room_orders(locked: LockedOrder) -> list[LockedOrder]:
+    """Return the orders of `locked`'s supplier booking: itself, or both guests' of a shared room."""
+    if locked.order.shared_room_id is None:
         return [locked]
-    linked = await locked.session.get_one(Order, locked.order.linked_order_id, populate_existing=True)
-    legs = [locked, replace(locked, order=linked)]
-    return sorted(legs, key=lambda leg: leg.order.offer.details.city_ids[0] == leg.order.transfer_city_id)
+    return await list_locked_orders(locked, build_room_filter(locked.order))
 
 
 async def record_history(

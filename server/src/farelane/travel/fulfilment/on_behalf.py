@@ -1,4 +1,4 @@
-"""What follows when an admin acts on an employee's order: an audit entry and a notification."""
+"""What follows when someone acts on another employee's order: an audit entry and a notification."""
 
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField, Snapshot

@@ -6,12 +6,14 @@ transaction applies the result. If the result is lost, a lookup fetches it and a
 
 import asyncio
 from collections.abc import Awaitable, Callable
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ColumnElement, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.core.encryption import decrypt_model
 from farelane.runtime import Runtime
@@ -21,28 +23,30 @@ from farelane.suppliers.schemas import (
     CancellationRequest,
     ConfirmationRequest,
     NotFound,
+    OperationResult,
     Passenger,
     Rejection,
     RejectionReason,
     Success,
-    WriteResult,
 )
 from farelane.travel.fulfilment import outcomes
-from farelane.travel.fulfilment.locked_order import LockedOrder, lock_order
+from farelane.travel.fulfilment.locked_order import LockedOrder, list_room_orders, lock_order
 from farelane.travel.orders.models import Amendment, AmendmentKind, Order, SupplierOperation
 from farelane.travel.orders.statuses import AmendmentStatus
 
 # Allows for clock skew, and for a write that the gateway started just before its deadline.
 DEADLINE_MARGIN = timedelta(seconds=30)
-# Returns no row if the operation's result was already applied.
+
+# None if the gateway did not answer.
+CallResult = OperationResult | None
 
 
 @dataclass(frozen=True)
 class SupplierCall:
-    """A stored operation. Pass it to `execute_call` after its transaction has committed."""
+    """A stored operation. Pass it to `execute_calls` after its transaction has committed."""
 
     operation: SupplierOperation
-    send: Callable[[], Awaitable[WriteResult]]
+    send: Callable[[], Awaitable[OperationResult]]
 
 
 def create_operation(
@@ -60,16 +64,21 @@ def create_operation(
     return operation
 
 
-def prepare_booking_call(runtime: Runtime, locked: LockedOrder) -> SupplierCall:
-    operation = create_operation(runtime, locked, amendment_id=None)
+def prepare_booking_call(runtime: Runtime, room: list[LockedOrder]) -> SupplierCall:
+    """`room` is one order, or the orders of a shared room's guests."""
+    operation, order = create_operation(runtime, room[0], amendment_id=None), room[0].order
+    passenger, *roommates = (
+        decrypt_model(runtime.settings, Passenger, locked.order.encrypted_passenger) for locked in room
+    )
     request = BookingRequest(
         operation_id=operation.id,
         deadline=operation.deadline,
-        offer_id=locked.order.offer.id,
-        price_fen=locked.order.offer.price_fen,
-        traveller_paid_fen=locked.order.verdict.traveller_paid_fen,
-        passenger=decrypt_model(runtime.settings, Passenger, locked.order.encrypted_passenger),
-        options=locked.order.options,
+        offer_id=order.offer.id,
+        price_fen=sum(locked.order.offer.price_fen for locked in room),
+        traveller_paid_fen=order.verdict.traveller_paid_fen,
+        passenger=passenger,
+        roommates=roommates,
+        options=order.options,
     )
     return SupplierCall(operation, partial(runtime.gateway.create_booking, request))
 
@@ -80,7 +89,7 @@ def prepare_amendment_call(runtime: Runtime, locked: LockedOrder, amendment: Ame
     request = ConfirmationRequest(
         operation_id=operation.id,
         deadline=operation.deadline,
-        booking_id=locked.order.booking_id,
+        booking_id=locked.order.supplier_booking_id,
         quote_id=amendment.supplier_quote_id,
     )
     gateway = runtime.gateway
@@ -92,63 +101,85 @@ def prepare_cancellation_call(runtime: Runtime, locked: LockedOrder) -> Supplier
     operation = create_operation(runtime, locked, amendment_id=None)
     operation.is_cancellation = True
     request = CancellationRequest(
-        operation_id=operation.id, deadline=operation.deadline, booking_id=locked.order.booking_id
+        operation_id=operation.id, deadline=operation.deadline, booking_id=locked.order.supplier_booking_id
     )
     return SupplierCall(operation, partial(runtime.gateway.cancel_booking, request))
 
 
+def prepare_lookup_call(runtime: Runtime, operation: SupplierOperation) -> SupplierCall:
+    async def fetch_result() -> OperationResult:
+        is_past_deadline = runtime.get_now() > operation.deadline + DEADLINE_MARGIN
+        result = await runtime.gateway.get_operation(operation.id)
+        if isinstance(result, NotFound) and is_past_deadline:
+            return Rejection(reason=RejectionReason.DEADLINE_PASSED)
+        return result
+
+    return SupplierCall(operation, fetch_result)
+
+
+async def list_lookup_calls(
+    runtime: Runtime, session: AsyncSession, order_condition: ColumnElement[bool]
+) -> list[SupplierCall]:
+    """Return a lookup for each open operation of the orders that meet `order_condition`."""
+    operations = await session.scalars(
+        select(SupplierOperation)
+        .join(Order, Order.id == SupplierOperation.order_id)
+        .where(order_condition, SupplierOperation.lookup_due_at.is_not(None))
+    )
+    return [prepare_lookup_call(runtime, operation) for operation in operations]
+
+
+async def send_calls(runtime: Runtime, calls: list[SupplierCall]) -> list[CallResult]:
+    """The operations of one transaction have the same deadline, so their calls run concurrently."""
+
+    async def send_call(call: SupplierCall) -> CallResult:
+        with suppress(SupplierUnavailableError):
+            return await call_supplier(runtime, call.send())
+        return None
+
+    return await asyncio.gather(*map(send_call, calls))
+
+
+async def apply_results(runtime: Runtime, calls: list[SupplierCall], results: list[CallResult]) -> None:
+    """Without a final result an operation stays open, for `look_up_operation` to finish."""
+    for call, result in zip(calls, results, strict=True):
+        if isinstance(result, Success | Rejection):
+            await apply_result(runtime, call.operation, result)
+
+
 async def execute_calls(runtime: Runtime, calls: list[SupplierCall]) -> None:
-    """The legs of a transfer have the same deadline, so their calls run concurrently."""
-    await asyncio.gather(*(execute_call(runtime, call) for call in calls))
-
-
-async def execute_call(runtime: Runtime, call: SupplierCall) -> None:
-    """Without an answer the operation stays open, for `look_up_operation` to finish."""
-    try:
-        result = await call_supplier(runtime, call.send())
-    except SupplierUnavailableError:
-        return
-    if isinstance(result, Success | Rejection):
-        await apply_result(runtime, call.operation, result)
+    await apply_results(runtime, calls, await send_calls(runtime, calls))
 
 
 async def look_up_operation(runtime: Runtime, operation_id: UUID) -> None:
     async with runtime.read_sessions() as session:
         operation = await session.get_one(SupplierOperation, operation_id)
-    is_past_deadline = runtime.get_now() > operation.deadline + DEADLINE_MARGIN
-    try:
-        result = await call_supplier(runtime, runtime.gateway.get_operation(operation_id))
-    except SupplierUnavailableError:
-        return
-    if isinstance(result, NotFound) and is_past_deadline:
-        result = Rejection(reason=RejectionReason.DEADLINE_PASSED)
-    if isinstance(result, Success | Rejection):
-        await apply_result(runtime, operation, result)
+    await execute_calls(runtime, [prepare_lookup_call(runtime, operation)])
 
 
 async def look_up_open_operation(runtime: Runtime, order_id: UUID) -> None:
-    """Finish the open operations of the order and of its other leg, without waiting for the job."""
-    linked_order_id = select(Order.linked_order_id).where(Order.id == order_id).scalar_subquery()
-    statement = select(SupplierOperation.id).where(
-        SupplierOperation.order_id.in_([order_id, linked_order_id]),
-        SupplierOperation.lookup_due_at.is_not(None),
-    )
+    """Finish the order's open operation without waiting for the job."""
     async with runtime.read_sessions() as session:
-        operation_ids = (await session.scalars(statement)).all()
-    await asyncio.gather(*(look_up_operation(runtime, operation_id) for operation_id in operation_ids))
+        calls = await list_lookup_calls(runtime, session, Order.id == order_id)
+    await execute_calls(runtime, calls)
+
+
+async def close_operation(session: AsyncSession, operation: SupplierOperation) -> bool:
+    """Return False if the operation's result was already applied."""
+    closed_id = await session.scalar(
+        update(SupplierOperation)
+        .where(SupplierOperation.id == operation.id, SupplierOperation.lookup_due_at.is_not(None))
+        .values(lookup_due_at=None)
+        .returning(SupplierOperation.id)
+        .execution_options(synchronize_session=False)
+    )
+    return closed_id is not None
 
 
 async def apply_result(runtime: Runtime, operation: SupplierOperation, result: Success | Rejection) -> None:
     async with runtime.sessions.begin() as session:
         locked = await lock_order(session, operation.order_id, now=runtime.get_now())
-        closed_id = await session.scalar(
-            update(SupplierOperation)
-            .where(SupplierOperation.id == operation.id, SupplierOperation.lookup_due_at.is_not(None))
-            .values(lookup_due_at=None)
-            .returning(SupplierOperation.id)
-            .execution_options(synchronize_session=False)
-        )
-        if closed_id is None:
+        if not await close_operation(session, operation):
             return
 
         amendment = await session.get(Amendment, operation.amendment_id) if operation.amendment_id else None
@@ -157,8 +188,10 @@ async def apply_result(runtime: Runtime, operation: SupplierOperation, result: S
         elif isinstance(result, Success) and amendment:
             await outcomes.complete_amendment(locked, amendment, result.booking)
         elif isinstance(result, Success):
-            await outcomes.accept_booking(locked, result.booking)
+            for share in await list_room_orders(locked):
+                await outcomes.accept_booking(share, result.booking)
         elif amendment:
             await outcomes.fail_amendment(locked, amendment, result.reason)
         else:
-            await outcomes.fail_booking(locked, result.reason)
+            for share in await list_room_orders(locked):
+                await outcomes.fail_booking(share, result.reason)

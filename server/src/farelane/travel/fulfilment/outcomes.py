@@ -8,8 +8,14 @@ from farelane.policies.verdicts import keep_budget_exception
 from farelane.supplier_calls import REJECTION_MESSAGES
 from farelane.suppliers.schemas import Booking, BookingStatus, Rejection, RejectionReason, Success
 from farelane.travel.fulfilment import accounting
-from farelane.travel.fulfilment.locked_order import LockedOrder, notify_traveller, record_history
+from farelane.travel.fulfilment.locked_order import (
+    LockedOrder,
+    list_room_orders,
+    notify_traveller,
+    record_history,
+)
 from farelane.travel.orders.models import Amendment, AmendmentKind, HistoryEntryKind
+from farelane.travel.orders.shared_rooms import calculate_share
 from farelane.travel.orders.statuses import (
     BOOKED_STATUS_BY_TYPE,
     AmendmentStatus,
@@ -111,20 +117,22 @@ async def fail_booking(locked: LockedOrder, reason: RejectionReason) -> None:
 
 async def complete_amendment(locked: LockedOrder, amendment: Amendment, booking: Booking) -> None:
     amendment.status = AmendmentStatus.COMPLETED
-    locked.order.booking = booking
-    if amendment.kind is AmendmentKind.REFUND:
-        await complete_refund(locked, amendment)
-    else:
-        await complete_change(locked, amendment)
+    for guest_index, share in enumerate(await list_room_orders(locked)):
+        share.order.booking = booking
+        if amendment.kind is AmendmentKind.CHANGE:
+            await complete_change(share, amendment)
+        elif share.order.shared_room_id:
+            await complete_refund(share, fee_fen=calculate_share(amendment.fee_fen, guest_index))
+        else:
+            await complete_refund(share, fee_fen=amendment.fee_fen)
 
 
-async def complete_refund(locked: LockedOrder, amendment: Amendment) -> None:
+async def complete_refund(locked: LockedOrder, *, fee_fen: int) -> None:
     locked.order.set_status(OrderStatus.REFUNDED)
     locked.order.sync_due_at = None
-    accounting.post_refund(locked, fee_fen=amendment.fee_fen)
+    accounting.post_refund(locked, fee_fen=fee_fen)
     await record_history(locked, HistoryEntryKind.REFUNDED)
-    detail = describe_fee(amendment.fee_fen)
-    notify_traveller(locked, NotificationKind.INFORMATION, title=REFUNDED_TITLE, detail=detail)
+    notify_traveller(locked, NotificationKind.INFORMATION, title=REFUNDED_TITLE, detail=describe_fee(fee_fen))
 
 
 async def complete_change(locked: LockedOrder, amendment: Amendment) -> None:

@@ -1,29 +1,47 @@
 """Orders and changes that wait for approval: requesting it, and ending the wait."""
 
-from datetime import timedelta
+from contextlib import suppress
+from datetime import datetime, timedelta
+
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
+from farelane.approvals.routing import route_approval
 from farelane.approvals.service import close_approval, list_pending_approvals, open_approval
 from farelane.audit.actions import AuditAction
+from farelane.companies.access import lock_user
 from farelane.companies.models import User
 from farelane.core.language import LocalizedText
+from farelane.notifications.models import NotificationKind
 from farelane.policies.schemas import Verdict, Violation
 from farelane.policies.verdicts import reevaluate_offer
 from farelane.runtime import Runtime
-from farelane.suppliers.schemas import ChangeQuote, SupplierOffer
+from farelane.suppliers.details import Details
+from farelane.suppliers.schemas import ChangeQuote
 from farelane.travel.fulfilment import accounting
 from farelane.travel.fulfilment.errors import NothingToWithdrawError, ReasonRequiredError
-from farelane.travel.fulfilment.locked_order import LockedOrder, list_locked_legs, record_history
+from farelane.travel.fulfilment.locked_order import (
+    LockedOrder,
+    list_locked_orders,
+    lock_order,
+    notify_traveller,
+    record_history,
+)
 from farelane.travel.fulfilment.on_behalf import report_action_on_behalf
-from farelane.travel.fulfilment.operations import SupplierCall, prepare_amendment_call, prepare_booking_call
-from farelane.travel.orders.models import Amendment, ChangeTerms, HistoryEntryKind, Order
+from farelane.travel.fulfilment.operations import SupplierCall, prepare_amendment_call
+from farelane.travel.orders.models import Amendment, HistoryEntryKind, Order
 from farelane.travel.orders.queries import build_approval_filter
 from farelane.travel.orders.statuses import AmendmentStatus, CancellationReason, OrderStatus
 
 # How long an approval lasts for a service that has already started, such as tonight's room.
 IMMEDIATE_SERVICE_TIMEOUT = timedelta(minutes=30)
 
-TRANSFER_TITLE = LocalizedText(en="{first}, then {second}", zh="{first}，换乘{second}")
+GROUP_TITLE = LocalizedText(en="{first} and {count} more", zh="{first} 等 {total_count} 个订单")
+ENDED_TITLE = LocalizedText(en="Your order was not approved", zh="你的订单未通过审批")
+ENDED_DETAIL = LocalizedText(
+    en="It was part of {name}'s request, which has ended. Nothing was charged.",
+    zh="该订单属于 {name} 的申请，申请已结束，未产生费用。",
+)
 
 ENDINGS = {
     ApprovalStatus.REJECTED: (CancellationReason.REJECTED, HistoryEntryKind.REJECTED),
@@ -42,50 +60,116 @@ def require_policy_reason(verdict: Verdict, policy_reason: str) -> str:
 
 
 def merge_violations(verdicts: list[Verdict]) -> list[Violation]:
-    """The legs of a transfer can have the same violation, which is listed once."""
+    """The orders of one approval can have the same violation, which is listed once."""
     violations = [violation for verdict in verdicts for violation in verdict.violations]
     return [item for index, item in enumerate(violations) if item not in violations[:index]]
 
 
-async def request_approval(locked: LockedOrder, amendment: Amendment | None = None, *, actor: User) -> None:
-    """Ask for approval of the order with its other leg or, if given, of its change `amendment`."""
-    order, now = locked.order, locked.now
-    orders = [leg.order for leg in await list_locked_legs(locked)]
-    subjects: list[ChangeTerms] | list[Order] = [amendment.get_change()] if amendment else orders
-    details = subjects[0].offer.details
-    title = details.title
-    if len(subjects) > 1:
-        title = TRANSFER_TITLE.interpolate(first=title, second=subjects[1].offer.details.title)
+async def lock_requester(session: AsyncSession, approval: Approval, *, now: datetime) -> User:
+    """The approval of an order also locks the other employees of its booking."""
+    if approval.order_id:
+        return (await lock_order(session, approval.order_id, now=now)).traveller
+    return await lock_user(session, approval.requester_id)
+
+
+def calculate_expiry(details: Details, now: datetime) -> datetime:
+    return details.starts_at if details.starts_at > now else now + IMMEDIATE_SERVICE_TIMEOUT
+
+
+async def request_change_approval(locked: LockedOrder, amendment: Amendment, *, actor: User) -> None:
+    order, change = locked.order, amendment.get_change()
     approval = Approval(
         company_id=order.company_id,
-        kind=ApprovalKind.CHANGE if amendment else ApprovalKind.ORDER,
+        kind=ApprovalKind.CHANGE,
         requester_id=order.user_id,
         excluded_user_ids=list({order.user_id, actor.id}),
         order_id=order.id,
-        amendment_id=amendment.id if amendment else None,
-        title=title,
-        amount_fen=amendment.total_fen if amendment else sum(leg.price_fen for leg in orders),
-        travel_type=details.type,
-        violations=merge_violations([subject.verdict for subject in subjects]),
-        expires_at=details.starts_at if details.starts_at > now else now + IMMEDIATE_SERVICE_TIMEOUT,
-        created_at=now,
+        amendment_id=amendment.id,
+        title=change.offer.details.title,
+        amount_fen=amendment.total_fen,
+        travel_type=order.type,
+        violations=change.verdict.violations,
+        expires_at=calculate_expiry(change.offer.details, locked.now),
+        created_at=locked.now,
     )
-    await open_approval(locked.session, approval, requester=locked.traveller, now=now)
+    await open_approval(locked.session, approval, requester=locked.traveller, now=locked.now)
+
+
+async def group_by_assignees(locked_orders: list[LockedOrder], *, actor: User) -> list[list[LockedOrder]]:
+    employees = {locked.traveller for locked in locked_orders}
+    if len(employees) == 1:
+        return [locked_orders]
+    assignees_by_employee = {
+        employee: frozenset(await route_approval(locked_orders[0].session, employee, [actor.id]))
+        for employee in employees
+    }
+    groups: dict[frozenset[User], list[LockedOrder]] = {}
+    for locked in locked_orders:
+        groups.setdefault(assignees_by_employee[locked.traveller], []).append(locked)
+    return list(groups.values())
+
+
+async def request_order_approvals(locked_orders: list[LockedOrder], *, actor: User) -> None:
+    """Open one approval for each approver concerned. Its requester is the employee of its first order."""
+    for group in await group_by_assignees(locked_orders, actor=actor):
+        first, orders = group[0], [locked.order for locked in group]
+        title = first.order.title
+        if len(orders) > 1:
+            title = GROUP_TITLE.interpolate(first=title, count=len(orders) - 1, total_count=len(orders))
+        approval = Approval(
+            company_id=first.order.company_id,
+            kind=ApprovalKind.ORDER,
+            requester_id=first.traveller.id,
+            excluded_user_ids=list({actor.id, *(order.user_id for order in orders)}),
+            order_id=first.order.id,
+            title=title,
+            amount_fen=sum(order.price_fen for order in orders),
+            travel_type=first.order.type,
+            violations=merge_violations([order.verdict for order in orders]),
+            expires_at=min(calculate_expiry(order.offer.details, first.now) for order in orders),
+            created_at=first.now,
+        )
+        for order in orders:
+            order.approval_id = approval.id
+        await open_approval(first.session, approval, requester=first.traveller, now=first.now)
+
+
+async def cancel_waiting_order(locked: LockedOrder, approval: Approval, *, actor: User | None) -> None:
+    reason, history_kind = ENDINGS[approval.status]
+    locked.order.set_status(OrderStatus.CANCELLED)
+    locked.order.cancellation_reason = reason
+    accounting.set_spent_points(locked, 0)
+    await record_history(locked, history_kind, actor=actor, comment=approval.comment)
+    # The approval itself tells its requester of a rejection or an expiry.
+    if locked.traveller.id != approval.requester_id and locked.traveller is not actor:
+        requester = await locked.session.get_one(User, approval.requester_id)
+        detail = ENDED_DETAIL.interpolate(name=requester.name)
+        notify_traveller(locked, NotificationKind.FAILURE, title=ENDED_TITLE, detail=detail)
 
 
 async def cancel_unapproved(locked: LockedOrder, approval: Approval, *, actor: User | None) -> None:
-    """Cancel the order or change of an `approval` that was rejected, was withdrawn or expired."""
-    reason, history_kind = ENDINGS[approval.status]
+    """Cancel the orders or the change of an `approval` that was rejected, was withdrawn or expired.
+
+    A shared room cannot be booked for one guest, so the other guest's approval is withdrawn too.
+    """
     if approval.amendment_id:
         amendment = await locked.session.get_one(Amendment, approval.amendment_id)
         amendment.status = AmendmentStatus.CANCELLED
-        await record_history(locked, history_kind, actor=actor, comment=approval.comment)
+        await record_history(locked, ENDINGS[approval.status][1], actor=actor, comment=approval.comment)
         return
-    for leg in await list_locked_legs(locked):
-        leg.order.set_status(OrderStatus.CANCELLED)
-        leg.order.cancellation_reason = reason
-        accounting.set_spent_points(leg, 0)
-        await record_history(leg, history_kind, actor=actor, comment=approval.comment)
+    waiting_orders = await list_locked_orders(locked, Order.status == OrderStatus.PENDING_APPROVAL)
+    covered_orders = [waiting for waiting in waiting_orders if waiting.order.approval_id == approval.id]
+    for covered in covered_orders:
+        await cancel_waiting_order(covered, approval, actor=actor)
+    room_ids = {covered.order.shared_room_id for covered in covered_orders} - {None}
+    for roommate in waiting_orders:
+        if (
+            roommate.order.shared_room_id in room_ids
+            and roommate.order.status is OrderStatus.PENDING_APPROVAL
+        ):
+            await cancel_waiting_order(roommate, approval, actor=actor)
+            with suppress(NothingToWithdrawError):
+                await withdraw_pending_approval(roommate, actor=None)
 
 
 async def withdraw_pending_approval(locked: LockedOrder, *, actor: User | None) -> None:
@@ -93,25 +177,13 @@ async def withdraw_pending_approval(locked: LockedOrder, *, actor: User | None) 
     if not approvals:
         raise NothingToWithdrawError
     [approval] = approvals
+    requester = await locked.session.get_one(User, approval.requester_id)
     await close_approval(
-        locked.session, approval, ApprovalStatus.WITHDRAWN, requester=locked.traveller, now=locked.now
+        locked.session, approval, ApprovalStatus.WITHDRAWN, requester=requester, now=locked.now
     )
     await cancel_unapproved(locked, approval, actor=actor)
     if actor:
         report_action_on_behalf(locked, AuditAction.ORDER_WITHDRAWN, actor=actor)
-
-
-def reevaluate_order(order: Order, offer: SupplierOffer) -> Verdict:
-    """Judge the repriced `offer` by the limit and the payment choice that `order` was submitted with."""
-    return reevaluate_offer(order.verdict, offer)
-
-
-def book_approved_order(runtime: Runtime, locked: LockedOrder, offer: SupplierOffer) -> SupplierCall:
-    order = locked.order
-    accounting.reprice_order(locked, offer, reevaluate_order(order, offer))
-    order.lowest_price_fen = min(order.lowest_price_fen, order.price_fen)
-    order.set_status(OrderStatus.PROCESSING)
-    return prepare_booking_call(runtime, locked)
 
 
 def confirm_approved_change(

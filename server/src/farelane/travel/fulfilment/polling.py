@@ -76,12 +76,12 @@ async def sync_orders(runtime: Runtime, order_ids: Sequence[UUID]) -> None:
     async with runtime.read_sessions() as session:
         orders = (await session.scalars(select(Order).where(Order.id.in_(order_ids)))).all()
     bookings = await call_supplier(
-        runtime, runtime.gateway.get_bookings([order.booking_id for order in orders])
+        runtime, runtime.gateway.get_bookings([order.supplier_booking_id for order in orders])
     )
     booking_by_id = {booking.id: booking for booking in bookings}
     unchanged_orders = []
     for order in orders:
-        booking = booking_by_id.get(order.booking_id)
+        booking = booking_by_id.get(order.supplier_booking_id)
         if has_news(order, booking, runtime.get_now()):
             with log_row_failure(order.id):
                 await apply_news(runtime, order, booking)

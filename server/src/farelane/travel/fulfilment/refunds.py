@@ -20,17 +20,27 @@ from farelane.travel.fulfilment.on_behalf import report_action_on_behalf
 from farelane.travel.fulfilment.operations import SupplierCall, prepare_amendment_call
 from farelane.travel.fulfilment.schemas import RefundForm, RefundQuoteView
 from farelane.travel.orders.models import AmendmentKind, HistoryEntryKind
+from farelane.travel.orders.queries import find_roommate_order
+from farelane.travel.orders.transfer_legs import find_active_other_leg
 
 
 async def quote_refund(runtime: Runtime, *, user: User, order_id: UUID) -> RefundQuoteView:
     order = await get_amendable_order(runtime, user=user, order_id=order_id)
-    quote = require_accepted(await call_supplier(runtime, runtime.gateway.quote_refund(order.booking_id)))
+    quote = require_accepted(
+        await call_supplier(runtime, runtime.gateway.quote_refund(order.supplier_booking_id))
+    )
     amendment = await store_quote(runtime, order, quote)
+    async with runtime.read_sessions() as session:
+        roommate_order = await find_roommate_order(session, order)
+        other_leg = await find_active_other_leg(session, order)
+    price_fen = order.price_fen + (roommate_order.price_fen if roommate_order else 0)
     return RefundQuoteView(
         id=amendment.id,
-        price_fen=order.price_fen,
+        price_fen=price_fen,
         fee_fen=quote.fee_fen,
-        refund_fen=order.price_fen - quote.fee_fen,
+        refund_fen=price_fen - quote.fee_fen,
+        roommate_name=roommate_order.passenger_name if roommate_order else None,
+        other_leg_title=other_leg.title if other_leg else None,
         points_returned=order.points_spent,
         points_reversed=order.points_earned,
         expires_at=quote.expires_at,

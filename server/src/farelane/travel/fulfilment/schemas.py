@@ -5,6 +5,7 @@ from uuid import UUID
 from farelane.approvals.schemas import ApprovalProgress
 from farelane.companies.schemas import Person
 from farelane.core.errors import ErrorResponse
+from farelane.core.language import LocalizedText
 from farelane.core.schemas import Message, Name, RequestSchema, ResponseSchema
 from farelane.ledger.models import EntryKind
 from farelane.suppliers.schemas import FeeTier, RejectionReason
@@ -66,6 +67,10 @@ class OrderDetail(OrderView):
     can_cancel_waitlist: bool
     # A cancellation of the waitlist was sent, and its result is not known yet.
     is_cancelling_waitlist: bool
+    # The pending approval also covers other orders, which a withdrawal cancels too.
+    is_approval_shared: bool
+    # The other guest of a shared room.
+    roommate_name: str | None
     # The other leg of a transfer.
     linked_order: OrderView | None
     # This leg is active, but `linked_order` failed or was cancelled and no other train replaces it.
@@ -80,6 +85,10 @@ class RefundQuoteView(ResponseSchema):
     fee_fen: int
     # The price less the fee.
     refund_fen: int
+    # The other guest of a shared room. The refund ends their stay too, and the amounts are the whole room's.
+    roommate_name: str | None
+    # The other leg of a transfer, which stays booked.
+    other_leg_title: LocalizedText | None
     # Spent points that the traveller gets back, and earned points that they lose.
     points_returned: int
     points_reversed: int

@@ -86,7 +86,7 @@ async def apply_booking_state(locked: LockedOrder, booking: Booking) -> None:
     order = locked.order
     if order.status not in BOOKED_STATUSES or booking == order.booking:
         return
-    amendment = await find_latest_amendment(locked.session, order.id)
+    amendment = await find_latest_amendment(locked.session, order)
     amendment_status = amendment.status if amendment else None
     if amendment_status is AmendmentStatus.PROCESSING:
         # The open operation's result comes first. The next sync sees what remains.

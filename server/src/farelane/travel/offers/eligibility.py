@@ -16,6 +16,7 @@ from farelane.supplier_calls import REJECTION_MESSAGES
 from farelane.suppliers.details import CarDetails, Details, MealDetails, TravelType
 from farelane.suppliers.schemas import RejectionReason
 from farelane.travel.offers.schemas import Blocker
+from farelane.travel.travellers.resolution import Traveller
 from farelane.travel.trips.coverage import find_covering_trip
 from farelane.travel.trips.models import Trip
 
@@ -34,6 +35,14 @@ BLOCKER_MESSAGES = {
     Blocker.PASSPORT_REQUIRED: LocalizedText(
         en="Add your mobile number and passport for an international flight.",
         zh="国际航班需先填写手机号和护照。",
+    ),
+    Blocker.SHARED_TRIP_REQUIRED: LocalizedText(
+        en="You can book for a colleague only within a trip that you share, or as their arranger.",
+        zh="只能在共同的行程范围内为同事预订，或由对方将你设为代订人。",
+    ),
+    Blocker.DEPARTS_BEFORE_ARRIVAL: LocalizedText(
+        en="A flight or train departs before the previous one arrives.",
+        zh="后一程的出发时间早于前一程的到达时间。",
     ),
     Blocker.SOLD_OUT: REJECTION_MESSAGES[RejectionReason.SOLD_OUT],
 }
@@ -63,10 +72,14 @@ async def check_eligibility(
     city_ids: list[str],
     start_date: date,
     end_date: date,
+    is_guest: bool = False,
 ) -> Eligibility:
-    trip = await find_covering_trip(
-        session, user_id=user.id, city_ids=city_ids, start_date=start_date, end_date=end_date
-    )
+    """A guest of `user` is on no trip and needs none, because each of their bookings is approved."""
+    trip = None
+    if not is_guest:
+        trip = await find_covering_trip(
+            session, user_id=user.id, city_ids=city_ids, start_date=start_date, end_date=end_date
+        )
     trip_cost_centre_id = trip.cost_centre_id if trip else None
     is_candidate = and_(CostCentre.id.in_([trip_cost_centre_id, user.cost_centre_id]), CostCentre.is_active)
     rows = await session.execute(
@@ -81,12 +94,19 @@ async def check_eligibility(
     rules = policy.to_travel_policy()
     if not is_activated:
         return Eligibility(rules, trip, cost_centre, Blocker.COMPANY_NOT_ACTIVATED)
-    blocker = Blocker.TRIP_REQUIRED if rules.requires_request(travel_type) and not trip else None
+    blocker = (
+        Blocker.TRIP_REQUIRED if rules.requires_request(travel_type) and not (trip or is_guest) else None
+    )
     return Eligibility(rules, trip, cost_centre, blocker)
 
 
 async def check_offer_eligibility(
-    session: AsyncSession, *, user: User, details: Details, last_leg: Details | None = None
+    session: AsyncSession,
+    *,
+    user: User,
+    details: Details,
+    last_leg: Details | None = None,
+    is_guest: bool = False,
 ) -> Eligibility:
     """For a transfer, `details` is the first leg. The transfer city need not be on the trip."""
     last_leg = last_leg or details
@@ -99,4 +119,12 @@ async def check_offer_eligibility(
         city_ids=[details.city_ids[0], last_leg.city_ids[-1]],
         start_date=details.starts_at.date(),
         end_date=ends_at.date(),
+        is_guest=is_guest,
     )
+
+
+def find_traveller_blocker(traveller: Traveller, eligibility: Eligibility) -> Blocker | None:
+    trip_id = eligibility.trip.id if eligibility.trip else None
+    if traveller.shared_trip_ids is not None and trip_id not in traveller.shared_trip_ids:
+        return Blocker.SHARED_TRIP_REQUIRED
+    return eligibility.blocker

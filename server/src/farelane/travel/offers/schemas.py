@@ -8,10 +8,11 @@ from farelane.cities.addresses import PlaceReference
 from farelane.cities.catalog import CityId
 from farelane.cities.places import Latitude, Longitude, PlaceId, StationId
 from farelane.cities.schemas import CitySummary
-from farelane.core.schemas import CalendarDate, ResponseSchema, ShortText
+from farelane.core.schemas import CalendarDate, Name, ResponseSchema, ShortText
 from farelane.policies.schemas import PolicyLimit, Verdict
 from farelane.suppliers.details import Cabin, NamedEntity, TravelType
 from farelane.suppliers.schemas import SupplierOffer
+from farelane.travel.travellers.schemas import MAX_TRAVELLER_COUNT, TravellerReference
 from farelane.travel.trips.schemas import TripReference
 
 MAX_DINER_COUNT = 20
@@ -24,10 +25,15 @@ class SearchParameters(PlaceReference):
     """
 
     type: TravelType
-    # The traveller, if an admin searches for an employee.
+    # The traveller, if it is not the user. `traveller_ids` names several employees or guests instead.
     employee_id: UUID | None = None
-    # The order that the chosen offer would change. Its traveller replaces `employee_id`.
+    traveller_ids: list[UUID] = Field(default=[], max_length=MAX_TRAVELLER_COUNT)
+    # A room's limit is then the sum of the first two travellers' limits.
+    shares_room: bool = False
+    # The order that the chosen offer would change. Its passenger replaces the travellers.
     changed_order_id: UUID | None = None
+    # The offer chosen for the previous leg of an itinerary. Departures before its arrival are omitted.
+    previous_offer_id: Name | None = None
     origin_city_id: CityId | None = None
     destination_city_id: CityId | None = None
     # A station replaces its city in a train search, and limits the results to that station.
@@ -64,6 +70,8 @@ class Blocker(StrEnum):
     TRAVELLER_DETAILS_REQUIRED = "traveller_details_required"
     PASSPORT_REQUIRED = "passport_required"
     SOLD_OUT = "sold_out"
+    SHARED_TRIP_REQUIRED = "shared_trip_required"
+    DEPARTS_BEFORE_ARRIVAL = "departs_before_arrival"
 
 
 class ExcessOption(ResponseSchema):
@@ -118,3 +126,5 @@ class SearchResponse(ResponseSchema):
     limit: PolicyLimit
     trip: TripReference | None
     blocker: Blocker | None
+    # The first traveller whom `blocker` concerns.
+    blocked_traveller: TravellerReference | None

@@ -1,22 +1,21 @@
 from farelane.companies.models import User
 from farelane.policies.agreements import get_agreement_codes
-from farelane.policies.verdicts import get_limit
 from farelane.runtime import Runtime
 from farelane.supplier_calls import SupplierUnavailableError
 from farelane.suppliers.details import MealDetails, SeatAvailability, get_availability
 from farelane.suppliers.schemas import HotelQuery, SupplierOffer, TrainQuery
 from farelane.travel.budgets.checks import find_budgeted_cost_centre, find_remaining_budget
 from farelane.travel.offers.connections import Connection
-from farelane.travel.offers.eligibility import check_eligibility
+from farelane.travel.offers.groups import check_group_eligibility
 from farelane.travel.offers.hotels import arrange_hotels
-from farelane.travel.offers.parties import resolve_parties
 from farelane.travel.offers.schemas import SearchParameters, SearchResponse
-from farelane.travel.offers.store import store_offers
+from farelane.travel.offers.store import get_stored_offer, store_offers
 from farelane.travel.offers.supplier_queries import parse_query
-from farelane.travel.offers.supplier_search import fetch_connections, fetch_offers
+from farelane.travel.offers.supplier_search import OfferFilters, fetch_connections, fetch_offers
 from farelane.travel.offers.transfers import store_transfer
 from farelane.travel.offers.views import apply_change_budget, apply_order_budget, build_offer_view
 from farelane.travel.orders.queries import get_managed_order
+from farelane.travel.travellers.resolution import get_order_traveller, resolve_travellers
 
 
 def get_sort_key(offer: SupplierOffer) -> int:
@@ -24,22 +23,22 @@ def get_sort_key(offer: SupplierOffer) -> int:
 
 
 async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParameters) -> SearchResponse:
-    parties = await resolve_parties(runtime, actor=user, employee_id=parameters.employee_id)
     parsed = parse_query(parameters, runtime.get_now())
     async with runtime.read_sessions() as session:
-        changed_order = (
-            await get_managed_order(session, user=user, order_id=parameters.changed_order_id)
-            if parameters.changed_order_id
-            else None
+        traveller_ids = [*parameters.traveller_ids, *filter(None, [parameters.employee_id])]
+        travellers = await resolve_travellers(
+            session, booker=user, traveller_ids=traveller_ids, now=runtime.get_now()
         )
-        eligibility = await check_eligibility(
-            session,
-            user=changed_order.traveller if changed_order else parties.traveller,
-            travel_type=parameters.type,
-            city_ids=parsed.city_ids,
-            start_date=parsed.start_date,
-            end_date=parsed.end_date,
-        )
+        changed_order = None
+        if parameters.changed_order_id:
+            changed_order = await get_managed_order(session, user=user, order_id=parameters.changed_order_id)
+            travellers = [await get_order_traveller(session, changed_order)]
+        group = await check_group_eligibility(session, travellers, parsed, shares_room=parameters.shares_room)
+        eligibility = group.strictest
+        earliest_start = None
+        if parameters.previous_offer_id:
+            previous = await get_stored_offer(session, user=user, offer_id=parameters.previous_offer_id)
+            earliest_start = previous.offer.details.ends_at
         agreement_codes = await get_agreement_codes(
             session, company_id=user.company_id, travel_type=parameters.type, travel_date=parsed.start_date
         )
@@ -50,11 +49,8 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
         )
         budget = await find_remaining_budget(session, cost_centre, now=runtime.get_now())
 
-    station_ids = {
-        "origin_station_id": parameters.origin_station_id,
-        "destination_station_id": parameters.destination_station_id,
-    }
-    result = await fetch_offers(runtime, parsed.query, agreement_codes=agreement_codes, **station_ids)
+    filters = OfferFilters(parameters.origin_station_id, parameters.destination_station_id, earliest_start)
+    result = await fetch_offers(runtime, parsed.query, agreement_codes=agreement_codes, filters=filters)
     offers = sorted(result.offers, key=get_sort_key)
     available_offers = [
         offer for offer in offers if get_availability(offer.details) is SeatAvailability.AVAILABLE
@@ -66,7 +62,7 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
         available_offers or result.sales_open_at or changed_order
     ):
         connections, has_failed_leg = await fetch_connections(
-            runtime, parsed.query, agreement_codes=agreement_codes, **station_ids
+            runtime, parsed.query, agreement_codes=agreement_codes, filters=filters
         )
     if has_failed_leg and not offers and not connections:
         raise SupplierUnavailableError
@@ -84,6 +80,7 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
         for offer in stored
     ]
     for view in views:
+        group.adjust_view(view)
         if changed_order:
             apply_change_budget(view, budget, order=changed_order)
         else:
@@ -94,15 +91,10 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
         transfers=transfers,
         are_transfers_incomplete=has_failed_leg,
         sales_open_at=result.sales_open_at,
-        limit=get_limit(
-            eligibility.rules,
-            parameters.type,
-            parsed.city_ids,
-            start_date=parsed.start_date,
-            night_count=(parsed.end_date - parsed.start_date).days,
-        ),
-        trip=eligibility.trip,
-        blocker=eligibility.blocker,
+        limit=group.limit,
+        trip=None if group.blocker else eligibility.trip,
+        blocker=group.blocker,
+        blocked_traveller=group.blocked_traveller,
     )
     if isinstance(parsed.query, HotelQuery):
         arrange_hotels(response, parsed.query)

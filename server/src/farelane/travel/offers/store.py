@@ -111,12 +111,23 @@ async def require_agreement(session: AsyncSession, offer: SupplierOffer, *, comp
 
 async def requote_offer(runtime: Runtime, *, user: User, stored: StoredOffer) -> StoredOffer:
     """Get the current price of `stored` and store it under a new offer id, with the rest of its search."""
-    offer = require_accepted(await call_supplier(runtime, runtime.gateway.reprice_offer(stored.offer.id)))
-    lowest_price_fen = min(stored.lowest_price_fen, offer.price_fen)
-    async with runtime.sessions.begin() as session:
+    async with runtime.read_sessions() as session:
         siblings = await list_sibling_offers(session, user=user, offer_id=stored.id)
-        offers = [offer, *(sibling.offer for sibling in siblings)]
+    offers = [stored.offer, *(sibling.offer for sibling in siblings)]
+    return await store_repriced_offer(runtime, offers, user=user, lowest_price_fen=stored.lowest_price_fen)
+
+
+async def store_repriced_offer(
+    runtime: Runtime, offers: list[SupplierOffer], *, user: User, lowest_price_fen: int
+) -> StoredOffer:
+    """Store `offers` as a search, the first of them at its current price, and return that one."""
+    offer = require_accepted(await call_supplier(runtime, runtime.gateway.reprice_offer(offers[0].id)))
+    async with runtime.sessions.begin() as session:
         fresh, *_ = store_offers(
-            session, offers, user=user, lowest_price_fen=lowest_price_fen, now=runtime.get_now()
+            session,
+            [offer, *offers[1:]],
+            user=user,
+            lowest_price_fen=min(lowest_price_fen, offer.price_fen),
+            now=runtime.get_now(),
         )
     return fresh

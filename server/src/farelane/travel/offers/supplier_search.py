@@ -1,7 +1,8 @@
 """The gateway searches behind one GET /offers."""
 
 import asyncio
-from datetime import timedelta
+from dataclasses import dataclass, replace
+from datetime import datetime, timedelta
 from functools import cache
 from itertools import chain
 
@@ -10,7 +11,7 @@ from farelane.cities.distances import compute_distance_km
 from farelane.cities.schemas import City, CityTier
 from farelane.runtime import Runtime
 from farelane.supplier_calls import SupplierUnavailableError, call_supplier
-from farelane.suppliers.details import TrainDetails
+from farelane.suppliers.details import Details, TrainDetails
 from farelane.suppliers.schemas import (
     CarQuery,
     RateType,
@@ -29,12 +30,21 @@ MAX_CONNECTION_COUNT = 10
 SECOND_LEG_DAY_COUNT = 3
 
 
-def matches_stations(offer: SupplierOffer, *, origin_id: str | None, destination_id: str | None) -> bool:
-    details = offer.details
-    return not isinstance(details, TrainDetails) or (
-        origin_id in (None, details.departure.station.id)
-        and destination_id in (None, details.arrival.station.id)
-    )
+@dataclass(frozen=True)
+class OfferFilters:
+    """What a search applies itself, because the gateway's query lacks it."""
+
+    origin_station_id: str | None = None
+    destination_station_id: str | None = None
+    earliest_start: datetime | None = None
+
+    def matches(self, details: Details) -> bool:
+        if self.earliest_start and details.starts_at < self.earliest_start:
+            return False
+        return not isinstance(details, TrainDetails) or (
+            self.origin_station_id in (None, details.departure.station.id)
+            and self.destination_station_id in (None, details.arrival.station.id)
+        )
 
 
 async def fetch_offers(
@@ -42,8 +52,7 @@ async def fetch_offers(
     query: SearchQuery,
     *,
     agreement_codes: dict[str, str],
-    origin_station_id: str | None = None,
-    destination_station_id: str | None = None,
+    filters: OfferFilters | None = None,
 ) -> SearchResult:
     """Search the gateway, and drop offers that differ from `query` and rates without an agreement code."""
     request = SearchRequest(query=query, agreement_codes=agreement_codes)
@@ -52,7 +61,7 @@ async def fetch_offers(
         offer
         for offer in result.offers
         if (offer.rate_type is not RateType.AGREEMENT or offer.supplier.id in agreement_codes)
-        and matches_stations(offer, origin_id=origin_station_id, destination_id=destination_station_id)
+        and (filters is None or filters.matches(offer.details))
         and (not isinstance(query, CarQuery) or answers_car_query(offer.details, query))
     ]
     if not offers and result.failed_suppliers:
@@ -82,8 +91,7 @@ async def fetch_connections(
     query: TrainQuery,
     *,
     agreement_codes: dict[str, str],
-    origin_station_id: str | None,
-    destination_station_id: str | None,
+    filters: OfferFilters,
 ) -> tuple[list[Connection], bool]:
     """Return the best connections, and whether the search of any leg failed.
 
@@ -91,11 +99,11 @@ async def fetch_connections(
     """
     failed_queries: list[TrainQuery] = []
 
-    async def fetch_leg(changes: dict[str, object], **station_ids: str | None) -> list[SupplierOffer]:
+    async def fetch_leg(changes: dict[str, object], leg_filters: OfferFilters) -> list[SupplierOffer]:
         leg_query = query.model_copy(update=changes)
         try:
             return (
-                await fetch_offers(runtime, leg_query, agreement_codes=agreement_codes, **station_ids)
+                await fetch_offers(runtime, leg_query, agreement_codes=agreement_codes, filters=leg_filters)
             ).offers
         except SupplierUnavailableError:
             failed_queries.append(leg_query)
@@ -103,12 +111,13 @@ async def fetch_connections(
 
     hub_ids = list_hub_ids(query)
     first_searches = [
-        fetch_leg({"destination_city_id": hub_id}, origin_station_id=origin_station_id) for hub_id in hub_ids
+        fetch_leg({"destination_city_id": hub_id}, replace(filters, destination_station_id=None))
+        for hub_id in hub_ids
     ]
     second_searches = [
         fetch_leg(
             {"origin_city_id": hub_id, "departure_date": query.departure_date + timedelta(days=day_offset)},
-            destination_station_id=destination_station_id,
+            replace(filters, origin_station_id=None),
         )
         for hub_id in hub_ids
         for day_offset in range(SECOND_LEG_DAY_COUNT)

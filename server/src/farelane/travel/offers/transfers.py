@@ -1,19 +1,34 @@
-"""Stores and shows transfers. A transfer's id is the offer ids of its two legs."""
+"""Stores and shows transfers, and keeps their legs connected."""
 
 from datetime import datetime, timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
+from farelane.core.language import LocalizedText
 from farelane.policies.schemas import TravelPolicy
+from farelane.suppliers.schemas import SupplierOffer
 from farelane.travel.budgets.checks import RemainingBudget
 from farelane.travel.offers.connections import SHORT_CONNECTION_THRESHOLD, Connection, get_train_details
 from farelane.travel.offers.schemas import OfferView, TransferView
-from farelane.travel.offers.store import OfferNotFoundError, StoredOffer, get_stored_offer, store_offers
+from farelane.travel.offers.store import store_offers
 from farelane.travel.offers.views import apply_order_budget, build_offer_view
+from farelane.travel.orders.models import Order
+from farelane.travel.orders.overlaps import ScheduleConflictError
+from farelane.travel.orders.transfer_legs import is_first_leg
 
 SEPARATOR = "_"
 MINUTE = timedelta(minutes=1)
+
+
+class MissedConnectionError(ScheduleConflictError):
+    code = "missed_connection"
+    message = LocalizedText(
+        en="This doesn't connect with {title}, running from {departure:%Y-%m-%d %H:%M} to {arrival:%H:%M}. "
+        "Allow 20 minutes, or 2 hours between stations, or change or refund that ticket first.",
+        zh="与另一程无法衔接：{title}，{departure:%Y-%m-%d %H:%M} 发车，{arrival:%H:%M} 到达。"
+        "同站换乘需留 20 分钟，异站需留 2 小时，也可先改签或退掉另一程。",
+    )
 
 
 def build_transfer_view(first: OfferView, second: OfferView) -> TransferView:
@@ -55,11 +70,11 @@ def store_transfer(
     return build_transfer_view(first, second)
 
 
-async def get_stored_legs(session: AsyncSession, *, user: User, transfer_id: str) -> list[StoredOffer]:
-    first_id, _, second_id = transfer_id.partition(SEPARATOR)
-    legs = [
-        await get_stored_offer(session, user=user, offer_id=offer_id) for offer_id in (first_id, second_id)
-    ]
-    if not Connection(*(leg.offer for leg in legs)).is_valid():
-        raise OfferNotFoundError
-    return legs
+def find_missed_connection(offer: SupplierOffer, other_leg: Order | None) -> MissedConnectionError | None:
+    """Return the refusal if `offer` and `other_leg` break the connection rule of their transfer."""
+    if other_leg is None:
+        return None
+    legs = (other_leg.offer, offer) if is_first_leg(other_leg) else (offer, other_leg.offer)
+    return (
+        None if Connection(*legs).is_valid() else MissedConnectionError(other_leg.id, other_leg.offer.details)
+    )

@@ -45,8 +45,8 @@ def apply_filter(statement: Select[Row], order_filter: OrderFilter) -> Select[Ro
     if order_filter.type:
         statement = statement.where(Order.type == order_filter.type)
     if order_filter.statuses:
-        statement = statement.where(match_constants(Order.status, order_filter.statuses))
-    return statement
+        return statement.where(match_constants(Order.status, order_filter.statuses))
+    return statement.where(Order.status != OrderStatus.REPRICED)
 
 
 async def list_own_orders(

@@ -26,7 +26,8 @@ from farelane.ledger.models import NET_COST_FEN, LedgerEntry
 from farelane.policies.inputs import PolicyInput, build_policy_input
 from farelane.policies.schemas import Verdict
 from farelane.suppliers.details import TravelType
-from farelane.suppliers.schemas import Booking, BookingOptions, RejectionReason, SupplierOffer
+from farelane.suppliers.schemas import Booking as SupplierBooking
+from farelane.suppliers.schemas import BookingOptions, RejectionReason, SupplierOffer
 from farelane.travel.orders.statuses import TRANSITIONS, AmendmentStatus, CancellationReason, OrderStatus
 
 ROUTE_KEY = Computed(
@@ -39,6 +40,7 @@ SEARCH_TEXT = Computed(
 )
 # With these in an index, the search of a company's orders reads neither the table nor its JSON values.
 SEARCH_COLUMNS = ["user_id", "type", "status", "search_text"]
+GUEST_TITLE = LocalizedText(en="{title} (guest: {name})", zh="{title}（访客：{name}）")
 
 
 class Alternative(ResponseSchema):
@@ -52,6 +54,16 @@ class Alternative(ResponseSchema):
     saving_fen: int
 
 
+class Booking(TenantRecord, kw_only=True):
+    """What one checkout ordered: one order for each item and traveller. Its id is that of its first order."""
+
+    __tablename__ = "bookings"
+    __table_args__ = (UniqueConstraint("id", "company_id"), create_tenant_foreign_key("booker_id", "users"))
+
+    booker_id: Mapped[UUID]
+    created_at: Mapped[datetime]
+
+
 class Order(TenantRecord, kw_only=True):
     __tablename__ = "orders"
     __table_args__ = (
@@ -62,7 +74,9 @@ class Order(TenantRecord, kw_only=True):
         create_tenant_foreign_key("cost_centre_id", "cost_centres"),
         create_tenant_foreign_key("department_id", "departments"),
         create_tenant_foreign_key("legal_entity_id", "legal_entities"),
-        create_tenant_foreign_key("linked_order_id", "orders"),
+        create_tenant_foreign_key("booking_id", "bookings"),
+        create_tenant_foreign_key("guest_id", "guests"),
+        create_tenant_foreign_key("approval_id", "approvals", closes_cycle=True),
         CheckConstraint("points_spent BETWEEN 0 AND price_fen / 2", name="points_spent"),
         Index("ix_orders_search_columns", "company_id", "id", postgresql_include=SEARCH_COLUMNS),
         Index(None, "ends_at", "company_id"),
@@ -70,11 +84,21 @@ class Order(TenantRecord, kw_only=True):
         Index(None, "user_id", "ends_at"),
         Index(None, "fee_warning_due_at", postgresql_where=text("fee_warning_due_at IS NOT NULL")),
         Index(None, "cost_centre_id", "status"),
+        Index(None, "approval_id", postgresql_where=text("approval_id IS NOT NULL")),
+        Index(None, "shared_room_id", postgresql_where=text("shared_room_id IS NOT NULL")),
         Index(None, "sync_due_at", postgresql_where=text("sync_due_at IS NOT NULL")),
     )
 
     reference: Mapped[str]
+    booking_id: Mapped[UUID] = mapped_column(index=True)
+    # The employee who answers for the cost. They are also the passenger, unless there is a guest.
     user_id: Mapped[UUID]
+    guest_id: Mapped[UUID | None] = mapped_column(default=None)
+    guest_name: Mapped[str | None] = mapped_column(default=None)
+    # The approval that the order waited for, which can cover other orders of the booking.
+    approval_id: Mapped[UUID | None] = mapped_column(default=None)
+    # In a shared room, the id of its first guest's order.
+    shared_room_id: Mapped[UUID | None] = mapped_column(default=None)
     trip_id: Mapped[UUID | None] = mapped_column(index=True)
     status: Mapped[OrderStatus]
     cancellation_reason: Mapped[CancellationReason | None] = mapped_column(default=None)
@@ -124,10 +148,9 @@ class Order(TenantRecord, kw_only=True):
     )
     # Whether a train's paper ticket joins the company's monthly batch.
     mail_to_company: Mapped[bool] = mapped_column(default=False, server_default="false")
-    # The other leg of a transfer, and the city where the two legs meet.
-    linked_order_id: Mapped[UUID | None] = mapped_column(default=None)
+    # For a leg of a transfer, the city where the two legs meet.
     transfer_city_id: Mapped[str | None] = mapped_column(default=None)
-    booking: Mapped[Booking | None] = mapped_column(PydanticJson(Booking), default=None)
+    booking: Mapped[SupplierBooking | None] = mapped_column(PydanticJson(SupplierBooking), default=None)
     sync_due_at: Mapped[datetime | None] = mapped_column(default=None)
     fee_warning_due_at: Mapped[datetime | None] = mapped_column(default=None)
     # The latest fee boundary of the current offer that the traveller was warned of.
@@ -139,7 +162,11 @@ class Order(TenantRecord, kw_only=True):
     traveller: Mapped[User] = relationship(viewonly=True, lazy="raise", init=False)
 
     @property
-    def booking_id(self) -> str:
+    def passenger_name(self) -> str:
+        return self.guest_name or self.traveller.name
+
+    @property
+    def supplier_booking_id(self) -> str:
         if self.booking is None:
             raise ValueError(f"order_id={self.id} has no supplier booking in status={self.status}")
         return self.booking.id
@@ -149,7 +176,8 @@ class Order(TenantRecord, kw_only=True):
         self.verdict = verdict
         self.policy_input = build_policy_input(offer, verdict.flight_context)
         self.type = offer.details.type
-        self.title = offer.details.title
+        title = offer.details.title
+        self.title = GUEST_TITLE.interpolate(title=title, name=self.guest_name) if self.guest_id else title
         self.price_fen = offer.price_fen - verdict.traveller_paid_fen
         self.cap_fen = verdict.cap_fen
         self.in_policy = verdict.in_policy

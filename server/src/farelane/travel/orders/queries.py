@@ -1,17 +1,18 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy import ColumnElement, Result, Select, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, with_expression
 
-from farelane.approvals.models import Approval, ApprovalKind
+from farelane.approvals.models import Approval
 from farelane.companies.access import build_visibility_filter
 from farelane.companies.models import User
-from farelane.companies.permissions import Permission, has_permission
 from farelane.core.errors import ForbiddenError, require_found
+from farelane.profiles.queries import build_arrangement_filter
 from farelane.travel.orders.models import ORDER_NET_COST_FEN, Alternative, Amendment, Order, SupplierOperation
 from farelane.travel.orders.rules import is_on_sale
+from farelane.travel.orders.shared_rooms import build_room_filter
 from farelane.travel.orders.statuses import (
     ACTIVE_STATUSES,
     BOOKED_STATUSES,
@@ -21,8 +22,9 @@ from farelane.travel.orders.statuses import (
 )
 
 
-def can_manage_order(user: User, order: Order) -> bool:
-    return user.id == order.user_id or has_permission(user, Permission.MANAGE_ORDERS)
+def build_managed_filter(user: User) -> ColumnElement[bool]:
+    """Match the orders that `user` may refund, change or withdraw."""
+    return and_(Order.company_id == user.company_id, build_arrangement_filter(user, Order.user_id))
 
 
 def is_amendable(order: Order, latest_amendment: Amendment | None) -> bool:
@@ -39,11 +41,10 @@ def select_orders() -> Select[Order]:
 
 
 def select_visible_orders(viewer: User) -> Select[Order]:
-    return select_orders().where(
-        build_visibility_filter(
-            viewer, company_id=Order.company_id, user_id=Order.user_id, department_id=Order.department_id
-        )
+    is_visible = build_visibility_filter(
+        viewer, company_id=Order.company_id, user_id=Order.user_id, department_id=Order.department_id
     )
+    return select_orders().where(or_(is_visible, build_managed_filter(viewer)))
 
 
 async def get_visible_order(session: AsyncSession, *, viewer: User, order_id: UUID) -> Order:
@@ -51,17 +52,27 @@ async def get_visible_order(session: AsyncSession, *, viewer: User, order_id: UU
 
 
 async def get_managed_order(session: AsyncSession, *, user: User, order_id: UUID) -> Order:
-    """Return an order that `user` may refund, change or withdraw."""
-    order = await get_visible_order(session, viewer=user, order_id=order_id)
-    if not can_manage_order(user, order):
+    statement = (
+        select_visible_orders(user).add_columns(build_managed_filter(user)).where(Order.id == order_id)
+    )
+    rows: Result[Order, bool] = await session.execute(statement)
+    order, is_managed = require_found(rows.first())
+    if not is_managed:
         raise ForbiddenError
     return order
 
 
-async def find_latest_amendment(session: AsyncSession, order_id: UUID) -> Amendment | None:
-    """Return the refund or change that was requested last. Quotes are not requests."""
+async def find_roommate_order(session: AsyncSession, order: Order) -> Order | None:
+    if order.shared_room_id is None:
+        return None
+    return await session.scalar(select_orders().where(build_room_filter(order), Order.id != order.id))
+
+
+async def find_latest_amendment(session: AsyncSession, order: Order) -> Amendment | None:
+    """Return the refund or change that was requested last, by either guest of a shared room."""
     statement = select(Amendment).where(
-        Amendment.order_id == order_id, Amendment.status != AmendmentStatus.QUOTED
+        Amendment.order_id.in_(select(Order.id).where(build_room_filter(order))),
+        Amendment.status != AmendmentStatus.QUOTED,
     )
     # An open amendment is the latest, even if another host's clock gave an older one a later time.
     is_open = Amendment.status.in_(OPEN_AMENDMENT_STATUSES)
@@ -69,11 +80,8 @@ async def find_latest_amendment(session: AsyncSession, order_id: UUID) -> Amendm
 
 
 def build_approval_filter(order: Order | type[Order]) -> ColumnElement[bool]:
-    """A transfer has one approval, which is stored on its first leg. The class gives a correlated filter."""
-    if order.linked_order_id is None:
-        return Approval.order_id == order.id
-    is_shared = and_(Approval.order_id == order.linked_order_id, Approval.kind == ApprovalKind.ORDER)
-    return or_(Approval.order_id == order.id, is_shared)
+    """Match the approvals of the order and of its changes. The class gives a correlated filter."""
+    return or_(Approval.id == order.approval_id, Approval.order_id == order.id)
 
 
 async def is_cancelling_waitlist(session: AsyncSession, order: Order) -> bool:
@@ -85,12 +93,6 @@ async def is_cancelling_waitlist(session: AsyncSession, order: Order) -> bool:
     return await session.scalar(statement) is not None
 
 
-async def find_linked_order(session: AsyncSession, order: Order) -> Order | None:
-    if order.linked_order_id is None:
-        return None
-    return await session.scalar(select_orders().where(Order.id == order.linked_order_id))
-
-
 async def find_open_suggestion(session: AsyncSession, order: Order, *, now: datetime) -> Alternative | None:
     """Return the alternative attached to `order`'s rejection, unless it is off sale or already ordered."""
     alternative = order.alternative if order.is_alternative_suggested else None
@@ -98,6 +100,7 @@ async def find_open_suggestion(session: AsyncSession, order: Order, *, now: date
         return None
     later_offers = select(Order.offer).where(
         Order.user_id == order.user_id,
+        Order.guest_id.is_not_distinct_from(order.guest_id),
         Order.id > order.id,
         Order.type == order.type,
         Order.status.in_(ACTIVE_STATUSES),

@@ -1,10 +1,12 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
 from farelane.auth.dependencies import CurrentAdmin, CurrentUser
 from farelane.core.pagination import Page, PageQuery
 from farelane.core.schemas import ShortText
+from farelane.profiles.queries import get_arranged_employee
 from farelane.runtime import ReadSession
 from farelane.travel.orders import listing
 from farelane.travel.orders.schemas import OrderView
@@ -30,6 +32,14 @@ async def list_company_orders(
 
 @router.get("")
 async def list_orders(
-    user: CurrentUser, order_filter: OrderFilterQuery, page: PageQuery, session: ReadSession
+    user: CurrentUser,
+    order_filter: OrderFilterQuery,
+    page: PageQuery,
+    session: ReadSession,
+    employee_id: UUID | None = None,
 ) -> Page[OrderView]:
-    return await listing.list_own_orders(session, user=user, order_filter=order_filter, page=page)
+    """List the user's orders or, for an arranger or an admin, those of `employee_id`."""
+    owner = (
+        await get_arranged_employee(session, arranger=user, employee_id=employee_id) if employee_id else user
+    )
+    return await listing.list_own_orders(session, user=owner, order_filter=order_filter, page=page)

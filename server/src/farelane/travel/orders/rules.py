@@ -23,8 +23,10 @@ def is_refundable(order: Order, now: datetime) -> bool:
 
 
 def is_changeable(order: Order, now: datetime) -> bool:
-    """A train ticket is changed once, until the end of its day of travel."""
+    """A train ticket is changed once, until the end of its day of travel. A shared room is only refunded."""
     details = order.offer.details
+    if order.shared_room_id:
+        return False
     if order.type is TravelType.TRAIN:
         return order.revision == 0 and get_local_date(details.city_ids[0], now) <= details.starts_at.date()
     return order.type in (TravelType.FLIGHT, TravelType.HOTEL) and now < order.starts_at

@@ -18,7 +18,11 @@ class OrderView(ResponseSchema):
     status: OrderStatus
     cancellation_reason: CancellationReason | None
     failure_reason: RejectionReason | None
+    booking_id: UUID
+    # The employee who answers for the cost. The passenger is the guest, if there is one.
     traveller: Person
+    guest_id: UUID | None
+    guest_name: str | None
     trip_id: UUID | None
     offer: SupplierOffer
     verdict: Verdict
@@ -32,8 +36,11 @@ class OrderView(ResponseSchema):
     cost_centre_name: str | None
     options: BookingOptions
     mail_to_company: bool
-    # The other leg of a transfer.
-    linked_order_id: UUID | None
+    # The orders that waited for one approval, or that share one room, have the same id here.
+    approval_id: UUID | None
+    shared_room_id: UUID | None
+    # Set for a leg of a transfer.
+    transfer_city_id: str | None
     booking: Booking | None
     confirmed_at: datetime | None
     created_at: datetime

@@ -14,6 +14,8 @@ class OrderStatus(StrEnum):
     REFUNDED = "refunded"
     CANCELLED = "cancelled"
     FAILED = "failed"
+    # The supplier changed the price, and the booker was shown the new one. Lists omit such an order.
+    REPRICED = "repriced"
 
 
 class CancellationReason(StrEnum):
@@ -58,6 +60,7 @@ TRANSITIONS: dict[OrderStatus, set[OrderStatus]] = {
         OrderStatus.TICKETED,
         OrderStatus.WAITLISTED,
         OrderStatus.FAILED,
+        OrderStatus.REPRICED,
     },
     OrderStatus.WAITLISTED: {OrderStatus.CONFIRMED, OrderStatus.TICKETED, OrderStatus.CANCELLED},
     OrderStatus.CONFIRMED: {OrderStatus.CHANGED, OrderStatus.REFUNDED, OrderStatus.CANCELLED},
@@ -66,4 +69,5 @@ TRANSITIONS: dict[OrderStatus, set[OrderStatus]] = {
     OrderStatus.REFUNDED: set(),
     OrderStatus.CANCELLED: set(),
     OrderStatus.FAILED: set(),
+    OrderStatus.REPRICED: set(),
 }

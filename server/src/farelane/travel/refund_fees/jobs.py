@@ -62,7 +62,7 @@ async def process_fee_warning(runtime: Runtime, order_id: UUID) -> None:
     async with runtime.sessions.begin() as session:
         locked = await lock_order(session, order_id, now=runtime.get_now())
         order = locked.order
-        amendment = await find_latest_amendment(session, order_id)
+        amendment = await find_latest_amendment(session, locked.order)
         if amendment and amendment.status is AmendmentStatus.PROCESSING:
             # The refund or change can make the warning obsolete. The row is retried when its lease ends.
             return

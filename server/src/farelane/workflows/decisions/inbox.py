@@ -12,7 +12,7 @@ from farelane.core.errors import require_found
 from farelane.core.pagination import Page, PageRequest, fetch_newest_first
 from farelane.expenses.detail import find_claim_detail
 from farelane.travel.orders.models import Amendment, Order
-from farelane.travel.orders.queries import find_linked_order, select_orders
+from farelane.travel.orders.queries import select_orders
 from farelane.travel.trips.queries import find_shared_trip
 from farelane.workflows.decisions.schemas import ApprovalDetail, ApprovalView, InboxFilter
 
@@ -46,6 +46,7 @@ async def get_approval_detail(session: AsyncSession, *, viewer: User, approval_i
     trip_id = order.trip_id if order else approval.trip_id
     claim_id = approval.claim_id
     requested_order = None if approval.amendment_id else order
+    covered_orders = select_orders().where(Order.approval_id == approval.id).order_by(Order.id)
     deciders = await list_pending_deciders(session, approval)
     return ApprovalDetail(
         **dict(ApprovalView.model_validate(approval)),
@@ -56,7 +57,7 @@ async def get_approval_detail(session: AsyncSession, *, viewer: User, approval_i
         excess_fen=max(0, requested_order.price_fen - requested_order.cap_fen) if requested_order else 0,
         alternative=requested_order.alternative if requested_order else None,
         is_alternative_suggested=requested_order is not None and requested_order.is_alternative_suggested,
-        linked_order=await find_linked_order(session, order) if order and not approval.amendment_id else None,
+        orders=(await session.scalars(covered_orders)).all() if requested_order else [],
         claim=await find_claim_detail(session, viewer=viewer, claim_id=claim_id) if claim_id else None,
         amendment=await session.get(Amendment, approval.amendment_id) if approval.amendment_id else None,
     )

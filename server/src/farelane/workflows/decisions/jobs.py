@@ -4,14 +4,13 @@ from uuid import UUID
 from farelane.approvals.models import Approval, ApprovalStatus
 from farelane.approvals.routing import list_eligible_deciders
 from farelane.approvals.service import close_approval, describe_request
-from farelane.companies.access import lock_user
 from farelane.companies.models import Role
 from farelane.core.language import LocalizedText
 from farelane.due_rows import RowQueue, process_due_rows
 from farelane.notifications.service import notify_users
 from farelane.runtime import Runtime
 from farelane.travel.fulfilment.locked_order import lock_order
-from farelane.travel.fulfilment.pending_approval import cancel_unapproved
+from farelane.travel.fulfilment.pending_approval import cancel_unapproved, lock_requester
 
 APPROVAL_CHECKS = RowQueue(
     name="approval_checks", due_at=Approval.check_due_at, retry_delay=timedelta(minutes=1), batch_size=20
@@ -29,7 +28,7 @@ async def check_approval(runtime: Runtime, approval_id: UUID) -> None:
     now = runtime.get_now()
     async with runtime.sessions.begin() as session:
         approval = await session.get_one(Approval, approval_id)
-        requester = await lock_user(session, approval.requester_id)
+        requester = await lock_requester(session, approval, now=now)
         await session.refresh(approval)
         if approval.status is not ApprovalStatus.PENDING:
             return

@@ -58,8 +58,8 @@ class ApprovalDetail(ApprovalView, ApprovalProgress):
     # The trip to decide, or the trip of the order. None for a rejected trip that is a draft again.
     trip: TripView | None
     order: OrderView | None
-    # The second leg of a transfer, which the same decision covers.
-    linked_order: OrderView | None
+    # Every order that the decision covers, starting with `order`. Empty for a change.
+    orders: list[OrderView]
     amendment: AmendmentView | None
     # None for a claim that was deleted or is a draft again.
     claim: ClaimDetail | None

@@ -13,7 +13,6 @@ from farelane.approvals.service import close_approval
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField
 from farelane.audit.service import Subject, record_audit_entry
-from farelane.companies.access import lock_user
 from farelane.companies.models import User
 from farelane.expenses.payments import apply_claim_decision
 from farelane.policies.schemas import Violation
@@ -26,7 +25,11 @@ from farelane.travel.fulfilment import outcomes
 from farelane.travel.fulfilment.approved_orders import RepricedOrders, book_approved_orders, reprice_orders
 from farelane.travel.fulfilment.locked_order import lock_order, record_history
 from farelane.travel.fulfilment.operations import SupplierCall, execute_calls
-from farelane.travel.fulfilment.pending_approval import cancel_unapproved, confirm_approved_change
+from farelane.travel.fulfilment.pending_approval import (
+    cancel_unapproved,
+    confirm_approved_change,
+    lock_requester,
+)
 from farelane.travel.orders.models import Amendment, HistoryEntryKind, Order
 from farelane.travel.orders.rules import calculate_change_total
 from farelane.travel.trips.models import TripStatus
@@ -87,7 +90,7 @@ async def decide_approval(runtime: Runtime, *, decider: User, approval_id: UUID,
     calls: list[SupplierCall] = []
     async with runtime.sessions.begin() as session:
         now = runtime.get_now()
-        requester = await lock_user(session, approval.requester_id)
+        requester = await lock_requester(session, approval, now=now)
         approval = await get_decidable_approval(session, approval_id, decider=decider, now=now)
         if repricing:
             approval.amount_fen = repricing.amount_fen
@@ -134,11 +137,12 @@ async def reprice_subject(runtime: Runtime, approval_id: UUID, *, decider: User)
         order = await session.get_one(Order, approval.order_id)
         amendment = await session.get(Amendment, approval.amendment_id) if approval.amendment_id else None
     if amendment is None:
-        result = await reprice_orders(runtime, order)
-        terms = approval if isinstance(result, Rejection) else result
-        return Repricing(result, terms.amount_fen, terms.violations)
+        result = await reprice_orders(runtime, approval_id)
+        return Repricing(result, result.amount_fen, result.violations)
     change = amendment.get_change()
-    quote = await call_supplier(runtime, runtime.gateway.quote_change(order.booking_id, change.offer.id))
+    quote = await call_supplier(
+        runtime, runtime.gateway.quote_change(order.supplier_booking_id, change.offer.id)
+    )
     if isinstance(quote, Rejection):
         return Repricing(quote, approval.amount_fen, approval.violations)
     violations = reevaluate_offer(change.verdict, quote.offer).violations
@@ -151,8 +155,8 @@ async def apply_approval(
     """Return the supplier calls for an approved order or change: none if it is no longer available."""
     locked = await lock_order(session, approval.order_id, now=runtime.get_now())
     result = repricing.result
-    if isinstance(result, RepricedOrders) or (isinstance(result, Rejection) and not approval.amendment_id):
-        return await book_approved_orders(runtime, locked, result, decider=decider, comment=approval.comment)
+    if isinstance(result, RepricedOrders):
+        return await book_approved_orders(runtime, locked, approval, result, decider=decider)
     await record_history(locked, HistoryEntryKind.APPROVED, actor=decider, comment=approval.comment)
     amendment = await session.get_one(Amendment, approval.amendment_id)
     if isinstance(result, ChangeQuote):

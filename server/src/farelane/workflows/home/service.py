@@ -48,7 +48,12 @@ async def list_upcoming_trips(session: AsyncSession, *, user: User, now: datetim
 async def find_next_order(session: AsyncSession, *, user: User, now: datetime) -> Order | None:
     return await session.scalar(
         select_orders()
-        .where(Order.user_id == user.id, match_constants(Order.status, BOOKED_STATUSES), Order.ends_at > now)
+        .where(
+            Order.user_id == user.id,
+            Order.guest_id.is_(None),
+            match_constants(Order.status, BOOKED_STATUSES),
+            Order.ends_at > now,
+        )
         .order_by(Order.starts_at)
         .limit(1)
     )

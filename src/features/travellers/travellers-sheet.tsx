@@ -1,0 +1,143 @@
+import { type ReactNode, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Avatar } from '@/components/avatar';
+import { Banner, ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { OptionRow } from '@/components/option-row';
+import { Sheet } from '@/components/sheet';
+import { ColleaguePicker } from '@/features/employees/colleague-picker';
+import { useTranslation } from '@/locales/use-translation';
+import type { Traveller } from '@/navigation/routes';
+import { usePermissionCheck, useProfile } from '@/session/profile-context';
+import { useColors } from '@/theme/use-colors';
+
+import { useBookableTravellers } from './queries';
+
+/** The server enforces the limit. */
+const MAX_TRAVELLER_COUNT = 9;
+
+interface TravellersSheetProps {
+  travellers: Traveller[];
+  onSelect(travellers: Traveller[]): void;
+  /** `travellers` is undefined if the user has not changed the selection. */
+  onOpenGuest(guestId: string | undefined, travellers: Traveller[] | undefined): void;
+  onClose(): void;
+}
+
+export function TravellersSheet({
+  travellers,
+  onSelect,
+  onOpenGuest,
+  onClose,
+}: TravellersSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { id: userId, name: userName } = useProfile();
+  const canBookForAnyone = usePermissionCheck()('manage_orders');
+  const { data, error, isLoading, refetch } = useBookableTravellers();
+  const [changedSelection, setSelection] = useState<Traveller[]>();
+  const [isSearching, setIsSearching] = useState(false);
+  const selection = changedSelection ?? travellers;
+  const selectedIds = selection.map(({ id }) => id);
+  const isOverLimit = selection.length > MAX_TRAVELLER_COUNT;
+
+  function toggleTraveller({ id, name, is_guest }: Traveller): void {
+    const others = selection.filter((traveller) => traveller.id !== id);
+    setSelection(selectedIds.includes(id) ? others : [...others, { id, name, is_guest }]);
+  }
+
+  const describeAll = (
+    people: Traveller[] = [],
+    description?: string,
+  ): (Traveller & { description?: string })[] => people.map((person) => ({ ...person, description }));
+  const options = [
+    ...describeAll([{ id: userId, name: userName }], t('travellers.sheet.you')),
+    ...describeAll(data?.arranged_employees, t('travellers.sheet.arranged')),
+    ...describeAll(data?.trip_companions, t('travellers.sheet.companion')),
+    ...describeAll(
+      data?.guests.map(({ id, name }) => ({ id, name, is_guest: true })),
+      t('travellers.guests.label'),
+    ),
+    ...describeAll([...travellers, ...selection]),
+  ].filter((option, index, all) => all.findIndex(({ id }) => id === option.id) === index);
+
+  const footer = (
+    <>
+      {isOverLimit && (
+        <Banner tone="warning" message={t('travellers.sheet.limit', { count: MAX_TRAVELLER_COUNT })} />
+      )}
+      <Button
+        title={t('common.done')}
+        isDisabled={selection.length === 0 || isOverLimit}
+        onPress={() => onSelect(selection)}
+      />
+    </>
+  );
+  const title = t('travellers.sheet.title');
+  if (isSearching) {
+    return (
+      <ColleaguePicker
+        title={title}
+        control="checkbox"
+        selectedIds={selectedIds}
+        footer={footer}
+        onPressColleague={toggleTraveller}
+        onClose={() => setIsSearching(false)}
+      />
+    );
+  }
+  return (
+    <Sheet title={title} footer={footer} onClose={onClose}>
+      <View>
+        {options.map((option) => (
+          <View key={option.id} className="flex-row items-center">
+            <View className="flex-1">
+              <OptionRow
+                control="checkbox"
+                label={option.name}
+                description={option.description}
+                leading={<Avatar name={option.name} />}
+                isSelected={selectedIds.includes(option.id)}
+                onPress={() => toggleTraveller(option)}
+              />
+            </View>
+            {option.is_guest && (
+              <Button
+                variant="link"
+                size="small"
+                className="-mr-3 px-3"
+                title={t('common.edit')}
+                accessibilityLabel={t('travellers.guests.editNamed', { name: option.name })}
+                onPress={() => onOpenGuest(option.id, selection)}
+              />
+            )}
+          </View>
+        ))}
+      </View>
+      {isLoading && <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />}
+      <ErrorBanner error={error} onRetry={refetch} />
+      <View className="flex-row flex-wrap gap-3">
+        {canBookForAnyone && (
+          <Button
+            variant="outline"
+            size="small"
+            className="grow"
+            icon="search"
+            title={t('travellers.sheet.findEmployee')}
+            onPress={() => setIsSearching(true)}
+          />
+        )}
+        <Button
+          variant="outline"
+          size="small"
+          className="grow"
+          icon="person-add"
+          title={t('travellers.guests.add')}
+          onPress={() => onOpenGuest(undefined, changedSelection)}
+        />
+      </View>
+      {!canBookForAnyone && <Banner tone="muted" message={t('travellers.sheet.hint')} />}
+    </Sheet>
+  );
+}
