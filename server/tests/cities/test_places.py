@@ -48,3 +48,15 @@ async def test_city_centre_is_nearer_than_the_station_that_shares_its_coordinate
     place = (await admin.get_json("/places/nearest", latitude=31.378, longitude=120.954))["place"]
 
     assert place["id"] == "kunshan-city-centre"
+
+
+@pytest.mark.parametrize(
+    ("latitude", "longitude", "expected_city_id"),
+    [(31.38, 121.25, "shanghai"), (31.45, 121.11, "taicang"), (31.3, 121.05, "kunshan")],
+)
+async def test_suburb_belongs_to_the_large_city_and_a_neighbour_keeps_its_own_area(
+    admin, latitude, longitude, expected_city_id
+):
+    nearest = await admin.get_json("/places/nearest", latitude=latitude, longitude=longitude)
+
+    assert nearest["place"]["city"]["id"] == expected_city_id

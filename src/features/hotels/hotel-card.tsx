@@ -35,7 +35,7 @@ export const HotelCard = memo(function HotelCard({ view, distance, onSelect }: H
       <View className="w-[30%]">
         <HotelCover hotel={hotel} className="flex-1" />
         {view.is_lowest_price && (
-          <View className="absolute left-0 top-0 rounded-br-field bg-success px-2.5 py-0.5">
+          <View className="absolute left-0 top-0 rounded-br-field bg-success px-1.5 py-0.5">
             <Text className="font-bold text-caption text-on-primary">{t('offers.lowestPrice')}</Text>
           </View>
         )}

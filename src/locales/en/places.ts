@@ -11,7 +11,7 @@ export const places = {
   empty: 'No place matches',
   emptyHint: 'Try the name of a city, or of an airport, station or district near you.',
   metres: '%{distance} m',
-  searchAddress: 'Address, airport or station',
+  searchAddress: 'Address or place',
   currentLocation: 'My location',
   city: 'Change city, %{city}',
   booked: 'From your bookings',

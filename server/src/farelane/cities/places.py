@@ -9,7 +9,7 @@ from pydantic import AfterValidator, Field
 
 from farelane.cities.catalog import get_city, iterate_cities
 from farelane.cities.distances import compute_distance_metres
-from farelane.cities.schemas import City, CitySummary, Coordinates, Location, LocationKind
+from farelane.cities.schemas import City, CitySummary, CityTier, Coordinates, Location, LocationKind
 from farelane.core.errors import ApiError, FieldValueError
 from farelane.core.language import LocalizedText
 
@@ -17,6 +17,8 @@ MAX_RESULT_COUNT = 20
 MAX_NEAREST_DISTANCE_METRES = 60_000
 # Exceeds `MAX_NEAREST_DISTANCE_METRES`.
 MAX_NEAREST_LATITUDE_DEGREES = 0.6
+# A large city's suburb can be nearer to a small neighbour's centre than to the city's own places.
+DISTANCE_FACTORS = {CityTier.TIER_1: 0.6, CityTier.TIER_2: 0.6}
 
 UNKNOWN_PLACE = LocalizedText(en="Choose a place from the list.", zh="请从列表中选择地点。")
 UNKNOWN_STATION = LocalizedText(en="Choose a station from the list.", zh="请从列表中选择车站。")
@@ -43,6 +45,7 @@ class IndexEntry(NamedTuple):
     city_id: str
     latitude: float
     longitude: float
+    distance_factor: float
     search_text: str
 
 
@@ -86,6 +89,7 @@ def get_place_index() -> dict[str, IndexEntry]:
             city.id,
             location.coordinates.latitude,
             location.coordinates.longitude,
+            DISTANCE_FACTORS.get(city.tier, 1),
             build_search_text(location, city),
         )
         for city in iterate_cities()
@@ -131,15 +135,17 @@ def search_locations(text: str, *, city_id: str | None) -> list[Location]:
 
 def get_nearest_location(coordinates: Coordinates) -> Location:
     # A district follows the station that shares its coordinates in the index, and must win the tie.
-    candidates = [
-        entry
+    distance_by_entry = {
+        entry: compute_distance_metres(coordinates, entry)
         for entry in reversed(get_place_index().values())
         if abs(entry.latitude - coordinates.latitude) < MAX_NEAREST_LATITUDE_DEGREES
+    }
+    entries = [
+        entry for entry, distance in distance_by_entry.items() if distance <= MAX_NEAREST_DISTANCE_METRES
     ]
-    nearest = min(candidates, key=lambda entry: compute_distance_metres(coordinates, entry), default=None)
-    if nearest is None or compute_distance_metres(coordinates, nearest) > MAX_NEAREST_DISTANCE_METRES:
+    if not entries:
         raise OutsideServiceAreaError
-    return get_location(nearest.id)
+    return get_location(min(entries, key=lambda entry: distance_by_entry[entry] * entry.distance_factor).id)
 
 
 def validate_place_id(place_id: str) -> str:
