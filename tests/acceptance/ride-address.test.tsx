@@ -113,7 +113,7 @@ test('an airport pickup booked from a flight follows its delay', async () => {
   await addTravellerDetails(user);
   const flight = await bookFlight(user);
   const app = await launchApp(server, user, `orders/${flight.id}`);
-  await press(/^Book an airport pickup/);
+  await press(/Book an airport pickup/);
   await findControl(`Drop-off: ${HOTEL_NAME}`);
   const ride = await requestCheapestRide(user);
   const delayedTime = new Date(Date.parse(ride.booking.ride_status.estimated_pickup_time) + 40 * 60_000);
