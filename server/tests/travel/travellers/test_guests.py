@@ -158,3 +158,8 @@ async def test_only_the_host_books_for_a_guest(admin, guest):
     )
 
     assert get_error(response) == (404, "not_found")
+
+
+@pytest.mark.usefixtures("guest_order")
+async def test_guests_airports_are_not_among_the_hosts_places(traveller):
+    assert (await traveller.get_json("/me/places"))["booked"] == []

@@ -62,6 +62,7 @@ async def list_booked_places(
         select(Order.offer)
         .where(
             Order.user_id == user.id,
+            Order.guest_id.is_(None),
             Order.type.in_([TravelType.FLIGHT, TravelType.TRAIN, TravelType.HOTEL]),
             Order.status.in_(BOOKED_STATUSES),
             Order.ends_at > now - PERIOD_AFTER_END,
@@ -84,6 +85,7 @@ async def list_booked_places(
 async def list_airport_pickups(session: AsyncSession, *, user: User, now: datetime) -> list[AirportPickup]:
     statement = select(Order.id, Order.offer).where(
         Order.user_id == user.id,
+        Order.guest_id.is_(None),
         Order.type == TravelType.CAR,
         Order.status.in_(ACTIVE_STATUSES),
         Order.ends_at > now - PERIOD_AFTER_END,
