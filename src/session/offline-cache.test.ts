@@ -1,4 +1,4 @@
-import { serializeCache } from './offline-cache';
+import { serializeCache, UPCOMING_ORDERS_KEY } from './offline-cache';
 
 function createQuery(dataUpdatedAt, characterCount) {
   return { queryKey: ['orders', dataUpdatedAt], state: { dataUpdatedAt, data: '星'.repeat(characterCount) } };
@@ -18,6 +18,14 @@ test("a large cache stays below Android's limit of 2 MB", () => {
 
 test('the oldest query is dropped first', () => {
   expect(listKeptTimestamps([1, 3, 2].map((timestamp) => createQuery(timestamp, 300_000)))).toEqual([3, 2]);
+});
+
+test('the upcoming orders outlast newer queries', () => {
+  const upcomingOrders = { ...createQuery(1, 300_000), queryKey: UPCOMING_ORDERS_KEY };
+
+  expect(listKeptTimestamps([upcomingOrders, createQuery(2, 300_000), createQuery(3, 300_000)])).toEqual([
+    1, 3,
+  ]);
 });
 
 test('an oversized query does not displace older ones', () => {

@@ -1,21 +1,30 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { hashKey, type QueryKey } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 /** Orders and trips, Home's selection of them, and the account that they belong to. */
 export const OFFLINE_RESOURCES = ['orders', 'trips', 'home', 'account'] as const;
+export const UPCOMING_ORDERS_KEY = ['orders', 'upcoming'] as const;
 const STORAGE_KEY = 'offline-cache';
 /** Android cannot read back a value above 2 MB, and a UTF-16 code unit takes up to 3 bytes in UTF-8. */
 const MAX_CACHE_LENGTH = 650_000;
 
-/** Keeps the most recently fetched queries that fit in `MAX_CACHE_LENGTH`. */
+/** The app cannot start offline without the account. */
+function isEssential({ queryKey }: { queryKey: QueryKey }): boolean {
+  return queryKey[0] === 'account' || hashKey(queryKey) === hashKey(UPCOMING_ORDERS_KEY);
+}
+
+/** Keeps the essential queries, then the most recently fetched ones that fit in `MAX_CACHE_LENGTH`. */
 export function serializeCache({ clientState, ...client }: PersistedClient): string {
-  const newestFirst = [...clientState.queries].sort(
-    (left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt,
+  const byPriority = [...clientState.queries].sort(
+    (left, right) =>
+      Number(isEssential(right)) - Number(isEssential(left)) ||
+      right.state.dataUpdatedAt - left.state.dataUpdatedAt,
   );
   let remainingLength = MAX_CACHE_LENGTH;
-  const queries = newestFirst.filter((query) => {
+  const queries = byPriority.filter((query) => {
     const { length } = JSON.stringify(query);
     if (length > remainingLength) return false;
     remainingLength -= length;

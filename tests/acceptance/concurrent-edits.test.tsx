@@ -58,6 +58,28 @@ test('adding a domain does not restore one that another admin removed', async ()
   });
 });
 
+test('a report that is saved under a new name keeps the first', async () => {
+  const admin = await createAdmin(server);
+  await launchApp(server, admin);
+  await press('Profile');
+  await press('Admin console');
+  await press(/Spend, savings and compliance/);
+  await press('Saved reports');
+  await press('Customise a report');
+
+  for (const name of ['First', 'Second']) {
+    await press('Save report');
+    await typeText('Report name', name);
+    await press('Save');
+    await expectText(name);
+  }
+
+  expect((await admin.api.get('/reports/views')).map((view) => view.name).sort()).toEqual([
+    'First',
+    'Second',
+  ]);
+});
+
 test('a claim that was deleted on another phone loses its content and buttons', async () => {
   const { traveller } = await createCompany(server);
   const claim = await createClaim(traveller, { is_draft: true, purpose: 'Client visit' });

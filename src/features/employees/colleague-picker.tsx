@@ -19,6 +19,8 @@ interface ColleaguePickerProps {
   includesInvited?: boolean;
   /** Lists everyone, whatever their role and status. Only admins may. */
   includesLeavers?: boolean;
+  /** Lists the travellers in the user's reports, leavers included. */
+  isInReports?: boolean;
   control: 'radio' | 'checkbox';
   selectedIds: string[];
   onPressColleague(colleague: Colleague): void;
@@ -30,6 +32,7 @@ export function ColleaguePicker({
   roles,
   includesInvited,
   includesLeavers,
+  isInReports,
   control,
   selectedIds,
   onPressColleague,
@@ -39,12 +42,18 @@ export function ColleaguePicker({
   const [text, setText] = useState('');
   const search = useDebouncedValue(text.trim());
   const query = usePagedQuery<Colleague>(
-    ['colleagues', search, roles, includesInvited, includesLeavers],
+    ['colleagues', search, roles, includesInvited, includesLeavers, isInReports],
     (cursor) =>
       includesLeavers
         ? api.get('/admin/employees', { query: { search, cursor } })
         : api.get('/colleagues', {
-            query: { search, role: roles, includes_invited: includesInvited, cursor },
+            query: {
+              search,
+              role: roles,
+              includes_invited: includesInvited,
+              is_in_reports: isInReports,
+              cursor,
+            },
           }),
   );
   return (

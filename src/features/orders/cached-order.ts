@@ -13,6 +13,7 @@ interface CachedOrder {
 
 function listEmbeddedOrders(resource: unknown, data: object): OrderView[] {
   if (resource === 'orders' && 'pages' in data) return flattenPages(data as InfiniteData<Page<OrderView>>);
+  if (resource === 'orders' && Array.isArray(data)) return data as OrderView[];
   if (resource === 'trips' && 'orders' in data) return (data as TripDetail).orders;
   const nextOrder = resource === 'home' ? (data as Home).next_order : null;
   return nextOrder ? [nextOrder] : [];

@@ -1,9 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
+
 import { api } from '@/api/client';
 import type { OrderStatus, OrderView, TravelType } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
+import { UPCOMING_ORDERS_KEY } from '@/session/offline-cache';
 
-import { BOOKED_STATUSES, OPEN_STATUSES } from './order-status';
+import { ACTIVE_STATUSES, BOOKED_STATUSES, OPEN_STATUSES } from './order-status';
 
 export const STATUSES_BY_GROUP = {
   booked: BOOKED_STATUSES,
@@ -35,12 +38,30 @@ function useOrderPages(filter: OrderFilter): PagedQuery<OrderView> {
   );
 }
 
-/** Online, the server applies `filter`. Offline, it is applied to the cached pages of the unfiltered list. */
+async function fetchUpcomingOrders(cursor?: string): Promise<OrderView[]> {
+  const page = await api.get('/orders', {
+    query: { cursor, is_upcoming: true, status: ACTIVE_STATUSES, limit: 100 },
+  });
+  return page.next_cursor ? [...page.items, ...(await fetchUpcomingOrders(page.next_cursor))] : page.items;
+}
+
+/**
+ * Online, the server applies `filter`. Offline, it is applied to the cached pages of the unfiltered list and to
+ * every upcoming order, which can be older than those pages.
+ */
 export function useOrderList(filter: OrderFilter): PagedQuery<OrderView> {
   const isOnline = useIsOnline();
   const allOrders = useOrderPages({});
+  const upcomingOrders = useQuery({
+    queryKey: UPCOMING_ORDERS_KEY,
+    queryFn: () => fetchUpcomingOrders(),
+  }).data;
   const filteredOrders = useOrderPages(isOnline ? filter : {});
   if (isOnline) return filteredOrders;
-  if (!allOrders.data) return allOrders;
-  return { ...allOrders, data: allOrders.data.filter((order) => matchesFilter(order, filter)) };
+  if (!allOrders.data && !upcomingOrders) return allOrders;
+  const orderById = new Map(
+    [...(allOrders.data ?? []), ...(upcomingOrders ?? [])].map((order) => [order.id, order]),
+  );
+  const data = [...orderById.values()].filter((order) => matchesFilter(order, filter));
+  return { ...allOrders, data } as PagedQuery<OrderView>;
 }

@@ -71,6 +71,7 @@ export function DefinitionBar({ definition, currentDates, onChange }: Definition
       )}
       {sheet === 'travellers' && (
         <ColleaguePicker
+          isInReports
           title={t('reports.filters.travellers')}
           control="checkbox"
           selectedIds={travellerIds}

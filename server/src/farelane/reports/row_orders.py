@@ -22,6 +22,8 @@ def select_order_spend(scope: ReportScope, query: ReportRowQuery) -> Select[*tup
         statement = statement.where(build_department_filter(scope.company.id, [query.group_key]))
     elif query.group_by:
         statement = statement.where(build_key_column(query.group_by) == query.group_key)
+    if query.is_counted_only:
+        statement = statement.having(func.bool_or(ReportEntry.is_counted))
     return statement.group_by(ReportEntry.order_id).order_by(ReportEntry.order_id.desc())
 
 

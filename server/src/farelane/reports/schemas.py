@@ -77,6 +77,8 @@ class ReportRowQuery(ReportFilters):
 
     group_by: Grouping | None = None
     group_key: Annotated[str, Field(max_length=200), AfterValidator(reject_nul)] = ""
+    # Only the orders in `order_count`, without refunded ones and those with only a fee in the period.
+    is_counted_only: bool = False
 
 
 class ReportOrdersQuery(ReportRowQuery):

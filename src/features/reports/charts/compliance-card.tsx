@@ -40,7 +40,7 @@ export function ComplianceCard({
   ];
   const scale = getBarScale(violations.map((violation) => violation.order_count));
   const openOrders = (title: string, filters: ReportRowQuery): void =>
-    navigation.navigate('ReportOrders', { title, query: { ...period, ...filters } });
+    navigation.navigate('ReportOrders', { title, query: { ...period, ...filters, is_counted_only: true } });
   return (
     <ChartCard
       title={t('reports.charts.compliance')}

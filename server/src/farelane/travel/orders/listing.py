@@ -1,6 +1,7 @@
 """The filters of an employee's order list and of the company's."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Annotated, TypeVar
 from uuid import UUID
 
@@ -12,6 +13,7 @@ from farelane.companies.models import User
 from farelane.companies.search import build_person_filter
 from farelane.core.database import match_constants
 from farelane.core.pagination import Page, PageRequest, fetch_newest_first, fetch_page, restrict_to_page
+from farelane.runtime import AppRuntime
 from farelane.suppliers.details import TravelType
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import select_orders
@@ -25,14 +27,17 @@ Row = TypeVar("Row")
 class OrderFilter:
     type: TravelType | None
     statuses: frozenset[OrderStatus]
+    ends_after: datetime | None
 
 
 async def get_order_filter(
+    runtime: AppRuntime,
     travel_type: Annotated[TravelType | None, Query(alias="type")] = None,
     status: Annotated[list[OrderStatus] | None, Query()] = None,
+    is_upcoming: bool = False,
 ) -> OrderFilter:
     """FastAPI would call the class itself in a thread."""
-    return OrderFilter(travel_type, frozenset(status or ()))
+    return OrderFilter(travel_type, frozenset(status or ()), runtime.get_now() if is_upcoming else None)
 
 
 def build_search_filter(term: str, *, company_id: UUID) -> ColumnElement[bool]:
@@ -42,6 +47,8 @@ def build_search_filter(term: str, *, company_id: UUID) -> ColumnElement[bool]:
 
 
 def apply_filter(statement: Select[Row], order_filter: OrderFilter) -> Select[Row]:
+    if order_filter.ends_after:
+        statement = statement.where(Order.ends_at > order_filter.ends_after)
     if order_filter.type:
         statement = statement.where(Order.type == order_filter.type)
     if order_filter.statuses:

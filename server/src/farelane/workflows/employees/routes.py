@@ -3,17 +3,21 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from farelane.auth.dependencies import CurrentAdmin, CurrentUser
 from farelane.auth.rate_limits import RateLimit, count_request
 from farelane.companies.access import lock_company
 from farelane.companies.models import IS_CURRENT_EMPLOYEE, EmployeeStatus, Role, User
+from farelane.companies.permissions import Permission, has_permission
+from farelane.core.errors import ForbiddenError
 from farelane.core.idempotency import Idempotency
 from farelane.core.pagination import Page, PageQuery
 from farelane.core.schemas import ShortText
+from farelane.ledger.models import ReportEntry
 from farelane.profiles.schemas import EmployeeView
 from farelane.profiles.service import select_employees
+from farelane.reports.scope import build_team_filter
 from farelane.runtime import AppRuntime, ReadSession, Transaction
 from farelane.workflows.employees import activation, overview, service
 from farelane.workflows.employees.schemas import (
@@ -37,9 +41,17 @@ async def list_colleagues(
     search: ShortText = "",
     role: Annotated[list[Role] | None, Query()] = None,
     includes_invited: bool = False,
+    is_in_reports: bool = False,
 ) -> Page[Colleague]:
-    """An invited colleague can be chosen as an approver, but not as a traveller."""
+    """An invited colleague can be chosen as an approver, but not as a traveller.
+
+    `is_in_reports` lists those who have an order in the caller's reports instead, leavers included.
+    """
     is_listed = IS_CURRENT_EMPLOYEE if includes_invited else User.is_active
+    if is_in_reports:
+        if not has_permission(user, Permission.VIEW_REPORTS):
+            raise ForbiddenError
+        is_listed = exists().where(ReportEntry.user_id == User.id, build_team_filter(user))
     statement = select(User).where(is_listed, User.role.in_(role or Role))
     if search:
         statement = statement.where(service.build_colleague_filter(user.company_id, search))
