@@ -154,6 +154,9 @@ export const ROUTE_STEPS: Record<RouteName, Step[]> = {
   ReportOrders: [createOrder, ...followFromConsole(REPORTS_ROW, 'Customise a report', 'All orders')],
 
   Approvals: followFromHome('Profile', 'Approvals'),
+  Delegation: followFromHome('Profile', 'Approvals', 'Delegate while away'),
+  ApprovalChains: followFromConsole('Approval chains'),
+  ApprovalChainEditor: followFromConsole('Approval chains', /^Trip request/),
   ApprovalDetail: openLink(`approvals/${ANY_ID}`),
   Notifications: followFromHome('Notifications'),
   Points: followFromHome('Profile', /Points$|Points\W+$/),

@@ -23,6 +23,8 @@ from tests.workflows.organisation import factories as organisation
 
 # Their rows come from the bundled list or the gateway, not from the database.
 STATIC_LIST_PATHS = {"/cities", "/places", "/rides/features", "/admin/suppliers"}
+# These have one row for each kind of approval.
+STATIC_LIST_PATHS |= {"/admin/approval-chains", "/me/approval-paths"}
 
 
 def is_list_model(model):

@@ -41,8 +41,12 @@ ADMINS = Rule("admins", (FORBIDDEN, FORBIDDEN, ALLOWED, FORBIDDEN, FORBIDDEN), (
 FINANCE = Rule("finance and admins", (FORBIDDEN, FORBIDDEN, ALLOWED, FORBIDDEN, ALLOWED), ())
 REPORT_READERS = Rule("approvers, finance and admins", (FORBIDDEN, ALLOWED, ALLOWED, FORBIDDEN, ALLOWED), ())
 SUPPORT_STAFF = Rule("agents and admins", (FORBIDDEN, FORBIDDEN, ALLOWED, ALLOWED, FORBIDDEN), ())
-# Finance sees the request, and its decision is refused as a conflict.
-DECIDERS = Rule("approver and admins, never the owner", (NOT_FOUND, ALLOWED, ALLOWED, NOT_FOUND, ALLOWED), ())
+DECIDERS = Rule(
+    "approver and admins, never the owner", (NOT_FOUND, ALLOWED, ALLOWED, NOT_FOUND, FORBIDDEN), ()
+)
+APPROVING_ROLES = Rule(
+    "roles that can be asked to decide", (FORBIDDEN, ALLOWED, ALLOWED, FORBIDDEN, ALLOWED), ()
+)
 RECORD_READERS = Rule(
     "owner, approver, finance and admins", (NOT_FOUND, ALLOWED, ALLOWED, NOT_FOUND, ALLOWED)
 )
@@ -69,6 +73,7 @@ ROUTES_BY_RULE = {
         "GET /expenses",
         "GET /home",
         "GET /me",
+        "GET /me/approval-paths",
         "GET /me/traveller-details",
         "GET /notifications",
         "GET /orders",
@@ -120,6 +125,8 @@ ROUTES_BY_RULE = {
     RECORD_READERS: [
         "POST /tickets",
         "GET /approvals/{approval_id}",
+        # It lists each refused decision in a successful response.
+        "POST /approvals/batch",
         "GET /expenses/{claim_id}",
         "GET /orders/{order_id}",
         "GET /orders/{order_id}/rating",
@@ -155,12 +162,13 @@ ROUTES_BY_RULE = {
         "POST /tickets/{ticket_id}/read",
         "POST /tickets/{ticket_id}/reopen",
     ],
-    DECIDERS: ["POST /approvals/{approval_id}/decision"],
     replace(ADMINS, name="admins, and the employee of the path"): [
         "DELETE /employees/{employee_id}/arrangers/{arranger_id}",
         "GET /employees/{employee_id}/arrangers",
         "PUT /employees/{employee_id}/arrangers/{arranger_id}",
     ],
+    DECIDERS: ["POST /approvals/{approval_id}/decision", "POST /approvals/{approval_id}/forward"],
+    APPROVING_ROLES: ["DELETE /me/delegation", "GET /me/delegation", "PUT /me/delegation"],
     SUPPORT_STAFF: ["GET /support/inbox"],
     REPORT_READERS: [
         "GET /reports/custom",
@@ -244,6 +252,9 @@ ROUTES_BY_RULE = {
         "POST /admin/join-requests/{join_request_id}/confirm",
         "POST /admin/legal-entities",
         "POST /admin/policy/simulation",
+        "GET /admin/approval-chains",
+        "POST /admin/approval-chains/preview",
+        "PUT /admin/approval-chains/{kind}",
         "GET /admin/policies",
         "POST /admin/policies",
         "GET /admin/policies/{policy_id}",

@@ -41,7 +41,13 @@ COMPANY_ROUTES = [route for route in ROUTES if route not in PUBLIC_ROUTES | STRE
 # tests/employees/test_import.py checks the isolation of this multipart body, which holds no id.
 COMPANY_ROUTES.remove("POST /admin/employee-import")
 # Parameters that name no company's record, with a valid value for those in paths.
-SHARED_PARAMETERS = {"label": "home", "document_type": "passport", "month": MARCH, "system": "finance"}
+SHARED_PARAMETERS = {
+    "kind": "change",
+    "label": "home",
+    "document_type": "passport",
+    "month": MARCH,
+    "system": "finance",
+}
 SHARED_ID_FIELDS = {"city_id", "origin_city_id", "destination_city_id", "destination_city_ids", "supplier_id"}
 # `GET /expenses/per-diem` only leaves the claim with this id out of the user's own claims.
 SHARED_ID_FIELDS |= {"claim_id"}
@@ -100,6 +106,7 @@ async def create_records(server, domain):
         "change_quote_id": (await factories.quote_change(admin, order, offer))["id"],
         "claim_id": (await create_claim(admin, purpose=domain, is_draft=True))["id"],
         "cost_centre_id": (await factories.create_cost_centre(admin, domain))["id"],
+        "delegate_id": (await create_member(server, admin, "delegate", role="approver")).id,
         "delivery_id": (await create_test_delivery(admin))["id"],
         "department_id": (await organisation.create_department(admin, domain))["id"],
         "employee_id": employee.id,
@@ -138,6 +145,7 @@ def build_bodies(admin, ids, policy):
         "traveller_ids": [ids["traveller_id"]],
     }
     definition = {"cost_centre_ids": [ids["cost_centre_id"]], "traveller_ids": [ids["employee_id"]]}
+    chain = {"steps": [{"type": "person", "person_id": ids["delegate_id"]}]}
     department = {"name": "Renamed", "parent_id": ids["parent_id"], "head_id": ids["employee_id"]}
     assignment = {name: ids[name] for name in ("cost_centre_id", "grade_id", "legal_entity_id")}
     return {
@@ -161,6 +169,15 @@ def build_bodies(admin, ids, policy):
         "POST /bookings": booking,
         "POST /bookings/preview": booking,
         "POST /guests": factories.GUEST_FORM,
+        "POST /approvals/{approval_id}/forward": {"recipient_id": ids["delegate_id"]},
+        "POST /approvals/batch": {"approval_ids": [ids["approval_id"]]},
+        "POST /admin/approval-chains/preview": chain | {"employee_id": ids["traveller_id"], "amount_fen": 1},
+        "PUT /admin/approval-chains/{kind}": chain,
+        "PUT /me/delegation": {
+            "delegate_id": ids["delegate_id"],
+            "start_date": "2028-01-01",
+            "end_date": "2028-01-02",
+        },
         "POST /companies": {"company_name": "New", "name": "New"},
         "POST /companies/join": {"invite_code": "UNKNOWN", "name": "New"},
         "POST /admin/expense-categories": {"name": "New"},

@@ -64,7 +64,7 @@ export const RESOURCES_BY_TOPIC: Record<Topic, readonly Resource[]> = {
     'bills',
     'reports',
   ],
-  policy: ['policy', 'offers', 'checkout', 'admin'],
+  policy: ['policy', 'approvals', 'offers', 'checkout', 'admin'],
   profile: ['account', 'approvals', 'home', 'offers', 'checkout', 'admin'],
   support: ['support', 'home'],
   trips: ['trips', 'home', 'offers', 'checkout', 'travellers'],

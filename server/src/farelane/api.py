@@ -6,6 +6,7 @@ from fastapi import Depends, FastAPI
 from starlette.types import Lifespan
 
 import farelane.models  # noqa: F401
+from farelane.approvals.routes import router as approvals_router
 from farelane.audit.routes import router as audit_router
 from farelane.auth.dependencies import get_current_user
 from farelane.auth.routes import router as auth_router
@@ -74,6 +75,7 @@ ROUTERS = [
     places_router,
     points_router,
     policies_router,
+    approvals_router,
     profiles_router,
     reports_router,
     simulations_router,

@@ -8,6 +8,7 @@ from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from farelane.approvals.jobs import check_delegations
 from farelane.billing.jobs import settle_accounts
 from farelane.cleanup import delete_expired_rows, merge_report_subtotals
 from farelane.expenses.jobs import draft_claims_of_ended_trips
@@ -32,6 +33,7 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     sync_rides_and_waitlists: 1,
     sync_bookings: 5,
     check_pending_approvals: 15,
+    check_delegations: 30,
     send_fee_warnings: 30,
     settle_accounts: 60,
     send_urgent_mails: 2,

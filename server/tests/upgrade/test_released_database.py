@@ -119,6 +119,16 @@ async def test_approvals_keep_their_requester_and_amount(approver):
     assert drop_unexpected_keys(approvals, expected_approvals) == expected_approvals
 
 
+async def test_approvers_inbox_keeps_its_pending_and_decided_requests(approver):
+    pending, decided = [
+        (await approver.get_json("/approvals", status=status))["items"] for status in ("pending", "decided")
+    ]
+
+    expected_ids = {entry["approval"]["id"] for entry in EXPECTED["pending_approvals"].values()}
+    assert expected_ids <= {item["id"] for item in pending}
+    assert {item["decider"]["id"] for item in decided} == {approver.id}
+
+
 @pytest.mark.parametrize(
     ("subject_kind", "expected_statuses"),
     [

@@ -32,6 +32,7 @@ const GROUPS = [
       { key: 'companyOrders', icon: 'confirmation-number', route: 'CompanyOrders' },
       { key: 'orphanedOrders', icon: 'savings', route: 'OrphanedOrders' },
       { key: 'policy', icon: 'policy', route: 'PolicyEditor' },
+      { key: 'approvalChains', icon: 'rule', route: 'ApprovalChains' },
       { key: 'agreements', icon: 'handshake', route: 'Agreements' },
       { key: 'ratings', icon: 'star-half', route: 'SupplierRatings' },
     ],

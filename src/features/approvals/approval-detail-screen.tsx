@@ -6,20 +6,29 @@ import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { DiscardGuard } from '@/components/form/discard-guard';
 import { TextField } from '@/components/form/text-field';
-import { Header } from '@/components/header';
+import { Header, HeaderButton } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
-import { ApprovalBanner } from '@/features/requests/approval-banner';
+import {
+  ApprovalPathCard,
+  ApprovalStatusBanner,
+  EarlierRejectionBanner,
+} from '@/features/requests/approval-banner';
+import { filterActiveSteps } from '@/features/requests/approval-path';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Tone } from '@/theme/tones';
 
 import { ApprovalSubject } from './approval-subject';
 import { type BookingOutcome, getBookingOutcome } from './booking-outcome';
+import { DecidedLines } from './decided-lines';
 import { DecisionBar } from './decision-bar';
+import { describeKind } from './describe-kind';
+import { ForwardSheet } from './forward-sheet';
 import { useApproval, useDecideApproval } from './queries';
-import { RequesterCard } from './requester-card';
+import { RequestCard } from './request-card';
+import { useOpenNextApproval } from './use-next-approval';
 
 const OUTCOME_TONES: Record<BookingOutcome, Tone> = {
   succeeded: 'success',
@@ -54,23 +63,33 @@ interface ApprovalContentProps {
 }
 
 function ApprovalContent({ approval, onRefresh }: ApprovalContentProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, localize } = useTranslation();
   const mutation = useDecideApproval(approval.id);
+  const openNextApproval = useOpenNextApproval();
   const [comment, setComment] = useState('');
-  const closedMessage = getErrorBody(mutation.error, 'approval_closed')?.message;
+  const closedMessage = (
+    getErrorBody(mutation.error, 'approval_closed') ?? getErrorBody(mutation.error, 'not_assigned')
+  )?.message;
   return (
     <>
       {/* A new key scrolls back to the top, where the decision's result is. */}
-      <ScrollContent key={approval.status} onRefresh={onRefresh}>
+      <ScrollContent key={approval.step_index} onRefresh={onRefresh}>
         {!approval.can_decide && (
           <>
             {closedMessage && <Banner tone="warning" message={closedMessage} />}
-            <ApprovalBanner approval={approval} />
+            <ApprovalStatusBanner approval={approval} />
             <OutcomeBanner approval={approval} />
           </>
         )}
-        <RequesterCard approval={approval} />
-        <ApprovalSubject approval={approval} />
+        {approval.blocker && <Banner tone="warning" message={localize(approval.blocker)} />}
+        <EarlierRejectionBanner rejection={approval.earlier_rejection} />
+        <RequestCard approval={approval} />
+        {approval.is_outdated ? (
+          <DecidedLines approval={approval} />
+        ) : (
+          <ApprovalSubject approval={approval} />
+        )}
+        {approval.steps.length > 0 && <ApprovalPathCard steps={approval.steps} />}
         {approval.can_decide && (
           <Card>
             <TextField
@@ -88,7 +107,13 @@ function ApprovalContent({ approval, onRefresh }: ApprovalContentProps): ReactNo
         )}
       </ScrollContent>
       {approval.can_decide && (
-        <DecisionBar approval={approval} mutation={mutation} comment={comment} onChangeComment={setComment} />
+        <DecisionBar
+          approval={approval}
+          mutation={mutation}
+          comment={comment}
+          onChangeComment={setComment}
+          onDecided={openNextApproval}
+        />
       )}
       <DiscardGuard hasChanges={approval.can_decide && comment.trim() !== ''} />
     </>
@@ -96,15 +121,38 @@ function ApprovalContent({ approval, onRefresh }: ApprovalContentProps): ReactNo
 }
 
 export function ApprovalDetailScreen({ route }: ScreenProps<'ApprovalDetail'>): ReactNode {
-  const { t } = useTranslation();
-  const query = useApproval(route.params.approvalId);
+  const translator = useTranslation();
+  const { t } = translator;
+  const { approvalId } = route.params;
+  const query = useApproval(approvalId);
+  const [isForwarding, setIsForwarding] = useState(false);
+  const steps = filterActiveSteps(query.data?.steps ?? []);
+  const stepNumber = steps.findIndex(({ status }) => status === 'pending') + 1;
+  const header = (
+    <Header
+      title={query.data ? describeKind(translator, query.data) : t('approvals.title')}
+      subtitle={
+        steps.length > 1 && stepNumber > 0
+          ? t('approvals.stepOf', { number: stepNumber, count: steps.length })
+          : undefined
+      }
+      actions={
+        query.data?.can_forward && (
+          <HeaderButton
+            icon="forward-to-inbox"
+            label={t('approvals.forwarding.action')}
+            onPress={() => setIsForwarding(true)}
+          />
+        )
+      }
+    />
+  );
   return (
-    <Screen
-      header={<Header title={t(query.data ? `approvals.kinds.${query.data.kind}` : 'approvals.title')} />}
-    >
+    <Screen header={header}>
       <QueryContent query={query}>
-        {(approval) => <ApprovalContent approval={approval} onRefresh={query.refetch} />}
+        {(approval) => <ApprovalContent key={approval.id} approval={approval} onRefresh={query.refetch} />}
       </QueryContent>
+      {isForwarding && <ForwardSheet approvalId={approvalId} onClose={() => setIsForwarding(false)} />}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ApprovalStatus, ApprovalView } from '@/api/schema';
+import type { ApprovalStatus, InboxItem } from '@/api/schema';
 import { AmountHeading } from '@/components/amount-card';
 import { Card } from '@/components/card';
 import { IconSquare } from '@/components/icon';
@@ -11,8 +11,12 @@ import { Text } from '@/components/text';
 import { ClaimFlagPills } from '@/features/expenses/claim-flags';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { describeViolation } from '@/features/policy/describe-policy';
+import { describeAssignees } from '@/features/requests/approval-path';
 import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 import type { Tone } from '@/theme/tones';
+
+import { describeKind } from './describe-kind';
 
 const STATUS_TONES: Record<ApprovalStatus, Tone> = {
   pending: 'warning',
@@ -22,12 +26,33 @@ const STATUS_TONES: Record<ApprovalStatus, Tone> = {
   expired: 'muted',
 };
 
-export function ApprovalRow({ approval }: { approval: ApprovalView }): ReactNode {
+export function ApprovalRow({ approval }: { approval: InboxItem }): ReactNode {
   const translator = useTranslation();
   const { t, localize, formatInstant } = translator;
+  const userId = useProfile().id;
   const navigation = useNavigation();
-  const { status, kind, travel_type: travelType, violations } = approval;
+  const { status, kind, travel_type: travelType, violations, assignees } = approval;
   const kindIcon = kind === 'claim' ? 'receipt-long' : 'luggage';
+  const isWithOthers = assignees.length > 0 && !assignees.some(({ id }) => id === userId);
+  const pills = [
+    status !== 'pending' && (
+      <Pill key="status" tone={STATUS_TONES[status]} label={t(`approvals.statuses.${status}`)} />
+    ),
+    isWithOthers && (
+      <Pill
+        key="assignees"
+        label={t('approvals.with', { names: describeAssignees(translator, assignees) })}
+      />
+    ),
+    ...violations.map((violation, index) => (
+      <Pill
+        key={index}
+        tone="warning"
+        icon="warning"
+        label={describeViolation(translator, violation).title}
+      />
+    )),
+  ].filter(Boolean);
   return (
     <Card
       onPress={() => navigation.navigate('ApprovalDetail', { approvalId: approval.id })}
@@ -38,23 +63,9 @@ export function ApprovalRow({ approval }: { approval: ApprovalView }): ReactNode
         <AmountHeading title={approval.requester.name} amountFen={approval.amount_fen} />
         <Text numberOfLines={2}>{localize(approval.title)}</Text>
         <Text className="text-caption text-muted">
-          {t(`approvals.kinds.${kind}`)} · {formatInstant(approval.closed_at ?? approval.created_at)}
+          {describeKind(translator, approval)} · {formatInstant(approval.closed_at ?? approval.created_at)}
         </Text>
-        {(status !== 'pending' || violations.length > 0) && (
-          <View className="flex-row flex-wrap gap-1.5 pt-1.5">
-            {status !== 'pending' && (
-              <Pill tone={STATUS_TONES[status]} label={t(`approvals.statuses.${status}`)} />
-            )}
-            {violations.map((violation, index) => (
-              <Pill
-                key={index}
-                tone="warning"
-                icon="warning"
-                label={describeViolation(translator, violation).title}
-              />
-            ))}
-          </View>
-        )}
+        {pills.length > 0 && <View className="flex-row flex-wrap gap-1.5 pt-1.5">{pills}</View>}
         <ClaimFlagPills flags={approval.claim_flags} />
       </View>
     </Card>

@@ -29,9 +29,16 @@ interface DecisionBarProps {
   mutation: DecisionMutation;
   comment: string;
   onChangeComment(comment: string): void;
+  onDecided(approval: ApprovalDetail): void;
 }
 
-export function DecisionBar({ approval, mutation, comment, onChangeComment }: DecisionBarProps): ReactNode {
+export function DecisionBar({
+  approval,
+  mutation,
+  comment,
+  onChangeComment,
+  onDecided,
+}: DecisionBarProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
@@ -42,8 +49,15 @@ export function DecisionBar({ approval, mutation, comment, onChangeComment }: De
 
   function sendDecision(decision: Decision, amountFen = approval.amount_fen): void {
     mutation.mutate(
-      { decision, comment, amount_fen: amountFen, suggests_alternative: suggestsAlternative },
       {
+        decision,
+        comment,
+        amount_fen: amountFen,
+        step_index: approval.step_index,
+        suggests_alternative: suggestsAlternative,
+      },
+      {
+        onSuccess: onDecided,
         onError: (decisionError) => {
           const increasedFen = getIncreasedAmount(decisionError);
           if (increasedFen !== undefined) setSheet({ name: 'priceIncrease', amountFen: increasedFen });
@@ -78,7 +92,7 @@ export function DecisionBar({ approval, mutation, comment, onChangeComment }: De
           className="flex-1"
           title={t('approvals.approve')}
           isLoading={isPending && !sheet}
-          isDisabled={!isOnline || isPending}
+          isDisabled={!isOnline || isPending || approval.blocker !== null}
           onPress={() => sendDecision('approve')}
         />
       </View>

@@ -8,7 +8,7 @@ import { useTranslation } from '@/locales/use-translation';
 
 import { ColleaguePicker } from './colleague-picker';
 
-const APPROVING_ROLES: Role[] = ['approver', 'finance', 'admin'];
+export const APPROVING_ROLES: Role[] = ['approver', 'finance', 'admin'];
 
 interface ApproverFieldProps extends FieldProps {
   /** The title of the button that chooses nobody. */

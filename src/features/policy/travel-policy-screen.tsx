@@ -11,12 +11,12 @@ import { PointsRules } from '@/features/points/points-rules';
 import { useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
 
+import { ApproverRows } from './approver-rows';
 import { PolicyLimits } from './policy-limits';
 import { usePolicy } from './queries';
 
-function ApprovalRules({ rules }: { rules: PolicyRules }): ReactNode {
+function RequestRule({ rules }: { rules: PolicyRules }): ReactNode {
   const { t, formatList } = useTranslation();
-  const { id, approver } = useProfile();
   const isRequestRequired = rules.require_request;
   const exemptTypes = isRequestRequired ? (rules.request_exempt_types ?? []) : [];
   const exemptNote =
@@ -25,15 +25,6 @@ function ApprovalRules({ rules }: { rules: PolicyRules }): ReactNode {
   const requestKey = isRequestRequired ? 'requestRequired' : 'requestOptional';
   return (
     <RowGroup>
-      <ListRow
-        icon="how-to-reg"
-        title={
-          approver && approver.id !== id
-            ? t('profile.policy.approver', { name: approver.name })
-            : t('profile.policy.adminApprover')
-        }
-        subtitle={t('profile.policy.approverNote')}
-      />
       <ListRow
         icon="assignment"
         tone={isRequestRequired ? 'warning' : 'primary'}
@@ -55,7 +46,8 @@ export function TravelPolicyScreen(): ReactNode {
           <ScrollContent onRefresh={query.refetch}>
             <PolicyLimits rules={rules} />
             <Section title={t('profile.policy.approval')}>
-              <ApprovalRules rules={rules} />
+              <ApproverRows />
+              <RequestRule rules={rules} />
             </Section>
             <Section title={t('points.rules.title')}>
               <PointsRules />

@@ -54,7 +54,7 @@ function TripStatusBanner({ trip }: { trip: TripDetail }): ReactNode {
   const { t } = useTranslation();
   if (trip.status === 'cancelled')
     return <Banner tone="muted" icon="block" title={t('trips.detail.cancelled')} />;
-  if (trip.status === 'draft') return <DraftBanner />;
+  if (trip.status === 'draft') return <DraftBanner approval={trip.approval} />;
   return trip.approval && <ApprovalBanner approval={trip.approval} />;
 }
 

@@ -25,6 +25,7 @@ export const admin = {
   reports: { title: 'Reports', summary: 'Spend, savings and compliance' },
   bills: { title: 'Bills and invoices', summary: 'Monthly settlement and billing settings' },
   ticketBatches: { title: 'Paper tickets', summary: 'Monthly batches and their delivery' },
+  approvalChains: { title: 'Approval chains', summary: 'Who decides, and in what order' },
   policy: {
     title: 'Travel policy',
     summary: 'Limits and trip requests',

@@ -59,5 +59,6 @@ export const policies = {
     lastNight: 'Last night',
     remove: 'Remove this limit',
   },
+  stepAbove: '%{names} (above %{amount})',
   bookedUnder: 'Policy',
 };

@@ -27,6 +27,7 @@ export const admin: Translation<typeof en> = {
   reports: { title: '差旅报表', summary: '支出、节省与合规情况' },
   bills: { title: '账单与发票', summary: '月结账单与结算设置' },
   ticketBatches: { title: '纸质车票', summary: '每月寄送批次与签收' },
+  approvalChains: { title: '审批流程', summary: '由谁审批、先后顺序' },
   policy: {
     title: '差旅标准',
     summary: '费用上限与出差申请',

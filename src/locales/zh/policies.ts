@@ -56,5 +56,6 @@ export const policies: Translation<typeof en> = {
     lastNight: '末晚',
     remove: '移除此标准',
   },
+  stepAbove: '%{names}（超过 %{amount}）',
   bookedUnder: '适用差标',
 };

@@ -1,80 +1,148 @@
-"""Opening and closing approvals. Callers hold the requester's lock."""
+"""Opening, advancing and closing approvals. Callers hold the requester's lock."""
 
+from collections.abc import Collection
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
-from farelane.approvals.routing import filter_assignees, list_eligible_deciders
+from farelane.approvals.directory import get_chain, load_directory, lock_routing
+from farelane.approvals.models import Approval, ApprovalAssignee, ApprovalStatus
+from farelane.approvals.notices import OUTCOME_TITLES, REQUEST_TITLE, describe_outcome, describe_request
+from farelane.approvals.routing import Directory, RoutingRequest, route_steps
+from farelane.approvals.steps import Assignee, StepStatus, create_steps
 from farelane.approvals.webhooks import enqueue_approval_event
-from farelane.companies.models import User
-from farelane.core.language import LocalizedText
-from farelane.core.money import format_fen
+from farelane.companies.access import list_admins
+from farelane.companies.models import Role, User
 from farelane.core.topics import Topic, publish_topic
-from farelane.notifications.models import NotificationKind, TargetType
-from farelane.notifications.service import NotificationContent, notify_users
+from farelane.notifications.models import TargetType
+from farelane.notifications.service import mark_target_read, notify_users
 
 REMINDER_DELAY = timedelta(hours=4)
-
-KIND_LABELS = {
-    ApprovalKind.TRIP: LocalizedText(en="trip request", zh="出差申请"),
-    ApprovalKind.ORDER: LocalizedText(en="out-of-policy order", zh="超标订单"),
-    ApprovalKind.CHANGE: LocalizedText(en="out-of-policy change", zh="超标变更"),
-    ApprovalKind.CLAIM: LocalizedText(en="expense claim", zh="报销单"),
-}
-TARGET_TYPES = {ApprovalKind.TRIP: TargetType.TRIP, ApprovalKind.CLAIM: TargetType.CLAIM}
-REQUEST_TITLE = LocalizedText(en="{name}'s {kind} needs your approval", zh="{name} 的{kind}待你审批")
-OUTCOME_TITLES = {
-    ApprovalStatus.APPROVED: LocalizedText(en="Your {kind} was approved", zh="你的{kind}已通过"),
-    ApprovalStatus.REJECTED: LocalizedText(en="Your {kind} was rejected", zh="你的{kind}已被驳回"),
-    ApprovalStatus.EXPIRED: LocalizedText(en="Your {kind} expired undecided", zh="你的{kind}超时未审批"),
-}
-SUMMARY = LocalizedText(en="{title} · {amount}", zh="{title} · {amount}")
-SUMMARY_WITH_COMMENT = LocalizedText(en="{summary}\n{name}: {comment}", zh="{summary}\n{name}：{comment}")
+LOCK_APPROVALS = (
+    select(Approval)
+    .order_by(Approval.id)
+    .with_for_update(of=Approval, key_share=True)
+    .execution_options(populate_existing=True)
+)
+INSERT_ASSIGNEE = insert(ApprovalAssignee)
+UPSERT_ASSIGNEE = INSERT_ASSIGNEE.on_conflict_do_update(
+    index_elements=[ApprovalAssignee.user_id, ApprovalAssignee.approval_id],
+    set_={name: INSERT_ASSIGNEE.excluded[name] for name in ("is_pending", "has_decided")},
+)
 
 
-def summarize_approval(approval: Approval) -> LocalizedText:
-    return SUMMARY.interpolate(title=approval.title, amount=format_fen(approval.amount_fen))
+async def store_assignees(
+    session: AsyncSession, approval: Approval, *, previous_ids: set[UUID], admin_ids: Collection[UUID]
+) -> None:
+    """Bring the inboxes up to date with `approval.steps`. Every admin's inbox lists the approval."""
+    assignee_ids, decider_ids = approval.assignee_ids, approval.decider_ids
+    user_ids = previous_ids | assignee_ids | decider_ids
+    rows = [
+        {
+            "user_id": user_id,
+            "approval_id": approval.id,
+            "company_id": approval.company_id,
+            "is_pending": user_id in assignee_ids,
+            "has_decided": user_id in decider_ids,
+        }
+        for user_id in user_ids
+    ]
+    if rows:
+        await (await session.connection()).execute(UPSERT_ASSIGNEE, rows)
+    if previous_ids - assignee_ids:
+        # The admins may have been reminded.
+        await mark_target_read(
+            session, {*previous_ids, *admin_ids} - assignee_ids, TargetType.APPROVAL, approval.id
+        )
+    publish_topic(session, Topic.APPROVALS, [approval.requester_id, *user_ids, *admin_ids])
 
 
-def describe_request(approval: Approval, requester: User, title: LocalizedText) -> NotificationContent:
-    return NotificationContent(
-        kind=NotificationKind.ACTION_REQUIRED,
-        title=title.interpolate(name=requester.name, kind=KIND_LABELS[approval.kind]),
-        body=summarize_approval(approval),
-        target_type=TargetType.APPROVAL,
-        target_id=approval.id,
+async def ask_assignees(
+    session: AsyncSession,
+    approval: Approval,
+    directory: Directory,
+    *,
+    requester: User,
+    previous_ids: set[UUID],
+    now: datetime,
+) -> None:
+    await store_assignees(
+        session, approval, previous_ids=previous_ids, admin_ids=directory.user_ids_by_role[Role.ADMIN]
     )
+    new_assignees = [directory.user_by_id[user_id] for user_id in approval.assignee_ids - previous_ids]
+    notify_users(session, new_assignees, describe_request(approval, requester, REQUEST_TITLE), now=now)
 
 
-def describe_outcome(approval: Approval, decider: User | None) -> NotificationContent:
-    body = summarize_approval(approval)
-    if decider and approval.comment:
-        body = SUMMARY_WITH_COMMENT.interpolate(summary=body, name=decider.name, comment=approval.comment)
-    is_approved = approval.status is ApprovalStatus.APPROVED
-    return NotificationContent(
-        kind=NotificationKind.SUCCESS if is_approved else NotificationKind.FAILURE,
-        title=OUTCOME_TITLES[approval.status].interpolate(kind=KIND_LABELS[approval.kind]),
-        body=body,
-        target_type=TARGET_TYPES.get(approval.kind, TargetType.ORDER),
-        target_id=approval.trip_id or approval.claim_id or approval.order_id,
-    )
+async def route_remaining_steps(session: AsyncSession, approval: Approval, requester: User) -> Directory:
+    request = RoutingRequest.from_approval(approval, requester)
+    directory = await load_directory(session, approval.company_id, [request])
+    approval.steps = route_steps(request, directory)
+    return directory
 
 
-def publish_approval_change(session: AsyncSession, requester: User, deciders: list[User]) -> None:
-    publish_topic(session, Topic.APPROVALS, [requester.id, *(decider.id for decider in deciders)])
+async def start_step(
+    session: AsyncSession,
+    approval: Approval,
+    directory: Directory,
+    *,
+    requester: User,
+    previous_ids: set[UUID],
+    now: datetime,
+) -> None:
+    reminder_due_at = now + REMINDER_DELAY
+    approval.check_due_at = min(reminder_due_at, approval.expires_at or reminder_due_at)
+    session.add(approval)
+    await ask_assignees(session, approval, directory, requester=requester, previous_ids=previous_ids, now=now)
+    await enqueue_approval_event(session, approval, requester=requester, now=now)
 
 
 async def open_approval(session: AsyncSession, approval: Approval, *, requester: User, now: datetime) -> None:
-    reminder_due_at = now + REMINDER_DELAY
-    approval.check_due_at = min(reminder_due_at, approval.expires_at or reminder_due_at)
-    deciders = await list_eligible_deciders(session, requester, approval.excluded_user_ids)
-    session.add(approval)
-    await enqueue_approval_event(session, approval, requester=requester, now=now)
-    content = describe_request(approval, requester, REQUEST_TITLE)
-    notify_users(session, filter_assignees(deciders, requester), content, now=now)
-    publish_approval_change(session, requester, deciders)
+    approval.steps = create_steps(
+        await get_chain(session, approval.company_id, approval.kind, for_update=True)
+    )
+    directory = await route_remaining_steps(session, approval, requester)
+    await start_step(session, approval, directory, requester=requester, previous_ids=set(), now=now)
+
+
+async def lock_approval(session: AsyncSession, approval: Approval, *, will_route: bool) -> Approval:
+    """Reload `approval`, which a rerouting can change without the requester's lock."""
+    if will_route:
+        await lock_routing(session, approval.company_id, is_exclusive=False)
+    return (await session.scalars(LOCK_APPROVALS.where(Approval.id == approval.id))).one()
+
+
+async def decide_step(
+    session: AsyncSession,
+    approval: Approval,
+    *,
+    is_approved: bool,
+    requester: User,
+    decider: User,
+    comment: str,
+    now: datetime,
+) -> None:
+    """Decide the pending step. A rejection, or the last step's approval, closes `approval`."""
+    previous_ids = approval.assignee_ids
+    assignees = [assignee for assignee in approval.assignees if assignee.id == decider.id]
+    approval.update_pending_step(
+        status=StepStatus.APPROVED if is_approved else StepStatus.REJECTED,
+        decider=assignees[0] if assignees else Assignee(id=decider.id, name=decider.name),
+        comment=comment,
+        decided_at=now,
+    )
+    if is_approved and not all(step.decider for step in approval.steps):
+        directory = await route_remaining_steps(session, approval, requester)
+        if approval.step_index is not None:
+            await start_step(
+                session, approval, directory, requester=requester, previous_ids=previous_ids, now=now
+            )
+            return
+    approval.decider_id, approval.comment = decider.id, comment
+    status = ApprovalStatus.APPROVED if is_approved else ApprovalStatus.REJECTED
+    await close_approval(session, approval, status, requester=requester, decider=decider, now=now)
 
 
 async def close_approval(
@@ -85,23 +153,25 @@ async def close_approval(
     requester: User,
     now: datetime,
     decider: User | None = None,
-    comment: str = "",
 ) -> None:
-    deciders = await list_eligible_deciders(session, requester, approval.excluded_user_ids)
+    """The caller has locked `approval`, with `lock_approval` or `list_pending_approvals`."""
+    asked_steps = [step for step in approval.steps if step.decider or step.status is StepStatus.PENDING]
+    previous_ids = {assignee.id for step in asked_steps for assignee in step.assignees}
+    approval.update_pending_step(status=StepStatus.WAITING)
     approval.status = status
-    approval.decider_id = decider.id if decider else None
-    approval.comment = comment
     approval.closed_at = now
     approval.check_due_at = None
+    admin_ids = [admin.id for admin in await list_admins(session, approval.company_id)]
+    await store_assignees(session, approval, previous_ids=previous_ids, admin_ids=admin_ids)
     await enqueue_approval_event(session, approval, requester=requester, now=now)
     if status in OUTCOME_TITLES:
         notify_users(session, [requester], describe_outcome(approval, decider), now=now)
-    publish_approval_change(session, requester, deciders)
 
 
 async def list_pending_approvals(session: AsyncSession, condition: ColumnElement[bool]) -> list[Approval]:
+    """Locks the rows."""
     return list(
-        await session.scalars(select(Approval).where(condition, Approval.status == ApprovalStatus.PENDING))
+        await session.scalars(LOCK_APPROVALS.where(condition, Approval.status == ApprovalStatus.PENDING))
     )
 
 

@@ -4,7 +4,6 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
-from farelane.approvals.routing import route_approval
 from farelane.companies.models import User
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
@@ -43,8 +42,7 @@ class ApprovalData(ResponseSchema):
 
 
 async def load_approval_content(session: AsyncSession, approval: Approval, requester: User) -> EventContent:
-    is_pending = approval.status is ApprovalStatus.PENDING
-    assignees = await route_approval(session, requester, approval.excluded_user_ids) if is_pending else []
+    assignees = [await session.get_one(User, assignee.id) for assignee in approval.assignees]
     decider = await session.get(User, approval.decider_id) if approval.decider_id else None
     message = MESSAGE.interpolate(
         heading=HEADINGS[approval.status],
@@ -78,7 +76,7 @@ async def load_approval_content(session: AsyncSession, approval: Approval, reque
 async def enqueue_approval_event(
     session: AsyncSession, approval: Approval, *, requester: User, now: datetime
 ) -> None:
-    """Announce that `approval` has just been opened or closed."""
+    """Announce that `approval` has just been opened, reached another step or closed."""
     is_pending = approval.status is ApprovalStatus.PENDING
     await enqueue_event(
         session,

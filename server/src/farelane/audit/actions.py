@@ -43,6 +43,10 @@ class AuditAction(StrEnum):
     EXPENSE_CATEGORY_SAVED = "expense_category_saved"
     EXCHANGE_RATE_SAVED = "exchange_rate_saved"
     EXCHANGE_RATE_DELETED = "exchange_rate_deleted"
+    REQUEST_FORWARDED = "request_forwarded"
+    APPROVAL_CHAIN_UPDATED = "approval_chain_updated"
+    DELEGATION_SET = "delegation_set"
+    DELEGATION_ENDED = "delegation_ended"
     CLAIM_PAID = "claim_paid"
     INVOICE_ISSUED = "invoice_issued"
     INVOICE_UPDATED = "invoice_updated"
@@ -92,7 +96,14 @@ ACTIONS_BY_CATEGORY = {
         AuditAction.EMPLOYEES_IMPORTED,
         AuditAction.JOIN_REQUEST_CONFIRMED,
     ],
-    AuditCategory.APPROVALS: [AuditAction.REQUEST_APPROVED, AuditAction.REQUEST_REJECTED],
+    AuditCategory.APPROVALS: [
+        AuditAction.REQUEST_APPROVED,
+        AuditAction.REQUEST_REJECTED,
+        AuditAction.REQUEST_FORWARDED,
+        AuditAction.APPROVAL_CHAIN_UPDATED,
+        AuditAction.DELEGATION_SET,
+        AuditAction.DELEGATION_ENDED,
+    ],
     AuditCategory.PAYMENTS: [AuditAction.CLAIM_PAID, AuditAction.INVOICE_ISSUED, AuditAction.INVOICE_UPDATED],
     AuditCategory.ORDERS: [
         AuditAction.ORDER_SUBMITTED,

@@ -98,6 +98,7 @@ async def get_client_ip(request: Request) -> str:
 
 
 CurrentAdmin = Annotated[User, Depends(require_permission(Permission.MANAGE_COMPANY))]
+CurrentDecider = Annotated[User, Depends(require_permission(Permission.DECIDE_REQUESTS))]
 CurrentFinance = Annotated[User, Depends(require_permission(Permission.MANAGE_FINANCE))]
 RequestLanguage = Annotated[Language, Depends(get_request_language)]
 ClientIp = Annotated[str, Depends(get_client_ip)]

@@ -4,6 +4,8 @@ from sqlalchemy import ColumnElement, Select, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from farelane.approvals.models import Approval
+from farelane.approvals.queries import build_assigned_filter
 from farelane.companies.access import (
     build_visibility_filter,
     list_finance_staff,
@@ -28,7 +30,8 @@ def select_claims() -> Select[Claim]:
 def build_claim_visibility_filter(viewer: User) -> ColumnElement[bool]:
     """A draft is private to its claimant."""
     return and_(
-        build_visibility_filter(viewer, company_id=Claim.company_id, user_id=Claim.user_id),
+        build_visibility_filter(viewer, company_id=Claim.company_id, user_id=Claim.user_id)
+        | build_assigned_filter(viewer, Approval.claim_id == Claim.id),
         or_(Claim.user_id == viewer.id, Claim.status != ClaimStatus.DRAFT),
     )
 

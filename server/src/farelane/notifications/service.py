@@ -1,9 +1,9 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ARRAY, Uuid, any_, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
@@ -54,6 +54,24 @@ async def mark_notification_read(session: AsyncSession, *, user: User, notificat
         Notification.id == notification_id, Notification.user_id == user.id
     )
     require_found(await session.scalar(statement)).is_read = True
+
+
+async def mark_target_read(
+    session: AsyncSession, user_ids: Collection[UUID], target_type: TargetType, target_id: UUID
+) -> None:
+    """Mark the notifications about a record that no longer needs these users."""
+    reader_ids = await session.scalars(
+        update(Notification)
+        .where(
+            Notification.user_id == any_(literal(list(user_ids), ARRAY(Uuid))),
+            ~Notification.is_read,
+            Notification.link_path == f"{target_type}/{target_id}",
+        )
+        .values(is_read=True)
+        .returning(Notification.user_id)
+        .execution_options(synchronize_session=False)
+    )
+    publish_topic(session, Topic.NOTIFICATIONS, reader_ids)
 
 
 async def mark_all_notifications_read(session: AsyncSession, user: User) -> None:

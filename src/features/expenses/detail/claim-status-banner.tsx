@@ -8,7 +8,7 @@ import { useTranslation } from '@/locales/use-translation';
 
 export function ClaimStatusBanner({ claim }: { claim: ClaimDetail }): ReactNode {
   const { t } = useTranslation();
-  if (claim.status === 'draft') return <DraftBanner />;
+  if (claim.status === 'draft') return <DraftBanner approval={claim.approval} />;
   return (
     <>
       {claim.approval && <ApprovalBanner approval={claim.approval} />}

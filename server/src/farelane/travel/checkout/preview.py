@@ -5,7 +5,9 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.approvals.routing import route_approval
+from farelane.approvals.directory import route_approval
+from farelane.approvals.models import ApprovalKind
+from farelane.approvals.steps import Assignee, list_pending_assignees
 from farelane.companies.models import User
 from farelane.profiles.traveller_details import mask_document, mask_mobile
 from farelane.settings import Settings
@@ -19,7 +21,7 @@ from farelane.travel.travellers.resolution import resolve_travellers
 
 
 def build_order_checkout(
-    terms: OrderTerms, *, booker: User, assignees: list[User], alternative: Alternative | None
+    terms: OrderTerms, *, booker: User, assignees: list[Assignee], alternative: Alternative | None
 ) -> Checkout:
     traveller, document, conflict = terms.traveller, terms.passenger.document, terms.conflict
     passenger = None
@@ -77,10 +79,15 @@ async def preview_booking(
     all_terms = await list_order_terms(
         session, settings, booker=booker, travellers=travellers, items=items, now=now
     )
-    assignees_by_employee = {
-        employee: await route_approval(session, employee, [booker.id])
-        for employee in {terms.traveller.employee for terms in all_terms if terms.needs_approval}
-    }
+    assignees_by_employee = {}
+    for employee in {terms.traveller.employee for terms in all_terms if terms.needs_approval}:
+        amount_fen = sum(
+            terms.view.company_paid_fen for terms in all_terms if terms.traveller.employee is employee
+        )
+        steps = await route_approval(
+            session, employee, [booker.id], kind=ApprovalKind.ORDER, amount_fen=amount_fen
+        )
+        assignees_by_employee[employee] = list_pending_assignees(steps)
     alternative = await find_alternative(session, all_terms, booker=booker, now=now)
     orders = [
         build_order_checkout(

@@ -3,7 +3,9 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.approvals.routing import route_approval
+from farelane.approvals.directory import route_approval
+from farelane.approvals.models import ApprovalKind
+from farelane.approvals.steps import list_pending_assignees
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField
 from farelane.companies.models import User
@@ -102,7 +104,17 @@ async def fetch_change_quote(
             budget_violations,
             previous=order.verdict,
         )
-        assignees = [] if verdict.in_policy else await route_approval(session, order.traveller, [user.id])
+        steps = (
+            []
+            if verdict.in_policy
+            else await route_approval(
+                session,
+                order.traveller,
+                [user.id],
+                kind=ApprovalKind.CHANGE,
+                amount_fen=calculate_change_total(order, quote),
+            )
+        )
     change = ChangeTerms(
         offer=quote.offer,
         verdict=verdict,
@@ -119,7 +131,7 @@ async def fetch_change_quote(
         total_fen=amendment.total_fen,
         expires_at=amendment.expires_at,
         blocker=eligibility.blocker,
-        assignees=assignees,
+        assignees=list_pending_assignees(steps),
     )
 
 

@@ -2,11 +2,12 @@
 
 from contextlib import suppress
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.approvals.directory import route_approval
 from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
-from farelane.approvals.routing import route_approval
 from farelane.approvals.service import close_approval, list_pending_approvals, open_approval
 from farelane.audit.actions import AuditAction
 from farelane.companies.access import lock_user
@@ -99,18 +100,23 @@ async def group_by_assignees(locked_orders: list[LockedOrder], *, actor: User) -
     employees = {locked.traveller for locked in locked_orders}
     if len(employees) == 1:
         return [locked_orders]
-    assignees_by_employee = {
-        employee: frozenset(await route_approval(locked_orders[0].session, employee, [actor.id]))
-        for employee in employees
-    }
-    groups: dict[frozenset[User], list[LockedOrder]] = {}
+    path_by_employee = {}
+    for employee in employees:
+        # A step has its assignees whatever the amount.
+        steps = await route_approval(
+            locked_orders[0].session, employee, [actor.id], kind=ApprovalKind.ORDER, amount_fen=0
+        )
+        path_by_employee[employee] = tuple(
+            frozenset(assignee.id for assignee in step.assignees) for step in steps
+        )
+    groups: dict[tuple[frozenset[UUID], ...], list[LockedOrder]] = {}
     for locked in locked_orders:
-        groups.setdefault(assignees_by_employee[locked.traveller], []).append(locked)
+        groups.setdefault(path_by_employee[locked.traveller], []).append(locked)
     return list(groups.values())
 
 
 async def request_order_approvals(locked_orders: list[LockedOrder], *, actor: User) -> None:
-    """Open one approval for each approver concerned. Its requester is the employee of its first order."""
+    """Open one approval for each distinct path. Its requester is the employee of its first order."""
     for group in await group_by_assignees(locked_orders, actor=actor):
         first, orders = group[0], [locked.order for locked in group]
         title = first.order.title

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, with_expression
 
 from farelane.approvals.models import Approval
+from farelane.approvals.queries import build_assigned_filter
 from farelane.companies.access import build_visibility_filter
 from farelane.companies.models import User
 from farelane.core.errors import ForbiddenError, require_found
@@ -44,7 +45,8 @@ def select_visible_orders(viewer: User) -> Select[Order]:
     is_visible = build_visibility_filter(
         viewer, company_id=Order.company_id, user_id=Order.user_id, department_id=Order.department_id
     )
-    return select_orders().where(or_(is_visible, build_managed_filter(viewer)))
+    is_assigned = build_assigned_filter(viewer, build_approval_filter(Order))
+    return select_orders().where(or_(is_visible, build_managed_filter(viewer), is_assigned))
 
 
 async def get_visible_order(session: AsyncSession, *, viewer: User, order_id: UUID) -> Order:

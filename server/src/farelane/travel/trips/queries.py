@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, with_expression
 
 from farelane.approvals.models import Approval
-from farelane.approvals.queries import find_latest_progress
+from farelane.approvals.queries import build_assigned_filter, find_latest_progress
 from farelane.cities.catalog import get_local_date
 from farelane.companies.access import build_visibility_filter
 from farelane.companies.models import User
@@ -74,7 +74,11 @@ async def get_visible_trip(session: AsyncSession, *, viewer: User, trip_id: UUID
     statement = select_trips().where(
         Trip.id == trip_id,
         build_shared_trip_filter(viewer),
-        or_(has_visible_requester, has_visible_traveller),
+        or_(
+            has_visible_requester,
+            has_visible_traveller,
+            build_assigned_filter(viewer, Approval.trip_id == Trip.id),
+        ),
     )
     return require_found((await session.scalars(statement)).unique().one_or_none())
 

@@ -13,12 +13,38 @@ class OwnApprovalError(ApiError):
     )
 
 
+class NotAssignedError(ApiError):
+    status_code = 403
+    code = "not_assigned"
+    message = LocalizedText(en="This request is with someone else.", zh="该申请当前由他人审批。")
+
+
 class ApprovalClosedError(ApiError):
     code = "approval_closed"
     message = LocalizedText(
         en="This request has already been decided, was withdrawn or has expired.",
         zh="该申请已被审批、撤回或已过期。",
     )
+
+
+class TripEndedError(ApiError):
+    code = "trip_ended"
+    message = LocalizedText(
+        en="This trip has ended, so it can only be rejected.", zh="该行程已结束，只能驳回。"
+    )
+
+
+class TravellersLeftError(ApiError):
+    code = "travellers_left"
+    message = LocalizedText(
+        en="Everyone on this trip has left the company, so it can only be rejected.",
+        zh="该行程的出行人均已离职，只能驳回。",
+    )
+
+
+class ReviewRequiredError(ApiError):
+    code = "review_required"
+    message = LocalizedText(en="Open this request to decide it.", zh="该申请需逐条打开审批。")
 
 
 class PriceIncreasedError(ApiError):

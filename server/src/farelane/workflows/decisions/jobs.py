@@ -2,9 +2,10 @@ from datetime import timedelta
 from uuid import UUID
 
 from farelane.approvals.models import Approval, ApprovalStatus
-from farelane.approvals.routing import list_eligible_deciders
-from farelane.approvals.service import close_approval, describe_request
-from farelane.companies.models import Role
+from farelane.approvals.notices import describe_request
+from farelane.approvals.routing import can_forward
+from farelane.approvals.service import close_approval, lock_approval
+from farelane.companies.access import list_admins
 from farelane.core.language import LocalizedText
 from farelane.due_rows import RowQueue, process_due_rows
 from farelane.notifications.service import notify_users
@@ -29,7 +30,7 @@ async def check_approval(runtime: Runtime, approval_id: UUID) -> None:
     async with runtime.sessions.begin() as session:
         approval = await session.get_one(Approval, approval_id)
         requester = await lock_requester(session, approval, now=now)
-        await session.refresh(approval)
+        approval = await lock_approval(session, approval, will_route=False)
         if approval.status is not ApprovalStatus.PENDING:
             return
         if approval.has_expired(now):
@@ -38,7 +39,8 @@ async def check_approval(runtime: Runtime, approval_id: UUID) -> None:
                 await lock_order(session, approval.order_id, now=now), approval, actor=None
             )
             return
-        deciders = await list_eligible_deciders(session, requester, approval.excluded_user_ids)
-        admins = [decider for decider in deciders if decider.role is Role.ADMIN]
+        admins = [
+            admin for admin in await list_admins(session, approval.company_id) if can_forward(admin, approval)
+        ]
         notify_users(session, admins, describe_request(approval, requester, REMINDER_TITLE), now=now)
         approval.check_due_at = approval.expires_at

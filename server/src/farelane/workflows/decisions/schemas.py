@@ -1,7 +1,9 @@
 from enum import StrEnum
+from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator
 
+from farelane.approvals.models import DecidedLine
 from farelane.approvals.schemas import ApprovalProgress, ApprovalState
 from farelane.core.errors import ErrorResponse, FieldValueError
 from farelane.core.language import LocalizedText
@@ -15,6 +17,7 @@ from farelane.travel.orders.models import Alternative
 from farelane.travel.orders.schemas import OrderView
 from farelane.travel.trips.schemas import TripView
 
+MAX_BATCH_SIZE = 100
 COMMENT_REQUIRED = LocalizedText(en="Say why you are rejecting this.", zh="请填写驳回原因。")
 
 
@@ -33,6 +36,8 @@ class DecisionForm(RequestSchema):
     comment: Message = Field(default="", validate_default=True)
     # The amount that the decider saw. Nothing is booked above it.
     amount_fen: int = Field(strict=True)
+    # The pending step that the decider saw. If given, the decision applies to no other.
+    step_index: int | None = None
     # Attaches the order's alternative to a rejection. An approval ignores it.
     suggests_alternative: bool = False
 
@@ -44,6 +49,35 @@ class DecisionForm(RequestSchema):
         return comment
 
 
+class ForwardingForm(RequestSchema):
+    recipient_id: UUID
+    comment: Message = ""
+
+
+class BatchForm(RequestSchema):
+    approval_ids: list[UUID] = Field(min_length=1, max_length=MAX_BATCH_SIZE)
+
+
+class BatchFailure(ResponseSchema):
+    approval_id: UUID
+    code: str
+    message: LocalizedText
+
+
+class BatchResult(ResponseSchema):
+    approved_count: int
+    failures: list[BatchFailure]
+
+
+class RemainingBudgetView(ResponseSchema):
+    """The current month of a cost centre, before the request."""
+
+    cost_centre_name: str
+    budget_fen: int
+    # Negative if the budget is already exceeded.
+    remaining_fen: int
+
+
 class ApprovalView(ApprovalState):
     title: LocalizedText
     amount_fen: int
@@ -53,15 +87,30 @@ class ApprovalView(ApprovalState):
     claim_flags: list[ClaimFlag]
 
 
+class InboxItem(ApprovalView):
+    # Whether the viewer can approve it in a batch: it is assigned to them, and has no violation or flag.
+    is_routine: bool
+
+
 class ApprovalDetail(ApprovalView, ApprovalProgress):
     can_decide: bool
-    # The trip to decide, or the trip of the order. None for a rejected trip that is a draft again.
+    can_forward: bool
+    # Why it can only be rejected.
+    blocker: LocalizedText | None
+    # Only for a viewer who can decide, and a cost centre with a budget.
+    budget: RemainingBudgetView | None
+    # The sum of the orders' caps. None unless each has one.
+    limit_fen: int | None
+    # Whether the subject was edited or deleted after the approval closed. `decided_lines` then replaces it.
+    is_outdated: bool
+    decided_lines: list[DecidedLine]
+    # The trip to decide, or the trip of the order. None for an outdated trip.
     trip: TripView | None
     order: OrderView | None
     # Every order that the decision covers, starting with `order`. Empty for a change.
     orders: list[OrderView]
     amendment: AmendmentView | None
-    # None for a claim that was deleted or is a draft again.
+    # None for an outdated claim.
     claim: ClaimDetail | None
     # The next three describe an order, not its change. `excess_fen` is the amount above the policy cap.
     excess_fen: int

@@ -2,14 +2,13 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
-from farelane.approvals.routing import build_decidable_filter
-from farelane.approvals.service import close_approval
+from farelane.approvals.routing import can_decide
+from farelane.approvals.service import decide_step, lock_approval
+from farelane.approvals.steps import ApprovalStep, StepStatus
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField
 from farelane.audit.service import Subject, record_audit_entry
@@ -33,10 +32,17 @@ from farelane.travel.fulfilment.pending_approval import (
 from farelane.travel.orders.models import Amendment, HistoryEntryKind, Order
 from farelane.travel.orders.rules import calculate_change_total
 from farelane.travel.trips.models import TripStatus
+from farelane.travel.trips.queries import load_trip_with_people
 from farelane.travel.trips.service import set_trip_status
-from farelane.workflows.decisions.errors import ApprovalClosedError, OwnApprovalError, PriceIncreasedError
-from farelane.workflows.decisions.inbox import get_visible_approval
-from farelane.workflows.decisions.schemas import Decision, DecisionForm
+from farelane.workflows.decisions.errors import (
+    ApprovalClosedError,
+    NotAssignedError,
+    OwnApprovalError,
+    PriceIncreasedError,
+)
+from farelane.workflows.decisions.inbox import build_approval_detail, get_approval_detail
+from farelane.workflows.decisions.schemas import ApprovalDetail, Decision, DecisionForm
+from farelane.workflows.decisions.subjects import find_trip_refusal, list_lines, load_subject
 
 
 @dataclass(frozen=True)
@@ -55,9 +61,16 @@ async def attach_alternative(session: AsyncSession, approval: Approval) -> None:
 
 
 def audit_decision(
-    session: AsyncSession, approval: Approval, *, requester: User, decider: User, now: datetime
+    session: AsyncSession,
+    approval: Approval,
+    step: ApprovalStep,
+    *,
+    requester: User,
+    decider: User,
+    now: datetime,
 ) -> None:
-    is_approved = approval.status is ApprovalStatus.APPROVED
+    is_approved = step.status is StepStatus.APPROVED
+    principal = step.decider.on_behalf_of if step.decider else None
     record_audit_entry(
         session,
         AuditAction.REQUEST_APPROVED if is_approved else AuditAction.REQUEST_REJECTED,
@@ -69,75 +82,105 @@ def audit_decision(
             AuditField.APPROVAL_KIND: approval.kind,
             AuditField.AMOUNT_FEN: approval.amount_fen,
             AuditField.APPROVAL_STATUS: approval.status,
-            AuditField.COMMENT: approval.comment,
+            AuditField.ON_BEHALF_OF: principal.name if principal else None,
+            AuditField.COMMENT: step.comment,
         },
         now=now,
     )
 
 
-async def decide_approval(runtime: Runtime, *, decider: User, approval_id: UUID, form: DecisionForm) -> None:
-    async with runtime.read_sessions() as session:
-        approval = await get_visible_approval(session, viewer=decider, approval_id=approval_id)
+def require_decidable(approval: Approval, form: DecisionForm, *, decider: User, now: datetime) -> int:
+    """Return the index of the pending step."""
+    if decider.id in approval.excluded_user_ids:
+        raise OwnApprovalError
+    step_index = approval.step_index
+    if step_index is None or form.step_index not in (None, step_index) or approval.has_expired(now):
+        raise ApprovalClosedError
+    if not can_decide(decider, approval):
+        raise ApprovalClosedError if decider.id in approval.decider_ids else NotAssignedError
+    return step_index
+
+
+async def decide_approval(
+    runtime: Runtime, approval: Approval, *, decider: User, form: DecisionForm
+) -> ApprovalDetail:
+    """`approval` was read without a lock, by a session that has ended."""
+    require_decidable(approval, form, decider=decider, now=runtime.get_now())
     is_approved = form.decision is Decision.APPROVE
-    repricing = (
-        await reprice_subject(runtime, approval_id, decider=decider)
-        if is_approved and approval.order_id
-        else None
-    )
+    repricing = await reprice_subject(runtime, approval) if is_approved and approval.order_id else None
     if repricing and not isinstance(repricing.result, Rejection) and repricing.amount_fen > form.amount_fen:
         raise PriceIncreasedError(repricing.amount_fen)
 
-    calls: list[SupplierCall] = []
     async with runtime.sessions.begin() as session:
         now = runtime.get_now()
         requester = await lock_requester(session, approval, now=now)
-        approval = await get_decidable_approval(session, approval_id, decider=decider, now=now)
+        approval = await lock_approval(session, approval, will_route=len(approval.steps) > 1)
+        step_index = require_decidable(approval, form, decider=decider, now=now)
+        if (
+            is_approved
+            and approval.trip_id
+            and (refusal := find_trip_refusal(await load_trip_with_people(session, approval.trip_id), now))
+        ):
+            raise refusal
         if repricing:
             approval.amount_fen = repricing.amount_fen
             approval.violations = repricing.violations
         if form.suggests_alternative and not is_approved:
             await attach_alternative(session, approval)
-        status = ApprovalStatus.APPROVED if is_approved else ApprovalStatus.REJECTED
-        await close_approval(
-            session, approval, status, requester=requester, decider=decider, comment=form.comment, now=now
+        await decide_step(
+            session,
+            approval,
+            is_approved=is_approved,
+            requester=requester,
+            decider=decider,
+            comment=form.comment,
+            now=now,
         )
-        audit_decision(session, approval, requester=requester, decider=decider, now=now)
-        if approval.kind is ApprovalKind.TRIP:
-            trip_status = TripStatus.APPROVED if is_approved else TripStatus.REJECTED
-            await set_trip_status(
-                session, approval.trip_id, trip_status, informed_user_id=requester.id, now=now
-            )
-        elif approval.claim_id:
-            await apply_claim_decision(session, approval.claim_id, is_approved=is_approved, now=now)
-        elif repricing:
-            calls = await apply_approval(runtime, session, approval, repricing, decider=decider)
-        else:
-            await cancel_unapproved(
-                await lock_order(session, approval.order_id, now=now), approval, actor=decider
-            )
+        audit_decision(
+            session, approval, approval.steps[step_index], requester=requester, decider=decider, now=now
+        )
+        is_closed = approval.status is not ApprovalStatus.PENDING
+        calls = (
+            await apply_outcome(runtime, session, approval, repricing, decider=decider) if is_closed else []
+        )
+        subject = await load_subject(session, viewer=decider, approval=approval)
+        approval.decided_lines = list_lines(approval, subject)
+        # Loading a trip or claim has also reloaded its approval, and no supplier call follows.
+        if subject.latest:
+            return await build_approval_detail(session, approval, subject, viewer=decider, now=now)
     await execute_calls(runtime, calls)
+    async with runtime.read_sessions() as session:
+        return await get_approval_detail(session, viewer=decider, approval_id=approval.id, now=now)
 
 
-async def get_decidable_approval(
-    session: AsyncSession, approval_id: UUID, *, decider: User, now: datetime
-) -> Approval:
-    statement = select(Approval, build_decidable_filter(decider)).where(Approval.id == approval_id)
-    approval, can_decide = (await session.execute(statement)).one()
-    if decider.id in approval.excluded_user_ids:
-        raise OwnApprovalError
-    if approval.has_expired(now) or not can_decide:
-        raise ApprovalClosedError
-    return approval
+async def apply_outcome(
+    runtime: Runtime, session: AsyncSession, approval: Approval, repricing: Repricing | None, *, decider: User
+) -> list[SupplierCall]:
+    """Apply the decision that closed `approval`. Return the supplier calls to make after the commit."""
+    is_approved, now = approval.status is ApprovalStatus.APPROVED, runtime.get_now()
+    if approval.kind is ApprovalKind.TRIP:
+        trip_status = TripStatus.APPROVED if is_approved else TripStatus.REJECTED
+        await set_trip_status(
+            session, approval.trip_id, trip_status, informed_user_id=approval.requester_id, now=now
+        )
+    elif approval.claim_id:
+        await apply_claim_decision(session, approval.claim_id, is_approved=is_approved, now=now)
+    elif repricing:
+        return await apply_approval(runtime, session, approval, repricing, decider=decider)
+    else:
+        await cancel_unapproved(
+            await lock_order(session, approval.order_id, now=now), approval, actor=decider
+        )
+    return []
 
 
-async def reprice_subject(runtime: Runtime, approval_id: UUID, *, decider: User) -> Repricing:
+async def reprice_subject(runtime: Runtime, approval: Approval) -> Repricing:
     """Fetch the current price of the approval's order or change."""
     async with runtime.read_sessions() as session:
-        approval = await get_decidable_approval(session, approval_id, decider=decider, now=runtime.get_now())
         order = await session.get_one(Order, approval.order_id)
         amendment = await session.get(Amendment, approval.amendment_id) if approval.amendment_id else None
     if amendment is None:
-        result = await reprice_orders(runtime, approval_id)
+        result = await reprice_orders(runtime, approval.id)
         return Repricing(result, result.amount_fen, result.violations)
     change = amendment.get_change()
     quote = await call_supplier(

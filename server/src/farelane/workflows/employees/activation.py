@@ -7,10 +7,10 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.approvals.rerouting import route_pending_approvals
+from farelane.approvals.models import ApprovalAssignee
 from farelane.audit.actions import AuditAction
 from farelane.auth.models import SignIn
-from farelane.companies.models import IS_CURRENT_EMPLOYEE, EmployeeStatus, Role, User
+from farelane.companies.models import IS_CURRENT_EMPLOYEE, EmployeeStatus, User
 from farelane.expenses.models import Claim, ClaimStatus
 from farelane.expenses.summaries import SELECT_CLAIM_SUMMARIES, build_claim_view
 from farelane.travel.orders.models import Order
@@ -48,11 +48,13 @@ async def preview_deactivation(
     report_count = select(func.count()).where(
         User.approver_id == employee_id, User.id != employee_id, IS_CURRENT_EMPLOYEE
     )
-    routing = await route_pending_approvals(session, employee, is_company_wide=employee.role is Role.ADMIN)
+    assigned_count = select(func.count()).where(
+        ApprovalAssignee.user_id == employee_id, ApprovalAssignee.is_pending
+    )
     return DeactivationPreview(
         future_orders=[OrderView.model_validate(order) for order in orders],
         open_claims=[build_claim_view(row) for row in claims],
-        assigned_approval_count=sum(employee in assignees for assignees in routing.values()),
+        assigned_approval_count=(await session.execute(assigned_count)).scalar_one(),
         report_count=(await session.execute(report_count)).scalar_one(),
         is_last_admin=await is_last_admin(session, employee),
     )

@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement, Select, func, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from farelane.approvals.directory import can_approve
 from farelane.approvals.rerouting import reroute_approvals
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import Snapshot
@@ -141,8 +142,9 @@ async def update_employee(
     if form.role is not Role.ADMIN and await is_last_admin(session, employee):
         raise LastAdminError
     before = await capture_employee(session, employee)
-    involves_admin = Role.ADMIN in (employee.role, form.role)
-    async with reroute_approvals(session, employee, is_company_wide=involves_admin, now=now):
-        await apply_form(session, employee, form, admin=admin, now=now)
+    could_approve = can_approve(employee)
+    await apply_form(session, employee, form, admin=admin, now=now)
+    requester_id = None if could_approve or can_approve(employee) else employee.id
+    await reroute_approvals(session, admin.company_id, requester_id=requester_id, now=now)
     await audit_employee(session, AuditAction.EMPLOYEE_UPDATED, employee, admin=admin, before=before, now=now)
     publish_topic(session, Topic.PROFILE, [employee.id])

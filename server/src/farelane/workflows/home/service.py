@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, Date, cast, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.models import Approval
-from farelane.approvals.routing import build_decidable_filter
+from farelane.approvals.queries import build_decidable_filter
 from farelane.companies.models import Company, User
 from farelane.core.database import Record, match_constants
 from farelane.notifications.models import Notification

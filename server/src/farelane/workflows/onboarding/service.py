@@ -15,6 +15,7 @@ from farelane.billing.accounts import create_billing_account
 from farelane.companies.access import list_admins, lock_company, lock_user
 from farelane.companies.email_domains import PUBLIC_MAIL_DOMAINS, get_email_domain
 from farelane.companies.models import Company, EmployeeStatus, JoinRequest, Role, User
+from farelane.companies.permissions import Permission, has_permission
 from farelane.companies.queries import select_invited_users
 from farelane.company_settings.service import generate_invite_code
 from farelane.core.errors import require_found
@@ -214,7 +215,8 @@ def build_status_values(status: EmployeeStatus, now: datetime) -> dict[str, Any]
 
 async def set_status(session: AsyncSession, user: User, status: EmployeeStatus, *, now: datetime) -> None:
     """The caller holds the locks of the company and the user and, to activate, that of the address."""
-    async with reroute_approvals(session, user, is_company_wide=user.role is Role.ADMIN, now=now):
-        for name, value in build_status_values(status, now).items():
-            setattr(user, name, value)
+    for name, value in build_status_values(status, now).items():
+        setattr(user, name, value)
+    if has_permission(user, Permission.DECIDE_REQUESTS):
+        await reroute_approvals(session, user.company_id, now=now)
     publish_topic(session, Topic.PROFILE, [user.id])

@@ -161,10 +161,10 @@ async def update_department(
     """`department` comes from `lock_department`."""
     path = await validate_form(session, department, form)
     before = await capture_department(session, department)
-    async with reroute_approvals(session, admin, is_company_wide=True, now=now):
-        if path != department.path:
-            await move_subtree(session, department, path)
-        department.name, department.parent_id, department.head_id = form.name, form.parent_id, form.head_id
+    if path != department.path:
+        await move_subtree(session, department, path)
+    department.name, department.parent_id, department.head_id = form.name, form.parent_id, form.head_id
+    await reroute_approvals(session, admin.company_id, now=now)
     await audit_department(
         session, AuditAction.DEPARTMENT_UPDATED, department, admin=admin, before=before, now=now
     )
@@ -178,9 +178,9 @@ async def delete_department(
     if any(other.parent_id == department.id for other in await list_departments(session, admin.company_id)):
         raise HasSubdepartmentsError
     before = await capture_department(session, department)
-    async with reroute_approvals(session, admin, is_company_wide=True, now=now):
-        await detach_leavers(session, admin.company_id, User.department_id, department.id)
-        department.is_archived, department.head_id = True, None
+    await detach_leavers(session, admin.company_id, User.department_id, department.id)
+    department.is_archived, department.head_id = True, None
+    await reroute_approvals(session, admin.company_id, now=now)
     await audit_department(
         session, AuditAction.DEPARTMENT_DELETED, department, admin=admin, before=before, now=now
     )

@@ -46,8 +46,8 @@ async def import_employees(
         error.attachments["report"] = report
         raise error
     if is_applying and report.can_apply:
-        async with reroute_approvals(session, admin, is_company_wide=True, now=now):
-            await write_plan(session, plan, admin=admin, now=now)
+        await write_plan(session, plan, admin=admin, now=now)
+        await reroute_approvals(session, admin.company_id, now=now)
         audit_rows = generate_audit_rows(plan, report, admin=admin, now=now)
         await write_rows(session, insert(AuditEntry).execution_options(render_nulls=True), audit_rows)
         publish_topic(session, Topic.PROFILE, [admin.company_id])
@@ -67,7 +67,6 @@ async def write_rows(session: AsyncSession, statement: Executable, rows: Iterabl
 
 
 async def write_plan(session: AsyncSession, plan: ImportPlan, *, admin: User, now: datetime) -> None:
-    """The bulk update also refreshes the users in `session`, which `reroute_approvals` relies on."""
     session.add_all([*plan.new_departments, *plan.new_grades])
     shared_values = build_status_values(EmployeeStatus.INVITED, now) | {
         "company_id": admin.company_id,

@@ -3,19 +3,22 @@ import { View } from 'react-native';
 
 import type { ApprovalDetail } from '@/api/schema';
 import { Avatar } from '@/components/avatar';
-import { Card } from '@/components/card';
+import { Card, Divider } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
 import { Text } from '@/components/text';
 import { ViolationList } from '@/features/policy/policy-tags';
+import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
-/** Who asks, for which exception, and why. */
-export function RequesterCard({ approval }: { approval: ApprovalDetail }): ReactNode {
+import { LimitBar, RemainingBudgetBar } from './amount-bars';
+
+/** Who asks for how much, against which limit and budget, and why. */
+export function RequestCard({ approval }: { approval: ApprovalDetail }): ReactNode {
   const { t, formatInstant } = useTranslation();
-  const { requester, expires_at: expiresAt } = approval;
+  const { requester, budget, amount_fen: amountFen, limit_fen: limitFen, expires_at: expiresAt } = approval;
   const reason = (approval.amendment?.change ?? approval.order)?.policy_reason;
   return (
-    <Card>
+    <Card className="gap-4">
       <View className="flex-row items-center gap-3">
         <Avatar name={requester.name} />
         <View className="flex-1 gap-0.5">
@@ -25,6 +28,15 @@ export function RequesterCard({ approval }: { approval: ApprovalDetail }): React
           </Text>
         </View>
       </View>
+      <Divider className="-mx-4" />
+      <View accessible>
+        <Text className="text-caption text-muted">{t(`approvals.amounts.${approval.kind}`)}</Text>
+        <Text isTabular className="font-bold text-hero text-primary">
+          {formatMoney(amountFen)}
+        </Text>
+      </View>
+      {limitFen !== null && !approval.is_outdated && <LimitBar amountFen={amountFen} limitFen={limitFen} />}
+      {budget && <RemainingBudgetBar amountFen={amountFen} budget={budget} />}
       <ViolationList violations={approval.violations} />
       {reason ? (
         <View className="gap-0.5">

@@ -1,0 +1,116 @@
+"""Loads what routing reads: the chain, and the people whom it names."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, func, literal, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from farelane.approvals.models import ApprovalChain, ApprovalKind, Delegation
+from farelane.approvals.routing import Directory, RoutingRequest, route_steps
+from farelane.approvals.steps import (
+    DEFAULT_CHAIN,
+    ApprovalStep,
+    ChainStep,
+    StepType,
+    create_steps,
+)
+from farelane.companies.departments import list_department_heads
+from farelane.companies.models import Role, User
+from farelane.companies.permissions import Permission, has_permission
+from farelane.core.database import match_constants
+
+DELEGATE = aliased(User)
+
+
+def build_routing_lock(company_id: UUID, *, is_exclusive: bool) -> ColumnElement[None]:
+    """Rerouting takes it exclusively, so it cannot miss an approval that is being routed concurrently."""
+    function = func.pg_advisory_xact_lock if is_exclusive else func.pg_advisory_xact_lock_shared
+    return function(func.hashtextextended(f"routing {company_id}", 0))
+
+
+async def lock_routing(session: AsyncSession, company_id: UUID, *, is_exclusive: bool) -> None:
+    """Take it after the users' locks, and before an approval's row."""
+    await session.execute(select(build_routing_lock(company_id, is_exclusive=is_exclusive)))
+
+
+async def get_chain(
+    session: AsyncSession, company_id: UUID, kind: ApprovalKind, *, for_update: bool = False
+) -> list[ChainStep]:
+    """`for_update` also takes the shared routing lock."""
+    steps = select(ApprovalChain.steps).where(
+        ApprovalChain.company_id == company_id, ApprovalChain.kind == kind
+    )
+    locks = [build_routing_lock(company_id, is_exclusive=False)] if for_update else []
+    return await session.scalar(select(steps.scalar_subquery(), *locks)) or DEFAULT_CHAIN
+
+
+async def load_directory(
+    session: AsyncSession, company_id: UUID, requests: Sequence[RoutingRequest]
+) -> Directory:
+    steps = [step for request in requests for step in request.steps]
+    step_types = {step.type for step in steps}
+    head_ids_by_department_id: dict[UUID | None, list[UUID]] = {}
+    if StepType.DEPARTMENT_HEAD in step_types:
+        for department_id in filter(None, {request.requester.department_id for request in requests}):
+            heads = await list_department_heads(session, department_id)
+            head_ids_by_department_id[department_id] = [head.id for head in heads]
+    named_ids = {
+        *(request.requester.approver_id for request in requests),
+        *(step.person_id for step in steps),
+        *(step.forwarding.recipient_id for step in steps if step.forwarding),
+        *(head_id for head_ids in head_ids_by_department_id.values() for head_id in head_ids),
+    }
+    roles = [Role.ADMIN, Role.FINANCE] if StepType.FINANCE in step_types else [Role.ADMIN]
+    is_named = User.id == any_(literal(list(named_ids - {None}), ARRAY(Uuid)))
+    rows = await session.execute(
+        select(User, DELEGATE)
+        .outerjoin(Delegation, and_(Delegation.user_id == User.id, Delegation.is_active))
+        .outerjoin(DELEGATE, DELEGATE.id == Delegation.delegate_id)
+        .where(User.company_id == company_id, match_constants(User.role, roles) | is_named)
+        .order_by(User.name, User.id)
+        .execution_options(populate_existing=True)
+    )
+    directory = Directory({}, {Role.ADMIN: [], Role.FINANCE: []}, {}, head_ids_by_department_id)
+    for user, delegate in rows:
+        if not can_approve(user):
+            continue
+        directory.user_by_id[user.id] = user
+        if user.role in roles:
+            directory.user_ids_by_role[user.role].append(user.id)
+        if delegate and can_approve(delegate):
+            directory.user_by_id[delegate.id] = delegate
+            directory.delegate_id_by_user_id[user.id] = delegate.id
+    return directory
+
+
+def can_approve(user: User) -> bool:
+    return user.is_active and has_permission(user, Permission.DECIDE_REQUESTS)
+
+
+async def preview_steps(
+    session: AsyncSession,
+    requester: User,
+    chain: list[ChainStep],
+    *,
+    amount_fen: int,
+    excluded_user_ids: Collection[UUID] = (),
+) -> list[ApprovalStep]:
+    request = RoutingRequest(requester, excluded_user_ids, amount_fen, create_steps(chain))
+    return route_steps(request, await load_directory(session, requester.company_id, [request]))
+
+
+async def route_approval(
+    session: AsyncSession,
+    requester: User,
+    excluded_user_ids: Collection[UUID],
+    *,
+    kind: ApprovalKind,
+    amount_fen: int,
+) -> list[ApprovalStep]:
+    """Return the steps that an approval would have if it were opened now."""
+    chain = await get_chain(session, requester.company_id, kind)
+    return await preview_steps(
+        session, requester, chain, amount_fen=amount_fen, excluded_user_ids=excluded_user_ids
+    )

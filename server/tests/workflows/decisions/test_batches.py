@@ -1,0 +1,42 @@
+from dev.api_client import decide_approval
+from tests.expenses.factories import create_claim
+from tests.factories import create_trip, list_ids, list_items, request_out_of_policy_room, update_policy
+
+
+async def approve_batch(member, subjects):
+    form = {"approval_ids": [subject["approval"]["id"] for subject in subjects]}
+    result = await member.send_json("POST", "/approvals/batch", form)
+    return result["approved_count"], [failure["code"] for failure in result["failures"]]
+
+
+async def test_trips_and_claims_are_approved_together(approver, traveller):
+    subjects = [await create_trip(traveller), await create_claim(traveller)]
+
+    assert await approve_batch(approver, subjects) == (2, [])
+    assert await list_ids(approver, "/approvals") == []
+
+
+async def test_request_with_a_violation_is_left_pending(approver, traveller):
+    subjects = [await request_out_of_policy_room(traveller), await create_trip(traveller)]
+
+    assert await approve_batch(approver, subjects) == (1, ["review_required"])
+
+
+async def test_flagged_claim_is_not_routine(admin, approver, traveller):
+    await update_policy(admin, car_max_per_ride_fen=1, meal_max_per_person_fen=1)
+    await create_claim(traveller)
+
+    [item] = await list_items(approver, "/approvals")
+
+    assert (item["claim_flags"], item["is_routine"]) == (["over_cap"], False)
+
+
+async def test_request_that_was_decided_first_does_not_stop_the_rest(admin, approver, traveller):
+    subjects = [await create_trip(traveller), await create_trip(traveller)]
+    await decide_approval(admin, subjects[0], "reject", "No")
+
+    assert await approve_batch(approver, subjects) == (1, ["approval_closed"])
+
+
+async def test_admin_cannot_approve_other_peoples_assignments_in_a_batch(admin, traveller):
+    assert await approve_batch(admin, [await create_trip(traveller)]) == (0, ["review_required"])
