@@ -71,6 +71,7 @@ test('a budget above the maximum is refused beside its field', async () => {
 test("the admin's notification at 80% opens the cost centres", async () => {
   const { admin, traveller } = await createCompanyWithBudget(1000_00);
   await bookFlight(traveller, 800_00);
+  await server.control.runJobs();
   await launchApp(server, admin);
 
   await press(/^Notifications, \d unread/);

@@ -14,6 +14,7 @@ from farelane.cleanup import delete_expired_rows, merge_report_subtotals
 from farelane.expenses.jobs import draft_claims_of_ended_trips
 from farelane.notifications.jobs import send_routine_mails, send_urgent_mails
 from farelane.runtime import Runtime
+from farelane.travel.budgets.jobs import send_budget_alerts
 from farelane.travel.fulfilment.jobs import (
     finish_supplier_operations,
     sync_bookings,
@@ -35,6 +36,7 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     check_pending_approvals: 15,
     check_delegations: 30,
     send_fee_warnings: 30,
+    send_budget_alerts: 60,
     settle_accounts: 60,
     send_urgent_mails: 2,
     send_routine_mails: 5,

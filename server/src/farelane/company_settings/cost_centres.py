@@ -13,7 +13,6 @@ from farelane.company_settings.schemas import CostCentreForm
 from farelane.core.errors import InvalidFieldError, require_found
 from farelane.core.language import LocalizedText
 from farelane.core.schemas import normalize_key
-from farelane.travel.budgets.alerts import send_budget_alert
 
 DUPLICATE_CODE = LocalizedText(en="Another cost centre has this code.", zh="该编码已被其他成本中心使用。")
 
@@ -85,5 +84,4 @@ async def update_cost_centre(
         after=capture_cost_centre(cost_centre),
         now=now,
     )
-    await send_budget_alert(session, cost_centre.id, now=now)
     return cost_centre

@@ -32,7 +32,7 @@ class RemainingBudget:
 async def find_budgeted_cost_centre(
     session: AsyncSession, cost_centre_id: UUID | None, *, for_update: bool
 ) -> CostCentre | None:
-    """`for_update` serializes the budget's checks and alerts. Take it after the user lock.
+    """`for_update` serializes the budget's checks. Take it after the user lock.
 
     A cost centre without a budget is neither returned nor locked.
     """

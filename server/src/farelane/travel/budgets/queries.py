@@ -6,9 +6,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.companies.models import CostCentre
 from farelane.companies.queries import list_cost_centres
 from farelane.companies.schemas import CostCentreView
-from farelane.travel.budgets.alerts import get_reached_threshold
 from farelane.travel.budgets.schemas import BudgetStatus, BudgetView, CostCentreUsageView
-from farelane.travel.budgets.usage import BudgetUsage, get_current_period, get_usage_by_cost_centre_id
+from farelane.travel.budgets.usage import (
+    BudgetUsage,
+    get_current_period,
+    get_reached_threshold,
+    get_usage_by_cost_centre_id,
+)
 
 
 def build_budget_view(budget_fen: int, usage: BudgetUsage) -> BudgetView:

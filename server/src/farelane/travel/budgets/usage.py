@@ -25,6 +25,8 @@ from farelane.travel.orders.models import Amendment, AmendmentKind, Order
 from farelane.travel.orders.statuses import ACTIVE_STATUSES, BOOKED_STATUSES, OPEN_AMENDMENT_STATUSES
 
 UNCHARGED_STATUSES = ACTIVE_STATUSES - BOOKED_STATUSES
+WARNING_PERCENT = 80
+LIMIT_PERCENT = 100
 
 
 @dataclass(frozen=True)
@@ -35,6 +37,16 @@ class BudgetUsage:
     def get_remaining_fen(self, budget_fen: int) -> int:
         """Negative if the usage exceeds `budget_fen`."""
         return budget_fen - self.spent_fen - self.pending_fen
+
+
+def get_reached_threshold(*, spent_fen: int, budget_fen: int) -> int:
+    """Return the highest threshold that `spent_fen` has reached, in per cent, or 0."""
+    if spent_fen <= 0:
+        return 0
+    return max(
+        (percent for percent in (WARNING_PERCENT, LIMIT_PERCENT) if spent_fen * 100 >= budget_fen * percent),
+        default=0,
+    )
 
 
 async def get_current_period(session: AsyncSession, company_id: UUID, *, now: datetime) -> Period:

@@ -11,20 +11,9 @@ from farelane.core.language import LocalizedText
 from farelane.core.topics import Topic, publish_topic
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent, notify_users
-from farelane.travel.budgets.alerts import send_budget_alert
 from farelane.travel.fulfilment.webhooks import enqueue_order_event
 from farelane.travel.orders.models import HistoryEntry, HistoryEntryKind, Order
 from farelane.travel.orders.shared_rooms import build_room_filter
-
-# The history entries whose ledger entries can have a positive sum.
-SPENDING_HISTORY_KINDS = frozenset(
-    {
-        HistoryEntryKind.BOOKED,
-        HistoryEntryKind.CHANGED,
-        HistoryEntryKind.FARE_ADJUSTED,
-        HistoryEntryKind.REFUNDED,
-    }
-)
 
 
 @dataclass(frozen=True)
@@ -72,7 +61,7 @@ async def list_room_orders(locked: LockedOrder) -> list[LockedOrder]:
 async def record_history(
     locked: LockedOrder, kind: HistoryEntryKind, *, actor: User | None = None, comment: str = ""
 ) -> None:
-    """Append to the order's history, send its webhooks and budget alert, and tell the app to refetch."""
+    """Append to the order's history, send its webhooks, and tell the app to refetch."""
     locked.session.add(
         HistoryEntry(
             company_id=locked.order.company_id,
@@ -84,8 +73,6 @@ async def record_history(
         )
     )
     await enqueue_order_event(locked.session, locked.order, kind, traveller=locked.traveller, now=locked.now)
-    if kind in SPENDING_HISTORY_KINDS:
-        await send_budget_alert(locked.session, locked.order.cost_centre_id, now=locked.now)
     publish_topic(locked.session, Topic.ORDERS, [locked.traveller.id])
 
 
