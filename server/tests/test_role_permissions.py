@@ -77,6 +77,7 @@ ROUTES_BY_RULE = {
         "GET /me/traveller-details",
         "GET /notifications",
         "GET /orders",
+        "GET /orders/summaries",
         "GET /places",
         "GET /places/match",
         "GET /places/nearest",

@@ -50,6 +50,8 @@ from farelane.workflows.organisation.routes import router as organisation_router
 from farelane.workflows.simulations.routes import router as simulations_router
 
 ROUTERS = [
+    # First, so that `/orders/summaries` is not read as an order's id.
+    orders_router,
     audit_router,
     auth_router,
     billing_router,
@@ -69,7 +71,6 @@ ROUTERS = [
     notifications_router,
     offers_router,
     onboarding_router,
-    orders_router,
     organisation_router,
     orphaned_orders_router,
     places_router,

@@ -2,25 +2,37 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Annotated, TypeVar
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import Query
-from sqlalchemy import ColumnElement, Select, func, or_, select
+from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
 from farelane.companies.search import build_person_filter
 from farelane.core.database import match_constants
-from farelane.core.pagination import Page, PageRequest, fetch_newest_first, fetch_page, restrict_to_page
+from farelane.core.pagination import (
+    Page,
+    PageRequest,
+    Statement,
+    build_page,
+    fetch_newest_first,
+    fetch_page,
+    restrict_to_page,
+)
 from farelane.runtime import AppRuntime
 from farelane.suppliers.details import TravelType
-from farelane.travel.orders.models import Order
+from farelane.travel.orders.models import ORDER_NET_COST_FEN, Order
 from farelane.travel.orders.queries import select_orders
-from farelane.travel.orders.schemas import OrderView
+from farelane.travel.orders.schemas import OrderSummary, OrderView
 from farelane.travel.orders.statuses import OrderStatus
 
-Row = TypeVar("Row")
+SELECT_ORDER_SUMMARIES = select(
+    *(Order.id, Order.reference, Order.type, Order.title, Order.status, Order.trip_id, Order.starts_at),
+    *(Order.ends_at, Order.in_policy, Order.price_fen, Order.created_at),
+    ORDER_NET_COST_FEN.label("net_cost_fen"),
+)
 
 
 @dataclass(frozen=True)
@@ -46,7 +58,7 @@ def build_search_filter(term: str, *, company_id: UUID) -> ColumnElement[bool]:
     return or_(Order.user_id.in_(traveller_ids), func.strpos(Order.search_text, func.lower(term)) > 0)
 
 
-def apply_filter(statement: Select[Row], order_filter: OrderFilter) -> Select[Row]:
+def apply_filter(statement: Statement, order_filter: OrderFilter) -> Statement:
     if order_filter.ends_after:
         statement = statement.where(Order.ends_at > order_filter.ends_after)
     if order_filter.type:
@@ -62,6 +74,14 @@ async def list_own_orders(
     statement = apply_filter(select_orders().where(Order.user_id == user.id), order_filter)
     rows = await fetch_newest_first(session, Order, statement, page)
     return Page[OrderView].model_validate(rows)
+
+
+async def list_own_summaries(
+    session: AsyncSession, *, user: User, order_filter: OrderFilter, page: PageRequest
+) -> Page[OrderSummary]:
+    statement = apply_filter(SELECT_ORDER_SUMMARIES.where(Order.user_id == user.id), order_filter)
+    rows = await session.execute(restrict_to_page(statement, Order, page))
+    return Page[OrderSummary].model_validate(build_page(rows.all(), page))
 
 
 async def search_company_orders(

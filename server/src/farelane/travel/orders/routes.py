@@ -9,7 +9,7 @@ from farelane.core.schemas import ShortText
 from farelane.profiles.queries import get_arranged_employee
 from farelane.runtime import ReadSession
 from farelane.travel.orders import listing
-from farelane.travel.orders.schemas import OrderView
+from farelane.travel.orders.schemas import OrderSummary, OrderView
 
 router = APIRouter(prefix="/orders", tags=["orders"])
 company_router = APIRouter(prefix="/admin/orders", tags=["orders"])
@@ -28,6 +28,13 @@ async def list_company_orders(
     return await listing.search_company_orders(
         session, company_id=admin.company_id, search=search, order_filter=order_filter, page=page
     )
+
+
+@router.get("/summaries")
+async def list_order_summaries(
+    user: CurrentUser, order_filter: OrderFilterQuery, page: PageQuery, session: ReadSession
+) -> Page[OrderSummary]:
+    return await listing.list_own_summaries(session, user=user, order_filter=order_filter, page=page)
 
 
 @router.get("")

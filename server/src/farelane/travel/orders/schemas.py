@@ -44,3 +44,20 @@ class OrderView(ResponseSchema):
     booking: Booking | None
     confirmed_at: datetime | None
     created_at: datetime
+
+
+class OrderSummary(ResponseSchema):
+    """An order without its offer, verdict and booking, which are four fifths of `OrderView`."""
+
+    id: UUID
+    reference: str
+    type: TravelType
+    title: LocalizedText
+    status: OrderStatus
+    trip_id: UUID | None
+    starts_at: datetime
+    ends_at: datetime
+    in_policy: bool
+    price_fen: int
+    net_cost_fen: int
+    created_at: datetime
