@@ -28,15 +28,11 @@ class LocalizedText(BaseModel):
 
     def interpolate(self, **parameters: object) -> Self:
         """Fill the `{name}` fields. A `LocalizedText` parameter contributes the matching translation."""
-
-        def render(language: Language) -> str:
-            values = {
-                name: value.translate(language) if isinstance(value, LocalizedText) else value
-                for name, value in parameters.items()
-            }
-            return self.translate(language).format(**values)
-
-        return type(self)(en=render(Language.EN), zh=render(Language.ZH))
+        en_values, zh_values = dict(parameters), dict(parameters)
+        for name, value in parameters.items():
+            if isinstance(value, LocalizedText):
+                en_values[name], zh_values[name] = value.en, value.zh
+        return type(self)(en=self.en.format_map(en_values), zh=self.zh.format_map(zh_values))
 
 
 def join_texts(texts: Sequence[LocalizedText], separator: LocalizedText) -> LocalizedText:

@@ -28,6 +28,15 @@ FILE_MATCHES = OTHER_CLAIM_IDS.join(OTHER_RECEIPT, OTHER_RECEIPT.id == OTHER_ITE
     OTHER_RECEIPT.company_id == Receipt.company_id, OTHER_RECEIPT.upload_hash == Receipt.upload_hash
 )
 INVOICE_MATCHES = OTHER_CLAIM_IDS.where(OTHER_ITEM.invoice_number == ClaimItem.invoice_number)
+SELECT_ITEM_LINES = (
+    select(ClaimItem, FILE_MATCHES.exists(), INVOICE_MATCHES.exists())
+    .outerjoin(ClaimItem.receipt)
+    .options(contains_eager(ClaimItem.receipt), joinedload(ClaimItem.company_category))
+    .order_by(ClaimItem.line_index)
+)
+SELECT_CLAIM_DETAILS = SELECT_CLAIM_SUMMARIES.add_columns(
+    exists().where(ClaimOrder.claim_id == Claim.id).label("has_orders")
+)
 
 
 async def list_order_lines(session: AsyncSession, claim: ClaimView) -> list[ClaimOrderView]:
@@ -47,41 +56,39 @@ async def list_order_lines(session: AsyncSession, claim: ClaimView) -> list[Clai
     return lines
 
 
-async def list_item_lines(session: AsyncSession, *, viewer: User, claim_id: UUID) -> list[ClaimItemView]:
+async def find_duplicate_claim_ids(
+    session: AsyncSession, *, viewer: User, claim_id: UUID
+) -> dict[UUID, UUID]:
+    """Return, by item id, another claim with the item's file or invoice number that `viewer` may open."""
     duplicate_claim_id = (
         select(Claim.id)
         .where(Claim.id.in_(union_all(FILE_MATCHES, INVOICE_MATCHES)), Claim.id != claim_id)
         .where(build_claim_visibility_filter(viewer))
         .limit(1)
     )
-    rows = await session.execute(
-        select(
-            ClaimItem,
-            FILE_MATCHES.exists(),
-            INVOICE_MATCHES.exists(),
-            duplicate_claim_id.scalar_subquery(),
-        )
-        .outerjoin(ClaimItem.receipt)
-        .options(contains_eager(ClaimItem.receipt), joinedload(ClaimItem.company_category))
-        .where(ClaimItem.claim_id == claim_id)
-        .order_by(ClaimItem.line_index)
+    statement = select(ClaimItem.id, duplicate_claim_id.scalar_subquery()).outerjoin(ClaimItem.receipt)
+    return dict((await session.execute(statement.where(ClaimItem.claim_id == claim_id))).all())
+
+
+async def list_item_lines(session: AsyncSession, *, viewer: User, claim_id: UUID) -> list[ClaimItemView]:
+    rows = (await session.execute(SELECT_ITEM_LINES.where(ClaimItem.claim_id == claim_id))).all()
+    has_duplicate = any(is_same_file or is_same_invoice for _, is_same_file, is_same_invoice in rows)
+    other_claim_ids = (
+        await find_duplicate_claim_ids(session, viewer=viewer, claim_id=claim_id) if has_duplicate else {}
     )
     return [
         ClaimItemView(
             **dict(StoredItem.model_validate(item)),
             is_duplicate_file=is_duplicate_file,
             is_duplicate_invoice=is_duplicate_invoice,
-            duplicate_claim_id=other_claim_id,
+            duplicate_claim_id=other_claim_ids.get(item.id),
         )
-        for item, is_duplicate_file, is_duplicate_invoice, other_claim_id in rows
+        for item, is_duplicate_file, is_duplicate_invoice in rows
     ]
 
 
 async def find_claim_detail(session: AsyncSession, *, viewer: User, claim_id: UUID) -> ClaimDetail | None:
-    has_orders = exists().where(ClaimOrder.claim_id == Claim.id).label("has_orders")
-    statement = SELECT_CLAIM_SUMMARIES.add_columns(has_orders).where(
-        Claim.id == claim_id, build_claim_visibility_filter(viewer)
-    )
+    statement = SELECT_CLAIM_DETAILS.where(Claim.id == claim_id, build_claim_visibility_filter(viewer))
     row = (await session.execute(statement)).first()
     if row is None:
         return None

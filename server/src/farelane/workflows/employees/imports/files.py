@@ -4,8 +4,6 @@ import csv
 import io
 from collections.abc import Iterator
 
-import charset_normalizer
-
 from farelane.workflows.employees.imports import errors
 from farelane.workflows.employees.imports.schemas import CsvEncoding
 from farelane.workflows.employees.imports.tables import Table, collect_rows, find_header
@@ -38,6 +36,8 @@ def split_rows(text: str, delimiter: str, *, strict: bool) -> Iterator[list[str]
 
 
 def read_csv(content: bytes, encoding: CsvEncoding | None) -> list[Table]:
+    import charset_normalizer  # noqa: PLC0415
+
     match = charset_normalizer.from_bytes(
         content, cp_isolation=[encoding] if encoding else [*CsvEncoding]
     ).best()
