@@ -4,12 +4,19 @@
  */
 import dayjs from 'dayjs';
 
+const NIGHT_END_HOUR = 6;
+
 export function toCalendarDate(date: Date | dayjs.Dayjs): string {
   return dayjs(date).format('YYYY-MM-DD');
 }
 
 export function getToday(): string {
   return toCalendarDate(dayjs());
+}
+
+/** The check-in date of the hotel night that is under way, or next. A night lasts until 06:00. */
+export function getCurrentNight(): string {
+  return toCalendarDate(dayjs().subtract(NIGHT_END_HOUR, 'hour'));
 }
 
 export function addDays(date: string, dayCount: number): string {

@@ -9,7 +9,6 @@ import { CityField } from '@/features/cities/city-field';
 import { useBooking } from '@/features/offers/booking';
 import { BookingScreen } from '@/features/offers/booking-screen';
 import { MAX_RECENT_SEARCH_COUNT, RecentSearches } from '@/features/offers/recent-searches';
-import { getBookableDates } from '@/features/offers/search-dates';
 import { SearchForm } from '@/features/offers/search-form';
 import { TravellersField } from '@/features/travellers/travellers-field';
 import { useTranslation } from '@/locales/use-translation';
@@ -18,7 +17,14 @@ import { createRecentStore } from '@/session/create-recent-store';
 
 import { FocusField } from './focus-field';
 import { describeFocus, type HotelFocus } from './hotel-focus';
-import { countNights, getCheckOutBounds, getInitialStay, moveStay, type Stay } from './stay-dates';
+import {
+  countNights,
+  getCheckInBounds,
+  getCheckOutBounds,
+  getInitialStay,
+  moveStay,
+  type Stay,
+} from './stay-dates';
 
 interface HotelSearch extends HotelQuery {
   focus?: HotelFocus;
@@ -97,7 +103,7 @@ export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearc
           <DateField
             variant="search"
             label={t('travel.facts.checkIn')}
-            {...getBookableDates()}
+            {...getCheckInBounds()}
             value={check_in_date}
             onChange={(date) => setStay(moveStay(stay, date))}
           />

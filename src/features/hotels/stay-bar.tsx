@@ -5,10 +5,10 @@ import { useDatePicker } from '@/components/form/use-date-picker';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { type DateBounds, getBookableDates } from '@/features/offers/search-dates';
+import type { DateBounds } from '@/features/offers/search-dates';
 import { useTranslation } from '@/locales/use-translation';
 
-import { countNights, getCheckOutBounds, moveStay, type Stay } from './stay-dates';
+import { countNights, getCheckInBounds, getCheckOutBounds, moveStay, type Stay } from './stay-dates';
 
 interface StayDateButtonProps {
   label: string;
@@ -50,7 +50,7 @@ export function StayBar({ stay, onChange }: { stay: Stay; onChange(stay: Stay): 
       <StayDateButton
         label={t('travel.facts.checkIn')}
         value={stay.check_in_date}
-        bounds={getBookableDates()}
+        bounds={getCheckInBounds()}
         onChange={(date) => onChange(moveStay(stay, date))}
       />
       <Text className="font-semibold text-caption text-on-header">

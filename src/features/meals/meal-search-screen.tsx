@@ -29,7 +29,10 @@ export function MealSearchScreen({ navigation, route }: ScreenProps<'MealSearch'
   const booking = useBooking();
   const { place: centre, setPlace: setCentre } = useStartPlace({ cityId: route.params?.cityId });
   const [dinerCount, setDinerCount] = useState(1);
-  const [schedule, setSchedule] = useState<Schedule>();
+  const date = route.params?.date;
+  const [schedule, setSchedule] = useState<Schedule | undefined>(
+    date ? { date, time: DEFAULT_TIME } : undefined,
+  );
   const [overCapView, setOverCapView] = useState<OfferOf<'meal'>>();
   const query = centre && {
     type: 'meal' as const,
@@ -65,7 +68,7 @@ export function MealSearchScreen({ navigation, route }: ScreenProps<'MealSearch'
           <PartyStepper value={dinerCount} onChange={setDinerCount} />
           <ScheduleFields
             value={schedule}
-            getInitialValue={() => ({ date: getInitialDate(undefined), time: DEFAULT_TIME })}
+            getInitialValue={() => ({ date: getInitialDate(date), time: DEFAULT_TIME })}
             bounds={getBookableDates()}
             stepMinutes={TIME_STEP_MINUTES}
             errors={{ date: fieldErrors.dining_date, time: fieldErrors.dining_time }}

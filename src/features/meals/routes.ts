@@ -2,7 +2,8 @@ import type { Routes } from '@/navigation/routes';
 
 declare module '@/navigation/routes' {
   interface RouteParams {
-    MealSearch: { booking?: Booking; cityId?: string } | undefined;
+    /** Without `date`, the search starts with an immediate meal. */
+    MealSearch: { booking?: Booking; cityId?: string; date?: string } | undefined;
   }
 }
 

@@ -35,6 +35,25 @@ test.each([
   expect(sortDayOrders([stay, suzhouOrder]).map(({ id }) => id)).toEqual(expectedIds);
 });
 
+test('a check-in follows the ride from the airport and precedes a later ride to the hotel', () => {
+  const city = createCity('shanghai');
+  const hotel = { city, district: { id: 'lujiazui' } };
+  const createOrder = (id: string, details: object) =>
+    ({ ...suzhouOrder, id, offer: { details } }) as OrderView;
+  const createRide = (kind: string, time: string) =>
+    createOrder(kind, {
+      type: 'car',
+      pickup: { kind },
+      drop_off: { id: 'lujiazui', city },
+      request_time: `2027-03-05T${time}:00+08:00`,
+    });
+  const stay = createOrder('stay', { type: 'hotel', hotel, check_in_time: '2027-03-05T14:00:00+08:00' });
+
+  const orders = sortDayOrders([stay, createRide('airport', '17:00'), createRide('district', '22:00')]);
+
+  expect(orders.map(({ id }) => id)).toEqual(['airport', 'stay', 'district']);
+});
+
 test('a cancelled order follows the active orders of its day', () => {
   const cancelledOrder = createTrainOrder('wuxi', '2027-03-05T08:00:00+08:00', 'cancelled');
 

@@ -31,12 +31,29 @@ function leadsToStay({ traveller, offer: { details } }: OrderView, stay: OrderVi
   );
 }
 
-/** Sorts a day's orders by start time, except that a check-in follows its journey, and inactive orders go last. */
+/** True if `order` is the traveller's ride to the hotel of `stay`, or into its city from an airport or station. */
+function isRideToStay({ traveller, offer: { details } }: OrderView, stay: OrderView): boolean {
+  const stayDetails = stay.offer.details;
+  if (stayDetails.type !== 'hotel' || details.type !== 'car' || traveller.id !== stay.traveller.id)
+    return false;
+  const { pickup, drop_off: dropOff } = details;
+  const { city, district, coordinates } = stayDetails.hotel;
+  return (
+    dropOff.city.id === city.id &&
+    (['airport', 'station'].includes(pickup.kind) ||
+      dropOff.id === district.id ||
+      (dropOff.coordinates.latitude === coordinates.latitude &&
+        dropOff.coordinates.longitude === coordinates.longitude))
+  );
+}
+
+/** Sorts a day's orders by start time, except that a check-in follows its journey and ride, and inactive orders go last. */
 export function sortDayOrders(orders: OrderView[]): OrderView[] {
   const activeOrders = orders.filter(({ status }) => ACTIVE_STATUSES.includes(status));
   const inactiveOrders = orders.filter((order) => !activeOrders.includes(order));
   function getSortKey(order: OrderView): number {
-    const journeys = activeOrders.filter((journey) => leadsToStay(journey, order));
+    const firstRide = activeOrders.find((ride) => isRideToStay(ride, order));
+    const journeys = activeOrders.filter((journey) => journey === firstRide || leadsToStay(journey, order));
     return Math.max(getStartTimestamp(order), ...journeys.map((journey) => getStartTimestamp(journey) + 1));
   }
   return [

@@ -18,6 +18,7 @@ export function TripShortcuts({ trip }: { trip: TripDetail }): ReactNode {
   const [now] = useState(Date.now);
   const city = findCurrentCity(trip, useProfile().id, now);
   const cityCaption = city && t('trips.itinerary.city', { city: localize(city.name) });
+  const isFuture = trip.start_date > getToday();
   const hasEnded = trip.end_date < getToday();
   const claimRow = (
     <ListRow
@@ -35,9 +36,7 @@ export function TripShortcuts({ trip }: { trip: TripDetail }): ReactNode {
           icon={TRAVEL_ICONS.car}
           title={t('trips.itinerary.ride')}
           subtitle={
-            trip.start_date > getToday()
-              ? t('trips.itinerary.rideHint', { date: formatDate(trip.start_date) })
-              : cityCaption
+            isFuture ? t('trips.itinerary.rideHint', { date: formatDate(trip.start_date) }) : cityCaption
           }
           onPress={() => navigation.navigate('RideSearch', { cityId: city?.id })}
         />
@@ -45,7 +44,12 @@ export function TripShortcuts({ trip }: { trip: TripDetail }): ReactNode {
           icon={TRAVEL_ICONS.meal}
           title={t('trips.itinerary.meal')}
           subtitle={cityCaption}
-          onPress={() => navigation.navigate('MealSearch', { cityId: city?.id })}
+          onPress={() =>
+            navigation.navigate('MealSearch', {
+              cityId: city?.id,
+              date: isFuture ? trip.start_date : undefined,
+            })
+          }
         />
         {claimRow}
       </RowGroup>

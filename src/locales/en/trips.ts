@@ -62,7 +62,7 @@ export const trips = {
     ride: 'Book a ride',
     meal: 'Book a meal',
     city: 'In %{city}',
-    rideHint: 'Rides start right away, so they join this trip from %{date}',
+    rideHint: 'Rides from %{date} join this trip',
   },
   cancellation: {
     action: 'Cancel trip',

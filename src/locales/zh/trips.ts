@@ -59,7 +59,7 @@ export const trips: Translation<typeof en> = {
     ride: '叫车',
     meal: '订餐',
     city: '%{city}',
-    rideHint: '即时用车，%{date}起计入本行程',
+    rideHint: '%{date}起的用车计入本行程',
   },
   cancellation: {
     action: '取消行程',

@@ -48,7 +48,7 @@ def generate_hotel_products(query: HotelQuery) -> Iterator[Product]:
     random = Random(encode_query(query))
     check_in_time = create_local_time(query.check_in_date, CHECK_IN_TIME, city)
     check_out_time = create_local_time(query.check_out_date, CHECK_OUT_TIME, city)
-    sales_end_at = create_local_time(query.check_in_date + timedelta(days=1), time(), city)
+    sales_end_at = create_local_time(query.check_in_date + timedelta(days=1), time(6), city)
     for hotel in generate_hotels(city.id):
         for room_index, room in enumerate(generate_rooms(hotel)):
             for rate in generate_rates(random, city, hotel, room, room_index):

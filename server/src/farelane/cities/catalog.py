@@ -2,7 +2,7 @@
 
 import json
 from collections.abc import Iterator
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from functools import cache
 from importlib.resources import files
 from typing import Annotated
@@ -15,6 +15,8 @@ from farelane.core.errors import FieldValueError
 from farelane.core.language import LocalizedText
 
 UNKNOWN_CITY = LocalizedText(en="Choose a city from the list.", zh="请从列表中选择城市。")
+# How long after midnight a hotel night still belongs to the previous date.
+NIGHT_END_OFFSET = timedelta(hours=6)
 
 CITY_JSON_BY_ID: dict[str, bytes] = {
     json.loads(line)["id"]: line
@@ -42,6 +44,11 @@ def serialize_cities() -> bytes:
 
 def get_local_date(city_id: str, instant: datetime) -> date:
     return instant.astimezone(ZoneInfo(get_city(city_id).time_zone)).date()
+
+
+def get_night_date(city_id: str, instant: datetime) -> date:
+    """Return the check-in date of the hotel night that is under way, or next, at `instant`."""
+    return (instant.astimezone(ZoneInfo(get_city(city_id).time_zone)) - NIGHT_END_OFFSET).date()
 
 
 def is_international_route(origin_city_id: str, destination_city_id: str) -> bool:

@@ -13,7 +13,7 @@ from farelane.policies.models import Policy
 from farelane.policies.queries import build_policy_id
 from farelane.policies.schemas import TravelPolicy
 from farelane.supplier_calls import REJECTION_MESSAGES
-from farelane.suppliers.details import CarDetails, Details, MealDetails, TravelType
+from farelane.suppliers.details import Details, HotelDetails, TravelType
 from farelane.suppliers.schemas import RejectionReason
 from farelane.travel.offers.schemas import Blocker
 from farelane.travel.travellers.resolution import Traveller
@@ -110,8 +110,8 @@ async def check_offer_eligibility(
 ) -> Eligibility:
     """For a transfer, `details` is the first leg. The transfer city need not be on the trip."""
     last_leg = last_leg or details
-    # A ride or meal that runs past midnight belongs to the day on which it starts.
-    ends_at = details.starts_at if isinstance(details, CarDetails | MealDetails) else last_leg.ends_at
+    # A journey, ride or meal that runs past midnight belongs to the day on which it starts, as in a search.
+    ends_at = details.ends_at if isinstance(details, HotelDetails) else details.starts_at
     return await check_eligibility(
         session,
         user=user,

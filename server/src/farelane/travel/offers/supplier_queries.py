@@ -6,7 +6,7 @@ from typing import TypeVar, assert_never
 from zoneinfo import ZoneInfo
 
 from farelane.cities.addresses import resolve_place
-from farelane.cities.catalog import get_city, get_local_date
+from farelane.cities.catalog import get_city, get_local_date, get_night_date
 from farelane.cities.places import get_location
 from farelane.core.errors import InvalidFieldError
 from farelane.core.language import LocalizedText
@@ -50,9 +50,9 @@ def require_field(field: str, value: Value | None) -> Value:
     return value
 
 
-def require_bookable_date(field: str, value: date | None, *, city_id: str, now: datetime) -> date:
+def require_bookable_date(field: str, value: date | None, *, first_date: date) -> date:
     travel_date = require_field(field, value)
-    days_ahead = (travel_date - get_local_date(city_id, now)).days
+    days_ahead = (travel_date - first_date).days
     if days_ahead < 0:
         raise InvalidFieldError(field, DATE_PASSED)
     if days_ahead > MAX_DAYS_AHEAD:
@@ -76,7 +76,7 @@ def parse_route_query(parameters: SearchParameters, now: datetime) -> ParsedQuer
     if origin_id == destination_id:
         raise InvalidFieldError("destination_city_id", SAME_CITY)
     departure_date = require_bookable_date(
-        "departure_date", parameters.departure_date, city_id=origin_id, now=now
+        "departure_date", parameters.departure_date, first_date=get_local_date(origin_id, now)
     )
     query: SearchQuery
     if parameters.type is TravelType.TRAIN:
@@ -95,7 +95,9 @@ def parse_route_query(parameters: SearchParameters, now: datetime) -> ParsedQuer
 
 def parse_hotel_query(parameters: SearchParameters, now: datetime) -> ParsedQuery:
     city_id = require_field("city_id", parameters.city_id)
-    check_in_date = require_bookable_date("check_in_date", parameters.check_in_date, city_id=city_id, now=now)
+    check_in_date = require_bookable_date(
+        "check_in_date", parameters.check_in_date, first_date=get_night_date(city_id, now)
+    )
     check_out_date = require_field("check_out_date", parameters.check_out_date)
     if not 1 <= (check_out_date - check_in_date).days <= MAX_NIGHT_COUNT:
         raise InvalidFieldError("check_out_date", INVALID_STAY.interpolate(count=MAX_NIGHT_COUNT))
@@ -123,7 +125,9 @@ def parse_dining_time(parameters: SearchParameters, *, city_id: str, now: dateti
     current_minute = now.astimezone(time_zone).replace(second=0, microsecond=0)
     if parameters.dining_date is None and parameters.dining_time is None:
         return current_minute
-    dining_date = require_bookable_date("dining_date", parameters.dining_date, city_id=city_id, now=now)
+    dining_date = require_bookable_date(
+        "dining_date", parameters.dining_date, first_date=current_minute.date()
+    )
     dining_time = datetime.combine(
         dining_date, require_field("dining_time", parameters.dining_time), time_zone
     )

@@ -19,8 +19,6 @@ async def find_covering_trip(
 
     The city where the user changes trains counts as one of the trip's, so a leg can be changed or replaced.
     """
-    # Across the date line, a flight can arrive on the day before it departs.
-    first_date, last_date = sorted([start_date, end_date])
     transfer_city_ids = select(func.array_agg(Order.transfer_city_id)).where(
         Order.trip_id == Trip.id, Order.user_id == user_id, match_constants(Order.status, ACTIVE_STATUSES)
     )
@@ -28,7 +26,7 @@ async def find_covering_trip(
         select(Trip, transfer_city_ids.scalar_subquery())
         .join(TripTraveller, TripTraveller.trip_id == Trip.id)
         .where(TripTraveller.user_id == user_id, Trip.status == TripStatus.APPROVED)
-        .where(Trip.start_date <= first_date, Trip.end_date >= last_date)
+        .where(Trip.start_date <= start_date, Trip.end_date >= end_date)
         .order_by(Trip.id.desc())
     )
     for trip, hub_ids in rows:

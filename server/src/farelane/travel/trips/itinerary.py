@@ -1,11 +1,11 @@
 """Groups a trip's orders by day, and finds what a traveller has yet to book. Pure functions."""
 
 from collections.abc import Iterator, Sequence
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 from itertools import groupby
 from typing import NamedTuple
 
-from farelane.cities.catalog import get_city
+from farelane.cities.catalog import get_city, get_local_date, get_night_date
 from farelane.suppliers.details import HotelDetails, LegDetails
 from farelane.suppliers.schemas import MAX_NIGHT_COUNT
 from farelane.travel.orders.models import Order
@@ -56,7 +56,7 @@ def find_night_city_id(night: date, legs: list[LegDetails], trip: Trip) -> str |
     departed_legs = [leg for leg in legs if leg.starts_at.date() <= night]
     if not departed_legs:
         city_id = legs[0].departure.city.id if legs else trip.destination_city_ids[0]
-    elif departed_legs[-1].ends_at.date() > night:
+    elif get_night_date(departed_legs[-1].arrival.city.id, departed_legs[-1].ends_at) > night:
         return None
     else:
         city_id = departed_legs[-1].arrival.city.id
@@ -64,13 +64,13 @@ def find_night_city_id(night: date, legs: list[LegDetails], trip: Trip) -> str |
 
 
 def generate_hotel_gaps(
-    trip: Trip, legs: list[LegDetails], hotels: list[HotelDetails], *, today: date
+    trip: Trip, legs: list[LegDetails], hotels: list[HotelDetails], *, first_night: date
 ) -> Iterator[HotelGap]:
     booked_nights = {
         night for hotel in hotels for night in list_dates(hotel.starts_at.date(), hotel.ends_at.date())
     }
     for city_id, group in groupby(
-        list_dates(max(trip.start_date, today), trip.end_date),
+        list_dates(max(trip.start_date, first_night), trip.end_date),
         key=lambda night: None if night in booked_nights else find_night_city_id(night, legs, trip),
     ):
         if city_id is None:
@@ -83,13 +83,16 @@ def generate_hotel_gaps(
             )
 
 
-def list_gaps(trip: Trip, orders: Sequence[Order], *, today: date) -> list[Gap]:
-    """`orders` are one traveller's, by start time. A gap that lies before `today` is omitted."""
+def list_gaps(trip: Trip, orders: Sequence[Order], *, now: datetime) -> list[Gap]:
+    """`orders` are one traveller's, by start time. A gap that lies before `now` is omitted."""
     details = [order.offer.details for order in orders if order.status in ACTIVE_STATUSES]
     legs: list[LegDetails] = [item for item in details if isinstance(item, LegDetails)]
     gaps: list[Gap] = list(
         generate_hotel_gaps(
-            trip, legs, [item for item in details if isinstance(item, HotelDetails)], today=today
+            trip,
+            legs,
+            [item for item in details if isinstance(item, HotelDetails)],
+            first_night=get_night_date(trip.origin_city_id, now),
         )
     )
     home_id = trip.origin_city_id
@@ -113,7 +116,8 @@ def list_gaps(trip: Trip, orders: Sequence[Order], *, today: date) -> list[Gap]:
                     RouteGapKind.RETURN, route.reverse(), max(onward_dates, default=trip.end_date)
                 )
             )
-    return [gap for gap in gaps if gap.date >= today]
+    today = get_local_date(home_id, now)
+    return [gap for gap in gaps if isinstance(gap, HotelGap) or gap.date >= today]
 
 
 def build_days(trip: Trip, orders: Sequence[Order], gaps: list[Gap]) -> list[ItineraryDay]:

@@ -8,7 +8,6 @@ from sqlalchemy.orm import joinedload, with_expression
 
 from farelane.approvals.models import Approval
 from farelane.approvals.queries import build_assigned_filter, find_latest_progress
-from farelane.cities.catalog import get_local_date
 from farelane.companies.access import build_visibility_filter
 from farelane.companies.models import User
 from farelane.companies.permissions import Permission, has_permission
@@ -94,7 +93,7 @@ async def get_trip_detail(session: AsyncSession, *, viewer: User, trip_id: UUID,
     gaps = []
     if trip.status is TripStatus.APPROVED and any(traveller.id == viewer.id for traveller in trip.travellers):
         own_orders = [order for order in orders if order.user_id == viewer.id]
-        gaps = list_gaps(trip, own_orders, today=get_local_date(trip.origin_city_id, now))
+        gaps = list_gaps(trip, own_orders, now=now)
     return TripDetail(
         **dict(TripView.model_validate(trip)),
         orders=orders,

@@ -1,5 +1,6 @@
 from datetime import date, datetime
 from enum import StrEnum
+from itertools import pairwise
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -26,6 +27,9 @@ MAX_CITY_COUNT = 20
 MAX_TRAVELLER_COUNT = 50
 MAX_DAY_COUNT = 366
 TOO_LONG = LocalizedText(en="A trip can last at most {count} days.", zh="行程最长 {count} 天。")
+SAME_CITY = LocalizedText(
+    en="Choose a destination other than the city that you leave from.", zh="目的地不能与出发城市相同。"
+)
 
 
 class TripForm(RequestSchema):
@@ -39,6 +43,13 @@ class TripForm(RequestSchema):
     budget_fen: Fen
     # False submits the trip for approval.
     is_draft: bool
+
+    @field_validator("destination_city_ids")
+    @classmethod
+    def validate_route(cls, city_ids: list[str], info: ValidationInfo) -> list[str]:
+        if any(first == second for first, second in pairwise([info.data.get("origin_city_id"), *city_ids])):
+            raise FieldValueError(SAME_CITY)
+        return city_ids
 
     @field_validator("end_date")
     @classmethod

@@ -26,6 +26,11 @@ from farelane.travel.trips.queries import (
 from farelane.travel.trips.schemas import TripForm
 from farelane.travel.trips.webhooks import enqueue_trip_event
 
+# A traveller who had to leave at once can request the trip while it is under way.
+MAX_BACKDATED_DAY_COUNT = 30
+STARTED_TOO_EARLY = LocalizedText(
+    en="A trip can start at most {count} days ago.", zh="出发日期最多可补填至 {count} 天前。"
+)
 UNKNOWN_TRAVELLER = LocalizedText(en="Choose travellers from your company.", zh="请选择本企业的在职同事。")
 ALREADY_ENDED = LocalizedText(en="This date has passed.", zh="该日期已过。")
 TRAVELLER_TITLES = {
@@ -70,8 +75,11 @@ async def update_trip(
 async def validate_trip_form(
     session: AsyncSession, *, company_id: UUID, form: TripForm, now: datetime
 ) -> None:
-    if not form.is_draft and form.end_date < get_local_date(form.origin_city_id, now):
+    today = get_local_date(form.origin_city_id, now)
+    if not form.is_draft and form.end_date < today:
         raise InvalidFieldError("end_date", ALREADY_ENDED)
+    if not form.is_draft and (today - form.start_date).days > MAX_BACKDATED_DAY_COUNT:
+        raise InvalidFieldError("start_date", STARTED_TOO_EARLY.interpolate(count=MAX_BACKDATED_DAY_COUNT))
     await validate_cost_centre(session, company_id=company_id, cost_centre_id=form.cost_centre_id)
     colleague_count = await session.scalar(
         select(func.count()).where(
