@@ -9,6 +9,7 @@ from sqlalchemy import select
 
 from dev import api_client as api
 from dev.api_client import Member
+from dev.demo_expenses import add_claim_options, fill_inbox
 from dev.demo_history import HISTORY_DURATION, Team, add_history, request_trip
 from dev.stand_ins import DevServer
 from farelane.cities.catalog import get_local_date
@@ -61,7 +62,10 @@ async def seed_demo_company(server: DevServer) -> None:
     await add_agreements(team.admin, get_local_date("beijing", started_at))
     await add_rated_ticket(team)
     await add_history(server, team, started_at=started_at)
-    start_date = get_local_date("beijing", server.clock.get_now()) + timedelta(days=5)
+    today = get_local_date("beijing", server.clock.get_now())
+    await add_claim_options(team.admin, today)
+    await fill_inbox(team.travellers[0], today)
+    start_date = today + timedelta(days=5)
     await add_upcoming_travel(team.travellers[0], team.approver, start_date=start_date)
 
 

@@ -10,6 +10,7 @@ from alembic import command
 from dev.api_client import refund_order
 from dev.databases import create_temporary_database
 from farelane.migrations.upgrade import create_alembic_config, upgrade_database
+from tests.expenses.factories import create_claim, create_item
 from tests.factories import book_flight, find_flight
 
 SELECT_STORED_COLUMNS = """
@@ -112,3 +113,16 @@ async def test_upgrade_makes_stored_names_searchable_by_pinyin(admin, database_u
     upgrade_database(old_database_url)
 
     assert fetch_rows(old_database_url, "SELECT name_keys FROM users") == [("zhangwei zw",)]
+
+
+async def test_upgrade_flags_a_stored_claim_and_its_pending_approval(
+    traveller, database_url, old_database_url
+):
+    await create_claim(traveller, items=[await create_item(traveller, amount_fen=900_00)] * 2)
+    table_names = ["companies", "users", "receipts", "claims", "claim_items", "approvals"]
+    copy_tables(database_url, old_database_url, table_names)
+
+    upgrade_database(old_database_url)
+
+    query = "SELECT flags, claim_flags FROM claims JOIN approvals ON claim_id = claims.id"
+    assert fetch_rows(old_database_url, query) == [(["over_cap", "duplicate"], ["over_cap", "duplicate"])]

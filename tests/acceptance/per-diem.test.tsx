@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addDays, getToday } from '@/lib/dates';
 
@@ -9,10 +9,17 @@ import { expectText, launchApp, press, setUpServer, typeText } from '../support/
 const server = setUpServer();
 const SECONDS_PER_DAY = 24 * 60 * 60;
 
-test("a trip's day is claimed without a receipt", async () => {
+test("once the admin turns on per diem, a trip's day is claimed without a receipt", async () => {
   const { admin, approver, traveller } = await createCompany(server);
-  await updatePolicy(admin, { per_diem: PER_DIEM_RULES });
   await decideApproval(approver, await createTrip(traveller, { start_date: getToday() }));
+  await launchApp(server, admin);
+  await press(/Profile/);
+  await press(/Admin console/);
+  await press(/^Travel policy:/);
+  await fireEvent(await screen.findByLabelText(/^Pay per diem/), 'valueChange', true);
+  await typeText(/^Tier 1.*a day/, '200');
+  await press('Save policy');
+  await expectText(/Policy saved/);
   await launchApp(server, traveller);
   await press(/Expenses/);
   await press('New claim');

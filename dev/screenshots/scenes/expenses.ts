@@ -1,17 +1,26 @@
 import type { Page } from 'playwright-core';
 
 import type { ClaimDetail } from '@/api/schema';
+import { getToday } from '@/lib/dates';
 
-import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../expense-factories';
+import {
+  createClaim,
+  createClaimItem,
+  createPdf,
+  PER_DIEM_RULES,
+  uploadReceipt,
+} from '../../expense-factories';
 import {
   bookFlight,
   bookOffer,
   createCompany,
+  createTrip,
   decideApproval,
   findOffer,
   HOTEL_QUERY,
   type Member,
   refundOrder,
+  updatePolicy,
 } from '../../factories';
 import { openConsole } from '../admin-steps';
 import type { Scene, SceneContext } from '../scene';
@@ -33,27 +42,65 @@ async function drawReceipt(page: Page): Promise<Buffer> {
   return page.locator('pre').screenshot();
 }
 
-async function chooseFile({ page, press }: SceneContext, buttonName: string, buffer: Buffer): Promise<void> {
+async function chooseFiles(
+  { page, press }: SceneContext,
+  buttonName: string,
+  ...contents: Uint8Array[]
+): Promise<void> {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(buttonName)]);
-  await chooser.setFiles({ name: 'receipt', mimeType: 'application/octet-stream', buffer });
+  await chooser.setFiles(
+    contents.map((content) => ({
+      name: 'dzfp_20270226.pdf',
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    })),
+  );
+}
+
+/** Returns a hotel's PDF, another passenger's rail PDF and a ride's OFD. */
+function createInvoices({ server }: SceneContext): Promise<[Uint8Array, Uint8Array, Uint8Array]> {
+  const dates = { issue_date: getToday(), travel_date: getToday() };
+  const rail = {
+    kind: 'rail',
+    number: '27119110010000123456',
+    net_fen: 507_34,
+    tax_fen: 45_66,
+    rate_percent: 9,
+    passenger_name: '林晓',
+  };
+  const ride = {
+    kind: 'ordinary',
+    number: '27312000000087654321',
+    net_fen: 53_40,
+    tax_fen: 1_60,
+    rate_percent: 3,
+    item_name: '*运输服务*客运服务费',
+    seller_name: '上海畅行出行科技有限公司',
+  };
+  return Promise.all([
+    server.control.createInvoice('pdf', dates),
+    server.control.createInvoice('pdf', { ...dates, ...rail }),
+    server.control.createInvoice('ofd', { ...dates, ...ride }),
+  ]);
 }
 
 async function createFlaggedClaim({ page, server }: SceneContext, member: Member): Promise<ClaimDetail> {
   const photo = await uploadReceipt(server, member, await drawReceipt(page));
-  const pdf = await uploadReceipt(server, member, createPdf());
-  const invoice = { invoice_number: '27312000000048213356' };
+  const pdf = await uploadReceipt(server, member, await server.control.createInvoice('pdf'));
   await createClaim(member, {
     purpose: 'Team dinner',
-    items: [createClaimItem(pdf, invoice)],
+    items: [createClaimItem(pdf)],
     is_draft: true,
   });
-  const [flight, refundedFlight] = [await bookFlight(member), await bookFlight(member, 900_00)];
+  const [stay, refundedFlight] = [
+    await bookOffer(member, await findOffer(member, HOTEL_QUERY, 450_00)),
+    await bookFlight(member, 900_00),
+  ];
   const claim = await createClaim(member, {
-    order_ids: [flight.id, refundedFlight.id],
+    order_ids: [stay.id, refundedFlight.id],
     items: [
       createClaimItem(photo, { description: 'Hongqiao to the client' }),
       createClaimItem(pdf, {
-        ...invoice,
         category: 'hotel',
         amount_fen: 1288_50,
         unit_count: 2,
@@ -78,22 +125,91 @@ export const scenes: Record<string, Scene> = {
     await press('New claim');
     await capture('claim-form', 'Harbourlight');
     await page.evaluate(() => localStorage.setItem('camera-permission', 'blocked'));
-    await press('Camera');
+    await press('Scan a receipt');
     await capture('claim-camera-blocked', 'Camera access is off');
     await press('Close');
     await page.evaluate(() => localStorage.removeItem('camera-permission'));
-    await press('Camera');
+    await press('Scan a receipt');
     await capture('claim-camera', 'Lay it flat');
-    await chooseFile(context, 'Take photo', photo);
-    await page.getByText('Photo attached').waitFor();
+    await chooseFiles(context, 'Take photo', photo);
+    await page.getByText('Receipt attached').waitFor();
     await page.getByLabel('Amount').fill('60');
     await page.route('**/receipts', (route) => route.abort());
-    await chooseFile(context, 'PDF', createPdf());
+    await chooseFiles(context, 'Files', createPdf());
     await page.getByText("The receipt wasn't uploaded").waitFor();
     await page.getByRole('button', { name: 'Meal', exact: true }).click();
     await press('Submit');
     await resizeViewport({ height: 1950 });
     await capture('claim-form-receipts', 'Check the highlighted fields');
+  },
+
+  async invoices(context) {
+    const { page, server, openApp, press, resizeViewport, capture } = context;
+    const { traveller } = await createCompany(server);
+    await openApp(traveller, 'receipts');
+    await capture('receipt-inbox-empty', 'No receipts to claim');
+    await chooseFiles(context, 'Files', ...(await createInvoices(context)), Buffer.from('text'));
+    await capture('receipt-inbox', "The receipt wasn't uploaded");
+    await page.getByRole('button', { name: 'View receipt' }).filter({ hasText: 'PDF' }).last().click();
+    await capture('receipt-pdf', 'Original');
+    await press('Details');
+    await capture('receipt-invoice', 'Invoice number');
+    await press('Close');
+    await press('Claim these 3 receipts');
+    await capture('claim-form-invoices', /The passenger is/);
+    await resizeViewport({ width: 320 });
+    await capture('claim-form-invoices-320', /The passenger is/);
+  },
+
+  async allowances(context) {
+    const { page, server, openApp, press, resizeViewport, capture } = context;
+    const { admin, approver, traveller } = await createCompany(server);
+    await updatePolicy(admin, { per_diem: PER_DIEM_RULES, mileage_fen_per_km: 1_20 });
+    await admin.api.put('/admin/exchange-rates', {
+      body: { currency: 'EUR', valid_from: getToday(), yuan_per_unit: '7.85' },
+    });
+    await decideApproval(approver, await createTrip(traveller, { start_date: getToday() }));
+    await bookFlight(traveller);
+    await uploadReceipt(server, traveller, await drawReceipt(page));
+    await openApp(traveller);
+    await press('Expenses');
+    await press('New claim');
+    await press('Trip:');
+    await press('Contract renewal');
+    await press('Add mileage');
+    await page.getByLabel('Distance').fill('42.5');
+    await resizeViewport({ height: 1500 });
+    await capture('claim-form-allowances', '42.5 km');
+    await press('Add to claim');
+    await press('Currency:');
+    await press('EUR');
+    await page.getByLabel('Amount in EUR').fill('45.50');
+    await capture('claim-form-foreign', 'at 7.85');
+    await press('Submit');
+    await resizeViewport({ height: 1100 });
+    await capture('claim-allowances', 'Waiting for Li Na');
+    await openConsole(context, admin, 'Travel policy');
+    await page.getByLabel('Own car, per km').scrollIntoViewIfNeeded();
+    await capture('policy-allowances', 'Own car, per km');
+  },
+
+  async settings(context) {
+    const { page, server, press, capture } = context;
+    const { admin } = await createCompany(server);
+    await openConsole(context, admin, 'Expense categories');
+    await capture('expense-categories-empty', 'No categories of your own');
+    await press('Add a category');
+    await page.getByLabel('Name', { exact: true }).fill('Conference fee');
+    await capture('expense-category-sheet', 'Input VAT is deductible');
+    await press(/^Save$/);
+    await capture('expense-categories', 'Conference fee');
+    await press('Back');
+    await press('Exchange rates');
+    await press('Add a rate');
+    await page.getByLabel('Yuan for 1 USD').fill('7.1');
+    await capture('exchange-rate-sheet', 'Applies from');
+    await press(/^Save$/);
+    await capture('exchange-rates', 'USD 1');
   },
 
   async detail(context) {
@@ -108,7 +224,7 @@ export const scenes: Record<string, Scene> = {
     await capture('claim-withdrawal', 'Withdraw this claim?');
     await openApp(approver, `approvals/${claim.approval?.id}`);
     await capture('approval-claim', 'Worth a second look');
-    await press('View receipt photo');
+    await press('View receipt');
     await press('Zoom in');
     await capture('claim-receipt-viewer', /^Receipt$/);
   },

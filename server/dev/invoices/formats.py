@@ -1,6 +1,7 @@
 """Writes a sample invoice as XML, OFD or PDF."""
 
 import io
+import logging
 from pathlib import Path
 from xml.sax.saxutils import escape
 from zipfile import ZIP_DEFLATED, ZipFile
@@ -11,6 +12,9 @@ import farelane
 from dev.invoices.layouts import PAGE_SIZE, Layout, Text, lay_out_invoice
 from dev.invoices.sample import AIR_FUEL_SURCHARGE_FEN, SampleInvoice, draw_qr_code, format_yuan
 from farelane.expenses.documents.invoice import InvoiceKind
+
+# fontTools warns of the CJK font's creation date on each use.
+logging.getLogger("fontTools").setLevel(logging.ERROR)
 
 FONT_DIRECTORY = Path(farelane.__file__).parent / "billing" / "fonts"
 MM_PER_POINT = 25.4 / 72
@@ -29,7 +33,12 @@ def write_digital_xml(invoice: SampleInvoice) -> str:
         TotalTaxAm=format_yuan(invoice.tax_fen),
         **{"TotalTax-includedAmount": format_yuan(invoice.total_fen)},
     )
-    line = write_elements(ItemName=invoice.item_name, TaxRate=f"{invoice.rate_percent / 100:.6f}")
+    line = write_elements(
+        ItemName=invoice.item_name,
+        MeaUnits="天",
+        Quantity=invoice.night_count,
+        TaxRate=f"{invoice.rate_percent / 100:.6f}",
+    )
     label = write_elements(LabelCode="01" if invoice.kind is InvoiceKind.SPECIAL else "02")
     supervision = write_elements(InvoiceNumber=invoice.number, IssueTime=f"{invoice.issue_date} 10:08:05")
     return f"""<EInvoice>
@@ -56,6 +65,8 @@ def write_legacy_xml(invoice: SampleInvoice) -> str:
         TaxExclusiveTotalAmount=format_yuan(invoice.net_fen),
         TaxTotalAmount=format_yuan(invoice.tax_fen),
         Item=invoice.item_name,
+        MeasurementDimension="天",
+        Quantity=invoice.night_count,
         TaxScheme=f"{invoice.rate_percent}%",
     )
     return f'<eInvoice xmlns:fp="http://www.edrm.org.cn/schema/e-invoice/2019">{facts}</eInvoice>'

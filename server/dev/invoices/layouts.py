@@ -44,6 +44,8 @@ def lay_out_lines(invoice: SampleInvoice, top: float) -> Layout:
     ]
     values = [
         Text(25, top + 15, invoice.item_name),
+        Text(200, top + 15, "天"),
+        Text(270, top + 15, str(invoice.night_count)),
         Text(390, top + 15, net),
         Text(455, top + 15, f"{invoice.rate_percent}%"),
         Text(545, top + 15, tax),

@@ -40,6 +40,7 @@ class SampleInvoice:
     seller_name: str = "上海云栖酒店管理有限公司"
     seller_tax_id: str = "91310115MA1K3EFG7Q"
     item_name: str = "*住宿服务*住宿费"
+    night_count: int = 1
     passenger_name: str = ""
     travel_date: date = date(2027, 2, 25)
     service_number: str = "G1"

@@ -61,6 +61,12 @@ async def test_category_is_suggested_from_the_invoice(admin, fields, expected_ca
     assert (await create_invoice_item(admin, **fields))["category"] == expected_category
 
 
+async def test_hotel_invoice_of_three_nights_is_capped_as_three_nights(admin):
+    item = await create_invoice_item(admin, create_ofd, night_count=3, net_fen=1200_00, tax_fen=72_00)
+
+    assert (await create_claim(admin, items=[item]))["flags"] == []
+
+
 async def test_ticket_is_suggested_on_its_travel_date(admin):
     assert (await create_invoice_item(admin, kind=InvoiceKind.RAIL))["expense_date"] == "2027-02-25"
 

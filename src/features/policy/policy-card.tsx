@@ -12,6 +12,7 @@ const TOPIC_ICONS = {
   trains: 'train',
   cars: 'local-taxi',
   meals: 'restaurant',
+  allowances: 'event-available',
 } satisfies Record<string, IconName>;
 
 interface PolicyCardProps extends PropsWithChildren {

@@ -10,6 +10,7 @@ import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
 import { CITY_TIERS } from './describe-policy';
+import { DEDUCTION_KEYS } from './editor/allowance-values';
 import { PolicyCard } from './policy-card';
 
 function LimitRow({ label, description, value }: LabelledValue & { description?: string }): ReactNode {
@@ -36,6 +37,40 @@ function CityCapRow({ cap }: { cap: CityCap }): ReactNode {
       description={cap.start_date && cap.end_date ? formatDateRange(cap.start_date, cap.end_date) : undefined}
       value={t('profile.policy.upTo', { amount: formatMoney(cap.max_per_night_fen) })}
     />
+  );
+}
+
+function Allowances({ rules }: { rules: PolicyRules }): ReactNode {
+  const { t } = useTranslation();
+  const { per_diem: perDiem, mileage_fen_per_km: mileageFen } = rules;
+  if (!perDiem && !mileageFen) return null;
+  return (
+    <PolicyCard topic="allowances" note={t('expenses.allowances.note')}>
+      {perDiem && (
+        <>
+          {CITY_TIERS.map((tier) => (
+            <LimitRow
+              key={tier}
+              label={t(`profile.policy.tiers.${tier}`)}
+              value={t('expenses.perDiem.wholeDay', { rate: formatMoney(perDiem.daily_fen[tier]) })}
+            />
+          ))}
+          <LimitRow
+            label={t('expenses.allowances.dayCounting')}
+            description={t(`expenses.allowances.dayCountingHints.${perDiem.day_counting}`)}
+            value={t(`expenses.perDiem.dayCounting.${perDiem.day_counting}`)}
+          />
+          <LimitRow
+            label={t('expenses.allowances.deductions')}
+            description={DEDUCTION_KEYS.map((key) => t(`expenses.allowances.${key}`)).join(' / ')}
+            value={DEDUCTION_KEYS.map((key) => `${perDiem[key]}%`).join(' / ')}
+          />
+        </>
+      )}
+      {mileageFen ? (
+        <LimitRow label={t('expenses.allowances.mileageRate')} value={formatMoney(mileageFen)} />
+      ) : null}
+    </PolicyCard>
   );
 }
 
@@ -91,6 +126,7 @@ export function PolicyLimits({ rules }: { rules: PolicyRules }): ReactNode {
         <LimitRow label={t('profile.policy.meal')} value={formatCap(rules.meal_max_per_person_fen)} />
         <LimitRow label={t('profile.policy.diners')} value={formatNumber(rules.meal_max_diner_count)} />
       </PolicyCard>
+      <Allowances rules={rules} />
     </>
   );
 }

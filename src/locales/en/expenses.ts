@@ -125,6 +125,23 @@ export const expenses = {
     dayCounting: { whole_days: 'Whole days', noon_cutoff: 'Noon cut-off' },
     inOtherClaim: 'Already in claim %{reference}',
   },
+  allowances: {
+    note: 'Claimed without a receipt',
+    payPerDiem: 'Pay per diem',
+    payPerDiemHint: 'For each day of an approved trip',
+    dailyRate: '%{tier}, a day',
+    dayCounting: 'First and last day',
+    dayCountingHints: {
+      whole_days: 'Both count in full.',
+      noon_cutoff: 'Leaving after noon, or returning before noon, counts half.',
+    },
+    deductions: 'Deducted for a company-booked meal',
+    breakfast_deduction_percent: 'Breakfast',
+    lunch_deduction_percent: 'Lunch',
+    dinner_deduction_percent: 'Dinner',
+    mileageRate: 'Own car, per km',
+    notPaid: 'Not paid',
+  },
   mileage: {
     add: 'Add mileage in your own car',
     distance: 'Distance',

@@ -79,6 +79,7 @@ export const profile = {
     cars: 'Car rides',
     ride: 'Fare per ride',
     meals: 'Meals',
+    allowances: 'Allowances',
     meal: 'Amount per diner',
     diners: 'Maximum party size',
     upTo: 'Up to %{amount}',

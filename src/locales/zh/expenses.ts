@@ -120,6 +120,23 @@ export const expenses: Translation<typeof en> = {
     dayCounting: { whole_days: '按整天计', noon_cutoff: '以中午为界' },
     inOtherClaim: '已在报销单 %{reference} 中',
   },
+  allowances: {
+    note: '报销无需票据',
+    payPerDiem: '发放出差补贴',
+    payPerDiemHint: '按已批准行程的天数计算',
+    dailyRate: '%{tier}（每天）',
+    dayCounting: '首尾两天',
+    dayCountingHints: {
+      whole_days: '均按整天计算。',
+      noon_cutoff: '中午之后出发或中午之前返回，按半天计算。',
+    },
+    deductions: '企业已订餐时扣减',
+    breakfast_deduction_percent: '早餐',
+    lunch_deduction_percent: '午餐',
+    dinner_deduction_percent: '晚餐',
+    mileageRate: '自驾每公里',
+    notPaid: '不补贴',
+  },
   mileage: {
     add: '添加自驾里程',
     distance: '里程',

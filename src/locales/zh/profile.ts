@@ -74,6 +74,7 @@ export const profile: Translation<typeof en> = {
     cars: '用车',
     ride: '单次车费',
     meals: '用餐',
+    allowances: '补贴',
     meal: '人均餐标',
     diners: '最多用餐人数',
     upTo: '不超过 %{amount}',

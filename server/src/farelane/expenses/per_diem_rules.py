@@ -24,7 +24,7 @@ class Allowance:
 
 def get_day_city_id(trip: Trip, day: date) -> str:
     """Return where the traveller ends the day. On the day of the return, that is the city that they left."""
-    return max(trip.destinations, key=lambda city: city.id).id
+    return trip.destinations[0].id
 
 
 def list_provided_meals(bookings: Sequence[Details], day: date) -> list[Meal]:

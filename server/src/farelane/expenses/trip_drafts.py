@@ -40,6 +40,7 @@ def build_receipt_form(receipt: Receipt, trip: Trip) -> ClaimItemForm | None:
         expense_date=day,
         category=suggestion.category,
         amount_fen=suggestion.amount_fen if (suggestion.amount_fen or 0) <= MAX_ITEM_FEN else None,
+        unit_count=suggestion.unit_count,
         description=suggestion.description,
         receipt_id=receipt.id,
     )

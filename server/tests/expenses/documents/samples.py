@@ -34,6 +34,7 @@ EXPECTED_DIGITAL = replace(
     seller_name="上海云栖酒店管理有限公司",
     seller_tax_id="91310115MA1K3EFG7Q",
     item_name="*住宿服务*住宿费",
+    night_count=1,
 )
 EXPECTED_LEGACY = replace(EXPECTED_DIGITAL, kind=InvoiceKind.ORDINARY, code="011002000311", number="07150013")
 TICKET_FIELDS = replace(

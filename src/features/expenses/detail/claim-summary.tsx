@@ -55,7 +55,9 @@ function OverviewCard({ claim }: { claim: ClaimDetail }): ReactNode {
       )}
       <Divider className="-mx-4" />
       {!isClaimant && <DetailRow label={t('expenses.detail.claimant')} value={claim.claimant.name} />}
-      {claim.trip && <DetailRow label={t('expenses.fields.trip')} value={claim.trip.purpose} />}
+      {claim.trip && claim.purpose !== '' && (
+        <DetailRow label={t('expenses.fields.trip')} value={claim.trip.purpose} />
+      )}
       <DetailRow label={t('expenses.detail.reference')} value={claim.reference} />
       {claim.submitted_at && (
         <DetailRow label={t('expenses.detail.submittedAt')} value={formatInstant(claim.submitted_at)} />

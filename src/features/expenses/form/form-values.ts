@@ -68,6 +68,7 @@ export function getReceiptChanges(item: ItemValues, receipt: InboxReceipt): Part
     category: item.company_category_id ? item.category : suggestion.category,
     expense_date: suggestion.expense_date ?? item.expense_date,
     amount_fen: suggestion.amount_fen ? formatYuanInput(suggestion.amount_fen) : '',
+    unit_count: String(suggestion.unit_count),
     description: item.description || suggestion.description,
   };
 }

@@ -30,7 +30,8 @@ export function InboxRow({ receipt, action, onPress }: InboxRowProps): ReactNode
   const date = formatDate(suggestion?.expense_date ?? toCalendarDate(new Date(receipt.created_at)));
   return (
     <View className="flex-row items-center gap-3 py-3 pl-3 pr-1">
-      <ReceiptThumbnail receipt={receipt} />
+      {/* The key closes the viewer if a list recycles this row for another receipt. */}
+      <ReceiptThumbnail key={receipt.id} receipt={receipt} />
       <View accessible className="flex-1 gap-0.5">
         <View className="flex-row items-baseline gap-2">
           <Text className="flex-1 font-semibold text-row">{title}</Text>

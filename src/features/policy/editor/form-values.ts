@@ -2,13 +2,20 @@ import type { CityCap, CityTier, PolicyRules, TravelType } from '@/api/schema';
 import { readFen } from '@/components/form/form-text-field';
 import { formatYuanInput } from '@/lib/money';
 
+import {
+  type AllowanceValues,
+  convertTiers,
+  createAllowanceValues,
+  readAllowances,
+} from './allowance-values';
+
 type AmountKey = Exclude<
   Extract<keyof PolicyRules, `${string}_fen`>,
   'hotel_max_per_night_fen' | 'flight_max_above_lowest_fen'
 >;
 type Amounts<Amount> = Record<AmountKey, Amount> & { hotel_max_per_night_fen: Record<CityTier, Amount> };
 
-interface TypedValues extends Amounts<string> {
+interface TypedValues extends Amounts<string>, AllowanceValues {
   meal_max_diner_count: string;
   /** Empty text turns off each of these two rules. */
   flight_min_advance_days: string;
@@ -21,16 +28,10 @@ interface TypedValues extends Amounts<string> {
 export type PolicyFormValues = Omit<PolicyRules, keyof TypedValues> & TypedValues;
 
 function convertAmounts<From, To>(amounts: Amounts<From>, convertAmount: (amount: From) => To): Amounts<To> {
-  const hotelCaps = amounts.hotel_max_per_night_fen;
   return {
     flight_max_domestic_price_fen: convertAmount(amounts.flight_max_domestic_price_fen),
     flight_max_international_price_fen: convertAmount(amounts.flight_max_international_price_fen),
-    hotel_max_per_night_fen: {
-      tier_1: convertAmount(hotelCaps.tier_1),
-      tier_2: convertAmount(hotelCaps.tier_2),
-      tier_3: convertAmount(hotelCaps.tier_3),
-      outside_mainland: convertAmount(hotelCaps.outside_mainland),
-    },
+    hotel_max_per_night_fen: convertTiers(amounts.hotel_max_per_night_fen, convertAmount),
     car_max_per_ride_fen: convertAmount(amounts.car_max_per_ride_fen),
     meal_max_per_person_fen: convertAmount(amounts.meal_max_per_person_fen),
   };
@@ -41,6 +42,7 @@ export function createPolicyFormValues(rules: PolicyRules): PolicyFormValues {
   return {
     ...rules,
     ...convertAmounts(rules, formatYuanInput),
+    ...createAllowanceValues(rules),
     meal_max_diner_count: String(rules.meal_max_diner_count),
     flight_min_advance_days: String(rules.flight_min_advance_days ?? ''),
     flight_max_above_lowest_fen: aboveLowestFen === null ? '' : formatYuanInput(aboveLowestFen),
@@ -58,6 +60,7 @@ export function readPolicyRules(values: PolicyFormValues): PolicyRules {
   return {
     ...values,
     ...convertAmounts(values, readFen),
+    ...readAllowances(values),
     meal_max_diner_count: Number(values.meal_max_diner_count),
     flight_min_advance_days: Number(advanceDays) || null,
     flight_max_above_lowest_fen: aboveLowest.trim() ? readFen(aboveLowest) : null,

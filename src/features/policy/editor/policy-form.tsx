@@ -14,6 +14,7 @@ import { Sheet } from '@/components/sheet';
 import { showToast } from '@/components/toast';
 import { useTranslation } from '@/locales/use-translation';
 
+import { AllowanceFields } from './allowance-fields';
 import { createPolicyFormValues, type PolicyFormValues, readPolicyRules } from './form-values';
 import { LimitFields } from './limit-fields';
 import { useSimulatePolicy, useUpdateRules } from '../queries';
@@ -56,6 +57,7 @@ export function PolicyForm({ policy, header, footer }: PolicyFormProps): ReactNo
         {header}
         <RequestFields control={control} />
         <LimitFields control={control} />
+        <AllowanceFields control={control} />
         {footer}
       </ScrollContent>
       <BottomBar>

@@ -32,6 +32,8 @@ class Invoice:
     seller_tax_id: str | None = None
     # The first line's name, such as "*住宿服务*住宿费".
     item_name: str | None = None
+    # The first line's quantity, if its unit is a day or a night.
+    night_count: int | None = None
     passenger_name: str | None = None
     travel_date: date | None = None
     # The number of the train or the first flight.

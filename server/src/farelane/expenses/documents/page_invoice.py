@@ -62,6 +62,7 @@ def add_vat_fields(invoice: Invoice, page: Page) -> Invoice:
         tax_fen=values.parse_fen(tax_text),
         tax_rates=values.parse_rates(re.findall(r"(?<![\d.])[\d.]+%", "\n".join(item_lines))),
         item_name=values.parse_name(search_lines(page, "*", r"(\*[\u4e00-\u9fff]+\*[^\t]*)")),
+        night_count=values.parse_night_count(item_lines[0]) if item_lines else None,
         passenger_name=values.parse_name(page.read_column("出行人")),
         travel_date=values.parse_date(page.read_column("出行日期")),
     )

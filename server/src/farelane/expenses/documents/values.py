@@ -12,6 +12,7 @@ MAX_NAME_LENGTH = 200
 AMOUNT = re.compile(r"(-?)(?:¥|CNY)?(-?)(\d{1,12}(?:\.\d{1,2})?)0*", re.ASCII)
 DATE = re.compile(r"(20\d\d)(?:[-/.年](\d\d?)[-/.月](\d\d?)|(\d\d)(\d\d))", re.ASCII)
 RATE = re.compile(r"(\d{1,2}(?:\.\d{1,8})?)(%?)", re.ASCII)
+NIGHT_COUNT = re.compile(r"(?:^| )间?[天晚夜日] ?([1-9]\d?)(?:\.0+)?(?: |$)", re.ASCII)
 # CJK Radicals Supplement forms that PDF fonts substitute and NFKC leaves unchanged.
 RADICALS = str.maketrans(
     "⺠⻄⻅⻆⻉⻋⻓⻔⻘⻙⻚⻛⻜⻝⻢⻣⻤⻥⻦⻨⻩⻬⻮⻰⻳", "民西见角贝车长门青韦页风飞食马骨鬼鱼鸟麦黄齐齿龙龟"
@@ -74,6 +75,12 @@ def parse_date(text: str | None) -> date | None:
         return date(*(int(part) for part in match.groups() if part)) if match else None
     except ValueError:
         return None
+
+
+def parse_night_count(text: str | None) -> int | None:
+    """`text` has a line's unit, then its quantity, such as "天 2"."""
+    match = NIGHT_COUNT.search(normalize_text(text))
+    return int(match[1]) if match else None
 
 
 def parse_rates(texts: Iterable[str]) -> tuple[str, ...] | None:

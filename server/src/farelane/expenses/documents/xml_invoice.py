@@ -38,6 +38,8 @@ ELEMENT_NAMES = {
     "seller_name": ["SellerName", "NameOfSeller", "IssueParty"],
     "seller_tax_id": ["SellerIdNum", "SellerTaxID"],
     "item_name": ["ItemName", "Item"],
+    "unit": ["MeaUnits", "MeasurementDimension"],
+    "quantity": ["Quantity"],
     "travel_date": ["TravelDate", "CarrierDate"],
     "service_number": ["TrainNumber", "Flight"],
 }
@@ -82,6 +84,7 @@ def read_xml_invoice(root: Element) -> Invoice:
         seller_name=values.parse_name(texts["seller_name"]),
         seller_tax_id=values.parse_tax_id(texts["seller_tax_id"]),
         item_name=values.parse_name(texts["item_name"]),
+        night_count=values.parse_night_count(f"{texts['unit']} {texts['quantity']}"),
         travel_date=values.parse_date(texts["travel_date"]),
         service_number=values.parse_service_number(texts["service_number"]),
         is_red_letter=find_text(root, "InIssuType/LabelCode") == "N" or None,

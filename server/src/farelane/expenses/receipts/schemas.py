@@ -29,6 +29,7 @@ class ItemSuggestion(ResponseSchema):
     category: ExpenseCategory
     expense_date: date | None
     amount_fen: int | None
+    unit_count: int
     description: str
 
 

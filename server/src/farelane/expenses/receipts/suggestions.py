@@ -26,8 +26,10 @@ def suggest_category(invoice: Invoice) -> ExpenseCategory:
 
 
 def suggest_item(invoice: Invoice) -> ItemSuggestion:
+    category = suggest_category(invoice)
     return ItemSuggestion(
-        category=suggest_category(invoice),
+        category=category,
+        unit_count=(invoice.night_count or 1) if category is ExpenseCategory.HOTEL else 1,
         expense_date=invoice.travel_date or invoice.issue_date,
         amount_fen=invoice.total_fen or None,
         description=invoice.service_number or invoice.seller_name or "",
