@@ -51,7 +51,14 @@ async def request_code_during_outage(server, client):
 async def test_new_address_signs_in_without_a_profile(server):
     account = (await (await sign_in(server, EMAIL)).get("/me")).json()
 
-    assert account == {"email": EMAIL, "profile": None, "requested_company_name": None, "invitations": []}
+    assert account == {
+        "email": EMAIL,
+        "profile": None,
+        "requested_company_name": None,
+        "declining_company_name": None,
+        "former_company_name": None,
+        "invitations": [],
+    }
 
 
 async def test_address_without_a_company_cannot_use_member_routes(server):

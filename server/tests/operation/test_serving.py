@@ -61,6 +61,7 @@ async def run_server(environment):
         Path(sys.executable).with_name("farelane"),
         "serve",
         f"--port={port}",
+        "--workers=1",
         env=os.environ | environment,
         stderr=asyncio.subprocess.PIPE,
     )
