@@ -47,7 +47,7 @@ export const scenes: Record<string, Scene> = {
   async ticketRating({ page, server, openApp, press, capture }) {
     const { admin, traveller, agent } = await createCompanyWithAgent(server);
     const ticket = await createTicket(traveller);
-    await sendMessage(agent, ticket, 'Done. Your seat is now 12A.');
+    await sendMessage(agent, ticket, 'Done. The invoice now has the right title.');
     await agent.api.post('/tickets/{ticket_id}/close', { path: { ticket_id: ticket.id } });
     await openApp(traveller, `tickets/${ticket.id}`);
     await capture('support-ticket-rating', 'How was the help you got?');
