@@ -156,7 +156,7 @@ export const ROUTE_STEPS: Record<RouteName, Step[]> = {
   Approvals: followFromHome('Profile', 'Approvals'),
   Delegation: followFromHome('Profile', 'Approvals', 'Delegate while away'),
   ApprovalChains: followFromConsole('Approval chains'),
-  ApprovalChainEditor: followFromConsole('Approval chains', /^Trip request/),
+  ApprovalChainEditor: followFromConsole('Approval chains', /Trip request/),
   ApprovalDetail: openLink(`approvals/${ANY_ID}`),
   Notifications: followFromHome('Notifications'),
   Points: followFromHome('Profile', /Points$|Points\W+$/),
@@ -179,7 +179,7 @@ export const ROUTE_STEPS: Record<RouteName, Step[]> = {
   ],
   GradePolicyEditor: [
     (_context, admin) => createGradePolicy(admin, []),
-    ...followFromConsole('Limits and trip requests', /^Senior managers/),
+    ...followFromConsole('Limits and trip requests', /Senior managers/),
   ],
   PolicyEditor: followFromConsole('Limits and trip requests'),
   CompanySettings: followFromConsole('Company and invite code'),

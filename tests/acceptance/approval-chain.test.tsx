@@ -12,7 +12,7 @@ test('the admin tries a second step above an amount, and saves it', async () => 
   await press(/Profile/);
   await press(/Admin console/);
   await press(/Approval chains/);
-  await press(/^Trip request/);
+  await press(/Trip request/);
 
   await press('Add a step');
   await press('Decided by: Department head');

@@ -2,6 +2,7 @@ import pytest
 
 from dev.api_client import decide_approval, update_employee
 from tests.factories import (
+    build_trip_form,
     create_member,
     create_trip,
     list_ids,
@@ -9,7 +10,9 @@ from tests.factories import (
     reload_trip,
     request_out_of_policy_room,
 )
-from tests.responses import get_error, list_assignee_ids, post_decision
+from tests.loopback import wait_until
+from tests.responses import get_error, list_assignee_ids, post_decision, send_request
+from tests.test_concurrency import COUNT_BLOCKED_CONNECTIONS, send_concurrently
 
 REQUEST_FACTORIES = pytest.mark.parametrize("create_request", [create_trip, request_out_of_policy_room])
 
@@ -96,3 +99,29 @@ async def test_edit_that_keeps_the_routing_notifies_nobody_again(admin, approver
     await update_employee(admin, traveller, department="Sales")
 
     assert len(await list_notification_titles(approver)) == 1
+
+
+async def test_approver_who_has_left_is_no_longer_in_effect(admin, approver, traveller):
+    await admin.send_json("POST", f"/admin/employees/{approver.id}/deactivate")
+
+    assert (await admin.get_json(f"/admin/employees/{traveller.id}"))["approver"]["is_in_effect"] is False
+
+
+async def test_request_submitted_while_its_approver_is_deactivated_reaches_the_admin(
+    server, admin, approver, traveller
+):
+    async def is_submission_blocked():
+        async with server.runtime.read_sessions() as session:
+            return await session.scalar(COUNT_BLOCKED_CONNECTIONS) > 0
+
+    async def deactivate_approver():
+        # By then the submission has read the approver as active.
+        await wait_until(is_submission_blocked)
+        return await send_request(admin, "POST", f"/admin/employees/{approver.id}/deactivate")
+
+    submission = send_request(traveller, "POST", "/trips", build_trip_form(traveller))
+    response, _ = await send_concurrently(
+        server, submission, deactivate_approver(), table_name="approval_assignees"
+    )
+
+    assert list_assignee_ids(await reload_trip(traveller, response.json())) == [admin.id]

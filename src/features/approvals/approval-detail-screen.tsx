@@ -67,6 +67,9 @@ function ApprovalContent({ approval, onRefresh }: ApprovalContentProps): ReactNo
   const mutation = useDecideApproval(approval.id);
   const openNextApproval = useOpenNextApproval();
   const [comment, setComment] = useState('');
+  // The status banner says all there is about a single step that has ended.
+  const showsPath =
+    approval.status === 'pending' || approval.steps.length > 1 || approval.steps[0]?.forwarding;
   const closedMessage = (
     getErrorBody(mutation.error, 'approval_closed') ?? getErrorBody(mutation.error, 'not_assigned')
   )?.message;
@@ -89,7 +92,7 @@ function ApprovalContent({ approval, onRefresh }: ApprovalContentProps): ReactNo
         ) : (
           <ApprovalSubject approval={approval} />
         )}
-        {approval.steps.length > 0 && <ApprovalPathCard steps={approval.steps} />}
+        {showsPath && <ApprovalPathCard steps={approval.steps} />}
         {approval.can_decide && (
           <Card>
             <TextField

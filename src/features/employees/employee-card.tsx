@@ -17,7 +17,7 @@ export function EmployeeCard({ employee }: { employee: EmployeeView }): ReactNod
   const captions = [
     [employee.employee_number, employee.email].filter(Boolean).join(' · '),
     [employee.department, employee.grade?.name].filter(Boolean).join(' · '),
-    approver && t('admin.employees.approvedBy', { name: approver.name }),
+    approver?.is_in_effect && t('admin.employees.approvedBy', { name: approver.name }),
   ].filter(Boolean);
   return (
     <Card

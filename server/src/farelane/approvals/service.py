@@ -14,7 +14,6 @@ from farelane.approvals.notices import OUTCOME_TITLES, REQUEST_TITLE, describe_o
 from farelane.approvals.routing import Directory, RoutingRequest, route_steps
 from farelane.approvals.steps import Assignee, StepStatus, create_steps
 from farelane.approvals.webhooks import enqueue_approval_event
-from farelane.companies.access import list_admins
 from farelane.companies.models import Role, User
 from farelane.core.topics import Topic, publish_topic
 from farelane.notifications.models import TargetType
@@ -27,6 +26,7 @@ LOCK_APPROVALS = (
     .with_for_update(of=Approval, key_share=True)
     .execution_options(populate_existing=True)
 )
+SELECT_ADMIN_IDS = select(User.id).where(User.role == Role.ADMIN, User.is_active)
 INSERT_ASSIGNEE = insert(ApprovalAssignee)
 UPSERT_ASSIGNEE = INSERT_ASSIGNEE.on_conflict_do_update(
     index_elements=[ApprovalAssignee.user_id, ApprovalAssignee.approval_id],
@@ -161,7 +161,7 @@ async def close_approval(
     approval.status = status
     approval.closed_at = now
     approval.check_due_at = None
-    admin_ids = [admin.id for admin in await list_admins(session, approval.company_id)]
+    admin_ids = (await session.scalars(SELECT_ADMIN_IDS.where(User.company_id == approval.company_id))).all()
     await store_assignees(session, approval, previous_ids=previous_ids, admin_ids=admin_ids)
     await enqueue_approval_event(session, approval, requester=requester, now=now)
     if status in OUTCOME_TITLES:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select, union_all
+from sqlalchemy import ColumnElement, exists, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, contains_eager, joinedload
 
@@ -87,8 +87,10 @@ async def list_item_lines(session: AsyncSession, *, viewer: User, claim_id: UUID
     ]
 
 
-async def find_claim_detail(session: AsyncSession, *, viewer: User, claim_id: UUID) -> ClaimDetail | None:
-    statement = SELECT_CLAIM_DETAILS.where(Claim.id == claim_id, build_claim_visibility_filter(viewer))
+async def find_claim_detail(
+    session: AsyncSession, *, viewer: User, claim_id: UUID, is_visible: ColumnElement[bool]
+) -> ClaimDetail | None:
+    statement = SELECT_CLAIM_DETAILS.where(Claim.id == claim_id, is_visible)
     row = (await session.execute(statement)).first()
     if row is None:
         return None
@@ -112,4 +114,7 @@ async def find_claim_detail(session: AsyncSession, *, viewer: User, claim_id: UU
 
 
 async def get_claim_detail(session: AsyncSession, *, viewer: User, claim_id: UUID) -> ClaimDetail:
-    return require_found(await find_claim_detail(session, viewer=viewer, claim_id=claim_id))
+    is_visible = build_claim_visibility_filter(viewer)
+    return require_found(
+        await find_claim_detail(session, viewer=viewer, claim_id=claim_id, is_visible=is_visible)
+    )

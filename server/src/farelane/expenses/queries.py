@@ -27,12 +27,16 @@ def select_claims() -> Select[Claim]:
     )
 
 
-def build_claim_visibility_filter(viewer: User) -> ColumnElement[bool]:
+def build_shared_claim_filter(viewer: User) -> ColumnElement[bool]:
     """A draft is private to its claimant."""
+    return or_(Claim.user_id == viewer.id, Claim.status != ClaimStatus.DRAFT)
+
+
+def build_claim_visibility_filter(viewer: User) -> ColumnElement[bool]:
     return and_(
         build_visibility_filter(viewer, company_id=Claim.company_id, user_id=Claim.user_id)
         | build_assigned_filter(viewer, Approval.claim_id == Claim.id),
-        or_(Claim.user_id == viewer.id, Claim.status != ClaimStatus.DRAFT),
+        build_shared_claim_filter(viewer),
     )
 
 

@@ -1,10 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, ValidationInfo, field_validator
+from pydantic import AfterValidator, Field, ValidationInfo, computed_field, field_validator
 
 from farelane.companies.models import EmployeeStatus, Role
-from farelane.companies.permissions import Permission
+from farelane.companies.permissions import APPROVING_ROLES, Permission
 from farelane.companies.schemas import (
     CompanySummary,
     CostCentreView,
@@ -17,6 +17,17 @@ from farelane.core.language import Language
 from farelane.core.schemas import Name, RequestSchema, ResponseSchema
 from farelane.profiles.documents import normalize_document_number, normalize_legal_name, normalize_mobile
 from farelane.suppliers.schemas import DocumentType
+
+
+class Approver(Person):
+    role: Role = Field(exclude=True)
+    status: EmployeeStatus = Field(exclude=True)
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def is_in_effect(self) -> bool:
+        """False once the approver has left or lost their approving role."""
+        return self.status is not EmployeeStatus.DEACTIVATED and self.role in APPROVING_ROLES
 
 
 class EmployeeView(ResponseSchema):
@@ -33,7 +44,7 @@ class EmployeeView(ResponseSchema):
     department: str
     grade: GradeView | None
     legal_entity: LegalEntityView | None
-    approver: Person | None
+    approver: Approver | None
     cost_centre: CostCentreView | None
 
 

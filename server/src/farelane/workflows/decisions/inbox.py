@@ -58,6 +58,14 @@ async def get_visible_approval(session: AsyncSession, *, viewer: User, approval_
     )
 
 
+async def get_approval_to_decide(session: AsyncSession, *, decider: User, approval_id: UUID) -> Approval:
+    """Whoever can decide an approval can see it, so only a refusal needs the costlier visibility check."""
+    approval = await session.get(Approval, approval_id)
+    if approval and approval.company_id == decider.company_id and can_decide(decider, approval):
+        return approval
+    return await get_visible_approval(session, viewer=decider, approval_id=approval_id)
+
+
 async def find_remaining_budget(
     session: AsyncSession, approval: Approval, subject: ApprovalSubject, *, now: datetime
 ) -> RemainingBudgetView | None:

@@ -41,7 +41,7 @@ async def decide_approval(
     approval_id: UUID, form: DecisionForm, user: CurrentUser, runtime: AppRuntime
 ) -> ApprovalDetail:
     async with runtime.read_sessions() as session:
-        approval = await inbox.get_visible_approval(session, viewer=user, approval_id=approval_id)
+        approval = await inbox.get_approval_to_decide(session, decider=user, approval_id=approval_id)
     return await service.decide_approval(runtime, approval, decider=user, form=form)
 
 

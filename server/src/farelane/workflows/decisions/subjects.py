@@ -14,6 +14,7 @@ from farelane.core.errors import ApiError
 from farelane.core.language import LocalizedText, join_texts
 from farelane.expenses.detail import find_claim_detail
 from farelane.expenses.models import ClaimStatus
+from farelane.expenses.queries import build_shared_claim_filter
 from farelane.expenses.schemas import ClaimDetail
 from farelane.travel.orders.models import Amendment, Order
 from farelane.travel.orders.queries import select_orders
@@ -36,14 +37,16 @@ class ApprovalSubject:
 
 
 async def load_subject(session: AsyncSession, *, viewer: User, approval: Approval) -> ApprovalSubject:
-    """A trip or claim that has been deleted, or is another user's draft again, is left out."""
+    """`viewer` may see `approval`. A subject that is deleted, or another user's draft again, is left out."""
     if approval.trip_id:
         return ApprovalSubject(
             trip=await find_shared_trip(session, viewer=viewer, trip_id=approval.trip_id),
             latest=await find_latest_progress(session, Approval.trip_id, approval.trip_id),
         )
     if approval.claim_id:
-        claim = await find_claim_detail(session, viewer=viewer, claim_id=approval.claim_id)
+        claim = await find_claim_detail(
+            session, viewer=viewer, claim_id=approval.claim_id, is_visible=build_shared_claim_filter(viewer)
+        )
         return ApprovalSubject(claim=claim, latest=claim.approval if claim else None)
     if approval.order_id is None:
         return ApprovalSubject()
