@@ -11,7 +11,7 @@ interface AmountBarProps {
   /** What `amountFen` is measured against. */
   allowanceFen: number;
   amountFen: number;
-  caption: string;
+  caption?: string;
 }
 
 /** The part of the amount that fits its allowance, then either the excess or the unused rest. */
@@ -35,31 +35,22 @@ function AmountBar({ label, allowanceFen, amountFen, caption }: AmountBarProps):
           <View key={className} className={`min-w-1 ${className}`} style={{ flex: sizeFen }} />
         ))}
       </View>
-      <Text
-        className={
-          amountFen > allowanceFen ? 'font-semibold text-caption text-warning' : 'text-caption text-muted'
-        }
-      >
-        {caption}
-      </Text>
+      {caption && (
+        <Text
+          className={
+            amountFen > allowanceFen ? 'font-semibold text-caption text-warning' : 'text-caption text-muted'
+          }
+        >
+          {caption}
+        </Text>
+      )}
     </View>
   );
 }
 
 export function LimitBar({ amountFen, limitFen }: { amountFen: number; limitFen: number }): ReactNode {
   const { t } = useTranslation();
-  const caption =
-    amountFen > limitFen
-      ? t('approvals.bars.overLimit', { amount: formatMoney(amountFen - limitFen) })
-      : t('approvals.bars.withinLimit');
-  return (
-    <AmountBar
-      label={t('approvals.bars.limit')}
-      allowanceFen={limitFen}
-      amountFen={amountFen}
-      caption={caption}
-    />
-  );
+  return <AmountBar label={t('approvals.bars.limit')} allowanceFen={limitFen} amountFen={amountFen} />;
 }
 
 export function RemainingBudgetBar({

@@ -36,8 +36,8 @@ export function RequestCard({ approval }: { approval: ApprovalDetail }): ReactNo
         </Text>
       </View>
       {limitFen !== null && !approval.is_outdated && <LimitBar amountFen={amountFen} limitFen={limitFen} />}
-      {budget && <RemainingBudgetBar amountFen={amountFen} budget={budget} />}
       <ViolationList violations={approval.violations} />
+      {budget && <RemainingBudgetBar amountFen={amountFen} budget={budget} />}
       {reason ? (
         <View className="gap-0.5">
           <Text className="text-caption text-muted">{t('approvals.reason')}</Text>

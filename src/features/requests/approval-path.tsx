@@ -25,30 +25,48 @@ export function filterActiveSteps(steps: ApprovalStep[]): ApprovalStep[] {
   return steps.filter(({ status }) => status !== 'not_required' && status !== 'merged');
 }
 
-function describeStep(translator: Translator, step: ApprovalStep, index: number): TimelineStep {
+function describeStep(
+  translator: Translator,
+  step: ApprovalStep,
+  isPreview: boolean,
+): Omit<TimelineStep, 'id'> {
   const { t, formatInstant } = translator;
   const { status, forwarding } = step;
+  const isPlanned = status === 'waiting' || (isPreview && status === 'pending');
   const captions = [
     step.type !== 'person' && t(`approvals.path.types.${step.type}`),
     step.above_fen !== null && t('approvals.path.above', { amount: formatMoney(step.above_fen) }),
     step.is_fallback && t('approvals.path.fallback'),
     forwarding && t('approvals.path.forwarded', { name: forwarding.sender.name }),
-    status !== 'waiting' && t(`approvals.path.statuses.${status}`),
+    !isPlanned && t(`approvals.path.statuses.${status}`),
     step.decided_at && formatInstant(step.decided_at),
   ];
   return {
-    id: String(index),
     title:
       describeAssignees(translator, step.decider ? [step.decider] : step.assignees) ||
       t('approvals.path.nobody'),
     caption: captions.filter(Boolean).join(' · '),
     note: step.decider ? step.comment : forwarding?.comment,
-    tone: STATUS_TONES[status] ?? 'muted',
-    isUpcoming: !(status in STATUS_TONES),
+    tone: isPreview ? 'primary' : (STATUS_TONES[status] ?? 'muted'),
+    isUpcoming: isPreview ? !isPlanned : !(status in STATUS_TONES),
   };
 }
 
-export function ApprovalPath({ steps }: { steps: ApprovalStep[] }): ReactNode {
+/** `isPreview` draws the steps of a request that has not been made. */
+export function ApprovalPath({
+  steps,
+  isPreview = false,
+}: {
+  steps: ApprovalStep[];
+  isPreview?: boolean;
+}): ReactNode {
   const translator = useTranslation();
-  return <Timeline steps={steps.map((step, index) => describeStep(translator, step, index))} />;
+  return (
+    <Timeline
+      steps={steps.map((step, index) => ({
+        id: String(index),
+        ...describeStep(translator, step, isPreview),
+      }))}
+    />
+  );
 }

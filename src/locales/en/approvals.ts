@@ -58,8 +58,6 @@ export const approvals = {
   },
   bars: {
     limit: 'Policy limit',
-    overLimit: '%{amount} above the limit',
-    withinLimit: 'The price is within the limit',
     budget: '%{name}: left this month',
     afterBudget: '%{amount} of %{budget} left after this',
     overBudget: 'This would exceed the monthly %{budget} by %{amount}',

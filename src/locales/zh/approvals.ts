@@ -53,8 +53,6 @@ export const approvals: Translation<typeof en> = {
   outdated: { title: '审批时的内容', message: '该申请此后已有变动。' },
   bars: {
     limit: '差标上限',
-    overLimit: '高于上限 %{amount}',
-    withinLimit: '价格未超出上限',
     budget: '%{name} · 本月剩余预算',
     afterBudget: '通过后剩余 %{amount}，月度预算 %{budget}',
     overBudget: '通过后将超出月度预算（%{budget}）%{amount}',

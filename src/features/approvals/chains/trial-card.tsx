@@ -20,7 +20,7 @@ function TrialResult({ form }: { form: ChainPreviewForm }): ReactNode {
   const [fieldError] = Object.values(getFieldErrors(query.error));
   if (fieldError) return <Banner tone="warning" message={fieldError} />;
   if (query.error) return <ErrorBanner error={query.error} onRetry={query.refetch} />;
-  return query.data && <ApprovalPath steps={query.data} />;
+  return query.data && <ApprovalPath isPreview steps={query.data} />;
 }
 
 /** Routes the unsaved `steps` for an example employee and amount. */

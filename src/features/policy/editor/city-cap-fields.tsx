@@ -38,22 +38,17 @@ function CityCap({ control, name, onRemove }: CityCapProps): ReactNode {
   const { value: endDate } = end;
   return (
     <View className="gap-3 border-t border-border pt-3">
-      <View className="flex-row gap-3">
-        <CityField
-          className="flex-1"
-          label={t('policies.cityCap.city')}
-          value={city.field.value}
-          error={city.fieldState.error?.message}
-          onChange={(cityId) => city.field.onChange(cityId)}
-        />
-        <View className="flex-1">
-          <FormMoneyField
-            control={control}
-            name={`${name}.max_per_night_fen`}
-            label={t('policies.cityCap.amount')}
-          />
-        </View>
-      </View>
+      <CityField
+        label={t('policies.cityCap.city')}
+        value={city.field.value}
+        error={city.fieldState.error?.message}
+        onChange={(cityId) => city.field.onChange(cityId)}
+      />
+      <FormMoneyField
+        control={control}
+        name={`${name}.max_per_night_fen`}
+        label={t('policies.cityCap.amount')}
+      />
       <SwitchRow
         label={t('policies.cityCap.isDated')}
         description={t('policies.cityCap.isDatedHint')}
@@ -61,21 +56,19 @@ function CityCap({ control, name, onRemove }: CityCapProps): ReactNode {
         onChange={(isDated) => (isDated ? changeDates(getToday(), getToday()) : changeDates(null, null))}
       />
       {startDate && endDate && (
-        <View className="flex-row gap-3">
+        <>
           <DateField
-            className="flex-1"
             label={t('policies.cityCap.firstNight')}
             value={startDate}
             onChange={(date) => changeDates(date, date > endDate ? date : endDate)}
           />
           <DateField
-            className="flex-1"
             label={t('policies.cityCap.lastNight')}
             value={endDate}
             minDate={startDate}
             onChange={(date) => changeDates(startDate, date)}
           />
-        </View>
+        </>
       )}
       <Button
         variant="link"
