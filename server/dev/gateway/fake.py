@@ -75,6 +75,9 @@ class FakeGateway(SupplierGateway):
         return offers.reprice_offer(offer_id, now=self._get_now(), modes=self.modes)
 
     async def create_booking(self, request: BookingRequest) -> WriteResult:
+        travel_type = self.modes.timeout_travel_type
+        if travel_type and not request.offer_id.startswith(travel_type):
+            return await self._commit_write(request, bookings.create_booking)
         return await self._run_write(request, bookings.create_booking)
 
     async def quote_refund(self, booking_id: str) -> RefundQuote | Rejection:

@@ -2,6 +2,8 @@ from typing import Literal
 
 from pydantic import BaseModel, ConfigDict, Field
 
+from farelane.suppliers.details import TravelType
+
 
 class GatewayModes(BaseModel):
     """The faults that the fake gateway simulates. The defaults mean normal behaviour."""
@@ -11,6 +13,8 @@ class GatewayModes(BaseModel):
     write: Literal["normal", "reject", "pending", "timeout_before_booking", "timeout_after_booking"] = (
         "normal"
     )
+    # Limits a timeout of `write` to the bookings of one type, so that it hits only some items of a booking.
+    timeout_travel_type: TravelType | None = None
     # Applies to searches, repricing and quotes.
     read: Literal["normal", "fail", "timeout"] = "normal"
     # A search omits these suppliers' offers and reports the suppliers as failed.

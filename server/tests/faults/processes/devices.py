@@ -2,7 +2,9 @@
 
 import asyncio
 from collections import Counter
+from collections.abc import Iterator
 from dataclasses import dataclass, field
+from itertools import cycle
 from random import Random
 
 import httpx
@@ -10,11 +12,15 @@ import httpx
 from dev.api_client import Member, build_order_form, create_idempotency_header
 from tests.factories import FLIGHT_QUERY, HOTEL_QUERY
 from tests.faults.processes.cluster import JOB_TIMEOUT_SECONDS, get_future_date
+from tests.travel.checkout.factories import RETURN_QUERY
 
 RETRY_DELAY_SECONDS = 0.5
 # The share of answers that a device discards, as if the network had lost them.
 LOST_ANSWER_RATE = 0.1
 OFFER_COUNT = 8
+# Each booking has days of its own, so that it overlaps no other. Searches reach 365 days ahead.
+FIRST_DAY_OFFSETS = range(5, 360, 2)
+WEIGHT_BY_BOOKING_KIND = {"flight": 3, "hotel": 3, "whole trip": 3, "shared room": 1}
 
 
 @dataclass
@@ -22,8 +28,10 @@ class Statistics:
     # By action and outcome, such as ("refund", "processing").
     outcome_counts: Counter = field(default_factory=Counter)
     retry_counts: Counter = field(default_factory=Counter)
-    # The order of each accepted booking, as its device saw it.
+    # The orders of each accepted booking, as its device saw it.
     order_ids: list[str] = field(default_factory=list)
+    # The bookings of several items whose answer showed a result for only some of them.
+    split_booking_count: int = 0
 
     def count_disruptions(self):
         """Count the answers that show a fault."""
@@ -39,8 +47,10 @@ class Traveller:
 
     # One for each server process.
     clients: list[Member]
-    offers_by_type: dict[str, list] = field(default_factory=dict)
-    type_by_order_id: dict[str, str] = field(default_factory=dict)
+    # A colleague for whom this traveller arranges, and with whom they share rooms.
+    roommate_id: str
+    day_offsets: Iterator[int] = field(default_factory=lambda: cycle(FIRST_DAY_OFFSETS))
+    query_by_order_id: dict[str, dict] = field(default_factory=dict)
 
 
 @dataclass
@@ -60,7 +70,7 @@ class Device:
                 except httpx.TransportError:
                     cause = "no answer"
                 else:
-                    if response.is_server_error:
+                    if response.is_server_error or response.status_code == httpx.codes.TOO_MANY_REQUESTS:
                         cause = response.json()["code"]
                     elif method == "POST" and self.random.random() < LOST_ANSWER_RATE:
                         cause = "lost answer"
@@ -79,56 +89,71 @@ class Device:
         self.statistics.outcome_counts[action, get_outcome(action, response)] += 1
         return response
 
-    async def search_offers(self):
-        flights = FLIGHT_QUERY | {"departure_date": get_future_date(5)}
-        hotels = HOTEL_QUERY | {"check_in_date": get_future_date(5), "check_out_date": get_future_date(6)}
-        for query in (flights, hotels):
-            views = (await self.send_until_answered("GET", httpx.URL("/offers", params=query))).json()[
-                "offers"
-            ]
-            self.traveller.offers_by_type[query["type"]] = [
-                view for view in views if view["verdict"]["in_policy"] and view["offer"]["refund_fee_tiers"]
-            ][:OFFER_COUNT]
+    async def choose_offer(self, query):
+        views = (await self.send_until_answered("GET", httpx.URL("/offers", params=query))).json()["offers"]
+        candidates = [
+            view for view in views if view["verdict"]["in_policy"] and view["offer"]["refund_fee_tiers"]
+        ]
+        return self.random.choice(candidates[:OFFER_COUNT])
 
-    def choose_offer(self, travel_type):
-        return self.random.choice(self.traveller.offers_by_type[travel_type])
+    def list_queries(self, kind):
+        day_offset = next(self.traveller.day_offsets)
+        first_date, last_date = get_future_date(day_offset), get_future_date(day_offset + 1)
+        outbound = FLIGHT_QUERY | {"departure_date": first_date}
+        hotel = HOTEL_QUERY | {"check_in_date": first_date, "check_out_date": last_date}
+        if kind == "whole trip":
+            return [outbound, hotel, RETURN_QUERY | {"departure_date": last_date}]
+        return [outbound if kind == "flight" else hotel]
 
-    async def book_offer(self):
-        travel_type = self.random.choice(["flight", "hotel"])
-        form = build_order_form(self.choose_offer(travel_type))
+    async def book_items(self):
+        [kind] = self.random.choices(list(WEIGHT_BY_BOOKING_KIND), list(WEIGHT_BY_BOOKING_KIND.values()))
+        queries, own_id = self.list_queries(kind), self.traveller.clients[0].id
+        shares_room = kind == "shared room"
+        form = {
+            "items": [
+                build_order_form(await self.choose_offer(query), shares_room=shares_room) for query in queries
+            ],
+            "traveller_ids": [own_id, self.traveller.roommate_id] if shares_room else [],
+        }
         if self.random.random() < 0.5:
             balance = (await self.send_until_answered("GET", "/me")).json()["profile"]["points_balance"]
             form["points_spent"] = max(0, balance // 2)
-        response = await self.send_write("book", "/orders", form)
-        if response.is_success:
-            order = response.json()
-            self.statistics.order_ids.append(order["id"])
+        response = await self.send_write("book", "/bookings", form)
+        if not response.is_success:
+            return
+        orders = response.json()["orders"]
+        self.statistics.order_ids += [order["id"] for order in orders]
+        self.statistics.split_booking_count += len({order["status"] == "processing" for order in orders}) > 1
+        for order, query in zip(orders, queries, strict=False):
             if order["status"] != "failed":
-                self.traveller.type_by_order_id[order["id"]] = travel_type
+                self.traveller.query_by_order_id[order["id"]] = query
 
     async def amend_order(self, action):
         """Return whether the order could be quoted, and so whether the write was sent."""
-        order_id, travel_type = self.random.choice(list(self.traveller.type_by_order_id.items()))
+        order_id, query = self.random.choice(list(self.traveller.query_by_order_id.items()))
         path = f"/orders/{order_id}/{action}"
-        form = {"offer_id": self.choose_offer(travel_type)["id"]} if action == "change" else None
+        form = {"offer_id": (await self.choose_offer(query))["id"]} if action == "change" else None
         quote = await self.send_until_answered("POST", f"{path}-quote", form)
         if not quote.is_success:
             return False
         response = await self.send_write(action, path, {"quote_id": quote.json()["id"]})
         if response.is_success and response.json()["status"] == "refunded":
-            self.traveller.type_by_order_id.pop(order_id, None)
+            self.traveller.query_by_order_id.pop(order_id, None)
         return True
 
     async def perform_actions(self, action_count):
         """Each action sends one write. It is a booking if the chosen order cannot be amended."""
         for _ in range(action_count):
             action = self.random.choices(["book", "change", "refund"], [4, 3, 3])[0]
-            if action == "book" or not self.traveller.type_by_order_id or not await self.amend_order(action):
-                await self.book_offer()
+            if action == "book" or not self.traveller.query_by_order_id or not await self.amend_order(action):
+                await self.book_items()
 
 
 def get_outcome(action, response):
     body = response.json()
     if not response.is_success:
         return body["code"]
-    return body["status"] if action == "book" else body["amendment"]["status"]
+    if action != "book":
+        return body["amendment"]["status"]
+    statuses = {order["status"] for order in body["orders"]}
+    return next((status for status in ("processing", "failed") if status in statuses), "booked")

@@ -14,9 +14,16 @@ from tests.faults.processes.devices import Statistics
 
 DISRUPTION_COUNT_PER_FAULT = 6
 # Only the transaction that applies a supplier's result writes to the ledger.
+LOCK_LEDGER = "LOCK TABLE ledger_entries IN SHARE MODE"
 LIST_UNCOMMITTED_RESULTS = """
     SELECT application_name FROM pg_locks JOIN pg_stat_activity USING (pid)
     WHERE datname = current_database() AND relation = CAST('ledger_entries' AS regclass) AND NOT granted
+"""
+# Its request is still applying the results, since the operation's deadline has not passed.
+COUNT_PARTLY_APPLIED_BOOKINGS = """
+    SELECT count(DISTINCT booking_id) FROM supplier_operations JOIN orders ON orders.id = order_id
+    WHERE lookup_due_at > now() AND deadline > now() AND status = 'processing'
+        AND booking_id IN (SELECT booking_id FROM orders WHERE confirmed_at IS NOT NULL)
 """
 TERMINATE_CONNECTIONS = """
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
@@ -34,6 +41,8 @@ class FaultInjector:
         gateway_modes = [
             GatewayModes(write="timeout_after_booking"),
             GatewayModes(write="timeout_before_booking"),
+            GatewayModes(write="timeout_after_booking", timeout_travel_type="hotel"),
+            GatewayModes(write="timeout_before_booking", timeout_travel_type="flight"),
             GatewayModes(write="pending"),
             GatewayModes(write="reject"),
             GatewayModes(read="fail"),
@@ -41,9 +50,10 @@ class FaultInjector:
         ]
         return [
             *(partial(self.apply_gateway_modes, modes) for modes in gateway_modes),
-            *[self.kill_server_before_commit] * 8,
-            *[self.terminate_connections_before_commit] * 5,
-            *[self.terminate_connections_repeatedly] * 4,
+            *[self.kill_server_before_commit] * 5,
+            *[self.kill_servers_between_items] * 3,
+            *[self.terminate_connections_before_commit] * 4,
+            *[self.terminate_connections_repeatedly] * 3,
             *[self.kill_gateway] * 2,
         ]
 
@@ -79,7 +89,7 @@ class FaultInjector:
     async def block_supplier_results(self):
         """Yield the waiting transactions' process names, once a supplier call has succeeded uncommitted."""
         async with self.cluster.setup_server.runtime.engine.begin() as connection:
-            await connection.execute(text("LOCK TABLE ledger_entries IN SHARE MODE"))
+            await connection.execute(text(LOCK_LEDGER))
             await poll_until(self.list_uncommitted_results)
             yield await self.list_uncommitted_results()
 
@@ -92,6 +102,21 @@ class FaultInjector:
         self.counts.update(
             {"server kills on an open operation": 1, "operations hit by a kill": operation_count}
         )
+
+    async def kill_servers_between_items(self, actions):
+        """Let results commit one at a time, until a booking has some items charged and others not."""
+        while not actions.done():
+            async with self.cluster.setup_server.runtime.engine.begin() as connection:
+                await connection.execute(text(LOCK_LEDGER))
+                if booking_count := await self.cluster.fetch_value(COUNT_PARTLY_APPLIED_BOOKINGS):
+                    for process in self.cluster.servers:
+                        process.kill()
+            if booking_count:
+                await asyncio.gather(*(asyncio.to_thread(process.start) for process in self.cluster.servers))
+                self.counts.update(
+                    {"server kills between items": 1, "bookings hit between items": booking_count}
+                )
+                return
 
     async def terminate_connections(self):
         result = await self.cluster.execute_sql(TERMINATE_CONNECTIONS, names=APPLICATION_NAMES)

@@ -1,15 +1,21 @@
 """Compares the server's records with each other, and with the fake gateway's own tables."""
 
 BOOKED_ORDERS = "orders JOIN fake_gateway.bookings ON bookings.id = orders.booking ->> 'id'"
+# The order and, in a shared room, the other guest's.
+ROOM_ORDER_IDS = (
+    "(SELECT id FROM orders room WHERE room.id = orders.id OR room.shared_room_id = orders.shared_room_id)"
+)
 
 
-def build_entry_sum(*kinds):
-    condition = f"order_id = orders.id AND kind = ANY(ARRAY{list(kinds)})"
+def build_entry_sum(*kinds, order_ids=ROOM_ORDER_IDS):
+    condition = f"order_id IN {order_ids} AND kind = ANY(ARRAY{list(kinds)})"
     return f"(SELECT coalesce(sum(amount_fen), 0) FROM ledger_entries WHERE {condition})"
 
 
 TOTALS = {
     "orders": "SELECT count(*) FROM orders",
+    "bookings of several orders": "SELECT count(DISTINCT booking_id) FROM orders WHERE id <> booking_id",
+    "shared rooms": "SELECT count(DISTINCT shared_room_id) FROM orders",
     "supplier bookings": "SELECT count(*) FROM fake_gateway.bookings",
     "charges": "SELECT count(*) FROM ledger_entries WHERE kind = 'charge'",
     "changes": "SELECT sum(revision) FROM orders",
@@ -21,8 +27,13 @@ TOTALS = {
 }
 # Each is the FROM clause of rows that must not exist.
 VIOLATIONS = {
-    "supplier bookings without exactly one order": """
-        fake_gateway.bookings WHERE (SELECT count(*) FROM orders WHERE booking ->> 'id' = bookings.id) <> 1
+    "supplier bookings without exactly one order or shared room": """
+        fake_gateway.bookings WHERE 1 <> (
+            SELECT count(DISTINCT coalesce(shared_room_id, id)) FROM orders WHERE booking ->> 'id' = bookings.id
+        )
+    """,
+    "shared rooms whose guests differ in status": """
+        orders JOIN orders first ON first.id = orders.shared_room_id WHERE first.status <> orders.status
     """,
     "orders charged twice, or not as booked": """
         orders WHERE CAST(booking IS NOT NULL AS int)
@@ -41,11 +52,11 @@ VIOLATIONS = {
     "orders whose ledger fees differ from their quotes": f"""
         orders WHERE {build_entry_sum("supplier_fee")} <> (
             SELECT coalesce(sum(fee_fen), 0) FROM amendments
-            WHERE order_id = orders.id AND status = 'completed'
+            WHERE order_id IN {ROOM_ORDER_IDS} AND status = 'completed'
         )
     """,
     "orders whose redemption differs from their spent points": f"""
-        orders WHERE {build_entry_sum("points_redemption")} <> -points_spent
+        orders WHERE {build_entry_sum("points_redemption", order_ids="(orders.id)")} <> -points_spent
     """,
     "ledger entries without an equal bill line": """
         ledger_entries LEFT JOIN bill_lines USING (id, amount_fen) WHERE bill_id IS NULL

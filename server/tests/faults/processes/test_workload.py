@@ -19,8 +19,6 @@ APP_TIMEOUT_SECONDS = 15
 TRAVELLER_COUNT = 5
 DEVICE_COUNT_PER_TRAVELLER = 2
 ACTION_COUNT_PER_DEVICE_AND_ROUND = 4
-# An offer expires, so the travellers search again after this many rounds.
-ROUND_COUNT_PER_SEARCH = 5
 COUNT_OPEN_OPERATIONS = "SELECT count(lookup_due_at) FROM supplier_operations"
 
 
@@ -32,12 +30,14 @@ def server_variables():
 @pytest.fixture
 async def travellers(cluster, server, admin):
     members = [await create_member(server, admin, f"traveller{index}") for index in range(TRAVELLER_COUNT)]
-    return [
-        Traveller(
-            [cluster.connect_member(member, index, timeout_seconds=APP_TIMEOUT_SECONDS) for index in range(2)]
-        )
-        for member in members
-    ]
+    travellers = []
+    for member, roommate in zip(members, [*members[1:], members[0]], strict=True):
+        await admin.send_json("PUT", f"/employees/{roommate.id}/arrangers/{member.id}")
+        clients = [
+            cluster.connect_member(member, index, timeout_seconds=APP_TIMEOUT_SECONDS) for index in range(2)
+        ]
+        travellers.append(Traveller(clients, roommate.id))
+    return travellers
 
 
 async def run_rounds(injector, travellers):
@@ -48,9 +48,7 @@ async def run_rounds(injector, travellers):
     ]
     faults = injector.list_faults()
     random.shuffle(faults)
-    for round_index, inject_fault in enumerate(faults):
-        if round_index % ROUND_COUNT_PER_SEARCH == 0:
-            await asyncio.gather(*(device.search_offers() for device in devices[:TRAVELLER_COUNT]))
+    for inject_fault in faults:
         actions = asyncio.gather(
             *(device.perform_actions(ACTION_COUNT_PER_DEVICE_AND_ROUND) for device in devices)
         )
@@ -82,7 +80,9 @@ async def test_records_agree_after_recovery_from_faults(cluster, travellers):
     totals, violation_counts = await fetch_totals(cluster), await count_violations(cluster)
     print_counts("Last answers", {": ".join(key): n for key, n in sorted(statistics.outcome_counts.items())})
     print_counts("Retries", statistics.retry_counts)
-    print_counts("Faults", injector.counts)
+    print_counts(
+        "Faults", {**injector.counts, "answers with only some items booked": statistics.split_booking_count}
+    )
     print_counts("Totals after recovery", totals)
     print_counts("Violations", violation_counts)
     assert violation_counts == dict.fromkeys(violation_counts, 0)
@@ -90,5 +90,7 @@ async def test_records_agree_after_recovery_from_faults(cluster, travellers):
     assert totals["ledger total (fen)"] == totals["bill total (fen)"]
     assert statistics.retry_counts["internal_error"] == 0
     assert statistics.outcome_counts.total() == 1000
+    assert statistics.split_booking_count > 0, "no timeout hit only some items of a booking"
+    assert injector.counts["server kills between items"] > 0
     for action in ("book", "change", "refund"):
         assert statistics.outcome_counts[action, "processing"] > 0, f"no fault hit action={action}"
