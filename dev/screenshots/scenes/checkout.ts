@@ -65,7 +65,7 @@ export const scenes: Record<string, Scene> = {
     const { page, server, openApp, press, capture } = context;
     await openApp((await createCompany(server)).traveller);
     await openCheckout(context, '¥800');
-    await page.route('**/orders', (route) => route.abort(), { times: 1 });
+    await page.route('**/bookings', (route) => route.abort(), { times: 1 });
     await press(/^Book$/);
     await capture('checkout-error', "We couldn't reach the server");
     await server.control.setGatewayModes({ write: 'reject' });

@@ -66,7 +66,7 @@ export const scenes: Record<string, Scene> = {
     await addTravellerDetails(approver);
     const order = await bookTransfer(approver, 'There is no direct train.');
     await openApp(admin, `approvals/${order.approval?.id}`);
-    await capture('transfer-approval', 'Two trains, one decision');
+    await capture('transfer-approval', '2 orders, one decision');
   },
 
   async ride(context) {

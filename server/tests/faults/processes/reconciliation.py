@@ -29,7 +29,8 @@ TOTALS = {
 VIOLATIONS = {
     "supplier bookings without exactly one order or shared room": """
         fake_gateway.bookings WHERE 1 <> (
-            SELECT count(DISTINCT coalesce(shared_room_id, id)) FROM orders WHERE booking ->> 'id' = bookings.id
+            SELECT count(DISTINCT coalesce(shared_room_id, id))
+            FROM orders WHERE booking ->> 'id' = bookings.id
         )
     """,
     "shared rooms whose guests differ in status": """
