@@ -48,7 +48,7 @@ const createTickets: Action = (_context, admin) =>
 
 /** Lets the order be placed, and holds the requests of the screen that follows. */
 const pressBook: Action = async ({ page, press }) => {
-  await page.route('**/orders', (route) => route.continue());
+  await page.route('**/bookings', (route) => route.continue());
   await press(/^Book$/);
 };
 

@@ -28,7 +28,7 @@ export function SegmentedControl<Value>({
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             className={mergeClasses(
-              'min-h-11 flex-1 items-center justify-center rounded-[10px] px-2',
+              'min-h-11 flex-1 items-center justify-center rounded-[10px] px-0.5',
               isSelected ? 'bg-primary' : 'bg-background',
             )}
           >

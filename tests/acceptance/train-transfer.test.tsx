@@ -92,7 +92,7 @@ test('a failed second leg is reported, and another train is searched on its rout
 
   await expectText('Only partly booked');
   expect(await listStatuses(traveller)).toEqual(['failed', 'ticketed']);
-  await press('Find a replacement');
+  await press('Choose another');
   await findControl('Earliest');
   await expectText(`${transferCity.name.en} → Luoyang`);
 });

@@ -43,11 +43,14 @@ export function createNextLeg(previous: RouteFormValues): RouteFormValues {
   };
 }
 
-/** A date that precedes the previous leg's is replaced by that one, here and on screen. */
+/** A date that precedes the previous leg's moves to the default stay after it, here and on screen. */
 export function getLegDates(dates: string[]): string[] {
-  return dates.map((date, index) =>
-    dates.slice(0, index).reduce((latest, other) => (other > latest ? other : latest), date),
-  );
+  const legDates: string[] = [];
+  for (const date of dates) {
+    const previousDate = legDates.at(-1) ?? date;
+    legDates.push(date < previousDate ? addDays(previousDate, DEFAULT_STAY_DAYS) : date);
+  }
+  return legDates;
 }
 
 export function listLegQueries({ kind, legs, returnDate }: RouteSearchValues): RouteQuery[] {

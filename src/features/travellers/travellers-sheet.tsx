@@ -91,22 +91,22 @@ export function TravellersSheet({
     <Sheet title={title} footer={footer} onClose={onClose}>
       <View>
         {options.map((option) => (
-          <View key={option.id} className="flex-row items-center">
-            <View className="flex-1">
-              <OptionRow
-                control="checkbox"
-                label={option.name}
-                description={option.description}
-                leading={<Avatar name={option.name} />}
-                isSelected={selectedIds.includes(option.id)}
-                onPress={() => toggleTraveller(option)}
-              />
-            </View>
+          <View key={option.id} className="justify-center">
+            <OptionRow
+              control="checkbox"
+              label={option.name}
+              description={option.description}
+              leading={<Avatar name={option.name} />}
+              // Leaves room for the Edit button, which cannot be nested in the row.
+              trailing={option.is_guest && <View className="w-12" />}
+              isSelected={selectedIds.includes(option.id)}
+              onPress={() => toggleTraveller(option)}
+            />
             {option.is_guest && (
               <Button
                 variant="link"
                 size="small"
-                className="-mr-3 px-3"
+                className="absolute right-8 px-3"
                 title={t('common.edit')}
                 accessibilityLabel={t('travellers.guests.editNamed', { name: option.name })}
                 onPress={() => onOpenGuest(option.id, selection)}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { api } from '@/api/client';
 import type { CompanionOrder, TripDetail } from '@/api/schema';
@@ -32,7 +33,9 @@ function CompanionOrderCard({ order }: { order: CompanionOrder }): ReactNode {
 
   return (
     <Card>
-      <Pill tone="primary" icon="person" label={order.traveller.name} />
+      <View className="flex-row">
+        <Pill tone="primary" icon="person" label={order.traveller.name} />
+      </View>
       <DetailsHeading details={order.details} />
       <FactRow facts={summarizeDetails(translator, order.details).facts} />
       <ErrorBanner error={quote.error} onRetry={openCheckout} />

@@ -8,7 +8,7 @@ export const checkout = {
   free: 'Free',
   passenger: {
     title: 'Passenger',
-    guest: 'Guest',
+    guest: 'Hotel guest',
     host: 'Booked for',
     edit: 'Edit passenger details',
     legalName: 'Legal name',
@@ -89,7 +89,7 @@ export const checkout = {
   partial: {
     title: 'Only partly booked',
     message: 'Not booked, and not charged: %{items}.',
-    replace: 'Find a replacement',
+    replace: 'Choose another',
     refundRest: 'Refund the rest',
     refundHint: 'Choose what to refund. Each fee is shown first.',
     confirm: 'Confirm',

@@ -7,7 +7,7 @@ from datetime import UTC, datetime, timedelta
 from pathlib import Path
 
 import httpx
-from sqlalchemy import text
+from sqlalchemy import make_url, text
 
 from dev.clock import ControllableClock
 from dev.databases import create_temporary_database
@@ -24,6 +24,14 @@ JOB_TIMEOUT_SECONDS = 180
 def get_future_date(day_count):
     """Production processes use the system clock."""
     return str(datetime.now(UTC).date() + timedelta(days=day_count))
+
+
+def add_application_name(database_url, name):
+    return (
+        make_url(database_url)
+        .update_query_dict({"application_name": name})
+        .render_as_string(hide_password=False)
+    )
 
 
 async def poll_until(check_condition):
@@ -71,7 +79,9 @@ async def start_cluster(output_directory, **variables):
         )
         servers = [
             ServerProcess(
-                PRODUCTION_APP_FACTORY, environment | variables | {"PGAPPNAME": name}, output=output
+                PRODUCTION_APP_FACTORY,
+                environment | variables | {"DATABASE_URL": add_application_name(database_url, name)},
+                output=output,
             )
             for name in APPLICATION_NAMES
         ]
