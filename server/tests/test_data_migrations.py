@@ -7,11 +7,11 @@ import psycopg
 import pytest
 from alembic import command
 
-from dev.api_client import refund_order
+from dev.api_client import book_offer, refund_order
 from dev.databases import create_temporary_database
 from farelane.migrations.upgrade import create_alembic_config, upgrade_database
 from tests.expenses.factories import create_claim, create_item
-from tests.factories import book_flight, find_flight
+from tests.factories import book_flight, book_transfer, find_flight, find_transfer
 
 SELECT_STORED_COLUMNS = """
 SELECT quote_ident(column_name) FROM information_schema.columns
@@ -64,6 +64,28 @@ async def test_upgrade_builds_the_report_entries_of_stored_orders(admin, databas
     expected_rows = fetch_rows(database_url, query)
     assert len(expected_rows) == 4
     assert fetch_rows(old_database_url, query) == expected_rows
+
+
+async def test_upgrade_keeps_a_transfer_and_the_replacement_of_its_leg(
+    admin, gateway, database_url, old_database_url
+):
+    gateway.modes.sold_out_arrival_city_id = "luoyang"
+    first_leg = await book_transfer(admin)
+    gateway.modes.sold_out_arrival_city_id = None
+    replacement = await book_offer(admin, (await find_transfer(admin))["legs"][1])
+    copy_tables(database_url, old_database_url, ["companies", "users", "orders"])
+    leg_ids = [first_leg["id"], first_leg["linked_order"]["id"]]
+    with psycopg.connect(old_database_url) as connection:
+        for ids in (leg_ids, leg_ids[::-1]):
+            connection.execute("UPDATE orders SET linked_order_id = %s WHERE id = %s", ids)
+        connection.execute("UPDATE orders SET transfer_city_id = NULL WHERE id = %s", [replacement["id"]])
+
+    upgrade_database(old_database_url)
+
+    query = (
+        "SELECT o.id, b.id, booker_id, transfer_city_id FROM orders o JOIN bookings b ON b.id = booking_id"
+    )
+    assert set(fetch_rows(old_database_url, query)) == set(fetch_rows(database_url, query))
 
 
 async def test_upgrade_keeps_the_offers_of_stored_searches(admin, database_url, old_database_url):

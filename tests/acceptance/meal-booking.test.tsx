@@ -38,6 +38,18 @@ test('paying the excess charges the company its cap, without approval', async ()
   expect(await listOrders(traveller)).toMatchObject([{ status: 'confirmed', net_cost_fen: 100_00 }]);
 });
 
+test("a reprice that raises only the diner's share shows the rise before booking", async () => {
+  const traveller = await chooseRestaurant('Copper Cloud Hotpot');
+  await press('Continue');
+  await expectText('¥38');
+  await server.control.setGatewayModes({ price_change_fen: 80_00 });
+
+  await press('Book');
+
+  for (const text of ["The diner's share has changed", '¥38', '¥118']) await expectText(text);
+  expect(await listOrders(traveller)).toEqual([]);
+});
+
 test('asking for the full amount needs approval', async () => {
   const traveller = await chooseRestaurant('Copper Cloud Hotpot');
   await press(/Request approval for the full amount/);

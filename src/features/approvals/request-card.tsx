@@ -16,7 +16,8 @@ import { LimitBar, RemainingBudgetBar } from './amount-bars';
 export function RequestCard({ approval }: { approval: ApprovalDetail }): ReactNode {
   const { t, formatInstant } = useTranslation();
   const { requester, budget, amount_fen: amountFen, limit_fen: limitFen, expires_at: expiresAt } = approval;
-  const reason = (approval.amendment?.change ?? approval.order)?.policy_reason;
+  const reason = (approval.amendment?.change ?? approval.orders.find((order) => order.policy_reason))
+    ?.policy_reason;
   return (
     <Card className="gap-4">
       <View className="flex-row items-center gap-3">
