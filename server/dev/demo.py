@@ -48,6 +48,11 @@ SAVED_PLACES = [
 
 # The example number of the national standard GB 11643.
 RESIDENT_ID = "11010519491231002X"
+GUEST = {
+    "name": "Sun Li",
+    "mobile": "13900139000",
+    "document": {"type": "resident_id", "legal_name": "孙丽", "number": RESIDENT_ID},
+}
 
 
 async def seed_demo_company(server: DevServer) -> None:
@@ -94,7 +99,9 @@ async def create_team(server: DevServer) -> Team:
         await add_employee(server, admin, login, approver_id=approver.id, **assignment)
         for login, assignment in [(TRAVELLER, sales), (ENGINEER, engineering), (SALES_LEAD, sales)]
     ]
-    await add_employee(server, admin, AGENT, approver_id=approver.id, department="Travel desk")
+    agent = await add_employee(server, admin, AGENT, approver_id=approver.id, department="Travel desk")
+    await travellers[0].send_json("PUT", f"/employees/{travellers[0].id}/arrangers/{agent.id}")
+    await travellers[0].send_json("POST", "/guests", GUEST)
     return Team(admin, approver, travellers)
 
 

@@ -20,6 +20,8 @@ LOST_ANSWER_RATE = 0.1
 OFFER_COUNT = 8
 # Each booking has days of its own, so that it overlaps no other. Searches reach 365 days ahead.
 FIRST_DAY_OFFSETS = range(5, 360, 2)
+# A shared room involves two travellers, so all of them draw its night from the days in between.
+SHARED_NIGHT_OFFSETS = range(6, 360, 2)
 WEIGHT_BY_BOOKING_KIND = {"flight": 3, "hotel": 3, "whole trip": 3, "shared room": 1}
 
 
@@ -49,6 +51,7 @@ class Traveller:
     clients: list[Member]
     # A colleague for whom this traveller arranges, and with whom they share rooms.
     roommate_id: str
+    shared_night_offsets: Iterator[int]
     day_offsets: Iterator[int] = field(default_factory=lambda: cycle(FIRST_DAY_OFFSETS))
     query_by_order_id: dict[str, dict] = field(default_factory=dict)
 
@@ -97,7 +100,9 @@ class Device:
         return self.random.choice(candidates[:OFFER_COUNT])
 
     def list_queries(self, kind):
-        day_offset = next(self.traveller.day_offsets)
+        day_offset = next(
+            self.traveller.shared_night_offsets if kind == "shared room" else self.traveller.day_offsets
+        )
         first_date, last_date = get_future_date(day_offset), get_future_date(day_offset + 1)
         outbound = FLIGHT_QUERY | {"departure_date": first_date}
         hotel = HOTEL_QUERY | {"check_in_date": first_date, "check_out_date": last_date}

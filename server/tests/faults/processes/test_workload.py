@@ -3,6 +3,7 @@
 import asyncio
 import os
 from datetime import timedelta
+from itertools import cycle
 from random import Random
 
 import pytest
@@ -10,7 +11,7 @@ import pytest
 from farelane.billing.jobs import settle_accounts
 from tests.factories import create_member
 from tests.faults.processes.cluster import poll_until
-from tests.faults.processes.devices import Device, Statistics, Traveller
+from tests.faults.processes.devices import SHARED_NIGHT_OFFSETS, Device, Statistics, Traveller
 from tests.faults.processes.injections import FaultInjector
 from tests.faults.processes.reconciliation import count_violations, fetch_totals
 
@@ -30,13 +31,13 @@ def server_variables():
 @pytest.fixture
 async def travellers(cluster, server, admin):
     members = [await create_member(server, admin, f"traveller{index}") for index in range(TRAVELLER_COUNT)]
-    travellers = []
+    travellers, shared_night_offsets = [], cycle(SHARED_NIGHT_OFFSETS)
     for member, roommate in zip(members, [*members[1:], members[0]], strict=True):
         await admin.send_json("PUT", f"/employees/{roommate.id}/arrangers/{member.id}")
         clients = [
             cluster.connect_member(member, index, timeout_seconds=APP_TIMEOUT_SECONDS) for index in range(2)
         ]
-        travellers.append(Traveller(clients, roommate.id))
+        travellers.append(Traveller(clients, roommate.id, shared_night_offsets))
     return travellers
 
 
