@@ -9,9 +9,9 @@ from sqlalchemy import update
 
 from dev.api_client import create_client
 from farelane.auth.models import RateLimitCounter
-from farelane.core.capacity import limit_heavy_work
 from farelane.expenses.models import Receipt
 from farelane.expenses.receipts.downloads import CHUNK_BYTES, generate_chunks
+from farelane.expenses.receipts.parsing import PARSER_SLOTS
 from tests.expenses.factories import (
     create_claim,
     create_item,
@@ -226,7 +226,7 @@ async def test_download_holds_one_chunk_and_no_connection_while_it_waits(server,
 
 
 async def test_upload_is_not_parsed_until_a_slot_is_free(admin):
-    async with limit_heavy_work(), limit_heavy_work():
+    async with PARSER_SLOTS:
         upload = asyncio.create_task(upload_receipt(admin))
         _, pending = await asyncio.wait([upload], timeout=0.3)
         assert pending

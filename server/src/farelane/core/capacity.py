@@ -22,21 +22,26 @@ HEAVY_WORK_TIMEOUT_SECONDS = 40
 heavy_work_slots = asyncio.Semaphore(MAX_HEAVY_WORK_COUNT)
 
 
-async def hold_heavy_work_slot() -> AsyncIterator[None]:
+@asynccontextmanager
+async def limit_heavy_work(slots: asyncio.Semaphore = heavy_work_slots) -> AsyncIterator[None]:
+    """For work that takes seconds of CPU or much memory. Hold no database connection when entering it."""
     try:
         async with asyncio.timeout(HEAVY_WORK_TIMEOUT_SECONDS):
-            await heavy_work_slots.acquire()
+            await slots.acquire()
     except TimeoutError:
         raise ServerBusyError from None
     try:
         yield
     finally:
-        heavy_work_slots.release()
+        slots.release()
 
 
-# For work that takes seconds of CPU or much memory. Hold no database connection while waiting for a slot.
-limit_heavy_work = asynccontextmanager(hold_heavy_work_slot)
-# The same for a whole route: `@router.get(..., dependencies=[HEAVY_WORK])`.
+async def hold_heavy_work_slot() -> AsyncIterator[None]:
+    async with limit_heavy_work():
+        yield
+
+
+# For a whole route: `@router.get(..., dependencies=[HEAVY_WORK])`.
 HEAVY_WORK = Depends(hold_heavy_work_slot, scope="function")
 
 

@@ -73,6 +73,7 @@ class ReportEntry(TenantRecord, kw_only=True):
         Index("ix_report_entries_violations", "company_id", "posted_at", postgresql_where="NOT in_policy"),
         Index(None, "company_id", "order_id"),
         Index(None, "user_id", "posted_at"),
+        Index(None, "cost_centre_id", "posted_at", postgresql_include=["spend_fen"]),
         Index(None, "department_id", "posted_at"),
     )
 

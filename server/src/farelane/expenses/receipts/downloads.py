@@ -13,7 +13,7 @@ from farelane.core.errors import NotFoundError, require_found
 from farelane.expenses.documents.document import ReceiptType
 from farelane.expenses.models import Claim, ClaimItem, Receipt
 from farelane.expenses.queries import build_claim_visibility_filter
-from farelane.expenses.receipts.parsing import PARSER, convert_document_errors
+from farelane.expenses.receipts.parsing import PARSER, PARSER_SLOTS, convert_document_errors
 from farelane.runtime import Runtime
 
 CHUNK_BYTES = 1024 * 1024
@@ -74,7 +74,7 @@ async def render_page(runtime: Runtime, *, viewer: User, receipt_id: UUID, page_
     receipt = await get_visible_receipt(runtime, viewer=viewer, receipt_id=receipt_id)
     if receipt.content_type is not ReceiptType.PDF or page_number > (receipt.page_count or 1):
         raise NotFoundError
-    async with limit_heavy_work():
+    async with limit_heavy_work(PARSER_SLOTS):
         content = b"".join([chunk async for chunk in generate_chunks(runtime, receipt)])
         with convert_document_errors():
             image = await PARSER.render_pdf_page(content, page_number - 1)

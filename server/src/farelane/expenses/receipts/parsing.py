@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import Iterator
 from contextlib import contextmanager
 
@@ -7,6 +8,8 @@ from farelane.expenses.receipts.errors import ERRORS_BY_DEFECT
 
 # One for each server process. The child exits when this process does.
 PARSER = ParserProcess()
+# The parser takes one file at a time, so only that file is held in memory. Receipts never wait for exports.
+PARSER_SLOTS = asyncio.Semaphore(1)
 
 
 @contextmanager

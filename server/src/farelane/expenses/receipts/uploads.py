@@ -23,7 +23,7 @@ from farelane.expenses.receipts.errors import (
     UploadCountError,
     UploadVolumeError,
 )
-from farelane.expenses.receipts.parsing import PARSER, convert_document_errors
+from farelane.expenses.receipts.parsing import PARSER, PARSER_SLOTS, convert_document_errors
 from farelane.runtime import Runtime
 
 LIMIT_WINDOW = timedelta(hours=1)
@@ -82,7 +82,7 @@ async def receive_receipt(runtime: Runtime, request: Request, user: User) -> Rec
             raise InvalidFieldError("file", REQUIRED)
         if (file.size or 0) > MAX_RECEIPT_MB * BYTES_PER_MB:
             raise BodyTooLargeError(limit_mb=MAX_RECEIPT_MB)
-        async with limit_heavy_work():
+        async with limit_heavy_work(PARSER_SLOTS):
             await check_stored_volume(runtime, user)
             upload = await file.read()
             with convert_document_errors():

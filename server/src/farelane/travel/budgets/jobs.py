@@ -46,9 +46,7 @@ async def check_budgets(runtime: Runtime, company: Company) -> None:
     statement = select(CostCentre).where(CostCentre.company_id == company.id)
     async with runtime.read_sessions() as session:
         cost_centres = (await session.scalars(statement)).all()
-        usage_by_id = await get_usage_by_cost_centre_id(
-            session, company_id=company.id, cost_centre_ids=[item.id for item in cost_centres], period=period
-        )
+        usage_by_id = await get_usage_by_cost_centre_id(session, [item.id for item in cost_centres], period)
     for cost_centre in cost_centres:
         await alert_if_due(
             runtime, cost_centre, spent_fen=usage_by_id[cost_centre.id].spent_fen, month=period.month

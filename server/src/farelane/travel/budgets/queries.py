@@ -42,8 +42,7 @@ async def list_usage_views(
     cost_centres = await list_cost_centres(session, company_id)
     usage_by_id = await get_usage_by_cost_centre_id(
         session,
-        company_id=company_id,
-        cost_centre_ids=[cost_centre.id for cost_centre in cost_centres],
-        period=await get_current_period(session, company_id, now=now),
+        [cost_centre.id for cost_centre in cost_centres],
+        await get_current_period(session, company_id, now=now),
     )
     return [build_usage_view(cost_centre, usage_by_id[cost_centre.id]) for cost_centre in cost_centres]
