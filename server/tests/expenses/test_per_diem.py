@@ -8,7 +8,9 @@ from tests.expenses.factories import create_claim, create_item, post_claim, relo
 from tests.factories import (
     FLIGHT_QUERY,
     HOTEL_QUERY,
+    book_items,
     create_approved_trip,
+    create_guest,
     create_trip,
     find_meal,
     update_policy,
@@ -116,6 +118,14 @@ async def test_company_booked_dinner_is_deducted(server, traveller, trip):
     await api.book_offer(traveller, await find_meal(traveller))
 
     assert await list_amounts(server, traveller, trip) == [120_00, 200_00, 200_00]
+
+
+async def test_guests_dinner_is_not_deducted(server, admin, traveller, trip):
+    form = {"traveller_ids": [(await create_guest(traveller))["id"]], "policy_reason": "Interview"}
+    booking = await book_items(traveller, [api.build_order_form(await find_meal(traveller))], **form)
+    await api.decide_approval(admin, {"approval": booking["approvals"][0]})
+
+    assert await list_amounts(server, traveller, trip) == [200_00] * 3
 
 
 async def test_cancelled_meal_is_not_deducted(server, traveller, trip):
