@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -8,10 +9,11 @@ from farelane.audit.actions import AuditAction, AuditCategory
 from farelane.audit.fields import AuditField, AuditValue
 from farelane.core.database import PydanticJson, TenantRecord, create_tenant_foreign_key
 from farelane.core.language import LocalizedText
-from farelane.core.schemas import ResponseSchema
 
 
-class AuditChange(ResponseSchema):
+# An import creates 100,000 of these, which a Pydantic model would validate one by one.
+@dataclass(slots=True)
+class AuditChange:
     field: AuditField
     # None if the field was empty or the subject did not exist.
     before: AuditValue

@@ -22,11 +22,8 @@ class Subject:
 
 
 def list_changes(before: Snapshot, after: Snapshot) -> list[AuditChange]:
-    return [
-        AuditChange(field=field, before=read_value(before, field), after=read_value(after, field))
-        for field in {**after, **before}
-        if read_value(before, field) != read_value(after, field)
-    ]
+    values = ((field, read_value(before, field), read_value(after, field)) for field in {**after, **before})
+    return [AuditChange(field, old, new) for field, old, new in values if old != new]
 
 
 def build_audit_values(

@@ -4,11 +4,13 @@ import re
 import unicodedata
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field
+from functools import lru_cache
 from typing import Any
 
 from pydantic import TypeAdapter, ValidationError
 
 from farelane.companies.departments import DepartmentPath
+from farelane.companies.email_domains import get_email_domain
 from farelane.companies.models import EmployeeStatus
 from farelane.core.errors import FieldValueError
 from farelane.core.language import LocalizedText
@@ -32,6 +34,7 @@ FORMULA_ERROR_VALUES = {"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NULL!
 CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f]")
 # A word with neither a Latin letter nor a Chinese character. The GBK bytes of 钱平 are the UTF-8 of "Ǯƽ".
 GARBLED_WORD = re.compile(r"(?<![A-Za-z\x80-\u07ff])[\x80-\u07ff]{2,}(?![A-Za-z\x80-\u07ff])")
+PLAIN_ADDRESS = re.compile(r"([\w-]{1,30}(?:\.[\w-]{1,30})?)@([\w.-]{1,100})", re.ASCII)
 EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(Email)
 
 
@@ -68,9 +71,17 @@ def extract_address(cell: str) -> str:
     return (match[1] if match else text).removeprefix("mailto:")
 
 
+@lru_cache(maxsize=100)
+def parse_domain(domain: str) -> str:
+    return get_email_domain(EMAIL_ADAPTER.validate_python(f"user@{domain}"))
+
+
 def parse_email(cell: str) -> str:
+    """Checking the domain takes most of the time, and a file has few domains."""
     if not cell:
         raise FieldValueError(REQUIRED)
+    if match := PLAIN_ADDRESS.fullmatch(cell):
+        return f"{match[1].lower()}@{parse_domain(match[2])}"
     return EMAIL_ADAPTER.validate_python(extract_address(cell))
 
 
