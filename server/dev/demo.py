@@ -11,6 +11,7 @@ from dev import api_client as api
 from dev.api_client import Member
 from dev.demo_expenses import add_claim_options, fill_inbox
 from dev.demo_history import HISTORY_DURATION, Team, add_history, request_trip
+from dev.demo_organisation import add_organisation
 from dev.stand_ins import DevServer
 from farelane.cities.catalog import get_local_date
 from farelane.companies.models import Role, User
@@ -26,7 +27,8 @@ ADMIN = TestLogin(role=Role.ADMIN, name="Chen Jing", email="admin@xinghe.example
 APPROVER = TestLogin(role=Role.APPROVER, name="Li Na", email="approver@xinghe.example")
 TRAVELLER = TestLogin(role=Role.TRAVELLER, name="Zhang Wei", email="traveller@xinghe.example")
 AGENT = TestLogin(role=Role.AGENT, name="Wang Fang", email="agent@xinghe.example")
-TEST_LOGINS = [TRAVELLER, APPROVER, ADMIN, AGENT]
+FINANCE = TestLogin(role=Role.FINANCE, name="Sun Li", email="finance@xinghe.example")
+TEST_LOGINS = [TRAVELLER, APPROVER, FINANCE, ADMIN, AGENT]
 ENGINEER = TestLogin(role=Role.TRAVELLER, name="Liu Yang", email="liu.yang@xinghe.example")
 SALES_LEAD = TestLogin(role=Role.TRAVELLER, name="Zhao Min", email="zhao.min@xinghe.example")
 
@@ -92,16 +94,19 @@ async def create_team(server: DevServer) -> Team:
     assignments = []
     for code, name in [("SAL-01", "Sales"), ("ENG-01", "Engineering")]:
         cost_centre = await admin.send_json("POST", "/admin/cost-centres", {"code": code, "name": name})
-        assignments.append({"department": name, "cost_centre_id": cost_centre["id"]})
+        assignments.append({"cost_centre_id": cost_centre["id"]})
     sales, engineering = assignments
     approver = await add_employee(server, admin, APPROVER, **sales)
     travellers = [
         await add_employee(server, admin, login, approver_id=approver.id, **assignment)
         for login, assignment in [(TRAVELLER, sales), (ENGINEER, engineering), (SALES_LEAD, sales)]
     ]
-    agent = await add_employee(server, admin, AGENT, approver_id=approver.id, department="Travel desk")
+    agent = await add_employee(server, admin, AGENT, approver_id=approver.id)
     await travellers[0].send_json("PUT", f"/employees/{travellers[0].id}/arrangers/{agent.id}")
     await travellers[0].send_json("POST", "/guests", GUEST)
+    finance = await add_employee(server, admin, FINANCE, approver_id=admin.id)
+    heads = {"Sales": approver, "Engineering": admin, "Operations": admin, "Operations/Finance": finance}
+    await add_organisation(admin, head_by_department=heads)
     return Team(admin, approver, travellers)
 
 

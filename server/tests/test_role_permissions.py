@@ -202,6 +202,7 @@ ROUTES_BY_RULE = {
         "GET /bills/{month}/invoice",
         "GET /bills/{month}/lines",
         "POST /admin/expenses/{claim_id}/payment",
+        "POST /admin/expenses/{claim_id}/return",
         "POST /admin/ticket-batches/{batch_id}/receipt",
         "PUT /admin/billing-settings",
         "PUT /admin/ticket-batches/{batch_id}/tracking",

@@ -163,6 +163,7 @@ def build_bodies(admin, ids, policy):
             "name": "Renamed",
             "credit_code": organisation.CREDIT_CODES[0],
         },
+        "POST /admin/expenses/{claim_id}/return": {"comment": "Wrong buyer"},
         "POST /admin/expenses/{claim_id}/payment": {"payment_reference": "TRANSFER-1"},
         "POST /approvals/{approval_id}/decision": {"decision": "approve", "amount_fen": 3000_00},
         "PATCH /guests/{guest_id}": {"name": "Renamed"},

@@ -1,4 +1,5 @@
-import { createAdmin, createCompany, createMember, updateEmployee } from '../../factories';
+import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../expense-factories';
+import { createAdmin, createCompany, createMember, decideApproval, updateEmployee } from '../../factories';
 import { createGroupWithBill } from '../../organisation-factories';
 import { openConsole } from '../admin-steps';
 import type { Scene } from '../scene';
@@ -37,7 +38,7 @@ export const scenes: Record<string, Scene> = {
     const { admin, traveller, month } = await createGroupWithBill(server);
     await openConsole(context, admin, /^Legal entities:/);
     await capture('organisation-entities', '91110105MA00EXAM1E');
-    for (const name of ['Back', /^Reports:/, 'Customise a report', /month/i, 'Department']) await press(name);
+    for (const name of ['Back', /^Reports:/, 'Customise a report']) await press(name);
     await capture('organisation-report', 'South China');
     await openApp(await createMember(server, admin, { name: 'Sun Li', role: 'finance' }));
     for (const name of ['Profile', 'Finance console']) await press(name);
@@ -49,6 +50,19 @@ export const scenes: Record<string, Scene> = {
     await openApp(traveller);
     for (const name of ['Profile', 'Invoice title']) await press(name);
     await capture('organisation-invoice-title', 'Tax number');
+  },
+
+  async review({ server, openApp, page, press, capture }) {
+    const { admin, approver, traveller } = await createCompany(server);
+    const receipt = await uploadReceipt(server, traveller, createPdf());
+    await decideApproval(approver, await createClaim(traveller, { items: [createClaimItem(receipt)] }));
+    await openApp(await createMember(server, admin, { name: 'Sun Li', role: 'finance' }));
+    for (const name of ['Profile', 'Finance console', 'Claims to pay', 'Client visit', 'Return to claimant'])
+      await press(name);
+    await page.getByLabel('What needs correcting').fill('The fapiao names another buyer.');
+    await capture('organisation-claim-return', 'need approval again');
+    await press('Return claim');
+    await capture('organisation-claim-returned', 'Returned by Sun Li');
   },
 
   async empty(context) {

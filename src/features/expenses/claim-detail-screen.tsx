@@ -12,7 +12,9 @@ import { showToast } from '@/components/toast';
 import { RequestEditBar } from '@/features/requests/request-edit-bar';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
+import { usePermissionCheck, useProfile } from '@/session/profile-context';
 
+import { isReturned, ReturnBanner, ReturnSheet } from './detail/claim-return';
 import { DeletionSheet, WithdrawalSheet } from './detail/claim-sheets';
 import { ClaimStatusBanner } from './detail/claim-status-banner';
 import { ClaimSummary } from './detail/claim-summary';
@@ -51,8 +53,10 @@ export function ClaimDetailScreen({ route, navigation }: ScreenProps<'ClaimDetai
   const { t } = useTranslation();
   const { claimId } = route.params;
   const isOnline = useIsOnline();
+  const profile = useProfile();
+  const hasPermission = usePermissionCheck();
   const query = useClaim(claimId);
-  const [sheet, setSheet] = useState<'withdrawal' | 'deletion' | 'payment' | null>(null);
+  const [sheet, setSheet] = useState<'withdrawal' | 'deletion' | 'payment' | 'return' | null>(null);
   const closeSheet = (): void => setSheet(null);
   return (
     <Screen header={<Header title={t('expenses.detail.title')} />} cachedAt={query.dataUpdatedAt}>
@@ -61,8 +65,20 @@ export function ClaimDetailScreen({ route, navigation }: ScreenProps<'ClaimDetai
           <>
             {/* A new key scrolls back to the top, where the status is. */}
             <ScrollContent key={claim.status} onRefresh={query.refetch}>
-              <ClaimStatusBanner claim={claim} />
+              {!isReturned(claim) && <ClaimStatusBanner claim={claim} />}
+              <ReturnBanner claim={claim} />
               <ClaimSummary claim={claim} />
+              {hasPermission('manage_finance') &&
+                ['submitted', 'approved'].includes(claim.status) &&
+                claim.claimant.id !== profile.id && (
+                  <Button
+                    variant="destructiveOutline"
+                    icon="keyboard-return"
+                    title={t('expenses.return.action')}
+                    isDisabled={!isOnline}
+                    onPress={() => setSheet('return')}
+                  />
+                )}
               {claim.can_withdraw && (
                 <Button
                   variant="outline"
@@ -90,6 +106,7 @@ export function ClaimDetailScreen({ route, navigation }: ScreenProps<'ClaimDetai
                 />
               </BottomBar>
             )}
+            {sheet === 'return' && <ReturnSheet claim={claim} onClose={closeSheet} />}
             {sheet === 'withdrawal' && <WithdrawalSheet claimId={claimId} onClose={closeSheet} />}
             {sheet === 'deletion' && (
               <DeletionSheet claimId={claimId} onClose={closeSheet} onDeleted={navigation.goBack} />

@@ -15,6 +15,7 @@ import type {
   ClaimForm,
   ClaimOptions,
   ClaimPaymentForm,
+  ClaimReturnForm,
   ClaimStatus,
   ClaimView,
   OrderView,
@@ -150,5 +151,12 @@ export function useRecordPayment(claimId: string): UseMutationResult<ClaimDetail
   const header = useIdempotencyHeader();
   return useClaimMutation<ClaimPaymentForm>((body) =>
     api.post('/admin/expenses/{claim_id}/payment', { path: { claim_id: claimId }, header, body }),
+  );
+}
+
+export function useReturnClaim(claimId: string): UseMutationResult<ClaimDetail, Error, ClaimReturnForm> {
+  const header = useIdempotencyHeader();
+  return useClaimMutation<ClaimReturnForm>((body) =>
+    api.post('/admin/expenses/{claim_id}/return', { path: { claim_id: claimId }, header, body }),
   );
 }

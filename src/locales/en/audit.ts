@@ -84,6 +84,7 @@ export const audit = {
     delegation_set: 'Delegate named',
     delegation_ended: 'Delegation ended',
     claim_paid: 'Expense claim paid',
+    claim_returned: 'Expense claim returned',
     invoice_issued: 'Invoice marked as issued',
     invoice_updated: 'Fapiao numbers changed',
     order_submitted: 'Order placed for an employee',

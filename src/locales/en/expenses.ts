@@ -207,7 +207,7 @@ export const expenses = {
     claimant: 'Claimant',
     reference: 'Claim number',
     submittedAt: 'Submitted',
-    awaitingPaymentHint: 'A travel admin will record the payment of %{amount}.',
+    awaitingPaymentHint: 'Finance will record the payment of %{amount}.',
     nothingToPay: 'Nothing to pay out',
     nothingToPayHint: 'The company had already paid for everything in this claim.',
     adjustment: 'Later refunds and changes',
@@ -242,6 +242,15 @@ export const expenses = {
     duplicateInvoice: 'Same invoice number used twice',
     openOther: 'Open the other claim',
   },
+  return: {
+    action: 'Return to claimant',
+    message: '%{name} can then correct the claim. It will need approval again.',
+    reason: 'What needs correcting',
+    confirm: 'Return claim',
+    done: 'Claim returned',
+    returnedBy: 'Returned by %{name}',
+    earlier: 'Returned earlier by %{name}',
+  },
   withdrawal: {
     action: 'Withdraw claim',
     title: 'Withdraw this claim?',
@@ -274,7 +283,7 @@ export const expenses = {
     totals: { approved: 'Total to pay', paid: 'Total paid' },
     claimCount: { one: '1 claim', other: '%{count} claims' },
     export: 'Export payout list (CSV)',
-    ownClaim: 'Another admin must record your own payment.',
+    ownClaim: 'Someone else must record your own payment.',
     empty: {
       approved: 'Nothing to pay',
       approvedHint: 'Approved claims with money owed to an employee appear here.',

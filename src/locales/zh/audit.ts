@@ -81,6 +81,7 @@ export const audit: Translation<typeof en> = {
     delegation_set: '设置审批委托',
     delegation_ended: '结束审批委托',
     claim_paid: '报销付款',
+    claim_returned: '退回报销单',
     invoice_issued: '标记已开票',
     invoice_updated: '修改发票号码',
     order_submitted: '代员工下单',

@@ -201,7 +201,7 @@ export const expenses: Translation<typeof en> = {
     claimant: '报销人',
     reference: '报销单号',
     submittedAt: '提交时间',
-    awaitingPaymentHint: '差旅管理员将登记付款 %{amount}。',
+    awaitingPaymentHint: '财务将登记付款 %{amount}。',
     nothingToPay: '无需付款',
     nothingToPayHint: '该报销单的费用均已由企业支付。',
     adjustment: '提交后退改',
@@ -236,6 +236,15 @@ export const expenses: Translation<typeof en> = {
     duplicateInvoice: '发票号码重复',
     openOther: '查看另一张报销单',
   },
+  return: {
+    action: '退回报销人',
+    message: '退回后，%{name}可修改报销单，并须重新审批。',
+    reason: '退回原因',
+    confirm: '确认退回',
+    done: '报销单已退回',
+    returnedBy: '已被%{name}退回',
+    earlier: '此前被%{name}退回',
+  },
   withdrawal: {
     action: '撤回报销单',
     title: '撤回该报销单？',
@@ -267,7 +276,7 @@ export const expenses: Translation<typeof en> = {
     totals: { approved: '待付款合计', paid: '已付款合计' },
     claimCount: '%{count} 张报销单',
     export: '导出付款清单（CSV）',
-    ownClaim: '你本人的报销单须由其他管理员登记付款。',
+    ownClaim: '你本人的报销单须由他人登记付款。',
     empty: {
       approved: '没有待付款的报销单',
       approvedHint: '审批通过且需向员工付款的报销单会显示在这里。',

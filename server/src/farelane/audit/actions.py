@@ -48,6 +48,7 @@ class AuditAction(StrEnum):
     DELEGATION_SET = "delegation_set"
     DELEGATION_ENDED = "delegation_ended"
     CLAIM_PAID = "claim_paid"
+    CLAIM_RETURNED = "claim_returned"
     INVOICE_ISSUED = "invoice_issued"
     INVOICE_UPDATED = "invoice_updated"
     ORDER_SUBMITTED = "order_submitted"
@@ -104,7 +105,12 @@ ACTIONS_BY_CATEGORY = {
         AuditAction.DELEGATION_SET,
         AuditAction.DELEGATION_ENDED,
     ],
-    AuditCategory.PAYMENTS: [AuditAction.CLAIM_PAID, AuditAction.INVOICE_ISSUED, AuditAction.INVOICE_UPDATED],
+    AuditCategory.PAYMENTS: [
+        AuditAction.CLAIM_PAID,
+        AuditAction.CLAIM_RETURNED,
+        AuditAction.INVOICE_ISSUED,
+        AuditAction.INVOICE_UPDATED,
+    ],
     AuditCategory.ORDERS: [
         AuditAction.ORDER_SUBMITTED,
         AuditAction.ORDER_CHANGE_REQUESTED,

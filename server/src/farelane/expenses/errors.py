@@ -42,7 +42,8 @@ class OwnPaymentError(ApiError):
     status_code = 403
     code = "own_payment"
     message = LocalizedText(
-        en="Another admin must record the payment of your own claim.", zh="你的报销单须由其他管理员登记付款。"
+        en="Someone else must record the payment of your own claim.",
+        zh="你的报销单须由其他财务或管理员登记付款。",
     )
 
 

@@ -148,6 +148,15 @@ class Receipt(TenantRecord, kw_only=True):
     created_at: Mapped[datetime]
 
 
+class ReturnNote(ResponseSchema):
+    """Why finance last sent a claim back."""
+
+    reviewer_name: str
+    comment: str
+    returned_at: datetime
+    is_resubmitted: bool = False
+
+
 class Claim(TenantRecord, kw_only=True):
     __tablename__ = "claims"
     __table_args__ = (
@@ -172,6 +181,7 @@ class Claim(TenantRecord, kw_only=True):
     # Both are None for a draft, whose amounts follow the ledger.
     submitted_net_cost_fen: Mapped[int | None] = mapped_column(default=None)
     submitted_at: Mapped[datetime | None] = mapped_column(default=None)
+    return_note: Mapped[ReturnNote | None] = mapped_column(PydanticJson(ReturnNote), default=None)
     # None for a paid claim that had nothing to reimburse.
     payer_id: Mapped[UUID | None] = mapped_column(default=None)
     payment_reference: Mapped[str] = mapped_column(default="")

@@ -8,7 +8,7 @@ from sqlalchemy import true
 from farelane.auth.dependencies import CurrentFinance, CurrentUser, RequestLanguage
 from farelane.core.idempotency import Idempotency
 from farelane.core.pagination import Page, PageQuery, fetch_newest_first
-from farelane.expenses import payments, payouts, service
+from farelane.expenses import payments, payouts, returns, service
 from farelane.expenses.detail import get_claim_detail
 from farelane.expenses.models import Claim, ClaimStatus
 from farelane.expenses.payouts import PayoutStatus
@@ -21,6 +21,7 @@ from farelane.expenses.schemas import (
     ClaimPaymentForm,
     ClaimPreview,
     ClaimPreviewForm,
+    ClaimReturnForm,
     ClaimView,
     PayoutQueue,
     PerDiemDay,
@@ -133,6 +134,21 @@ async def record_claim_payment(
     runtime: AppRuntime,
 ) -> ClaimDetail:
     await payments.record_payment(
+        session, actor=actor, claim_id=claim_id, form=form, idempotency=idempotency, now=runtime.get_now()
+    )
+    return await get_claim_detail(session, viewer=actor, claim_id=claim_id)
+
+
+@router.post("/admin/expenses/{claim_id}/return")
+async def return_claim(
+    claim_id: UUID,
+    form: ClaimReturnForm,
+    actor: CurrentFinance,
+    idempotency: Idempotency,
+    session: Transaction,
+    runtime: AppRuntime,
+) -> ClaimDetail:
+    await returns.return_claim(
         session, actor=actor, claim_id=claim_id, form=form, idempotency=idempotency, now=runtime.get_now()
     )
     return await get_claim_detail(session, viewer=actor, claim_id=claim_id)

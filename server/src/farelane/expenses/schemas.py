@@ -14,8 +14,16 @@ from farelane.core.errors import FieldValueError
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
 from farelane.core.pagination import Page
-from farelane.core.schemas import CalendarDate, RequestSchema, ResponseSchema, ShortText
-from farelane.expenses.models import ClaimFlag, ClaimStatus, ExpenseCategory, ForeignAmount, Mileage, PerDiem
+from farelane.core.schemas import CalendarDate, Message, RequestSchema, ResponseSchema, ShortText
+from farelane.expenses.models import (
+    ClaimFlag,
+    ClaimStatus,
+    ExpenseCategory,
+    ForeignAmount,
+    Mileage,
+    PerDiem,
+    ReturnNote,
+)
 from farelane.expenses.options.currencies import CurrencyCode
 from farelane.expenses.options.schemas import CompanyCategoryView
 from farelane.expenses.receipts.schemas import ReceiptView
@@ -118,6 +126,10 @@ class ClaimForm(RequestSchema):
         return items
 
 
+class ClaimReturnForm(RequestSchema):
+    comment: Annotated[Message, Field(min_length=1)]
+
+
 class ClaimPaymentForm(RequestSchema):
     # For example, the number of the bank transfer.
     payment_reference: ShortText = ""
@@ -188,6 +200,7 @@ class ClaimView(ResponseSchema):
     adjusted_total_fen: int
     flags: list[ClaimFlag]
     submitted_at: datetime | None
+    return_note: ReturnNote | None
     payer: Person | None
     payment_reference: str
     paid_at: datetime | None

@@ -130,6 +130,8 @@ async def submit_claim(session: AsyncSession, claim: Claim, *, net_cost_fen: int
     claim.status = ClaimStatus.SUBMITTED
     claim.submitted_net_cost_fen = net_cost_fen
     claim.submitted_at = now
+    if claim.return_note:
+        claim.return_note = claim.return_note.model_copy(update={"is_resubmitted": True})
     if claim.total_fen <= 0:
         raise EmptyClaimError
     approval = Approval(

@@ -118,6 +118,15 @@ async def test_confirmed_leaver_is_invited_without_the_admin_role(admin, former_
     assert (employee["status"], employee["role"]) == ("invited", "traveller")
 
 
+async def test_repeated_import_does_not_give_a_restored_leaver_the_admin_role(admin, former_admin):
+    content = build_csv(
+        [["Name", "E-mail", "Status", "Role"], ["Wei", former_admin.email, "Active", "Admin"]]
+    )
+    await post_with_options(admin, content, restores_leavers=True)
+
+    assert read_json(await post_import(admin, content))["updated_count"] == 0
+
+
 async def test_unknown_leaver_without_an_address_is_skipped(admin):
     rows = [["姓名", "邮箱", "状态"], ["王芳", "", "离职"], ["张伟", "wei@acme.example", "在职"]]
 

@@ -109,6 +109,14 @@ async def test_traveller_cannot_head_a_department(admin, colleague):
     assert list_invalid_fields(await put_department(admin, "Sales", head_id=colleague.id)) == ["head_id"]
 
 
+async def test_department_whose_head_has_left_shows_none(admin, approver):
+    await create_department(admin, "Sales", head_id=approver.id)
+
+    await admin.send_json("POST", f"/admin/employees/{approver.id}/deactivate")
+
+    assert (await get_department(admin, "Sales"))["head"] is None
+
+
 async def test_change_of_name_and_head_is_audited(admin, approver):
     await create_department(admin, "Sales")
 

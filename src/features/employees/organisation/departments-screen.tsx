@@ -34,19 +34,20 @@ function DepartmentCard({ department, isExpanded, onToggle, onPress }: Departmen
   return (
     <View style={{ marginLeft: Math.min(depth, MAX_INDENT_COUNT) * INDENT_WIDTH }}>
       <Card className="flex-row gap-0 p-0">
-        {isExpanded !== undefined && (
+        {isExpanded === undefined ? (
+          <View className="w-12 items-center justify-center">
+            <Icon name="circle" size={8} color="input-border" />
+          </View>
+        ) : (
           <Touchable
             aria-label={t(isExpanded ? 'admin.departments.collapse' : 'admin.departments.expand', { name })}
             onPress={onToggle}
-            className="-mr-4 w-12 items-center justify-center"
+            className="w-12 items-center justify-center"
           >
             <Icon name={isExpanded ? 'expand-circle-down' : 'add-circle-outline'} size={22} color="primary" />
           </Touchable>
         )}
-        <Touchable
-          onPress={onPress}
-          className="ml-4 min-h-[60px] flex-1 flex-row items-center gap-2 py-2.5 pr-3"
-        >
+        <Touchable onPress={onPress} className="min-h-[60px] flex-1 flex-row items-center gap-2 py-2.5 pr-3">
           <View className="flex-1 gap-0.5">
             <Text className="font-semibold text-row">{name}</Text>
             <Text className="text-caption text-muted">{captions.filter(Boolean).join(' · ')}</Text>

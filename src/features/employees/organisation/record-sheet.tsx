@@ -4,9 +4,9 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { ConfirmSheet } from '@/components/confirm-sheet';
 import { getFormError, showFieldErrors } from '@/components/form/field-errors';
 import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
 import { useTranslation } from '@/locales/use-translation';
 
 interface RecordSheetProps<Values extends FieldValues> extends PropsWithChildren {
@@ -38,17 +38,29 @@ export function RecordSheet<Values extends FieldValues>({
       onError: (error) => showFieldErrors(error, form.setError),
     }),
   );
+  // Both steps return a `Sheet`, because iOS cannot present one modal while it dismisses another.
   if (record && isDeleting) {
+    const confirmDeletion = (): void => deleteRecord.mutate(record.id, { onSuccess: onClose });
+    const deletionFooter = (
+      <>
+        <ErrorBanner error={deleteRecord.error} onRetry={confirmDeletion} />
+        <Button
+          variant="destructive"
+          title={t('common.delete')}
+          isLoading={deleteRecord.isPending}
+          onPress={confirmDeletion}
+        />
+      </>
+    );
     return (
-      <ConfirmSheet
-        isDestructive
+      <Sheet
         title={t('admin.deleteTitle', { name: record.name })}
-        message={t(`admin.${kind}.deleteMessage`)}
-        confirmTitle={t('common.delete')}
-        mutation={deleteRecord}
-        onConfirm={() => deleteRecord.mutate(record.id, { onSuccess: onClose })}
+        footer={deletionFooter}
+        cancelTitle={t('common.cancel')}
         onClose={onClose}
-      />
+      >
+        <Text className="text-row text-muted">{t(`admin.${kind}.deleteMessage`)}</Text>
+      </Sheet>
     );
   }
   const footer = (

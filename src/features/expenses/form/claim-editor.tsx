@@ -29,6 +29,7 @@ import { PerDiemField } from './per-diem-field';
 import { TripField } from './trip-field';
 import { getItemAmountFen, useItemAssessments } from './use-item-assessments';
 import { useOrderSelection, usePerDiemSelection } from './use-selection';
+import { isReturned, ReturnBanner } from '../detail/claim-return';
 import { isInProgress, useReceiptUploads } from '../receipts/use-receipt-uploads';
 
 interface ClaimEditorProps {
@@ -127,7 +128,10 @@ export function ClaimEditor({
         />
       </View>
       <ScrollContent className="gap-3">
-        {claim?.status === 'rejected' && claim.approval && <ApprovalBanner approval={claim.approval} />}
+        {claim && <ReturnBanner claim={claim} />}
+        {claim?.status === 'rejected' && claim.approval && !isReturned(claim) && (
+          <ApprovalBanner approval={claim.approval} />
+        )}
         <ItemsField
           control={control}
           items={items}

@@ -18,7 +18,8 @@ from farelane.companies.departments import (
     list_departments,
     split_path,
 )
-from farelane.companies.models import Department, User
+from farelane.companies.models import IS_CURRENT_EMPLOYEE, Department, User
+from farelane.companies.permissions import APPROVING_ROLES
 from farelane.companies.queries import validate_approver
 from farelane.core.errors import ApiError, InvalidFieldError, require_found
 from farelane.core.language import LocalizedText
@@ -57,9 +58,8 @@ async def list_department_views(session: AsyncSession, company_id: UUID) -> list
     for department in reversed(departments):
         counts[department.parent_id] += counts[department.id]
     head_ids = select(Department.head_id).where(Department.company_id == company_id)
-    head_by_id: dict[UUID | None, User] = {
-        head.id: head for head in await session.scalars(select(User).where(User.id.in_(head_ids)))
-    }
+    heads = select(User).where(User.id.in_(head_ids), IS_CURRENT_EMPLOYEE, User.role.in_(APPROVING_ROLES))
+    head_by_id: dict[UUID | None, User] = {head.id: head for head in await session.scalars(heads)}
     return [
         DepartmentView(
             id=department.id,

@@ -35,6 +35,7 @@ class DepartmentView(ResponseSchema):
     parent_id: UUID | None
     # 0 at the top of the tree.
     depth: int
+    # None also if the head has left, or has lost the role.
     head: Person | None
     # The active and invited employees, including those of the departments below.
     employee_count: int

@@ -39,6 +39,7 @@ class EmployeeState:
     grade_id: UUID | None = None
     legal_entity_id: UUID | None = None
     cost_centre_id: UUID | None = None
+    has_joined: bool = False
     status: EmployeeStatus = EmployeeStatus.INVITED
 
 

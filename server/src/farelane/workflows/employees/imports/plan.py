@@ -13,6 +13,9 @@ from farelane.workflows.employees.imports.columns import Column
 from farelane.workflows.employees.imports.directory import Directory, EmployeeState
 from farelane.workflows.employees.imports.records import ImportRow
 
+# A file gives none of these to someone who has left, until they have accepted a new invitation.
+PRIVILEGED_ROLES = ROLES_BY_PERMISSION[Permission.MANAGE_FINANCE]
+
 
 @dataclass
 class ImportPlan:
@@ -55,15 +58,20 @@ def apply_values(employee: EmployeeState, row: ImportRow) -> None:
     employee.name = row.values.get(Column.NAME, employee.name)
     employee.employee_number = row.values.get(Column.EMPLOYEE_NUMBER, employee.employee_number)
     employee.mobile = row.values.get(Column.MOBILE, employee.mobile)
-    employee.role = row.values.get(Column.ROLE) or employee.role
     if row.is_leaver:
         employee.status = EmployeeStatus.DEACTIVATED
+    role = row.values.get(Column.ROLE) or employee.role
+    has_left = employee.status is EmployeeStatus.DEACTIVATED or (
+        employee.status is EmployeeStatus.INVITED and employee.has_joined
+    )
+    if not (has_left and role in PRIVILEGED_ROLES):
+        employee.role = role
 
 
 def restore_leaver(employee: EmployeeState) -> None:
-    """A file activates nobody, and gives back no role that controls money."""
+    """A file activates nobody, so they are invited again."""
     employee.status = EmployeeStatus.INVITED
-    if employee.role in ROLES_BY_PERMISSION[Permission.MANAGE_FINANCE]:
+    if employee.role in PRIVILEGED_ROLES:
         employee.role = Role.TRAVELLER
 
 

@@ -71,7 +71,6 @@ async def write_plan(session: AsyncSession, plan: ImportPlan, *, admin: User, no
     shared_values = build_status_values(EmployeeStatus.INVITED, now) | {
         "company_id": admin.company_id,
         "language": admin.language,
-        "has_joined": False,
         "points_balance": 0,
         "created_at": now,
     }
