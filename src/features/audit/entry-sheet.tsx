@@ -21,7 +21,7 @@ type SubjectRoute = {
 function findSubjectRoute({ action, category, subject_id: id }: AuditEntryView): SubjectRoute | undefined {
   if (!id) return undefined;
   if (category === 'orders') return { name: 'OrderDetail', params: { orderId: id } };
-  if (category === 'approvals') return { name: 'ApprovalDetail', params: { approvalId: id } };
+  if (action.startsWith('request_')) return { name: 'ApprovalDetail', params: { approvalId: id } };
   if (category === 'employees') return { name: 'EmployeeEditor', params: { employeeId: id } };
   return action === 'claim_paid' ? { name: 'ClaimDetail', params: { claimId: id } } : undefined;
 }
