@@ -9,6 +9,7 @@ from sqlalchemy import select
 
 from dev import api_client as api
 from dev.api_client import Member
+from dev.demo_approvals import add_chains, add_policies
 from dev.demo_expenses import add_claim_options, fill_inbox
 from dev.demo_history import HISTORY_DURATION, Team, add_history, request_trip
 from dev.demo_organisation import add_organisation
@@ -74,6 +75,8 @@ async def seed_demo_company(server: DevServer) -> None:
     await fill_inbox(team.travellers[0], today)
     start_date = today + timedelta(days=5)
     await add_upcoming_travel(team.travellers[0], team.approver, start_date=start_date)
+    await add_policies(team, today)
+    await add_chains(team, today)
 
 
 async def add_rated_ticket(team: Team) -> None:

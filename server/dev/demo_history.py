@@ -54,7 +54,9 @@ async def renew_tokens(server: DevServer, team: Team) -> None:
         member.client.headers.update((await api.sign_in(server, member.email)).headers)
 
 
-async def request_trip(member: Member, purpose: str, destination_id: str, start_date: date) -> Any:
+async def request_trip(
+    member: Member, purpose: str, destination_id: str, start_date: date, *, budget_fen: int = 4500_00
+) -> Any:
     form = {
         "purpose": purpose,
         "origin_city_id": ORIGIN_ID,
@@ -63,7 +65,7 @@ async def request_trip(member: Member, purpose: str, destination_id: str, start_
         "end_date": str(start_date + timedelta(days=2)),
         "traveller_ids": [member.id],
         "cost_centre_id": (await member.get_json("/me"))["profile"]["cost_centre"]["id"],
-        "budget_fen": 4500_00,
+        "budget_fen": budget_fen,
         "is_draft": False,
     }
     return await member.send_json("POST", "/trips", form)
