@@ -30,8 +30,9 @@ function ClaimRow({ claim }: { claim: ClaimView }): ReactNode {
         <AmountHeading title={localize(claim.title)} titleLineCount={2} amountFen={claim.reimbursable_fen} />
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text isTabular className="text-caption text-muted">
-            {claim.company_paid_fen !== 0 &&
-              `${t('common.paidByCompany')} ${formatMoney(claim.company_paid_fen)}`}
+            {claim.company_paid_fen === 0
+              ? claim.reference
+              : `${t('common.paidByCompany')} ${formatMoney(claim.company_paid_fen)}`}
           </Text>
           <Text className="text-caption text-muted">{t(getOwedLabelKey(claim.status, true))}</Text>
         </View>

@@ -71,7 +71,9 @@ def read_attachments(pdf: pdfium.PdfDocument) -> list[Invoice | None]:
     invoices = []
     for index in range(min(pdf.count_attachments(), MAX_ATTACHMENT_COUNT)):
         with suppress(pdfium.PdfiumError):
-            invoices.append(read_attachment(bytes(pdf.get_attachment(index).get_data())))
+            attachment = pdf.get_attachment(index)
+            if attachment.get_name().lower().endswith(".xml"):
+                invoices.append(read_attachment(bytes(attachment.get_data())))
     return invoices
 
 

@@ -56,7 +56,6 @@ async def store_receipt(runtime: Runtime, *, user: User, upload: bytes, document
         user_id=user.id,
         upload_hash=(await asyncio.to_thread(hashlib.sha256, upload)).hexdigest(),
         content_type=document.content_type,
-        content=content,
         byte_count=len(content),
         created_at=runtime.get_now(),
         **readings,
@@ -67,7 +66,11 @@ async def store_receipt(runtime: Runtime, *, user: User, upload: bytes, document
     )
     async with runtime.sessions.begin() as session:
         publish_topic(session, Topic.EXPENSES, [user.id])
-        return await session.get_one(Receipt, await session.scalar(upsert.returning(Receipt.id)))
+        # A statement has reference cycles, so a value inside it would stay in memory until a collection.
+        receipt_id = await (await session.connection()).scalar(
+            upsert.returning(Receipt.id), {"content": content}
+        )
+        return await session.get_one(Receipt, receipt_id)
 
 
 async def receive_receipt(runtime: Runtime, request: Request, user: User) -> Receipt:
