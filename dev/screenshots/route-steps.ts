@@ -3,7 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { getToday } from '@/lib/dates';
 import type { Routes, SignInParamList, TabParamList } from '@/navigation/routes';
 
-import { addTravellerDetails, bookFlight, createMember, type Member, TRAVEL_DATE } from '../factories';
+import {
+  addTravellerDetails,
+  bookFlight,
+  createCompany,
+  createMember,
+  createTrip,
+  decideApproval,
+  type Member,
+  TRAVEL_DATE,
+} from '../factories';
 import { createGradePolicy } from '../policy-factories';
 import { advancePastTravelDate, createTicket, rateOrder } from '../support-factories';
 import type { SceneContext } from './scene';
@@ -33,6 +42,13 @@ const createOrder: Action = async (_context, admin) => {
 const openNewOrder: Action = async ({ openApp }, admin) => {
   await addTravellerDetails(admin);
   await openApp(admin, `orders/${(await bookFlight(admin)).id}`);
+};
+
+const openApprovedTrip: Action = async ({ server, openApp }) => {
+  const { approver, traveller } = await createCompany(server);
+  const trip = await createTrip(traveller);
+  await decideApproval(approver, trip);
+  await openApp(traveller, `trips/${trip.id}`);
 };
 
 const createRating: Action = async ({ server }, admin) => {
@@ -143,6 +159,8 @@ export const ROUTE_STEPS: Record<RouteName, Step[]> = {
 
   TripForm: followFromHome(/^\W*Trips$/, 'New trip'),
   TripDetail: openLink(`trips/${ANY_ID}`),
+  TripChange: [openApprovedTrip, holdRequests, 'Change trip'],
+  TripProposal: [openApprovedTrip, holdRequests, 'Book the whole trip'],
   ClaimForm: followFromHome('Expenses', 'New claim'),
   ReceiptInbox: openLink('receipts'),
   ExpenseCategories: followFromConsole('Expense categories'),
@@ -171,6 +189,7 @@ export const ROUTE_STEPS: Record<RouteName, Step[]> = {
   SupportInbox: followFromHome('Profile', 'Support inbox'),
 
   AdminConsole: followFromConsole(),
+  TravellerLocator: followFromConsole('Who is where', findOption('City', 'Shanghai'), /^Shanghai/),
   AuditLog: followFromConsole('Audit log'),
   CompanyOrders: followFromConsole('Company orders'),
   BookForEmployee: [

@@ -11,7 +11,7 @@ from dev.api_client import book_offer, refund_order
 from dev.databases import create_temporary_database
 from farelane.migrations.upgrade import create_alembic_config, upgrade_database
 from tests.expenses.factories import create_claim, create_item
-from tests.factories import book_flight, book_transfer, find_flight, find_transfer
+from tests.factories import book_flight, book_transfer, create_trip, find_flight, find_transfer
 
 SELECT_STORED_COLUMNS = """
 SELECT quote_ident(column_name) FROM information_schema.columns
@@ -148,3 +148,25 @@ async def test_upgrade_flags_a_stored_claim_and_its_pending_approval(
 
     query = "SELECT flags, claim_flags FROM claims JOIN approvals ON claim_id = claims.id"
     assert fetch_rows(old_database_url, query) == [(["over_cap", "duplicate"], ["over_cap", "duplicate"])]
+
+
+@pytest.mark.parametrize(
+    ("city_ids", "expected_days"),
+    [
+        (["shanghai"], []),
+        (["shanghai", "frankfurt", "munich"], [7, 10]),
+        (["shanghai", "beijing"], [13]),
+        (["beijing", "shanghai"], [5]),
+    ],
+)
+async def test_upgrade_divides_a_trips_nights_among_its_destinations(
+    admin, database_url, old_database_url, city_ids, expected_days
+):
+    await create_trip(admin, end_date="2027-03-13", is_draft=True)
+    copy_tables(database_url, old_database_url, ["companies", "users", "trips"])
+    fetch_rows(old_database_url, "UPDATE trips SET destination_city_ids = %s RETURNING id", [city_ids])
+
+    upgrade_database(old_database_url)
+
+    [(onward_dates,)] = fetch_rows(old_database_url, "SELECT onward_dates FROM trips")
+    assert [onward_date.day for onward_date in onward_dates] == expected_days

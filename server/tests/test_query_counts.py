@@ -39,6 +39,8 @@ LIST_PATHS = [
     and context.path not in STATIC_LIST_PATHS
     # It lists the days of one trip.
     and context.path != "/expenses/per-diem"
+    # It needs a query, which the test adds.
+    and context.path != "/admin/traveller-locations"
     # The lists inside one record have their own tests below.
     and "{" not in context.path
 ]
@@ -109,7 +111,8 @@ async def measure_request(server, member, path, list_field="items"):
 
 async def test_query_count_of_every_list_and_of_home_is_constant(server, admin):
     list_field_by_path = dict.fromkeys([*LIST_PATHS, "/approvals?status=decided"], "items") | {
-        "/home": "upcoming_trips"
+        "/home": "upcoming_trips",
+        f"/admin/traveller-locations?city_id=shanghai&date={factories.TRAVEL_DATE}": "items",
     }
 
     async def measure_paths():

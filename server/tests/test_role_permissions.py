@@ -103,6 +103,7 @@ ROUTES_BY_RULE = {
         "GET /receipts",
         "POST /receipts",
         "POST /trips",
+        "POST /trips/estimate",
     ],
     RECORD_AUTHOR: [
         "DELETE /expenses/{claim_id}",
@@ -110,6 +111,8 @@ ROUTES_BY_RULE = {
         "PUT /expenses/{claim_id}",
         "PUT /orders/{order_id}/rating",
         "PUT /trips/{trip_id}",
+        "PUT /trips/{trip_id}/change",
+        "DELETE /trips/{trip_id}/change",
     ],
     RECORD_MANAGERS: [
         # Its query names the order to change.
@@ -134,7 +137,9 @@ ROUTES_BY_RULE = {
         "GET /receipts/{receipt_id}",
         "GET /receipts/{receipt_id}/page",
         "GET /trips/{trip_id}",
+        "GET /trips/{trip_id}/calendar",
         "GET /trips/{trip_id}/companion-orders",
+        "GET /trips/{trip_id}/proposal",
     ],
     CLAIMANT: [
         "GET /expenses/claimable-orders",
@@ -218,6 +223,8 @@ ROUTES_BY_RULE = {
         "DELETE /admin/setup-checklist",
         "GET /admin/agreements",
         "GET /admin/audit-log",
+        "GET /admin/traveller-locations",
+        "GET /admin/traveller-locations.csv",
         "GET /admin/company",
         "GET /admin/cost-centres",
         "GET /admin/departments",

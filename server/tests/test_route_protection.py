@@ -31,6 +31,7 @@ from tests.loopback import HANG_TIMEOUT_SECONDS
 from tests.policies.factories import create_policy
 from tests.responses import get_error, send_request
 from tests.routes import API, ROUTES, list_path_parameters
+from tests.travel.trips.factories import build_change_form, build_plan_form
 from tests.webhooks.factories import build_integration_form, connect_system, create_test_delivery
 from tests.workflows.organisation import factories as organisation
 
@@ -54,6 +55,8 @@ SHARED_ID_FIELDS |= {"claim_id"}
 SHARED_ID_FIELDS |= {"origin_station_id", "destination_station_id", "place_id", "drop_off_place_id"}
 QUERIES = {
     "GET /admin/audit-log": {"actor_id": "{employee_id}", "employee_id": "{traveller_id}"},
+    "GET /admin/traveller-locations": {"city_id": "shanghai", "date": factories.TRAVEL_DATE},
+    "GET /admin/traveller-locations.csv": {"city_id": "shanghai", "date": factories.TRAVEL_DATE},
     "GET /bills/{month}/csv": {"legal_entity_id": "{legal_entity_id}"},
     "GET /bills/{month}/invoice": {"legal_entity_id": "{legal_entity_id}"},
     "GET /bills/{month}/lines": {
@@ -219,6 +222,8 @@ def build_bodies(admin, ids, policy):
         "PUT /me/places/{label}": {"place_id": "SHA"},
         "PUT /orders/{order_id}/rating": {"score": 5},
         "PUT /trips/{trip_id}": trip,
+        "PUT /trips/{trip_id}/change": build_change_form(admin),
+        "POST /trips/estimate": build_plan_form(admin),
     }
 
 

@@ -35,6 +35,7 @@ export type Resource =
   | 'support'
   | 'traveller-details'
   | 'travellers'
+  | 'traveller-locations'
   | 'trips';
 
 declare module '@tanstack/react-query' {

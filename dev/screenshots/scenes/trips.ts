@@ -1,4 +1,4 @@
-import { addDays } from '@/lib/dates';
+import { addDays, getToday } from '@/lib/dates';
 
 import {
   bookFlight,
@@ -9,7 +9,9 @@ import {
   requestOutOfPolicyRoom,
   TRAVEL_DATE,
 } from '../../factories';
+import { bookWholeTrip, createCompanyWithTrip, requestTripChange } from '../../trip-factories';
 import type { Scene } from '../scene';
+import { chooseFromPicker } from '../search-steps';
 
 export const scenes: Record<string, Scene> = {
   async form({ server, openApp, press, capture }) {
@@ -49,6 +51,55 @@ export const scenes: Record<string, Scene> = {
     await page.context().setOffline(true);
     await press('Partner summit');
     await capture('trip-offline', 'back online');
+  },
+
+  async proposal({ page, server, openApp, press, capture }) {
+    const { approver, traveller, trip: previousTrip } = await createCompanyWithTrip(server);
+    await bookWholeTrip(traveller, previousTrip);
+    const trip = await createTrip(traveller, {
+      start_date: addDays(TRAVEL_DATE, 7),
+      end_date: addDays(TRAVEL_DATE, 9),
+    });
+    await decideApproval(approver, trip);
+    await openApp(traveller, `trips/${trip.id}`);
+    await capture('trip-unbooked', 'Book the whole trip');
+    await press('Book the whole trip');
+    await capture('trip-proposal', 'Stayed before');
+    await page.setViewportSize({ width: 320, height: 900 });
+    await capture('trip-proposal-narrow', 'Stayed before');
+    await press('Swap: Beijing');
+    await capture('trip-proposal-swap', 'Book this later');
+  },
+
+  async change({ server, openApp, press, capture }) {
+    const { approver, traveller, trip } = await createCompanyWithTrip(server);
+    const { approval } = await requestTripChange(traveller, trip, {
+      destination_city_ids: ['shanghai', 'hangzhou'],
+      budget_fen: 4800_00,
+      reason: 'The client asked for a visit to their Hangzhou plant.',
+    });
+    await openApp(traveller, `trips/${trip.id}`);
+    await capture('trip-change-pending', 'Requested change');
+    await press('Change trip');
+    await capture('trip-change-form', 'Meals and rides');
+    await openApp(approver, `approvals/${approval?.id}`);
+    await capture('trip-change-approval', 'Requested change');
+  },
+
+  async locator(context) {
+    const { server, openApp, press, capture } = context;
+    const { admin, approver, traveller, trip } = await createCompanyWithTrip(server, {
+      start_date: getToday(),
+    });
+    await bookWholeTrip(traveller, trip);
+    await decideApproval(admin, await createTrip(approver, { start_date: addDays(getToday(), -1) }));
+    await openApp(admin);
+    await press('Profile');
+    await press('Admin console');
+    await press('Who is where');
+    await capture('locator-empty', 'Each lookup is recorded');
+    await chooseFromPicker(context, 'City', 'Shanghai');
+    await capture('locator', 'In the city');
   },
 
   async cancellation({ server, openApp, press, capture }) {

@@ -38,6 +38,7 @@ from farelane.travel.offers.routes import router as offers_router
 from farelane.travel.orders.routes import company_router as company_orders_router
 from farelane.travel.orders.routes import router as orders_router
 from farelane.travel.places.routes import router as places_router
+from farelane.travel.proposals.routes import router as proposals_router
 from farelane.travel.travellers.routes import router as travellers_router
 from farelane.travel.trips.routes import router as trips_router
 from farelane.webhooks.routes import router as webhooks_router
@@ -45,6 +46,7 @@ from farelane.workflows.decisions.routes import router as decisions_router
 from farelane.workflows.employees.imports.routes import router as employee_imports_router
 from farelane.workflows.employees.routes import router as employees_router
 from farelane.workflows.home.routes import router as home_router
+from farelane.workflows.locator.routes import router as locator_router
 from farelane.workflows.onboarding.routes import router as onboarding_router
 from farelane.workflows.organisation.routes import router as organisation_router
 from farelane.workflows.simulations.routes import router as simulations_router
@@ -68,6 +70,7 @@ ROUTERS = [
     fulfilment_router,
     health_router,
     home_router,
+    locator_router,
     notifications_router,
     offers_router,
     onboarding_router,
@@ -78,6 +81,7 @@ ROUTERS = [
     policies_router,
     approvals_router,
     profiles_router,
+    proposals_router,
     reports_router,
     simulations_router,
     support_router,

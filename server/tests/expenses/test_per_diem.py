@@ -68,6 +68,15 @@ async def test_rate_is_that_of_the_destinations_tier(server, admin, traveller):
     assert await list_amounts(server, traveller, trip) == [150_00] * 3
 
 
+async def test_each_day_has_the_rate_of_its_legs_city(server, admin, traveller):
+    await set_per_diem(admin)
+    trip = await create_approved_trip(
+        traveller, admin, destination_city_ids=["shanghai", "chengdu"], onward_dates=["2027-03-06"]
+    )
+
+    assert await list_amounts(server, traveller, trip) == [200_00, 150_00, 150_00]
+
+
 async def test_policy_without_per_diem_offers_no_days(server, admin, traveller):
     assert await list_amounts(server, traveller, await create_approved_trip(traveller, admin)) == []
 

@@ -30,6 +30,7 @@ const GROUPS = [
     tone: 'primary',
     items: [
       { key: 'companyOrders', icon: 'confirmation-number', route: 'CompanyOrders' },
+      { key: 'locator', icon: 'travel-explore', route: 'TravellerLocator' },
       { key: 'orphanedOrders', icon: 'savings', route: 'OrphanedOrders' },
       { key: 'policy', icon: 'policy', route: 'PolicyEditor' },
       { key: 'approvalChains', icon: 'rule', route: 'ApprovalChains' },

@@ -11,6 +11,7 @@ import { AlternativeCard } from '@/features/offers/alternative-card';
 import { DetailsCard } from '@/features/offers/details-card';
 import { getPassenger } from '@/features/orders/describe-order';
 import { TripCard } from '@/features/trips/trip-card';
+import { TripChangeCard } from '@/features/trips/trip-change-card';
 import { TripSummary } from '@/features/trips/trip-summary';
 import { formatMoney, formatSignedMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
@@ -87,7 +88,13 @@ export function ApprovalSubject({ approval }: { approval: ApprovalDetail }): Rea
   const { trip, order, amendment } = approval;
   if (!order) {
     if (approval.claim) return <ClaimSummary claim={approval.claim} />;
-    if (trip) return <TripSummary trip={trip} />;
+    if (trip)
+      return (
+        <>
+          {approval.trip_change && <TripChangeCard change={approval.trip_change} />}
+          <TripSummary trip={trip} />
+        </>
+      );
     return <DetailRow label={localize(approval.title)} value={formatMoney(approval.amount_fen)} />;
   }
   return (

@@ -38,6 +38,7 @@ const STRING_FORMATTERS: Partial<Record<AuditField, (translator: Translator, val
   webhook_format: ({ t }, value) => t(`integrations.formats.${value as WebhookFormat}.name`),
   webhook_events: ({ t }, value) => t(`integrations.events.${value as WebhookEventType}`),
   webhook_language: (_translator, value) => LANGUAGE_NAMES[value as Language],
+  date: formatFullDate,
   valid_from: formatFullDate,
   valid_until: formatFullDate,
   bill_month: ({ t, formatPattern }, value) => formatPattern(value, t('audit.values.month')),

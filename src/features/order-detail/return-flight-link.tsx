@@ -12,7 +12,13 @@ import { useProfile } from '@/session/profile-context';
 
 type Cabin = FlightDetails['cabin'];
 
-function ReturnRow({ route, cabin }: { route: Omit<RouteGap, 'kind'>; cabin: Cabin }): ReactNode {
+function ReturnRow({
+  route,
+  cabin,
+}: {
+  route: Pick<RouteGap, 'origin' | 'destination' | 'date'>;
+  cabin: Cabin;
+}): ReactNode {
   const { t, localize } = useTranslation();
   const navigation = useNavigation();
   const { origin, destination, date } = route;

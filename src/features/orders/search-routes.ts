@@ -57,7 +57,10 @@ function getJourneyQuery(train: TrainDetails, linkedOrder: OrderView | null | un
 }
 
 /** The reverse route, on the day after the arrival. */
-export function getReturnRoute({ departure, arrival }: FlightDetails): Omit<RouteGap, 'kind'> {
+export function getReturnRoute({
+  departure,
+  arrival,
+}: FlightDetails): Pick<RouteGap, 'origin' | 'destination' | 'date'> {
   return {
     origin: arrival.city,
     destination: departure.city,

@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { HotelGap, RouteGap } from '@/api/schema';
+import type { HotelDetails, HotelGap, RouteGap } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { getLocalDate } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
+
+import { useExtendStay } from './use-extend-stay';
 
 const BUTTON_PROPS = { variant: 'outline', size: 'small', className: 'flex-1 px-2' } as const;
 
@@ -32,51 +35,85 @@ function GapFrame({
   );
 }
 
-function RouteGapCard({ gap: { kind, origin, destination, date } }: { gap: RouteGap }): ReactNode {
+function RouteGapCard({ gap }: { gap: RouteGap }): ReactNode {
   const { t, localize } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const query = { origin_city_id: origin.id, destination_city_id: destination.id, departure_date: date };
+  const { kind, origin, destination, date } = gap;
+  const route = { origin_city_id: origin.id, destination_city_id: destination.id };
+  // A gap in the offline cache of an earlier release has neither field.
+  const { flight_route: flightRoute = route, has_rail_route: hasRailRoute = true } = gap;
   return (
     <GapFrame
       title={t(`trips.itinerary.${kind}.title`)}
       subtitle={`${localize(origin.name)} → ${localize(destination.name)}`}
     >
-      <Button
-        {...BUTTON_PROPS}
-        icon="flight"
-        title={t('travel.types.flight')}
-        accessibilityLabel={t(`trips.itinerary.${kind}.flight`)}
-        isDisabled={!isOnline}
-        onPress={() =>
-          navigation.navigate('FlightResults', { booking: {}, query: { ...query, cabin: 'economy' } })
-        }
-      />
-      <Button
-        {...BUTTON_PROPS}
-        icon="train"
-        title={t('travel.types.train')}
-        accessibilityLabel={t(`trips.itinerary.${kind}.train`)}
-        isDisabled={!isOnline}
-        onPress={() => navigation.navigate('TrainResults', { booking: {}, query })}
-      />
+      {flightRoute && (
+        <Button
+          {...BUTTON_PROPS}
+          icon="flight"
+          title={t('travel.types.flight')}
+          accessibilityLabel={t(`trips.itinerary.${kind}.flight`)}
+          isDisabled={!isOnline}
+          onPress={() =>
+            navigation.navigate('FlightResults', {
+              booking: {},
+              query: { ...flightRoute, departure_date: date, cabin: 'economy' },
+            })
+          }
+        />
+      )}
+      {hasRailRoute && (
+        <Button
+          {...BUTTON_PROPS}
+          icon="train"
+          title={t('travel.types.train')}
+          accessibilityLabel={t(`trips.itinerary.${kind}.train`)}
+          isDisabled={!isOnline}
+          onPress={() =>
+            navigation.navigate('TrainResults', { booking: {}, query: { ...route, departure_date: date } })
+          }
+        />
+      )}
+      {!flightRoute && !hasRailRoute && (
+        <Button
+          {...BUTTON_PROPS}
+          icon="local-taxi"
+          title={t('trips.itinerary.ride')}
+          isDisabled={!isOnline}
+          onPress={() => navigation.navigate('RideSearch', { cityId: origin.id })}
+        />
+      )}
     </GapFrame>
   );
 }
 
-function HotelGapCard({ gap: { city, date, check_out_date, night_count } }: { gap: HotelGap }): ReactNode {
+function HotelGapCard({ gap, stays }: { gap: HotelGap; stays: HotelDetails[] }): ReactNode {
   const { t, localize, formatDateRange } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const extendStay = useExtendStay();
+  const { city, date, check_out_date, night_count } = gap;
+  const previousStay = stays.find(
+    (stay) => stay.hotel.city.id === city.id && getLocalDate(stay.check_out_time) === date,
+  );
   const query = { city_id: city.id, check_in_date: date, check_out_date };
   return (
     <GapFrame
       title={t('trips.itinerary.hotel', { city: localize(city.name) })}
       subtitle={`${formatDateRange(date, check_out_date)} · ${t('travel.nights', { count: night_count })}`}
     >
+      {previousStay && (
+        <Button
+          {...BUTTON_PROPS}
+          title={t('trips.itinerary.extendStay')}
+          isDisabled={!isOnline}
+          onPress={() => extendStay(previousStay, check_out_date)}
+        />
+      )}
       <Button
         {...BUTTON_PROPS}
-        icon="hotel"
+        icon={previousStay ? undefined : 'hotel'}
         title={t('trips.itinerary.findHotel')}
         isDisabled={!isOnline}
         onPress={() => navigation.navigate('HotelResults', { booking: {}, query })}
@@ -85,7 +122,13 @@ function HotelGapCard({ gap: { city, date, check_out_date, night_count } }: { ga
   );
 }
 
-/** What the traveller has yet to book, with the searches that fill it. */
-export function GapCard({ gap }: { gap: RouteGap | HotelGap }): ReactNode {
-  return gap.kind === 'hotel' ? <HotelGapCard gap={gap} /> : <RouteGapCard gap={gap} />;
+/** What the traveller has yet to book, with the searches that fill it. `stays` are the traveller's own. */
+export function GapCard({
+  gap,
+  stays = [],
+}: {
+  gap: RouteGap | HotelGap;
+  stays?: HotelDetails[];
+}): ReactNode {
+  return gap.kind === 'hotel' ? <HotelGapCard gap={gap} stays={stays} /> : <RouteGapCard gap={gap} />;
 }

@@ -16,7 +16,7 @@ import { type Translator, useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
 import { mergeClasses } from '@/theme/merge-classes';
 
-function formatSchedule(translator: Translator, details: Details): string {
+export function formatSchedule(translator: Translator, details: Details): string {
   const { t } = translator;
   const startTime = formatClockTime(getStartTime(details));
   if ('arrival' in details) return `${startTime} – ${formatArrivalTime(translator, details)}`;

@@ -1,4 +1,4 @@
-import type { CitySummary, ItineraryDay, OrderView, TripDetail } from '@/api/schema';
+import type { CitySummary, HotelDetails, ItineraryDay, OrderView, TripDetail } from '@/api/schema';
 import { getStartTime } from '@/features/offers/describe-details';
 import { ACTIVE_STATUSES, BOOKED_STATUSES } from '@/features/orders/order-status';
 import { getLocalDate } from '@/lib/dates';
@@ -68,10 +68,35 @@ export function findCurrentCity(
   travellerId: string,
   now: number,
 ): CitySummary | undefined {
-  const arrivals = trip.orders
-    .filter(({ traveller, status }) => traveller.id === travellerId && BOOKED_STATUSES.includes(status))
+  const arrivals = listBookedOrders(trip, travellerId)
     .flatMap(({ offer: { details } }) => ('arrival' in details ? [details.arrival] : []))
     .filter((arrival) => Date.parse(arrival.local_time) <= now)
     .sort((left, right) => Date.parse(left.local_time) - Date.parse(right.local_time));
   return arrivals.at(-1)?.city ?? trip.destinations[0];
+}
+
+function listBookedOrders(trip: Pick<TripDetail, 'orders'>, travellerId: string): OrderView[] {
+  return trip.orders.filter(
+    ({ traveller, status }) => traveller.id === travellerId && BOOKED_STATUSES.includes(status),
+  );
+}
+
+/** The traveller's stays, by check-in date. */
+export function listStays(trip: TripDetail, travellerId: string): HotelDetails[] {
+  return listBookedOrders(trip, travellerId).flatMap(({ offer: { details } }) =>
+    details.type === 'hotel' ? [details] : [],
+  );
+}
+
+/** The traveller's last ticket, if it is still ahead and takes them home before the trip's last day. */
+export function findOutdatedReturn(trip: TripDetail, travellerId: string): OrderView | undefined {
+  const order = listBookedOrders(trip, travellerId)
+    .filter(({ offer }) => 'arrival' in offer.details)
+    .at(-1);
+  const details = order?.offer.details;
+  if (!order || !details || !('arrival' in details)) return undefined;
+  const isEarly = getLocalDate(details.departure.local_time) < trip.end_date;
+  return details.arrival.city.id === trip.origin.id && isEarly && getStartTimestamp(order) > Date.now()
+    ? order
+    : undefined;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ItineraryDay, TripView } from '@/api/schema';
+import type { HotelDetails, ItineraryDay, TripView } from '@/api/schema';
 import { Pill } from '@/components/pill';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
@@ -12,13 +12,20 @@ import { GapCard } from './gap-card';
 import { ContinuingStayCard, ItineraryOrderCard } from './itinerary-cards';
 import { sortDayOrders } from './itinerary-days';
 
-function DaySection({ trip, day }: { trip: TripView; day: ItineraryDay }): ReactNode {
+interface ItineraryProps {
+  trip: TripView;
+  days: ItineraryDay[];
+  /** The user's own stays, which a gap offers to extend. */
+  stays?: HotelDetails[];
+}
+
+function DaySection({ trip, day, stays }: Omit<ItineraryProps, 'days'> & { day: ItineraryDay }): ReactNode {
   const { t, formatDateWithWeekday } = useTranslation();
   const isWithinTrip = day.date >= trip.start_date && day.date <= trip.end_date;
-  const renderGaps = (isOutbound: boolean): ReactNode =>
+  const renderGaps = (isArrival: boolean): ReactNode =>
     day.gaps
-      .filter((gap) => (gap.kind === 'outbound') === isOutbound)
-      .map((gap) => <GapCard key={gap.kind} gap={gap} />);
+      .filter((gap) => ['outbound', 'onward'].includes(gap.kind) === isArrival)
+      .map((gap, index) => <GapCard key={index} gap={gap} stays={stays} />);
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center gap-2">
@@ -53,7 +60,7 @@ function DaySection({ trip, day }: { trip: TripView; day: ItineraryDay }): React
 }
 
 /** The days of `trip` that have an order, a stay or a gap. */
-export function Itinerary({ trip, days }: { trip: TripView; days: ItineraryDay[] }): ReactNode {
+export function Itinerary({ trip, days, stays }: ItineraryProps): ReactNode {
   const { t } = useTranslation();
   const listedDays = days.filter(
     (day) => day.orders.length + day.continuing_stays.length + day.gaps.length > 0,
@@ -62,7 +69,7 @@ export function Itinerary({ trip, days }: { trip: TripView; days: ItineraryDay[]
     <Section title={t('trips.itinerary.title')}>
       {listedDays.length === 0 && <Text className="text-muted">{t('trips.detail.noOrders')}</Text>}
       {listedDays.map((day) => (
-        <DaySection key={day.date} trip={trip} day={day} />
+        <DaySection key={day.date} trip={trip} day={day} stays={stays} />
       ))}
     </Section>
   );

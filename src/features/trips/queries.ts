@@ -13,18 +13,36 @@ import {
 
 import { api } from '@/api/client';
 import { RESOURCES_BY_TOPIC } from '@/api/query-client';
-import type { Home, TripDetail, TripForm, TripStatus, TripView } from '@/api/schema';
+import type {
+  BudgetEstimate,
+  EstimateForm,
+  Home,
+  TripChangeForm,
+  TripDetail,
+  TripForm,
+  TripProposal,
+  TripStatus,
+  TripView,
+} from '@/api/schema';
 import { flattenPages, type Page, type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
 import { useCreateOnce } from '@/components/form/use-create-once';
 import { getToday } from '@/lib/dates';
+import { useProfile } from '@/session/profile-context';
 
 const PREFETCHED_TRIP_COUNT = 5;
+const ESTIMATE_STALE_TIME_MS = 5 * 60_000;
 
 /** A null `status` lists all trips. */
 export function useTrips(status: TripStatus | null): PagedQuery<TripView> {
   return usePagedQuery(['trips', 'list', status], (cursor) =>
     api.get('/trips', { query: { cursor, status: status && [status] } }),
   );
+}
+
+/** The origin of the latest trip on which the user travels. */
+export function useHomeCityId(): string | undefined {
+  const userId = useProfile().id;
+  return useTrips(null).data?.find(({ travellers }) => travellers.some(({ id }) => id === userId))?.origin.id;
 }
 
 function fetchTrip(tripId: string): Promise<TripDetail> {
@@ -100,4 +118,34 @@ export function useSaveTrip(tripId: string | undefined): UseMutationResult<TripD
 
 export function useCancelTrip(tripId: string): UseMutationResult<TripDetail, Error, void> {
   return useTripMutation<void>(() => api.post('/trips/{trip_id}/cancel', { path: { trip_id: tripId } }));
+}
+
+export function useChangeTrip(tripId: string): UseMutationResult<TripDetail, Error, TripChangeForm> {
+  return useTripMutation<TripChangeForm>((body) =>
+    api.put('/trips/{trip_id}/change', { path: { trip_id: tripId }, body }),
+  );
+}
+
+export function useWithdrawTripChange(tripId: string): UseMutationResult<TripDetail, Error, void> {
+  return useTripMutation<void>(() => api.delete('/trips/{trip_id}/change', { path: { trip_id: tripId } }));
+}
+
+/** Sends no request until `body` has a route. */
+export function useBudgetEstimate(body: EstimateForm): UseQueryResult<BudgetEstimate> {
+  return useQuery({
+    queryKey: ['offers', 'estimate', body],
+    queryFn: () => api.post('/trips/estimate', { body }),
+    enabled: body.origin_city_id !== '' && body.destination_city_ids.length > 0,
+    staleTime: ESTIMATE_STALE_TIME_MS,
+  });
+}
+
+/** Each visit searches anew. A refetch during the visit would discard the user's swaps. */
+export function useTripProposal(tripId: string): UseQueryResult<TripProposal> {
+  return useQuery({
+    queryKey: ['offers', 'proposal', tripId],
+    queryFn: () => api.get('/trips/{trip_id}/proposal', { path: { trip_id: tripId } }),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
 }

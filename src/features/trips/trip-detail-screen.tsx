@@ -21,8 +21,10 @@ import { useProfile } from '@/session/profile-context';
 import { CancelTripSheet } from './cancel-trip-sheet';
 import { CompanionOrders } from './companion-orders';
 import { Itinerary } from './itinerary';
-import { groupOrdersByDay } from './itinerary-days';
+import { groupOrdersByDay, listStays } from './itinerary-days';
 import { findCachedTrip, useSaveTrip, useTrip } from './queries';
+import { BookTripBar, CalendarButton, TripActions } from './trip-actions';
+import { TripChangeStatus } from './trip-change-status';
 import { getSavedTripValues } from './trip-form-values';
 import { TripShortcuts } from './trip-shortcuts';
 import { TripSummary } from './trip-summary';
@@ -55,6 +57,8 @@ function TripStatusBanner({ trip }: { trip: TripDetail }): ReactNode {
   if (trip.status === 'cancelled')
     return <Banner tone="muted" icon="block" title={t('trips.detail.cancelled')} />;
   if (trip.status === 'draft') return <DraftBanner approval={trip.approval} />;
+  if (trip.approval && trip.change)
+    return <TripChangeStatus trip={trip} change={trip.change} approval={trip.approval} />;
   return trip.approval && <ApprovalBanner approval={trip.approval} />;
 }
 
@@ -69,9 +73,13 @@ function TripContent({ trip, onRefresh }: { trip: TripDetail; onRefresh(): Promi
       <ScrollContent onRefresh={onRefresh}>
         <TripStatusBanner trip={trip} />
         <TripSummary trip={trip} />
-        {(isApproved || trip.orders.length > 0) && <Itinerary trip={trip} days={trip.days} />}
+        <TripActions trip={trip} />
+        {(isApproved || trip.orders.length > 0) && (
+          <Itinerary trip={trip} days={trip.days} stays={listStays(trip, profile.id)} />
+        )}
         {isApproved && trip.travellers.some(({ id }) => id === profile.id) && <TripShortcuts trip={trip} />}
         {isApproved && <CompanionOrders trip={trip} />}
+        {isApproved && <CalendarButton tripId={trip.id} />}
         {trip.can_cancel && (
           <Button
             variant="destructiveOutline"
@@ -82,6 +90,7 @@ function TripContent({ trip, onRefresh }: { trip: TripDetail; onRefresh(): Promi
         )}
       </ScrollContent>
       {trip.can_edit && <TripEditBar trip={trip} />}
+      {trip.gaps.length > 1 && <BookTripBar trip={trip} />}
       {isCancelling && <CancelTripSheet trip={trip} onClose={() => setIsCancelling(false)} />}
     </>
   );

@@ -1,14 +1,13 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import type { TripDetail } from '@/api/schema';
 import { Card } from '@/components/card';
 import { DiscardGuard } from '@/components/form/discard-guard';
 import { showFieldErrors } from '@/components/form/field-errors';
-import { FormMoneyField, FormTextField, readFen } from '@/components/form/form-text-field';
+import { FormTextField, readFen } from '@/components/form/form-text-field';
 import { ScrollContent } from '@/components/scroll-content';
 import { showToast } from '@/components/toast';
-import { CityField } from '@/features/cities/city-field';
 import { CostCentreField } from '@/features/cost-centres/cost-centre-field';
 import { ApprovalBanner } from '@/features/requests/approval-banner';
 import { RequestFormBar } from '@/features/requests/request-form-bar';
@@ -17,26 +16,45 @@ import { useTranslation } from '@/locales/use-translation';
 import type { TripPrefill } from '@/navigation/routes';
 import { useProfile } from '@/session/profile-context';
 
-import { DestinationsField } from './destinations-field';
-import { useSaveTrip } from './queries';
+import { BudgetField } from './budget-field';
+import { PlanFields } from './plan-fields';
+import { useHomeCityId, useSaveTrip } from './queries';
 import { TravellersField } from './travellers-field';
-import { TripDatesField } from './trip-dates-field';
-import { getNewTripValues, getSavedTripValues, type TripFormValues } from './trip-form-values';
+import {
+  getNewTripValues,
+  getRepeatedTripValues,
+  getSavedTripValues,
+  type TripFormValues,
+} from './trip-form-values';
 
 interface TripEditorProps {
   /** The draft or rejected trip to edit. */
   trip?: TripDetail;
+  /** The trip to copy to new dates. */
+  repeatedTrip?: TripDetail;
   prefill?: TripPrefill;
   onSaved(tripId: string): void;
 }
 
-export function TripEditor({ trip, prefill, onSaved }: TripEditorProps): ReactNode {
+export function TripEditor({ trip, repeatedTrip, prefill, onSaved }: TripEditorProps): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
   const saveTrip = useSaveTrip(trip?.id);
-  const { control, handleSubmit, setError, formState } = useForm<TripFormValues>({
-    defaultValues: trip ? getSavedTripValues(trip) : getNewTripValues(profile, getToday(), prefill),
-  });
+  const homeCityId = useHomeCityId();
+
+  function getInitialValues(): TripFormValues {
+    if (trip) return getSavedTripValues(trip);
+    if (repeatedTrip) return getRepeatedTripValues(repeatedTrip, getToday());
+    return getNewTripValues(profile, getToday(), prefill);
+  }
+
+  const form = useForm<TripFormValues>({ defaultValues: getInitialValues() });
+  const { control, handleSubmit, setError, formState, getValues, resetField } = form;
+
+  useEffect(() => {
+    if (homeCityId && !getValues('origin_city_id'))
+      resetField('origin_city_id', { defaultValue: homeCityId });
+  }, [homeCityId, getValues, resetField]);
 
   function submitForm(isDraft: boolean): void {
     void handleSubmit((values) =>
@@ -65,30 +83,14 @@ export function TripEditor({ trip, prefill, onSaved }: TripEditorProps): ReactNo
             label={t('trips.fields.purpose')}
             placeholder={t('trips.form.purposePlaceholder')}
           />
-          <Controller
-            control={control}
-            name="origin_city_id"
-            rules={{ required: t('common.errors.required') }}
-            render={({ field, fieldState }) => (
-              <CityField
-                label={t('trips.fields.origin')}
-                value={field.value}
-                error={fieldState.error?.message}
-                onChange={field.onChange}
-              />
-            )}
-          />
-          <DestinationsField control={control} />
-          <TripDatesField control={control} />
+          <PlanFields form={form} keepsDuration={repeatedTrip !== undefined} />
         </Card>
         <Card className="gap-4">
-          <FormMoneyField
+          <BudgetField form={form} />
+          <TravellersField
             control={control}
-            name="budget_fen"
-            label={t('trips.fields.budget')}
-            hint={t('trips.form.budgetHint')}
+            initialTravellers={(trip ?? repeatedTrip)?.travellers ?? [profile]}
           />
-          <TravellersField control={control} initialTravellers={trip?.travellers ?? [profile]} />
           <Controller
             control={control}
             name="cost_centre_id"

@@ -17,15 +17,35 @@ function SavedTripEditor({ tripId, onSaved }: { tripId: string; onSaved(): void 
   );
 }
 
+function RepeatedTripEditor({
+  tripId,
+  onSaved,
+}: {
+  tripId: string;
+  onSaved(tripId: string): void;
+}): ReactNode {
+  return (
+    <QueryContent query={useTrip(tripId)}>
+      {(trip) => <TripEditor repeatedTrip={trip} onSaved={onSaved} />}
+    </QueryContent>
+  );
+}
+
 export function TripFormScreen({ route, navigation }: ScreenProps<'TripForm'>): ReactNode {
   const { t } = useTranslation();
-  const { tripId, prefill } = route.params ?? {};
+  const { tripId, repeatedTripId, prefill } = route.params ?? {};
+  const openNewTrip = (id: string): void => navigation.replace('TripDetail', { tripId: id });
+  const newTripEditor = repeatedTripId ? (
+    <RepeatedTripEditor tripId={repeatedTripId} onSaved={openNewTrip} />
+  ) : (
+    <TripEditor prefill={prefill} onSaved={openNewTrip} />
+  );
   return (
     <Screen header={<Header title={t(tripId ? 'trips.form.editTitle' : 'trips.form.title')} />}>
       {tripId ? (
         <SavedTripEditor tripId={tripId} onSaved={() => navigation.popTo('TripDetail', { tripId })} />
       ) : (
-        <TripEditor prefill={prefill} onSaved={(id) => navigation.replace('TripDetail', { tripId: id })} />
+        newTripEditor
       )}
     </Screen>
   );

@@ -5,18 +5,26 @@ import type { TripDetail } from '@/api/schema';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
-import { getToday } from '@/lib/dates';
+import { getLocalDate, getToday } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
 
-import { findCurrentCity } from './itinerary-days';
+import { findCurrentCity, listStays } from './itinerary-days';
+import { useExtendStay } from './use-extend-stay';
 
 /** What a traveller on an approved trip does besides filling its gaps. */
 export function TripShortcuts({ trip }: { trip: TripDetail }): ReactNode {
   const { t, localize, formatDate } = useTranslation();
   const navigation = useNavigation();
   const [now] = useState(Date.now);
-  const city = findCurrentCity(trip, useProfile().id, now);
+  const extendStay = useExtendStay();
+  const userId = useProfile().id;
+  const city = findCurrentCity(trip, userId, now);
+  const lastStay = listStays(trip, userId).at(-1);
+  const checkOutDate = lastStay ? getLocalDate(lastStay.check_out_time) : '';
+  // A gap that follows the stay has the action itself.
+  const isExtendable =
+    checkOutDate >= getToday() && !trip.gaps.some((gap) => gap.kind === 'hotel' && gap.date === checkOutDate);
   const cityCaption = city && t('trips.itinerary.city', { city: localize(city.name) });
   const isFuture = trip.start_date > getToday();
   const hasEnded = trip.end_date < getToday();
@@ -51,6 +59,14 @@ export function TripShortcuts({ trip }: { trip: TripDetail }): ReactNode {
             })
           }
         />
+        {lastStay && isExtendable && (
+          <ListRow
+            icon={TRAVEL_ICONS.hotel}
+            title={t('trips.itinerary.extendStay')}
+            subtitle={localize(lastStay.hotel.name)}
+            onPress={() => extendStay(lastStay, trip.end_date > checkOutDate ? trip.end_date : undefined)}
+          />
+        )}
         {claimRow}
       </RowGroup>
     </Section>

@@ -7,16 +7,19 @@ import { countDays } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 
 import { BudgetBar } from './budget-bar';
+import { LegRow } from './leg-row';
 import { TripHeading } from './trip-heading';
 
 /** All of a trip's facts, on its own screen and on its approval. */
 export function TripSummary({ trip }: { trip: TripView }): ReactNode {
   const { t, formatDateRange, formatList } = useTranslation();
-  const { requester, travellers, cost_centre: costCentre } = trip;
+  // A trip in the offline cache of an earlier release has no `legs`.
+  const { requester, travellers, cost_centre: costCentre, legs = [] } = trip;
   const duration = t('trips.days', { count: countDays(trip.start_date, trip.end_date) + 1 });
   return (
     <Card>
       <TripHeading trip={trip} />
+      {trip.destinations.length > 1 && legs.map((leg, index) => <LegRow key={index} leg={leg} />)}
       <Divider className="-mx-4" />
       <DetailRow
         label={t('trips.fields.dates')}

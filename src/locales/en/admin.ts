@@ -19,6 +19,7 @@ export const admin = {
     },
     sections: { finance: 'Finance', travel: 'Travel', organisation: 'Organisation', company: 'Settings' },
   },
+  locator: { title: 'Who is where', summary: 'Travellers in a city on a date' },
   orphanedOrders: { title: 'Bookings to refund', summary: 'Still valid, but no longer needed' },
   companyOrders: { title: 'Company orders', summary: 'Find any order, or book for an employee' },
   audit: { title: 'Audit log', summary: 'Who changed, decided or paid what' },

@@ -70,6 +70,8 @@ export const audit = {
     employee_deactivated: 'Employee deactivated',
     employee_reactivated: 'Employee reactivated',
     employees_imported: 'Employees imported',
+    locations_viewed: 'Traveller locations viewed',
+    locations_exported: 'Traveller locations exported',
     join_request_confirmed: 'Request to join confirmed',
     integration_connected: 'System connected',
     integration_updated: 'Integration changed',
@@ -171,6 +173,7 @@ export const audit = {
     payment_reference: 'Payment reference',
     bill_month: 'Month',
     fapiao_numbers: 'Fapiao numbers',
+    date: 'Date',
     start_time: 'Starts',
   },
 };

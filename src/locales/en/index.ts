@@ -14,6 +14,7 @@ export { flights } from './flights';
 export { home } from './home';
 export { hotels } from './hotels';
 export { integrations } from './integrations';
+export { locator } from './locator';
 export { meals } from './meals';
 export { notifications } from './notifications';
 export { offers } from './offers';

@@ -67,6 +67,8 @@ export const audit: Translation<typeof en> = {
     employee_deactivated: '停用员工',
     employee_reactivated: '重新启用员工',
     employees_imported: '批量导入员工',
+    locations_viewed: '查看员工位置',
+    locations_exported: '导出员工位置',
     join_request_confirmed: '同意加入申请',
     integration_connected: '接入系统',
     integration_updated: '修改集成设置',
@@ -168,6 +170,7 @@ export const audit: Translation<typeof en> = {
     payment_reference: '付款流水号',
     bill_month: '账期',
     fapiao_numbers: '发票号码',
+    date: '日期',
     start_time: '开始时间',
   },
 };

@@ -38,6 +38,8 @@ class AuditAction(StrEnum):
     EMPLOYEE_REACTIVATED = "employee_reactivated"
     EMPLOYEES_IMPORTED = "employees_imported"
     JOIN_REQUEST_CONFIRMED = "join_request_confirmed"
+    LOCATIONS_VIEWED = "locations_viewed"
+    LOCATIONS_EXPORTED = "locations_exported"
     REQUEST_APPROVED = "request_approved"
     REQUEST_REJECTED = "request_rejected"
     EXPENSE_CATEGORY_SAVED = "expense_category_saved"
@@ -96,6 +98,8 @@ ACTIONS_BY_CATEGORY = {
         AuditAction.EMPLOYEE_REACTIVATED,
         AuditAction.EMPLOYEES_IMPORTED,
         AuditAction.JOIN_REQUEST_CONFIRMED,
+        AuditAction.LOCATIONS_VIEWED,
+        AuditAction.LOCATIONS_EXPORTED,
     ],
     AuditCategory.APPROVALS: [
         AuditAction.REQUEST_APPROVED,

@@ -84,6 +84,7 @@ class AuditField(StrEnum):
     BILL_MONTH = "bill_month"
     FAPIAO_NUMBERS = "fapiao_numbers"
     START_TIME = "start_time"
+    DATE = "date"
 
     WEBHOOK_FORMAT = "webhook_format"
     WEBHOOK_HOST = "webhook_host"

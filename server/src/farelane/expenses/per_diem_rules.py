@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, time, timedelta
+from datetime import date, time
 
 from farelane.cities.catalog import get_city
 from farelane.expenses.models import Meal, PerDiem
@@ -20,11 +20,6 @@ class Allowance:
     city_id: str
     per_diem: PerDiem
     amount_fen: int
-
-
-def get_day_city_id(trip: Trip, day: date) -> str:
-    """Return where the traveller ends the day. On the day of the return, that is the city that they left."""
-    return trip.destinations[0].id
 
 
 def list_provided_meals(bookings: Sequence[Details], day: date) -> list[Meal]:
@@ -58,8 +53,9 @@ def is_half_day(trip: Trip, bookings: Sequence[Details], day: date) -> bool:
     return leaves_late or returns_early
 
 
-def calculate_allowance(rules: PerDiemRules, trip: Trip, bookings: Sequence[Details], day: date) -> Allowance:
-    city_id = get_day_city_id(trip, day)
+def calculate_allowance(
+    rules: PerDiemRules, trip: Trip, bookings: Sequence[Details], day: date, city_id: str
+) -> Allowance:
     daily_fen: int = getattr(rules.daily_fen, get_city(city_id).tier)
     meals = list_provided_meals(bookings, day)
     deduction_percent = sum(getattr(rules, f"{meal}_deduction_percent") for meal in meals)
@@ -76,7 +72,9 @@ def calculate_allowance(rules: PerDiemRules, trip: Trip, bookings: Sequence[Deta
 def list_allowances(
     rules: PerDiemRules, trip: Trip, bookings: Sequence[Details], *, today: date
 ) -> list[Allowance]:
-    """Return the days that have begun."""
-    day_count = (min(trip.end_date, today) - trip.start_date).days + 1
-    days = (trip.start_date + timedelta(days=index) for index in range(day_count))
-    return [calculate_allowance(rules, trip, bookings, day) for day in days]
+    """Return the days that have begun, except those spent at the origin."""
+    return [
+        calculate_allowance(rules, trip, bookings, day, city_id)
+        for day, city_id in trip.plan.map_days_to_city_ids().items()
+        if day <= today
+    ]

@@ -19,6 +19,12 @@ from tests.factories import (
 OUTBOUND = ("outbound", "2027-03-05", "beijing", "shanghai")
 HOTEL = ("hotel", "2027-03-05", "2027-03-07", "shanghai")
 RETURN = ("return", "2027-03-07", "shanghai", "beijing")
+EUROPE_PLAN = {
+    "origin_city_id": "shenzhen",
+    "destination_city_ids": ["shanghai", "frankfurt", "munich"],
+    "onward_dates": ["2027-03-07", "2027-03-10"],
+    "end_date": "2027-03-13",
+}
 
 
 @pytest.fixture
@@ -99,6 +105,61 @@ async def test_nights_follow_the_traveller_between_destinations(admin, colleague
         ("hotel", "2027-03-06", "2027-03-07", "chengdu"),
         ("return", "2027-03-07", "chengdu", "beijing"),
     ]
+
+
+async def test_each_leg_has_its_gap_and_its_nights(admin, colleague):
+    trip = await create_approved_trip(colleague, admin, **EUROPE_PLAN)
+
+    assert await list_gaps(colleague, trip) == [
+        ("outbound", "2027-03-05", "shenzhen", "shanghai"),
+        ("hotel", "2027-03-05", "2027-03-07", "shanghai"),
+        ("onward", "2027-03-07", "shanghai", "frankfurt"),
+        ("hotel", "2027-03-07", "2027-03-10", "frankfurt"),
+        ("onward", "2027-03-10", "frankfurt", "munich"),
+        ("hotel", "2027-03-10", "2027-03-13", "munich"),
+        ("return", "2027-03-13", "munich", "shenzhen"),
+    ]
+
+
+async def test_return_from_abroad_has_no_rail_route(admin, colleague):
+    trip = await create_approved_trip(colleague, admin, **EUROPE_PLAN)
+
+    assert [trip["gaps"][index]["has_rail_route"] for index in (0, -1)] == [True, False]
+
+
+async def test_ticket_for_an_earlier_day_moves_the_nights_of_its_leg(admin, colleague):
+    trip = await create_approved_trip(
+        colleague, admin, destination_city_ids=["shanghai", "chengdu"], onward_dates=["2027-03-07"]
+    )
+    await book_cheapest_flight(colleague, "shanghai", "chengdu", "2027-03-06")
+
+    assert (await list_gaps(colleague, trip))[1:3] == [
+        ("hotel", "2027-03-05", "2027-03-06", "shanghai"),
+        ("hotel", "2027-03-06", "2027-03-07", "chengdu"),
+    ]
+
+
+async def test_flight_to_the_nearest_airport_reaches_a_city_without_one(admin, colleague):
+    trip = await create_approved_trip(colleague, admin, destination_city_ids=["kunshan"])
+    await book_cheapest_flight(colleague, *trip["gaps"][0]["flight_route"].values(), "2027-03-05")
+
+    assert await list_gaps(colleague, trip) == [
+        ("hotel", "2027-03-05", "2027-03-07", "kunshan"),
+        ("return", "2027-03-07", "kunshan", "beijing"),
+    ]
+
+
+@pytest.mark.parametrize(
+    ("city_ids", "expected_dates"),
+    [
+        (["shanghai", "chengdu"], ["2027-03-05", "2027-03-06", "2027-03-07"]),
+        (["shanghai", "beijing"], ["2027-03-05", "2027-03-07"]),
+    ],
+)
+async def test_form_without_onward_dates_divides_the_nights_evenly(colleague, city_ids, expected_dates):
+    trip = await create_trip(colleague, destination_city_ids=city_ids)
+
+    assert [leg["date"] for leg in trip["legs"]] == expected_dates
 
 
 async def test_transfer_is_a_complete_outbound(admin, colleague):

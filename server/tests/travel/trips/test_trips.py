@@ -77,6 +77,8 @@ async def test_repeated_request_creates_one_trip(admin):
         ({"destination_city_ids": ["beijing"]}, "destination_city_ids"),
         ({"destination_city_ids": ["shanghai", "shanghai"]}, "destination_city_ids"),
         ({"start_date": "2026-03-10"}, "start_date"),
+        ({"onward_dates": ["2027-03-06"]}, "onward_dates"),
+        ({"destination_city_ids": ["shanghai", "chengdu"], "onward_dates": ["2027-03-08"]}, "onward_dates"),
         ({"end_date": "2027-03-04"}, "end_date"),
         ({"end_date": "2028-03-05"}, "end_date"),
         ({"start_date": "2027-02-01", "end_date": "2027-02-28"}, "end_date"),

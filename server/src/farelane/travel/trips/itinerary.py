@@ -1,9 +1,8 @@
 """Groups a trip's orders by day, and finds what a traveller has yet to book. Pure functions."""
 
 from collections.abc import Iterator, Sequence
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from itertools import groupby
-from typing import NamedTuple
 
 from farelane.cities.catalog import get_city, get_local_date, get_night_date
 from farelane.suppliers.details import HotelDetails, LegDetails
@@ -11,71 +10,38 @@ from farelane.suppliers.schemas import MAX_NIGHT_COUNT
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.statuses import ACTIVE_STATUSES
 from farelane.travel.trips.models import Trip
-from farelane.travel.trips.schemas import Gap, HotelGap, ItineraryDay, RouteGap, RouteGapKind
-
-DAY = timedelta(days=1)
-
-
-class Route(NamedTuple):
-    origin_id: str
-    destination_id: str
-
-    def reverse(self) -> "Route":
-        return Route(self.destination_id, self.origin_id)
+from farelane.travel.trips.movements import LegKind, Movement, find_night_city_id, list_movements
+from farelane.travel.trips.plans import DAY, list_dates
+from farelane.travel.trips.routing import find_flight_route, has_rail_route
+from farelane.travel.trips.schemas import Gap, HotelGap, ItineraryDay, RouteGap
 
 
-def list_dates(start_date: date, end_date: date) -> list[date]:
-    """`end_date` is excluded."""
-    return [start_date + DAY * index for index in range((end_date - start_date).days)]
-
-
-def find_missing_route(routes: list[Route], *, home_id: str, destination_ids: list[str]) -> Route | None:
-    """Return the part of the way from `home_id` to a destination that `routes` lack."""
-    first = next((route for route in routes if route.origin_id == home_id), None)
-    # The second legs of transfers, which start in a city that is not on the trip.
-    hub_ids = [
-        route.origin_id
-        for route in routes
-        if route.origin_id not in (home_id, *destination_ids) and route.destination_id in destination_ids
-    ]
-    if first is None:
-        return Route(home_id, (hub_ids or destination_ids)[0])
-    if first.destination_id in (*destination_ids, *hub_ids):
-        return None
-    return Route(first.destination_id, destination_ids[0])
-
-
-def build_route_gap(kind: RouteGapKind, route: Route, gap_date: date) -> RouteGap:
+def build_route_gap(movement: Movement, kind: LegKind) -> RouteGap:
+    origin, destination = get_city(movement.origin_id), get_city(movement.destination_id)
     return RouteGap(
-        kind=kind, date=gap_date, origin=get_city(route.origin_id), destination=get_city(route.destination_id)
+        kind=kind,
+        date=movement.departure_date,
+        origin=origin,
+        destination=destination,
+        flight_route=find_flight_route(origin, destination),
+        has_rail_route=has_rail_route(origin, destination),
     )
 
 
-def find_night_city_id(night: date, legs: list[LegDetails], trip: Trip) -> str | None:
-    """Return where the traveller needs a bed, or None if they are at home or on board."""
-    departed_legs = [leg for leg in legs if leg.starts_at.date() <= night]
-    if not departed_legs:
-        city_id = legs[0].departure.city.id if legs else trip.destination_city_ids[0]
-    elif get_night_date(departed_legs[-1].arrival.city.id, departed_legs[-1].ends_at) > night:
-        return None
-    else:
-        city_id = departed_legs[-1].arrival.city.id
-    return None if city_id == trip.origin_city_id else city_id
-
-
 def generate_hotel_gaps(
-    trip: Trip, legs: list[LegDetails], hotels: list[HotelDetails], *, first_night: date
+    trip: Trip, movements: list[Movement], hotels: list[HotelDetails], *, now: datetime
 ) -> Iterator[HotelGap]:
     booked_nights = {
         night for hotel in hotels for night in list_dates(hotel.starts_at.date(), hotel.ends_at.date())
     }
     for city_id, group in groupby(
-        list_dates(max(trip.start_date, first_night), trip.end_date),
-        key=lambda night: None if night in booked_nights else find_night_city_id(night, legs, trip),
+        list_dates(trip.start_date, trip.end_date),
+        key=lambda night: None if night in booked_nights else find_night_city_id(movements, night),
     ):
-        if city_id is None:
+        if city_id is None or city_id == trip.origin_city_id:
             continue
-        nights = list(group)
+        current_night = get_night_date(city_id, now)
+        nights = [night for night in group if night >= current_night]
         for index in range(0, len(nights), MAX_NIGHT_COUNT):
             stay = nights[index : index + MAX_NIGHT_COUNT]
             yield HotelGap(
@@ -84,46 +50,23 @@ def generate_hotel_gaps(
 
 
 def list_gaps(trip: Trip, orders: Sequence[Order], *, now: datetime) -> list[Gap]:
-    """`orders` are one traveller's, by start time. A gap that lies before `now` is omitted."""
+    """Return the remaining gaps in the order of travel. `orders` are one traveller's, by start time."""
     details = [order.offer.details for order in orders if order.status in ACTIVE_STATUSES]
-    legs: list[LegDetails] = [item for item in details if isinstance(item, LegDetails)]
-    gaps: list[Gap] = list(
-        generate_hotel_gaps(
-            trip,
-            legs,
-            [item for item in details if isinstance(item, HotelDetails)],
-            first_night=get_night_date(trip.origin_city_id, now),
-        )
-    )
-    home_id = trip.origin_city_id
-    if destination_ids := [city_id for city_id in trip.destination_city_ids if city_id != home_id]:
-        routes = [Route(*leg.city_ids) for leg in legs]
-        if route := find_missing_route(routes, home_id=home_id, destination_ids=destination_ids):
-            arrival_dates = [leg.ends_at.date() for leg in legs if leg.city_ids == [home_id, route.origin_id]]
-            gaps.insert(
-                0, build_route_gap(RouteGapKind.OUTBOUND, route, min(arrival_dates, default=trip.start_date))
-            )
-        # The way home is the way out of the reversed journey.
-        reversed_routes = [route.reverse() for route in reversed(routes)]
-        if route := find_missing_route(
-            reversed_routes, home_id=home_id, destination_ids=destination_ids[::-1]
-        ):
-            onward_dates = [
-                leg.starts_at.date() for leg in legs if leg.city_ids == [route.origin_id, home_id]
-            ]
-            gaps.append(
-                build_route_gap(
-                    RouteGapKind.RETURN, route.reverse(), max(onward_dates, default=trip.end_date)
-                )
-            )
-    today = get_local_date(home_id, now)
-    return [gap for gap in gaps if isinstance(gap, HotelGap) or gap.date >= today]
+    movements = list_movements(trip.plan, [item for item in details if isinstance(item, LegDetails)])
+    gaps: list[Gap] = [
+        build_route_gap(movement, movement.leg_kind)
+        for movement in movements
+        if movement.leg_kind and movement.departure_date >= get_local_date(movement.origin_id, now)
+    ]
+    hotels = [item for item in details if isinstance(item, HotelDetails)]
+    gaps += generate_hotel_gaps(trip, movements, hotels, now=now)
+    return sorted(gaps, key=lambda gap: gap.date)
 
 
 def build_days(trip: Trip, orders: Sequence[Order], gaps: list[Gap]) -> list[ItineraryDay]:
-    """Return every date of `trip`, and any other local date on which one of `orders` starts."""
+    """Return every date of `trip`, and any other local date on which an order or a gap starts."""
     orders_by_date: dict[date, list[Order]] = {
-        day: [] for day in list_dates(trip.start_date, trip.end_date + DAY)
+        day: [] for day in [*list_dates(trip.start_date, trip.end_date + DAY), *(gap.date for gap in gaps)]
     }
     stays_by_date: dict[date, list[Order]] = {}
     for order in orders:

@@ -2,15 +2,16 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, select
+from sqlalchemy import ARRAY, CheckConstraint, Date, ForeignKey, Index, UniqueConstraint, select
 from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from farelane.cities.catalog import get_city
 from farelane.cities.schemas import City
 from farelane.companies.models import CostCentre, User
-from farelane.core.database import Base, TenantRecord, create_tenant_foreign_key
+from farelane.core.database import Base, PydanticJson, TenantRecord, create_tenant_foreign_key
 from farelane.ledger.models import NET_COST_FEN, LedgerEntry
 from farelane.travel.orders.models import Order
+from farelane.travel.trips.plans import TripLeg, TripPlan
 
 
 class TripStatus(StrEnum):
@@ -52,6 +53,7 @@ class Trip(TenantRecord, kw_only=True):
     origin_city_id: Mapped[str] = mapped_column(init=False)
     destination_city_ids: Mapped[list[str]] = mapped_column(init=False)
     start_date: Mapped[date] = mapped_column(init=False)
+    onward_dates: Mapped[list[date]] = mapped_column(ARRAY(Date), init=False, server_default="{}")
     end_date: Mapped[date] = mapped_column(init=False)
     budget_fen: Mapped[int] = mapped_column(init=False)
     cost_centre_id: Mapped[UUID | None] = mapped_column(init=False)
@@ -71,6 +73,41 @@ class Trip(TenantRecord, kw_only=True):
     @property
     def destinations(self) -> list[City]:
         return [get_city(city_id) for city_id in self.destination_city_ids]
+
+    @property
+    def plan(self) -> TripPlan:
+        return TripPlan.model_validate(self)
+
+    @property
+    def legs(self) -> list[TripLeg]:
+        return self.plan.legs
+
+    def set_plan(self, plan: TripPlan) -> None:
+        for name, value in plan:
+            setattr(self, name, value)
+
+
+class TripChange(Base, kw_only=True):
+    """A change of an approved trip. Its approval holds its status, and it is never edited."""
+
+    __tablename__ = "trip_changes"
+    __table_args__ = (create_tenant_foreign_key("approval_id", "approvals"),)
+
+    approval_id: Mapped[UUID] = mapped_column(primary_key=True)
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))
+    previous_plan: Mapped[TripPlan] = mapped_column(PydanticJson(TripPlan))
+    previous_budget_fen: Mapped[int]
+    plan: Mapped[TripPlan] = mapped_column(PydanticJson(TripPlan))
+    budget_fen: Mapped[int]
+    reason: Mapped[str]
+
+    @property
+    def previous_legs(self) -> list[TripLeg]:
+        return self.previous_plan.legs
+
+    @property
+    def legs(self) -> list[TripLeg]:
+        return self.plan.legs
 
 
 TRIP_SPENT_FEN = (

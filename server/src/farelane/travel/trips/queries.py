@@ -1,4 +1,4 @@
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -8,6 +8,7 @@ from sqlalchemy.orm import joinedload, with_expression
 
 from farelane.approvals.models import Approval
 from farelane.approvals.queries import build_assigned_filter, find_latest_progress
+from farelane.cities.catalog import get_local_date
 from farelane.companies.access import build_visibility_filter
 from farelane.companies.models import User
 from farelane.companies.permissions import Permission, has_permission
@@ -16,8 +17,8 @@ from farelane.core.errors import require_found
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import select_visible_orders
 from farelane.travel.trips.itinerary import build_days, list_gaps
-from farelane.travel.trips.models import TRIP_SPENT_FEN, Trip, TripStatus, TripTraveller
-from farelane.travel.trips.schemas import TripDetail, TripView
+from farelane.travel.trips.models import TRIP_SPENT_FEN, Trip, TripChange, TripStatus, TripTraveller
+from farelane.travel.trips.schemas import Gap, TripDetail, TripView
 
 EDITABLE_STATUSES = (TripStatus.DRAFT, TripStatus.REJECTED)
 TRIP_VIEW_OPTIONS = (
@@ -86,20 +87,43 @@ def can_manage_trip(user: User, trip: Trip) -> bool:
     return user.id == trip.user_id or has_permission(user, Permission.MANAGE_ORDERS)
 
 
+def can_change_trip(user: User, trip: Trip, *, now: datetime) -> bool:
+    return (
+        user.id == trip.user_id
+        and trip.status is TripStatus.APPROVED
+        and trip.end_date >= get_local_date(trip.origin_city_id, now)
+    )
+
+
+async def list_trip_orders(session: AsyncSession, *, viewer: User, trip_id: UUID) -> Sequence[Order]:
+    statement = select_visible_orders(viewer).where(Order.trip_id == trip_id)
+    return (await session.scalars(statement.order_by(Order.starts_at, Order.id))).all()
+
+
+def is_traveller(user: User, trip: Trip) -> bool:
+    return any(traveller.id == user.id for traveller in trip.travellers)
+
+
+def list_own_gaps(viewer: User, trip: Trip, orders: Sequence[Order], *, now: datetime) -> list[Gap]:
+    if trip.status is not TripStatus.APPROVED or not is_traveller(viewer, trip):
+        return []
+    return list_gaps(trip, [order for order in orders if order.user_id == viewer.id], now=now)
+
+
 async def get_trip_detail(session: AsyncSession, *, viewer: User, trip_id: UUID, now: datetime) -> TripDetail:
     trip = await get_visible_trip(session, viewer=viewer, trip_id=trip_id)
-    statement = select_visible_orders(viewer).where(Order.trip_id == trip_id)
-    orders = (await session.scalars(statement.order_by(Order.starts_at, Order.id))).all()
-    gaps = []
-    if trip.status is TripStatus.APPROVED and any(traveller.id == viewer.id for traveller in trip.travellers):
-        own_orders = [order for order in orders if order.user_id == viewer.id]
-        gaps = list_gaps(trip, own_orders, now=now)
+    orders = await list_trip_orders(session, viewer=viewer, trip_id=trip_id)
+    gaps = list_own_gaps(viewer, trip, orders, now=now)
+    approval = await find_latest_progress(session, Approval.trip_id, trip_id)
+    is_approved = trip.status is TripStatus.APPROVED
     return TripDetail(
         **dict(TripView.model_validate(trip)),
         orders=orders,
         days=build_days(trip, orders, gaps),
         gaps=gaps,
-        approval=await find_latest_progress(session, Approval.trip_id, trip_id),
+        approval=approval,
+        change=await session.get(TripChange, approval.id) if approval and is_approved else None,
         can_edit=viewer.id == trip.user_id and trip.status in EDITABLE_STATUSES,
+        can_change=can_change_trip(viewer, trip, now=now),
         can_cancel=can_manage_trip(viewer, trip) and trip.status is not TripStatus.CANCELLED,
     )

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
@@ -23,7 +23,7 @@ from farelane.travel.trips.queries import (
     get_visible_trip,
     load_trip_with_people,
 )
-from farelane.travel.trips.schemas import TripForm
+from farelane.travel.trips.schemas import TripForm, TripPlanForm
 from farelane.travel.trips.webhooks import enqueue_trip_event
 
 # A traveller who had to leave at once can request the trip while it is under way.
@@ -72,14 +72,19 @@ async def update_trip(
     await save_trip(session, trip, requester=requester, form=form, now=now)
 
 
+def validate_dates(form: TripPlanForm, *, now: datetime, approved_start_date: date | None = None) -> None:
+    today = get_local_date(form.origin_city_id, now)
+    if form.end_date < today:
+        raise InvalidFieldError("end_date", ALREADY_ENDED)
+    if form.start_date != approved_start_date and (today - form.start_date).days > MAX_BACKDATED_DAY_COUNT:
+        raise InvalidFieldError("start_date", STARTED_TOO_EARLY.interpolate(count=MAX_BACKDATED_DAY_COUNT))
+
+
 async def validate_trip_form(
     session: AsyncSession, *, company_id: UUID, form: TripForm, now: datetime
 ) -> None:
-    today = get_local_date(form.origin_city_id, now)
-    if not form.is_draft and form.end_date < today:
-        raise InvalidFieldError("end_date", ALREADY_ENDED)
-    if not form.is_draft and (today - form.start_date).days > MAX_BACKDATED_DAY_COUNT:
-        raise InvalidFieldError("start_date", STARTED_TOO_EARLY.interpolate(count=MAX_BACKDATED_DAY_COUNT))
+    if not form.is_draft:
+        validate_dates(form, now=now)
     await validate_cost_centre(session, company_id=company_id, cost_centre_id=form.cost_centre_id)
     colleague_count = await session.scalar(
         select(func.count()).where(
@@ -95,10 +100,7 @@ async def save_trip(
 ) -> None:
     await validate_trip_form(session, company_id=trip.company_id, form=form, now=now)
     trip.purpose = form.purpose
-    trip.origin_city_id = form.origin_city_id
-    trip.destination_city_ids = form.destination_city_ids
-    trip.start_date = form.start_date
-    trip.end_date = form.end_date
+    trip.set_plan(form.build_plan())
     trip.budget_fen = form.budget_fen
     trip.cost_centre_id = form.cost_centre_id
     trip.status = TripStatus.DRAFT if form.is_draft else TripStatus.PENDING

@@ -92,7 +92,11 @@ async def build_approval_detail(
 ) -> ApprovalDetail:
     is_decidable, outdated = can_decide(viewer, approval), is_outdated(approval, subject)
     requested_trip = subject.trip if approval.kind is ApprovalKind.TRIP else None
-    refusal = find_trip_refusal(requested_trip, now) if requested_trip and is_decidable else None
+    refusal = (
+        find_trip_refusal(requested_trip, subject.trip_change, now)
+        if requested_trip and is_decidable
+        else None
+    )
     requested_orders = [] if subject.amendment else subject.orders
     order = requested_orders[0] if requested_orders else None
     caps_fen = [requested.cap_fen for requested in requested_orders]
@@ -107,6 +111,7 @@ async def build_approval_detail(
         is_outdated=outdated,
         decided_lines=approval.decided_lines,
         trip=None if outdated and requested_trip else subject.trip,
+        trip_change=subject.trip_change,
         claim=None if outdated else subject.claim,
         order=subject.orders[0] if subject.orders else None,
         orders=requested_orders,

@@ -15,7 +15,7 @@ from farelane.suppliers.details import TravelType
 from farelane.travel.fulfilment.schemas import AmendmentView
 from farelane.travel.orders.models import Alternative
 from farelane.travel.orders.schemas import OrderView
-from farelane.travel.trips.schemas import TripView
+from farelane.travel.trips.schemas import TripChangeView, TripView
 
 MAX_BATCH_SIZE = 100
 COMMENT_REQUIRED = LocalizedText(en="Say why you are rejecting this.", zh="请填写驳回原因。")
@@ -106,6 +106,8 @@ class ApprovalDetail(ApprovalView, ApprovalProgress):
     decided_lines: list[DecidedLine]
     # The trip to decide, or the trip of the order. None for an outdated trip.
     trip: TripView | None
+    # Set if the request changes a trip that is already approved.
+    trip_change: TripChangeView | None
     order: OrderView | None
     # Every order that the decision covers, starting with `order`. Empty for a change.
     orders: list[OrderView]

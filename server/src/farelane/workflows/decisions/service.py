@@ -31,7 +31,8 @@ from farelane.travel.fulfilment.pending_approval import (
 )
 from farelane.travel.orders.models import Amendment, HistoryEntryKind, Order
 from farelane.travel.orders.rules import calculate_change_total
-from farelane.travel.trips.models import TripStatus
+from farelane.travel.trips.changes import apply_change_decision
+from farelane.travel.trips.models import TripChange, TripStatus
 from farelane.travel.trips.queries import load_trip_with_people
 from farelane.travel.trips.service import set_trip_status
 from farelane.workflows.decisions.errors import (
@@ -116,11 +117,9 @@ async def decide_approval(
         requester = await lock_requester(session, approval, now=now)
         approval = await lock_approval(session, approval, will_route=len(approval.steps) > 1)
         step_index = require_decidable(approval, form, decider=decider, now=now)
-        if (
-            is_approved
-            and approval.trip_id
-            and (refusal := find_trip_refusal(await load_trip_with_people(session, approval.trip_id), now))
-        ):
+        trip = await load_trip_with_people(session, approval.trip_id) if approval.trip_id else None
+        trip_change = await session.get(TripChange, approval.id) if trip else None
+        if is_approved and trip and (refusal := find_trip_refusal(trip, trip_change, now)):
             raise refusal
         if repricing:
             approval.amount_fen = repricing.amount_fen
@@ -158,7 +157,9 @@ async def apply_outcome(
 ) -> list[SupplierCall]:
     """Apply the decision that closed `approval`. Return the supplier calls to make after the commit."""
     is_approved, now = approval.status is ApprovalStatus.APPROVED, runtime.get_now()
-    if approval.kind is ApprovalKind.TRIP:
+    if approval.trip_id and (trip_change := await session.get(TripChange, approval.id)):
+        await apply_change_decision(session, approval.trip_id, trip_change, is_approved=is_approved, now=now)
+    elif approval.kind is ApprovalKind.TRIP:
         trip_status = TripStatus.APPROVED if is_approved else TripStatus.REJECTED
         await set_trip_status(
             session, approval.trip_id, trip_status, informed_user_id=approval.requester_id, now=now

@@ -19,7 +19,7 @@ from farelane.expenses.schemas import ClaimDetail
 from farelane.travel.orders.models import Amendment, Order
 from farelane.travel.orders.queries import select_orders
 from farelane.travel.orders.schemas import OrderView
-from farelane.travel.trips.models import Trip, TripStatus
+from farelane.travel.trips.models import Trip, TripChange, TripStatus
 from farelane.travel.trips.queries import find_shared_trip
 from farelane.workflows.decisions.errors import TravellersLeftError, TripEndedError
 
@@ -28,6 +28,7 @@ from farelane.workflows.decisions.errors import TravellersLeftError, TripEndedEr
 class ApprovalSubject:
     # The requested trip, or that of the first order.
     trip: Trip | None = None
+    trip_change: TripChange | None = None
     claim: ClaimDetail | None = None
     # For a change, the order that it would change.
     orders: list[Order] = field(default_factory=list)
@@ -41,6 +42,7 @@ async def load_subject(session: AsyncSession, *, viewer: User, approval: Approva
     if approval.trip_id:
         return ApprovalSubject(
             trip=await find_shared_trip(session, viewer=viewer, trip_id=approval.trip_id),
+            trip_change=await session.get(TripChange, approval.id),
             latest=await find_latest_progress(session, Approval.trip_id, approval.trip_id),
         )
     if approval.claim_id:
@@ -84,10 +86,10 @@ def describe_trip(trip: Trip) -> DecidedLine:
 
 
 def list_lines(approval: Approval, subject: ApprovalSubject) -> list[DecidedLine]:
-    """A change has none, because its amendment is never edited."""
+    """A change of an order or a trip has none, because its record is never edited."""
     if approval.kind is ApprovalKind.ORDER:
         return [describe_order(order, order.price_fen) for order in subject.orders]
-    if approval.kind is ApprovalKind.TRIP and subject.trip:
+    if approval.kind is ApprovalKind.TRIP and subject.trip and not subject.trip_change:
         return [describe_trip(subject.trip)]
     if subject.claim is None:
         return []
@@ -104,7 +106,7 @@ def list_lines(approval: Approval, subject: ApprovalSubject) -> list[DecidedLine
 
 
 def is_outdated(approval: Approval, subject: ApprovalSubject) -> bool:
-    if approval.status is ApprovalStatus.PENDING:
+    if approval.status is ApprovalStatus.PENDING or subject.trip_change:
         return False
     if not subject.orders:
         record = subject.claim or subject.trip
@@ -114,9 +116,10 @@ def is_outdated(approval: Approval, subject: ApprovalSubject) -> bool:
     return bool(approval.decided_lines) and approval.decided_lines != list_lines(approval, subject)
 
 
-def find_trip_refusal(trip: Trip, now: datetime) -> ApiError | None:
+def find_trip_refusal(trip: Trip, change: TripChange | None, now: datetime) -> ApiError | None:
     """Return why a request for `trip`, which is loaded with its travellers, can only be rejected."""
-    if trip.end_date < get_local_date(trip.origin_city_id, now):
+    plan = change.plan if change else trip.plan
+    if plan.end_date < get_local_date(plan.origin_city_id, now):
         return TripEndedError()
     if not any(traveller.is_active for traveller in trip.travellers):
         return TravellersLeftError()

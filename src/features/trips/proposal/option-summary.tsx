@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ProposalOption } from '@/api/schema';
+import { OptionRow } from '@/components/option-row';
+import { Pill } from '@/components/pill';
+import { Text } from '@/components/text';
+import { summarizeDetails } from '@/features/offers/describe-details';
+import type { Details } from '@/features/offers/travel-types';
+import { formatMoney } from '@/lib/money';
+import { type Translator, useTranslation } from '@/locales/use-translation';
+
+import { formatSchedule } from '../itinerary-cards';
+
+function describeOffer(translator: Translator, details: Details): { title: string; captions: string[] } {
+  const { localize } = translator;
+  if (details.type === 'hotel')
+    return {
+      title: localize(details.hotel.name),
+      captions: [`${localize(details.room.name)} · ${localize(details.hotel.district.name)}`],
+    };
+  const endpoints = 'arrival' in details ? [details.departure, details.arrival] : [];
+  const places = endpoints.map((endpoint) =>
+    localize(('airport' in endpoint ? endpoint.airport : endpoint.station).name),
+  );
+  return {
+    title: formatSchedule(translator, details),
+    captions: [summarizeDetails(translator, details).subtitle, places.join(' → ')],
+  };
+}
+
+function describeOption(translator: Translator, option: ProposalOption): { title: string; caption: string } {
+  const parts = option.offers.map(({ offer }) => describeOffer(translator, offer.details));
+  return {
+    title: parts.map(({ title }) => title).join('\n'),
+    caption: parts.flatMap(({ captions }) => captions).join('\n'),
+  };
+}
+
+function OptionPrice({ option }: { option: ProposalOption }): ReactNode {
+  return (
+    <Text isTabular className="font-bold text-button text-primary">
+      {formatMoney(option.price_fen)}
+    </Text>
+  );
+}
+
+/** An option's times or hotel, its price, and why it is proposed. */
+export function OptionSummary({ option }: { option: ProposalOption }): ReactNode {
+  const translator = useTranslation();
+  const { t } = translator;
+  const { title, caption } = describeOption(translator, option);
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-baseline gap-3">
+        <Text isTabular className="flex-1 font-bold text-button">
+          {title}
+        </Text>
+        <OptionPrice option={option} />
+      </View>
+      <Text className="text-caption text-muted">{caption}</Text>
+      <View className="flex-row flex-wrap gap-1.5 pt-1">
+        <Pill
+          tone={option.in_policy ? 'success' : 'warning'}
+          label={t(option.in_policy ? 'travel.inPolicy' : 'travel.outOfPolicy')}
+        />
+        {option.preferences.map((preference) => (
+          <Pill key={preference} tone="primary" label={t(`trips.proposal.preferences.${preference}`)} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface OptionChoiceProps {
+  option: ProposalOption;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function OptionChoice({ option, ...props }: OptionChoiceProps): ReactNode {
+  const translator = useTranslation();
+  const { title, caption } = describeOption(translator, option);
+  const trailing = (
+    <View className="items-end gap-1">
+      <OptionPrice option={option} />
+      {!option.in_policy && <Pill tone="warning" label={translator.t('travel.outOfPolicy')} />}
+    </View>
+  );
+  return <OptionRow label={title} description={caption} trailing={trailing} {...props} />;
+}
