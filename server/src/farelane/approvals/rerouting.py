@@ -9,14 +9,19 @@ from farelane.approvals.models import Approval, ApprovalStatus
 from farelane.approvals.routing import Directory, RoutingRequest, reroute_steps
 from farelane.approvals.service import LOCK_APPROVALS, ask_assignees
 from farelane.companies.models import User
+from farelane.core.topics import Topic, publish_topic
 
 
 async def reroute_approval(
     session: AsyncSession, approval: Approval, directory: Directory, *, requester: User, now: datetime
 ) -> None:
     steps = reroute_steps(RoutingRequest.from_approval(approval, requester), directory)
-    if steps != approval.steps:
-        previous_ids, approval.steps = approval.assignee_ids, steps
+    if steps == approval.steps:
+        return
+    previous_ids, approval.steps = approval.assignee_ids, steps
+    if approval.assignee_ids == previous_ids:
+        publish_topic(session, Topic.APPROVALS, [requester.id, *previous_ids])
+    else:
         await ask_assignees(
             session, approval, directory, requester=requester, previous_ids=previous_ids, now=now
         )
