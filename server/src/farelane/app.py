@@ -24,7 +24,7 @@ def create_runtime(settings: Settings, dependencies: Dependencies) -> Runtime:
         engine=engine,
         probe_engine=create_database_engine(settings.database_url, pool_size=1, max_overflow=0),
         sessions=async_sessionmaker(engine, expire_on_commit=False),
-        read_sessions=async_sessionmaker(create_read_engine(engine)),
+        read_sessions=async_sessionmaker(create_read_engine(engine), autoflush=False),
         token_signer=TokenSigner(settings.token_private_key.get_secret_value()),
         topic_broker=TopicBroker(settings.database_url),
         job_monitor=JobMonitor(),

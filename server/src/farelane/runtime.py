@@ -1,4 +1,5 @@
 from collections.abc import AsyncIterator, Callable
+from contextlib import aclosing
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated
@@ -67,7 +68,8 @@ Transaction = Annotated[AsyncSession, Depends(open_transaction, scope="function"
 
 
 async def open_read_session(request: Request) -> AsyncIterator[AsyncSession]:
-    async with request.app.state.runtime.read_sessions() as session:
+    # The session's own context manager starts a task to close it.
+    async with aclosing(request.app.state.runtime.read_sessions()) as session:
         yield session
         if session.new or session.dirty:
             raise RuntimeError("a read session runs only SELECT, but one of its models was changed")

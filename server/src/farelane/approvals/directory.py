@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from farelane.approvals.models import ApprovalChain, ApprovalKind, Delegation
 from farelane.approvals.routing import Directory, RoutingRequest, route_steps
@@ -21,7 +20,12 @@ from farelane.companies.models import Role, User
 from farelane.companies.permissions import Permission, has_permission
 from farelane.core.database import match_constants
 
-DELEGATE = aliased(User)
+SELECT_APPROVERS = (
+    select(User, Delegation.delegate_id)
+    .outerjoin(Delegation, and_(Delegation.user_id == User.id, Delegation.is_active))
+    .order_by(User.name, User.id)
+    .execution_options(populate_existing=True)
+)
 
 
 def build_routing_lock(company_id: UUID, *, is_exclusive: bool) -> ColumnElement[None]:
@@ -65,20 +69,16 @@ async def load_directory(
     roles = [Role.ADMIN, Role.FINANCE] if StepType.FINANCE in step_types else [Role.ADMIN]
     is_named = User.id == any_(literal(list(named_ids - {None}), ARRAY(Uuid)))
     rows = await session.execute(
-        select(User, DELEGATE)
-        .outerjoin(Delegation, and_(Delegation.user_id == User.id, Delegation.is_active))
-        .outerjoin(DELEGATE, DELEGATE.id == Delegation.delegate_id)
-        .where(User.company_id == company_id, match_constants(User.role, roles) | is_named)
-        .order_by(User.name, User.id)
-        .execution_options(populate_existing=True)
+        SELECT_APPROVERS.where(User.company_id == company_id, match_constants(User.role, roles) | is_named)
     )
     directory = Directory({}, {Role.ADMIN: [], Role.FINANCE: []}, {}, head_ids_by_department_id)
-    for user, delegate in rows:
+    for user, delegate_id in rows:
         if not can_approve(user):
             continue
         directory.user_by_id[user.id] = user
         if user.role in roles:
             directory.user_ids_by_role[user.role].append(user.id)
+        delegate = await session.get(User, delegate_id, populate_existing=True) if delegate_id else None
         if delegate and can_approve(delegate):
             directory.user_by_id[delegate.id] = delegate
             directory.delegate_id_by_user_id[user.id] = delegate.id

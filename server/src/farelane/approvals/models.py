@@ -4,10 +4,11 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from farelane.approvals.steps import ApprovalStep, Assignee, ChainStep, StepStatus, list_pending_assignees
-from farelane.companies.models import User
+from farelane.companies.models import User, build_user_name
+from farelane.companies.schemas import Person
 from farelane.core.database import Base, PydanticJson, TenantRecord, create_tenant_foreign_key
 from farelane.core.language import LocalizedText
 from farelane.core.schemas import ResponseSchema
@@ -68,7 +69,7 @@ class Approval(TenantRecord, kw_only=True):
 
     kind: Mapped[ApprovalKind]
     status: Mapped[ApprovalStatus] = mapped_column(default=ApprovalStatus.PENDING)
-    requester_id: Mapped[UUID]
+    requester_id: Mapped[UUID] = mapped_column()
     # Those who may not decide: the requester, a trip's travellers and an admin who acted for the requester.
     excluded_user_ids: Mapped[list[UUID]]
     trip_id: Mapped[UUID | None] = mapped_column(default=None, index=True)
@@ -100,12 +101,16 @@ class Approval(TenantRecord, kw_only=True):
     closed_at: Mapped[datetime | None] = mapped_column(default=None)
     created_at: Mapped[datetime]
 
-    requester: Mapped[User] = relationship(
-        primaryjoin="foreign(Approval.requester_id) == User.id", viewonly=True, lazy="raise", init=False
-    )
-    decider: Mapped[User | None] = relationship(
-        primaryjoin="foreign(Approval.decider_id) == User.id", viewonly=True, lazy="raise", init=False
-    )
+    requester_name: Mapped[str] = column_property(build_user_name(requester_id), expire_on_flush=False)
+    decider_name: Mapped[str] = column_property(build_user_name(decider_id), expire_on_flush=False)
+
+    @property
+    def requester(self) -> Person:
+        return Person(id=self.requester_id, name=self.requester_name)
+
+    @property
+    def decider(self) -> Person | None:
+        return Person(id=self.decider_id, name=self.decider_name) if self.decider_id else None
 
     @property
     def step_index(self) -> int | None:

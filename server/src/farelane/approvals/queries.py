@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, all_, and_, exists, false, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute, joinedload
+from sqlalchemy.orm import InstrumentedAttribute
 
 from farelane.approvals.models import Approval, ApprovalAssignee, ApprovalStatus
 from farelane.approvals.schemas import ApprovalProgress, EarlierRejection
@@ -18,12 +18,8 @@ MAX_HISTORY_LENGTH = 10
 
 
 def select_approvals() -> Select[Approval]:
-    """Select approvals with everything that `ApprovalState` reads."""
-    return (
-        select(Approval)
-        .options(joinedload(Approval.requester), joinedload(Approval.decider))
-        .execution_options(populate_existing=True)
-    )
+    """Reloads the approvals that the session has changed, whose names `ApprovalState` reads."""
+    return select(Approval).execution_options(populate_existing=True)
 
 
 def select_assigned_ids(user: User, *conditions: ColumnElement[bool]) -> Select[UUID]:

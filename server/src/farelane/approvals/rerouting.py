@@ -1,8 +1,9 @@
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import Row
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from farelane.approvals.directory import load_directory, lock_routing
 from farelane.approvals.models import Approval, ApprovalStatus
@@ -36,15 +37,17 @@ async def reroute_approvals(
     afterwards. Pass `requester_id` if only that user's requests can be affected.
     """
     await lock_routing(session, company_id, is_exclusive=True)
-    statement = LOCK_APPROVALS.options(joinedload(Approval.requester)).where(
-        Approval.company_id == company_id, Approval.status == ApprovalStatus.PENDING
+    statement = (
+        LOCK_APPROVALS.add_columns(User)
+        .join(User, User.id == Approval.requester_id)
+        .where(Approval.company_id == company_id, Approval.status == ApprovalStatus.PENDING)
     )
     if requester_id:
         statement = statement.where(Approval.requester_id == requester_id)
-    approvals = (await session.scalars(statement)).all()
-    requests = [RoutingRequest.from_approval(approval, approval.requester) for approval in approvals]
+    rows: Sequence[Row[Approval, User]] = (await session.execute(statement)).all()
+    requests = [RoutingRequest.from_approval(approval, requester) for approval, requester in rows]
     if not requests:
         return
     directory = await load_directory(session, company_id, requests)
-    for approval in approvals:
-        await reroute_approval(session, approval, directory, requester=approval.requester, now=now)
+    for approval, requester in rows:
+        await reroute_approval(session, approval, directory, requester=requester, now=now)

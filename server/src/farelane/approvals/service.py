@@ -15,6 +15,7 @@ from farelane.approvals.routing import Directory, RoutingRequest, route_steps
 from farelane.approvals.steps import Assignee, StepStatus, create_steps
 from farelane.approvals.webhooks import enqueue_approval_event
 from farelane.companies.models import Role, User
+from farelane.core.database import match_constants
 from farelane.core.topics import Topic, publish_topic
 from farelane.notifications.models import TargetType
 from farelane.notifications.service import mark_target_read, notify_users
@@ -26,7 +27,7 @@ LOCK_APPROVALS = (
     .with_for_update(of=Approval, key_share=True)
     .execution_options(populate_existing=True)
 )
-SELECT_ADMIN_IDS = select(User.id).where(User.role == Role.ADMIN, User.is_active)
+SELECT_ADMIN_IDS = select(User.id).where(match_constants(User.role, [Role.ADMIN]), User.is_active)
 INSERT_ASSIGNEE = insert(ApprovalAssignee)
 UPSERT_ASSIGNEE = INSERT_ASSIGNEE.on_conflict_do_update(
     index_elements=[ApprovalAssignee.user_id, ApprovalAssignee.approval_id],
@@ -161,8 +162,10 @@ async def close_approval(
     approval.status = status
     approval.closed_at = now
     approval.check_due_at = None
-    admin_ids = (await session.scalars(SELECT_ADMIN_IDS.where(User.company_id == approval.company_id))).all()
-    await store_assignees(session, approval, previous_ids=previous_ids, admin_ids=admin_ids)
+    # The caller's next flush writes `approval`, together with the outcome.
+    with session.no_autoflush:
+        admins = await session.scalars(SELECT_ADMIN_IDS.where(User.company_id == approval.company_id))
+        await store_assignees(session, approval, previous_ids=previous_ids, admin_ids=admins.all())
     await enqueue_approval_event(session, approval, requester=requester, now=now)
     if status in OUTCOME_TITLES:
         notify_users(session, [requester], describe_outcome(approval, decider), now=now)

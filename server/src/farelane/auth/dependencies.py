@@ -23,14 +23,17 @@ from farelane.companies.models import User
 from farelane.companies.permissions import Permission, has_permission
 from farelane.core.errors import ForbiddenError
 from farelane.core.language import Language, parse_accept_language
-from farelane.runtime import AppRuntime, ReadSession
+from farelane.runtime import ReadSession, get_runtime
 
-SELECT_CALLERS = select(SignIn, User).outerjoin(User, and_(User.email == SignIn.email, User.is_active))
+SELECT_CALLERS = select(SignIn.email, User).outerjoin(User, and_(User.email == SignIn.email, User.is_active))
 
 
 @dataclass(frozen=True)
 class Caller:
-    sign_in: SignIn
+    """A valid sign-in."""
+
+    id: UUID
+    email: str
     # None until the address belongs to a company.
     user: User | None
 
@@ -44,15 +47,15 @@ async def find_caller(session: AsyncSession, sign_in_id: UUID, *, now: datetime)
         await session.invalidate()
         rows = await session.execute(statement)
     row = rows.first()
-    return Caller(*row) if row else None
+    return Caller(sign_in_id, *row) if row else None
 
 
 async def authenticate_caller(
     request: Request,
-    runtime: AppRuntime,
     session: ReadSession,
     bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))],
 ) -> Caller:
+    runtime = await get_runtime(request)
     sign_in_id = runtime.token_signer.read_sign_in_id(bearer.credentials) if bearer else None
     caller = await find_caller(session, sign_in_id, now=runtime.get_now()) if sign_in_id else None
     if caller is None:
@@ -63,20 +66,15 @@ async def authenticate_caller(
     return caller
 
 
-CurrentCaller = Annotated[Caller, Depends(authenticate_caller)]
+CurrentSignIn = Annotated[Caller, Depends(authenticate_caller)]
 
 
-async def get_current_sign_in(caller: CurrentCaller) -> SignIn:
-    return caller.sign_in
-
-
-async def get_current_user(caller: CurrentCaller) -> User:
+async def get_current_user(caller: CurrentSignIn) -> User:
     if caller.user is None:
         raise UnauthenticatedError
     return caller.user
 
 
-CurrentSignIn = Annotated[SignIn, Depends(get_current_sign_in)]
 CurrentUser = Annotated[User, Depends(get_current_user)]
 
 

@@ -9,6 +9,7 @@ from sqlalchemy.orm import InstrumentedAttribute, aliased
 from farelane.companies.departments import select_headed_ids
 from farelane.companies.models import Company, Role, User
 from farelane.companies.permissions import ROLES_BY_PERMISSION, Permission, has_permission
+from farelane.core.database import match_constants
 from farelane.core.errors import require_found
 
 OWNER = aliased(User)
@@ -61,7 +62,7 @@ async def lock_company(session: AsyncSession, company_id: UUID) -> Company:
 
 
 async def list_permitted_users(session: AsyncSession, company_id: UUID, permission: Permission) -> list[User]:
-    is_permitted = User.role.in_(ROLES_BY_PERMISSION[permission])
+    is_permitted = match_constants(User.role, ROLES_BY_PERMISSION[permission])
     users = select(User).where(User.company_id == company_id, is_permitted, User.is_active)
     return list(await session.scalars(users.order_by(User.id)))
 

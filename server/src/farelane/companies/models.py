@@ -180,6 +180,11 @@ class User(TenantRecord, kw_only=True):
         return get_employee_status(is_active=self.is_active, invited_at=self.invited_at)
 
 
+def build_user_name(user_id: SQLColumnExpression[UUID | None]) -> ColumnElement[str]:
+    """Return the user's name, or NULL. It costs far less than loading the user."""
+    return select(User.name).where(User.id == user_id).correlate_except(User).scalar_subquery()
+
+
 def get_employee_status(*, is_active: bool, invited_at: datetime | None) -> EmployeeStatus:
     if is_active:
         return EmployeeStatus.ACTIVE

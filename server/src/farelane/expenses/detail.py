@@ -114,7 +114,13 @@ async def find_claim_detail(
 
 
 async def get_claim_detail(session: AsyncSession, *, viewer: User, claim_id: UUID) -> ClaimDetail:
-    is_visible = build_claim_visibility_filter(viewer)
+    """Most viewers open their own claim, which needs none of the costly visibility filter."""
+    claim = await find_claim_detail(
+        session, viewer=viewer, claim_id=claim_id, is_visible=Claim.user_id == viewer.id
+    )
     return require_found(
-        await find_claim_detail(session, viewer=viewer, claim_id=claim_id, is_visible=is_visible)
+        claim
+        or await find_claim_detail(
+            session, viewer=viewer, claim_id=claim_id, is_visible=build_claim_visibility_filter(viewer)
+        )
     )

@@ -41,8 +41,10 @@ async def apply_claim_decision(
     session: AsyncSession, claim_id: UUID, *, is_approved: bool, now: datetime
 ) -> None:
     """The caller holds the claimant's lock."""
-    claim = await load_claim(session, claim_id)
-    staff = await list_finance_staff(session, claim.company_id)
+    # A decision changes neither, so its rows are left to one later flush.
+    with session.no_autoflush:
+        claim = await load_claim(session, claim_id)
+        staff = await list_finance_staff(session, claim.company_id)
     if not is_approved:
         claim.status = ClaimStatus.REJECTED
     elif claim.reimbursable_fen == 0:

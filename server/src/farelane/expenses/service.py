@@ -146,7 +146,9 @@ async def submit_claim(session: AsyncSession, claim: Claim, *, net_cost_fen: int
         created_at=now,
     )
     await enqueue_claim_event(session, claim, ClaimStatus.SUBMITTED, now=now)
-    await open_approval(session, approval, requester=claim.claimant, now=now)
+    # Routing reads none of the pending rows, which one flush can then write together.
+    with session.no_autoflush:
+        await open_approval(session, approval, requester=claim.claimant, now=now)
 
 
 async def withdraw_claim(session: AsyncSession, *, user: User, claim_id: UUID, now: datetime) -> None:

@@ -24,15 +24,15 @@ def build_policy_id(
 
 
 async def get_user_policy(session: AsyncSession, user: User) -> TravelPolicy:
-    policies = await session.scalars(
-        select(Policy).where(Policy.id == build_policy_id(user.company_id, user.grade_id))
-    )
-    return policies.one().to_travel_policy()
+    policy_id = build_policy_id(user.company_id, user.grade_id) if user.grade_id else None
+    return (await get_policy(session, company_id=user.company_id, policy_id=policy_id)).to_travel_policy()
 
 
-async def get_policy(session: AsyncSession, *, company_id: UUID, policy_id: UUID | None) -> Policy:
+async def get_policy(
+    session: AsyncSession, *, company_id: UUID, policy_id: ColumnElement[UUID] | UUID | None
+) -> Policy:
     """Without `policy_id`, return the default policy."""
-    condition = Policy.id == policy_id if policy_id else Policy.is_default
+    condition = Policy.is_default if policy_id is None else Policy.id == policy_id
     return require_found(
         await session.scalar(select(Policy).where(Policy.company_id == company_id, condition))
     )
