@@ -200,7 +200,7 @@ describe('employees', () => {
   test('a confirmed join request becomes an employee', async () => {
     const admin = await createAdmin(server);
     const applicant = await requestToJoin(admin, 'confirmed.test@qq.com');
-    await openConsoleRow(admin, /Review/);
+    await openConsoleRow(admin, /^Asking to join: 1/);
 
     await press('Confirm Liu Yang');
 
@@ -211,7 +211,7 @@ describe('employees', () => {
   test('a declined join request leaves the applicant without a company', async () => {
     const admin = await createAdmin(server);
     const applicant = await requestToJoin(admin, 'declined.test@qq.com');
-    await openConsoleRow(admin, /Review/);
+    await openConsoleRow(admin, /^Asking to join: 1/);
 
     await press('Decline Liu Yang');
 

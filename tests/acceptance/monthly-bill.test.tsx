@@ -90,11 +90,11 @@ test("a bill's CSV sums to its total", async () => {
 
   const csv = await shareFile(app, 'Export CSV');
 
-  const amountsFen = csv.text
+  const [header, ...rows] = csv.text
     .trim()
     .split('\r\n')
-    .slice(1)
-    .map((row) => Math.round(100 * Number(row.split(',').at(-1))));
+    .map((line) => line.split(','));
+  const amountsFen = rows.map((row) => Math.round(100 * Number(row[header.indexOf('Amount (CNY)')])));
   expect(amountsFen).toHaveLength(3);
   expect(amountsFen.reduce((sum, amountFen) => sum + amountFen)).toBe(totalFen);
   expect(csv.name).toMatch(new RegExp(`${MONTH}.*\\.csv$`));
