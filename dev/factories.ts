@@ -2,6 +2,7 @@
 import axios from 'axios';
 import { randomUUID } from 'node:crypto';
 
+import { getErrorBody } from '@/api/api-error';
 import { type ApiClient, createApiClient } from '@/api/create-client';
 import type {
   Credentials,
@@ -149,8 +150,22 @@ export function bookOffer(
   return api.post('/orders', { header: createIdempotencyHeader(), body });
 }
 
-export async function bookFlight(member: Member, priceFen = 800_00): Promise<OrderDetail> {
-  return bookOffer(member, await findOffer(member, FLIGHT_QUERY, priceFen));
+/** Books on the first date from `query`'s on which the offer overlaps none of the member's tickets. */
+export async function bookOnFreeDate(
+  member: Member,
+  query: operations['search_offers']['parameters']['query'] & { departure_date: string },
+  priceFen: number,
+): Promise<OrderDetail> {
+  try {
+    return await bookOffer(member, await findOffer(member, query, priceFen));
+  } catch (error) {
+    if (!getErrorBody(error, 'flight_overlap') && !getErrorBody(error, 'train_overlap')) throw error;
+    return bookOnFreeDate(member, { ...query, departure_date: addDays(query.departure_date, 1) }, priceFen);
+  }
+}
+
+export function bookFlight(member: Member, priceFen = 800_00): Promise<OrderDetail> {
+  return bookOnFreeDate(member, FLIGHT_QUERY, priceFen);
 }
 
 export async function requestOutOfPolicyRoom(member: Member): Promise<OrderDetail> {

@@ -4,6 +4,7 @@ import type { OrderDetail, OrderForm, OrderView, TransferView } from '@/api/sche
 import type { DevServer } from './dev-server';
 import {
   bookOffer,
+  bookOnFreeDate,
   createIdempotencyHeader,
   findOffer,
   FLIGHT_QUERY,
@@ -31,8 +32,8 @@ export const WAITLIST_DELAY_SECONDS = 30;
 export const RIDE_MATCHING_SECONDS = 10;
 
 /** G1, second class, by default. */
-export async function bookTrain(member: Member, priceFen = 553_00): Promise<OrderDetail> {
-  return bookOffer(member, await findOffer(member, TRAIN_QUERY, priceFen));
+export function bookTrain(member: Member, priceFen = 553_00): Promise<OrderDetail> {
+  return bookOnFreeDate(member, TRAIN_QUERY, priceFen);
 }
 
 /** G7, second class. */

@@ -1,9 +1,10 @@
 """Supplies what a test is not about. Everything is created through the API."""
 
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 
 from dev import api_client as api
 from dev.demo import RESIDENT_ID
+from tests.responses import get_error, post_order
 
 TRAVEL_DATE = "2027-03-05"
 # The check-in time of HOTEL_QUERY's rooms.
@@ -75,8 +76,21 @@ async def find_room(member, price_fen=450_00, **query):
     return await api.find_offer(member, price_fen=price_fen, **HOTEL_QUERY | query)
 
 
+async def book_on_free_date(member, query, price_fen, **fields):
+    """Book on the first date from `TRAVEL_DATE` on which the offer overlaps none of the member's tickets."""
+    departure_date = date.fromisoformat(TRAVEL_DATE)
+    while True:
+        offer = await api.find_offer(
+            member, price_fen=price_fen, **query | {"departure_date": departure_date}
+        )
+        response = await post_order(member, offer, **fields)
+        if get_error(response)[1] not in ("flight_overlap", "train_overlap"):
+            return api.read_json(response)
+        departure_date += timedelta(days=1)
+
+
 async def book_flight(member, price_fen=800_00, **fields):
-    return await api.book_offer(member, await find_flight(member, price_fen), **fields)
+    return await book_on_free_date(member, FLIGHT_QUERY, price_fen, **fields)
 
 
 async def find_train(member, price_fen=553_00, **query):
@@ -84,7 +98,7 @@ async def find_train(member, price_fen=553_00, **query):
 
 
 async def book_train(member, price_fen=553_00, **fields):
-    return await api.book_offer(member, await find_train(member, price_fen), **fields)
+    return await book_on_free_date(member, TRAIN_QUERY, price_fen, **fields)
 
 
 async def join_waitlist(member, **fields):
@@ -200,7 +214,7 @@ async def request_to_join(server, admin, email="guest@qq.com"):
 
 async def earn_points(member):
     """Earn 120 points under the default policy, and return the order that earned them."""
-    return await book_flight(member, 800_00)
+    return await api.book_offer(member, await find_flight(member, 800_00, departure_date="2027-03-04"))
 
 
 async def quote_refund(member, order):
@@ -212,7 +226,10 @@ async def quote_change(member, order, offer):
 
 
 async def change_flight(member, order, price_fen, **fields):
-    quote = await quote_change(member, order, await find_flight(member, price_fen))
+    departure_date = order["offer"]["details"]["departure"]["local_time"][:10]
+    quote = await quote_change(
+        member, order, await find_flight(member, price_fen, departure_date=departure_date)
+    )
     return await member.send_json("POST", f"/orders/{order['id']}/change", {"quote_id": quote["id"]} | fields)
 
 

@@ -23,9 +23,9 @@ async def post_refund(member, order, quote, headers=None):
     return await send_request(member, "POST", path, {"quote_id": quote["id"]}, headers)
 
 
-async def post_change(member, order, quote, headers=None):
+async def post_change(member, order, quote, headers=None, **fields):
     path = f"/orders/{order['id']}/change"
-    return await send_request(member, "POST", path, {"quote_id": quote["id"]}, headers)
+    return await send_request(member, "POST", path, {"quote_id": quote["id"]} | fields, headers)
 
 
 async def post_waitlist_cancellation(member, order, headers=None):

@@ -113,10 +113,10 @@ async def test_two_approvals_of_one_order_make_one_booking(server, admin, approv
 
 async def test_two_orders_cannot_spend_the_same_points(server, admin):
     await earn_points(admin)
-    offer = await find_flight(admin, 1480_00)
+    offers = [await find_flight(admin, 1480_00, departure_date=day) for day in ("2027-03-05", "2027-03-06")]
 
     responses = await send_concurrently(
-        server, *(post_order(admin, offer, points_spent=120) for _ in range(2)), table_name="orders"
+        server, *(post_order(admin, offer, points_spent=120) for offer in offers), table_name="orders"
     )
 
     assert list_outcomes(responses) == [(201, None), (422, "too_many_points")]

@@ -117,10 +117,12 @@ ROUTES_BY_RULE = {
     RECORD_MANAGERS: [
         # Its query names the order to change.
         "GET /offers",
+        "GET /orders/{order_id}/replacements",
         "POST /orders/{order_id}/alternative-quote",
         "POST /orders/{order_id}/cancel-waitlist",
         "POST /orders/{order_id}/change",
         "POST /orders/{order_id}/change-quote",
+        "POST /orders/{order_id}/dismiss-disruption",
         "POST /orders/{order_id}/refund",
         "POST /orders/{order_id}/refund-quote",
         "POST /orders/{order_id}/withdraw",

@@ -50,7 +50,7 @@ declare module '@tanstack/react-query' {
 export const RESOURCES_BY_TOPIC: Record<Topic, readonly Resource[]> = {
   approvals: ['approvals', 'home', 'orders', 'trips', 'expenses', 'admin'],
   bills: ['bills', 'finance-overview'],
-  expenses: ['expenses', 'approvals', 'finance-overview'],
+  expenses: ['expenses', 'approvals', 'home', 'finance-overview'],
   integrations: ['integrations', 'admin'],
   notifications: ['notifications', 'home', 'admin'],
   orders: [

@@ -1,5 +1,13 @@
+import type { Page } from 'playwright-core';
+
+import { bookCancelledFlight, bookMissedConnection } from '../../disruption-factories';
+import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../expense-factories';
 import {
   bookFlight,
+  bookOffer,
+  findOffer,
+  HOTEL_QUERY,
+  TRAVEL_DATE,
   createAdmin,
   createCompany,
   createTrip,
@@ -7,7 +15,18 @@ import {
   requestOutOfPolicyRoom,
   addTravellerDetails,
 } from '../../factories';
+import { setSupportContacts } from '../../support-factories';
+import { advanceBookings, requestRide, RIDE_MATCHING_SECONDS } from '../../travel-factories';
 import type { Scene } from '../scene';
+
+/** Playwright's own clock would also apply to the later scenes, which share the browser context. */
+async function setPageClock(page: Page, now: Date): Promise<void> {
+  await page.addInitScript(`{
+    const readClock = Date.now;
+    Date.now = () => readClock() + ${now.getTime() - Date.now()};
+    Date = new Proxy(Date, { construct: (Base, values) => new Base(...(values.length ? values : [Date.now()])) });
+  }`);
+}
 
 export const scenes: Record<string, Scene> = {
   async empty({ server, openApp, press, capture }) {
@@ -32,6 +51,45 @@ export const scenes: Record<string, Scene> = {
     await press('Back');
     await page.context().setOffline(true);
     await capture('home-offline', 'Offline');
+  },
+
+  async travelDay({ page, server, openApp, press, resizeViewport, capture }) {
+    const { approver, traveller } = await createCompany(server);
+    await decideApproval(approver, await createTrip(traveller));
+    await bookFlight(traveller);
+    await bookOffer(traveller, await findOffer(traveller, HOTEL_QUERY, 450_00));
+    await createClaim(traveller, {
+      items: [createClaimItem(await uploadReceipt(server, traveller, createPdf()))],
+      is_draft: true,
+    });
+    const now = new Date(`${TRAVEL_DATE}T17:20+08:00`);
+    await server.control.setClock(now);
+    await setPageClock(page, now);
+    await server.control.setGatewayModes({ flight_delay_minutes: 40 });
+    await requestRide(traveller);
+    await advanceBookings(server, RIDE_MATCHING_SECONDS);
+    await openApp(traveller);
+    await resizeViewport({ height: 1650 });
+    await capture('home-travel-day', "Tonight's hotel");
+    await resizeViewport({ width: 320 });
+    await capture('home-travel-day-320', "Tonight's hotel");
+    await resizeViewport({ width: 390, height: 844 });
+    await press(/PEK|PKX/);
+    await capture('orders-ticket-delayed', 'Resident ID');
+  },
+
+  async disruption({ server, openApp, resizeViewport, capture }) {
+    const { admin, traveller } = await createCompany(server);
+    await setSupportContacts(admin);
+    await bookOffer(traveller, await findOffer(traveller, HOTEL_QUERY, 450_00));
+    await bookCancelledFlight(server, traveller);
+    await openApp(traveller);
+    await capture('home-cancelled-flight', 'Also affected');
+    const other = (await createCompany(server)).traveller;
+    await bookMissedConnection(server, other);
+    await openApp(other);
+    await resizeViewport({ width: 320, height: 1200 });
+    await capture('home-missed-connection-320', 'You may miss');
   },
 
   async error({ page, server, openApp, capture }) {

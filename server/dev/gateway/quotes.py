@@ -11,7 +11,7 @@ from dev.gateway.context import CallContext
 from dev.gateway.offers import reprice_offer, verify_offer_price
 from dev.gateway.products import FEN_PER_YUAN
 from dev.gateway.records import BookingRecord, get_ride_state
-from dev.gateway.trains.tariffs import create_change_tiers
+from dev.gateway.trains.tariffs import create_change_tiers, create_changed_refund_tiers
 from farelane.core.database import generate_id
 from farelane.suppliers.details import SeatAvailability, TravelType, get_availability
 from farelane.suppliers.schemas import (
@@ -55,6 +55,15 @@ def is_valid_change(old: SupplierOffer, new: SupplierOffer) -> bool:
         new.id != old.id
         and new.details.type is old.details.type
         and new.details.city_ids == old.details.city_ids
+    )
+
+
+def build_changed_offer(booking: BookingRecord, offer: SupplierOffer, now: datetime) -> SupplierOffer:
+    """Return `offer` with the refund tiers that `booking` has after changing to it."""
+    if offer.details.type is not TravelType.TRAIN:
+        return offer
+    return offer.model_copy(
+        update={"refund_fee_tiers": create_changed_refund_tiers(booking.offer, offer, now)}
     )
 
 
@@ -123,7 +132,8 @@ async def quote_change(context: CallContext, booking_id: str, offer_id: str) -> 
     if get_availability(offer.details) is not SeatAvailability.AVAILABLE:
         return Rejection(reason=RejectionReason.SOLD_OUT)
     quote = await create_quote(context, booking, tier, offer)
-    return ChangeQuote(id=quote.id, fee_fen=quote.fee_fen, expires_at=quote.expires_at, offer=offer)
+    changed_offer = build_changed_offer(booking, offer, context.now)
+    return ChangeQuote(id=quote.id, fee_fen=quote.fee_fen, expires_at=quote.expires_at, offer=changed_offer)
 
 
 async def confirm_change(context: CallContext, request: ConfirmationRequest) -> Success | Rejection:
@@ -138,4 +148,7 @@ async def confirm_change(context: CallContext, request: ConfirmationRequest) -> 
     )
     if isinstance(offer, Rejection):
         return offer
-    return await update_booking(context, replace(booking, offer=offer, change_count=booking.change_count + 1))
+    changed = replace(
+        booking, offer=build_changed_offer(booking, offer, context.now), change_count=booking.change_count + 1
+    )
+    return await update_booking(context, changed)

@@ -6,7 +6,7 @@ import pytest
 from farelane.auth import rate_limits
 from farelane.auth.errors import RateLimitedError
 from farelane.auth.rate_limits import RateLimit, enforce_rate_limits, revert_count
-from farelane.travel.offers import routes as offer_routes
+from farelane.travel.offers import rate_limit as search_limit
 from tests.factories import FLIGHT_QUERY
 from tests.responses import get_error
 
@@ -56,7 +56,7 @@ async def test_count_of_an_expired_window_is_not_reverted_in_the_next(server, cl
 @pytest.fixture
 async def limited_admin(admin, monkeypatch):
     """An admin who has used up a search limit of 1."""
-    monkeypatch.setattr(offer_routes, "SEARCH_LIMIT", replace(offer_routes.SEARCH_LIMIT, max_count=1))
+    monkeypatch.setattr(search_limit, "SEARCH_LIMIT", replace(search_limit.SEARCH_LIMIT, max_count=1))
     await admin.get_json("/offers", **FLIGHT_QUERY)
     return admin
 

@@ -6,7 +6,7 @@ To add an invariant, write an `async def check_...(scenario, bills)` and append 
 
 import asyncio
 from dataclasses import dataclass, field
-from datetime import timedelta
+from datetime import date, timedelta
 from zoneinfo import ZoneInfo
 
 from hypothesis import HealthCheck, settings
@@ -43,7 +43,7 @@ OUT_OF_POLICY_PRICE_FEN = 2180_00
 PRICES = st.sampled_from([620_00, 800_00, 900_00, OUT_OF_POLICY_PRICE_FEN])
 INDEXES = st.integers(0, 9)
 MAX_MONTH_END_COUNT = 5
-DEPARTURE_DATE = "2027-09-20"
+FIRST_DEPARTURE_DATE = date(2027, 9, 20)
 REASON = "Client meeting"
 
 
@@ -55,6 +55,13 @@ class Scenario:
     orders: list = field(default_factory=list)
     closed_bills: dict = field(default_factory=dict)
     month_end_count: int = 0
+    flight_count: int = 0
+
+    async def find_next_flight(self, price_fen):
+        """A later date each time, so that no flight overlaps another."""
+        self.flight_count += 1
+        departure_date = FIRST_DEPARTURE_DATE + timedelta(days=self.flight_count)
+        return await find_flight(self.traveller, price_fen, departure_date=departure_date)
 
     def list_pending_orders(self):
         return [order for order in self.orders if order["can_withdraw"]]
@@ -63,8 +70,8 @@ class Scenario:
         return [order for order in self.orders if order["can_refund"]]
 
     async def book_flight(self, price_fen, spends_points):
-        offer = await find_flight(self.traveller, price_fen, departure_date=DEPARTURE_DATE)
-        points = max(0, await get_points_balance(self.traveller)) if spends_points else 0
+        offer = await self.find_next_flight(price_fen)
+        points = await get_points_balance(self.traveller) if spends_points else 0
         self.orders.append(await book_offer(self.traveller, offer, points_spent=points, policy_reason=REASON))
 
     async def decide_order(self, order, decision):
@@ -72,9 +79,7 @@ class Scenario:
         order.update(await reload_order(self.traveller, order))
 
     async def change_order(self, order, price_fen):
-        # A later date each time, because an order cannot change to its own flight.
-        departure_date = f"2027-10-{len(order['history']):02}"
-        offer = await find_flight(self.traveller, price_fen, departure_date=departure_date)
+        offer = await self.find_next_flight(price_fen)
         form = {"quote_id": (await quote_change(self.traveller, order, offer))["id"], "policy_reason": REASON}
         order.update(await self.traveller.send_json("POST", f"/orders/{order['id']}/change", form))
 

@@ -128,7 +128,7 @@ async def test_changed_order_is_counted_once_at_its_new_price(admin):
 
     totals = (await admin.get_json("/reports/overview"))["totals"]
 
-    assert (totals["order_count"], totals["savings_fen"]) == (1, 1100_00)
+    assert (totals["order_count"], totals["savings_fen"]) == (1, 1100_00 - 40_00)
 
 
 async def test_approver_sees_only_the_employees_they_approve_for(approver, orders):

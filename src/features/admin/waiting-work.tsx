@@ -19,6 +19,7 @@ const TILES = [
   { field: 'payable_claim_count', amountField: 'payable_fen', icon: 'payments', route: 'Payouts' },
   { field: 'unissued_bill_count', amountField: 'unissued_fen', icon: 'receipt-long', route: 'Bills' },
   { field: 'unreceived_batch_count', icon: 'local-shipping', route: 'TicketBatches' },
+  { field: 'orphaned_order_count', icon: 'savings', route: 'OrphanedOrders' },
   { field: 'join_request_count', icon: 'person-add', route: 'Employees' },
 ] as const;
 

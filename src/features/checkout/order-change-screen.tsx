@@ -10,6 +10,7 @@ import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { QueryContent } from '@/components/query-content';
 import { ScrollContent } from '@/components/scroll-content';
+import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import { BlockerBanner } from '@/features/offers/blocker-banner';
 import { BookingScreen } from '@/features/offers/booking-screen';
@@ -60,6 +61,11 @@ function ChangeComparison(props: { order: OrderView; quote: ChangeQuoteView }): 
         />
         <Divider />
         <DetailRow isTotal label={t('orders.change.total')} value={formatMoney(total_fen)} />
+        {change.verdict.fees_fen > 0 && (
+          <Text className="text-caption text-muted">
+            {t('orders.change.feesCounted', { fees: formatMoney(change.verdict.fees_fen) })}
+          </Text>
+        )}
       </Card>
     </>
   );
@@ -89,6 +95,14 @@ export function OrderChangeScreen({ route, navigation }: ScreenProps<'OrderChang
       <>
         <ScrollContent onRefresh={refetchQuote}>
           <BlockerBanner blocker={quote.blocker} tripPrefill={getTripPrefill(offer.details)} />
+          {quote.exceeded_trip && (
+            <Banner
+              tone="warning"
+              icon="event-busy"
+              message={t('orders.change.outsideTrip', { trip: quote.exceeded_trip.purpose })}
+            />
+          )}
+          {order.type === 'train' && <Banner tone="primary" message={t('orders.change.trainOnce')} />}
           <ChangeComparison order={order} quote={quote} />
           {order.verdict.violations.some(({ kind }) => kind === 'budget') && (
             <Banner tone="muted" message={t('orders.change.budgetException')} />

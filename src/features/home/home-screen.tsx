@@ -4,50 +4,60 @@ import { View } from 'react-native';
 
 import type { Home } from '@/api/schema';
 import { Banner } from '@/components/banner';
+import { ListRow, RowGroup } from '@/components/list-row';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Section } from '@/components/section';
-import { DetailsCard } from '@/features/offers/details-card';
 import { TravelTiles } from '@/features/offers/travel-tiles';
-import { OrderStatusPill } from '@/features/orders/order-status';
 import { NoTripsState } from '@/features/trips/no-trips-state';
 import { TripCard } from '@/features/trips/trip-card';
 import { useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
 
+import { DisruptionCard } from './disruption-card';
 import { HomeHeader } from './home-header';
+import { LiveRideCard } from './live-ride-card';
 import { useHome } from './queries';
 import { TaskRows } from './task-rows';
+import { TravelDay } from './travel-day';
 
-function HomeSections({ home }: { home: Home }): ReactNode {
+function UpcomingTrips({ home }: { home: Home }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { next_order: nextOrder, upcoming_trips: trips } = home;
+  const openForm = (): void => navigation.navigate('TripForm');
+  if (home.upcoming_trips.length > 0) {
+    return (
+      <Section title={t('home.upcomingTrips')} action={{ title: t('trips.newTrip'), onPress: openForm }}>
+        {home.upcoming_trips.map((trip) => (
+          <TripCard key={trip.id} trip={trip} />
+        ))}
+      </Section>
+    );
+  }
+  if (!home.has_trips) return <NoTripsState />;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="luggage"
+        title={t('home.noUpcomingTrips')}
+        subtitle={t('trips.startRequest')}
+        onPress={openForm}
+      />
+    </RowGroup>
+  );
+}
+
+function HomeSections({ home }: { home: Home }): ReactNode {
   return (
     <View className="grow gap-4 px-4 pt-4">
+      {home.live_ride && <LiveRideCard order={home.live_ride} />}
+      {home.disruptions.map((disruption) => (
+        <DisruptionCard key={disruption.order.id} disruption={disruption} />
+      ))}
       <TaskRows home={home} />
-      {nextOrder && (
-        <Section title={t('home.nextBooking')}>
-          <DetailsCard
-            details={nextOrder.offer.details}
-            trailing={<OrderStatusPill order={nextOrder} />}
-            onPress={() => navigation.navigate('OrderDetail', { orderId: nextOrder.id })}
-          />
-        </Section>
-      )}
-      {trips.length === 0 ? (
-        <NoTripsState />
-      ) : (
-        <Section
-          title={t('home.upcomingTrips')}
-          action={{ title: t('trips.newTrip'), onPress: () => navigation.navigate('TripForm') }}
-        >
-          {trips.map((trip) => (
-            <TripCard key={trip.id} trip={trip} />
-          ))}
-        </Section>
-      )}
+      <TravelDay home={home} />
+      <UpcomingTrips home={home} />
     </View>
   );
 }

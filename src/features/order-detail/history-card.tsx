@@ -26,6 +26,7 @@ const EVENT_TONES: Record<HistoryEntryKind, Tone> = {
   changed: 'success',
   change_failed: 'error',
   supplier_cancelled: 'error',
+  chargeback_settled: 'muted',
 };
 
 function getEventTitle(kind: HistoryEntryKind, type: TravelType): TranslationKey {

@@ -1,20 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import type { OrderView } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Text } from '@/components/text';
-import { HotelActions } from '@/features/hotels/hotel-actions';
-import { DetailsCard } from '@/features/offers/details-card';
-import { Inclusions } from '@/features/offers/inclusions';
 import { RefundRulesCard } from '@/features/offers/refund-rules-card';
 import { type PartialOrder, resolveCachedOrder } from '@/features/orders/cached-order';
-import { ACTIVE_STATUSES, BOOKED_STATUSES, OrderStatusPill } from '@/features/orders/order-status';
+import { ACTIVE_STATUSES } from '@/features/orders/order-status';
 import { useOrder } from '@/features/orders/queries';
 import { getRideStep } from '@/features/orders/ride-state';
 import { AirportPickupLink } from '@/features/rides/airport-pickup-link';
@@ -24,41 +19,17 @@ import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { BookingCard } from './booking-card';
-import { BookingCredentials } from './booking-credentials';
 import { CostCard } from './cost-card';
-import { FlightStatusCard } from './flight-status-card';
 import { HistoryCard } from './history-card';
 import { OrderActions } from './order-actions';
 import { LinkedOrderSection, TripLink } from './order-links';
 import { BrokenConnectionBanner, OrderBanner, RequestedChangeCard } from './order-notices';
 import { ReturnFlightLink } from './return-flight-link';
 import { SuggestedAlternative } from './suggested-alternative';
+import { TicketCard } from './ticket-card';
 import { VerdictCard } from './verdict-card';
 
-/** A ride's status and driver are in its `RideStatusCard` instead. */
-function TicketCard({ order }: { order: OrderView }): ReactNode {
-  const { t } = useTranslation();
-  const { details } = order.offer;
-  return (
-    <DetailsCard details={details} trailing={!getRideStep(order) && <OrderStatusPill order={order} />}>
-      {order.type !== 'car' && <BookingCredentials order={order} />}
-      <Inclusions offer={order.offer} />
-      {details.type === 'hotel' && <HotelActions hotel={details.hotel} />}
-      {order.booking && !order.booking.voucher_code && BOOKED_STATUSES.includes(order.status) && (
-        <View className="flex-row items-center justify-between gap-3 rounded-field bg-background p-3">
-          <Text className="shrink text-muted">{t('orders.detail.confirmationNumber')}</Text>
-          <Text selectable className="font-bold text-header text-primary">
-            {order.booking.confirmation_number}
-          </Text>
-        </View>
-      )}
-    </DetailsCard>
-  );
-}
-
 function OrderSections({ order, staleSince }: { order: PartialOrder; staleSince?: number }): ReactNode {
-  const isBooked = BOOKED_STATUSES.includes(order.status);
-  const flightStatus = order.booking?.flight_status;
   const rideStep = getRideStep(order);
   const hasBoarded = rideStep === 'in_progress' || rideStep === 'completed';
   return (
@@ -69,7 +40,6 @@ function OrderSections({ order, staleSince }: { order: PartialOrder; staleSince?
       <RideStatusCard order={order} staleSince={staleSince} />
       <TicketCard order={order} />
       <RequestedChangeCard order={order} />
-      {isBooked && flightStatus && <FlightStatusCard status={flightStatus} />}
       {order.linked_order && <LinkedOrderSection order={order.linked_order} />}
       <AirportPickupLink order={order} />
       <ReturnFlightLink order={order} />

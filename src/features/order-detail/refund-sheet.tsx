@@ -19,10 +19,14 @@ import { useColors } from '@/theme/use-colors';
 
 function RefundTerms({ quote, feeLabel }: { quote: RefundQuoteView; feeLabel: string }): ReactNode {
   const { t, formatNumber, localize } = useTranslation();
-  const describePoints = (key: 'pointsReturned' | 'pointsReversed', count: number): ReactNode =>
+  const describePoints = (
+    key: 'pointsReturned' | 'pointsReversed' | 'pointsChargedBack',
+    count: number,
+  ): ReactNode =>
     count > 0 && (
       <Banner tone="accent" message={t(`orders.refund.${key}`, { count, points: formatNumber(count) })} />
     );
+  const pointsFen = quote.refund_fen + quote.cost_change_fen;
   return (
     <View className="gap-3">
       <DetailRow label={t('orders.refund.price')} value={formatMoney(quote.price_fen)} />
@@ -31,11 +35,15 @@ function RefundTerms({ quote, feeLabel }: { quote: RefundQuoteView; feeLabel: st
         value={quote.fee_fen ? formatMoney(-quote.fee_fen) : t('checkout.free')}
         tone={quote.fee_fen ? 'error' : 'success'}
       />
+      {pointsFen > 0 && (
+        <DetailRow label={t('orders.refund.pointsDiscount')} value={formatMoney(-pointsFen)} />
+      )}
       <Divider />
       <DetailRow
         isTotal
-        label={t(quote.points_returned ? 'orders.refund.total' : 'orders.refund.backToCompany')}
-        value={formatMoney(quote.refund_fen)}
+        label={t(quote.cost_change_fen > 0 ? 'orders.refund.extraCost' : 'orders.refund.backToCompany')}
+        value={formatMoney(Math.abs(quote.cost_change_fen))}
+        tone={quote.cost_change_fen > 0 ? 'error' : undefined}
       />
       {quote.other_leg_title && (
         <Banner
@@ -49,6 +57,7 @@ function RefundTerms({ quote, feeLabel }: { quote: RefundQuoteView; feeLabel: st
       )}
       {describePoints('pointsReturned', quote.points_returned)}
       {describePoints('pointsReversed', quote.points_reversed)}
+      {describePoints('pointsChargedBack', quote.points_charged_back)}
     </View>
   );
 }
@@ -84,7 +93,9 @@ export function useRefundSheetProps(
       {
         onSuccess(result) {
           if (result.status === 'refunded') showToast(texts.done);
-          if (!result.amendment?.failure_reason) onClose();
+          // A refusal uses up the quote.
+          if (result.amendment?.failure_reason) void quoteQuery.refetch();
+          else onClose();
         },
         onError(error) {
           if (getErrorBody(error, 'quote_expired')) setExpiredFeeFen(quote.fee_fen);
@@ -122,7 +133,7 @@ export function useRefundSheetProps(
     title: texts.title,
     confirmTitle: texts.confirm,
     cancelTitle: texts.keep,
-    isDisabled: !quote || !isOnline || refund.isSuccess,
+    isDisabled: !quote || !isOnline || quoteQuery.isFetching || (refund.isSuccess && !failureReason),
     mutation: {
       isPending: refund.isPending,
       error: getErrorBody(refund.error, 'quote_expired') ? null : refund.error,

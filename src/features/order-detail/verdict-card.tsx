@@ -3,13 +3,15 @@ import { View } from 'react-native';
 
 import type { OrderView } from '@/api/schema';
 import { Card } from '@/components/card';
+import { DetailRow } from '@/components/detail-row';
 import { Text } from '@/components/text';
 import { describeLimit } from '@/features/policy/describe-policy';
 import { PolicyTag, ViolationList } from '@/features/policy/policy-tags';
+import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
 
-/** The policy verdict at the time of booking, with the reason given for a violation. */
+/** The policy verdict on the order's whole cost, with the reason given for a violation. */
 export function VerdictCard({ order }: { order: OrderView }): ReactNode {
   const translator = useTranslation();
   const { t } = translator;
@@ -25,6 +27,14 @@ export function VerdictCard({ order }: { order: OrderView }): ReactNode {
       </View>
       {verdict.in_policy && (
         <Text className="text-muted">{describeLimit(translator, verdict.limit, isOwnOrder)}</Text>
+      )}
+      {verdict.limit.policy_name ? (
+        <DetailRow label={t('policies.bookedUnder')} value={verdict.limit.policy_name} />
+      ) : null}
+      {verdict.fees_fen > 0 && (
+        <Text className="text-muted">
+          {t('orders.change.feesCounted', { fees: formatMoney(verdict.fees_fen) })}
+        </Text>
       )}
       <ViolationList violations={verdict.violations} />
       {order.policy_reason ? (

@@ -15,8 +15,9 @@ function listEmbeddedOrders(resource: unknown, data: object): OrderView[] {
   if (resource === 'orders' && 'pages' in data) return flattenPages(data as InfiniteData<Page<OrderView>>);
   if (resource === 'orders' && Array.isArray(data)) return data as OrderView[];
   if (resource === 'trips' && 'orders' in data) return (data as TripDetail).orders;
-  const nextOrder = resource === 'home' ? (data as Home).next_order : null;
-  return nextOrder ? [nextOrder] : [];
+  if (resource !== 'home') return [];
+  const { live_ride, next_order, tonights_stay } = data as Home;
+  return [live_ride, next_order, tonights_stay].flatMap((order) => order ?? []);
 }
 
 /** Returns the newest copy of the order in the cached order lists, trips and Home. */

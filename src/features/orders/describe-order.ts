@@ -56,7 +56,7 @@ function describeStatusText({ t }: Translator, order: OrderView): Omit<StatusDes
       return {
         icon: 'swap-horiz',
         title: t('orders.notices.changedTitle'),
-        message: t('orders.notices.changed'),
+        message: t(order.type === 'train' ? 'orders.notices.trainChanged' : 'orders.notices.changed'),
       };
     case 'refunded':
       return {

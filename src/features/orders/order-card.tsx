@@ -13,6 +13,7 @@ import { formatMoney } from '@/lib/money';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 import { mergeClasses } from '@/theme/merge-classes';
 
+import { DelayNotice } from './delay-notice';
 import { ACTIVE_STATUSES, OrderStatusPill } from './order-status';
 
 /** The net cost once the supplier has confirmed, and the price before that. */
@@ -54,6 +55,7 @@ export function OrderCard({
       )}
       <DetailsHeading details={details} trailing={<OrderStatusPill order={order} />} />
       <FactRow facts={summarizeDetails(translator, details).facts} />
+      <DelayNotice order={order} />
       <Divider className="-mx-4" />
       <View className="flex-row items-center gap-2">
         <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">

@@ -95,6 +95,15 @@ export function describeViolation(
           name: violation.cost_centre_name,
         }),
       };
+    case 'duplicate':
+      return {
+        title: t(
+          violation.travel_type === 'car' ? 'travel.violations.secondRide' : 'travel.violations.secondRoom',
+        ),
+        comparison: t('travel.violations.alreadyBooked', {
+          title: translator.localize(violation.held_title),
+        }),
+      };
     case 'cabin':
       return {
         title: t('travel.violations.cabin'),

@@ -10,11 +10,12 @@ import { Pill } from '@/components/pill';
 import { Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
+import { useCurrentTime } from '@/lib/use-current-time';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useInbox } from './queries';
 import { TicketCard } from './ticket-card';
-import { formatWaitingTime, useCurrentTime } from './waiting-time';
+import { formatWaitingTime } from './waiting-time';
 
 const STATUSES: TicketStatus[] = ['open', 'answered', 'closed'];
 

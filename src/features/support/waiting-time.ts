@@ -1,24 +1,12 @@
 import dayjs from 'dayjs';
-import { useEffect, useState } from 'react';
 
 import type { Translator } from '@/locales/use-translation';
 
 const MINUTES_PER_DAY = 24 * 60;
-const TICK_INTERVAL_MS = 30_000;
 
 export function formatWaitingTime({ t, formatDuration }: Translator, since: string, nowMs: number): string {
   const minutes = dayjs(nowMs).diff(since, 'minute');
   if (minutes < 1) return t('support.inbox.justNow');
   if (minutes < MINUTES_PER_DAY) return t('support.inbox.waiting', { duration: formatDuration(minutes) });
   return t('support.inbox.waitingDays', { count: Math.floor(minutes / MINUTES_PER_DAY) });
-}
-
-/** Milliseconds since the epoch, updated every `TICK_INTERVAL_MS`. */
-export function useCurrentTime(): number {
-  const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), TICK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return nowMs;
 }

@@ -8,6 +8,7 @@ import { Icon, IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
 import { formatArrivalTime, getStartTime, summarizeDetails } from '@/features/offers/describe-details';
 import { type Details, TRAVEL_ICONS } from '@/features/offers/travel-types';
+import { DelayNotice } from '@/features/orders/delay-notice';
 import { getDisplayedAmountFen } from '@/features/orders/order-card';
 import { ACTIVE_STATUSES, OrderStatusPill } from '@/features/orders/order-status';
 import { formatClockTime } from '@/lib/dates';
@@ -45,6 +46,7 @@ export function ItineraryOrderCard({ order }: { order: OrderView }): ReactNode {
         </Text>
         <Text className={mergeClasses('font-bold text-row', !isActive && 'text-muted')}>{title}</Text>
         <Text className="text-caption text-muted">{caption}</Text>
+        <DelayNotice order={order} />
         <View className="flex-row flex-wrap items-center justify-between gap-2 pt-1.5">
           <OrderStatusPill order={order} />
           {(isActive || order.net_cost_fen > 0) && (

@@ -15,6 +15,7 @@ export const admin = {
       payable_claim_count: 'Claims to pay',
       unissued_bill_count: 'Invoices to issue',
       unreceived_batch_count: 'Batches to receive',
+      orphaned_order_count: 'Unused bookings',
       join_request_count: 'Asking to join',
     },
     sections: { finance: 'Finance', travel: 'Travel', organisation: 'Organisation', company: 'Settings' },

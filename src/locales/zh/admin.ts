@@ -17,6 +17,7 @@ export const admin: Translation<typeof en> = {
       payable_claim_count: '待付款报销单',
       unissued_bill_count: '待开票账单',
       unreceived_batch_count: '待签收车票',
+      orphaned_order_count: '待退订单',
       join_request_count: '申请加入',
     },
     sections: { finance: '财务管理', travel: '差旅管理', organisation: '组织架构', company: '企业设置' },

@@ -10,8 +10,9 @@ RAILWAY_TIME_ZONE = ZoneInfo("Asia/Shanghai")
 SALES_WINDOW_DAY_COUNT = 15
 FEE_STEP_FEN = 50
 MIN_FEE_FEN = 2_00
+FREE_REFUND_LEAD_TIME = timedelta(days=8)
 # Percent of the fare, by the minimum time before departure.
-REFUND_PERCENTS = {timedelta(days=8): 0, timedelta(hours=48): 5, timedelta(hours=24): 10, timedelta(): 20}
+REFUND_PERCENTS = {FREE_REFUND_LEAD_TIME: 0, timedelta(hours=48): 5, timedelta(hours=24): 10, timedelta(): 20}
 LATER_DATE_CHANGE_PERCENTS = {timedelta(hours=48): 0, timedelta(hours=24): 5, timedelta(): 15}
 DEPARTED_CHANGE_PERCENT = 40
 
@@ -35,6 +36,15 @@ def create_refund_tiers(price_fen: int, departs_at: datetime) -> list[FeeTier]:
         FeeTier(until=departs_at - lead_time, fee_fen=calculate_fee_fen(price_fen, percent))
         for lead_time, percent in REFUND_PERCENTS.items()
     ]
+
+
+def create_changed_refund_tiers(old: SupplierOffer, new: SupplierOffer, now: datetime) -> list[FeeTier]:
+    """A ticket changed after departure has no refund. One changed in its last 8 days has no free refund."""
+    if now > old.details.starts_at:
+        return []
+    if now <= old.details.starts_at - FREE_REFUND_LEAD_TIME:
+        return new.refund_fee_tiers
+    return [tier for tier in new.refund_fee_tiers if tier.fee_fen > 0]
 
 
 def create_change_tiers(old: SupplierOffer, new: SupplierOffer) -> list[FeeTier]:

@@ -23,13 +23,14 @@ VALUE_BY_COLUMN = {
     "violation_kinds": """CASE WHEN NOT orders.in_policy THEN
         ARRAY(SELECT item ->> 'kind' FROM jsonb_array_elements(orders.verdict -> 'violations') item) END""",
     "is_counted": "is_counted",
-    "savings_fen": "CASE WHEN is_counted THEN greatest(0, cap_fen - price_fen) END",
-    "missed_savings_fen": "CASE WHEN is_counted THEN greatest(0, price_fen - lowest_price_fen) END",
+    "savings_fen": "CASE WHEN is_counted THEN greatest(0, cap_fen - price_fen - fees_fen) END",
+    "missed_savings_fen": """CASE WHEN is_counted THEN
+        greatest(0, price_fen + fees_fen - lowest_price_fen) END""",
 }
 # An update of one of these columns of `orders` refreshes the order's entries.
 SOURCE_COLUMNS = [
     *("user_id", "type", "department_id", "cost_centre_id", "offer", "verdict", "in_policy"),
-    *("price_fen", "cap_fen", "lowest_price_fen"),
+    *("price_fen", "fees_fen", "cap_fen", "lowest_price_fen"),
 ]
 COLUMN_NAMES = ", ".join(VALUE_BY_COLUMN)
 INSERT_ENTRIES = f"INSERT INTO report_entries ({COLUMN_NAMES}) SELECT {COLUMN_NAMES} FROM report_entry_values"

@@ -25,6 +25,7 @@ class PolicyInput(BaseModel):
 
     type: TravelType
     city_ids: list[str]
+    # Includes the fees of the order's changes.
     price_fen: int
     unit_count: int
     # Each of these is None unless the travel type has it.
@@ -68,12 +69,14 @@ def build_flight_context(
     return FlightContext(advance_days=advance.days, nearby_lowest_fen=nearby_lowest_fen)
 
 
-def build_policy_input(offer: SupplierOffer, flight_context: FlightContext | None) -> PolicyInput:
+def build_policy_input(
+    offer: SupplierOffer, flight_context: FlightContext | None, *, fees_fen: int = 0
+) -> PolicyInput:
     details = offer.details
     return PolicyInput(
         type=details.type,
         city_ids=details.city_ids,
-        price_fen=offer.price_fen,
+        price_fen=offer.price_fen + fees_fen,
         unit_count=details.unit_count,
         cabin=details.cabin if isinstance(details, FlightDetails) else None,
         seat_class=details.seat_class if isinstance(details, TrainDetails) else None,

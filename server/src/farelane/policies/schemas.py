@@ -236,6 +236,14 @@ class BudgetViolation(ResponseSchema):
     actual_fen: int
 
 
+class DuplicateViolation(ResponseSchema):
+    """The passenger already has a room for one of the nights, or a ride at that time."""
+
+    kind: Literal["duplicate"] = "duplicate"
+    travel_type: TravelType
+    held_title: LocalizedText
+
+
 Violation = Annotated[
     PriceViolation
     | CabinViolation
@@ -243,7 +251,8 @@ Violation = Annotated[
     | DinerCountViolation
     | AdvanceViolation
     | LowestFareViolation
-    | BudgetViolation,
+    | BudgetViolation
+    | DuplicateViolation,
     Field(discriminator="kind"),
 ]
 
@@ -260,6 +269,8 @@ class Verdict(ResponseSchema):
     points: int
     # The excess over the cap that the traveller chose to pay at the restaurant.
     traveller_paid_fen: int = 0
+    # The fees of the order's changes, which the check adds to its price.
+    fees_fen: int = 0
     flight_context: FlightContext | None = None
 
 

@@ -1,5 +1,6 @@
 """The policy check. Pure functions that searches, bookings, changes and approvals all call."""
 
+from collections.abc import Sequence
 from datetime import date, timedelta
 from typing import assert_never
 
@@ -11,6 +12,7 @@ from farelane.policies.schemas import (
     BudgetViolation,
     CabinViolation,
     DinerCountViolation,
+    DuplicateViolation,
     FlightContext,
     LowestFareViolation,
     PolicyLimit,
@@ -95,6 +97,7 @@ def evaluate_offer(
     *,
     flight_context: FlightContext | None,
     pays_excess: bool = False,
+    fees_fen: int = 0,
 ) -> Verdict:
     details = offer.details
     limit = get_limit(
@@ -104,7 +107,9 @@ def evaluate_offer(
         start_date=details.starts_at.date(),
         night_count=details.unit_count,
     )
-    return apply_limit(limit, offer, flight_context=flight_context, pays_excess=pays_excess)
+    return apply_limit(
+        limit, offer, flight_context=flight_context, pays_excess=pays_excess, fees_fen=fees_fen
+    )
 
 
 def get_cap_fen(limit: PolicyLimit, policy_input: PolicyInput) -> int:
@@ -151,8 +156,12 @@ def apply_limit(
     *,
     flight_context: FlightContext | None = None,
     pays_excess: bool = False,
+    fees_fen: int = 0,
 ) -> Verdict:
-    return evaluate_input(limit, build_policy_input(offer, flight_context), pays_excess=pays_excess)
+    policy_input = build_policy_input(offer, flight_context, fees_fen=fees_fen)
+    verdict = evaluate_input(limit, policy_input, pays_excess=pays_excess)
+    verdict.fees_fen = fees_fen
+    return verdict
 
 
 def evaluate_input(limit: PolicyLimit, policy_input: PolicyInput, *, pays_excess: bool) -> Verdict:
@@ -196,7 +205,7 @@ def get_budget_violations(verdict: Verdict) -> list[BudgetViolation]:
     return [violation for violation in verdict.violations if isinstance(violation, BudgetViolation)]
 
 
-def add_budget_violations(verdict: Verdict, violations: list[BudgetViolation]) -> Verdict:
+def add_violations(verdict: Verdict, violations: Sequence[Violation]) -> Verdict:
     if not violations:
         return verdict
     return verdict.model_copy(
@@ -204,25 +213,28 @@ def add_budget_violations(verdict: Verdict, violations: list[BudgetViolation]) -
     )
 
 
-def reevaluate_offer(previous: Verdict, offer: SupplierOffer) -> Verdict:
-    """Judge the repriced `offer` by the limit and payment choice of `previous`. Keep its budget violation."""
+def reevaluate_offer(previous: Verdict, offer: SupplierOffer, *, fees_fen: int = 0) -> Verdict:
+    """Judge the repriced `offer` by the limit and payment choice of `previous`.
+
+    Keep the violations that depend on other orders.
+    """
     verdict = apply_limit(
         previous.limit,
         offer,
         flight_context=previous.flight_context,
         pays_excess=previous.traveller_paid_fen > 0,
+        fees_fen=fees_fen,
     )
-    return add_budget_violations(verdict, get_budget_violations(previous))
+    kept = [item for item in previous.violations if isinstance(item, BudgetViolation | DuplicateViolation)]
+    return add_violations(verdict, kept)
 
 
-def build_change_verdict(
-    verdict: Verdict, violations: list[BudgetViolation], *, previous: Verdict
-) -> Verdict:
-    """Combine the new offer's `verdict` with the budget `violations` of the change's extra cost.
+def build_change_verdict(verdict: Verdict, violations: Sequence[Violation], *, previous: Verdict) -> Verdict:
+    """Combine the new offer's `verdict` with the `violations` that depend on other orders.
 
     A budget violation in the order's `previous` verdict needs no second approval, but still rules out points.
     """
-    verdict = add_budget_violations(verdict, violations)
+    verdict = add_violations(verdict, violations)
     return verdict.model_copy(update={"points": 0}) if get_budget_violations(previous) else verdict
 
 
@@ -230,4 +242,4 @@ def keep_budget_exception(verdict: Verdict, *, previous: Verdict) -> Verdict:
     """Return the verdict of a changed order. One that was approved over budget stays an exception."""
     if get_budget_violations(verdict):
         return verdict
-    return add_budget_violations(verdict, get_budget_violations(previous))
+    return add_violations(verdict, get_budget_violations(previous))

@@ -40,6 +40,7 @@ VIOLATION_NAMES = {
     "diner_count": LocalizedText(en="{category} with too many diners", zh="{category}人数超标"),
     "advance": LocalizedText(en="{category} booked too late", zh="{category}未提前预订"),
     "lowest_fare": LocalizedText(en="{category} above the lowest fare", zh="{category}高于邻近最低价"),
+    "duplicate": LocalizedText(en="{category} booked twice", zh="{category}重复预订"),
     "budget": LocalizedText(en="{category} over the monthly budget", zh="{category}超出月度预算"),
 }
 OTHER_VIOLATION_NAME = LocalizedText(en="{category} outside the policy", zh="{category}不符合标准")

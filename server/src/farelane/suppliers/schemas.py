@@ -187,7 +187,7 @@ class RefundQuote(BaseModel):
 class ChangeQuote(RefundQuote):
     """`fee_fen` excludes the fare difference."""
 
-    # The new offer at its current price.
+    # The new offer at its current price, with the refund fee tiers that the booking has after the change.
     offer: SupplierOffer
 
 

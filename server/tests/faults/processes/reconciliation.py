@@ -57,7 +57,8 @@ VIOLATIONS = {
         )
     """,
     "orders whose redemption differs from their spent points": f"""
-        orders WHERE {build_entry_sum("points_redemption", order_ids="(orders.id)")} <> -points_spent
+        orders WHERE {build_entry_sum("points_redemption", order_ids="(orders.id)")}
+            <> points_charged_back - points_spent
     """,
     "ledger entries without an equal bill line": """
         ledger_entries LEFT JOIN bill_lines USING (id, amount_fen) WHERE bill_id IS NULL
@@ -68,7 +69,10 @@ VIOLATIONS = {
     "points balances that differ from transactions or orders": """
         users WHERE (points_balance, points_balance) <> (
             (SELECT coalesce(sum(delta), 0) FROM points_transactions WHERE user_id = users.id),
-            (SELECT coalesce(sum(points_earned - points_spent), 0) FROM orders WHERE user_id = users.id)
+            (
+                SELECT coalesce(sum(points_earned + points_charged_back - points_spent), 0)
+                FROM orders WHERE user_id = users.id
+            )
         )
     """,
     "deadlocks": "pg_stat_database, generate_series(1, deadlocks) WHERE datname = current_database()",

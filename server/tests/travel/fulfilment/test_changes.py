@@ -5,13 +5,17 @@ import pytest
 from dev.api_client import book_offer, decide_approval
 from tests.factories import (
     FLIGHT_QUERY,
+    HOTEL_QUERY,
     book_flight,
+    book_train,
     change_flight,
     create_approved_trip,
     find_flight,
     find_room,
+    find_train,
     get_points_balance,
     quote_change,
+    quote_refund,
     reload_order,
     request_out_of_policy_change,
     update_policy,
@@ -52,7 +56,7 @@ async def test_change_posts_the_fare_difference_and_the_fee(traveller, order, pr
     ]
 
 
-@pytest.mark.parametrize(("price_fen", "expected_points"), [(900_00, 110), (620_00, 138)])
+@pytest.mark.parametrize(("price_fen", "expected_points"), [(900_00, 106), (620_00, 134)])
 async def test_change_recomputes_the_points(traveller, order, price_fen, expected_points):
     await change_flight(traveller, order, price_fen)
 
@@ -106,6 +110,50 @@ async def test_change_to_a_date_outside_the_required_trip_is_blocked(admin, trav
 
     assert quote["blocker"] == "trip_required"
     assert get_error(await post_change(traveller, order, quote)) == (409, "booking_blocked")
+
+
+async def test_order_changed_to_a_date_outside_its_trip_stays_on_it(admin, colleague):
+    trip = await create_approved_trip(colleague, admin)
+    order = await book_flight(colleague)
+    quote = await quote_change(colleague, order, await find_flight(colleague, departure_date="2027-03-08"))
+
+    changed = (await post_change(colleague, order, quote)).json()
+
+    assert quote["exceeded_trip"]["id"] == changed["trip_id"] == trip["id"]
+
+
+async def test_quote_of_a_change_within_the_trip_names_no_trip(admin, colleague):
+    await create_approved_trip(colleague, admin)
+    order = await book_flight(colleague)
+
+    quote = await quote_change(colleague, order, await find_flight(colleague, departure_date="2027-03-07"))
+
+    assert quote["exceeded_trip"] is None
+
+
+async def test_search_for_a_change_omits_the_held_ticket(traveller, order):
+    offers = (await traveller.get_json("/offers", changed_order_id=order["id"], **FLIGHT_QUERY))["offers"]
+
+    assert 800_00 not in [view["offer"]["price_fen"] for view in offers]
+
+
+async def test_non_refundable_room_cannot_be_changed(admin):
+    offers = (await admin.get_json("/offers", **HOTEL_QUERY))["offers"]
+    room = next(
+        view for view in offers if view["verdict"]["in_policy"] and not view["offer"]["refund_fee_tiers"]
+    )
+
+    assert (await book_offer(admin, room))["can_change"] is False
+
+
+async def test_train_changed_in_its_last_8_days_has_no_free_refund(admin):
+    order = await book_train(admin)
+    quote = await quote_change(admin, order, await find_train(admin, departure_date="2027-03-14"))
+
+    changed = (await post_change(admin, order, quote)).json()
+
+    assert changed["offer"]["refund_fee_tiers"][0]["fee_fen"] == 27_50
+    assert (await quote_refund(admin, order))["fee_fen"] == 27_50
 
 
 async def test_out_of_policy_change_without_a_reason_is_refused(traveller, order):

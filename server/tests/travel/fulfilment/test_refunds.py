@@ -152,3 +152,14 @@ async def test_admin_refunds_an_employees_order_from_the_employees_points(admin,
 
 async def test_approver_cannot_refund_an_employees_order(traveller, approver):
     assert get_error(await post_refund_quote(approver, await book_flight(traveller))) == (403, "forbidden")
+
+
+async def test_second_refund_after_a_refusal_reaches_the_supplier(admin, gateway):
+    order, headers = await book_flight(admin), create_idempotency_header()
+    gateway.modes.write = "reject"
+    await post_refund(admin, order, await quote_refund(admin, order), headers)
+    gateway.modes.write = "normal"
+
+    response = await post_refund(admin, order, await quote_refund(admin, order), headers)
+
+    assert response.json()["status"] == "refunded"

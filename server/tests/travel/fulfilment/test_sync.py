@@ -51,7 +51,7 @@ async def test_flight_delay_is_notified_once_in_local_time(server, admin, gatewa
         await server.run_jobs()
 
     delay_notification, _booking_notification = await list_items(admin, "/notifications")
-    assert delay_notification["body"]["en"].endswith("Now expected at 20:15, local time.")
+    assert delay_notification["body"]["en"].endswith("Now expected on 5 Mar at 20:15, local time.")
 
 
 @pytest.mark.parametrize(

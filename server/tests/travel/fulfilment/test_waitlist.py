@@ -159,6 +159,31 @@ async def test_retry_finishes_a_cancellation_that_timed_out(admin, gateway):
     assert second["cancellation_reason"] == "waitlist_cancelled"
 
 
+async def test_second_request_after_a_refusal_reaches_the_supplier(admin, gateway):
+    order, headers = await join_waitlist(admin), create_idempotency_header()
+    gateway.modes.write = "reject"
+    await post_waitlist_cancellation(admin, order, headers)
+    gateway.modes.write = "normal"
+
+    assert (await post_waitlist_cancellation(admin, order, headers)).json()["status"] == "cancelled"
+
+
+async def test_cancellation_that_never_arrived_is_repeated_until_it_is_settled(server, admin, gateway):
+    gateway.modes.waitlist_delay_seconds = None
+    order = await join_waitlist(admin)
+    gateway.modes.write, gateway.timeout_seconds = "timeout_before_booking", 0
+    await post_waitlist_cancellation(admin, order)
+    for _ in range(3):
+        assert (await sync_order(server, admin, order, minutes=1))["is_cancelling_waitlist"]
+    gateway.modes.write = "normal"
+
+    for _ in range(2):
+        order = await sync_order(server, admin, order, minutes=1)
+
+    assert order["cancellation_reason"] == "waitlist_cancelled"
+    assert await list_notification_titles(admin) == ["Your cancellation is complete"]
+
+
 async def test_cancellation_that_never_arrived_does_not_block_the_confirmation(server, admin, gateway):
     order = await join_waitlist(admin)
     gateway.modes.write, gateway.timeout_seconds = "timeout_before_booking", 0

@@ -25,6 +25,17 @@ async def test_search_matches_the_reference_the_traveller_and_either_title(admin
         assert await list_ids(admin, PATH, search=search) == [flight["id"]], search
 
 
+@pytest.mark.parametrize("search", ["Shanghai", "上海"])
+async def test_search_matches_the_city_of_a_hotel(admin, orders, search):
+    assert await list_ids(admin, PATH, search=search, type="hotel") == [orders["room"]["id"]]
+
+
+async def test_search_matches_the_suppliers_confirmation_number(admin, orders):
+    search = orders["flight"]["booking"]["confirmation_number"]
+
+    assert await list_ids(admin, PATH, search=search) == [orders["flight"]["id"]]
+
+
 @pytest.mark.parametrize("search", ["colleague beijing", "%"])
 async def test_search_requires_every_word_literally(admin, orders, search):
     assert await list_ids(admin, PATH, search=search) == []

@@ -9,17 +9,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.cities.distances import compute_distance_metres
 from farelane.companies.models import User
 from farelane.policies.agreements import get_agreement_codes
-from farelane.policies.schemas import Verdict
+from farelane.policies.schemas import DuplicateViolation, Verdict
 from farelane.policies.verdicts import apply_limit, get_budget_violations
 from farelane.runtime import Runtime
-from farelane.suppliers.details import Details, HotelDetails, MealDetails, TrainDetails, TravelType
+from farelane.suppliers.details import Details, HotelDetails, LegDetails, MealDetails, TrainDetails
 from farelane.suppliers.schemas import RateType, SupplierOffer
 from farelane.travel.checkout.errors import NoAlternativeError
 from farelane.travel.checkout.schemas import AlternativeQuote
 from farelane.travel.checkout.terms import OrderTerms
 from farelane.travel.offers.store import StoredOffer, list_sibling_offers, requote_offer
 from farelane.travel.orders.models import Alternative
-from farelane.travel.orders.overlaps import is_overlapping, list_held_trains
+from farelane.travel.orders.overlaps import is_overlapping, list_held_services
 from farelane.travel.orders.queries import find_open_suggestion, get_managed_order
 from farelane.travel.orders.rules import is_on_sale
 
@@ -85,7 +85,8 @@ async def find_alternative(
 ) -> Alternative | None:
     """For a booking of one order, select among the offers of its search that the traveller could order."""
     view, traveller = all_terms[0].view, all_terms[0].traveller
-    if len(all_terms) > 1 or view.verdict.in_policy:
+    is_duplicate = any(isinstance(item, DuplicateViolation) for item in view.verdict.violations)
+    if len(all_terms) > 1 or view.verdict.in_policy or is_duplicate:
         return None
     details = view.offer.details
     agreement_codes = await get_agreement_codes(
@@ -94,18 +95,18 @@ async def find_alternative(
         travel_type=details.type,
         travel_date=details.starts_at.date(),
     )
-    held_trains = (
-        await list_held_trains(
-            session, user_id=traveller.employee.id, guest_id=traveller.guest_id, ends_after=now
+    held_legs = (
+        await list_held_services(
+            session, details.type, user_id=traveller.employee.id, guest_id=traveller.guest_id, ends_after=now
         )
-        if details.type is TravelType.TRAIN
+        if isinstance(details, LegDetails)
         else []
     )
     candidates = [
         stored
         for stored in await list_sibling_offers(session, user=booker, offer_id=view.id)
         if (stored.offer.rate_type is not RateType.AGREEMENT or stored.offer.supplier.id in agreement_codes)
-        and not any(is_overlapping(held, stored.offer.details) for _, held in held_trains)
+        and not any(is_overlapping(held.details, stored.offer.details) for held in held_legs)
     ]
     return select_alternative(view.offer, view.verdict, candidates, now=now)
 

@@ -90,7 +90,9 @@ async def create_order(
     except OfferExpiredError as error:
         error.attachments["checkout"] = error.checkout.orders[0]
         raise
-    return await get_order_detail(session, viewer=user, order_id=booking_id, now=runtime.get_now())
+    return await get_order_detail(
+        session, runtime.settings, viewer=user, order_id=booking_id, now=runtime.get_now()
+    )
 
 
 @router.post("/orders/{order_id}/alternative-quote")

@@ -100,7 +100,7 @@ async def end_as_repriced(
         for locked in locked_orders:
             locked.order.set_status(OrderStatus.REPRICED)
             locked.order.trip_id = None
-            accounting.set_spent_points(locked, 0)
+            await accounting.set_spent_points(locked, 0)
         await release_idempotency_key(session, idempotency, user_id=booker.id, resource_id=booking_id)
     return True
 

@@ -20,12 +20,12 @@ from farelane.travel.checkout.items import load_items
 from farelane.travel.checkout.schemas import BookingForm, BookingItem
 from farelane.travel.checkout.terms import OrderTerms, list_order_terms
 from farelane.travel.fulfilment import accounting
-from farelane.travel.fulfilment.errors import InactiveTravellerError, ReasonRequiredError
+from farelane.travel.fulfilment.eligibility import find_refusal
+from farelane.travel.fulfilment.errors import ReasonRequiredError
 from farelane.travel.fulfilment.locked_order import LockedOrder, record_history
 from farelane.travel.fulfilment.on_behalf import capture_offer, report_action_on_behalf
 from farelane.travel.fulfilment.operations import SupplierCall, prepare_booking_call
 from farelane.travel.fulfilment.pending_approval import request_order_approvals
-from farelane.travel.offers.eligibility import BookingBlockedError
 from farelane.travel.orders.models import Booking, HistoryEntryKind, Order
 from farelane.travel.orders.shared_rooms import ROOM_GUEST_COUNT
 from farelane.travel.orders.statuses import OrderStatus
@@ -52,15 +52,11 @@ def is_stale(terms: OrderTerms, shown: BookingItem, *, now: datetime) -> bool:
 
 def require_acceptable_terms(all_terms: list[OrderTerms], form: BookingForm, *, now: datetime) -> None:
     for terms in all_terms:
-        if not terms.traveller.employee.is_active:
-            raise InactiveTravellerError(name=terms.traveller.employee.name)
         if is_stale(terms, form.items[terms.item.index], now=now):
             raise StaleOfferError(terms.item.stored.id)
     for terms in all_terms:
-        if terms.blocker:
-            raise BookingBlockedError(terms.blocker)
-        if terms.conflict:
-            raise terms.conflict
+        if refusal := find_refusal(terms.traveller.employee, terms.blocker, terms.conflict):
+            raise refusal
     spendable_points = sum(terms.spendable_points for terms in all_terms)
     if form.points_spent > spendable_points:
         raise TooManyPointsError(count=spendable_points)
@@ -141,7 +137,7 @@ async def submit_booking(
             open_room_id = None if open_room_id else order.id
         session.add(order)
         locked = LockedOrder(session, order, terms.traveller.employee, now)
-        accounting.set_spent_points(locked, min(unspent_points, terms.spendable_points))
+        await accounting.set_spent_points(locked, min(unspent_points, terms.spendable_points))
         unspent_points -= order.points_spent
         await record_history(locked, HistoryEntryKind.SUBMITTED, actor=booker, comment=order.policy_reason)
         report_action_on_behalf(

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import CostCentre, User
 from farelane.points.rules import calculate_spendable_points
-from farelane.policies.verdicts import add_budget_violations, apply_limit
+from farelane.policies.verdicts import add_violations, apply_limit
 from farelane.profiles.passengers import PassengerDetails, select_passenger_details
 from farelane.settings import Settings
 from farelane.suppliers.details import LegDetails, SeatAvailability, TravelType, get_availability
@@ -20,6 +20,7 @@ from farelane.travel.offers.eligibility import Eligibility, check_offer_eligibil
 from farelane.travel.offers.schemas import Blocker, OfferView
 from farelane.travel.offers.transfers import find_missed_connection
 from farelane.travel.offers.views import build_offer_view
+from farelane.travel.orders.duplicates import list_duplicate_violations, list_held_rooms_or_rides
 from farelane.travel.orders.overlaps import ScheduleConflictError, find_overlap
 from farelane.travel.orders.shared_rooms import build_offer_share, build_room_limit, build_share_limit
 from farelane.travel.orders.transfer_legs import find_remaining_leg
@@ -128,6 +129,21 @@ def block_misordered_legs(all_terms: list[OrderTerms], items: list[Item]) -> Non
             terms.blocker = Blocker.DEPARTS_BEFORE_ARRIVAL
 
 
+async def apply_duplicate_rule(session: AsyncSession, all_terms: list[OrderTerms], *, now: datetime) -> None:
+    for index, terms in enumerate(all_terms):
+        if terms.blocker is Blocker.SHARED_TRIP_REQUIRED:
+            continue
+        traveller, details = terms.traveller, terms.item.details
+        held_services = await list_held_rooms_or_rides(
+            session, details.type, user_id=traveller.employee.id, guest_id=traveller.guest_id, now=now
+        )
+        earlier_items = [
+            earlier.item.details for earlier in all_terms[:index] if earlier.traveller is traveller
+        ]
+        violations = list_duplicate_violations(details, held_services, earlier_items)
+        terms.view.verdict = add_violations(terms.view.verdict, violations)
+
+
 async def apply_budgets(
     session: AsyncSession, all_terms: list[OrderTerms], *, now: datetime, for_update: bool
 ) -> None:
@@ -143,7 +159,7 @@ async def apply_budgets(
             session, cost_centre_id, amount_fen=amount_fen, now=now, for_update=for_update
         )
         for view in views:
-            view.verdict = add_budget_violations(view.verdict, violations)
+            view.verdict = add_violations(view.verdict, violations)
 
 
 def mark_waiting_orders(all_terms: list[OrderTerms]) -> None:
@@ -194,6 +210,7 @@ async def list_order_terms(
         if item.shares_room:
             share_rooms([terms for terms in all_terms if terms.item is item])
     block_misordered_legs(all_terms, items)
+    await apply_duplicate_rule(session, all_terms, now=now)
     await apply_budgets(session, all_terms, now=now, for_update=for_update)
     mark_waiting_orders(all_terms)
     apply_points(all_terms, booker=booker)

@@ -1,11 +1,17 @@
 """The only writer of ledger entries and points transactions."""
 
+from dataclasses import replace
+
+from sqlalchemy import select
+
 from farelane.ledger.models import EntryKind, LedgerEntry
 from farelane.points.models import PointsKind, PointsTransaction
-from farelane.points.rules import calculate_earned_points, calculate_spendable_points
+from farelane.points.rules import calculate_shortfall, calculate_spendable_points
 from farelane.policies.schemas import Verdict
+from farelane.policies.verdicts import reevaluate_offer
 from farelane.suppliers.schemas import SupplierOffer
-from farelane.travel.fulfilment.locked_order import LockedOrder
+from farelane.travel.fulfilment.locked_order import LockedOrder, record_history
+from farelane.travel.orders.models import HistoryEntryKind, Order
 
 
 def post_entry(locked: LockedOrder, kind: EntryKind, amount_fen: int) -> None:
@@ -40,31 +46,59 @@ def post_points(locked: LockedOrder, kind: PointsKind, delta: int) -> None:
     )
 
 
+def charge_back_points(locked: LockedOrder, points: int) -> None:
+    """A negative `points` settles an earlier chargeback."""
+    locked.order.points_charged_back += points
+    post_entry(locked, EntryKind.POINTS_REDEMPTION, points)
+
+
 def set_earned_points(locked: LockedOrder, points: int) -> None:
-    """A guest's order earns none."""
+    """A guest's order earns none. What the balance lacks for a reversal is charged back."""
     if locked.order.guest_id:
         return
     delta = points - locked.order.points_earned
-    post_points(locked, PointsKind.EARN if delta > 0 else PointsKind.REVERSE, delta)
+    shortfall = calculate_shortfall(balance=locked.traveller.points_balance, reversed_points=-delta)
+    post_points(locked, PointsKind.EARN if delta > 0 else PointsKind.REVERSE, delta + shortfall)
+    charge_back_points(locked, shortfall)
     locked.order.points_earned = points
 
 
-def set_spent_points(locked: LockedOrder, points: int) -> None:
+async def settle_chargebacks(locked: LockedOrder, returned_points: int) -> None:
+    """Returned points no longer pay for anything, so they complete the reversals that were charged back."""
+    statement = select(Order).where(Order.user_id == locked.traveller.id, Order.points_charged_back > 0)
+    for order in (await locked.session.scalars(statement.order_by(Order.id))).all():
+        points = min(returned_points, order.points_charged_back)
+        if points == 0:
+            return
+        returned_points -= points
+        charged = replace(locked, order=order)
+        post_points(charged, PointsKind.REVERSE, -points)
+        charge_back_points(charged, -points)
+        await record_history(charged, HistoryEntryKind.CHARGEBACK_SETTLED)
+
+
+async def set_spent_points(locked: LockedOrder, points: int) -> None:
     delta = locked.order.points_spent - points
     post_points(locked, PointsKind.SPEND if delta < 0 else PointsKind.REVERSE, delta)
     # The redemption reaches the ledger with the charge. Before that there is no entry to adjust.
     if locked.order.confirmed_at:
         post_entry(locked, EntryKind.POINTS_REDEMPTION, delta)
     locked.order.points_spent = points
+    if delta > 0:
+        await settle_chargebacks(locked, delta)
 
 
-def reprice_order(locked: LockedOrder, offer: SupplierOffer, verdict: Verdict) -> None:
-    """Replace the offer, and return the spent points that exceed half of its price."""
+async def return_excess_points(locked: LockedOrder) -> None:
+    """Return the spent points that exceed half of the order's new price."""
     order = locked.order
-    order.set_offer(offer, verdict)
-    set_spent_points(
+    await set_spent_points(
         locked, calculate_spendable_points(balance=order.points_spent, price_fen=order.price_fen)
     )
+
+
+async def reprice_order(locked: LockedOrder, offer: SupplierOffer, verdict: Verdict) -> None:
+    locked.order.set_offer(offer, verdict)
+    await return_excess_points(locked)
 
 
 def post_charge(locked: LockedOrder) -> None:
@@ -75,26 +109,26 @@ def post_charge(locked: LockedOrder) -> None:
     set_earned_points(locked, order.verdict.points)
 
 
-def post_change(locked: LockedOrder, offer: SupplierOffer, verdict: Verdict, *, fee_fen: int) -> None:
+async def post_change(locked: LockedOrder, offer: SupplierOffer, verdict: Verdict, *, fee_fen: int) -> None:
     post_entry(locked, EntryKind.FARE_DIFFERENCE, offer.price_fen - locked.order.price_fen)
     post_entry(locked, EntryKind.SUPPLIER_FEE, fee_fen)
-    reprice_order(locked, offer, verdict)
+    await reprice_order(locked, offer, verdict)
     set_earned_points(locked, verdict.points)
 
 
-def post_final_fare(locked: LockedOrder, fare_fen: int) -> None:
-    """The verdict stays that of the quote. Only the price and the points follow `fare_fen`."""
+async def post_final_fare(locked: LockedOrder, fare_fen: int) -> None:
+    """The offer keeps the quote. The price, the verdict and the points follow `fare_fen`."""
     order = locked.order
     post_entry(locked, EntryKind.FARE_DIFFERENCE, fare_fen - order.price_fen)
-    order.price_fen = fare_fen
+    final_offer = order.offer.model_copy(update={"price_fen": fare_fen})
+    order.set_cost(final_offer, reevaluate_offer(order.verdict, final_offer))
     order.lowest_price_fen = min(order.lowest_price_fen, fare_fen)
-    set_spent_points(locked, calculate_spendable_points(balance=order.points_spent, price_fen=fare_fen))
-    if order.in_policy:
-        set_earned_points(locked, calculate_earned_points(cap_fen=order.cap_fen, price_fen=fare_fen))
+    await return_excess_points(locked)
+    set_earned_points(locked, order.verdict.points)
 
 
-def post_refund(locked: LockedOrder, *, fee_fen: int) -> None:
+async def post_refund(locked: LockedOrder, *, fee_fen: int) -> None:
     post_entry(locked, EntryKind.REFUND, -locked.order.price_fen)
     post_entry(locked, EntryKind.SUPPLIER_FEE, fee_fen)
-    set_spent_points(locked, 0)
+    await set_spent_points(locked, 0)
     set_earned_points(locked, 0)

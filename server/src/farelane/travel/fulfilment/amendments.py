@@ -81,17 +81,25 @@ async def accept_quote(locked: LockedOrder, *, quote_id: UUID, kind: AmendmentKi
     return amendment
 
 
+async def release_refused_request(
+    runtime: Runtime, idempotency: IdempotentRequest, *, user: User, order_id: UUID
+) -> None:
+    async with runtime.sessions.begin() as session:
+        await release_idempotency_key(session, idempotency, user_id=user.id, resource_id=order_id)
+
+
 async def raise_if_quote_was_stale(
     runtime: Runtime, quote_id: UUID, *, user: User, idempotency: IdempotentRequest
 ) -> None:
-    """The supplier can reject the amounts of a submitted quote before its `expires_at`."""
+    """The supplier can reject the amounts of a submitted quote before its `expires_at`.
+
+    Any refusal releases the key, so that the next request reaches the supplier.
+    """
     async with runtime.read_sessions() as session:
         amendment = await session.get_one(Amendment, quote_id)
+    if amendment.failure_reason:
+        await release_refused_request(runtime, idempotency, user=user, order_id=amendment.order_id)
     if amendment.failure_reason in STALE_QUOTE_REASONS:
-        async with runtime.sessions.begin() as session:
-            await release_idempotency_key(
-                session, idempotency, user_id=user.id, resource_id=amendment.order_id
-            )
         raise StaleQuoteError(amendment)
 
 

@@ -9,15 +9,18 @@ from sqlalchemy import select
 from farelane.approvals.models import Approval
 from farelane.approvals.service import list_pending_approvals
 from farelane.companies.models import User
-from farelane.policies.queries import get_user_policy
+from farelane.core.encryption import encrypt_model
 from farelane.policies.schemas import Verdict, Violation
 from farelane.policies.verdicts import reevaluate_offer
+from farelane.profiles.models import Guest
+from farelane.profiles.passengers import select_passenger_details
 from farelane.runtime import Runtime
+from farelane.settings import Settings
 from farelane.supplier_calls import call_supplier
 from farelane.suppliers.details import SeatAvailability, get_availability
 from farelane.suppliers.schemas import Rejection, RejectionReason, SupplierOffer
 from farelane.travel.fulfilment import accounting, outcomes
-from farelane.travel.fulfilment.errors import InactiveTravellerError, RequiredTripCancelledError
+from farelane.travel.fulfilment.errors import MissingDocumentError
 from farelane.travel.fulfilment.locked_order import (
     LockedOrder,
     list_locked_orders,
@@ -30,7 +33,6 @@ from farelane.travel.orders.models import HistoryEntryKind, Order
 from farelane.travel.orders.shared_rooms import get_order_share
 from farelane.travel.orders.statuses import OrderStatus
 from farelane.travel.orders.transfer_legs import is_other_leg
-from farelane.travel.trips.models import Trip, TripStatus
 
 
 @dataclass(frozen=True)
@@ -91,15 +93,14 @@ async def reprice_orders(runtime: Runtime, approval_id: UUID) -> RepricedOrders:
     return RepricedOrders(result_by_order_id, amount_fen, merge_violations(verdicts))
 
 
-async def require_eligible_order(locked: LockedOrder) -> None:
-    """While an order waits for approval, its traveller can be deactivated and its trip can be cancelled."""
-    if not locked.traveller.is_active:
-        raise InactiveTravellerError(name=locked.traveller.name)
-    trip = await locked.session.get(Trip, locked.order.trip_id) if locked.order.trip_id else None
-    if trip and trip.status is TripStatus.CANCELLED:
-        rules = await get_user_policy(locked.session, locked.traveller)
-        if rules.requires_request(locked.order.type):
-            raise RequiredTripCancelledError
+async def refresh_passenger(settings: Settings, locked: LockedOrder) -> None:
+    """The passenger can correct their document while the order waits."""
+    order = locked.order
+    holder = await locked.session.get_one(Guest, order.guest_id) if order.guest_id else locked.traveller
+    passenger = select_passenger_details(settings, holder, order.offer.details)
+    if not passenger.is_complete:
+        raise MissingDocumentError(name=holder.name)
+    order.encrypted_passenger = encrypt_model(settings, passenger.build_passenger())
 
 
 async def has_pending_approval(room: list[LockedOrder], *, decided_id: UUID) -> bool:
@@ -107,9 +108,9 @@ async def has_pending_approval(room: list[LockedOrder], *, decided_id: UUID) -> 
     return bool(other_ids and await list_pending_approvals(room[0].session, Approval.id.in_(other_ids)))
 
 
-def start_processing(locked: LockedOrder, offer: SupplierOffer) -> None:
+async def start_processing(locked: LockedOrder, offer: SupplierOffer) -> None:
     order = locked.order
-    accounting.reprice_order(locked, *reevaluate_order(order, offer))
+    await accounting.reprice_order(locked, *reevaluate_order(order, offer))
     order.lowest_price_fen = min(order.lowest_price_fen, order.price_fen)
     order.set_status(OrderStatus.PROCESSING)
 
@@ -120,7 +121,6 @@ async def book_approved_orders(
     """A room whose guests have different approvals is booked by the last of them."""
     locked_orders = await list_locked_orders(first, Order.approval_id == approval.id)
     for locked in locked_orders:
-        await require_eligible_order(locked)
         await record_history(locked, HistoryEntryKind.APPROVED, actor=decider, comment=approval.comment)
     calls = []
     for locked in locked_orders:
@@ -134,7 +134,8 @@ async def book_approved_orders(
             if isinstance(result, Rejection):
                 await outcomes.fail_booking(share, result.reason)
             else:
-                start_processing(share, result)
+                await refresh_passenger(runtime.settings, share)
+                await start_processing(share, result)
         if not isinstance(result, Rejection):
             calls.append(prepare_booking_call(runtime, room))
     return calls

@@ -1,3 +1,4 @@
+from datetime import datetime
 from functools import partial
 from uuid import UUID
 
@@ -10,10 +11,11 @@ from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField
 from farelane.companies.models import User
 from farelane.core.idempotency import IdempotentRequest
-from farelane.policies.schemas import FlightContext
+from farelane.policies.schemas import FlightContext, TravelPolicy, Verdict, Violation
 from farelane.policies.verdicts import build_change_verdict, evaluate_offer
 from farelane.runtime import Runtime
 from farelane.supplier_calls import call_supplier, require_accepted
+from farelane.suppliers.details import Details, HotelDetails
 from farelane.suppliers.schemas import SupplierOffer
 from farelane.travel.budgets.checks import list_budget_violations
 from farelane.travel.fulfilment.amendments import (
@@ -24,6 +26,7 @@ from farelane.travel.fulfilment.amendments import (
     raise_if_quote_was_stale,
     store_quote,
 )
+from farelane.travel.fulfilment.eligibility import check_order_eligibility, find_refusal
 from farelane.travel.fulfilment.errors import (
     IncompatibleChangeError,
     QuoteExpiredError,
@@ -34,25 +37,57 @@ from farelane.travel.fulfilment.on_behalf import capture_offer, report_action_on
 from farelane.travel.fulfilment.operations import SupplierCall, prepare_amendment_call
 from farelane.travel.fulfilment.pending_approval import request_change_approval, require_policy_reason
 from farelane.travel.fulfilment.schemas import ChangeForm, ChangeQuoteView
-from farelane.travel.offers.eligibility import BookingBlockedError, check_offer_eligibility
 from farelane.travel.offers.store import get_stored_offer
-from farelane.travel.offers.transfers import find_missed_connection
+from farelane.travel.orders.duplicates import list_duplicate_violations, list_held_rooms_or_rides
 from farelane.travel.orders.models import AmendmentKind, ChangeTerms, HistoryEntryKind, Order
-from farelane.travel.orders.overlaps import find_overlap
 from farelane.travel.orders.rules import calculate_change_total
 from farelane.travel.orders.statuses import AmendmentStatus
-from farelane.travel.orders.transfer_legs import find_active_other_leg
+from farelane.travel.trips.models import Trip, TripStatus
 
 
-async def require_no_conflict(session: AsyncSession, order: Order, offer: SupplierOffer) -> None:
-    """Refuse a change to an `offer` that misses the order's other leg or overlaps another order."""
-    conflict = find_missed_connection(
-        offer, await find_active_other_leg(session, order)
-    ) or await find_overlap(
-        session, offer.details, user_id=order.user_id, guest_id=order.guest_id, changed_order_id=order.id
+async def evaluate_change(
+    session: AsyncSession,
+    order: Order,
+    offer: SupplierOffer,
+    rules: TravelPolicy,
+    *,
+    fee_fen: int,
+    flight_context: FlightContext | None,
+    now: datetime,
+    for_update: bool,
+) -> Verdict:
+    """Judge what `order` costs after changing to `offer`, with the fees of this and its earlier changes."""
+    held_services = await list_held_rooms_or_rides(
+        session,
+        order.type,
+        user_id=order.user_id,
+        guest_id=order.guest_id,
+        now=now,
+        changed_order_id=order.id,
     )
-    if conflict:
-        raise conflict
+    extra_fen = fee_fen + offer.price_fen - order.price_fen
+    violations: list[Violation] = [
+        *list_duplicate_violations(offer.details, held_services),
+        *await list_budget_violations(
+            session, order.cost_centre_id, amount_fen=extra_fen, now=now, for_update=for_update
+        ),
+    ]
+    verdict = evaluate_offer(rules, offer, flight_context=flight_context, fees_fen=order.fees_fen + fee_fen)
+    return build_change_verdict(verdict, violations, previous=order.verdict)
+
+
+async def find_trip_after_change(
+    session: AsyncSession, order: Order, covering_trip: Trip | None
+) -> Trip | None:
+    """An order stays on its trip. Only one without an approved trip moves to the trip that covers it."""
+    trip = await session.get(Trip, order.trip_id) if order.trip_id else None
+    return trip if trip and trip.status is TripStatus.APPROVED else covering_trip or trip
+
+
+def is_outside_trip(details: Details, trip: Trip) -> bool:
+    """A flight or train belongs to the date of its departure."""
+    end_date = (details.ends_at if isinstance(details, HotelDetails) else details.starts_at).date()
+    return details.starts_at.date() < trip.start_date or end_date > trip.end_date
 
 
 async def quote_change(runtime: Runtime, *, user: User, order_id: UUID, offer_id: str) -> ChangeQuoteView:
@@ -88,21 +123,22 @@ async def fetch_change_quote(
     )
     quote = require_accepted(result)
     async with runtime.read_sessions() as session:
-        await require_no_conflict(session, order, quote.offer)
-        eligibility = await check_offer_eligibility(
-            session, user=order.traveller, details=quote.offer.details, is_guest=order.guest_id is not None
+        eligibility, conflict = await check_order_eligibility(
+            session, order, quote.offer, employee=order.traveller
         )
-        budget_violations = await list_budget_violations(
+        # The review shows a blocker, with the way to remove it.
+        if refusal := find_refusal(order.traveller, None, conflict):
+            raise refusal
+        trip = await find_trip_after_change(session, order, eligibility.trip)
+        verdict = await evaluate_change(
             session,
-            order.cost_centre_id,
-            amount_fen=calculate_change_total(order, quote),
+            order,
+            quote.offer,
+            eligibility.rules,
+            fee_fen=quote.fee_fen,
+            flight_context=flight_context,
             now=runtime.get_now(),
             for_update=False,
-        )
-        verdict = build_change_verdict(
-            evaluate_offer(eligibility.rules, quote.offer, flight_context=flight_context),
-            budget_violations,
-            previous=order.verdict,
         )
         steps = (
             []
@@ -120,7 +156,7 @@ async def fetch_change_quote(
         verdict=verdict,
         fare_difference_fen=quote.offer.price_fen - order.price_fen,
         lowest_price_fen=lowest_price_fen,
-        trip_id=eligibility.trip.id if eligibility.trip else None,
+        trip_id=trip.id if trip else None,
         policy_reason="",
     )
     amendment = await store_quote(runtime, order, quote, change=change)
@@ -131,6 +167,7 @@ async def fetch_change_quote(
         total_fen=amendment.total_fen,
         expires_at=amendment.expires_at,
         blocker=eligibility.blocker,
+        exceeded_trip=trip if trip and is_outside_trip(quote.offer.details, trip) else None,
         assignees=list_pending_assignees(steps),
     )
 
@@ -141,32 +178,28 @@ async def submit_change(
     """Check the change against the current policy and trips. Return None if it waits for approval."""
     amendment = await accept_quote(locked, quote_id=form.quote_id, kind=AmendmentKind.CHANGE)
     change = amendment.get_change()
-    await require_no_conflict(locked.session, locked.order, change.offer)
-    eligibility = await check_offer_eligibility(
-        locked.session,
-        user=locked.traveller,
-        details=change.offer.details,
-        is_guest=locked.order.guest_id is not None,
+    session, order = locked.session, locked.order
+    eligibility, conflict = await check_order_eligibility(
+        session, order, change.offer, employee=locked.traveller
     )
-    if eligibility.blocker:
-        raise BookingBlockedError(eligibility.blocker)
-    budget_violations = await list_budget_violations(
-        locked.session,
-        locked.order.cost_centre_id,
-        amount_fen=amendment.total_fen,
+    if refusal := find_refusal(locked.traveller, eligibility.blocker, conflict):
+        raise refusal
+    trip = await find_trip_after_change(session, order, eligibility.trip)
+    verdict = await evaluate_change(
+        session,
+        order,
+        change.offer,
+        eligibility.rules,
+        fee_fen=amendment.fee_fen,
+        flight_context=change.verdict.flight_context,
         now=locked.now,
         for_update=True,
-    )
-    verdict = build_change_verdict(
-        evaluate_offer(eligibility.rules, change.offer, flight_context=change.verdict.flight_context),
-        budget_violations,
-        previous=locked.order.verdict,
     )
     policy_reason = require_policy_reason(verdict, form.policy_reason)
     amendment.change = change.model_copy(
         update={
             "verdict": verdict,
-            "trip_id": eligibility.trip.id if eligibility.trip else None,
+            "trip_id": trip.id if trip else None,
             "policy_reason": policy_reason,
         }
     )

@@ -9,8 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.approvals.models import Approval, ApprovalStatus
 from farelane.approvals.queries import find_latest_progress
 from farelane.companies.models import User
+from farelane.core.encryption import decrypt_model
 from farelane.core.errors import require_found
 from farelane.ledger.queries import list_ledger_entries
+from farelane.profiles.schemas import MaskedDocument
+from farelane.profiles.traveller_details import StoredDocument, mask_document
+from farelane.settings import Settings
+from farelane.suppliers.schemas import Passenger
 from farelane.travel.fulfilment.schemas import OrderDetail
 from farelane.travel.orders.models import Amendment, HistoryEntry, Order
 from farelane.travel.orders.queries import (
@@ -45,8 +50,15 @@ async def is_approval_shared(session: AsyncSession, order: Order) -> bool:
     return order.shared_room_id is not None or bool(await session.scalar(select(other_ids.exists())))
 
 
+def read_masked_document(settings: Settings, order: Order) -> MaskedDocument | None:
+    passenger = decrypt_model(settings, Passenger, order.encrypted_passenger)
+    if passenger.document is None:
+        return None
+    return mask_document(StoredDocument(**dict(passenger.document), legal_name=passenger.name))
+
+
 async def get_order_detail(
-    session: AsyncSession, *, viewer: User, order_id: UUID, now: datetime
+    session: AsyncSession, settings: Settings, *, viewer: User, order_id: UUID, now: datetime
 ) -> OrderDetail:
     latest_approval_id = (
         select(Approval.id).where(build_approval_filter(Order)).order_by(Approval.id.desc()).limit(1)
@@ -83,6 +95,7 @@ async def get_order_detail(
         linked_order=linked_order,
         is_connection_broken=is_connection_broken(order, linked_order),
         is_approval_shared=await is_approval_shared(session, order),
+        document=read_masked_document(settings, order) if can_manage else None,
         roommate_name=roommate_order.passenger_name if roommate_order else None,
         suggested_alternative=await find_open_suggestion(session, order, now=now) if can_manage else None,
     )

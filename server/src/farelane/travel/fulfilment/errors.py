@@ -36,8 +36,16 @@ class InactiveTravellerError(ApiError):
 class RequiredTripCancelledError(ApiError):
     code = "required_trip_cancelled"
     message = LocalizedText(
-        en="This order's trip was cancelled, and your company requires one. You can only reject it.",
-        zh="该订单所属的行程已取消，而企业要求先有出差申请，因此只能驳回。",
+        en="Your company requires an approved trip, and none covers this now. You can only reject it.",
+        zh="企业要求先有出差申请，而目前没有覆盖该订单的行程，因此只能驳回。",
+    )
+
+
+class MissingDocumentError(ApiError):
+    code = "missing_document"
+    message = LocalizedText(
+        en="{name} has removed the ID that this ticket needs. Ask them to add it, or reject the order.",
+        zh="{name} 已删除出票所需的证件，请提醒其补充，或驳回订单。",
     )
 
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 from farelane.due_rows import RowQueue, process_due_batches, process_due_rows
 from farelane.runtime import Runtime
 from farelane.suppliers.details import TravelType
-from farelane.travel.fulfilment.operations import look_up_operation
+from farelane.travel.fulfilment.operations import finish_operation
 from farelane.travel.fulfilment.polling import sync_orders
 from farelane.travel.orders.models import Order, SupplierOperation
 from farelane.travel.orders.statuses import OrderStatus
@@ -38,7 +38,7 @@ OTHER_BOOKINGS = RowQueue(
 
 async def finish_supplier_operations(runtime: Runtime) -> None:
     """Finish the operations that a timeout, a crash or a `pending` answer left open."""
-    await process_due_rows(runtime, OPEN_OPERATIONS, look_up_operation)
+    await process_due_rows(runtime, OPEN_OPERATIONS, finish_operation)
 
 
 async def sync_rides_and_waitlists(runtime: Runtime) -> None:

@@ -76,8 +76,9 @@ async def record_history(
     publish_topic(locked.session, Topic.ORDERS, [locked.traveller.id])
 
 
-def notify_traveller(
+def notify_about_order(
     locked: LockedOrder,
+    recipients: list[User],
     kind: NotificationKind,
     *,
     title: LocalizedText,
@@ -93,4 +94,15 @@ def notify_traveller(
         target_id=locked.order.id,
         is_routine=is_routine,
     )
-    notify_users(locked.session, [locked.traveller], content, now=locked.now)
+    notify_users(locked.session, recipients, content, now=locked.now)
+
+
+def notify_traveller(
+    locked: LockedOrder,
+    kind: NotificationKind,
+    *,
+    title: LocalizedText,
+    detail: LocalizedText,
+    is_routine: bool = False,
+) -> None:
+    notify_about_order(locked, [locked.traveller], kind, title=title, detail=detail, is_routine=is_routine)

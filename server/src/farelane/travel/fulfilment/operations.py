@@ -32,7 +32,7 @@ from farelane.suppliers.schemas import (
 from farelane.travel.fulfilment import outcomes
 from farelane.travel.fulfilment.locked_order import LockedOrder, list_room_orders, lock_order
 from farelane.travel.orders.models import Amendment, AmendmentKind, Order, SupplierOperation
-from farelane.travel.orders.statuses import AmendmentStatus
+from farelane.travel.orders.statuses import AmendmentStatus, OrderStatus
 
 # Allows for clock skew, and for a write that the gateway started just before its deadline.
 DEADLINE_MARGIN = timedelta(seconds=30)
@@ -124,7 +124,7 @@ async def list_lookup_calls(
     operations = await session.scalars(
         select(SupplierOperation)
         .join(Order, Order.id == SupplierOperation.order_id)
-        .where(order_condition, SupplierOperation.lookup_due_at.is_not(None))
+        .where(order_condition, SupplierOperation.lookup_due_at.is_not(None), ~SupplierOperation.is_queued)
     )
     return [prepare_lookup_call(runtime, operation) for operation in operations]
 
@@ -141,7 +141,7 @@ async def send_calls(runtime: Runtime, calls: list[SupplierCall]) -> list[CallRe
 
 
 async def apply_results(runtime: Runtime, calls: list[SupplierCall], results: list[CallResult]) -> None:
-    """Without a final result an operation stays open, for `look_up_operation` to finish."""
+    """Without a final result an operation stays open, for `finish_operation`."""
     for call, result in zip(calls, results, strict=True):
         if isinstance(result, Success | Rejection):
             await apply_result(runtime, call.operation, result)
@@ -151,10 +151,22 @@ async def execute_calls(runtime: Runtime, calls: list[SupplierCall]) -> None:
     await apply_results(runtime, calls, await send_calls(runtime, calls))
 
 
-async def look_up_operation(runtime: Runtime, operation_id: UUID) -> None:
+async def send_queued_cancellation(runtime: Runtime, operation: SupplierOperation) -> None:
+    async with runtime.sessions.begin() as session:
+        locked = await lock_order(session, operation.order_id, now=runtime.get_now())
+        if not await close_operation(session, operation) or locked.order.status is not OrderStatus.WAITLISTED:
+            return
+        call = prepare_cancellation_call(runtime, locked)
+    await execute_calls(runtime, [call])
+
+
+async def finish_operation(runtime: Runtime, operation_id: UUID) -> None:
     async with runtime.read_sessions() as session:
         operation = await session.get_one(SupplierOperation, operation_id)
-    await execute_calls(runtime, [prepare_lookup_call(runtime, operation)])
+    if operation.is_queued:
+        await send_queued_cancellation(runtime, operation)
+    else:
+        await execute_calls(runtime, [prepare_lookup_call(runtime, operation)])
 
 
 async def look_up_open_operation(runtime: Runtime, order_id: UUID) -> None:

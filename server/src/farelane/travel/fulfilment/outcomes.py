@@ -14,7 +14,7 @@ from farelane.travel.fulfilment.locked_order import (
     notify_traveller,
     record_history,
 )
-from farelane.travel.orders.models import Amendment, AmendmentKind, HistoryEntryKind
+from farelane.travel.orders.models import Amendment, AmendmentKind, HistoryEntryKind, SupplierOperation
 from farelane.travel.orders.shared_rooms import calculate_share
 from farelane.travel.orders.statuses import (
     BOOKED_STATUS_BY_TYPE,
@@ -36,6 +36,12 @@ UNFULFILLED_TITLES = {
     CancellationReason.NO_DRIVER: LocalizedText(en="No driver was found", zh="暂无司机接单"),
 }
 UNFULFILLED_DETAIL = LocalizedText(en="Nothing was charged.", zh="未产生费用。")
+CANCELLED_TITLE = LocalizedText(en="Your cancellation is complete", zh="已取消")
+CANCELLATION_REFUSED_TITLE = LocalizedText(en="Your cancellation was refused", zh="取消未成功")
+CANCELLATION_REFUSED_DETAIL = LocalizedText(
+    en="Open the order to cancel again, or to refund it if it was confirmed first.",
+    zh="请打开订单再次取消；如已确认，可办理退订。",
+)
 REFUNDED_TITLE = LocalizedText(en="Your refund is complete", zh="退订成功")
 CHANGED_TITLE = LocalizedText(en="Your booking was changed", zh="订单变更成功")
 FEE_DETAIL = LocalizedText(en="Supplier fee: {fee}.", zh="手续费 {fee}。")
@@ -68,26 +74,60 @@ async def accept_booking(locked: LockedOrder, booking: Booking) -> None:
     locked.order.booking = booking
     locked.order.sync_due_at = locked.now
     await record_history(locked, HistoryEntryKind.WAITLISTED)
+    if not locked.traveller.is_active:
+        queue_cancellation(locked)
 
 
 async def end_waitlist(locked: LockedOrder, reason: CancellationReason) -> None:
     locked.order.set_status(OrderStatus.CANCELLED)
     locked.order.cancellation_reason = reason
     locked.order.sync_due_at = None
-    accounting.set_spent_points(locked, 0)
+    await accounting.set_spent_points(locked, 0)
     await record_history(locked, HistoryEntryKind(reason))
     if title := UNFULFILLED_TITLES.get(reason):
         notify_traveller(locked, NotificationKind.FAILURE, title=title, detail=UNFULFILLED_DETAIL)
 
 
+def queue_cancellation(locked: LockedOrder) -> None:
+    """Have the job cancel the waitlisted order."""
+    locked.session.add(
+        SupplierOperation(
+            company_id=locked.order.company_id,
+            order_id=locked.order.id,
+            amendment_id=None,
+            is_cancellation=True,
+            is_queued=True,
+            deadline=locked.now,
+            lookup_due_at=locked.now,
+        )
+    )
+
+
 async def finish_waitlist_cancellation(locked: LockedOrder, result: Success | Rejection) -> None:
-    """After a rejection, the next sync finds out whether the supplier confirmed first."""
+    """A request that never arrived is repeated. After a refusal, a sync finds any confirmation."""
+    if locked.order.status is not OrderStatus.WAITLISTED:
+        return
     if isinstance(result, Success):
         locked.order.booking = result.booking
         await end_waitlist(locked, CancellationReason.WAITLIST_CANCELLED)
+        notify_traveller(
+            locked,
+            NotificationKind.INFORMATION,
+            title=CANCELLED_TITLE,
+            detail=UNFULFILLED_DETAIL,
+            is_routine=True,
+        )
+    elif result.reason is RejectionReason.DEADLINE_PASSED:
+        queue_cancellation(locked)
     else:
         locked.order.sync_due_at = locked.now
         publish_topic(locked.session, Topic.ORDERS, [locked.traveller.id])
+        notify_traveller(
+            locked,
+            NotificationKind.FAILURE,
+            title=CANCELLATION_REFUSED_TITLE,
+            detail=CANCELLATION_REFUSED_DETAIL,
+        )
 
 
 async def complete_booking(locked: LockedOrder, booking: Booking) -> None:
@@ -109,7 +149,7 @@ async def complete_booking(locked: LockedOrder, booking: Booking) -> None:
 async def fail_booking(locked: LockedOrder, reason: RejectionReason) -> None:
     locked.order.set_status(OrderStatus.FAILED)
     locked.order.failure_reason = reason
-    accounting.set_spent_points(locked, 0)
+    await accounting.set_spent_points(locked, 0)
     await record_history(locked, HistoryEntryKind.BOOKING_FAILED)
     detail = BOOKING_FAILED_DETAIL.interpolate(reason=REJECTION_MESSAGES[reason])
     notify_traveller(locked, NotificationKind.FAILURE, title=BOOKING_FAILED_TITLE, detail=detail)
@@ -130,7 +170,7 @@ async def complete_amendment(locked: LockedOrder, amendment: Amendment, booking:
 async def complete_refund(locked: LockedOrder, *, fee_fen: int) -> None:
     locked.order.set_status(OrderStatus.REFUNDED)
     locked.order.sync_due_at = None
-    accounting.post_refund(locked, fee_fen=fee_fen)
+    await accounting.post_refund(locked, fee_fen=fee_fen)
     await record_history(locked, HistoryEntryKind.REFUNDED)
     notify_traveller(locked, NotificationKind.INFORMATION, title=REFUNDED_TITLE, detail=describe_fee(fee_fen))
 
@@ -142,11 +182,12 @@ async def complete_change(locked: LockedOrder, amendment: Amendment) -> None:
     order.sync_due_at = locked.now
     order.fee_warning_due_at = locked.now
     order.warned_fee_deadline = None
+    order.is_disruption_dismissed = False
     order.trip_id = change.trip_id
     verdict = keep_budget_exception(change.verdict, previous=order.verdict)
     order.policy_reason = "" if verdict.in_policy else change.policy_reason or order.policy_reason
     order.lowest_price_fen = min(change.lowest_price_fen, change.offer.price_fen)
-    accounting.post_change(locked, change.offer, verdict, fee_fen=amendment.fee_fen)
+    await accounting.post_change(locked, change.offer, verdict, fee_fen=amendment.fee_fen)
     await record_history(locked, HistoryEntryKind.CHANGED)
     detail = describe_fee(amendment.fee_fen)
     notify_traveller(locked, NotificationKind.SUCCESS, title=CHANGED_TITLE, detail=detail)

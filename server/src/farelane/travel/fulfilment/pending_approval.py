@@ -17,7 +17,7 @@ from farelane.notifications.models import NotificationKind
 from farelane.policies.schemas import Verdict, Violation
 from farelane.policies.verdicts import reevaluate_offer
 from farelane.runtime import Runtime
-from farelane.suppliers.details import Details
+from farelane.suppliers.details import CarDetails, Details, MealDetails
 from farelane.suppliers.schemas import ChangeQuote
 from farelane.travel.fulfilment import accounting
 from farelane.travel.fulfilment.errors import NothingToWithdrawError, ReasonRequiredError
@@ -30,11 +30,12 @@ from farelane.travel.fulfilment.locked_order import (
 )
 from farelane.travel.fulfilment.on_behalf import report_action_on_behalf
 from farelane.travel.fulfilment.operations import SupplierCall, prepare_amendment_call
-from farelane.travel.orders.models import Amendment, HistoryEntryKind, Order
+from farelane.travel.orders.models import Amendment, ChangeTerms, HistoryEntryKind, Order
 from farelane.travel.orders.queries import build_approval_filter
+from farelane.travel.orders.rules import find_change_deadline, get_sale_deadline
 from farelane.travel.orders.statuses import AmendmentStatus, CancellationReason, OrderStatus
 
-# How long an approval lasts for a service that has already started, such as tonight's room.
+# How long at least the approval of a ride or a meal lasts.
 IMMEDIATE_SERVICE_TIMEOUT = timedelta(minutes=30)
 
 GROUP_TITLE = LocalizedText(en="{first} and {count} more", zh="{first} 等 {total_count} 个订单")
@@ -74,7 +75,17 @@ async def lock_requester(session: AsyncSession, approval: Approval, *, now: date
 
 
 def calculate_expiry(details: Details, now: datetime) -> datetime:
-    return details.starts_at if details.starts_at > now else now + IMMEDIATE_SERVICE_TIMEOUT
+    if isinstance(details, CarDetails | MealDetails):
+        return max(details.starts_at, now + IMMEDIATE_SERVICE_TIMEOUT)
+    return get_sale_deadline(details)
+
+
+def calculate_change_expiry(order: Order, details: Details, now: datetime) -> datetime:
+    """A supplier can quote a change after the deadline that is known here."""
+    deadline = find_change_deadline(order)
+    if deadline is None or deadline <= now:
+        deadline = now + IMMEDIATE_SERVICE_TIMEOUT
+    return min(deadline, calculate_expiry(details, now))
 
 
 async def request_change_approval(locked: LockedOrder, amendment: Amendment, *, actor: User) -> None:
@@ -90,7 +101,7 @@ async def request_change_approval(locked: LockedOrder, amendment: Amendment, *, 
         amount_fen=amendment.total_fen,
         travel_type=order.type,
         violations=change.verdict.violations,
-        expires_at=calculate_expiry(change.offer.details, locked.now),
+        expires_at=calculate_change_expiry(order, change.offer.details, locked.now),
         created_at=locked.now,
     )
     await open_approval(locked.session, approval, requester=locked.traveller, now=locked.now)
@@ -144,7 +155,7 @@ async def cancel_waiting_order(locked: LockedOrder, approval: Approval, *, actor
     reason, history_kind = ENDINGS[approval.status]
     locked.order.set_status(OrderStatus.CANCELLED)
     locked.order.cancellation_reason = reason
-    accounting.set_spent_points(locked, 0)
+    await accounting.set_spent_points(locked, 0)
     await record_history(locked, history_kind, actor=actor, comment=approval.comment)
     # The approval itself tells its requester of a rejection or an expiry.
     if locked.traveller.id != approval.requester_id and locked.traveller is not actor:
@@ -192,6 +203,10 @@ async def withdraw_pending_approval(locked: LockedOrder, *, actor: User | None) 
         report_action_on_behalf(locked, AuditAction.ORDER_WITHDRAWN, actor=actor)
 
 
+def reevaluate_change(order: Order, change: ChangeTerms, quote: ChangeQuote) -> Verdict:
+    return reevaluate_offer(change.verdict, quote.offer, fees_fen=order.fees_fen + quote.fee_fen)
+
+
 def confirm_approved_change(
     runtime: Runtime, locked: LockedOrder, amendment: Amendment, quote: ChangeQuote
 ) -> SupplierCall:
@@ -201,7 +216,7 @@ def confirm_approved_change(
     amendment.change = change.model_copy(
         update={
             "offer": quote.offer,
-            "verdict": reevaluate_offer(change.verdict, quote.offer),
+            "verdict": reevaluate_change(locked.order, change, quote),
             "fare_difference_fen": quote.offer.price_fen - locked.order.price_fen,
         }
     )

@@ -14,7 +14,7 @@ from farelane.suppliers.schemas import Booking, RideState
 from farelane.travel.fulfilment.locked_order import lock_order
 from farelane.travel.fulfilment.sync import apply_booking, has_news
 from farelane.travel.orders.models import Order
-from farelane.travel.orders.rules import get_ride_status
+from farelane.travel.orders.rules import MAX_DELAY, get_ride_status
 from farelane.travel.orders.statuses import BOOKED_STATUSES, OrderStatus
 
 LIVE_SYNC_INTERVAL = timedelta(seconds=3)
@@ -23,8 +23,6 @@ LIVE_WAITLIST_PERIOD = timedelta(hours=1)
 IMMINENT_PERIOD = timedelta(days=1)
 IMMINENT_SYNC_INTERVAL = timedelta(minutes=1)
 DISTANT_SYNC_INTERVAL = timedelta(minutes=30)
-# A delayed service ends later than scheduled.
-SYNC_PERIOD_AFTER_END = timedelta(hours=12)
 
 
 def get_next_sync_time(order: Order, now: datetime) -> datetime | None:
@@ -34,7 +32,7 @@ def get_next_sync_time(order: Order, now: datetime) -> datetime | None:
         return now + (LIVE_SYNC_INTERVAL if is_recent else IMMINENT_SYNC_INTERVAL)
     if (
         order.status not in BOOKED_STATUSES
-        or now > order.ends_at + SYNC_PERIOD_AFTER_END
+        or now > order.ends_at + MAX_DELAY
         or (ride_status and ride_status.state is RideState.COMPLETED)
     ):
         return None

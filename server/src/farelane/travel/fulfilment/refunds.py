@@ -4,6 +4,7 @@ from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField
 from farelane.companies.models import User
 from farelane.core.idempotency import IdempotentRequest
+from farelane.points.rules import calculate_shortfall
 from farelane.runtime import Runtime
 from farelane.supplier_calls import call_supplier, require_accepted
 from farelane.travel.fulfilment.amendments import (
@@ -34,6 +35,10 @@ async def quote_refund(runtime: Runtime, *, user: User, order_id: UUID) -> Refun
         roommate_order = await find_roommate_order(session, order)
         other_leg = await find_active_other_leg(session, order)
     price_fen = order.price_fen + (roommate_order.price_fen if roommate_order else 0)
+    points_charged_back = calculate_shortfall(
+        balance=order.traveller.points_balance + order.points_spent, reversed_points=order.points_earned
+    )
+    discount_fen = order.points_spent + (roommate_order.points_spent if roommate_order else 0)
     return RefundQuoteView(
         id=amendment.id,
         price_fen=price_fen,
@@ -42,7 +47,9 @@ async def quote_refund(runtime: Runtime, *, user: User, order_id: UUID) -> Refun
         roommate_name=roommate_order.passenger_name if roommate_order else None,
         other_leg_title=other_leg.title if other_leg else None,
         points_returned=order.points_spent,
-        points_reversed=order.points_earned,
+        points_reversed=order.points_earned - points_charged_back,
+        points_charged_back=points_charged_back,
+        cost_change_fen=quote.fee_fen - price_fen + discount_fen + points_charged_back,
         expires_at=quote.expires_at,
     )
 

@@ -32,7 +32,9 @@ company_router = APIRouter(tags=["orders"])
 async def get_order(
     order_id: UUID, user: CurrentUser, session: ReadSession, runtime: AppRuntime
 ) -> OrderDetail:
-    return await get_order_detail(session, viewer=user, order_id=order_id, now=runtime.get_now())
+    return await get_order_detail(
+        session, runtime.settings, viewer=user, order_id=order_id, now=runtime.get_now()
+    )
 
 
 @router.post("/{order_id}/withdraw")

@@ -8,6 +8,7 @@ from farelane.core.errors import ErrorResponse
 from farelane.core.language import LocalizedText
 from farelane.core.schemas import Message, Name, RequestSchema, ResponseSchema
 from farelane.ledger.models import EntryKind
+from farelane.profiles.schemas import MaskedDocument
 from farelane.suppliers.schemas import FeeTier, RejectionReason
 from farelane.travel.offers.schemas import Blocker
 from farelane.travel.orders.models import Alternative, AmendmentKind, ChangeTerms, HistoryEntryKind
@@ -69,6 +70,8 @@ class OrderDetail(OrderView):
     is_cancelling_waitlist: bool
     # The pending approval also covers other orders, which a withdrawal cancels too.
     is_approval_shared: bool
+    # What the ticket is issued on. None unless the viewer may manage the order.
+    document: MaskedDocument | None
     # The other guest of a shared room.
     roommate_name: str | None
     # The other leg of a transfer.
@@ -92,6 +95,10 @@ class RefundQuoteView(ResponseSchema):
     # Spent points that the traveller gets back, and earned points that they lose.
     points_returned: int
     points_reversed: int
+    # Earned points that are already spent, which the company is charged for.
+    points_charged_back: int
+    # What the refund adds to the company's cost. Negative if it gets money back.
+    cost_change_fen: int
     expires_at: datetime
 
 
@@ -102,6 +109,8 @@ class ChangeQuoteView(ResponseSchema):
     # The fee plus the fare difference. Negative if the company gets money back.
     total_fen: int
     blocker: Blocker | None
+    # The order's trip, if the new dates are outside it. The order stays on it.
+    exceeded_trip: TripReference | None
     assignees: list[Person]
     expires_at: datetime
 

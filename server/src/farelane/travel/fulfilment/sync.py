@@ -3,12 +3,12 @@
 from datetime import datetime, timedelta
 
 from farelane.core.language import LocalizedText
-from farelane.core.money import format_fen
 from farelane.core.topics import Topic, publish_topic
 from farelane.notifications.models import NotificationKind
 from farelane.suppliers.details import TravelType
 from farelane.suppliers.schemas import Booking, BookingStatus
 from farelane.travel.fulfilment import accounting, outcomes
+from farelane.travel.fulfilment.final_fare import apply_final_fare, find_new_final_fare
 from farelane.travel.fulfilment.locked_order import LockedOrder, notify_traveller, record_history
 from farelane.travel.fulfilment.pending_approval import withdraw_pending_approval
 from farelane.travel.fulfilment.ride_notices import notify_scheduled_ride_change
@@ -25,9 +25,10 @@ CANCELLED_DETAIL = LocalizedText(
     zh="已全额退款，如仍需出行请重新预订。",
 )
 DEPARTURE_TITLE = LocalizedText(en="Your flight's departure time changed", zh="航班起飞时间有变")
-DEPARTURE_DETAIL = LocalizedText(en="Now expected at {time}, local time.", zh="预计当地时间 {time} 起飞。")
-FINAL_FARE_TITLE = LocalizedText(en="Your final fare differs from the quote", zh="实际车费与预估不同")
-FINAL_FARE_DETAIL = LocalizedText(en="Quoted {quote}, charged {fare}.", zh="预估 {quote}，实付 {fare}。")
+DEPARTURE_DETAIL = LocalizedText(
+    en="Now expected on {time.day} {time:%b} at {time:%H:%M}, local time.",
+    zh="预计当地时间{time.month}月{time.day}日 {time:%H:%M} 起飞。",
+)
 
 
 def get_delay_minutes(booking: Booking | None) -> int:
@@ -37,7 +38,7 @@ def get_delay_minutes(booking: Booking | None) -> int:
 async def cancel_for_supplier(locked: LockedOrder) -> None:
     locked.order.set_status(OrderStatus.CANCELLED)
     locked.order.cancellation_reason = CancellationReason.SUPPLIER_CANCELLED
-    accounting.post_refund(locked, fee_fen=0)
+    await accounting.post_refund(locked, fee_fen=0)
     await record_history(locked, HistoryEntryKind.SUPPLIER_CANCELLED)
     notify_traveller(
         locked, NotificationKind.FAILURE, title=outcomes.SUPPLIER_CANCELLED_TITLE, detail=CANCELLED_DETAIL
@@ -56,7 +57,9 @@ def find_waitlist_ending(order: Order, booking: Booking, now: datetime) -> Cance
 
 
 async def apply_waitlist_state(locked: LockedOrder, booking: Booking) -> None:
-    if await is_cancelling_waitlist(locked.session, locked.order):
+    if booking.status is BookingStatus.CANCELLED and await is_cancelling_waitlist(
+        locked.session, locked.order
+    ):
         # The cancellation's result comes first.
         return
     if booking.status is BookingStatus.CONFIRMED:
@@ -64,22 +67,6 @@ async def apply_waitlist_state(locked: LockedOrder, booking: Booking) -> None:
     elif reason := find_waitlist_ending(locked.order, booking, locked.now):
         locked.order.booking = booking
         await outcomes.end_waitlist(locked, reason)
-
-
-def find_new_final_fare(order: Order) -> int | None:
-    ride_status = get_ride_status(order)
-    fare_fen = ride_status.final_fare_fen if ride_status else None
-    return fare_fen if order.status in BOOKED_STATUSES and fare_fen != order.price_fen else None
-
-
-async def apply_final_fare(locked: LockedOrder) -> None:
-    order = locked.order
-    if (fare_fen := find_new_final_fare(order)) is None:
-        return
-    detail = FINAL_FARE_DETAIL.interpolate(quote=format_fen(order.price_fen), fare=format_fen(fare_fen))
-    accounting.post_final_fare(locked, fare_fen)
-    await record_history(locked, HistoryEntryKind.FARE_ADJUSTED)
-    notify_traveller(locked, NotificationKind.INFORMATION, title=FINAL_FARE_TITLE, detail=detail)
 
 
 async def apply_booking_state(locked: LockedOrder, booking: Booking) -> None:
@@ -101,7 +88,7 @@ async def apply_booking_state(locked: LockedOrder, booking: Booking) -> None:
             await withdraw_pending_approval(locked, actor=None)
         await cancel_for_supplier(locked)
     elif booking.flight_status and get_delay_minutes(booking) != previous_delay_minutes:
-        detail = DEPARTURE_DETAIL.interpolate(time=f"{booking.flight_status.estimated_departure_time:%H:%M}")
+        detail = DEPARTURE_DETAIL.interpolate(time=booking.flight_status.estimated_departure_time)
         notify_traveller(locked, NotificationKind.INFORMATION, title=DEPARTURE_TITLE, detail=detail)
     publish_topic(locked.session, Topic.ORDERS, [order.user_id])
 

@@ -14,7 +14,7 @@ from farelane.core.topics import Topic, publish_topic
 from farelane.runtime import Runtime
 from farelane.supplier_calls import REJECTION_MESSAGES, SupplierRejectedError
 from farelane.suppliers.schemas import RejectionReason
-from farelane.travel.fulfilment.amendments import amend_order
+from farelane.travel.fulfilment.amendments import amend_order, release_refused_request
 from farelane.travel.fulfilment.errors import NotWaitlistedError, WaitlistConfirmedError
 from farelane.travel.fulfilment.locked_order import LockedOrder
 from farelane.travel.fulfilment.on_behalf import report_action_on_behalf
@@ -52,6 +52,7 @@ async def cancel_waitlist(
             order = await session.get_one(Order, order_id)
 
     if order.status is OrderStatus.WAITLISTED:
+        await release_refused_request(runtime, idempotency, user=user, order_id=order_id)
         raise SupplierRejectedError(reason=REJECTION_MESSAGES[RejectionReason.DECLINED])
     if order.status in BOOKED_STATUSES:
         quote = None

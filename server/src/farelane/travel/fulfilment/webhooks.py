@@ -29,6 +29,10 @@ EVENTS_BY_KIND = {
         WebhookEventType.ORDER_CHANGED,
         LocalizedText(en="Final fare recorded", zh="实际车费已更新"),
     ),
+    HistoryEntryKind.CHARGEBACK_SETTLED: (
+        WebhookEventType.ORDER_CHANGED,
+        LocalizedText(en="Points chargeback credited", zh="积分补扣已退回"),
+    ),
     HistoryEntryKind.REFUNDED: (
         WebhookEventType.ORDER_REFUNDED,
         LocalizedText(en="Order refunded", zh="订单已退订"),

@@ -1,5 +1,6 @@
 from farelane.companies.models import User
 from farelane.policies.agreements import get_agreement_codes
+from farelane.policies.verdicts import add_violations
 from farelane.runtime import Runtime
 from farelane.supplier_calls import SupplierUnavailableError
 from farelane.suppliers.details import MealDetails, SeatAvailability, get_availability
@@ -14,6 +15,7 @@ from farelane.travel.offers.supplier_queries import parse_query
 from farelane.travel.offers.supplier_search import OfferFilters, fetch_connections, fetch_offers
 from farelane.travel.offers.transfers import store_transfer
 from farelane.travel.offers.views import apply_change_budget, apply_order_budget, build_offer_view
+from farelane.travel.orders.duplicates import list_duplicate_violations, list_held_rooms_or_rides
 from farelane.travel.orders.queries import get_managed_order
 from farelane.travel.travellers.resolution import get_order_traveller, resolve_travellers
 
@@ -48,10 +50,22 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
             else eligibility.cost_centre
         )
         budget = await find_remaining_budget(session, cost_centre, now=runtime.get_now())
+        # In a group, the checkout shows whose order is a duplicate.
+        held_services = []
+        if len(travellers) == 1 and not group.blocker:
+            held_services = await list_held_rooms_or_rides(
+                session,
+                parameters.type,
+                user_id=travellers[0].employee.id,
+                guest_id=travellers[0].guest_id,
+                now=runtime.get_now(),
+                changed_order_id=parameters.changed_order_id,
+            )
 
     filters = OfferFilters(parameters.origin_station_id, parameters.destination_station_id, earliest_start)
     result = await fetch_offers(runtime, parsed.query, agreement_codes=agreement_codes, filters=filters)
-    offers = sorted(result.offers, key=get_sort_key)
+    held_offer_id = changed_order.offer.id if changed_order else None
+    offers = sorted((offer for offer in result.offers if offer.id != held_offer_id), key=get_sort_key)
     available_offers = [
         offer for offer in offers if get_availability(offer.details) is SeatAvailability.AVAILABLE
     ]
@@ -81,6 +95,9 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
     ]
     for view in views:
         group.adjust_view(view)
+        view.verdict = add_violations(
+            view.verdict, list_duplicate_violations(view.offer.details, held_services)
+        )
         if changed_order:
             apply_change_budget(view, budget, order=changed_order)
         else:

@@ -3,7 +3,7 @@
 from datetime import datetime
 
 from farelane.policies.schemas import TravelPolicy
-from farelane.policies.verdicts import add_budget_violations, build_change_verdict, evaluate_offer
+from farelane.policies.verdicts import add_violations, build_change_verdict, evaluate_offer, reevaluate_offer
 from farelane.suppliers.details import SeatAvailability, TravelType, get_availability
 from farelane.suppliers.schemas import SupplierOffer
 from farelane.travel.budgets.checks import RemainingBudget
@@ -49,12 +49,14 @@ def apply_order_budget(legs: list[OfferView], budget: RemainingBudget | None) ->
         return
     violations = budget.list_violations(sum(leg.company_paid_fen for leg in legs))
     for leg in legs:
-        leg.verdict = add_budget_violations(leg.verdict, violations)
+        leg.verdict = add_violations(leg.verdict, violations)
         if leg.excess_option and budget.list_violations(leg.excess_option.company_paid_fen):
             leg.excess_option.in_policy = False
 
 
 def apply_change_budget(view: OfferView, budget: RemainingBudget | None, *, order: Order) -> None:
-    """Check the fare difference alone, because only the change quote has the supplier's fee."""
+    """Count the fare difference and the earlier changes' fees. Only the quote has this change's fee."""
+    if order.fees_fen:
+        view.verdict = reevaluate_offer(view.verdict, view.offer, fees_fen=order.fees_fen)
     violations = budget.list_violations(view.offer.price_fen - order.price_fen) if budget else []
     view.verdict = build_change_verdict(view.verdict, violations, previous=order.verdict)

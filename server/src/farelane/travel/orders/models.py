@@ -34,9 +34,17 @@ ROUTE_KEY = Computed(
     "(offer #>> '{details,departure,city,id}') || ':' || (offer #>> '{details,arrival,city,id}')",
     persisted=True,
 )
-# The limit keeps the value within the size of an index entry.
+# The title of a stay, ride or meal lacks its city.
+CITY_NAME = (
+    "coalesce(offer #> '{details,hotel}', offer #> '{details,pickup}', offer #> '{details,restaurant}')"
+    " #> '{city,name}'"
+)
+# The limits keep the value within the size of an index entry.
 SEARCH_TEXT = Computed(
-    "lower(reference || ' ' || left(title ->> 'en', 250) || ' ' || left(title ->> 'zh', 250))", persisted=True
+    "lower(reference || ' ' || left(title ->> 'en', 250) || ' ' || left(title ->> 'zh', 250)"
+    " || ' ' || left(coalesce(booking ->> 'confirmation_number', ''), 60)"
+    f" || ' ' || left(coalesce(({CITY_NAME} ->> 'en') || ' ' || ({CITY_NAME} ->> 'zh'), ''), 100))",
+    persisted=True,
 )
 # With these in an index, the search of a company's orders reads neither the table nor its JSON values.
 SEARCH_COLUMNS = ["user_id", "type", "status", "search_text"]
@@ -117,6 +125,8 @@ class Order(TenantRecord, kw_only=True):
     title: Mapped[LocalizedText] = mapped_column(PydanticJson(LocalizedText), init=False)
     # What the company pays before points: without a meal's excess, and a completed ride's final fare.
     price_fen: Mapped[int] = mapped_column(init=False)
+    # The sum of its changes' fees.
+    fees_fen: Mapped[int] = mapped_column(init=False, server_default="0")
     cap_fen: Mapped[int] = mapped_column(init=False)
     in_policy: Mapped[bool] = mapped_column(init=False)
     starts_at: Mapped[datetime] = mapped_column(init=False)
@@ -137,6 +147,8 @@ class Order(TenantRecord, kw_only=True):
     # What the order currently holds: both return to zero when it is refunded, cancelled or fails.
     points_earned: Mapped[int] = mapped_column(default=0)
     points_spent: Mapped[int] = mapped_column(default=0)
+    # Earned points that were spent before they were reversed. The ledger charges one fen for each.
+    points_charged_back: Mapped[int] = mapped_column(default=0, server_default="0")
     cost_centre_id: Mapped[UUID | None]
     cost_centre_name: Mapped[str | None]
     # The traveller's at the time of booking.
@@ -155,6 +167,7 @@ class Order(TenantRecord, kw_only=True):
     fee_warning_due_at: Mapped[datetime | None] = mapped_column(default=None)
     # The latest fee boundary of the current offer that the traveller was warned of.
     warned_fee_deadline: Mapped[datetime | None] = mapped_column(default=None)
+    is_disruption_dismissed: Mapped[bool] = mapped_column(default=False, server_default="false")
     confirmed_at: Mapped[datetime | None] = mapped_column(default=None)
     created_at: Mapped[datetime]
 
@@ -173,16 +186,21 @@ class Order(TenantRecord, kw_only=True):
 
     def set_offer(self, offer: SupplierOffer, verdict: Verdict) -> None:
         self.offer = offer
-        self.verdict = verdict
-        self.policy_input = build_policy_input(offer, verdict.flight_context)
+        self.set_cost(offer, verdict)
         self.type = offer.details.type
         title = offer.details.title
         self.title = GUEST_TITLE.interpolate(title=title, name=self.guest_name) if self.guest_id else title
-        self.price_fen = offer.price_fen - verdict.traveller_paid_fen
-        self.cap_fen = verdict.cap_fen
-        self.in_policy = verdict.in_policy
         self.starts_at = offer.details.starts_at
         self.ends_at = offer.details.ends_at
+
+    def set_cost(self, offer: SupplierOffer, verdict: Verdict) -> None:
+        """For a completed ride, `offer` is the stored one at the final fare."""
+        self.verdict = verdict
+        self.policy_input = build_policy_input(offer, verdict.flight_context, fees_fen=verdict.fees_fen)
+        self.price_fen = offer.price_fen - verdict.traveller_paid_fen
+        self.fees_fen = verdict.fees_fen
+        self.cap_fen = verdict.cap_fen
+        self.in_policy = verdict.in_policy
 
     def set_status(self, status: OrderStatus) -> None:
         if status not in TRANSITIONS[self.status]:
@@ -277,6 +295,8 @@ class SupplierOperation(TenantRecord, kw_only=True):
     amendment_id: Mapped[UUID | None]
     # True for the cancellation of a waitlisted booking.
     is_cancellation: Mapped[bool] = mapped_column(default=False, server_default="false")
+    # True for a cancellation that is yet to be sent. The job replaces it with an operation that it sends.
+    is_queued: Mapped[bool] = mapped_column(default=False, server_default="false")
     deadline: Mapped[datetime]
     # None once the result is applied.
     lookup_due_at: Mapped[datetime | None]
@@ -302,6 +322,7 @@ class HistoryEntryKind(StrEnum):
     CHANGED = "changed"
     CHANGE_FAILED = "change_failed"
     SUPPLIER_CANCELLED = "supplier_cancelled"
+    CHARGEBACK_SETTLED = "chargeback_settled"
 
 
 class HistoryEntry(TenantRecord, kw_only=True):

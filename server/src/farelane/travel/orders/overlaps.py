@@ -1,5 +1,6 @@
-"""A passenger cannot hold two train tickets whose times overlap."""
+"""A passenger cannot hold two flights or trains whose times overlap."""
 
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -35,40 +36,63 @@ class TrainOverlapError(ScheduleConflictError):
     )
 
 
+class FlightOverlapError(ScheduleConflictError):
+    code = "flight_overlap"
+    message = LocalizedText(
+        en="This overlaps your flight {title}, which departs at {departure:%H:%M} on {departure:%Y-%m-%d}.",
+        zh="与你已有的航班行程冲突：{title}，{departure:%Y-%m-%d %H:%M} 起飞。",
+    )
+
+
+OVERLAP_ERRORS = {TravelType.FLIGHT: FlightOverlapError, TravelType.TRAIN: TrainOverlapError}
+
+
+@dataclass(frozen=True)
+class HeldService:
+    order: Order
+    # Those of `order`, or of its open change.
+    details: Details
+
+
 def is_overlapping(first: Details, second: Details) -> bool:
     return first.starts_at < second.ends_at and second.starts_at < first.ends_at
 
 
-async def list_held_trains(
+async def list_held_services(
     session: AsyncSession,
+    travel_type: TravelType,
     *,
     user_id: UUID,
     guest_id: UUID | None,
     ends_after: datetime,
     changed_order_id: UUID | None = None,
-) -> list[tuple[UUID, Details]]:
-    """Return each train with its order's id. Pending orders, waitlists and open changes count."""
+) -> list[HeldService]:
+    """Return the passenger's services of `travel_type`. Flights and trains are one type here.
+
+    Pending orders, waitlists and open changes count.
+    """
+    travel_types = [*OVERLAP_ERRORS] if travel_type in OVERLAP_ERRORS else [travel_type]
     is_open_change = and_(
         Amendment.order_id == Order.id,
         Amendment.kind == AmendmentKind.CHANGE,
         Amendment.status.in_(OPEN_AMENDMENT_STATUSES),
     )
     rows = await session.execute(
-        select(Order.id, Order.offer, Amendment.change)
+        select(Order, Amendment.change)
         .outerjoin(Amendment, is_open_change)
         .where(
             Order.user_id == user_id,
             Order.guest_id.is_not_distinct_from(guest_id),
-            Order.type == TravelType.TRAIN,
+            Order.type.in_(travel_types),
             Order.status.in_(ACTIVE_STATUSES),
             Order.id.is_distinct_from(changed_order_id),
             or_(Order.ends_at > ends_after, Amendment.id.is_not(None)),
         )
     )
     return [
-        (order_id, held.details)
-        for order_id, offer, change in rows
-        for held in ([offer, change.offer] if change else [offer])
+        HeldService(order, offer.details)
+        for order, change in rows
+        for offer in ([order.offer, change.offer] if change else [order.offer])
     ]
 
 
@@ -80,15 +104,16 @@ async def find_overlap(
     guest_id: UUID | None,
     changed_order_id: UUID | None = None,
 ) -> ScheduleConflictError | None:
-    """Return the refusal that names the passenger's train that overlaps `details`."""
-    if details.type is not TravelType.TRAIN:
+    """Return the refusal that names the passenger's flight or train that overlaps `details`."""
+    if details.type not in OVERLAP_ERRORS:
         return None
-    held_trains = await list_held_trains(
+    held_legs = await list_held_services(
         session,
+        details.type,
         user_id=user_id,
         guest_id=guest_id,
         ends_after=details.starts_at,
         changed_order_id=changed_order_id,
     )
-    overlaps = (TrainOverlapError(id_, held) for id_, held in held_trains if is_overlapping(held, details))
-    return next(overlaps, None)
+    held = next((held for held in held_legs if is_overlapping(held.details, details)), None)
+    return OVERLAP_ERRORS[held.details.type](held.order.id, held.details) if held else None

@@ -1,13 +1,21 @@
 from datetime import timedelta
 from uuid import UUID
 
+from farelane.companies.access import list_permitted_users
+from farelane.companies.permissions import Permission
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
 from farelane.due_rows import RowQueue, process_due_rows
 from farelane.notifications.models import NotificationKind
 from farelane.runtime import Runtime
 from farelane.suppliers.details import TravelType
-from farelane.travel.fulfilment.locked_order import LockedOrder, lock_order, notify_traveller
+from farelane.travel.fulfilment.locked_order import (
+    LockedOrder,
+    lock_order,
+    notify_about_order,
+    notify_traveller,
+)
+from farelane.travel.fulfilment.orphaned_orders import is_orphaned
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import find_latest_amendment
 from farelane.travel.orders.statuses import BOOKED_STATUSES, AmendmentStatus
@@ -31,17 +39,22 @@ REFUND_PERIOD_DETAIL = LocalizedText(
     en="Plans changed? Cancel by {deadline}, local time, to get {refund} back. There is no refund later.",
     zh="如行程有变，请在当地时间 {deadline} 前退订，可退 {refund}，此后不可退。",
 )
+ORPHANED_TITLE = LocalizedText(en="A booking to refund loses value soon", zh="待退订单的退款即将减少")
+ORPHANED_DETAIL = LocalizedText(
+    en="{name} may no longer need it. Refund it by {deadline}, local time, to get {refund} back.",
+    zh="{name} 可能不再出行。在当地时间 {deadline} 前退订，可退 {refund}。",
+)
 
 
 async def send_fee_warnings(runtime: Runtime) -> None:
     await process_due_rows(runtime, FEE_WARNINGS, process_fee_warning)
 
 
-def notify_fee_boundary(locked: LockedOrder, boundary: FeeBoundary) -> None:
+async def notify_fee_boundary(locked: LockedOrder, boundary: FeeBoundary) -> None:
     deadline = DEADLINE.interpolate(time=boundary.deadline)
+    refund = format_fen(max(0, locked.order.price_fen - boundary.fee_fen))
     if boundary.next_fee_fen is None:
         title = REFUND_PERIOD_TITLE
-        refund = format_fen(max(0, locked.order.price_fen - boundary.fee_fen))
         detail = REFUND_PERIOD_DETAIL.interpolate(deadline=deadline, refund=refund)
     else:
         title = FEE_INCREASE_TITLE
@@ -55,6 +68,15 @@ def notify_fee_boundary(locked: LockedOrder, boundary: FeeBoundary) -> None:
         detail=detail,
         is_routine=True,
     )
+    if await is_orphaned(locked):
+        admins = await list_permitted_users(locked.session, locked.order.company_id, Permission.MANAGE_ORDERS)
+        notify_about_order(
+            locked,
+            [admin for admin in admins if admin is not locked.traveller],
+            NotificationKind.ACTION_REQUIRED,
+            title=ORPHANED_TITLE,
+            detail=ORPHANED_DETAIL.interpolate(name=locked.traveller.name, deadline=deadline, refund=refund),
+        )
 
 
 async def process_fee_warning(runtime: Runtime, order_id: UUID) -> None:
@@ -77,5 +99,5 @@ async def process_fee_warning(runtime: Runtime, order_id: UUID) -> None:
             if locked.now < warning_time:
                 order.fee_warning_due_at = warning_time
                 return
-            notify_fee_boundary(locked, boundary)
+            await notify_fee_boundary(locked, boundary)
             order.warned_fee_deadline = boundary.deadline

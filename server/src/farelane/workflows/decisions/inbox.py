@@ -12,6 +12,7 @@ from farelane.companies.models import CostCentre, User
 from farelane.core.errors import require_found
 from farelane.core.pagination import Page, PageRequest, fetch_newest_first
 from farelane.travel.budgets.usage import get_current_period, get_usage
+from farelane.travel.fulfilment.eligibility import find_approval_refusal
 from farelane.workflows.decisions.schemas import (
     ApprovalDetail,
     ApprovalView,
@@ -97,6 +98,8 @@ async def build_approval_detail(
         if requested_trip and is_decidable
         else None
     )
+    if subject.orders and is_decidable:
+        refusal = await find_approval_refusal(session, subject.orders, subject.amendment)
     requested_orders = [] if subject.amendment else subject.orders
     order = requested_orders[0] if requested_orders else None
     caps_fen = [requested.cap_fen for requested in requested_orders]

@@ -15,19 +15,20 @@ from farelane.audit.service import Subject, record_audit_entry
 from farelane.companies.models import User
 from farelane.expenses.payments import apply_claim_decision
 from farelane.policies.schemas import Violation
-from farelane.policies.verdicts import reevaluate_offer
 from farelane.runtime import Runtime
 from farelane.supplier_calls import call_supplier
 from farelane.suppliers.schemas import ChangeQuote, Rejection
 from farelane.travel.checkout.errors import NoAlternativeError
 from farelane.travel.fulfilment import outcomes
 from farelane.travel.fulfilment.approved_orders import RepricedOrders, book_approved_orders, reprice_orders
+from farelane.travel.fulfilment.eligibility import find_approval_refusal
 from farelane.travel.fulfilment.locked_order import lock_order, record_history
 from farelane.travel.fulfilment.operations import SupplierCall, execute_calls
 from farelane.travel.fulfilment.pending_approval import (
     cancel_unapproved,
     confirm_approved_change,
     lock_requester,
+    reevaluate_change,
 )
 from farelane.travel.orders.models import Amendment, HistoryEntryKind, Order
 from farelane.travel.orders.rules import calculate_change_total
@@ -122,6 +123,9 @@ async def decide_approval(
         if is_approved and trip and (refusal := find_trip_refusal(trip, trip_change, now)):
             raise refusal
         if repricing:
+            subject = await load_subject(session, viewer=decider, approval=approval)
+            if refusal := await find_approval_refusal(session, subject.orders, subject.amendment):
+                raise refusal
             approval.amount_fen = repricing.amount_fen
             approval.violations = repricing.violations
         if form.suggests_alternative and not is_approved:
@@ -189,7 +193,7 @@ async def reprice_subject(runtime: Runtime, approval: Approval) -> Repricing:
     )
     if isinstance(quote, Rejection):
         return Repricing(quote, approval.amount_fen, approval.violations)
-    violations = reevaluate_offer(change.verdict, quote.offer).violations
+    violations = reevaluate_change(order, change, quote).violations
     return Repricing(quote, calculate_change_total(order, quote), violations)
 
 

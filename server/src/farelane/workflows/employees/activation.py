@@ -13,6 +13,7 @@ from farelane.auth.models import SignIn
 from farelane.companies.models import IS_CURRENT_EMPLOYEE, EmployeeStatus, User
 from farelane.expenses.models import Claim, ClaimStatus
 from farelane.expenses.summaries import SELECT_CLAIM_SUMMARIES, build_claim_view
+from farelane.travel.fulfilment.leavers import end_open_requests
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import select_orders
 from farelane.travel.orders.schemas import OrderView
@@ -74,6 +75,7 @@ async def deactivate_employee(
     if employee.is_active:
         await revoke_sign_ins(session, [employee.email])
     before = await capture_employee(session, employee)
+    await end_open_requests(session, [employee.id], now=now)
     await set_status(session, employee, EmployeeStatus.DEACTIVATED, now=now)
     await audit_employee(
         session, AuditAction.EMPLOYEE_DEACTIVATED, employee, admin=admin, before=before, now=now

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, ScalarSelect, func, select
@@ -8,11 +9,13 @@ from farelane.companies.models import IS_CURRENT_EMPLOYEE, Company, CostCentre, 
 from farelane.core.database import TenantRecord
 from farelane.policies.models import Agreement, Policy
 from farelane.policies.service import DEFAULT_RULES
+from farelane.travel.fulfilment.orphaned_orders import select_orphaned_ids
+from farelane.travel.orders.models import Order
 from farelane.webhooks.models import Integration, WebhookDelivery
 from farelane.workflows.employees.schemas import AdminOverview, SetupChecklist, SetupItem, SetupStep
 
 
-async def get_admin_overview(session: AsyncSession, company_id: UUID) -> AdminOverview:
+async def get_admin_overview(session: AsyncSession, company_id: UUID, *, now: datetime) -> AdminOverview:
     def count_rows(model: type[TenantRecord], *conditions: ColumnElement[bool]) -> ScalarSelect[int]:
         return select(func.count()).where(model.company_id == company_id, *conditions).scalar_subquery()
 
@@ -24,6 +27,7 @@ async def get_admin_overview(session: AsyncSession, company_id: UUID) -> AdminOv
         count_rows(CostCentre, CostCentre.is_active.is_(True)).label("cost_centre_count"),
         count_rows(Agreement).label("agreement_count"),
         count_rows(Approval, Approval.status == ApprovalStatus.PENDING).label("pending_approval_count"),
+        count_rows(Order, Order.id.in_(select_orphaned_ids(company_id, now))).label("orphaned_order_count"),
         count_rows(Integration).label("integration_count"),
         count_rows(WebhookDelivery, WebhookDelivery.is_flagged.expression).label("flagged_delivery_count"),
     )

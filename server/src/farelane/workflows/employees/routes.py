@@ -60,8 +60,8 @@ async def list_colleagues(
 
 
 @router.get("/admin/overview")
-async def get_admin_overview(admin: CurrentAdmin, session: ReadSession) -> AdminOverview:
-    return await overview.get_admin_overview(session, admin.company_id)
+async def get_admin_overview(admin: CurrentAdmin, session: ReadSession, runtime: AppRuntime) -> AdminOverview:
+    return await overview.get_admin_overview(session, admin.company_id, now=runtime.get_now())
 
 
 @router.delete("/admin/setup-checklist", status_code=204)

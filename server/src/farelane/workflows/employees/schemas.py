@@ -88,6 +88,7 @@ class AdminOverview(ResponseSchema):
     cost_centre_count: int
     agreement_count: int
     pending_approval_count: int
+    orphaned_order_count: int
     integration_count: int
     # The webhook deliveries that failed their last retry and await an admin.
     flagged_delivery_count: int

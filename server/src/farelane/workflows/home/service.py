@@ -1,21 +1,22 @@
-from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, Date, cast, func, literal, select
+from sqlalchemy import ColumnElement, Date, cast, exists, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.models import Approval
 from farelane.approvals.queries import build_decidable_filter
 from farelane.companies.models import Company, User
 from farelane.core.database import Record, match_constants
+from farelane.expenses.models import EDITABLE_STATUSES, Claim
+from farelane.expenses.schemas import ClaimView
+from farelane.expenses.summaries import SELECT_CLAIM_SUMMARIES, build_claim_view
 from farelane.notifications.models import Notification
 from farelane.support.models import Ticket, TicketStatus
 from farelane.support.staff import STAFF_ROLES, build_responder_filter, build_viewer_filter
-from farelane.travel.orders.models import Order
-from farelane.travel.orders.queries import select_orders
-from farelane.travel.orders.statuses import BOOKED_STATUSES
 from farelane.travel.trips.models import Trip, TripStatus
-from farelane.travel.trips.queries import select_own_trips
+from farelane.travel.trips.queries import build_own_trip_filter, select_own_trips
+from farelane.workflows.home.agenda import find_live_ride, find_next_order, find_tonights_stay, list_agenda
+from farelane.workflows.home.disruptions import list_disruptions
 from farelane.workflows.home.schemas import Home
 
 UPCOMING_TRIP_COUNT = 3
@@ -34,29 +35,26 @@ def build_inbox_count(user: User) -> ColumnElement[int]:
     return build_count(Ticket, is_responder, is_open, Ticket.staff_unread_count > 0)
 
 
-async def list_upcoming_trips(session: AsyncSession, *, user: User, now: datetime) -> Sequence[Trip]:
+async def list_upcoming_trips(session: AsyncSession, *, user: User, now: datetime) -> list[Trip]:
+    """If there are too many, approved trips are kept first and drafts last."""
     today = select(cast(func.timezone(Company.time_zone, now), Date)).where(Company.id == user.company_id)
     statement = (
         select_own_trips(user, UPCOMING_TRIP_STATUSES)
         .where(Trip.end_date >= today.scalar_subquery())
-        .order_by(Trip.start_date, Trip.id)
+        .order_by(
+            Trip.status != TripStatus.APPROVED, Trip.status == TripStatus.DRAFT, Trip.start_date, Trip.id
+        )
         .limit(UPCOMING_TRIP_COUNT)
     )
-    return (await session.scalars(statement)).unique().all()
+    return sorted((await session.scalars(statement)).unique(), key=lambda trip: trip.start_date)
 
 
-async def find_next_order(session: AsyncSession, *, user: User, now: datetime) -> Order | None:
-    return await session.scalar(
-        select_orders()
-        .where(
-            Order.user_id == user.id,
-            Order.guest_id.is_(None),
-            match_constants(Order.status, BOOKED_STATUSES),
-            Order.ends_at > now,
-        )
-        .order_by(Order.starts_at)
-        .limit(1)
+async def find_unsubmitted_claim(session: AsyncSession, user: User) -> ClaimView | None:
+    statement = SELECT_CLAIM_SUMMARIES.where(
+        Claim.user_id == user.id, match_constants(Claim.status, EDITABLE_STATUSES)
     )
+    row = (await session.execute(statement.order_by(Claim.id.desc()).limit(1))).first()
+    return build_claim_view(row) if row else None
 
 
 async def get_home(session: AsyncSession, *, user: User, now: datetime) -> Home:
@@ -65,14 +63,25 @@ async def get_home(session: AsyncSession, *, user: User, now: datetime) -> Home:
         build_count(Notification, Notification.user_id == user.id, ~Notification.is_read),
         build_count(Ticket, Ticket.requester_id == user.id, Ticket.requester_unread_count > 0),
         build_inbox_count(user),
+        exists().where(build_own_trip_filter(user)),
     )
-    approval_count, notification_count, ticket_count, inbox_count = (await session.execute(counts)).one()
+    approval_count, notification_count, ticket_count, inbox_count, has_trips = (
+        await session.execute(counts)
+    ).one()
+    agenda = await list_agenda(session, user_id=user.id, now=now)
+    disruptions = list_disruptions(agenda, now)
+    disrupted_ids = {disruption.order.id for disruption in disruptions}
     return Home(
         points_balance=user.points_balance,
         pending_approval_count=approval_count,
         unread_notification_count=notification_count,
         unread_ticket_count=ticket_count,
         unread_inbox_ticket_count=inbox_count,
-        next_order=await find_next_order(session, user=user, now=now),
+        live_ride=find_live_ride(agenda),
+        disruptions=disruptions,
+        next_order=find_next_order([order for order in agenda if order.id not in disrupted_ids], now),
+        tonights_stay=find_tonights_stay(agenda, now),
+        unsubmitted_claim=await find_unsubmitted_claim(session, user),
+        has_trips=has_trips,
         upcoming_trips=await list_upcoming_trips(session, user=user, now=now),
     )

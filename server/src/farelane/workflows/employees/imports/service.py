@@ -16,6 +16,7 @@ from farelane.core.language import Language
 from farelane.core.pinyin import build_name_keys
 from farelane.core.topics import Topic, publish_topic
 from farelane.runtime import Runtime
+from farelane.travel.fulfilment.leavers import end_open_requests
 from farelane.workflows.employees.activation import revoke_sign_ins
 from farelane.workflows.employees.imports.auditing import generate_audit_rows
 from farelane.workflows.employees.imports.directory import STORED_FIELDS, EmployeeState, load_directory
@@ -81,9 +82,9 @@ async def write_plan(session: AsyncSession, plan: ImportPlan, *, admin: User, no
     status_changes = [(before, after) for before, after in updates if before.status is not after.status]
     status_rows = (build_status_values(after.status, now) | {"id": after.id} for _, after in status_changes)
     await write_rows(session, update(User), status_rows)
-    await revoke_sign_ins(
-        session, [before.email for before, _ in status_changes if before.status is EmployeeStatus.ACTIVE]
-    )
+    leavers = [before for before, _ in status_changes if before.status is EmployeeStatus.ACTIVE]
+    await revoke_sign_ins(session, [leaver.email for leaver in leavers])
+    await end_open_requests(session, [leaver.id for leaver in leavers], now=now)
 
 
 async def generate_export_rows(
