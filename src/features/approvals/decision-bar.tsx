@@ -14,6 +14,7 @@ import { BottomBar } from '@/components/screen';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
+import { getAmountLabelKey } from './describe-kind';
 import { PriceIncreaseSheet } from './price-increase-sheet';
 import type { DecisionMutation } from './queries';
 import { SuggestionSwitch } from './suggestion-switch';
@@ -75,11 +76,7 @@ export function DecisionBar({
   return (
     <BottomBar>
       {!sheet && <ErrorBanner error={error} onRetry={() => sendDecision('approve')} />}
-      <DetailRow
-        isTotal
-        label={t(`approvals.amounts.${approval.kind}`)}
-        value={formatMoney(approval.amount_fen)}
-      />
+      <DetailRow isTotal label={t(getAmountLabelKey(approval))} value={formatMoney(approval.amount_fen)} />
       <View className="flex-row gap-3">
         <Button
           className="flex-1"

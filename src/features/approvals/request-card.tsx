@@ -11,6 +11,7 @@ import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
 import { LimitBar, RemainingBudgetBar } from './amount-bars';
+import { getAmountLabelKey } from './describe-kind';
 
 /** Who asks for how much, against which limit and budget, and why. */
 export function RequestCard({ approval }: { approval: ApprovalDetail }): ReactNode {
@@ -31,7 +32,7 @@ export function RequestCard({ approval }: { approval: ApprovalDetail }): ReactNo
       </View>
       <Divider className="-mx-4" />
       <View accessible>
-        <Text className="text-caption text-muted">{t(`approvals.amounts.${approval.kind}`)}</Text>
+        <Text className="text-caption text-muted">{t(getAmountLabelKey(approval))}</Text>
         <Text isTabular className="font-bold text-hero text-primary">
           {formatMoney(amountFen)}
         </Text>

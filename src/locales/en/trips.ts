@@ -83,6 +83,8 @@ export const trips = {
     hint: 'Only what you add needs approval. Until then, the trip stays approved as it is.',
     reason: 'Reason',
     reasonPlaceholder: 'Optional. It helps your approver decide.',
+    kind: 'Trip change',
+    addedBudget: 'Added budget',
     submit: 'Submit change',
     applied: 'Trip updated',
     requested: 'Requested change',
@@ -97,7 +99,7 @@ export const trips = {
   },
   proposal: {
     title: 'Book the whole trip',
-    subtitle: 'Picked from your policy and past trips',
+    subtitle: 'From your policy and habits',
     openRest: 'Book the rest of the trip',
     preferences: {
       usual_time: 'Your usual time',

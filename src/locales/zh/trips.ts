@@ -77,9 +77,11 @@ export const trips: Translation<typeof en> = {
   },
   change: {
     title: '变更行程',
-    hint: '仅新增部分需要审批，审批期间原行程继续有效。',
+    hint: '仅新增部分需审批，期间原行程仍有效。',
     reason: '变更原因',
     reasonPlaceholder: '选填，便于审批人了解情况',
+    kind: '行程变更',
+    addedBudget: '新增预算',
     submit: '提交变更',
     applied: '行程已更新',
     requested: '变更内容',

@@ -64,6 +64,12 @@ async def test_booked_leg_is_not_proposed_and_reduces_the_budget(colleague, trip
     assert proposal["remaining_budget_fen"] == 3000_00 - 553_00
 
 
+async def test_journey_can_be_swapped_for_flights_and_trains(colleague, trip):
+    options = (await get_proposal(colleague, trip))["items"][0]["options"]
+
+    assert sorted(get_details(option)["type"] for option in options) == ["flight"] * 5 + ["train"] * 5
+
+
 async def test_earlier_hotel_comes_first(colleague, trip):
     stay = await book_dearest_offer_in_policy(colleague, HOTEL_QUERY | EARLIER_STAY)
 

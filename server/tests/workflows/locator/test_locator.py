@@ -3,6 +3,7 @@ import pytest
 from dev.api_client import book_offer, refund_order
 from tests.csv_files import read_csv
 from tests.factories import (
+    TRAIN_QUERY,
     TRAVEL_DATE,
     book_flight,
     book_train,
@@ -67,6 +68,20 @@ async def test_bookings_without_a_trip_give_the_ticket_hotel_and_mobile(admin, c
         stay["hotel"]["name"],
         "13800138000",
     )
+
+
+async def test_traveller_on_an_overnight_train_is_arriving_despite_a_booked_room(admin, colleague):
+    offers = (await colleague.get_json("/offers", **TRAIN_QUERY))["offers"]
+    overnight_offers = [
+        view for view in offers if view["offer"]["details"]["arrival"]["local_time"][:10] > TRAVEL_DATE
+    ]
+    await book_offer(
+        colleague,
+        next(view for view in overnight_offers if view["offer"]["details"]["availability"] == "available"),
+    )
+    await book_offer(colleague, await find_room(colleague))
+
+    assert await list_presences(admin) == ["arriving"]
 
 
 async def test_pending_trip_and_refunded_ticket_locate_nobody(admin, colleague):

@@ -14,6 +14,7 @@ from farelane.suppliers.details import (
     HotelDetails,
     LegDetails,
     SeatAvailability,
+    TravelType,
     get_availability,
 )
 from farelane.travel.offers.schemas import OfferView, SearchResponse
@@ -22,7 +23,7 @@ from farelane.travel.trips.movements import LegKind
 from farelane.travel.trips.schemas import RouteGap
 
 HOUR = timedelta(hours=1)
-MAX_OPTION_COUNT = 8
+MAX_OPTION_COUNT_BY_TYPE = {TravelType.HOTEL: 8, TravelType.FLIGHT: 5, TravelType.TRAIN: 5}
 MIN_STAY_DURATION = 2 * HOUR
 AIRPORT_DURATION = 2 * HOUR
 DEFAULT_DEPARTURE_HOUR, DEFAULT_RETURN_HOUR = 9, 17
@@ -48,10 +49,16 @@ def build_option(views: list[OfferView], preferences: list[Preference]) -> Propo
 def keep_best_options(ranked_options: list[tuple[tuple[float, ...], ProposalOption]]) -> list[ProposalOption]:
     """Keep the best fare of each flight, train or hotel, in ascending order of rank."""
     option_by_titles: dict[tuple[str, ...], ProposalOption] = {}
+    option_counts: Counter[TravelType] = Counter()
     for _, option in sorted(ranked_options, key=lambda pair: (not pair[1].in_policy, pair[0])):
-        option_by_titles.setdefault(tuple(view.offer.details.title.en for view in option.offers), option)
-        if len(option_by_titles) == MAX_OPTION_COUNT:
-            break
+        titles = tuple(view.offer.details.title.en for view in option.offers)
+        travel_type = option.offers[0].offer.details.type
+        if (
+            titles not in option_by_titles
+            and option_counts[travel_type] < MAX_OPTION_COUNT_BY_TYPE[travel_type]
+        ):
+            option_by_titles[titles] = option
+            option_counts[travel_type] += 1
     return list(option_by_titles.values())
 
 

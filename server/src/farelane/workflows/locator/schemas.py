@@ -36,7 +36,7 @@ class LocatedTraveller(ResponseSchema):
     # A mainland number has no country code.
     mobile: str | None
     presence: Presence
-    # The tickets that arrive in the city, or leave it, on the date.
+    # The tickets that are under way to the city, or leave it, on the date.
     tickets: list[FlightDetails | TrainDetails]
     hotel: HotelContact | None
     trip: TripReference | None

@@ -87,7 +87,13 @@ def locate_traveller(
         )
         movements += route
         is_staying |= find_night_city_id(route, day) == city_id != trip.origin_city_id
-    arrivals = [item for item in movements if (item.destination_id, item.arrival_date) == (city_id, day)]
+    # An overnight journey counts from its departure. Across the date line, that can be the later date.
+    arrivals = [
+        item
+        for item in movements
+        if item.destination_id == city_id
+        and min(item.departure_date, item.arrival_date) <= day <= item.arrival_date
+    ]
     departures = [item for item in movements if (item.origin_id, item.departure_date) == (city_id, day)]
     hotels = [
         details.hotel
