@@ -78,6 +78,17 @@ async def test_order_earns_no_points_even_after_a_change(traveller, guest_order)
     assert (order["status"], await get_points_balance(traveller)) == ("changed", 0)
 
 
+async def test_cheaper_alternative_promises_no_points(traveller, guest):
+    form = {
+        "items": [build_order_form(await find_flight(traveller, 2180_00))],
+        "traveller_ids": [guest["id"]],
+    }
+
+    [order] = (await traveller.send_json("POST", "/bookings/preview", form))["orders"]
+
+    assert order["alternative"]["verdict"]["points"] == 0
+
+
 async def test_hosts_points_cannot_pay_for_a_guest(traveller, guest):
     await earn_points(traveller)
     items = [build_order_form(await find_flight(traveller))]

@@ -108,7 +108,10 @@ async def find_alternative(
         if (stored.offer.rate_type is not RateType.AGREEMENT or stored.offer.supplier.id in agreement_codes)
         and not any(is_overlapping(held.details, stored.offer.details) for held in held_legs)
     ]
-    return select_alternative(view.offer, view.verdict, candidates, now=now)
+    alternative = select_alternative(view.offer, view.verdict, candidates, now=now)
+    if alternative and traveller.is_guest:
+        alternative.verdict.points = 0
+    return alternative
 
 
 async def quote_alternative(runtime: Runtime, *, user: User, order_id: UUID) -> AlternativeQuote:
