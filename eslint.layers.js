@@ -9,7 +9,7 @@ const LAYERS = [
   ['shell'],
   prefixFeatures('notifications', 'profile'),
   prefixFeatures('home'),
-  prefixFeatures('admin', 'approvals', 'company-orders'),
+  prefixFeatures('accounting', 'admin', 'approvals', 'company-orders'),
   prefixFeatures('agreements', 'billing', 'company', 'employee-import', 'integrations', 'reports'),
   prefixFeatures('audit', 'expenses'),
   prefixFeatures('checkout'),

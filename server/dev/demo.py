@@ -10,7 +10,7 @@ from sqlalchemy import select
 from dev import api_client as api
 from dev.api_client import Member
 from dev.demo_approvals import add_chains, add_policies
-from dev.demo_expenses import add_claim_options, fill_inbox
+from dev.demo_expenses import add_bank_accounts, add_claim_options, fill_inbox
 from dev.demo_history import HISTORY_DURATION, Team, add_history, request_trip
 from dev.demo_organisation import add_organisation
 from dev.stand_ins import DevServer
@@ -72,6 +72,7 @@ async def seed_demo_company(server: DevServer) -> None:
     await add_history(server, team, started_at=started_at)
     today = get_local_date("beijing", server.clock.get_now())
     await add_claim_options(team.admin, today)
+    await add_bank_accounts(team.travellers)
     await fill_inbox(team.travellers[0], today)
     start_date = today + timedelta(days=5)
     await add_upcoming_travel(team.travellers[0], team.approver, start_date=start_date)

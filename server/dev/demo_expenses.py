@@ -1,5 +1,6 @@
 """The demo company's allowances, rates and categories, and a traveller's receipts."""
 
+from collections.abc import Iterable
 from dataclasses import replace
 from datetime import date, timedelta
 
@@ -28,6 +29,13 @@ async def add_claim_options(admin: Member, today: date) -> None:
     for currency, yuan_per_unit in EXCHANGE_RATES.items():
         rate = {"currency": currency, "yuan_per_unit": yuan_per_unit, "valid_from": f"{today:%Y-%m}-01"}
         await admin.send_json("PUT", "/admin/exchange-rates", rate)
+
+
+async def add_bank_accounts(members: Iterable[Member]) -> None:
+    for index, member in enumerate(members):
+        name = (await member.get_json("/me"))["profile"]["name"]
+        form = {"holder_name": name, "number": f"62258800000{index + 1:05}", "bank_name": "招商银行"}
+        await member.send_json("PUT", "/me/bank-account", form)
 
 
 async def fill_inbox(traveller: Member, today: date) -> None:

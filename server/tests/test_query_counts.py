@@ -10,8 +10,10 @@ from tests import factories
 from tests.billing.factories import MARCH, close_month_early
 from tests.expenses.factories import (
     create_approved_claim,
+    create_batch,
     create_claim,
     create_item,
+    save_bank_account,
     save_exchange_rate,
     upload_receipt,
 )
@@ -91,6 +93,8 @@ async def add_rows(server, admin, index):
     await factories.create_approved_trip(employee, admin)
     await factories.create_trip(employee)
     await create_claim(admin, [await factories.book_flight(admin)])
+    await save_bank_account(employee)
+    await create_batch(admin, claim_ids=[(await create_approved_claim(employee, admin))["id"]])
     await create_approved_claim(employee, admin)
     await upload_receipt(admin)
     await save_exchange_rate(admin, valid_from=f"2027-02-0{index + 1}")

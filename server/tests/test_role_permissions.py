@@ -73,6 +73,8 @@ ROUTES_BY_RULE = {
         "GET /expenses",
         "GET /home",
         "GET /me",
+        "GET /me/bank-account",
+        "PUT /me/bank-account",
         "GET /me/approval-paths",
         "GET /me/traveller-details",
         "GET /notifications",
@@ -203,6 +205,22 @@ ROUTES_BY_RULE = {
         "GET /admin/ticket-batches/{batch_id}",
         "GET /admin/ticket-batches/{batch_id}/csv",
         "GET /admin/ticket-batches/{batch_id}/tickets",
+        "GET /admin/account-mapping",
+        "PUT /admin/account-mapping",
+        "GET /admin/month-end",
+        "GET /admin/month-end/{month}/archive",
+        "GET /admin/payment-batches",
+        "POST /admin/payment-batches",
+        "POST /admin/payment-batches/preview",
+        "GET /admin/payment-batches/{payment_batch_id}",
+        "GET /admin/payment-batches/{payment_batch_id}/file",
+        "GET /admin/payment-batches/{payment_batch_id}/rows",
+        "POST /admin/payment-batches/{payment_batch_id}/cancel",
+        "POST /admin/payment-batches/{payment_batch_id}/payment",
+        "POST /admin/voucher-exports",
+        "GET /admin/voucher-exports/{export_id}/file",
+        "POST /admin/voucher-exports/{export_id}/void",
+        "GET /bills/{month}/xlsx",
         "GET /bills",
         "GET /bills/{month}",
         "GET /bills/{month}/csv",
@@ -304,9 +322,10 @@ async def get_outcome(caller, member, route, ids):
 
 
 def get_role_run_order(route):
-    """A withdrawn claim is a private draft, so the withdrawal follows the claim's other routes."""
+    """A withdrawn claim is a private draft, and a returned one can be deleted, so both run last."""
     is_sign_out, *order = get_run_order(route)
-    return is_sign_out, route == "POST /expenses/{claim_id}/withdraw", *order
+    is_withdrawal = route == "POST /expenses/{claim_id}/withdraw"
+    return is_sign_out, is_withdrawal, route == "POST /admin/expenses/{claim_id}/return", *order
 
 
 def test_every_route_has_exactly_one_rule():

@@ -18,11 +18,17 @@ from sqlalchemy import select
 from dev.api_client import create_client
 from farelane.core.database import Base
 from tests import factories
+from tests.accounting.factories import create_export
 from tests.billing.factories import MARCH, TRACKING_FORM, build_settings_form, close_month_early
 from tests.expenses.factories import (
+    BANK_ACCOUNT_FORM,
+    BATCHES_PATH,
     build_claim_form,
+    create_approved_claim,
+    create_batch,
     create_category,
     create_claim,
+    save_bank_account,
     save_exchange_rate,
     upload_receipt,
 )
@@ -52,12 +58,15 @@ SHARED_PARAMETERS = {
 SHARED_ID_FIELDS = {"city_id", "origin_city_id", "destination_city_id", "destination_city_ids", "supplier_id"}
 # `GET /expenses/per-diem` only leaves the claim with this id out of the user's own claims.
 SHARED_ID_FIELDS |= {"claim_id"}
+# These only narrow a selection of the company's own claims.
+SHARED_ID_FIELDS |= {"excluded_claim_ids"}
 SHARED_ID_FIELDS |= {"origin_station_id", "destination_station_id", "place_id", "drop_off_place_id"}
 QUERIES = {
     "GET /admin/audit-log": {"actor_id": "{employee_id}", "employee_id": "{traveller_id}"},
     "GET /admin/traveller-locations": {"city_id": "shanghai", "date": factories.TRAVEL_DATE},
     "GET /admin/traveller-locations.csv": {"city_id": "shanghai", "date": factories.TRAVEL_DATE},
     "GET /bills/{month}/csv": {"legal_entity_id": "{legal_entity_id}"},
+    "GET /bills/{month}/xlsx": {"legal_entity_id": "{legal_entity_id}"},
     "GET /bills/{month}/invoice": {"legal_entity_id": "{legal_entity_id}"},
     "GET /bills/{month}/lines": {
         "cost_centre_id": "{cost_centre_id}",
@@ -99,6 +108,9 @@ async def create_records(server, domain):
     await close_month_early(server, admin)
     offer = await factories.find_flight(admin, 900_00)
     employee_trip = await factories.create_trip(employee, purpose=domain)
+    await save_bank_account(employee)
+    await create_approved_claim(employee, admin)
+    payment_batch_id = (await create_batch(admin))["id"]
     return admin, {
         "agreement_id": (await factories.create_agreement(admin, code=domain))["id"],
         "approval_id": employee_trip["approval"]["id"],
@@ -113,6 +125,9 @@ async def create_records(server, domain):
         "delivery_id": (await create_test_delivery(admin))["id"],
         "department_id": (await organisation.create_department(admin, domain))["id"],
         "employee_id": employee.id,
+        "export_id": (await create_export(admin, "bill"))["id"],
+        "payment_batch_id": payment_batch_id,
+        "payment_row_id": (await list_ids(admin, f"{BATCHES_PATH}/{payment_batch_id}/rows"))[0],
         "grade_id": (await organisation.create_grade(admin, domain))["id"],
         "guest_id": (await factories.create_guest(admin))["id"],
         "invitation_id": await create_invitation(server, admin),
@@ -154,6 +169,20 @@ def build_bodies(admin, ids, policy):
     return {
         "PATCH /me": {"name": "Renamed"},
         "PATCH /me/traveller-details": {"mobile": "13900139000"},
+        "PUT /me/bank-account": BANK_ACCOUNT_FORM,
+        "PUT /admin/account-mapping": {"key": f"cost_centre:{ids['cost_centre_id']}", "code": "6601"},
+        "POST /admin/payment-batches/preview": {"claim_ids": [ids["claim_id"]]},
+        "POST /admin/payment-batches": {
+            "claim_ids": [ids["claim_id"]],
+            "legal_entity_id": ids["legal_entity_id"],
+            "total_fen": 1,
+        },
+        "POST /admin/payment-batches/{payment_batch_id}/payment": {"failed_row_ids": [ids["payment_row_id"]]},
+        "POST /admin/voucher-exports": {
+            "source": "bill",
+            "month": MARCH,
+            "legal_entity_id": ids["legal_entity_id"],
+        },
         "POST /admin/agreements": AGREEMENT_FORM,
         "POST /admin/cost-centres": {"code": "NEW", "name": "New"},
         "POST /admin/employees": factories.build_employee_form(approver_id=ids["employee_id"], **assignment),
@@ -329,7 +358,7 @@ def get_run_order(route):
     return (
         route == "POST /auth/sign-out",
         route.startswith("DELETE"),
-        route.endswith("/cancel"),
+        route.endswith(("/cancel", "/void")),
         route[:3] != "GET",
     )
 

@@ -8,6 +8,7 @@ import type { Topic } from './schema';
 /** The first item of every query key. */
 export type Resource =
   | 'account'
+  | 'account-mapping'
   | 'admin'
   | 'approvals'
   | 'bills'
@@ -20,6 +21,7 @@ export type Resource =
   | 'finance-overview'
   | 'home'
   | 'integrations'
+  | 'month-end'
   | 'notifications'
   | 'offers'
   | 'orders'
@@ -49,8 +51,8 @@ declare module '@tanstack/react-query' {
 /** What a server event, or a mutation of the same kind, makes stale. */
 export const RESOURCES_BY_TOPIC: Record<Topic, readonly Resource[]> = {
   approvals: ['approvals', 'home', 'orders', 'trips', 'expenses', 'admin'],
-  bills: ['bills', 'finance-overview'],
-  expenses: ['expenses', 'approvals', 'home', 'finance-overview'],
+  bills: ['bills', 'finance-overview', 'month-end'],
+  expenses: ['expenses', 'approvals', 'home', 'finance-overview', 'month-end'],
   integrations: ['integrations', 'admin'],
   notifications: ['notifications', 'home', 'admin'],
   orders: [

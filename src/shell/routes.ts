@@ -1,3 +1,4 @@
+import { ACCOUNTING_ROUTES } from '@/features/accounting/routes';
 import { ADMIN_ROUTES } from '@/features/admin/routes';
 import { AGREEMENTS_ROUTES } from '@/features/agreements/routes';
 import { APPROVALS_ROUTES } from '@/features/approvals/routes';
@@ -28,6 +29,7 @@ import { TRIPS_ROUTES } from '@/features/trips/routes';
 import type { Routes } from '@/navigation/routes';
 
 export const ROUTES: Routes = {
+  ...ACCOUNTING_ROUTES,
   ...ADMIN_ROUTES,
   ...AGREEMENTS_ROUTES,
   ...APPROVALS_ROUTES,

@@ -6,6 +6,7 @@ from fastapi import Depends, FastAPI
 from starlette.types import Lifespan
 
 import farelane.models  # noqa: F401
+from farelane.accounting.routes import router as accounting_router
 from farelane.approvals.routes import router as approvals_router
 from farelane.audit.routes import router as audit_router
 from farelane.auth.dependencies import get_current_user
@@ -20,7 +21,9 @@ from farelane.core.connections import is_pool_busy
 from farelane.core.error_handlers import register_error_handlers
 from farelane.core.errors import ErrorResponse
 from farelane.core.request_log import RequestLogMiddleware
+from farelane.expenses.bank_accounts.routes import router as bank_accounts_router
 from farelane.expenses.options.routes import router as expense_options_router
+from farelane.expenses.payment_batches.routes import router as payment_batches_router
 from farelane.expenses.receipts.routes import router as receipts_router
 from farelane.expenses.routes import router as expenses_router
 from farelane.health.routes import router as health_router
@@ -54,8 +57,10 @@ from farelane.workflows.simulations.routes import router as simulations_router
 ROUTERS = [
     # First, so that `/orders/summaries` is not read as an order's id.
     orders_router,
+    accounting_router,
     audit_router,
     auth_router,
+    bank_accounts_router,
     billing_router,
     budgets_router,
     checkout_router,
@@ -76,6 +81,7 @@ ROUTERS = [
     onboarding_router,
     organisation_router,
     orphaned_orders_router,
+    payment_batches_router,
     places_router,
     points_router,
     policies_router,

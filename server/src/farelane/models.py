@@ -3,13 +3,16 @@
 SQLAlchemy resolves foreign keys in no fixed order, so with only some models imported it fails intermittently.
 """
 
+import farelane.accounting.models
 import farelane.approvals.models
 import farelane.audit.models
 import farelane.auth.models
 import farelane.billing.models
 import farelane.companies.models
 import farelane.core.idempotency
+import farelane.expenses.bank_accounts.models
 import farelane.expenses.models
+import farelane.expenses.payment_batches.models
 import farelane.ledger.models
 import farelane.notifications.models
 import farelane.points.models

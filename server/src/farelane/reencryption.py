@@ -11,6 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 from sqlalchemy.orm import InstrumentedAttribute
 
 from farelane.companies.models import User
+from farelane.expenses.bank_accounts.models import BankAccount
+from farelane.expenses.payment_batches.models import PaymentRow
 from farelane.profiles.models import Guest
 from farelane.travel.orders.models import Order
 from farelane.webhooks.models import Integration
@@ -22,6 +24,8 @@ ENCRYPTED_COLUMNS: list[EncryptedColumn] = [
     Guest.encrypted_traveller_details,
     Order.encrypted_passenger,
     Integration.encrypted_endpoint,
+    BankAccount.encrypted_bank_details,
+    PaymentRow.encrypted_bank_details,
 ]
 BATCH_SIZE = 1000
 

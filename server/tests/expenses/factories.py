@@ -91,3 +91,25 @@ async def save_exchange_rate(admin, currency="EUR", yuan_per_unit="7.85", valid_
 
 async def create_category(admin, name="Conference fee"):
     return await admin.send_json("POST", "/admin/expense-categories", {"name": name})
+
+
+BATCHES_PATH = "/admin/payment-batches"
+BANK_ACCOUNT_FORM = {"holder_name": "张伟", "number": "6225880100001234567", "bank_name": "招商银行"}
+
+
+async def save_bank_account(member, **fields):
+    return (await member.send_json("PUT", "/me/bank-account", BANK_ACCOUNT_FORM | fields))["account"]
+
+
+async def preview_batches(admin, **selection):
+    return await admin.send_json("POST", f"{BATCHES_PATH}/preview", selection)
+
+
+async def create_batch(admin, **selection):
+    """Create the first batch that the preview offers."""
+    candidate = (await preview_batches(admin, **selection))["candidates"][0]
+    return await admin.send_json("POST", BATCHES_PATH, selection | candidate)
+
+
+async def post_batch_payment(admin, batch, headers=None, **form):
+    return await send_request(admin, "POST", f"{BATCHES_PATH}/{batch['id']}/payment", form, headers)

@@ -9,6 +9,7 @@ HEAVY_LIBRARIES = {
     "openpyxl",
     "psycopg",
     "pypdfium2",
+    "xlsxwriter",
     "zxingcpp",
 }
 

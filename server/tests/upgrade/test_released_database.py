@@ -145,3 +145,14 @@ async def test_pending_approval_can_be_approved(admin, approver, subject_kind, e
     await decide_approval(approver, pending)
 
     assert [(await admin.get_json(path))["status"] for path in pending["subject_paths"]] == expected_statuses
+
+
+async def test_approved_claims_can_be_booked(admin):
+    queues = [await admin.get_json("/admin/expenses", status=status) for status in ("approved", "paid")]
+    months = [bill["month"] for bill in await admin.get_json("/bills")]
+
+    checklists = [await admin.get_json("/admin/month-end", month=month) for month in months]
+
+    pending = [item for checklist in checklists for item in checklist["pending_vouchers"]]
+    pending_fen = sum(item["total_fen"] for item in pending if item["source"] == "claims")
+    assert pending_fen == sum(queue["reimbursable_fen"] for queue in queues) > 0

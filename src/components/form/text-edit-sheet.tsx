@@ -14,7 +14,7 @@ import { useTranslation } from '@/locales/use-translation';
 
 interface TextEditSheetProps<Body> {
   title: string;
-  field: TextFieldProps;
+  field: TextFieldProps & { isRequired?: boolean };
   initialText?: string;
   mutation: UseMutationResult<unknown, Error, Body>;
   createBody(text: string): Body;

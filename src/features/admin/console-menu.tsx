@@ -18,6 +18,8 @@ const GROUPS = [
     items: [
       { key: 'payouts', icon: 'payments', route: 'Payouts' },
       { key: 'bills', icon: 'receipt-long', route: 'Bills' },
+      { key: 'monthEnd', icon: 'event-available', route: 'MonthEnd' },
+      { key: 'accountMapping', icon: 'menu-book', route: 'AccountMapping' },
       { key: 'expenseCategories', icon: 'label', route: 'ExpenseCategories' },
       { key: 'exchangeRates', icon: 'currency-exchange', route: 'ExchangeRates' },
       { key: 'reports', icon: 'insights', route: 'Reports' },

@@ -7,7 +7,7 @@ import { useTranslation } from '@/locales/use-translation';
 
 interface DownloadButtonsProps {
   month: string;
-  /** Limits both files to one entity's lines. */
+  /** Limits the files to one entity's lines. */
   legalEntityId?: string;
 }
 
@@ -28,6 +28,12 @@ export function DownloadButtons({ month, legalEntityId }: DownloadButtonsProps):
         className="grow basis-36"
         title={t('billing.invoice.csv')}
         downloadFile={() => api.download('/bills/{month}/csv', parameters)}
+      />
+      <ShareButton
+        size="small"
+        className="grow basis-36"
+        title={t('billing.invoice.xlsx')}
+        downloadFile={() => api.download('/bills/{month}/xlsx', parameters)}
       />
     </View>
   );

@@ -15,9 +15,13 @@ import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
+import type { ScreenProps } from '@/navigation/routes';
 
+import { BatchCandidates } from './payouts/batch-candidates';
+import { BatchList } from './payouts/batch-list';
 import { PaymentSheet } from './payouts/payment-sheet';
 import { PayoutRow } from './payouts/payout-row';
+import { ALL_CLAIMS, isClaimSelected, toggleClaim } from './payouts/selection';
 import { usePayouts, usePayoutTotals } from './queries';
 
 function PayoutTotals({ status, totals }: { status: PayoutStatus; totals: PayoutQueue }): ReactNode {
@@ -47,11 +51,9 @@ function PayoutTotals({ status, totals }: { status: PayoutStatus; totals: Payout
   );
 }
 
-const STATUSES: PayoutStatus[] = ['approved', 'paid'];
-
-export function PayoutsScreen(): ReactNode {
+function ClaimQueue({ status }: { status: PayoutStatus }): ReactNode {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<PayoutStatus>('approved');
+  const [selection, setSelection] = useState(ALL_CLAIMS);
   const [claimToPay, setClaimToPay] = useState<ClaimView | null>(null);
   const query = usePayouts(status);
   const totalsQuery = usePayoutTotals(status);
@@ -64,25 +66,29 @@ export function PayoutsScreen(): ReactNode {
   }
 
   return (
-    <Screen header={<Header title={t('admin.payouts.title')} />}>
-      <View className="border-b border-border bg-surface px-4 py-2">
-        <SegmentedControl
-          options={STATUSES.map((value) => ({ value, label: t(`expenses.payouts.filters.${value}`) }))}
-          value={status}
-          onChange={setStatus}
-        />
-      </View>
+    <>
       <PagedList
-        key={status}
         query={{ ...query, refetch: refetchQueue }}
         header={
           totals?.claim_count ? (
-            <PayoutTotals status={status} totals={totals} />
+            <View className="gap-3">
+              <PayoutTotals status={status} totals={totals} />
+              {status === 'approved' && (
+                <BatchCandidates selection={selection} onSelectionChange={setSelection} />
+              )}
+            </View>
           ) : (
             <ErrorBanner error={totalsQuery.error} onRetry={totalsQuery.refetch} />
           )
         }
-        renderItem={(claim) => <PayoutRow claim={claim} onPay={() => setClaimToPay(claim)} />}
+        renderItem={(claim) => (
+          <PayoutRow
+            claim={claim}
+            isSelected={isClaimSelected(selection, claim.id)}
+            onToggle={() => setSelection(toggleClaim(selection, claim.id))}
+            onPay={() => setClaimToPay(claim)}
+          />
+        )}
         empty={
           <EmptyState
             icon="payments"
@@ -92,6 +98,25 @@ export function PayoutsScreen(): ReactNode {
         }
       />
       {claimToPay && <PaymentSheet claim={claimToPay} onClose={() => setClaimToPay(null)} />}
+    </>
+  );
+}
+
+const TABS = ['approved', 'batches', 'paid'] as const;
+
+export function PayoutsScreen({ route }: ScreenProps<'Payouts'>): ReactNode {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState(route.params?.tab ?? 'approved');
+  return (
+    <Screen header={<Header title={t('admin.payouts.title')} />}>
+      <View className="border-b border-border bg-surface px-4 py-2">
+        <SegmentedControl
+          options={TABS.map((value) => ({ value, label: t(`expenses.payouts.filters.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+      {tab === 'batches' ? <BatchList /> : <ClaimQueue key={tab} status={tab} />}
     </Screen>
   );
 }

@@ -19,9 +19,9 @@ import type {
   ClaimStatus,
   ClaimView,
   OrderView,
-  PayableClaimView,
   PayoutQueue,
   PayoutStatus,
+  PayoutView,
   PerDiemDay,
   TripView,
 } from '@/api/schema';
@@ -134,7 +134,7 @@ export function useDeleteClaim(claimId: string): UseMutationResult<void, Error, 
   });
 }
 
-export function usePayouts(status: PayoutStatus): PagedQuery<PayableClaimView> {
+export function usePayouts(status: PayoutStatus): PagedQuery<PayoutView> {
   return usePagedQuery(['expenses', 'payouts', status], (cursor) =>
     api.get('/admin/expenses', { query: { cursor, status } }),
   );

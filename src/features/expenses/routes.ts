@@ -1,4 +1,4 @@
-import type { InboxReceipt } from '@/api/schema';
+import type { InboxReceipt, PayoutStatus } from '@/api/schema';
 import type { Routes } from '@/navigation/routes';
 
 declare module '@/navigation/routes' {
@@ -8,7 +8,9 @@ declare module '@/navigation/routes' {
     ReceiptInbox: undefined;
     ExpenseCategories: undefined;
     ExchangeRates: undefined;
-    Payouts: undefined;
+    BankAccount: undefined;
+    PaymentBatch: { batchId: string };
+    Payouts: { tab?: PayoutStatus | 'batches' } | undefined;
   }
 }
 
@@ -24,5 +26,18 @@ export const EXPENSES_ROUTES = {
     load: () => require('./settings/exchange-rates-screen').ExchangeRatesScreen,
   },
   ClaimForm: { load: () => require('./claim-form-screen').ClaimFormScreen },
-  Payouts: { permission: 'manage_finance', load: () => require('./payouts-screen').PayoutsScreen },
+  BankAccount: {
+    path: 'bank-account',
+    load: () => require('./bank-account/bank-account-screen').BankAccountScreen,
+  },
+  PaymentBatch: {
+    permission: 'manage_finance',
+    path: 'admin/payment-batches/:batchId',
+    load: () => require('./payouts/payment-batch-screen').PaymentBatchScreen,
+  },
+  Payouts: {
+    permission: 'manage_finance',
+    path: 'admin/payouts',
+    load: () => require('./payouts-screen').PayoutsScreen,
+  },
 } satisfies Partial<Routes>;

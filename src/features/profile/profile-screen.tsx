@@ -121,6 +121,11 @@ export function ProfileScreen(): ReactNode {
             onPress={() => navigation.navigate('TravellerDetails')}
           />
           <ListRow
+            icon="account-balance"
+            title={t('payments.account.title')}
+            onPress={() => navigation.navigate('BankAccount')}
+          />
+          <ListRow
             icon="support-agent"
             title={t('travellers.arrangers.title')}
             onPress={() => navigation.navigate('Arrangers')}

@@ -11,7 +11,15 @@ import { useTranslation } from '@/locales/use-translation';
 
 import { createPeriod, DEFAULT_PERIOD, PERIODS, type ReportPeriod } from './definition';
 
-const GROUPINGS: Grouping[] = ['month', 'category', 'department', 'cost_centre', 'traveller', 'route'];
+const GROUPINGS: Grouping[] = [
+  'month',
+  'category',
+  'department',
+  'cost_centre',
+  'traveller',
+  'route',
+  'trip',
+];
 
 interface DefinitionBarProps {
   definition: ReportDefinition;
@@ -20,7 +28,7 @@ interface DefinitionBarProps {
   onChange(changes: ReportDefinition): void;
 }
 
-/** Chooses the period, the grouping and the travellers. */
+/** Chooses the period, the grouping, the travellers, and whether claims count as spend. */
 export function DefinitionBar({ definition, currentDates, onChange }: DefinitionBarProps): ReactNode {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'period' | 'grouping' | 'travellers' | null>(null);
@@ -49,6 +57,12 @@ export function DefinitionBar({ definition, currentDates, onChange }: Definition
               : t('reports.filters.allTravellers')
           }
           onPress={() => setSheet('travellers')}
+        />
+        <Chip
+          icon="receipt-long"
+          isSelected={definition.includes_reimbursed}
+          label={t('reports.filters.includesReimbursed')}
+          onPress={() => onChange({ includes_reimbursed: !definition.includes_reimbursed })}
         />
       </ChipBar>
       {sheet === 'period' && (

@@ -159,6 +159,8 @@ export const admin = {
   integrations: { title: 'Integrations', summary: 'Office, finance and chat systems' },
   expenseCategories: { title: 'Expense categories', summary: 'Your own categories for claims' },
   exchangeRates: { title: 'Exchange rates', summary: 'For receipts in a foreign currency' },
+  monthEnd: { title: 'Month-end', summary: 'Checklist, vouchers and original invoices' },
+  accountMapping: { title: 'Account mapping', summary: 'The accounts that vouchers use' },
   payouts: { title: 'Reimbursements', summary: 'Approved claims to pay' },
   costCentres: {
     title: 'Cost centres',

@@ -1,6 +1,7 @@
 export const billing = {
   orderCount: { one: '1 order', other: '%{count} orders' },
   statuses: { preview: 'Preview', pending: 'To be issued', issued: 'Issued' },
+  estimatedVat: 'Estimated VAT %{amount}',
   closesOn: 'Closes on %{date}',
   closedOn: 'Closed on %{date}',
   emptyTitle: 'No bills yet',
@@ -44,6 +45,7 @@ export const billing = {
     fapiaoField: 'Fapiao numbers (optional)',
     fapiaoHint: 'One on each line, with 8 or 20 digits.',
     pdf: 'Invoice PDF',
+    xlsx: 'Export Excel',
     csv: 'Export CSV',
     note: 'This invoice is a statement of charges, not a tax fapiao.',
     markIssued: 'Mark as issued',

@@ -214,6 +214,7 @@ export const expenses = {
     adjustedTotal: 'Total after adjustments',
     orderAdjustment: '%{amount} since submission',
     invoice: 'Invoice %{number}',
+    inputVat: 'Deductible VAT %{amount}',
     amountMissing: 'No amount yet',
   },
   flags: {
@@ -279,7 +280,7 @@ export const expenses = {
     done: 'Payment recorded',
   },
   payouts: {
-    filters: { approved: 'To pay', paid: 'Paid' },
+    filters: { approved: 'To pay', batches: 'Batches', paid: 'Paid' },
     totals: { approved: 'Total to pay', paid: 'Total paid' },
     claimCount: { one: '1 claim', other: '%{count} claims' },
     export: 'Export payout list (CSV)',

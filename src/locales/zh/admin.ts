@@ -158,6 +158,8 @@ export const admin: Translation<typeof en> = {
   integrations: { title: '系统集成', summary: '对接 OA、财务与协同办公' },
   expenseCategories: { title: '费用类型', summary: '自定义报销费用类型' },
   exchangeRates: { title: '汇率', summary: '用于折算外币票据' },
+  monthEnd: { title: '月末结账', summary: '结账清单、凭证与发票原件' },
+  accountMapping: { title: '科目映射', summary: '凭证使用的会计科目' },
   payouts: { title: '报销付款', summary: '待付款的报销单' },
   costCentres: {
     title: '成本中心',

@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const billing: Translation<typeof en> = {
   orderCount: '%{count} 笔订单',
   statuses: { preview: '未出账', pending: '待开票', issued: '已开票' },
+  estimatedVat: '预估进项税 %{amount}',
   closesOn: '%{date}出账',
   closedOn: '%{date}已出账',
   emptyTitle: '暂无账单',
@@ -47,6 +48,7 @@ export const billing: Translation<typeof en> = {
     fapiaoField: '发票号码（选填）',
     fapiaoHint: '每行一个，8 位或 20 位数字。',
     pdf: '结算单 PDF',
+    xlsx: '导出 Excel',
     csv: '导出 CSV',
     note: '结算单仅为费用凭证，并非税务发票。',
     markIssued: '标记为已开票',

@@ -208,6 +208,7 @@ export const expenses: Translation<typeof en> = {
     adjustedTotal: '调整后总额',
     orderAdjustment: '提交后 %{amount}',
     invoice: '发票号码 %{number}',
+    inputVat: '可抵扣税额 %{amount}',
     amountMissing: '未填写金额',
   },
   flags: {
@@ -272,7 +273,7 @@ export const expenses: Translation<typeof en> = {
     done: '已登记付款',
   },
   payouts: {
-    filters: { approved: '待付款', paid: '已付款' },
+    filters: { approved: '待付款', batches: '付款批次', paid: '已付款' },
     totals: { approved: '待付款合计', paid: '已付款合计' },
     claimCount: '%{count} 张报销单',
     export: '导出付款清单（CSV）',

@@ -1,3 +1,4 @@
+export { accounting } from './accounting';
 export { admin } from './admin';
 export { alternatives } from './alternatives';
 export { approvals } from './approvals';
@@ -20,6 +21,7 @@ export { notifications } from './notifications';
 export { offers } from './offers';
 export { orders } from './orders';
 export { orphanedOrders } from './orphaned-orders';
+export { payments } from './payments';
 export { places } from './places';
 export { points } from './points';
 export { policies } from './policies';

@@ -51,6 +51,13 @@ class AuditAction(StrEnum):
     DELEGATION_ENDED = "delegation_ended"
     CLAIM_PAID = "claim_paid"
     CLAIM_RETURNED = "claim_returned"
+    BANK_ACCOUNT_SAVED = "bank_account_saved"
+    PAYMENT_BATCH_CREATED = "payment_batch_created"
+    PAYMENT_BATCH_PAID = "payment_batch_paid"
+    PAYMENT_BATCH_CANCELLED = "payment_batch_cancelled"
+    ACCOUNT_MAPPING_UPDATED = "account_mapping_updated"
+    VOUCHERS_EXPORTED = "vouchers_exported"
+    VOUCHERS_VOIDED = "vouchers_voided"
     INVOICE_ISSUED = "invoice_issued"
     INVOICE_UPDATED = "invoice_updated"
     ORDER_SUBMITTED = "order_submitted"
@@ -112,6 +119,13 @@ ACTIONS_BY_CATEGORY = {
     AuditCategory.PAYMENTS: [
         AuditAction.CLAIM_PAID,
         AuditAction.CLAIM_RETURNED,
+        AuditAction.BANK_ACCOUNT_SAVED,
+        AuditAction.PAYMENT_BATCH_CREATED,
+        AuditAction.PAYMENT_BATCH_PAID,
+        AuditAction.PAYMENT_BATCH_CANCELLED,
+        AuditAction.ACCOUNT_MAPPING_UPDATED,
+        AuditAction.VOUCHERS_EXPORTED,
+        AuditAction.VOUCHERS_VOIDED,
         AuditAction.INVOICE_ISSUED,
         AuditAction.INVOICE_UPDATED,
     ],

@@ -81,6 +81,8 @@ class AuditField(StrEnum):
     FEE_FEN = "fee_fen"
     REFERENCE = "reference"
     PAYMENT_REFERENCE = "payment_reference"
+    # Masked.
+    BANK_ACCOUNT = "bank_account"
     BILL_MONTH = "bill_month"
     FAPIAO_NUMBERS = "fapiao_numbers"
     START_TIME = "start_time"

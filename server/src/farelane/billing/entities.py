@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.billing.lines import sum_amounts
 from farelane.billing.schemas import LegalEntitySubtotal
 from farelane.companies.models import LegalEntity
-from farelane.core.errors import require_found
+from farelane.companies.queries import get_legal_entity
 from farelane.core.language import LocalizedText
 
 NO_LEGAL_ENTITY = LocalizedText(en="No legal entity", zh="未设法人主体")
@@ -33,10 +33,8 @@ class BillPart:
 
 
 async def get_bill_part(session: AsyncSession, *, company_id: UUID, key: EntityKey) -> BillPart:
-    if key == "none":
-        return BillPart(None)
-    statement = select(LegalEntity).where(LegalEntity.id == key, LegalEntity.company_id == company_id)
-    return BillPart(require_found(await session.scalar(statement)))
+    entity_id = None if key == "none" else key
+    return BillPart(await get_legal_entity(session, company_id=company_id, legal_entity_id=entity_id))
 
 
 async def sum_by_legal_entity(session: AsyncSession, lines: Subquery) -> list[LegalEntitySubtotal]:

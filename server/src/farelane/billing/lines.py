@@ -17,7 +17,9 @@ from sqlalchemy import (
     func,
     or_,
     select,
+    type_coerce,
 )
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.billing.accounts import CompanyAccount
@@ -33,6 +35,8 @@ from farelane.travel.trips.models import Trip
 
 # No date bounds this: an entry can commit any time after its `posted_at`, and must still be found.
 IS_UNBILLED = ~exists().where(BillLine.id == LedgerEntry.id)
+
+SUPPLIER_NAME = type_coerce(type_coerce(Order.offer, JSONB)["supplier"]["name"], BillLine.supplier_name.type)
 
 # The category for an order that was confirmed in the bill's month, and for one confirmed before it.
 CATEGORIES_BY_KIND = {
@@ -109,6 +113,11 @@ def select_unbilled_lines(
             Order.cost_centre_id,
             CostCentre.name.label("cost_centre_name"),
             Trip.purpose.label("trip_purpose"),
+            entries.c.estimated_tax_fen,
+            SUPPLIER_NAME.label("supplier_name"),
+            type_coerce(Order.booking, JSONB)["confirmation_number"].astext.label("ticket_number"),
+            User.employee_number,
+            CostCentre.code.label("cost_centre_code"),
         )
         .join_from(entries, Order, Order.id == entries.c.order_id)
         .join(User, User.id == Order.user_id)

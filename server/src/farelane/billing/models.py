@@ -106,6 +106,12 @@ class BillLine(TenantRecord, kw_only=True):
     cost_centre_id: Mapped[UUID | None]
     cost_centre_name: Mapped[str | None]
     trip_purpose: Mapped[str | None]
+    # A bill that closed without these columns has zero and None.
+    estimated_tax_fen: Mapped[int] = mapped_column(server_default="0")
+    supplier_name: Mapped[LocalizedText | None] = mapped_column(PydanticJson(LocalizedText))
+    ticket_number: Mapped[str | None]
+    employee_number: Mapped[str | None]
+    cost_centre_code: Mapped[str | None]
 
 
 class TicketBatch(TenantRecord, kw_only=True):

@@ -1,4 +1,4 @@
-from typing import Annotated, Any
+from typing import Annotated
 from urllib.parse import quote
 from uuid import UUID
 
@@ -23,16 +23,14 @@ from farelane.billing.ticket_batches import service as batches
 from farelane.billing.ticket_batches.schemas import BatchTicketView, TicketBatchView, TrackingForm
 from farelane.companies.queries import find_cost_centre
 from farelane.core.capacity import HEAVY_WORK
+from farelane.core.downloads import describe_download
 from farelane.core.errors import require_found
+from farelane.core.file_layouts import XLSX_MEDIA_TYPE
 from farelane.core.pagination import Page, PageQuery
 from farelane.core.periods import MONTH_PATTERN
 from farelane.runtime import AppRuntime, ReadSession, SnapshotSession, Transaction
 
 router = APIRouter(tags=["billing"])
-
-
-def describe_download(media_type: str) -> dict[int | str, dict[str, Any]]:
-    return {200: {"content": {media_type: {"schema": {"type": "string", "format": "binary"}}}}}
 
 
 Month = Annotated[str, Path(pattern=MONTH_PATTERN)]
@@ -104,7 +102,16 @@ async def list_bill_lines(
 async def download_bill_csv(
     billing_month: RequestedMonth, language: RequestLanguage, runtime: AppRuntime
 ) -> StreamingResponse:
-    return exports.export_bill(runtime, billing_month, language)
+    return exports.export_bill_csv(runtime, billing_month, language)
+
+
+@router.get(
+    "/bills/{month}/xlsx", response_class=StreamingResponse, responses=describe_download(XLSX_MEDIA_TYPE)
+)
+async def download_bill_xlsx(
+    billing_month: RequestedMonth, language: RequestLanguage, runtime: AppRuntime
+) -> StreamingResponse:
+    return exports.export_bill_xlsx(runtime, billing_month, language)
 
 
 @router.get(

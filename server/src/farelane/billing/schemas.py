@@ -152,3 +152,10 @@ class BillLineView(ResponseSchema):
     legal_entity_name: str | None
     cost_centre_name: str | None
     trip_purpose: str | None
+    # The input VAT in `amount_fen`, calculated from the price.
+    estimated_tax_fen: int
+    supplier_name: LocalizedText | None
+    # The supplier's confirmation number.
+    ticket_number: str | None
+    employee_number: str | None
+    cost_centre_code: str | None

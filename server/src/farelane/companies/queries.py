@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.companies.models import IS_CURRENT_EMPLOYEE, Company, CostCentre, Grade, LegalEntity, User
 from farelane.companies.permissions import APPROVING_ROLES
 from farelane.companies.schemas import InvoiceTitle
-from farelane.core.errors import InvalidFieldError
+from farelane.core.errors import InvalidFieldError, require_found
 from farelane.core.language import LocalizedText
 
 UNKNOWN_COST_CENTRE = LocalizedText(en="Choose an active cost centre.", zh="请选择启用中的成本中心。")
@@ -61,6 +61,18 @@ async def list_grades(session: AsyncSession, company_id: UUID) -> Sequence[Grade
 async def list_legal_entities(session: AsyncSession, company_id: UUID) -> Sequence[LegalEntity]:
     statement = select(LegalEntity).where(LegalEntity.company_id == company_id, ~LegalEntity.is_archived)
     return (await session.scalars(statement.order_by(LegalEntity.id))).all()
+
+
+async def get_legal_entity(
+    session: AsyncSession, *, company_id: UUID, legal_entity_id: UUID | None
+) -> LegalEntity | None:
+    """Return None only if `legal_entity_id` is None. An archived entity is found too."""
+    if legal_entity_id is None:
+        return None
+    statement = select(LegalEntity).where(
+        LegalEntity.id == legal_entity_id, LegalEntity.company_id == company_id
+    )
+    return require_found(await session.scalar(statement))
 
 
 def build_invoice_title(company: Company, legal_entity: LegalEntity | None = None) -> InvoiceTitle:

@@ -20,7 +20,10 @@ from sqlalchemy import (
     Uuid,
     cast,
     event,
+    func,
+    literal,
     literal_column,
+    select,
     type_coerce,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
@@ -94,6 +97,11 @@ def match_constants(column: SQLColumnExpression[Any], values: Iterable[StrEnum])
     prepared statement, and would plan each execution again.
     """
     return column.in_([literal_column(f"'{value}'") for value in sorted(values)])
+
+
+def match_ids(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Send `ids` as one array, since a statement takes at most 32,767 parameters."""
+    return column.in_(select(func.unnest(literal(list(ids), ARRAY(Uuid)))))
 
 
 class PydanticJson(TypeDecorator[Any]):

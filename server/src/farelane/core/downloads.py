@@ -1,6 +1,7 @@
-from collections.abc import AsyncIterable
+from collections.abc import AsyncIterable, AsyncIterator
 from functools import partial
 from tempfile import TemporaryFile
+from typing import IO, Any
 from urllib.parse import quote
 
 from fastapi.responses import StreamingResponse
@@ -14,6 +15,19 @@ CHUNK_BYTE_COUNT = 64 * 1024
 
 def build_attachment_headers(file_name: str) -> dict[str, str]:
     return {"Content-Disposition": f"attachment; filename*=UTF-8''{quote(file_name, safe='')}"}
+
+
+def describe_download(*media_types: str) -> dict[int | str, dict[str, Any]]:
+    """Return a route's `responses`."""
+    return {
+        200: {"content": {name: {"schema": {"type": "string", "format": "binary"}} for name in media_types}}
+    }
+
+
+def read_chunks(file: IO[bytes]) -> AsyncIterator[bytes]:
+    """Read `file` from its start, in a thread."""
+    file.seek(0)
+    return iterate_in_threadpool(iter(partial(file.read, CHUNK_BYTE_COUNT), b""))
 
 
 class GeneratedDownload(StreamingResponse):
@@ -32,6 +46,5 @@ class GeneratedDownload(StreamingResponse):
                 async for chunk in self._chunks:
                     file.write(chunk)
             self.headers["Content-Length"] = str(file.tell())
-            file.seek(0)
-            self.body_iterator = iterate_in_threadpool(iter(partial(file.read, CHUNK_BYTE_COUNT), b""))
+            self.body_iterator = read_chunks(file)
             await super().__call__(scope, receive, send)

@@ -1,14 +1,17 @@
-from collections.abc import Sequence
+from collections.abc import AsyncIterator, Sequence
 from dataclasses import dataclass
 from typing import Annotated, Any, Generic, Protocol, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
-from sqlalchemy import Select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import Row as ResultRow
+from sqlalchemy import Select, SQLColumnExpression
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from farelane.core.database import Record
 from farelane.core.schemas import ResponseSchema
+
+EXPORT_PAGE_SIZE = 1000
 
 Item = TypeVar("Item")
 Row = TypeVar("Row", bound="Record | Identified")
@@ -68,3 +71,19 @@ async def fetch_newest_first(
 ) -> RowPage[Row]:
     rows = await session.scalars(restrict_to_page(statement, model, page))
     return build_page(rows.unique().all(), page)
+
+
+async def generate_pages(
+    sessions: async_sessionmaker[AsyncSession],
+    statement: Select[*tuple[Any, ...]],
+    id_column: SQLColumnExpression[UUID],
+) -> AsyncIterator[Sequence[ResultRow[*tuple[Any, ...]]]]:
+    """Yield all rows in the order of `id_column`, which is selected as `id`, with one session a page."""
+    page = first_page = statement.order_by(id_column).limit(EXPORT_PAGE_SIZE)
+    while True:
+        async with sessions() as session:
+            rows = (await session.execute(page)).all()
+        yield rows
+        if len(rows) < EXPORT_PAGE_SIZE:
+            return
+        page = first_page.where(id_column > rows[-1].id)

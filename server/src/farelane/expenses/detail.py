@@ -35,7 +35,7 @@ SELECT_ITEM_LINES = (
     .order_by(ClaimItem.line_index)
 )
 SELECT_CLAIM_DETAILS = SELECT_CLAIM_SUMMARIES.add_columns(
-    exists().where(ClaimOrder.claim_id == Claim.id).label("has_orders")
+    exists().where(ClaimOrder.claim_id == Claim.id).label("has_orders"), Claim.payment_batch_id
 )
 
 
@@ -107,7 +107,9 @@ async def find_claim_detail(
         approval=await find_latest_progress(session, Approval.claim_id, claim_id),
         can_edit=is_claimant and claim.status in EDITABLE_STATUSES,
         can_withdraw=is_claimant and claim.status is ClaimStatus.SUBMITTED,
-        can_record_payment=await can_record_payment(
+        payment_batch_id=row.payment_batch_id,
+        can_record_payment=row.payment_batch_id is None
+        and await can_record_payment(
             session, viewer=viewer, status=claim.status, claimant_id=claim.claimant.id
         ),
     )

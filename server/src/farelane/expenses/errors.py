@@ -38,6 +38,22 @@ class ClaimNotPayableError(ApiError):
     )
 
 
+class ClaimInBatchError(ApiError):
+    code = "claim_in_batch"
+    message = LocalizedText(
+        en="This claim is in a payment batch. Cancel the batch, or mark its row as failed, first.",
+        zh="该报销单已在付款批次中，请先取消批次，或将该笔付款标记为失败。",
+    )
+
+
+class ClaimBookedError(ApiError):
+    code = "claim_booked"
+    message = LocalizedText(
+        en="This claim's voucher has been exported. Void that export under Month-end first.",
+        zh="该报销单已生成凭证，请先在“月末结账”中作废该次导出。",
+    )
+
+
 class OwnPaymentError(ApiError):
     status_code = 403
     code = "own_payment"

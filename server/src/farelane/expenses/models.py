@@ -2,7 +2,19 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, select, text
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    Text,
+    UniqueConstraint,
+    cast,
+    func,
+    select,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from farelane.companies.models import User
@@ -31,6 +43,7 @@ class ClaimStatus(StrEnum):
 
 
 EDITABLE_STATUSES = (ClaimStatus.DRAFT, ClaimStatus.REJECTED)
+APPROVED_STATUSES = (ClaimStatus.APPROVED, ClaimStatus.PAID)
 
 
 class ExpenseCategory(StrEnum):
@@ -168,6 +181,21 @@ class Claim(TenantRecord, kw_only=True):
         CheckConstraint("(status = 'draft') = (submitted_net_cost_fen IS NULL)", name="snapshot"),
         Index(None, "user_id", "id"),
         Index(None, "company_id", "status", "id"),
+        Index(None, "company_id", "approved_at"),
+        create_tenant_foreign_key("legal_entity_id", "legal_entities"),
+        create_tenant_foreign_key("department_id", "departments"),
+        create_tenant_foreign_key("cost_centre_id", "cost_centres"),
+        create_tenant_foreign_key("payment_batch_id", "payment_batches"),
+        create_tenant_foreign_key("approval_export_id", "voucher_exports"),
+        create_tenant_foreign_key("payment_export_id", "voucher_exports"),
+        CheckConstraint(
+            "status IN ('approved', 'paid') OR (payment_batch_id IS NULL AND approval_export_id IS NULL)",
+            name="approved_if_batched_or_booked",
+        ),
+        *(
+            Index(None, name, postgresql_where=text(f"{name} IS NOT NULL"))
+            for name in ("payment_batch_id", "approval_export_id", "payment_export_id")
+        ),
     )
 
     reference: Mapped[str]
@@ -182,6 +210,16 @@ class Claim(TenantRecord, kw_only=True):
     submitted_net_cost_fen: Mapped[int | None] = mapped_column(default=None)
     submitted_at: Mapped[datetime | None] = mapped_column(default=None)
     return_note: Mapped[ReturnNote | None] = mapped_column(PydanticJson(ReturnNote), default=None)
+    # The time of the latest approval, and where the claim was charged then.
+    approved_at: Mapped[datetime | None] = mapped_column(default=None)
+    legal_entity_id: Mapped[UUID | None] = mapped_column(default=None)
+    department_id: Mapped[UUID | None] = mapped_column(default=None)
+    cost_centre_id: Mapped[UUID | None] = mapped_column(default=None)
+    # The open or paid batch that holds the claim.
+    payment_batch_id: Mapped[UUID | None] = mapped_column(default=None)
+    # The voucher exports that booked its approval and its payment.
+    approval_export_id: Mapped[UUID | None] = mapped_column(default=None)
+    payment_export_id: Mapped[UUID | None] = mapped_column(default=None)
     # None for a paid claim that had nothing to reimburse.
     payer_id: Mapped[UUID | None] = mapped_column(default=None)
     payment_reference: Mapped[str] = mapped_column(default="")
@@ -239,6 +277,8 @@ class ClaimItem(TenantRecord, kw_only=True):
     company_category_id: Mapped[UUID | None] = mapped_column(default=None)
     # Zero only in a draft.
     amount_fen: Mapped[int]
+    # The deductible input VAT in `amount_fen`.
+    tax_fen: Mapped[int] = mapped_column(default=0, server_default="0")
     # At most one of these three says how `amount_fen` was calculated.
     foreign_amount: Mapped[ForeignAmount | None] = mapped_column(PydanticJson(ForeignAmount), default=None)
     mileage: Mapped[Mileage | None] = mapped_column(PydanticJson(Mileage), default=None)
@@ -276,6 +316,7 @@ class ClaimItem(TenantRecord, kw_only=True):
         return 0 if self.cap_fen is None else max(0, self.amount_fen - self.cap_fen)
 
 
+REIMBURSABLE_SUM_FEN = cast(func.coalesce(func.sum(Claim.reimbursable_fen), 0), BigInteger)
 CLAIM_NET_COST_FEN = (
     select(NET_COST_FEN)
     .join_from(LedgerEntry, ClaimOrder, LedgerEntry.order_id == ClaimOrder.order_id)

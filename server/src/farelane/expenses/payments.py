@@ -16,7 +16,14 @@ from farelane.core.money import format_fen
 from farelane.core.topics import Topic, publish_topic
 from farelane.expenses.errors import ClaimNotPayableError, OwnPaymentError
 from farelane.expenses.models import Claim, ClaimStatus
-from farelane.expenses.queries import can_record_payment, filter_payers, get_visible_claim, load_claim
+from farelane.expenses.queries import (
+    can_record_payment,
+    filter_payers,
+    get_cost_centre_id,
+    get_visible_claim,
+    load_claim,
+    lock_unbatched_claim,
+)
 from farelane.expenses.schemas import ClaimPaymentForm
 from farelane.expenses.webhooks import enqueue_claim_event
 from farelane.notifications.models import NotificationKind, TargetType
@@ -37,6 +44,13 @@ def describe_payment(claim: Claim, kind: NotificationKind, title: LocalizedText)
     )
 
 
+def charge_claim(claim: Claim, now: datetime) -> None:
+    claim.approved_at = now
+    claim.legal_entity_id = claim.claimant.legal_entity_id
+    claim.department_id = claim.claimant.department_id
+    claim.cost_centre_id = get_cost_centre_id(claim)
+
+
 async def apply_claim_decision(
     session: AsyncSession, claim_id: UUID, *, is_approved: bool, now: datetime
 ) -> None:
@@ -45,6 +59,8 @@ async def apply_claim_decision(
     with session.no_autoflush:
         claim = await load_claim(session, claim_id)
         staff = await list_finance_staff(session, claim.company_id)
+    if is_approved:
+        charge_claim(claim, now)
     if not is_approved:
         claim.status = ClaimStatus.REJECTED
     elif claim.reimbursable_fen == 0:
@@ -75,7 +91,7 @@ async def record_payment(
     ):
         return
     claimant = await lock_user(session, claimant_id)
-    claim = await get_visible_claim(session, viewer=actor, claim_id=claim_id)
+    claim = await lock_unbatched_claim(session, claim_id)
     if claim.status is not ClaimStatus.APPROVED:
         raise ClaimNotPayableError
     if not await can_record_payment(session, viewer=actor, status=claim.status, claimant_id=claim.user_id):

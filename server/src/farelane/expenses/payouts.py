@@ -5,7 +5,7 @@ from enum import StrEnum
 from zoneinfo import ZoneInfo
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import BigInteger, ColumnElement, and_, cast, func, select
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.access import list_finance_staff
@@ -13,9 +13,10 @@ from farelane.companies.models import Company, User
 from farelane.core.csv_files import BATCH_ROW_COUNT, Cell, convert_to_yuan, stream_csv
 from farelane.core.language import Language, LocalizedText
 from farelane.core.pagination import PageRequest
-from farelane.expenses.models import Claim, ClaimStatus
+from farelane.expenses.bank_accounts.models import BankAccount
+from farelane.expenses.models import REIMBURSABLE_SUM_FEN, Claim, ClaimStatus
 from farelane.expenses.queries import is_payer, select_claims
-from farelane.expenses.schemas import PayableClaimView, PayoutQueue
+from farelane.expenses.schemas import PayoutQueue, PayoutView
 from farelane.expenses.summaries import fetch_claim_page
 from farelane.runtime import Runtime
 
@@ -37,23 +38,33 @@ class PayoutStatus(StrEnum):
 
 
 def build_payout_filter(actor: User, status: PayoutStatus) -> ColumnElement[bool]:
-    return and_(
+    """A claim in an open batch is not in the queue, since it could then be paid twice."""
+    condition = and_(
         Claim.company_id == actor.company_id, Claim.status == ClaimStatus(status), Claim.reimbursable_fen > 0
     )
+    return and_(condition, Claim.payment_batch_id.is_(None)) if status is PayoutStatus.APPROVED else condition
 
 
 async def get_payout_queue(
     session: AsyncSession, *, actor: User, status: PayoutStatus, page: PageRequest
 ) -> PayoutQueue:
     condition = build_payout_filter(actor, status)
-    totals = select(func.count(), cast(func.coalesce(func.sum(Claim.reimbursable_fen), 0), BigInteger))
+    totals = select(func.count(), REIMBURSABLE_SUM_FEN)
     claim_count, reimbursable_fen = (await session.execute(totals.where(condition))).one()
     rows = await fetch_claim_page(session, page, condition)
     staff = await list_finance_staff(session, actor.company_id)
+    accounts = await session.scalars(
+        select(BankAccount).where(BankAccount.user_id.in_({claim.claimant.id for claim in rows.items}))
+    )
+    account_by_user_id = {account.user_id: account for account in accounts}
     return PayoutQueue(
         items=[
-            PayableClaimView(
+            PayoutView(
                 **dict(claim),
+                account_label=account.label
+                if (account := account_by_user_id.get(claim.claimant.id))
+                else None,
+                is_account_changed=account is not None and account.is_changed,
                 can_record_payment=status is PayoutStatus.APPROVED
                 and is_payer(actor, staff, claim.claimant.id),
             )

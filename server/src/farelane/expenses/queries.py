@@ -13,6 +13,7 @@ from farelane.companies.access import (
 from farelane.companies.models import User
 from farelane.companies.permissions import Permission, has_permission
 from farelane.core.errors import require_found
+from farelane.expenses.errors import ClaimInBatchError
 from farelane.expenses.models import Claim, ClaimOrder, ClaimStatus
 from farelane.travel.orders.models import ORDER_NET_COST_FEN, Order
 from farelane.travel.orders.queries import select_orders
@@ -45,8 +46,22 @@ async def get_visible_claim(session: AsyncSession, *, viewer: User, claim_id: UU
     return require_found(await session.scalar(statement))
 
 
+async def lock_unbatched_claim(session: AsyncSession, claim_id: UUID) -> Claim:
+    """Take it after the claimant's lock. Batches and voucher exports lock only the claims' rows."""
+    statement = select_claims().where(Claim.id == claim_id).with_for_update(of=Claim, key_share=True)
+    claim = require_found(await session.scalar(statement))
+    if claim.payment_batch_id and claim.status is ClaimStatus.APPROVED:
+        raise ClaimInBatchError
+    return claim
+
+
 async def load_claim(session: AsyncSession, claim_id: UUID) -> Claim:
     return (await session.scalars(select_claims().where(Claim.id == claim_id))).one()
+
+
+def get_cost_centre_id(claim: Claim) -> UUID | None:
+    """`claim` must have been loaded by `select_claims`."""
+    return (claim.trip.cost_centre_id if claim.trip else None) or claim.claimant.cost_centre_id
 
 
 def build_confirmed_order_filter(user_id: UUID) -> ColumnElement[bool]:

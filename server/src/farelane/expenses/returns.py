@@ -16,8 +16,9 @@ from farelane.core.errors import ApiError
 from farelane.core.idempotency import IdempotentRequest, reserve_idempotency_key
 from farelane.core.language import LocalizedText
 from farelane.core.topics import Topic, publish_topic
+from farelane.expenses.errors import ClaimBookedError
 from farelane.expenses.models import Claim, ClaimStatus, ReturnNote
-from farelane.expenses.queries import get_visible_claim
+from farelane.expenses.queries import get_visible_claim, lock_unbatched_claim
 from farelane.expenses.schemas import ClaimReturnForm
 from farelane.expenses.webhooks import enqueue_claim_event
 from farelane.notifications.models import NotificationKind, TargetType
@@ -62,9 +63,11 @@ async def return_claim(
     ):
         return
     claimant = await lock_user(session, claimant_id)
-    claim = await get_visible_claim(session, viewer=actor, claim_id=claim_id)
+    claim = await lock_unbatched_claim(session, claim_id)
     if claim.status not in RETURNABLE_STATUSES:
         raise ClaimNotReturnableError
+    if claim.approval_export_id:
+        raise ClaimBookedError
     await withdraw_approvals(session, Approval.claim_id == claim_id, requester=claimant, now=now)
     claim.status = ClaimStatus.REJECTED
     claim.return_note = ReturnNote(reviewer_name=actor.name, comment=form.comment, returned_at=now)

@@ -165,6 +165,8 @@ class StoredItem(ItemAssessment):
     category: ExpenseCategory
     company_category: CompanyCategoryView | None
     per_diem: PerDiem | None
+    # The deductible input VAT in `amount_fen`.
+    tax_fen: int
     unit_count: int
     city_id: str | None
     description: str
@@ -221,9 +223,17 @@ class ClaimDetail(PayableClaimView):
     # Also whether it can be deleted.
     can_edit: bool
     can_withdraw: bool
+    payment_batch_id: UUID | None
 
 
-class PayoutQueue(Page[PayableClaimView]):
+class PayoutView(PayableClaimView):
+    # The bank and the last four digits. None if the claimant has entered no account.
+    account_label: str | None
+    # No batch has paid to the account since it was changed.
+    is_account_changed: bool
+
+
+class PayoutQueue(Page[PayoutView]):
     # Both cover all pages.
     claim_count: int
     reimbursable_fen: int

@@ -17,6 +17,7 @@ from farelane.core.language import LocalizedText
 from farelane.core.topics import Topic, publish_topic
 from farelane.expenses.duplicates import reserve_documents
 from farelane.expenses.errors import ClaimNotEditableError, ClaimNotPendingError, EmptyClaimError
+from farelane.expenses.input_vat import set_input_vat
 from farelane.expenses.item_checks import flag_items
 from farelane.expenses.items import build_items, check_completeness
 from farelane.expenses.lines import build_order_lines, delete_lines
@@ -101,6 +102,7 @@ async def build_claim_items(
         check_completeness(items, now)
         await reserve_documents(session, claim, items)
     await flag_items(session, items, claimant=claim.claimant, trip=claim.trip, settings=runtime.settings)
+    set_input_vat(items)
     return items + await build_per_diem_items(
         session, claim, form.per_diem_dates, rules=rules, first_index=len(items), now=now
     )

@@ -1,3 +1,5 @@
+from collections import defaultdict
+from collections.abc import Sequence
 from datetime import date, datetime
 from uuid import UUID
 
@@ -9,10 +11,12 @@ from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
 from farelane.core.schemas import ResponseSchema
 from farelane.expenses.models import Claim, ClaimItem, ClaimOrder, ClaimStatus, ExpenseCategory
+from farelane.expenses.queries import get_cost_centre_id, select_claims
 from farelane.webhooks.models import WebhookEventType
-from farelane.webhooks.outbox import EventContent, enqueue_event
+from farelane.webhooks.outbox import EventContent, build_delivery, enqueue_event, lock_integrations
 from farelane.webhooks.payloads import CostCentreData, EmployeeData
 
+EVENT_PAGE_SIZE = 500
 EVENTS_BY_STATUS = {
     ClaimStatus.SUBMITTED: (
         WebhookEventType.CLAIM_SUBMITTED,
@@ -59,12 +63,14 @@ class ClaimData(ResponseSchema):
     paid_at: datetime | None
 
 
-async def load_claim_content(session: AsyncSession, claim: Claim, heading: LocalizedText) -> EventContent:
-    items = select(ClaimItem).where(ClaimItem.claim_id == claim.id).order_by(ClaimItem.line_index)
-    order_ids = (
-        select(ClaimOrder.order_id).where(ClaimOrder.claim_id == claim.id).order_by(ClaimOrder.order_id)
-    )
-    cost_centre_id = (claim.trip.cost_centre_id if claim.trip else None) or claim.claimant.cost_centre_id
+def build_claim_content(
+    claim: Claim,
+    heading: LocalizedText,
+    *,
+    items: list[ClaimItemData],
+    order_ids: list[UUID],
+    cost_centre: CostCentre | None,
+) -> EventContent:
     data = ClaimData(
         id=claim.id,
         reference=claim.reference,
@@ -77,9 +83,9 @@ async def load_claim_content(session: AsyncSession, claim: Claim, heading: Local
         payment_reference=claim.payment_reference,
         paid_at=claim.paid_at,
         company_paid_fen=claim.submitted_net_cost_fen,
-        cost_centre=await session.get(CostCentre, cost_centre_id) if cost_centre_id else None,
-        order_ids=(await session.scalars(order_ids)).all(),
-        items=(await session.scalars(items)).all(),
+        cost_centre=cost_centre,
+        order_ids=order_ids,
+        items=items,
     )
     message = MESSAGE.interpolate(
         heading=heading,
@@ -91,15 +97,58 @@ async def load_claim_content(session: AsyncSession, claim: Claim, heading: Local
     return EventContent(data, message)
 
 
+async def load_claim_contents(
+    session: AsyncSession, claims: Sequence[Claim], heading: LocalizedText
+) -> list[EventContent]:
+    claim_ids = [claim.id for claim in claims]
+    items, order_ids = defaultdict[UUID, list[ClaimItemData]](list), defaultdict[UUID, list[UUID]](list)
+    item_rows = select(ClaimItem.claim_id, *(getattr(ClaimItem, name) for name in ClaimItemData.model_fields))
+    for row in await session.execute(
+        item_rows.where(ClaimItem.claim_id.in_(claim_ids)).order_by(ClaimItem.line_index)
+    ):
+        items[row.claim_id].append(ClaimItemData.model_validate(row._asdict()))
+    order_rows = select(ClaimOrder.claim_id, ClaimOrder.order_id).where(ClaimOrder.claim_id.in_(claim_ids))
+    for claim_id, order_id in await session.execute(order_rows.order_by(ClaimOrder.order_id)):
+        order_ids[claim_id].append(order_id)
+    cost_centres = {
+        cost_centre_id: await session.get(CostCentre, cost_centre_id) if cost_centre_id else None
+        for cost_centre_id in {get_cost_centre_id(claim) for claim in claims}
+    }
+    return [
+        build_claim_content(
+            claim,
+            heading,
+            items=items[claim.id],
+            order_ids=order_ids[claim.id],
+            cost_centre=cost_centres[get_cost_centre_id(claim)],
+        )
+        for claim in claims
+    ]
+
+
+async def enqueue_paid_events(
+    session: AsyncSession, claim_ids: Sequence[UUID], *, company_id: UUID, now: datetime
+) -> None:
+    """Announce a batch's claims, one page of them at a time."""
+    event_type, heading = EVENTS_BY_STATUS[ClaimStatus.PAID]
+    subscribers = [row for row in await lock_integrations(session, company_id) if event_type in row.events]
+    if not subscribers:
+        return
+    for start in range(0, len(claim_ids), EVENT_PAGE_SIZE):
+        claims = await session.scalars(
+            select_claims().where(Claim.id.in_(claim_ids[start : start + EVENT_PAGE_SIZE]))
+        )
+        for content in await load_claim_contents(session, claims.all(), heading):
+            session.add_all(build_delivery(row, event_type, content, now=now) for row in subscribers)
+
+
 async def enqueue_claim_event(
     session: AsyncSession, claim: Claim, status: ClaimStatus, *, now: datetime
 ) -> None:
     """Announce that `claim`, as loaded by `select_claims`, has reached `status`."""
     event_type, heading = EVENTS_BY_STATUS[status]
-    await enqueue_event(
-        session,
-        event_type,
-        lambda: load_claim_content(session, claim, heading),
-        company_id=claim.company_id,
-        now=now,
-    )
+
+    async def load_content() -> EventContent:
+        return (await load_claim_contents(session, [claim], heading))[0]
+
+    await enqueue_event(session, event_type, load_content, company_id=claim.company_id, now=now)

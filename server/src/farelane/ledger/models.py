@@ -38,6 +38,8 @@ class LedgerEntry(TenantRecord, kw_only=True):
     order_id: Mapped[UUID] = mapped_column(index=True)
     kind: Mapped[EntryKind]
     amount_fen: Mapped[int]
+    # The input VAT in `amount_fen`, calculated from the price because the ledger has no invoice.
+    estimated_tax_fen: Mapped[int] = mapped_column(default=0, server_default="0")
     posted_at: Mapped[datetime]
 
 
@@ -88,6 +90,7 @@ class ReportEntry(TenantRecord, kw_only=True):
     department_id: Mapped[UUID | None]
     cost_centre_id: Mapped[UUID | None]
     route_key: Mapped[str | None]
+    trip_id: Mapped[UUID | None]
     in_policy: Mapped[bool]
     # None for an order in policy.
     violation_kinds: Mapped[list[str] | None]

@@ -19,6 +19,7 @@ VALUE_BY_COLUMN = {
     "department_id": "orders.department_id",
     "cost_centre_id": "orders.cost_centre_id",
     "route_key": "orders.route_key",
+    "trip_id": "orders.trip_id",
     "in_policy": "orders.in_policy",
     "violation_kinds": """CASE WHEN NOT orders.in_policy THEN
         ARRAY(SELECT item ->> 'kind' FROM jsonb_array_elements(orders.verdict -> 'violations') item) END""",
@@ -29,7 +30,7 @@ VALUE_BY_COLUMN = {
 }
 # An update of one of these columns of `orders` refreshes the order's entries.
 SOURCE_COLUMNS = [
-    *("user_id", "type", "department_id", "cost_centre_id", "offer", "verdict", "in_policy"),
+    *("user_id", "type", "department_id", "cost_centre_id", "trip_id", "offer", "verdict", "in_policy"),
     *("price_fen", "fees_fen", "cap_fen", "lowest_price_fen"),
 ]
 COLUMN_NAMES = ", ".join(VALUE_BY_COLUMN)

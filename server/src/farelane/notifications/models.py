@@ -24,6 +24,8 @@ class TargetType(StrEnum):
     TRIP = "trips"
     CLAIM = "expenses"
     APPROVAL = "approvals"
+    BANK_ACCOUNT = "bank-account"
+    PAYOUTS = "admin/payouts"
     BILL = "admin/bills"
     TICKET_BATCH = "admin/ticket-batches"
     COST_CENTRES = "admin/cost-centres"

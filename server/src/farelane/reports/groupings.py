@@ -7,7 +7,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from farelane.cities.catalog import find_city
 from farelane.core.language import LocalizedText
-from farelane.ledger.labels import NO_COST_CENTRE, TRAVEL_TYPE_NAMES
+from farelane.ledger.labels import NO_COST_CENTRE, SPEND_CATEGORY_NAMES
 from farelane.ledger.models import ReportEntry
 from farelane.reports.schemas import Grouping
 
@@ -18,6 +18,7 @@ COLUMN_BY_GROUPING: dict[Grouping, InstrumentedAttribute[Any]] = {
     Grouping.COST_CENTRE: ReportEntry.cost_centre_id,
     Grouping.TRAVELLER: ReportEntry.user_id,
     Grouping.ROUTE: ReportEntry.route_key,
+    Grouping.TRIP: ReportEntry.trip_id,
 }
 ROUTE_NAME = LocalizedText(en="{origin} to {destination}", zh="{origin}至{destination}")
 GROUPING_NAMES = {
@@ -27,11 +28,13 @@ GROUPING_NAMES = {
     Grouping.COST_CENTRE: LocalizedText(en="Cost centre", zh="成本中心"),
     Grouping.TRAVELLER: LocalizedText(en="Traveller", zh="出行人"),
     Grouping.ROUTE: LocalizedText(en="Route", zh="线路"),
+    Grouping.TRIP: LocalizedText(en="Trip", zh="行程"),
 }
 EMPTY_KEY_NAMES = {
     Grouping.DEPARTMENT: LocalizedText(en="No department", zh="未设部门"),
     Grouping.COST_CENTRE: NO_COST_CENTRE,
     Grouping.ROUTE: LocalizedText(en="No route", zh="无线路"),
+    Grouping.TRIP: LocalizedText(en="No trip", zh="未关联行程"),
 }
 VIOLATION_NAMES = {
     "price": LocalizedText(en="{category} over the limit", zh="{category}价格超标"),
@@ -52,7 +55,7 @@ def build_key_column(grouping: Grouping) -> ColumnElement[str]:
 
 
 def get_category_name(travel_type: str) -> LocalizedText:
-    return TRAVEL_TYPE_NAMES.get(travel_type) or LocalizedText.from_text(travel_type)
+    return SPEND_CATEGORY_NAMES.get(travel_type) or LocalizedText.from_text(travel_type)
 
 
 def get_violation_name(travel_type: str, violation_kind: str) -> LocalizedText:
@@ -61,7 +64,7 @@ def get_violation_name(travel_type: str, violation_kind: str) -> LocalizedText:
 
 
 def get_group_name(grouping: Grouping, key: str, record_name: str | None = None) -> LocalizedText:
-    """`record_name` names the traveller, department or cost centre whose id is `key`."""
+    """`record_name` names the traveller, department, cost centre or trip whose id is `key`."""
     if not key:
         return EMPTY_KEY_NAMES[grouping]
     if grouping is Grouping.CATEGORY:

@@ -35,6 +35,7 @@ class Grouping(StrEnum):
     COST_CENTRE = "cost_centre"
     TRAVELLER = "traveller"
     ROUTE = "route"
+    TRIP = "trip"
 
 
 class ReportFilters(RequestSchema):
@@ -70,6 +71,8 @@ class ReportFilters(RequestSchema):
 
 class ReportDefinition(ReportFilters):
     group_by: Grouping = Grouping.MONTH
+    # Adds the items of approved claims to `spend_fen`.
+    includes_reimbursed: bool = False
 
 
 class ReportRowQuery(ReportFilters):

@@ -23,7 +23,8 @@ from farelane.core.errors import InvalidFieldError
 from farelane.core.language import LocalizedText
 from farelane.ledger.models import ReportEntry
 from farelane.reports.periods import resolve_period
-from farelane.reports.schemas import ReportFilterOptions, ReportFilters
+from farelane.reports.reimbursed_spend import list_claim_conditions
+from farelane.reports.schemas import ReportDefinition, ReportFilterOptions, ReportFilters
 
 UNKNOWN_FILTER_VALUE = LocalizedText(en="Choose from your company's list.", zh="请从本企业的列表中选择。")
 # After a few runs PostgreSQL would switch to a generic plan, which ignores the size of the period. The memory
@@ -41,6 +42,8 @@ class ReportScope:
     conditions: list[ColumnElement[bool]]
     # True for whole months of the whole company, without filters, which `report_subtotals` has summed.
     has_subtotals: bool
+    # None unless the report includes reimbursed spend.
+    claim_conditions: list[ColumnElement[bool]] | None
 
     def select_entries(self, *columns: Any) -> Select[*tuple[Any, ...]]:
         return select(*columns).select_from(ReportEntry).where(*self.conditions)
@@ -106,15 +109,22 @@ async def build_scope(
     else:
         start_date, end_date = resolve_period(filters.period, now.astimezone(time_zone).date())
     order_filters = build_order_filters(company.id, filters)
+    starts_at = datetime.combine(start_date, time.min, time_zone)
+    ends_at = datetime.combine(end_date + timedelta(days=1), time.min, time_zone)
+    claim_conditions = None
+    if isinstance(filters, ReportDefinition) and filters.includes_reimbursed:
+        claim_conditions = list_claim_conditions(viewer, filters, starts_at=starts_at, ends_at=ends_at)
     conditions = [
-        ReportEntry.posted_at >= datetime.combine(start_date, time.min, time_zone),
-        ReportEntry.posted_at < datetime.combine(end_date + timedelta(days=1), time.min, time_zone),
+        ReportEntry.posted_at >= starts_at,
+        ReportEntry.posted_at < ends_at,
         build_team_filter(viewer),
         *order_filters,
     ]
     is_whole_months = start_date.day == (end_date + timedelta(days=1)).day == 1
     is_whole_company = has_permission(viewer, Permission.VIEW_COMPANY_TRAVEL) and not order_filters
-    return ReportScope(company, start_date, end_date, conditions, is_whole_months and is_whole_company)
+    return ReportScope(
+        company, start_date, end_date, conditions, is_whole_months and is_whole_company, claim_conditions
+    )
 
 
 async def get_filter_options(session: AsyncSession, viewer: User) -> ReportFilterOptions:

@@ -19,6 +19,7 @@ from farelane.reports.totals import build_report_row, build_totals, select_group
 
 TOP_ROW_COUNT = 10
 MAX_ROW_COUNT = 200
+OVERVIEW_GROUPINGS = [grouping for grouping in Grouping if grouping is not Grouping.TRIP]
 
 
 async def fetch_groups(
@@ -40,7 +41,7 @@ async def fetch_groups(
 
 async def get_overview(session: AsyncSession, scope: ReportScope) -> ReportOverview:
     # One extra row, because the orders without a route are removed from the top routes.
-    totals, rows = await fetch_groups(session, scope, list(Grouping), max_row_count=TOP_ROW_COUNT + 1)
+    totals, rows = await fetch_groups(session, scope, OVERVIEW_GROUPINGS, max_row_count=TOP_ROW_COUNT + 1)
     violations = await session.execute(select_violation_counts(scope))
     return ReportOverview(
         start_date=scope.start_date,

@@ -15,6 +15,7 @@ from sqlalchemy import (
     cast,
     func,
     literal,
+    null,
     select,
     union_all,
 )
@@ -23,8 +24,10 @@ from farelane.companies.models import CostCentre, Department, User
 from farelane.ledger.models import ReportEntry, ReportSubtotal
 from farelane.ledger.report_entries import KEY_BY_DIMENSION
 from farelane.reports.groupings import COLUMN_BY_GROUPING, build_key_column, get_group_name
+from farelane.reports.reimbursed_spend import select_reimbursed_groups
 from farelane.reports.schemas import Grouping, ReportRow, ReportTotals
 from farelane.reports.scope import ReportScope
+from farelane.travel.trips.models import Trip
 
 # One aggregate for each field of `ReportTotals`.
 MEASURES = {
@@ -38,11 +41,13 @@ MEASURES = {
 RELATED_GROUPINGS = [
     [Grouping.TRAVELLER, Grouping.DEPARTMENT, Grouping.COST_CENTRE],
     [Grouping.MONTH, Grouping.CATEGORY, Grouping.ROUTE],
+    [Grouping.TRIP],
 ]
 RECORD_COLUMNS_BY_GROUPING = {
     Grouping.TRAVELLER: (User.id, User.name),
     Grouping.DEPARTMENT: (Department.id, Department.path),
     Grouping.COST_CENTRE: (CostCentre.id, CostCentre.name),
+    Grouping.TRIP: (Trip.id, Trip.purpose),
 }
 # Every month is shown, and every department is needed for the totals of those above it.
 UNLIMITED_GROUPINGS = [Grouping.MONTH.value, Grouping.DEPARTMENT.value]
@@ -92,6 +97,22 @@ def build_group_subquery(scope: ReportScope, groupings: Sequence[Grouping]) -> S
     return union_all(*selects).subquery()
 
 
+def add_reimbursed_spend(groups: Subquery, scope: ReportScope, groupings: Sequence[Grouping]) -> Subquery:
+    if scope.claim_conditions is None:
+        return groups
+    # `spend_fen` is the first measure, and a claim adds to no other.
+    zeros = [literal(0).label(name) for name in list(MEASURES)[1:]]
+    claim_groups = [
+        select_reimbursed_groups(scope.claim_conditions, grouping, scope.company.time_zone).add_columns(
+            *zeros
+        )
+        for grouping in groupings
+    ]
+    parts = union_all(select(groups), *claim_groups).subquery()
+    sums = [cast(func.sum(parts.c[name]), BigInteger).label(name) for name in MEASURES]
+    return select(parts.c.dimension, parts.c.key, *sums).group_by(parts.c.dimension, parts.c.key).subquery()
+
+
 def build_record_name(group: Subquery, grouping: Grouping) -> ColumnElement[str]:
     record_id = cast(case((group.c.dimension == grouping.value, func.nullif(group.c.key, ""))), Uuid)
     id_column, name_column = RECORD_COLUMNS_BY_GROUPING[grouping]
@@ -105,7 +126,7 @@ def select_groups(
 
     Months are chronological and other groups descend by spend. `max_row_count` applies to each grouping.
     """
-    groups = build_group_subquery(scope, groupings)
+    groups = add_reimbursed_spend(build_group_subquery(scope, groupings), scope, groupings)
     totals = [
         func.sum(groups.c[name]).over(partition_by=groups.c.dimension).label(f"total_{name}")
         for name in MEASURES
@@ -114,7 +135,12 @@ def select_groups(
     rank = func.row_number().over(partition_by=groups.c.dimension, order_by=[spend_order, groups.c.key])
     ranked = select(groups, *totals, rank.label("rank")).subquery()
     record_name = func.coalesce(
-        *(build_record_name(ranked, grouping) for grouping in RECORD_COLUMNS_BY_GROUPING)
+        *(
+            build_record_name(ranked, grouping)
+            for grouping in groupings
+            if grouping in RECORD_COLUMNS_BY_GROUPING
+        ),
+        null(),
     )
     statement = select(ranked, record_name.label("record_name"))
     if max_row_count:

@@ -51,6 +51,7 @@ export function ItemRow({ item }: { item: ClaimItemView }): ReactNode {
     facts.filter(Boolean).join(' · '),
     describeCalculation(translator, item),
     item.invoice_number && t('expenses.detail.invoice', { number: item.invoice_number }),
+    item.tax_fen > 0 ? t('expenses.detail.inputVat', { amount: formatMoney(item.tax_fen) }) : null,
   ];
   // The two duplicate fields are current and more exact than the stored flag.
   const flags = item.flags.filter((flag) => flag !== 'duplicate');

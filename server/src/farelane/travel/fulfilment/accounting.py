@@ -2,8 +2,9 @@
 
 from dataclasses import replace
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
+from farelane.ledger.input_vat import estimate_input_vat, select_reversed_tax
 from farelane.ledger.models import EntryKind, LedgerEntry
 from farelane.points.models import PointsKind, PointsTransaction
 from farelane.points.rules import calculate_shortfall, calculate_spendable_points
@@ -14,7 +15,9 @@ from farelane.travel.fulfilment.locked_order import LockedOrder, record_history
 from farelane.travel.orders.models import HistoryEntryKind, Order
 
 
-def post_entry(locked: LockedOrder, kind: EntryKind, amount_fen: int) -> None:
+def post_entry(
+    locked: LockedOrder, kind: EntryKind, amount_fen: int, tax_fen: int | ColumnElement[int] = 0
+) -> None:
     if amount_fen == 0:
         return
     order = locked.order
@@ -24,9 +27,14 @@ def post_entry(locked: LockedOrder, kind: EntryKind, amount_fen: int) -> None:
             order_id=order.id,
             kind=kind,
             amount_fen=amount_fen,
+            estimated_tax_fen=tax_fen,
             posted_at=locked.now,
         )
     )
+
+
+def estimate_tax(locked: LockedOrder, offer: SupplierOffer) -> int:
+    return estimate_input_vat(offer, is_guest=locked.order.guest_id is not None)
 
 
 def post_points(locked: LockedOrder, kind: PointsKind, delta: int) -> None:
@@ -104,13 +112,14 @@ async def reprice_order(locked: LockedOrder, offer: SupplierOffer, verdict: Verd
 def post_charge(locked: LockedOrder) -> None:
     order = locked.order
     order.confirmed_at = locked.now
-    post_entry(locked, EntryKind.CHARGE, order.price_fen)
+    post_entry(locked, EntryKind.CHARGE, order.price_fen, estimate_tax(locked, order.offer))
     post_entry(locked, EntryKind.POINTS_REDEMPTION, -order.points_spent)
     set_earned_points(locked, order.verdict.points)
 
 
 async def post_change(locked: LockedOrder, offer: SupplierOffer, verdict: Verdict, *, fee_fen: int) -> None:
-    post_entry(locked, EntryKind.FARE_DIFFERENCE, offer.price_fen - locked.order.price_fen)
+    tax_fen = estimate_tax(locked, offer) - estimate_tax(locked, locked.order.offer)
+    post_entry(locked, EntryKind.FARE_DIFFERENCE, offer.price_fen - locked.order.price_fen, tax_fen)
     post_entry(locked, EntryKind.SUPPLIER_FEE, fee_fen)
     await reprice_order(locked, offer, verdict)
     set_earned_points(locked, verdict.points)
@@ -128,7 +137,7 @@ async def post_final_fare(locked: LockedOrder, fare_fen: int) -> None:
 
 
 async def post_refund(locked: LockedOrder, *, fee_fen: int) -> None:
-    post_entry(locked, EntryKind.REFUND, -locked.order.price_fen)
+    post_entry(locked, EntryKind.REFUND, -locked.order.price_fen, select_reversed_tax(locked.order.id))
     post_entry(locked, EntryKind.SUPPLIER_FEE, fee_fen)
     await set_spent_points(locked, 0)
     set_earned_points(locked, 0)

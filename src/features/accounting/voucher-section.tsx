@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+
+import type { MonthEnd, PendingVouchers, VoucherExportView } from '@/api/schema';
+import { useIsOnline } from '@/api/use-is-online';
+import { ErrorBanner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { Pill } from '@/components/pill';
+import { Section } from '@/components/section';
+import { formatMoney } from '@/lib/money';
+import { useTranslation } from '@/locales/use-translation';
+
+import { ExportSheet } from './export-sheet';
+import { useCreateExport } from './queries';
+
+export function VoucherSection({ monthEnd }: { monthEnd: MonthEnd }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const creation = useCreateExport();
+  const [openExport, setOpenExport] = useState<VoucherExportView | null>(null);
+  const { month, pending_vouchers: pendingVouchers, exports } = monthEnd;
+  const formatTitle = ({ source, total_fen }: PendingVouchers | VoucherExportView): string =>
+    `${t(`accounting.sources.${source}`)} · ${formatMoney(total_fen)}`;
+
+  function renderPending(pending: PendingVouchers): ReactNode {
+    const { source, legal_entity_id } = pending;
+    const isRequested =
+      creation.variables?.source === source && creation.variables.legal_entity_id === legal_entity_id;
+    return (
+      <ListRow
+        key={`${source} ${legal_entity_id}`}
+        title={formatTitle(pending)}
+        subtitle={pending.entity_name}
+        trailing={
+          <Button
+            size="small"
+            title={t('accounting.vouchers.create')}
+            accessibilityLabel={`${t('accounting.vouchers.create')}: ${formatTitle(pending)}, ${pending.entity_name}`}
+            isLoading={creation.isPending && isRequested}
+            isDisabled={!isOnline || creation.isPending}
+            onPress={() => creation.mutate({ source, month, legal_entity_id }, { onSuccess: setOpenExport })}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Section
+      title={t('accounting.vouchers.title')}
+      action={{
+        title: t('admin.accountMapping.title'),
+        onPress: () => navigation.navigate('AccountMapping'),
+      }}
+    >
+      <ErrorBanner error={creation.error} />
+      <RowGroup>
+        {pendingVouchers.map(renderPending)}
+        {exports.map((item) => (
+          <ListRow
+            key={item.id}
+            title={formatTitle(item)}
+            subtitle={`${item.reference} · ${item.entity_name}`}
+            trailing={
+              <Pill
+                tone={item.voided_at ? 'muted' : 'success'}
+                label={t(item.voided_at ? 'accounting.vouchers.voided' : 'accounting.vouchers.exported')}
+              />
+            }
+            onPress={item.voided_at ? undefined : () => setOpenExport(item)}
+          />
+        ))}
+        {pendingVouchers.length + exports.length === 0 && (
+          <ListRow title={t('accounting.vouchers.empty')} subtitle={t('accounting.vouchers.emptyHint')} />
+        )}
+      </RowGroup>
+      {openExport && <ExportSheet voucherExport={openExport} onClose={() => setOpenExport(null)} />}
+    </Section>
+  );
+}

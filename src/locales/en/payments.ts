@@ -1,0 +1,63 @@
+export const payments = {
+  personCount: { one: '1 person', other: '%{count} people' },
+  flaggedCount: { one: '1 flagged claim', other: '%{count} flagged claims' },
+  changedCount: { one: '1 changed account', other: '%{count} changed accounts' },
+  statuses: { open: 'To pay', paid: 'Paid', cancelled: 'Cancelled' },
+  layouts: { cmb: 'CMB', icbc: 'ICBC', generic: 'Other bank' },
+  emptyTitle: 'No batches yet',
+  emptyMessage: 'Create one under To pay, to pay many claims with one bank file.',
+  account: {
+    title: 'Bank account',
+    note: 'Your reimbursements go to this account. It is stored encrypted.',
+    changeNote: 'We e-mail you and tell finance about every change. Enter the whole number again.',
+    fields: {
+      holder_name: 'Account holder',
+      number: 'Card or account number',
+      bank_name: 'Bank',
+      branch_name: 'Branch',
+      province: 'Province',
+      city: 'City',
+    },
+    branchTitle: 'Branch (optional)',
+    branchNote: 'Some banks need it for a transfer from another bank.',
+    change: 'Change account',
+    missing: 'No bank account',
+    changed: 'Account changed',
+    outdated: 'Changed after this batch',
+  },
+  queue: {
+    title: 'Pay in a batch',
+    selectAll: 'Select all',
+    selectNone: 'Select none',
+    include: 'In batch',
+    create: 'Create batch',
+    noSelection: 'Tick the claims to pay.',
+    noAccountCount: {
+      one: '1 claim is left out: its claimant has to add a bank account under Profile.',
+      other: '%{count} claims are left out: their claimants have to add a bank account under Profile.',
+    },
+    ownCount: {
+      one: 'Your own claim is left for a colleague to pay.',
+      other: 'Your own %{count} claims are left for a colleague to pay.',
+    },
+  },
+  batch: {
+    title: 'Payment batch',
+    fileTitle: 'Bank file',
+    fileNote:
+      "Add your paying account, and check the file against your bank's template before you upload it.",
+    changedMessage: 'Confirm each change with the employee before you pay.',
+    search: 'Name, pinyin or number',
+    rowsNote: 'Once the bank has paid, tick any transfer that failed.',
+    failed: 'Failed',
+    paidTotal: 'Paid',
+    paymentMessage:
+      'Do this once the bank has paid. Everyone is notified, and failed transfers go back to To pay.',
+    confirmPayment: 'Confirm payment',
+    cancel: 'Cancel batch',
+    keep: 'Keep batch',
+    cancelTitle: 'Cancel this batch?',
+    cancelMessage:
+      "Its claims go back to To pay. If the bank has already paid its file, they'd be paid twice.",
+  },
+};

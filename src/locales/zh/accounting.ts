@@ -1,0 +1,61 @@
+import type { accounting as en } from '../en/accounting';
+import type { Translation } from '../translation';
+
+export const accounting: Translation<typeof en> = {
+  previousMonth: '上个月',
+  nextMonth: '下个月',
+  sources: { bill: '月结账单', claims: '报销计提', payments: '报销付款' },
+  layouts: { kingdee: '金蝶云星空', yonyou: '用友 U8', generic: '通用 Excel' },
+  checklist: {
+    progress: '已完成 %{doneCount}/%{stepCount} 项',
+    steps: {
+      bill: '核对账单',
+      invoice: '取得发票',
+      review: '审核报销单',
+      payment: '支付报销款',
+      vouchers: '导出凭证',
+    },
+    nothingLeft: '无待办事项',
+    noBill: '本月无账单',
+    undecidedCount: '%{count} 张审批中',
+    unpaidCount: '%{count} 张待付款，共 %{amount}',
+    openBatchCount: '%{count} 个批次待付款',
+    pendingCount: '%{count} 项待导出',
+    awaitingBill: '账单尚未出账',
+  },
+  vouchers: {
+    title: '记账凭证',
+    create: '导出',
+    exported: '已导出',
+    voided: '已作废',
+    empty: '暂无可生成凭证的记录',
+    emptyHint: '已出账的账单、已通过的报销单和付款会显示在这里。',
+    entity: '法人主体',
+    created: '导出人',
+    count: '%{count} 张凭证',
+    fileNote: '每次下载的凭证相同，请勿重复导入。首次使用请先导入测试账套。',
+    void: '作废本次导出',
+    voidTitle: '作废 %{reference}？',
+    voidMessage: '作废后可重新导出这些记录。如已导入财务系统，请先在其中删除对应凭证。',
+  },
+  archive: {
+    title: '发票原件',
+    note: '本月审批通过的报销单所附票据及清单，未经税务平台查验。',
+    fileCount: '文件数',
+    tax: '可抵扣进项税额',
+    download: '打包下载（ZIP）',
+  },
+  mapping: {
+    note: '费用科目由成本中心的编码加上费用类型的编码组成，如 6602 加 01 即 660201。修改仅对之后的导出生效。',
+    sections: {
+      account: '会计科目',
+      cost_centre: '成本中心的费用科目',
+      category: '费用类型的明细科目',
+      book: '金蝶账簿编码',
+    },
+    custom: '已自定义',
+    code: '编码',
+    codeHint: '留空则使用默认值。',
+    vatHint: '不抵扣进项税的企业请留空，税额将计入费用。',
+  },
+};
