@@ -27,8 +27,8 @@ async function createSettledCompany() {
   const { admin, traveller } = await createCompany(server);
   await advanceToDate(server, getMonthDate(1, 3), [admin, traveller]);
   const orders = [
-    await bookFlightOn(traveller, DEPARTURE_DATE, 900_00),
-    await bookFlightOn(traveller, DEPARTURE_DATE, 800_00),
+    await bookFlightOn(traveller, getMonthDate(2, 21), 900_00),
+    await bookFlightOn(traveller, getMonthDate(2, 22), 800_00),
   ];
   await advanceToDate(server, getMonthDate(2, 1), [admin, traveller]);
   return { admin, traveller, orders };

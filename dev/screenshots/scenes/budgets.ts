@@ -1,3 +1,5 @@
+import { addDays } from '@/lib/dates';
+
 import { createCostCentre } from '../../budget-factories';
 import {
   addTravellerDetails,
@@ -8,6 +10,7 @@ import {
   findOffer,
   FLIGHT_QUERY,
   requestOutOfPolicyRoom,
+  TRAVEL_DATE,
 } from '../../factories';
 import type { Scene } from '../scene';
 
@@ -22,7 +25,11 @@ export const scenes: Record<string, Scene> = {
     await bookFlight(approver, 1480_00);
     await bookFlight(traveller);
     await requestOutOfPolicyRoom(traveller);
-    const flight = await findOffer(traveller, FLIGHT_QUERY, 620_00);
+    const flight = await findOffer(
+      traveller,
+      { ...FLIGHT_QUERY, departure_date: addDays(TRAVEL_DATE, 1) },
+      620_00,
+    );
     const order = await bookOffer(traveller, flight, { policy_reason: 'The client moved the meeting.' });
     await openApp(admin, 'admin/cost-centres');
     await capture('budgets-list', 'over budget');

@@ -109,7 +109,7 @@ export function DisruptionCard({ disruption }: { disruption: DisruptionView }): 
       <Divider />
       <View className="gap-2 p-4">
         <ErrorBanner error={dismissal.error} />
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap justify-center gap-2">
           {hotline ? (
             <CallButton
               variant="outline"

@@ -62,7 +62,7 @@ function ReplacementRow({ view, actionTitle, onPress }: ReplacementRowProps): Re
       </View>
       <Button
         size="small"
-        className="px-3"
+        className="min-w-[112px] px-3"
         title={`${actionTitle} ${price}`}
         accessibilityLabel={`${actionTitle} ${price}, ${title}, ${caption}`}
         isDisabled={!isOnline}

@@ -18,14 +18,14 @@ export function DriverPanel({ order }: { order: OrderView }): ReactNode {
   if (!driver || details.type !== 'car') return null;
   return (
     <View className="gap-3 rounded-field bg-primary/10 p-3">
-      <View className="flex-row items-center gap-3">
+      <Text
+        aria-label={t('orders.ride.plate', { plate: driver.plate })}
+        className="font-bold text-display text-primary"
+      >
+        {driver.plate}
+      </Text>
+      <View className="-mt-3 flex-row items-center gap-3">
         <View className="flex-1 gap-0.5">
-          <Text
-            aria-label={t('orders.ride.plate', { plate: driver.plate })}
-            className="font-bold text-display text-primary"
-          >
-            {driver.plate}
-          </Text>
           <Text>{localize(driver.vehicle)}</Text>
           <View className="flex-row items-center gap-1">
             <Text className="shrink pr-1 text-muted">{localize(driver.name)}</Text>

@@ -134,6 +134,14 @@ async def test_delay_that_breaks_a_connection_disrupts_the_onward_leg(server, tr
     )
 
 
+async def test_replacements_of_a_missed_train_leave_on_the_same_day(server, traveller, connecting_train):
+    await delay_flights(server, 9 * 60)
+
+    offers = (await fetch_replacements(traveller, connecting_train))["offers"]
+
+    assert {str(get_departure(view).date()) for view in offers} == {"2027-03-06"}
+
+
 async def test_changing_to_a_replacement_restores_the_connection(server, traveller, connecting_train):
     await delay_flights(server, 9 * 60)
     replacements = await fetch_replacements(traveller, connecting_train)

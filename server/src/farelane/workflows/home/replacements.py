@@ -66,7 +66,8 @@ def select_replacements(
     now: datetime,
 ) -> list[OfferView]:
     view_by_service: dict[tuple[str, datetime], OfferView] = {}
-    for view in sorted(views, key=lambda view: get_sort_key(order.offer, view.offer)):
+    # The key's first item would put the same train on the next day before any other.
+    for view in sorted(views, key=lambda view: get_sort_key(order.offer, view.offer)[1:]):
         details = view.offer.details
         is_reachable = not isinstance(details, LegDetails) or (
             details.starts_at >= earliest_start and not any(is_overlapping(leg, details) for leg in held_legs)
