@@ -4,6 +4,7 @@ from datetime import datetime
 
 from tests import factories
 from tests.factories import reload_order, sync_order
+from tests.travel.trips.factories import request_change
 from tests.workflows.employees.import_files import import_rows
 
 
@@ -56,6 +57,15 @@ async def test_pending_trip_is_cancelled(admin, traveller):
     await deactivate_employee(admin, traveller)
 
     assert (await factories.reload_trip(admin, trip))["approval"]["status"] == "withdrawn"
+
+
+async def test_pending_change_of_an_approved_trip_is_withdrawn(admin, traveller):
+    trip = await request_change(traveller, await factories.create_approved_trip(traveller, admin))
+
+    await deactivate_employee(admin, traveller)
+
+    trip = await factories.reload_trip(admin, trip)
+    assert (trip["status"], trip["approval"]["status"]) == ("approved", "withdrawn")
 
 
 async def test_pending_trip_with_a_remaining_colleague_stays(admin, traveller, colleague):

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.approvals.models import Approval, ApprovalStatus
 from farelane.companies.models import User
 from farelane.travel.fulfilment.errors import NothingToWithdrawError
 from farelane.travel.fulfilment.locked_order import lock_order
@@ -16,6 +17,7 @@ from farelane.travel.fulfilment.pending_approval import withdraw_pending_approva
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import is_cancelling_waitlist
 from farelane.travel.orders.statuses import ACTIVE_STATUSES, BOOKED_STATUSES, OrderStatus
+from farelane.travel.trips.changes import withdraw_change
 from farelane.travel.trips.models import Trip, TripStatus, TripTraveller
 from farelane.travel.trips.service import cancel_trip
 
@@ -23,17 +25,17 @@ from farelane.travel.trips.service import cancel_trip
 async def cancel_trip_requests(
     session: AsyncSession, employee_ids: Collection[UUID], *, now: datetime
 ) -> None:
-    """A request that also lists a remaining colleague stays pending."""
+    """A request that lists a remaining colleague stays pending. An approved trip loses only its change."""
     has_other_traveller = exists().where(
         TripTraveller.trip_id == Trip.id, TripTraveller.user_id.not_in(employee_ids)
     )
+    has_request = exists().where(Approval.trip_id == Trip.id, Approval.status == ApprovalStatus.PENDING)
     trips = await session.scalars(
-        select(Trip).where(
-            Trip.user_id.in_(employee_ids), Trip.status == TripStatus.PENDING, ~has_other_traveller
-        )
+        select(Trip).where(Trip.user_id.in_(employee_ids), has_request, ~has_other_traveller)
     )
     for trip in trips.all():
-        await cancel_trip(session, user=await session.get_one(User, trip.user_id), trip_id=trip.id, now=now)
+        end_request = cancel_trip if trip.status is TripStatus.PENDING else withdraw_change
+        await end_request(session, user=await session.get_one(User, trip.user_id), trip_id=trip.id, now=now)
 
 
 async def end_open_requests(session: AsyncSession, employee_ids: Collection[UUID], *, now: datetime) -> None:
