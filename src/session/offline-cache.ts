@@ -2,12 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
+
+import { addMissingFields } from './released-cache';
 
 /** Orders and trips, Home's selection of them, and the account that they belong to. */
 export const OFFLINE_RESOURCES = ['orders', 'trips', 'home', 'account'] as const;
 export const UPCOMING_ORDERS_KEY = ['orders', 'upcoming'] as const;
 const STORAGE_KEY = 'offline-cache';
+/** Change it when a cached response changes, and upgrade the previous format in `deserializeCache`. */
+const CACHE_FORMAT = 'format-2';
+/** Version 0.1.0 wrote the app's version in place of a format. */
+const RELEASED_FORMAT = '0.1.0';
 /** Android cannot read back a value above 2 MB, and a UTF-16 code unit takes up to 3 bytes in UTF-8. */
 const MAX_CACHE_LENGTH = 650_000;
 
@@ -33,6 +38,13 @@ export function serializeCache({ clientState, ...client }: PersistedClient): str
   return JSON.stringify({ ...client, clientState: { ...clientState, queries } });
 }
 
+export function deserializeCache(text: string): PersistedClient {
+  const client = JSON.parse(text) as PersistedClient;
+  if (!client.buster.startsWith(`${RELEASED_FORMAT} `)) return client;
+  const upgraded = JSON.parse(text, addMissingFields) as PersistedClient;
+  return { ...upgraded, buster: client.buster.replace(RELEASED_FORMAT, CACHE_FORMAT) };
+}
+
 export function clearOfflineCache(): Promise<void> {
   return AsyncStorage.removeItem(STORAGE_KEY);
 }
@@ -49,9 +61,14 @@ export function createPersistOptions(
       isSignedIn() ? AsyncStorage.setItem(key, value) : undefined,
   };
   return {
-    persister: createAsyncStoragePersister({ key: STORAGE_KEY, storage, serialize: serializeCache }),
-    // A cache of another user or app version is discarded.
-    buster: `${Constants.expoConfig?.version} ${email}`,
+    persister: createAsyncStoragePersister({
+      key: STORAGE_KEY,
+      storage,
+      serialize: serializeCache,
+      deserialize: deserializeCache,
+    }),
+    // A cache of another user or an unknown format is discarded.
+    buster: `${CACHE_FORMAT} ${email}`,
     maxAge: Infinity,
     dehydrateOptions: {
       shouldDehydrateMutation: () => false,

@@ -12,7 +12,6 @@ export function useProfile(): Profile {
 }
 
 export function usePermissionCheck(): (permission: Permission) => boolean {
-  // A profile that an earlier release cached has none until it is fetched again.
-  const { permissions = [] }: Partial<Profile> = useProfile();
+  const { permissions } = useProfile();
   return (permission) => permissions.includes(permission);
 }

@@ -28,8 +28,7 @@ interface HotelCoverProps {
 
 /** The supplier's photo over a drawing, which shows until the photo has loaded or if there is none. */
 export function HotelCover({ hotel, photoIndex = 0, className }: HotelCoverProps): ReactNode {
-  // A hotel in the offline cache can predate `photo_urls`.
-  const uri = hotel.photo_urls?.[photoIndex];
+  const uri = hotel.photo_urls[photoIndex];
   return (
     <View aria-hidden className={mergeClasses('overflow-hidden bg-on-header', className)}>
       <Svg

@@ -39,10 +39,8 @@ function RouteGapCard({ gap }: { gap: RouteGap }): ReactNode {
   const { t, localize } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { kind, origin, destination, date } = gap;
+  const { kind, origin, destination, date, flight_route: flightRoute, has_rail_route: hasRailRoute } = gap;
   const route = { origin_city_id: origin.id, destination_city_id: destination.id };
-  // A gap in the offline cache of an earlier release has neither field.
-  const { flight_route: flightRoute = route, has_rail_route: hasRailRoute = true } = gap;
   return (
     <GapFrame
       title={t(`trips.itinerary.${kind}.title`)}

@@ -33,8 +33,7 @@ export function getNewTripValues(profile: Profile, today: string, prefill: TripP
   };
 }
 
-/** A trip in the offline cache of an earlier release has no `legs`. */
-export function getSavedTripValues({ legs = [], ...trip }: TripView): TripFormValues {
+export function getSavedTripValues({ legs, ...trip }: TripView): TripFormValues {
   return {
     purpose: trip.purpose,
     origin_city_id: trip.origin.id,

@@ -13,8 +13,7 @@ import { TripHeading } from './trip-heading';
 /** All of a trip's facts, on its own screen and on its approval. */
 export function TripSummary({ trip }: { trip: TripView }): ReactNode {
   const { t, formatDateRange, formatList } = useTranslation();
-  // A trip in the offline cache of an earlier release has no `legs`.
-  const { requester, travellers, cost_centre: costCentre, legs = [] } = trip;
+  const { requester, travellers, cost_centre: costCentre, legs } = trip;
   const duration = t('trips.days', { count: countDays(trip.start_date, trip.end_date) + 1 });
   return (
     <Card>
