@@ -28,20 +28,17 @@ def select_assigned_ids(user: User, *conditions: ColumnElement[bool]) -> Select[
 
 def build_decidable_filter(viewer: User) -> ColumnElement[bool]:
     """The SQL form of `routing.can_decide`."""
-    is_assigned = Approval.id.in_(select_assigned_ids(viewer, ApprovalAssignee.is_pending.expression))
     if viewer.role is not Role.ADMIN:
-        return is_assigned
-    has_decided = exists().where(
-        ApprovalAssignee.user_id == viewer.id,
-        ApprovalAssignee.approval_id == Approval.id,
-        ApprovalAssignee.has_decided,
-        ~ApprovalAssignee.is_pending,
+        return Approval.id.in_(select_assigned_ids(viewer, ApprovalAssignee.is_pending.expression))
+    # One lookup for each approval. PostgreSQL would turn NOT EXISTS into a scan of all their decisions.
+    has_decided = select(and_(ApprovalAssignee.has_decided, ~ApprovalAssignee.is_pending)).where(
+        ApprovalAssignee.user_id == viewer.id, ApprovalAssignee.approval_id == Approval.id
     )
     return and_(
         Approval.company_id == viewer.company_id,
         match_constants(Approval.status, [ApprovalStatus.PENDING]),
         literal(viewer.id) != all_(Approval.excluded_user_ids),
-        ~has_decided,
+        has_decided.scalar_subquery().is_not(True),
     )
 
 

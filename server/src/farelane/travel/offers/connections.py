@@ -1,5 +1,6 @@
 """Pairs trains into two-leg transfers. Pure functions."""
 
+from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import timedelta
@@ -77,9 +78,13 @@ def rank_connections(
     first_legs: Iterable[SupplierOffer], second_legs: Iterable[SupplierOffer]
 ) -> list[Connection]:
     """Return the valid connections that no other dominates, by duration and then price."""
-    second_seats = list_cheapest_seats(second_legs)
+    second_seats_by_city_id: defaultdict[str, list[SupplierOffer]] = defaultdict(list)
+    for second in list_cheapest_seats(second_legs):
+        second_seats_by_city_id[get_train_details(second).departure.city.id].append(second)
     candidates = (
-        Connection(first, second) for first in list_cheapest_seats(first_legs) for second in second_seats
+        Connection(first, second)
+        for first in list_cheapest_seats(first_legs)
+        for second in second_seats_by_city_id[get_train_details(first).arrival.city.id]
     )
     ranked: list[Connection] = []
     # In this order, a connection can be dominated only by an earlier one.
