@@ -6,16 +6,10 @@ import { ORDER_POLL_INTERVAL_MS } from '@/features/orders/queries';
 
 const REPLACEMENT_STALE_TIME_MS = 5 * 60_000;
 
-/** The offline cache of an earlier release has no `disruptions`. */
-function addMissingFields(home: Home): Home {
-  return { ...home, disruptions: home.disruptions ?? [] };
-}
-
 export function useHome(): UseQueryResult<Home> {
   return useQuery({
     queryKey: ['home'],
     queryFn: () => api.get('/home'),
-    select: addMissingFields,
     // A live ride updates even without the event stream.
     refetchInterval: ({ state }) => (state.data?.live_ride ? ORDER_POLL_INTERVAL_MS : false),
   });

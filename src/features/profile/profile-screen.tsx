@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import type { Profile } from '@/api/schema';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { ListRow, RowGroup } from '@/components/list-row';
@@ -60,8 +59,7 @@ export function ProfileScreen(): ReactNode {
   const hasPermission = usePermissionCheck();
   const hasConsole = hasPermission('manage_finance');
   const canApprove = hasPermission('decide_requests');
-  // A profile that an earlier release cached has none.
-  const { invoice_title: invoiceTitle }: Partial<Profile> = profile;
+  const invoiceTitle = profile.invoice_title;
   const approvalCount = homeQuery.data?.pending_approval_count;
   const unreadCount = homeQuery.data?.unread_notification_count;
   const inboxCount = canApprove ? approvalCount : unreadCount;
@@ -135,7 +133,7 @@ export function ProfileScreen(): ReactNode {
             title={t('profile.policy.title')}
             onPress={() => navigation.navigate('TravelPolicy')}
           />
-          {invoiceTitle?.credit_code ? <InvoiceTitleRow title={invoiceTitle} /> : null}
+          {invoiceTitle.credit_code ? <InvoiceTitleRow title={invoiceTitle} /> : null}
         </RowGroup>
         <RowGroup>
           <ListRow
