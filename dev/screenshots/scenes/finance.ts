@@ -25,7 +25,7 @@ export const scenes: Record<string, Scene> = {
     await press('Create batch');
     await capture('narrow-payment-batch', 'Bank file');
     await resizeViewport({ width: 390 });
-    await page.getByText('Failed').first().click();
+    await page.getByText('Failed', { exact: true }).first().click();
     await capture('payment-batch', 'Bank file');
     await press('Mark as paid');
     await capture('payment-batch-confirmation', 'Confirm payment');
