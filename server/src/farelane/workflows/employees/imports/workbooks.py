@@ -4,35 +4,16 @@ import io
 import re
 from collections.abc import Iterator
 from contextlib import closing
-from typing import Any
 
-from openpyxl.cell.read_only import EMPTY_CELL
 from openpyxl.reader.excel import ExcelReader
 from openpyxl.utils import column_index_from_string
 
 from farelane.workflows.employees.imports import errors
-from farelane.workflows.employees.imports.number_formats import format_number
-from farelane.workflows.employees.imports.tables import (
-    MAX_COLUMN_COUNT,
-    MAX_ROW_COUNT,
-    MAX_ROW_NUMBER,
-    Table,
-    collect_rows,
-)
+from farelane.workflows.employees.imports.sheet_rows import SheetReader
+from farelane.workflows.employees.imports.tables import MAX_ROW_COUNT, Table, collect_rows
 from farelane.workflows.employees.imports.workbook_size import validate_workbook_size
 
 MERGED_RANGE = re.compile(rb'mergeCell ref="([A-Z]{1,3})([0-9]{1,7}):[A-Z]{1,3}([0-9]{1,7})"')
-
-
-def read_cell(cell: Any) -> str:
-    if cell.value is None:
-        return ""
-    return format_number(cell.value, cell.number_format) if cell.data_type == "n" else str(cell.value)
-
-
-def read_rows(sheet: Any) -> Iterator[list[str]]:
-    for row in sheet.iter_rows(max_row=MAX_ROW_NUMBER, max_col=MAX_COLUMN_COUNT):
-        yield ["" if cell is EMPTY_CELL else read_cell(cell) for cell in row]
 
 
 def fill_merged_cells(table: Table, sheet_xml: bytes) -> None:
@@ -54,7 +35,10 @@ def read_sheets(reader: ExcelReader) -> Iterator[Table]:
     for sheet in reader.wb.worksheets:
         if sheet.sheet_state != "visible":
             continue
-        if table := collect_rows(read_rows(sheet), has_fixed_width=True, max_row_count=free_row_count):
+        with reader.archive.open(path_by_title[sheet.title]) as part:
+            rows = SheetReader(sheet, reader.shared_strings).read_rows(part)
+            table = collect_rows(rows, has_fixed_width=True, max_row_count=free_row_count)
+        if table:
             fill_merged_cells(table, reader.archive.read(path_by_title[sheet.title]))
             table.sheet_name = sheet.title
             free_row_count -= len(table.cells_by_row_number)
