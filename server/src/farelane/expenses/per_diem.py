@@ -40,7 +40,6 @@ async def list_per_diem_days(
         select(Order.offer).where(
             Order.user_id == user_id,
             Order.guest_id.is_(None),
-            Order.guest_id.is_(None),
             Order.status.in_(BOOKED_STATUSES),
             Order.ends_at >= datetime.combine(trip.start_date - timedelta(days=1), time.min, UTC),
             Order.starts_at <= datetime.combine(trip.end_date + timedelta(days=1), time.max, UTC),
