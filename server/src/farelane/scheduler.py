@@ -24,6 +24,7 @@ from farelane.travel.refund_fees.jobs import send_fee_warnings
 from farelane.webhooks.jobs import send_webhooks
 from farelane.workflows.decisions.jobs import check_pending_approvals
 from farelane.workflows.employees.jobs import send_invitation_mails
+from farelane.workflows.onboarding.jobs import send_decline_mails
 
 logger = logging.getLogger(__name__)
 
@@ -41,6 +42,7 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     send_urgent_mails: 2,
     send_routine_mails: 5,
     send_invitation_mails: 5,
+    send_decline_mails: 30,
     send_webhooks: 1,
     delete_expired_rows: 3600,
     merge_report_subtotals: 3600,

@@ -205,7 +205,8 @@ class JoinRequest(TenantRecord, kw_only=True):
     name: Mapped[str]
     language: Mapped[Language]
     # A declined request is kept for its applicant to read, until they join or create a company.
-    is_declined: Mapped[bool] = mapped_column(default=False, server_default="false")
+    declined_at: Mapped[datetime | None] = mapped_column(default=None)
+    decline_mail_due_at: Mapped[datetime | None] = mapped_column(default=None)
     created_at: Mapped[datetime]
 
     company: Mapped[Company] = relationship(viewonly=True, lazy="raise", init=False)

@@ -52,8 +52,8 @@ async def get_account(session: AsyncSession, email: str) -> Account:
     return Account(
         email=email,
         profile=None,
-        requested_company_name=request.company.name if request and not request.is_declined else None,
-        declining_company_name=request.company.name if request and request.is_declined else None,
+        requested_company_name=request.company.name if request and not request.declined_at else None,
+        declining_company_name=request.company.name if request and request.declined_at else None,
         former_company_name=former_company_name,
         invitations=invitations,
     )

@@ -2,6 +2,7 @@ import pytest
 
 from dev.api_client import sign_in
 from farelane.auth.rate_limits import EMAIL_LIMIT
+from farelane.core.mail import MAIL_RETRY_DELAY
 from tests.factories import (
     create_admin,
     get_invite_code,
@@ -143,6 +144,17 @@ async def test_declined_applicant_is_told_by_which_company(server, admin):
 
     company = await admin.get_json("/admin/company")
     assert (await get_account(client))["declining_company_name"] == company["name"]
+
+
+async def test_declined_applicant_is_mailed_once(server, admin, clock):
+    await decline_join_request(server, admin)
+
+    for _ in range(2):
+        await server.run_jobs()
+        clock.advance(MAIL_RETRY_DELAY)
+
+    subjects = [mail.subject for mail in server.mailbox.list_mails("guest@qq.com")]
+    assert subjects.count("acme.example declined your request to join") == 1
 
 
 async def test_declined_join_request_leaves_the_admins_list_and_count(server, admin):

@@ -23,7 +23,7 @@ async def get_admin_overview(session: AsyncSession, company_id: UUID, *, now: da
         count_rows(User, User.is_active.is_(True)).label("employee_count"),
         count_rows(User, User.invited_at.is_not(None)).label("invited_count"),
         count_rows(User, IS_CURRENT_EMPLOYEE, User.approver_id != User.id).label("with_approver_count"),
-        count_rows(JoinRequest, ~JoinRequest.is_declined).label("join_request_count"),
+        count_rows(JoinRequest, JoinRequest.declined_at.is_(None)).label("join_request_count"),
         count_rows(CostCentre, CostCentre.is_active.is_(True)).label("cost_centre_count"),
         count_rows(Agreement).label("agreement_count"),
         count_rows(Approval, Approval.status == ApprovalStatus.PENDING).label("pending_approval_count"),

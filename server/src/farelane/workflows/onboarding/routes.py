@@ -83,6 +83,8 @@ async def confirm_join_request(
 
 
 @router.delete("/admin/join-requests/{join_request_id}", status_code=204)
-async def decline_join_request(join_request_id: UUID, admin: CurrentAdmin, session: Transaction) -> None:
+async def decline_join_request(
+    join_request_id: UUID, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+) -> None:
     request = await service.get_join_request(session, company_id=admin.company_id, request_id=join_request_id)
-    request.is_declined = True
+    request.declined_at = request.decline_mail_due_at = runtime.get_now()

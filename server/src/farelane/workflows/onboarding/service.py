@@ -170,7 +170,7 @@ def describe_join(request: JoinRequest) -> NotificationContent:
 
 
 def select_pending_requests(company_id: UUID) -> Select[JoinRequest]:
-    return select(JoinRequest).where(JoinRequest.company_id == company_id, ~JoinRequest.is_declined)
+    return select(JoinRequest).where(JoinRequest.company_id == company_id, JoinRequest.declined_at.is_(None))
 
 
 async def get_join_request(session: AsyncSession, *, company_id: UUID, request_id: UUID) -> JoinRequest:
