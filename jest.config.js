@@ -41,7 +41,7 @@ const SERVER_HOOKS = {
 
 module.exports = {
   projects: [
-    createProject('unit', 'ios', ['<rootDir>/src/**/*.test.ts?(x)', '!**/*.android.test.*']),
+    createProject('unit', 'ios', ['<rootDir>/{src,dev}/**/*.test.ts?(x)', '!**/*.android.test.*']),
     createProject('acceptance', 'ios', ['<rootDir>/tests/acceptance/*.test.tsx'], SERVER_HOOKS),
     // What differs by platform, and one whole flow.
     createProject(

@@ -3,12 +3,12 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { validateStyles } from './bundle-styles';
+
 const OUTPUT_DIRECTORY = 'dist';
 /** For bytecode whose debug information is in the source map. Without `--source-maps` it is about 25% larger. */
 const MAX_BUNDLE_BYTES = 7_000_000;
 const DEVELOPMENT_SOURCE = /^\/?(dev|tests)\/|^\/?src\/.*\.test\./;
-/** No source file contains this text, which only NativeWind's compiled styles add to a bundle. */
-const STYLE_MARKER = '--accent-text';
 
 // Hermes's compiler is not built for Linux on Arm.
 const hasHermesCompiler = !(process.platform === 'linux' && process.arch === 'arm64');
@@ -31,7 +31,7 @@ for (const mapPath of mapPaths) {
   if (developmentSources.length > 0) throw new Error(`${mapPath} contains ${developmentSources.join(', ')}`);
   const bundlePath = mapPath.replace(/\.map$/, '');
   const bundle = readFileSync(bundlePath);
-  if (!bundle.includes(STYLE_MARKER)) throw new Error(`${bundlePath} lacks the styles: no ${STYLE_MARKER}`);
+  validateStyles(bundle, bundlePath);
   const byteCount = bundle.length;
   if (hasHermesCompiler && byteCount > MAX_BUNDLE_BYTES) {
     throw new Error(`${bundlePath} has ${byteCount} bytes, above MAX_BUNDLE_BYTES=${MAX_BUNDLE_BYTES}`);
