@@ -1,4 +1,14 @@
-import { createAdmin, createCompany } from '../../dev/factories';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  bookFlight,
+  bookOffer,
+  createAdmin,
+  createCompany,
+  findOffer,
+  HOTEL_QUERY,
+  updatePolicy,
+} from '../../dev/factories';
 import {
   chooseCity,
   expectText,
@@ -8,6 +18,7 @@ import {
   setUpServer,
   typeText,
 } from '../support/app-driver';
+import { openFlightCheckout } from '../support/booking-steps';
 import { faults } from '../support/node-networking';
 
 const server = setUpServer();
@@ -92,4 +103,60 @@ test('an agreement that is edited after a lost response is stored once', async (
 
   await expectText(/XH-2/);
   expect(await admin.api.get('/admin/agreements')).toMatchObject([{ code: 'XH-2' }]);
+});
+
+test('a claim that is edited after a lost response updates the saved draft', async () => {
+  const { traveller } = await createCompany(server);
+  await bookFlight(traveller, 800_00);
+  await launchApp(server, traveller);
+  await press(/Expenses/);
+  await press('New claim');
+  await press('Select all');
+  await pressAndLoseResponse('Save draft');
+
+  await typeText('Purpose (optional)', 'Factory audit');
+  await press('Submit');
+
+  await expectText('Waiting for Li Na');
+  expect((await traveller.api.get('/expenses')).items).toMatchObject([
+    { title: 'Factory audit', total_fen: 800_00 },
+  ]);
+});
+
+test('a checkout whose points are switched off after a lost response opens the first booking', async () => {
+  const { admin, traveller } = await createCompany(server);
+  await updatePolicy(admin, { flight_max_domestic_price_fen: 1000_00 });
+  await bookOffer(traveller, await findOffer(traveller, HOTEL_QUERY, 450_00));
+  await launchApp(server, traveller);
+  await openFlightCheckout('¥800');
+  await fireEvent(screen.getByLabelText(/^Use \d+ points/), 'valueChange', true);
+  await pressAndLoseResponse('Book');
+
+  await fireEvent(screen.getByLabelText(/^Use \d+ points/), 'valueChange', false);
+  await press('Book');
+
+  await expectText(/^Your first try went through/);
+  await expectText("You're booked");
+  const [flight, ...otherOrders] = (await traveller.api.get('/orders')).items;
+  expect(flight?.points_spent).toBeGreaterThan(0);
+  expect(otherOrders).toHaveLength(1);
+});
+
+test('an employee who is edited after a lost response is stored once', async () => {
+  const admin = await createAdmin(server);
+  await launchApp(server, admin);
+  await press('Profile');
+  await press('Admin console');
+  await press(/^Employees:/);
+  await press('Add employee');
+  await typeText('Name', 'Chen Jing');
+  await typeText('Work e-mail', 'chen@lost-response.example');
+  await pressAndLoseResponse('Send invitation');
+
+  await typeText('Name', 'Chen Jingyi');
+  await press('Send invitation');
+
+  await expectText('Chen Jingyi');
+  const { items } = await admin.api.get('/admin/employees', { query: { search: 'chen@' } });
+  expect(items).toMatchObject([{ name: 'Chen Jingyi' }]);
 });
