@@ -30,6 +30,30 @@ test('a train booked from the outbound gap replaces it and counts against the bu
   expect(screen.queryByText('Outbound')).toBeNull();
 });
 
+test("a meal from a future trip is searched on the trip's first day", async () => {
+  const { trip, launchAtTrip } = await createApprovedTrip();
+  await launchAtTrip();
+
+  await press(/^Book a meal/);
+
+  const expectedDate = TRANSLATORS.en.formatDateWithWeekday(trip.start_date);
+  expect(await findControl(/^Date:/)).toHaveAccessibleName(`Date: ${expectedDate}`);
+});
+
+test('a trip does not show its cost centre once that is deactivated', async () => {
+  const { admin, traveller } = await createCompany(server);
+  const body = { code: 'FAIR', name: 'Trade fairs' };
+  const { id } = await admin.api.post('/admin/cost-centres', { body });
+  const trip = await createTrip(traveller, { cost_centre_id: id });
+  const path = { cost_centre_id: id };
+  await admin.api.put('/admin/cost-centres/{cost_centre_id}', { path, body: { ...body, is_active: false } });
+
+  await launchApp(server, traveller, `trips/${trip.id}`);
+
+  await expectText('Travellers');
+  expect(screen.queryByText('Trade fairs')).toBeNull();
+});
+
 test('a hotel booked from its gap covers each night of the trip', async () => {
   const { traveller, launchAtTrip } = await createApprovedTrip();
   await launchAtTrip();

@@ -31,7 +31,7 @@ export function TripSummary({ trip }: { trip: TripView }): ReactNode {
       {travellers.some(({ id }) => id !== requester.id) && (
         <DetailRow label={t('trips.fields.requester')} value={requester.name} />
       )}
-      {costCentre && <DetailRow label={t('trips.fields.costCentre')} value={costCentre.name} />}
+      {costCentre?.is_active && <DetailRow label={t('trips.fields.costCentre')} value={costCentre.name} />}
       <Divider className="-mx-4" />
       <BudgetBar showsBalance trip={trip} />
     </Card>
