@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createCompany, TRAVEL_DATE } from '../../dev/factories';
+import { bookOffer, createCompany, findOffer, refundOrder, TRAVEL_DATE } from '../../dev/factories';
 import {
   advanceBookings,
   bookTrain,
   joinWaitlist,
   listOrders,
+  TRAIN_QUERY,
   WAITLIST_DELAY_SECONDS,
 } from '../../dev/travel-factories';
 import { expectText, launchApp, press, setUpServer } from '../support/app-driver';
@@ -106,6 +107,19 @@ describe('a ticket', () => {
     expect(order).toMatchObject({ mail_to_company: true, options: { seat_preference: 'window' } });
     await expectText(order.booking.seat.number);
     await expectText('Board with ID. There is no ticket to collect.');
+  });
+
+  test("it is in the company's paper ticket batch until it is refunded", async () => {
+    const { traveller } = await createCompany(server);
+    const seat = await findOffer(traveller, TRAIN_QUERY, 553_00);
+    const order = await bookOffer(traveller, seat, { mail_to_company: true });
+    await launchApp(server, traveller, `orders/${order.id}`);
+    await expectText("Goes in the company's monthly batch");
+
+    await refundOrder(traveller, order);
+
+    await expectText('Refunded');
+    expect(screen.queryByText('Paper ticket')).toBeNull();
   });
 
   test('an overlapping train is blocked and the other train is named', async () => {
