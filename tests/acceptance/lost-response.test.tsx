@@ -108,6 +108,7 @@ test('an agreement that is edited after a lost response is stored once', async (
 test('a claim that is edited after a lost response updates the saved draft', async () => {
   const { traveller } = await createCompany(server);
   await bookFlight(traveller, 800_00);
+  await bookFlight(traveller, 900_00);
   await launchApp(server, traveller);
   await press(/Expenses/);
   await press('New claim');
@@ -119,7 +120,7 @@ test('a claim that is edited after a lost response updates the saved draft', asy
 
   await expectText('Waiting for Li Na');
   expect((await traveller.api.get('/expenses')).items).toMatchObject([
-    { title: 'Factory audit', total_fen: 800_00 },
+    { title: 'Factory audit', total_fen: 1700_00 },
   ]);
 });
 

@@ -34,7 +34,7 @@ test("a meal from a future trip is searched on the trip's first day", async () =
   const { trip, launchAtTrip } = await createApprovedTrip();
   await launchAtTrip();
 
-  await press(/^Book a meal/);
+  await press(/Book a meal/);
 
   const expectedDate = TRANSLATORS.en.formatDateWithWeekday(trip.start_date);
   expect(await findControl(/^Date:/)).toHaveAccessibleName(`Date: ${expectedDate}`);
