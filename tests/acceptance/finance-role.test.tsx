@@ -43,6 +43,7 @@ test('a claim that finance returns goes back to its claimant with the reason', a
   await press(/Client visit in Shanghai/);
 
   await expectText('Returned by Sun Li');
+  await expectText('Returned');
   await expectText('The fapiao names another buyer.');
   await findControl(/^\W*Edit/);
 });

@@ -53,6 +53,24 @@ async def test_new_bill_is_announced_to_finance(server, finance, colleague):
     assert await list_notification_titles(finance) == ["Your March 2027 bill is ready"]
 
 
+async def test_return_is_offered_to_finance_only(finance, approver, traveller, claim):
+    details = [await reload_claim(member, claim) for member in (finance, approver, traveller)]
+
+    assert [detail["can_return"] for detail in details] == [True, False, False]
+
+
+async def test_return_is_not_offered_for_ones_own_claim(finance):
+    own_claim = await create_claim(finance, [], [await create_item(finance)])
+
+    assert not own_claim["can_return"]
+
+
+async def test_return_is_not_offered_after_payment(finance, claim):
+    await post_payment(finance, claim)
+
+    assert not (await reload_claim(finance, claim))["can_return"]
+
+
 async def test_returned_claim_leaves_the_payout_queue_and_can_be_edited(finance, traveller, claim):
     await post_return(finance, claim)
 

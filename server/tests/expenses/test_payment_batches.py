@@ -195,6 +195,12 @@ async def test_batched_claim_cannot_be_paid_or_returned_alone(admin, claim):
     assert read_csv(await admin.client.get("/admin/expenses/payouts.csv")) == []
 
 
+async def test_return_is_not_offered_for_a_batched_claim(admin, claim):
+    await create_batch(admin)
+
+    assert not (await admin.get_json(f"/expenses/{claim['id']}"))["can_return"]
+
+
 async def test_cancellation_returns_the_claims_to_the_queue(admin, claim):
     batch = await create_batch(admin)
 

@@ -12,7 +12,6 @@ import { showToast } from '@/components/toast';
 import { RequestEditBar } from '@/features/requests/request-edit-bar';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
-import { usePermissionCheck, useProfile } from '@/session/profile-context';
 
 import { isReturned, ReturnBanner, ReturnSheet } from './detail/claim-return';
 import { DeletionSheet, WithdrawalSheet } from './detail/claim-sheets';
@@ -53,8 +52,6 @@ export function ClaimDetailScreen({ route, navigation }: ScreenProps<'ClaimDetai
   const { t } = useTranslation();
   const { claimId } = route.params;
   const isOnline = useIsOnline();
-  const profile = useProfile();
-  const hasPermission = usePermissionCheck();
   const query = useClaim(claimId);
   const [sheet, setSheet] = useState<'withdrawal' | 'deletion' | 'payment' | 'return' | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -68,17 +65,15 @@ export function ClaimDetailScreen({ route, navigation }: ScreenProps<'ClaimDetai
               {!isReturned(claim) && <ClaimStatusBanner claim={claim} />}
               <ReturnBanner claim={claim} />
               <ClaimSummary claim={claim} />
-              {hasPermission('manage_finance') &&
-                ['submitted', 'approved'].includes(claim.status) &&
-                claim.claimant.id !== profile.id && (
-                  <Button
-                    variant="destructiveOutline"
-                    icon="keyboard-return"
-                    title={t('expenses.return.action')}
-                    isDisabled={!isOnline}
-                    onPress={() => setSheet('return')}
-                  />
-                )}
+              {claim.can_return && (
+                <Button
+                  variant="destructiveOutline"
+                  icon="keyboard-return"
+                  title={t('expenses.return.action')}
+                  isDisabled={!isOnline}
+                  onPress={() => setSheet('return')}
+                />
+              )}
               {claim.can_withdraw && (
                 <Button
                   variant="outline"

@@ -37,7 +37,7 @@ function ClaimRow({ claim }: { claim: ClaimView }): ReactNode {
           <Text className="text-caption text-muted">{t(getOwedLabelKey(claim.status, true))}</Text>
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 pt-1.5">
-          <ClaimStatusPill status={claim.status} />
+          <ClaimStatusPill claim={claim} />
           <Text className="text-caption text-muted">
             {formatInstant(claim.submitted_at ?? claim.created_at)}
           </Text>

@@ -9,6 +9,7 @@ export const expenses = {
     submitted: 'Awaiting approval',
     approved: 'Awaiting payment',
     rejected: 'Rejected',
+    returned: 'Returned',
     paid: 'Paid',
   },
   categories: { other: 'Other', per_diem: 'Per diem', mileage: 'Mileage' },

@@ -9,9 +9,11 @@ from sqlalchemy.orm import aliased, contains_eager, joinedload
 from farelane.approvals.models import Approval
 from farelane.approvals.queries import find_latest_progress
 from farelane.companies.models import User
+from farelane.companies.permissions import Permission, has_permission
 from farelane.core.errors import require_found
 from farelane.expenses.models import EDITABLE_STATUSES, Claim, ClaimItem, ClaimOrder, ClaimStatus, Receipt
 from farelane.expenses.queries import build_claim_visibility_filter, can_record_payment
+from farelane.expenses.returns import RETURNABLE_STATUSES
 from farelane.expenses.schemas import ClaimDetail, ClaimItemView, ClaimOrderView, ClaimView, StoredItem
 from farelane.expenses.summaries import SELECT_CLAIM_SUMMARIES, build_claim_view
 from farelane.travel.orders.models import Order
@@ -35,7 +37,9 @@ SELECT_ITEM_LINES = (
     .order_by(ClaimItem.line_index)
 )
 SELECT_CLAIM_DETAILS = SELECT_CLAIM_SUMMARIES.add_columns(
-    exists().where(ClaimOrder.claim_id == Claim.id).label("has_orders"), Claim.payment_batch_id
+    exists().where(ClaimOrder.claim_id == Claim.id).label("has_orders"),
+    Claim.payment_batch_id,
+    Claim.approval_export_id,
 )
 
 
@@ -107,6 +111,10 @@ async def find_claim_detail(
         approval=await find_latest_progress(session, Approval.claim_id, claim_id),
         can_edit=is_claimant and claim.status in EDITABLE_STATUSES,
         can_withdraw=is_claimant and claim.status is ClaimStatus.SUBMITTED,
+        can_return=has_permission(viewer, Permission.MANAGE_FINANCE)
+        and not is_claimant
+        and claim.status in RETURNABLE_STATUSES
+        and not (row.payment_batch_id or row.approval_export_id),
         payment_batch_id=row.payment_batch_id,
         can_record_payment=row.payment_batch_id is None
         and await can_record_payment(

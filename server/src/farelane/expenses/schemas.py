@@ -223,6 +223,7 @@ class ClaimDetail(PayableClaimView):
     # Also whether it can be deleted.
     can_edit: bool
     can_withdraw: bool
+    can_return: bool
     payment_batch_id: UUID | None
 
 

@@ -34,7 +34,7 @@ function OverviewCard({ claim }: { claim: ClaimDetail }): ReactNode {
         <Text role="heading" className="shrink grow font-bold text-title">
           {localize(claim.title)}
         </Text>
-        <ClaimStatusPill status={claim.status} />
+        <ClaimStatusPill claim={claim} />
       </View>
       <ClaimTotals
         label={t(getOwedLabelKey(claim.status, isClaimant))}
