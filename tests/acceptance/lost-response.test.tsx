@@ -120,7 +120,7 @@ test('a claim that is edited after a lost response updates the saved draft', asy
 
   await expectText('Waiting for Li Na');
   expect((await traveller.api.get('/expenses')).items).toMatchObject([
-    { title: 'Factory audit', total_fen: 1700_00 },
+    { title: { en: 'Factory audit' }, total_fen: 1700_00 },
   ]);
 });
 
