@@ -148,9 +148,9 @@ async def test_stay_across_a_dst_transition_has_both_offsets(gateway):
 
 
 @pytest.mark.parametrize(
-    ("now", "has_offers"), [("2027-03-10T23:59+08:00", True), ("2027-03-11T00:00+08:00", False)]
+    ("now", "has_offers"), [("2027-03-11T05:59+08:00", True), ("2027-03-11T06:00+08:00", False)]
 )
-async def test_same_day_check_in_is_sold_until_midnight(gateway, clock, now, has_offers):
+async def test_night_under_way_is_sold_until_six_in_the_morning(gateway, clock, now, has_offers):
     clock.set_now(datetime.fromisoformat(now))
 
     assert bool(await list_offers(gateway, create_hotel_query())) is has_offers

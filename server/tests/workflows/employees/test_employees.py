@@ -93,4 +93,5 @@ async def test_overview_counts_the_companys_records(server, admin, colleague):
         "pending_approval_count": 1,
         "integration_count": 0,
         "flagged_delivery_count": 0,
+        "orphaned_order_count": 0,
     }
