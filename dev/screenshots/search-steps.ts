@@ -12,6 +12,11 @@ export async function chooseFromPicker(
   await press(new RegExp(`^${name}`));
 }
 
+/** In the flight results, chooses the flight whose lowest fare costs `price`, such as "¥800". */
+export function selectFare({ press }: SceneContext, price: string): Promise<void> {
+  return press(new RegExp(`^Book \\w+, ${price},`));
+}
+
 export async function searchTrains(
   context: SceneContext,
   origin: string,

@@ -77,6 +77,7 @@ QUERIES = {
     "GET /offers": FLIGHT_QUERY
     | {"employee_id": "{traveller_id}", "traveller_ids": "{traveller_id}"}
     | {"changed_order_id": "{order_id}", "previous_offer_id": "{offer_id}"},
+    "GET /offers/flights/lowest-fare": FLIGHT_QUERY | {"previous_offer_id": "{offer_id}"},
     "GET /orders": {"employee_id": "{traveller_id}"},
     "GET /offers/{offer_id}": {"employee_id": "{traveller_id}"},
     "GET /places/match": {"address": "1 Park Road", "city_id": "shanghai"},
@@ -85,7 +86,7 @@ QUERIES = {
     "GET /places/nearest": {"latitude": 31.2, "longitude": 121.5},
 } | {
     f"GET /reports/{name}": {"cost_centre_ids": "{cost_centre_id}", "traveller_ids": "{employee_id}"}
-    for name in ("overview", "custom", "custom.csv", "orders", "orders.csv")
+    for name in ("overview", "insights", "custom", "custom.csv", "orders", "orders.csv")
 }
 # tests/expenses/test_receipts.py covers this multipart body, which holds no id.
 COMPANY_ROUTES.remove("POST /receipts")

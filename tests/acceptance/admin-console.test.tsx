@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays, getToday } from '@/lib/dates';
 
+import { createAgreement } from '../../dev/agreement-factories';
 import { createAdmin, createCompany, createMember, type Member, signIn } from '../../dev/factories';
 import {
   chooseCity,
@@ -38,17 +39,6 @@ async function requestToJoin(admin: Member, email: string) {
   const applicant = await signIn(server, email);
   await applicant.api.post('/companies/join', { body: { invite_code, name: 'Liu Yang' } });
   return applicant;
-}
-
-function createAgreement(admin: Member) {
-  const body = {
-    travel_type: 'flight',
-    supplier_id: '2Q',
-    code: 'XH-2041',
-    valid_from: getToday(),
-    valid_until: addDays(getToday(), 30),
-  } as const;
-  return admin.api.post('/admin/agreements', { body });
 }
 
 describe('policy', () => {

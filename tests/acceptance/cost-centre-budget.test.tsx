@@ -11,7 +11,7 @@ import {
   requestOutOfPolicyRoom,
 } from '../../dev/factories';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
-import { openFlightCheckout } from '../support/booking-steps';
+import { openFlightCheckout, selectFare } from '../support/booking-steps';
 
 const server = setUpServer();
 
@@ -113,7 +113,7 @@ test('a cheaper change of an order approved over budget needs no approval and sa
   await decideApproval(approver, order);
   await launchApp(server, traveller, `orders/${order.id}`);
   await press('Change');
-  await press(/¥620/);
+  await selectFare('¥620');
   await expectText('This booking was approved over budget. It stays an exception and earns no points.');
 
   await press('Confirm change');
@@ -141,7 +141,7 @@ test('a budget that is spent after a change was quoted leads to the reason sheet
   const order = await bookFlight(traveller, 800_00);
   await launchApp(server, traveller, `orders/${order.id}`);
   await press('Change');
-  await press(/¥900/);
+  await selectFare('¥900');
   await expectText('Cost of the change');
   await bookFlight(admin, 900_00);
 

@@ -7,6 +7,7 @@ import {
   HOTEL_QUERY,
 } from '../../dev/factories';
 import { expectText, launchApp, press, setUpServer, typeText } from '../support/app-driver';
+import { selectFare } from '../support/booking-steps';
 
 const QUOTE_LIFETIME_SECONDS = 10 * 60;
 
@@ -18,7 +19,7 @@ async function launchAtChangeQuote(price: string) {
   const order = await bookFlight(company.traveller);
   await launchApp(server, company.traveller, `orders/${order.id}`);
   await press('Change');
-  await press(new RegExp(price));
+  await selectFare(price);
   await expectText('Cost of the change');
   const fetchOrder = () => company.traveller.api.get('/orders/{order_id}', { path: { order_id: order.id } });
   return { ...company, fetchOrder };

@@ -72,6 +72,17 @@ async function expectLabel(label: string | RegExp) {
   expect(await screen.findByLabelText(label)).toBeVisible();
 }
 
+test('a possible saving opens the orders that cost more than the lowest price', async () => {
+  const admin = await createAdmin(server);
+  await addTravellerDetails(admin);
+  await bookFlight(admin, 900_00);
+  await openReports(admin);
+
+  await press(/Beijing to Shanghai.*1 order above the lowest price.*¥280/);
+
+  await expectText('Lowest on offer: ¥620');
+});
+
 test('check 12: the compliance rate and the savings chart match the orders', async () => {
   const { admin, flight, room, refundedFlight, adminFlight } = await createCompanyWithOrders();
   const orders = [flight, room, adminFlight];

@@ -13,7 +13,7 @@ import {
   setUpServer,
   typeText,
 } from '../support/app-driver';
-import { openFlightCheckout } from '../support/booking-steps';
+import { openFlightCheckout, selectFare } from '../support/booking-steps';
 import { faults } from '../support/node-networking';
 import { openTrainResults } from '../support/train-steps';
 
@@ -53,7 +53,7 @@ async function listLegs(traveller: Member) {
 
 test('one search and one checkout book both flights of a round trip', async () => {
   const traveller = await searchRoundTrip('Flight');
-  await press(/¥800/);
+  await selectFare('¥800');
   await expectText('Step 2 of 2: choose the return');
   await press(IN_POLICY_FLIGHT);
 
@@ -79,7 +79,7 @@ test('a multi-city search books one flight for each leg', async () => {
   await typeText(/^City, .*pinyin/, 'Shenzhen');
   await press(/^Shenzhen/);
   await press('Search flights');
-  await press(/¥800/);
+  await selectFare('¥800');
   await expectText('Choose flight 2 of 2');
   await press(IN_POLICY_FLIGHT);
 

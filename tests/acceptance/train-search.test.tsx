@@ -52,6 +52,8 @@ test('each seat class shows its price, availability and policy verdict', async (
   await openSearch();
 
   await searchTrains();
+  await press(/G1 · /);
+  await press(/G7 · /);
 
   expect(await findControl('Book G1 Second class')).toHaveTextContent(/¥553.*In policy/);
   expect(await findControl('Book G1 First class')).toHaveTextContent(/¥930.*Out of policy/);

@@ -23,6 +23,7 @@ import {
   setUpServer,
   typeText,
 } from '../support/app-driver';
+import { selectFare } from '../support/booking-steps';
 import { faults } from '../support/node-networking';
 
 const server = setUpServer();
@@ -177,7 +178,7 @@ describe('an approved trip', () => {
     await launchApp(server, traveller, `trips/${trip.id}`);
 
     await press(/Outbound flight/);
-    await press(/¥800/);
+    await selectFare('¥800');
     await press(/^Book/);
 
     await waitFor(async () => expect(await listTrips(traveller)).toMatchObject([{ spent_fen: 800_00 }]));

@@ -1,7 +1,12 @@
 import { chooseCity, chooseDate, expectText, press } from './app-driver';
 import { TRAVEL_DATE } from '../../dev/factories';
 
-/** From Home to the checkout of the Beijing to Shanghai fare that costs `price`, such as "¥800". */
+/** In the flight results, chooses the flight whose lowest fare costs `price`, such as "¥800". */
+export function selectFare(price: string) {
+  return press(new RegExp(`^Book \\w+, ${price},`));
+}
+
+/** From Home to the checkout of the Beijing to Shanghai fare that costs `price`. */
 export async function openFlightCheckout(price: string) {
   await press('Flight');
   await chooseFlight(price);
@@ -14,6 +19,6 @@ export async function chooseFlight(price: string) {
   await chooseCity('To', 'Shanghai');
   await chooseDate('Date', TRAVEL_DATE);
   await press('Search flights');
-  await press(new RegExp(price));
+  await selectFare(price);
   await expectText('Price details');
 }

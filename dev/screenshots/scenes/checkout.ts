@@ -2,20 +2,20 @@ import { getToday } from '@/lib/dates';
 
 import { bookFlight, createAdmin, createCompany, createTrip, decideApproval } from '../../factories';
 import type { Scene, SceneContext } from '../scene';
-import { chooseFromPicker } from '../search-steps';
+import { chooseFromPicker, selectFare } from '../search-steps';
 
 const OFFER_LIFETIME_SECONDS = 15 * 60;
 
 /** Chooses a Beijing to Shanghai fare from Home. */
 async function openCheckout(context: SceneContext, price: string): Promise<void> {
-  const { page, press, resizeViewport } = context;
+  const { press, resizeViewport } = context;
   await press(/^Flight/);
   await chooseFromPicker(context, 'From', 'Beijing');
   await chooseFromPicker(context, 'To', 'Shanghai');
   await press('Search flights');
   // The list renders only the rows near the viewport.
   await resizeViewport({ height: 6000 });
-  await page.getByText(price, { exact: true }).filter({ visible: true }).first().click();
+  await selectFare(context, price);
   await resizeViewport({ height: 844 });
 }
 

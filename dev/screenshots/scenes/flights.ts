@@ -1,4 +1,12 @@
-import { createAdmin, TRAVEL_DATE, updatePolicy } from '../../factories';
+import { createAgreement } from '../../agreement-factories';
+import {
+  createAdmin,
+  createCompany,
+  createTrip,
+  decideApproval,
+  TRAVEL_DATE,
+  updatePolicy,
+} from '../../factories';
 import type { Scene, SceneContext } from '../scene';
 import { chooseFromPicker } from '../search-steps';
 
@@ -14,7 +22,9 @@ async function searchFlights(context: SceneContext, origin: string, destination:
 export const scenes: Record<string, Scene> = {
   async domestic(context) {
     const { page, server, openApp, press, capture } = context;
-    await openApp(await createAdmin(server));
+    const admin = await createAdmin(server);
+    await createAgreement(admin, 'wingpost');
+    await openApp(admin);
     await press(/^Flight$/);
     await press('Search flights');
     await capture('flights-search-errors', 'Choose a city to search.');
@@ -25,6 +35,11 @@ export const scenes: Record<string, Scene> = {
     await press('Close');
     await searchFlights(context, 'Beijing', 'Shanghai');
     await capture('flights-results', 'Lowest price');
+    await press(/[2-9] fares/);
+    await capture('flights-fares', 'checked bag');
+    await context.resizeViewport({ width: 320 });
+    await capture('flights-fares-narrow', 'checked bag');
+    await context.resizeViewport({ width: 390 });
     await press('Filters');
     await press('Before 06:00');
     await capture('flights-filters', 'Departure time');
@@ -49,7 +64,18 @@ export const scenes: Record<string, Scene> = {
     await page.mouse.wheel(0, 900);
     await context.waitUntilSettled();
     await press('Fastest');
-    await capture('flights-results-sorted', 'Nonstop');
+    await capture('flights-results-sorted', 'LAX');
+  },
+
+  async nextTrip({ server, openApp, press, capture }) {
+    const { approver, traveller } = await createCompany(server);
+    await decideApproval(approver, await createTrip(traveller));
+    await openApp(traveller);
+    for (const type of ['Flight', 'Train', 'Hotel']) {
+      await press(new RegExp(`^${type}$`));
+      await capture(`${type.toLowerCase()}s-next-trip`, 'Your next trip');
+      await press('Back');
+    }
   },
 
   async empty(context) {

@@ -11,6 +11,14 @@ export const scenes: Record<string, Scene> = {
     await press('Spend, savings and compliance');
     await resizeViewport({ height: 1500 });
     await capture('reports-overview', 'Spend by month');
+    await press('Last month');
+    await resizeViewport({ width: 320, height: 900 });
+    await capture('reports-changes-narrow', 'Where you could save most');
+    await press('above the lowest price');
+    await capture('reports-saving-orders', 'Lowest on offer');
+    await press('Back');
+    await resizeViewport({ width: 390, height: 1500 });
+    await press('6 months');
     await page.getByText('Top travellers').scrollIntoViewIfNeeded();
     await capture('reports-rankings', 'Top travellers');
     await resizeViewport({ height: 844 });

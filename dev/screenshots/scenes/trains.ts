@@ -16,6 +16,10 @@ export const scenes: Record<string, Scene> = {
     await press('Close');
     await searchTrains(context, 'Beijing', 'Shanghai');
     await capture('trains-results', 'Your limit');
+    await press(/3 classes/);
+    await context.resizeViewport({ width: 320 });
+    await capture('trains-classes-narrow', 'Out of policy');
+    await context.resizeViewport({ width: 390 });
     await press('Filters');
     await capture('trains-filters', 'Departure time');
     await press('Close');

@@ -1,8 +1,20 @@
-import { type DayPeriod, getDayPeriod, matchesSelection, sortOffers } from '@/features/offers/filter-values';
+import {
+  type DayPeriod,
+  getDayPeriod,
+  groupOffers,
+  matchesSelection,
+  sortOffers,
+} from '@/features/offers/filter-values';
 import type { Flag } from '@/features/offers/flag-chips';
 import type { OfferOf } from '@/features/offers/queries';
 
 export type FlightOffer = OfferOf<'flight'>;
+
+/** One flight, with its fares in ascending order of price. */
+export interface Flight {
+  id: string;
+  views: FlightOffer[];
+}
 
 export const FLIGHT_SORTS = ['price', 'departure', 'duration'] as const;
 
@@ -51,4 +63,11 @@ export function filterFlights(views: FlightOffer[], filters: FlightFilters): Fli
 
 export function sortFlights(views: FlightOffer[], sort: FlightSort): FlightOffer[] {
   return sortOffers(views, SORT_KEYS[sort]);
+}
+
+/** `views` must come from `sortFlights`, whose order the flights keep. */
+export function groupByFlight(views: FlightOffer[]): Flight[] {
+  return groupOffers(views, ({ offer: { details } }) =>
+    [details.flight_number, details.departure.local_time, details.arrival.airport.id].join(' '),
+  );
 }

@@ -15,6 +15,7 @@ import {
   FLIGHT_FLAGS,
   type FlightFilters,
   type FlightOffer,
+  groupByFlight,
 } from './filter-flights';
 
 export function CabinChoice(props: { value: Cabin; onChange(cabin: Cabin): void }): ReactNode {
@@ -46,7 +47,7 @@ export function FlightFilterSheet({
   // Another cabin needs another search, whose result count is unknown.
   const applyTitle =
     cabin === applied.cabin
-      ? t('flights.filters.apply', { count: filterFlights(views, filters).length })
+      ? t('flights.filters.apply', { count: groupByFlight(filterFlights(views, filters)).length })
       : t('flights.filters.applyCabin');
   return (
     <FilterSheet

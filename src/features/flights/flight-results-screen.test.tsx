@@ -13,16 +13,15 @@ const ENDPOINT = { airport: ENTITY, local_time: `${DATE}T08:00:00+08:00` };
 /** The fare at index 1 is the only one that is out of policy, and the last fare is the fastest. */
 function createOffer(index, onRender) {
   const details = {
-    carrier: ENTITY,
+    carrier: { ...ENTITY },
     flight_number: `F${index}`,
-    aircraft: 'A320',
     departure: ENDPOINT,
     arrival: ENDPOINT,
     stops: [],
     remaining_seat_count: null,
     duration_minutes: index === OFFER_COUNT - 1 ? 60 : 120,
   };
-  observeReads(details, 'aircraft', () => onRender(details.flight_number));
+  observeReads(details.carrier, 'name', () => onRender(details.flight_number));
   return {
     id: details.flight_number,
     verdict: { in_policy: index !== 1, violations: [], points: 0 },
@@ -31,11 +30,11 @@ function createOffer(index, onRender) {
 }
 
 function listMountedFlights() {
-  return screen.getAllByText(/A320/).map((element) => element.children[0]);
+  return screen.getAllByText(/^F\d+$/).map((element) => element.children[0]);
 }
 
 test.each(['In policy only', 'Fastest'])(
-  'pressing "%s" on 500 fares renders only the card that enters the list',
+  'pressing "%s" on 500 fares renders only the row that enters the list',
   async (chipLabel) => {
     const onRender = jest.fn();
     const offers = Array.from({ length: OFFER_COUNT }, (_, index) => createOffer(index, onRender));

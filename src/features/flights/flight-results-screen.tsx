@@ -4,6 +4,7 @@ import type { Cabin } from '@/api/schema';
 import { QueryContent } from '@/components/query-content';
 import { useSelectOffer } from '@/features/offers/booking';
 import { BookingScreen } from '@/features/offers/booking-screen';
+import { DatePrice } from '@/features/offers/date-strip';
 import { NoMatchState } from '@/features/offers/filter-sheet';
 import { ResultsChipBar } from '@/features/offers/flag-chips';
 import { NoDeparturesState } from '@/features/offers/no-departures-state';
@@ -21,10 +22,12 @@ import {
   FLIGHT_SORTS,
   type FlightFilters,
   type FlightSort,
+  groupByFlight,
   sortFlights,
 } from './filter-flights';
-import { FlightCard } from './flight-card';
 import { FlightFilterSheet } from './flight-filter-sheet';
+import { FlightRow } from './flight-row';
+import { LowestFare } from './lowest-fare';
 
 export function FlightResultsScreen({ navigation, route }: ScreenProps<'FlightResults'>): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +39,7 @@ export function FlightResultsScreen({ navigation, route }: ScreenProps<'FlightRe
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const allViews = search.data?.offers ?? [];
-  const views = sortFlights(filterFlights(allViews, filters), sort);
+  const flights = groupByFlight(sortFlights(filterFlights(allViews, filters), sort));
   const updateQuery = (changes: Partial<FlightQuery>): void =>
     navigation.setParams({ query: { ...query, ...changes } });
 
@@ -45,15 +48,26 @@ export function FlightResultsScreen({ navigation, route }: ScreenProps<'FlightRe
     updateQuery({ cabin });
   }
 
+  function renderPrice(date: string, isVisible: boolean): ReactNode {
+    if (date === query.departure_date) {
+      return <DatePrice isSelected priceFen={search.data && (allViews[0]?.offer.price_fen ?? null)} />;
+    }
+    // The other days wait for the list, so that their requests never delay it.
+    return (
+      <LowestFare query={{ ...query, departure_date: date }} isEnabled={isVisible && search.isSuccess} />
+    );
+  }
+
   const cabinName = t(`travel.cabins.${query.cabin}`);
   const header = (
     <RouteResultsHeader
       query={query}
       textGroup="flights"
       summary={
-        allViews.length > 0 ? `${cabinName} · ${t('flights.count', { count: views.length })}` : cabinName
+        allViews.length > 0 ? `${cabinName} · ${t('flights.count', { count: flights.length })}` : cabinName
       }
       filters={filters}
+      renderPrice={renderPrice}
       onChangeQuery={updateQuery}
       onOpenFilters={() => setIsSheetOpen(true)}
     />
@@ -80,8 +94,8 @@ export function FlightResultsScreen({ navigation, route }: ScreenProps<'FlightRe
           <OfferList
             response={response}
             criteria={[query, sort, filters]}
-            items={views}
-            renderItem={(view) => <FlightCard view={view} onSelect={selectOffer} />}
+            items={flights}
+            renderItem={(flight) => <FlightRow flight={flight} onSelect={selectOffer} />}
             empty={emptyState}
             tripPrefill={getRouteTripPrefill(query)}
             onRefetch={search.refetch}

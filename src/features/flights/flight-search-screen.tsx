@@ -19,6 +19,7 @@ import {
 } from '@/features/offers/route-search';
 import { RouteSearchFields } from '@/features/offers/route-search-fields';
 import { SearchForm } from '@/features/offers/search-form';
+import { LegShortcuts } from '@/features/offers/trip-shortcuts';
 import { TravellersField } from '@/features/travellers/travellers-field';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
@@ -68,6 +69,10 @@ export function FlightSearchScreen({ navigation, route }: ScreenProps<'FlightSea
             />
           </SearchForm>
         </FormProvider>
+        <LegShortcuts
+          type="flight"
+          onSelect={(query) => openResults(getFormValues({ ...query, cabin: form.getValues('cabin') }))}
+        />
         <RecentSearches<FlightSearch>
           searches={searches}
           getCityIds={listRouteCityIds}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
+import type { TripLeg } from '@/api/schema';
 import { DateField } from '@/components/form/date-field';
 import { Header } from '@/components/header';
 import { Pill } from '@/components/pill';
@@ -10,6 +11,7 @@ import { useBooking } from '@/features/offers/booking';
 import { BookingScreen } from '@/features/offers/booking-screen';
 import { MAX_RECENT_SEARCH_COUNT, RecentSearches } from '@/features/offers/recent-searches';
 import { SearchForm } from '@/features/offers/search-form';
+import { type TripShortcut, TripShortcuts } from '@/features/offers/trip-shortcuts';
 import { TravellersField } from '@/features/travellers/travellers-field';
 import { useTranslation } from '@/locales/use-translation';
 import type { HotelQuery, ScreenProps } from '@/navigation/routes';
@@ -42,7 +44,7 @@ function getFormValues(search: Partial<HotelSearch> = {}): HotelSearch {
 
 export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearch'>): ReactNode {
   const translator = useTranslation();
-  const { t, formatDateRange } = translator;
+  const { t, localize, formatDateRange } = translator;
   const booking = useBooking();
   const searches = recentSearches.useItems().map((search) => getFormValues(search));
   const { control, handleSubmit, reset, setValue } = useForm<HotelSearch>({
@@ -88,6 +90,24 @@ export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearc
     navigation.navigate('HotelResults', { booking, query, focus: searchFocus });
   }
 
+  /** A stay lasts from one leg to the next. */
+  function listStayShortcuts(legs: TripLeg[]): TripShortcut[] {
+    return legs.flatMap(({ destination, date }, index) => {
+      const nextDate = legs[index + 1]?.date ?? date;
+      if (nextDate === date) return [];
+      const search = getFormValues({
+        city_id: destination.id,
+        check_in_date: date,
+        check_out_date: nextDate,
+      });
+      return {
+        title: localize(destination.name),
+        dates: describeSearch(search),
+        onPress: () => openResults(search),
+      };
+    });
+  }
+
   return (
     <BookingScreen header={<Header title={t('hotels.title')} subtitle={t('hotels.subtitle')} />}>
       <ScrollContent>
@@ -119,6 +139,7 @@ export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearc
           <FocusField cityId={city.field.value || undefined} value={focus} onChange={selectFocus} />
           <TravellersField />
         </SearchForm>
+        <TripShortcuts icon="hotel" listShortcuts={listStayShortcuts} />
         <RecentSearches
           searches={searches}
           getCityIds={(search) => [search.city_id]}

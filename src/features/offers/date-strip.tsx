@@ -1,4 +1,11 @@
-import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  type ComponentRef,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useDatePicker } from '@/components/form/use-date-picker';
@@ -7,6 +14,7 @@ import { MAX_FONT_SCALE, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { countDays, getToday } from '@/lib/dates';
 import { playSelectionHaptic } from '@/lib/haptics';
+import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 import { mergeClasses } from '@/theme/merge-classes';
 
@@ -16,14 +24,36 @@ import { type DateBounds, listNearbyDates } from './search-dates';
 const MIN_CELL_WIDTH = 58;
 const RADIUS_DAYS = 10;
 
-interface DateCellProps {
+interface DatePriceProps {
+  /** Undefined while unknown, and null for a day without departures. */
+  priceFen: number | null | undefined;
+  isSelected?: boolean;
+}
+
+export function DatePrice({ priceFen, isSelected }: DatePriceProps): ReactNode {
+  return (
+    <Text
+      isTabular
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      className={mergeClasses(
+        'min-h-4 font-semibold text-caption',
+        isSelected ? 'text-on-accent' : 'text-on-header',
+      )}
+    >
+      {priceFen === null ? '–' : priceFen !== undefined && formatMoney(priceFen)}
+    </Text>
+  );
+}
+
+interface DateCellProps extends PropsWithChildren {
   date: string;
   width: number;
   isSelected: boolean;
   onPress(): void;
 }
 
-function DateCell({ date, width, isSelected, onPress }: DateCellProps): ReactNode {
+function DateCell({ date, width, isSelected, onPress, children }: DateCellProps): ReactNode {
   const { t, formatPattern, formatDateWithWeekday } = useTranslation();
   const textProps = { numberOfLines: 1, adjustsFontSizeToFit: true };
   return (
@@ -34,7 +64,7 @@ function DateCell({ date, width, isSelected, onPress }: DateCellProps): ReactNod
         aria-selected={isSelected}
         onPress={onPress}
         className={mergeClasses(
-          'min-h-11 items-center justify-center rounded-field px-0.5',
+          'min-h-11 items-center justify-center rounded-field p-0.5',
           isSelected ? 'bg-on-header' : 'bg-header',
         )}
       >
@@ -50,19 +80,22 @@ function DateCell({ date, width, isSelected, onPress }: DateCellProps): ReactNod
         >
           {formatPattern(date, t('offers.stripDateFormat'))}
         </Text>
+        {children}
       </Touchable>
     </View>
   );
 }
 
-interface DateStripProps {
+export interface DateStripProps {
   value: string;
   bounds: DateBounds;
   onChange(date: string): void;
+  /** Returns a `DatePrice`. `isVisible` is false for a cell outside the viewport. */
+  renderPrice?(date: string, isVisible: boolean): ReactNode;
 }
 
 /** The days around `value` and a button for the date picker. Goes inside a `Header`. */
-export function DateStrip({ value, bounds, onChange }: DateStripProps): ReactNode {
+export function DateStrip({ value, bounds, onChange, renderPrice }: DateStripProps): ReactNode {
   const { t } = useTranslation();
   const { picker, openPicker } = useDatePicker({
     title: t('offers.chooseDate'),
@@ -84,13 +117,18 @@ export function DateStrip({ value, bounds, onChange }: DateStripProps): ReactNod
   const viewportWidth = Math.max(minCellWidth, measuredWidth);
   const visibleCount = Math.floor(viewportWidth / minCellWidth);
   const cellWidth = viewportWidth / visibleCount;
-  const offset = Math.max(0, dates.indexOf(value) - Math.floor((visibleCount - 1) / 2)) * cellWidth;
+  const centredIndex = dates.indexOf(value) - Math.floor((visibleCount - 1) / 2);
+  const startIndex = Math.max(0, Math.min(centredIndex, dates.length - visibleCount));
+  const offset = startIndex * cellWidth;
+  const [scroll, setScroll] = useState<{ value: string; index: number }>();
+  const firstVisibleIndex = scroll?.value === value ? scroll.index : startIndex;
   useEffect(() => {
     scrollRef.current?.scrollTo({ x: offset, animated: false });
   }, [offset, value]);
 
   function selectDate(date: string): void {
     playSelectionHaptic();
+    setScroll(undefined);
     onChange(date);
   }
 
@@ -102,16 +140,21 @@ export function DateStrip({ value, bounds, onChange }: DateStripProps): ReactNod
         role="tablist"
         showsHorizontalScrollIndicator={false}
         snapToInterval={cellWidth}
+        onMomentumScrollEnd={({ nativeEvent }) =>
+          setScroll({ value, index: Math.round(nativeEvent.contentOffset.x / cellWidth) })
+        }
         onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
       >
-        {dates.map((date) => (
+        {dates.map((date, index) => (
           <DateCell
             key={date}
             date={date}
             width={cellWidth}
             isSelected={date === value}
             onPress={() => selectDate(date)}
-          />
+          >
+            {renderPrice?.(date, index >= firstVisibleIndex && index < firstVisibleIndex + visibleCount)}
+          </DateCell>
         ))}
       </ScrollView>
       <HeaderButton icon="calendar-month" label={t('offers.chooseDate')} onPress={openPicker} />

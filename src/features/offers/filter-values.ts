@@ -33,3 +33,16 @@ export function countActiveFilters(filters: FilterValues): number {
 export function sortOffers<View extends OfferView>(views: View[], getKey: (view: View) => number): View[] {
   return [...views].sort((a, b) => getKey(a) - getKey(b) || a.offer.price_fen - b.offer.price_fen);
 }
+
+/** The groups, and the offers of each, keep the order of `views`. */
+export function groupOffers<View>(
+  views: View[],
+  getId: (view: View) => string,
+): { id: string; views: View[] }[] {
+  const viewsById = new Map<string, View[]>();
+  for (const view of views) {
+    const id = getId(view);
+    viewsById.set(id, [...(viewsById.get(id) ?? []), view]);
+  }
+  return Array.from(viewsById, ([id, groupViews]) => ({ id, views: groupViews }));
+}

@@ -1,12 +1,15 @@
-import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { FlightDetails, FlightEndpoint, TrainDetails } from '@/api/schema';
 import { Text } from '@/components/text';
 import { countDays, formatClockTime, getLocalDate } from '@/lib/dates';
-import { useTranslation } from '@/locales/use-translation';
+import { type Translator, useTranslation } from '@/locales/use-translation';
 
-interface Endpoint {
+/** The window width, at the default font size, from which a compact diagram's duration fits between its times. */
+const MIN_INLINE_DURATION_WIDTH = 375;
+
+export interface Endpoint {
   localTime: string;
   /** An airport or a station. */
   name: string;
@@ -18,11 +21,20 @@ interface LegDiagramProps {
   durationMinutes: number;
   /** Below the line, such as the stops. */
   note?: string;
+  /** For a row of a result list. */
+  isCompact?: boolean;
 }
 
 /** Two local times joined by a line. */
-export function LegDiagram({ departure, arrival, durationMinutes, note }: LegDiagramProps): ReactNode {
+export function LegDiagram({
+  departure,
+  arrival,
+  durationMinutes,
+  note,
+  isCompact,
+}: LegDiagramProps): ReactNode {
   const { t, formatDuration } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const dayOffset = countDays(getLocalDate(departure.localTime), getLocalDate(arrival.localTime));
   const [departureTime, arrivalTime] = [
     formatClockTime(departure.localTime),
@@ -34,6 +46,46 @@ export function LegDiagram({ departure, arrival, durationMinutes, note }: LegDia
     destination: arrival.name,
     arrival: arrivalTime,
   });
+  const dayBadge = dayOffset !== 0 && (
+    <Text className="pl-0.5 font-bold text-caption text-accent-text">
+      {dayOffset > 0 ? `+${dayOffset}` : dayOffset}
+    </Text>
+  );
+  const duration = formatDuration(durationMinutes);
+  const line = (
+    <View className="my-0.5 flex-row items-center self-stretch">
+      <View className="h-1.5 w-1.5 rounded-full bg-primary" />
+      <View className="h-px flex-1 bg-input-border/60" />
+      <View className="h-1.5 w-1.5 rounded-full bg-accent" />
+    </View>
+  );
+  if (isCompact) {
+    const isNarrow = width / fontScale < MIN_INLINE_DURATION_WIDTH;
+    const timeClasses = isNarrow ? 'font-bold text-header' : 'font-bold text-figure';
+    return (
+      <View accessible aria-label={[label, duration, note].filter(Boolean).join(', ')}>
+        <View className="flex-row flex-wrap items-center">
+          <Text isTabular className={timeClasses}>
+            {departureTime}
+          </Text>
+          <View className="min-w-5 flex-1 items-center px-1">
+            {!isNarrow && <Text className="text-center text-caption text-muted">{duration}</Text>}
+            {line}
+          </View>
+          <Text isTabular className={timeClasses}>
+            {arrivalTime}
+          </Text>
+          {dayBadge}
+        </View>
+        <View className="flex-row justify-between gap-2">
+          <Text className="shrink text-caption text-muted">{departure.name}</Text>
+          <Text className="shrink text-right text-caption text-muted">{arrival.name}</Text>
+        </View>
+        {isNarrow && <Text className="text-caption text-muted">{duration}</Text>}
+        {note ? <Text className="text-caption text-warning">{note}</Text> : null}
+      </View>
+    );
+  }
   return (
     <View accessible aria-label={label} className="flex-row gap-2">
       <View className="flex-1">
@@ -43,12 +95,8 @@ export function LegDiagram({ departure, arrival, durationMinutes, note }: LegDia
         <Text className="text-caption text-muted">{departure.name}</Text>
       </View>
       <View className="w-[26%] min-w-[68px] items-center">
-        <Text className="text-caption text-muted">{formatDuration(durationMinutes)}</Text>
-        <View className="my-0.5 flex-row items-center self-stretch">
-          <View className="h-1.5 w-1.5 rounded-full bg-primary" />
-          <View className="h-px flex-1 bg-input-border/60" />
-          <View className="h-1.5 w-1.5 rounded-full bg-accent" />
-        </View>
+        <Text className="text-caption text-muted">{duration}</Text>
+        {line}
         {note ? <Text className="text-center text-caption text-muted">{note}</Text> : null}
       </View>
       <View className="flex-1 items-end">
@@ -56,11 +104,7 @@ export function LegDiagram({ departure, arrival, durationMinutes, note }: LegDia
           <Text isTabular className="font-bold text-figure">
             {arrivalTime}
           </Text>
-          {dayOffset !== 0 && (
-            <Text className="pl-0.5 font-bold text-caption text-accent-text">
-              {dayOffset > 0 ? `+${dayOffset}` : dayOffset}
-            </Text>
-          )}
+          {dayBadge}
         </View>
         <Text className="text-right text-caption text-muted">{arrival.name}</Text>
       </View>
@@ -68,29 +112,30 @@ export function LegDiagram({ departure, arrival, durationMinutes, note }: LegDia
   );
 }
 
+export function describeStops({ t, localize, formatList }: Translator, flight: FlightDetails): string {
+  const cities = formatList(flight.stops.map((city) => localize(city.name)));
+  return cities ? t('travel.via', { cities }) : t('travel.nonstop');
+}
+
 export function FlightLeg({ flight }: { flight: FlightDetails }): ReactNode {
-  const { t, localize, formatList } = useTranslation();
-  const describeEndpoint = ({
-    local_time,
-    airport,
-    terminal,
-  }: FlightEndpoint): { localTime: string; name: string } => ({
+  const translator = useTranslation();
+  const { localize } = translator;
+  const describeEndpoint = ({ local_time, airport, terminal }: FlightEndpoint): Endpoint => ({
     localTime: local_time,
     // The no-break space keeps the terminal from wrapping onto a line of its own.
     name: `${airport.id} ${[localize(airport.name), terminal].filter(Boolean).join('\u00a0')}`,
   });
-  const stops = formatList(flight.stops.map((city) => localize(city.name)));
   return (
     <LegDiagram
       departure={describeEndpoint(flight.departure)}
       arrival={describeEndpoint(flight.arrival)}
       durationMinutes={flight.duration_minutes}
-      note={stops ? t('travel.via', { cities: stops }) : t('travel.nonstop')}
+      note={describeStops(translator, flight)}
     />
   );
 }
 
-export const TrainLeg = memo(function TrainLeg({ train }: { train: TrainDetails }): ReactNode {
+export function TrainLeg({ train, isCompact }: { train: TrainDetails; isCompact?: boolean }): ReactNode {
   const { localize } = useTranslation();
   const { departure, arrival } = train;
   return (
@@ -98,7 +143,8 @@ export const TrainLeg = memo(function TrainLeg({ train }: { train: TrainDetails 
       departure={{ localTime: departure.local_time, name: localize(departure.station.name) }}
       arrival={{ localTime: arrival.local_time, name: localize(arrival.station.name) }}
       durationMinutes={train.duration_minutes}
-      note={train.train_number}
+      note={isCompact ? undefined : train.train_number}
+      isCompact={isCompact}
     />
   );
-});
+}

@@ -6,7 +6,7 @@ import type { OfferView, operations, SearchResponse, TravelType } from '@/api/sc
 import { useBooking, useOtherTravellers } from './booking';
 import type { Details } from './travel-types';
 
-const OFFER_STALE_TIME_MS = 5 * 60_000;
+export const OFFER_STALE_TIME_MS = 5 * 60_000;
 
 export type SearchParameters = operations['search_offers']['parameters']['query'];
 

@@ -23,7 +23,9 @@ const ICONS: Record<RouteType, Record<EndpointName, IconName>> = {
   train: { origin: 'train', destination: 'place' },
 };
 
-const hasStation = (city: City): boolean => city.stations.length > 0;
+export function isServedCity(type: RouteType, city: City): boolean {
+  return (type === 'train' ? city.stations : city.airports).length > 0;
+}
 
 function AirportCodes({ cityId, endpoint }: { cityId: string; endpoint: EndpointName }): ReactNode {
   const codes = useCity(cityId)?.airports.map((airport) => airport.id);
@@ -79,7 +81,7 @@ export function RouteFields({ type, legIndex }: { type: RouteType; legIndex: num
         variant="search"
         label={t(`offers.${name}`)}
         icon={ICONS[type][name]}
-        filter={type === 'train' ? hasStation : undefined}
+        filter={type === 'train' ? (city) => isServedCity(type, city) : undefined}
         needsAirport={type === 'flight'}
         showsStations={type === 'train'}
         value={field.value.cityId}

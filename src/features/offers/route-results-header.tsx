@@ -4,13 +4,13 @@ import { Header } from '@/components/header';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useBooking } from './booking';
-import { DateStrip } from './date-strip';
+import { DateStrip, type DateStripProps } from './date-strip';
 import { FilterButton } from './filter-sheet';
 import { countActiveFilters, type FilterValues } from './filter-values';
 import { type RouteQuery, useFormatRoute } from './route-query';
 import { getBookableDates } from './search-dates';
 
-interface RouteResultsHeaderProps {
+interface RouteResultsHeaderProps extends Pick<DateStripProps, 'renderPrice'> {
   textGroup: 'flights' | 'trains';
   query: RouteQuery;
   /** The subtitle. During a change, the route replaces it. */
@@ -32,6 +32,7 @@ export function RouteResultsHeader({ textGroup, query, ...props }: RouteResultsH
     >
       <DateStrip
         value={query.departure_date}
+        renderPrice={props.renderPrice}
         bounds={getBookableDates()}
         onChange={(date) => props.onChangeQuery({ departure_date: date })}
       />

@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, type ReactNode, useEffect } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -6,12 +6,15 @@ import { Button } from '@/components/button';
 import { DateField } from '@/components/form/date-field';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Text } from '@/components/text';
+import { useCity } from '@/features/cities/queries';
 import { getFirst } from '@/lib/lists';
 import { useTranslation } from '@/locales/use-translation';
 
-import { RouteFields, type RouteType } from './route-fields';
+import { useOtherTravellers } from './booking';
+import { isServedCity, RouteFields, type RouteType } from './route-fields';
 import { createNextLeg, getLegDates, type JourneyKind, type RouteSearchValues } from './route-search';
 import { getBookableDates } from './search-dates';
+import { useHomeCityId } from './trip-queries';
 
 const KINDS: Record<RouteType, JourneyKind[]> = {
   flight: ['oneWay', 'roundTrip', 'multiCity'],
@@ -42,12 +45,25 @@ function LegHeading({ index, onRemove }: { index: number; onRemove?(): void }): 
   );
 }
 
+/** Fills an empty origin with the user's home city, once that has loaded. */
+function useHomeOrigin(type: RouteType): void {
+  const { getValues, setValue } = useFormContext<RouteSearchValues>();
+  const city = useCity(useHomeCityId() ?? '');
+  const isOwnBooking = useOtherTravellers() === undefined;
+  const cityId = isOwnBooking && city && isServedCity(type, city) ? city.id : undefined;
+  useEffect(() => {
+    const { origin, destination } = getFirst(getValues('legs'));
+    if (cityId && !origin.cityId && destination.cityId !== cityId) setValue('legs.0.origin', { cityId });
+  }, [cityId, getValues, setValue]);
+}
+
 /** The kind of journey, with its cities and dates. Requires a `FormProvider` of `RouteSearchValues`. */
 export function RouteSearchFields({ type }: { type: RouteType }): ReactNode {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<RouteSearchValues>();
   const { fields, append, remove } = useFieldArray({ control, name: 'legs' });
   const [kind, legs, returnDate] = useWatch({ control, name: ['kind', 'legs', 'returnDate'] });
+  useHomeOrigin(type);
   const isMultiCity = kind === 'multiCity';
   const dates = getLegDates([...legs.map((leg) => leg.departureDate), returnDate]);
   const addLeg = (): void => append(createNextLeg(getFirst(legs.slice(-1))), { shouldFocus: false });

@@ -6,6 +6,7 @@ import type {
   CustomReport,
   ReportDefinition,
   ReportFilterOptions,
+  ReportInsights,
   ReportOrder,
   ReportOverview,
   SavedReportForm,
@@ -21,6 +22,13 @@ export function useReportOverview(query: ReportPeriod): UseQueryResult<ReportOve
   return useQuery({
     queryKey: ['reports', 'overview', query],
     queryFn: () => api.get('/reports/overview', { query }),
+  });
+}
+
+export function useReportInsights(query: ReportPeriod): UseQueryResult<ReportInsights> {
+  return useQuery({
+    queryKey: ['reports', 'insights', query],
+    queryFn: () => api.get('/reports/insights', { query }),
   });
 }
 

@@ -10,6 +10,7 @@ import { ShareButton } from '@/components/share-button';
 import { EmptyState } from '@/components/states';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { OrderStatusPill } from '@/features/orders/order-status';
+import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -41,6 +42,9 @@ export function ReportOrdersScreen({ navigation, route }: ScreenProps<'ReportOrd
             captions={[
               [order.traveller.name, order.cost_centre_name],
               [formatDate(order.confirmed_at ?? order.created_at), order.reference],
+              ...(rowQuery.has_missed_savings
+                ? [[t('reports.opportunities.lowestPrice', { amount: formatMoney(order.lowest_price_fen) })]]
+                : []),
             ]}
             pill={
               order.status === 'refunded' || order.status === 'cancelled' ? (

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import type { ReportOverview } from '@/api/schema';
+import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Chip, ChipBar } from '@/components/chip';
 import { DateRangeFields } from '@/components/form/date-range-fields';
@@ -19,7 +20,8 @@ import { ComplianceCard } from './charts/compliance-card';
 import { MonthlySavingsCard, MonthlySpendCard } from './charts/month-cards';
 import { RankingCard } from './charts/ranking-card';
 import { createPeriod, DEFAULT_PERIOD, PERIODS, type ReportPeriod } from './definition';
-import { useReportOverview } from './queries';
+import { Opportunities } from './opportunities';
+import { useReportInsights, useReportOverview } from './queries';
 import { TotalTiles } from './total-tiles';
 import { useOpenRowOrders } from './use-open-row-orders';
 
@@ -58,6 +60,7 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactNode
   const isCompanyWide = hasPermission('view_company_travel');
   const [period, setPeriod] = useState<ReportPeriod>({ period: DEFAULT_PERIOD });
   const query = useReportOverview(period);
+  const insights = useReportInsights(period);
   const header = (
     <Header
       title={t(isCompanyWide ? 'reports.title' : 'reports.teamTitle')}
@@ -91,8 +94,16 @@ export function ReportsScreen({ navigation }: ScreenProps<'Reports'>): ReactNode
       <View className="flex-1 overflow-hidden">
         <QueryContent query={query}>
           {(report) => (
-            <ScrollContent onRefresh={query.refetch}>
-              <TotalTiles report={report} />
+            <ScrollContent onRefresh={() => Promise.all([query.refetch(), insights.refetch()])}>
+              <TotalTiles report={report} previous={insights.data?.previous} />
+              {insights.isError && (
+                <Banner
+                  tone="muted"
+                  message={t('reports.insightsFailed')}
+                  action={{ title: t('common.retry'), onPress: insights.refetch }}
+                />
+              )}
+              <Opportunities opportunities={insights.data?.opportunities ?? []} period={period} />
               {report.categories.length > 0 ? (
                 <OverviewCharts report={report} period={period} />
               ) : (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { CustomReport, ReportOverview } from '@/api/schema';
+import type { ReportSummary } from '@/api/schema';
 import { Card } from '@/components/card';
 import { IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
@@ -9,18 +9,43 @@ import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 import { TONES } from '@/theme/tones';
 
+import { ChangeLabel, describeChange } from './change-label';
+import { calculateChange } from './changes';
 import { formatPeriod, formatRate } from './format-figures';
 
-export function TotalTiles({ report }: { report: ReportOverview | CustomReport }): ReactNode {
+interface TotalTilesProps {
+  report: ReportSummary;
+  /** Adds each figure's change. */
+  previous?: ReportSummary | null;
+}
+
+export function TotalTiles({ report, previous }: TotalTilesProps): ReactNode {
   const translator = useTranslation();
   const { t, formatNumber } = translator;
   const { totals } = report;
   const [spendLabel, spend] = [t('reports.totals.spend'), formatMoney(totals.spend_fen)];
+  const spendChange = calculateChange('spend_fen', totals, previous?.totals);
   const tiles = [
-    { label: t('reports.totals.orders'), value: formatNumber(totals.order_count), tone: 'primary' },
-    { label: t('reports.totals.compliance'), value: formatRate(totals.compliance_rate), tone: 'primary' },
-    { label: t('reports.totals.savings'), value: formatMoney(totals.savings_fen), tone: 'success' },
     {
+      measure: 'order_count',
+      label: t('reports.totals.orders'),
+      value: formatNumber(totals.order_count),
+      tone: 'primary',
+    },
+    {
+      measure: 'compliance_rate',
+      label: t('reports.totals.compliance'),
+      value: formatRate(totals.compliance_rate),
+      tone: 'primary',
+    },
+    {
+      measure: 'savings_fen',
+      label: t('reports.totals.savings'),
+      value: formatMoney(totals.savings_fen),
+      tone: 'success',
+    },
+    {
+      measure: 'missed_savings_fen',
       label: t('reports.totals.missedSavings'),
       value: formatMoney(totals.missed_savings_fen),
       tone: 'warning',
@@ -38,25 +63,41 @@ export function TotalTiles({ report }: { report: ReportOverview | CustomReport }
         <IconSquare name="account-balance-wallet" size="card" />
       </View>
       <Text className="-mt-2 text-caption text-muted">{formatPeriod(translator, report)}</Text>
+      {previous && (
+        <View accessible className="-mt-2 flex-row flex-wrap items-center gap-x-1.5">
+          {spendChange && <ChangeLabel change={spendChange} />}
+          <Text className="shrink text-caption text-muted">
+            {t('reports.change.previous', {
+              amount: formatMoney(previous.totals.spend_fen),
+              period: formatPeriod(translator, previous),
+            })}
+          </Text>
+        </View>
+      )}
       <View className="flex-row flex-wrap gap-2">
-        {tiles.map(({ label, value, tone }) => (
-          <View
-            key={label}
-            accessible
-            aria-label={`${label}: ${value}`}
-            className="grow basis-[40%] gap-0.5 rounded-field bg-background p-3"
-          >
-            <Text className="text-caption text-muted">{label}</Text>
-            <Text
-              isTabular
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              className={`font-bold text-header ${TONES[tone].text}`}
+        {tiles.map(({ measure, label, value, tone }) => {
+          const change = calculateChange(measure, totals, previous?.totals);
+          return (
+            <View
+              key={label}
+              accessible
+              aria-label={`${label}: ${value}`}
+              aria-valuetext={change && describeChange(translator, change)}
+              className="grow basis-[40%] gap-0.5 rounded-field bg-background p-3"
             >
-              {value}
-            </Text>
-          </View>
-        ))}
+              <Text className="text-caption text-muted">{label}</Text>
+              <Text
+                isTabular
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                className={`font-bold text-header ${TONES[tone].text}`}
+              >
+                {value}
+              </Text>
+              {change && <ChangeLabel change={change} />}
+            </View>
+          );
+        })}
       </View>
     </Card>
   );

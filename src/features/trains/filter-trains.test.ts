@@ -1,8 +1,15 @@
-import { EMPTY_TRAIN_FILTERS, filterResults, groupByTrain, sortTrains } from './filter-trains';
+import { EMPTY_TRAIN_FILTERS, filterResults, groupByTrain, rankSeats, sortTrains } from './filter-trains';
 
-function createView({ number = 'G1', priceFen = 100_00, from = 'a', to = 'b', ...details } = {}) {
+function createView({
+  number = 'G1',
+  priceFen = 100_00,
+  from = 'a',
+  to = 'b',
+  isInPolicy = true,
+  ...details
+} = {}) {
   return {
-    verdict: { in_policy: true },
+    verdict: { in_policy: isInPolicy },
     offer: {
       price_fen: priceFen,
       details: {
@@ -50,4 +57,21 @@ test('sorting by price ignores fares that have no seats', () => {
   ]);
 
   expect(sortTrains(trains, 'price').map((train) => train.details.train_number)).toEqual(['G1', 'G3', 'G7']);
+});
+
+describe('the order of seat classes', () => {
+  const soldOut = createView({ availability: 'sold_out' });
+  const outOfPolicy = createView({ isInPolicy: false });
+  const waitlist = createView({ availability: 'waitlist' });
+  const inPolicy = createView();
+
+  test('is in-policy seats, in-policy waitlists, other seats and sold-out classes', () => {
+    const views = rankSeats([soldOut, outOfPolicy, waitlist, inPolicy], true);
+
+    expect(views).toEqual([inPolicy, waitlist, outOfPolicy, soldOut]);
+  });
+
+  test('puts a waitlist last during a change', () => {
+    expect(rankSeats([waitlist, outOfPolicy], false)).toEqual([outOfPolicy, waitlist]);
+  });
 });

@@ -1,7 +1,8 @@
 import type { TrainDetails, TransferView } from '@/api/schema';
-import { type DayPeriod, getDayPeriod, matchesSelection } from '@/features/offers/filter-values';
+import { type DayPeriod, getDayPeriod, groupOffers, matchesSelection } from '@/features/offers/filter-values';
 import type { Flag } from '@/features/offers/flag-chips';
 import type { OfferOf, SearchResponseOf } from '@/features/offers/queries';
+import { getFirst } from '@/lib/lists';
 
 export type TrainOffer = OfferOf<'train'>;
 export type Transfer = TransferView & { legs: [TrainOffer, TrainOffer] };
@@ -81,15 +82,22 @@ export function filterResults({ views, transfers }: TrainResults, filters: Train
 
 /** `views` must be in ascending order of price. A train that calls at two stations of a city is listed for each. */
 export function groupByTrain(views: TrainOffer[]): Train[] {
-  const trainsById = new Map<string, Train>();
-  for (const view of views) {
-    const { details } = view.offer;
-    const id = [details.train_number, details.departure.station.id, details.arrival.station.id].join(' ');
-    const train = trainsById.get(id) ?? { id, details, views: [] };
-    train.views.push(view);
-    trainsById.set(id, train);
+  return groupOffers(views, ({ offer: { details } }) =>
+    [details.train_number, details.departure.station.id, details.arrival.station.id].join(' '),
+  ).map((group) => ({ ...group, details: getFirst(group.views).offer.details }));
+}
+
+export function isBookable({ availability }: TrainDetails, allowsWaitlist: boolean): boolean {
+  return availability === 'available' || (availability === 'waitlist' && allowsWaitlist);
+}
+
+/** Bookable classes precede the others, then those in policy, then those with seats. Ties keep their order. */
+export function rankSeats(views: TrainOffer[], allowsWaitlist: boolean): TrainOffer[] {
+  function getRank({ verdict, offer: { details } }: TrainOffer): number {
+    if (!isBookable(details, allowsWaitlist)) return Number.MAX_SAFE_INTEGER;
+    return (verdict.in_policy ? 0 : 2) + (details.availability === 'available' ? 0 : 1);
   }
-  return [...trainsById.values()];
+  return [...views].sort((a, b) => getRank(a) - getRank(b));
 }
 
 function sortByKeys<Item>(

@@ -1,37 +1,15 @@
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { Card } from '@/components/card';
 import { Text } from '@/components/text';
 import { useBooking, useSelectItems, useSelectOffer } from '@/features/offers/booking';
-import { TrainLeg } from '@/features/offers/leg-diagram';
 import { OfferList, type OfferListProps } from '@/features/offers/offer-list';
 import { useTranslation } from '@/locales/use-translation';
 
 import type { Train, Transfer } from './filter-trains';
-import { SeatClassTile, type SeatSelection } from './seat-class-tile';
+import { TrainRow } from './train-row';
 import { TransferCard } from './transfer-card';
-
-/** Filtering regroups the offers into new `Train`s, so the parts are memoized instead of the card. */
-function TrainCard({ train, ...selection }: SeatSelection & { train: Train }): ReactNode {
-  return (
-    <Card className="gap-2 px-0 pb-3 pt-2.5">
-      <View className="px-4">
-        <TrainLeg train={train.details} />
-      </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ flexGrow: 1, gap: 6, paddingHorizontal: 12 }}
-      >
-        {train.views.map((view) => (
-          <SeatClassTile key={view.offer.details.seat_class} view={view} {...selection} />
-        ))}
-      </ScrollView>
-    </Card>
-  );
-}
 
 /** Keeps the waitlists of the direct trains within a short scroll. */
 const COLLAPSED_TRANSFER_COUNT = 2;
@@ -104,7 +82,7 @@ export function TrainList({ trains, transfers, hasDirectTrain, ...listProps }: T
           />
         );
       case 'train':
-        return <TrainCard train={row.train} allowsWaitlist={!booking.changeOrderId} onSelect={selectOffer} />;
+        return <TrainRow train={row.train} allowsWaitlist={!booking.changeOrderId} onSelect={selectOffer} />;
     }
   }
 

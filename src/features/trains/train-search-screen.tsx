@@ -18,6 +18,7 @@ import {
 } from '@/features/offers/route-search';
 import { RouteSearchFields } from '@/features/offers/route-search-fields';
 import { SearchForm } from '@/features/offers/search-form';
+import { LegShortcuts } from '@/features/offers/trip-shortcuts';
 import { TravellersField } from '@/features/travellers/travellers-field';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
@@ -61,6 +62,7 @@ export function TrainSearchScreen({ navigation, route }: ScreenProps<'TrainSearc
             <TravellersField />
           </SearchForm>
         </FormProvider>
+        <LegShortcuts type="train" onSelect={(query) => openResults(getRouteSearchValues(query))} />
         <RecentSearches
           searches={searches}
           getCityIds={listRouteCityIds}

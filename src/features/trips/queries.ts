@@ -21,29 +21,14 @@ import type {
   TripDetail,
   TripForm,
   TripProposal,
-  TripStatus,
   TripView,
 } from '@/api/schema';
-import { flattenPages, type Page, type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
+import { flattenPages, type Page } from '@/api/use-paged-query';
 import { useCreateOnce } from '@/components/form/use-create-once';
-import { getToday } from '@/lib/dates';
-import { useProfile } from '@/session/profile-context';
+import { listUpcomingTrips, useTrips } from '@/features/offers/trip-queries';
 
 const PREFETCHED_TRIP_COUNT = 5;
 const ESTIMATE_STALE_TIME_MS = 5 * 60_000;
-
-/** A null `status` lists all trips. */
-export function useTrips(status: TripStatus | null): PagedQuery<TripView> {
-  return usePagedQuery(['trips', 'list', status], (cursor) =>
-    api.get('/trips', { query: { cursor, status: status && [status] } }),
-  );
-}
-
-/** The origin of the latest trip on which the user travels. */
-export function useHomeCityId(): string | undefined {
-  const userId = useProfile().id;
-  return useTrips(null).data?.find(({ travellers }) => travellers.some(({ id }) => id === userId))?.origin.id;
-}
 
 function fetchTrip(tripId: string): Promise<TripDetail> {
   return api.get('/trips/{trip_id}', { path: { trip_id: tripId } });
@@ -62,10 +47,7 @@ export function useTrip(tripId: string): UseQueryResult<TripDetail> {
 
 /** Keeps the itineraries of the next approved trips current in the offline cache, opened or not. */
 export function usePrefetchItineraries(): void {
-  const nextTrips = (useTrips(null).data ?? [])
-    .filter((trip) => trip.status === 'approved' && trip.end_date >= getToday())
-    .sort((left, right) => left.start_date.localeCompare(right.start_date))
-    .slice(0, PREFETCHED_TRIP_COUNT);
+  const nextTrips = listUpcomingTrips(useTrips(null).data ?? []).slice(0, PREFETCHED_TRIP_COUNT);
   useQueries({
     queries: nextTrips.map((trip) => ({ ...getTripQueryOptions(trip.id), notifyOnChangeProps: [] })),
   });

@@ -9,6 +9,7 @@ import { FormTextField, readFen } from '@/components/form/form-text-field';
 import { ScrollContent } from '@/components/scroll-content';
 import { showToast } from '@/components/toast';
 import { CostCentreField } from '@/features/cost-centres/cost-centre-field';
+import { useHomeCityId } from '@/features/offers/trip-queries';
 import { ApprovalBanner } from '@/features/requests/approval-banner';
 import { RequestFormBar } from '@/features/requests/request-form-bar';
 import { getToday } from '@/lib/dates';
@@ -18,7 +19,7 @@ import { useProfile } from '@/session/profile-context';
 
 import { BudgetField } from './budget-field';
 import { PlanFields } from './plan-fields';
-import { useHomeCityId, useSaveTrip } from './queries';
+import { useSaveTrip } from './queries';
 import { TravellersField } from './travellers-field';
 import {
   getNewTripValues,

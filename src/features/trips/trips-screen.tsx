@@ -8,10 +8,11 @@ import { Chip, ChipBar } from '@/components/chip';
 import { Header, HeaderButton } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
+import { useTrips } from '@/features/offers/trip-queries';
 import { useTranslation } from '@/locales/use-translation';
 
 import { NoTripsState } from './no-trips-state';
-import { usePrefetchItineraries, useTrips } from './queries';
+import { usePrefetchItineraries } from './queries';
 import { TripCard } from './trip-card';
 
 const STATUSES: TripStatus[] = ['pending', 'approved', 'draft', 'rejected', 'cancelled'];

@@ -5,6 +5,7 @@ export const offers = {
   date: 'Date',
   swap: 'Swap cities',
   cityRequired: 'Choose a city to search.',
+  nextTrip: 'Your next trip',
   recentSearches: 'Recent searches',
   chooseDate: 'Choose a date',
   stripDateFormat: 'D MMM',

@@ -4,7 +4,10 @@ export const trains = {
   submit: 'Search trains',
   changeTitle: 'Change your train',
   count: { one: '1 direct train', other: '%{count} direct trains' },
+  highSpeed: 'High-speed',
   seats: {
+    classCount: { one: '1 class', other: '%{count} classes' },
+    summary: '%{seatClass}: %{availability}',
     available: 'Available',
     remaining: '%{count} left',
     soldOut: 'Sold out',

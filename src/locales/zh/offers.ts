@@ -7,6 +7,7 @@ export const offers: Translation<typeof en> = {
   date: '出发日期',
   swap: '交换出发和到达城市',
   cityRequired: '请选择城市。',
+  nextTrip: '即将出发的行程',
   recentSearches: '最近搜索',
   chooseDate: '选择日期',
   stripDateFormat: 'MM-DD',

@@ -7,7 +7,10 @@ export const trains: Translation<typeof en> = {
   submit: '查询车票',
   changeTitle: '选择改签车次',
   count: '%{count} 个直达车次',
+  highSpeed: '高铁动车',
   seats: {
+    classCount: '%{count} 种座席',
+    summary: '%{seatClass} %{availability}',
     available: '有票',
     remaining: '仅剩 %{count} 张',
     soldOut: '无票',

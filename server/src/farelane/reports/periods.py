@@ -14,6 +14,10 @@ class Period(StrEnum):
     CUSTOM = "custom"
 
 
+# `resolve_period` ends these with the current month.
+FULL_MONTH_COUNTS = {Period.THIS_QUARTER: 3, Period.THIS_YEAR: 12}
+
+
 def get_month_start(day: date, month_offset: int) -> date:
     year, month_index = divmod(day.year * 12 + day.month - 1 + month_offset, 12)
     return date(year, month_index + 1, 1)
@@ -30,6 +34,22 @@ def resolve_period(period: Period, today: date) -> tuple[date, date]:
         Period.LAST_12_MONTHS: (-11, 0),
     }[period]
     return get_month_start(today, first_offset), get_month_start(today, last_offset + 1) - timedelta(days=1)
+
+
+def get_previous_period(period: Period, start_date: date, end_date: date, today: date) -> tuple[date, date]:
+    """Return the period to compare with. If `end_date` is after `today`, it ends at the matching date."""
+    last_date = min(end_date, today)
+    if not (start_date.day == 1 and is_month_end(end_date)):
+        length = end_date - start_date + timedelta(days=1)
+        return start_date - length, last_date - length
+    month_count = FULL_MONTH_COUNTS.get(period) or len(list_months(start_date, end_date))
+    month_end = get_month_start(last_date, 1 - month_count) - timedelta(days=1)
+    day = month_end.day if is_month_end(last_date) else min(last_date.day, month_end.day)
+    return get_month_start(start_date, -month_count), month_end.replace(day=day)
+
+
+def is_month_end(day: date) -> bool:
+    return (day + timedelta(days=1)).day == 1
 
 
 def list_months(start_date: date, end_date: date) -> list[str]:

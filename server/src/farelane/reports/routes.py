@@ -11,7 +11,7 @@ from farelane.companies.permissions import (
 )
 from farelane.core.idempotency import Idempotency
 from farelane.core.pagination import Page
-from farelane.reports import exports, row_orders, saved_reports, service
+from farelane.reports import exports, insights, row_orders, saved_reports, service
 from farelane.reports.schemas import (
     CustomReport,
     ReportDefinition,
@@ -39,6 +39,13 @@ async def get_report_overview(
 ) -> ReportOverview:
     scope = await build_scope(session, viewer=viewer, filters=query, now=runtime.get_now())
     return await service.get_overview(session, scope)
+
+
+@router.get("/insights")
+async def get_report_insights(
+    query: Annotated[ReportFilters, Query()], viewer: ReportViewer, session: Transaction, runtime: AppRuntime
+) -> insights.ReportInsights:
+    return await insights.get_insights(session, viewer=viewer, filters=query, now=runtime.get_now())
 
 
 @router.get("/custom")

@@ -24,6 +24,8 @@ def select_order_spend(scope: ReportScope, query: ReportRowQuery) -> Select[*tup
         statement = statement.where(build_key_column(query.group_by) == query.group_key)
     if query.is_counted_only:
         statement = statement.having(func.bool_or(ReportEntry.is_counted))
+    if query.has_missed_savings:
+        statement = statement.having(func.bool_or(ReportEntry.missed_savings_fen > 0))
     return statement.group_by(ReportEntry.order_id).order_by(ReportEntry.order_id.desc())
 
 

@@ -82,6 +82,8 @@ class ReportRowQuery(ReportFilters):
     group_key: Annotated[str, Field(max_length=200), AfterValidator(reject_nul)] = ""
     # Only the orders in `order_count`, without refunded ones and those with only a fee in the period.
     is_counted_only: bool = False
+    # Only the orders that cost more than the lowest price on offer.
+    has_missed_savings: bool = False
 
 
 class ReportOrdersQuery(ReportRowQuery):
