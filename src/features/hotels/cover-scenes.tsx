@@ -2,26 +2,20 @@
 import type { ReactNode } from 'react';
 import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 
-export interface ScenePalette {
-  wall: string;
-  wood: string;
-  fabric: string;
-  sky: string;
-}
+import {
+  DECK,
+  LANTERN,
+  LEAF,
+  LIGHT,
+  LINEN,
+  MARBLE,
+  PATHWAY,
+  PAVING,
+  SLATE,
+  WATER,
+  type ScenePalette,
+} from '@/theme/drawing-colors';
 
-/** Like a photograph, a cover has the same colours in both themes. */
-export const SCENE_PALETTES: ScenePalette[] = [
-  { wall: '#EFE6D8', wood: '#9A7350', fabric: '#1A3C5E', sky: '#B9D7F0' },
-  { wall: '#D9E4DF', wood: '#B8976C', fabric: '#3F7263', sky: '#F6DDB0' },
-  { wall: '#33465C', wood: '#6F5643', fabric: '#C9A84C', sky: '#7FA3CB' },
-  { wall: '#EBD9CF', wood: '#7D5A48', fabric: '#A5533F', sky: '#F3C79B' },
-  { wall: '#DDE1EA', wood: '#8C8479', fabric: '#5B6C9B', sky: '#CFE6EE' },
-];
-
-const LINEN = '#FBFAF7';
-const LIGHT = '#F6D98A';
-const LEAF = '#4C8460';
-const SLATE = '#39434F';
 const SKYLINE = 'h14v-22h12v12h10v-28h14v18h9v-10h13v20h10v-34h12v26h12v-12h14v30z';
 
 export function BedroomScene({ wall, wood, fabric, sky }: ScenePalette): ReactNode {
@@ -62,10 +56,10 @@ export function CourtyardScene({ wood, fabric, sky }: ScenePalette): ReactNode {
       <Path d="M170 101q14-3 18-13h24q4 10 18 13z" fill={SLATE} />
       <Path d="M183 106h9v11h-9zM208 106h9v11h-9zM196 106h8v16h-8z" fill={LIGHT} />
       <Path d="M70 76h36v30H70zM294 76h36v30h-36z" fill={LIGHT} stroke={wood} strokeWidth={3} />
-      <Ellipse cx={158} cy={68} rx={5} ry={7} fill="#C5402C" />
-      <Ellipse cx={242} cy={68} rx={5} ry={7} fill="#C5402C" />
-      <Rect y={126} width={400} height={24} fill="#A9AFB4" />
-      <Path d="M184 122h32l14 28h-60z" fill="#D5D2CA" />
+      <Ellipse cx={158} cy={68} rx={5} ry={7} fill={LANTERN} />
+      <Ellipse cx={242} cy={68} rx={5} ry={7} fill={LANTERN} />
+      <Rect y={126} width={400} height={24} fill={PAVING} />
+      <Path d="M184 122h32l14 28h-60z" fill={PATHWAY} />
       <Path d="M130 130a16 16 0 0 1 32 0zM240 130a14 13 0 0 1 28 0zM16 130a20 18 0 0 1 40 0z" fill={LEAF} />
     </>
   );
@@ -78,7 +72,7 @@ export function LobbyScene({ wall, wood, fabric, sky }: ScenePalette): ReactNode
       <Path d="M40 112V52a30 30 0 0 1 60 0v60zM300 112V52a30 30 0 0 1 60 0v60z" fill={sky} />
       <Path d="M162 112V50a38 38 0 0 1 76 0v62z" fill={fabric} />
       <Path d="M122 0h14v112h-14zM264 0h14v112h-14z" fill={LINEN} fillOpacity={0.7} />
-      <Rect y={112} width={400} height={38} fill="#E6E0D4" />
+      <Rect y={112} width={400} height={38} fill={MARBLE} />
       <Path d="M180 126h40l22 24h-84z" fill={fabric} fillOpacity={0.55} />
       <Path d="M199.500 0h1v44h-1zM185.500 0h1v56h-1zM213.500 0h1v56h-1z" fill={LIGHT} />
       <Circle cx={200} cy={48} r={6} fill={LIGHT} />
@@ -99,8 +93,8 @@ export function PoolScene({ fabric, sky }: ScenePalette): ReactNode {
       <Rect width={400} height={150} fill={sky} />
       <Circle cx={226} cy={34} r={12} fill={LINEN} fillOpacity={0.85} />
       <Path d={`M16 92${SKYLINE}M140 92${SKYLINE}M266 92${SKYLINE}`} fill={SLATE} fillOpacity={0.35} />
-      <Rect y={90} width={400} height={16} fill="#E6DCC8" />
-      <Rect y={104} width={400} height={46} fill="#3E9BC0" />
+      <Rect y={90} width={400} height={16} fill={DECK} />
+      <Rect y={104} width={400} height={46} fill={WATER} />
       <Path
         d="M30 118h60M120 134h50M176 116h44M206 138h40M290 122h70"
         stroke={LINEN}

@@ -3,11 +3,12 @@ import { Image, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { Hotel } from '@/api/schema';
+import { SCENE_PALETTES } from '@/theme/drawing-colors';
 import { mergeClasses } from '@/theme/merge-classes';
 
 import { BuildingScene } from './building-scene';
 import { COVER_HEIGHT, COVER_WIDTH, createRandom } from './cover-drawing';
-import { BedroomScene, CourtyardScene, LobbyScene, PoolScene, SCENE_PALETTES } from './cover-scenes';
+import { BedroomScene, CourtyardScene, LobbyScene, PoolScene } from './cover-scenes';
 
 /** The same hotel always gets the same scene, among those that suit it. */
 function renderScene(hotel: Hotel): ReactNode {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import type { VehicleClass } from '@/api/schema';
+import { NAVY_PAINT } from '@/theme/drawing-colors';
 import { COLORS } from '@/theme/tokens';
 
 const { light, dark } = COLORS;
@@ -24,7 +25,7 @@ const CARS: Record<VehicleClass, { body: string; windows: string; wheels: number
     body: 'M2 35v-8q0-4 4-4l12-1l9-8q2-2 6-2h21q4 0 7 3l8 7l21 2q4 0 4 5v7q0 2-2 2H5q-3 0-3-3z',
     windows: 'M24 22l7-6h12v6zM46 16h9q2 0 4 2l4 4H46z',
     wheels: [21, 77],
-    color: '#2B4A6B',
+    color: NAVY_PAINT,
   },
   van: {
     body: 'M5 35V13q0-7 7-7h48q5 0 8 4l10 11l9 3q4 1 4 6v6q0 2-2 2H8q-3 0-3-3z',
