@@ -355,9 +355,7 @@ async def test_role_gets_the_listed_outcome_on_every_route(server, role):
     caller.policy = await owner.get_json("/policy")
     # A search is private, so the member changes the owner's order to an offer of their own.
     member_offer_ids = ids | {"offer_id": (await factories.find_flight(member, 900_00))["id"]}
-    ids_by_route = dict.fromkeys(
-        [CHANGE_QUOTE_ROUTE, "GET /offers", "GET /offers/flights/lowest-fare"], member_offer_ids
-    )
+    ids_by_route = dict.fromkeys([CHANGE_QUOTE_ROUTE, "GET /offers"], member_offer_ids)
 
     outcomes, expected_outcomes = {}, {}
     for route in sorted(RULE_BY_ROUTE, key=get_role_run_order):

@@ -262,7 +262,7 @@ describe('agreements', () => {
     await expectText('Flight · XH-2041');
     await searchFlights(admin);
 
-    await expectText('Agreement rate');
+    await expectText(/^Agreement rate · Save/);
   });
 
   test('an agreement moved to a later start is upcoming', async () => {
