@@ -94,7 +94,9 @@ test("a bill's CSV sums to its total", async () => {
     .trim()
     .split('\r\n')
     .map((line) => line.split(','));
-  const amountsFen = rows.map((row) => Math.round(100 * Number(row[header.indexOf('Amount (CNY)')])));
+  // Counted from the end, because a description before the amount can contain a comma.
+  const amountIndex = header.indexOf('Amount (CNY)') - header.length;
+  const amountsFen = rows.map((row) => Math.round(100 * Number(row.at(amountIndex))));
   expect(amountsFen).toHaveLength(3);
   expect(amountsFen.reduce((sum, amountFen) => sum + amountFen)).toBe(totalFen);
   expect(csv.name).toMatch(new RegExp(`${MONTH}.*\\.csv$`));
