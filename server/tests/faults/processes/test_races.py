@@ -108,6 +108,8 @@ async def test_booking_that_commits_during_settlement_moves_to_the_next_bill(clu
     await book_flight_on(admin, get_future_date(10), 800_00)
 
     async with engine.begin() as connection:
+        # The lock is held until the next run of the settlement job, up to a minute away.
+        await connection.execute(text("SET LOCAL idle_in_transaction_session_timeout = 0"))
         await pause_settlement_after_copying_lines(cluster, connection)
         await cluster.execute_sql(
             "UPDATE billing_accounts SET open_month = :month, settlement_due_at = now() "
@@ -115,9 +117,9 @@ async def test_booking_that_commits_during_settlement_moves_to_the_next_bill(clu
             month=due_month,
             id=company_id,
         )
-        await poll_until(lambda: cluster.fetch_value(COUNT_BLOCKED_CONNECTIONS.text))
-        for client in admin_clients:
-            await book_flight_on(client, get_future_date(10), 900_00)
+        await poll_until(lambda: cluster.fetch_value(str(COUNT_BLOCKED_CONNECTIONS)))
+        for index, client in enumerate(admin_clients):
+            await book_flight_on(client, get_future_date(11 + index), 900_00)
     await poll_until(lambda: cluster.fetch_value("SELECT count(*) FROM bills"))
 
     assert await list_bill_totals(admin) == [
