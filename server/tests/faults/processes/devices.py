@@ -92,12 +92,17 @@ class Device:
         self.statistics.outcome_counts[action, get_outcome(action, response)] += 1
         return response
 
-    async def choose_offer(self, query):
-        views = (await self.send_until_answered("GET", httpx.URL("/offers", params=query))).json()["offers"]
+    async def list_offers(self, query):
+        """Return no offers if the search is refused, as it is for an order that can no longer be changed."""
+        response = await self.send_until_answered("GET", httpx.URL("/offers", params=query))
+        views = response.json()["offers"] if response.is_success else []
         candidates = [
             view for view in views if view["verdict"]["in_policy"] and view["offer"]["refund_fee_tiers"]
         ]
-        return self.random.choice(candidates[:OFFER_COUNT])
+        return candidates[:OFFER_COUNT]
+
+    async def choose_offer(self, query):
+        return self.random.choice(await self.list_offers(query))
 
     def list_queries(self, kind):
         day_offset = next(
@@ -137,7 +142,12 @@ class Device:
         """Return whether the order could be quoted, and so whether the write was sent."""
         order_id, query = self.random.choice(list(self.traveller.query_by_order_id.items()))
         path = f"/orders/{order_id}/{action}"
-        form = {"offer_id": (await self.choose_offer(query))["id"]} if action == "change" else None
+        form = None
+        if action == "change":
+            offers = await self.list_offers(query | {"changed_order_id": order_id})
+            if not offers:
+                return False
+            form = {"offer_id": self.random.choice(offers)["id"]}
         quote = await self.send_until_answered("POST", f"{path}-quote", form)
         if not quote.is_success:
             return False
