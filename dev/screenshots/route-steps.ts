@@ -44,11 +44,12 @@ const openNewOrder: Action = async ({ openApp }, admin) => {
   await openApp(admin, `orders/${(await bookFlight(admin)).id}`);
 };
 
-const openApprovedTrip: Action = async ({ server, openApp }) => {
+const openApprovedTrip: Action = async ({ server, openApp, page }) => {
   const { approver, traveller } = await createCompany(server);
   const trip = await createTrip(traveller);
   await decideApproval(approver, trip);
   await openApp(traveller, `trips/${trip.id}`);
+  await page.getByText('Change trip').waitFor();
 };
 
 const createRating: Action = async ({ server }, admin) => {

@@ -55,7 +55,7 @@ export const scenes: Record<string, Scene> = {
     await capture('company-orders', 'Zhang Wei');
     await press('Book for an employee');
     await press('zhang.wei@');
-    await capture('book-for-employee', 'How it works');
+    await capture('book-for-employee', 'Their orders');
     await press(/^Flight/);
     await chooseFromPicker(context, 'From', 'Beijing');
     await chooseFromPicker(context, 'To', 'Shanghai');
