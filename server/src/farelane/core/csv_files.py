@@ -16,7 +16,7 @@ Cell = str | int | Decimal | date | None
 
 BATCH_ROW_COUNT = 200
 # Long enough for the event loop to serve other requests between two batches.
-BATCH_PAUSE_SECONDS = 0.002
+BATCH_PAUSE_SECONDS = 0.005
 BYTE_ORDER_MARK = "\ufeff"
 # Spreadsheets in East Asian locales also accept the full-width forms.
 FORMULA_PREFIXES = ("=", "+", "-", "@", "＝", "＋", "－", "＠")

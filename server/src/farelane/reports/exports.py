@@ -110,7 +110,7 @@ def export_orders(
             row.reference,
             row.confirmed_at.astimezone(time_zone).date(),
             get_category_name(row.type).translate(language),
-            row.offer.details.title.translate(language),
+            row.title.translate(language),
             row.name,
             row.department,
             row.cost_centre_name,
@@ -129,7 +129,7 @@ def export_orders(
         .subquery()
     )
     statement = (
-        select(amounts, Order.reference, Order.confirmed_at, Order.type, Order.offer, User.name, Trip.purpose)
+        select(amounts, Order.reference, Order.confirmed_at, Order.type, Order.title, User.name, Trip.purpose)
         .add_columns(build_department_path(Order.department_id).label("department"))
         .add_columns(CostCentre.name.label("cost_centre_name"), Order.in_policy, Order.policy_reason)
         .join_from(amounts, Order, Order.id == amounts.c.id)
