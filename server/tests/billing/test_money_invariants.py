@@ -147,7 +147,7 @@ async def check_points_balances_equal_transactions(scenario, _bills):
 async def check_report_entries_equal_their_view(scenario, _bills):
     async with scenario.server.runtime.sessions() as session:
         stored_rows, expected_rows = [
-            (await session.execute(text(f"SELECT * FROM {relation_name} ORDER BY id"))).all()
+            (await session.execute(text(f"SELECT * FROM {relation_name} ORDER BY id"))).mappings().all()
             for relation_name in ("report_entries", "report_entry_values")
         ]
     assert stored_rows == expected_rows
