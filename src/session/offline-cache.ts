@@ -21,6 +21,11 @@ function isEssential({ queryKey }: { queryKey: QueryKey }): boolean {
   return queryKey[0] === 'account' || hashKey(queryKey) === hashKey(UPCOMING_ORDERS_KEY);
 }
 
+/** AsyncStorage is not encrypted, so an order is stored without its passenger's document, even masked. */
+function omitDocument(key: string, value: unknown): unknown {
+  return key === 'document' ? null : value;
+}
+
 /** Keeps the essential queries, then the most recently fetched ones that fit in `MAX_CACHE_LENGTH`. */
 export function serializeCache({ clientState, ...client }: PersistedClient): string {
   const byPriority = [...clientState.queries].sort(
@@ -35,7 +40,7 @@ export function serializeCache({ clientState, ...client }: PersistedClient): str
     remainingLength -= length;
     return true;
   });
-  return JSON.stringify({ ...client, clientState: { ...clientState, queries } });
+  return JSON.stringify({ ...client, clientState: { ...clientState, queries } }, omitDocument);
 }
 
 export function deserializeCache(text: string): PersistedClient {
