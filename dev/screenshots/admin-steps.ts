@@ -1,5 +1,5 @@
-import type { Member } from '../factories';
 import type { SceneContext } from './scene';
+import type { Member } from '../factories/common';
 
 /** Opens the admin console, then presses each of `controlNames`. */
 export async function openConsole(

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { getToday } from '@/lib/dates';
 import type { Routes, SignInParamList, TabParamList } from '@/navigation/routes';
 
+import type { SceneContext } from './scene';
+import { chooseFromPicker } from './search-steps';
 import {
   addTravellerDetails,
   bookFlight,
@@ -12,11 +14,9 @@ import {
   decideApproval,
   type Member,
   TRAVEL_DATE,
-} from '../factories';
-import { createGradePolicy } from '../policy-factories';
-import { advancePastTravelDate, createTicket, rateOrder } from '../support-factories';
-import type { SceneContext } from './scene';
-import { chooseFromPicker } from './search-steps';
+} from '../factories/common';
+import { createGradePolicy } from '../factories/policy';
+import { advancePastTravelDate, createTicket, rateOrder } from '../factories/support';
 
 export type RouteName = keyof (SignInParamList & TabParamList & Routes);
 

@@ -1,8 +1,8 @@
 import type { Page } from 'playwright-core';
 
 import type { DevServer } from '../dev-server';
-import type { SignIn } from '../factories';
 import type { ApiTraffic } from './api-traffic';
+import type { SignIn } from '../factories/common';
 
 export interface SceneContext {
   page: Page;

@@ -1,5 +1,5 @@
-import { TRAVEL_DATE } from '../factories';
 import type { SceneContext } from './scene';
+import { TRAVEL_DATE } from '../factories/common';
 
 /** Chooses a city or a place, whose name starts with `name`, in the picker of the field `label`. */
 export async function chooseFromPicker(

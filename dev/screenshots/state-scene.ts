@@ -1,6 +1,6 @@
-import { createAdmin } from '../factories';
 import { ROUTE_STEPS, type RouteName } from './route-steps';
 import type { Scene } from './scene';
+import { createAdmin } from '../factories/common';
 
 const ANY_TEXT = /\S/;
 

@@ -1,4 +1,4 @@
-import { createAdmin, createCompany, signIn } from '../../dev/factories';
+import { createAdmin, createCompany, signIn } from '../../dev/factories/common';
 import { expectText, launchApp, press, setUpServer, signInThroughApp } from '../support/app-driver';
 
 const server = setUpServer();

@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays, getToday } from '@/lib/dates';
 
-import { createAgreement } from '../../dev/agreement-factories';
-import { createAdmin, createCompany, createMember, type Member, signIn } from '../../dev/factories';
+import { createAgreement } from '../../dev/factories/agreement';
+import { createAdmin, createCompany, createMember, type Member, signIn } from '../../dev/factories/common';
 import {
   chooseCity,
   chooseDate,

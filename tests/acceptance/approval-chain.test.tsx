@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCompany, createMember, createTrip, decideApproval } from '../../dev/factories';
+import { createCompany, createMember, createTrip, decideApproval } from '../../dev/factories/common';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
 const server = setUpServer();

@@ -1,6 +1,6 @@
 import { addDays, getToday } from '@/lib/dates';
 
-import { createCompany, createMember, createTrip } from '../../dev/factories';
+import { createCompany, createMember, createTrip } from '../../dev/factories/common';
 import { expectText, launchApp, press, setUpServer } from '../support/app-driver';
 
 const server = setUpServer();

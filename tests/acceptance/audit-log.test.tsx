@@ -9,7 +9,7 @@ import {
   type Member,
   requestOutOfPolicyRoom,
   updatePolicy,
-} from '../../dev/factories';
+} from '../../dev/factories/common';
 import { chooseDate, expectText, launchApp, press, setUpServer } from '../support/app-driver';
 
 const server = setUpServer();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { formatMoney } from '@/lib/money';
 
-import { advanceToDate, bookFlightOn, getMonthDate } from '../../dev/billing-factories';
+import { advanceToDate, bookFlightOn, getMonthDate } from '../../dev/factories/billing';
 import {
   bookOffer,
   createCompany,
@@ -10,7 +10,7 @@ import {
   findOffer,
   FLIGHT_QUERY,
   refundOrder,
-} from '../../dev/factories';
+} from '../../dev/factories/common';
 import { expectText, findControl, launchApp, press, setUpServer } from '../support/app-driver';
 
 const server = setUpServer();

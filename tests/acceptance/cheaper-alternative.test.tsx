@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { formatMoney } from '@/lib/money';
 
-import { rejectRoomWithAlternative, rejectWithAlternative } from '../../dev/alternative-factories';
+import { rejectRoomWithAlternative, rejectWithAlternative } from '../../dev/factories/alternative';
 import {
   createCompany,
   createTrip,
@@ -13,7 +13,7 @@ import {
   type Member,
   requestOutOfPolicyRoom,
   updatePolicy,
-} from '../../dev/factories';
+} from '../../dev/factories/common';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 import { openFlightCheckout } from '../support/booking-steps';
 

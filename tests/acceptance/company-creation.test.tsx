@@ -1,4 +1,4 @@
-import { createAdmin, signIn } from '../../dev/factories';
+import { createAdmin, signIn } from '../../dev/factories/common';
 import { expectText, launchApp, press, setUpServer, signInThroughApp, typeText } from '../support/app-driver';
 
 const server = setUpServer();

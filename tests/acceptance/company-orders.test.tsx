@@ -9,8 +9,8 @@ import {
   type Member,
   requestOutOfPolicyRoom,
   updatePolicy,
-} from '../../dev/factories';
-import { listOrders } from '../../dev/travel-factories';
+} from '../../dev/factories/common';
+import { listOrders } from '../../dev/factories/travel';
 import { chooseCity, expectText, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 import { openFlightCheckout } from '../support/booking-steps';
 import { openTrainResults } from '../support/train-steps';

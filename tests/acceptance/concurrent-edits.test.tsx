@@ -1,8 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createCostCentre } from '../../dev/budget-factories';
-import { createClaim } from '../../dev/expense-factories';
-import { createAdmin, createCompany, createMember, createTrip, updateEmployee } from '../../dev/factories';
+import { createCostCentre } from '../../dev/factories/budget';
+import {
+  createAdmin,
+  createCompany,
+  createMember,
+  createTrip,
+  updateEmployee,
+} from '../../dev/factories/common';
+import { createClaim } from '../../dev/factories/expense';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
 const server = setUpServer();

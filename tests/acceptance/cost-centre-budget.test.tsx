@@ -1,4 +1,4 @@
-import { createCostCentre } from '../../dev/budget-factories';
+import { createCostCentre } from '../../dev/factories/budget';
 import {
   addTravellerDetails,
   bookFlight,
@@ -9,7 +9,7 @@ import {
   FLIGHT_QUERY,
   type Member,
   requestOutOfPolicyRoom,
-} from '../../dev/factories';
+} from '../../dev/factories/common';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 import { openFlightCheckout, selectFare } from '../support/booking-steps';
 

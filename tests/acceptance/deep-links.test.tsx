@@ -6,7 +6,7 @@ import {
   createCompany,
   createTrip,
   requestOutOfPolicyRoom,
-} from '../../dev/factories';
+} from '../../dev/factories/common';
 import {
   expectText,
   findControl,

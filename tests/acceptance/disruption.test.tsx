@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { bookCancelledFlight, bookMissedConnection } from '../../dev/disruption-factories';
-import { bookFlight, bookOffer, createCompany, findOffer, HOTEL_QUERY } from '../../dev/factories';
-import { setSupportContacts } from '../../dev/support-factories';
-import { advanceBookings, listOrders, requestRide, RIDE_MATCHING_SECONDS } from '../../dev/travel-factories';
+import { bookFlight, bookOffer, createCompany, findOffer, HOTEL_QUERY } from '../../dev/factories/common';
+import { bookCancelledFlight, bookMissedConnection } from '../../dev/factories/disruption';
+import { setSupportContacts } from '../../dev/factories/support';
+import { advanceBookings, listOrders, requestRide, RIDE_MATCHING_SECONDS } from '../../dev/factories/travel';
 import { expectText, findControl, launchApp, press, setUpServer } from '../support/app-driver';
 
 const server = setUpServer();

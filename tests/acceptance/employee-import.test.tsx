@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createAddress, inviteEmployee, submitFlightClaim } from '../../dev/employee-factories';
-import { createAdmin, createCompany, type Member, signIn } from '../../dev/factories';
+import { createAdmin, createCompany, type Member, signIn } from '../../dev/factories/common';
+import { createAddress, inviteEmployee, submitFlightClaim } from '../../dev/factories/employee';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
 const server = setUpServer();

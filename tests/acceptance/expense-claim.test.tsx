@@ -3,7 +3,6 @@ import { readFileSync } from 'node:fs';
 
 import { addDays } from '@/lib/dates';
 
-import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../dev/expense-factories';
 import {
   bookFlight,
   bookOffer,
@@ -15,7 +14,8 @@ import {
   HOTEL_QUERY,
   type Member,
   refundOrder,
-} from '../../dev/factories';
+} from '../../dev/factories/common';
+import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../dev/factories/expense';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 import { faults } from '../support/node-networking';
 

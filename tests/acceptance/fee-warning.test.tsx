@@ -8,8 +8,8 @@ import {
   HOTEL_QUERY,
   type Member,
   TRAVEL_DATE,
-} from '../../dev/factories';
-import { bookFlightAndCancelTrip } from '../../dev/refund-fee-factories';
+} from '../../dev/factories/common';
+import { bookFlightAndCancelTrip } from '../../dev/factories/refund-fee';
 import { expectText, launchApp, press, setUpServer } from '../support/app-driver';
 
 const server = setUpServer();

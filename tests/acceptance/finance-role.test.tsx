@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../dev/expense-factories';
-import { createCompany, createMember, decideApproval, type Member } from '../../dev/factories';
+import { createCompany, createMember, decideApproval, type Member } from '../../dev/factories/common';
+import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../dev/factories/expense';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
 const server = setUpServer();

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { bookFlight, createCompany, updatePolicy } from '../../dev/factories';
+import { bookFlight, createCompany, updatePolicy } from '../../dev/factories/common';
 import { expectText, findControl, launchApp, press, setUpServer } from '../support/app-driver';
 import { openFlightCheckout } from '../support/booking-steps';
 

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from '@/lib/dates';
 import { TRANSLATORS } from '@/locales/use-translation';
 
-import { createAgreement } from '../../dev/agreement-factories';
+import { createAgreement } from '../../dev/factories/agreement';
 import {
   addTravellerDetails,
   bookFlight,
@@ -15,7 +15,7 @@ import {
   type Member,
   TRAVEL_DATE,
   updatePolicy,
-} from '../../dev/factories';
+} from '../../dev/factories/common';
 import {
   chooseCity,
   chooseDate,

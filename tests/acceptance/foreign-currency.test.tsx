@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPdf } from '../../dev/expense-factories';
-import { createCompany, type Member } from '../../dev/factories';
+import { createCompany, type Member } from '../../dev/factories/common';
+import { createPdf } from '../../dev/factories/expense';
 import { expectText, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
 const server = setUpServer();

@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addDays } from '@/lib/dates';
 
-import { addArranger, createSharedTrip } from '../../dev/booking-factories';
-import { bookFlight, createCompany, type Member, TRAVEL_DATE } from '../../dev/factories';
-import { listOrders } from '../../dev/travel-factories';
+import { addArranger, createSharedTrip } from '../../dev/factories/booking';
+import { bookFlight, createCompany, type Member, TRAVEL_DATE } from '../../dev/factories/common';
+import { listOrders } from '../../dev/factories/travel';
 import { chooseCity, chooseDate, expectText, launchApp, press, setUpServer } from '../support/app-driver';
 import { chooseFlight } from '../support/booking-steps';
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createGuest } from '../../dev/booking-factories';
-import { createCompany, RESIDENT_ID } from '../../dev/factories';
-import { listOrders } from '../../dev/travel-factories';
+import { createGuest } from '../../dev/factories/booking';
+import { createCompany, RESIDENT_ID } from '../../dev/factories/common';
+import { listOrders } from '../../dev/factories/travel';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 import { chooseFlight } from '../support/booking-steps';
 

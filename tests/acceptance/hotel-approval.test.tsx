@@ -6,7 +6,7 @@ import {
   HOTEL_QUERY,
   type Member,
   requestOutOfPolicyRoom,
-} from '../../dev/factories';
+} from '../../dev/factories/common';
 import {
   chooseCity,
   chooseDate,

@@ -7,7 +7,7 @@ import { addDays } from '@/lib/dates';
 import { TRANSLATORS } from '@/locales/use-translation';
 import { CREDENTIALS_KEY, useSessionStore } from '@/session/session';
 
-import { createAdmin, TRAVEL_DATE } from '../../dev/factories';
+import { createAdmin, TRAVEL_DATE } from '../../dev/factories/common';
 import { SchematicMap } from '../../dev/stand-ins/schematic-map';
 import {
   chooseCity,

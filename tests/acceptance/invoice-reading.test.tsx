@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createClaim, createClaimItem, uploadReceipt } from '../../dev/expense-factories';
-import { createCompany, type Member } from '../../dev/factories';
+import { createCompany, type Member } from '../../dev/factories/common';
+import { createClaim, createClaimItem, uploadReceipt } from '../../dev/factories/expense';
 import { expectText, findControl, launchApp, press, setUpServer } from '../support/app-driver';
 
 const server = setUpServer();

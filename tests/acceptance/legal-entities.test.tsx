@@ -1,13 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-import { createCompany, updateEmployee } from '../../dev/factories';
+import { createCompany, updateEmployee } from '../../dev/factories/common';
 import {
   BEIJING_ENTITY,
   createGroupWithBill,
   createLegalEntity,
   SHANGHAI_ENTITY,
-} from '../../dev/organisation-factories';
+} from '../../dev/factories/organisation';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resolve(true)) }));

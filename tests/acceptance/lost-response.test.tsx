@@ -8,7 +8,7 @@ import {
   findOffer,
   HOTEL_QUERY,
   updatePolicy,
-} from '../../dev/factories';
+} from '../../dev/factories/common';
 import {
   chooseCity,
   expectText,

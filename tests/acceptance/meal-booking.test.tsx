@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createCompany } from '../../dev/factories';
-import { bookMeal, bookTrain, listOrders } from '../../dev/travel-factories';
+import { createCompany } from '../../dev/factories/common';
+import { bookMeal, bookTrain, listOrders } from '../../dev/factories/travel';
 import { expectText, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 import { choosePlace } from '../support/place-steps';
 

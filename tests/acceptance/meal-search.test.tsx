@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { addDays, getToday } from '@/lib/dates';
 
-import { createAdmin, updatePolicy } from '../../dev/factories';
+import { createAdmin, updatePolicy } from '../../dev/factories/common';
 import { chooseDate, expectText, findControl, launchApp, press, setUpServer } from '../support/app-driver';
 import { choosePlace } from '../support/place-steps';
 

@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createClosedMonth } from '../../dev/accounting-factories';
+import { createClosedMonth } from '../../dev/factories/accounting';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
 const server = setUpServer();

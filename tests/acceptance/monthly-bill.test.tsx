@@ -10,8 +10,8 @@ import {
   bookRoomOn,
   CREDIT_CODE,
   getMonthDate,
-} from '../../dev/billing-factories';
-import { createAdmin, createCompany } from '../../dev/factories';
+} from '../../dev/factories/billing';
+import { createAdmin, createCompany } from '../../dev/factories/common';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
 const server = setUpServer();

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
-import { bookFlight, bookOffer, createCompany, findOffer, HOTEL_QUERY } from '../../dev/factories';
+import { bookFlight, bookOffer, createCompany, findOffer, HOTEL_QUERY } from '../../dev/factories/common';
 import { expectText, launchApp, press, setUpServer } from '../support/app-driver';
 
 const PAGE_SIZE = 20;

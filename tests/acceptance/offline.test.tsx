@@ -12,7 +12,7 @@ import {
   FLIGHT_QUERY,
   requestOutOfPolicyRoom,
   RESIDENT_ID,
-} from '../../dev/factories';
+} from '../../dev/factories/common';
 import { expectText, findControl, launchApp, press, setUpServer } from '../support/app-driver';
 import { openFlightCheckout } from '../support/booking-steps';
 import { faults } from '../support/node-networking';

@@ -5,7 +5,7 @@ import {
   decideApproval,
   findOffer,
   HOTEL_QUERY,
-} from '../../dev/factories';
+} from '../../dev/factories/common';
 import { expectText, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 import { selectFare } from '../support/booking-steps';
 

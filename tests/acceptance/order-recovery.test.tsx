@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { bookFlight, createCompany, type Member, requestOutOfPolicyRoom } from '../../dev/factories';
+import { bookFlight, createCompany, type Member, requestOutOfPolicyRoom } from '../../dev/factories/common';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 import { openFlightCheckout } from '../support/booking-steps';
 import { expiredTimeoutsMs, faults } from '../support/node-networking';

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createApprovedClaim, saveBankAccount } from '../../dev/accounting-factories';
-import { createCompany, type Member } from '../../dev/factories';
+import { createApprovedClaim, saveBankAccount } from '../../dev/factories/accounting';
+import { createCompany, type Member } from '../../dev/factories/common';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
 const server = setUpServer();

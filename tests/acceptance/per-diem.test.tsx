@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addDays, getToday } from '@/lib/dates';
 
-import { PER_DIEM_RULES } from '../../dev/expense-factories';
-import { createCompany, createTrip, decideApproval, updatePolicy } from '../../dev/factories';
+import { createCompany, createTrip, decideApproval, updatePolicy } from '../../dev/factories/common';
+import { PER_DIEM_RULES } from '../../dev/factories/expense';
 import { expectText, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
 const server = setUpServer();

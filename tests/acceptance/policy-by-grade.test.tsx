@@ -1,5 +1,5 @@
-import { createCompany, findOffer, FLIGHT_QUERY, updateEmployee } from '../../dev/factories';
-import { createGradePolicy } from '../../dev/policy-factories';
+import { createCompany, findOffer, FLIGHT_QUERY, updateEmployee } from '../../dev/factories/common';
+import { createGradePolicy } from '../../dev/factories/policy';
 import {
   chooseCity,
   expectText,

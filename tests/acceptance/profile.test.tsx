@@ -13,7 +13,7 @@ import {
   refundOrder,
   RESIDENT_ID,
   updatePolicy,
-} from '../../dev/factories';
+} from '../../dev/factories/common';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
 const server = setUpServer();

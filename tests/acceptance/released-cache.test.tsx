@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup } from '@testing-library/react-native';
 
-import { createAdmin } from '../../dev/factories';
+import { createAdmin } from '../../dev/factories/common';
 import { expectText, launchApp, press, setUpServer } from '../support/app-driver';
 import releasedCache from '../support/released-cache.json';
 

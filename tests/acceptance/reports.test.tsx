@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addDays, getToday } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 
-import { bookFlightOn } from '../../dev/billing-factories';
+import { bookFlightOn } from '../../dev/factories/billing';
 import {
   addTravellerDetails,
   bookFlight,
@@ -14,7 +14,7 @@ import {
   requestOutOfPolicyRoom,
   TRAVEL_DATE,
   updateEmployee,
-} from '../../dev/factories';
+} from '../../dev/factories/common';
 import {
   chooseDate,
   expectText,

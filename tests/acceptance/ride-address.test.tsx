@@ -9,8 +9,8 @@ import {
   createAdmin,
   findOffer,
   HOTEL_QUERY,
-} from '../../dev/factories';
-import { advanceBookings, listOrders } from '../../dev/travel-factories';
+} from '../../dev/factories/common';
+import { advanceBookings, listOrders } from '../../dev/factories/travel';
 import { chooseDate, expectText, findControl, launchApp, press, setUpServer } from '../support/app-driver';
 import { choosePlace } from '../support/place-steps';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createAdmin } from '../../dev/factories';
-import { advanceBookings, listOrders, requestRide, RIDE_MATCHING_SECONDS } from '../../dev/travel-factories';
+import { createAdmin } from '../../dev/factories/common';
+import { advanceBookings, listOrders, requestRide, RIDE_MATCHING_SECONDS } from '../../dev/factories/travel';
 import { expectText, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 import { choosePlace } from '../support/place-steps';
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { parseYuan } from '@/lib/money';
 
-import { createAdmin } from '../../dev/factories';
+import { createAdmin } from '../../dev/factories/common';
 import { expectText, findControl, launchApp, press, setUpServer } from '../support/app-driver';
 import { choosePlace } from '../support/place-steps';
 

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addDays } from '@/lib/dates';
 
-import { createCompany, type Member, TRAVEL_DATE } from '../../dev/factories';
-import { bookTrain, listOrders } from '../../dev/travel-factories';
+import { createCompany, type Member, TRAVEL_DATE } from '../../dev/factories/common';
+import { bookTrain, listOrders } from '../../dev/factories/travel';
 import {
   chooseCity,
   chooseDate,

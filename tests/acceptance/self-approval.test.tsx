@@ -6,7 +6,7 @@ import {
   createTrip,
   requestOutOfPolicyRoom,
   updateEmployee,
-} from '../../dev/factories';
+} from '../../dev/factories/common';
 import { expectText, findControl, launchApp, press, setUpServer } from '../support/app-driver';
 
 const server = setUpServer();

@@ -1,4 +1,4 @@
-import { createAdmin, signIn } from '../../dev/factories';
+import { createAdmin, signIn } from '../../dev/factories/common';
 import {
   expectText,
   findControl,

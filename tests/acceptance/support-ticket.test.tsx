@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { bookFlight, createCompany, type Member, TRAVEL_DATE } from '../../dev/factories';
+import { bookFlight, createCompany, type Member, TRAVEL_DATE } from '../../dev/factories/common';
 import {
   advancePastTravelDate,
   createCompanyWithAgent,
@@ -8,7 +8,7 @@ import {
   rateOrder,
   sendMessage,
   setSupportContacts,
-} from '../../dev/support-factories';
+} from '../../dev/factories/support';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 import { faults } from '../support/node-networking';
 

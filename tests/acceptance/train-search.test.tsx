@@ -11,7 +11,7 @@ import {
   findOffer,
   type Member,
   TRAVEL_DATE,
-} from '../../dev/factories';
+} from '../../dev/factories/common';
 import {
   chooseCity,
   chooseDate,

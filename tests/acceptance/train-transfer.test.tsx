@@ -1,7 +1,7 @@
 import { formatMoney } from '@/lib/money';
 
-import { createCompany, type Member, updatePolicy } from '../../dev/factories';
-import { bookTransfer, findTransfer, listOrders } from '../../dev/travel-factories';
+import { createCompany, type Member, updatePolicy } from '../../dev/factories/common';
+import { bookTransfer, findTransfer, listOrders } from '../../dev/factories/travel';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 import { openTrainResults } from '../support/train-steps';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { bookOffer, createCompany, findOffer, refundOrder, TRAVEL_DATE } from '../../dev/factories';
+import { bookOffer, createCompany, findOffer, refundOrder, TRAVEL_DATE } from '../../dev/factories/common';
 import {
   advanceBookings,
   bookTrain,
@@ -8,7 +8,7 @@ import {
   listOrders,
   TRAIN_QUERY,
   WAITLIST_DELAY_SECONDS,
-} from '../../dev/travel-factories';
+} from '../../dev/factories/travel';
 import { expectText, launchApp, press, setUpServer } from '../support/app-driver';
 import { openTrainResults } from '../support/train-steps';
 

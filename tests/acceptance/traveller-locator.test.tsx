@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { TRAVEL_DATE } from '../../dev/factories';
-import { bookWholeTrip, createCompanyWithTrip } from '../../dev/trip-factories';
+import { TRAVEL_DATE } from '../../dev/factories/common';
+import { bookWholeTrip, createCompanyWithTrip } from '../../dev/factories/trip';
 import { chooseCity, chooseDate, expectText, launchApp, press, setUpServer } from '../support/app-driver';
 
 const server = setUpServer();

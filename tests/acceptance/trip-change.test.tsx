@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addDays } from '@/lib/dates';
 
-import { bookFlight, decideApproval, TRAVEL_DATE } from '../../dev/factories';
-import { bookWholeTrip, createCompanyWithTrip, requestTripChange } from '../../dev/trip-factories';
+import { bookFlight, decideApproval, TRAVEL_DATE } from '../../dev/factories/common';
+import { bookWholeTrip, createCompanyWithTrip, requestTripChange } from '../../dev/factories/trip';
 import { chooseDate, expectText, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
 const server = setUpServer();

@@ -4,8 +4,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addDays, getToday } from '@/lib/dates';
 import { TRANSLATORS } from '@/locales/use-translation';
 
-import { bookFlight, createCompany, createTrip, decideApproval, TRAVEL_DATE } from '../../dev/factories';
-import { bookMeal, bookTrain, joinWaitlist, listOrders, requestRide } from '../../dev/travel-factories';
+import {
+  bookFlight,
+  createCompany,
+  createTrip,
+  decideApproval,
+  TRAVEL_DATE,
+} from '../../dev/factories/common';
+import { bookMeal, bookTrain, joinWaitlist, listOrders, requestRide } from '../../dev/factories/travel';
 import { expectText, findControl, launchApp, press, setUpServer } from '../support/app-driver';
 
 const server = setUpServer();

@@ -12,7 +12,7 @@ import {
   requestOutOfPolicyRoom,
   TRAVEL_DATE,
   updatePolicy,
-} from '../../dev/factories';
+} from '../../dev/factories/common';
 import {
   chooseCity,
   chooseDate,

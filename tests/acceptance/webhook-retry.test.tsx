@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createAdmin, createCompany, createTrip, type Member } from '../../dev/factories';
+import { createAdmin, createCompany, createTrip, type Member } from '../../dev/factories/common';
 import {
   connectSystem,
   createReceiverUrl,
   exhaustRetries,
   waitForAttempts,
-} from '../../dev/integration-factories';
+} from '../../dev/factories/integration';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
 const server = setUpServer();

@@ -3,8 +3,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from '@/lib/dates';
 import { TRANSLATORS } from '@/locales/use-translation';
 
-import { createCompany, createTrip, decideApproval, type Member, TRAVEL_DATE } from '../../dev/factories';
-import { bookWholeTrip, createCompanyWithTrip } from '../../dev/trip-factories';
+import {
+  createCompany,
+  createTrip,
+  decideApproval,
+  type Member,
+  TRAVEL_DATE,
+} from '../../dev/factories/common';
+import { bookWholeTrip, createCompanyWithTrip } from '../../dev/factories/trip';
 import { expectText, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
 const server = setUpServer();

@@ -10,7 +10,7 @@ import { abortAllRequests, resetFaults } from './node-networking';
 import { createTestPhone } from './test-phone';
 import { createControlClient } from '../../dev/control-client';
 import type { DevServer } from '../../dev/dev-server';
-import type { SignIn } from '../../dev/factories';
+import type { SignIn } from '../../dev/factories/common';
 
 /** Returns this Jest worker's server, whose database is emptied before the file's first test. */
 export function setUpServer(): DevServer {

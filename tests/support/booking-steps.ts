@@ -1,5 +1,5 @@
 import { chooseCity, chooseDate, expectText, press } from './app-driver';
-import { TRAVEL_DATE } from '../../dev/factories';
+import { TRAVEL_DATE } from '../../dev/factories/common';
 
 /** In the flight results, chooses the flight whose lowest fare costs `price`, such as "¥800". */
 export function selectFare(price: string) {

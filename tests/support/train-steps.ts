@@ -1,5 +1,5 @@
 import { chooseCity, chooseDate, press } from './app-driver';
-import { TRAVEL_DATE } from '../../dev/factories';
+import { TRAVEL_DATE } from '../../dev/factories/common';
 
 /** From Home to the trains on `TRAVEL_DATE`. */
 export async function openTrainResults(origin: string, destination: string) {

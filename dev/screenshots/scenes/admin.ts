@@ -1,6 +1,6 @@
 import { addDays, getToday } from '@/lib/dates';
 
-import { createAdmin, createCompany, createMember, signIn } from '../../factories';
+import { createAdmin, createCompany, createMember, signIn } from '../../factories/common';
 import { openConsole } from '../admin-steps';
 import type { Scene } from '../scene';
 

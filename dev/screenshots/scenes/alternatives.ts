@@ -1,5 +1,5 @@
-import { rejectRoomWithAlternative } from '../../alternative-factories';
-import { createCompany, createTrip, decideApproval, requestOutOfPolicyRoom } from '../../factories';
+import { rejectRoomWithAlternative } from '../../factories/alternative';
+import { createCompany, createTrip, decideApproval, requestOutOfPolicyRoom } from '../../factories/common';
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {

@@ -10,8 +10,8 @@ import {
   requestOutOfPolicyRoom,
   TRAVEL_DATE,
   updateEmployee,
-} from '../../factories';
-import { createGradePolicy } from '../../policy-factories';
+} from '../../factories/common';
+import { createGradePolicy } from '../../factories/policy';
 import type { Scene, SceneContext } from '../scene';
 
 async function createChainCompany({

@@ -7,7 +7,7 @@ import {
   findOffer,
   FLIGHT_QUERY,
   requestOutOfPolicyRoom,
-} from '../../factories';
+} from '../../factories/common';
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {

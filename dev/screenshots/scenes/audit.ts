@@ -10,7 +10,7 @@ import {
   requestOutOfPolicyRoom,
   updateEmployee,
   updatePolicy,
-} from '../../factories';
+} from '../../factories/common';
 import { openConsole } from '../admin-steps';
 import type { Scene } from '../scene';
 import { chooseFromPicker } from '../search-steps';

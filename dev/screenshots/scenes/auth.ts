@@ -1,4 +1,4 @@
-import { createAdmin, createCompany, signIn } from '../../factories';
+import { createAdmin, createCompany, signIn } from '../../factories/common';
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {

@@ -1,5 +1,5 @@
-import { createCompanyWithHistory, CREDIT_CODE } from '../../billing-factories';
-import { createAdmin } from '../../factories';
+import { createCompanyWithHistory, CREDIT_CODE } from '../../factories/billing';
+import { createAdmin } from '../../factories/common';
 import { openConsole } from '../admin-steps';
 import type { Scene } from '../scene';
 

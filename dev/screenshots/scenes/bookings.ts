@@ -1,7 +1,14 @@
 import { addDays } from '@/lib/dates';
 
-import { addArranger, createGuest, createSharedTrip } from '../../booking-factories';
-import { bookFlight, bookOffer, createCompany, findOffer, HOTEL_QUERY, TRAVEL_DATE } from '../../factories';
+import { addArranger, createGuest, createSharedTrip } from '../../factories/booking';
+import {
+  bookFlight,
+  bookOffer,
+  createCompany,
+  findOffer,
+  HOTEL_QUERY,
+  TRAVEL_DATE,
+} from '../../factories/common';
 import type { Scene, SceneContext } from '../scene';
 import { chooseFromPicker } from '../search-steps';
 

@@ -1,6 +1,6 @@
 import { addDays } from '@/lib/dates';
 
-import { createCostCentre } from '../../budget-factories';
+import { createCostCentre } from '../../factories/budget';
 import {
   addTravellerDetails,
   bookFlight,
@@ -11,7 +11,7 @@ import {
   FLIGHT_QUERY,
   requestOutOfPolicyRoom,
   TRAVEL_DATE,
-} from '../../factories';
+} from '../../factories/common';
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {

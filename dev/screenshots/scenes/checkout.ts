@@ -1,6 +1,6 @@
 import { getToday } from '@/lib/dates';
 
-import { bookFlight, createAdmin, createCompany, createTrip, decideApproval } from '../../factories';
+import { bookFlight, createAdmin, createCompany, createTrip, decideApproval } from '../../factories/common';
 import type { Scene, SceneContext } from '../scene';
 import { chooseFromPicker, selectFare } from '../search-steps';
 

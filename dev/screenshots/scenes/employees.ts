@@ -1,5 +1,5 @@
-import { createAddress, inviteEmployee, submitFlightClaim } from '../../employee-factories';
-import { createAdmin, createCompany, signIn, updateEmployee } from '../../factories';
+import { createAdmin, createCompany, signIn, updateEmployee } from '../../factories/common';
+import { createAddress, inviteEmployee, submitFlightClaim } from '../../factories/employee';
 import { openConsole } from '../admin-steps';
 import type { Scene, SceneContext } from '../scene';
 

@@ -4,13 +4,6 @@ import type { ClaimDetail } from '@/api/schema';
 import { getToday } from '@/lib/dates';
 
 import {
-  createClaim,
-  createClaimItem,
-  createPdf,
-  PER_DIEM_RULES,
-  uploadReceipt,
-} from '../../expense-factories';
-import {
   bookFlight,
   bookOffer,
   createCompany,
@@ -21,7 +14,14 @@ import {
   type Member,
   refundOrder,
   updatePolicy,
-} from '../../factories';
+} from '../../factories/common';
+import {
+  createClaim,
+  createClaimItem,
+  createPdf,
+  PER_DIEM_RULES,
+  uploadReceipt,
+} from '../../factories/expense';
 import { openConsole } from '../admin-steps';
 import type { Scene, SceneContext } from '../scene';
 

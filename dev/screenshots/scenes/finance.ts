@@ -1,5 +1,5 @@
-import { createApprovedClaim, createClosedMonth, saveBankAccount } from '../../accounting-factories';
-import { createCompany, createMember } from '../../factories';
+import { createApprovedClaim, createClosedMonth, saveBankAccount } from '../../factories/accounting';
+import { createCompany, createMember } from '../../factories/common';
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {

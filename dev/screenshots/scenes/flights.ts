@@ -1,4 +1,4 @@
-import { createAgreement } from '../../agreement-factories';
+import { createAgreement } from '../../factories/agreement';
 import {
   createAdmin,
   createCompany,
@@ -6,7 +6,7 @@ import {
   decideApproval,
   TRAVEL_DATE,
   updatePolicy,
-} from '../../factories';
+} from '../../factories/common';
 import type { Scene, SceneContext } from '../scene';
 import { chooseFromPicker } from '../search-steps';
 

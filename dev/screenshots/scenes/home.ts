@@ -1,7 +1,5 @@
 import type { Page } from 'playwright-core';
 
-import { bookCancelledFlight, bookMissedConnection } from '../../disruption-factories';
-import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../expense-factories';
 import {
   bookFlight,
   bookOffer,
@@ -14,9 +12,11 @@ import {
   decideApproval,
   requestOutOfPolicyRoom,
   addTravellerDetails,
-} from '../../factories';
-import { setSupportContacts } from '../../support-factories';
-import { advanceBookings, requestRide, RIDE_MATCHING_SECONDS } from '../../travel-factories';
+} from '../../factories/common';
+import { bookCancelledFlight, bookMissedConnection } from '../../factories/disruption';
+import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../factories/expense';
+import { setSupportContacts } from '../../factories/support';
+import { advanceBookings, requestRide, RIDE_MATCHING_SECONDS } from '../../factories/travel';
 import type { Scene } from '../scene';
 
 /** Playwright's own clock would also apply to the later scenes, which share the browser context. */

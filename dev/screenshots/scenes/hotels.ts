@@ -1,6 +1,6 @@
 import { addDays } from '@/lib/dates';
 
-import { createAdmin, TRAVEL_DATE } from '../../factories';
+import { createAdmin, TRAVEL_DATE } from '../../factories/common';
 import { removeOffers } from '../empty-offers';
 import type { Scene, SceneContext } from '../scene';
 

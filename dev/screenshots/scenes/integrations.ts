@@ -1,10 +1,10 @@
-import { bookFlight, createAdmin, createCompany, createTrip } from '../../factories';
+import { bookFlight, createAdmin, createCompany, createTrip } from '../../factories/common';
 import {
   connectSystem,
   createReceiverUrl,
   exhaustRetries,
   waitForAttempts,
-} from '../../integration-factories';
+} from '../../factories/integration';
 import { openConsole } from '../admin-steps';
 import type { Scene } from '../scene';
 

@@ -1,4 +1,4 @@
-import { createAdmin } from '../../factories';
+import { createAdmin } from '../../factories/common';
 import { removeOffers } from '../empty-offers';
 import type { Scene } from '../scene';
 import { chooseFromPicker } from '../search-steps';

@@ -10,8 +10,8 @@ import {
   createTrip,
   decideApproval,
   requestOutOfPolicyRoom,
-} from '../../factories';
-import { bookTrain } from '../../travel-factories';
+} from '../../factories/common';
+import { bookTrain } from '../../factories/travel';
 import type { Scene, SceneContext } from '../scene';
 import { chooseFromPicker, searchTrains } from '../search-steps';
 

@@ -1,9 +1,8 @@
 /** The densest request and admin screens on the narrowest phone, with long names and large amounts. */
 import { addDays } from '@/lib/dates';
 
-import { createCompanyWithHistory } from '../../billing-factories';
-import { createCostCentre } from '../../budget-factories';
-import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../expense-factories';
+import { createCompanyWithHistory } from '../../factories/billing';
+import { createCostCentre } from '../../factories/budget';
 import {
   addTravellerDetails,
   bookFlight,
@@ -15,8 +14,9 @@ import {
   requestOutOfPolicyRoom,
   TRAVEL_DATE,
   updateEmployee,
-} from '../../factories';
-import { createTicket } from '../../support-factories';
+} from '../../factories/common';
+import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../factories/expense';
+import { createTicket } from '../../factories/support';
 import { openConsole } from '../admin-steps';
 import type { Scene, SceneContext } from '../scene';
 

@@ -5,7 +5,7 @@ import {
   decideApproval,
   refundOrder,
   requestOutOfPolicyRoom,
-} from '../../factories';
+} from '../../factories/common';
 import type { Scene } from '../scene';
 
 const QUOTE_LIFETIME_SECONDS = 10 * 60;

@@ -1,6 +1,12 @@
-import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../expense-factories';
-import { createAdmin, createCompany, createMember, decideApproval, updateEmployee } from '../../factories';
-import { createGroupWithBill } from '../../organisation-factories';
+import {
+  createAdmin,
+  createCompany,
+  createMember,
+  decideApproval,
+  updateEmployee,
+} from '../../factories/common';
+import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../factories/expense';
+import { createGroupWithBill } from '../../factories/organisation';
 import { openConsole } from '../admin-steps';
 import type { Scene } from '../scene';
 

@@ -9,7 +9,7 @@ import {
   requestOutOfPolicyRoom,
   RESIDENT_ID,
   updateEmployee,
-} from '../../factories';
+} from '../../factories/common';
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {

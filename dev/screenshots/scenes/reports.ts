@@ -1,5 +1,5 @@
-import { advanceToDate, bookFlightOn, createCompanyWithHistory, getMonthDate } from '../../billing-factories';
-import { createCompany, refundOrder } from '../../factories';
+import { advanceToDate, bookFlightOn, createCompanyWithHistory, getMonthDate } from '../../factories/billing';
+import { createCompany, refundOrder } from '../../factories/common';
 import { openConsole } from '../admin-steps';
 import type { Scene } from '../scene';
 

@@ -6,7 +6,7 @@ import {
   findOffer,
   HOTEL_QUERY,
   type Member,
-} from '../../factories';
+} from '../../factories/common';
 import { removeOffers } from '../empty-offers';
 import type { Scene, SceneContext } from '../scene';
 import { chooseFromPicker } from '../search-steps';

@@ -1,5 +1,5 @@
-import { bookFlight, bookOffer, createCompany, findOffer, HOTEL_QUERY } from '../../factories';
-import { bookFlightAndCancelTrip } from '../../refund-fee-factories';
+import { bookFlight, bookOffer, createCompany, findOffer, HOTEL_QUERY } from '../../factories/common';
+import { bookFlightAndCancelTrip } from '../../factories/refund-fee';
 import { openConsole } from '../admin-steps';
 import type { Scene } from '../scene';
 

@@ -1,4 +1,4 @@
-import { bookFlight, createAdmin, createCompany, TRAVEL_DATE } from '../../factories';
+import { bookFlight, createAdmin, createCompany, TRAVEL_DATE } from '../../factories/common';
 import {
   advancePastTravelDate,
   createCompanyWithAgent,
@@ -6,7 +6,7 @@ import {
   rateOrder,
   sendMessage,
   setSupportContacts,
-} from '../../support-factories';
+} from '../../factories/support';
 import { openConsole } from '../admin-steps';
 import type { Scene } from '../scene';
 

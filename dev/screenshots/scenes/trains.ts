@@ -1,6 +1,6 @@
 import { addDays, getToday } from '@/lib/dates';
 
-import { createAdmin } from '../../factories';
+import { createAdmin } from '../../factories/common';
 import { removeOffers } from '../empty-offers';
 import type { Scene } from '../scene';
 import { searchTrains } from '../search-steps';

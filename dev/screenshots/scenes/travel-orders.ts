@@ -10,7 +10,7 @@ import {
   HOTEL_QUERY,
   TRAVEL_DATE,
   updatePolicy,
-} from '../../factories';
+} from '../../factories/common';
 import {
   advanceBookings,
   bookMeal,
@@ -18,7 +18,7 @@ import {
   bookTransfer,
   RIDE_MATCHING_SECONDS,
   WAITLIST_DELAY_SECONDS,
-} from '../../travel-factories';
+} from '../../factories/travel';
 import type { Scene } from '../scene';
 import { chooseFromPicker, searchTrains } from '../search-steps';
 

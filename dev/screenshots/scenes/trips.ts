@@ -8,8 +8,8 @@ import {
   decideApproval,
   requestOutOfPolicyRoom,
   TRAVEL_DATE,
-} from '../../factories';
-import { bookWholeTrip, createCompanyWithTrip, requestTripChange } from '../../trip-factories';
+} from '../../factories/common';
+import { bookWholeTrip, createCompanyWithTrip, requestTripChange } from '../../factories/trip';
 import type { Scene } from '../scene';
 import { chooseFromPicker } from '../search-steps';
 

@@ -1,7 +1,7 @@
 /** Creates guests, arrangers and shared trips through the API, for acceptance tests and screenshots. */
 import type { GuestView, TripDetail } from '@/api/schema';
 
-import type { DevServer } from './dev-server';
+import type { DevServer } from '../dev-server';
 import {
   addTravellerDetails,
   type Company,
@@ -12,7 +12,7 @@ import {
   decideApproval,
   type Member,
   RESIDENT_ID,
-} from './factories';
+} from './common';
 
 export function createGuest({ api }: Member): Promise<GuestView> {
   const document = { type: 'resident_id', legal_name: '孙丽', number: RESIDENT_ID } as const;

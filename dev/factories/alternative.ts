@@ -1,6 +1,6 @@
 import type { OrderDetail } from '@/api/schema';
 
-import { type Company, type Member, requestOutOfPolicyRoom } from './factories';
+import { type Company, type Member, requestOutOfPolicyRoom } from './common';
 
 export async function rejectWithAlternative(approver: Member, order: OrderDetail): Promise<void> {
   if (!order.approval) throw new Error(`order_id=${order.id} has no approval`);

@@ -1,8 +1,8 @@
 /** Creates tickets and ratings through the API. */
 import type { TicketDetail, TicketForm } from '@/api/schema';
 
-import type { DevServer } from './dev-server';
-import { type Company, createCompany, createIdempotencyHeader, createMember, type Member } from './factories';
+import type { DevServer } from '../dev-server';
+import { type Company, createCompany, createIdempotencyHeader, createMember, type Member } from './common';
 
 const SECONDS_PER_DAY = 24 * 60 * 60;
 

@@ -1,6 +1,6 @@
 import type { CostCentreForm } from '@/api/schema';
 
-import { type Member, updateEmployee } from './factories';
+import { type Member, updateEmployee } from './common';
 
 export async function createCostCentre(
   admin: Member,

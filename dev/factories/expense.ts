@@ -7,8 +7,8 @@ import { text } from 'node:stream/consumers';
 import type { ClaimDetail, ClaimForm, ClaimItemForm, PerDiemRules, ReceiptView } from '@/api/schema';
 import { getToday } from '@/lib/dates';
 
-import type { DevServer } from './dev-server';
-import { createIdempotencyHeader, type Member } from './factories';
+import type { DevServer } from '../dev-server';
+import { createIdempotencyHeader, type Member } from './common';
 
 export const PER_DIEM_RULES: PerDiemRules = {
   daily_fen: { tier_1: 200_00, tier_2: 150_00, tier_3: 100_00, outside_mainland: 400_00 },

@@ -1,6 +1,6 @@
 import { addDays, getToday } from '@/lib/dates';
 
-import type { Member } from './factories';
+import type { Member } from './common';
 
 /** Adds an agreement rate to each flight that `supplierId` sells or operates. */
 export function createAgreement(admin: Member, supplierId = '2Q'): Promise<unknown> {

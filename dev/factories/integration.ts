@@ -3,8 +3,8 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { DeliveryView, IntegrationForm, IntegrationSystem } from '@/api/schema';
 
-import type { DevServer } from './dev-server';
-import type { Member } from './factories';
+import type { DevServer } from '../dev-server';
+import type { Member } from './common';
 
 const SECRET = 'whsec_MfKQ9r8GKYqrTwjUPD8ILPZIo2LaLaSw';
 const RETRY_DELAYS_SECONDS = [30, 300, 1800];

@@ -1,9 +1,9 @@
 /** Creates departments, grades and legal entities through the API. */
 import type { LegalEntityView } from '@/api/schema';
 
-import { advanceToDate, bookFlightOn, bookRoomOn, getMonthDate } from './billing-factories';
-import type { DevServer } from './dev-server';
-import { type Company, createCompany, type Member, updateEmployee } from './factories';
+import { advanceToDate, bookFlightOn, bookRoomOn, getMonthDate } from './billing';
+import type { DevServer } from '../dev-server';
+import { type Company, createCompany, type Member, updateEmployee } from './common';
 
 /** The credit codes are invented, with valid check characters. */
 export const BEIJING_ENTITY = { name: '北京星河科技有限公司', credit_code: '91110105MA00EXAM1E' };

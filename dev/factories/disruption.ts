@@ -1,8 +1,8 @@
 import type { OrderDetail } from '@/api/schema';
 import { addDays } from '@/lib/dates';
 
-import type { DevServer } from './dev-server';
-import { bookFlight, bookOffer, type Member, TRAVEL_DATE } from './factories';
+import type { DevServer } from '../dev-server';
+import { bookFlight, bookOffer, type Member, TRAVEL_DATE } from './common';
 
 const LONG_DELAY_MINUTES = 9 * 60;
 

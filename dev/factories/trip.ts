@@ -1,8 +1,8 @@
 import type { TripChangeForm, TripDetail, TripForm } from '@/api/schema';
 import { addDays } from '@/lib/dates';
 
-import type { DevServer } from './dev-server';
-import { createCompany, createTrip, decideApproval, type Member, TRAVEL_DATE } from './factories';
+import type { DevServer } from '../dev-server';
+import { createCompany, createTrip, decideApproval, type Member, TRAVEL_DATE } from './common';
 
 type Company = Awaited<ReturnType<typeof createCompany>>;
 

@@ -17,7 +17,7 @@ import type {
 } from '@/api/schema';
 import { addDays, getToday } from '@/lib/dates';
 
-import type { DevServer } from './dev-server';
+import type { DevServer } from '../dev-server';
 
 export const TRAVEL_DATE = addDays(getToday(), 5);
 export const FLIGHT_QUERY = {

@@ -1,7 +1,7 @@
 /** Creates train, ride and meal orders through the API, for acceptance tests and screenshots. */
 import type { OrderDetail, OrderForm, OrderView, TransferView } from '@/api/schema';
 
-import type { DevServer } from './dev-server';
+import type { DevServer } from '../dev-server';
 import {
   bookOffer,
   bookOnFreeDate,
@@ -10,7 +10,7 @@ import {
   FLIGHT_QUERY,
   type Member,
   TRAVEL_DATE,
-} from './factories';
+} from './common';
 
 export const TRAIN_QUERY = { ...FLIGHT_QUERY, type: 'train' } as const;
 /** These cities have no direct train. */

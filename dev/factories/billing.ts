@@ -4,7 +4,7 @@ import dayjs from 'dayjs';
 import type { OrderDetail } from '@/api/schema';
 import { addDays, getToday } from '@/lib/dates';
 
-import type { DevServer } from './dev-server';
+import type { DevServer } from '../dev-server';
 import {
   addTravellerDetails,
   bookOffer,
@@ -19,7 +19,7 @@ import {
   refundOrder,
   signIn,
   updateEmployee,
-} from './factories';
+} from './common';
 
 /** The example code of the national standard GB 32100. */
 export const CREDIT_CODE = '91350100M000100Y43';

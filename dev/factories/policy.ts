@@ -1,6 +1,6 @@
 import type { PolicyRules, PolicyView } from '@/api/schema';
 
-import { createIdempotencyHeader, type Member, updateEmployee } from './factories';
+import { createIdempotencyHeader, type Member, updateEmployee } from './common';
 
 /** Gives `members` the grade "M3", whose policy "Senior managers" is the default with `changes`. */
 export async function createGradePolicy(

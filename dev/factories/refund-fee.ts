@@ -1,6 +1,6 @@
 import type { OrderDetail } from '@/api/schema';
 
-import { bookFlight, type Company, createTrip, decideApproval } from './factories';
+import { bookFlight, type Company, createTrip, decideApproval } from './common';
 
 export async function bookFlightAndCancelTrip(
   { approver, traveller }: Company,

@@ -1,9 +1,9 @@
 import { getToday } from '@/lib/dates';
 
-import { advanceToDate, bookFlightOn, getMonthDate } from './billing-factories';
-import type { DevServer } from './dev-server';
-import { createClaim, createClaimItem, createPdf, uploadReceipt } from './expense-factories';
-import { type Company, createCompany, decideApproval, type Member } from './factories';
+import { advanceToDate, bookFlightOn, getMonthDate } from './billing';
+import type { DevServer } from '../dev-server';
+import { type Company, createCompany, decideApproval, type Member } from './common';
+import { createClaim, createClaimItem, createPdf, uploadReceipt } from './expense';
 
 export async function saveBankAccount(member: Member, number = '6225880100001234'): Promise<void> {
   await member.api.put('/me/bank-account', { body: { holder_name: '张伟', number, bank_name: '招商银行' } });

@@ -1,7 +1,7 @@
 /** Creates invitations, and what a deactivation preview lists, through the API. */
 import type { EmployeeView, NewEmployeeForm } from '@/api/schema';
 
-import { bookFlight, createIdempotencyHeader, type Member } from './factories';
+import { bookFlight, createIdempotencyHeader, type Member } from './common';
 
 /** Returns an address in the mail domain of the company of `admin`. */
 export function createAddress(admin: Member, localPart: string): string {
