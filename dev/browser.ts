@@ -11,5 +11,6 @@ export function launchChromium(): Promise<Browser> {
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM_PATH to its executable.');
-  return chromium.launch({ executablePath });
+  // Without a GPU, emulating one costs more CPU than drawing in software.
+  return chromium.launch({ executablePath, args: ['--disable-gpu'] });
 }

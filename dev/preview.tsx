@@ -9,14 +9,15 @@ import { setLanguage } from '@/session/language';
 
 import { createControlClient } from './control-client';
 import { browserDevice } from './stand-ins/browser-device';
+import { scaleText, setFontScale } from './stand-ins/font-scale';
 import { TestLoginPanel } from './test-login-panel';
 
 const parameters = new URLSearchParams(location.search);
 const apiBaseUrl = parameters.get('api') ?? 'http://127.0.0.1:8000';
 const control = createControlClient(parameters.get('control') ?? 'http://127.0.0.1:8001');
 
-// The screenshot script switches language without leaving the screen.
-Object.assign(window, { setLanguage });
+// The screenshot script switches language and text size without leaving the screen.
+Object.assign(window, { setLanguage, setFontScale, scaleText });
 
 function Preview(): ReactNode {
   return (

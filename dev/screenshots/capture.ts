@@ -1,14 +1,14 @@
 /**
- * Usage: npm run screenshots -- [--width 320] [pattern]. The pattern matches "<file name>/<scene name>" and
+ * Usage: npm run screenshots -- [pattern]. The pattern matches "<file name>/<scene name>" and
  * "states/<route name>". Without a pattern, a route that no scene captured is a failure.
  */
 import { readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { parseArgs } from 'node:util';
 
 import { launchChromium } from '../browser';
 import { startDevServer } from '../dev-server';
 import { connectToMetro } from '../metro';
+import { CONTENT_PANELS, REGULAR_PHONE, STATE_PANELS } from './contact-sheet';
 import { ROUTE_STEPS } from './route-steps';
 import type { Scene, SceneContext } from './scene';
 import { createSceneContext, OUTPUT_DIRECTORY } from './scene-context';
@@ -16,11 +16,6 @@ import { createStateScene } from './state-scene';
 
 const SCENES_DIRECTORY = join(__dirname, 'scenes');
 const STATE_SCENE_PREFIX = 'states/';
-
-const { values, positionals } = parseArgs({
-  options: { width: { type: 'string', default: '390' } },
-  allowPositionals: true,
-});
 
 async function loadScenes(routeNames: string[], pattern: RegExp): Promise<[string, Scene][]> {
   const scenes: [string, Scene][] = [];
@@ -65,7 +60,7 @@ function reportResult(name: string, failures: string[]): void {
 }
 
 async function main(): Promise<void> {
-  const [pattern] = positionals;
+  const pattern = process.argv[2];
   const routeNames = Object.keys(ROUTE_STEPS);
   const uncapturedRoutes = new Set(routeNames);
   const scenes = await loadScenes(routeNames, new RegExp(pattern ?? ''));
@@ -73,7 +68,7 @@ async function main(): Promise<void> {
   const [server, metro] = await Promise.all([startDevServer(), connectToMetro()]);
   try {
     // Scenes share a browser context and its window, which cost more CPU to open than the app does.
-    const viewport = { width: Number(values.width), height: 844 };
+    const viewport = { width: REGULAR_PHONE.width, height: 844 };
     const browserContext = await browser.newContext({ viewport, locale: 'en-GB', reducedMotion: 'reduce' });
     browserContext.setDefaultTimeout(25_000);
     // Without Metro's sockets, an edit does not reload a page in the middle of a scene.
@@ -82,12 +77,16 @@ async function main(): Promise<void> {
     await browserContext.newPage();
     for (const [name, scene] of scenes) {
       const page = await browserContext.newPage();
-      // A route's loading, error and offline pictures do not show its content.
-      const onCapture = (routeName: string): void => {
-        if (!name.startsWith(STATE_SCENE_PREFIX)) uncapturedRoutes.delete(routeName);
+      const isStateScene = name.startsWith(STATE_SCENE_PREFIX);
+      const pictureFaults: string[] = [];
+      const onCapture = (routeName: string, faults: string[]): void => {
+        pictureFaults.push(...faults);
+        // A route's loading, error and offline pictures do not show its content.
+        if (!isStateScene) uncapturedRoutes.delete(routeName);
       };
-      const context = createSceneContext({ page, server, metroUrl: metro.url, onCapture });
-      reportResult(name, await runScene(name, scene, context));
+      const panels = isStateScene ? STATE_PANELS : CONTENT_PANELS;
+      const context = createSceneContext({ page, server, metroUrl: metro.url, panels, onCapture });
+      reportResult(name, [...(await runScene(name, scene, context)), ...pictureFaults]);
       await resetEnvironment(context);
     }
   } finally {

@@ -2,22 +2,68 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import type { Page } from 'playwright-core';
 
-/** Each variant differs from the previous one in one setting, which halves the renders. */
-const VARIANTS = [
-  { colorScheme: 'light', language: 'en', column: 0 },
-  { colorScheme: 'dark', language: 'en', column: 1 },
-  { colorScheme: 'dark', language: 'zh', column: 3 },
-  { colorScheme: 'light', language: 'zh', column: 2 },
-] as const;
-
+export const REGULAR_PHONE = { width: 390, fontScale: 1 };
+const SMALL_PHONE = { width: 320, fontScale: 1.3 };
 const COLUMN_GAP = 12;
 
-async function applyVariant(page: Page, { colorScheme, language }: (typeof VARIANTS)[number]): Promise<void> {
-  await page.emulateMedia({ colorScheme });
-  await page.evaluate(`setLanguage('${language}')`);
+export interface Panel {
+  colorScheme: 'light' | 'dark';
+  language: 'en' | 'zh';
+  phone: typeof REGULAR_PHONE;
+  column: number;
 }
 
-/** Draws PNG `images` of one size side by side, on a canvas outside the page's DOM. */
+/** What scenes run in. */
+const DEFAULT_PANEL: Panel = { colorScheme: 'light', language: 'en', phone: REGULAR_PHONE, column: 0 };
+
+/** In the order that changes the fewest settings, since each change renders the app again. */
+export const CONTENT_PANELS: Panel[] = [
+  DEFAULT_PANEL,
+  { colorScheme: 'dark', language: 'en', phone: REGULAR_PHONE, column: 1 },
+  { colorScheme: 'light', language: 'zh', phone: REGULAR_PHONE, column: 2 },
+  { colorScheme: 'dark', language: 'zh', phone: REGULAR_PHONE, column: 3 },
+  { colorScheme: 'dark', language: 'zh', phone: SMALL_PHONE, column: 5 },
+  { colorScheme: 'light', language: 'en', phone: SMALL_PHONE, column: 4 },
+];
+
+export const STATE_PANELS: Panel[] = [
+  DEFAULT_PANEL,
+  { colorScheme: 'dark', language: 'zh', phone: SMALL_PHONE, column: 2 },
+  { colorScheme: 'light', language: 'en', phone: SMALL_PHONE, column: 1 },
+];
+
+async function applyPanel(page: Page, { colorScheme, language, phone }: Panel): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(`setLanguage('${language}'); setFontScale(${phone.fontScale})`);
+  const { width, height } = page.viewportSize()!;
+  if (width !== phone.width) await page.setViewportSize({ width: phone.width, height });
+}
+
+/** Returns the texts that cross the viewport's right edge, except in a horizontal scroller or on a map. */
+function findOverflowingTexts(page: Page): Promise<string[]> {
+  return page.evaluate(() =>
+    Array.from(document.querySelectorAll<HTMLElement>('div[dir]'))
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        if (left >= innerWidth || right <= innerWidth + 1) return false;
+        for (let node = element.parentElement; node; node = node.parentElement) {
+          if (getComputedStyle(node).overflowX === 'auto' || node.dataset.testid === 'map') return false;
+        }
+        return true;
+      })
+      .map((element) => element.innerText),
+  );
+}
+
+async function findFaults(page: Page, { language, phone }: Panel): Promise<string[]> {
+  const missingTranslations = (await page.evaluate(() => document.body.innerText)).match(/\[missing .*?\]/g);
+  const overflows = (await findOverflowingTexts(page)).map((text) => `text="${text}" overflows`);
+  return [...(missingTranslations ?? []), ...overflows].map(
+    (fault) => `${fault} at language=${language} width=${phone.width}`,
+  );
+}
+
+/** Draws PNG `images` of one height side by side, on a canvas outside the page's DOM. */
 async function joinImages(page: Page, images: Buffer[]): Promise<Buffer> {
   const dataUrl = await page.evaluate(
     async ({ sources, gap }) => {
@@ -26,15 +72,19 @@ async function joinImages(page: Page, images: Buffer[]): Promise<Buffer> {
           createImageBitmap(new Blob([Uint8Array.from(atob(source), (byte) => byte.charCodeAt(0))])),
         ),
       );
-      const { width, height } = bitmaps[0]!;
+      const { height } = bitmaps[0]!;
       const canvas = Object.assign(document.createElement('canvas'), {
-        width: bitmaps.length * (width + gap) - gap,
+        width: bitmaps.reduce((sum, { width }) => sum + width + gap, -gap),
         height,
       });
       const context = canvas.getContext('2d', { willReadFrequently: true })!;
       context.fillStyle = 'gray';
       context.fillRect(0, 0, canvas.width, height);
-      bitmaps.forEach((bitmap, index) => context.drawImage(bitmap, index * (width + gap), 0));
+      let left = 0;
+      for (const bitmap of bitmaps) {
+        context.drawImage(bitmap, left, 0);
+        left += bitmap.width + gap;
+      }
       return canvas.toDataURL();
     },
     { sources: images.map((image) => image.toString('base64')), gap: COLUMN_GAP },
@@ -42,22 +92,27 @@ async function joinImages(page: Page, images: Buffer[]): Promise<Buffer> {
   return Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
 }
 
-/** Saves one picture of `page` in every theme and language, side by side. */
+/** Saves one picture of `page` with `panels` side by side. Returns the faults that it shows. */
 export async function saveContactSheet(
   page: Page,
   path: string,
+  panels: Panel[],
   waitUntilSettled: () => Promise<void>,
-): Promise<void> {
+): Promise<string[]> {
   const images: Buffer[] = [];
-  for (const variant of VARIANTS) {
-    await applyVariant(page, variant);
+  const faults: string[] = [];
+  for (const panel of panels) {
+    await applyPanel(page, panel);
     await waitUntilSettled();
-    const missingTranslation = /\[missing .*?\]/.exec(await page.evaluate(() => document.body.innerText));
-    if (missingTranslation) throw new Error(`${path} shows ${missingTranslation[0]}`);
-    images[variant.column] = await page.screenshot({ animations: 'disabled', caret: 'initial' });
+    await page.evaluate('scaleText()');
+    // Components that measure their layout render again.
+    if (panel.phone.fontScale !== 1) await waitUntilSettled();
+    faults.push(...(await findFaults(page, panel)));
+    images[panel.column] = await page.screenshot({ animations: 'disabled', caret: 'initial' });
   }
-  await applyVariant(page, VARIANTS[0]);
+  await applyPanel(page, DEFAULT_PANEL);
   await mkdir(dirname(path), { recursive: true });
   await writeFile(path, await joinImages(page, images));
   await waitUntilSettled();
+  return faults;
 }

@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 
 import type { DevServer } from '../dev-server';
 import { observeApiTraffic } from './api-traffic';
-import { saveContactSheet } from './contact-sheet';
+import { type Panel, REGULAR_PHONE, saveContactSheet } from './contact-sheet';
 import type { SceneContext } from './scene';
 import { waitUntilSettled } from './settle';
 
@@ -15,10 +15,12 @@ interface SceneEnvironment {
   page: Page;
   server: DevServer;
   metroUrl: string;
-  onCapture(routeName: string): void;
+  panels: Panel[];
+  onCapture(routeName: string, faults: string[]): void;
 }
 
-export function createSceneContext({ page, server, metroUrl, onCapture }: SceneEnvironment): SceneContext {
+export function createSceneContext(environment: SceneEnvironment): SceneContext {
+  const { page, server, metroUrl, panels, onCapture } = environment;
   const parameters = new URLSearchParams({ api: server.apiUrl, control: server.controlUrl, hideLogins: '' });
   const traffic = observeApiTraffic(page, server.apiUrl);
   const context: SceneContext = {
@@ -38,13 +40,17 @@ export function createSceneContext({ page, server, metroUrl, onCapture }: SceneE
       const hasSheet = (await page.locator('[aria-modal=true]').count()) > 0;
       await (hasSheet ? controls.and(page.locator('[aria-modal=true] *')) : controls).first().click();
     },
-    resizeViewport: (size) => page.setViewportSize({ ...page.viewportSize()!, ...size }),
+    setViewportHeight: (height) => page.setViewportSize({ width: REGULAR_PHONE.width, height }),
     waitUntilSettled: () => waitUntilSettled(page, traffic),
     async capture(name, expectedText) {
       await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
-      await saveContactSheet(page, join(OUTPUT_DIRECTORY, `${name}.png`), context.waitUntilSettled);
+      const path = join(OUTPUT_DIRECTORY, `${name}.png`);
+      const faults = await saveContactSheet(page, path, panels, context.waitUntilSettled);
       // React Navigation keeps the focused route's name in the document's title.
-      onCapture(await page.title());
+      onCapture(
+        await page.title(),
+        faults.map((fault) => `${path}: ${fault}`),
+      );
     },
   };
   return context;

@@ -12,11 +12,11 @@ export interface SceneContext {
   openApp(user?: SignIn, path?: string): Promise<void>;
   /** Presses the visible button, tab or option whose accessible name contains `name`. */
   press(name: string | RegExp): Promise<void>;
-  /** A dimension that is left out keeps its value. */
-  resizeViewport(size: { width?: number; height?: number }): Promise<void>;
+  /** Shows more of a long screen, or as little as a short phone does. */
+  setViewportHeight(height: number): Promise<void>;
   /** Waits until the screen has stopped changing and no response is due. */
   waitUntilSettled(): Promise<void>;
-  /** Saves the current screen in both themes and both languages, once `expectedText` is visible. */
+  /** Saves the current screen in both themes, languages and phone sizes, once `expectedText` is visible. */
   capture(name: string, expectedText: string | RegExp): Promise<void>;
 }
 

@@ -44,6 +44,7 @@ export function SchematicMap({ markers, centre, onSelectMarker, onMoveMarker }: 
 
   return (
     <View
+      testID="map"
       className="absolute inset-0 overflow-hidden bg-border"
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >

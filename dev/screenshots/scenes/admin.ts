@@ -6,7 +6,7 @@ import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {
   async employees(context) {
-    const { page, server, press, resizeViewport, capture } = context;
+    const { page, server, press, setViewportHeight, capture } = context;
     const { admin, approver } = await createCompany(server);
     await createMember(server, admin, {
       name: 'Alexandra Featherstonehaugh',
@@ -17,9 +17,9 @@ export const scenes: Record<string, Scene> = {
     const applicant = await signIn(server, 'liu.yang.test@qq.com');
     await applicant.api.post('/companies/join', { body: { invite_code, name: 'Liu Yang' } });
     await openConsole(context, admin);
-    await resizeViewport({ height: 1500 });
+    await setViewportHeight(1500);
     await capture('admin-console', 'Asking to join');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await press('Asking to join');
     await capture('admin-employees', 'Alexandra');
     await page.getByRole('searchbox').fill('nobody');
@@ -36,10 +36,10 @@ export const scenes: Record<string, Scene> = {
   },
 
   async policy(context) {
-    const { page, server, press, resizeViewport, capture } = context;
+    const { page, server, press, setViewportHeight, capture } = context;
     await openConsole(context, await createAdmin(server));
     await press('Limits and trip requests');
-    await resizeViewport({ height: 1850 });
+    await setViewportHeight(1850);
     await page.getByLabel('Tier 2 cities').fill('200000');
     await press('Save policy');
     await capture('admin-policy', '¥100,000');

@@ -3,7 +3,7 @@ import { createCompany, createTrip, decideApproval, requestOutOfPolicyRoom } fro
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {
-  async approval({ server, openApp, press, resizeViewport, capture }) {
+  async approval({ server, openApp, press, setViewportHeight, capture }) {
     const { approver, traveller } = await createCompany(server);
     await decideApproval(approver, await createTrip(traveller));
     await requestOutOfPolicyRoom(traveller);
@@ -13,11 +13,11 @@ export const scenes: Record<string, Scene> = {
     await press('Reject');
     await capture('alternative-rejection', 'Suggest the');
     await press('Close');
-    await resizeViewport({ height: 1400 });
+    await setViewportHeight(1400);
     await capture('alternative-approval', 'Closest option');
   },
 
-  async traveller({ server, openApp, press, resizeViewport, capture }) {
+  async traveller({ server, openApp, press, setViewportHeight, capture }) {
     const company = await createCompany(server);
     const order = await rejectRoomWithAlternative(company);
     await openApp(company.traveller, `orders/${order.id}`);
@@ -29,9 +29,9 @@ export const scenes: Record<string, Scene> = {
     await press('Search again');
     await press('Search hotels');
     // The list renders only the rows near the viewport.
-    await resizeViewport({ height: 6000 });
+    await setViewportHeight(6000);
     await press('Harbourlight Hotel Lujiazui');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await press('Book ¥650');
     await press('Request approval');
     await capture('alternative-reason', 'Choose this instead');

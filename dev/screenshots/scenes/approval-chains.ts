@@ -42,18 +42,17 @@ async function createChainCompany({
 
 export const scenes: Record<string, Scene> = {
   async path(context) {
-    const { openApp, press, resizeViewport, capture } = context;
+    const { openApp, press, setViewportHeight, capture } = context;
     const { approver, director, traveller, costCentre } = await createChainCompany(context);
     const order = await requestOutOfPolicyRoom(traveller);
     const trip = await createTrip(traveller, { budget_fen: 9500_00, cost_centre_id: costCentre.id });
     await decideApproval(approver, trip, 'approve', 'The renewal is worth it.');
     await openApp(approver, `approvals/${order.approval?.id}`);
-    await resizeViewport({ width: 320 });
     await capture('approval-limit-and-budget', 'Policy limit');
     await openApp(director, `approvals/${trip.approval?.id}`);
-    await resizeViewport({ width: 390, height: 1300 });
+    await setViewportHeight(1300);
     await capture('approval-path', 'Deciding now');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await press('Pass to a colleague');
     await press('Sun Li');
     await capture('approval-forward', 'Note (optional)');
@@ -84,18 +83,18 @@ export const scenes: Record<string, Scene> = {
   },
 
   async editor(context) {
-    const { openApp, press, resizeViewport, capture } = context;
+    const { openApp, press, setViewportHeight, capture } = context;
     await openApp((await createChainCompany(context)).admin);
     for (const name of ['Profile', 'Admin console', 'Approval chains']) await press(name);
     await capture('approval-chains', 'Out-of-policy change');
     await press(/Trip request/);
-    await resizeViewport({ height: 1600 });
+    await setViewportHeight(1600);
     await press('Example employee');
     await press('Zhang Wei');
     await capture('approval-chain-editor', 'Not needed at this amount');
   },
 
-  async policies({ server, openApp, press, resizeViewport, capture }) {
+  async policies({ server, openApp, press, setViewportHeight, capture }) {
     const { admin, traveller } = await createCompany(server);
     await createGradePolicy(admin, [traveller], {
       require_request: true,
@@ -118,7 +117,7 @@ export const scenes: Record<string, Scene> = {
     await capture('policy-scope', 'Now under Senior managers');
     await press('Close');
     await press(/Senior managers/);
-    await resizeViewport({ width: 320, height: 2100 });
+    await setViewportHeight(2100);
     await capture('policy-by-grade', 'Only on certain nights');
   },
 };

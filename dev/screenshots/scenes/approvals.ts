@@ -11,7 +11,7 @@ import {
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {
-  async inbox({ server, openApp, press, resizeViewport, capture }) {
+  async inbox({ server, openApp, press, setViewportHeight, capture }) {
     const { approver, traveller } = await createCompany(server);
     await decideApproval(approver, await createTrip(traveller));
     const path = { order_id: (await bookFlight(traveller)).id };
@@ -38,7 +38,7 @@ export const scenes: Record<string, Scene> = {
     await press('Close');
     await press('Back');
     await press('Out-of-policy change');
-    await resizeViewport({ height: 1400 });
+    await setViewportHeight(1400);
     await capture('approval-change', 'Current booking');
   },
 

@@ -5,7 +5,7 @@ import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {
   async settlement(context) {
-    const { page, server, press, resizeViewport, capture } = context;
+    const { page, server, press, setViewportHeight, capture } = context;
     const { admin } = await createCompanyWithHistory(server, 3);
     await openConsole(context, admin, 'Bills and invoices');
     await capture('billing-bills', 'INV-000002');
@@ -16,9 +16,9 @@ export const scenes: Record<string, Scene> = {
     await capture('billing-issue-error', "isn't a fapiao number");
     await page.getByRole('textbox').fill('27112000000012345678');
     await press('Mark as issued');
-    await resizeViewport({ height: 2000 });
+    await setViewportHeight(2000);
     await capture('billing-bill', 'Edit fapiao numbers');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await press(/^Flights:/);
     await capture('billing-lines', 'Supplier fee');
     for (let count = 0; count < 3; count++) await press('Back');
@@ -32,9 +32,9 @@ export const scenes: Record<string, Scene> = {
     await page.getByLabel('Recipient').fill('Chen Jing');
     await page.getByLabel('Address', { exact: true }).fill('18F, Tower B, 8 Jianguomen Avenue, Beijing');
     await press('Save');
-    await resizeViewport({ height: 1150 });
+    await setViewportHeight(1150);
     await capture('billing-settings', 'This is required');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await page.getByLabel('Phone').fill('13800138000');
     await press('Save');
     await page.getByText('Saved').waitFor();

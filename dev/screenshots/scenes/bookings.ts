@@ -26,27 +26,25 @@ async function chooseRoute(context: SceneContext): Promise<void> {
 
 export const scenes: Record<string, Scene> = {
   async searchForms(context) {
-    const { server, openApp, press, resizeViewport, capture } = context;
+    const { server, openApp, press, setViewportHeight, capture } = context;
     const { traveller } = await createSharedTrip(server);
     await createGuest(traveller);
     await openApp(traveller);
     await press(/^Flight$/);
     await chooseRoute(context);
     await press('Round trip');
-    await capture('booking-round-trip-search', 'Outbound');
     await press(/^Travellers:/);
     await press(/Wang Fang/);
     await capture('booking-travellers', 'On a trip with you');
     await press('Done');
-    await resizeViewport({ width: 320 });
-    await capture('booking-round-trip-search-320', 'Outbound');
+    await capture('booking-round-trip-search', 'Outbound');
     await press('Multi-city');
-    await resizeViewport({ width: 390, height: 1150 });
+    await setViewportHeight(1150);
     await capture('booking-multi-city-search', 'Flight 2');
   },
 
   async returnTrains(context) {
-    const { server, openApp, press, resizeViewport, capture } = context;
+    const { server, openApp, press, setViewportHeight, capture } = context;
     await openApp((await createCompany(server)).traveller);
     await press(/^Train$/);
     await chooseRoute(context);
@@ -55,9 +53,9 @@ export const scenes: Record<string, Scene> = {
     await press('Book G1 Second class');
     await capture('booking-return-results', 'choose the return');
     await press(/^Book G\d+ Second class/);
-    await resizeViewport({ height: 1500 });
+    await setViewportHeight(1500);
     await capture('booking-round-trip-checkout', 'Price details');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await server.control.setGatewayModes({ sold_out_arrival_city_id: 'beijing' });
     await press(/^Book$/);
     await capture('booking-partial', 'Only partly booked');
@@ -66,7 +64,7 @@ export const scenes: Record<string, Scene> = {
   },
 
   async sharedRoom(context) {
-    const { server, openApp, press, resizeViewport, capture } = context;
+    const { server, openApp, press, setViewportHeight, capture } = context;
     await openApp((await createSharedTrip(server)).traveller);
     await press(/^Hotel$/);
     await chooseFromPicker(context, 'City', 'Shanghai');
@@ -78,18 +76,18 @@ export const scenes: Record<string, Scene> = {
     await press('Two to a room');
     await capture('booking-shared-room-search', 'Two to a room');
     await press('Search hotels');
-    await resizeViewport({ height: 6000 });
+    await setViewportHeight(6000);
     await press(/Harbourlight Hotel Lujiazui/);
     await press(/¥650/);
-    await resizeViewport({ height: 1400 });
+    await setViewportHeight(1400);
     await capture('booking-shared-room-checkout', 'share a room');
     await press(/^Book$/);
-    await resizeViewport({ height: 1100 });
+    await setViewportHeight(1100);
     await capture('booking-shared-room-booked', "You're booked");
   },
 
   async guest(context) {
-    const { page, server, openApp, press, resizeViewport, capture } = context;
+    const { page, server, openApp, press, capture } = context;
     await openApp((await createCompany(server)).traveller);
     await press(/^Train$/);
     await chooseRoute(context);
@@ -103,17 +101,16 @@ export const scenes: Record<string, Scene> = {
     await press('Save');
     await press('Search trains');
     await press('Book G1 Second class');
-    await resizeViewport({ width: 320 });
     await press('Request approval');
-    await capture('booking-guest-reason-320', 'Job interview');
+    await capture('booking-guest-reason', 'Job interview');
   },
 
-  async companions({ server, openApp, resizeViewport, capture }) {
+  async companions({ server, openApp, setViewportHeight, capture }) {
     const { traveller, companion, trip } = await createSharedTrip(server);
     await bookFlight(traveller);
     await bookOffer(traveller, await findOffer(traveller, HOTEL_QUERY, 450_00));
     await openApp(companion, `trips/${trip.id}`);
-    await resizeViewport({ height: 1900 });
+    await setViewportHeight(1900);
     await capture('booking-companions', 'Book the same');
   },
 

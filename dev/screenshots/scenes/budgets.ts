@@ -39,7 +39,7 @@ export const scenes: Record<string, Scene> = {
     await capture('budgets-approval', 'Over the monthly budget');
   },
 
-  async exception({ server, openApp, press, resizeViewport, capture }) {
+  async exception({ server, openApp, press, setViewportHeight, capture }) {
     const { admin, approver, traveller } = await createCompany(server);
     await createCostCentre(admin, [traveller], { monthly_budget_fen: 500_00 });
     const flight = await findOffer(traveller, FLIGHT_QUERY, 800_00);
@@ -49,7 +49,7 @@ export const scenes: Record<string, Scene> = {
     await press(/^Change$/);
     await capture('budgets-results', 'left this month');
     await press(/¥620/);
-    await resizeViewport({ height: 1300 });
+    await setViewportHeight(1300);
     await capture('budgets-exception', 'It stays an exception');
   },
 };

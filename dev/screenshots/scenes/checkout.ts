@@ -8,29 +8,29 @@ const OFFER_LIFETIME_SECONDS = 15 * 60;
 
 /** Chooses a Beijing to Shanghai fare from Home. */
 async function openCheckout(context: SceneContext, price: string): Promise<void> {
-  const { press, resizeViewport } = context;
+  const { press, setViewportHeight } = context;
   await press(/^Flight/);
   await chooseFromPicker(context, 'From', 'Beijing');
   await chooseFromPicker(context, 'To', 'Shanghai');
   await press('Search flights');
   // The list renders only the rows near the viewport.
-  await resizeViewport({ height: 6000 });
+  await setViewportHeight(6000);
   await selectFare(context, price);
-  await resizeViewport({ height: 844 });
+  await setViewportHeight(844);
 }
 
 export const scenes: Record<string, Scene> = {
   async inPolicy(context) {
-    const { server, openApp, press, resizeViewport, capture } = context;
+    const { server, openApp, press, setViewportHeight, capture } = context;
     const { traveller, approver } = await createCompany(server);
     await decideApproval(approver, await createTrip(traveller, { start_date: getToday() }));
     await bookFlight(traveller, 620_00);
     await openApp(traveller);
     await openCheckout(context, '¥800');
-    await resizeViewport({ height: 1300 });
+    await setViewportHeight(1300);
     await press(/^Use \d+ points/);
     await capture('checkout-flight', 'Paid with points');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await press(/^Book$/);
     await capture('checkout-booked', "You're booked");
   },

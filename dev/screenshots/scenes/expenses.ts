@@ -114,7 +114,7 @@ async function createFlaggedClaim({ page, server }: SceneContext, member: Member
 
 export const scenes: Record<string, Scene> = {
   async form(context) {
-    const { page, server, openApp, press, resizeViewport, capture } = context;
+    const { page, server, openApp, press, setViewportHeight, capture } = context;
     const { traveller } = await createCompany(server);
     await bookFlight(traveller);
     await bookOffer(traveller, await findOffer(traveller, HOTEL_QUERY, 450_00));
@@ -139,12 +139,12 @@ export const scenes: Record<string, Scene> = {
     await page.getByText("The receipt wasn't uploaded").waitFor();
     await page.getByRole('button', { name: 'Meal', exact: true }).click();
     await press('Submit');
-    await resizeViewport({ height: 1950 });
+    await setViewportHeight(1950);
     await capture('claim-form-receipts', 'Check the highlighted fields');
   },
 
   async invoices(context) {
-    const { page, server, openApp, press, resizeViewport, capture } = context;
+    const { page, server, openApp, press, capture } = context;
     const { traveller } = await createCompany(server);
     await openApp(traveller, 'receipts');
     await capture('receipt-inbox-empty', 'No receipts to claim');
@@ -157,12 +157,10 @@ export const scenes: Record<string, Scene> = {
     await press('Close');
     await press('Claim these 3 receipts');
     await capture('claim-form-invoices', /The passenger is/);
-    await resizeViewport({ width: 320 });
-    await capture('claim-form-invoices-320', /The passenger is/);
   },
 
   async allowances(context) {
-    const { page, server, openApp, press, resizeViewport, capture } = context;
+    const { page, server, openApp, press, setViewportHeight, capture } = context;
     const { admin, approver, traveller } = await createCompany(server);
     await updatePolicy(admin, { per_diem: PER_DIEM_RULES, mileage_fen_per_km: 1_20 });
     await admin.api.put('/admin/exchange-rates', {
@@ -178,7 +176,7 @@ export const scenes: Record<string, Scene> = {
     await press('Contract renewal');
     await press('Add mileage');
     await page.getByLabel('Distance').fill('42.5');
-    await resizeViewport({ height: 1500 });
+    await setViewportHeight(1500);
     await capture('claim-form-allowances', '42.5 km');
     await press('Add to claim');
     await press('Currency:');
@@ -186,7 +184,7 @@ export const scenes: Record<string, Scene> = {
     await page.getByLabel('Amount in EUR').fill('45.50');
     await capture('claim-form-foreign', 'at 7.85');
     await press('Submit');
-    await resizeViewport({ height: 1100 });
+    await setViewportHeight(1100);
     await capture('claim-allowances', 'Waiting for Li Na');
     await openConsole(context, admin, 'Travel policy');
     await page.getByLabel('Own car, per km').scrollIntoViewIfNeeded();
@@ -213,13 +211,13 @@ export const scenes: Record<string, Scene> = {
   },
 
   async detail(context) {
-    const { server, openApp, press, resizeViewport, capture } = context;
+    const { server, openApp, press, setViewportHeight, capture } = context;
     const { approver, traveller } = await createCompany(server);
     const claim = await createFlaggedClaim(context, traveller);
     await openApp(traveller, `expenses/${claim.id}`);
-    await resizeViewport({ height: 1400 });
+    await setViewportHeight(1400);
     await capture('claim-detail', 'Waiting for Li Na');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await press('Withdraw claim');
     await capture('claim-withdrawal', 'Withdraw this claim?');
     await openApp(approver, `approvals/${claim.approval?.id}`);

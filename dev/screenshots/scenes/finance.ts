@@ -12,7 +12,7 @@ export const scenes: Record<string, Scene> = {
     await capture('bank-account-form', 'Card or account number');
   },
 
-  async paymentBatch({ page, server, openApp, press, capture, resizeViewport }) {
+  async paymentBatch({ page, server, openApp, press, capture }) {
     const { admin, approver, traveller } = await createCompany(server);
     const newcomer = await createMember(server, admin, { name: 'Chen Jie' });
     for (const member of [traveller, approver]) await saveBankAccount(member);
@@ -20,11 +20,9 @@ export const scenes: Record<string, Scene> = {
     for (const member of [newcomer, approver, traveller]) await createApprovedClaim(server, member, admin);
     await openApp(admin, 'admin/payouts');
     await capture('payout-selection', 'Create batch');
-    await resizeViewport({ width: 320 });
     await capture('narrow-payout-selection', 'Create batch');
     await press('Create batch');
     await capture('narrow-payment-batch', 'Bank file');
-    await resizeViewport({ width: 390 });
     await page.getByText('Failed', { exact: true }).first().click();
     await capture('payment-batch', 'Bank file');
     await press('Mark as paid');
@@ -36,14 +34,13 @@ export const scenes: Record<string, Scene> = {
     await capture('payment-batches', 'PAY-000001');
   },
 
-  async monthEnd({ server, openApp, press, capture, resizeViewport }) {
+  async monthEnd({ server, openApp, press, capture, setViewportHeight }) {
     await openApp((await createClosedMonth(server)).admin, 'admin/month-end');
     await press('Export: Bill');
     await capture('voucher-export', 'Yonyou U8');
     await press('Close');
-    await resizeViewport({ width: 320, height: 1100 });
+    await setViewportHeight(1100);
     await capture('narrow-month-end', 'Original invoices');
-    await resizeViewport({ width: 390 });
     await capture('month-end', 'Original invoices');
     await press('Account mapping');
     await capture('account-mapping', 'Payable to employees');

@@ -37,9 +37,6 @@ export const scenes: Record<string, Scene> = {
     await capture('flights-results', 'Lowest price');
     await press(/[2-9] fares/);
     await capture('flights-fares', 'checked bag');
-    await context.resizeViewport({ width: 320 });
-    await capture('flights-fares-narrow', 'checked bag');
-    await context.resizeViewport({ width: 390 });
     await press('Filters');
     await press('Before 06:00');
     await capture('flights-filters', 'Departure time');

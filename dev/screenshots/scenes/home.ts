@@ -53,7 +53,7 @@ export const scenes: Record<string, Scene> = {
     await capture('home-offline', 'Offline');
   },
 
-  async travelDay({ page, server, openApp, press, resizeViewport, capture }) {
+  async travelDay({ page, server, openApp, press, setViewportHeight, capture }) {
     const { approver, traveller } = await createCompany(server);
     await decideApproval(approver, await createTrip(traveller));
     await bookFlight(traveller);
@@ -69,16 +69,14 @@ export const scenes: Record<string, Scene> = {
     await requestRide(traveller);
     await advanceBookings(server, RIDE_MATCHING_SECONDS);
     await openApp(traveller);
-    await resizeViewport({ height: 1650 });
+    await setViewportHeight(1650);
     await capture('home-travel-day', "Tonight's hotel");
-    await resizeViewport({ width: 320 });
-    await capture('home-travel-day-320', "Tonight's hotel");
-    await resizeViewport({ width: 390, height: 844 });
+    await setViewportHeight(844);
     await press(/PEK|PKX/);
     await capture('orders-ticket-delayed', 'Resident ID');
   },
 
-  async disruption({ server, openApp, resizeViewport, capture }) {
+  async disruption({ server, openApp, setViewportHeight, capture }) {
     const { admin, traveller } = await createCompany(server);
     await setSupportContacts(admin);
     await bookOffer(traveller, await findOffer(traveller, HOTEL_QUERY, 450_00));
@@ -88,8 +86,8 @@ export const scenes: Record<string, Scene> = {
     const other = (await createCompany(server)).traveller;
     await bookMissedConnection(server, other);
     await openApp(other);
-    await resizeViewport({ width: 320, height: 1200 });
-    await capture('home-missed-connection-320', 'You may miss');
+    await setViewportHeight(1200);
+    await capture('home-missed-connection', 'You may miss');
   },
 
   async error({ page, server, openApp, capture }) {

@@ -50,7 +50,7 @@ export const scenes: Record<string, Scene> = {
   },
 
   async photos(context) {
-    const { page, press, resizeViewport, capture } = context;
+    const { page, press, setViewportHeight, capture } = context;
     await page.route('**/offers?*', async (route) => {
       const response = await route.fetch();
       const json = await response.json();
@@ -59,16 +59,15 @@ export const scenes: Record<string, Scene> = {
     });
     await fillSearchForm(context);
     await press('Search hotels');
-    await resizeViewport({ height: 2000 });
+    await setViewportHeight(2000);
     await capture('hotels-covers', 'Lowest price');
-    await resizeViewport({ width: 320, height: 640 });
-    await capture('hotels-covers-narrow', 'Lowest price');
+    await setViewportHeight(640);
     await press('Lowest price');
     await capture('hotels-photos', 'Directions');
   },
 
   async detail(context) {
-    const { page, press, resizeViewport, capture } = context;
+    const { page, press, setViewportHeight, capture } = context;
     await fillSearchForm(context);
     await press(/^Place or hotel name:/);
     await capture('hotels-area', 'Lujiazui');
@@ -76,9 +75,9 @@ export const scenes: Record<string, Scene> = {
     await press('Search hotels');
     await capture('hotels-near-place', 'Harbourlight Hotel Lujiazui');
     await press('Harbourlight Hotel Lujiazui');
-    await resizeViewport({ height: 1500 });
+    await setViewportHeight(1500);
     await capture('hotels-detail', 'Rooms and rates');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await removeOffers(page);
     await chooseDate(context, 'Check-out', addDays(TRAVEL_DATE, 3));
     await capture('hotels-sold-out', 'Sold out on these dates');

@@ -9,16 +9,16 @@ import { openConsole } from '../admin-steps';
 import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {
-  async editor({ page, server, openApp, press, resizeViewport, capture }) {
+  async editor({ page, server, openApp, press, setViewportHeight, capture }) {
     await openApp(await createAdmin(server), 'admin/integrations');
     await capture('integrations-empty', 'Not connected');
     await press('Finance');
-    await resizeViewport({ height: 1350 });
+    await setViewportHeight(1350);
     await press('Generate');
     await page.getByLabel('Webhook address').fill('finance system');
     await press('Save');
     await capture('integration-editor', 'Enter a full web address');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await press(/^Format:/);
     await capture('integration-format', 'Signed JSON');
     await press('DingTalk');

@@ -5,16 +5,16 @@ import { chooseFromPicker } from '../search-steps';
 
 export const scenes: Record<string, Scene> = {
   async search(context) {
-    const { page, server, openApp, press, resizeViewport, capture } = context;
+    const { page, server, openApp, press, setViewportHeight, capture } = context;
     await openApp(await createAdmin(server));
     await press(/^Meal$/);
     await capture('meals-search', 'Find a restaurant');
     await chooseFromPicker(context, 'Near', 'Lujiazui');
     await press('Add a person');
     await press('Later');
-    await resizeViewport({ height: 1500 });
+    await setViewportHeight(1500);
     await capture('meals-results', 'Company pays ¥136');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await press(/^Book Copper Cloud Hotpot/);
     await capture('meals-excess', 'Over the meal limit');
     await press('Close');

@@ -1,4 +1,4 @@
-/** The densest booking screens on the narrowest phone, with long names and large amounts. */
+/** The densest booking screens with long names and large amounts. */
 import { addDays, getToday } from '@/lib/dates';
 
 import {
@@ -15,8 +15,7 @@ import { bookTrain } from '../../factories/travel';
 import type { Scene, SceneContext } from '../scene';
 import { chooseFromPicker, searchTrains } from '../search-steps';
 
-async function setUpNarrowPhone({ server, resizeViewport }: SceneContext): Promise<Company> {
-  await resizeViewport({ width: 320 });
+async function createLongNamedCompany({ server }: SceneContext): Promise<Company> {
   const admin = await createAdmin(server);
   const approver = await createMember(server, admin, {
     name: 'Maximilian Oyelaran-Whitcombe',
@@ -50,8 +49,8 @@ async function openEmployeeBooking({ openApp, press }: SceneContext, { admin }: 
 
 export const scenes: Record<string, Scene> = {
   async flight(context) {
-    const { openApp, press, resizeViewport, capture } = context;
-    const { traveller } = await setUpNarrowPhone(context);
+    const { openApp, press, setViewportHeight, capture } = context;
+    const { traveller } = await createLongNamedCompany(context);
     await openApp(traveller);
     await press(/^Flight$/);
     await chooseFromPicker(context, 'From', 'Shanghai');
@@ -61,16 +60,16 @@ export const scenes: Record<string, Scene> = {
     await press('Search flights');
     await capture('narrow-flight-results', 'Out of policy');
     await press('Out of policy');
-    await resizeViewport({ height: 1400 });
+    await setViewportHeight(1400);
     await capture('narrow-flight-checkout', 'Price details');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await press('Request approval');
     await capture('narrow-flight-reason', 'Goes to');
   },
 
   async hotelForEmployee(context) {
-    const { page, press, resizeViewport, capture } = context;
-    await openEmployeeBooking(context, await setUpNarrowPhone(context));
+    const { page, press, setViewportHeight, capture } = context;
+    await openEmployeeBooking(context, await createLongNamedCompany(context));
     await press(/^Hotel$/);
     await chooseFromPicker(context, 'City', 'Shanghai');
     await press(/^Check-out:/);
@@ -82,33 +81,33 @@ export const scenes: Record<string, Scene> = {
     await press('Show map');
     await capture('narrow-hotel-map', 'Out of policy');
     await press('Out of policy');
-    await resizeViewport({ height: 1400 });
+    await setViewportHeight(1400);
     await capture('narrow-hotel-detail', 'Rooms and rates');
     await press(/^Book ¥/);
     await capture('narrow-hotel-checkout', 'Price details');
   },
 
   async trainForEmployee(context) {
-    const { server, press, resizeViewport, capture } = context;
-    await openEmployeeBooking(context, await setUpNarrowPhone(context));
+    const { server, press, setViewportHeight, capture } = context;
+    await openEmployeeBooking(context, await createLongNamedCompany(context));
     await server.control.setGatewayModes({ waitlist_delay_seconds: null });
     await press(/^Train$/);
     await searchTrains(context, 'Beijing', 'Shanghai');
     await capture('narrow-train-results', "Traveller's limit");
     await press('Back');
     await searchTrains(context, 'Jinan', 'Hefei');
-    await resizeViewport({ height: 1400 });
+    await setViewportHeight(1400);
     await capture('narrow-train-transfers', 'Transfer suggestions');
     await press(/^Waitlist \w+ Second class/);
     await capture('narrow-train-checkout', 'Price details');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await press('Join waitlist');
     await capture('narrow-train-waitlisted', 'is on the waitlist');
   },
 
   async homeAndOrders(context) {
-    const { openApp, press, resizeViewport, capture } = context;
-    const { traveller } = await setUpNarrowPhone(context);
+    const { openApp, press, setViewportHeight, capture } = context;
+    const { traveller } = await createLongNamedCompany(context);
     await bookTrain(traveller);
     await bookFlight(traveller);
     await requestOutOfPolicyRoom(traveller);
@@ -117,13 +116,13 @@ export const scenes: Record<string, Scene> = {
     await press(/^\W*Orders$/);
     await capture('narrow-orders', 'Awaiting approval');
     await press('Amberwing');
-    await resizeViewport({ height: 1400 });
+    await setViewportHeight(1400);
     await capture('narrow-order-detail', 'Net cost to company');
   },
 
   async rideAndMeal(context) {
     const { openApp, press, capture } = context;
-    await openApp((await setUpNarrowPhone(context)).traveller);
+    await openApp((await createLongNamedCompany(context)).traveller);
     await press(/^Car$/);
     await chooseFromPicker(context, 'Pickup', 'Shanghai Hongqiao Railway Station');
     await chooseFromPicker(context, 'Drop-off', 'Shanghai Pudong Airport');

@@ -1,4 +1,4 @@
-/** The densest request and admin screens on the narrowest phone, with long names and large amounts. */
+/** The densest request and admin screens with long names and large amounts. */
 import { addDays } from '@/lib/dates';
 
 import { createCompanyWithHistory } from '../../factories/billing';
@@ -20,7 +20,6 @@ import { createTicket } from '../../factories/support';
 import { openConsole } from '../admin-steps';
 import type { Scene, SceneContext } from '../scene';
 
-const NARROW_WIDTH = 320;
 const DEPARTMENT = 'International business development and partnerships';
 const PURPOSE = 'Factory audits with the quality team before the spring product launch';
 
@@ -57,7 +56,7 @@ async function createLargeClaim({ server }: SceneContext, member: Member): Retur
 
 export const scenes: Record<string, Scene> = {
   async requests(context) {
-    const { openApp, press, resizeViewport, capture } = context;
+    const { openApp, press, setViewportHeight, capture } = context;
     const { admin, member } = await createLongNamedPair(context);
     await createLargeClaim(context, member);
     await requestOutOfPolicyRoom(member);
@@ -69,7 +68,6 @@ export const scenes: Record<string, Scene> = {
       traveller_ids: [member.id, colleague.id],
       budget_fen: 888_888_88,
     });
-    await resizeViewport({ width: NARROW_WIDTH });
     await openApp(admin);
     await press('waiting for you');
     await capture('narrow-approvals', 'Trip request');
@@ -77,9 +75,9 @@ export const scenes: Record<string, Scene> = {
     await capture('narrow-approval-trip', 'Comment (optional)');
     await press('Back');
     await press('Expense claim');
-    await resizeViewport({ height: 1400 });
+    await setViewportHeight(1400);
     await capture('narrow-approval-claim', 'Paid personally');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await openApp(member);
     await press('Trips');
     await capture('narrow-trips', 'Rejected');
@@ -92,11 +90,10 @@ export const scenes: Record<string, Scene> = {
   },
 
   async administration(context) {
-    const { press, resizeViewport, capture } = context;
+    const { press, capture } = context;
     const { admin, member } = await createLongNamedPair(context);
     await decideApproval(admin, await createLargeClaim(context, member));
     await createTicket(member, { subject: PURPOSE, order_id: (await bookFlight(member)).id });
-    await resizeViewport({ width: NARROW_WIDTH });
     await openConsole(context, admin);
     await capture('narrow-console', 'Awaiting approval');
     for (const [rowName, captureName, expectedText] of [
@@ -116,19 +113,18 @@ export const scenes: Record<string, Scene> = {
   },
 
   async finance(context) {
-    const { server, press, resizeViewport, capture } = context;
+    const { server, press, setViewportHeight, capture } = context;
     const { admin } = await createCompanyWithHistory(server, 3);
-    await resizeViewport({ width: NARROW_WIDTH });
     await openConsole(context, admin, 'Bills and invoices');
     await capture('narrow-bills', 'INV-000002');
     await press('INV-000002');
-    await resizeViewport({ height: 2000 });
+    await setViewportHeight(2000);
     await capture('narrow-bill', 'Reconciliation');
     await press('Back');
     await press('Back');
     await press('Spend, savings and compliance');
     await capture('narrow-reports', 'Spend by month');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await press('Choose dates');
     await press('Customise a report');
     await capture('narrow-custom-report', 'All orders');

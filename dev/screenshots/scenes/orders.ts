@@ -29,14 +29,14 @@ export const scenes: Record<string, Scene> = {
     await capture('orders-detail-offline', 'Net cost to company');
   },
 
-  async refund({ server, openApp, press, resizeViewport, capture }) {
+  async refund({ server, openApp, press, setViewportHeight, capture }) {
     const { traveller, approver } = await createCompany(server);
     await decideApproval(approver, await createTrip(traveller));
     const order = await bookFlight(traveller);
     await openApp(traveller, `orders/${order.id}`);
-    await resizeViewport({ height: 1750 });
+    await setViewportHeight(1750);
     await capture('orders-detail', 'Confirmed by the supplier');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await press(/^Refund$/);
     await capture('orders-refund', 'Back to the company');
     await server.control.advanceClock(4 * 24 * 60 * 60);
@@ -46,26 +46,26 @@ export const scenes: Record<string, Scene> = {
     await capture('orders-refunded', 'This order was refunded');
   },
 
-  async pending({ server, openApp, press, resizeViewport, capture }) {
+  async pending({ server, openApp, press, setViewportHeight, capture }) {
     const { traveller } = await createCompany(server);
     await openApp(traveller, `orders/${(await requestOutOfPolicyRoom(traveller)).id}`);
-    await resizeViewport({ height: 1400 });
+    await setViewportHeight(1400);
     await capture('orders-detail-pending', 'Waiting for Li Na');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await press('Withdraw request');
     await capture('orders-withdraw', 'Withdraw this request?');
   },
 
-  async change({ page, server, openApp, press, resizeViewport, capture }) {
+  async change({ page, server, openApp, press, setViewportHeight, capture }) {
     const { traveller } = await createCompany(server);
     await openApp(traveller, `orders/${(await bookFlight(traveller)).id}`);
     await press(/^Change$/);
     // The list renders only the rows near the viewport.
-    await resizeViewport({ height: 6000 });
+    await setViewportHeight(6000);
     await page.getByText('¥2,180', { exact: true }).first().click();
-    await resizeViewport({ height: 1300 });
+    await setViewportHeight(1300);
     await capture('orders-change', 'Cost of the change');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await server.control.advanceClock(QUOTE_LIFETIME_SECONDS);
     await server.control.setGatewayModes({ price_change_fen: 50_00 });
     await press('Request approval');

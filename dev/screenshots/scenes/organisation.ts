@@ -12,7 +12,7 @@ import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {
   async departments(context) {
-    const { server, page, press, capture, resizeViewport } = context;
+    const { server, page, press, capture, setViewportHeight } = context;
     const { admin, approver, traveller } = await createCompany(server);
     const grade = await admin.api.post('/admin/grades', { body: { name: 'P6' } });
     await admin.api.post('/admin/departments', { body: { name: 'Sales', head_id: approver.id } });
@@ -31,16 +31,16 @@ export const scenes: Record<string, Scene> = {
     for (const name of ['Back', 'Back', /^Grades:/, 'P6']) await press(name);
     await capture('organisation-grades', 'Edit grade');
     for (const name of ['Close', 'Back', /^Employees:/, /^\W*(ZW)?\W*Zhang Wei/]) await press(name);
-    await resizeViewport({ height: 1200 });
+    await setViewportHeight(1200);
     await capture('organisation-employee', 'Employee number');
-    await resizeViewport({ width: 320, height: 640 });
+    await setViewportHeight(640);
     await press(/^Department:/);
     await page.getByRole('searchbox').fill('East');
     await capture('organisation-department-picker', 'Create “East”');
   },
 
   async entities(context) {
-    const { server, openApp, press, capture, resizeViewport } = context;
+    const { server, openApp, press, capture, setViewportHeight } = context;
     const { admin, traveller, month } = await createGroupWithBill(server);
     await openConsole(context, admin, /^Legal entities:/);
     await capture('organisation-entities', '91110105MA00EXAM1E');
@@ -49,10 +49,10 @@ export const scenes: Record<string, Scene> = {
     await openApp(await createMember(server, admin, { name: 'Sun Li', role: 'finance' }));
     for (const name of ['Profile', 'Finance console']) await press(name);
     await capture('organisation-finance-console', 'Invoices to issue');
-    await resizeViewport({ width: 320, height: 1300 });
+    await setViewportHeight(1300);
     await openApp(admin, `admin/bills/${month}`);
     await capture('organisation-bill', 'By legal entity');
-    await resizeViewport({ height: 640 });
+    await setViewportHeight(640);
     await openApp(traveller);
     for (const name of ['Profile', 'Invoice title']) await press(name);
     await capture('organisation-invoice-title', 'Tax number');

@@ -6,11 +6,11 @@ import type { FrameLocator, Page } from 'playwright-core';
 import type { Scene, SceneContext } from '../scene';
 import { OUTPUT_DIRECTORY } from '../scene-context';
 
-async function openPreview({ page, openApp, resizeViewport }: SceneContext, width: number): Promise<void> {
+async function openPreview({ page, openApp }: SceneContext, width: number): Promise<void> {
   await openApp();
   const url = new URL(page.url());
   url.searchParams.delete('hideLogins');
-  await resizeViewport({ width });
+  await page.setViewportSize({ ...page.viewportSize()!, width });
   await page.goto(url.href);
 }
 

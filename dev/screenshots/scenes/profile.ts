@@ -51,11 +51,11 @@ export const scenes: Record<string, Scene> = {
     await capture('profile-mobile', 'start with +');
   },
 
-  async policy({ server, openApp, press, resizeViewport, capture }) {
+  async policy({ server, openApp, press, setViewportHeight, capture }) {
     await openApp((await createCompany(server)).traveller);
     await press('Profile');
     await press('My travel policy');
-    await resizeViewport({ height: 1750 });
+    await setViewportHeight(1750);
     await capture('profile-policy', 'Li Na approves for you');
   },
 

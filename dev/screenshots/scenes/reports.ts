@@ -5,23 +5,23 @@ import type { Scene } from '../scene';
 
 export const scenes: Record<string, Scene> = {
   async company(context) {
-    const { page, server, press, resizeViewport, capture } = context;
+    const { page, server, press, setViewportHeight, capture } = context;
     const { admin } = await createCompanyWithHistory(server, 3);
     await openConsole(context, admin);
     await press('Spend, savings and compliance');
-    await resizeViewport({ height: 1500 });
+    await setViewportHeight(1500);
     await capture('reports-overview', 'Spend by month');
     await press('Last month');
-    await resizeViewport({ width: 320, height: 900 });
-    await capture('reports-changes-narrow', 'Where you could save most');
+    await setViewportHeight(900);
+    await capture('reports-changes', 'Where you could save most');
     await press('above the lowest price');
     await capture('reports-saving-orders', 'Lowest on offer');
     await press('Back');
-    await resizeViewport({ width: 390, height: 1500 });
+    await setViewportHeight(1500);
     await press('6 months');
     await page.getByText('Top travellers').scrollIntoViewIfNeeded();
     await capture('reports-rankings', 'Top travellers');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await press('Customise a report');
     await capture('reports-custom', 'All orders');
     await press('Filters');
@@ -42,7 +42,7 @@ export const scenes: Record<string, Scene> = {
     await capture('reports-deletion', 'Delete this report?');
   },
 
-  async negativeMonth({ server, openApp, press, resizeViewport, capture }) {
+  async negativeMonth({ server, openApp, press, setViewportHeight, capture }) {
     const { approver, traveller } = await createCompany(server);
     const flight = await bookFlightOn(traveller, getMonthDate(1, 20), 1480_00);
     await bookFlightOn(traveller, getMonthDate(1, 22));
@@ -52,7 +52,7 @@ export const scenes: Record<string, Scene> = {
     await press('Profile');
     await press('Team reports');
     await press('12 months');
-    await resizeViewport({ height: 1400 });
+    await setViewportHeight(1400);
     await capture('reports-negative-month', 'Spend by month');
     await press('This month');
     await capture('reports-refunds-only', 'No savings or missed savings');

@@ -47,10 +47,10 @@ export const scenes: Record<string, Scene> = {
   },
 
   async later(context) {
-    const { page, openApp, press, resizeViewport, capture } = context;
+    const { page, openApp, press, setViewportHeight, capture } = context;
     await page.context().grantPermissions([]);
     await openApp(await createTraveller(context));
-    await resizeViewport({ width: 320, height: 640 });
+    await setViewportHeight(640);
     await press(/^Car$/);
     await press(/^Pickup:/);
     await press('My location');

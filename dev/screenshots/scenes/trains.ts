@@ -17,9 +17,7 @@ export const scenes: Record<string, Scene> = {
     await searchTrains(context, 'Beijing', 'Shanghai');
     await capture('trains-results', 'Your limit');
     await press(/3 classes/);
-    await context.resizeViewport({ width: 320 });
-    await capture('trains-classes-narrow', 'Out of policy');
-    await context.resizeViewport({ width: 390 });
+    await capture('trains-classes', 'Out of policy');
     await press('Filters');
     await capture('trains-filters', 'Departure time');
     await press('Close');
@@ -29,11 +27,11 @@ export const scenes: Record<string, Scene> = {
   },
 
   async transfers(context) {
-    const { server, openApp, press, resizeViewport, capture } = context;
+    const { server, openApp, press, setViewportHeight, capture } = context;
     await openApp(await createAdmin(server));
     await press(/^Train$/);
     await searchTrains(context, 'Jinan', 'Hefei');
-    await resizeViewport({ height: 1400 });
+    await setViewportHeight(1400);
     await capture('trains-sold-out', 'Direct trains');
     await press('Back');
     await searchTrains(context, 'Yangzhou', 'Luoyang');

@@ -24,17 +24,17 @@ import { chooseFromPicker, searchTrains } from '../search-steps';
 
 export const scenes: Record<string, Scene> = {
   async waitlist(context) {
-    const { server, openApp, press, resizeViewport, capture } = context;
+    const { server, openApp, press, setViewportHeight, capture } = context;
     await server.control.setGatewayModes({ waitlist_delay_seconds: null });
     await openApp((await createCompany(server)).traveller);
     await press(/^Train/);
     await searchTrains(context, 'Beijing', 'Shanghai');
     // The list renders only the rows near the viewport.
-    await resizeViewport({ height: 6000 });
+    await setViewportHeight(6000);
     await press('Waitlist G7 Second class');
-    await resizeViewport({ height: 1500 });
+    await setViewportHeight(1500);
     await capture('train-checkout', 'Charged if ticketed');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await press('Join waitlist');
     await capture('train-waitlisted', "You're on the waitlist");
     await press('View order');
@@ -47,14 +47,14 @@ export const scenes: Record<string, Scene> = {
   },
 
   async transfer(context) {
-    const { server, openApp, press, resizeViewport, capture } = context;
+    const { server, openApp, press, setViewportHeight, capture } = context;
     const { admin, approver, traveller } = await createCompany(server);
     await updatePolicy(admin, { train_max_seat: 'business' });
     await openApp(traveller);
     await press(/^Train/);
     await searchTrains(context, 'Yangzhou', 'Luoyang');
     await press(/^Book both/);
-    await resizeViewport({ height: 1200 });
+    await setViewportHeight(1200);
     await capture('transfer-checkout', 'Price details');
     await server.control.setGatewayModes({ sold_out_arrival_city_id: 'luoyang' });
     await press(/^Book$/);
@@ -70,16 +70,16 @@ export const scenes: Record<string, Scene> = {
   },
 
   async ride(context) {
-    const { page, server, openApp, press, resizeViewport, capture } = context;
+    const { page, server, openApp, press, setViewportHeight, capture } = context;
     await server.control.setGatewayModes({ has_no_driver: true });
     await openApp((await createCompany(server)).traveller);
     await press(/^Car/);
     await chooseFromPicker(context, 'Pickup', 'Shanghai Hongqiao Airport');
     await chooseFromPicker(context, 'Drop-off', 'Lujiazui');
     await press('Request ¥68');
-    await resizeViewport({ height: 1100 });
+    await setViewportHeight(1100);
     await capture('ride-checkout', 'Price details');
-    await resizeViewport({ height: 844 });
+    await setViewportHeight(844);
     await press('Request ride');
     await capture('ride-matching', 'Nothing is charged until a driver accepts.');
     await server.control.setGatewayModes({ final_fare_change_fen: 12_00 });
@@ -94,14 +94,14 @@ export const scenes: Record<string, Scene> = {
   },
 
   async meal(context) {
-    const { server, openApp, press, resizeViewport, capture } = context;
+    const { server, openApp, press, setViewportHeight, capture } = context;
     await openApp((await createCompany(server)).traveller);
     await press(/^Meal/);
     await chooseFromPicker(context, 'Near', 'Lujiazui');
-    await resizeViewport({ height: 3000 });
+    await setViewportHeight(3000);
     await press(/^Book Copper Cloud Hotpot/);
     await press('Continue');
-    await resizeViewport({ height: 1000 });
+    await setViewportHeight(1000);
     await capture('meal-checkout', 'Diner pays at the table');
     await press(/^Book$/);
     await press('View order');
@@ -111,7 +111,7 @@ export const scenes: Record<string, Scene> = {
   },
 
   async itinerary(context) {
-    const { server, openApp, resizeViewport, capture } = context;
+    const { server, openApp, setViewportHeight, capture } = context;
     const { approver, traveller } = await createCompany(server);
     const trip = await createTrip(traveller);
     await decideApproval(approver, trip);
@@ -120,7 +120,7 @@ export const scenes: Record<string, Scene> = {
     const hotelQuery = { ...HOTEL_QUERY, check_out_date: addDays(TRAVEL_DATE, 2) };
     await bookOffer(traveller, await findOffer(traveller, hotelQuery, 900_00));
     await openApp(traveller, `trips/${trip.id}`);
-    await resizeViewport({ height: 1700 });
+    await setViewportHeight(1700);
     await capture('trip-itinerary', 'Staying another night');
   },
 };

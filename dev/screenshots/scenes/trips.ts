@@ -65,8 +65,6 @@ export const scenes: Record<string, Scene> = {
     await capture('trip-unbooked', 'Book the whole trip');
     await press('Book the whole trip');
     await capture('trip-proposal', 'Stayed before');
-    await page.setViewportSize({ width: 320, height: 900 });
-    await capture('trip-proposal-narrow', 'Stayed before');
     await press('Swap: Beijing');
     await capture('trip-proposal-swap', 'Book this later');
   },
