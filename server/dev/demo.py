@@ -76,6 +76,7 @@ async def seed_demo_company(server: DevServer) -> None:
     await fill_inbox(team.travellers[0], today)
     start_date = today + timedelta(days=5)
     await add_upcoming_travel(team.travellers[0], team.approver, start_date=start_date)
+    await add_disrupted_trip(server, team, start_date=today + timedelta(days=1))
     await add_policies(team, today)
     await add_chains(team, today)
 
@@ -131,11 +132,11 @@ async def add_agreements(admin: Member, today: date) -> None:
 
 async def add_upcoming_travel(traveller: Member, approver: Member, *, start_date: date) -> None:
     """An approved trip with a flight, a refunded flight and a room that awaits approval; a pending trip."""
-    trip = await request_trip(traveller, "Contract renewal in Lujiazui", "shanghai", start_date)
+    trip = await request_trip(traveller, "Contract renewal in Lujiazui", ["shanghai"], start_date)
     await api.decide_approval(approver, trip, comment="Good luck.")
     for label, place_id, address in SAVED_PLACES:
         await traveller.send_json("PUT", f"/me/places/{label}", {"place_id": place_id, "address": address})
-    await request_trip(traveller, "Supplier audit", "chengdu", start_date + timedelta(days=12))
+    await request_trip(traveller, "Supplier audit", ["chengdu"], start_date + timedelta(days=12))
 
     route = {
         "origin_city_id": "beijing",
@@ -149,3 +150,22 @@ async def add_upcoming_travel(traveller: Member, approver: Member, *, start_date
     stay = {"check_in_date": str(start_date), "check_out_date": str(start_date + timedelta(days=2))}
     room = await api.find_offer(traveller, price_fen=1300_00, type="hotel", city_id="shanghai", **stay)
     await api.book_offer(traveller, room, policy_reason="The client's workshop is in this hotel.")
+
+
+async def add_disrupted_trip(server: DevServer, team: Team, *, start_date: date) -> None:
+    """A trip to two cities, booked from its proposal, whose first flight the airline cancels."""
+    traveller = team.travellers[0]
+    trip = await request_trip(
+        traveller, "Distributor visits", ["shenzhen", "xiamen"], start_date, budget_fen=6000_00
+    )
+    await api.decide_approval(team.approver, trip)
+    proposal = await traveller.get_json(f"/trips/{trip['id']}/proposal")
+    items = [api.build_order_form(item["options"][0]["offers"][0]) for item in proposal["items"]]
+    first_flight, *_ = (await traveller.send_json("POST", "/bookings", {"items": items}))["orders"]
+    await server.gateway.cancel_as_supplier(first_flight["booking"]["id"])
+    ticket = {
+        "subject": "Cancelled flight",
+        "text": "If I land after midnight, will the hotel keep my room?",
+        "order_id": first_flight["id"],
+    }
+    await traveller.send_json("POST", "/tickets", ticket)

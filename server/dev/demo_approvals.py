@@ -56,8 +56,8 @@ async def add_chains(team: Team, today: date) -> None:
     await approver.send_json("PUT", "/me/delegation", {"delegate_id": admin.id, **leave})
 
     _, engineer, sales_lead = team.travellers
-    await request_trip(engineer, "Factory acceptance test", "wuhan", today + timedelta(days=9))
+    await request_trip(engineer, "Factory acceptance test", ["wuhan"], today + timedelta(days=9))
     fair = await request_trip(
-        sales_lead, "Canton Fair", "guangzhou", today + timedelta(days=42), budget_fen=12000_00
+        sales_lead, "Canton Fair", ["guangzhou"], today + timedelta(days=42), budget_fen=12000_00
     )
     await decide_approval(approver, fair, comment="Our largest order book of the year.")

@@ -55,12 +55,12 @@ async def renew_tokens(server: DevServer, team: Team) -> None:
 
 
 async def request_trip(
-    member: Member, purpose: str, destination_id: str, start_date: date, *, budget_fen: int = 4500_00
+    member: Member, purpose: str, destination_ids: list[str], start_date: date, *, budget_fen: int = 4500_00
 ) -> Any:
     form = {
         "purpose": purpose,
         "origin_city_id": ORIGIN_ID,
-        "destination_city_ids": [destination_id],
+        "destination_city_ids": destination_ids,
         "start_date": str(start_date),
         "end_date": str(start_date + timedelta(days=2)),
         "traveller_ids": [member.id],
@@ -74,7 +74,7 @@ async def request_trip(
 async def add_past_trip(team: Team, member: Member, start_date: date, generator: random.Random) -> Any:
     travel_type = generator.choice(["flight", "flight", "train"])
     city_id = generator.choice(TRAIN_DESTINATION_IDS if travel_type == "train" else FLIGHT_DESTINATION_IDS)
-    trip = await request_trip(member, generator.choice(PURPOSES), city_id, start_date)
+    trip = await request_trip(member, generator.choice(PURPOSES), [city_id], start_date)
     await api.decide_approval(team.approver, trip)
 
     city = get_city(city_id)
