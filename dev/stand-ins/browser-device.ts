@@ -1,6 +1,6 @@
 import type { CameraPermission, Device } from '@/device/device';
 
-import { pickFile, pickFiles, saveFile } from './browser-files';
+import { pickFile, pickFiles, saveFile, saveRemoteFile } from './browser-files';
 import { getCurrentLocation } from './browser-location';
 import { createFileCamera } from './file-camera';
 import { SchematicMap } from './schematic-map';
@@ -36,6 +36,7 @@ export const browserDevice: Device = {
   openSettings: async () => alert("Change the permission in the browser's site settings."),
   shareText: (text) => navigator.clipboard.writeText(text),
   shareFile: saveFile,
+  shareRemoteFile: saveRemoteFile,
   pickDocument: pickFile,
   pickDocuments: () => pickFiles([]),
   pickPhotos: () => pickFiles(['image/*']),

@@ -1,4 +1,4 @@
-import type { DownloadedFile, PickedFile } from '@/device/device';
+import type { DownloadedFile, PickedFile, RemoteFile } from '@/device/device';
 
 export function pickFiles(mimeTypes: string[], multiple = true): Promise<PickedFile[]> {
   const input = Object.assign(document.createElement('input'), {
@@ -20,4 +20,10 @@ export async function pickFile(mimeTypes: string[]): Promise<PickedFile | null> 
 export async function saveFile({ name, mimeType, bytes }: DownloadedFile): Promise<void> {
   const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
+}
+
+export async function saveRemoteFile({ url, headers, ...file }: RemoteFile): Promise<void> {
+  const response = await fetch(url, { headers });
+  if (!response.ok) throw new Error(`Download failed: url=${url} status=${response.status}`);
+  await saveFile({ ...file, bytes: new Uint8Array(await response.arrayBuffer()) });
 }

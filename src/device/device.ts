@@ -63,6 +63,11 @@ export interface DownloadedFile {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
+export interface RemoteFile extends Omit<DownloadedFile, 'bytes'> {
+  url: string;
+  headers: Record<string, string>;
+}
+
 export interface LocationFailure {
   /** `blocked` is a denial that only the phone's settings can reverse. */
   status: 'denied' | 'blocked' | 'unavailable';
@@ -110,6 +115,8 @@ export interface Device {
   openSettings(): Promise<void>;
   shareText(text: string): Promise<void>;
   shareFile(file: DownloadedFile): Promise<void>;
+  /** Downloads to disk and then shares, for a file that may not fit in memory. Rejects unless the status is 2xx. */
+  shareRemoteFile(file: RemoteFile): Promise<void>;
   /** Resolves to null if the user cancels. */
   pickDocument(mimeTypes: string[]): Promise<PickedFile | null>;
   /** Offers files of every type, since phones know no type for OFD. Resolves to none if the user cancels. */

@@ -88,6 +88,25 @@ describe('sharing', () => {
 
     expect(jest.mocked(File).mock.lastCall[1]).toBe(`${'星'.repeat(81)}.csv`);
   });
+
+  const remoteFile = {
+    name: 'a.zip',
+    mimeType: 'application/zip',
+    url: 'https://api.example/a',
+    headers: { Authorization: 'Bearer token' },
+  };
+
+  test('a remote file is downloaded with its headers to the file that is shared', async () => {
+    File.createDownloadTask = jest.fn(() => ({ async downloadAsync() {} }));
+
+    await nativeDevice.shareRemoteFile(remoteFile);
+
+    const uri = 'file:///cache/a.zip';
+    expect(File.createDownloadTask).toHaveBeenCalledWith(remoteFile.url, expect.objectContaining({ uri }), {
+      headers: remoteFile.headers,
+    });
+    expect(Sharing.shareAsync).toHaveBeenLastCalledWith(uri, { mimeType: 'application/zip' });
+  });
 });
 
 test('a secure item is excluded from backups to other phones', async () => {

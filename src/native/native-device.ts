@@ -8,7 +8,7 @@ import type { Device } from '@/device/device';
 import { openMap } from './map-app';
 import { nativeCamera } from './native-camera';
 import { AndroidDatePicker, IosDatePicker } from './native-date-picker';
-import { pickDocument, pickDocuments, shareFile } from './native-files';
+import { pickDocument, pickDocuments, shareFile, shareRemoteFile } from './native-files';
 import { subscribeToLinks } from './native-links';
 import { getCurrentLocation } from './native-location';
 import { NativeMap } from './native-map';
@@ -37,6 +37,7 @@ export const nativeDevice: Device = {
     await Share.share({ message: text });
   },
   shareFile,
+  shareRemoteFile,
   pickDocument,
   pickDocuments,
   pickPhotos,

@@ -2,7 +2,7 @@ import * as DocumentPicker from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 
-import type { DownloadedFile, PickedFile } from '@/device/device';
+import type { DownloadedFile, PickedFile, RemoteFile } from '@/device/device';
 
 /** File systems allow 255 bytes, and a UTF-16 code unit takes up to 3 bytes in UTF-8. */
 const MAX_FILE_NAME_LENGTH = 85;
@@ -37,5 +37,13 @@ export async function shareFile({ name, mimeType, bytes }: DownloadedFile): Prom
   const file = new File(Paths.cache, sanitizeFileName(name));
   file.create({ overwrite: true });
   await file.write(bytes);
+  await Sharing.shareAsync(file.uri, { mimeType });
+}
+
+export async function shareRemoteFile({ name, mimeType, url, headers }: RemoteFile): Promise<void> {
+  const file = new File(Paths.cache, sanitizeFileName(name));
+  if (file.exists) file.delete();
+  // On Android a task waits 60 s for the first byte, and `File.downloadFileAsync` only 10 s.
+  await File.createDownloadTask(url, file, { headers }).downloadAsync();
   await Sharing.shareAsync(file.uri, { mimeType });
 }

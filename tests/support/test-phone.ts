@@ -1,3 +1,4 @@
+import axios from 'axios';
 import { EventEmitter } from 'node:events';
 
 import type { CameraPermission, Device, DownloadedFile, LocationResult, PickedFile } from '@/device/device';
@@ -44,6 +45,10 @@ export function createTestPhone(initialLinkPath?: string) {
     openSettings: async () => void openedUrls.push('app-settings:'),
     shareText: async (text) => void sharedTexts.push(text),
     shareFile: async (file) => void sharedFiles.push(file),
+    async shareRemoteFile({ url, headers, ...file }) {
+      const { data } = await axios.get(url, { headers, responseType: 'arraybuffer' });
+      sharedFiles.push({ ...file, bytes: new Uint8Array(data) });
+    },
     pickDocument: async () => filesToPick.shift() ?? null,
     pickDocuments: async () => filesToPick.splice(0),
     pickPhotos: async () => filesToPick.splice(0),

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 
 import { api } from '@/api/client';
 import type { VoucherExportView, VoucherLayout } from '@/api/schema';
+import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { ConfirmSheet } from '@/components/confirm-sheet';
 import { DetailRow } from '@/components/detail-row';
 import { ShareButton } from '@/components/share-button';
 import { Sheet } from '@/components/sheet';
@@ -23,20 +23,32 @@ interface ExportSheetProps {
 
 export function ExportSheet({ voucherExport, onClose }: ExportSheetProps): ReactNode {
   const { t, formatInstant } = useTranslation();
-  const voiding = useVoidExport(voucherExport.id);
+  const voidExport = useVoidExport(voucherExport.id);
   const [isVoiding, setIsVoiding] = useState(false);
   const path = { export_id: voucherExport.id };
+  // Both steps return a `Sheet`, because iOS cannot present one modal while it dismisses another.
   if (isVoiding) {
+    const confirmVoiding = (): void => voidExport.mutate(undefined, { onSuccess: onClose });
+    const footer = (
+      <>
+        <ErrorBanner error={voidExport.error} onRetry={confirmVoiding} />
+        <Button
+          variant="destructive"
+          title={t('accounting.vouchers.void')}
+          isLoading={voidExport.isPending}
+          onPress={confirmVoiding}
+        />
+      </>
+    );
     return (
-      <ConfirmSheet
-        isDestructive
+      <Sheet
         title={t('accounting.vouchers.voidTitle', { reference: voucherExport.reference })}
-        message={t('accounting.vouchers.voidMessage')}
-        confirmTitle={t('accounting.vouchers.void')}
-        mutation={voiding}
-        onConfirm={() => voiding.mutate(undefined, { onSuccess: onClose })}
+        footer={footer}
+        cancelTitle={t('common.cancel')}
         onClose={onClose}
-      />
+      >
+        <Text className="text-row text-muted">{t('accounting.vouchers.voidMessage')}</Text>
+      </Sheet>
     );
   }
   return (

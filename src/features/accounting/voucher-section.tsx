@@ -18,7 +18,7 @@ export function VoucherSection({ monthEnd }: { monthEnd: MonthEnd }): ReactNode 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const creation = useCreateExport();
+  const createExport = useCreateExport();
   const [openExport, setOpenExport] = useState<VoucherExportView | null>(null);
   const { month, pending_vouchers: pendingVouchers, exports } = monthEnd;
   const formatTitle = ({ source, total_fen }: PendingVouchers | VoucherExportView): string =>
@@ -27,7 +27,7 @@ export function VoucherSection({ monthEnd }: { monthEnd: MonthEnd }): ReactNode 
   function renderPending(pending: PendingVouchers): ReactNode {
     const { source, legal_entity_id } = pending;
     const isRequested =
-      creation.variables?.source === source && creation.variables.legal_entity_id === legal_entity_id;
+      createExport.variables?.source === source && createExport.variables.legal_entity_id === legal_entity_id;
     return (
       <ListRow
         key={`${source} ${legal_entity_id}`}
@@ -38,9 +38,11 @@ export function VoucherSection({ monthEnd }: { monthEnd: MonthEnd }): ReactNode 
             size="small"
             title={t('accounting.vouchers.create')}
             accessibilityLabel={`${t('accounting.vouchers.create')}: ${formatTitle(pending)}, ${pending.entity_name}`}
-            isLoading={creation.isPending && isRequested}
-            isDisabled={!isOnline || creation.isPending}
-            onPress={() => creation.mutate({ source, month, legal_entity_id }, { onSuccess: setOpenExport })}
+            isLoading={createExport.isPending && isRequested}
+            isDisabled={!isOnline || createExport.isPending}
+            onPress={() =>
+              createExport.mutate({ source, month, legal_entity_id }, { onSuccess: setOpenExport })
+            }
           />
         }
       />
@@ -55,7 +57,7 @@ export function VoucherSection({ monthEnd }: { monthEnd: MonthEnd }): ReactNode 
         onPress: () => navigation.navigate('AccountMapping'),
       }}
     >
-      <ErrorBanner error={creation.error} />
+      <ErrorBanner error={createExport.error} />
       <RowGroup>
         {pendingVouchers.map(renderPending)}
         {exports.map((item) => (

@@ -42,6 +42,8 @@ export const accounting = {
     fileCount: 'Files',
     tax: 'Deductible input VAT',
     download: 'Download archive (ZIP)',
+    fileName: '%{company} invoices %{month}.zip',
+    failed: "The archive didn't download. Check your connection and free storage, then try again.",
   },
   mapping: {
     note: "An expense's account is its cost centre's code followed by its category's: 6602 and 01 give 660201. Changes apply to later exports.",

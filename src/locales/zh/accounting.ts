@@ -44,6 +44,8 @@ export const accounting: Translation<typeof en> = {
     fileCount: '文件数',
     tax: '可抵扣进项税额',
     download: '打包下载（ZIP）',
+    fileName: '%{company} %{month} 发票原件.zip',
+    failed: '下载失败。请检查网络和手机剩余空间后重试。',
   },
   mapping: {
     note: '费用科目由成本中心的编码加上费用类型的编码组成，如 6602 加 01 即 660201。修改仅对之后的导出生效。',
