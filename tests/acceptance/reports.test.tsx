@@ -111,7 +111,7 @@ test('a violation opens only the orders that have it', async () => {
   await press('Hotels over the limit: 1 order');
 
   await findControl(new RegExp(`${formatMoney(room.price_fen)}.*${room.reference}`));
-  expect(screen.queryByText(flight.reference)).toBeNull();
+  expect(screen.queryByText(new RegExp(flight.reference))).toBeNull();
 });
 
 test("an approver's report covers only their team", async () => {

@@ -3,14 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { AgreementView } from '@/api/schema';
-import { Button } from '@/components/button';
 import { Card, Divider } from '@/components/card';
-import { CardList } from '@/components/card-list';
-import { Header } from '@/components/header';
 import { Icon, IconSquare } from '@/components/icon';
-import { QueryContent } from '@/components/query-content';
-import { BottomBar, Screen } from '@/components/screen';
-import { EmptyState } from '@/components/states';
+import { RecordListScreen } from '@/components/record-list-screen';
 import { Text } from '@/components/text';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { useTranslation } from '@/locales/use-translation';
@@ -48,35 +43,13 @@ function AgreementCard({ agreement }: { agreement: AgreementView }): ReactNode {
 }
 
 export function AgreementsScreen({ navigation }: ScreenProps<'Agreements'>): ReactNode {
-  const { t } = useTranslation();
-  const query = useAgreements();
   return (
-    <Screen header={<Header title={t('admin.agreements.title')} />}>
-      <QueryContent query={query}>
-        {(agreements) => (
-          <>
-            <CardList
-              items={agreements}
-              onRefresh={query.refetch}
-              empty={
-                <EmptyState
-                  icon="handshake"
-                  title={t('admin.agreements.emptyTitle')}
-                  message={t('admin.agreements.emptyMessage')}
-                />
-              }
-              renderItem={(agreement) => <AgreementCard agreement={agreement} />}
-            />
-            <BottomBar>
-              <Button
-                icon="add"
-                title={t('admin.agreements.add')}
-                onPress={() => navigation.navigate('AgreementEditor')}
-              />
-            </BottomBar>
-          </>
-        )}
-      </QueryContent>
-    </Screen>
+    <RecordListScreen
+      kind="agreements"
+      icon="handshake"
+      query={useAgreements()}
+      renderItem={(agreement) => <AgreementCard agreement={agreement} />}
+      onAdd={() => navigation.navigate('AgreementEditor')}
+    />
   );
 }

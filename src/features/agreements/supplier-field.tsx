@@ -5,9 +5,8 @@ import type { AgreementForm, Supplier, TravelType } from '@/api/schema';
 import { Chip, ChipGroup } from '@/components/chip';
 import { SelectField } from '@/components/form/select-field';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
+import { TRAVEL_TYPES } from '@/features/policy/describe-policy';
 import { useTranslation } from '@/locales/use-translation';
-
-const TRAVEL_TYPES = Object.keys(TRAVEL_ICONS) as TravelType[];
 
 interface SupplierFieldProps {
   control: Control<AgreementForm>;

@@ -17,23 +17,16 @@ import { showToast } from '@/components/toast';
 import { useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
 
-import { useBillingSettings, useUpdateBillingSettings } from './queries';
+import { createSettingsForm, useBillingSettings, useUpdateBillingSettings } from './queries';
 
 const SETTLEMENT_DAYS = Array.from({ length: 28 }, (_, index) => index + 1);
 
 type FormValues = BillingSettingsForm & { mailing_address: MailingAddressForm };
 
-function createFormValues({
-  settlement_day,
-  legal_name,
-  credit_code,
-  mailing_address,
-}: BillingSettings): FormValues {
+function createFormValues(settings: BillingSettings): FormValues {
   return {
-    settlement_day,
-    legal_name,
-    credit_code,
-    mailing_address: mailing_address ?? { recipient: '', phone: '', address: '' },
+    ...createSettingsForm(settings),
+    mailing_address: settings.mailing_address ?? { recipient: '', phone: '', address: '' },
   };
 }
 

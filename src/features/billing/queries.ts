@@ -53,7 +53,7 @@ export function useBillingSettings(): UseQueryResult<BillingSettings> {
   });
 }
 
-function createSettingsForm({
+export function createSettingsForm({
   settlement_day,
   legal_name,
   credit_code,

@@ -14,6 +14,7 @@ import { BottomBar, Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { ShareButton } from '@/components/share-button';
 import { EmptyState } from '@/components/states';
+import { useConfirmation } from '@/components/use-confirmation';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -22,21 +23,6 @@ import { useBatchTickets, useRecordReceipt, useTicketBatch } from './queries';
 import { BatchStatusPill } from './status-pills';
 import { TotalCard } from './total-card';
 import { TrackingSheet } from './tracking-sheet';
-
-function ReceiptSheet({ batchId, onClose }: { batchId: string; onClose(): void }): ReactNode {
-  const { t } = useTranslation();
-  const recordReceipt = useRecordReceipt(batchId);
-  return (
-    <ConfirmSheet
-      title={t('billing.batches.receiptTitle')}
-      message={t('billing.batches.receiptMessage')}
-      confirmTitle={t('billing.batches.confirmReceipt')}
-      mutation={recordReceipt}
-      onConfirm={() => recordReceipt.mutate(undefined, { onSuccess: onClose })}
-      onClose={onClose}
-    />
-  );
-}
 
 function BatchSummary({
   batch,
@@ -74,8 +60,8 @@ export function TicketBatchDetailScreen({ navigation, route }: ScreenProps<'Tick
   const isOnline = useIsOnline();
   const query = useTicketBatch(batchId);
   const ticketsQuery = useBatchTickets(batchId);
-  const [sheet, setSheet] = useState<'tracking' | 'receipt' | null>(null);
-  const closeSheet = (): void => setSheet(null);
+  const [isEditingTracking, setIsEditingTracking] = useState(false);
+  const receiptConfirmation = useConfirmation(useRecordReceipt(batchId), undefined);
   return (
     <Screen
       header={
@@ -91,7 +77,7 @@ export function TicketBatchDetailScreen({ navigation, route }: ScreenProps<'Tick
             <View className="flex-1">
               <PagedList
                 query={ticketsQuery}
-                header={<BatchSummary batch={batch} onEditTracking={() => setSheet('tracking')} />}
+                header={<BatchSummary batch={batch} onEditTracking={() => setIsEditingTracking(true)} />}
                 empty={<EmptyState icon="train" title={t('billing.batches.emptyManifest')} />}
                 renderItem={(ticket) => (
                   <AmountCard
@@ -114,12 +100,19 @@ export function TicketBatchDetailScreen({ navigation, route }: ScreenProps<'Tick
                   variant={batch.status === 'mailed' ? 'primary' : 'outline'}
                   title={t('billing.batches.confirmReceipt')}
                   isDisabled={!isOnline}
-                  onPress={() => setSheet('receipt')}
+                  onPress={receiptConfirmation.openSheet}
                 />
               </BottomBar>
             )}
-            {sheet === 'tracking' && <TrackingSheet batch={batch} onClose={closeSheet} />}
-            {sheet === 'receipt' && <ReceiptSheet batchId={batchId} onClose={closeSheet} />}
+            {isEditingTracking && <TrackingSheet batch={batch} onClose={() => setIsEditingTracking(false)} />}
+            {receiptConfirmation.sheetProps && (
+              <ConfirmSheet
+                title={t('billing.batches.receiptTitle')}
+                message={t('billing.batches.receiptMessage')}
+                confirmTitle={t('billing.batches.confirmReceipt')}
+                {...receiptConfirmation.sheetProps}
+              />
+            )}
           </>
         )}
       </QueryContent>

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { CompanySettings } from '@/api/schema';
@@ -10,31 +10,16 @@ import { Card } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
+import { useConfirmation } from '@/components/use-confirmation';
 import { useDevice } from '@/device/device';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useRotateInviteCode } from './queries';
 
-function RotationSheet({ code, onClose }: { code: string; onClose(): void }): ReactNode {
-  const { t } = useTranslation();
-  const rotateCode = useRotateInviteCode();
-  return (
-    <ConfirmSheet
-      isDestructive
-      title={t('admin.invite.rotateTitle')}
-      message={t('admin.invite.rotateMessage', { code })}
-      confirmTitle={t('admin.invite.rotateConfirm')}
-      mutation={rotateCode}
-      onConfirm={() => rotateCode.mutate(undefined, { onSuccess: onClose })}
-      onClose={onClose}
-    />
-  );
-}
-
 export function InviteCodeCard({ settings }: { settings: CompanySettings }): ReactNode {
   const { t } = useTranslation();
   const device = useDevice();
-  const [isRotating, setIsRotating] = useState(false);
+  const { openSheet, sheetProps } = useConfirmation(useRotateInviteCode(), undefined);
   const code = settings.invite_code;
   const copyCode = useMutation({
     mutationFn: () => setStringAsync(code),
@@ -79,9 +64,17 @@ export function InviteCodeCard({ settings }: { settings: CompanySettings }): Rea
         className="-mb-2 -mt-1"
         icon="autorenew"
         title={t('admin.invite.rotate')}
-        onPress={() => setIsRotating(true)}
+        onPress={openSheet}
       />
-      {isRotating && <RotationSheet code={code} onClose={() => setIsRotating(false)} />}
+      {sheetProps && (
+        <ConfirmSheet
+          isDestructive
+          title={t('admin.invite.rotateTitle')}
+          message={t('admin.invite.rotateMessage', { code })}
+          confirmTitle={t('admin.invite.rotateConfirm')}
+          {...sheetProps}
+        />
+      )}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { findRecord } from '@/api/api-error';
 import { api } from '@/api/client';
 import { mergeChanges } from '@/api/merge-changes';
 import type { CostCentreForm, CostCentreUsageView, CostCentreView } from '@/api/schema';
@@ -25,7 +26,7 @@ export function useSaveCostCentre(
   return useMutation({
     async mutationFn(body) {
       if (!initial) return api.post('/admin/cost-centres', { body });
-      const current = (await api.get('/admin/cost-centres')).find(({ id }) => id === initial.id) ?? initial;
+      const current = findRecord(await api.get('/admin/cost-centres'), initial.id);
       return api.put('/admin/cost-centres/{cost_centre_id}', {
         path: { cost_centre_id: initial.id },
         body: mergeChanges(createCostCentreForm(initial), body, createCostCentreForm(current)),

@@ -7,10 +7,11 @@ import { ErrorBanner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { SelectField } from '@/components/form/select-field';
 import { CostCentreField } from '@/features/cost-centres/cost-centre-field';
+import { useGrades } from '@/features/policy/queries';
 import { useTranslation } from '@/locales/use-translation';
 
 import { DepartmentField } from './organisation/department-field';
-import { useGrades, useLegalEntities } from './organisation/queries';
+import { useLegalEntities } from './organisation/queries';
 import type { EmployeeValues } from './queries';
 
 interface RecordFieldProps {

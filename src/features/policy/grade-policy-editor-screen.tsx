@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/list-row';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { showToast } from '@/components/toast';
+import { useConfirmation } from '@/components/use-confirmation';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -36,30 +37,21 @@ function PolicyScope({ policy }: { policy: PolicyView }): ReactNode {
 function DeleteButton({ policy }: { policy: PolicyView }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const mutation = useDeletePolicy(policy.id);
-
-  function leaveEditor(): void {
+  const { openSheet, sheetProps } = useConfirmation(useDeletePolicy(policy.id), undefined, () => {
     showToast(t('policies.deleted'));
     navigation.dispatch(StackActions.popTo('PolicyEditor'));
-  }
+  });
 
   return (
     <>
-      <Button
-        variant="destructiveOutline"
-        title={t('policies.deletion.action')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
+      <Button variant="destructiveOutline" title={t('policies.deletion.action')} onPress={openSheet} />
+      {sheetProps && (
         <ConfirmSheet
           isDestructive
           title={t('policies.deletion.title', { name: policy.name })}
           message={t('policies.deletion.message')}
           confirmTitle={t('policies.deletion.confirm')}
-          mutation={mutation}
-          onConfirm={() => mutation.mutate(undefined, { onSuccess: leaveEditor })}
-          onClose={() => setIsConfirming(false)}
+          {...sheetProps}
         />
       )}
     </>

@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from 'react';
 
-import type { ReportDefinition, TravelType } from '@/api/schema';
+import type { ReportDefinition } from '@/api/schema';
 import { ErrorBanner } from '@/components/banner';
 import { Chip, ChipGroup } from '@/components/chip';
 import { FilterGroup, FilterSheet } from '@/features/offers/filter-sheet';
+import { TRAVEL_TYPES } from '@/features/policy/describe-policy';
 import { useTranslation } from '@/locales/use-translation';
 
 import { EMPTY_FILTERS } from './definition';
 import { useFilterOptions } from './queries';
 
-const TRAVEL_TYPES: TravelType[] = ['flight', 'hotel', 'train', 'car', 'meal'];
 const POLICY_OPTIONS = [
   { value: null, label: 'common.all' },
   { value: true, label: 'travel.inPolicy' },

@@ -4,12 +4,12 @@ import { api } from '@/api/client';
 import { AmountCard } from '@/components/amount-card';
 import { PagedList } from '@/components/card-list';
 import { Header } from '@/components/header';
-import { Pill } from '@/components/pill';
 import { BottomBar, Screen } from '@/components/screen';
 import { ShareButton } from '@/components/share-button';
 import { EmptyState } from '@/components/states';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { OrderStatusPill } from '@/features/orders/order-status';
+import { PolicyTag } from '@/features/policy/policy-tags';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
@@ -50,9 +50,7 @@ export function ReportOrdersScreen({ navigation, route }: ScreenProps<'ReportOrd
               order.status === 'refunded' || order.status === 'cancelled' ? (
                 <OrderStatusPill order={order} />
               ) : (
-                !order.verdict.in_policy && (
-                  <Pill tone="warning" icon="warning" label={t('travel.outOfPolicy')} />
-                )
+                !order.verdict.in_policy && <PolicyTag verdict={order.verdict} />
               )
             }
             onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { DepartmentView } from '@/api/schema';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
+import { RecordListScreen } from '@/components/record-list-screen';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useTranslation } from '@/locales/use-translation';
@@ -11,7 +12,6 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { getParentPath, isInSubtree } from './department-paths';
 import { useDepartments } from './queries';
-import { RecordListScreen } from './record-list-screen';
 
 const INDENT_WIDTH = 20;
 const MAX_INDENT_COUNT = 4;

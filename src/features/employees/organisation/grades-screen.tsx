@@ -4,10 +4,11 @@ import { useForm } from 'react-hook-form';
 import type { GradeView } from '@/api/schema';
 import { FormTextField } from '@/components/form/form-text-field';
 import { ListRow, RowGroup } from '@/components/list-row';
+import { RecordListScreen } from '@/components/record-list-screen';
+import { useGrades } from '@/features/policy/queries';
 import { useTranslation } from '@/locales/use-translation';
 
-import { useDeleteGrade, useGrades, useSaveGrade } from './queries';
-import { RecordListScreen } from './record-list-screen';
+import { useDeleteGrade, useSaveGrade } from './queries';
 import { RecordSheet } from './record-sheet';
 
 function GradeSheet({ grade, onClose }: { grade?: GradeView; onClose(): void }): ReactNode {

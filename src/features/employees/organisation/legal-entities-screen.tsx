@@ -4,10 +4,10 @@ import { useForm } from 'react-hook-form';
 import type { LegalEntityView } from '@/api/schema';
 import { FormTextField } from '@/components/form/form-text-field';
 import { ListRow, RowGroup } from '@/components/list-row';
+import { RecordListScreen } from '@/components/record-list-screen';
 import { useTranslation } from '@/locales/use-translation';
 
 import { createLegalEntityForm, useDeleteLegalEntity, useLegalEntities, useSaveLegalEntity } from './queries';
-import { RecordListScreen } from './record-list-screen';
 import { RecordSheet } from './record-sheet';
 
 function LegalEntitySheet({ entity, onClose }: { entity?: LegalEntityView; onClose(): void }): ReactNode {

@@ -1,13 +1,13 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { findRecord } from '@/api/api-error';
 import { api } from '@/api/client';
 import { mergeChanges } from '@/api/merge-changes';
 import type {
   DepartmentForm,
   DepartmentView,
   GradeForm,
-  GradeUsage,
   GradeView,
   LegalEntityForm,
   LegalEntityUsage,
@@ -36,7 +36,7 @@ export function useSaveDepartment(
   return useMutation({
     async mutationFn(body) {
       if (!initial) return api.post('/admin/departments', { body });
-      const current = (await api.get('/admin/departments')).find(({ id }) => id === initial.id) ?? initial;
+      const current = findRecord(await api.get('/admin/departments'), initial.id);
       return api.put('/admin/departments/{department_id}', {
         path: { department_id: initial.id },
         body: mergeChanges(createDepartmentForm(initial), body, createDepartmentForm(current)),
@@ -51,10 +51,6 @@ export function useDeleteDepartment(): UseMutationResult<void, Error, string> {
     mutationFn: (id) => api.delete('/admin/departments/{department_id}', { path: { department_id: id } }),
     meta: META,
   });
-}
-
-export function useGrades(): UseQueryResult<GradeUsage[]> {
-  return useQuery({ queryKey: ['admin', 'grades'], queryFn: () => api.get('/admin/grades') });
 }
 
 /** Creates a grade if `gradeId` is undefined. */
@@ -91,7 +87,7 @@ export function useSaveLegalEntity(
   return useMutation({
     async mutationFn(body) {
       if (!initial) return api.post('/admin/legal-entities', { body });
-      const current = (await api.get('/admin/legal-entities')).find(({ id }) => id === initial.id) ?? initial;
+      const current = findRecord(await api.get('/admin/legal-entities'), initial.id);
       return api.put('/admin/legal-entities/{legal_entity_id}', {
         path: { legal_entity_id: initial.id },
         body: mergeChanges(createLegalEntityForm(initial), body, createLegalEntityForm(current)),

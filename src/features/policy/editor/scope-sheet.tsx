@@ -28,8 +28,8 @@ export function ScopeSheet({ policy, onSaved, onClose }: ScopeSheetProps): React
   const [form, setForm] = useState(initialForm);
   const gradesQuery = useGrades();
   const otherPolicies = usePolicies().data?.filter(({ id }) => id !== policy?.id);
-  const mutation = useSavePolicy(policy);
-  const fieldErrors = getFieldErrors(mutation.error);
+  const savePolicy = useSavePolicy(policy);
+  const fieldErrors = getFieldErrors(savePolicy.error);
 
   function toggleGrade(gradeId: string): void {
     const others = form.grade_ids.filter((id) => id !== gradeId);
@@ -41,8 +41,8 @@ export function ScopeSheet({ policy, onSaved, onClose }: ScopeSheetProps): React
       title={t(policy ? 'policies.scope.title' : 'policies.add')}
       confirmTitle={t(policy ? 'common.save' : 'policies.scope.create')}
       hasChanges={form !== initialForm}
-      mutation={{ isPending: mutation.isPending, error: getFormError(mutation.error) }}
-      onConfirm={() => mutation.mutate(form, { onSuccess: onSaved })}
+      mutation={{ isPending: savePolicy.isPending, error: getFormError(savePolicy.error) }}
+      onConfirm={() => savePolicy.mutate(form, { onSuccess: onSaved })}
       onClose={onClose}
     >
       <TextField

@@ -1,18 +1,19 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
-import { Button } from '@/components/button';
-import { CardList } from '@/components/card-list';
-import { Header } from '@/components/header';
-import type { IconName } from '@/components/icon';
-import { QueryContent } from '@/components/query-content';
-import { BottomBar, Screen } from '@/components/screen';
-import { EmptyState } from '@/components/states';
 import { useTranslation } from '@/locales/use-translation';
+
+import { Button } from './button';
+import { CardList } from './card-list';
+import { Header } from './header';
+import type { IconName } from './icon';
+import { QueryContent } from './query-content';
+import { BottomBar, Screen } from './screen';
+import { EmptyState } from './states';
 
 interface RecordListScreenProps<Item> {
   /** Names the group of `admin` strings. */
-  kind: 'departments' | 'grades' | 'legalEntities';
+  kind: 'agreements' | 'costCentres' | 'departments' | 'grades' | 'legalEntities';
   icon: IconName;
   query: UseQueryResult<Item[]>;
   isListed?(item: Item): boolean;
@@ -20,6 +21,7 @@ interface RecordListScreenProps<Item> {
   onAdd(): void;
 }
 
+/** A list of the company's records, above a button that adds one. */
 export function RecordListScreen<Item extends { id: string }>({
   kind,
   icon,
