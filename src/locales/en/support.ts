@@ -122,7 +122,7 @@ export const support = {
       approval: {
         question: 'Who approves my request, and when?',
         answer:
-          'Your approver, or the travel admins if you have none. Admins are reminded after 4 hours and can decide any request but their own. A booking request expires when the travel starts, and you can withdraw it before then.',
+          'My travel policy in Profile lists who decides, in order. Admins are reminded when a step has waited 4 hours, and can decide it instead. A booking request expires when the travel starts, and you can withdraw it before then.',
       },
       processing: {
         question: 'Why is my order still processing?',
@@ -147,7 +147,7 @@ export const support = {
       claim: {
         question: 'How do I claim expenses I paid myself?',
         answer:
-          'Start a claim under Expenses and add each item with its receipt. Once it is approved, an admin records the reimbursement. Bookings that your company paid for can go in a claim, but are not paid out to you.',
+          'Start a claim under Expenses and add each item with its receipt. Once it is approved, finance pays it to the bank account in your Profile. Bookings that your company paid for can go in a claim, but are not paid out to you.',
       },
       points: {
         question: 'How do I earn and spend points?',
