@@ -8,7 +8,7 @@ import { basename, join } from 'node:path';
 import { launchChromium } from '../browser';
 import { startDevServer } from '../dev-server';
 import { connectToMetro } from '../metro';
-import { CONTENT_PANELS, REGULAR_PHONE, STATE_PANELS } from './contact-sheet';
+import { REGULAR_PHONE } from './contact-sheet';
 import { ROUTE_STEPS } from './route-steps';
 import type { Scene, SceneContext } from './scene';
 import { createSceneContext, OUTPUT_DIRECTORY } from './scene-context';
@@ -73,6 +73,8 @@ async function main(): Promise<void> {
     browserContext.setDefaultTimeout(25_000);
     // Without Metro's sockets, an edit does not reload a page in the middle of a scene.
     await browserContext.routeWebSocket(/./, () => undefined);
+    // React's development build profiles every render where these exist.
+    await browserContext.addInitScript('delete console.createTask; delete console.timeStamp');
     // The window closes with its last page.
     await browserContext.newPage();
     for (const [name, scene] of scenes) {
@@ -84,8 +86,7 @@ async function main(): Promise<void> {
         // A route's loading, error and offline pictures do not show its content.
         if (!isStateScene) uncapturedRoutes.delete(routeName);
       };
-      const panels = isStateScene ? STATE_PANELS : CONTENT_PANELS;
-      const context = createSceneContext({ page, server, metroUrl: metro.url, panels, onCapture });
+      const context = createSceneContext({ page, server, metroUrl: metro.url, onCapture });
       reportResult(name, [...(await runScene(name, scene, context)), ...pictureFaults]);
       await resetEnvironment(context);
     }

@@ -6,7 +6,7 @@ export const REGULAR_PHONE = { width: 390, fontScale: 1 };
 const SMALL_PHONE = { width: 320, fontScale: 1.3 };
 const COLUMN_GAP = 12;
 
-export interface Panel {
+interface Panel {
   colorScheme: 'light' | 'dark';
   language: 'en' | 'zh';
   phone: typeof REGULAR_PHONE;
@@ -16,20 +16,12 @@ export interface Panel {
 /** What scenes run in. */
 const DEFAULT_PANEL: Panel = { colorScheme: 'light', language: 'en', phone: REGULAR_PHONE, column: 0 };
 
-/** In the order that changes the fewest settings, since each change renders the app again. */
-export const CONTENT_PANELS: Panel[] = [
+/** Colours do not depend on the language, so the two change together, which halves the renders. */
+const PANELS: Panel[] = [
   DEFAULT_PANEL,
-  { colorScheme: 'dark', language: 'en', phone: REGULAR_PHONE, column: 1 },
-  { colorScheme: 'light', language: 'zh', phone: REGULAR_PHONE, column: 2 },
-  { colorScheme: 'dark', language: 'zh', phone: REGULAR_PHONE, column: 3 },
-  { colorScheme: 'dark', language: 'zh', phone: SMALL_PHONE, column: 5 },
-  { colorScheme: 'light', language: 'en', phone: SMALL_PHONE, column: 4 },
-];
-
-export const STATE_PANELS: Panel[] = [
-  DEFAULT_PANEL,
-  { colorScheme: 'dark', language: 'zh', phone: SMALL_PHONE, column: 2 },
-  { colorScheme: 'light', language: 'en', phone: SMALL_PHONE, column: 1 },
+  { colorScheme: 'dark', language: 'zh', phone: REGULAR_PHONE, column: 1 },
+  { colorScheme: 'dark', language: 'zh', phone: SMALL_PHONE, column: 3 },
+  { colorScheme: 'light', language: 'en', phone: SMALL_PHONE, column: 2 },
 ];
 
 async function applyPanel(page: Page, { colorScheme, language, phone }: Panel): Promise<void> {
@@ -92,16 +84,15 @@ async function joinImages(page: Page, images: Buffer[]): Promise<Buffer> {
   return Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
 }
 
-/** Saves one picture of `page` with `panels` side by side. Returns the faults that it shows. */
+/** Saves one picture of `page` with all `PANELS` side by side. Returns the faults that it shows. */
 export async function saveContactSheet(
   page: Page,
   path: string,
-  panels: Panel[],
   waitUntilSettled: () => Promise<void>,
 ): Promise<string[]> {
   const images: Buffer[] = [];
   const faults: string[] = [];
-  for (const panel of panels) {
+  for (const panel of PANELS) {
     await applyPanel(page, panel);
     await waitUntilSettled();
     await page.evaluate('scaleText()');

@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 
 import type { DevServer } from '../dev-server';
 import { observeApiTraffic } from './api-traffic';
-import { type Panel, REGULAR_PHONE, saveContactSheet } from './contact-sheet';
+import { REGULAR_PHONE, saveContactSheet } from './contact-sheet';
 import type { SceneContext } from './scene';
 import { waitUntilSettled } from './settle';
 
@@ -15,12 +15,11 @@ interface SceneEnvironment {
   page: Page;
   server: DevServer;
   metroUrl: string;
-  panels: Panel[];
   onCapture(routeName: string, faults: string[]): void;
 }
 
 export function createSceneContext(environment: SceneEnvironment): SceneContext {
-  const { page, server, metroUrl, panels, onCapture } = environment;
+  const { page, server, metroUrl, onCapture } = environment;
   const parameters = new URLSearchParams({ api: server.apiUrl, control: server.controlUrl, hideLogins: '' });
   const traffic = observeApiTraffic(page, server.apiUrl);
   const context: SceneContext = {
@@ -45,7 +44,7 @@ export function createSceneContext(environment: SceneEnvironment): SceneContext 
     async capture(name, expectedText) {
       await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
       const path = join(OUTPUT_DIRECTORY, `${name}.png`);
-      const faults = await saveContactSheet(page, path, panels, context.waitUntilSettled);
+      const faults = await saveContactSheet(page, path, context.waitUntilSettled);
       // React Navigation keeps the focused route's name in the document's title.
       onCapture(
         await page.title(),
