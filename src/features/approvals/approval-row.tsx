@@ -16,7 +16,7 @@ import { useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
 import type { Tone } from '@/theme/tones';
 
-import { describeKind } from './describe-kind';
+import { describeKind, KIND_ICONS } from './describe-kind';
 
 const STATUS_TONES: Record<ApprovalStatus, Tone> = {
   pending: 'warning',
@@ -32,7 +32,7 @@ export function ApprovalRow({ approval }: { approval: InboxItem }): ReactNode {
   const userId = useProfile().id;
   const navigation = useNavigation();
   const { status, kind, travel_type: travelType, violations, assignees } = approval;
-  const kindIcon = kind === 'claim' ? 'receipt-long' : 'luggage';
+
   const isWithOthers = assignees.length > 0 && !assignees.some(({ id }) => id === userId);
   const pills = [
     status !== 'pending' && (
@@ -58,7 +58,7 @@ export function ApprovalRow({ approval }: { approval: InboxItem }): ReactNode {
       onPress={() => navigation.navigate('ApprovalDetail', { approvalId: approval.id })}
       className="flex-row"
     >
-      <IconSquare name={travelType ? TRAVEL_ICONS[travelType] : kindIcon} size="card" />
+      <IconSquare name={travelType ? TRAVEL_ICONS[travelType] : KIND_ICONS[kind]} size="card" />
       <View className="flex-1 gap-0.5">
         <AmountHeading title={approval.requester.name} amountFen={approval.amount_fen} />
         <Text numberOfLines={2}>{localize(approval.title)}</Text>

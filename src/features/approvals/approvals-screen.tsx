@@ -27,19 +27,19 @@ function BatchBar({ approvals }: { approvals: InboxItem[] }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [batch, setBatch] = useState<InboxItem[] | null>(null);
-  const routine = approvals.filter((approval) => approval.is_routine).slice(0, MAX_BATCH_SIZE);
+  const routineApprovals = approvals.filter((approval) => approval.is_routine).slice(0, MAX_BATCH_SIZE);
   return (
     <>
-      {routine.length > 1 && (
+      {routineApprovals.length > 1 && (
         <BottomBar>
           <Text className="text-center text-muted">
-            {t('approvals.batch.summary', { count: routine.length })}
+            {t('approvals.batch.summary', { count: routineApprovals.length })}
           </Text>
           <Button
             icon="done-all"
             title={t('approvals.batch.title')}
             isDisabled={!isOnline}
-            onPress={() => setBatch(routine)}
+            onPress={() => setBatch(routineApprovals)}
           />
         </BottomBar>
       )}
@@ -53,7 +53,7 @@ export function ApprovalsScreen({ navigation }: ScreenProps<'Approvals'>): React
   const canDelegate = usePermissionCheck()('decide_requests');
   const [filter, setFilter] = useState<InboxFilter>('pending');
   const query = useApprovals(filter);
-  const delegations = useDelegations({ enabled: canDelegate }).data;
+  const delegations = useDelegations(canDelegate).data;
   const hasDelegations = delegations && (delegations.own || delegations.received.length > 0);
   const delegationButton = canDelegate && (
     <HeaderButton

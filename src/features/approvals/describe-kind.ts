@@ -1,5 +1,13 @@
-import type { ApprovalDetail } from '@/api/schema';
+import type { ApprovalDetail, ApprovalKind } from '@/api/schema';
+import type { IconName } from '@/components/icon';
 import type { TranslationKey, Translator } from '@/locales/use-translation';
+
+export const KIND_ICONS: Record<ApprovalKind, IconName> = {
+  trip: 'luggage',
+  order: 'confirmation-number',
+  change: 'swap-horiz',
+  claim: 'receipt-long',
+};
 
 type DescribedApproval = Pick<ApprovalDetail, 'kind' | 'violations'> &
   Partial<Pick<ApprovalDetail, 'trip_change'>>;

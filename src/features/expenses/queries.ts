@@ -32,6 +32,8 @@ import { useCreateOnce } from '@/components/form/use-create-once';
 const MAX_PAGE_SIZE = 100;
 const OPTIONS_STALE_TIME_MS = 60_000;
 
+export const EXPENSES_META = { invalidates: RESOURCES_BY_TOPIC.expenses };
+
 /** A null `status` lists all claims. */
 export function useClaims(status: ClaimStatus | null): PagedQuery<ClaimView> {
   return usePagedQuery(['expenses', 'list', status], (cursor) =>
@@ -103,7 +105,7 @@ function useClaimMutation<Variables>(
   return useMutation({
     mutationFn,
     onSuccess: (claim) => queryClient.setQueryData(['expenses', 'detail', claim.id], claim),
-    meta: { invalidates: RESOURCES_BY_TOPIC.expenses },
+    meta: EXPENSES_META,
   });
 }
 
@@ -130,7 +132,7 @@ export function useWithdrawClaim(claimId: string): UseMutationResult<ClaimDetail
 export function useDeleteClaim(claimId: string): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: () => api.delete('/expenses/{claim_id}', { path: { claim_id: claimId } }),
-    meta: { invalidates: RESOURCES_BY_TOPIC.expenses },
+    meta: EXPENSES_META,
   });
 }
 

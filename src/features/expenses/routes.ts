@@ -15,7 +15,10 @@ declare module '@/navigation/routes' {
 }
 
 export const EXPENSES_ROUTES = {
-  ClaimDetail: { path: 'expenses/:claimId', load: () => require('./claim-detail-screen').ClaimDetailScreen },
+  ClaimDetail: {
+    path: 'expenses/:claimId',
+    load: () => require('./detail/claim-detail-screen').ClaimDetailScreen,
+  },
   ReceiptInbox: { path: 'receipts', load: () => require('./inbox/receipt-inbox-screen').ReceiptInboxScreen },
   ExpenseCategories: {
     permission: 'manage_finance',
@@ -25,7 +28,7 @@ export const EXPENSES_ROUTES = {
     permission: 'manage_finance',
     load: () => require('./settings/exchange-rates-screen').ExchangeRatesScreen,
   },
-  ClaimForm: { load: () => require('./claim-form-screen').ClaimFormScreen },
+  ClaimForm: { load: () => require('./form/claim-form-screen').ClaimFormScreen },
   BankAccount: {
     path: 'bank-account',
     load: () => require('./bank-account/bank-account-screen').BankAccountScreen,
@@ -38,6 +41,6 @@ export const EXPENSES_ROUTES = {
   Payouts: {
     permission: 'manage_finance',
     path: 'admin/payouts',
-    load: () => require('./payouts-screen').PayoutsScreen,
+    load: () => require('./payouts/payouts-screen').PayoutsScreen,
   },
 } satisfies Partial<Routes>;

@@ -6,7 +6,7 @@ import { Timeline } from '@/components/timeline';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 import type { Tone } from '@/theme/tones';
 
-const EVENT_TONES: Record<HistoryEntryKind, Tone> = {
+const ENTRY_TONES: Record<HistoryEntryKind, Tone> = {
   submitted: 'primary',
   approved: 'success',
   rejected: 'error',
@@ -29,19 +29,19 @@ const EVENT_TONES: Record<HistoryEntryKind, Tone> = {
   chargeback_settled: 'muted',
 };
 
-function getEventTitle(kind: HistoryEntryKind, type: TravelType): TranslationKey {
+function getEntryTitleKey(kind: HistoryEntryKind, type: TravelType): TranslationKey {
   const hasRideTitle = kind === 'waitlisted' || kind === 'waitlist_cancelled' || kind === 'booked';
   return type === 'car' && hasRideTitle ? `orders.ride.events.${kind}` : `orders.events.${kind}`;
 }
 
 export function HistoryCard({ history, type }: { history: HistoryEntryView[]; type: TravelType }): ReactNode {
   const { t, formatInstant } = useTranslation();
-  const steps = history.map((event) => ({
-    id: event.id,
-    title: t(getEventTitle(event.kind, type)),
-    caption: [formatInstant(event.created_at), event.actor_name].filter(Boolean).join(' · '),
-    note: event.comment,
-    tone: EVENT_TONES[event.kind],
+  const steps = history.map((entry) => ({
+    id: entry.id,
+    title: t(getEntryTitleKey(entry.kind, type)),
+    caption: [formatInstant(entry.created_at), entry.actor_name].filter(Boolean).join(' · '),
+    note: entry.comment,
+    tone: ENTRY_TONES[entry.kind],
   }));
   return (
     <Card title={t('orders.detail.history')}>

@@ -19,7 +19,7 @@ import { useColors } from '@/theme/use-colors';
 
 function RefundTerms({ quote, feeLabel }: { quote: RefundQuoteView; feeLabel: string }): ReactNode {
   const { t, formatNumber, localize } = useTranslation();
-  const describePoints = (
+  const renderPointsBanner = (
     key: 'pointsReturned' | 'pointsReversed' | 'pointsChargedBack',
     count: number,
   ): ReactNode =>
@@ -55,9 +55,9 @@ function RefundTerms({ quote, feeLabel }: { quote: RefundQuoteView; feeLabel: st
       {quote.roommate_name && (
         <Banner tone="warning" message={t('checkout.sharedRoom.refund', { name: quote.roommate_name })} />
       )}
-      {describePoints('pointsReturned', quote.points_returned)}
-      {describePoints('pointsReversed', quote.points_reversed)}
-      {describePoints('pointsChargedBack', quote.points_charged_back)}
+      {renderPointsBanner('pointsReturned', quote.points_returned)}
+      {renderPointsBanner('pointsReversed', quote.points_reversed)}
+      {renderPointsBanner('pointsChargedBack', quote.points_charged_back)}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { OwnDocument } from '@/api/schema';
@@ -10,33 +10,15 @@ import { ConfirmSheet } from '@/components/confirm-sheet';
 import { DetailRow } from '@/components/detail-row';
 import { IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
+import { useConfirmation } from '@/components/use-confirmation';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useDeleteDocument } from './queries';
 
-function DeleteDocumentSheet({ document, onClose }: { document: OwnDocument; onClose(): void }): ReactNode {
-  const { t } = useTranslation();
-  const deleteDocument = useDeleteDocument();
-  return (
-    <ConfirmSheet
-      isDestructive
-      title={t('profile.details.deleteTitle')}
-      message={t('profile.details.deleteMessage', {
-        document: t(`travel.documentTypes.${document.type}`),
-        number: document.masked_number,
-      })}
-      confirmTitle={t('common.delete')}
-      mutation={deleteDocument}
-      onConfirm={() => deleteDocument.mutate(document.type, { onSuccess: onClose })}
-      onClose={onClose}
-    />
-  );
-}
-
 export function DocumentCard({ document }: { document: OwnDocument }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isDeleting, setIsDeleting] = useState(false);
+  const { openSheet, sheetProps } = useConfirmation(useDeleteDocument(), document.type);
   const typeName = t(`travel.documentTypes.${document.type}`);
   return (
     <Card>
@@ -62,10 +44,18 @@ export function DocumentCard({ document }: { document: OwnDocument }): ReactNode
           className="flex-1"
           title={t('common.delete')}
           accessibilityLabel={t('profile.details.deleteNamed', { document: typeName })}
-          onPress={() => setIsDeleting(true)}
+          onPress={openSheet}
         />
       </View>
-      {isDeleting && <DeleteDocumentSheet document={document} onClose={() => setIsDeleting(false)} />}
+      {sheetProps && (
+        <ConfirmSheet
+          {...sheetProps}
+          isDestructive
+          title={t('profile.details.deleteTitle')}
+          message={t('profile.details.deleteMessage', { document: typeName, number: document.masked_number })}
+          confirmTitle={t('common.delete')}
+        />
+      )}
     </Card>
   );
 }

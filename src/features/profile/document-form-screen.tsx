@@ -3,15 +3,13 @@ import { type ReactNode, useEffect } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import type { DocumentForm, DocumentType, MaskedTravellerDetails } from '@/api/schema';
-import { ErrorBanner } from '@/components/banner';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { DiscardGuard } from '@/components/form/discard-guard';
-import { getFormError, showFieldErrors } from '@/components/form/field-errors';
+import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
+import { SaveBar } from '@/components/form/save-bar';
 import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
-import { BottomBar, Screen } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { DocumentFields } from '@/features/travellers/document-fields';
 import { useTranslation } from '@/locales/use-translation';
@@ -72,11 +70,11 @@ function DocumentEditor({ details, initialType }: DocumentEditorProps): ReactNod
         </Card>
         <PrivacyNotice />
       </ScrollContent>
-      <BottomBar>
-        <ErrorBanner error={getFormError(updateDetails.error)} onRetry={submitForm} />
-        <Button title={t('common.save')} isLoading={updateDetails.isPending} onPress={submitForm} />
-      </BottomBar>
-      <DiscardGuard hasChanges={formState.isDirty && !updateDetails.isSuccess} />
+      <SaveBar
+        mutation={updateDetails}
+        hasChanges={formState.isDirty && !updateDetails.isSuccess}
+        onSave={submitForm}
+      />
     </FormProvider>
   );
 }

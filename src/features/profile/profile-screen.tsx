@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
@@ -8,6 +8,7 @@ import { CountBadge } from '@/components/pill';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Text } from '@/components/text';
+import { useConfirmation } from '@/components/use-confirmation';
 import { useAccount, useSignOut } from '@/features/auth/queries';
 import { useHome } from '@/features/home/queries';
 import { useWallet } from '@/features/points/queries';
@@ -22,25 +23,17 @@ import { SupportRows } from './support-rows';
 
 function SignOutButton(): ReactNode {
   const { t } = useTranslation();
-  const signOut = useSignOut();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { openSheet, sheetProps } = useConfirmation(useSignOut(), undefined);
   return (
     <>
-      <Button
-        variant="destructiveOutline"
-        icon="logout"
-        title={t('common.signOut')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
+      <Button variant="destructiveOutline" icon="logout" title={t('common.signOut')} onPress={openSheet} />
+      {sheetProps && (
         <ConfirmSheet
+          {...sheetProps}
           isDestructive
           title={t('profile.signOut.title')}
           message={t('profile.signOut.message')}
           confirmTitle={t('common.signOut')}
-          mutation={signOut}
-          onConfirm={signOut.mutate}
-          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -11,6 +11,7 @@ import { Text } from '@/components/text';
 import { getLocalDate } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 
+import { describeHotelGap } from './describe-trip';
 import { useExtendStay } from './use-extend-stay';
 
 const BUTTON_PROPS = { variant: 'outline', size: 'small', className: 'flex-1 px-2' } as const;
@@ -87,20 +88,18 @@ function RouteGapCard({ gap }: { gap: RouteGap }): ReactNode {
 }
 
 function HotelGapCard({ gap, stays }: { gap: HotelGap; stays: HotelDetails[] }): ReactNode {
-  const { t, localize, formatDateRange } = useTranslation();
+  const translator = useTranslation();
+  const { t } = translator;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const extendStay = useExtendStay();
-  const { city, date, check_out_date, night_count } = gap;
+  const { city, date, check_out_date } = gap;
   const previousStay = stays.find(
     (stay) => stay.hotel.city.id === city.id && getLocalDate(stay.check_out_time) === date,
   );
   const query = { city_id: city.id, check_in_date: date, check_out_date };
   return (
-    <GapFrame
-      title={t('trips.itinerary.hotel', { city: localize(city.name) })}
-      subtitle={`${formatDateRange(date, check_out_date)} · ${t('travel.nights', { count: night_count })}`}
-    >
+    <GapFrame {...describeHotelGap(translator, gap)}>
       {previousStay && (
         <Button
           {...BUTTON_PROPS}

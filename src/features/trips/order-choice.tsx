@@ -17,6 +17,7 @@ import {
   useWithdrawOrder,
 } from '@/features/orders/queries';
 import { getRideStep } from '@/features/orders/ride-state';
+import { listDistinct } from '@/lib/lists';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -156,11 +157,10 @@ function WaitlistChoice(props: OrderChoiceProps): ReactNode {
 export function listOrderChoices(orders: OrderView[]): OrderView[] {
   const getGroupId = (order: OrderView): string =>
     (order.status === 'pending_approval' ? order.approval_id : order.shared_room_id) ?? order.id;
-  return orders
-    .filter((order) => ACTIVE_STATUSES.includes(order.status) && getRideStep(order) !== 'completed')
-    .filter(
-      (order, index, all) => all.findIndex((other) => getGroupId(other) === getGroupId(order)) === index,
-    );
+  const activeOrders = orders.filter(
+    (order) => ACTIVE_STATUSES.includes(order.status) && getRideStep(order) !== 'completed',
+  );
+  return listDistinct(activeOrders, getGroupId);
 }
 
 /** Asks whether to keep an active order of a cancelled trip or a partly failed booking. Keeping is the default. */

@@ -6,10 +6,10 @@ import type { TripView } from '@/api/schema';
 import { Card, Divider } from '@/components/card';
 import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
-import { countDays } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 
 import { BudgetBar } from './budget-bar';
+import { describeTripDates } from './describe-trip';
 import { TripHeading } from './trip-heading';
 
 function IconLabel({ icon, label }: { icon: IconName; label: string }): ReactNode {
@@ -22,14 +22,14 @@ function IconLabel({ icon, label }: { icon: IconName; label: string }): ReactNod
 }
 
 export function TripCard({ trip }: { trip: TripView }): ReactNode {
-  const { t, formatDateRange } = useTranslation();
+  const translator = useTranslation();
+  const { t } = translator;
   const navigation = useNavigation();
-  const duration = t('trips.days', { count: countDays(trip.start_date, trip.end_date) + 1 });
   return (
     <Card onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}>
       <TripHeading isTruncated trip={trip} />
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-        <IconLabel icon="event" label={`${formatDateRange(trip.start_date, trip.end_date)} · ${duration}`} />
+        <IconLabel icon="event" label={describeTripDates(translator, trip)} />
         {trip.travellers.length > 1 && (
           <IconLabel icon="group" label={t('trips.travellerCount', { count: trip.travellers.length })} />
         )}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import type { TripDetail } from '@/api/schema';
 import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
@@ -9,43 +10,34 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useTrip } from './queries';
 import { TripEditor } from './trip-editor';
 
-function SavedTripEditor({ tripId, onSaved }: { tripId: string; onSaved(): void }): ReactNode {
-  return (
-    <QueryContent query={useTrip(tripId)}>
-      {(trip) => <TripEditor trip={trip} onSaved={onSaved} />}
-    </QueryContent>
-  );
-}
-
-function RepeatedTripEditor({
+/** Loads the trip that the editor starts from. */
+function TripLoader({
   tripId,
-  onSaved,
+  children,
 }: {
   tripId: string;
-  onSaved(tripId: string): void;
+  children(trip: TripDetail): ReactNode;
 }): ReactNode {
-  return (
-    <QueryContent query={useTrip(tripId)}>
-      {(trip) => <TripEditor repeatedTrip={trip} onSaved={onSaved} />}
-    </QueryContent>
-  );
+  return <QueryContent query={useTrip(tripId)}>{children}</QueryContent>;
 }
 
 export function TripFormScreen({ route, navigation }: ScreenProps<'TripForm'>): ReactNode {
   const { t } = useTranslation();
   const { tripId, repeatedTripId, prefill } = route.params ?? {};
   const openNewTrip = (id: string): void => navigation.replace('TripDetail', { tripId: id });
-  const newTripEditor = repeatedTripId ? (
-    <RepeatedTripEditor tripId={repeatedTripId} onSaved={openNewTrip} />
-  ) : (
-    <TripEditor prefill={prefill} onSaved={openNewTrip} />
-  );
+  const sourceTripId = tripId ?? repeatedTripId;
+  const renderEditor = (trip: TripDetail): ReactNode =>
+    tripId ? (
+      <TripEditor trip={trip} onSaved={() => navigation.popTo('TripDetail', { tripId })} />
+    ) : (
+      <TripEditor repeatedTrip={trip} onSaved={openNewTrip} />
+    );
   return (
     <Screen header={<Header title={t(tripId ? 'trips.form.editTitle' : 'trips.form.title')} />}>
-      {tripId ? (
-        <SavedTripEditor tripId={tripId} onSaved={() => navigation.popTo('TripDetail', { tripId })} />
+      {sourceTripId ? (
+        <TripLoader tripId={sourceTripId}>{renderEditor}</TripLoader>
       ) : (
-        newTripEditor
+        <TripEditor prefill={prefill} onSaved={openNewTrip} />
       )}
     </Screen>
   );

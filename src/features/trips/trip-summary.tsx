@@ -3,27 +3,24 @@ import type { ReactNode } from 'react';
 import type { TripView } from '@/api/schema';
 import { Card, Divider } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
-import { countDays } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 
 import { BudgetBar } from './budget-bar';
+import { describeTripDates } from './describe-trip';
 import { LegRow } from './leg-row';
 import { TripHeading } from './trip-heading';
 
 /** All of a trip's facts, on its own screen and on its approval. */
 export function TripSummary({ trip }: { trip: TripView }): ReactNode {
-  const { t, formatDateRange, formatList } = useTranslation();
+  const translator = useTranslation();
+  const { t, formatList } = translator;
   const { requester, travellers, cost_centre: costCentre, legs } = trip;
-  const duration = t('trips.days', { count: countDays(trip.start_date, trip.end_date) + 1 });
   return (
     <Card>
       <TripHeading trip={trip} />
       {trip.destinations.length > 1 && legs.map((leg, index) => <LegRow key={index} leg={leg} />)}
       <Divider className="-mx-4" />
-      <DetailRow
-        label={t('trips.fields.dates')}
-        value={`${formatDateRange(trip.start_date, trip.end_date)} · ${duration}`}
-      />
+      <DetailRow label={t('trips.fields.dates')} value={describeTripDates(translator, trip)} />
       <DetailRow
         label={t('trips.fields.travellers')}
         value={formatList(travellers.map(({ name }) => name))}

@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useChains, useUpdateChain } from './queries';
 import { StepCard } from './step-card';
 import { createStepValues, hasInvalidThreshold, readChainStep, type StepValues } from './step-values';
-import { TrialCard } from './trial-card';
+import { PreviewCard } from './preview-card';
 
 const MAX_STEP_COUNT = 8;
 const NEW_STEP: StepValues = { type: 'department_head', person: null, above: '' };
@@ -73,7 +73,7 @@ function ChainEditor({ chain }: { chain: ChainView }): ReactNode {
             onPress={() => spliceSteps(steps.length, 0, NEW_STEP)}
           />
         )}
-        <TrialCard steps={steps} />
+        <PreviewCard steps={steps} />
       </ScrollContent>
       <SaveBar mutation={mutation} hasChanges={editedSteps !== null} onSave={saveChain}>
         {firstError && (

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ApprovalKind, ChainView } from '@/api/schema';
+import type { ChainView } from '@/api/schema';
 import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Header } from '@/components/header';
-import { Icon, type IconName, IconSquare } from '@/components/icon';
+import { Icon, IconSquare } from '@/components/icon';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
@@ -15,14 +15,8 @@ import { Timeline } from '@/components/timeline';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
+import { KIND_ICONS } from '../describe-kind';
 import { useChains } from './queries';
-
-const KIND_ICONS: Record<ApprovalKind, IconName> = {
-  trip: 'luggage',
-  order: 'confirmation-number',
-  change: 'swap-horiz',
-  claim: 'receipt-long',
-};
 
 function ChainCard({ chain: { kind, steps } }: { chain: ChainView }): ReactNode {
   const { t } = useTranslation();

@@ -5,11 +5,11 @@ import type { DelegationForm, Delegations } from '@/api/schema';
 
 import { APPROVALS_META } from '../queries';
 
-export function useDelegations({ enabled } = { enabled: true }): UseQueryResult<Delegations> {
+export function useDelegations(isEnabled = true): UseQueryResult<Delegations> {
   return useQuery({
     queryKey: ['approvals', 'delegations'],
     queryFn: () => api.get('/me/delegation'),
-    enabled,
+    enabled: isEnabled,
   });
 }
 

@@ -7,7 +7,6 @@ import {
 } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
-import { RESOURCES_BY_TOPIC } from '@/api/query-client';
 import type {
   BatchPaymentForm,
   ClaimSelection,
@@ -21,7 +20,7 @@ import { useIdempotencyHeader } from '@/api/use-idempotency-header';
 import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
 import { useCreateOnce } from '@/components/form/use-create-once';
 
-const meta = { invalidates: RESOURCES_BY_TOPIC.expenses };
+import { EXPENSES_META } from '../queries';
 
 export function usePaymentBatches(): PagedQuery<PaymentBatchView> {
   return usePagedQuery(['expenses', 'batches'], (cursor) =>
@@ -59,7 +58,7 @@ export function useCreateBatch(): UseMutationResult<PaymentBatchDetail, Error, P
     create: (body: PaymentBatchForm, header) => api.post('/admin/payment-batches', { header, body }),
     fetch: fetchBatch,
   });
-  return useMutation({ mutationFn, meta });
+  return useMutation({ mutationFn, meta: EXPENSES_META });
 }
 
 export function useRecordBatchPayment(
@@ -70,7 +69,7 @@ export function useRecordBatchPayment(
   return useMutation({
     mutationFn: (body) =>
       api.post('/admin/payment-batches/{payment_batch_id}/payment', { path, header, body }),
-    meta,
+    meta: EXPENSES_META,
   });
 }
 
@@ -78,6 +77,6 @@ export function useCancelBatch(batchId: string): UseMutationResult<PaymentBatchD
   const path = { payment_batch_id: batchId };
   return useMutation({
     mutationFn: () => api.post('/admin/payment-batches/{payment_batch_id}/cancel', { path }),
-    meta,
+    meta: EXPENSES_META,
   });
 }

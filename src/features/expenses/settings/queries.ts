@@ -9,7 +9,7 @@ import type {
 } from '@/api/schema';
 import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
 
-const meta = { invalidates: ['expenses'] } as const;
+const SETTINGS_META = { invalidates: ['expenses'] } as const;
 
 /** Creates a category if `categoryId` is undefined. An omitted field keeps its value. */
 export function useSaveCategory(
@@ -20,7 +20,7 @@ export function useSaveCategory(
       categoryId
         ? api.put('/admin/expense-categories/{category_id}', { path: { category_id: categoryId }, body })
         : api.post('/admin/expense-categories', { body }),
-    meta,
+    meta: SETTINGS_META,
   });
 }
 
@@ -31,12 +31,15 @@ export function useExchangeRates(): PagedQuery<ExchangeRateView> {
 }
 
 export function useSaveExchangeRate(): UseMutationResult<ExchangeRateView, Error, ExchangeRateForm> {
-  return useMutation({ mutationFn: (body) => api.put('/admin/exchange-rates', { body }), meta });
+  return useMutation({
+    mutationFn: (body) => api.put('/admin/exchange-rates', { body }),
+    meta: SETTINGS_META,
+  });
 }
 
 export function useDeleteExchangeRate(rateId: string): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: () => api.delete('/admin/exchange-rates/{rate_id}', { path: { rate_id: rateId } }),
-    meta,
+    meta: SETTINGS_META,
   });
 }

@@ -10,6 +10,7 @@ import { Text } from '@/components/text';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { type Translator, useTranslation } from '@/locales/use-translation';
 
+import { describeHotelGap } from '../describe-trip';
 import { OptionChoice, OptionSummary } from './option-summary';
 
 interface ProposalItemCardProps {
@@ -20,12 +21,8 @@ interface ProposalItemCardProps {
 }
 
 function describeGap(translator: Translator, gap: ProposalItem['gap']): { title: string; subtitle: string } {
-  const { t, localize, formatDateRange, formatDateWithWeekday } = translator;
-  if (gap.kind === 'hotel')
-    return {
-      title: t('trips.itinerary.hotel', { city: localize(gap.city.name) }),
-      subtitle: `${formatDateRange(gap.date, gap.check_out_date)} · ${t('travel.nights', { count: gap.night_count })}`,
-    };
+  if (gap.kind === 'hotel') return describeHotelGap(translator, gap);
+  const { t, localize, formatDateWithWeekday } = translator;
   return {
     title: `${localize(gap.origin.name)} → ${localize(gap.destination.name)}`,
     subtitle: `${t(`trips.itinerary.${gap.kind}.title`)} · ${formatDateWithWeekday(gap.date)}`,

@@ -4,22 +4,23 @@ import { type ReactNode, useState } from 'react';
 import type { ClaimDetail } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { Button } from '@/components/button';
+import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { BottomBar, Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { showToast } from '@/components/toast';
+import { useConfirmation } from '@/components/use-confirmation';
 import { RequestEditBar } from '@/features/requests/request-edit-bar';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { isReturned, ReturnBanner, ReturnSheet } from './detail/claim-return';
-import { DeletionSheet, WithdrawalSheet } from './detail/claim-sheets';
-import { ClaimStatusBanner } from './detail/claim-status-banner';
-import { ClaimSummary } from './detail/claim-summary';
-import { createClaimBody, getSavedClaimValues, listPerDiemDates } from './form/form-values';
-import { PaymentSheet } from './payouts/payment-sheet';
-import { useClaim, useSaveClaim } from './queries';
+import { isReturned, ReturnBanner, ReturnSheet } from './claim-return';
+import { ClaimStatusBanner } from './claim-status-banner';
+import { ClaimSummary } from './claim-summary';
+import { createClaimBody, getSavedClaimValues, listPerDiemDates } from '../form/form-values';
+import { PaymentSheet } from '../payouts/payment-sheet';
+import { useClaim, useDeleteClaim, useSaveClaim, useWithdrawClaim } from '../queries';
 
 /** The claimant's actions on a draft or rejected claim. */
 function ClaimEditBar({ claim }: { claim: ClaimDetail }): ReactNode {
@@ -53,8 +54,15 @@ export function ClaimDetailScreen({ route, navigation }: ScreenProps<'ClaimDetai
   const { claimId } = route.params;
   const isOnline = useIsOnline();
   const query = useClaim(claimId);
-  const [sheet, setSheet] = useState<'withdrawal' | 'deletion' | 'payment' | 'return' | null>(null);
+  const [sheet, setSheet] = useState<'payment' | 'return' | null>(null);
   const closeSheet = (): void => setSheet(null);
+  const withdrawal = useConfirmation(useWithdrawClaim(claimId), undefined, () =>
+    showToast(t('expenses.withdrawal.done')),
+  );
+  const deletion = useConfirmation(useDeleteClaim(claimId), undefined, () => {
+    showToast(t('expenses.deletion.done'));
+    navigation.goBack();
+  });
   return (
     <Screen header={<Header title={t('expenses.detail.title')} />} cachedAt={query.dataUpdatedAt}>
       <QueryContent query={query}>
@@ -79,7 +87,7 @@ export function ClaimDetailScreen({ route, navigation }: ScreenProps<'ClaimDetai
                   variant="outline"
                   title={t('expenses.withdrawal.action')}
                   isDisabled={!isOnline}
-                  onPress={() => setSheet('withdrawal')}
+                  onPress={withdrawal.openSheet}
                 />
               )}
               {claim.can_edit && (
@@ -87,7 +95,7 @@ export function ClaimDetailScreen({ route, navigation }: ScreenProps<'ClaimDetai
                   variant="destructiveOutline"
                   title={t('expenses.deletion.action')}
                   isDisabled={!isOnline}
-                  onPress={() => setSheet('deletion')}
+                  onPress={deletion.openSheet}
                 />
               )}
             </ScrollContent>
@@ -102,9 +110,22 @@ export function ClaimDetailScreen({ route, navigation }: ScreenProps<'ClaimDetai
               </BottomBar>
             )}
             {sheet === 'return' && <ReturnSheet claim={claim} onClose={closeSheet} />}
-            {sheet === 'withdrawal' && <WithdrawalSheet claimId={claimId} onClose={closeSheet} />}
-            {sheet === 'deletion' && (
-              <DeletionSheet claimId={claimId} onClose={closeSheet} onDeleted={navigation.goBack} />
+            {withdrawal.sheetProps && (
+              <ConfirmSheet
+                {...withdrawal.sheetProps}
+                title={t('expenses.withdrawal.title')}
+                message={t('expenses.withdrawal.message')}
+                confirmTitle={t('expenses.withdrawal.confirm')}
+              />
+            )}
+            {deletion.sheetProps && (
+              <ConfirmSheet
+                {...deletion.sheetProps}
+                isDestructive
+                title={t('expenses.deletion.title')}
+                message={t('expenses.deletion.message')}
+                confirmTitle={t('common.delete')}
+              />
             )}
             {sheet === 'payment' && <PaymentSheet claim={claim} onClose={closeSheet} />}
           </>

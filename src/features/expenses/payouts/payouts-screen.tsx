@@ -17,12 +17,12 @@ import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { BatchCandidates } from './payouts/batch-candidates';
-import { BatchList } from './payouts/batch-list';
-import { PaymentSheet } from './payouts/payment-sheet';
-import { PayoutRow } from './payouts/payout-row';
-import { ALL_CLAIMS, isClaimSelected, toggleClaim } from './payouts/selection';
-import { usePayouts, usePayoutTotals } from './queries';
+import { BatchCandidates } from './batch-candidates';
+import { BatchList } from './batch-list';
+import { PaymentSheet } from './payment-sheet';
+import { PayoutRow } from './payout-row';
+import { ALL_CLAIMS, isClaimSelected, toggleClaim } from './selection';
+import { usePayouts, usePayoutTotals } from '../queries';
 
 function PayoutTotals({ status, totals }: { status: PayoutStatus; totals: PayoutQueue }): ReactNode {
   const { t } = useTranslation();

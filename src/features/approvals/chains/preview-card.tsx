@@ -15,7 +15,7 @@ import { ColleagueField } from '../colleague-field';
 import { useChainPreview } from './queries';
 import { readChainStep, type StepValues } from './step-values';
 
-function TrialResult({ form }: { form: ChainPreviewForm }): ReactNode {
+function PreviewPath({ form }: { form: ChainPreviewForm }): ReactNode {
   const query = useChainPreview(form);
   const [fieldError] = Object.values(getFieldErrors(query.error));
   if (fieldError) return <Banner tone="warning" message={fieldError} />;
@@ -24,12 +24,12 @@ function TrialResult({ form }: { form: ChainPreviewForm }): ReactNode {
 }
 
 /** Routes the unsaved `steps` for an example employee and amount. */
-export function TrialCard({ steps }: { steps: StepValues[] }): ReactNode {
+export function PreviewCard({ steps }: { steps: StepValues[] }): ReactNode {
   const { t } = useTranslation();
   const [employee, setEmployee] = useState<Person | null>(null);
   const [amount, setAmount] = useState('3000');
   const amountFen = parseYuan(useDebouncedValue(amount));
-  const settledSteps = useDebouncedValue(steps);
+  const debouncedSteps = useDebouncedValue(steps);
   return (
     <Card title={t('approvals.chains.trial')}>
       <ColleagueField label={t('approvals.chains.employee')} value={employee} onChange={setEmployee} />
@@ -42,8 +42,8 @@ export function TrialCard({ steps }: { steps: StepValues[] }): ReactNode {
       />
       <Divider className="-mx-4 my-1" />
       {employee && amountFen !== null ? (
-        <TrialResult
-          form={{ steps: settledSteps.map(readChainStep), employee_id: employee.id, amount_fen: amountFen }}
+        <PreviewPath
+          form={{ steps: debouncedSteps.map(readChainStep), employee_id: employee.id, amount_fen: amountFen }}
         />
       ) : (
         <Text className="text-muted">{t('approvals.chains.trialHint')}</Text>

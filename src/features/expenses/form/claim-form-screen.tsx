@@ -6,8 +6,8 @@ import { Screen } from '@/components/screen';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { ClaimEditor } from './form/claim-editor';
-import { useClaim } from './queries';
+import { ClaimEditor } from './claim-editor';
+import { useClaim } from '../queries';
 
 function SavedClaimEditor({ claimId, onSaved }: { claimId: string; onSaved(): void }): ReactNode {
   return (
