@@ -30,6 +30,14 @@ test("finance's console has the waiting payouts, bills and reports, but no polic
   expect(screen.queryByRole('button', { name: /^(Travel policy|Employees|Integrations):/ })).toBeNull();
 });
 
+test("finance's Home leads to the claims that await payment", async () => {
+  await launchApp(server, (await createApprovedClaim()).finance);
+
+  await press('Claims to pay: 1, ¥60');
+
+  await expectText(/^Total to pay/);
+});
+
 test('a claim that finance returns goes back to its claimant with the reason', async () => {
   const { finance, traveller } = await createApprovedClaim();
   await openConsole(finance);

@@ -1,17 +1,19 @@
 import type { Page } from 'playwright-core';
 
+import { createApprovedClaim } from '../../factories/accounting';
 import {
+  addTravellerDetails,
   bookFlight,
   bookOffer,
-  findOffer,
-  HOTEL_QUERY,
-  TRAVEL_DATE,
   createAdmin,
   createCompany,
+  createMember,
   createTrip,
   decideApproval,
+  findOffer,
+  HOTEL_QUERY,
   requestOutOfPolicyRoom,
-  addTravellerDetails,
+  TRAVEL_DATE,
 } from '../../factories/common';
 import { bookCancelledFlight, bookMissedConnection } from '../../factories/disruption';
 import { createClaim, createClaimItem, createPdf, uploadReceipt } from '../../factories/expense';
@@ -88,6 +90,13 @@ export const scenes: Record<string, Scene> = {
     await openApp(other);
     await setViewportHeight(1200);
     await capture('home-missed-connection', 'You may miss');
+  },
+
+  async finance({ server, openApp, capture }) {
+    const { admin, traveller } = await createCompany(server);
+    await createApprovedClaim(server, traveller, admin);
+    await openApp(await createMember(server, admin, { name: 'Sun Li', role: 'finance' }));
+    await capture('home-finance', 'Claims to pay');
   },
 
   async error({ page, server, openApp, capture }) {

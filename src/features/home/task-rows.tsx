@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { Home } from '@/api/schema';
+import { ErrorBanner } from '@/components/banner';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { CountBadge } from '@/components/pill';
-import { useAdminOverview } from '@/features/admin/queries';
+import { useAdminOverview, useFinanceOverview } from '@/features/admin/queries';
+import { WaitingWork } from '@/features/admin/waiting-work';
 import { useTranslation } from '@/locales/use-translation';
 import { usePermissionCheck } from '@/session/profile-context';
 
@@ -29,7 +31,26 @@ function SetupRow(): ReactNode {
   );
 }
 
-/** The work that awaits the user: approvals, unread tickets and the company's setup. */
+/** A finance member's claims to pay and invoices to issue, and the link to their console. */
+function FinanceWork(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data, error, refetch } = useFinanceOverview();
+  return (
+    <>
+      {data ? <WaitingWork counts={data} /> : <ErrorBanner error={error} onRetry={refetch} />}
+      <RowGroup>
+        <ListRow
+          icon="admin-panel-settings"
+          title={t('admin.console.financeTitle')}
+          onPress={() => navigation.navigate('AdminConsole')}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+/** The work that awaits the user: approvals, unread tickets, and the company's setup or finances. */
 export function TaskRows({ home }: { home: Home }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -61,7 +82,7 @@ export function TaskRows({ home }: { home: Home }): ReactNode {
           )}
         </RowGroup>
       )}
-      {hasPermission('manage_company') && <SetupRow />}
+      {hasPermission('manage_company') ? <SetupRow /> : hasPermission('manage_finance') && <FinanceWork />}
     </>
   );
 }
