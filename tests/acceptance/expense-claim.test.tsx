@@ -238,7 +238,7 @@ test("removing the first of two receipts keeps the second one's amount and file"
   ]);
 });
 
-test('a denied camera can be requested again, and a blocked camera links to the settings', async () => {
+test('a camera that is blocked on the second request links to the settings', async () => {
   const { traveller } = await createCompany(server);
   const app = await openNewClaim(traveller);
   app.setCameraPermission('denied');

@@ -11,7 +11,7 @@ import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { getStartTime, summarizeDetails } from '@/features/offers/describe-details';
+import { getOfferName, getStartTime, summarizeDetails } from '@/features/offers/describe-details';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { getFlightStatus } from '@/features/orders/delay-notice';
 import { CallButton } from '@/features/places/call-button';
@@ -19,7 +19,7 @@ import { useSupportContacts } from '@/features/support/queries';
 import { type Translator, useTranslation } from '@/locales/use-translation';
 
 import { useDismissDisruption } from './queries';
-import { getServiceName, ReplacementList } from './replacement-list';
+import { ReplacementList } from './replacement-list';
 
 function describeDisruption(
   translator: Translator,
@@ -27,14 +27,14 @@ function describeDisruption(
 ): { title: string; message: string } {
   const { t, localize, formatLocalTime } = translator;
   const { details } = order.offer;
-  const name = getServiceName(translator, details);
+  const name = getOfferName(translator, details);
   const time = formatLocalTime(getStartTime(details));
   const arrivalTime = delayedOrder && getFlightStatus(delayedOrder)?.estimated_arrival_time;
   if (delayedOrder && arrivalTime) {
     return {
       title: t('home.disruption.missedTitle', { name }),
       message: t('home.disruption.missed', {
-        delayed: getServiceName(translator, delayedOrder.offer.details),
+        delayed: getOfferName(translator, delayedOrder.offer.details),
         arrival: formatLocalTime(arrivalTime),
         name,
         time,

@@ -7,7 +7,7 @@ import { useIsOnline } from '@/api/use-is-online';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Text } from '@/components/text';
-import { formatArrivalTime } from '@/features/offers/describe-details';
+import { formatArrivalTime, getOfferName } from '@/features/offers/describe-details';
 import type { Details } from '@/features/offers/travel-types';
 import { getChangeTextGroup } from '@/features/orders/order-status';
 import { createChangeAction, createReplacementAction } from '@/features/orders/search-routes';
@@ -18,15 +18,8 @@ import { useColors } from '@/theme/use-colors';
 
 import { useReplacements } from './queries';
 
-/** The flight number, train number or hotel name. Rides and meals are never disrupted. */
-export function getServiceName({ localize }: Translator, details: Details): string {
-  if (details.type === 'flight') return details.flight_number;
-  if (details.type === 'train') return details.train_number;
-  return details.type === 'hotel' ? localize(details.hotel.name) : '';
-}
-
 function describeReplacement(translator: Translator, details: Details): { title: string; caption: string } {
-  const name = getServiceName(translator, details);
+  const name = getOfferName(translator, details);
   if (details.type !== 'flight' && details.type !== 'train') {
     return { title: name, caption: details.type === 'hotel' ? translator.localize(details.room.name) : '' };
   }

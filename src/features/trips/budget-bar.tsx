@@ -16,7 +16,7 @@ export function BudgetBar({ trip, showsBalance }: { trip: TripView; showsBalance
   const { spent_fen: spentFen, budget_fen: budgetFen } = trip;
   // Only an approved trip takes bookings, so an empty bar would say nothing.
   if (trip.status !== 'approved' && spentFen === 0)
-    return <DetailRow label={t('trips.fields.budget')} value={formatMoney(budgetFen)} />;
+    return <DetailRow isTotal label={t('trips.fields.budget')} value={formatMoney(budgetFen)} />;
   const isExceeded = spentFen > budgetFen;
   const tone = isExceeded ? 'warning' : 'primary';
   return (

@@ -2,9 +2,8 @@ import type { HotelGap, TripView } from '@/api/schema';
 import { countDays } from '@/lib/dates';
 import type { Translator } from '@/locales/use-translation';
 
-export function describeTripDates({ t, formatDateRange }: Translator, trip: TripView): string {
-  const dayCount = countDays(trip.start_date, trip.end_date) + 1;
-  return `${formatDateRange(trip.start_date, trip.end_date)} · ${t('trips.days', { count: dayCount })}`;
+export function formatTripDuration({ t }: Translator, trip: TripView): string {
+  return t('trips.days', { count: countDays(trip.start_date, trip.end_date) + 1 });
 }
 
 export function describeHotelGap(

@@ -9,7 +9,7 @@ import { Text } from '@/components/text';
 import { useTranslation } from '@/locales/use-translation';
 
 import { BudgetBar } from './budget-bar';
-import { describeTripDates } from './describe-trip';
+import { formatTripDuration } from './describe-trip';
 import { TripHeading } from './trip-heading';
 
 function IconLabel({ icon, label }: { icon: IconName; label: string }): ReactNode {
@@ -23,13 +23,16 @@ function IconLabel({ icon, label }: { icon: IconName; label: string }): ReactNod
 
 export function TripCard({ trip }: { trip: TripView }): ReactNode {
   const translator = useTranslation();
-  const { t } = translator;
+  const { t, formatDateRange } = translator;
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}>
       <TripHeading isTruncated trip={trip} />
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-        <IconLabel icon="event" label={describeTripDates(translator, trip)} />
+        <IconLabel
+          icon="event"
+          label={`${formatDateRange(trip.start_date, trip.end_date)} · ${formatTripDuration(translator, trip)}`}
+        />
         {trip.travellers.length > 1 && (
           <IconLabel icon="group" label={t('trips.travellerCount', { count: trip.travellers.length })} />
         )}

@@ -27,7 +27,6 @@ export const trips = {
     startDate: 'Start date',
     onwardDate: 'On to %{city}',
     endDate: 'End date',
-    dates: 'Dates',
     requester: 'Requested by',
     travellers: 'Travellers',
     costCentre: 'Cost centre',

@@ -24,7 +24,6 @@ export const trips: Translation<typeof en> = {
     startDate: '开始日期',
     onwardDate: '前往%{city}',
     endDate: '结束日期',
-    dates: '日期',
     requester: '申请人',
     travellers: '出行人',
     costCentre: '成本中心',
