@@ -20,9 +20,7 @@ export const scenes: Record<string, Scene> = {
     for (const member of [newcomer, approver, traveller]) await createApprovedClaim(server, member, admin);
     await openApp(admin, 'admin/payouts');
     await capture('payout-selection', 'Create batch');
-    await capture('narrow-payout-selection', 'Create batch');
     await press('Create batch');
-    await capture('narrow-payment-batch', 'Bank file');
     await page.getByText('Failed', { exact: true }).first().click();
     await capture('payment-batch', 'Bank file');
     await press('Mark as paid');

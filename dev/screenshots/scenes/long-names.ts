@@ -1,7 +1,6 @@
 /** The densest request and admin screens with long names and large amounts. */
 import { addDays } from '@/lib/dates';
 
-import { createCompanyWithHistory } from '../../factories/billing';
 import { createCostCentre } from '../../factories/budget';
 import {
   addTravellerDetails,
@@ -70,23 +69,23 @@ export const scenes: Record<string, Scene> = {
     });
     await openApp(admin);
     await press('waiting for you');
-    await capture('narrow-approvals', 'Trip request');
+    await capture('long-approvals', 'Trip request');
     await press('Trip request');
-    await capture('narrow-approval-trip', 'Comment (optional)');
+    await capture('long-approval-trip', 'Comment (optional)');
     await press('Back');
     await press('Expense claim');
     await setViewportHeight(1400);
-    await capture('narrow-approval-claim', 'Paid personally');
+    await capture('long-approval-claim', 'Paid personally');
     await setViewportHeight(844);
     await openApp(member);
     await press('Trips');
-    await capture('narrow-trips', 'Rejected');
+    await capture('long-trips', 'Rejected');
     await press('Profile');
-    await capture('narrow-profile', 'Team reports');
+    await capture('long-profile', 'Team reports');
     await press('Expenses');
-    await capture('narrow-expenses', 'To reimburse');
+    await capture('long-expenses', 'To reimburse');
     await press('New claim');
-    await capture('narrow-claim-form', 'Scan a receipt');
+    await capture('long-claim-form', 'Scan a receipt');
   },
 
   async administration(context) {
@@ -95,13 +94,13 @@ export const scenes: Record<string, Scene> = {
     await decideApproval(admin, await createLargeClaim(context, member));
     await createTicket(member, { subject: PURPOSE, order_id: (await bookFlight(member)).id });
     await openConsole(context, admin);
-    await capture('narrow-console', 'Awaiting approval');
+    await capture('long-console', 'Awaiting approval');
     for (const [rowName, captureName, expectedText] of [
-      ['Reimbursements', 'narrow-payouts', 'Total to pay'],
-      ['Roles, approvers', 'narrow-employees', 'Alexandra'],
-      ['Team spend', 'narrow-cost-centres', 'left this month'],
-      ['Audit log', 'narrow-audit-log', 'Request approved'],
-      ['Company and invite code', 'narrow-company', 'Allowed e-mail domains'],
+      ['Reimbursements', 'long-payouts', 'Total to pay'],
+      ['Roles, approvers', 'long-employees', 'Alexandra'],
+      ['Team spend', 'long-cost-centres', 'left this month'],
+      ['Audit log', 'long-audit-log', 'Request approved'],
+      ['Company and invite code', 'long-company', 'Allowed e-mail domains'],
     ] as const) {
       await press(rowName);
       await capture(captureName, expectedText);
@@ -109,24 +108,6 @@ export const scenes: Record<string, Scene> = {
     }
     await press('Back');
     await press('Support inbox');
-    await capture('narrow-support-inbox', 'Could you correct');
-  },
-
-  async finance(context) {
-    const { server, press, setViewportHeight, capture } = context;
-    const { admin } = await createCompanyWithHistory(server, 3);
-    await openConsole(context, admin, 'Bills and invoices');
-    await capture('narrow-bills', 'INV-000002');
-    await press('INV-000002');
-    await setViewportHeight(2000);
-    await capture('narrow-bill', 'Reconciliation');
-    await press('Back');
-    await press('Back');
-    await press('Spend, savings and compliance');
-    await capture('narrow-reports', 'Spend by month');
-    await setViewportHeight(844);
-    await press('Choose dates');
-    await press('Customise a report');
-    await capture('narrow-custom-report', 'All orders');
+    await capture('long-support-inbox', 'Could you correct');
   },
 };
