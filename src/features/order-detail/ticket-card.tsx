@@ -23,7 +23,7 @@ function PassengerRow({ order }: { order: PartialOrder }): ReactNode {
         <Text className="font-bold text-button">{getPassenger(order).name}</Text>
         {document && (
           <Text isTabular className="text-muted">
-            {`${t(`travel.documentTypes.${document.type}`)} ${document.masked_number} · ${document.masked_legal_name}`}
+            {`${t(`travel.documentTypes.${document.type}`)} ${document.masked_number.replaceAll(' ', '\u00a0')} · ${document.masked_legal_name}`}
           </Text>
         )}
       </View>

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import type { Booking, OrderView } from '@/api/schema';
 import type { LabelledValue } from '@/components/detail-row';
-import { getStartTime, summarizeDetails } from '@/features/offers/describe-details';
+import { getStartTime } from '@/features/offers/describe-details';
 import type { Translator } from '@/locales/use-translation';
 
 import { getFlightStatus } from '../delay-notice';
@@ -24,13 +24,6 @@ export function describeCountdown(
   if (minutes <= 0 || !BOOKED_STATUSES.includes(order.status)) return undefined;
   if (minutes < MINUTES_PER_DAY) return t('orders.ticket.startsIn', { duration: formatDuration(minutes) });
   return t('orders.ticket.startsInDays', { count: Math.round(minutes / MINUTES_PER_DAY) });
-}
-
-export function describeHeading(translator: Translator, { offer: { details } }: OrderView): string {
-  const { subtitle } = summarizeDetails(translator, details);
-  return details.type === 'flight'
-    ? `${subtitle} · ${translator.t(`travel.cabins.${details.cabin}`)}`
-    : subtitle;
 }
 
 /** A train's seat or a meal's voucher. */

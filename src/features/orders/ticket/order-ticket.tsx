@@ -14,7 +14,7 @@ import type { Tone } from '@/theme/tones';
 
 import { DelayNotice, getFlightStatus } from '../delay-notice';
 import { ACTIVE_STATUSES, OrderStatusPill } from '../order-status';
-import { describeCountdown, describeHeading, listTicketFields } from './describe-ticket';
+import { describeCountdown, listTicketFields } from './describe-ticket';
 import { TicketFields, TicketFrame } from './ticket-frame';
 import { TicketLeg } from './ticket-leg';
 
@@ -34,11 +34,12 @@ function TicketBody({ order }: { order: OrderView }): ReactNode {
   const { details } = order.offer;
   if (details.type === 'flight' || details.type === 'train') {
     const status = getFlightStatus(order);
+    const date = translator.formatDateWithWeekday(getLocalDate(details.departure.local_time));
     return (
       <>
         <View className="flex-row flex-wrap items-center gap-1.5">
           <Text className="grow font-semibold text-muted">
-            {translator.formatDateWithWeekday(getLocalDate(details.departure.local_time))}
+            {details.type === 'flight' ? `${date} · ${translator.t(`travel.cabins.${details.cabin}`)}` : date}
           </Text>
           {status && <FlightStatePill state={status.state} />}
           <OrderStatusPill order={order} />
@@ -82,7 +83,7 @@ export function OrderTicket({
   return (
     <TicketFrame
       icon={TRAVEL_ICONS[order.type]}
-      heading={describeHeading(translator, order)}
+      heading={summarizeDetails(translator, order.offer.details).subtitle}
       badge={describeCountdown(translator, order, nowMs)}
       isVoid={!ACTIVE_STATUSES.includes(order.status)}
       stub={stub}

@@ -72,7 +72,7 @@ export function TicketFrame({
         )}
       >
         <Icon name={icon} size={18} color={isVoid ? 'muted' : 'on-header'} />
-        <Text className={mergeClasses('shrink grow basis-[120px] font-semibold', textClasses)}>
+        <Text className={mergeClasses('shrink grow basis-[160px] font-semibold', textClasses)}>
           {heading}
         </Text>
         {badge ? (
