@@ -63,7 +63,7 @@ test('twenty requests are approved in three taps from Home', async () => {
   for (let index = 0; index < 20; index++) await createTrip(traveller, { budget_fen: 100_00 });
   await launchApp(server, approver);
 
-  await press(/waiting for you/);
+  await press(/(is|are) waiting/);
   await press('Approve together');
   await press('Approve 20 · ¥2,000');
 

@@ -14,7 +14,7 @@ async function createPendingTrip() {
 test('naming a delegate moves the pending request to them, and ending it brings the request back', async () => {
   const { approver, delegate } = await createPendingTrip();
   await launchApp(server, approver);
-  await press(/waiting for you/);
+  await press(/(is|are) waiting/);
   await press('Delegate while away');
 
   await press(/^Delegate:/);

@@ -27,7 +27,7 @@ async function listOrders({ api }: Member) {
 
 async function openApproval(approver: Member) {
   await launchApp(server, approver);
-  await press(/1 request is waiting for you/);
+  await press(/1 request is waiting/);
   await press(/Zhang Wei.*Harbourlight Hotel Lujiazui/);
 }
 

@@ -259,7 +259,7 @@ test('the approver sees that a receipt is over its limit and used twice', async 
   await submitTaxiClaim(traveller, PHOTO, { amount_fen: 6000_00 });
   await launchApp(server, approver);
 
-  await press(/1 request is waiting for you/);
+  await press(/1 request is waiting/);
   await press(/Zhang Wei.*Expense claim/);
 
   await expectText(/over the ¥\d+ limit/);

@@ -30,7 +30,7 @@ async function openPendingApproval() {
   const company = await createCompany(server);
   const order = await requestOutOfPolicyRoom(company.traveller);
   await launchApp(server, company.approver);
-  await press(/1 request is waiting for you/);
+  await press(/1 request is waiting/);
   await press(/Zhang Wei.*Harbourlight Hotel Lujiazui.*¥150 over the limit/);
   await findControl('Approve');
   return { ...company, order };

@@ -26,7 +26,7 @@ test('check 10: the request of a user who is their own approver is routed to the
   await expectText('Waiting for Chen Jing');
 
   await launchApp(server, admin);
-  await press(/1 request is waiting for you/);
+  await press(/1 request is waiting/);
   await press(/Li Na/);
   await press('Approve');
 

@@ -8,7 +8,7 @@ export const scenes: Record<string, Scene> = {
     await decideApproval(approver, await createTrip(traveller));
     await requestOutOfPolicyRoom(traveller);
     await openApp(approver);
-    await press('waiting for you');
+    await press(/(is|are) waiting/);
     await press('Zhang Wei');
     await press('Reject');
     await capture('alternative-rejection', 'Suggest the');

@@ -73,7 +73,7 @@ export const scenes: Record<string, Scene> = {
       },
     });
     await openApp(approver);
-    await press('waiting for you');
+    await press(/(is|are) waiting/);
     await capture('approvals-routine', 'will decide for you');
     await press('Approve together');
     await capture('approvals-batch', 'Approve 3');

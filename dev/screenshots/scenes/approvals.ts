@@ -28,7 +28,7 @@ export const scenes: Record<string, Scene> = {
     await createTrip(traveller, { purpose: 'Partner summit', destination_city_ids: ['chengdu'] });
     await requestOutOfPolicyRoom(traveller);
     await openApp(approver);
-    await press('waiting for you');
+    await press(/(is|are) waiting/);
     await capture('approvals', 'Out-of-policy change');
     await press('Partner summit');
     await capture('approval-trip', 'Comment (optional)');
@@ -46,7 +46,7 @@ export const scenes: Record<string, Scene> = {
     const { approver, traveller } = await createCompany(server);
     await requestOutOfPolicyRoom(traveller);
     await openApp(approver);
-    await press('waiting for you');
+    await press(/(is|are) waiting/);
     await press('Zhang Wei');
     await capture('approval-order', 'Lowest price');
     await server.control.setGatewayModes({ price_change_fen: 40_00 });

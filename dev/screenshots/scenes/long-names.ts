@@ -68,7 +68,7 @@ export const scenes: Record<string, Scene> = {
       budget_fen: 888_888_88,
     });
     await openApp(admin);
-    await press('waiting for you');
+    await press(/(is|are) waiting/);
     await capture('long-approvals', 'Trip request');
     await press('Trip request');
     await capture('long-approval-trip', 'Comment (optional)');

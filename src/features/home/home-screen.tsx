@@ -35,7 +35,7 @@ function UpcomingTrips({ home }: { home: Home }): ReactNode {
       </Section>
     );
   }
-  if (!home.has_trips) return <NoTripsState />;
+  if (!home.has_trips && !home.next_order) return <NoTripsState />;
   return (
     <RowGroup>
       <ListRow

@@ -46,8 +46,8 @@ function ReplacementRow({ view, actionTitle, onPress }: ReplacementRowProps): Re
   const { title, caption } = describeReplacement(translator, view.offer.details);
   const price = formatMoney(view.company_paid_fen);
   return (
-    <View className="flex-row items-center gap-3">
-      <View accessible className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+      <View accessible className="shrink grow-[100] basis-36">
         <Text isTabular className="font-bold text-button">
           {title}
         </Text>
@@ -55,7 +55,7 @@ function ReplacementRow({ view, actionTitle, onPress }: ReplacementRowProps): Re
       </View>
       <Button
         size="small"
-        className="min-w-[112px] px-3"
+        className="min-w-[112px] grow px-3"
         title={`${actionTitle} ${price}`}
         accessibilityLabel={`${actionTitle} ${price}, ${title}, ${caption}`}
         isDisabled={!isOnline}
@@ -101,14 +101,14 @@ export function ReplacementList({ disruption }: { disruption: DisruptionView }):
 
   return (
     <View className="gap-3 p-4">
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text role="heading" className="shrink font-semibold text-muted">
           {t('home.disruption.replacements')}
         </Text>
         <Button
           variant="link"
           size="small"
-          className="-my-3 -mr-2 px-2"
+          className="-mx-2 -my-3 px-2"
           title={t('home.disruption.allOptions')}
           onPress={() =>
             navigation.dispatch(data?.is_change ? createChangeAction(order) : createReplacementAction(order))

@@ -4,7 +4,7 @@ export const home = {
   unreadNotifications: 'Notifications, %{count} unread',
   notActivated: 'Booking opens soon',
   approvals: 'Approvals',
-  pendingApprovals: { one: '1 request is waiting for you', other: '%{count} requests are waiting for you' },
+  pendingApprovals: { one: '1 request is waiting', other: '%{count} requests are waiting' },
   unreadTickets: { one: '1 ticket has a new message', other: '%{count} tickets have new messages' },
   setUpCompany: 'Set up your company',
   nextBooking: 'Next booking',

@@ -82,7 +82,9 @@ export function TicketLeg({ leg, status }: { leg: Leg; status?: FlightStatus }):
         ticketDate={ticketDate}
       />
       <View className="w-[24%] items-center pt-3">
-        <Text className="text-center text-caption text-muted">{formatDuration(leg.duration_minutes)}</Text>
+        <Text numberOfLines={1} adjustsFontSizeToFit className="text-caption text-muted">
+          {formatDuration(leg.duration_minutes)}
+        </Text>
         <View className="flex-row items-center self-stretch">
           <View className="h-1.5 w-1.5 rounded-full bg-primary" />
           <View className="h-px flex-1 bg-input-border/60" />
