@@ -3,7 +3,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { type ReactNode, useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { setApiBaseUrl } from '@/api/client';
@@ -54,17 +53,15 @@ export function App(props: AppProps): ReactNode {
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <SafeAreaProvider>
-        <DeviceContext value={props.device}>
-          {/* Every screen has a navy band under the status bar. */}
-          <StatusBar style="light" />
-          <QueryProvider key={session?.token} session={session}>
-            <RootNavigator isSignedIn={session !== null} />
-          </QueryProvider>
-          <ToastHost />
-        </DeviceContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <DeviceContext value={props.device}>
+        {/* Every screen has a navy band under the status bar. */}
+        <StatusBar style="light" />
+        <QueryProvider key={session?.token} session={session}>
+          <RootNavigator isSignedIn={session !== null} />
+        </QueryProvider>
+        <ToastHost />
+      </DeviceContext>
+    </SafeAreaProvider>
   );
 }

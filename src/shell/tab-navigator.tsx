@@ -6,8 +6,6 @@ import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { HomeScreen } from '@/features/home/home-screen';
-import { OrdersScreen } from '@/features/orders/orders-screen';
-import { TripsScreen } from '@/features/trips/trips-screen';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { useTranslation } from '@/locales/use-translation';
 import type { TabParamList } from '@/navigation/routes';
@@ -69,9 +67,11 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
-      {/* These mount at startup, so that their lists reach the offline cache before the user opens them. */}
-      <Tab.Screen name="Trips" component={TripsScreen} options={{ lazy: false }} />
-      <Tab.Screen name="Orders" component={OrdersScreen} options={{ lazy: false }} />
+      <Tab.Screen name="Trips" getComponent={() => require('@/features/trips/trips-screen').TripsScreen} />
+      <Tab.Screen
+        name="Orders"
+        getComponent={() => require('@/features/orders/orders-screen').OrdersScreen}
+      />
       <Tab.Screen
         name="Expenses"
         getComponent={() => require('@/features/expenses/expenses-screen').ExpensesScreen}

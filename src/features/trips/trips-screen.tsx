@@ -12,7 +12,6 @@ import { useTrips } from '@/features/offers/trip-queries';
 import { useTranslation } from '@/locales/use-translation';
 
 import { NoTripsState } from './no-trips-state';
-import { usePrefetchItineraries } from './queries';
 import { TripCard } from './trip-card';
 
 const STATUSES: TripStatus[] = ['pending', 'approved', 'draft', 'rejected', 'cancelled'];
@@ -26,7 +25,6 @@ export function TripsScreen(): ReactNode {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [status, setStatus] = useState<TripStatus | null>(null);
-  usePrefetchItineraries();
   // Offline, the status filter applies to the cached list of all trips.
   const query = useTrips(isOnline ? status : null);
   const offlineMatches = status && !isOnline && query.data?.filter((trip) => trip.status === status);

@@ -19,7 +19,7 @@ export function FullScreenModal({ title, action, onClose, children }: FullScreen
   const { t } = useTranslation();
   return (
     <ModalWindow onRequestClose={onClose}>
-      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      {/* On Android a modal is a separate window, which needs its own gesture root. */}
       <GestureHandlerRootView style={{ flex: 1 }}>
         <View aria-modal onAccessibilityEscape={onClose} className="flex-1 bg-background">
           <HeaderBand className="flex-row items-center gap-2">
