@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-import type { Role } from '@/api/schema';
+import type { Credentials, Role } from '@/api/schema';
 
 export interface TestLogin {
   role: Role;
@@ -23,6 +23,8 @@ export interface ControlClient {
   listTestLogins(): Promise<TestLogin[]>;
   listMails(recipient: string): Promise<Mail[]>;
   getSignInCode(recipient: string): Promise<string>;
+  /** Signs in without a mail. */
+  createSignIn(email: string): Promise<Credentials>;
   setClock(now: Date): Promise<void>;
   advanceClock(seconds: number): Promise<void>;
   /** Modes that are left out return to normal. */
@@ -45,6 +47,7 @@ export function createControlClient(baseURL: string): ControlClient {
     listTestLogins: () => http.get('/test-logins'),
     listMails: (recipient) => http.get('/mails', { params: { recipient } }),
     getSignInCode: (recipient) => http.get('/sign-in-code', { params: { recipient } }),
+    createSignIn: (email) => http.post('/sign-ins', null, { params: { email } }),
     setClock: (now) => http.put('/clock', { now }),
     advanceClock: (seconds) => http.post('/clock/advance', { seconds }),
     setGatewayModes: (modes) => http.put('/gateway/modes', modes),

@@ -58,12 +58,9 @@ export function createIdempotencyHeader(): { 'idempotency-key': string } {
 }
 
 export async function signIn(server: DevServer, email: string): Promise<SignIn> {
-  const http = axios.create({ baseURL: server.apiUrl });
-  const api = createApiClient(http);
-  await api.post('/auth/code', { body: { email } });
-  const code = await server.control.getSignInCode(email);
-  const credentials = await api.post('/auth/verify', { body: { email, code } });
-  http.defaults.headers.common.Authorization = `Bearer ${credentials.token}`;
+  const credentials = await server.control.createSignIn(email);
+  const headers = { Authorization: `Bearer ${credentials.token}` };
+  const api = createApiClient(axios.create({ baseURL: server.apiUrl, headers }));
   return { email, credentials, api };
 }
 
