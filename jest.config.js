@@ -12,7 +12,7 @@ function createProject(displayName, platform, testMatch, options) {
   return {
     displayName,
     // Projects with one id share their cache of compiled files.
-    id: `farelane-${platform}`,
+    id: 'farelane',
     testMatch,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/tests', '<rootDir>/dev'],
@@ -26,16 +26,6 @@ function createProject(displayName, platform, testMatch, options) {
     transform: { [SCRIPT_PATTERN]: ['<rootDir>/tests/support/transformer.js', { platform }] },
     // Reading a global from Jest's sandbox is slow, and React reads these for each element.
     sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Reflect', 'process'],
-      'Array',
-      'Error',
-      'Map',
-      'Math',
-      'Object',
-      'Reflect',
-      'Set',
-      'Symbol',
-      'process',
-    ],
     resolver: 'react-native-reanimated/jest/resolver',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: [
