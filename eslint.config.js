@@ -94,8 +94,8 @@ module.exports = defineConfig([
     },
   },
   {
-    // `getComponent` must load a screen synchronously.
-    files: ['src/features/*/routes.ts', 'src/shell/tab-navigator.tsx'],
+    // These load a screen or an adapter on first use, and must do so synchronously.
+    files: ['src/features/*/routes.ts', 'src/shell/tab-navigator.tsx', 'src/native/native-device.ts'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 ]);

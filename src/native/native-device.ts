@@ -5,15 +5,11 @@ import { Platform, Share } from 'react-native';
 
 import type { Device } from '@/device/device';
 
-import { openMap } from './map-app';
-import { nativeCamera } from './native-camera';
 import { AndroidDatePicker, IosDatePicker } from './native-date-picker';
 import { pickDocument, pickDocuments, shareFile, shareRemoteFile } from './native-files';
 import { subscribeToLinks } from './native-links';
 import { getCurrentLocation } from './native-location';
-import { NativeMap } from './native-map';
 import { subscribeToNetwork } from './native-network';
-import { pickPhotos } from './native-photos';
 
 const hasMap = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasGoogleMapsApiKey;
 
@@ -27,7 +23,6 @@ export const nativeDevice: Device = {
     removeItem: (key) => SecureStore.deleteItemAsync(key),
   },
   DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
-  Map: hasMap ? NativeMap : null,
   subscribeToNetwork,
   subscribeToLinks,
   getCurrentLocation,
@@ -40,11 +35,22 @@ export const nativeDevice: Device = {
   shareRemoteFile,
   pickDocument,
   pickDocuments,
-  pickPhotos,
-  camera: nativeCamera,
-  openMap,
 
   async openUrl(url) {
     await Linking.openURL(url);
+  },
+
+  // These load on first use, so that startup does not evaluate their libraries.
+  get Map() {
+    return hasMap ? (require('./native-map') as typeof import('./native-map')).NativeMap : null;
+  },
+  get openMap() {
+    return (require('./map-app') as typeof import('./map-app')).openMap;
+  },
+  get camera() {
+    return (require('./native-camera') as typeof import('./native-camera')).nativeCamera;
+  },
+  get pickPhotos() {
+    return (require('./native-photos') as typeof import('./native-photos')).pickPhotos;
   },
 };
