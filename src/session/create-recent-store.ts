@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { useSessionStore } from './session';
+import { type RECENT_KEY_PREFIX, useSessionStore } from './session';
 
 interface RecentStore<Item> {
   /** Newest first. */
@@ -12,7 +12,7 @@ interface RecentStore<Item> {
 
 /** A short list of the user's latest choices. It survives a restart and is emptied whenever there is no session. */
 export function createRecentStore<Item>(
-  name: string,
+  name: `${typeof RECENT_KEY_PREFIX}${string}`,
   maxCount: number,
   getKey: (item: Item) => string,
 ): RecentStore<Item> {

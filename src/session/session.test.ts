@@ -39,6 +39,14 @@ test("an expired token's recent choices are cleared", async () => {
   expect((await renderHook(recentStore.useItems)).result.current).toEqual([]);
 });
 
+test('sign-out clears the recent choices of a screen that was not opened', async () => {
+  await AsyncStorage.setItem('recent-places', '{}');
+
+  await endSession('signedOut');
+
+  expect(await AsyncStorage.getItem('recent-places')).toBeNull();
+});
+
 test('a start without credentials clears the offline cache', async () => {
   await AsyncStorage.setItem('offline-cache', '{}');
 

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 import type { Credentials } from '@/api/schema';
@@ -9,6 +10,9 @@ import { verifyToken } from './verify-token';
 
 /** The public key is stored with the token, so that an offline start can verify it. */
 export const CREDENTIALS_KEY = 'credentials';
+
+/** Starts the storage key of each list of recent choices. */
+export const RECENT_KEY_PREFIX = 'recent-';
 
 export interface Session {
   token: string;
@@ -33,10 +37,17 @@ async function createSession(credentials: Credentials): Promise<Session> {
   return { token: credentials.token, email: await verifyToken(credentials) };
 }
 
+/** A list of recent choices is cleared by its key, because its screen may not have loaded its store. */
+async function clearUserData(): Promise<void> {
+  await clearOfflineCache();
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(RECENT_KEY_PREFIX)));
+}
+
 /** Never rejects: a storage failure must not hide why the session ended. */
 async function removeStoredSession(): Promise<void> {
   const { storage } = useSessionStore.getState();
-  await Promise.allSettled([storage?.removeItem(CREDENTIALS_KEY), clearOfflineCache()]);
+  await Promise.allSettled([storage?.removeItem(CREDENTIALS_KEY), clearUserData()]);
 }
 
 export async function restoreSession(storage: SecureStorage): Promise<void> {
@@ -44,7 +55,7 @@ export async function restoreSession(storage: SecureStorage): Promise<void> {
   const stored = await storage.getItem(CREDENTIALS_KEY).catch(() => null);
   if (!stored) {
     useSessionStore.setState({ storage, session: null, hasExpired: false });
-    return clearOfflineCache();
+    return clearUserData();
   }
   try {
     const session = await createSession(JSON.parse(stored));
