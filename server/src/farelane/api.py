@@ -103,6 +103,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         version=version("farelane"),
         lifespan=lifespan,
         openapi_url=None,
+        # Otherwise each request looks for an OpenTelemetry provider, whose spans would hold query strings.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         responses={"default": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
     )

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { ClaimStatus, ClaimView } from '@/api/schema';
+import type { ClaimStatus, ClaimSummary } from '@/api/schema';
 import { Pill } from '@/components/pill';
 import { useTranslation } from '@/locales/use-translation';
 import type { Tone } from '@/theme/tones';
@@ -16,7 +16,7 @@ const STATUS_TONES: Record<ClaimStatus | 'returned', Tone> = {
   paid: 'success',
 };
 
-export function ClaimStatusPill({ claim }: { claim: ClaimView }): ReactNode {
+export function ClaimStatusPill({ claim }: { claim: ClaimSummary }): ReactNode {
   const { t } = useTranslation();
   const status = claim.status === 'rejected' && isReturned(claim) ? 'returned' : claim.status;
   return <Pill tone={STATUS_TONES[status]} label={t(`expenses.statuses.${status}`)} />;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import type { ClaimStatus, ClaimView } from '@/api/schema';
+import type { ClaimStatus, ClaimSummary } from '@/api/schema';
 import { AmountHeading } from '@/components/amount-card';
 import { Card } from '@/components/card';
 import { PagedList } from '@/components/card-list';
@@ -20,7 +20,7 @@ import { getOwedLabelKey } from './claim-totals';
 import { InboxShortcut } from './inbox/inbox-shortcut';
 import { useClaims } from './queries';
 
-function ClaimRow({ claim }: { claim: ClaimView }): ReactNode {
+function ClaimRow({ claim }: { claim: ClaimSummary }): ReactNode {
   const { t, localize, formatInstant } = useTranslation();
   const navigation = useNavigation();
   return (

@@ -17,7 +17,7 @@ import type {
   ClaimPaymentForm,
   ClaimReturnForm,
   ClaimStatus,
-  ClaimView,
+  ClaimSummary,
   OrderView,
   PayoutQueue,
   PayoutStatus,
@@ -35,7 +35,7 @@ const OPTIONS_STALE_TIME_MS = 60_000;
 export const EXPENSES_META = { invalidates: RESOURCES_BY_TOPIC.expenses };
 
 /** A null `status` lists all claims. */
-export function useClaims(status: ClaimStatus | null): PagedQuery<ClaimView> {
+export function useClaims(status: ClaimStatus | null): PagedQuery<ClaimSummary> {
   return usePagedQuery(['expenses', 'list', status], (cursor) =>
     api.get('/expenses', { query: { cursor, status: status && [status] } }),
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { ClaimView, Home, OrderView } from '@/api/schema';
+import type { ClaimSummary, Home, OrderView } from '@/api/schema';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { HotelActions } from '@/features/hotels/hotel-actions';
@@ -23,7 +23,7 @@ function TicketSection({ title, order }: { title: string; order: OrderView }): R
   );
 }
 
-function UnsubmittedClaimRow({ claim }: { claim: ClaimView }): ReactNode {
+function UnsubmittedClaimRow({ claim }: { claim: ClaimSummary }): ReactNode {
   const { t, localize } = useTranslation();
   const navigation = useNavigation();
   const amount = claim.reimbursable_fen

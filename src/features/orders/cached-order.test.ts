@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { type PartialOrder, resolveCachedOrder } from './cached-order';
 
-const ticketedOrder = { id: 'order-1', status: 'ticketed', net_cost_fen: 800_00 } as PartialOrder;
+const ticketedOrder = { id: 'order-1', status: 'ticketed', net_cost_fen: 800_00, offer: {} } as PartialOrder;
 const detail = { order: { ...ticketedOrder, can_refund: true }, updatedAt: 2000 };
 
 function createClientWithTrip(order: PartialOrder, updatedAt: number) {
@@ -39,4 +39,19 @@ test('a newer copy with another status discards the actions of the detail', () =
   const queryClient = createClientWithTrip(refundedOrder, 3000);
 
   expect(resolveCachedOrder(queryClient, 'order-1', detail)?.order).toEqual(refundedOrder);
+});
+
+function createClientWithSummary(status: string) {
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  const pages = [{ items: [{ id: 'order-1', status }] }];
+  queryClient.setQueryData(['orders', 'list', {}], { pages }, { updatedAt: 3000 });
+  return queryClient;
+}
+
+test('a newer summary with the same status keeps the detail', () => {
+  expect(resolveCachedOrder(createClientWithSummary('ticketed'), 'order-1', detail)).toBe(detail);
+});
+
+test('a newer summary with another status discards the detail', () => {
+  expect(resolveCachedOrder(createClientWithSummary('refunded'), 'order-1', detail)).toBeUndefined();
 });

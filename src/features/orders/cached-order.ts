@@ -3,16 +3,18 @@ import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { Home, OrderDetail, OrderView, TripDetail } from '@/api/schema';
 import { flattenPages, type Page } from '@/api/use-paged-query';
 
+import { isWholeOrder, type ListedOrder } from './listed-order';
+
 /** An order from a list has only the fields of `OrderView`. */
 export type PartialOrder = OrderView & Partial<OrderDetail>;
 
-interface CachedOrder {
-  order: PartialOrder;
+interface CachedOrder<Order = PartialOrder> {
+  order: Order;
   updatedAt: number;
 }
 
-function listEmbeddedOrders(resource: unknown, data: object): OrderView[] {
-  if (resource === 'orders' && 'pages' in data) return flattenPages(data as InfiniteData<Page<OrderView>>);
+function listEmbeddedOrders(resource: unknown, data: object): ListedOrder[] {
+  if (resource === 'orders' && 'pages' in data) return flattenPages(data as InfiniteData<Page<ListedOrder>>);
   if (resource === 'orders' && Array.isArray(data)) return data as OrderView[];
   if (resource === 'trips' && 'orders' in data) return (data as TripDetail).orders;
   if (resource !== 'home') return [];
@@ -20,8 +22,8 @@ function listEmbeddedOrders(resource: unknown, data: object): OrderView[] {
   return [live_ride, next_order, tonights_stay].flatMap((order) => order ?? []);
 }
 
-/** Returns the newest copy of the order in the cached order lists, trips and Home. */
-function findEmbeddedOrder(queryClient: QueryClient, orderId: string): CachedOrder | undefined {
+/** Returns the order's copies in the cached order lists, trips and Home, newest first. */
+function listCopies(queryClient: QueryClient, orderId: string): CachedOrder<ListedOrder>[] {
   return queryClient
     .getQueryCache()
     .getAll()
@@ -30,21 +32,24 @@ function findEmbeddedOrder(queryClient: QueryClient, orderId: string): CachedOrd
         .filter((order) => order.id === orderId)
         .map((order) => ({ order, updatedAt: state.dataUpdatedAt })),
     )
-    .sort((left, right) => right.updatedAt - left.updatedAt)[0];
+    .sort((left, right) => right.updatedAt - left.updatedAt);
 }
 
 /**
- * Returns the most current cached state of an order. A newer embedded copy updates `detail`, and replaces it
- * if the status differs, because the history and the actions of `detail` are then obsolete.
+ * Returns the most current cached state of an order. A copy whose status has changed since is obsolete, with its
+ * history and actions, so the result is undefined if only a summary has the new status.
  */
 export function resolveCachedOrder(
   queryClient: QueryClient,
   orderId: string,
   detail: CachedOrder | undefined,
 ): CachedOrder | undefined {
-  const embedded = findEmbeddedOrder(queryClient, orderId);
-  if (!embedded || !detail) return detail ?? embedded;
-  if (embedded.updatedAt <= detail.updatedAt) return detail;
-  if (embedded.order.status !== detail.order.status) return embedded;
-  return { ...embedded, order: { ...detail.order, ...embedded.order } };
+  const copies = listCopies(queryClient, orderId);
+  const [newest] = copies;
+  if (!newest || (detail && newest.updatedAt <= detail.updatedAt)) return detail;
+  const isCurrent = ({ order }: CachedOrder<ListedOrder>): boolean => order.status === newest.order.status;
+  const whole = copies.find((copy): copy is CachedOrder => isWholeOrder(copy.order) && isCurrent(copy));
+  if (!detail || !isCurrent(detail)) return whole;
+  if (!whole || whole.updatedAt <= detail.updatedAt) return detail;
+  return { ...whole, order: { ...detail.order, ...whole.order } };
 }

@@ -14,14 +14,15 @@ import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 import { mergeClasses } from '@/theme/merge-classes';
 
 import { DelayNotice } from './delay-notice';
+import type { ListedOrder } from './listed-order';
 import { ACTIVE_STATUSES, OrderStatusPill } from './order-status';
 
 /** The net cost once the supplier has confirmed, and the price before that. */
-export function getDisplayedAmountFen(order: OrderView): number {
+export function getDisplayedAmountFen(order: ListedOrder): number {
   return order.confirmed_at ? order.net_cost_fen : order.price_fen;
 }
 
-export function getAmountCaption(order: OrderView): TranslationKey {
+export function getAmountCaption(order: ListedOrder): TranslationKey {
   if (order.status === 'refunded') return 'orders.costAfterRefund';
   if (order.confirmed_at) return 'common.paidByCompany';
   const hasEnded = !ACTIVE_STATUSES.includes(order.status);

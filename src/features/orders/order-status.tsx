@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import type { OrderStatus, OrderView } from '@/api/schema';
+import type { OrderStatus } from '@/api/schema';
 import { Pill } from '@/components/pill';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 import type { Tone } from '@/theme/tones';
 
+import type { ListedOrder } from './listed-order';
 import { getRideStep } from './ride-state';
 
 export const BOOKED_STATUSES: OrderStatus[] = ['confirmed', 'ticketed', 'changed'];
@@ -26,12 +27,12 @@ export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
 };
 
 /** The locale group for changing `order`. Chinese has one verb for a ticket and another for a stay. */
-export function getChangeTextGroup({ type }: OrderView): `orders.change.${'ticket' | 'hotel'}` {
+export function getChangeTextGroup({ type }: ListedOrder): `orders.change.${'ticket' | 'hotel'}` {
   return type === 'hotel' ? 'orders.change.hotel' : 'orders.change.ticket';
 }
 
 /** A ride is labelled by its progress. Without a driver its status is `waitlisted`, which users never see. */
-export function getStatusLabel(order: OrderView): TranslationKey {
+export function getStatusLabel(order: ListedOrder): TranslationKey {
   const rideStep = getRideStep(order);
   if (rideStep) return `orders.ride.states.${rideStep}`;
   return order.status === 'changed'
@@ -39,7 +40,7 @@ export function getStatusLabel(order: OrderView): TranslationKey {
     : `travel.statuses.${order.status}`;
 }
 
-export function OrderStatusPill({ order }: { order: OrderView }): ReactNode {
+export function OrderStatusPill({ order }: { order: ListedOrder }): ReactNode {
   const { t } = useTranslation();
   return <Pill tone={ORDER_STATUS_TONES[order.status]} label={t(getStatusLabel(order))} />;
 }

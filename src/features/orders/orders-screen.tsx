@@ -7,8 +7,10 @@ import { Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
 import { useTranslation } from '@/locales/use-translation';
 
+import { isWholeOrder } from './listed-order';
 import { OrderCard } from './order-card';
 import { OrderFilterBar } from './order-filter-bar';
+import { OrderRow } from './order-row';
 import { type OrderFilter, useOrderList } from './use-order-list';
 
 export function OrdersScreen(): ReactNode {
@@ -40,7 +42,16 @@ export function OrdersScreen(): ReactNode {
       <PagedList
         key={`${filter.type} ${filter.statusGroup}`}
         query={query}
-        renderItem={(order) => <OrderCard order={order} />}
+        renderItem={(order) =>
+          isWholeOrder(order) ? (
+            <OrderCard order={order} />
+          ) : (
+            <OrderRow
+              order={order}
+              onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+            />
+          )
+        }
         empty={empty}
       />
     </Screen>

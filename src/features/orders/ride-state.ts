@@ -1,5 +1,7 @@
 import type { OrderView, RideState } from '@/api/schema';
 
+import { isWholeOrder, type ListedOrder } from './listed-order';
+
 /** The states of a ride that goes ahead, in order. */
 export const RIDE_STEPS = [
   'matching',
@@ -12,11 +14,12 @@ export const RIDE_STEPS = [
 export type RideStep = (typeof RIDE_STEPS)[number] | 'scheduled';
 
 /** Undefined unless `order` is a ride that is scheduled, is being matched or has a driver. */
-export function getRideStep({ type, status, booking }: OrderView): RideStep | undefined {
+export function getRideStep(order: ListedOrder): RideStep | undefined {
+  const { type, status } = order;
   if (type !== 'car') return undefined;
   if (status === 'waitlisted') return 'matching';
   if (status !== 'confirmed') return undefined;
-  const state = booking?.ride_status?.state;
+  const state = isWholeOrder(order) ? order.booking?.ride_status?.state : order.ride_state;
   return state === 'scheduled' ? state : RIDE_STEPS.find((step) => step === state);
 }
 

@@ -1,11 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
 import type { OrderStatus, OrderView, TravelType } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
+import { getStartTime } from '@/features/offers/describe-details';
 import { UPCOMING_ORDERS_KEY } from '@/session/offline-cache';
 
+import type { ListedOrder } from './listed-order';
 import { ACTIVE_STATUSES, BOOKED_STATUSES, OPEN_STATUSES } from './order-status';
 
 export const STATUSES_BY_GROUP = {
@@ -26,15 +28,15 @@ export function getStatuses({ statusGroup }: OrderFilter): OrderStatus[] | undef
   return statusGroup && STATUSES_BY_GROUP[statusGroup];
 }
 
-function matchesFilter(order: OrderView, filter: OrderFilter): boolean {
+function matchesFilter(order: ListedOrder, filter: OrderFilter): boolean {
   return (
     (!filter.type || order.type === filter.type) && (getStatuses(filter)?.includes(order.status) ?? true)
   );
 }
 
-function useOrderPages(filter: OrderFilter): PagedQuery<OrderView> {
-  return usePagedQuery(['orders', 'list', filter], (cursor) =>
-    api.get('/orders', { query: { cursor, type: filter.type, status: getStatuses(filter) } }),
+function useOrderPages(filter: OrderFilter): PagedQuery<ListedOrder> {
+  return usePagedQuery<ListedOrder>(['orders', 'list', filter], (cursor) =>
+    api.get('/orders/summaries', { query: { cursor, type: filter.type, status: getStatuses(filter) } }),
   );
 }
 
@@ -45,23 +47,38 @@ async function fetchUpcomingOrders(cursor?: string): Promise<OrderView[]> {
   return page.next_cursor ? [...page.items, ...(await fetchUpcomingOrders(page.next_cursor))] : page.items;
 }
 
-/**
- * Online, the server applies `filter`. Offline, it is applied to the cached pages of the unfiltered list and to
- * every upcoming order, which can be older than those pages.
- */
-export function useOrderList(filter: OrderFilter): PagedQuery<OrderView> {
-  const isOnline = useIsOnline();
-  const allOrders = useOrderPages({});
-  const upcomingOrders = useQuery({
+function sortByStart(orders: OrderView[]): OrderView[] {
+  const getStartMs = (order: OrderView): number => Date.parse(getStartTime(order.offer.details));
+  return [...orders].sort((left, right) => getStartMs(left) - getStartMs(right));
+}
+
+/** Every active order that has not ended, whole and the soonest first. The offline cache keeps them all. */
+export function useUpcomingOrders(): UseQueryResult<OrderView[]> {
+  return useQuery({
     queryKey: UPCOMING_ORDERS_KEY,
     queryFn: () => fetchUpcomingOrders(),
-  }).data;
-  const filteredOrders = useOrderPages(isOnline ? filter : {});
-  if (isOnline) return filteredOrders;
-  if (!allOrders.data && !upcomingOrders) return allOrders;
-  const orderById = new Map(
-    [...(allOrders.data ?? []), ...(upcomingOrders ?? [])].map((order) => [order.id, order]),
-  );
-  const data = [...orderById.values()].filter((order) => matchesFilter(order, filter));
-  return { ...allOrders, data } as PagedQuery<OrderView>;
+    select: sortByStart,
+  });
+}
+
+/**
+ * The upcoming orders, then the summaries of the others, newest first. Online, the server applies `filter` to the
+ * summaries. Offline, it is applied to the cached pages of the unfiltered list.
+ */
+export function useOrderList(filter: OrderFilter): PagedQuery<ListedOrder> {
+  const isOnline = useIsOnline();
+  const upcoming = useUpcomingOrders();
+  // Keeps the unfiltered list current for offline use.
+  useOrderPages({});
+  const summaries = useOrderPages(isOnline ? filter : {});
+  // Online, half of the list would jump when the other half arrives.
+  const isReady = isOnline ? summaries.data && !upcoming.isPending : (summaries.data ?? upcoming.data);
+  const upcomingIds = new Set(upcoming.data?.map((order) => order.id));
+  const others = (summaries.data ?? []).filter((order) => !upcomingIds.has(order.id));
+  const orders = [...(upcoming.data ?? []), ...others].filter((order) => matchesFilter(order, filter));
+  return {
+    ...summaries,
+    data: isReady ? orders : undefined,
+    refetch: async () => (await Promise.all([summaries.refetch(), upcoming.refetch()]))[0],
+  } as PagedQuery<ListedOrder>;
 }

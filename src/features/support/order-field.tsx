@@ -1,9 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/card';
 import { PagedList } from '@/components/card-list';
-import { FactRow } from '@/components/detail-row';
 import { Field } from '@/components/form/field';
 import { PickerField } from '@/components/form/picker-field';
 import { Icon } from '@/components/icon';
@@ -11,28 +9,21 @@ import { Sheet } from '@/components/sheet';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { summarizeDetails } from '@/features/offers/describe-details';
 import { DetailsHeading } from '@/features/offers/details-card';
-import { OrderStatusPill } from '@/features/orders/order-status';
+import { OrderRow } from '@/features/orders/order-row';
 import { useOrder } from '@/features/orders/queries';
 import { useOrderList } from '@/features/orders/use-order-list';
 import { useTranslation } from '@/locales/use-translation';
 
 function OrderPicker({ onSelect, onClose }: { onSelect(orderId: string): void; onClose(): void }): ReactNode {
-  const translator = useTranslation();
-  const { t } = translator;
+  const { t } = useTranslation();
   const query = useOrderList({});
   return (
     <Sheet isFullHeight title={t('support.form.orderTitle')} onClose={onClose}>
       <PagedList
         query={query}
         empty={<EmptyState icon="receipt-long" title={t('support.form.noOrders')} />}
-        renderItem={(order) => (
-          <Card onPress={() => onSelect(order.id)}>
-            <DetailsHeading details={order.offer.details} trailing={<OrderStatusPill order={order} />} />
-            <FactRow facts={summarizeDetails(translator, order.offer.details).facts} />
-          </Card>
-        )}
+        renderItem={(order) => <OrderRow order={order} onPress={() => onSelect(order.id)} />}
       />
     </Sheet>
   );

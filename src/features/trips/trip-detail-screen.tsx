@@ -11,7 +11,7 @@ import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { showToast } from '@/components/toast';
-import { useOrderList } from '@/features/orders/use-order-list';
+import { useUpcomingOrders } from '@/features/orders/use-order-list';
 import { ApprovalBanner, DraftBanner } from '@/features/requests/approval-banner';
 import { RequestEditBar } from '@/features/requests/request-edit-bar';
 import { useTranslation } from '@/locales/use-translation';
@@ -96,10 +96,10 @@ function TripContent({ trip, onRefresh }: { trip: TripDetail; onRefresh(): Promi
   );
 }
 
-/** Offline without the trip's detail: its entry in a cached list, and its orders in the cached order list. */
+/** Offline without the trip's detail: its entry in a cached list, and its upcoming orders. */
 function CachedTripContent({ trip }: { trip: TripView }): ReactNode {
   const { t } = useTranslation();
-  const orders = useOrderList({}).data?.filter((order) => order.trip_id === trip.id) ?? [];
+  const orders = useUpcomingOrders().data?.filter((order) => order.trip_id === trip.id) ?? [];
   return (
     <ScrollContent>
       <TripSummary trip={trip} />

@@ -13,7 +13,7 @@ from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import and_, select
+from sqlalchemy import select
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -25,7 +25,7 @@ from farelane.core.errors import ForbiddenError
 from farelane.core.language import Language, parse_accept_language
 from farelane.runtime import ReadSession, get_runtime
 
-SELECT_CALLERS = select(SignIn.email, User).outerjoin(User, and_(User.email == SignIn.email, User.is_active))
+SELECT_CALLERS = select(SignIn.expires_at, SignIn.email, User).outerjoin(SignIn.user)
 
 
 @dataclass(frozen=True)
@@ -39,15 +39,17 @@ class Caller:
 
 
 async def find_caller(session: AsyncSession, sign_in_id: UUID, *, now: datetime) -> Caller | None:
-    statement = SELECT_CALLERS.where(SignIn.id == sign_in_id, SignIn.expires_at > now)
+    statement = SELECT_CALLERS.where(SignIn.id == sign_in_id)
     try:
         rows = await session.execute(statement)
     except DBAPIError:
         # As the request's first statement, this one finds a connection that has just died.
         await session.invalidate()
         rows = await session.execute(statement)
-    row = rows.first()
-    return Caller(sign_in_id, *row) if row else None
+    if (row := rows.first()) is None:
+        return None
+    expires_at, email, user = row
+    return Caller(sign_in_id, email, user) if expires_at > now else None
 
 
 async def authenticate_caller(

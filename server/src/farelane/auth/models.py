@@ -1,7 +1,8 @@
 from datetime import datetime
 
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from farelane.companies.models import User
 from farelane.core.database import Base, Record
 
 
@@ -21,6 +22,13 @@ class SignIn(Record, kw_only=True):
 
     email: Mapped[str] = mapped_column(index=True)
     expires_at: Mapped[datetime]
+
+    user: Mapped[User | None] = relationship(
+        primaryjoin="and_(foreign(SignIn.email) == User.email, User.is_active)",
+        viewonly=True,
+        lazy="raise",
+        init=False,
+    )
 
 
 class RateLimitCounter(Base, kw_only=True):

@@ -14,6 +14,7 @@ from sqlalchemy import (
     ForeignKey,
     ForeignKeyConstraint,
     MetaData,
+    Select,
     SQLColumnExpression,
     Text,
     TypeDecorator,
@@ -27,6 +28,7 @@ from sqlalchemy import (
     type_coerce,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import (
     DeclarativeBase,
     Mapped,
@@ -102,6 +104,13 @@ def match_constants(column: SQLColumnExpression[Any], values: Iterable[StrEnum])
 def match_ids(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Send `ids` as one array, since a statement takes at most 32,767 parameters."""
     return column.in_(select(func.unnest(literal(list(ids), ARRAY(Uuid)))))
+
+
+async def fetch_dicts(session: AsyncSession, statement: Select[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+    """For lists that are selected by columns. Reading a `Row`'s attributes is several times slower."""
+    rows = await session.execute(statement)
+    names = list(rows.keys())
+    return [dict(zip(names, row, strict=True)) for row in rows.all()]
 
 
 class PydanticJson(TypeDecorator[Any]):

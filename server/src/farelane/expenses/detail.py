@@ -15,7 +15,7 @@ from farelane.expenses.models import EDITABLE_STATUSES, Claim, ClaimItem, ClaimO
 from farelane.expenses.queries import build_claim_visibility_filter, can_record_payment
 from farelane.expenses.returns import RETURNABLE_STATUSES
 from farelane.expenses.schemas import ClaimDetail, ClaimItemView, ClaimOrderView, ClaimView, StoredItem
-from farelane.expenses.summaries import SELECT_CLAIM_SUMMARIES, build_claim_view
+from farelane.expenses.views import SELECT_CLAIM_VIEWS, build_claim_view
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import select_orders
 
@@ -36,7 +36,7 @@ SELECT_ITEM_LINES = (
     .options(contains_eager(ClaimItem.receipt), joinedload(ClaimItem.company_category))
     .order_by(ClaimItem.line_index)
 )
-SELECT_CLAIM_DETAILS = SELECT_CLAIM_SUMMARIES.add_columns(
+SELECT_CLAIM_DETAILS = SELECT_CLAIM_VIEWS.add_columns(
     exists().where(ClaimOrder.claim_id == Claim.id).label("has_orders"),
     Claim.payment_batch_id,
     Claim.approval_export_id,

@@ -17,7 +17,7 @@ from farelane.expenses.bank_accounts.models import BankAccount
 from farelane.expenses.models import REIMBURSABLE_SUM_FEN, Claim, ClaimStatus
 from farelane.expenses.queries import is_payer, select_claims
 from farelane.expenses.schemas import PayoutQueue, PayoutView
-from farelane.expenses.summaries import fetch_claim_page
+from farelane.expenses.views import fetch_claim_page
 from farelane.runtime import Runtime
 
 FILE_NAME = LocalizedText(en="{company}-payouts-{today}.csv", zh="{company}-报销付款清单-{today}.csv")

@@ -3,11 +3,10 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 from fastapi.responses import StreamingResponse
-from sqlalchemy import true
 
 from farelane.auth.dependencies import CurrentFinance, CurrentUser, RequestLanguage
 from farelane.core.idempotency import Idempotency
-from farelane.core.pagination import Page, PageQuery, fetch_newest_first
+from farelane.core.pagination import Page, PageQuery, build_page, fetch_newest_first, restrict_to_page
 from farelane.expenses import payments, payouts, returns, service
 from farelane.expenses.detail import get_claim_detail
 from farelane.expenses.models import Claim, ClaimStatus
@@ -22,11 +21,11 @@ from farelane.expenses.schemas import (
     ClaimPreview,
     ClaimPreviewForm,
     ClaimReturnForm,
-    ClaimView,
+    ClaimSummary,
     PayoutQueue,
     PerDiemDay,
 )
-from farelane.expenses.summaries import fetch_claim_page
+from farelane.expenses.summaries import SELECT_CLAIM_SUMMARIES, fetch_claim_summaries
 from farelane.policies.queries import get_user_policy
 from farelane.runtime import AppRuntime, ReadSession, Transaction
 from farelane.travel.orders.models import Order
@@ -41,11 +40,12 @@ async def list_claims(
     page: PageQuery,
     session: ReadSession,
     status: Annotated[list[ClaimStatus] | None, Query()] = None,
-) -> Page[ClaimView]:
-    has_status = Claim.status.in_(status) if status else true()
-    return Page[ClaimView].model_validate(
-        await fetch_claim_page(session, page, Claim.user_id == user.id, has_status)
-    )
+) -> Page[ClaimSummary]:
+    statement = SELECT_CLAIM_SUMMARIES.where(Claim.user_id == user.id)
+    if status:
+        statement = statement.where(Claim.status.in_(status))
+    claims = await fetch_claim_summaries(session, restrict_to_page(statement, Claim, page))
+    return Page[ClaimSummary].model_validate(build_page(claims, page))
 
 
 @router.get("/expenses/claimable-orders")

@@ -188,25 +188,28 @@ class ClaimOrderView(ResponseSchema):
     adjustment_fen: int
 
 
-class ClaimView(ResponseSchema):
+class ClaimSummary(ResponseSchema):
     id: UUID
     reference: str
     title: LocalizedText
     status: ClaimStatus
-    claimant: Person
-    trip: TripReference | None
     total_fen: int
     company_paid_fen: int
     reimbursable_fen: int
+    return_note: ReturnNote | None
+    submitted_at: datetime | None
+    created_at: datetime
+
+
+class ClaimView(ClaimSummary):
+    claimant: Person
+    trip: TripReference | None
     adjustment_fen: int
     adjusted_total_fen: int
     flags: list[ClaimFlag]
-    submitted_at: datetime | None
-    return_note: ReturnNote | None
     payer: Person | None
     payment_reference: str
     paid_at: datetime | None
-    created_at: datetime
 
 
 class PayableClaimView(ClaimView):

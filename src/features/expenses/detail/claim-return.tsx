@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { getFieldErrors } from '@/api/api-error';
-import type { ClaimDetail, ClaimView } from '@/api/schema';
+import type { ClaimDetail, ClaimSummary } from '@/api/schema';
 import { Banner } from '@/components/banner';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { getFormError } from '@/components/form/field-errors';
@@ -12,7 +12,7 @@ import { useTranslation } from '@/locales/use-translation';
 import { useReturnClaim } from '../queries';
 
 /** True from finance's return until the claimant submits again. The claim's approval no longer applies. */
-export function isReturned({ return_note: note }: ClaimView): boolean {
+export function isReturned({ return_note: note }: ClaimSummary): boolean {
   return Boolean(note && !note.is_resubmitted);
 }
 

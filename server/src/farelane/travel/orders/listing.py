@@ -6,12 +6,12 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Query
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, func, literal_column, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
 from farelane.companies.search import build_person_filter
-from farelane.core.database import match_constants
+from farelane.core.database import fetch_dicts, match_constants
 from farelane.core.pagination import (
     Page,
     PageRequest,
@@ -28,10 +28,23 @@ from farelane.travel.orders.queries import select_orders
 from farelane.travel.orders.schemas import OrderSummary, OrderView
 from farelane.travel.orders.statuses import OrderStatus
 
+# `starts_at` has lost the UTC offset that the offer's own field carries.
+LOCAL_START_TIME = (
+    "coalesce(offer #>> '{details,departure,local_time}', offer #>> '{details,check_in_time}',"
+    " offer #>> '{details,dining_time}', offer #>> '{details,pickup_time}',"
+    " offer #>> '{details,request_time}')"
+)
 SELECT_ORDER_SUMMARIES = select(
-    *(Order.id, Order.reference, Order.type, Order.title, Order.status, Order.trip_id, Order.starts_at),
-    *(Order.ends_at, Order.in_policy, Order.price_fen, Order.created_at),
+    Order.id,
+    Order.reference,
+    Order.type,
+    Order.title,
+    Order.status,
+    literal_column("booking #>> '{ride_status,state}'").label("ride_state"),
+    literal_column(LOCAL_START_TIME).label("local_start_time"),
+    Order.price_fen,
     ORDER_NET_COST_FEN.label("net_cost_fen"),
+    Order.confirmed_at,
 )
 
 
@@ -80,8 +93,8 @@ async def list_own_summaries(
     session: AsyncSession, *, user: User, order_filter: OrderFilter, page: PageRequest
 ) -> Page[OrderSummary]:
     statement = apply_filter(SELECT_ORDER_SUMMARIES.where(Order.user_id == user.id), order_filter)
-    rows = await session.execute(restrict_to_page(statement, Order, page))
-    return Page[OrderSummary].model_validate(build_page(rows.all(), page))
+    rows = await fetch_dicts(session, restrict_to_page(statement, Order, page))
+    return Page[OrderSummary].model_validate(build_page([OrderSummary(**row) for row in rows], page))
 
 
 async def search_company_orders(

@@ -6,7 +6,7 @@ from farelane.core.language import LocalizedText
 from farelane.core.schemas import ResponseSchema
 from farelane.policies.schemas import Verdict
 from farelane.suppliers.details import TravelType
-from farelane.suppliers.schemas import Booking, BookingOptions, RejectionReason, SupplierOffer
+from farelane.suppliers.schemas import Booking, BookingOptions, RejectionReason, RideState, SupplierOffer
 from farelane.travel.orders.statuses import CancellationReason, OrderStatus
 
 
@@ -47,17 +47,16 @@ class OrderView(ResponseSchema):
 
 
 class OrderSummary(ResponseSchema):
-    """An order without its offer, verdict and booking, which are four fifths of `OrderView`."""
+    """A row of the order history, which is a ninth of the size of `OrderView`."""
 
     id: UUID
     reference: str
     type: TravelType
     title: LocalizedText
     status: OrderStatus
-    trip_id: UUID | None
-    starts_at: datetime
-    ends_at: datetime
-    in_policy: bool
+    ride_state: RideState | None
+    # With the UTC offset of its own city.
+    local_start_time: datetime
     price_fen: int
     net_cost_fen: int
-    created_at: datetime
+    confirmed_at: datetime | None

@@ -12,7 +12,7 @@ from farelane.audit.actions import AuditAction
 from farelane.auth.models import SignIn
 from farelane.companies.models import IS_CURRENT_EMPLOYEE, EmployeeStatus, User
 from farelane.expenses.models import Claim, ClaimStatus
-from farelane.expenses.summaries import SELECT_CLAIM_SUMMARIES, build_claim_view
+from farelane.expenses.views import SELECT_CLAIM_VIEWS, build_claim_view
 from farelane.travel.fulfilment.leavers import end_open_requests
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import select_orders
@@ -42,7 +42,7 @@ async def preview_deactivation(
         .order_by(Order.starts_at)
     )
     claims = await session.execute(
-        SELECT_CLAIM_SUMMARIES.where(
+        SELECT_CLAIM_VIEWS.where(
             Claim.user_id == employee_id, Claim.status.in_(OPEN_CLAIM_STATUSES)
         ).order_by(Claim.id)
     )

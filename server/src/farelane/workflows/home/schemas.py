@@ -1,5 +1,5 @@
 from farelane.core.schemas import ResponseSchema
-from farelane.expenses.schemas import ClaimView
+from farelane.expenses.schemas import ClaimSummary
 from farelane.travel.offers.schemas import OfferView
 from farelane.travel.orders.schemas import OrderView
 from farelane.travel.trips.schemas import TripView
@@ -33,7 +33,7 @@ class Home(ResponseSchema):
     next_order: OrderView | None
     tonights_stay: OrderView | None
     # The user's newest draft or rejected claim.
-    unsubmitted_claim: ClaimView | None
+    unsubmitted_claim: ClaimSummary | None
     upcoming_trips: list[TripView]
     # Past, rejected and cancelled trips count.
     has_trips: bool

@@ -8,8 +8,8 @@ from farelane.approvals.queries import build_decidable_filter
 from farelane.companies.models import Company, User
 from farelane.core.database import Record, match_constants
 from farelane.expenses.models import EDITABLE_STATUSES, Claim
-from farelane.expenses.schemas import ClaimView
-from farelane.expenses.summaries import SELECT_CLAIM_SUMMARIES, build_claim_view
+from farelane.expenses.schemas import ClaimSummary
+from farelane.expenses.summaries import SELECT_CLAIM_SUMMARIES, fetch_claim_summaries
 from farelane.notifications.models import Notification
 from farelane.support.models import Ticket, TicketStatus
 from farelane.support.staff import STAFF_ROLES, build_responder_filter, build_viewer_filter
@@ -49,12 +49,12 @@ async def list_upcoming_trips(session: AsyncSession, *, user: User, now: datetim
     return sorted((await session.scalars(statement)).unique(), key=lambda trip: trip.start_date)
 
 
-async def find_unsubmitted_claim(session: AsyncSession, user: User) -> ClaimView | None:
+async def find_unsubmitted_claim(session: AsyncSession, user: User) -> ClaimSummary | None:
     statement = SELECT_CLAIM_SUMMARIES.where(
         Claim.user_id == user.id, match_constants(Claim.status, EDITABLE_STATUSES)
     )
-    row = (await session.execute(statement.order_by(Claim.id.desc()).limit(1))).first()
-    return build_claim_view(row) if row else None
+    claims = await fetch_claim_summaries(session, statement.order_by(Claim.id.desc()).limit(1))
+    return claims[0] if claims else None
 
 
 async def get_home(session: AsyncSession, *, user: User, now: datetime) -> Home:
@@ -63,14 +63,12 @@ async def get_home(session: AsyncSession, *, user: User, now: datetime) -> Home:
         build_count(Notification, Notification.user_id == user.id, ~Notification.is_read),
         build_count(Ticket, Ticket.requester_id == user.id, Ticket.requester_unread_count > 0),
         build_inbox_count(user),
-        exists().where(build_own_trip_filter(user)),
     )
-    approval_count, notification_count, ticket_count, inbox_count, has_trips = (
-        await session.execute(counts)
-    ).one()
+    approval_count, notification_count, ticket_count, inbox_count = (await session.execute(counts)).one()
     agenda = await list_agenda(session, user_id=user.id, now=now)
     disruptions = list_disruptions(agenda, now)
     disrupted_ids = {disruption.order.id for disruption in disruptions}
+    trips = await list_upcoming_trips(session, user=user, now=now)
     return Home(
         points_balance=user.points_balance,
         pending_approval_count=approval_count,
@@ -82,6 +80,6 @@ async def get_home(session: AsyncSession, *, user: User, now: datetime) -> Home:
         next_order=find_next_order([order for order in agenda if order.id not in disrupted_ids], now),
         tonights_stay=find_tonights_stay(agenda, now),
         unsubmitted_claim=await find_unsubmitted_claim(session, user),
-        has_trips=has_trips,
-        upcoming_trips=await list_upcoming_trips(session, user=user, now=now),
+        has_trips=bool(trips or await session.scalar(select(exists().where(build_own_trip_filter(user))))),
+        upcoming_trips=trips,
     )
