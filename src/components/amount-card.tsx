@@ -48,8 +48,10 @@ export function AmountCard({ icon, tone, title, captions, amountFen, ...props }:
       <View className="flex-1 gap-0.5">
         <AmountHeading title={title} amountFen={amountFen} titleLineCount={3} />
         {captions.map((parts, index) => (
-          <View key={index} className="flex-row items-center gap-2">
-            <Text className="flex-1 text-caption text-muted">{parts.filter(Boolean).join(' · ')}</Text>
+          <View key={index} className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Text className="shrink grow basis-24 text-caption text-muted">
+              {parts.filter(Boolean).join(' · ')}
+            </Text>
             {index === captions.length - 1 && props.pill}
           </View>
         ))}

@@ -30,6 +30,8 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactNode {
   const { color, text, tint } = TONES[tone];
+  // A muted action would look disabled.
+  const actionTone = TONES[tone === 'muted' ? 'primary' : tone];
   useAnnouncement(tone === 'error' ? (title ?? message) : undefined);
   return (
     <View
@@ -45,8 +47,8 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
             onPress={() => action.onPress()}
             className="-mb-3 -mt-1.5 min-h-11 flex-row items-center pr-4"
           >
-            <Text className={mergeClasses('shrink font-bold', text)}>{action.title}</Text>
-            <Icon name="chevron-right" size={18} color={color} />
+            <Text className={mergeClasses('shrink font-bold', actionTone.text)}>{action.title}</Text>
+            <Icon name="chevron-right" size={18} color={actionTone.color} />
           </Touchable>
         )}
       </View>

@@ -50,7 +50,7 @@ export function Button({
       onPress={() => onPress()}
       className={mergeClasses(
         'flex-row items-center justify-center gap-2 py-2',
-        isSmall ? 'min-h-11 rounded-field px-4' : 'min-h-[52px] rounded-button px-5',
+        isSmall ? 'min-h-11 rounded-field px-4' : 'min-h-[52px] rounded-button px-4',
         container,
         props.className,
       )}

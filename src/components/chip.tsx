@@ -30,7 +30,7 @@ export function Chip({ label, isSelected = false, icon, onPress }: ChipProps): R
     >
       <View
         className={mergeClasses(
-          'min-h-9 flex-row items-center gap-1 rounded-chip border px-3.5',
+          'min-h-9 flex-row items-center gap-1 rounded-chip border px-3.5 py-1',
           isSelected ? 'border-primary bg-primary' : 'border-border bg-background',
         )}
       >

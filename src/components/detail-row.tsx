@@ -5,6 +5,7 @@ import { mergeClasses } from '@/theme/merge-classes';
 import { type Tone, TONES } from '@/theme/tones';
 
 import { Text } from './text';
+import { useFontScale, useIsNarrow } from './text-scale';
 
 const CHARACTER_WIDTH = 8.5;
 
@@ -18,16 +19,25 @@ interface DetailRowProps extends LabelledValue {
   isTotal?: boolean;
 }
 
-/** A label at the left and its value at the right. */
+/** A label at the left and its value at the right. On a narrow screen, a long value takes the next line. */
 export function DetailRow({ label, value, tone, isTotal }: DetailRowProps): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
-    <View accessible className="flex-row items-baseline justify-between gap-4">
-      <Text className={mergeClasses('max-w-[65%]', isTotal ? 'font-semibold text-row' : 'text-muted')}>
+    <View
+      accessible
+      className={mergeClasses('flex-row items-baseline justify-between gap-x-4', isNarrow && 'flex-wrap')}
+    >
+      <Text
+        className={mergeClasses(
+          isNarrow ? 'shrink' : 'max-w-[65%]',
+          isTotal ? 'font-semibold text-row' : 'text-muted',
+        )}
+      >
         {label}
       </Text>
       <Text
         className={mergeClasses(
-          'flex-1 text-right',
+          isNarrow ? 'shrink' : 'flex-1 text-right',
           isTotal ? 'font-bold text-header text-primary' : 'font-medium',
           tone && TONES[tone].text,
         )}
@@ -45,10 +55,15 @@ function getLongestWordWidth(text: string): number {
 
 /** Two or three values side by side, each under its label. A value that would be split moves to a new line. */
 export function FactRow({ facts }: { facts: LabelledValue[] }): ReactNode {
+  const fontScale = useFontScale();
   return (
     <View className="flex-row flex-wrap gap-3">
       {facts.map(({ label, value }) => (
-        <View key={label} className="flex-1 gap-0.5" style={{ minWidth: getLongestWordWidth(value) }}>
+        <View
+          key={label}
+          className="flex-1 gap-0.5"
+          style={{ minWidth: fontScale * getLongestWordWidth(`${label} ${value}`) }}
+        >
           <Text className="text-caption text-muted">{label}</Text>
           <Text className="font-semibold">{value}</Text>
         </View>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/locales/use-translation';
@@ -9,6 +9,7 @@ import { mergeClasses } from '@/theme/merge-classes';
 import { Icon, type IconName } from './icon';
 import { CountBadge } from './pill';
 import { Text } from './text';
+import { MAX_BAR_FONT_SCALE, useIsNarrow } from './text-scale';
 import { Touchable } from './touchable';
 
 /** The navy band that heads every screen. It extends under the status bar. */
@@ -53,7 +54,7 @@ interface HeaderProps extends PropsWithChildren {
 export function Header({ title, subtitle, isTab, actions, children }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const lineCount = useWindowDimensions().fontScale > 1 ? 2 : 1;
+  const textProps = { numberOfLines: useIsNarrow() ? 2 : 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
   return (
     <HeaderBand className="gap-3">
       <View className="min-h-11 flex-row items-center gap-2">
@@ -61,7 +62,7 @@ export function Header({ title, subtitle, isTab, actions, children }: HeaderProp
           <Touchable
             aria-label={t('common.back')}
             onPress={() => navigation.goBack()}
-            className="-ml-2.5 h-11 w-11 items-center justify-center"
+            className="-ml-2.5 -mr-1 h-11 w-11 items-center justify-center"
           >
             <Icon name="arrow-back" size={24} color="on-header" />
           </Touchable>
@@ -69,13 +70,13 @@ export function Header({ title, subtitle, isTab, actions, children }: HeaderProp
         <View className="flex-1">
           <Text
             role="heading"
-            numberOfLines={lineCount}
+            {...textProps}
             className={mergeClasses('font-bold text-on-header', isTab ? 'text-display' : 'text-header')}
           >
             {title}
           </Text>
           {subtitle ? (
-            <Text numberOfLines={lineCount} className="text-on-header/75">
+            <Text {...textProps} className="text-on-header/75">
               {subtitle}
             </Text>
           ) : null}

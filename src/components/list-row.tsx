@@ -6,6 +6,7 @@ import type { Tone } from '@/theme/tones';
 import { Card, Divider } from './card';
 import { Icon, type IconName, IconSquare } from './icon';
 import { Text } from './text';
+import { useIsNarrow } from './text-scale';
 import { Touchable } from './touchable';
 
 interface ListRowProps {
@@ -31,6 +32,7 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const classes = 'min-h-[60px] flex-row items-center gap-3 px-4 py-2.5';
   const content = (
     <>
@@ -38,8 +40,9 @@ export function ListRow({
       <View className="flex-1 gap-0.5">
         <Text className="font-medium text-row">{title}</Text>
         {subtitle ? <Text className="text-caption text-muted">{subtitle}</Text> : null}
+        {value && isNarrow ? <Text className="text-muted">{value}</Text> : null}
       </View>
-      {value ? <Text className="max-w-[45%] text-right text-muted">{value}</Text> : null}
+      {value && !isNarrow ? <Text className="max-w-[45%] text-right text-muted">{value}</Text> : null}
       {trailing}
     </>
   );
@@ -47,7 +50,9 @@ export function ListRow({
   return (
     <Touchable onPress={() => onPress()} className={classes}>
       {content}
-      <Icon name="chevron-right" />
+      <View className="-mx-1.5">
+        <Icon name="chevron-right" />
+      </View>
     </Touchable>
   );
 }

@@ -12,6 +12,7 @@ export function MapPin({ label, isSelected }: { label: string; isSelected?: bool
     <View className="items-center">
       <View className={mergeClasses('rounded-chip border-2 border-surface px-2.5 py-1', fill)}>
         <Text
+          maxFontSizeMultiplier={1}
           className={mergeClasses(
             'font-bold text-caption',
             isSelected ? 'text-on-accent' : 'text-on-primary',

@@ -10,6 +10,8 @@ import {
 } from 'react';
 import { Modal } from 'react-native';
 
+import { useReducedMotion } from '@/lib/use-reduced-motion';
+
 /** False inside a `ModalWindow` until its native window has appeared. */
 export const IsWindowShownContext = createContext(true);
 
@@ -39,7 +41,7 @@ export function ModalWindow({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={useReducedMotion() ? 'none' : 'fade'}
       visible={useIsScreenFocused()}
       onShow={() => setIsShown(true)}
       onRequestClose={onRequestClose}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { mergeClasses } from '@/theme/merge-classes';
 
 import { Text } from './text';
+import { MAX_BAR_FONT_SCALE, useIsNarrow } from './text-scale';
 import { Touchable } from './touchable';
 
 interface SegmentedControlProps<Value> {
@@ -17,8 +18,10 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  // Equal widths would wrap the longest label first.
+  const widthClasses = useIsNarrow() ? 'shrink grow' : 'flex-1';
   return (
-    <View role="tablist" className="flex-row gap-1 rounded-button border border-border bg-background p-1">
+    <View role="tablist" className="flex-row rounded-button border border-border bg-background p-1">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -28,11 +31,13 @@ export function SegmentedControl<Value>({
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             className={mergeClasses(
-              'min-h-11 flex-1 items-center justify-center rounded-[10px] px-0.5',
+              'min-h-11 items-center justify-center rounded-[10px] px-0.5',
+              widthClasses,
               isSelected ? 'bg-primary' : 'bg-background',
             )}
           >
             <Text
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               className={mergeClasses(
                 'text-center font-semibold',
                 isSelected ? 'text-on-primary' : 'text-muted',

@@ -22,7 +22,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactNode {
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-8">
+    <View className="grow items-center justify-center gap-2 px-4 py-8">
       <Illustration icon={icon} tone={tone} />
       <Text className="mt-2 text-center font-bold text-title">{title}</Text>
       {message ? <Text className="text-center text-muted">{message}</Text> : null}

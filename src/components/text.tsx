@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { mergeClasses } from '@/theme/merge-classes';
 
-export const MAX_FONT_SCALE = 1.6;
+import { MAX_FONT_SCALE } from './text-scale';
 
 interface TextProps extends NativeTextProps {
   /** Gives all digits one width, for money and times. */

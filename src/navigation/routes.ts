@@ -32,6 +32,8 @@ export interface Itinerary {
   isRoundTrip: boolean;
   /** What the user chose for the earlier legs. */
   chosenItems: ItemSelection[];
+  /** The departure date of the previous leg. */
+  minDate?: string;
   nextLegs: RouteLeg[];
 }
 

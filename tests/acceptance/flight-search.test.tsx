@@ -95,7 +95,7 @@ test('a city without an airport suggests the nearest one', async () => {
   await openSearch();
   await press(/^From:/);
 
-  await typeText('City, pinyin or airport code', 'Dongguan');
+  await typeText('City, pinyin or code', 'Dongguan');
 
   await expectText(/^No airport. Fly via Shenzhen/);
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 
 import { addDays } from '@/lib/dates';
 
@@ -64,6 +65,15 @@ test('one search and one checkout book both flights of a round trip', async () =
     `ticketed beijing ${TRAVEL_DATE}`,
     `ticketed shanghai ${RETURN_DATE}`,
   ]);
+});
+
+test("the return's date strip starts on the day of the outbound", async () => {
+  await searchRoundTrip('Train');
+
+  await press(G1_SECOND_CLASS);
+
+  await expectText('Step 2 of 2: choose the return');
+  expect(screen.getAllByRole('tab')[0]).toHaveAccessibleName(new RegExp(dayjs(TRAVEL_DATE).format('D MMM')));
 });
 
 test('a multi-city search books one flight for each leg', async () => {

@@ -13,7 +13,7 @@ test('an added city waits for approval while the trip still covers bookings', as
   await launchApp(server, traveller, `trips/${trip.id}`);
   await press('Change trip');
   await press('Add a destination');
-  await typeText('City, pinyin or airport code', 'Hangzhou');
+  await typeText('City, pinyin or code', 'Hangzhou');
   await press(/^Hangzhou/);
   await chooseDate('On to Hangzhou', addDays(TRAVEL_DATE, 3));
 

@@ -30,7 +30,7 @@ const server = setUpServer();
 
 async function addDestination(cityName: string) {
   await press('Add a destination');
-  await typeText('City, pinyin or airport code', cityName);
+  await typeText('City, pinyin or code', cityName);
   await press(new RegExp(`^${cityName}`));
 }
 

@@ -71,7 +71,7 @@ test('a new request starts from the home city, and its budget is the estimate', 
   await press('New trip');
   await typeText('Purpose', 'Supplier audit');
   await press('Add a destination');
-  await typeText('City, pinyin or airport code', 'Chengdu');
+  await typeText('City, pinyin or code', 'Chengdu');
   await press(/^Chengdu/);
   await expectText('Estimated from current fares and your travel policy.');
 

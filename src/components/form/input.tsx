@@ -13,7 +13,7 @@ import { mergeClasses } from '@/theme/merge-classes';
 import { useColors } from '@/theme/use-colors';
 
 import { IsWindowShownContext } from '../modal-window';
-import { MAX_FONT_SCALE } from '../text';
+import { MAX_FONT_SCALE } from '../text-scale';
 
 export interface InputProps extends TextInputProps {
   'aria-label': string;

@@ -16,6 +16,8 @@ export interface PickerFieldProps extends FieldProps {
   icon?: IconName;
   /** `search` is the look of a search card: an icon, and the label inside the box. */
   variant?: 'form' | 'search';
+  /** Sets the value of a `search` field in large type. */
+  isProminent?: boolean;
   /** Shown at the right of a `search` field. */
   trailing?: ReactNode;
   onPress(): void;
@@ -27,6 +29,7 @@ export function PickerField({
   placeholder,
   icon,
   variant,
+  isProminent,
   trailing,
   onPress,
   ...field
@@ -55,7 +58,14 @@ export function PickerField({
           {icon && <Icon name={icon} color="primary" />}
           <View className="flex-1">
             <Text className="text-caption text-muted">{field.label}</Text>
-            <Text className={mergeClasses('font-medium text-row', !text && 'text-muted')}>{shownText}</Text>
+            <Text
+              className={mergeClasses(
+                'font-semibold text-row',
+                text ? isProminent && 'font-bold text-figure' : 'font-medium text-muted',
+              )}
+            >
+              {shownText}
+            </Text>
           </View>
           {trailing}
         </Touchable>

@@ -72,7 +72,7 @@ export function FlightFareTile({ view, onSelect }: FlightFareProps): ReactNode {
       accessibilityLabel={labels.join(', ')}
       onSelect={onSelect}
     >
-      <Divider className="my-1.5 mr-1" />
+      <Divider className="my-1.5" />
       {terms.map((term) => (
         <FareLine key={term.label} {...term} />
       ))}

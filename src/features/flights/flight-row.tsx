@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { FlightDetails, FlightEndpoint } from '@/api/schema';
 import { Text } from '@/components/text';
+import { useIsInMainland } from '@/features/cities/queries';
 import { DepartureRow } from '@/features/offers/departure-row';
 import { describeStops, type Endpoint, LegDiagram } from '@/features/offers/leg-diagram';
 import { getFirst } from '@/lib/lists';
@@ -14,9 +15,13 @@ import { FlightFareTile, LowestFareTile } from './flight-fare-tiles';
 const FlightSummary = memo(function FlightSummary({ flight }: { flight: FlightDetails }): ReactNode {
   const translator = useTranslation();
   const { language, localize } = translator;
+  const isDomestic = [
+    useIsInMainland(flight.departure.city.id),
+    useIsInMainland(flight.arrival.city.id),
+  ].every(Boolean);
   function describeEndpoint({ local_time, airport, terminal }: FlightEndpoint): Endpoint {
-    // Chinese airport names are as short as their codes, and better known.
-    const name = language === 'zh' ? localize(airport.name) : airport.id;
+    // In Chinese, the mainland's airport names are as short as their codes, and better known.
+    const name = language === 'zh' && isDomestic ? localize(airport.name) : airport.id;
     return { localTime: local_time, name: [name, terminal].filter(Boolean).join(' ') };
   }
   return (

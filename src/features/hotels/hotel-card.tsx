@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { PolicyTag } from '@/features/policy/policy-tags';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -22,6 +23,7 @@ interface HotelCardProps {
 
 export const HotelCard = memo(function HotelCard({ view, distance, onSelect }: HotelCardProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const [mountedAt] = useState(Date.now);
   const { offer, verdict } = view;
   const { hotel, has_breakfast } = offer.details;
@@ -31,8 +33,11 @@ export const HotelCard = memo(function HotelCard({ view, distance, onSelect }: H
     getCancellationTerms(offer, mountedAt).kind === 'free' && t('hotels.benefits.freeCancellation'),
   ].filter(Boolean);
   return (
-    <Card className="grow flex-row gap-0 p-0" onPress={() => onSelect(hotel.id)}>
-      <View className="w-[30%]">
+    <Card
+      className={isNarrow ? 'grow gap-0 p-0' : 'grow flex-row gap-0 p-0'}
+      onPress={() => onSelect(hotel.id)}
+    >
+      <View className={isNarrow ? 'h-20' : 'w-[30%]'}>
         <HotelCover hotel={hotel} className="flex-1" />
         {view.is_lowest_price && (
           <View className="absolute left-0 top-0 rounded-br-field bg-success px-1.5 py-0.5">
@@ -40,7 +45,7 @@ export const HotelCard = memo(function HotelCard({ view, distance, onSelect }: H
           </View>
         )}
       </View>
-      <View className="flex-1 gap-1 p-3">
+      <View className={isNarrow ? 'grow gap-1 p-3' : 'flex-1 gap-1 p-3'}>
         <HotelHeading hotel={hotel} distance={distance} />
         {benefits.length > 0 && (
           <Text className="font-medium text-caption text-success">{benefits.join(' · ')}</Text>

@@ -5,7 +5,7 @@ import { Header, HeaderButton } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
 import { EmptyState } from '@/components/states';
 import { useDevice } from '@/device/device';
-import { useCity } from '@/features/cities/queries';
+import { useCity, useIsInMainland } from '@/features/cities/queries';
 import { BookingScreen } from '@/features/offers/booking-screen';
 import { FilterButton, NoMatchState } from '@/features/offers/filter-sheet';
 import { countActiveFilters } from '@/features/offers/filter-values';
@@ -40,6 +40,7 @@ export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResu
   const { changeOrderId } = booking;
   const search = useOffers(buildHotelParameters(query, focus));
   const city = useCity(query.city_id);
+  const isInMainland = useIsInMainland(query.city_id);
   const hasMap = useDevice().Map !== null;
   const [mapState, setMapState] = useState<'hidden' | 'visible' | 'unavailable'>('hidden');
   const [sort, setSort] = useState<HotelSort>(focus?.place ? 'distance' : 'price');
@@ -109,7 +110,7 @@ export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResu
           key={JSON.stringify(criteria)}
           views={views}
           header={<SearchNotices {...noticesProps} />}
-          isInMainland={city?.tier !== 'outside_mainland'}
+          isInMainland={isInMainland}
           renderCard={renderCard}
           onUnavailable={() => setMapState('unavailable')}
         />

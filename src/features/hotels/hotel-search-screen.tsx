@@ -114,6 +114,7 @@ export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearc
         <SearchForm submitTitle={t('hotels.submit')} onSubmit={handleSubmit(openResults)}>
           <CityField
             variant="search"
+            isProminent
             icon="location-city"
             label={t('hotels.city')}
             value={city.field.value}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useDatePicker } from '@/components/form/use-date-picker';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
+import { BAR_LABEL_PROPS } from '@/components/text-scale';
 import { Touchable } from '@/components/touchable';
 import type { DateBounds } from '@/features/offers/search-dates';
 import { useTranslation } from '@/locales/use-translation';
@@ -29,13 +30,17 @@ function StayDateButton({ label, value, bounds, onChange }: StayDateButtonProps)
       <Touchable
         aria-label={`${label}: ${formatDateWithWeekday(value)}`}
         onPress={openPicker}
-        className="min-h-11 flex-1 justify-center rounded-field bg-on-header/15 px-2.5 py-1"
+        className="min-h-11 flex-1 justify-center rounded-field bg-on-header/15 px-2 py-1"
       >
         <View className="flex-row items-center">
-          <Text className="shrink text-caption text-on-header/75">{label}</Text>
+          <Text {...BAR_LABEL_PROPS} className="shrink text-caption text-on-header/75">
+            {label}
+          </Text>
           <Icon name="arrow-drop-down" size={16} color="on-header" />
         </View>
-        <Text className="font-semibold text-on-header">{shortDate}</Text>
+        <Text {...BAR_LABEL_PROPS} className="font-semibold text-on-header">
+          {shortDate}
+        </Text>
       </Touchable>
       {picker}
     </>
@@ -46,14 +51,14 @@ function StayDateButton({ label, value, bounds, onChange }: StayDateButtonProps)
 export function StayBar({ stay, onChange }: { stay: Stay; onChange(stay: Stay): void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="-mt-1 flex-row items-center gap-2">
+    <View className="-mt-1 flex-row items-center gap-1.5">
       <StayDateButton
         label={t('travel.facts.checkIn')}
         value={stay.check_in_date}
         bounds={getCheckInBounds()}
         onChange={(date) => onChange(moveStay(stay, date))}
       />
-      <Text className="font-semibold text-caption text-on-header">
+      <Text {...BAR_LABEL_PROPS} className="font-semibold text-caption text-on-header">
         {t('travel.nights', { count: countNights(stay) })}
       </Text>
       <StayDateButton

@@ -41,7 +41,7 @@ export function PartyStepper({
       <Icon name="group" color="primary" />
       <View accessible aria-live="polite" className="ml-1 flex-1">
         <Text className="text-caption text-muted">{t('meals.partySize')}</Text>
-        <Text className="font-medium text-row">{t('travel.diners', { count: value })}</Text>
+        <Text className="font-semibold text-row">{t('travel.diners', { count: value })}</Text>
       </View>
       {renderButton('remove', value - 1)}
       {renderButton('add', value + 1)}

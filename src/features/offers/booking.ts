@@ -65,7 +65,9 @@ export function useSelectItems(): (items: ItemSelection[]) => void {
       const items = [...(itinerary?.chosenItems ?? []), ...selectedItems];
       if (itinerary?.nextLegs.length) {
         const legs = postponeLegs(itinerary.nextLegs, date);
-        navigation.dispatch(createLegAction(booking, legs, { ...itinerary, chosenItems: items }));
+        navigation.dispatch(
+          createLegAction(booking, legs, { ...itinerary, chosenItems: items, minDate: date }),
+        );
       } else {
         navigation.navigate('Checkout', { booking: rest, items });
       }

@@ -36,7 +36,7 @@ export function ChoiceGrid<Value>({
           aria-checked={isSelected}
           onPress={selectOption}
           className={mergeClasses(
-            'min-h-11 grow items-center justify-center rounded-field border px-1',
+            'min-h-11 grow items-center justify-center rounded-field border p-1',
             isSelected ? 'border-primary bg-primary' : 'border-border bg-background',
           )}
         >

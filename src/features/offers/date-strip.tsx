@@ -6,11 +6,12 @@ import {
   useRef,
   useState,
 } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useDatePicker } from '@/components/form/use-date-picker';
 import { HeaderButton } from '@/components/header';
-import { MAX_FONT_SCALE, Text } from '@/components/text';
+import { Text } from '@/components/text';
+import { BAR_LABEL_PROPS, MAX_BAR_FONT_SCALE, useFontScale } from '@/components/text-scale';
 import { Touchable } from '@/components/touchable';
 import { countDays, getToday } from '@/lib/dates';
 import { playSelectionHaptic } from '@/lib/haptics';
@@ -34,8 +35,7 @@ export function DatePrice({ priceFen, isSelected }: DatePriceProps): ReactNode {
   return (
     <Text
       isTabular
-      numberOfLines={1}
-      adjustsFontSizeToFit
+      {...BAR_LABEL_PROPS}
       className={mergeClasses(
         'min-h-4 font-semibold text-caption',
         isSelected ? 'text-on-accent' : 'text-on-header',
@@ -55,7 +55,6 @@ interface DateCellProps extends PropsWithChildren {
 
 function DateCell({ date, width, isSelected, onPress, children }: DateCellProps): ReactNode {
   const { t, formatPattern, formatDateWithWeekday } = useTranslation();
-  const textProps = { numberOfLines: 1, adjustsFontSizeToFit: true };
   return (
     <View style={{ width }}>
       <Touchable
@@ -69,13 +68,13 @@ function DateCell({ date, width, isSelected, onPress, children }: DateCellProps)
         )}
       >
         <Text
-          {...textProps}
+          {...BAR_LABEL_PROPS}
           className={mergeClasses('text-caption', isSelected ? 'text-on-accent' : 'text-on-header/75')}
         >
           {date === getToday() ? t('common.today') : formatPattern(date, 'ddd')}
         </Text>
         <Text
-          {...textProps}
+          {...BAR_LABEL_PROPS}
           className={mergeClasses('font-semibold', isSelected ? 'text-on-accent' : 'text-on-header')}
         >
           {formatPattern(date, t('offers.stripDateFormat'))}
@@ -103,8 +102,7 @@ export function DateStrip({ value, bounds, onChange, renderPrice }: DateStripPro
     ...bounds,
     onSelect: onChange,
   });
-  const minCellWidth =
-    MIN_CELL_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+  const minCellWidth = MIN_CELL_WIDTH * Math.min(useFontScale(), MAX_BAR_FONT_SCALE);
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
 

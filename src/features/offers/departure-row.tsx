@@ -6,6 +6,7 @@ import type { Verdict } from '@/api/schema';
 import { Card, Divider } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { Touchable } from '@/components/touchable';
 import { describePoints } from '@/features/policy/describe-policy';
 import { playSelectionHaptic } from '@/lib/haptics';
@@ -46,6 +47,7 @@ interface DepartureRowProps {
 /** One flight or train. Its lead fare books at once, and a press on the rest shows all fares side by side. */
 export function DepartureRow({ id, summary, caption, expandLabel, ...props }: DepartureRowProps): ReactNode {
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [id]);
+  const isNarrow = useIsNarrow();
   const points = describePoints(useTranslation(), props.verdict);
 
   function toggleFares(): void {
@@ -55,8 +57,12 @@ export function DepartureRow({ id, summary, caption, expandLabel, ...props }: De
 
   return (
     <Card className="gap-0 p-0">
-      <View className="flex-row pr-2 pt-2.5">
-        <Touchable aria-expanded={isExpanded} onPress={toggleFares} className="flex-1 gap-1 px-3">
+      <View className={isNarrow ? 'gap-2 px-3 pt-2.5' : 'flex-row gap-3 pl-3 pr-2 pt-2'}>
+        <Touchable
+          aria-expanded={isExpanded}
+          onPress={toggleFares}
+          className={isNarrow ? 'gap-1' : 'flex-1 gap-1'}
+        >
           {summary}
         </Touchable>
         {props.leadTile}
@@ -64,7 +70,7 @@ export function DepartureRow({ id, summary, caption, expandLabel, ...props }: De
       <Touchable
         aria-expanded={isExpanded}
         onPress={toggleFares}
-        className="flex-row items-center pb-2 pl-3 pr-2 pt-1"
+        className="flex-row items-center pb-2.5 pl-3 pr-2 pt-1.5"
       >
         <Text className="flex-1 pr-2 text-caption text-muted">
           {caption}

@@ -5,6 +5,7 @@ import type { OfferView } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { Touchable } from '@/components/touchable';
 import { describePoints, describeVerdict } from '@/features/policy/describe-policy';
 import { formatMoney } from '@/lib/money';
@@ -18,7 +19,7 @@ export interface FareCaption {
 }
 
 export function FareLine({ label, tone }: FareCaption): ReactNode {
-  return <Text className={mergeClasses('font-medium text-caption', TONES[tone].text)}>{label}</Text>;
+  return <Text className={mergeClasses('shrink font-medium text-caption', TONES[tone].text)}>{label}</Text>;
 }
 
 interface FareTileProps extends PropsWithChildren {
@@ -48,23 +49,41 @@ export function FareTile({
   const isOnline = useIsOnline();
   const { verdict } = view;
   const price = formatMoney(view.offer.price_fen);
+  const policy = describeVerdict(translator, verdict);
+  const points = describePoints(translator, verdict);
+  // On a narrow screen the lead tile spans its row, with the price at the right.
+  const isBar = useIsNarrow() && isLead;
+  const shapeClasses = isLead ? 'min-h-11 justify-center py-1' : 'grow py-2';
   const classes = mergeClasses(
-    'min-w-[104px] rounded-field border border-border pl-2 pr-1',
-    isLead ? 'justify-center py-1' : 'grow py-2',
+    'min-w-[104px] rounded-field border border-border px-2',
+    shapeClasses,
+    isBar && 'flex-row items-center gap-2',
+  );
+  const priceLine = (
+    <View className="-mr-1 flex-row items-center justify-between">
+      <Text
+        isTabular
+        className={mergeClasses('font-bold text-header', onSelect ? 'text-primary' : 'text-muted')}
+      >
+        {price}
+      </Text>
+      {onSelect && <Icon name="chevron-right" size={16} color="primary" />}
+    </View>
   );
   const summary = (
     <>
-      {heading && <FareLine {...heading} />}
-      <View className="flex-row items-center justify-between">
-        <Text
-          isTabular
-          className={mergeClasses('font-bold text-header', onSelect ? 'text-primary' : 'text-muted')}
-        >
-          {price}
-        </Text>
-        {onSelect && <Icon name="chevron-right" size={16} color="primary" />}
+      <View className={isBar ? 'flex-1' : undefined}>
+        {heading && <FareLine {...heading} />}
+        {!isBar && priceLine}
+        {availability && <FareLine {...availability} />}
+        {onSelect && (
+          <View className="flex-row items-center gap-0.5">
+            <Icon name={policy.icon} size={12} color={TONES[policy.tone].color} />
+            <FareLine {...policy} />
+          </View>
+        )}
       </View>
-      {availability && <FareLine {...availability} />}
+      {isBar && priceLine}
     </>
   );
   if (!onSelect) {
@@ -75,8 +94,6 @@ export function FareTile({
     );
   }
 
-  const policy = describeVerdict(translator, verdict);
-  const points = describePoints(translator, verdict);
   const values = [price, availability?.label, policy.label, points].filter(
     (value) => typeof value === 'string',
   );
@@ -92,12 +109,6 @@ export function FareTile({
       )}
     >
       {summary}
-      <View className="flex-row items-center gap-0.5">
-        <Icon name={policy.icon} size={12} color={TONES[policy.tone].color} />
-        <Text className={mergeClasses('shrink font-medium text-caption', TONES[policy.tone].text)}>
-          {policy.label}
-        </Text>
-      </View>
       {points && !isLead && <FareLine label={points} tone="accent" />}
       {props.children}
     </Touchable>

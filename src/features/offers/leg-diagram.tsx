@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { FlightDetails, FlightEndpoint, TrainDetails } from '@/api/schema';
 import { Text } from '@/components/text';
 import { countDays, formatClockTime, getLocalDate } from '@/lib/dates';
 import { type Translator, useTranslation } from '@/locales/use-translation';
-
-/** The window width, at the default font size, from which a compact diagram's duration fits between its times. */
-const MIN_INLINE_DURATION_WIDTH = 375;
 
 export interface Endpoint {
   localTime: string;
@@ -34,7 +31,6 @@ export function LegDiagram({
   isCompact,
 }: LegDiagramProps): ReactNode {
   const { t, formatDuration } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
   const dayOffset = countDays(getLocalDate(departure.localTime), getLocalDate(arrival.localTime));
   const [departureTime, arrivalTime] = [
     formatClockTime(departure.localTime),
@@ -60,19 +56,19 @@ export function LegDiagram({
     </View>
   );
   if (isCompact) {
-    const isNarrow = width / fontScale < MIN_INLINE_DURATION_WIDTH;
-    const timeClasses = isNarrow ? 'font-bold text-header' : 'font-bold text-figure';
     return (
       <View accessible aria-label={[label, duration, note].filter(Boolean).join(', ')}>
-        <View className="flex-row flex-wrap items-center">
-          <Text isTabular className={timeClasses}>
+        <View className="flex-row items-center">
+          <Text isTabular className="font-bold text-figure">
             {departureTime}
           </Text>
           <View className="min-w-5 flex-1 items-center px-1">
-            {!isNarrow && <Text className="text-center text-caption text-muted">{duration}</Text>}
+            <Text numberOfLines={1} adjustsFontSizeToFit className="text-caption text-muted">
+              {duration}
+            </Text>
             {line}
           </View>
-          <Text isTabular className={timeClasses}>
+          <Text isTabular className="font-bold text-figure">
             {arrivalTime}
           </Text>
           {dayBadge}
@@ -81,7 +77,6 @@ export function LegDiagram({
           <Text className="shrink text-caption text-muted">{departure.name}</Text>
           <Text className="shrink text-right text-caption text-muted">{arrival.name}</Text>
         </View>
-        {isNarrow && <Text className="text-caption text-muted">{duration}</Text>}
         {note ? <Text className="text-caption text-warning">{note}</Text> : null}
       </View>
     );

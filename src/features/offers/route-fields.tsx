@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { City } from '@/api/schema';
 import { Icon, type IconName } from '@/components/icon';
 import { Pill } from '@/components/pill';
+import { useIsNarrow } from '@/components/text-scale';
 import { Touchable } from '@/components/touchable';
 import { CityField } from '@/features/cities/city-field';
 import { useCity } from '@/features/cities/queries';
@@ -53,6 +54,7 @@ function SwapButton({ onPress }: { onPress(): void }): ReactNode {
 /** The origin and destination of one leg. Requires a `FormProvider` of `RouteSearchValues`. */
 export function RouteFields({ type, legIndex }: { type: RouteType; legIndex: number }): ReactNode {
   const { t } = useTranslation();
+  const showsCodes = !useIsNarrow() && type === 'flight';
   const rules = { validate: ({ cityId }: RouteEndpoint) => cityId !== '' || t('offers.cityRequired') };
   const origin = useController<RouteSearchValues, EndpointPath>({ name: `legs.${legIndex}.origin`, rules });
   const destination = useController<RouteSearchValues, EndpointPath>({
@@ -79,6 +81,7 @@ export function RouteFields({ type, legIndex }: { type: RouteType; legIndex: num
     return (
       <CityField
         variant="search"
+        isProminent
         label={t(`offers.${name}`)}
         icon={ICONS[type][name]}
         filter={type === 'train' ? (city) => isServedCity(type, city) : undefined}
@@ -87,7 +90,7 @@ export function RouteFields({ type, legIndex }: { type: RouteType; legIndex: num
         value={field.value.cityId}
         stationId={field.value.stationId}
         error={fieldState.error?.message}
-        trailing={type === 'flight' && <AirportCodes cityId={field.value.cityId} endpoint={name} />}
+        trailing={showsCodes && <AirportCodes cityId={field.value.cityId} endpoint={name} />}
         onChange={selectEndpoint}
       />
     );

@@ -22,7 +22,7 @@ interface RouteResultsHeaderProps extends Pick<DateStripProps, 'renderPrice'> {
 
 export function RouteResultsHeader({ textGroup, query, ...props }: RouteResultsHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const { changeOrderId } = useBooking();
+  const { changeOrderId, itinerary } = useBooking();
   const routeTitle = useFormatRoute()(query);
   return (
     <Header
@@ -33,7 +33,7 @@ export function RouteResultsHeader({ textGroup, query, ...props }: RouteResultsH
       <DateStrip
         value={query.departure_date}
         renderPrice={props.renderPrice}
-        bounds={getBookableDates()}
+        bounds={getBookableDates(itinerary?.minDate)}
         onChange={(date) => props.onChangeQuery({ departure_date: date })}
       />
     </Header>

@@ -1,4 +1,4 @@
-import { getInitialDate, listNearbyDates } from './search-dates';
+import { getBookableDates, getInitialDate, listNearbyDates } from './search-dates';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 1, 28, 23, 30) }));
 afterEach(() => jest.useRealTimers());
@@ -9,6 +9,10 @@ test('today is kept as the initial date', () => {
 
 test.each([undefined, '2027-02-27'])('the initial date for %s is tomorrow', (date) => {
   expect(getInitialDate(date)).toBe('2027-03-01');
+});
+
+test('an earliest date in the past does not make the past bookable', () => {
+  expect(getBookableDates('2027-02-27').minDate).toBe('2027-02-28');
 });
 
 test('nearby dates stop at both bounds', () => {

@@ -8,9 +8,10 @@ export interface DateBounds {
   maxDate: string;
 }
 
-export function getBookableDates(): DateBounds {
+/** `earliestDate` raises the lower bound, which is never before today. */
+export function getBookableDates(earliestDate = ''): DateBounds {
   const today = getToday();
-  return { minDate: today, maxDate: addDays(today, MAX_DAYS_AHEAD) };
+  return { minDate: earliestDate > today ? earliestDate : today, maxDate: addDays(today, MAX_DAYS_AHEAD) };
 }
 
 /** Returns `date`, or tomorrow if `date` is undefined or in the past. */

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useIsOnline } from '@/api/use-is-online';
 import { Button } from '@/components/button';
@@ -9,13 +10,22 @@ interface SearchFormProps extends PropsWithChildren {
   onSubmit(): void;
 }
 
-/** The card of a search screen. `children` are its fields. */
+/** The card of a search screen, which overlaps the header band. `children` are its fields. */
 export function SearchForm({ submitTitle, onSubmit, children }: SearchFormProps): ReactNode {
   const isOnline = useIsOnline();
   return (
-    <Card>
-      {children}
-      <Button variant="accent" icon="search" title={submitTitle} isDisabled={!isOnline} onPress={onSubmit} />
-    </Card>
+    <View>
+      <View className="absolute -left-4 -right-4 -top-4 h-24 rounded-b-sheet bg-header" />
+      <Card>
+        {children}
+        <Button
+          variant="accent"
+          icon="search"
+          title={submitTitle}
+          isDisabled={!isOnline}
+          onPress={onSubmit}
+        />
+      </Card>
+    </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { DateField } from '@/components/form/date-field';
 import { PickerField } from '@/components/form/picker-field';
 import { SegmentedControl } from '@/components/segmented-control';
+import { useIsNarrow } from '@/components/text-scale';
 import type { DateBounds } from '@/features/offers/search-dates';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -30,6 +31,7 @@ interface ScheduleFieldsProps {
 export function ScheduleFields({ value, errors, onChange, ...props }: ScheduleFieldsProps): ReactNode {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasIcons = !useIsNarrow();
   return (
     <>
       <SegmentedControl
@@ -44,7 +46,8 @@ export function ScheduleFields({ value, errors, onChange, ...props }: ScheduleFi
         <View className="flex-row gap-2">
           <DateField
             variant="search"
-            className="flex-[4]"
+            className="flex-[3]"
+            icon={hasIcons ? 'event' : undefined}
             label={t('places.schedule.date')}
             {...props.bounds}
             value={value.date}
@@ -53,8 +56,8 @@ export function ScheduleFields({ value, errors, onChange, ...props }: ScheduleFi
           />
           <PickerField
             variant="search"
-            className="flex-[3]"
-            icon="schedule"
+            className="flex-[2]"
+            icon={hasIcons ? 'schedule' : undefined}
             label={t('places.schedule.time')}
             text={value.time}
             error={errors.time}

@@ -31,17 +31,13 @@ function listTimelineSteps(
     in_progress: formatDuration(ride.duration_minutes),
     completed: describeStop(ride.drop_off, status?.estimated_drop_off_time),
   };
+  const currentIndex = RIDE_STEPS.findIndex((step) => step === currentStep);
   return RIDE_STEPS.map((step, index) => ({
     id: step,
     title: t(`orders.ride.steps.${step}`),
     caption: captions[step],
     tone: step === currentStep && step !== 'completed' ? 'primary' : 'success',
-    isUpcoming:
-      index >
-      Math.max(
-        0,
-        RIDE_STEPS.findIndex((item) => item === currentStep),
-      ),
+    isUpcoming: index > Math.max(0, currentIndex),
   }));
 }
 

@@ -3,17 +3,16 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import type { GuestForm, GuestView } from '@/api/schema';
-import { useIsOnline } from '@/api/use-is-online';
-import { Banner, ErrorBanner } from '@/components/banner';
+import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
-import { DiscardGuard } from '@/components/form/discard-guard';
-import { getFormError, showFieldErrors } from '@/components/form/field-errors';
+import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
+import { SaveBar } from '@/components/form/save-bar';
 import { Header } from '@/components/header';
 import { QueryContent } from '@/components/query-content';
-import { BottomBar, Screen } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { useTranslation } from '@/locales/use-translation';
 import type { MainParamList, ScreenProps, Traveller } from '@/navigation/routes';
@@ -49,7 +48,6 @@ function RemoveGuestButton({ guest, onRemoved }: { guest: GuestView; onRemoved()
 /** Stored details are never read back, so for a saved guest an empty field keeps its value. */
 function GuestFields({ params, ...props }: { guest?: GuestView; params: GuestFormParams }): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const navigation = useNavigation<ScreenProps<'GuestForm'>['navigation']>();
   // Kept after a removal, until the screen has closed.
   const [guest] = useState(props.guest);
@@ -115,16 +113,7 @@ function GuestFields({ params, ...props }: { guest?: GuestView; params: GuestFor
         <Banner tone="primary" icon="lock" message={t('travellers.guests.privacy')} />
         {guest && params.search && <RemoveGuestButton guest={guest} onRemoved={() => leaveForm()} />}
       </ScrollContent>
-      <BottomBar>
-        <ErrorBanner error={getFormError(mutation.error)} onRetry={submitForm} />
-        <Button
-          title={t('common.save')}
-          isLoading={mutation.isPending}
-          isDisabled={!isOnline}
-          onPress={submitForm}
-        />
-      </BottomBar>
-      <DiscardGuard hasChanges={form.formState.isDirty && !isDone} />
+      <SaveBar mutation={mutation} hasChanges={form.formState.isDirty && !isDone} onSave={submitForm} />
     </FormProvider>
   );
 }

@@ -1,6 +1,6 @@
 export const cities = {
   choose: 'Choose a city',
-  search: 'City, pinyin or airport code',
+  search: 'City, pinyin or code',
   searchStations: 'City, station or pinyin',
   station: '%{name} Station',
   allStations: 'All stations',
