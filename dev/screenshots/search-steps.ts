@@ -12,6 +12,12 @@ export async function chooseFromPicker(
   await press(new RegExp(`^${name}`));
 }
 
+export async function chooseDate({ page, press }: SceneContext, label: string, date: string): Promise<void> {
+  await press(new RegExp(`^${label}:`));
+  await page.getByLabel('YYYY-MM-DD').fill(date);
+  await press('Done');
+}
+
 /** In the flight results, chooses the flight whose lowest fare costs `price`, such as "¥800". */
 export function selectFare({ press }: SceneContext, price: string): Promise<void> {
   return press(new RegExp(`^Book \\w+, ${price},`));
@@ -25,8 +31,6 @@ export async function searchTrains(
 ): Promise<void> {
   await chooseFromPicker(context, 'From', origin);
   await chooseFromPicker(context, 'To', destination);
-  await context.press(/^Date:/);
-  await context.page.getByLabel('YYYY-MM-DD').fill(date);
-  await context.press('Done');
+  await chooseDate(context, 'Date', date);
   await context.press('Search trains');
 }

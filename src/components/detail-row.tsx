@@ -56,13 +56,15 @@ function getLongestWordWidth(text: string): number {
 /** Two or three values side by side, each under its label. A value that would be split moves to a new line. */
 export function FactRow({ facts }: { facts: LabelledValue[] }): ReactNode {
   const fontScale = useFontScale();
+  // Equal columns would wrap every value on a narrow screen.
+  const widthClasses = useIsNarrow() ? 'shrink grow' : 'flex-1';
   return (
     <View className="flex-row flex-wrap gap-3">
       {facts.map(({ label, value }) => (
         <View
           key={label}
-          className="flex-1 gap-0.5"
-          style={{ minWidth: fontScale * getLongestWordWidth(`${label} ${value}`) }}
+          className={`gap-0.5 ${widthClasses}`}
+          style={{ minWidth: fontScale * getLongestWordWidth(value) }}
         >
           <Text className="text-caption text-muted">{label}</Text>
           <Text className="font-semibold">{value}</Text>

@@ -5,6 +5,7 @@ import { mergeClasses } from '@/theme/merge-classes';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useIsNarrow } from './text-scale';
 import { Touchable } from './touchable';
 
 const ICONS: Record<'radio' | 'checkbox', { selected: IconName; unselected: IconName }> = {
@@ -18,6 +19,8 @@ interface OptionRowProps {
   isSelected: boolean;
   control?: 'radio' | 'checkbox';
   leading?: ReactNode;
+  labelClassName?: string;
+  /** Follows the label, or on a narrow screen goes below it. */
   trailing?: ReactNode;
   onPress(): void;
 }
@@ -29,6 +32,7 @@ export function OptionRow({
   control = 'radio',
   ...props
 }: OptionRowProps): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       role={control}
@@ -37,13 +41,14 @@ export function OptionRow({
       className="min-h-[52px] flex-row items-center gap-3 py-2"
     >
       {props.leading}
-      <View className="flex-1 gap-0.5">
+      <View className={mergeClasses('flex-1 gap-0.5', props.labelClassName)}>
         <Text className={mergeClasses('text-row', isSelected ? 'font-semibold' : 'font-medium')}>
           {label}
         </Text>
         {description ? <Text className="text-caption text-muted">{description}</Text> : null}
+        {isNarrow && props.trailing ? <View className="flex-row">{props.trailing}</View> : null}
       </View>
-      {props.trailing}
+      {!isNarrow && props.trailing}
       <Icon
         name={ICONS[control][isSelected ? 'selected' : 'unselected']}
         size={22}

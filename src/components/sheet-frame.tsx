@@ -18,6 +18,7 @@ import { mergeClasses } from '@/theme/merge-classes';
 import { Icon } from './icon';
 import { ModalWindow } from './modal-window';
 import { Text } from './text';
+import { MAX_BAR_FONT_SCALE } from './text-scale';
 import { Touchable } from './touchable';
 
 const ENTRANCE_DISTANCE = 240;
@@ -77,7 +78,11 @@ export function SheetFrame({ title, isFullHeight, onRequestClose, children }: Sh
             <View {...dragProps}>
               <View className="mt-2 h-1 w-10 self-center rounded-full bg-input-border/50" />
               <View className="flex-row items-center gap-2 py-1 pl-4 pr-1.5">
-                <Text role="heading" className="flex-1 font-bold text-header">
+                <Text
+                  role="heading"
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                  className="flex-1 font-bold text-header"
+                >
                   {title}
                 </Text>
                 <Touchable

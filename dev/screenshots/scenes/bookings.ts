@@ -10,13 +10,7 @@ import {
   TRAVEL_DATE,
 } from '../../factories/common';
 import type { Scene, SceneContext } from '../scene';
-import { chooseFromPicker } from '../search-steps';
-
-async function chooseDate({ page, press }: SceneContext, label: string, date: string): Promise<void> {
-  await press(new RegExp(`^${label}:`));
-  await page.getByLabel('YYYY-MM-DD').fill(date);
-  await press('Done');
-}
+import { chooseDate, chooseFromPicker } from '../search-steps';
 
 async function chooseRoute(context: SceneContext): Promise<void> {
   await chooseFromPicker(context, 'From', 'Beijing');

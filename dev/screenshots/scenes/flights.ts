@@ -8,14 +8,12 @@ import {
   updatePolicy,
 } from '../../factories/common';
 import type { Scene, SceneContext } from '../scene';
-import { chooseFromPicker } from '../search-steps';
+import { chooseDate, chooseFromPicker } from '../search-steps';
 
 async function searchFlights(context: SceneContext, origin: string, destination: string): Promise<void> {
   await chooseFromPicker(context, 'From', origin);
   await chooseFromPicker(context, 'To', destination);
-  await context.press(/^Date:/);
-  await context.page.getByLabel('YYYY-MM-DD').fill(TRAVEL_DATE);
-  await context.press('Done');
+  await chooseDate(context, 'Date', TRAVEL_DATE);
   await context.press('Search flights');
 }
 

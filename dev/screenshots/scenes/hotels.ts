@@ -3,18 +3,13 @@ import { addDays } from '@/lib/dates';
 import { createAdmin, TRAVEL_DATE } from '../../factories/common';
 import { removeOffers } from '../empty-offers';
 import type { Scene, SceneContext } from '../scene';
+import { chooseDate } from '../search-steps';
 
 /** Coloured rectangles stand in for a supplier's photos. */
 const PHOTO_URLS = ['peru', 'teal'].map(
   (color) =>
     `data:image/svg+xml;base64,${btoa(`<svg xmlns="http://www.w3.org/2000/svg" width="40" height="30"><rect width="40" height="30" fill="${color}"/></svg>`)}`,
 );
-
-async function chooseDate({ page, press }: SceneContext, label: string, date: string): Promise<void> {
-  await press(new RegExp(`^${label}:`));
-  await page.getByLabel('YYYY-MM-DD').fill(date);
-  await press('Done');
-}
 
 async function fillSearchForm(context: SceneContext): Promise<void> {
   const { server, openApp, press } = context;

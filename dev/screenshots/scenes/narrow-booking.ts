@@ -13,7 +13,7 @@ import {
 } from '../../factories/common';
 import { bookTrain } from '../../factories/travel';
 import type { Scene, SceneContext } from '../scene';
-import { chooseFromPicker, searchTrains } from '../search-steps';
+import { chooseDate, chooseFromPicker, searchTrains } from '../search-steps';
 
 async function createLongNamedCompany({ server }: SceneContext): Promise<Company> {
   const admin = await createAdmin(server);
@@ -68,13 +68,11 @@ export const scenes: Record<string, Scene> = {
   },
 
   async hotelForEmployee(context) {
-    const { page, press, setViewportHeight, capture } = context;
+    const { press, setViewportHeight, capture } = context;
     await openEmployeeBooking(context, await createLongNamedCompany(context));
     await press(/^Hotel$/);
     await chooseFromPicker(context, 'City', 'Shanghai');
-    await press(/^Check-out:/);
-    await page.getByLabel('YYYY-MM-DD').fill(addDays(getToday(), 30));
-    await press('Done');
+    await chooseDate(context, 'Check-out', addDays(getToday(), 30));
     await press('Search hotels');
     await press('Most stars');
     await capture('narrow-hotel-results', 'Out of policy');

@@ -3,15 +3,12 @@ import type { ReactNode } from 'react';
 
 import type { BookingCheckout, Checkout } from '@/api/schema';
 import { Banner } from '@/components/banner';
-import { BlockerBanner } from '@/features/offers/blocker-banner';
+import { BlockerBanner, isSharedBlocker } from '@/features/offers/blocker-banner';
 import { listDistinct } from '@/lib/lists';
 import { useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
 
 import { getCheckoutTripPrefill, hasWaitlistItem } from './checkout-terms';
-
-/** These read the same for every traveller. */
-const SHARED_BLOCKERS = ['company_not_activated', 'sold_out', 'departs_before_arrival'];
 
 function ConflictBanner({ order }: { order: Checkout }): ReactNode {
   const { t, localize } = useTranslation();
@@ -40,7 +37,7 @@ export function CheckoutNotices({ checkout }: { checkout: BookingCheckout }): Re
   const { t } = useTranslation();
   const { orders } = checkout;
   const blockedOrders = listDistinct(orders, ({ blocker, traveller }) =>
-    blocker && !SHARED_BLOCKERS.includes(blocker) ? `${blocker} ${traveller.id}` : blocker,
+    blocker && !isSharedBlocker(blocker) ? `${blocker} ${traveller.id}` : blocker,
   );
   const conflictingOrders = listDistinct(
     orders,

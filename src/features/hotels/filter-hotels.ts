@@ -1,7 +1,8 @@
 import type { Hotel, Room, SearchResponse } from '@/api/schema';
-import { matchesSelection, sortOffers } from '@/features/offers/filter-values';
+import { groupOffers, matchesSelection, sortOffers } from '@/features/offers/filter-values';
 import type { Flag } from '@/features/offers/flag-chips';
 import type { OfferOf } from '@/features/offers/queries';
+import { getFirst } from '@/lib/lists';
 
 import { getCancellationTerms } from './cancellation-terms';
 
@@ -86,13 +87,9 @@ export function sortHotels(
 
 /** Groups the offers of `hotelId` by room. Rooms and rates keep the order of `views`. */
 export function groupRatesByRoom(views: HotelOffer[], hotelId: string): RoomRates[] {
-  const ratesByRoomId = new Map<string, RoomRates>();
-  for (const view of views) {
-    const { hotel, room } = view.offer.details;
-    if (hotel.id !== hotelId) continue;
-    const rates = ratesByRoomId.get(room.id) ?? { room, views: [] };
-    rates.views.push(view);
-    ratesByRoomId.set(room.id, rates);
-  }
-  return [...ratesByRoomId.values()];
+  const hotelViews = views.filter(({ offer }) => offer.details.hotel.id === hotelId);
+  return groupOffers(hotelViews, ({ offer }) => offer.details.room.id).map((group) => ({
+    room: getFirst(group.views).offer.details.room,
+    views: group.views,
+  }));
 }

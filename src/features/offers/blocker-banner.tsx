@@ -16,6 +16,13 @@ interface BlockerBannerProps {
   traveller?: Traveller | null;
 }
 
+/** True for a blocker that reads the same for every traveller. */
+export function isSharedBlocker(
+  blocker: Blocker,
+): blocker is 'company_not_activated' | 'sold_out' | 'departs_before_arrival' {
+  return ['company_not_activated', 'sold_out', 'departs_before_arrival'].includes(blocker);
+}
+
 /** Says why the user cannot book yet, and opens the screen that resolves it. */
 export function BlockerBanner({ blocker, tripPrefill, ...props }: BlockerBannerProps): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +32,7 @@ export function BlockerBanner({ blocker, tripPrefill, ...props }: BlockerBannerP
   const traveller: Traveller = props.traveller ?? firstTraveller ?? profile;
   const { id, name } = traveller;
   if (!blocker) return null;
-  if (blocker === 'company_not_activated' || blocker === 'sold_out' || blocker === 'departs_before_arrival') {
+  if (isSharedBlocker(blocker)) {
     return <Banner tone="warning" message={t(`travel.blockers.${blocker}`)} />;
   }
   const documentType = blocker === 'passport_required' ? 'passport' : undefined;

@@ -5,6 +5,7 @@ import type { FlightDetails, FlightEndpoint, TrainDetails } from '@/api/schema';
 import { Text } from '@/components/text';
 import { countDays, formatClockTime, getLocalDate } from '@/lib/dates';
 import { type Translator, useTranslation } from '@/locales/use-translation';
+import { mergeClasses } from '@/theme/merge-classes';
 
 export interface Endpoint {
   localTime: string;
@@ -18,7 +19,7 @@ interface LegDiagramProps {
   durationMinutes: number;
   /** Below the line, such as the stops. */
   note?: string;
-  /** For a row of a result list. */
+  /** For a row of a result list, where `note` is a warning below the names. */
   isCompact?: boolean;
 }
 
@@ -42,67 +43,38 @@ export function LegDiagram({
     destination: arrival.name,
     arrival: arrivalTime,
   });
-  const dayBadge = dayOffset !== 0 && (
-    <Text className="pl-0.5 font-bold text-caption text-accent-text">
-      {dayOffset > 0 ? `+${dayOffset}` : dayOffset}
-    </Text>
-  );
   const duration = formatDuration(durationMinutes);
-  const line = (
-    <View className="my-0.5 flex-row items-center self-stretch">
-      <View className="h-1.5 w-1.5 rounded-full bg-primary" />
-      <View className="h-px flex-1 bg-input-border/60" />
-      <View className="h-1.5 w-1.5 rounded-full bg-accent" />
-    </View>
-  );
-  if (isCompact) {
-    return (
-      <View accessible aria-label={[label, duration, note].filter(Boolean).join(', ')}>
-        <View className="flex-row items-center">
-          <Text isTabular className="font-bold text-figure">
-            {departureTime}
-          </Text>
-          <View className="min-w-5 flex-1 items-center px-1">
-            <Text numberOfLines={1} adjustsFontSizeToFit className="text-caption text-muted">
-              {duration}
-            </Text>
-            {line}
-          </View>
-          <Text isTabular className="font-bold text-figure">
-            {arrivalTime}
-          </Text>
-          {dayBadge}
-        </View>
-        <View className="flex-row justify-between gap-2">
-          <Text className="shrink text-caption text-muted">{departure.name}</Text>
-          <Text className="shrink text-right text-caption text-muted">{arrival.name}</Text>
-        </View>
-        {note ? <Text className="text-caption text-warning">{note}</Text> : null}
-      </View>
-    );
-  }
   return (
-    <View accessible aria-label={label} className="flex-row gap-2">
-      <View className="flex-1">
+    <View accessible aria-label={label} aria-valuetext={[duration, note].filter(Boolean).join(', ')}>
+      <View className="flex-row items-center">
         <Text isTabular className="font-bold text-figure">
           {departureTime}
         </Text>
-        <Text className="text-caption text-muted">{departure.name}</Text>
-      </View>
-      <View className="w-[26%] min-w-[68px] items-center">
-        <Text className="text-caption text-muted">{duration}</Text>
-        {line}
-        {note ? <Text className="text-center text-caption text-muted">{note}</Text> : null}
-      </View>
-      <View className="flex-1 items-end">
-        <View className="max-w-full flex-row flex-wrap justify-end">
-          <Text isTabular className="font-bold text-figure">
-            {arrivalTime}
+        <View className={mergeClasses('flex-1 items-center', isCompact ? 'px-1.5' : 'px-3')}>
+          <Text numberOfLines={1} adjustsFontSizeToFit className="text-caption text-muted">
+            {duration}
           </Text>
-          {dayBadge}
+          <View className="my-0.5 w-full max-w-32 flex-row items-center">
+            <View className="h-1.5 w-1.5 rounded-full bg-primary" />
+            <View className="h-px flex-1 bg-input-border/60" />
+            <View className="h-1.5 w-1.5 rounded-full bg-accent" />
+          </View>
+          {note && !isCompact ? <Text className="text-center text-caption text-muted">{note}</Text> : null}
         </View>
-        <Text className="text-right text-caption text-muted">{arrival.name}</Text>
+        <Text isTabular className="font-bold text-figure">
+          {arrivalTime}
+        </Text>
+        {dayOffset !== 0 && (
+          <Text className="pl-0.5 font-bold text-caption text-accent-text">
+            {dayOffset > 0 ? `+${dayOffset}` : dayOffset}
+          </Text>
+        )}
       </View>
+      <View className="flex-row justify-between gap-2">
+        <Text className="shrink text-caption text-muted">{departure.name}</Text>
+        <Text className="shrink text-right text-caption text-muted">{arrival.name}</Text>
+      </View>
+      {note && isCompact ? <Text className="text-caption text-warning">{note}</Text> : null}
     </View>
   );
 }

@@ -15,7 +15,7 @@ export function SearchForm({ submitTitle, onSubmit, children }: SearchFormProps)
   const isOnline = useIsOnline();
   return (
     <View>
-      <View className="absolute -left-4 -right-4 -top-4 h-24 rounded-b-sheet bg-header" />
+      <View className="absolute -left-4 -right-4 -top-4 h-20 bg-header" />
       <Card>
         {children}
         <Button

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { TravelType, TripView } from '@/api/schema';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
+import { BAR_LABEL_PROPS } from '@/components/text-scale';
 import { Touchable } from '@/components/touchable';
 import { getToday } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
@@ -58,7 +59,7 @@ export function TravelTiles({ trips = [], booking }: { trips?: TripView[]; booki
             <View className="h-12 w-12 items-center justify-center rounded-button bg-primary/10">
               <Icon name={TRAVEL_ICONS[type]} size={26} color="primary" />
             </View>
-            <Text numberOfLines={1} maxFontSizeMultiplier={1.3} className="font-semibold">
+            <Text {...BAR_LABEL_PROPS} className="px-0.5 font-semibold">
               {t(`travel.types.${type}`)}
             </Text>
           </Touchable>

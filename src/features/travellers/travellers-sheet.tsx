@@ -7,6 +7,7 @@ import { Button } from '@/components/button';
 import { OptionRow } from '@/components/option-row';
 import { Sheet } from '@/components/sheet';
 import { ColleaguePicker } from '@/features/employees/colleague-picker';
+import { listDistinct } from '@/lib/lists';
 import { useTranslation } from '@/locales/use-translation';
 import type { Traveller } from '@/navigation/routes';
 import { usePermissionCheck, useProfile } from '@/session/profile-context';
@@ -51,16 +52,19 @@ export function TravellersSheet({
     people: Traveller[] = [],
     description?: string,
   ): (Traveller & { description?: string })[] => people.map((person) => ({ ...person, description }));
-  const options = [
-    ...describeAll([{ id: userId, name: userName }], t('travellers.sheet.you')),
-    ...describeAll(data?.arranged_employees, t('travellers.sheet.arranged')),
-    ...describeAll(data?.trip_companions, t('travellers.sheet.companion')),
-    ...describeAll(
-      data?.guests.map(({ id, name }) => ({ id, name, is_guest: true })),
-      t('travellers.guests.label'),
-    ),
-    ...describeAll([...travellers, ...selection]),
-  ].filter((option, index, all) => all.findIndex(({ id }) => id === option.id) === index);
+  const options = listDistinct(
+    [
+      ...describeAll([{ id: userId, name: userName }], t('travellers.sheet.you')),
+      ...describeAll(data?.arranged_employees, t('travellers.sheet.arranged')),
+      ...describeAll(data?.trip_companions, t('travellers.sheet.companion')),
+      ...describeAll(
+        data?.guests.map(({ id, name }) => ({ id, name, is_guest: true })),
+        t('travellers.guests.label'),
+      ),
+      ...describeAll([...travellers, ...selection]),
+    ],
+    ({ id }) => id,
+  );
 
   const footer = (
     <>
@@ -98,7 +102,7 @@ export function TravellersSheet({
               description={option.description}
               leading={<Avatar name={option.name} />}
               // Leaves room for the Edit button, which cannot be nested in the row.
-              trailing={option.is_guest && <View className="w-12" />}
+              labelClassName={option.is_guest ? 'pr-14' : undefined}
               isSelected={selectedIds.includes(option.id)}
               onPress={() => toggleTraveller(option)}
             />
