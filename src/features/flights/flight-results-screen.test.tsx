@@ -8,7 +8,7 @@ import { observeReads, renderScreen } from '../../../tests/support/render-screen
 const OFFER_COUNT = 500;
 const DATE = addDays(getToday(), 1);
 const ENTITY = { id: 'PEK', name: { en: 'Capital' } };
-const ENDPOINT = { airport: ENTITY, local_time: `${DATE}T08:00:00+08:00` };
+const ENDPOINT = { city: { id: 'beijing' }, airport: ENTITY, local_time: `${DATE}T08:00:00+08:00` };
 
 /** The fare at index 1 is the only one that is out of policy, and the last fare is the fastest. */
 function createOffer(index, onRender) {
