@@ -54,30 +54,33 @@ from farelane.workflows.onboarding.routes import router as onboarding_router
 from farelane.workflows.organisation.routes import router as organisation_router
 from farelane.workflows.simulations.routes import router as simulations_router
 
+# A request is matched against each router in turn, so the most requested come first. `orders_router` must
+# precede `fulfilment_router`, which would read `/orders/summaries` as an order's id.
 ROUTERS = [
-    # First, so that `/orders/summaries` is not read as an order's id.
     orders_router,
+    expenses_router,
+    home_router,
+    trips_router,
+    decisions_router,
+    offers_router,
+    checkout_router,
+    fulfilment_router,
+    profiles_router,
+    notifications_router,
     accounting_router,
+    approvals_router,
     audit_router,
     auth_router,
     bank_accounts_router,
     billing_router,
     budgets_router,
-    checkout_router,
     company_orders_router,
     company_settings_router,
-    decisions_router,
     employee_imports_router,
     employees_router,
-    expenses_router,
     expense_options_router,
-    receipts_router,
-    fulfilment_router,
     health_router,
-    home_router,
     locator_router,
-    notifications_router,
-    offers_router,
     onboarding_router,
     organisation_router,
     orphaned_orders_router,
@@ -85,14 +88,12 @@ ROUTERS = [
     places_router,
     points_router,
     policies_router,
-    approvals_router,
-    profiles_router,
     proposals_router,
+    receipts_router,
     reports_router,
     simulations_router,
     support_router,
     travellers_router,
-    trips_router,
     webhooks_router,
 ]
 
