@@ -1,4 +1,4 @@
-"""Triggers the jobs. Every process runs them all; each job claims its own rows."""
+"""Triggers the jobs. Every process runs them all; each job leases its own rows."""
 
 import asyncio
 import logging

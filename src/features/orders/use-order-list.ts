@@ -52,7 +52,7 @@ function sortByStart(orders: OrderView[]): OrderView[] {
   return [...orders].sort((left, right) => getStartMs(left) - getStartMs(right));
 }
 
-/** Every active order that has not ended, whole and the soonest first. The offline cache keeps them all. */
+/** Every active order that can still be under way, whole and the soonest first. The offline cache keeps them all. */
 export function useUpcomingOrders(): UseQueryResult<OrderView[]> {
   return useQuery({
     queryKey: UPCOMING_ORDERS_KEY,

@@ -1,4 +1,4 @@
-"""Tells connected apps what to refetch. LISTEN/NOTIFY carries the events between processes."""
+"""Tells connected apps what to refetch. LISTEN/NOTIFY carries the topics between processes."""
 
 import asyncio
 import logging
@@ -19,7 +19,7 @@ logger = logging.getLogger(__name__)
 CHANNEL = "farelane_events"
 RECONNECT_DELAY_SECONDS = 1
 PING_INTERVAL_SECONDS = 10
-PENDING_PAYLOADS_KEY = "pending_event_payloads"
+PENDING_PAYLOADS_KEY = "pending_topic_payloads"
 NOTIFY = text(f"SELECT pg_notify('{CHANNEL}', payload) FROM unnest(CAST(:payloads AS text[])) AS payload")
 
 
@@ -43,8 +43,8 @@ def publish_topic(session: AsyncSession, topic: Topic, audience_ids: Iterable[UU
 
 
 @event.listens_for(Session, "before_commit")
-def send_pending_events(session: Session) -> None:
-    """One statement sends all of a transaction's events."""
+def send_pending_topics(session: Session) -> None:
+    """One statement sends all of a transaction's topics."""
     if payloads := session.info.pop(PENDING_PAYLOADS_KEY, None):
         session.connection().execute(NOTIFY, {"payloads": list(payloads)})
 
@@ -99,7 +99,7 @@ class TopicBroker:
                 await self._listen()
             except Exception as error:
                 logger.warning(
-                    "Event listener failed, restarting in %s s: %r", RECONNECT_DELAY_SECONDS, error
+                    "Topic listener failed, restarting in %s s: %r", RECONNECT_DELAY_SECONDS, error
                 )
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
@@ -109,7 +109,7 @@ class TopicBroker:
             is_closed = asyncio.Event()
             connection.add_termination_listener(lambda _connection: is_closed.set())
             await connection.add_listener(CHANNEL, self._receive_notification)
-            # Events sent while disconnected are lost, so every stream refetches everything.
+            # Topics sent while disconnected are lost, so every stream refetches everything.
             for audience_id in self._subscriptions:
                 self._dispatch(audience_id, list(Topic))
             while not is_closed.is_set():

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from tests.factories import book_flight, list_ids
 
@@ -15,3 +15,12 @@ async def test_upcoming_orders_exclude_a_flight_that_has_landed(admin, clock):
     clock.set_now(clock.get_now() + timedelta(days=20))
 
     assert await list_ids(admin, "/orders", is_upcoming=True) == []
+
+
+async def test_upcoming_orders_include_a_flight_that_a_delay_can_keep_under_way(admin, clock):
+    order = await book_flight(admin)
+
+    arrival = datetime.fromisoformat(order["offer"]["details"]["arrival"]["local_time"])
+    clock.set_now(arrival + timedelta(hours=3))
+
+    assert await list_ids(admin, "/orders", is_upcoming=True) == [order["id"]]

@@ -25,6 +25,7 @@ from farelane.runtime import AppRuntime
 from farelane.suppliers.details import TravelType
 from farelane.travel.orders.models import ORDER_NET_COST_FEN, Order
 from farelane.travel.orders.queries import select_orders
+from farelane.travel.orders.rules import MAX_DELAY
 from farelane.travel.orders.schemas import OrderSummary, OrderView
 from farelane.travel.orders.statuses import OrderStatus
 
@@ -62,7 +63,8 @@ async def get_order_filter(
     is_upcoming: bool = False,
 ) -> OrderFilter:
     """FastAPI would call the class itself in a thread."""
-    return OrderFilter(travel_type, frozenset(status or ()), runtime.get_now() if is_upcoming else None)
+    ends_after = runtime.get_now() - MAX_DELAY if is_upcoming else None
+    return OrderFilter(travel_type, frozenset(status or ()), ends_after)
 
 
 def build_search_filter(term: str, *, company_id: UUID) -> ColumnElement[bool]:
