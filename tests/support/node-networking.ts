@@ -54,7 +54,7 @@ export function abortAllRequests() {
 
 function sendRequest(method, _name, url, headers, body, responseType, isIncremental, timeoutMs, onCreated) {
   const requestId = ++lastRequestId;
-  const request = http.request(url, { method, headers, agent: false });
+  const request = http.request(url, { method, headers });
   if (body?.getParts) request.setHeader('content-type', `multipart/form-data; boundary=${BOUNDARY}`);
   cancelById.set(requestId, () => request.destroy());
 
