@@ -26,11 +26,11 @@ function isServing(url: string): Promise<boolean> {
   );
 }
 
-/** Uses the Metro server at `METRO_URL`, or starts one on a free port. */
-export async function connectToMetro(): Promise<Metro> {
+/** Uses the Metro server at `METRO_URL`, or starts one on a free port with the options `startArguments`. */
+export async function connectToMetro(startArguments: string[] = []): Promise<Metro> {
   if (process.env.METRO_URL) return { url: process.env.METRO_URL, stop: () => undefined };
   const port = await findFreePort();
-  const child = spawn('expo', ['start', '--localhost', '--port', String(port)], {
+  const child = spawn('expo', ['start', '--localhost', '--port', String(port), ...startArguments], {
     env: { ...process.env, ...EXPO_ENVIRONMENT, EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
