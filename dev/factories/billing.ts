@@ -5,6 +5,7 @@ import type { OrderDetail } from '@/api/schema';
 import { addDays, getToday } from '@/lib/dates';
 
 import type { DevServer } from '../dev-server';
+import { createCostCentre } from './budget';
 import {
   addTravellerDetails,
   bookOffer,
@@ -20,6 +21,7 @@ import {
   signIn,
   updateEmployee,
 } from './common';
+import { TRAIN_QUERY } from './travel';
 
 /** The example code of the national standard GB 32100. */
 export const CREDIT_CODE = '91350100M000100Y43';
@@ -47,7 +49,7 @@ export async function bookRoomOn(member: Member, date: string, priceFen = 450_00
 }
 
 export async function bookMailedTicketOn(member: Member, date: string): Promise<OrderDetail> {
-  const ticket = await findOffer(member, { ...FLIGHT_QUERY, type: 'train', departure_date: date }, 553_00);
+  const ticket = await findOffer(member, { ...TRAIN_QUERY, departure_date: date }, 553_00);
   return bookOffer(member, ticket, { mail_to_company: true });
 }
 
@@ -55,18 +57,14 @@ export async function bookMailedTicketOn(member: Member, date: string): Promise<
 export async function createCompanyWithHistory(server: DevServer, monthCount: number): Promise<Company> {
   const company = await createCompany(server);
   const { admin, approver, traveller } = company;
-  const createCostCentre = async (code: string, name: string): Promise<string> =>
-    (await admin.api.post('/admin/cost-centres', { body: { code, name } })).id;
-  await updateEmployee(admin, traveller, {
-    department: 'Sales',
-    cost_centre_id: await createCostCentre('CC-100', 'East China sales'),
-  });
+  await updateEmployee(admin, traveller, { department: 'Sales' });
+  await createCostCentre(admin, [traveller], {});
   const colleague = await createMember(server, admin, {
     name: 'Alexandra Featherstonehaugh',
     department: 'International business development',
-    cost_centre_id: await createCostCentre('CC-210', 'Overseas partnerships'),
     approver_id: approver.id,
   });
+  await createCostCentre(admin, [colleague], { code: 'CC-210', name: 'Overseas partnerships' });
   await addTravellerDetails(colleague);
   for (let offset = 1; offset <= monthCount; offset++) {
     await advanceToDate(server, getMonthDate(offset, 3), [admin, approver, traveller, colleague]);

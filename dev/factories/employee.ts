@@ -2,6 +2,7 @@
 import type { EmployeeView, NewEmployeeForm } from '@/api/schema';
 
 import { bookFlight, createIdempotencyHeader, type Member } from './common';
+import { createClaim } from './expense';
 
 /** Returns an address in the mail domain of the company of `admin`. */
 export function createAddress(admin: Member, localPart: string): string {
@@ -23,8 +24,5 @@ export function inviteEmployee(admin: Member, fields: Partial<NewEmployeeForm> =
 
 export async function submitFlightClaim(member: Member): Promise<void> {
   const order = await bookFlight(member);
-  await member.api.post('/expenses', {
-    header: createIdempotencyHeader(),
-    body: { purpose: 'Client visit in Shanghai', order_ids: [order.id], items: [], is_draft: false },
-  });
+  await createClaim(member, { order_ids: [order.id] });
 }

@@ -2,9 +2,7 @@ import type { TripChangeForm, TripDetail, TripForm } from '@/api/schema';
 import { addDays } from '@/lib/dates';
 
 import type { DevServer } from '../dev-server';
-import { createCompany, createTrip, decideApproval, type Member, TRAVEL_DATE } from './common';
-
-type Company = Awaited<ReturnType<typeof createCompany>>;
+import { type Company, createCompany, createTrip, decideApproval, type Member, TRAVEL_DATE } from './common';
 
 /** A new company, whose traveller has an approved trip. */
 export async function createCompanyWithTrip(
