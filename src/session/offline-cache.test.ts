@@ -1,4 +1,4 @@
-import { serializeCache, UPCOMING_ORDERS_KEY } from './offline-cache';
+import { serializeCache, skipUnchangedWrites, UPCOMING_ORDERS_KEY } from './offline-cache';
 
 function createQuery(dataUpdatedAt, characterCount) {
   return { queryKey: ['orders', dataUpdatedAt], state: { dataUpdatedAt, data: '星'.repeat(characterCount) } };
@@ -30,4 +30,25 @@ test('the upcoming orders outlast newer queries', () => {
 
 test('an oversized query does not displace older ones', () => {
   expect(listKeptTimestamps([createQuery(1, 10), createQuery(2, 700_000)])).toEqual([1]);
+});
+
+describe('skipUnchangedWrites', () => {
+  const createClient = (dataUpdatedAt) => ({ clientState: { queries: [createQuery(dataUpdatedAt, 1)] } });
+
+  /** Restores data of time 1, persists data of each of `timestamps`, and returns the number of writes. */
+  async function countWrites(timestamps) {
+    const persistClient = jest.fn();
+    const persister = skipUnchangedWrites({ persistClient, restoreClient: () => createClient(1) });
+    await persister.restoreClient();
+    for (const timestamp of timestamps) persister.persistClient(createClient(timestamp));
+    return persistClient.mock.calls.length;
+  }
+
+  test('restored data is not written back', async () => {
+    expect(await countWrites([1])).toBe(0);
+  });
+
+  test('each new version of the data is written once', async () => {
+    expect(await countWrites([2, 2, 3, 3])).toBe(2);
+  });
 });

@@ -1,7 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { hashKey, type QueryKey } from '@tanstack/react-query';
-import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  Persister,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 
 import { addMissingFields } from './released-cache';
 
@@ -50,6 +54,31 @@ export function deserializeCache(text: string): PersistedClient {
   return { ...upgraded, buster: client.buster.replace(RELEASED_FORMAT, CACHE_FORMAT) };
 }
 
+function getDataVersion({ clientState }: PersistedClient): string {
+  return clientState.queries
+    .map(({ queryHash, state }) => `${queryHash} ${state.dataUpdatedAt} ${state.dataUpdateCount}`)
+    .join();
+}
+
+/** The provider persists after every event of any query, and a write of the whole cache blocks several frames. */
+export function skipUnchangedWrites(persister: Persister): Persister {
+  let storedVersion: string | undefined;
+  return {
+    ...persister,
+    async restoreClient() {
+      const client = await persister.restoreClient();
+      storedVersion = client && getDataVersion(client);
+      return client;
+    },
+    persistClient(client) {
+      const version = getDataVersion(client);
+      if (version === storedVersion) return;
+      storedVersion = version;
+      return persister.persistClient(client);
+    },
+  };
+}
+
 export function clearOfflineCache(): Promise<void> {
   return AsyncStorage.removeItem(STORAGE_KEY);
 }
@@ -66,12 +95,14 @@ export function createPersistOptions(
       isSignedIn() ? AsyncStorage.setItem(key, value) : undefined,
   };
   return {
-    persister: createAsyncStoragePersister({
-      key: STORAGE_KEY,
-      storage,
-      serialize: serializeCache,
-      deserialize: deserializeCache,
-    }),
+    persister: skipUnchangedWrites(
+      createAsyncStoragePersister({
+        key: STORAGE_KEY,
+        storage,
+        serialize: serializeCache,
+        deserialize: deserializeCache,
+      }),
+    ),
     // A cache of another user or an unknown format is discarded.
     buster: `${CACHE_FORMAT} ${email}`,
     maxAge: Infinity,
