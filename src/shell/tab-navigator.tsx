@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
+import { BAR_LABEL_PROPS } from '@/components/text-scale';
 import { Touchable } from '@/components/touchable';
 import { HomeScreen } from '@/features/home/home-screen';
 import { playSelectionHaptic } from '@/lib/haptics';
@@ -46,11 +47,9 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
           >
             <Icon name={TAB_ICONS[name]} size={24} color={isSelected ? 'accent-text' : 'muted'} />
             <Text
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
+              {...BAR_LABEL_PROPS}
               className={mergeClasses(
-                'text-caption',
+                'px-1 text-caption',
                 isSelected ? 'font-bold text-accent-text' : 'font-medium text-muted',
               )}
             >
