@@ -11,8 +11,8 @@ const ES_MODULE_PACKAGES =
 function createProject(displayName, platform, testMatch, options) {
   return {
     displayName,
-    // Projects with one id share their cache of compiled files.
-    id: 'farelane',
+    // Projects with one id share their compiled files and their module resolver, so each platform needs its own.
+    id: `farelane-${platform}`,
     testMatch,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/tests', '<rootDir>/dev'],

@@ -33,6 +33,7 @@ function createTransformer({ platform }) {
   const caller = { ...options.caller, engine: 'hermes' };
   const compileWithBabel = require(modulePath).createTransformer({ ...options, caller }).process;
   const toolchainDigest = computeDigest([
+    platform,
     process.env.NODE_ENV,
     ...[__filename, '../../babel.config.js', '../../package-lock.json'].map((file) =>
       readFileSync(require.resolve(file)),
@@ -45,14 +46,7 @@ function createTransformer({ platform }) {
         : compileWithEsbuild(source, sourcePath),
     // Babel's own key includes the whole Jest configuration, so each project would compile every file again.
     getCacheKey: (source, sourcePath, { config, instrument }) =>
-      computeDigest([
-        toolchainDigest,
-        // Outside production, `process.env.EXPO_OS` is all that Babel compiles differently by platform.
-        source.includes('EXPO_OS') && platform,
-        path.relative(config.rootDir, sourcePath),
-        instrument,
-        source,
-      ]),
+      computeDigest([toolchainDigest, path.relative(config.rootDir, sourcePath), instrument, source]),
   };
 }
 
