@@ -58,8 +58,8 @@ module.exports = {
       SERVER_HOOKS,
     ),
   ],
-  // A worker often waits for its server. The limit keeps the servers within PostgreSQL's default connections.
-  maxWorkers: Math.min(availableParallelism() + 1, 4),
+  // A worker and its server together use one core. The limit keeps the servers within PostgreSQL's connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // Freeing a worker's heap of over 1 GB can exceed the default of 500 ms on a busy machine.
   workerGracefulExitTimeout: 5_000,
   // The first run compiles React Native.
