@@ -123,6 +123,13 @@ async def create_guest(host, **fields):
     return await host.send_json("POST", "/guests", GUEST_FORM | fields)
 
 
+async def request_guest_order(host, guest, offer):
+    booking = await book_items(
+        host, [api.build_order_form(offer)], traveller_ids=[guest["id"]], policy_reason="Final interview"
+    )
+    return await reload_order(host, booking["orders"][0])
+
+
 async def book_ride(member, price_fen=68_00, **fields):
     return await api.book_offer(
         member, await api.find_offer(member, price_fen=price_fen, **RIDE_QUERY), **fields

@@ -4,7 +4,6 @@ from sqlalchemy import text
 from dev.api_client import build_order_form, create_idempotency_header, decide_approval, update_employee
 from tests.factories import (
     GUEST_FORM,
-    book_items,
     book_train,
     change_flight,
     create_approved_trip,
@@ -15,6 +14,7 @@ from tests.factories import (
     find_train,
     get_points_balance,
     reload_order,
+    request_guest_order,
     update_policy,
 )
 from tests.responses import get_error, list_invalid_fields, post_booking, send_request
@@ -25,13 +25,6 @@ REASON = "Final interview"
 @pytest.fixture
 async def guest(traveller):
     return await create_guest(traveller)
-
-
-async def request_guest_order(host, guest, offer):
-    booking = await book_items(
-        host, [build_order_form(offer)], traveller_ids=[guest["id"]], policy_reason=REASON
-    )
-    return await reload_order(host, booking["orders"][0])
 
 
 @pytest.fixture

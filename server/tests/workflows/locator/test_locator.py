@@ -1,6 +1,6 @@
 import pytest
 
-from dev.api_client import book_offer, refund_order
+from dev.api_client import book_offer, decide_approval, refund_order
 from tests.csv_files import read_csv
 from tests.factories import (
     TRAIN_QUERY,
@@ -9,9 +9,12 @@ from tests.factories import (
     book_train,
     create_admin,
     create_approved_trip,
+    create_guest,
     create_trip,
+    find_flight,
     find_room,
     list_items,
+    request_guest_order,
 )
 
 PATH = "/admin/traveller-locations"
@@ -82,6 +85,19 @@ async def test_traveller_on_an_overnight_train_is_arriving_despite_a_booked_room
     await book_offer(colleague, await find_room(colleague))
 
     assert await list_presences(admin) == ["arriving"]
+
+
+async def test_guest_is_listed_with_their_own_mobile_and_their_host(admin, colleague):
+    guest = await create_guest(colleague)
+    await decide_approval(admin, await request_guest_order(colleague, guest, await find_flight(colleague)))
+
+    [row] = await admin.get_json(PATH, **QUERY)
+
+    assert (row["traveller"]["name"], row["mobile"], row["host_name"]) == (
+        "Sun Li",
+        "13900139000",
+        "Colleague",
+    )
 
 
 async def test_pending_trip_and_refunded_ticket_locate_nobody(admin, colleague):

@@ -44,12 +44,14 @@ export function LocatedTravellerCard({ located }: { located: LocatedTraveller })
   const translator = useTranslation();
   const { t, localize } = translator;
   const { traveller, presence, tickets, hotel, mobile } = located;
+  const host = located.host_name;
+  const name = host ? t('travellers.guests.of', { guest: traveller.name, host }) : traveller.name;
   const caption = [located.department, located.trip?.purpose].filter(Boolean).join(' · ');
   return (
     <Card>
       <View className="flex-row items-start gap-3">
         <View className="flex-1 gap-0.5">
-          <Text className="font-bold text-row">{traveller.name}</Text>
+          <Text className="font-bold text-row">{name}</Text>
           {caption !== '' && <Text className="text-caption text-muted">{caption}</Text>}
         </View>
         <Pill tone={PRESENCE_TONES[presence]} label={t(`locator.presences.${presence}`)} />

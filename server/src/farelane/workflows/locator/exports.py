@@ -18,6 +18,7 @@ HEADER = [
     LocalizedText(en="Hotel address", zh="酒店地址"),
     LocalizedText(en="Hotel phone", zh="酒店电话"),
     LocalizedText(en="Trip", zh="出差事由"),
+    LocalizedText(en="Guest of", zh="访客接待人"),
 ]
 PRESENCE_LABELS = {
     Presence.STAYING: LocalizedText(en="In the city", zh="在当地"),
@@ -42,6 +43,7 @@ def build_row(located: LocatedTraveller, language: Language) -> list[Cell]:
         hotel.address.translate(language) if hotel else None,
         hotel.phone if hotel else None,
         located.trip.purpose if located.trip else None,
+        located.host_name,
     ]
 
 

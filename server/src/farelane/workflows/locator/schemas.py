@@ -32,6 +32,8 @@ class HotelContact(ResponseSchema):
 
 class LocatedTraveller(ResponseSchema):
     traveller: Person
+    # Set for a guest, who has no department.
+    host_name: str | None
     department: str
     # A mainland number has no country code.
     mobile: str | None

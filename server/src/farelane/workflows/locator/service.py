@@ -1,8 +1,9 @@
-"""Finds the employees in a city on a date, from approved trips and valid bookings."""
+"""Finds the employees and guests in a city on a date, from approved trips and valid bookings."""
 
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime, time
+from operator import attrgetter
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -16,12 +17,14 @@ from farelane.audit.fields import AuditField
 from farelane.audit.service import Subject, record_audit_entry
 from farelane.cities.catalog import get_city
 from farelane.companies.models import User
+from farelane.profiles.models import Guest
 from farelane.profiles.traveller_details import read_traveller_details
 from farelane.settings import Settings
 from farelane.suppliers.details import HotelDetails, LegDetails
 from farelane.suppliers.schemas import MAX_NIGHT_COUNT
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.statuses import BOOKED_STATUSES
+from farelane.travel.travellers.resolution import Traveller
 from farelane.travel.trips.models import Trip, TripStatus
 from farelane.travel.trips.movements import build_booked_movement, find_night_city_id, list_movements
 from farelane.travel.trips.plans import DAY
@@ -47,7 +50,7 @@ def select_booked_orders(company_id: UUID) -> Select[Order]:
     return (
         select(Order)
         .options(joinedload(Order.traveller))
-        .where(Order.company_id == company_id, Order.guest_id.is_(None), Order.status.in_(BOOKED_STATUSES))
+        .where(Order.company_id == company_id, Order.status.in_(BOOKED_STATUSES))
     )
 
 
@@ -76,7 +79,7 @@ def list_tickets(orders: Sequence[Order]) -> list[LegDetails]:
 
 
 def locate_traveller(
-    settings: Settings, user: User, query: LocatorQuery, *, trips: list[Trip], orders: list[Order]
+    settings: Settings, traveller: Traveller, query: LocatorQuery, *, trips: list[Trip], orders: list[Order]
 ) -> LocatedTraveller | None:
     city_id, day = query.city_id, query.date
     movements = [build_booked_movement(ticket, {}) for ticket in list_tickets(orders)]
@@ -108,10 +111,11 @@ def locate_traveller(
         presence = Presence.LEAVING if departures else Presence.STAYING
     else:
         return None
-    mobile = read_traveller_details(settings, user).mobile
+    mobile = read_traveller_details(settings, traveller.passenger).mobile
     return LocatedTraveller(
-        traveller=user,
-        department=user.department,
+        traveller=traveller,
+        host_name=traveller.employee.name if traveller.is_guest else None,
+        department="" if traveller.is_guest else traveller.employee.department,
         mobile=mobile and mobile.removeprefix("+86"),
         presence=presence,
         tickets=[
@@ -135,14 +139,17 @@ async def locate_travellers(
 ) -> list[LocatedTraveller]:
     """Return the travellers by name, and record `audit_action`, because the result holds personal data."""
     trips = await list_trips(session, query, company_id=admin.company_id)
-    trips_by_user: dict[User, list[Trip]] = defaultdict(list)
-    orders_by_user: dict[User, list[Order]] = defaultdict(list)
+    orders = await list_orders(session, query, company_id=admin.company_id, trips=trips)
+    guests = await session.scalars(select(Guest).where(Guest.id.in_({order.guest_id for order in orders})))
+    guest_by_id: dict[UUID | None, Guest] = {guest.id: guest for guest in guests}
+    trips_by_traveller: dict[Traveller, list[Trip]] = defaultdict(list)
+    orders_by_traveller: dict[Traveller, list[Order]] = defaultdict(list)
     for trip in trips:
-        for traveller in trip.travellers:
-            if traveller.is_active:
-                trips_by_user[traveller].append(trip)
-    for order in await list_orders(session, query, company_id=admin.company_id, trips=trips):
-        orders_by_user[order.traveller].append(order)
+        for user in trip.travellers:
+            if user.is_active:
+                trips_by_traveller[Traveller(user)].append(trip)
+    for order in orders:
+        orders_by_traveller[Traveller(order.traveller, guest_by_id.get(order.guest_id))].append(order)
     record_audit_entry(
         session,
         audit_action,
@@ -152,7 +159,13 @@ async def locate_travellers(
         now=now,
     )
     located = [
-        locate_traveller(settings, user, query, trips=trips_by_user[user], orders=orders_by_user[user])
-        for user in sorted({*trips_by_user, *orders_by_user}, key=lambda user: (user.name, user.id))
+        locate_traveller(
+            settings,
+            traveller,
+            query,
+            trips=trips_by_traveller[traveller],
+            orders=orders_by_traveller[traveller],
+        )
+        for traveller in sorted({*trips_by_traveller, *orders_by_traveller}, key=attrgetter("name", "id"))
     ]
     return [traveller for traveller in located if traveller]
