@@ -8,12 +8,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.accounting.models import VoucherExport, VoucherSource
 from farelane.accounting.schemas import MonthEnd, PendingVouchers
-from farelane.accounting.sources import build_claim_month_filter, select_unbooked_totals, sum_fen
+from farelane.accounting.sources import build_claim_month_filter, select_unbooked_totals
 from farelane.billing.accounts import CompanyAccount, get_account
 from farelane.billing.labels import format_month
 from farelane.billing.queries import list_bills
 from farelane.companies.models import Company
 from farelane.companies.queries import build_invoice_title, get_legal_entity
+from farelane.core.database import sum_integers
 from farelane.core.errors import NotFoundError
 from farelane.core.periods import Period
 from farelane.expenses.models import Claim, ClaimItem, ClaimStatus
@@ -72,7 +73,7 @@ async def get_month_end(
     bill = next((bill for bill in bills if bill.month == period.month), None)
     exports = select(VoucherExport).filter_by(company_id=company_id, month=period.month)
     receipts = (
-        select(func.count(ClaimItem.receipt_id.distinct()), sum_fen(ClaimItem.tax_fen))
+        select(func.count(ClaimItem.receipt_id.distinct()), sum_integers(ClaimItem.tax_fen))
         .join_from(Claim, ClaimItem, ClaimItem.claim_id == Claim.id)
         .where(build_claim_month_filter(company_id, period, VoucherSource.CLAIMS))
     )

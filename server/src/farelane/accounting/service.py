@@ -19,7 +19,7 @@ from farelane.audit.service import Subject, record_audit_entry
 from farelane.companies.access import list_finance_staff, lock_company
 from farelane.companies.models import User
 from farelane.companies.queries import build_invoice_title, get_legal_entity
-from farelane.core.database import generate_id
+from farelane.core.database import generate_id, sum_integers
 from farelane.core.errors import ApiError, require_found
 from farelane.core.language import Language, LocalizedText
 from farelane.core.periods import Period
@@ -91,7 +91,7 @@ async def insert_lines(
     session: AsyncSession, export: VoucherExport, new_vouchers: Iterable[vouchers.Voucher]
 ) -> None:
     """The voucher numbers continue those of the entity's other exports of the month."""
-    earlier_counts = select(sources.sum_fen(VoucherExport.voucher_count)).filter_by(
+    earlier_counts = select(sum_integers(VoucherExport.voucher_count)).filter_by(
         company_id=export.company_id, month=export.month, legal_entity_id=export.legal_entity_id
     )
     earlier_count, connection = (await session.scalars(earlier_counts)).one(), await session.connection()

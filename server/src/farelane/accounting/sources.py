@@ -5,11 +5,9 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    BigInteger,
     ColumnElement,
     Date,
     Select,
-    SQLColumnExpression,
     Text,
     and_,
     cast,
@@ -22,6 +20,7 @@ from farelane.accounting.models import VoucherExport, VoucherSource
 from farelane.accounting.vouchers import Payment, Spend
 from farelane.billing.models import Bill, BillLine
 from farelane.companies.models import CostCentre, User
+from farelane.core.database import sum_integers
 from farelane.core.periods import Period
 from farelane.expenses.models import (
     APPROVED_STATUSES,
@@ -35,10 +34,6 @@ EXPORT_ID_BY_SOURCE = {
     VoucherSource.CLAIMS: Claim.approval_export_id,
     VoucherSource.PAYMENTS: Claim.payment_export_id,
 }
-
-
-def sum_fen(column: SQLColumnExpression[int]) -> ColumnElement[int]:
-    return cast(func.coalesce(func.sum(column), 0), BigInteger)
 
 
 def build_claim_month_filter(company_id: UUID, period: Period, source: VoucherSource) -> ColumnElement[bool]:
@@ -74,7 +69,7 @@ def build_unbooked_line_filter(company_id: UUID, period: Period) -> ColumnElemen
 def select_unbooked_totals(company_id: UUID, period: Period, source: VoucherSource) -> Select[Any, int, int]:
     """Select each legal entity's id, with the number and the sum of its unbooked records."""
     if source is VoucherSource.BILL:
-        lines = select(BillLine.legal_entity_id, func.count(), sum_fen(BillLine.amount_fen))
+        lines = select(BillLine.legal_entity_id, func.count(), sum_integers(BillLine.amount_fen))
         return lines.where(build_unbooked_line_filter(company_id, period)).group_by(BillLine.legal_entity_id)
     claims = select(Claim.legal_entity_id, func.count(), REIMBURSABLE_SUM_FEN)
     return claims.where(build_unbooked_claim_filter(company_id, period, source)).group_by(
@@ -91,8 +86,8 @@ async def list_bill_spends(
             CostCentre.id.label("cost_centre_id"),
             code,
             cast(BillLine.travel_type, Text).label("category_key"),
-            sum_fen(BillLine.amount_fen).label("gross_fen"),
-            sum_fen(BillLine.estimated_tax_fen).label("tax_fen"),
+            sum_integers(BillLine.amount_fen).label("gross_fen"),
+            sum_integers(BillLine.estimated_tax_fen).label("tax_fen"),
         )
         .outerjoin_from(BillLine, CostCentre, CostCentre.id == BillLine.cost_centre_id)
         .where(build_unbooked_line_filter(company_id, period), BillLine.legal_entity_id == legal_entity_id)
@@ -114,8 +109,8 @@ async def fetch_claim_spends(session: AsyncSession, export_id: UUID) -> Iterator
                 "category_key"
             ),
             CompanyCategory.name.label("category_name"),
-            sum_fen(ClaimItem.amount_fen).label("gross_fen"),
-            sum_fen(ClaimItem.tax_fen).label("tax_fen"),
+            sum_integers(ClaimItem.amount_fen).label("gross_fen"),
+            sum_integers(ClaimItem.tax_fen).label("tax_fen"),
         )
         .join_from(Claim, ClaimItem, ClaimItem.claim_id == Claim.id)
         .join(User, User.id == Claim.user_id)

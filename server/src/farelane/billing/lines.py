@@ -6,13 +6,11 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import (
-    BigInteger,
     ColumnElement,
     Select,
     Subquery,
     and_,
     case,
-    cast,
     exists,
     func,
     or_,
@@ -26,6 +24,7 @@ from farelane.billing.accounts import CompanyAccount
 from farelane.billing.models import Bill, BillLine, LineCategory
 from farelane.billing.schemas import BillLineView
 from farelane.companies.models import CostCentre, LegalEntity, User, build_department_path
+from farelane.core.database import sum_integers
 from farelane.core.pagination import Page, PageRequest, build_page
 from farelane.core.periods import Period
 from farelane.ledger.models import EntryKind, LedgerEntry
@@ -131,13 +130,9 @@ def select_billed_lines(bill_id: UUID) -> Subquery:
     return select(BillLine.__table__).where(BillLine.bill_id == bill_id).subquery()
 
 
-def sum_amounts(lines: Subquery) -> ColumnElement[int]:
-    return cast(func.coalesce(func.sum(lines.c.amount_fen), 0), BigInteger)
-
-
 def select_totals(lines: Subquery) -> Select[Any, Any, Any]:
     return select(
-        sum_amounts(lines).label("total_fen"),
+        sum_integers(lines.c.amount_fen).label("total_fen"),
         func.count().label("line_count"),
         func.count(lines.c.order_id.distinct()).label("order_count"),
     )

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.billing import subtotals
 from farelane.billing.accounts import CompanyAccount, get_account
-from farelane.billing.entities import BillPart, EntityKey, get_bill_part, sum_by_legal_entity
+from farelane.billing.entities import BillPart, EntityKey, get_bill_part
 from farelane.billing.errors import BillNotClosedError
 from farelane.billing.labels import format_month
 from farelane.billing.lines import (
@@ -122,13 +122,12 @@ async def list_bills(session: AsyncSession, *, company_id: UUID, now: datetime) 
 
 async def get_bill_detail(session: AsyncSession, billing_month: BillingMonth) -> BillDetail:
     billing, period, bill = billing_month.billing, billing_month.period, billing_month.bill
-    lines = billing_month.select_lines()
     summary = (
         summarize_bill(billing, bill)
         if bill
         else (await list_previews(session, billing, period.starts_at))[0]
     )
-    groups = await subtotals.fetch_line_groups(session, lines, period)
+    groups = await subtotals.fetch_line_groups(session, billing_month.select_lines(), period)
     return BillDetail(
         **dict(summary),
         buyer=(bill and bill.buyer) or billing.buyer,
@@ -136,7 +135,7 @@ async def get_bill_detail(session: AsyncSession, billing_month: BillingMonth) ->
         fapiao_numbers=bill.fapiao_numbers if bill else [],
         by_travel_type=subtotals.sum_by_travel_type(groups),
         by_cost_centre=subtotals.sum_by_cost_centre(groups),
-        by_legal_entity=await sum_by_legal_entity(session, lines),
+        by_legal_entity=await subtotals.sum_by_legal_entity(session, groups),
         reconciliation=await subtotals.reconcile_lines(
             session, groups, company_id=billing.company.id, period=period
         ),

@@ -1,17 +1,26 @@
-"""The breakdowns of a bill. One query groups the lines by all three keys. Each breakdown merges groups."""
+"""The breakdowns of a bill. One query groups the lines by all four keys. Each breakdown merges groups."""
 
-from collections.abc import Callable
+from collections import defaultdict
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Subquery, cast, func, select
+from sqlalchemy import Subquery, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.billing.entities import NO_LEGAL_ENTITY
 from farelane.billing.labels import CATEGORY_NAMES
-from farelane.billing.lines import sum_amounts
 from farelane.billing.models import LineCategory
-from farelane.billing.schemas import CategorySubtotal, CostCentreSubtotal, Reconciliation, TravelTypeSubtotal
+from farelane.billing.schemas import (
+    CategorySubtotal,
+    CostCentreSubtotal,
+    LegalEntitySubtotal,
+    Reconciliation,
+    TravelTypeSubtotal,
+)
+from farelane.companies.models import LegalEntity
+from farelane.core.database import sum_integers
 from farelane.core.language import LocalizedText
 from farelane.core.periods import Period
 from farelane.ledger.labels import NO_COST_CENTRE, TRAVEL_TYPE_NAMES
@@ -25,8 +34,10 @@ Key = TypeVar("Key")
 class LineGroup:
     travel_type: TravelType
     cost_centre_id: UUID | None
+    legal_entity_id: UUID | None
     category: LineCategory
     cost_centre_name: str | None
+    legal_entity_name: str | None
     amount_fen: int
     line_count: int
     # The part of `amount_fen` that was posted before the bill's month.
@@ -34,57 +45,77 @@ class LineGroup:
 
 
 async def fetch_line_groups(session: AsyncSession, lines: Subquery, period: Period) -> list[LineGroup]:
-    keys = [lines.c.travel_type, lines.c.cost_centre_id, lines.c.category]
-    earlier_fen = func.sum(lines.c.amount_fen).filter(lines.c.posted_at < period.starts_at)
+    keys = [lines.c.travel_type, lines.c.cost_centre_id, lines.c.legal_entity_id, lines.c.category]
     statement = select(
         *keys,
         func.max(lines.c.cost_centre_name).label("cost_centre_name"),
-        sum_amounts(lines).label("amount_fen"),
+        func.max(lines.c.legal_entity_name).label("legal_entity_name"),
+        sum_integers(lines.c.amount_fen).label("amount_fen"),
         func.count().label("line_count"),
-        cast(func.coalesce(earlier_fen, 0), BigInteger).label("earlier_fen"),
+        sum_integers(case((lines.c.posted_at < period.starts_at, lines.c.amount_fen))).label("earlier_fen"),
     )
     return [LineGroup(**row._asdict()) for row in await session.execute(statement.group_by(*keys))]
 
 
-def sum_groups(groups: list[LineGroup], get_key: Callable[[LineGroup], Key]) -> dict[Key, dict[str, int]]:
-    """Return `amount_fen` and `line_count` for each key, largest amount first."""
-    totals_by_key: dict[Key, dict[str, int]] = {}
+def sum_lines(groups: list[LineGroup]) -> dict[str, int]:
+    return {name: sum(getattr(group, name) for group in groups) for name in ("amount_fen", "line_count")}
+
+
+def split_groups(groups: list[LineGroup], get_key: Callable[[LineGroup], Key]) -> dict[Key, list[LineGroup]]:
+    """Return the groups of each key, largest amount first."""
+    members_by_key = defaultdict(list)
     for group in groups:
-        totals = totals_by_key.setdefault(get_key(group), {"amount_fen": 0, "line_count": 0})
-        totals["amount_fen"] += group.amount_fen
-        totals["line_count"] += group.line_count
-    return dict(sorted(totals_by_key.items(), key=lambda item: (-item[1]["amount_fen"], str(item[0]))))
+        members_by_key[get_key(group)].append(group)
+    return dict(
+        sorted(members_by_key.items(), key=lambda item: (-sum_lines(item[1])["amount_fen"], str(item[0])))
+    )
 
 
 def sum_by_travel_type(groups: list[LineGroup]) -> list[TravelTypeSubtotal]:
     return [
-        TravelTypeSubtotal(travel_type=travel_type, name=TRAVEL_TYPE_NAMES[travel_type], **totals)
-        for travel_type, totals in sum_groups(groups, lambda group: group.travel_type).items()
+        TravelTypeSubtotal(travel_type=travel_type, name=TRAVEL_TYPE_NAMES[travel_type], **sum_lines(members))
+        for travel_type, members in split_groups(groups, lambda group: group.travel_type).items()
     ]
 
 
-def get_cost_centre_label(name: str | None) -> LocalizedText:
-    return LocalizedText.from_text(name) if name else NO_COST_CENTRE
+def get_label(names: Iterable[str | None], default: LocalizedText) -> LocalizedText:
+    """The lines of an old bill can have several names for one record. The last in sort order is shown."""
+    return LocalizedText.from_text(max(filter(None, names), default=default))
 
 
 def sum_by_cost_centre(groups: list[LineGroup]) -> list[CostCentreSubtotal]:
-    # The lines of an old bill can have several names for one cost centre. The last in sort order is shown.
-    name_by_id = {
-        group.cost_centre_id: group.cost_centre_name
-        for group in sorted(groups, key=lambda group: group.cost_centre_name or "")
-    }
     return [
         CostCentreSubtotal(
-            cost_centre_id=cost_centre_id, name=get_cost_centre_label(name_by_id[cost_centre_id]), **totals
+            cost_centre_id=cost_centre_id,
+            name=get_label((group.cost_centre_name for group in members), NO_COST_CENTRE),
+            **sum_lines(members),
         )
-        for cost_centre_id, totals in sum_groups(groups, lambda group: group.cost_centre_id).items()
+        for cost_centre_id, members in split_groups(groups, lambda group: group.cost_centre_id).items()
+    ]
+
+
+async def sum_by_legal_entity(session: AsyncSession, groups: list[LineGroup]) -> list[LegalEntitySubtotal]:
+    """Return nothing if no line has an entity."""
+    members_by_id = split_groups(groups, lambda group: group.legal_entity_id)
+    if not any(members_by_id):
+        return []
+    codes = select(LegalEntity.id, LegalEntity.credit_code).where(LegalEntity.id.in_(members_by_id))
+    code_by_id = dict((await session.execute(codes)).all())
+    return [
+        LegalEntitySubtotal(
+            legal_entity_id=entity_id,
+            credit_code=code_by_id[entity_id] if entity_id else "",
+            name=get_label((group.legal_entity_name for group in members), NO_LEGAL_ENTITY),
+            **sum_lines(members),
+        )
+        for entity_id, members in members_by_id.items()
     ]
 
 
 async def reconcile_lines(
     session: AsyncSession, groups: list[LineGroup], *, company_id: UUID, period: Period
 ) -> Reconciliation:
-    totals_by_category = sum_groups(groups, lambda group: group.category)
+    members_by_category = split_groups(groups, lambda group: group.category)
     ledger_spend = select(NET_COST_FEN).where(
         LedgerEntry.company_id == company_id,
         LedgerEntry.posted_at >= period.starts_at,
@@ -95,9 +126,9 @@ async def reconcile_lines(
     posted_in_month_fen = sum(group.amount_fen for group in groups) - posted_earlier_fen
     return Reconciliation(
         categories=[
-            CategorySubtotal(category=category, name=CATEGORY_NAMES[category], **totals_by_category[category])
+            CategorySubtotal(category=category, name=CATEGORY_NAMES[category], **sum_lines(members))
             for category in LineCategory
-            if category in totals_by_category
+            if (members := members_by_category.get(category))
         ],
         ledger_spend_fen=ledger_spend_fen,
         posted_earlier_fen=posted_earlier_fen,

@@ -4,9 +4,10 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.billing.lines import select_billed_lines, sum_amounts
+from farelane.billing.lines import select_billed_lines
 from farelane.billing.models import Bill
 from farelane.companies.models import CostCentre
+from farelane.core.database import sum_integers
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
 from farelane.core.schemas import ResponseSchema
@@ -45,7 +46,7 @@ class BillData(ResponseSchema):
 async def load_bill_content(session: AsyncSession, bill: Bill, heading: LocalizedText) -> EventContent:
     lines = select_billed_lines(bill.id)
     rows = await session.execute(
-        select(CostCentre, lines.c.travel_type, sum_amounts(lines))
+        select(CostCentre, lines.c.travel_type, sum_integers(lines.c.amount_fen))
         .select_from(lines)
         .outerjoin(CostCentre, CostCentre.id == lines.c.cost_centre_id)
         .group_by(CostCentre.id, lines.c.travel_type)

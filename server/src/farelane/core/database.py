@@ -113,6 +113,11 @@ async def fetch_dicts(session: AsyncSession, statement: Select[*tuple[Any, ...]]
     return [dict(zip(names, row, strict=True)) for row in rows.all()]
 
 
+def sum_integers(column: SQLColumnExpression[Any]) -> ColumnElement[int]:
+    """Unlike PostgreSQL's `sum`, this is a bigint instead of a numeric, and 0 instead of NULL."""
+    return cast(func.coalesce(func.sum(column), 0), BigInteger)
+
+
 class PydanticJson(TypeDecorator[Any]):
     """A JSONB column whose values are of the Pydantic type `value_type`. Assign a new value to change it."""
 

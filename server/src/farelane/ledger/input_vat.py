@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import aliased
 
 from farelane.cities.catalog import get_city
 from farelane.cities.schemas import CityTier
+from farelane.core.database import sum_integers
 from farelane.ledger.models import LedgerEntry
 from farelane.suppliers.details import LegDetails
 from farelane.suppliers.schemas import PriceComponentKind, SupplierOffer
@@ -39,5 +40,5 @@ def estimate_input_vat(offer: SupplierOffer, *, is_guest: bool) -> int:
 
 def select_reversed_tax(order_id: UUID) -> ColumnElement[int]:
     """Select the negated tax of the order's stored entries, as a value for the refund's INSERT."""
-    tax_fen = func.coalesce(func.sum(EARLIER_ENTRY.estimated_tax_fen), 0)
+    tax_fen = sum_integers(EARLIER_ENTRY.estimated_tax_fen)
     return select(-tax_fen).where(EARLIER_ENTRY.order_id == order_id).scalar_subquery()

@@ -2,10 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, Index, UniqueConstraint, cast, func
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from farelane.core.database import TenantRecord, create_tenant_foreign_key
+from farelane.core.database import TenantRecord, create_tenant_foreign_key, sum_integers
 from farelane.suppliers.details import TravelType
 
 
@@ -44,7 +44,7 @@ class LedgerEntry(TenantRecord, kw_only=True):
 
 
 # The one definition of net cost, for orders, trips, claims, bills and reports.
-NET_COST_FEN = cast(func.coalesce(func.sum(LedgerEntry.amount_fen), 0), BigInteger)
+NET_COST_FEN = sum_integers(LedgerEntry.amount_fen)
 
 # These allow an index-only scan. In the table, a company's rows are interleaved with other companies'.
 COVERED_COLUMNS = [

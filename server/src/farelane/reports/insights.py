@@ -3,40 +3,22 @@
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import BigInteger, cast, func
+from sqlalchemy import func
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
+from farelane.core.database import sum_integers
 from farelane.core.language import LocalizedText
-from farelane.core.schemas import ResponseSchema
 from farelane.ledger.models import ReportEntry
 from farelane.reports.groupings import build_key_column, get_category_name, get_group_name
 from farelane.reports.periods import Period, get_previous_period
-from farelane.reports.schemas import Grouping, ReportFilters, ReportSummary
+from farelane.reports.schemas import Grouping, ReportFilters, ReportInsights, ReportSummary, SavingOpportunity
 from farelane.reports.scope import ReportScope, build_scope
 from farelane.reports.service import fetch_groups
 from farelane.suppliers.details import TravelType
 
 MAX_OPPORTUNITY_COUNT = 3
 ROUTE_OPPORTUNITY_NAME = LocalizedText(en="{category}, {route}", zh="{route}{category}")
-
-
-class SavingOpportunity(ResponseSchema):
-    """The orders of one travel type and route that cost more than the lowest price on offer."""
-
-    travel_type: TravelType
-    # Empty for a travel type without routes.
-    route_key: str
-    name: LocalizedText
-    order_count: int
-    missed_savings_fen: int
-
-
-class ReportInsights(ResponseSchema):
-    # None for a period that has not started.
-    previous: ReportSummary | None
-    # In descending order of missed savings.
-    opportunities: list[SavingOpportunity]
 
 
 def get_opportunity_name(travel_type: TravelType, route_key: str) -> LocalizedText:
@@ -49,7 +31,7 @@ def get_opportunity_name(travel_type: TravelType, route_key: str) -> LocalizedTe
 
 
 async def list_opportunities(session: AsyncSession, scope: ReportScope) -> list[SavingOpportunity]:
-    missed_fen = cast(func.sum(ReportEntry.missed_savings_fen), BigInteger)
+    missed_fen = sum_integers(ReportEntry.missed_savings_fen)
     statement = (
         scope.select_entries(ReportEntry.type, build_key_column(Grouping.ROUTE), func.count(), missed_fen)
         .where(ReportEntry.missed_savings_fen > 0)

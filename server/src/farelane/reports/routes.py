@@ -17,6 +17,7 @@ from farelane.reports.schemas import (
     ReportDefinition,
     ReportFilterOptions,
     ReportFilters,
+    ReportInsights,
     ReportOrder,
     ReportOrdersQuery,
     ReportOverview,
@@ -44,7 +45,7 @@ async def get_report_overview(
 @router.get("/insights")
 async def get_report_insights(
     query: Annotated[ReportFilters, Query()], viewer: ReportViewer, session: Transaction, runtime: AppRuntime
-) -> insights.ReportInsights:
+) -> ReportInsights:
     return await insights.get_insights(session, viewer=viewer, filters=query, now=runtime.get_now())
 
 

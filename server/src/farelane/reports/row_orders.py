@@ -2,9 +2,10 @@
 
 from typing import Any
 
-from sqlalchemy import BigInteger, Select, cast, func
+from sqlalchemy import Select, func
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.core.database import sum_integers
 from farelane.core.pagination import Page
 from farelane.ledger.models import ReportEntry
 from farelane.reports.groupings import build_key_column
@@ -16,7 +17,7 @@ from farelane.travel.orders.queries import select_orders
 
 def select_order_spend(scope: ReportScope, query: ReportRowQuery) -> Select[*tuple[Any, ...]]:
     """Select each order's id and its spend within the row, newest first."""
-    spend_fen = cast(func.sum(ReportEntry.spend_fen), BigInteger)
+    spend_fen = sum_integers(ReportEntry.spend_fen)
     statement = scope.select_entries(ReportEntry.order_id.label("id"), spend_fen.label("spend_fen"))
     if query.group_by is Grouping.DEPARTMENT:
         statement = statement.where(build_department_filter(scope.company.id, [query.group_key]))

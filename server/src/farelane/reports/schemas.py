@@ -138,6 +138,24 @@ class ReportOverview(ReportSummary):
     violations: list[ViolationCount]
 
 
+class SavingOpportunity(ResponseSchema):
+    """The orders of one travel type and route that cost more than the lowest price on offer."""
+
+    travel_type: TravelType
+    # Empty for a travel type without routes.
+    route_key: str
+    name: LocalizedText
+    order_count: int
+    missed_savings_fen: int
+
+
+class ReportInsights(ResponseSchema):
+    # None for a period that has not started.
+    previous: ReportSummary | None
+    # In descending order of missed savings.
+    opportunities: list[SavingOpportunity]
+
+
 class CustomReport(ReportSummary):
     group_by: Grouping
     rows: list[ReportRow]

@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Select, and_, any_, func, or_, select, text
+from sqlalchemy import ColumnElement, Select, and_, any_, false, func, or_, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -21,10 +21,12 @@ from farelane.companies.models import Company, CostCentre, Department, User
 from farelane.companies.permissions import Permission, has_permission
 from farelane.core.errors import InvalidFieldError
 from farelane.core.language import LocalizedText
+from farelane.expenses.models import Claim, ClaimItem
 from farelane.ledger.models import ReportEntry
-from farelane.reports.periods import resolve_period
-from farelane.reports.reimbursed_spend import list_claim_conditions
+from farelane.reports.periods import is_month_end, resolve_period
 from farelane.reports.schemas import ReportDefinition, ReportFilterOptions, ReportFilters
+
+SpendModel = type[ReportEntry] | type[Claim]
 
 UNKNOWN_FILTER_VALUE = LocalizedText(en="Choose from your company's list.", zh="请从本企业的列表中选择。")
 # After a few runs PostgreSQL would switch to a generic plan, which ignores the size of the period. The memory
@@ -49,37 +51,51 @@ class ReportScope:
         return select(*columns).select_from(ReportEntry).where(*self.conditions)
 
 
-def build_team_filter(viewer: User) -> ColumnElement[bool]:
-    """Match the company's orders or, for an approver, those of their reports and departments."""
-    is_same_company = ReportEntry.company_id == viewer.company_id
+def build_team_filter(viewer: User, model: SpendModel = ReportEntry) -> ColumnElement[bool]:
+    """Match the company's rows or, for an approver, those of their reports and departments."""
+    is_same_company = model.company_id == viewer.company_id
     if has_permission(viewer, Permission.VIEW_COMPANY_TRAVEL):
         return is_same_company
     team_ids = select(User.id).where(User.approver_id == viewer.id, User.id != viewer.id)
     # With arrays instead of subqueries, PostgreSQL can combine an index on each column.
-    is_in_team = ReportEntry.user_id == any_(func.array(team_ids.scalar_subquery()))
-    is_in_department = ReportEntry.department_id == any_(
-        func.array(select_headed_ids(viewer.id).scalar_subquery())
-    )
+    is_in_team = model.user_id == any_(func.array(team_ids.scalar_subquery()))
+    is_in_department = model.department_id == any_(func.array(select_headed_ids(viewer.id).scalar_subquery()))
     return and_(is_same_company, or_(is_in_team, is_in_department))
 
 
-def build_department_filter(company_id: UUID, paths: Sequence[str]) -> ColumnElement[bool]:
-    """Match the entries in or below one of `paths`. An empty path matches those without a department."""
-    is_in_subtree = ReportEntry.department_id.in_(select_subtree_ids(company_id, paths))
-    return or_(is_in_subtree, ReportEntry.department_id.is_(None)) if "" in paths else is_in_subtree
+def build_department_filter(
+    company_id: UUID, paths: Sequence[str], model: SpendModel = ReportEntry
+) -> ColumnElement[bool]:
+    """Match the rows in or below one of `paths`. An empty path matches those without a department."""
+    is_in_subtree = model.department_id.in_(select_subtree_ids(company_id, paths))
+    return or_(is_in_subtree, model.department_id.is_(None)) if "" in paths else is_in_subtree
 
 
-def build_order_filters(company_id: UUID, filters: ReportFilters) -> list[ColumnElement[bool]]:
+def build_shared_filters(
+    company_id: UUID, filters: ReportFilters, model: SpendModel, category: InstrumentedAttribute[Any]
+) -> list[ColumnElement[bool]]:
     values_by_column: dict[InstrumentedAttribute[Any], Sequence[object]] = {
-        ReportEntry.type: filters.travel_types,
-        ReportEntry.cost_centre_id: filters.cost_centre_ids,
-        ReportEntry.user_id: filters.traveller_ids,
+        category: filters.travel_types,
+        model.cost_centre_id: filters.cost_centre_ids,
+        model.user_id: filters.traveller_ids,
     }
     conditions: list[ColumnElement[bool]] = [
         column.in_(values) for column, values in values_by_column.items() if values
     ]
     if filters.departments:
-        conditions.append(build_department_filter(company_id, filters.departments))
+        conditions.append(build_department_filter(company_id, filters.departments, model))
+    return conditions
+
+
+def build_claim_filters(company_id: UUID, filters: ReportFilters) -> list[ColumnElement[bool]]:
+    """A claim has no policy verdict, so a filter on verdicts matches none."""
+    if filters.in_policy is not None or filters.violation_kind:
+        return [false()]
+    return build_shared_filters(company_id, filters, Claim, ClaimItem.category)
+
+
+def build_order_filters(company_id: UUID, filters: ReportFilters) -> list[ColumnElement[bool]]:
+    conditions = build_shared_filters(company_id, filters, ReportEntry, ReportEntry.type)
     if filters.in_policy is not None:
         conditions.append(ReportEntry.in_policy == filters.in_policy)
     if filters.violation_kind:
@@ -113,14 +129,19 @@ async def build_scope(
     ends_at = datetime.combine(end_date + timedelta(days=1), time.min, time_zone)
     claim_conditions = None
     if isinstance(filters, ReportDefinition) and filters.includes_reimbursed:
-        claim_conditions = list_claim_conditions(viewer, filters, starts_at=starts_at, ends_at=ends_at)
+        claim_conditions = [
+            Claim.approved_at >= starts_at,
+            Claim.approved_at < ends_at,
+            build_team_filter(viewer, Claim),
+            *build_claim_filters(company.id, filters),
+        ]
     conditions = [
         ReportEntry.posted_at >= starts_at,
         ReportEntry.posted_at < ends_at,
         build_team_filter(viewer),
         *order_filters,
     ]
-    is_whole_months = start_date.day == (end_date + timedelta(days=1)).day == 1
+    is_whole_months = start_date.day == 1 and is_month_end(end_date)
     is_whole_company = has_permission(viewer, Permission.VIEW_COMPANY_TRAVEL) and not order_filters
     return ReportScope(
         company, start_date, end_date, conditions, is_whole_months and is_whole_company, claim_conditions

@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import (
-    BigInteger,
     ColumnElement,
     Row,
     Select,
@@ -21,10 +20,11 @@ from sqlalchemy import (
 )
 
 from farelane.companies.models import CostCentre, Department, User
+from farelane.core.database import sum_integers
+from farelane.expenses.models import APPROVED_STATUSES, Claim, ClaimItem
 from farelane.ledger.models import ReportEntry, ReportSubtotal
 from farelane.ledger.report_entries import KEY_BY_DIMENSION
 from farelane.reports.groupings import COLUMN_BY_GROUPING, build_key_column, get_group_name
-from farelane.reports.reimbursed_spend import select_reimbursed_groups
 from farelane.reports.schemas import Grouping, ReportRow, ReportTotals
 from farelane.reports.scope import ReportScope
 from farelane.travel.trips.models import Trip
@@ -34,8 +34,8 @@ MEASURES = {
     "spend_fen": func.sum(ReportEntry.spend_fen),
     "order_count": func.count().filter(ReportEntry.is_counted),
     "in_policy_count": func.count().filter(ReportEntry.is_counted, ReportEntry.in_policy),
-    "savings_fen": func.coalesce(func.sum(ReportEntry.savings_fen), 0),
-    "missed_savings_fen": func.coalesce(func.sum(ReportEntry.missed_savings_fen), 0),
+    "savings_fen": func.sum(ReportEntry.savings_fen),
+    "missed_savings_fen": func.sum(ReportEntry.missed_savings_fen),
 }
 # The groupings of one set are correlated, so all their combinations are still far fewer than the entries.
 RELATED_GROUPINGS = [
@@ -63,7 +63,7 @@ def list_group_selects(scope: ReportScope, groupings: list[Grouping]) -> list[Se
         .group_by(*(COLUMN_BY_GROUPING[grouping] for grouping in groupings))
         .cte()
     )
-    sums = [cast(func.sum(groups.c[name]), BigInteger).label(name) for name in MEASURES]
+    sums = [sum_integers(groups.c[name]).label(name) for name in MEASURES]
     return [
         select(literal(grouping.value).label("dimension"), groups.c[grouping].label("key"), *sums).group_by(
             groups.c[grouping]
@@ -74,7 +74,7 @@ def list_group_selects(scope: ReportScope, groupings: list[Grouping]) -> list[Se
 
 def select_subtotals(scope: ReportScope, groupings: Sequence[Grouping]) -> Select[*tuple[Any, ...]]:
     """Select the same rows as `list_group_selects`, without reading the entries."""
-    sums = [cast(func.sum(getattr(ReportSubtotal, name)), BigInteger).label(name) for name in MEASURES]
+    sums = [sum_integers(getattr(ReportSubtotal, name)).label(name) for name in MEASURES]
     return (
         select(ReportSubtotal.dimension, ReportSubtotal.key, *sums)
         .where(
@@ -97,19 +97,40 @@ def build_group_subquery(scope: ReportScope, groupings: Sequence[Grouping]) -> S
     return union_all(*selects).subquery()
 
 
+def select_reimbursed_groups(
+    conditions: list[ColumnElement[bool]], grouping: Grouping, time_zone: str
+) -> Select[*tuple[Any, ...]]:
+    """Group the items of approved claims, as spend on the day of their approval."""
+    key_by_grouping = {
+        Grouping.MONTH: func.to_char(func.timezone(time_zone, Claim.approved_at), "YYYY-MM"),
+        Grouping.CATEGORY: ClaimItem.category,
+        Grouping.DEPARTMENT: Claim.department_id,
+        Grouping.COST_CENTRE: Claim.cost_centre_id,
+        Grouping.TRAVELLER: Claim.user_id,
+        Grouping.ROUTE: None,
+        Grouping.TRIP: Claim.trip_id,
+    }
+    key = func.coalesce(cast(key_by_grouping[grouping], Text), "").label("key")
+    spend_fen = sum_integers(ClaimItem.amount_fen).label("spend_fen")
+    # `spend_fen` is the first measure, and a claim adds to no other.
+    zeros = [literal(0).label(name) for name in list(MEASURES)[1:]]
+    return (
+        select(literal(grouping.value).label("dimension"), key, spend_fen, *zeros)
+        .join_from(Claim, ClaimItem, ClaimItem.claim_id == Claim.id)
+        .where(Claim.status.in_(APPROVED_STATUSES), *conditions)
+        .group_by("key")
+    )
+
+
 def add_reimbursed_spend(groups: Subquery, scope: ReportScope, groupings: Sequence[Grouping]) -> Subquery:
     if scope.claim_conditions is None:
         return groups
-    # `spend_fen` is the first measure, and a claim adds to no other.
-    zeros = [literal(0).label(name) for name in list(MEASURES)[1:]]
     claim_groups = [
-        select_reimbursed_groups(scope.claim_conditions, grouping, scope.company.time_zone).add_columns(
-            *zeros
-        )
+        select_reimbursed_groups(scope.claim_conditions, grouping, scope.company.time_zone)
         for grouping in groupings
     ]
     parts = union_all(select(groups), *claim_groups).subquery()
-    sums = [cast(func.sum(parts.c[name]), BigInteger).label(name) for name in MEASURES]
+    sums = [sum_integers(parts.c[name]).label(name) for name in MEASURES]
     return select(parts.c.dimension, parts.c.key, *sums).group_by(parts.c.dimension, parts.c.key).subquery()
 
 

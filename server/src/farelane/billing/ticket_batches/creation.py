@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import BigInteger, Date, cast, exists, func, insert, literal, select, type_coerce
+from sqlalchemy import Date, cast, exists, func, insert, literal, select, type_coerce
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -9,7 +9,7 @@ from farelane.billing.labels import format_month
 from farelane.billing.models import BatchTicket, TicketBatch
 from farelane.billing.notices import notify_finance
 from farelane.companies.models import User
-from farelane.core.database import generate_id
+from farelane.core.database import generate_id, sum_integers
 from farelane.core.language import LocalizedText
 from farelane.core.periods import Period
 from farelane.notifications.models import NotificationKind, TargetType
@@ -54,7 +54,7 @@ async def create_ticket_batch(
         )
     )
     await session.execute(insert(BatchTicket).from_select(tickets.selected_columns.keys(), tickets))
-    totals = select(func.count(), cast(func.sum(BatchTicket.price_fen), BigInteger))
+    totals = select(func.count(), sum_integers(BatchTicket.price_fen))
     ticket_count, total_fen = (await session.execute(totals.where(BatchTicket.batch_id == batch_id))).one()
     if ticket_count == 0:
         return
