@@ -20,7 +20,6 @@ from farelane.travel.travellers.resolution import Traveller
 from farelane.travel.trips.coverage import find_covering_trip
 from farelane.travel.trips.models import Trip
 
-# The trip's cost centre takes precedence over the traveller's. A deactivated one is skipped.
 BLOCKER_MESSAGES = {
     Blocker.COMPANY_NOT_ACTIVATED: LocalizedText(
         en="Your company can book once Farelane has activated its account.", zh="企业账户开通后即可预订。"
@@ -80,6 +79,7 @@ async def check_eligibility(
         trip = await find_covering_trip(
             session, user_id=user.id, city_ids=city_ids, start_date=start_date, end_date=end_date
         )
+    # The trip's cost centre takes precedence over the traveller's. A deactivated one is skipped.
     trip_cost_centre_id = trip.cost_centre_id if trip else None
     is_candidate = and_(CostCentre.id.in_([trip_cost_centre_id, user.cost_centre_id]), CostCentre.is_active)
     rows = await session.execute(
@@ -92,11 +92,11 @@ async def check_eligibility(
     )
     policy, is_activated, cost_centre = rows.one()
     rules = policy.to_travel_policy()
+    blocker = None
     if not is_activated:
-        return Eligibility(rules, trip, cost_centre, Blocker.COMPANY_NOT_ACTIVATED)
-    blocker = (
-        Blocker.TRIP_REQUIRED if rules.requires_request(travel_type) and not (trip or is_guest) else None
-    )
+        blocker = Blocker.COMPANY_NOT_ACTIVATED
+    elif rules.requires_request(travel_type) and not (trip or is_guest):
+        blocker = Blocker.TRIP_REQUIRED
     return Eligibility(rules, trip, cost_centre, blocker)
 
 

@@ -17,7 +17,6 @@ from farelane.travel.orders.models import Order
 from farelane.travel.orders.overlaps import ScheduleConflictError
 from farelane.travel.orders.transfer_legs import is_first_leg
 
-SEPARATOR = "_"
 MINUTE = timedelta(minutes=1)
 
 
@@ -34,7 +33,7 @@ class MissedConnectionError(ScheduleConflictError):
 def build_transfer_view(first: OfferView, second: OfferView) -> TransferView:
     connection = Connection(first.offer, second.offer)
     return TransferView(
-        id=f"{first.id}{SEPARATOR}{second.id}",
+        id=f"{first.id}_{second.id}",
         legs=[first, second],
         transfer_city=get_train_details(first.offer).arrival.city,
         price_fen=connection.price_fen,

@@ -7,18 +7,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.models import Approval, ApprovalKind
 from farelane.approvals.service import list_pending_approvals, open_approval, withdraw_approvals
-from farelane.companies.access import lock_user
 from farelane.companies.models import User
-from farelane.core.errors import ApiError, ForbiddenError
+from farelane.core.errors import ApiError
 from farelane.core.language import LocalizedText
 from farelane.core.topics import Topic, publish_topic
-from farelane.notifications.models import NotificationKind, TargetType
-from farelane.notifications.service import NotificationContent, notify_users
 from farelane.travel.trips.models import Trip, TripChange, TripStatus
 from farelane.travel.trips.plans import TripPlan
-from farelane.travel.trips.queries import can_change_trip, get_visible_trip, load_trip_with_people
+from farelane.travel.trips.queries import can_change_trip, load_trip_with_people
 from farelane.travel.trips.schemas import TripChangeForm
-from farelane.travel.trips.service import validate_dates
+from farelane.travel.trips.service import lock_own_trip, notify_about_trip, validate_dates
 from farelane.travel.trips.webhooks import enqueue_trip_event
 
 APPROVAL_TITLE = LocalizedText(en="Change: {purpose}", zh="行程变更：{purpose}")
@@ -52,34 +49,15 @@ async def apply_terms(
 ) -> None:
     trip.set_plan(plan)
     trip.budget_fen = budget_fen
-    content = NotificationContent(
-        kind=NotificationKind.INFORMATION,
-        title=CHANGED_TITLE,
-        body=LocalizedText.from_text(trip.purpose),
-        target_type=TargetType.TRIP,
-        target_id=trip.id,
-    )
-    notify_users(session, [user for user in trip.travellers if user.id != trip.user_id], content, now=now)
+    notify_about_trip(session, trip, set(trip.travellers) - {trip.requester}, title=CHANGED_TITLE, now=now)
     await enqueue_trip_event(session, trip, now=now)
 
 
-async def lock_own_trip(session: AsyncSession, *, user: User, trip_id: UUID) -> Trip:
-    await lock_user(session, user.id)
-    trip = await get_visible_trip(session, viewer=user, trip_id=trip_id)
-    if trip.user_id != user.id:
-        raise ForbiddenError
-    return trip
-
-
 async def is_change_pending(session: AsyncSession, trip: Trip, form: TripChangeForm) -> bool:
-    for approval in await list_pending_approvals(session, Approval.trip_id == trip.id):
-        change = await session.get_one(TripChange, approval.id)
-        return (change.plan, change.budget_fen, change.reason) == (
-            form.build_plan(),
-            form.budget_fen,
-            form.reason,
-        )
-    return False
+    approvals = await list_pending_approvals(session, Approval.trip_id == trip.id)
+    changes = [await session.get_one(TripChange, approval.id) for approval in approvals]
+    terms = (form.build_plan(), form.budget_fen, form.reason)
+    return any((change.plan, change.budget_fen, change.reason) == terms for change in changes)
 
 
 async def request_change(

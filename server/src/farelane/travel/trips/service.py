@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import date, datetime
 from uuid import UUID
 
@@ -59,17 +60,22 @@ async def create_trip(
     return trip.id
 
 
-async def update_trip(
-    session: AsyncSession, *, user: User, trip_id: UUID, form: TripForm, now: datetime
-) -> None:
-    requester = await lock_user(session, user.id)
+async def lock_own_trip(session: AsyncSession, *, user: User, trip_id: UUID) -> Trip:
+    await lock_user(session, user.id)
     trip = await get_visible_trip(session, viewer=user, trip_id=trip_id)
     if trip.user_id != user.id:
         raise ForbiddenError
+    return trip
+
+
+async def update_trip(
+    session: AsyncSession, *, user: User, trip_id: UUID, form: TripForm, now: datetime
+) -> None:
+    trip = await lock_own_trip(session, user=user, trip_id=trip_id)
     if trip.status not in EDITABLE_STATUSES:
         raise TripNotEditableError
     await session.execute(delete(TripTraveller).where(TripTraveller.trip_id == trip.id))
-    await save_trip(session, trip, requester=requester, form=form, now=now)
+    await save_trip(session, trip, requester=trip.requester, form=form, now=now)
 
 
 def validate_dates(form: TripPlanForm, *, now: datetime, approved_start_date: date | None = None) -> None:
@@ -127,6 +133,19 @@ async def save_trip(
     publish_topic(session, Topic.TRIPS, approval.excluded_user_ids)
 
 
+def notify_about_trip(
+    session: AsyncSession, trip: Trip, recipients: Iterable[User], *, title: LocalizedText, now: datetime
+) -> None:
+    content = NotificationContent(
+        kind=NotificationKind.INFORMATION,
+        title=title,
+        body=LocalizedText.from_text(trip.purpose),
+        target_type=TargetType.TRIP,
+        target_id=trip.id,
+    )
+    notify_users(session, list(recipients), content, now=now)
+
+
 async def set_trip_status(
     session: AsyncSession, trip_id: UUID | None, status: TripStatus, *, informed_user_id: UUID, now: datetime
 ) -> None:
@@ -137,15 +156,9 @@ async def set_trip_status(
     people = {trip.requester, *trip.travellers}
     is_approval_changed = TripStatus.APPROVED in (trip.status, status)
     if is_approval_changed or (trip.status, status) == (TripStatus.PENDING, TripStatus.CANCELLED):
-        recipients = people if is_approval_changed else {trip.requester}
-        content = NotificationContent(
-            kind=NotificationKind.INFORMATION,
-            title=TRAVELLER_TITLES[status],
-            body=LocalizedText.from_text(trip.purpose),
-            target_type=TargetType.TRIP,
-            target_id=trip.id,
-        )
-        notify_users(session, [user for user in recipients if user.id != informed_user_id], content, now=now)
+        affected = people if is_approval_changed else {trip.requester}
+        recipients = (user for user in affected if user.id != informed_user_id)
+        notify_about_trip(session, trip, recipients, title=TRAVELLER_TITLES[status], now=now)
     # A draft is private, and a repeated cancellation changes nothing.
     is_announced = trip.status not in (TripStatus.DRAFT, status)
     trip.status = status

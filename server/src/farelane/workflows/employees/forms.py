@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.audit.actions import AuditAction
 from farelane.companies.department_index import DepartmentIndex
 from farelane.companies.departments import list_departments
 from farelane.companies.models import User
@@ -20,7 +19,7 @@ from farelane.core.errors import FieldValueError, InvalidFieldError
 from farelane.core.language import LocalizedText
 from farelane.workflows.employees.errors import DUPLICATE_EMPLOYEE_NUMBER
 from farelane.workflows.employees.schemas import EmployeeForm
-from farelane.workflows.organisation.departments import audit_department
+from farelane.workflows.organisation.departments import audit_new_department
 
 UNKNOWN_RECORD = LocalizedText(en="This has been deleted. Choose another.", zh="该选项已被删除，请重新选择。")
 
@@ -60,7 +59,7 @@ async def resolve_department(session: AsyncSession, path: str, *, admin: User, n
         raise InvalidFieldError("department", error.text) from error
     session.add_all(index.additions)
     for addition in index.additions:
-        await audit_department(session, AuditAction.DEPARTMENT_CREATED, addition, admin=admin, now=now)
+        await audit_new_department(session, addition, admin=admin, now=now)
     return department.id
 
 

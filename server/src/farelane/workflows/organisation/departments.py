@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.approvals.rerouting import reroute_approvals
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField, Snapshot, format_person
-from farelane.audit.service import Subject, record_audit_entry
 from farelane.companies.access import lock_company
 from farelane.companies.department_index import PATH_TOO_LONG
 from farelane.companies.departments import (
@@ -25,8 +24,8 @@ from farelane.core.errors import ApiError, InvalidFieldError, require_found
 from farelane.core.language import LocalizedText
 from farelane.core.pinyin import build_name_keys
 from farelane.core.schemas import normalize_key
-from farelane.core.topics import Topic, publish_topic
 from farelane.reports.saved_reports import replace_department_path
+from farelane.workflows.organisation.auditing import audit_change
 from farelane.workflows.organisation.members import count_members, detach_leavers
 from farelane.workflows.organisation.schemas import DepartmentForm, DepartmentView
 
@@ -87,19 +86,11 @@ async def capture_department(session: AsyncSession, department: Department) -> S
     }
 
 
-async def audit_department(
-    session: AsyncSession,
-    action: AuditAction,
-    department: Department,
-    *,
-    admin: User,
-    before: Snapshot | None = None,
-    now: datetime,
+async def audit_new_department(
+    session: AsyncSession, department: Department, *, admin: User, now: datetime
 ) -> None:
-    after = None if department.is_archived else await capture_department(session, department)
-    subject = Subject(department.id, department.name)
-    record_audit_entry(session, action, actor=admin, subject=subject, before=before, after=after, now=now)
-    publish_topic(session, Topic.PROFILE, [admin.company_id])
+    after = await capture_department(session, department)
+    audit_change(session, AuditAction.DEPARTMENT_CREATED, department, admin=admin, after=after, now=now)
 
 
 async def validate_form(session: AsyncSession, department: Department, form: DepartmentForm) -> str:
@@ -151,23 +142,23 @@ async def create_department(
     set_path(department, await validate_form(session, department, form))
     department.head_id = form.head_id
     session.add(department)
-    await audit_department(session, AuditAction.DEPARTMENT_CREATED, department, admin=admin, now=now)
+    await audit_new_department(session, department, admin=admin, now=now)
     return department
 
 
 async def update_department(
-    session: AsyncSession, *, admin: User, department: Department, form: DepartmentForm, now: datetime
-) -> None:
-    """`department` comes from `lock_department`."""
+    session: AsyncSession, *, admin: User, department_id: UUID, form: DepartmentForm, now: datetime
+) -> Department:
+    department = await lock_department(session, company_id=admin.company_id, department_id=department_id)
     path = await validate_form(session, department, form)
     before = await capture_department(session, department)
     if path != department.path:
         await move_subtree(session, department, path)
     department.name, department.parent_id, department.head_id = form.name, form.parent_id, form.head_id
     await reroute_approvals(session, admin.company_id, now=now)
-    await audit_department(
-        session, AuditAction.DEPARTMENT_UPDATED, department, admin=admin, before=before, now=now
-    )
+    action, after = AuditAction.DEPARTMENT_UPDATED, await capture_department(session, department)
+    audit_change(session, action, department, admin=admin, before=before, after=after, now=now)
+    return department
 
 
 async def delete_department(
@@ -181,6 +172,4 @@ async def delete_department(
     await detach_leavers(session, admin.company_id, User.department_id, department.id)
     department.is_archived, department.head_id = True, None
     await reroute_approvals(session, admin.company_id, now=now)
-    await audit_department(
-        session, AuditAction.DEPARTMENT_DELETED, department, admin=admin, before=before, now=now
-    )
+    audit_change(session, AuditAction.DEPARTMENT_DELETED, department, admin=admin, before=before, now=now)

@@ -5,14 +5,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField, Snapshot
-from farelane.audit.service import Subject, record_audit_entry
 from farelane.companies.access import lock_company
 from farelane.companies.models import Grade, User
 from farelane.companies.queries import list_grades
 from farelane.core.errors import InvalidFieldError, require_found
 from farelane.core.language import LocalizedText
 from farelane.core.schemas import normalize_key
-from farelane.core.topics import Topic, publish_topic
+from farelane.workflows.organisation.auditing import audit_change
 from farelane.workflows.organisation.members import count_members, detach_leavers
 from farelane.workflows.organisation.schemas import GradeForm, GradeUsage
 
@@ -27,20 +26,6 @@ async def list_grade_usage(session: AsyncSession, company_id: UUID) -> list[Grad
 
 def capture_grade(grade: Grade) -> Snapshot:
     return {AuditField.NAME: grade.name}
-
-
-def audit_grade(
-    session: AsyncSession,
-    action: AuditAction,
-    grade: Grade,
-    *,
-    admin: User,
-    now: datetime,
-    **snapshots: Snapshot,
-) -> None:
-    subject = Subject(grade.id, grade.name)
-    record_audit_entry(session, action, actor=admin, subject=subject, now=now, **snapshots)
-    publish_topic(session, Topic.PROFILE, [admin.company_id])
 
 
 async def validate_name(session: AsyncSession, grade: Grade, name: str) -> None:
@@ -61,7 +46,7 @@ async def create_grade(session: AsyncSession, *, admin: User, form: GradeForm, n
     grade = Grade(company_id=admin.company_id, name=form.name)
     await validate_name(session, grade, form.name)
     session.add(grade)
-    audit_grade(session, AuditAction.GRADE_CREATED, grade, admin=admin, now=now, after=capture_grade(grade))
+    audit_change(session, AuditAction.GRADE_CREATED, grade, admin=admin, now=now, after=capture_grade(grade))
     return grade
 
 
@@ -73,7 +58,7 @@ async def update_grade(
     before = capture_grade(grade)
     grade.name = form.name
     after = capture_grade(grade)
-    audit_grade(session, AuditAction.GRADE_UPDATED, grade, admin=admin, now=now, before=before, after=after)
+    audit_change(session, AuditAction.GRADE_UPDATED, grade, admin=admin, now=now, before=before, after=after)
     return grade
 
 
@@ -81,4 +66,4 @@ async def delete_grade(session: AsyncSession, *, admin: User, grade_id: UUID, no
     grade = await lock_grade(session, company_id=admin.company_id, grade_id=grade_id)
     await detach_leavers(session, admin.company_id, User.grade_id, grade.id)
     await session.delete(grade)
-    audit_grade(session, AuditAction.GRADE_DELETED, grade, admin=admin, now=now, before=capture_grade(grade))
+    audit_change(session, AuditAction.GRADE_DELETED, grade, admin=admin, now=now, before=capture_grade(grade))

@@ -6,15 +6,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField, Snapshot
-from farelane.audit.service import Subject, record_audit_entry
 from farelane.companies.access import lock_company
 from farelane.companies.models import LegalEntity, User
 from farelane.companies.queries import list_legal_entities
 from farelane.core.errors import InvalidFieldError, require_found
 from farelane.core.language import LocalizedText
 from farelane.core.schemas import normalize_key
-from farelane.core.topics import Topic, publish_topic
 from farelane.travel.orders.models import Order
+from farelane.workflows.organisation.auditing import audit_change
 from farelane.workflows.organisation.members import count_members, detach_leavers
 from farelane.workflows.organisation.schemas import LegalEntityForm, LegalEntityUsage
 
@@ -39,20 +38,6 @@ async def list_entity_usage(session: AsyncSession, company_id: UUID) -> list[Leg
 
 def capture_entity(entity: LegalEntity) -> Snapshot:
     return {AuditField.NAME: entity.name, AuditField.CREDIT_CODE: entity.credit_code}
-
-
-def audit_entity(
-    session: AsyncSession,
-    action: AuditAction,
-    entity: LegalEntity,
-    *,
-    admin: User,
-    before: Snapshot | None,
-    now: datetime,
-) -> None:
-    subject, after = Subject(entity.id, entity.name), None if entity.is_archived else capture_entity(entity)
-    record_audit_entry(session, action, actor=admin, subject=subject, before=before, after=after, now=now)
-    publish_topic(session, Topic.PROFILE, [admin.company_id])
 
 
 async def validate_form(session: AsyncSession, entity: LegalEntity, form: LegalEntityForm) -> None:
@@ -80,18 +65,21 @@ async def create_entity(
     entity = LegalEntity(company_id=admin.company_id, name=form.name, credit_code=form.credit_code)
     await validate_form(session, entity, form)
     session.add(entity)
-    audit_entity(session, AuditAction.LEGAL_ENTITY_CREATED, entity, admin=admin, before=None, now=now)
+    after = capture_entity(entity)
+    audit_change(session, AuditAction.LEGAL_ENTITY_CREATED, entity, admin=admin, after=after, now=now)
     return entity
 
 
 async def update_entity(
-    session: AsyncSession, *, admin: User, entity: LegalEntity, form: LegalEntityForm, now: datetime
-) -> None:
-    """`entity` comes from `lock_entity`."""
+    session: AsyncSession, *, admin: User, entity_id: UUID, form: LegalEntityForm, now: datetime
+) -> LegalEntity:
+    entity = await lock_entity(session, company_id=admin.company_id, entity_id=entity_id)
     await validate_form(session, entity, form)
     before = capture_entity(entity)
     entity.name, entity.credit_code = form.name, form.credit_code
-    audit_entity(session, AuditAction.LEGAL_ENTITY_UPDATED, entity, admin=admin, before=before, now=now)
+    action, after = AuditAction.LEGAL_ENTITY_UPDATED, capture_entity(entity)
+    audit_change(session, action, entity, admin=admin, before=before, after=after, now=now)
+    return entity
 
 
 async def delete_entity(session: AsyncSession, *, admin: User, entity_id: UUID, now: datetime) -> None:
@@ -100,4 +88,4 @@ async def delete_entity(session: AsyncSession, *, admin: User, entity_id: UUID, 
     await detach_leavers(session, admin.company_id, User.legal_entity_id, entity.id)
     entity.is_archived = True
     before = capture_entity(entity)
-    audit_entity(session, AuditAction.LEGAL_ENTITY_DELETED, entity, admin=admin, before=before, now=now)
+    audit_change(session, AuditAction.LEGAL_ENTITY_DELETED, entity, admin=admin, before=before, now=now)

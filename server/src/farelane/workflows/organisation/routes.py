@@ -35,11 +35,8 @@ async def create_department(
 async def update_department(
     department_id: UUID, form: DepartmentForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> DepartmentView:
-    department = await departments.lock_department(
-        session, company_id=admin.company_id, department_id=department_id
-    )
-    await departments.update_department(
-        session, admin=admin, department=department, form=form, now=runtime.get_now()
+    department = await departments.update_department(
+        session, admin=admin, department_id=department_id, form=form, now=runtime.get_now()
     )
     return await departments.get_department_view(session, department)
 
@@ -105,8 +102,9 @@ async def update_legal_entity(
     session: Transaction,
     runtime: AppRuntime,
 ) -> LegalEntityView:
-    entity = await legal_entities.lock_entity(session, company_id=admin.company_id, entity_id=legal_entity_id)
-    await legal_entities.update_entity(session, admin=admin, entity=entity, form=form, now=runtime.get_now())
+    entity = await legal_entities.update_entity(
+        session, admin=admin, entity_id=legal_entity_id, form=form, now=runtime.get_now()
+    )
     return LegalEntityView.model_validate(entity)
 
 
