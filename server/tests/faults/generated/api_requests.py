@@ -7,18 +7,21 @@ from dataclasses import dataclass, replace
 from urllib.parse import quote, urlencode
 from uuid import uuid4
 
+from sqlalchemy import delete
+
 from dev.api_client import create_idempotency_header
+from farelane.auth.models import RateLimitCounter
 from tests import factories
-from tests.expenses.factories import create_pdf
-from tests.routes import ROUTES, list_path_parameters
-from tests.test_route_protection import (
+from tests.access.records import create_records, replace_join_request
+from tests.access.valid_requests import (
     QUERIES,
     SHARED_PARAMETERS,
     STREAMING_ROUTES,
     build_bodies,
-    create_records,
     get_run_order,
 )
+from tests.expenses.factories import create_pdf
+from tests.routes import ROUTES, list_path_parameters
 
 DOMAIN = "acme.example"
 CUSTOM_PERIOD = {"period": "custom", "start_date": "2027-01-01", "end_date": "2027-03-31"}
@@ -107,6 +110,10 @@ class RequestSender:
             logging.exception("Unhandled error for %.500a", request)
             return
         self.status_counts_by_route[request.route][response.status_code] += 1
+        if response.status_code == 429:
+            # Otherwise the limit would keep the route's remaining requests from reaching it.
+            async with self.server.runtime.engine.begin() as connection:
+                await connection.execute(delete(RateLimitCounter))
         if response.is_server_error:
             logging.error("%.500a gave %s", request, response.text)
 
@@ -116,18 +123,13 @@ class RequestSender:
             if route == "POST /auth/sign-out":
                 await self.use_stored_values()
             if "join_request_id" in route:
-                await self.replace_join_request()
+                await replace_join_request(self.server, self.admin, self.ids)
             await send_requests(route)
 
     async def use_stored_values(self):
         await self.server.run_jobs()
         for route in READ_ROUTES:
             await self.send_request(self.list_valid_requests(route)[0])
-
-    async def replace_join_request(self):
-        """Confirming a join request deletes it, as does declining it."""
-        await factories.request_to_join(self.server, self.admin, f"{uuid4().hex}@qq.com")
-        self.ids["join_request_id"] = (await factories.list_ids(self.admin, "/admin/join-requests"))[0]
 
     def list_problems(self):
         """Return the logged errors of requests and jobs, and the routes that no request reached."""

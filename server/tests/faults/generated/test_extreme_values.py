@@ -2,8 +2,8 @@
 
 from dataclasses import replace
 
+from tests.access.valid_requests import get_operation
 from tests.routes import API
-from tests.test_route_protection import get_operation
 
 EXTREME_TEXTS = ["a\x00b", "\ud800", "", "\r\n{0}%\\'\u202e\U0010ffff", "ﬃ" * 200]
 EXTREME_VALUES_BY_TYPE = {
