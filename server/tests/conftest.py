@@ -8,6 +8,7 @@ from dev.clock import ControllableClock
 from dev.databases import create_temporary_database
 from dev.reset import reset_server
 from dev.stand_ins import create_dev_server
+from farelane.main import GC_ALLOCATION_THRESHOLD
 from tests.factories import create_admin, create_member
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -29,6 +30,7 @@ async def shared_server(database_url):
     async with create_dev_server(database_url, ControllableClock()) as server:
         # Excludes the modules and the app from every later garbage collection.
         gc.freeze()
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         yield server
 
 

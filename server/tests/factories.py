@@ -1,9 +1,19 @@
-"""Supplies what a test is not about. Everything is created through the API."""
+"""Supplies what a test is not about. People are stored directly, and the rest through the API."""
 
 from datetime import date, datetime, timedelta
 
+from sqlalchemy import select
+
 from dev import api_client as api
 from dev.demo import RESIDENT_ID
+from farelane.auth.models import SignIn
+from farelane.auth.service import TOKEN_LIFETIME
+from farelane.companies.models import Role, User
+from farelane.core.language import Language
+from farelane.profiles.schemas import TravellerDetailsForm
+from farelane.profiles.traveller_details import update_traveller_details
+from farelane.workflows.onboarding.schemas import NewCompanyForm
+from farelane.workflows.onboarding.service import create_company
 from tests.responses import get_error, post_order
 
 TRAVEL_DATE = "2027-03-05"
@@ -34,6 +44,10 @@ MEAL_QUERY = {
     "diner_count": 2,
 }
 PASSPORT = {"type": "passport", "legal_name": "ZHANG WEI", "number": "E12345678"}
+TRAVELLER_DETAILS = {
+    "mobile": "13800138000",
+    "document": {"type": "resident_id", "legal_name": "张伟", "number": RESIDENT_ID},
+}
 GUEST_FORM = {"name": "Sun Li", "mobile": "13900139000", "document": PASSPORT | {"legal_name": "SUN LI"}}
 AGREEMENT_FORM = {
     "supplier_id": "wingpost",
@@ -45,22 +59,55 @@ AGREEMENT_FORM = {
 
 
 async def add_traveller_details(member):
-    document = {"type": "resident_id", "legal_name": "张伟", "number": RESIDENT_ID}
-    await member.send_json("PATCH", "/me/traveller-details", {"mobile": "13800138000", "document": document})
+    await member.send_json("PATCH", "/me/traveller-details", TRAVELLER_DETAILS)
+
+
+def add_sign_in(session, server, email):
+    """Return the header that authenticates `email`."""
+    sign_in = SignIn(email=email, expires_at=server.clock.get_now() + TOKEN_LIFETIME)
+    session.add(sign_in)
+    signer = server.runtime.token_signer
+    token = signer.sign_token(sign_in_id=sign_in.id, email=email, expires_at=sign_in.expires_at)
+    return {"Authorization": f"Bearer {token}"}
+
+
+def prepare_member(session, server, user):
+    """Give `user` their traveller details and sign them in."""
+    update_traveller_details(server.runtime.settings, user, TravellerDetailsForm(**TRAVELLER_DETAILS))
+    client = api.create_client(server)
+    client.headers.update(add_sign_in(session, server, user.email))
+    return api.Member(client, str(user.id), user.email)
 
 
 async def create_admin(server, domain="acme.example"):
-    admin = await api.create_company(server, email=f"admin@{domain}", name="Admin", company_name=domain)
-    await add_traveller_details(admin)
-    return admin
+    async with server.runtime.sessions.begin() as session:
+        user = await create_company(
+            session,
+            email=f"admin@{domain}",
+            form=NewCompanyForm(company_name=domain, name="Admin"),
+            language=Language.EN,
+            is_activated=server.runtime.dependencies.activates_new_companies,
+            now=server.clock.get_now(),
+        )
+        return prepare_member(session, server, user)
 
 
-async def create_member(server, admin, username, **fields):
-    email = admin.email.replace("admin@", f"{username}@")
-    member = await api.join_company(server, admin, email=email, name=username.title())
+async def create_member(server, admin, username, role="traveller", approver_id=None, **fields):
+    """`fields` are those of the employee form."""
+    async with server.runtime.sessions.begin() as session:
+        user = User(
+            company_id=await session.scalar(select(User.company_id).where(User.id == admin.id)),
+            email=admin.email.replace("admin@", f"{username}@"),
+            name=username.title(),
+            role=Role(role),
+            approver_id=approver_id,
+            language=Language.EN,
+            created_at=server.clock.get_now(),
+        )
+        session.add(user)
+        member = prepare_member(session, server, user)
     if fields:
         await api.update_employee(admin, member, **fields)
-    await add_traveller_details(member)
     return member
 
 

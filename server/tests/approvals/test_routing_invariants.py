@@ -6,9 +6,8 @@ from uuid import uuid4
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
-from dev.api_client import join_company, update_employee
 from tests.approvals.factories import post_forwarding, put_delegation, set_chain
-from tests.factories import create_admin, create_trip, list_ids
+from tests.factories import create_admin, create_member, create_trip, list_ids
 from tests.responses import post_decision, send_request
 
 MEMBER_COUNT = 5
@@ -36,8 +35,8 @@ class Company:
         self.server, self.admin, self.trips = server, await create_admin(server, domain), []
         self.members = [self.admin]
         for index, role in enumerate(roles):
-            member = await join_company(server, self.admin, email=f"m{index}@{domain}", name=f"M{index}")
-            await update_employee(self.admin, member, role=role, department=PATHS[index % len(PATHS)])
+            department = PATHS[index % len(PATHS)]
+            member = await create_member(server, self.admin, f"m{index}", role, department=department)
             self.members.append(member)
         self.active_members = list(self.members)
 

@@ -4,11 +4,11 @@ from datetime import datetime
 
 from pypdf import PdfReader
 
-from dev.api_client import book_offer, sign_in
+from dev.api_client import book_offer
 from farelane.billing.accounts import lock_account
 from farelane.billing.jobs import settle_accounts
 from farelane.billing.settlement import close_open_month
-from tests.factories import find_flight, find_train
+from tests.factories import add_sign_in, find_flight, find_train
 
 MARCH, APRIL, MAY = "2027-03", "2027-04", "2027-05"
 CREDIT_CODE = "91110000600037341L"
@@ -19,9 +19,9 @@ TRACKING_FORM = {"carrier": "SF Express", "tracking_number": "SF1234567890123"}
 async def set_time(server, beijing_time, *members):
     """Set the clock, and sign `members` in again, because a token expires after 30 days."""
     server.clock.set_now(datetime.fromisoformat(f"{beijing_time}+08:00"))
-    for member in members:
-        client = await sign_in(server, member.email)
-        member.client.headers["Authorization"] = client.headers["Authorization"]
+    async with server.runtime.sessions.begin() as session:
+        for member in members:
+            member.client.headers.update(add_sign_in(session, server, member.email))
 
 
 async def settle_at(server, beijing_time, *members):
