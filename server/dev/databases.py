@@ -4,7 +4,7 @@ import hashlib
 import os
 import secrets
 from collections.abc import Iterator
-from contextlib import AbstractContextManager, contextmanager
+from contextlib import AbstractContextManager, ExitStack, contextmanager
 from pathlib import Path
 
 import psycopg
@@ -47,22 +47,31 @@ def get_template_name() -> str:
 
 
 @contextmanager
-def clone_database(template_name: str) -> Iterator[str]:
-    """Yield the URL of a migrated copy of the database `template_name`, and drop the copy afterwards."""
+def copy_database(template_name: str = "template0") -> Iterator[str]:
+    """Yield the URL of a copy of `template_name`, by default empty, and drop the copy afterwards."""
     database_name = f"farelane_test_{secrets.token_hex(6)}"
+    database = sql.Identifier(database_name)
     with connect_to_server() as connection:
-        # PostgreSQL refuses to clone a template that another process is connected to.
-        connection.execute("SELECT pg_advisory_lock(%s)", [TEMPLATE_LOCK_ID])
-        prepare_database(template_name)
-        statement = sql.SQL("CREATE DATABASE {} TEMPLATE {}")
-        connection.execute(statement.format(sql.Identifier(database_name), sql.Identifier(template_name)))
-        statement = sql.SQL("ALTER DATABASE {} SET synchronous_commit = off")
-        connection.execute(statement.format(sql.Identifier(database_name)))
+        statement = sql.SQL("CREATE DATABASE {} TEMPLATE {} ENCODING 'UTF8'")
+        connection.execute(statement.format(database, sql.Identifier(template_name)))
+        connection.execute(sql.SQL("ALTER DATABASE {} SET synchronous_commit = off").format(database))
     try:
         yield get_database_url(database_name)
     finally:
         with connect_to_server() as connection:
-            connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(database_name)))
+            connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(database))
+
+
+@contextmanager
+def clone_database(template_name: str) -> Iterator[str]:
+    """Migrate `template_name`, then continue as `copy_database`."""
+    with ExitStack() as stack:
+        with connect_to_server() as connection:
+            # PostgreSQL refuses to copy a template that another process is connected to.
+            connection.execute("SELECT pg_advisory_lock(%s)", [TEMPLATE_LOCK_ID])
+            prepare_database(template_name)
+            database_url = stack.enter_context(copy_database(template_name))
+        yield database_url
 
 
 def create_temporary_database() -> AbstractContextManager[str]:

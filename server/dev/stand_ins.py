@@ -1,3 +1,4 @@
+import gc
 import socket
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
@@ -12,6 +13,7 @@ from dev.settings import create_dev_settings
 from dev.webhook_receiver import WebhookReceiver, serve_webhook_receiver
 from farelane.app import create_app
 from farelane.core.connections import create_database_engine
+from farelane.main import GC_ALLOCATION_THRESHOLD
 from farelane.runtime import Dependencies, Runtime
 from farelane.scheduler import INTERVAL_SECONDS_BY_JOB
 
@@ -51,6 +53,9 @@ async def create_dev_server(
         settings = create_dev_settings(database_url=database_url, smtp_port=mailbox.port)
         dependencies = Dependencies(gateway=gateway, get_now=clock.get_now, activates_new_companies=True)
         server = DevServer(create_app(settings, dependencies), clock, gateway, mailbox, receiver)
+        # As in production.
+        gc.freeze()
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         try:
             yield server
         finally:

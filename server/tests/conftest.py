@@ -1,4 +1,3 @@
-import gc
 from datetime import UTC, datetime
 
 import pytest
@@ -8,7 +7,6 @@ from dev.clock import ControllableClock
 from dev.databases import create_temporary_database
 from dev.reset import reset_server
 from dev.stand_ins import create_dev_server
-from farelane.main import GC_ALLOCATION_THRESHOLD
 from tests.factories import create_admin, create_member
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -28,9 +26,6 @@ def database_url():
 async def shared_server(database_url):
     """One app per process, because building its routes and compiling its SQL take longer than a test."""
     async with create_dev_server(database_url, ControllableClock()) as server:
-        # Excludes the modules and the app from every later garbage collection.
-        gc.freeze()
-        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         yield server
 
 

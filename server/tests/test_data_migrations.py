@@ -6,9 +6,10 @@ import zlib
 import psycopg
 import pytest
 from alembic import command
+from sqlalchemy import make_url
 
 from dev.api_client import book_offer, refund_order
-from dev.databases import create_temporary_database
+from dev.databases import copy_database
 from farelane.migrations.upgrade import create_alembic_config, upgrade_database
 from tests.expenses.factories import create_claim, create_item
 from tests.factories import book_flight, book_transfer, create_trip, find_flight, find_transfer
@@ -19,15 +20,19 @@ WHERE table_schema = 'public' AND table_name = %s AND is_generated = 'NEVER'
 """
 
 
-@pytest.fixture
-def old_database_url():
-    with create_temporary_database() as url:
-        with psycopg.connect(url) as connection:
-            connection.execute("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
+@pytest.fixture(scope="module")
+def old_template_name():
+    with copy_database() as url:
         command.upgrade(create_alembic_config(url), "0010")
         with psycopg.connect(url) as connection:
             for name in ("users", "orders"):
                 connection.execute(f"ALTER TABLE {name} ALTER department SET DEFAULT ''")
+        yield make_url(url).database
+
+
+@pytest.fixture
+def old_database_url(old_template_name):
+    with copy_database(old_template_name) as url:
         yield url
 
 

@@ -2,10 +2,9 @@ import subprocess
 import sys
 from pathlib import Path
 
-import psycopg
 from alembic import command
 
-from dev.databases import create_temporary_database
+from dev.databases import copy_database, create_temporary_database
 from farelane.core.database import Base
 from farelane.ledger.models import ReportEntry
 from farelane.ledger.report_entries import VALUE_BY_COLUMN
@@ -21,9 +20,7 @@ def test_migrations_match_the_models():
 
 
 def test_concurrent_migrate_commands_both_succeed(monkeypatch, tmp_path):
-    with create_temporary_database() as database_url:
-        with psycopg.connect(database_url) as connection:
-            connection.execute("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
+    with copy_database() as database_url:
         monkeypatch.setenv("DATABASE_URL", database_url)
         arguments = [sys.executable, Path(sys.executable).with_name("farelane"), "migrate"]
 

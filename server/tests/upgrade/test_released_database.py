@@ -15,7 +15,7 @@ import pytest
 
 from dev.api_client import decide_approval, load_member, sign_in
 from dev.clock import ControllableClock
-from dev.databases import create_temporary_database
+from dev.databases import copy_database
 from dev.demo import ADMIN, APPROVER
 from dev.stand_ins import create_dev_server
 from farelane.migrations.upgrade import upgrade_database
@@ -27,7 +27,6 @@ DUMP_TIME = datetime(2027, 3, 3, 3, 0, tzinfo=UTC)
 
 def restore_dump(database_url):
     with psycopg.connect(database_url) as connection:
-        connection.execute("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
         connection.execute(lzma.decompress((FIXTURE_DIRECTORY / "database.sql.xz").read_bytes()))
 
 
@@ -35,7 +34,7 @@ def restore_dump(database_url):
 async def upgraded_server():
     clock = ControllableClock()
     clock.set_now(DUMP_TIME)
-    with create_temporary_database() as database_url:
+    with copy_database() as database_url:
         # The server creates the fake gateway's tables, of which the dump has only the rows.
         async with create_dev_server(database_url, clock) as server:
             restore_dump(database_url)
