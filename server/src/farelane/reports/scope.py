@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Select, and_, any_, false, func, or_, select, text
+from sqlalchemy import ColumnElement, Select, and_, any_, exists, false, func, or_, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -150,14 +150,18 @@ async def build_scope(
 
 async def get_filter_options(session: AsyncSession, viewer: User) -> ReportFilterOptions:
     """Return the values that the viewer's orders were charged under, including ones no longer in use."""
-    columns = (ReportEntry.department_id, ReportEntry.cost_centre_id)
-    statement = select(*columns).where(build_team_filter(viewer)).group_by(*columns)
-    pairs = (await session.execute(statement)).all()
-    cost_centre_ids = {cost_centre_id for _, cost_centre_id in pairs if cost_centre_id}
-    cost_centres = select(CostCentre).where(CostCentre.id.in_(cost_centre_ids)).order_by(CostCentre.code)
-    department_ids = {department_id for department_id, _ in pairs if department_id}
-    paths = await session.scalars(select(Department.path).where(Department.id.in_(department_ids)))
+
+    def build_usage_filter(
+        model: type[Department | CostCentre], column: InstrumentedAttribute[UUID | None]
+    ) -> ColumnElement[bool]:
+        is_used = exists().where(column == model.id, build_team_filter(viewer))
+        return and_(model.company_id == viewer.company_id, is_used)
+
+    paths = await session.scalars(
+        select(Department.path).where(build_usage_filter(Department, ReportEntry.department_id))
+    )
+    cost_centres = select(CostCentre).where(build_usage_filter(CostCentre, ReportEntry.cost_centre_id))
     return ReportFilterOptions(
         departments=sorted({item for path in paths for item in list_paths_from_root(path)}, key=split_path),
-        cost_centres=(await session.scalars(cost_centres)).all(),
+        cost_centres=(await session.scalars(cost_centres.order_by(CostCentre.code))).all(),
     )
