@@ -62,6 +62,15 @@ async def add_traveller_details(member):
     await member.send_json("PATCH", "/me/traveller-details", TRAVELLER_DETAILS)
 
 
+async def register_admin(server):
+    """Unlike `create_admin`, this signs in by mail and creates the company through the API."""
+    admin = await api.create_company(
+        server, email="admin@acme.example", name="Admin", company_name="acme.example"
+    )
+    await add_traveller_details(admin)
+    return admin
+
+
 def add_sign_in(session, server, email):
     """Return the header that authenticates `email`."""
     sign_in = SignIn(email=email, expires_at=server.clock.get_now() + TOKEN_LIFETIME)

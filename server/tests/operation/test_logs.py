@@ -15,7 +15,7 @@ from sqlalchemy import text
 from dev.api_client import create_client
 from dev.demo import RESIDENT_ID
 from farelane.logs import configure_logging
-from tests.factories import book_flight, create_admin
+from tests.factories import book_flight, register_admin
 from tests.loopback import reserve_closed_port, serve_on_loopback
 from tests.webhooks.factories import SECRET, connect_system, create_test_delivery, receive_payloads
 
@@ -72,7 +72,7 @@ async def test_unhandled_exception_is_logged_with_the_response_id(server, admin,
 
 
 async def test_sign_in_booking_and_webhook_log_no_secret_or_personal_data(server, read_log):
-    admin = await create_admin(server)
+    admin = await register_admin(server)
     await book_flight(admin)
     await connect_system(server, admin)
     await create_test_delivery(admin)

@@ -11,7 +11,7 @@ from dev.api_client import book_offer, create_client
 from dev.gateway.http_app import create_gateway_app
 from farelane.main import create_production_app
 from farelane.settings import ProductionSettings
-from tests.factories import create_admin, invite_employee
+from tests.factories import invite_employee, register_admin
 from tests.loopback import reserve_closed_port, serve_on_loopback
 from tests.operation.factories import find_next_weeks_flight
 from tests.responses import get_error, post_order
@@ -83,7 +83,7 @@ def test_start_with_empty_or_invalid_settings_names_each_variable(empty_environm
 
 
 async def test_new_company_can_search_but_not_book(production):
-    admin = await create_admin(production)
+    admin = await register_admin(production)
 
     response = await post_order(admin, await find_next_weeks_flight(admin))
 
@@ -92,7 +92,7 @@ async def test_new_company_can_search_but_not_book(production):
 
 
 async def test_activated_company_books_through_the_http_gateway(production, run_command):
-    admin = await create_admin(production)
+    admin = await register_admin(production)
     await run_command("activate-company", (await admin.get_json("/admin/company"))["id"])
 
     order = await book_offer(admin, await find_next_weeks_flight(admin))
@@ -102,7 +102,7 @@ async def test_activated_company_books_through_the_http_gateway(production, run_
 
 
 async def test_invitation_mail_waits_for_activation(production, run_command):
-    admin = await create_admin(production)
+    admin = await register_admin(production)
     email = (await invite_employee(admin))["email"]
     await production.run_jobs()
     assert production.mailbox.list_mails(email) == []
@@ -114,7 +114,7 @@ async def test_invitation_mail_waits_for_activation(production, run_command):
 
 
 async def test_token_of_the_development_key_is_refused(server, production):
-    admin = await create_admin(server)
+    admin = await register_admin(server)
 
     response = await create_client(production).get("/me", headers=admin.client.headers)
 
@@ -122,7 +122,7 @@ async def test_token_of_the_development_key_is_refused(server, production):
 
 
 async def test_list_companies_prints_the_id_state_admins_and_name(production, run_command):
-    company = await (await create_admin(production)).get_json("/admin/company")
+    company = await (await register_admin(production)).get_json("/admin/company")
 
     output = await run_command("list-companies")
 
