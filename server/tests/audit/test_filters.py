@@ -1,6 +1,6 @@
 import pytest
 
-from dev.api_client import decide_approval
+from dev.api_client import decide_approval, update_employee
 from farelane.audit.actions import CATEGORY_BY_ACTION, AuditAction
 from tests import factories
 from tests.audit.factories import AUDIT_PATH, list_actions
@@ -27,6 +27,8 @@ async def test_actor_limits_the_entries(admin, approver, traveller):
 
 
 async def test_leaver_limits_the_entries_to_their_actions_and_their_record(admin, approver, traveller):
+    for member in (approver, traveller):
+        await update_employee(admin, member, name="Renamed")
     await decide_approval(approver, await factories.create_trip(traveller))
     await admin.send_json("POST", f"/admin/employees/{approver.id}/deactivate")
 
