@@ -30,7 +30,7 @@ from farelane.reports.scope import ReportScope
 from farelane.travel.trips.models import Trip
 
 # One aggregate for each field of `ReportTotals`.
-MEASURES = {
+MEASURES: dict[str, ColumnElement[Any]] = {
     "spend_fen": func.sum(ReportEntry.spend_fen),
     "order_count": func.count().filter(ReportEntry.is_counted),
     "in_policy_count": func.count().filter(ReportEntry.is_counted, ReportEntry.in_policy),
