@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createAdmin, createCompany, type Member, signIn } from '../../dev/factories/common';
 import { createAddress, inviteEmployee, submitFlightClaim } from '../../dev/factories/employee';
@@ -49,6 +49,18 @@ describe('import', () => {
     expect(await findControl(/王芳.*Invited/)).toBeVisible();
     await expectText('Sales');
     await expectText('Approver: Li Na');
+  });
+
+  test('a double tap imports the file once', async () => {
+    const admin = await createAdmin(server);
+    await previewFile(admin, `Name,E-mail\nWang Fang,${createAddress(admin, 'wf')}`);
+    const { onClick } = (await findControl('Import 1 change')).props;
+    const openRequest = jest.spyOn(XMLHttpRequest.prototype, 'open');
+
+    await act(() => [1, 2].forEach(() => onClick({})));
+
+    await expectText('Import complete');
+    expect(openRequest.mock.calls.filter(([, url]) => url.includes('mode=apply'))).toHaveLength(1);
   });
 
   test('a GBK file that also reads as UTF-8 is imported once its encoding is chosen', async () => {

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,7 +16,7 @@ import { useTranslation } from '@/locales/use-translation';
 import { ImportGuide } from './import-guide';
 import { ImportPreview } from './import-preview';
 import { ImportResult } from './import-result';
-import { type ImportRequest, useImportEmployees } from './queries';
+import { getImportKey, type ImportRequest, useImportEmployees } from './queries';
 
 /** Android's file providers report a CSV file under any of the types after the first. */
 const SPREADSHEET_MIME_TYPES = [
@@ -31,12 +31,18 @@ export function EmployeeImportScreen(): ReactNode {
   const { t } = useTranslation();
   const device = useDevice();
   const isOnline = useIsOnline();
+  const queryClient = useQueryClient();
   const previewImport = useImportEmployees('preview');
   const applyImport = useImportEmployees('apply');
 
   function requestPreview(newRequest: ImportRequest): void {
     applyImport.reset();
     previewImport.mutate(newRequest);
+  }
+
+  /** A double tap can precede the render that disables the button. Its second import would report no change. */
+  function startImport(newRequest: ImportRequest): void {
+    if (queryClient.isMutating({ mutationKey: getImportKey('apply') }) === 0) applyImport.mutate(newRequest);
   }
 
   const pickFile = useMutation({
@@ -84,12 +90,12 @@ export function EmployeeImportScreen(): ReactNode {
         {request && <ErrorBanner error={previewImport.error} onRetry={() => previewImport.mutate(request)} />}
         {request && changeCount > 0 && (
           <>
-            <ErrorBanner error={applyImport.error} onRetry={() => applyImport.mutate(request)} />
+            <ErrorBanner error={applyImport.error} onRetry={() => startImport(request)} />
             <Button
               title={t('employees.import.apply', { count: changeCount })}
               isLoading={applyImport.isPending}
               isDisabled={!isOnline}
-              onPress={() => applyImport.mutate(request)}
+              onPress={() => startImport(request)}
             />
           </>
         )}

@@ -12,8 +12,13 @@ export interface ImportRequest {
   options: ImportOptions;
 }
 
+export function getImportKey(mode: ImportMode): string[] {
+  return ['employee-import', mode];
+}
+
 export function useImportEmployees(mode: ImportMode): UseMutationResult<ImportReport, Error, ImportRequest> {
   return useMutation({
+    mutationKey: getImportKey(mode),
     mutationFn: ({ file, options }) =>
       api.upload('/admin/employee-import', { query: { ...options, mode }, file: file.formValue }),
     meta: mode === 'apply' ? EMPLOYEE_MUTATION_META : undefined,
