@@ -30,6 +30,10 @@ test('a start date after the next leg moves every leg', () => {
   });
 });
 
+test('a start date on the day of the next leg keeps the nights in the first city', () => {
+  expect(setStartDate(plan, '2027-03-03').onward_dates).toEqual(['2027-03-05']);
+});
+
 test('an onward date after the end date postpones the return', () => {
   expect(setOnwardDate(plan, 0, '2027-03-09').end_date).toBe('2027-03-09');
 });

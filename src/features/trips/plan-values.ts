@@ -48,11 +48,11 @@ export function moveToNextWeek(plan: PlanValues, today: string): PlanValues {
   return movePlan(plan, addDays(plan.start_date, weekCount * WEEK_DAY_COUNT));
 }
 
-/** A `date` after the next leg moves the whole trip. */
+/** Moves the whole trip if `date` is after its end, or would leave no night in the first of several cities. */
 export function setStartDate(plan: PlanValues, date: string): PlanValues {
-  return date > (plan.onward_dates[0] ?? plan.end_date)
-    ? movePlan(plan, date)
-    : { ...plan, start_date: date };
+  const [onwardDate] = plan.onward_dates;
+  const movesTrip = onwardDate ? date >= onwardDate : date > plan.end_date;
+  return movesTrip ? movePlan(plan, date) : { ...plan, start_date: date };
 }
 
 /** Postpones the later legs as far as necessary. */
