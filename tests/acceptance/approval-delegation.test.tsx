@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { addDays, getToday } from '@/lib/dates';
 
 import { createCompany, createMember, createTrip } from '../../dev/factories/common';
@@ -29,6 +31,18 @@ test('naming a delegate moves the pending request to them, and ending it brings 
   await press('End the delegation');
 
   await expectText('Contract renewal in Lujiazui');
+});
+
+test('an approver is not offered as their own delegate', async () => {
+  const { approver } = await createPendingTrip();
+  await launchApp(server, approver);
+  await press(/(is|are) waiting/);
+  await press('Delegate while away');
+
+  await press(/^Delegate:/);
+
+  await expectText('Sun Lei');
+  expect(screen.queryByText(new RegExp(approver.email))).toBeNull();
 });
 
 test("a delegate's decision names both people", async () => {

@@ -7,12 +7,19 @@ import { ColleaguePicker } from '@/features/employees/colleague-picker';
 interface ColleagueFieldProps {
   label: string;
   roles?: Role[];
+  excludedId?: string;
   value: Person | null;
   error?: string;
   onChange(person: Person): void;
 }
 
-export function ColleagueField({ label, roles, value, error, onChange }: ColleagueFieldProps): ReactNode {
+export function ColleagueField({
+  label,
+  value,
+  error,
+  onChange,
+  ...filters
+}: ColleagueFieldProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
   function selectPerson({ id, name }: Person): void {
@@ -26,7 +33,7 @@ export function ColleagueField({ label, roles, value, error, onChange }: Colleag
       {isOpen && (
         <ColleaguePicker
           title={label}
-          roles={roles}
+          {...filters}
           control="radio"
           selectedIds={value ? [value.id] : []}
           onPressColleague={selectPerson}

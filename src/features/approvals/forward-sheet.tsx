@@ -11,12 +11,14 @@ import { showToast } from '@/components/toast';
 import { APPROVING_ROLES } from '@/features/employees/approver-field';
 import { ColleaguePicker } from '@/features/employees/colleague-picker';
 import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 
 import { useForwardApproval } from './queries';
 
 export function ForwardSheet({ approvalId, onClose }: { approvalId: string; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const profile = useProfile();
   const [recipient, setRecipient] = useState<Person | null>(null);
   const [comment, setComment] = useState('');
   const mutation = useForwardApproval(approvalId);
@@ -59,6 +61,7 @@ export function ForwardSheet({ approvalId, onClose }: { approvalId: string; onCl
     <ColleaguePicker
       title={t('approvals.forwarding.action')}
       roles={APPROVING_ROLES}
+      excludedId={profile.id}
       control="radio"
       selectedIds={recipient ? [recipient.id] : []}
       footer={footer}

@@ -21,6 +21,8 @@ interface ColleaguePickerProps {
   includesLeavers?: boolean;
   /** Lists the travellers in the user's reports, leavers included. */
   isInReports?: boolean;
+  /** A colleague who cannot be chosen, and is not listed. */
+  excludedId?: string;
   control: 'radio' | 'checkbox';
   selectedIds: string[];
   onPressColleague(colleague: Colleague): void;
@@ -33,6 +35,7 @@ export function ColleaguePicker({
   includesInvited,
   includesLeavers,
   isInReports,
+  excludedId,
   control,
   selectedIds,
   onPressColleague,
@@ -42,9 +45,9 @@ export function ColleaguePicker({
   const [text, setText] = useState('');
   const search = useDebouncedValue(text.trim());
   const query = usePagedQuery<Colleague>(
-    ['colleagues', search, roles, includesInvited, includesLeavers, isInReports],
-    (cursor) =>
-      includesLeavers
+    ['colleagues', search, roles, includesInvited, includesLeavers, isInReports, excludedId],
+    async (cursor) => {
+      const page = await (includesLeavers
         ? api.get('/admin/employees', { query: { search, cursor } })
         : api.get('/colleagues', {
             query: {
@@ -54,7 +57,9 @@ export function ColleaguePicker({
               is_in_reports: isInReports,
               cursor,
             },
-          }),
+          }));
+      return { ...page, items: page.items.filter(({ id }) => id !== excludedId) };
+    },
   );
   return (
     <Sheet isFullHeight {...sheet}>

@@ -16,6 +16,7 @@ import { showToast } from '@/components/toast';
 import { APPROVING_ROLES } from '@/features/employees/approver-field';
 import { addDays, getToday } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 
 import { ColleagueField } from '../colleague-field';
 import { useDelegations, useEndDelegation, useSetDelegation } from './queries';
@@ -25,6 +26,7 @@ const DEFAULT_DAY_COUNT = 7;
 function DelegationForm({ current }: { current: DelegationView | null }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const profile = useProfile();
   const saved = {
     delegate: current?.delegate ?? null,
     start_date: current?.start_date ?? getToday(),
@@ -62,6 +64,7 @@ function DelegationForm({ current }: { current: DelegationView | null }): ReactN
           <ColleagueField
             label={t('approvals.delegation.delegate')}
             roles={APPROVING_ROLES}
+            excludedId={profile.id}
             value={delegate}
             error={isSubmitted && !delegate ? t('common.errors.required') : fieldErrors.delegate_id}
             onChange={(person) => setChanges({ ...changes, delegate: person })}
