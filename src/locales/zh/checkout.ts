@@ -5,7 +5,7 @@ export const checkout: Translation<typeof en> = {
   title: '确认订单',
   book: '提交订单',
   joinWaitlist: '提交候补',
-  requestRide: '立即叫车',
+  requestRide: '确认叫车',
   requestApproval: '申请审批',
   paidIfApproved: '审批通过后扣费',
   free: '免费',
