@@ -81,13 +81,18 @@ async def add_past_trip(team: Team, member: Member, start_date: date, generator:
     route = {"origin_city_id": ORIGIN_ID, "destination_city_id": city_id}
     stay = {"check_in_date": trip["start_date"], "check_out_date": trip["end_date"]}
     dining = {"dining_date": trip["start_date"], "dining_time": "18:30", "diner_count": 3}
+    ride = {
+        "drop_off_place_id": city.districts[0].id,
+        "pickup_date": trip["start_date"],
+        "pickup_time": "15:00",
+    }
     queries: list[dict[str, Any]] = [
         {"type": travel_type, "departure_date": trip["start_date"], **route},
         {"type": "hotel", "city_id": city_id, **stay},
         generator.choice(
             [
                 {"type": "meal", "place_id": city.districts[0].id, **dining},
-                {"type": "car", "place_id": city.airports[0].id, "drop_off_place_id": city.districts[0].id},
+                {"type": "car", "place_id": city.airports[0].id, **ride},
             ]
         ),
     ]
