@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 
 import pytest
 
@@ -73,6 +73,22 @@ async def test_late_replacements_can_be_reached_and_include_the_next_day(travell
     departures = sorted(map(get_departure, offers))
     assert departures[0] >= datetime.fromisoformat("2027-03-05T22:05+08:00")
     assert str(departures[-1].date()) == "2027-03-06"
+
+
+async def test_replacement_without_time_to_connect_is_left_out(traveller, cancelled_flight):
+    closest = (await fetch_replacements(traveller, cancelled_flight))["offers"][0]
+    arrival = datetime.fromisoformat(closest["offer"]["details"]["arrival"]["local_time"])
+    onward_offers = (await traveller.get_json("/offers", **ONWARD_QUERY, departure_date=TRAVEL_DATE))[
+        "offers"
+    ]
+    onward = next(
+        view for view in onward_offers if arrival <= get_departure(view) < arrival + timedelta(minutes=45)
+    )
+    await book_offer(traveller, onward, policy_reason="Onward meeting")
+
+    offers = (await fetch_replacements(traveller, cancelled_flight))["offers"]
+
+    assert closest["offer"]["id"] not in [view["offer"]["id"] for view in offers]
 
 
 async def test_booking_a_replacement_ends_the_disruption(traveller, cancelled_flight):

@@ -101,6 +101,13 @@ async def test_stay_is_tonights_from_its_first_morning_until_its_last(admin, clo
     assert bool((await admin.get_json("/home"))["tonights_stay"]) is is_tonight
 
 
+async def test_evening_flight_precedes_the_stay_at_its_destination(admin):
+    await book_offer(admin, await find_room(admin))
+    flight = await book_flight(admin)
+
+    assert (await admin.get_json("/home"))["next_order"]["id"] == flight["id"]
+
+
 async def test_stay_under_way_does_not_hide_the_next_flight(admin, clock):
     await book_offer(admin, await find_room(admin))
     flight = await book_offer(admin, await find_flight(admin, departure_date="2027-03-06"))

@@ -19,6 +19,7 @@ from farelane.travel.orders.rules import (
     is_scheduled_ride,
 )
 from farelane.travel.orders.statuses import ACTIVE_STATUSES, BOOKED_STATUSES, CancellationReason
+from farelane.workflows.home.disruptions import is_stay_on_arrival
 
 MAX_ORDER_COUNT = 20
 
@@ -63,4 +64,9 @@ def is_next_candidate(order: Order, now: datetime) -> bool:
 
 
 def find_next_order(agenda: Sequence[Order], now: datetime) -> Order | None:
-    return next((order for order in list_valid_bookings(agenda, now) if is_next_candidate(order, now)), None)
+    """A stay follows the journey to it, even if check-in opens before the departure."""
+    candidates = [order for order in list_valid_bookings(agenda, now) if is_next_candidate(order, now)]
+    for order in candidates:
+        if not any(is_stay_on_arrival(order.offer.details, leg.offer.details) for leg in candidates):
+            return order
+    return None

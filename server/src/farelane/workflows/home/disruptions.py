@@ -64,17 +64,21 @@ def is_replacement(candidate: Order, order: Order) -> bool:
     )
 
 
+def is_stay_on_arrival(stay: Details, leg: Details) -> bool:
+    return (
+        stay.type is TravelType.HOTEL
+        and isinstance(leg, LegDetails)
+        and stay.city_ids[0] == leg.arrival.city.id
+        and leg.starts_at.date() <= stay.starts_at.date() <= leg.ends_at.date()
+    )
+
+
 def is_affected(candidate: Order, leg: Order) -> bool:
     """True for the stay that `leg` arrives for, and for a scheduled ride to or from it."""
     details, leg_details = candidate.offer.details, leg.offer.details
     if candidate.status not in BOOKED_STATUSES or not isinstance(leg_details, LegDetails):
         return False
-    if candidate.type is TravelType.HOTEL:
-        return (
-            details.city_ids[0] == leg_details.arrival.city.id
-            and leg_details.starts_at.date() <= details.starts_at.date() <= leg_details.ends_at.date()
-        )
-    return (
+    return is_stay_on_arrival(details, leg_details) or (
         is_scheduled_ride(candidate)
         and not set(details.city_ids).isdisjoint(leg_details.city_ids)
         and leg.starts_at - RIDE_WINDOW <= candidate.starts_at <= leg.ends_at + RIDE_WINDOW

@@ -13,12 +13,11 @@ from farelane.travel.checkout.alternatives import get_sort_key
 from farelane.travel.offers.schemas import OfferView, SearchParameters
 from farelane.travel.offers.search import search_offers
 from farelane.travel.orders.models import Order
-from farelane.travel.orders.overlaps import is_overlapping
 from farelane.travel.orders.queries import get_managed_order
 from farelane.travel.orders.rules import is_changeable, is_on_sale
 from farelane.travel.orders.statuses import ACTIVE_STATUSES, BOOKED_STATUSES
 from farelane.workflows.home.agenda import list_agenda
-from farelane.workflows.home.disruptions import list_disruptions
+from farelane.workflows.home.disruptions import SAME_AIRPORT_CONNECTION_TIME, list_disruptions
 from farelane.workflows.home.schemas import Replacements
 
 MAX_REPLACEMENT_COUNT = 3
@@ -57,6 +56,11 @@ def get_service_key(details: Details) -> tuple[str, datetime]:
     return details.title.en, details.starts_at
 
 
+def has_connection_time(first: Details, second: Details) -> bool:
+    gap = max(first.starts_at, second.starts_at) - min(first.ends_at, second.ends_at)
+    return gap >= SAME_AIRPORT_CONNECTION_TIME
+
+
 def select_replacements(
     order: Order,
     views: list[OfferView],
@@ -70,7 +74,8 @@ def select_replacements(
     for view in sorted(views, key=lambda view: get_sort_key(order.offer, view.offer)[1:]):
         details = view.offer.details
         is_reachable = not isinstance(details, LegDetails) or (
-            details.starts_at >= earliest_start and not any(is_overlapping(leg, details) for leg in held_legs)
+            details.starts_at >= earliest_start
+            and all(has_connection_time(leg, details) for leg in held_legs)
         )
         if view.verdict.in_policy and is_reachable and is_on_sale(details, now):
             view_by_service.setdefault(get_service_key(details), view)
