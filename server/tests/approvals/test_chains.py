@@ -226,4 +226,4 @@ async def test_chain_change_is_audited(admin, director):
 
     [entry] = await list_items(admin, "/admin/audit-log", category="approvals")
 
-    assert entry["changes"][0]["after"]["en"] == "Employee's approver → Director (above ¥5,000)"
+    assert entry["changes"][0]["after"]["en"] == "Employee's approver, then Director (above ¥5,000)"

@@ -85,7 +85,7 @@ def describe_step(step: ChainStepView) -> LocalizedText:
 def capture_chain(steps: list[ChainStepView]) -> dict[AuditField, LocalizedText]:
     return {
         AuditField.APPROVAL_STEPS: join_texts(
-            [describe_step(step) for step in steps], LocalizedText.from_text(" → ")
+            [describe_step(step) for step in steps], LocalizedText(en=", then ", zh="，再由")
         )
     }
 
