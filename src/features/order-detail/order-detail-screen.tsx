@@ -43,10 +43,10 @@ function OrderSections({ order, staleSince }: { order: PartialOrder; staleSince?
       {order.linked_order && <LinkedOrderSection order={order.linked_order} />}
       <AirportPickupLink order={order} />
       <ReturnFlightLink order={order} />
+      <TripLink order={order} />
       <OrderFeedback order={order} />
       <CostCard order={order} />
       <BookingCard order={order} />
-      <TripLink order={order} />
       <VerdictCard order={order} />
       {ACTIVE_STATUSES.includes(order.status) && !hasBoarded && <RefundRulesCard offer={order.offer} />}
       {order.history && <HistoryCard history={order.history} type={order.type} />}

@@ -33,7 +33,7 @@ export function TripLink({ order }: { order: PartialOrder }): ReactNode {
   return (
     <RowGroup>
       <ListRow
-        icon="work"
+        icon="luggage"
         title={order.trip?.purpose ?? t('orders.detail.openTrip')}
         subtitle={order.trip ? t('orders.detail.trip') : undefined}
         onPress={() => navigation.navigate('TripDetail', { tripId })}

@@ -12,26 +12,23 @@ import { useTranslation } from '@/locales/use-translation';
 import { CATEGORY_ICONS, getCategoryLabelKey } from '../categories';
 import { describeFlags, WarningLines } from '../claim-flags';
 import { describeCalculation, describePerDiem } from '../describe-item';
+import { ItemHeading } from '../item-heading';
 import { ItemThumbnail } from '../receipts/receipt-thumbnail';
 
 export function PerDiemRow({ item }: { item: ClaimItemView }): ReactNode {
   const translator = useTranslation();
   const city = useCity(item.city_id ?? undefined);
   return (
-    <View accessible className="flex-row items-center gap-3 px-4 py-2.5">
-      <View className="flex-1 gap-0.5">
-        <Text className="font-medium text-row">
-          {[translator.formatDate(item.expense_date), city && translator.localize(city.name)]
-            .filter(Boolean)
-            .join(' · ')}
-        </Text>
-        {item.per_diem && (
-          <Text className="text-caption text-muted">{describePerDiem(translator, item.per_diem)}</Text>
-        )}
-      </View>
-      <Text isTabular className="font-semibold text-row">
-        {formatMoney(item.amount_fen)}
-      </Text>
+    <View accessible className="gap-0.5 px-4 py-2.5">
+      <ItemHeading
+        title={[translator.formatDate(item.expense_date), city && translator.localize(city.name)]
+          .filter(Boolean)
+          .join(' · ')}
+        amountFen={item.amount_fen}
+      />
+      {item.per_diem && (
+        <Text className="text-caption text-muted">{describePerDiem(translator, item.per_diem)}</Text>
+      )}
     </View>
   );
 }
@@ -68,16 +65,10 @@ export function ItemRow({ item }: { item: ClaimItemView }): ReactNode {
       <View className="flex-row gap-3">
         <ItemThumbnail receipt={item.receipt} icon={CATEGORY_ICONS[item.category]} />
         <View className="flex-1 gap-0.5">
-          <View accessible className="flex-row items-baseline gap-3">
-            <Text className="flex-1 font-medium text-row">
-              {item.company_category?.name ?? t(getCategoryLabelKey(item.category))}
-            </Text>
-            {item.amount_fen > 0 && (
-              <Text isTabular className="font-semibold text-row">
-                {formatMoney(item.amount_fen)}
-              </Text>
-            )}
-          </View>
+          <ItemHeading
+            title={item.company_category?.name ?? t(getCategoryLabelKey(item.category))}
+            amountFen={item.amount_fen}
+          />
           {item.description ? <Text>{item.description}</Text> : null}
           {captions.filter(Boolean).map((caption) => (
             <Text key={caption} selectable className="text-caption text-muted">

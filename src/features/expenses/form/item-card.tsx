@@ -10,12 +10,12 @@ import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import type { PickedFile } from '@/device/device';
-import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
 import { CATEGORY_ICONS, getCategoryLabelKey } from '../categories';
 import { describeFlags, WarningLines } from '../claim-flags';
 import { describeCalculation } from '../describe-item';
+import { ItemHeading } from '../item-heading';
 import { useClaimOptions } from '../queries';
 import { AttachmentField } from './attachment-field';
 import type { ClaimFormValues, ItemValues } from './form-values';
@@ -62,9 +62,10 @@ export function ItemCard({ control, index, item, upload, isExpanded, ...props }:
           className="min-h-14 flex-1 flex-row items-center gap-2"
         >
           <View className="flex-1 items-start gap-0.5">
-            <Text numberOfLines={2} className="font-semibold text-row">
-              {companyCategory?.name ?? t(getCategoryLabelKey(item.category))}
-            </Text>
+            <ItemHeading
+              title={companyCategory?.name ?? t(getCategoryLabelKey(item.category))}
+              amountFen={amountFen}
+            />
             <Text numberOfLines={1} className="max-w-full text-caption text-muted">
               {[formatDate(item.expense_date), item.description].filter(Boolean).join(' · ')}
             </Text>
@@ -73,11 +74,7 @@ export function ItemCard({ control, index, item, upload, isExpanded, ...props }:
               <Pill tone="error" icon="error" label={t('expenses.form.incomplete')} />
             )}
           </View>
-          {amountFen > 0 && (
-            <Text isTabular className="font-semibold text-row">
-              {formatMoney(amountFen)}
-            </Text>
-          )}
+
           <Icon name={isExpanded ? 'expand-less' : 'expand-more'} size={22} />
         </Touchable>
       </View>

@@ -6,10 +6,10 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { toCalendarDate } from '@/lib/dates';
-import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
 import { getCategoryLabelKey } from '../categories';
+import { ItemHeading } from '../item-heading';
 import { ReceiptThumbnail } from '../receipts/receipt-thumbnail';
 
 const ACTIONS = {
@@ -33,14 +33,7 @@ export function InboxRow({ receipt, action, onPress }: InboxRowProps): ReactNode
       {/* The key closes the viewer if a list recycles this row for another receipt. */}
       <ReceiptThumbnail key={receipt.id} receipt={receipt} />
       <View accessible className="flex-1 gap-0.5">
-        <View className="flex-row items-baseline gap-2">
-          <Text className="flex-1 font-semibold text-row">{title}</Text>
-          {suggestion?.amount_fen ? (
-            <Text isTabular className="font-semibold text-row">
-              {formatMoney(suggestion.amount_fen)}
-            </Text>
-          ) : null}
-        </View>
+        <ItemHeading title={title} amountFen={suggestion?.amount_fen ?? 0} />
         <Text numberOfLines={1} className="text-caption text-muted">
           {[date, suggestion ? suggestion.description : t('expenses.inbox.nothingRead')]
             .filter(Boolean)

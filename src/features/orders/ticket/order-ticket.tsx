@@ -41,8 +41,10 @@ function TicketBody({ order }: { order: OrderView }): ReactNode {
           <Text className="grow font-semibold text-muted">
             {details.type === 'flight' ? `${date} · ${translator.t(`travel.cabins.${details.cabin}`)}` : date}
           </Text>
-          {status && <FlightStatePill state={status.state} />}
-          <OrderStatusPill order={order} />
+          <View className="flex-row gap-1.5">
+            {status && <FlightStatePill state={status.state} />}
+            <OrderStatusPill order={order} />
+          </View>
         </View>
         <TicketLeg leg={details} status={status} />
         <DelayNotice order={order} />
