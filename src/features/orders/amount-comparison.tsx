@@ -20,7 +20,12 @@ export function AmountComparison({ previousFen, currentFen }: AmountComparisonPr
         <>
           <View className="flex-1 items-center">
             <Text className="text-caption text-muted">{t('checkout.requote.previous')}</Text>
-            <Text isTabular className="font-semibold text-display text-muted line-through">
+            <Text
+              isTabular
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              className="font-semibold text-display text-muted line-through"
+            >
               {formatMoney(previousFen)}
             </Text>
           </View>
@@ -29,7 +34,12 @@ export function AmountComparison({ previousFen, currentFen }: AmountComparisonPr
       )}
       <View className="flex-1 items-center">
         <Text className="text-caption text-muted">{t('checkout.requote.current')}</Text>
-        <Text isTabular className="font-bold text-display text-primary">
+        <Text
+          isTabular
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="font-bold text-display text-primary"
+        >
           {formatMoney(currentFen)}
         </Text>
       </View>

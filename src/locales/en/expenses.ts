@@ -207,7 +207,7 @@ export const expenses = {
     title: 'Expense claim',
     claimant: 'Claimant',
     reference: 'Claim number',
-    submittedAt: 'Submitted',
+    steps: { submission: 'Submitted', approval: 'Approval', payment: 'Payment' },
     awaitingPaymentHint: 'Finance will record the payment of %{amount}.',
     nothingToPay: 'Nothing to pay out',
     nothingToPayHint: 'The company had already paid for everything in this claim.',

@@ -207,7 +207,7 @@ export const expenses: Translation<typeof en> = {
     title: '报销单',
     claimant: '报销人',
     reference: '报销单号',
-    submittedAt: '提交时间',
+    steps: { submission: '提交', approval: '审批', payment: '付款' },
     awaitingPaymentHint: '财务将登记付款 %{amount}。',
     nothingToPay: '无需付款',
     nothingToPayHint: '该报销单的费用均已由企业支付。',

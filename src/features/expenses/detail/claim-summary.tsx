@@ -14,6 +14,7 @@ import { useProfile } from '@/session/profile-context';
 
 import { ClaimStatusPill } from '../claim-status-pill';
 import { ClaimTotals, getOwedLabelKey } from '../claim-totals';
+import { ClaimProgress } from './claim-progress';
 import { ItemRow, PerDiemRow } from './item-row';
 import { OrderRow } from './order-row';
 
@@ -26,7 +27,7 @@ function FlagsBanner({ claim }: { claim: ClaimDetail }): ReactNode {
 }
 
 function OverviewCard({ claim }: { claim: ClaimDetail }): ReactNode {
-  const { t, localize, formatInstant } = useTranslation();
+  const { t, localize } = useTranslation();
   const isClaimant = useProfile().id === claim.claimant.id;
   return (
     <Card>
@@ -53,15 +54,13 @@ function OverviewCard({ claim }: { claim: ClaimDetail }): ReactNode {
           />
         </>
       )}
+      <ClaimProgress claim={claim} />
       <Divider className="-mx-4" />
       {!isClaimant && <DetailRow label={t('expenses.detail.claimant')} value={claim.claimant.name} />}
       {claim.trip && claim.purpose !== '' && (
         <DetailRow label={t('expenses.fields.trip')} value={claim.trip.purpose} />
       )}
       <DetailRow label={t('expenses.detail.reference')} value={claim.reference} />
-      {claim.submitted_at && (
-        <DetailRow label={t('expenses.detail.submittedAt')} value={formatInstant(claim.submitted_at)} />
-      )}
     </Card>
   );
 }

@@ -57,7 +57,7 @@ function TicketBody({ order }: { order: OrderView }): ReactNode {
     <>
       <View className="gap-1">
         <View className="flex-row flex-wrap items-start gap-x-3 gap-y-1">
-          <Text className="shrink grow basis-[160px] font-bold text-figure">{title}</Text>
+          <Text className="shrink grow basis-48 font-bold text-figure">{title}</Text>
           {details.type !== 'car' && <OrderStatusPill order={order} />}
         </View>
         {venue ? <Text className="text-muted">{translator.localize(venue.address)}</Text> : null}
