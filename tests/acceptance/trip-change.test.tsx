@@ -24,6 +24,22 @@ test('an added city waits for approval while the trip still covers bookings', as
   expect((await bookFlight(traveller)).trip_id).toBe(trip.id);
 });
 
+test('editing a pending change keeps the city that it added', async () => {
+  const { traveller, trip } = await createCompanyWithTrip(server);
+  const { change } = await requestTripChange(traveller, trip, {
+    destination_city_ids: ['shanghai', 'hangzhou'],
+  });
+  await launchApp(server, traveller, `trips/${trip.id}`);
+  await press('Change trip');
+  await typeText('Estimated budget', '5000');
+
+  await press('Submit change');
+
+  await expectText('¥4,000 → ¥5,000');
+  const changedTrip = await traveller.api.get('/trips/{trip_id}', { path: { trip_id: trip.id } });
+  expect(changedTrip.change?.legs).toEqual(change?.legs);
+});
+
 test('the approver sees only the legs that differ, and approves them', async () => {
   const { approver, traveller, trip } = await createCompanyWithTrip(server);
   const { approval } = await requestTripChange(traveller, trip);

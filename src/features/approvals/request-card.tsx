@@ -7,6 +7,7 @@ import { Card, Divider } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
 import { Text } from '@/components/text';
 import { ViolationList } from '@/features/policy/policy-tags';
+import { RequestReason } from '@/features/requests/request-reason';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -40,12 +41,7 @@ export function RequestCard({ approval }: { approval: ApprovalDetail }): ReactNo
       {limitFen !== null && !approval.is_outdated && <LimitBar amountFen={amountFen} limitFen={limitFen} />}
       <ViolationList violations={approval.violations} />
       {budget && <RemainingBudgetBar amountFen={amountFen} budget={budget} />}
-      {reason ? (
-        <View className="gap-0.5">
-          <Text className="text-caption text-muted">{t('approvals.reason')}</Text>
-          <Text className="text-row">{reason}</Text>
-        </View>
-      ) : null}
+      <RequestReason label={t('approvals.reason')} reason={reason} />
       {approval.can_decide && expiresAt && (
         <DetailRow label={t('approvals.expires')} value={formatInstant(expiresAt)} />
       )}

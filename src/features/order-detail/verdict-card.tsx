@@ -7,6 +7,7 @@ import { DetailRow } from '@/components/detail-row';
 import { Text } from '@/components/text';
 import { describeLimit } from '@/features/policy/describe-policy';
 import { PolicyTag, ViolationList } from '@/features/policy/policy-tags';
+import { RequestReason } from '@/features/requests/request-reason';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
@@ -37,12 +38,7 @@ export function VerdictCard({ order }: { order: OrderView }): ReactNode {
         </Text>
       )}
       <ViolationList violations={verdict.violations} />
-      {order.policy_reason ? (
-        <View className="gap-0.5">
-          <Text className="text-caption text-muted">{t('orders.detail.reason')}</Text>
-          <Text>{order.policy_reason}</Text>
-        </View>
-      ) : null}
+      <RequestReason label={t('orders.detail.reason')} reason={order.policy_reason} />
     </Card>
   );
 }

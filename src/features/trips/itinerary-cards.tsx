@@ -41,7 +41,7 @@ export function ItineraryOrderCard({ order }: { order: OrderView }): ReactNode {
     <Card className="flex-row p-3" onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}>
       <IconSquare name={TRAVEL_ICONS[order.type]} tone={isActive ? 'primary' : 'muted'} />
       <View className="flex-1 gap-0.5">
-        <Text isTabular className={mergeClasses('font-semibold', isActive ? 'text-primary' : 'text-muted')}>
+        <Text className={mergeClasses('font-semibold', isActive ? 'text-primary' : 'text-muted')}>
           {formatSchedule(translator, details)}
         </Text>
         <Text className={mergeClasses('font-bold text-row', !isActive && 'text-muted')}>{title}</Text>

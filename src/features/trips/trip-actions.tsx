@@ -11,7 +11,7 @@ import { ShareButton } from '@/components/share-button';
 import { useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
 
-const BUTTON_PROPS = { variant: 'outline', size: 'small', className: 'min-w-32 flex-1' } as const;
+const BUTTON_PROPS = { variant: 'outline', size: 'small', className: 'grow px-3' } as const;
 
 export function TripActions({ trip }: { trip: TripDetail }): ReactNode {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import type { TripChangeView, TripLeg } from '@/api/schema';
 import { Card, Divider } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
+import { RequestReason } from '@/features/requests/request-reason';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -35,7 +36,7 @@ export function TripChangeCard({
         label={t('trips.fields.budget')}
         value={budgets.map((amountFen) => formatMoney(amountFen)).join(' → ')}
       />
-      {change.reason !== '' && <DetailRow label={t('trips.change.reason')} value={change.reason} />}
+      <RequestReason label={t('trips.change.reason')} reason={change.reason} />
       {children}
     </Card>
   );

@@ -21,13 +21,18 @@ import { BudgetField } from './budget-field';
 import { PlanFields } from './plan-fields';
 import { pickPlan } from './plan-values';
 import { useChangeTrip, useTrip } from './queries';
-import { getSavedTripValues, type TripFormValues } from './trip-form-values';
+import { getChangedTripValues, getSavedTripValues, type TripFormValues } from './trip-form-values';
 
 function TripChangeEditor({ trip, onSaved }: { trip: TripDetail; onSaved(): void }): ReactNode {
   const { t } = useTranslation();
   const changeTrip = useChangeTrip(trip.id);
-  const form = useForm<TripFormValues>({ defaultValues: getSavedTripValues(trip) });
-  const [reason, setReason] = useState('');
+  // A new change replaces the pending one, so it starts from that.
+  const pendingChange = trip.approval?.status === 'pending' ? trip.change : null;
+  const initialReason = pendingChange?.reason ?? '';
+  const form = useForm<TripFormValues>({
+    defaultValues: pendingChange ? getChangedTripValues(trip, pendingChange) : getSavedTripValues(trip),
+  });
+  const [reason, setReason] = useState(initialReason);
 
   const submitChange = form.handleSubmit((values) =>
     changeTrip.mutate(
@@ -66,7 +71,7 @@ function TripChangeEditor({ trip, onSaved }: { trip: TripDetail; onSaved(): void
       <SaveBar
         title={t('trips.change.submit')}
         mutation={changeTrip}
-        hasChanges={form.formState.isDirty || reason !== ''}
+        hasChanges={form.formState.isDirty || reason !== initialReason}
         onSave={() => void submitChange()}
       />
     </>

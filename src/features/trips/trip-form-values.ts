@@ -1,4 +1,4 @@
-import type { Profile, TripForm, TripView } from '@/api/schema';
+import type { Profile, TripChangeView, TripForm, TripView } from '@/api/schema';
 import { addDays } from '@/lib/dates';
 import { formatYuanInput } from '@/lib/money';
 import type { TripPrefill } from '@/navigation/routes';
@@ -44,6 +44,23 @@ export function getSavedTripValues({ legs, ...trip }: TripView): TripFormValues 
     traveller_ids: trip.travellers.map((traveller) => traveller.id),
     cost_centre_id: trip.cost_centre?.id ?? null,
     budget_fen: formatYuanInput(trip.budget_fen),
+  };
+}
+
+/** The values of `change`, whose last leg is the return. A trip within one city has no legs, and keeps its plan. */
+export function getChangedTripValues(trip: TripView, change: TripChangeView): TripFormValues {
+  const values = { ...getSavedTripValues(trip), budget_fen: formatYuanInput(change.budget_fen) };
+  const outwardLegs = change.legs.slice(0, -1);
+  const [firstLeg, ...onwardLegs] = outwardLegs;
+  const returnLeg = change.legs.at(-1);
+  if (!firstLeg || !returnLeg) return values;
+  return {
+    ...values,
+    origin_city_id: firstLeg.origin.id,
+    destination_city_ids: outwardLegs.map(({ destination }) => destination.id),
+    start_date: firstLeg.date,
+    onward_dates: onwardLegs.map(({ date }) => date),
+    end_date: returnLeg.date,
   };
 }
 

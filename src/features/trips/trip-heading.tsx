@@ -15,19 +15,18 @@ const STATUS_TONES: Record<TripStatus, Tone> = {
   cancelled: 'muted',
 };
 
-/** A trip's route, purpose and status. `isTruncated` limits the route and the purpose to two lines each. */
+/** A trip's route, purpose and status. `isTruncated` limits the purpose to two lines. */
 export function TripHeading({ trip, isTruncated }: { trip: TripView; isTruncated?: boolean }): ReactNode {
   const { t, localize } = useTranslation();
-  const lineCount = isTruncated ? 2 : undefined;
   return (
     <View className="gap-0.5">
-      <View className="flex-row items-start gap-3">
-        <Text numberOfLines={lineCount} className="flex-1 font-bold text-title">
+      <View className="flex-row flex-wrap items-start gap-x-3 gap-y-1">
+        <Text className="shrink grow basis-44 font-bold text-title">
           {[trip.origin, ...trip.destinations].map((city) => localize(city.name)).join(' → ')}
         </Text>
         <Pill tone={STATUS_TONES[trip.status]} label={t(`trips.statuses.${trip.status}`)} />
       </View>
-      <Text numberOfLines={lineCount} className="text-muted">
+      <Text numberOfLines={isTruncated ? 2 : undefined} className="text-muted">
         {trip.purpose}
       </Text>
     </View>

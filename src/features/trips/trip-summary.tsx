@@ -15,12 +15,12 @@ import { TripHeading } from './trip-heading';
 
 function TripDates({ trip }: { trip: TripView }): ReactNode {
   const translator = useTranslation();
-  const { t, formatDateWithWeekday } = translator;
+  const { t, formatDate, formatDateWithWeekday, formatPattern } = translator;
   const renderDate = (label: string, date: string, className?: string): ReactNode => (
-    <View accessible className="shrink gap-0.5">
-      <Text className={mergeClasses('text-caption text-muted', className)}>{label}</Text>
-      <Text className={mergeClasses('font-bold text-title text-primary', className)}>
-        {formatDateWithWeekday(date)}
+    <View accessible aria-label={`${label}: ${formatDateWithWeekday(date)}`} className="shrink">
+      <Text className={mergeClasses('text-caption text-muted', className)}>{formatPattern(date, 'ddd')}</Text>
+      <Text className={mergeClasses('font-bold text-header text-primary', className)}>
+        {formatDate(date)}
       </Text>
     </View>
   );

@@ -2,11 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ProposalOption } from '@/api/schema';
+import { Icon } from '@/components/icon';
 import { OptionRow } from '@/components/option-row';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { summarizeDetails } from '@/features/offers/describe-details';
 import type { Details } from '@/features/offers/travel-types';
+import { TRAVEL_ICONS } from '@/features/offers/travel-types';
+import { PolicyTag } from '@/features/policy/policy-tags';
+import { getFirst } from '@/lib/lists';
 import { formatMoney } from '@/lib/money';
 import { type Translator, useTranslation } from '@/locales/use-translation';
 
@@ -60,10 +64,7 @@ export function OptionSummary({ option }: { option: ProposalOption }): ReactNode
       </View>
       <Text className="text-caption text-muted">{caption}</Text>
       <View className="flex-row flex-wrap gap-1.5 pt-1">
-        <Pill
-          tone={option.in_policy ? 'success' : 'warning'}
-          label={t(option.in_policy ? 'travel.inPolicy' : 'travel.outOfPolicy')}
-        />
+        <PolicyTag verdict={option} />
         {option.preferences.map((preference) => (
           <Pill key={preference} tone="primary" label={t(`trips.proposal.preferences.${preference}`)} />
         ))}
@@ -84,8 +85,17 @@ export function OptionChoice({ option, ...props }: OptionChoiceProps): ReactNode
   const trailing = (
     <View className="items-end gap-1">
       <OptionPrice option={option} />
-      {!option.in_policy && <Pill tone="warning" label={translator.t('travel.outOfPolicy')} />}
+      {!option.in_policy && <PolicyTag verdict={option} />}
     </View>
   );
-  return <OptionRow label={title} description={caption} trailing={trailing} {...props} />;
+  const { type } = getFirst(option.offers).offer.details;
+  return (
+    <OptionRow
+      leading={<Icon name={TRAVEL_ICONS[type]} color="primary" />}
+      label={title}
+      description={caption}
+      trailing={trailing}
+      {...props}
+    />
+  );
 }
