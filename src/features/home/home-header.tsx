@@ -7,6 +7,7 @@ import type { Home } from '@/api/schema';
 import { HeaderBand, HeaderButton } from '@/components/header';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
+import { BAR_LABEL_PROPS, MAX_BAR_FONT_SCALE } from '@/components/text-scale';
 import { Touchable } from '@/components/touchable';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
@@ -27,7 +28,7 @@ function PointsChip({ balance }: { balance: number }): ReactNode {
       className="min-h-11 flex-row items-center gap-1.5 rounded-field bg-on-header/15 px-3"
     >
       <Icon name="stars" color="accent" />
-      <Text isTabular className="font-bold text-row text-on-header">
+      <Text isTabular {...BAR_LABEL_PROPS} className="font-bold text-row text-on-header">
         {text}
       </Text>
     </Touchable>
@@ -43,10 +44,15 @@ export function HomeHeader({ home }: { home: Home | undefined }): ReactNode {
   return (
     <HeaderBand className="flex-row items-center gap-2 pb-2 pt-3">
       <View className="flex-1">
-        <Text numberOfLines={1} className="text-on-header/75">
+        <Text {...BAR_LABEL_PROPS} className="text-on-header/75">
           {t(getGreetingKey(dayjs().hour()))}
         </Text>
-        <Text role="heading" numberOfLines={1} className="font-bold text-figure text-on-header">
+        <Text
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          className="font-bold text-figure text-on-header"
+        >
           {name}
         </Text>
       </View>

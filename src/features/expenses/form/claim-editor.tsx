@@ -9,9 +9,11 @@ import { DiscardGuard } from '@/components/form/discard-guard';
 import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
 import { ScrollContent } from '@/components/scroll-content';
+import { useIsNarrow } from '@/components/text-scale';
 import { showToast } from '@/components/toast';
 import { ApprovalBanner } from '@/features/requests/approval-banner';
 import { RequestFormBar } from '@/features/requests/request-form-bar';
+import { useKeyboardHeight } from '@/lib/use-keyboard';
 import { useTranslation } from '@/locales/use-translation';
 
 import { ClaimTotals } from '../claim-totals';
@@ -66,6 +68,8 @@ export function ClaimEditor({
   const assessments = useItemAssessments(tripId, items);
   const [expandedItemKey, setExpandedItemKey] = useState<string>();
   const uploads = useReceiptUploads(attachReceipt);
+  const isNarrow = useIsNarrow();
+  const hasKeyboard = useKeyboardHeight() > 0;
   const serverErrors = getFieldErrors(saveClaim.error);
   const isUploading = items.some(({ itemKey }) => isInProgress(uploads.uploadsByKey[itemKey]));
   // Saving without the trip's days would remove them from the claim.
@@ -116,7 +120,8 @@ export function ClaimEditor({
 
   return (
     <>
-      <View className="bg-header px-4 pb-3">
+      {/* On a narrow screen, the totals and the keyboard would leave no room for the focused field. */}
+      <View className="bg-header px-4 pb-3" style={{ display: isNarrow && hasKeyboard ? 'none' : 'flex' }}>
         <ClaimTotals
           isOnHeader
           label={t('expenses.youGetBack')}

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { HeaderBand, HeaderButton } from '@/components/header';
 import { ModalWindow } from '@/components/modal-window';
 import { Text } from '@/components/text';
+import { BAR_LABEL_PROPS } from '@/components/text-scale';
 import { useBottomPadding } from '@/lib/use-keyboard';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -23,7 +24,7 @@ export function FullScreenModal({ title, action, onClose, children }: FullScreen
       <GestureHandlerRootView style={{ flex: 1 }}>
         <View aria-modal onAccessibilityEscape={onClose} className="flex-1 bg-background">
           <HeaderBand className="flex-row items-center gap-2">
-            <Text role="heading" className="flex-1 font-bold text-header text-on-header">
+            <Text role="heading" {...BAR_LABEL_PROPS} className="flex-1 font-bold text-header text-on-header">
               {title}
             </Text>
             {action}
