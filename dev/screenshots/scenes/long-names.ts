@@ -83,7 +83,7 @@ export const scenes: Record<string, Scene> = {
     await press('Profile');
     await capture('long-profile', 'Team reports');
     await press('Expenses');
-    await capture('long-expenses', 'To reimburse');
+    await capture('long-expenses', 'You get back');
     await press('New claim');
     await capture('long-claim-form', 'Scan a receipt');
   },

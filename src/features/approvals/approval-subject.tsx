@@ -6,7 +6,8 @@ import { Divider } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
-import { ClaimSummary } from '@/features/expenses/detail/claim-summary';
+import { ClaimLines } from '@/features/expenses/detail/claim-lines';
+import { ClaimBreakdown } from '@/features/expenses/detail/claim-overview';
 import { AlternativeCard } from '@/features/offers/alternative-card';
 import { DetailsCard } from '@/features/offers/details-card';
 import { getPassenger } from '@/features/orders/describe-order';
@@ -87,7 +88,13 @@ export function ApprovalSubject({ approval }: { approval: ApprovalDetail }): Rea
   const { t, localize } = useTranslation();
   const { trip, order, amendment } = approval;
   if (!order) {
-    if (approval.claim) return <ClaimSummary claim={approval.claim} />;
+    if (approval.claim)
+      return (
+        <>
+          <ClaimBreakdown claim={approval.claim} />
+          <ClaimLines claim={approval.claim} />
+        </>
+      );
     if (trip)
       return (
         <>

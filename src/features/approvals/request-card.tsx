@@ -34,7 +34,7 @@ export function RequestCard({ approval }: { approval: ApprovalDetail }): ReactNo
       <Divider className="-mx-4" />
       <View accessible>
         <Text className="text-caption text-muted">{t(getAmountLabelKey(approval))}</Text>
-        <Text isTabular className="font-bold text-hero text-primary">
+        <Text isTabular numberOfLines={1} adjustsFontSizeToFit className="font-bold text-hero text-primary">
           {formatMoney(amountFen)}
         </Text>
       </View>

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import type { ClaimStatus, ClaimSummary } from '@/api/schema';
-import { AmountHeading } from '@/components/amount-card';
 import { Card } from '@/components/card';
 import { PagedList } from '@/components/card-list';
 import { Chip, ChipBar } from '@/components/chip';
@@ -23,23 +22,27 @@ import { useClaims } from './queries';
 function ClaimRow({ claim }: { claim: ClaimSummary }): ReactNode {
   const { t, localize, formatInstant } = useTranslation();
   const navigation = useNavigation();
+  const caption =
+    claim.company_paid_fen === 0
+      ? claim.reference
+      : `${t('common.paidByCompany')} ${formatMoney(claim.company_paid_fen)}`;
   return (
-    <Card onPress={() => navigation.navigate('ClaimDetail', { claimId: claim.id })} className="flex-row">
-      <IconSquare name="receipt-long" size="card" />
-      <View className="flex-1 gap-0.5">
-        <AmountHeading title={localize(claim.title)} titleLineCount={2} amountFen={claim.reimbursable_fen} />
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text isTabular className="text-caption text-muted">
-            {claim.company_paid_fen === 0
-              ? claim.reference
-              : `${t('common.paidByCompany')} ${formatMoney(claim.company_paid_fen)}`}
+    <Card onPress={() => navigation.navigate('ClaimDetail', { claimId: claim.id })}>
+      <View className="flex-row items-center gap-3">
+        <IconSquare name="receipt-long" />
+        <View className="flex-1 gap-0.5">
+          <Text numberOfLines={2} className="font-bold text-row">
+            {localize(claim.title)}
           </Text>
-          <Text className="text-caption text-muted">{t(getOwedLabelKey(claim.status, true))}</Text>
+          <Text className="text-caption text-muted">{`${formatInstant(claim.submitted_at ?? claim.created_at)} · ${caption}`}</Text>
         </View>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 pt-1.5">
-          <ClaimStatusPill claim={claim} />
-          <Text className="text-caption text-muted">
-            {formatInstant(claim.submitted_at ?? claim.created_at)}
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <ClaimStatusPill claim={claim} />
+        <View className="ml-auto shrink flex-row flex-wrap items-baseline justify-end gap-x-1.5">
+          <Text className="text-caption text-muted">{t(getOwedLabelKey(claim.status, true))}</Text>
+          <Text isTabular className="font-bold text-figure text-primary">
+            {formatMoney(claim.reimbursable_fen)}
           </Text>
         </View>
       </View>

@@ -39,10 +39,7 @@ function TransactionCard({ transaction }: { transaction: PointsTransactionView }
         title={localize(transaction.order_title)}
         subtitle={`${kindName} · ${formatInstant(transaction.created_at)}`}
         trailing={
-          <Text
-            isTabular
-            className={mergeClasses('-mr-2 font-bold text-title', isCredit && 'text-accent-text')}
-          >
+          <Text isTabular className={mergeClasses('font-bold text-title', isCredit && 'text-accent-text')}>
             {`${isCredit ? '+' : ''}${formatNumber(delta)}`}
           </Text>
         }

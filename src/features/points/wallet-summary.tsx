@@ -17,7 +17,12 @@ export function WalletSummary({ wallet }: { wallet: Wallet }): ReactNode {
       <View className="flex-row items-start gap-3">
         <View accessible className="flex-1 gap-0.5">
           <Text className="text-muted">{t('points.balance')}</Text>
-          <Text isTabular className="font-bold text-hero text-accent-text">
+          <Text
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="font-bold text-hero text-accent-text"
+          >
             {t('travel.points', { count: wallet.balance, points: formatNumber(wallet.balance) })}
           </Text>
           {wallet.value_fen > 0 && (

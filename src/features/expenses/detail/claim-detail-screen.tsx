@@ -15,9 +15,10 @@ import { RequestEditBar } from '@/features/requests/request-edit-bar';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { ClaimLines } from './claim-lines';
+import { ClaimOverview } from './claim-overview';
 import { isReturned, ReturnBanner, ReturnSheet } from './claim-return';
 import { ClaimStatusBanner } from './claim-status-banner';
-import { ClaimSummary } from './claim-summary';
 import { createClaimBody, getSavedClaimValues, listPerDiemDates } from '../form/form-values';
 import { PaymentSheet } from '../payouts/payment-sheet';
 import { useClaim, useDeleteClaim, useSaveClaim, useWithdrawClaim } from '../queries';
@@ -72,7 +73,8 @@ export function ClaimDetailScreen({ route, navigation }: ScreenProps<'ClaimDetai
             <ScrollContent key={claim.status} onRefresh={query.refetch}>
               {!isReturned(claim) && <ClaimStatusBanner claim={claim} />}
               <ReturnBanner claim={claim} />
-              <ClaimSummary claim={claim} />
+              <ClaimOverview claim={claim} />
+              <ClaimLines claim={claim} />
               {claim.can_return && (
                 <Button
                   variant="destructiveOutline"

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import type { ClaimOrderView } from '@/api/schema';
 import { ListRow } from '@/components/list-row';
-import { Text } from '@/components/text';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { formatMoney, formatSignedMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
@@ -22,11 +21,7 @@ export function OrderRow({ line }: { line: ClaimOrderView }): ReactNode {
       icon={TRAVEL_ICONS[line.order.type]}
       title={title}
       subtitle={line.adjustment_fen === 0 ? subtitle : `${subtitle}\n${adjustment}`}
-      trailing={
-        <Text isTabular className="-mr-2 font-semibold text-row">
-          {formatMoney(line.amount_fen)}
-        </Text>
-      }
+      value={formatMoney(line.amount_fen)}
       onPress={() => navigation.navigate('OrderDetail', { orderId: line.order.id })}
     />
   );

@@ -48,7 +48,7 @@ export function BatchSummary({ batch }: { batch: PaymentBatchDetail }): ReactNod
             <Text className="flex-1 text-muted">{batch.payer_name}</Text>
             <BatchStatusPill status={batch.status} />
           </View>
-          <Text isTabular className="font-bold text-hero text-primary">
+          <Text isTabular numberOfLines={1} adjustsFontSizeToFit className="font-bold text-hero text-primary">
             {formatMoney(batch.status === 'paid' ? batch.paid_fen : batch.total_fen)}
           </Text>
           <Text className="text-caption text-muted">

@@ -34,7 +34,7 @@ function PayoutTotals({ status, totals }: { status: PayoutStatus; totals: Payout
             {t(`expenses.payouts.totals.${status}`)} ·{' '}
             {t('expenses.payouts.claimCount', { count: totals.claim_count })}
           </Text>
-          <Text isTabular className="font-bold text-hero text-primary">
+          <Text isTabular numberOfLines={1} adjustsFontSizeToFit className="font-bold text-hero text-primary">
             {formatMoney(totals.reimbursable_fen)}
           </Text>
         </View>
