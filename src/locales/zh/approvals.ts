@@ -55,7 +55,7 @@ export const approvals: Translation<typeof en> = {
     limit: '差标上限',
     budget: '%{name} · 本月剩余预算',
     afterBudget: '通过后剩余 %{amount}，月度预算 %{budget}',
-    overBudget: '通过后将超出月度预算（%{budget}）%{amount}',
+    overBudget: '月度预算 %{budget}，通过后将超出 %{amount}',
   },
   path: {
     title: '审批流程',
