@@ -27,6 +27,13 @@ async function listClaims({ api }: Member) {
   return (await api.get('/expenses')).items;
 }
 
+async function listClaimDetails(member: Member) {
+  const claims = await listClaims(member);
+  return Promise.all(
+    claims.map(({ id }) => member.api.get('/expenses/{claim_id}', { path: { claim_id: id } })),
+  );
+}
+
 async function openNewClaim(member: Member) {
   const app = await launchApp(server, member);
   await press(/Expenses/);
@@ -129,7 +136,7 @@ test("choosing a trip limits the claim to that trip's orders", async () => {
   await press('Save draft');
 
   await expectText('Only you can see it.');
-  expect(await listClaims(traveller)).toMatchObject([{ trip: { id: trip.id }, total_fen: 800_00 }]);
+  expect(await listClaimDetails(traveller)).toMatchObject([{ trip: { id: trip.id }, total_fen: 800_00 }]);
 });
 
 test('orders of ¥800 and ¥500 with a photographed ¥60 receipt total ¥1,360, of which ¥60 is reimbursable', async () => {
@@ -387,6 +394,6 @@ test("moving a draft to another trip drops the first trip's orders", async () =>
   await press('Save draft');
 
   await waitFor(async () =>
-    expect(await listClaims(traveller)).toMatchObject([{ trip: { id: otherTrip.id }, total_fen: 0 }]),
+    expect(await listClaimDetails(traveller)).toMatchObject([{ trip: { id: otherTrip.id }, total_fen: 0 }]),
   );
 });

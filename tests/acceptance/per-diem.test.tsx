@@ -4,7 +4,7 @@ import { addDays, getToday } from '@/lib/dates';
 
 import { createCompany, createTrip, decideApproval, updatePolicy } from '../../dev/factories/common';
 import { PER_DIEM_RULES } from '../../dev/factories/expense';
-import { expectText, launchApp, press, setUpServer, typeText } from '../support/app-driver';
+import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
 const server = setUpServer();
 const SECONDS_PER_DAY = 24 * 60 * 60;
@@ -47,6 +47,19 @@ test('mileage is the distance times the rate', async () => {
 
   await expectText('Waiting for Li Na');
   await expectText('42.5 km × ¥1.20');
+});
+
+test("mileage in the claim of an ended trip is dated the trip's last day", async () => {
+  const { admin, approver, traveller } = await createCompany(server);
+  await updatePolicy(admin, { mileage_fen_per_km: 1_20 });
+  const dates = { start_date: addDays(getToday(), -4), end_date: addDays(getToday(), -2) };
+  await decideApproval(approver, await createTrip(traveller, dates));
+  await launchApp(server, traveller);
+  for (const name of [/Expenses/, 'New claim', /^Trip:/, /Contract renewal/]) await press(name);
+
+  await press('Add mileage in your own car');
+
+  await findControl(/^Date: Mon.8.Mar$/);
 });
 
 // Last, because it moves the server's clock.

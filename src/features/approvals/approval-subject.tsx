@@ -99,7 +99,7 @@ export function ApprovalSubject({ approval }: { approval: ApprovalDetail }): Rea
       return (
         <>
           {approval.trip_change && <TripChangeCard change={approval.trip_change} />}
-          <TripSummary trip={trip} />
+          <TripSummary trip={trip} hidesBudget={!approval.trip_change && trip.status !== 'approved'} />
         </>
       );
     return <DetailRow label={localize(approval.title)} value={formatMoney(approval.amount_fen)} />;

@@ -10,7 +10,9 @@ import { HeaderBand } from '@/components/header';
 import { Icon } from '@/components/icon';
 import { Logo } from '@/components/logo';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { Touchable } from '@/components/touchable';
+import { useKeyboardHeight } from '@/lib/use-keyboard';
 import { useTranslation } from '@/locales/use-translation';
 import { LANGUAGE_NAMES, setLanguage } from '@/session/language';
 
@@ -37,13 +39,19 @@ export function AuthLayout({
 }: PropsWithChildren<{ title?: string; hint?: string }>): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrow();
+  const hasKeyboard = useKeyboardHeight() > 0;
   const paddingBottom = useSafeAreaInsets().bottom + 16;
   return (
     <View className="flex-1 bg-surface">
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <HeaderBand className="px-6 pb-14 pt-0">
+        <HeaderBand className="px-6 pb-6 pt-0">
           <LanguageToggle />
-          <View className="flex-row items-center gap-4">
+          {/* On a narrow screen, the brand and the keyboard would leave no room for the form. */}
+          <View
+            className="flex-row items-center gap-4 pb-8"
+            style={{ display: isNarrow && hasKeyboard ? 'none' : 'flex' }}
+          >
             <View className="rounded-raised bg-on-header/10 p-1">
               <Logo size={56} />
             </View>

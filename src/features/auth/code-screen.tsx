@@ -5,6 +5,7 @@ import { getFieldErrors } from '@/api/api-error';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { getFormError } from '@/components/form/field-errors';
+import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import { useTranslation } from '@/locales/use-translation';
 import type { SignInScreenProps } from '@/navigation/routes';
@@ -64,15 +65,18 @@ export function CodeScreen({ navigation, route }: SignInScreenProps<'Code'>): Re
         onPress={submit}
       />
       <View>
-        <Button
-          variant="link"
-          title={
-            remainingSeconds ? t('auth.code.resendIn', { seconds: remainingSeconds }) : t('auth.code.resend')
-          }
-          isDisabled={remainingSeconds > 0}
-          isLoading={requestCode.isPending}
-          onPress={resendCode}
-        />
+        {remainingSeconds > 0 ? (
+          <Text isTabular className="min-h-11 py-3 text-center text-muted">
+            {t('auth.code.resendIn', { seconds: remainingSeconds })}
+          </Text>
+        ) : (
+          <Button
+            variant="link"
+            title={t('auth.code.resend')}
+            isLoading={requestCode.isPending}
+            onPress={resendCode}
+          />
+        )}
         <Button variant="link" title={t('auth.code.changeEmail')} onPress={navigation.goBack} />
       </View>
     </AuthLayout>

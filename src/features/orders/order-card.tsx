@@ -69,8 +69,8 @@ export function OrderCard({
           >
             {formatMoney(getDisplayedAmountFen(order))}
           </Text>
-          <Text className="text-caption text-muted">{translator.t(getAmountCaption(order))}</Text>
-          <Text className="ml-auto text-caption text-muted">{order.reference}</Text>
+          <Text className="grow text-caption text-muted">{translator.t(getAmountCaption(order))}</Text>
+          <Text className="text-caption text-muted">{order.reference}</Text>
         </View>
         <Icon name="chevron-right" />
       </View>

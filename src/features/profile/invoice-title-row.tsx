@@ -18,8 +18,8 @@ function InvoiceTitleSheet({ title, onClose }: { title: InvoiceTitle; onClose():
   const copyText = useMutation({ mutationFn: (text: string) => setStringAsync(text) });
   const isCopied = (text: string): boolean => copyText.isSuccess && copyText.variables === text;
   const fields = [
-    { label: t('profile.invoiceTitle.name'), value: title.name },
-    { label: t('profile.invoiceTitle.creditCode'), value: title.credit_code },
+    { label: t('profile.invoiceTitle.name'), value: title.name, lineCount: 3 },
+    { label: t('profile.invoiceTitle.creditCode'), value: title.credit_code, lineCount: 1 },
   ];
   const wholeText = t('profile.invoiceTitle.text', { name: title.name, code: title.credit_code });
   const footer = (
@@ -35,7 +35,7 @@ function InvoiceTitleSheet({ title, onClose }: { title: InvoiceTitle; onClose():
   return (
     <Sheet title={t('profile.invoiceTitle.title')} footer={footer} onClose={onClose}>
       <Text className="text-muted">{t('profile.invoiceTitle.note')}</Text>
-      {fields.map(({ label, value }) => (
+      {fields.map(({ label, value, lineCount }) => (
         <Touchable
           key={label}
           aria-label={t('profile.invoiceTitle.copyField', { label, value })}
@@ -44,7 +44,13 @@ function InvoiceTitleSheet({ title, onClose }: { title: InvoiceTitle; onClose():
         >
           <View className="flex-1 gap-1">
             <Text className="text-caption text-muted">{label}</Text>
-            <Text className="font-bold text-button text-primary">{value}</Text>
+            <Text
+              numberOfLines={lineCount}
+              adjustsFontSizeToFit
+              className="font-bold text-button text-primary"
+            >
+              {value}
+            </Text>
           </View>
           <Icon
             name={isCopied(value) ? 'check' : 'content-copy'}

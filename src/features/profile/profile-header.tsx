@@ -6,6 +6,7 @@ import type { LabelledValue } from '@/components/detail-row';
 import { TextEditSheet } from '@/components/form/text-edit-sheet';
 import { HeaderBand, HeaderButton } from '@/components/header';
 import { Text } from '@/components/text';
+import { BAR_LABEL_PROPS, MAX_BAR_FONT_SCALE } from '@/components/text-scale';
 import { useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
 
@@ -19,15 +20,12 @@ function FigureStrip({ figures }: { figures: LabelledValue[] }): ReactNode {
         <Fragment key={label}>
           {index > 0 && <View className="my-1 w-px bg-on-header/20" />}
           <View accessible className="flex-1 items-center gap-0.5 px-1">
-            <Text
-              isTabular
-              adjustsFontSizeToFit
-              numberOfLines={1}
-              className="font-bold text-figure text-on-header"
-            >
+            <Text isTabular {...BAR_LABEL_PROPS} className="font-bold text-figure text-on-header">
               {value}
             </Text>
-            <Text className="text-center text-caption text-on-header/75">{label}</Text>
+            <Text {...BAR_LABEL_PROPS} className="text-caption text-on-header/75">
+              {label}
+            </Text>
           </View>
         </Fragment>
       ))}
@@ -45,13 +43,22 @@ export function ProfileHeader({ figures }: { figures: LabelledValue[] }): ReactN
       <View className="flex-row items-center gap-3">
         <Avatar name={profile.name} size="header" />
         <View className="flex-1">
-          <Text role="heading" numberOfLines={2} className="font-bold text-figure text-on-header">
+          <Text
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            className="font-bold text-figure text-on-header"
+          >
             {profile.name}
           </Text>
-          <Text numberOfLines={1} className="font-medium text-on-header">
+          <Text
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            className="font-medium text-on-header"
+          >
             {[t(`common.roles.${profile.role}`), profile.department].filter(Boolean).join(' · ')}
           </Text>
-          <Text numberOfLines={1} className="text-on-header/75">
+          <Text numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} className="text-on-header/75">
             {profile.company.name}
           </Text>
         </View>

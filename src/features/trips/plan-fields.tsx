@@ -2,8 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { ErrorBanner } from '@/components/banner';
 import { DateField } from '@/components/form/date-field';
 import { FieldError } from '@/components/form/field';
+import { Text } from '@/components/text';
 import { CityField } from '@/features/cities/city-field';
 import { CityPicker } from '@/features/cities/city-picker';
 import { useCities } from '@/features/cities/queries';
@@ -38,7 +40,7 @@ interface PlanFieldsProps {
 export function PlanFields({ form, keepsDuration }: PlanFieldsProps): ReactNode {
   const { t, localize } = useTranslation();
   const { control } = form;
-  const cities = useCities().data;
+  const citiesQuery = useCities();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const rules = { required: t('common.errors.required') };
   const origin = useController({ control, name: 'origin_city_id', rules });
@@ -56,8 +58,15 @@ export function PlanFields({ form, keepsDuration }: PlanFieldsProps): ReactNode 
   }
 
   function getCityName(cityId: string | undefined): string {
-    const city = cities?.find(({ id }) => id === cityId);
-    return city ? localize(city.name) : t('common.loading');
+    const city = citiesQuery.data?.find(({ id }) => id === cityId);
+    return city ? localize(city.name) : '';
+  }
+
+  // The form holds only the ids of its cities.
+  if (!citiesQuery.data && plan.destination_city_ids.length > 0) {
+    if (citiesQuery.isPaused) return <Text className="text-muted">{t('common.offline.message')}</Text>;
+    if (citiesQuery.isError) return <ErrorBanner error={citiesQuery.error} onRetry={citiesQuery.refetch} />;
+    return <Text className="text-muted">{t('common.loading')}</Text>;
   }
 
   return (

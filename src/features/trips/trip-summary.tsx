@@ -37,7 +37,7 @@ function TripDates({ trip }: { trip: TripView }): ReactNode {
 }
 
 /** All of a trip's facts, on its own screen and on its approval. */
-export function TripSummary({ trip }: { trip: TripView }): ReactNode {
+export function TripSummary({ trip, hidesBudget }: { trip: TripView; hidesBudget?: boolean }): ReactNode {
   const { t, formatList } = useTranslation();
   const { requester, travellers, cost_centre: costCentre, legs } = trip;
   const facts = [
@@ -52,8 +52,12 @@ export function TripSummary({ trip }: { trip: TripView }): ReactNode {
       <TripDates trip={trip} />
       {trip.destinations.length > 1 && legs.map((leg, index) => <LegRow key={index} leg={leg} />)}
       <FactRow facts={facts} />
-      <Divider className="-mx-4" />
-      <BudgetBar showsBalance trip={trip} />
+      {!hidesBudget && (
+        <>
+          <Divider className="-mx-4" />
+          <BudgetBar showsBalance trip={trip} />
+        </>
+      )}
     </Card>
   );
 }

@@ -19,7 +19,7 @@ export const orders = {
   },
   empty: {
     title: 'No orders yet',
-    message: 'What you book appears here, and stays readable offline.',
+    message: 'What you book appears here. Upcoming bookings open offline too.',
     action: 'Search flights',
     filteredTitle: 'No order matches',
     filteredMessage: 'Try another status or type.',

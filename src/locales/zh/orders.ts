@@ -6,7 +6,7 @@ export const orders: Translation<typeof en> = {
   filters: { booked: '已预订', pending: '进行中', refunded: '已退订', closed: '未成单' },
   empty: {
     title: '暂无订单',
-    message: '预订后订单会显示在这里，离线也能查看。',
+    message: '预订后订单会显示在这里，待出行的订单离线也能查看。',
     action: '查询机票',
     filteredTitle: '没有符合条件的订单',
     filteredMessage: '换个状态或类型试试。',

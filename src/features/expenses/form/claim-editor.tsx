@@ -139,6 +139,7 @@ export function ClaimEditor({
         )}
         <ItemsField
           control={control}
+          tripId={tripId}
           items={items}
           assessments={assessments}
           uploads={uploads}

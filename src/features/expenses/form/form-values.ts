@@ -9,7 +9,7 @@ import type {
   InboxReceipt,
   ReceiptView,
 } from '@/api/schema';
-import { getToday, toCalendarDate } from '@/lib/dates';
+import { toCalendarDate } from '@/lib/dates';
 import { formatDecimal, formatYuanInput, parseDecimal, parseYuan } from '@/lib/money';
 
 import { hasCity, hasUnitCount } from '../categories';
@@ -40,10 +40,10 @@ export interface ClaimFormValues {
   items: ItemValues[];
 }
 
-export function createItemValues(category: ExpenseCategory = 'car'): ItemValues {
+export function createItemValues(expenseDate: string, category: ExpenseCategory = 'car'): ItemValues {
   return {
     itemKey: randomUUID(),
-    expense_date: getToday(),
+    expense_date: expenseDate,
     category,
     company_category_id: null,
     amount_fen: '',
@@ -74,7 +74,7 @@ export function getReceiptChanges(item: ItemValues, receipt: InboxReceipt): Part
 }
 
 export function createReceiptItemValues(receipt: InboxReceipt): ItemValues {
-  const item = { ...createItemValues(), expense_date: toCalendarDate(new Date(receipt.created_at)) };
+  const item = createItemValues(toCalendarDate(new Date(receipt.created_at)));
   return { ...item, ...getReceiptChanges(item, receipt) };
 }
 

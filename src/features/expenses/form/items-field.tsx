@@ -5,9 +5,10 @@ import type { InboxReceipt } from '@/api/schema';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import type { PickedFile } from '@/device/device';
+import { getToday } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 
-import { useClaimOptions } from '../queries';
+import { useClaimableTrips, useClaimOptions } from '../queries';
 import {
   type ClaimFormValues,
   createItemValues,
@@ -22,6 +23,7 @@ import type { ReceiptUploads } from '../receipts/use-receipt-uploads';
 
 interface ItemsFieldProps {
   control: Control<ClaimFormValues>;
+  tripId: string | null;
   items: ItemValues[];
   assessments: ItemAssessments;
   uploads: ReceiptUploads;
@@ -34,7 +36,13 @@ export function ItemsField({ control, items, assessments, uploads, ...props }: I
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
   const { errors } = useFormState({ control });
   const hasMileage = Boolean(useClaimOptions().data?.mileage_fen_per_km);
-  const { expandedItemKey, onExpand } = props;
+  const { tripId, expandedItemKey, onExpand } = props;
+  const tripEndDate = useClaimableTrips().data?.items.find(({ id }) => id === tripId)?.end_date;
+
+  /** A later date would be flagged as outside the trip. */
+  function getDefaultDate(): string {
+    return tripEndDate && tripEndDate < getToday() ? tripEndDate : getToday();
+  }
 
   function appendItems(newItems: ItemValues[]): void {
     append(newItems, { shouldFocus: false });
@@ -45,7 +53,7 @@ export function ItemsField({ control, items, assessments, uploads, ...props }: I
   function addFiles(files: PickedFile[]): void {
     appendItems(
       files.map((file) => {
-        const item = createItemValues();
+        const item = createItemValues(getDefaultDate());
         uploads.startUpload(item.itemKey, file);
         return item;
       }),
@@ -71,7 +79,7 @@ export function ItemsField({ control, items, assessments, uploads, ...props }: I
             icon="route"
             className="-my-1"
             title={t('expenses.mileage.add')}
-            onPress={() => appendItems([createItemValues('mileage')])}
+            onPress={() => appendItems([createItemValues(getDefaultDate(), 'mileage')])}
           />
         )}
       </Card>
