@@ -50,10 +50,12 @@ test('mileage is the distance times the rate', async () => {
 });
 
 test("mileage in the claim of an ended trip is dated the trip's last day", async () => {
+  await server.control.setClock(new Date(Date.now() - 3 * SECONDS_PER_DAY * 1000));
   const { admin, approver, traveller } = await createCompany(server);
   await updatePolicy(admin, { mileage_fen_per_km: 1_20 });
-  const dates = { start_date: addDays(getToday(), -4), end_date: addDays(getToday(), -2) };
+  const dates = { start_date: addDays(getToday(), -3), end_date: addDays(getToday(), -2) };
   await decideApproval(approver, await createTrip(traveller, dates));
+  await server.control.setClock(new Date());
   await launchApp(server, traveller);
   for (const name of [/Expenses/, 'New claim', /^Trip:/, /Contract renewal/]) await press(name);
 

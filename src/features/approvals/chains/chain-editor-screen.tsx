@@ -14,10 +14,10 @@ import { showToast } from '@/components/toast';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { PreviewCard } from './preview-card';
 import { useChains, useUpdateChain } from './queries';
 import { StepCard } from './step-card';
 import { createStepValues, hasInvalidThreshold, readChainStep, type StepValues } from './step-values';
-import { PreviewCard } from './preview-card';
 
 const MAX_STEP_COUNT = 8;
 const NEW_STEP: StepValues = { type: 'department_head', person: null, above: '' };

@@ -78,7 +78,7 @@ function ClaimQueue({ status }: { status: PayoutStatus }): ReactNode {
               )}
             </View>
           ) : (
-            <ErrorBanner error={totalsQuery.error} onRetry={totalsQuery.refetch} />
+            <ErrorBanner error={query.data && totalsQuery.error} onRetry={totalsQuery.refetch} />
           )
         }
         renderItem={(claim) => (
