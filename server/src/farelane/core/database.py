@@ -142,6 +142,6 @@ class PydanticJson(TypeDecorator[Any]):
 
 @event.listens_for(Session, "after_transaction_end")
 def clear_session_info(session: Session, transaction: SessionTransaction) -> None:
-    """`session.info` holds one transaction's state: its pending events and the rows that it has locked."""
+    """`session.info` holds one transaction's state: its pending topics and the rows that it has locked."""
     if transaction.parent is None:
         session.info.clear()

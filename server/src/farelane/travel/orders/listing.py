@@ -6,7 +6,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Query
-from sqlalchemy import ColumnElement, func, literal_column, or_, select
+from sqlalchemy import ColumnElement, Text, func, literal_column, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
@@ -41,8 +41,8 @@ SELECT_ORDER_SUMMARIES = select(
     Order.type,
     Order.title,
     Order.status,
-    literal_column("booking #>> '{ride_status,state}'").label("ride_state"),
-    literal_column(LOCAL_START_TIME).label("local_start_time"),
+    literal_column("booking #>> '{ride_status,state}'", Text).label("ride_state"),
+    literal_column(LOCAL_START_TIME, Text).label("local_start_time"),
     Order.price_fen,
     ORDER_NET_COST_FEN.label("net_cost_fen"),
     Order.confirmed_at,
