@@ -1,8 +1,10 @@
 """`farelane serve`: uvicorn with the options that production needs."""
 
 import os
+from contextlib import suppress
 
 import uvicorn
+from uvicorn.supervisors import Multiprocess
 
 from farelane.logs import configure_logging
 from farelane.settings import ServingSettings, load_settings
@@ -13,13 +15,16 @@ DEFAULT_WORKER_COUNT = min(os.cpu_count() or 1, 2)
 REQUEST_SHUTDOWN_TIMEOUT_SECONDS = 15
 # Above the 60 s of common proxies, so that a proxy does not reuse a connection while it is being closed.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
+# libuv accepts one connection for each listener and loop iteration. With a single listener, a busy worker
+# would leave connections in the kernel's backlog, where the admission timeout does not apply.
+LISTENER_COUNT = 16
 
 
 def run_server(*, host: str, port: int, worker_count: int) -> None:
     # Loaded before the workers start, so that an invalid variable is reported once.
     settings = load_settings(ServingSettings)
     configure_logging(settings.log_level)
-    uvicorn.run(
+    config = uvicorn.Config(
         "farelane.main:create_production_app",
         factory=True,
         host=host,
@@ -33,3 +38,12 @@ def run_server(*, host: str, port: int, worker_count: int) -> None:
         # uvicorn logs the query string of a WebSocket request, and the API has no such route.
         ws="none",
     )
+    listener = config.bind_socket()
+    # Connections wait in the backlog until a worker has started.
+    listener.listen(config.backlog)
+    sockets = [listener, *(listener.dup() for _ in range(LISTENER_COUNT - 1))]
+    with suppress(KeyboardInterrupt):
+        if worker_count > 1:
+            Multiprocess(config, sockets).run()
+        else:
+            uvicorn.Server(config).run(sockets)

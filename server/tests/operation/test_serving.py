@@ -71,7 +71,7 @@ async def run_server(environment):
 
     try:
         async with asyncio.timeout(START_TIMEOUT_SECONDS):
-            await process.stderr.readuntil(b"Uvicorn running on")
+            await process.stderr.readuntil(b"Application startup complete")
             await process.stderr.readline()
         async with client:
             yield process, client
