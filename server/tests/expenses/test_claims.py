@@ -242,3 +242,19 @@ async def test_item_without_an_amount_cannot_be_submitted(admin):
     )
 
     assert list_invalid_fields(response) == ["items.1.amount_fen"]
+
+
+async def test_submission_answers_with_the_stored_claim(traveller):
+    order, item = await book_flight(traveller), await create_item(traveller)
+
+    claim = await create_claim(traveller, [order], [item, item])
+
+    assert claim == await reload_claim(traveller, claim)
+
+
+async def test_decision_answers_with_the_stored_approval(approver, traveller):
+    claim = await create_claim(traveller, [await book_flight(traveller)], [await create_item(traveller)])
+
+    approval = await decide_approval(approver, claim)
+
+    assert approval == await approver.get_json(f"/approvals/{approval['id']}")

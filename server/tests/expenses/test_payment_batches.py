@@ -163,6 +163,14 @@ async def test_payment_pays_all_but_the_failed_rows(admin, colleague, traveller,
     assert (paid_batch["paid_fen"], paid_batch["failed_row_count"]) == (60_00, 1)
     assert (await reload_claim(admin, claim))["payment_reference"] == "PAY-000001"
     assert await list_ids(admin, "/admin/expenses") == [other_claim["id"]]
+
+
+async def test_payees_are_told_the_result_of_their_transfers(admin, colleague, traveller, claim, other_claim):
+    batch = await create_batch(admin)
+    [failed_row] = await list_rows(admin, batch, search="travel")
+
+    await post_batch_payment(admin, batch, failed_row_ids=[failed_row["id"]])
+
     assert (await list_notification_titles(colleague))[0] == "Your expenses were reimbursed"
     assert (await list_notification_titles(traveller))[0] == "Your reimbursement didn't go through"
 

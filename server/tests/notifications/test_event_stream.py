@@ -7,7 +7,7 @@ import httpx
 import pytest
 from sqlalchemy import text
 
-from dev.api_client import decide_approval, join_company
+from dev.api_client import decide_approval, join_company, update_employee
 from dev.database_proxy import serve_database_proxy
 from farelane.core import connections
 from farelane.core import topics as topics_module
@@ -77,6 +77,20 @@ async def test_request_reaches_the_approvers_stream(api_url, admin, colleague):
         await create_trip(colleague)
 
         assert await read_topics_until(events, "approvals") == {"approvals", "notifications"}
+
+
+async def test_request_to_an_approver_reaches_the_admins_stream(api_url, admin, traveller):
+    async with open_stream(api_url, admin) as events:
+        await create_trip(traveller)
+
+        assert await read_topics_until(events, "approvals") == {"approvals"}
+
+
+async def test_new_role_ends_the_stream(api_url, admin, colleague):
+    async with open_stream(api_url, colleague) as events:
+        await update_employee(admin, colleague, role="finance")
+
+        assert [topics async for topics in events][-1] == ["profile"]
 
 
 async def test_join_reaches_the_admins_stream(server, api_url, admin):

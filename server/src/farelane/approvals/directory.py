@@ -7,7 +7,7 @@ from sqlalchemy import ARRAY, ColumnElement, Uuid, and_, any_, func, literal, se
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.models import ApprovalChain, ApprovalKind, Delegation
-from farelane.approvals.routing import Directory, RoutingRequest, route_steps
+from farelane.approvals.routing import Directory, RoutingRequest, list_step_owners, route_steps
 from farelane.approvals.steps import (
     DEFAULT_CHAIN,
     ApprovalStep,
@@ -18,7 +18,7 @@ from farelane.approvals.steps import (
 from farelane.companies.departments import list_department_heads
 from farelane.companies.models import Role, User
 from farelane.companies.permissions import Permission, has_permission
-from farelane.core.database import match_constants
+from farelane.core.database import match_constants, match_ids
 
 SELECT_APPROVERS = (
     select(User, Delegation.delegate_id)
@@ -50,38 +50,55 @@ async def get_chain(
     return await session.scalar(select(steps.scalar_subquery(), *locks)) or DEFAULT_CHAIN
 
 
-async def load_directory(
-    session: AsyncSession, company_id: UUID, requests: Sequence[RoutingRequest]
-) -> Directory:
-    steps = [step for request in requests for step in request.steps]
-    step_types = {step.type for step in steps}
-    head_ids_by_department_id: dict[UUID | None, list[UUID]] = {}
-    if StepType.DEPARTMENT_HEAD in step_types:
-        for department_id in filter(None, {request.requester.department_id for request in requests}):
-            heads = await list_department_heads(session, department_id)
-            head_ids_by_department_id[department_id] = [head.id for head in heads]
-    named_ids = {
-        *(request.requester.approver_id for request in requests),
-        *(step.person_id for step in steps),
-        *(step.forwarding.recipient_id for step in steps if step.forwarding),
-        *(head_id for head_ids in head_ids_by_department_id.values() for head_id in head_ids),
-    }
-    roles = [Role.ADMIN, Role.FINANCE] if StepType.FINANCE in step_types else [Role.ADMIN]
-    is_named = User.id == any_(literal(list(named_ids - {None}), ARRAY(Uuid)))
-    rows = await session.execute(
-        SELECT_APPROVERS.where(User.company_id == company_id, match_constants(User.role, roles) | is_named)
-    )
-    directory = Directory({}, {Role.ADMIN: [], Role.FINANCE: []}, {}, head_ids_by_department_id)
-    for user, delegate_id in rows:
+async def add_approvers(
+    session: AsyncSession, directory: Directory, condition: ColumnElement[bool]
+) -> list[UUID]:
+    """Add the users who meet `condition` and can approve, with their delegates. Return the users' ids."""
+    user_ids = []
+    for user, delegate_id in await session.execute(SELECT_APPROVERS.where(condition)):
         if not can_approve(user):
             continue
         directory.user_by_id[user.id] = user
-        if user.role in roles:
-            directory.user_ids_by_role[user.role].append(user.id)
+        user_ids.append(user.id)
         delegate = await session.get(User, delegate_id, populate_existing=True) if delegate_id else None
         if delegate and can_approve(delegate):
             directory.user_by_id[delegate.id] = delegate
             directory.delegate_id_by_user_id[user.id] = delegate.id
+    return user_ids
+
+
+async def add_role(session: AsyncSession, directory: Directory, company_id: UUID, role: Role) -> None:
+    has_role = and_(User.company_id == company_id, match_constants(User.role, [role]))
+    directory.user_ids_by_role[role] = await add_approvers(session, directory, has_role)
+
+
+async def load_directory(
+    session: AsyncSession, company_id: UUID, requests: Sequence[RoutingRequest]
+) -> Directory:
+    """Loads only what the steps reach: the admins, for example, only if a step has no owner."""
+    directory = Directory({}, {Role.ADMIN: [], Role.FINANCE: []}, {}, {})
+    if other_ids := {id_ for request in requests for id_ in request.other_employee_ids}:
+        others = select(User).where(match_ids(User.id, other_ids)).execution_options(populate_existing=True)
+        directory.employee_by_id.update({user.id: user for user in await session.scalars(others)})
+    employees = [*(request.requester for request in requests), *directory.employee_by_id.values()]
+    steps = [step for request in requests for step in request.steps]
+    step_types = {step.type for step in steps}
+    if StepType.DEPARTMENT_HEAD in step_types:
+        for department_id in filter(None, {employee.department_id for employee in employees}):
+            heads = await list_department_heads(session, department_id)
+            directory.head_ids_by_department_id[department_id] = [head.id for head in heads]
+    named_ids = {
+        *(employee.approver_id for employee in employees),
+        *(step.person_id for step in steps),
+        *(step.forwarding.recipient_id for step in steps if step.forwarding),
+        *(head_id for head_ids in directory.head_ids_by_department_id.values() for head_id in head_ids),
+    } - {None}
+    if named_ids:
+        await add_approvers(session, directory, User.id == any_(literal(list(named_ids), ARRAY(Uuid))))
+    if StepType.FINANCE in step_types:
+        await add_role(session, directory, company_id, Role.FINANCE)
+    if not all(list_step_owners(step, request, directory) for request in requests for step in request.steps):
+        await add_role(session, directory, company_id, Role.ADMIN)
     return directory
 
 

@@ -72,6 +72,8 @@ class Approval(TenantRecord, kw_only=True):
     requester_id: Mapped[UUID] = mapped_column()
     # Those who may not decide: the requester, a trip's travellers and an admin who acted for the requester.
     excluded_user_ids: Mapped[list[UUID]]
+    # The employees besides the requester whose orders it covers. They had the same path when it was opened.
+    other_employee_ids: Mapped[list[UUID]] = mapped_column(default_factory=list, server_default="{}")
     trip_id: Mapped[UUID | None] = mapped_column(default=None, index=True)
     order_id: Mapped[UUID | None] = mapped_column(default=None, index=True)
     amendment_id: Mapped[UUID | None] = mapped_column(default=None)
@@ -102,7 +104,7 @@ class Approval(TenantRecord, kw_only=True):
     created_at: Mapped[datetime]
 
     requester_name: Mapped[str] = column_property(build_user_name(requester_id), expire_on_flush=False)
-    decider_name: Mapped[str] = column_property(build_user_name(decider_id), expire_on_flush=False)
+    decider_name: Mapped[str | None] = column_property(build_user_name(decider_id), expire_on_flush=False)
 
     @property
     def requester(self) -> Person:

@@ -17,11 +17,6 @@ from farelane.core.database import match_constants
 MAX_HISTORY_LENGTH = 10
 
 
-def select_approvals() -> Select[Approval]:
-    """Reloads the approvals that the session has changed, whose names `ApprovalState` reads."""
-    return select(Approval).execution_options(populate_existing=True)
-
-
 def select_assigned_ids(user: User, *conditions: ColumnElement[bool]) -> Select[UUID]:
     return select(ApprovalAssignee.approval_id).where(ApprovalAssignee.user_id == user.id, *conditions)
 
@@ -54,7 +49,7 @@ async def find_latest_progress(
     session: AsyncSession, column: InstrumentedAttribute[Any], row_id: UUID
 ) -> ApprovalProgress | None:
     """Return the latest of the approvals whose `column` is `row_id`."""
-    statement = select_approvals().where(column == row_id).order_by(Approval.id.desc())
+    statement = select(Approval).where(column == row_id).order_by(Approval.id.desc())
     approvals = (await session.scalars(statement.limit(MAX_HISTORY_LENGTH))).all()
     if not approvals:
         return None

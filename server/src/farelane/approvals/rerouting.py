@@ -43,7 +43,9 @@ async def reroute_approvals(
         .where(Approval.company_id == company_id, Approval.status == ApprovalStatus.PENDING)
     )
     if requester_id:
-        statement = statement.where(Approval.requester_id == requester_id)
+        statement = statement.where(
+            (Approval.requester_id == requester_id) | Approval.other_employee_ids.contains([requester_id])
+        )
     rows: Sequence[Row[Approval, User]] = (await session.execute(statement)).all()
     requests = [RoutingRequest.from_approval(approval, requester) for approval, requester in rows]
     if not requests:

@@ -1,7 +1,7 @@
 """Who decides each step. Pure functions, which opening, deciding, rerouting and previews all call."""
 
 from collections.abc import Collection, Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Self, assert_never
 from uuid import UUID
 
@@ -17,10 +17,17 @@ class RoutingRequest:
     excluded_user_ids: Collection[UUID]
     amount_fen: int
     steps: list[ApprovalStep]
+    other_employee_ids: Collection[UUID] = ()
 
     @classmethod
     def from_approval(cls, approval: Approval, requester: User) -> Self:
-        return cls(requester, approval.excluded_user_ids, approval.amount_fen, approval.steps)
+        return cls(
+            requester,
+            approval.excluded_user_ids,
+            approval.amount_fen,
+            approval.steps,
+            approval.other_employee_ids,
+        )
 
     def excludes_user(self, user_id: UUID) -> bool:
         return user_id == self.requester.id or user_id in self.excluded_user_ids
@@ -36,6 +43,8 @@ class Directory:
     delegate_id_by_user_id: dict[UUID, UUID]
     # From the department's own head up to the root's.
     head_ids_by_department_id: dict[UUID | None, list[UUID]]
+    # The requests' other employees, of any role.
+    employee_by_id: dict[UUID, User] = field(default_factory=dict)
 
 
 def list_eligible_users(
@@ -48,16 +57,14 @@ def list_eligible_users(
     ]
 
 
-def list_step_owners(step: ApprovalStep, request: RoutingRequest, directory: Directory) -> list[User]:
-    if step.forwarding and (
-        recipients := list_eligible_users([step.forwarding.recipient_id], request, directory)
-    ):
-        return recipients
+def list_employee_owners(
+    step: ApprovalStep, employee: User, request: RoutingRequest, directory: Directory
+) -> list[User]:
     match step.type:
         case StepType.APPROVER:
-            return list_eligible_users([request.requester.approver_id], request, directory)
+            return list_eligible_users([employee.approver_id], request, directory)
         case StepType.DEPARTMENT_HEAD:
-            head_ids = directory.head_ids_by_department_id.get(request.requester.department_id, [])
+            head_ids = directory.head_ids_by_department_id.get(employee.department_id, [])
             return list_eligible_users(head_ids, request, directory)[:1]
         case StepType.PERSON:
             return list_eligible_users([step.person_id], request, directory)
@@ -76,6 +83,24 @@ def apply_delegations(owners: list[User], request: RoutingRequest, directory: Di
         on_behalf_of = None if user in owners else Person.model_validate(owner)
         assignee_by_id.setdefault(user.id, Assignee(id=user.id, name=user.name, on_behalf_of=on_behalf_of))
     return list(assignee_by_id.values())
+
+
+def list_step_owners(step: ApprovalStep, request: RoutingRequest, directory: Directory) -> list[User]:
+    """A step has no owner once the request's employees no longer share one, so it falls to the admins."""
+    if step.forwarding and (
+        recipients := list_eligible_users([step.forwarding.recipient_id], request, directory)
+    ):
+        return recipients
+
+    def get_assignee_ids(owners: list[User]) -> set[UUID]:
+        return {assignee.id for assignee in apply_delegations(owners, request, directory)}
+
+    owners = list_employee_owners(step, request.requester, request, directory)
+    for employee_id in request.other_employee_ids:
+        other_owners = list_employee_owners(step, directory.employee_by_id[employee_id], request, directory)
+        if get_assignee_ids(other_owners) != get_assignee_ids(owners):
+            return []
+    return owners
 
 
 def is_certain_to_decide(assignees: list[Assignee], earlier_group: list[Assignee]) -> bool:

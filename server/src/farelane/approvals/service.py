@@ -1,6 +1,5 @@
 """Opening, advancing and closing approvals. Callers hold the requester's lock."""
 
-from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -14,11 +13,11 @@ from farelane.approvals.notices import OUTCOME_TITLES, REQUEST_TITLE, describe_o
 from farelane.approvals.routing import Directory, RoutingRequest, route_steps
 from farelane.approvals.steps import Assignee, StepStatus, create_steps
 from farelane.approvals.webhooks import enqueue_approval_event
-from farelane.companies.models import Role, User
-from farelane.core.database import match_constants
+from farelane.companies.models import User
+from farelane.companies.permissions import Permission, build_audience_id
 from farelane.core.topics import Topic, publish_topic
 from farelane.notifications.models import TargetType
-from farelane.notifications.service import mark_target_read, notify_users
+from farelane.notifications.service import mark_actions_read, notify_users
 
 REMINDER_DELAY = timedelta(hours=4)
 LOCK_APPROVALS = (
@@ -27,7 +26,6 @@ LOCK_APPROVALS = (
     .with_for_update(of=Approval, key_share=True)
     .execution_options(populate_existing=True)
 )
-SELECT_ADMIN_IDS = select(User.id).where(match_constants(User.role, [Role.ADMIN]), User.is_active)
 INSERT_ASSIGNEE = insert(ApprovalAssignee)
 UPSERT_ASSIGNEE = INSERT_ASSIGNEE.on_conflict_do_update(
     index_elements=[ApprovalAssignee.user_id, ApprovalAssignee.approval_id],
@@ -35,9 +33,7 @@ UPSERT_ASSIGNEE = INSERT_ASSIGNEE.on_conflict_do_update(
 )
 
 
-async def store_assignees(
-    session: AsyncSession, approval: Approval, *, previous_ids: set[UUID], admin_ids: Collection[UUID]
-) -> None:
+async def store_assignees(session: AsyncSession, approval: Approval, *, previous_ids: set[UUID]) -> None:
     """Bring the inboxes up to date with `approval.steps`. Every admin's inbox lists the approval."""
     assignee_ids, decider_ids = approval.assignee_ids, approval.decider_ids
     user_ids = previous_ids | assignee_ids | decider_ids
@@ -54,11 +50,9 @@ async def store_assignees(
     if rows:
         await (await session.connection()).execute(UPSERT_ASSIGNEE, rows)
     if previous_ids - assignee_ids:
-        # The admins may have been reminded.
-        await mark_target_read(
-            session, {*previous_ids, *admin_ids} - assignee_ids, TargetType.APPROVAL, approval.id
-        )
-    publish_topic(session, Topic.APPROVALS, [approval.requester_id, *user_ids, *admin_ids])
+        await mark_actions_read(session, TargetType.APPROVAL, approval.id, except_user_ids=assignee_ids)
+    admins_id = build_audience_id(approval.company_id, Permission.MANAGE_COMPANY)
+    publish_topic(session, Topic.APPROVALS, [approval.requester_id, *user_ids, admins_id])
 
 
 async def ask_assignees(
@@ -70,9 +64,7 @@ async def ask_assignees(
     previous_ids: set[UUID],
     now: datetime,
 ) -> None:
-    await store_assignees(
-        session, approval, previous_ids=previous_ids, admin_ids=directory.user_ids_by_role[Role.ADMIN]
-    )
+    await store_assignees(session, approval, previous_ids=previous_ids)
     new_assignees = [directory.user_by_id[user_id] for user_id in approval.assignee_ids - previous_ids]
     notify_users(session, new_assignees, describe_request(approval, requester, REQUEST_TITLE), now=now)
 
@@ -101,6 +93,7 @@ async def start_step(
 
 
 async def open_approval(session: AsyncSession, approval: Approval, *, requester: User, now: datetime) -> None:
+    approval.requester_name, approval.decider_name = requester.name, None
     approval.steps = create_steps(
         await get_chain(session, approval.company_id, approval.kind, for_update=True)
     )
@@ -141,7 +134,7 @@ async def decide_step(
                 session, approval, directory, requester=requester, previous_ids=previous_ids, now=now
             )
             return
-    approval.decider_id, approval.comment = decider.id, comment
+    approval.decider_id, approval.decider_name, approval.comment = decider.id, decider.name, comment
     status = ApprovalStatus.APPROVED if is_approved else ApprovalStatus.REJECTED
     await close_approval(session, approval, status, requester=requester, decider=decider, now=now)
 
@@ -162,10 +155,7 @@ async def close_approval(
     approval.status = status
     approval.closed_at = now
     approval.check_due_at = None
-    # The caller's next flush writes `approval`, together with the outcome.
-    with session.no_autoflush:
-        admins = await session.scalars(SELECT_ADMIN_IDS.where(User.company_id == approval.company_id))
-        await store_assignees(session, approval, previous_ids=previous_ids, admin_ids=admins.all())
+    await store_assignees(session, approval, previous_ids=previous_ids)
     await enqueue_approval_event(session, approval, requester=requester, now=now)
     if status in OUTCOME_TITLES:
         notify_users(session, [requester], describe_outcome(approval, decider), now=now)

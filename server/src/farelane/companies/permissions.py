@@ -1,6 +1,7 @@
 """What each role may do. Routes check these, and `GET /me` sends them for the app's navigation."""
 
 from enum import StrEnum
+from uuid import UUID, uuid5
 
 from farelane.companies.models import Role, User
 
@@ -39,3 +40,8 @@ def has_permission(user: User, permission: Permission) -> bool:
 
 def list_permissions(role: Role) -> list[Permission]:
     return [permission for permission, roles in ROLES_BY_PERMISSION.items() if role in roles]
+
+
+def build_audience_id(company_id: UUID, permission: Permission) -> UUID:
+    """Return the id under which `publish_topic` reaches the company's users who have `permission`."""
+    return uuid5(company_id, permission)

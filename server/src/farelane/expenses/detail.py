@@ -4,17 +4,25 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased, contains_eager, joinedload
+from sqlalchemy.orm import aliased, contains_eager, joinedload, with_expression
 
 from farelane.approvals.models import Approval
 from farelane.approvals.queries import find_latest_progress
+from farelane.approvals.schemas import ApprovalProgress
 from farelane.companies.models import User
 from farelane.companies.permissions import Permission, has_permission
 from farelane.core.errors import require_found
-from farelane.expenses.models import EDITABLE_STATUSES, Claim, ClaimItem, ClaimOrder, ClaimStatus, Receipt
+from farelane.expenses.models import (
+    EDITABLE_STATUSES,
+    RETURNABLE_STATUSES,
+    Claim,
+    ClaimItem,
+    ClaimOrder,
+    ClaimStatus,
+    Receipt,
+)
 from farelane.expenses.queries import build_claim_visibility_filter, can_record_payment
-from farelane.expenses.returns import RETURNABLE_STATUSES
-from farelane.expenses.schemas import ClaimDetail, ClaimItemView, ClaimOrderView, ClaimView, StoredItem
+from farelane.expenses.schemas import ClaimDetail, ClaimItemView, ClaimOrderView
 from farelane.expenses.views import SELECT_CLAIM_VIEWS, build_claim_view
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import select_orders
@@ -30,20 +38,33 @@ FILE_MATCHES = OTHER_CLAIM_IDS.join(OTHER_RECEIPT, OTHER_RECEIPT.id == OTHER_ITE
     OTHER_RECEIPT.company_id == Receipt.company_id, OTHER_RECEIPT.upload_hash == Receipt.upload_hash
 )
 INVOICE_MATCHES = OTHER_CLAIM_IDS.where(OTHER_ITEM.invoice_number == ClaimItem.invoice_number)
-SELECT_ITEM_LINES = (
-    select(ClaimItem, FILE_MATCHES.exists(), INVOICE_MATCHES.exists())
+SELECT_CLAIM_DETAILS = (
+    SELECT_CLAIM_VIEWS.outerjoin(ClaimItem, ClaimItem.claim_id == Claim.id)
     .outerjoin(ClaimItem.receipt)
-    .options(contains_eager(ClaimItem.receipt), joinedload(ClaimItem.company_category))
+    .options(
+        with_expression(Claim.has_orders, exists().where(ClaimOrder.claim_id == Claim.id)),
+        contains_eager(Claim.items).options(
+            with_expression(ClaimItem.is_duplicate_file, FILE_MATCHES.exists()),
+            with_expression(ClaimItem.is_duplicate_invoice, INVOICE_MATCHES.exists()),
+            contains_eager(ClaimItem.receipt),
+            joinedload(ClaimItem.company_category),
+        ),
+    )
     .order_by(ClaimItem.line_index)
 )
-SELECT_CLAIM_DETAILS = SELECT_CLAIM_VIEWS.add_columns(
-    exists().where(ClaimOrder.claim_id == Claim.id).label("has_orders"),
-    Claim.payment_batch_id,
-    Claim.approval_export_id,
-)
 
 
-async def list_order_lines(session: AsyncSession, claim: ClaimView) -> list[ClaimOrderView]:
+async def find_detailed_claim(
+    session: AsyncSession, claim_id: UUID, is_visible: ColumnElement[bool]
+) -> Claim | None:
+    """Load the claim with what `build_claim_detail` reads."""
+    claims = await session.scalars(SELECT_CLAIM_DETAILS.where(Claim.id == claim_id, is_visible))
+    return claims.unique().one_or_none()
+
+
+async def list_order_lines(session: AsyncSession, claim: Claim) -> list[ClaimOrderView]:
+    if not claim.has_orders:
+        return []
     rows = await session.execute(
         select_orders()
         .add_columns(ClaimOrder.saved_net_cost_fen)
@@ -74,63 +95,51 @@ async def find_duplicate_claim_ids(
     return dict((await session.execute(statement.where(ClaimItem.claim_id == claim_id))).all())
 
 
-async def list_item_lines(session: AsyncSession, *, viewer: User, claim_id: UUID) -> list[ClaimItemView]:
-    rows = (await session.execute(SELECT_ITEM_LINES.where(ClaimItem.claim_id == claim_id))).all()
-    has_duplicate = any(is_same_file or is_same_invoice for _, is_same_file, is_same_invoice in rows)
-    other_claim_ids = (
-        await find_duplicate_claim_ids(session, viewer=viewer, claim_id=claim_id) if has_duplicate else {}
-    )
-    return [
-        ClaimItemView(
-            **dict(StoredItem.model_validate(item)),
-            is_duplicate_file=is_duplicate_file,
-            is_duplicate_invoice=is_duplicate_invoice,
-            duplicate_claim_id=other_claim_ids.get(item.id),
-        )
-        for item, is_duplicate_file, is_duplicate_invoice in rows
-    ]
+async def list_item_lines(session: AsyncSession, claim: Claim, *, viewer: User) -> list[ClaimItemView]:
+    lines = [ClaimItemView.model_validate(item) for item in claim.items]
+    if any(line.is_duplicate_file or line.is_duplicate_invoice for line in lines):
+        other_claim_ids = await find_duplicate_claim_ids(session, viewer=viewer, claim_id=claim.id)
+        for line in lines:
+            line.duplicate_claim_id = other_claim_ids[line.id]
+    return lines
 
 
-async def find_claim_detail(
-    session: AsyncSession, *, viewer: User, claim_id: UUID, is_visible: ColumnElement[bool]
-) -> ClaimDetail | None:
-    statement = SELECT_CLAIM_DETAILS.where(Claim.id == claim_id, is_visible)
-    row = (await session.execute(statement)).first()
-    if row is None:
-        return None
-    claim = build_claim_view(row)
-    items = await list_item_lines(session, viewer=viewer, claim_id=claim_id)
-    is_claimant = viewer.id == claim.claimant.id
+async def build_claim_detail(
+    session: AsyncSession,
+    claim: Claim,
+    approval: ApprovalProgress | None,
+    *,
+    viewer: User,
+    orders: list[ClaimOrderView] | None = None,
+) -> ClaimDetail:
+    """`claim` comes from `find_detailed_claim` or `save_claim`. Pass `orders` if they are loaded."""
+    items = await list_item_lines(session, claim, viewer=viewer)
+    is_claimant = viewer.id == claim.user_id
     return ClaimDetail(
-        **dict(claim),
-        purpose=row.purpose,
-        orders=await list_order_lines(session, claim) if row.has_orders else [],
+        **dict(build_claim_view(claim)),
+        purpose=claim.purpose,
+        orders=orders or await list_order_lines(session, claim),
         items=items,
         over_cap_count=sum(item.excess_fen > 0 for item in items),
         duplicate_count=sum(item.is_duplicate_file or item.is_duplicate_invoice for item in items),
-        approval=await find_latest_progress(session, Approval.claim_id, claim_id),
+        approval=approval,
         can_edit=is_claimant and claim.status in EDITABLE_STATUSES,
         can_withdraw=is_claimant and claim.status is ClaimStatus.SUBMITTED,
         can_return=has_permission(viewer, Permission.MANAGE_FINANCE)
         and not is_claimant
         and claim.status in RETURNABLE_STATUSES
-        and not (row.payment_batch_id or row.approval_export_id),
-        payment_batch_id=row.payment_batch_id,
-        can_record_payment=row.payment_batch_id is None
-        and await can_record_payment(
-            session, viewer=viewer, status=claim.status, claimant_id=claim.claimant.id
-        ),
+        and not (claim.payment_batch_id or claim.approval_export_id),
+        payment_batch_id=claim.payment_batch_id,
+        can_record_payment=claim.payment_batch_id is None
+        and await can_record_payment(session, viewer, claim),
     )
 
 
 async def get_claim_detail(session: AsyncSession, *, viewer: User, claim_id: UUID) -> ClaimDetail:
     """Most viewers open their own claim, which needs none of the costly visibility filter."""
-    claim = await find_claim_detail(
-        session, viewer=viewer, claim_id=claim_id, is_visible=Claim.user_id == viewer.id
+    claim = require_found(
+        await find_detailed_claim(session, claim_id, Claim.user_id == viewer.id)
+        or await find_detailed_claim(session, claim_id, build_claim_visibility_filter(viewer))
     )
-    return require_found(
-        claim
-        or await find_claim_detail(
-            session, viewer=viewer, claim_id=claim_id, is_visible=build_claim_visibility_filter(viewer)
-        )
-    )
+    approval = await find_latest_progress(session, Approval.claim_id, claim_id)
+    return await build_claim_detail(session, claim, approval, viewer=viewer)

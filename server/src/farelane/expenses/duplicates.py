@@ -1,61 +1,80 @@
 """Keeps a file or an invoice number in at most one submitted, approved or paid claim of a company."""
 
+from collections import Counter
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Row, Text, func, literal, select
+from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Text, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.expenses.errors import ReceiptAlreadyClaimedError, ReceiptClaimedByColleagueError
-from farelane.expenses.models import EDITABLE_STATUSES, Claim, ClaimItem, Receipt
+from farelane.expenses.models import EDITABLE_STATUSES, Claim, ClaimItem, ClaimStatus, Receipt
 
-SELECT_HOLDERS = (
-    select(Claim.user_id, Claim.reference)
-    .join_from(ClaimItem, Claim, Claim.id == ClaimItem.claim_id)
-    .where(Claim.status.not_in(EDITABLE_STATUSES))
+SELECT_USES = select(Claim.user_id, Claim.reference, Claim.status).join_from(
+    ClaimItem, Claim, Claim.id == ClaimItem.claim_id
 )
-SELECT_FILE_HOLDERS = SELECT_HOLDERS.add_columns(Receipt.upload_hash).join(ClaimItem.receipt)
-SELECT_INVOICE_HOLDERS = SELECT_HOLDERS.add_columns(ClaimItem.invoice_number)
+SELECT_FILE_USES = SELECT_USES.add_columns(Receipt.upload_hash).join(ClaimItem.receipt)
+SELECT_INVOICE_USES = SELECT_USES.add_columns(ClaimItem.invoice_number)
 
 
-class Holder(NamedTuple):
+class DocumentUse(NamedTuple):
+    """The claim of a stored item that has `key` among its `document_keys`."""
+
     user_id: UUID
     reference: str
+    status: ClaimStatus
+    key: str
 
 
-async def find_holding_claims(
+def build_document_lock(company_id: UUID, key: SQLColumnExpression[str]) -> ColumnElement[None]:
+    """The claimant's lock does not exclude a colleague. Lock files, then invoice numbers, each sorted."""
+    return func.pg_advisory_xact_lock(func.hashtextextended(literal(f"{company_id}:") + key, 0))
+
+
+async def lock_invoice_numbers(session: AsyncSession, company_id: UUID, items: list[ClaimItem]) -> None:
+    if numbers := sorted({item.invoice_number for item in items if item.invoice_number}):
+        number = func.unnest(literal(numbers, ARRAY(Text)), type_=Text).column_valued()
+        await session.execute(select(build_document_lock(company_id, number)))
+
+
+async def list_document_uses(
     session: AsyncSession, company_id: UUID, items: list[ClaimItem]
-) -> list[Holder | None]:
-    """Return, for each of `items`, a claim that already holds its file or its invoice number."""
-    rows: list[Row[UUID, str, str | None]] = []
+) -> list[DocumentUse]:
+    statements = []
     if hashes := [item.receipt.upload_hash for item in items if item.receipt]:
-        rows += await session.execute(
-            SELECT_FILE_HOLDERS.where(Receipt.company_id == company_id, Receipt.upload_hash.in_(hashes))
+        statements.append(
+            SELECT_FILE_USES.where(Receipt.company_id == company_id, Receipt.upload_hash.in_(hashes))
         )
     if numbers := [item.invoice_number for item in items if item.invoice_number]:
-        rows += await session.execute(
-            SELECT_INVOICE_HOLDERS.where(
+        statements.append(
+            SELECT_INVOICE_USES.where(
                 ClaimItem.company_id == company_id, ClaimItem.invoice_number.in_(numbers)
             )
         )
-    holders = {key: Holder(user_id, reference) for user_id, reference, key in rows}
-    return [next((holders[key] for key in item.document_keys if key in holders), None) for item in items]
+    return [DocumentUse(*row) for statement in statements for row in await session.execute(statement)]
 
 
-async def reserve_documents(session: AsyncSession, claim: Claim, items: list[ClaimItem]) -> None:
-    """The claimant's lock does not exclude a colleague, so each key is locked too, in sorted order."""
-    keys = sorted({f"{claim.company_id}:{key}" for item in items for key in item.document_keys})
-    if not keys:
-        return
-    key = func.unnest(literal(keys, ARRAY(Text))).column_valued()
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
-    for item, holder in zip(items, await find_holding_claims(session, claim.company_id, items), strict=True):
-        if holder:
-            is_own = holder.user_id == claim.user_id
+def find_holder(item: ClaimItem, uses: list[DocumentUse]) -> DocumentUse | None:
+    """Return a use that keeps `item` from being submitted."""
+    keys = item.document_keys
+    return next((use for use in uses if use.key in keys and use.status not in EDITABLE_STATUSES), None)
+
+
+def require_unclaimed(items: list[ClaimItem], uses: list[DocumentUse], *, claimant_id: UUID) -> None:
+    for item in items:
+        if holder := find_holder(item, uses):
             error = (
                 ReceiptAlreadyClaimedError(reference=holder.reference)
-                if is_own
+                if holder.user_id == claimant_id
                 else ReceiptClaimedByColleagueError()
             )
             error.field = f"items.{item.line_index}.receipt_id"
             raise error
+
+
+def mark_duplicates(items: list[ClaimItem], uses: list[DocumentUse]) -> None:
+    key_counts = Counter[str | None](use.key for use in uses)
+    key_counts.update(key for item in items for key in item.document_keys)
+    for item in items:
+        item.is_duplicate_file = item.receipt is not None and key_counts[item.receipt.upload_hash] > 1
+        item.is_duplicate_invoice = key_counts[item.invoice_number] > 1

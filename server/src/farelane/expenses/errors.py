@@ -85,3 +85,11 @@ class ReceiptClaimedByColleagueError(ReceiptAlreadyClaimedError):
         en="A colleague has already claimed this receipt or its invoice number.",
         zh="该票据或其发票号码已被其他同事报销。",
     )
+
+
+class ClaimNotReturnableError(ApiError):
+    code = "claim_not_returnable"
+    message = LocalizedText(
+        en="This claim has been paid, or is already back with its claimant.",
+        zh="该报销单已付款或已退回给报销人。",
+    )

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
 from farelane.companies.queries import get_invoice_title
+from farelane.core.database import match_constants
 from farelane.expenses.flags import LATE_INVOICE_PERIOD, FlagContext, list_item_flags
 from farelane.expenses.models import ClaimFlag, ClaimItem
 from farelane.profiles.traveller_details import read_traveller_details
@@ -17,6 +18,8 @@ from farelane.suppliers.schemas import SupplierOffer
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.statuses import BOOKED_STATUSES
 from farelane.travel.trips.models import Trip
+
+SELECT_PAID_OFFERS = select(Order.offer).where(match_constants(Order.status, BOOKED_STATUSES))
 
 
 async def list_paid_offers(
@@ -30,9 +33,8 @@ async def list_paid_offers(
     # The margins cover every time zone and the nights of a stay.
     margin = timedelta(days=1 + max(item.unit_count for item in items))
     lookback = margin + (LATE_INVOICE_PERIOD if TravelType.HOTEL in travel_types else timedelta())
-    statement = select(Order.offer).where(
+    statement = SELECT_PAID_OFFERS.where(
         Order.user_id == claimant.id,
-        Order.status.in_(BOOKED_STATUSES),
         Order.type.in_(travel_types),
         Order.ends_at >= earliest - lookback,
         Order.starts_at <= latest + margin,

@@ -9,6 +9,7 @@ from farelane.core.errors import InvalidFieldError
 from farelane.core.language import LocalizedText
 from farelane.expenses.amounts import calculate_item_amount
 from farelane.expenses.caps import calculate_item_cap
+from farelane.expenses.duplicates import build_document_lock
 from farelane.expenses.models import Claim, ClaimItem, CompanyCategory, ExpenseCategory, Receipt
 from farelane.expenses.options.categories import list_company_categories
 from farelane.expenses.schemas import ITEM_AMOUNT_OUT_OF_RANGE, MAX_ITEM_FEN, ClaimItemForm
@@ -31,12 +32,20 @@ NO_EXCHANGE_RATE = LocalizedText(
 
 
 async def build_items(
-    session: AsyncSession, claim: Claim, forms: list[ClaimItemForm], rules: PolicyRules
+    session: AsyncSession,
+    claim: Claim,
+    forms: list[ClaimItemForm],
+    rules: PolicyRules,
+    *,
+    locks_files: bool = False,
 ) -> list[ClaimItem]:
     """`claim.trip` must be set. The items are not added to `session`."""
     receipts, categories = {}, dict[object, CompanyCategory]()
     if receipt_ids := [form.receipt_id for form in forms if form.receipt_id]:
         statement = select(Receipt).where(Receipt.id.in_(receipt_ids), Receipt.user_id == claim.user_id)
+        if locks_files:
+            lock = build_document_lock(claim.company_id, Receipt.upload_hash)
+            statement = statement.add_columns(lock).order_by(Receipt.upload_hash)
         receipts = {receipt.id: receipt for receipt in await session.scalars(statement)}
     if any(form.company_category_id for form in forms):
         categories = {row.id: row for row in await list_company_categories(session, claim.company_id)}

@@ -15,9 +15,9 @@ from sqlalchemy import (
     select,
     text,
 )
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, column_property, mapped_column, query_expression, relationship
 
-from farelane.companies.models import User
+from farelane.companies.models import User, build_user_name
 from farelane.core.database import Base, PydanticJson, TenantRecord, create_tenant_foreign_key
 from farelane.core.language import LocalizedText
 from farelane.core.schemas import ResponseSchema
@@ -26,6 +26,8 @@ from farelane.expenses.documents.invoice import Invoice
 from farelane.ledger.models import NET_COST_FEN, LedgerEntry
 from farelane.travel.trips.models import Trip
 
+# The deferred columns that `ClaimView` reads.
+VIEW_GROUP = "view"
 DEFAULT_TITLE = LocalizedText(en="Claim {reference}", zh="报销单 {reference}")
 
 
@@ -43,6 +45,7 @@ class ClaimStatus(StrEnum):
 
 
 EDITABLE_STATUSES = (ClaimStatus.DRAFT, ClaimStatus.REJECTED)
+RETURNABLE_STATUSES = (ClaimStatus.SUBMITTED, ClaimStatus.APPROVED)
 APPROVED_STATUSES = (ClaimStatus.APPROVED, ClaimStatus.PAID)
 
 
@@ -199,7 +202,7 @@ class Claim(TenantRecord, kw_only=True):
     )
 
     reference: Mapped[str]
-    user_id: Mapped[UUID]
+    user_id: Mapped[UUID] = mapped_column()
     status: Mapped[ClaimStatus] = mapped_column(default=ClaimStatus.DRAFT)
     trip_id: Mapped[UUID | None] = mapped_column(default=None)
     purpose: Mapped[str] = mapped_column(default="")
@@ -225,6 +228,26 @@ class Claim(TenantRecord, kw_only=True):
     payment_reference: Mapped[str] = mapped_column(default="")
     paid_at: Mapped[datetime | None] = mapped_column(default=None)
     created_at: Mapped[datetime]
+
+    # What the claim's detail reads. `SELECT_CLAIM_DETAILS` loads these six, and `save_claim` sets them.
+    claimant_name: Mapped[str] = column_property(
+        build_user_name(user_id), group=VIEW_GROUP, deferred=True, raiseload=True, expire_on_flush=False
+    )
+    payer_name: Mapped[str | None] = column_property(
+        build_user_name(payer_id), group=VIEW_GROUP, deferred=True, raiseload=True, expire_on_flush=False
+    )
+    trip_purpose: Mapped[str | None] = column_property(
+        select(Trip.purpose).where(Trip.id == trip_id).correlate_except(Trip).scalar_subquery(),
+        group=VIEW_GROUP,
+        deferred=True,
+        raiseload=True,
+        expire_on_flush=False,
+    )
+    net_cost_fen: Mapped[int] = query_expression(expire_on_flush=False)
+    has_orders: Mapped[bool] = query_expression(expire_on_flush=False)
+    items: Mapped[list["ClaimItem"]] = relationship(
+        order_by="ClaimItem.line_index", viewonly=True, lazy="raise", init=False
+    )
 
     claimant: Mapped[User] = relationship(
         primaryjoin="foreign(Claim.user_id) == User.id", viewonly=True, lazy="raise", init=False
@@ -294,6 +317,9 @@ class ClaimItem(TenantRecord, kw_only=True):
     cap_fen: Mapped[int | None] = mapped_column(default=None)
     flags: Mapped[list[ClaimFlag]] = mapped_column(ARRAY(Text), default_factory=list, server_default="{}")
 
+    # Whether another item of the company, in a claim of any status, has the same file or invoice number.
+    is_duplicate_file: Mapped[bool] = query_expression(expire_on_flush=False)
+    is_duplicate_invoice: Mapped[bool] = query_expression(expire_on_flush=False)
     receipt: Mapped[Receipt | None] = relationship(viewonly=True, lazy="raise", init=False)
     company_category: Mapped[CompanyCategory | None] = relationship(viewonly=True, lazy="raise", init=False)
 

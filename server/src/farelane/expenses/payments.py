@@ -1,36 +1,45 @@
-"""What follows a claim's submission: the decision and the payment."""
+"""What follows a claim's submission: the decision, and finance's payment or return."""
 
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.approvals.models import Approval
+from farelane.approvals.service import withdraw_approvals
 from farelane.audit.actions import AuditAction
-from farelane.audit.fields import AuditField
+from farelane.audit.fields import AuditField, Snapshot
 from farelane.audit.service import Subject, record_audit_entry
 from farelane.companies.access import filter_finance_recipients, list_finance_staff, lock_user
 from farelane.companies.models import User
 from farelane.core.idempotency import IdempotentRequest, reserve_idempotency_key
 from farelane.core.language import LocalizedText
 from farelane.core.money import format_fen
-from farelane.core.topics import Topic, publish_topic
-from farelane.expenses.errors import ClaimNotPayableError, OwnPaymentError
-from farelane.expenses.models import Claim, ClaimStatus
+from farelane.expenses.errors import (
+    ClaimBookedError,
+    ClaimNotPayableError,
+    ClaimNotReturnableError,
+    OwnPaymentError,
+)
+from farelane.expenses.models import RETURNABLE_STATUSES, Claim, ClaimStatus, ReturnNote
 from farelane.expenses.queries import (
     can_record_payment,
     filter_payers,
     get_cost_centre_id,
     get_visible_claim,
-    load_claim,
     lock_unbatched_claim,
+    publish_expenses,
 )
-from farelane.expenses.schemas import ClaimPaymentForm
+from farelane.expenses.schemas import ClaimPaymentForm, ClaimReturnForm
 from farelane.expenses.webhooks import enqueue_claim_event
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent, notify_users
+from farelane.travel.trips.models import Trip
 
 PAYABLE_TITLE = LocalizedText(en="{name}'s expense claim is ready to pay", zh="{name} 的报销单待付款")
 PAID_TITLE = LocalizedText(en="Your expense claim was paid", zh="你的报销单已付款")
+RETURNED_TITLE = LocalizedText(en="Your expense claim was returned", zh="你的报销单已被退回")
+RETURNED_BODY = LocalizedText(en="{title}\n{name}: {comment}", zh="{title}\n{name}：{comment}")
 PAYMENT_SUMMARY = LocalizedText(en="{title} · {amount} reimbursable", zh="{title} · 报销金额 {amount}")
 
 
@@ -52,13 +61,11 @@ def charge_claim(claim: Claim, now: datetime) -> None:
 
 
 async def apply_claim_decision(
-    session: AsyncSession, claim_id: UUID, *, is_approved: bool, now: datetime
+    session: AsyncSession, claim: Claim, *, claimant: User, is_approved: bool, now: datetime
 ) -> None:
     """The caller holds the claimant's lock."""
-    # A decision changes neither, so its rows are left to one later flush.
-    with session.no_autoflush:
-        claim = await load_claim(session, claim_id)
-        staff = await list_finance_staff(session, claim.company_id)
+    claim.claimant = claimant
+    claim.trip = await session.get(Trip, claim.trip_id) if claim.trip_id else None
     if is_approved:
         charge_claim(claim, now)
     if not is_approved:
@@ -68,12 +75,55 @@ async def apply_claim_decision(
         claim.paid_at = now
     else:
         claim.status = ClaimStatus.APPROVED
+        # The staff are unchanged, so the decision's rows are left to one later flush.
+        with session.no_autoflush:
+            payers = filter_payers(await list_finance_staff(session, claim.company_id), claim.user_id)
         content = describe_payment(claim, NotificationKind.ACTION_REQUIRED, PAYABLE_TITLE)
-        notify_users(
-            session, filter_finance_recipients(filter_payers(staff, claim.user_id)), content, now=now
-        )
+        notify_users(session, filter_finance_recipients(payers), content, now=now)
     await enqueue_claim_event(session, claim, ClaimStatus.APPROVED if is_approved else claim.status, now=now)
-    publish_topic(session, Topic.EXPENSES, [claim.user_id, *(user.id for user in staff)])
+    publish_expenses(session, claim.company_id, claim.user_id)
+
+
+async def lock_reviewed_claim(
+    session: AsyncSession, *, actor: User, claim_id: UUID, idempotency: IdempotentRequest, now: datetime
+) -> Claim | None:
+    """Return None if the request repeats an earlier one."""
+    claimant_id = (await get_visible_claim(session, viewer=actor, claim_id=claim_id)).user_id
+    if await reserve_idempotency_key(
+        session, idempotency, user_id=actor.id, company_id=actor.company_id, resource_id=claim_id, now=now
+    ):
+        return None
+    await lock_user(session, claimant_id)
+    return await lock_unbatched_claim(session, claim_id)
+
+
+async def report_review(
+    session: AsyncSession,
+    claim: Claim,
+    action: AuditAction,
+    fields: Snapshot,
+    content: NotificationContent,
+    *,
+    actor: User,
+    now: datetime,
+) -> None:
+    """Audit the claim's new status with `fields`, announce it, and send `content` to the claimant."""
+    record_audit_entry(
+        session,
+        action,
+        actor=actor,
+        subject=Subject(claim.id, claim.title),
+        after={
+            AuditField.EMPLOYEE: claim.claimant.name,
+            AuditField.REFERENCE: claim.reference,
+            AuditField.AMOUNT_FEN: claim.reimbursable_fen,
+            **fields,
+        },
+        now=now,
+    )
+    await enqueue_claim_event(session, claim, claim.status, now=now)
+    notify_users(session, [claim.claimant], content, now=now)
+    publish_expenses(session, claim.company_id, claim.user_id)
 
 
 async def record_payment(
@@ -85,36 +135,52 @@ async def record_payment(
     idempotency: IdempotentRequest,
     now: datetime,
 ) -> None:
-    claimant_id = (await get_visible_claim(session, viewer=actor, claim_id=claim_id)).user_id
-    if await reserve_idempotency_key(
-        session, idempotency, user_id=actor.id, company_id=actor.company_id, resource_id=claim_id, now=now
-    ):
+    claim = await lock_reviewed_claim(
+        session, actor=actor, claim_id=claim_id, idempotency=idempotency, now=now
+    )
+    if claim is None:
         return
-    claimant = await lock_user(session, claimant_id)
-    claim = await lock_unbatched_claim(session, claim_id)
     if claim.status is not ClaimStatus.APPROVED:
         raise ClaimNotPayableError
-    if not await can_record_payment(session, viewer=actor, status=claim.status, claimant_id=claim.user_id):
+    if not await can_record_payment(session, actor, claim):
         raise OwnPaymentError
     claim.status = ClaimStatus.PAID
     claim.payer_id = actor.id
     claim.payment_reference = form.payment_reference
     claim.paid_at = now
-    record_audit_entry(
-        session,
-        AuditAction.CLAIM_PAID,
-        actor=actor,
-        subject=Subject(claim.id, claim.title),
-        after={
-            AuditField.EMPLOYEE: claimant.name,
-            AuditField.REFERENCE: claim.reference,
-            AuditField.AMOUNT_FEN: claim.reimbursable_fen,
-            AuditField.PAYMENT_REFERENCE: form.payment_reference,
-        },
-        now=now,
-    )
-    await enqueue_claim_event(session, claim, ClaimStatus.PAID, now=now)
+    fields = {AuditField.PAYMENT_REFERENCE: form.payment_reference}
     content = describe_payment(claim, NotificationKind.SUCCESS, PAID_TITLE)
-    notify_users(session, [claimant], content, now=now)
-    staff = await list_finance_staff(session, claim.company_id)
-    publish_topic(session, Topic.EXPENSES, [claimant_id, *(user.id for user in staff)])
+    await report_review(session, claim, AuditAction.CLAIM_PAID, fields, content, actor=actor, now=now)
+
+
+async def return_claim(
+    session: AsyncSession,
+    *,
+    actor: User,
+    claim_id: UUID,
+    form: ClaimReturnForm,
+    idempotency: IdempotentRequest,
+    now: datetime,
+) -> None:
+    """The claim counts as rejected, so its claimant can edit it, and it then needs approval again."""
+    claim = await lock_reviewed_claim(
+        session, actor=actor, claim_id=claim_id, idempotency=idempotency, now=now
+    )
+    if claim is None:
+        return
+    if claim.status not in RETURNABLE_STATUSES:
+        raise ClaimNotReturnableError
+    if claim.approval_export_id:
+        raise ClaimBookedError
+    await withdraw_approvals(session, Approval.claim_id == claim_id, requester=claim.claimant, now=now)
+    claim.status = ClaimStatus.REJECTED
+    claim.return_note = ReturnNote(reviewer_name=actor.name, comment=form.comment, returned_at=now)
+    content = NotificationContent(
+        kind=NotificationKind.FAILURE,
+        title=RETURNED_TITLE,
+        body=RETURNED_BODY.interpolate(title=claim.title, name=actor.name, comment=form.comment),
+        target_type=TargetType.CLAIM,
+        target_id=claim.id,
+    )
+    fields = {AuditField.COMMENT: form.comment}
+    await report_review(session, claim, AuditAction.CLAIM_RETURNED, fields, content, actor=actor, now=now)

@@ -12,12 +12,12 @@ from farelane.companies.access import list_finance_staff
 from farelane.companies.models import Company, User
 from farelane.core.csv_files import BATCH_ROW_COUNT, Cell, convert_to_yuan, stream_csv
 from farelane.core.language import Language, LocalizedText
-from farelane.core.pagination import PageRequest
+from farelane.core.pagination import PageRequest, fetch_newest_first
 from farelane.expenses.bank_accounts.models import BankAccount
 from farelane.expenses.models import REIMBURSABLE_SUM_FEN, Claim, ClaimStatus
 from farelane.expenses.queries import is_payer, select_claims
 from farelane.expenses.schemas import PayoutQueue, PayoutView
-from farelane.expenses.views import fetch_claim_page
+from farelane.expenses.views import SELECT_CLAIM_VIEWS, build_claim_view
 from farelane.runtime import Runtime
 
 FILE_NAME = LocalizedText(en="{company}-payouts-{today}.csv", zh="{company}-报销付款清单-{today}.csv")
@@ -51,22 +51,19 @@ async def get_payout_queue(
     condition = build_payout_filter(actor, status)
     totals = select(func.count(), REIMBURSABLE_SUM_FEN)
     claim_count, reimbursable_fen = (await session.execute(totals.where(condition))).one()
-    rows = await fetch_claim_page(session, page, condition)
+    rows = await fetch_newest_first(session, Claim, SELECT_CLAIM_VIEWS.where(condition), page)
     staff = await list_finance_staff(session, actor.company_id)
     accounts = await session.scalars(
-        select(BankAccount).where(BankAccount.user_id.in_({claim.claimant.id for claim in rows.items}))
+        select(BankAccount).where(BankAccount.user_id.in_({claim.user_id for claim in rows.items}))
     )
     account_by_user_id = {account.user_id: account for account in accounts}
     return PayoutQueue(
         items=[
             PayoutView(
-                **dict(claim),
-                account_label=account.label
-                if (account := account_by_user_id.get(claim.claimant.id))
-                else None,
+                **dict(build_claim_view(claim)),
+                account_label=account.label if (account := account_by_user_id.get(claim.user_id)) else None,
                 is_account_changed=account is not None and account.is_changed,
-                can_record_payment=status is PayoutStatus.APPROVED
-                and is_payer(actor, staff, claim.claimant.id),
+                can_record_payment=status is PayoutStatus.APPROVED and is_payer(actor, staff, claim.user_id),
             )
             for claim in rows.items
         ],

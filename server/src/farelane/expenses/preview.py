@@ -3,7 +3,7 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
-from farelane.expenses.duplicates import find_holding_claims
+from farelane.expenses.duplicates import find_holder, list_document_uses
 from farelane.expenses.item_checks import flag_items
 from farelane.expenses.items import build_items
 from farelane.expenses.models import ClaimFlag
@@ -20,7 +20,8 @@ async def preview_claim(
     claim.trip = await get_own_trip(session, user=user, trip_id=form.trip_id) if form.trip_id else None
     items = await build_items(session, claim, form.items, await get_user_policy(session, user))
     await flag_items(session, items, claimant=user, trip=claim.trip, settings=runtime.settings)
-    for item, holder in zip(items, await find_holding_claims(session, user.company_id, items), strict=True):
-        if holder:
+    uses = await list_document_uses(session, user.company_id, items)
+    for item in items:
+        if find_holder(item, uses):
             item.flags.append(ClaimFlag.ALREADY_CLAIMED)
     return ClaimPreview(items=[ItemAssessment.model_validate(item) for item in items])

@@ -11,8 +11,9 @@ from farelane.companies.access import (
     list_finance_staff,
 )
 from farelane.companies.models import User
-from farelane.companies.permissions import Permission, has_permission
+from farelane.companies.permissions import Permission, build_audience_id, has_permission
 from farelane.core.errors import require_found
+from farelane.core.topics import Topic, publish_topic
 from farelane.expenses.errors import ClaimInBatchError
 from farelane.expenses.models import Claim, ClaimOrder, ClaimStatus
 from farelane.travel.orders.models import ORDER_NET_COST_FEN, Order
@@ -55,10 +56,6 @@ async def lock_unbatched_claim(session: AsyncSession, claim_id: UUID) -> Claim:
     return claim
 
 
-async def load_claim(session: AsyncSession, claim_id: UUID) -> Claim:
-    return (await session.scalars(select_claims().where(Claim.id == claim_id))).one()
-
-
 def get_cost_centre_id(claim: Claim) -> UUID | None:
     """`claim` must have been loaded by `select_claims`."""
     return (claim.trip.cost_centre_id if claim.trip else None) or claim.claimant.cost_centre_id
@@ -85,9 +82,13 @@ def is_payer(viewer: User, staff: list[User], claimant_id: UUID) -> bool:
     return any(payer.id == viewer.id for payer in filter_payers(staff, claimant_id))
 
 
-async def can_record_payment(
-    session: AsyncSession, *, viewer: User, status: ClaimStatus, claimant_id: UUID
-) -> bool:
-    if not has_permission(viewer, Permission.MANAGE_FINANCE) or status is not ClaimStatus.APPROVED:
+async def can_record_payment(session: AsyncSession, viewer: User, claim: Claim) -> bool:
+    if not has_permission(viewer, Permission.MANAGE_FINANCE) or claim.status is not ClaimStatus.APPROVED:
         return False
-    return is_payer(viewer, await list_finance_staff(session, viewer.company_id), claimant_id)
+    return is_payer(viewer, await list_finance_staff(session, viewer.company_id), claim.user_id)
+
+
+def publish_expenses(session: AsyncSession, company_id: UUID, *user_ids: UUID) -> None:
+    """Tell the company's finance staff and `user_ids` to refetch their claims."""
+    staff_id = build_audience_id(company_id, Permission.MANAGE_FINANCE)
+    publish_topic(session, Topic.EXPENSES, [staff_id, *user_ids])

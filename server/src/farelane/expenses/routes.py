@@ -7,7 +7,7 @@ from fastapi.responses import StreamingResponse
 from farelane.auth.dependencies import CurrentFinance, CurrentUser, RequestLanguage
 from farelane.core.idempotency import Idempotency
 from farelane.core.pagination import Page, PageQuery, build_page, fetch_newest_first, restrict_to_page
-from farelane.expenses import payments, payouts, returns, service
+from farelane.expenses import payments, payouts, service
 from farelane.expenses.detail import get_claim_detail
 from farelane.expenses.models import Claim, ClaimStatus
 from farelane.expenses.payouts import PayoutStatus
@@ -80,8 +80,7 @@ async def preview_claim_items(
 async def create_claim(
     form: ClaimForm, user: CurrentUser, idempotency: Idempotency, session: Transaction, runtime: AppRuntime
 ) -> ClaimDetail:
-    claim_id = await service.create_claim(session, runtime, user=user, form=form, idempotency=idempotency)
-    return await get_claim_detail(session, viewer=user, claim_id=claim_id)
+    return await service.create_claim(session, runtime, user=user, form=form, idempotency=idempotency)
 
 
 @router.get("/expenses/{claim_id}")
@@ -93,8 +92,7 @@ async def get_claim(claim_id: UUID, user: CurrentUser, session: ReadSession) -> 
 async def update_claim(
     claim_id: UUID, form: ClaimForm, user: CurrentUser, session: Transaction, runtime: AppRuntime
 ) -> ClaimDetail:
-    await service.update_claim(session, runtime, user=user, claim_id=claim_id, form=form)
-    return await get_claim_detail(session, viewer=user, claim_id=claim_id)
+    return await service.update_claim(session, runtime, user=user, claim_id=claim_id, form=form)
 
 
 @router.post("/expenses/{claim_id}/withdraw")
@@ -148,7 +146,7 @@ async def return_claim(
     session: Transaction,
     runtime: AppRuntime,
 ) -> ClaimDetail:
-    await returns.return_claim(
+    await payments.return_claim(
         session, actor=actor, claim_id=claim_id, form=form, idempotency=idempotency, now=runtime.get_now()
     )
     return await get_claim_detail(session, viewer=actor, claim_id=claim_id)

@@ -159,7 +159,7 @@ class ClaimPreview(ResponseSchema):
     items: list[ItemAssessment]
 
 
-class StoredItem(ItemAssessment):
+class ClaimItemView(ItemAssessment):
     id: UUID
     expense_date: date
     category: ExpenseCategory
@@ -172,13 +172,10 @@ class StoredItem(ItemAssessment):
     description: str
     invoice_number: str | None
     receipt: ReceiptView | None
-
-
-class ClaimItemView(StoredItem):
     is_duplicate_file: bool
     is_duplicate_invoice: bool
     # Another claim with the same file or invoice number, if the viewer may open one.
-    duplicate_claim_id: UUID | None
+    duplicate_claim_id: UUID | None = None
 
 
 class ClaimOrderView(ResponseSchema):

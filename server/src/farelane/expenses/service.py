@@ -7,6 +7,8 @@ from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.models import Approval, ApprovalKind
+from farelane.approvals.queries import find_latest_progress
+from farelane.approvals.schemas import ApprovalProgress
 from farelane.approvals.service import open_approval, withdraw_approvals
 from farelane.companies.access import lock_user
 from farelane.companies.models import User
@@ -15,7 +17,13 @@ from farelane.core.errors import ForbiddenError, InvalidFieldError
 from farelane.core.idempotency import IdempotentRequest, reserve_idempotency_key
 from farelane.core.language import LocalizedText
 from farelane.core.topics import Topic, publish_topic
-from farelane.expenses.duplicates import reserve_documents
+from farelane.expenses.detail import build_claim_detail, get_claim_detail
+from farelane.expenses.duplicates import (
+    list_document_uses,
+    lock_invoice_numbers,
+    mark_duplicates,
+    require_unclaimed,
+)
 from farelane.expenses.errors import ClaimNotEditableError, ClaimNotPendingError, EmptyClaimError
 from farelane.expenses.input_vat import set_input_vat
 from farelane.expenses.item_checks import flag_items
@@ -24,7 +32,7 @@ from farelane.expenses.lines import build_order_lines, delete_lines
 from farelane.expenses.models import EDITABLE_STATUSES, Claim, ClaimFlag, ClaimItem, ClaimStatus
 from farelane.expenses.per_diem import build_per_diem_items
 from farelane.expenses.queries import get_visible_claim
-from farelane.expenses.schemas import ClaimForm
+from farelane.expenses.schemas import ClaimDetail, ClaimForm
 from farelane.expenses.webhooks import enqueue_claim_event
 from farelane.policies.queries import get_user_policy
 from farelane.runtime import Runtime
@@ -70,24 +78,30 @@ def initialize_claim(user: User, now: datetime) -> Claim:
 
 async def create_claim(
     session: AsyncSession, runtime: Runtime, *, user: User, form: ClaimForm, idempotency: IdempotentRequest
-) -> UUID:
+) -> ClaimDetail:
     now = runtime.get_now()
     claim = initialize_claim(user, now)
     previous_id = await reserve_idempotency_key(
         session, idempotency, user_id=user.id, company_id=user.company_id, resource_id=claim.id, now=now
     )
     if previous_id:
-        return previous_id
-    await save_claim(session, runtime, claim, claimant=await lock_user(session, user.id), form=form)
-    return claim.id
+        return await get_claim_detail(session, viewer=user, claim_id=previous_id)
+    approval = await save_claim(
+        session, runtime, claim, claimant=await lock_user(session, user.id), form=form
+    )
+    progress = ApprovalProgress.model_validate(approval) if approval else None
+    return await build_claim_detail(session, claim, progress, viewer=user)
 
 
 async def update_claim(
     session: AsyncSession, runtime: Runtime, *, user: User, claim_id: UUID, form: ClaimForm
-) -> None:
+) -> ClaimDetail:
     claim = await lock_editable_claim(session, user=user, claim_id=claim_id)
     await delete_lines(session, claim)
+    await session.refresh(claim, ["items"])
     await save_claim(session, runtime, claim, claimant=claim.claimant, form=form)
+    progress = await find_latest_progress(session, Approval.claim_id, claim_id)
+    return await build_claim_detail(session, claim, progress, viewer=user)
 
 
 async def build_claim_items(
@@ -97,40 +111,46 @@ async def build_claim_items(
         return []
     now = runtime.get_now()
     rules = await get_user_policy(session, claim.claimant)
-    items = await build_items(session, claim, form.items, rules)
+    items = await build_items(session, claim, form.items, rules, locks_files=not form.is_draft)
     if not form.is_draft:
         check_completeness(items, now)
-        await reserve_documents(session, claim, items)
+        await lock_invoice_numbers(session, claim.company_id, items)
+    uses = await list_document_uses(session, claim.company_id, items)
+    if not form.is_draft:
+        require_unclaimed(items, uses, claimant_id=claim.user_id)
     await flag_items(session, items, claimant=claim.claimant, trip=claim.trip, settings=runtime.settings)
     set_input_vat(items)
-    return items + await build_per_diem_items(
+    items += await build_per_diem_items(
         session, claim, form.per_diem_dates, rules=rules, first_index=len(items), now=now
     )
+    mark_duplicates(items, uses)
+    return items
 
 
 async def save_claim(
     session: AsyncSession, runtime: Runtime, claim: Claim, *, claimant: User, form: ClaimForm
-) -> None:
-    """The caller holds the claimant's lock."""
+) -> Approval | None:
+    """Return the approval that a submission opens. The caller holds the claimant's lock."""
     claim.trip = await get_own_trip(session, user=claimant, trip_id=form.trip_id) if form.trip_id else None
-    claim.trip_id = form.trip_id
-    claim.claimant = claimant
+    claim.trip_id, claim.trip_purpose = form.trip_id, claim.trip.purpose if claim.trip else None
+    claim.claimant, claim.claimant_name, claim.payer_name = claimant, claimant.name, None
     order_lines = await build_order_lines(session, claim, form.order_ids)
     items = await build_claim_items(session, runtime, claim, form)
     reset_to_draft(claim)
     claim.purpose = form.purpose
+    claim.has_orders = bool(order_lines)
+    claim.net_cost_fen = sum(line.saved_net_cost_fen for line in order_lines)
+    claim.items = items
     claim.reimbursable_fen = sum(item.amount_fen for item in items)
     claim.flags = [flag for flag in ClaimFlag if any(flag in item.flags for item in items)]
     session.add_all([claim, *order_lines, *items])
-    if not form.is_draft:
-        net_cost_fen = sum(line.saved_net_cost_fen for line in order_lines)
-        await submit_claim(session, claim, net_cost_fen=net_cost_fen, now=runtime.get_now())
     publish_topic(session, Topic.EXPENSES, [claimant.id])
+    return None if form.is_draft else await submit_claim(session, claim, now=runtime.get_now())
 
 
-async def submit_claim(session: AsyncSession, claim: Claim, *, net_cost_fen: int, now: datetime) -> None:
+async def submit_claim(session: AsyncSession, claim: Claim, *, now: datetime) -> Approval:
     claim.status = ClaimStatus.SUBMITTED
-    claim.submitted_net_cost_fen = net_cost_fen
+    claim.submitted_net_cost_fen = claim.net_cost_fen
     claim.submitted_at = now
     if claim.return_note:
         claim.return_note = claim.return_note.model_copy(update={"is_resubmitted": True})
@@ -151,6 +171,7 @@ async def submit_claim(session: AsyncSession, claim: Claim, *, net_cost_fen: int
     # Routing reads none of the pending rows, which one flush can then write together.
     with session.no_autoflush:
         await open_approval(session, approval, requester=claim.claimant, now=now)
+    return approval
 
 
 async def withdraw_claim(session: AsyncSession, *, user: User, claim_id: UUID, now: datetime) -> None:

@@ -41,6 +41,7 @@ class Notification(TenantRecord, kw_only=True):
         create_tenant_foreign_key("user_id", "users"),
         Index(None, "user_id", "id"),
         Index("ix_notifications_unread", "user_id", postgresql_where=text("NOT is_read")),
+        Index(None, "link_path", postgresql_where=text("kind = 'action_required' AND NOT is_read")),
         Index(None, "mail_due_at", postgresql_where=text("mail_due_at IS NOT NULL")),
     )
 

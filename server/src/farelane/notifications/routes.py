@@ -9,7 +9,8 @@ from sqlalchemy import select
 from sse_starlette import EventSourceResponse
 
 from farelane.auth.dependencies import CurrentSignIn, CurrentUser, RequestLanguage, find_caller
-from farelane.companies.models import User
+from farelane.companies.models import Role, User
+from farelane.companies.permissions import build_audience_id, list_permissions
 from farelane.core.pagination import Page, PageQuery, fetch_newest_first
 from farelane.core.topics import Topic
 from farelane.notifications import service
@@ -53,21 +54,22 @@ async def mark_notification_read(notification_id: UUID, user: CurrentUser, sessi
     await service.mark_notification_read(session, user=user, notification_id=notification_id)
 
 
-async def is_authenticated(runtime: Runtime, sign_in_id: UUID) -> bool:
+async def find_current_role(runtime: Runtime, sign_in_id: UUID) -> Role | None:
     async with runtime.read_sessions() as session:
         caller = await find_caller(session, sign_in_id, now=runtime.get_now())
-    return caller is not None and caller.user is not None
+    return caller.user.role if caller and caller.user else None
 
 
 async def generate_messages(runtime: Runtime, user: User, sign_in_id: UUID) -> AsyncIterator[str]:
     deadline = time.monotonic() + STREAM_LIFETIME_SECONDS
-    with runtime.topic_broker.subscribe([user.id, user.company_id, sign_in_id]) as subscription:
+    role_ids = [build_audience_id(user.company_id, permission) for permission in list_permissions(user.role)]
+    with runtime.topic_broker.subscribe([user.id, user.company_id, sign_in_id, *role_ids]) as subscription:
         # The first message tells the app that it is subscribed, and can refetch without missing a change.
         yield StreamMessage(topics=[]).model_dump_json()
         while time.monotonic() < deadline:
             topics = await subscription.wait_for_topics(timeout_seconds=HEARTBEAT_INTERVAL_SECONDS)
-            # Sign-out and deactivation publish this topic. The app learns of them when it refetches it.
-            if Topic.PROFILE in topics and not await is_authenticated(runtime, sign_in_id):
+            # A sign-out, a deactivation and a new role publish this topic, and end the stream.
+            if Topic.PROFILE in topics and await find_current_role(runtime, sign_in_id) is not user.role:
                 yield StreamMessage(topics=[Topic.PROFILE]).model_dump_json()
                 return
             yield StreamMessage(topics=topics).model_dump_json()

@@ -3,14 +3,22 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, select, update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
+from farelane.core.database import match_constants
 from farelane.core.errors import require_found
 from farelane.core.language import LocalizedText
 from farelane.core.topics import Topic, publish_topic
 from farelane.notifications.models import Notification, NotificationKind, TargetType
+
+MARK_ACTIONS_READ = (
+    update(Notification)
+    .where(match_constants(Notification.kind, [NotificationKind.ACTION_REQUIRED]), ~Notification.is_read)
+    .values(is_read=True)
+    .returning(Notification.user_id)
+)
 
 
 @dataclass(frozen=True)
@@ -56,22 +64,14 @@ async def mark_notification_read(session: AsyncSession, *, user: User, notificat
     require_found(await session.scalar(statement)).is_read = True
 
 
-async def mark_target_read(
-    session: AsyncSession, user_ids: Collection[UUID], target_type: TargetType, target_id: UUID
+async def mark_actions_read(
+    session: AsyncSession, target_type: TargetType, target_id: UUID, *, except_user_ids: Collection[UUID]
 ) -> None:
-    """Mark the notifications about a record that no longer needs these users."""
-    reader_ids = await session.scalars(
-        update(Notification)
-        .where(
-            Notification.user_id == any_(literal(list(user_ids), ARRAY(Uuid))),
-            ~Notification.is_read,
-            Notification.link_path == f"{target_type}/{target_id}",
-        )
-        .values(is_read=True)
-        .returning(Notification.user_id)
-        .execution_options(synchronize_session=False)
-    )
-    publish_topic(session, Topic.NOTIFICATIONS, reader_ids)
+    """Mark the notifications that ask for an action on the target, which no longer needs it."""
+    statement = MARK_ACTIONS_READ.where(Notification.link_path == f"{target_type}/{target_id}")
+    if except_user_ids:
+        statement = statement.where(Notification.user_id.not_in(except_user_ids))
+    publish_topic(session, Topic.NOTIFICATIONS, await (await session.connection()).scalars(statement))
 
 
 async def mark_all_notifications_read(session: AsyncSession, user: User) -> None:

@@ -80,7 +80,7 @@ async def record_attempt(
             await notify_failure(session, integration, error=attempt.error, now=now)
         finish_delivery(delivery, DeliveryStatus.FAILED)
         delivery.is_flagged = True
-    await publish_integration_change(session, integration.company_id)
+    publish_integration_change(session, integration.company_id)
 
 
 def finish_delivery(delivery: WebhookDelivery, status: DeliveryStatus) -> None:

@@ -81,7 +81,7 @@ async def requeue_deliveries(
         .where(condition)
         .values(status=DeliveryStatus.PENDING, due_at=now, retry_count=0, is_flagged=False)
     )
-    await publish_integration_change(session, integration.company_id)
+    publish_integration_change(session, integration.company_id)
 
 
 async def redeliver_event(
@@ -111,4 +111,4 @@ async def dismiss_flagged_events(
     await session.execute(
         update(WebhookDelivery).where(build_flag_filter(integration)).values(is_flagged=False)
     )
-    await publish_integration_change(session, company_id)
+    publish_integration_change(session, company_id)

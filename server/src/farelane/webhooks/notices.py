@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.access import list_admins
+from farelane.companies.permissions import Permission, build_audience_id
 from farelane.core.language import LocalizedText
 from farelane.core.topics import Topic, publish_topic
 from farelane.notifications.models import NotificationKind, TargetType
@@ -22,9 +23,8 @@ FAILURE_BODY = LocalizedText(
 )
 
 
-async def publish_integration_change(session: AsyncSession, company_id: UUID) -> None:
-    admins = await list_admins(session, company_id)
-    publish_topic(session, Topic.INTEGRATIONS, [admin.id for admin in admins])
+def publish_integration_change(session: AsyncSession, company_id: UUID) -> None:
+    publish_topic(session, Topic.INTEGRATIONS, [build_audience_id(company_id, Permission.MANAGE_COMPANY)])
 
 
 async def notify_failure(

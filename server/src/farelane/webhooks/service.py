@@ -75,7 +75,7 @@ async def save_integration(
     session.add(integration)
     after = capture_integration(settings, integration)
     audit_integration(session, integration, admin=admin, before=before, after=after, now=now)
-    await publish_integration_change(session, admin.company_id)
+    publish_integration_change(session, admin.company_id)
 
 
 async def delete_integration(
@@ -91,4 +91,4 @@ async def delete_integration(
     audit_integration(session, integration, admin=admin, before=before, after=None, now=now)
     await session.execute(delete(WebhookDelivery).where(WebhookDelivery.integration_id == integration.id))
     await session.delete(integration)
-    await publish_integration_change(session, admin.company_id)
+    publish_integration_change(session, admin.company_id)

@@ -26,6 +26,15 @@ async def test_order_equal_to_the_remainder_is_in_policy(admin, traveller):
     assert (await book_flight(traveller, 800_00))["status"] == "ticketed"
 
 
+async def test_order_one_fen_above_the_remainder_needs_a_reason(admin, traveller):
+    await create_budget(admin, 799_99, traveller)
+
+    response = await post_order(traveller, await find_flight(traveller, 800_00))
+
+    assert get_error(response) == (422, "reason_required")
+    assert await get_usage(admin) == (0, 0)
+
+
 async def test_checkout_above_the_remainder_has_the_violation_and_no_points(admin, approver, traveller):
     await create_budget(admin, 1599_99, traveller)
     await book_flight(traveller, 800_00)

@@ -247,3 +247,60 @@ async def test_companion_books_the_same_flight_once(traveller, colleague, shared
 
     [companion_order] = await colleague.get_json(f"/trips/{shared_trip['id']}/companion-orders")
     assert (same_order["offer"]["id"], companion_order["can_book_same"]) == (order["offer"]["id"], False)
+
+
+@pytest.fixture
+async def pending_flights(admin, traveller, teammate):
+    """One approval for the flights of two employees who have the same approver."""
+    items = [build_order_form(await find_flight(admin, 2180_00))]
+    return await book_items(admin, items, traveller_ids=[traveller.id, teammate.id], policy_reason=REASON)
+
+
+async def test_shared_approval_falls_to_the_admins_when_its_employees_approvers_differ(
+    server, admin, teammate, other_approver, pending_flights
+):
+    second_admin = await create_member(server, admin, "second", role="admin")
+
+    await update_employee(admin, teammate, approver_id=other_approver.id)
+
+    [approval] = await list_items(second_admin, "/approvals")
+    assert [assignee["id"] for assignee in approval["assignees"]] == [second_admin.id]
+
+
+async def test_shared_approval_follows_its_employees_to_their_new_approver(
+    admin, traveller, teammate, other_approver, pending_flights
+):
+    for member in (traveller, teammate):
+        await update_employee(admin, member, approver_id=other_approver.id)
+
+    assert len(await list_items(other_approver, "/approvals")) == 1
+
+
+@pytest.mark.parametrize("leaver_index", [0, 1])
+async def test_leaver_ends_only_their_own_order_of_a_shared_approval(
+    admin, traveller, teammate, approver, pending_flights, leaver_index
+):
+    leaver = [traveller, teammate][leaver_index]
+    await admin.send_json("POST", f"/admin/employees/{leaver.id}/deactivate")
+
+    [approval] = await list_items(approver, "/approvals")
+    await decide_approval(approver, {"approval": approval})
+
+    statuses = await list_booking_statuses(admin, pending_flights)
+    assert (statuses[leaver_index], statuses[1 - leaver_index]) == ("cancelled", "ticketed")
+    assert approval["amount_fen"] == 2180_00
+
+
+async def test_leaver_ends_the_waiting_room_of_both_guests(admin, traveller, other_approver, pending_room):
+    await admin.send_json("POST", f"/admin/employees/{traveller.id}/deactivate")
+
+    assert await list_booking_statuses(admin, pending_room) == ["cancelled"] * 2
+    assert await list_items(other_approver, "/approvals") == []
+
+
+@pytest.mark.parametrize(("decision", "outcome"), [("approve", "is confirmed"), ("reject", "fell through")])
+async def test_booker_is_told_the_outcome_of_each_order(admin, approver, pending_flights, decision, outcome):
+    await decide_approval(approver, {"approval": pending_flights["approvals"][0]}, decision, "Checked")
+
+    titles = set(await list_notification_titles(admin))
+    assert titles == {f"Your booking for {name} {outcome}" for name in ("Traveller", "Teammate")}

@@ -1,6 +1,9 @@
+import pytest
+
 from dev.api_client import decide_approval
 from tests.expenses.factories import create_claim
 from tests.factories import create_trip, list_ids, list_items, request_out_of_policy_room, update_policy
+from tests.travel.budgets.factories import create_budget
 
 
 async def approve_batch(member, subjects):
@@ -40,3 +43,22 @@ async def test_request_that_was_decided_first_does_not_stop_the_rest(admin, appr
 
 async def test_admin_cannot_approve_other_peoples_assignments_in_a_batch(admin, traveller):
     assert await approve_batch(admin, [await create_trip(traveller)]) == (0, ["review_required"])
+
+
+@pytest.mark.parametrize(("excess_fen", "is_routine"), [(0, True), (1, False)])
+async def test_trip_is_routine_only_within_the_remaining_budget(
+    admin, approver, traveller, excess_fen, is_routine
+):
+    cost_centre = await create_budget(admin, 1000_00)
+    await create_trip(traveller, cost_centre_id=cost_centre["id"], budget_fen=1000_00 + excess_fen)
+
+    [item] = await list_items(approver, "/approvals")
+
+    assert item["is_routine"] is is_routine
+
+
+async def test_trip_above_the_remaining_budget_is_left_pending(admin, approver, traveller):
+    cost_centre = await create_budget(admin, 1000_00)
+    trip = await create_trip(traveller, cost_centre_id=cost_centre["id"], budget_fen=1000_01)
+
+    assert await approve_batch(approver, [trip]) == (0, ["review_required"])

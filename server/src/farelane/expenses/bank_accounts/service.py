@@ -11,10 +11,9 @@ from farelane.companies.access import filter_finance_recipients, list_finance_st
 from farelane.companies.models import User
 from farelane.core.encryption import decrypt_model, encrypt_model
 from farelane.core.language import LocalizedText
-from farelane.core.topics import Topic, publish_topic
 from farelane.expenses.bank_accounts.models import BankAccount, BankDetails
 from farelane.expenses.bank_accounts.schemas import BankAccountForm, BankAccountView, OwnBankAccount
-from farelane.expenses.queries import filter_payers
+from farelane.expenses.queries import filter_payers, publish_expenses
 from farelane.notifications.models import NotificationKind, TargetType
 from farelane.notifications.service import NotificationContent, notify_users
 from farelane.settings import Settings
@@ -59,8 +58,7 @@ async def announce_account(session: AsyncSession, user: User, account: BankAccou
         target_type=TargetType.BANK_ACCOUNT,
     )
     notify_users(session, [user], saved, now=now)
-    staff = await list_finance_staff(session, user.company_id)
-    publish_topic(session, Topic.EXPENSES, [user.id, *(member.id for member in staff)])
+    publish_expenses(session, user.company_id, user.id)
     if account.is_changed:
         changed = NotificationContent(
             kind=NotificationKind.INFORMATION,
@@ -68,6 +66,7 @@ async def announce_account(session: AsyncSession, user: User, account: BankAccou
             body=CHANGED_BODY.interpolate(label=account.label),
             target_type=TargetType.PAYOUTS,
         )
+        staff = await list_finance_staff(session, user.company_id)
         notify_users(session, filter_finance_recipients(filter_payers(staff, user.id)), changed, now=now)
 
 

@@ -5,13 +5,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField
 from farelane.audit.service import Subject, record_audit_entry
-from farelane.companies.access import list_finance_staff
 from farelane.companies.models import User
-from farelane.core.topics import Topic, publish_topic
 from farelane.expenses.payment_batches.models import PaymentBatch, PaymentBatchStatus
+from farelane.expenses.queries import publish_expenses
 
 
-async def record_batch_change(
+def record_batch_change(
     session: AsyncSession, action: AuditAction, batch: PaymentBatch, *, actor: User, now: datetime
 ) -> None:
     """Write the audit entry, and refresh finance's screens."""
@@ -28,5 +27,4 @@ async def record_batch_change(
         },
         now=now,
     )
-    staff = await list_finance_staff(session, batch.company_id)
-    publish_topic(session, Topic.EXPENSES, [user.id for user in staff])
+    publish_expenses(session, batch.company_id)

@@ -146,7 +146,7 @@ async def record_batch_payment(
     await enqueue_paid_events(session, claim_ids.all(), company_id=batch.company_id, now=now)
     await clear_account_flags(session, batch)
     await notify_payees(session, batch, now)
-    await record_batch_change(session, AuditAction.PAYMENT_BATCH_PAID, batch, actor=actor, now=now)
+    record_batch_change(session, AuditAction.PAYMENT_BATCH_PAID, batch, actor=actor, now=now)
 
 
 async def cancel_batch(session: AsyncSession, *, actor: User, batch_id: UUID, now: datetime) -> None:
@@ -157,4 +157,4 @@ async def cancel_batch(session: AsyncSession, *, actor: User, batch_id: UUID, no
     if batch.status is PaymentBatchStatus.OPEN:
         batch.status, batch.closed_at = PaymentBatchStatus.CANCELLED, now
         await release_claims(session, batch)
-        await record_batch_change(session, AuditAction.PAYMENT_BATCH_CANCELLED, batch, actor=actor, now=now)
+        record_batch_change(session, AuditAction.PAYMENT_BATCH_CANCELLED, batch, actor=actor, now=now)

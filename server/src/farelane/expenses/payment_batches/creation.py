@@ -167,5 +167,5 @@ async def create_batch(
         created_at=now,
     )
     session.add(batch)
-    await record_batch_change(session, AuditAction.PAYMENT_BATCH_CREATED, batch, actor=actor, now=now)
+    record_batch_change(session, AuditAction.PAYMENT_BATCH_CREATED, batch, actor=actor, now=now)
     return batch_id

@@ -75,7 +75,3 @@ async def get_usage_by_cost_centre_id(
         cost_centre_id: BudgetUsage(int(spent or 0), int(orders or 0) + int(changes or 0))
         for cost_centre_id, spent, orders, changes in rows
     }
-
-
-async def get_usage(session: AsyncSession, cost_centre: CostCentre, period: Period) -> BudgetUsage:
-    return (await get_usage_by_cost_centre_id(session, [cost_centre.id], period))[cost_centre.id]

@@ -14,11 +14,12 @@ from farelane.runtime import Runtime
 from farelane.settings import Settings
 from farelane.suppliers.details import Details, SeatAvailability, TravelType, get_availability
 from farelane.suppliers.schemas import BookingOptions
+from farelane.travel.budgets.checks import load_budgets
 from farelane.travel.checkout.alternatives import find_alternative
 from farelane.travel.checkout.errors import GuestReasonRequiredError, TooManyPointsError
 from farelane.travel.checkout.items import load_items
 from farelane.travel.checkout.schemas import BookingForm, BookingItem
-from farelane.travel.checkout.terms import OrderTerms, list_order_terms
+from farelane.travel.checkout.terms import BudgetCheck, OrderTerms, list_order_terms, sum_budgeted_amounts
 from farelane.travel.fulfilment import accounting
 from farelane.travel.fulfilment.eligibility import find_refusal
 from farelane.travel.fulfilment.errors import ReasonRequiredError
@@ -63,6 +64,20 @@ def require_acceptable_terms(all_terms: list[OrderTerms], form: BookingForm, *, 
     for terms in all_terms:
         if terms.needs_reason and not form.policy_reason:
             raise GuestReasonRequiredError if terms.view.verdict.in_policy else ReasonRequiredError
+
+
+async def require_budgets(
+    session: AsyncSession, all_terms: list[OrderTerms], orders: list[Order], *, now: datetime
+) -> None:
+    """`orders` are already in `session`, so the budgets' usage includes them."""
+    amounts_fen = sum_budgeted_amounts(all_terms)
+    budgets = await load_budgets(session, amounts_fen, now=now, for_update=True)
+    for cost_centre_id, budget in budgets.items():
+        own_fen = sum(
+            order.price_fen - order.points_spent for order in orders if order.cost_centre_id == cost_centre_id
+        )
+        if budget.add_back(own_fen).list_violations(amounts_fen[cost_centre_id]):
+            raise ReasonRequiredError
 
 
 def build_options(form: BookingForm, details: Details) -> BookingOptions:
@@ -114,8 +129,16 @@ async def submit_booking(
         session, booker=booker, traveller_ids=form.traveller_ids, now=now, for_update=True
     )
     items = await load_items(session, form.items, booker=booker)
+    # Without a reason, a budget can only refuse the booking. Checking it last holds its lock only briefly.
+    budget_check = BudgetCheck.LOCKED if form.policy_reason else BudgetCheck.DEFERRED
     all_terms = await list_order_terms(
-        session, runtime.settings, booker=booker, travellers=travellers, items=items, now=now, for_update=True
+        session,
+        runtime.settings,
+        booker=booker,
+        travellers=travellers,
+        items=items,
+        now=now,
+        budget_check=budget_check,
     )
     require_acceptable_terms(all_terms, form, now=now)
     alternative = await find_alternative(session, all_terms, booker=booker, now=now)
@@ -146,13 +169,14 @@ async def submit_booking(
         orders_by_first_id.setdefault(order.shared_room_id or order.id, []).append(locked)
 
     groups = orders_by_first_id.values()
-    waiting = [
-        locked for group in groups for locked in group if locked.order.status is OrderStatus.PENDING_APPROVAL
-    ]
-    if waiting:
+    locked_orders = [locked for group in groups for locked in group]
+    if waiting := [locked for locked in locked_orders if locked.order.status is OrderStatus.PENDING_APPROVAL]:
         await request_order_approvals(waiting, actor=booker)
-    return [
+    calls = [
         prepare_booking_call(runtime, group)
         for group in groups
         if group[0].order.status is OrderStatus.PROCESSING
     ]
+    if budget_check is BudgetCheck.DEFERRED:
+        await require_budgets(session, all_terms, [locked.order for locked in locked_orders], now=now)
+    return calls

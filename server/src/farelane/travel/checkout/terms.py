@@ -1,7 +1,9 @@
 """The terms of a booking's orders. The checkout screen shows them and the booking applies them."""
 
+from collections import Counter
 from dataclasses import dataclass
 from datetime import datetime
+from enum import Enum, auto
 from itertools import pairwise
 from uuid import UUID
 
@@ -13,7 +15,7 @@ from farelane.policies.verdicts import add_violations, apply_limit
 from farelane.profiles.passengers import PassengerDetails, select_passenger_details
 from farelane.settings import Settings
 from farelane.suppliers.details import LegDetails, SeatAvailability, TravelType, get_availability
-from farelane.travel.budgets.checks import list_budget_violations
+from farelane.travel.budgets.checks import get_budgeted_id, load_budgets
 from farelane.travel.checkout.errors import SingleTravellerError
 from farelane.travel.checkout.items import Item, group_journeys
 from farelane.travel.offers.eligibility import Eligibility, check_offer_eligibility, find_traveller_blocker
@@ -26,6 +28,13 @@ from farelane.travel.orders.shared_rooms import build_offer_share, build_room_li
 from farelane.travel.orders.transfer_legs import find_remaining_leg
 from farelane.travel.travellers.resolution import Traveller
 from farelane.travel.trips.models import Trip
+
+
+class BudgetCheck(Enum):
+    UNLOCKED = auto()
+    LOCKED = auto()
+    # The terms assume that the budgets suffice, and the caller checks them.
+    DEFERRED = auto()
 
 
 @dataclass
@@ -144,22 +153,25 @@ async def apply_duplicate_rule(session: AsyncSession, all_terms: list[OrderTerms
         terms.view.verdict = add_violations(terms.view.verdict, violations)
 
 
+def sum_budgeted_amounts(all_terms: list[OrderTerms]) -> Counter[UUID | None]:
+    """Return what the company would pay, for each cost centre that has a budget."""
+    amounts_fen = Counter[UUID | None]()
+    for terms in all_terms:
+        if cost_centre_id := get_budgeted_id(terms.cost_centre):
+            amounts_fen[cost_centre_id] += terms.view.company_paid_fen
+    return amounts_fen
+
+
 async def apply_budgets(
     session: AsyncSession, all_terms: list[OrderTerms], *, now: datetime, for_update: bool
 ) -> None:
-    """Check each budget against the sum of its orders. The cost centres are locked by id."""
-    terms_by_cost_centre_id: dict[UUID, list[OrderTerms]] = {}
+    amounts_fen = sum_budgeted_amounts(all_terms)
+    budgets = await load_budgets(session, amounts_fen, now=now, for_update=for_update)
     for terms in all_terms:
-        if terms.cost_centre and terms.cost_centre.monthly_budget_fen is not None:
-            terms_by_cost_centre_id.setdefault(terms.cost_centre.id, []).append(terms)
-    for cost_centre_id in sorted(terms_by_cost_centre_id):
-        views = [terms.view for terms in terms_by_cost_centre_id[cost_centre_id]]
-        amount_fen = sum(view.company_paid_fen for view in views)
-        violations = await list_budget_violations(
-            session, cost_centre_id, amount_fen=amount_fen, now=now, for_update=for_update
-        )
-        for view in views:
-            view.verdict = add_violations(view.verdict, violations)
+        cost_centre_id = get_budgeted_id(terms.cost_centre)
+        if budget := budgets.get(cost_centre_id):
+            violations = budget.list_violations(amounts_fen[cost_centre_id])
+            terms.view.verdict = add_violations(terms.view.verdict, violations)
 
 
 def mark_waiting_orders(all_terms: list[OrderTerms]) -> None:
@@ -194,9 +206,9 @@ async def list_order_terms(
     travellers: list[Traveller],
     items: list[Item],
     now: datetime,
-    for_update: bool = False,
+    budget_check: BudgetCheck = BudgetCheck.UNLOCKED,
 ) -> list[OrderTerms]:
-    """Return the terms by item and then by traveller. `for_update` locks the cost centres' budgets."""
+    """Return the terms by item and then by traveller."""
     if len(travellers) > 1 and any(item.details.type in (TravelType.CAR, TravelType.MEAL) for item in items):
         raise SingleTravellerError
     all_terms = [
@@ -211,7 +223,8 @@ async def list_order_terms(
             share_rooms([terms for terms in all_terms if terms.item is item])
     block_misordered_legs(all_terms, items)
     await apply_duplicate_rule(session, all_terms, now=now)
-    await apply_budgets(session, all_terms, now=now, for_update=for_update)
+    if budget_check is not BudgetCheck.DEFERRED:
+        await apply_budgets(session, all_terms, now=now, for_update=budget_check is BudgetCheck.LOCKED)
     mark_waiting_orders(all_terms)
     apply_points(all_terms, booker=booker)
     return all_terms

@@ -17,7 +17,7 @@ from farelane.runtime import Runtime
 from farelane.supplier_calls import call_supplier, require_accepted
 from farelane.suppliers.details import Details, HotelDetails
 from farelane.suppliers.schemas import SupplierOffer
-from farelane.travel.budgets.checks import list_budget_violations
+from farelane.travel.budgets.checks import find_budget
 from farelane.travel.fulfilment.amendments import (
     StaleQuoteError,
     accept_quote,
@@ -66,11 +66,11 @@ async def evaluate_change(
         changed_order_id=order.id,
     )
     extra_fen = fee_fen + offer.price_fen - order.price_fen
+    cost_centre_id = order.cost_centre_id if extra_fen > 0 else None
+    budget = await find_budget(session, cost_centre_id, now=now, for_update=for_update)
     violations: list[Violation] = [
         *list_duplicate_violations(offer.details, held_services),
-        *await list_budget_violations(
-            session, order.cost_centre_id, amount_fen=extra_fen, now=now, for_update=for_update
-        ),
+        *(budget.list_violations(extra_fen) if budget else []),
     ]
     verdict = evaluate_offer(rules, offer, flight_context=flight_context, fees_fen=order.fees_fen + fee_fen)
     return build_change_verdict(verdict, violations, previous=order.verdict)

@@ -34,6 +34,15 @@ from farelane.travel.orders.statuses import ACTIVE_STATUSES, OrderStatus
 from farelane.travel.orders.transfer_legs import find_other_leg
 from farelane.travel.trips.models import Trip
 
+LATEST_APPROVAL_ID = (
+    select(Approval.id)
+    .where(build_approval_filter(Order))
+    .order_by(Approval.id.desc())
+    .limit(1)
+    .scalar_subquery()
+)
+HAS_AMENDMENT = select(Amendment.id).where(Amendment.order_id == Order.id).exists()
+
 
 def is_connection_broken(order: Order, other_leg: Order | None) -> bool:
     return (
@@ -60,15 +69,9 @@ def read_masked_document(settings: Settings, order: Order) -> MaskedDocument | N
 async def get_order_detail(
     session: AsyncSession, settings: Settings, *, viewer: User, order_id: UUID, now: datetime
 ) -> OrderDetail:
-    latest_approval_id = (
-        select(Approval.id).where(build_approval_filter(Order)).order_by(Approval.id.desc()).limit(1)
-    )
-    amendment_ids = select(Amendment.id).where(Amendment.order_id == Order.id)
     rows = await session.execute(
         select_visible_orders(viewer)
-        .add_columns(
-            Trip, latest_approval_id.scalar_subquery(), amendment_ids.exists(), build_managed_filter(viewer)
-        )
+        .add_columns(Trip, LATEST_APPROVAL_ID, HAS_AMENDMENT, build_managed_filter(viewer))
         .outerjoin(Trip, Trip.id == Order.trip_id)
         .where(Order.id == order_id)
     )
@@ -84,7 +87,7 @@ async def get_order_detail(
         **dict(OrderView.model_validate(order)),
         trip=trip,
         history=(await session.scalars(history)).all(),
-        ledger_entries=await list_ledger_entries(session, order_id),
+        ledger_entries=await list_ledger_entries(session, order_id) if order.confirmed_at else [],
         approval=approval,
         amendment=amendment,
         can_refund=can_amend and is_refundable(order, now),

@@ -1,4 +1,6 @@
-"""What follows when someone acts on another employee's order: an audit entry and a notification."""
+"""What follows when someone acts on another employee's order: an audit entry and notifications."""
+
+from sqlalchemy import select
 
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField, Snapshot
@@ -7,7 +9,9 @@ from farelane.companies.models import User
 from farelane.core.language import LocalizedText
 from farelane.notifications.models import NotificationKind
 from farelane.suppliers.schemas import SupplierOffer
-from farelane.travel.fulfilment.locked_order import LockedOrder, notify_traveller
+from farelane.travel.fulfilment.locked_order import LockedOrder, notify_about_order, notify_traveller
+from farelane.travel.orders.models import Booking, Order
+from farelane.travel.orders.queries import build_managed_filter
 
 TITLES = {
     AuditAction.ORDER_SUBMITTED: LocalizedText(
@@ -25,6 +29,14 @@ TITLES = {
     ),
 }
 DETAIL = LocalizedText(en="Order number {reference}.", zh="订单号 {reference}。")
+OUTCOME_TITLES = {
+    NotificationKind.SUCCESS: LocalizedText(
+        en="Your booking for {name} is confirmed", zh="你为 {name} 预订的订单已确认"
+    ),
+    NotificationKind.FAILURE: LocalizedText(
+        en="Your booking for {name} fell through", zh="你为 {name} 预订的订单未能成行"
+    ),
+}
 
 
 def capture_offer(offer: SupplierOffer) -> Snapshot:
@@ -65,3 +77,22 @@ def report_action_on_behalf(
         title=TITLES[action].interpolate(name=actor.name),
         detail=DETAIL.interpolate(reference=order.reference),
     )
+
+
+async def notify_booker(locked: LockedOrder, kind: NotificationKind, *, actor: User | None = None) -> None:
+    """Tell the order's outcome to whoever placed it for its traveller, if they still manage it."""
+    order = locked.order
+    booker = await locked.session.scalar(
+        select(User)
+        .join(Booking, Booking.booker_id == User.id)
+        .where(Booking.id == order.booking_id, User.id != order.user_id, User.is_active)
+    )
+    if booker is None or (actor and actor.id == booker.id):
+        return
+    if await locked.session.scalar(
+        select(Order.id).where(Order.id == order.id, build_managed_filter(booker))
+    ):
+        title = OUTCOME_TITLES[kind].interpolate(name=locked.traveller.name)
+        notify_about_order(
+            locked, [booker], kind, title=title, detail=DETAIL.interpolate(reference=order.reference)
+        )

@@ -14,6 +14,7 @@ from farelane.travel.fulfilment.locked_order import (
     notify_traveller,
     record_history,
 )
+from farelane.travel.fulfilment.on_behalf import notify_booker
 from farelane.travel.orders.models import Amendment, AmendmentKind, HistoryEntryKind, SupplierOperation
 from farelane.travel.orders.shared_rooms import calculate_share
 from farelane.travel.orders.statuses import (
@@ -86,6 +87,7 @@ async def end_waitlist(locked: LockedOrder, reason: CancellationReason) -> None:
     await record_history(locked, HistoryEntryKind(reason))
     if title := UNFULFILLED_TITLES.get(reason):
         notify_traveller(locked, NotificationKind.FAILURE, title=title, detail=UNFULFILLED_DETAIL)
+        await notify_booker(locked, NotificationKind.FAILURE)
 
 
 def queue_cancellation(locked: LockedOrder) -> None:
@@ -133,7 +135,7 @@ async def finish_waitlist_cancellation(locked: LockedOrder, result: Success | Re
 async def complete_booking(locked: LockedOrder, booking: Booking) -> None:
     order = locked.order
     # After an approval or a waitlist, the confirmation is news that the traveller is waiting for.
-    is_routine = order.in_policy and order.status is not OrderStatus.WAITLISTED
+    is_routine = order.approval_id is None and order.status is not OrderStatus.WAITLISTED
     order.set_status(BOOKED_STATUS_BY_TYPE[order.type])
     order.booking = booking
     order.sync_due_at = locked.now
@@ -144,6 +146,8 @@ async def complete_booking(locked: LockedOrder, booking: Booking) -> None:
     notify_traveller(
         locked, NotificationKind.SUCCESS, title=BOOKED_TITLE, detail=detail, is_routine=is_routine
     )
+    if not is_routine:
+        await notify_booker(locked, NotificationKind.SUCCESS)
 
 
 async def fail_booking(locked: LockedOrder, reason: RejectionReason) -> None:
@@ -153,6 +157,7 @@ async def fail_booking(locked: LockedOrder, reason: RejectionReason) -> None:
     await record_history(locked, HistoryEntryKind.BOOKING_FAILED)
     detail = BOOKING_FAILED_DETAIL.interpolate(reason=REJECTION_MESSAGES[reason])
     notify_traveller(locked, NotificationKind.FAILURE, title=BOOKING_FAILED_TITLE, detail=detail)
+    await notify_booker(locked, NotificationKind.FAILURE)
 
 
 async def complete_amendment(locked: LockedOrder, amendment: Amendment, booking: Booking) -> None:

@@ -28,7 +28,7 @@ from farelane.travel.fulfilment.locked_order import (
     notify_traveller,
     record_history,
 )
-from farelane.travel.fulfilment.on_behalf import report_action_on_behalf
+from farelane.travel.fulfilment.on_behalf import notify_booker, report_action_on_behalf
 from farelane.travel.fulfilment.operations import SupplierCall, prepare_amendment_call
 from farelane.travel.orders.models import Amendment, ChangeTerms, HistoryEntryKind, Order
 from farelane.travel.orders.queries import build_approval_filter
@@ -138,6 +138,7 @@ async def request_order_approvals(locked_orders: list[LockedOrder], *, actor: Us
             kind=ApprovalKind.ORDER,
             requester_id=first.traveller.id,
             excluded_user_ids=list({actor.id, *(order.user_id for order in orders)}),
+            other_employee_ids=list({order.user_id for order in orders} - {first.traveller.id}),
             order_id=first.order.id,
             title=title,
             amount_fen=sum(order.price_fen for order in orders),
@@ -157,6 +158,7 @@ async def cancel_waiting_order(locked: LockedOrder, approval: Approval, *, actor
     locked.order.cancellation_reason = reason
     await accounting.set_spent_points(locked, 0)
     await record_history(locked, history_kind, actor=actor, comment=approval.comment)
+    await notify_booker(locked, NotificationKind.FAILURE, actor=actor)
     # The approval itself tells its requester of a rejection or an expiry.
     if locked.traveller.id != approval.requester_id and locked.traveller is not actor:
         requester = await locked.session.get_one(User, approval.requester_id)

@@ -12,7 +12,7 @@ from farelane.runtime import Runtime
 from farelane.supplier_calls import call_supplier
 from farelane.suppliers.schemas import Booking, RideState
 from farelane.travel.fulfilment.locked_order import lock_order
-from farelane.travel.fulfilment.sync import apply_booking, has_news
+from farelane.travel.fulfilment.sync import apply_booking, has_update
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.rules import MAX_DELAY, get_ride_status
 from farelane.travel.orders.statuses import BOOKED_STATUSES, OrderStatus
@@ -43,7 +43,7 @@ def get_next_sync_time(order: Order, now: datetime) -> datetime | None:
     return now + DISTANT_SYNC_INTERVAL
 
 
-async def apply_news(runtime: Runtime, order: Order, booking: Booking | None) -> None:
+async def apply_update(runtime: Runtime, order: Order, booking: Booking | None) -> None:
     async with runtime.sessions.begin() as session:
         locked = await lock_order(session, order.id, now=runtime.get_now())
         # After a concurrent change or sync, `booking` can be older than the stored state.
@@ -80,9 +80,9 @@ async def sync_orders(runtime: Runtime, order_ids: Sequence[UUID]) -> None:
     unchanged_orders = []
     for order in orders:
         booking = booking_by_id.get(order.supplier_booking_id)
-        if has_news(order, booking, runtime.get_now()):
+        if has_update(order, booking, runtime.get_now()):
             with log_row_failure(order.id):
-                await apply_news(runtime, order, booking)
+                await apply_update(runtime, order, booking)
         else:
             unchanged_orders.append(order)
     await reschedule_orders(runtime, unchanged_orders, polled_at=polled_at)

@@ -10,6 +10,7 @@ from farelane.suppliers.schemas import Booking, BookingStatus
 from farelane.travel.fulfilment import accounting, outcomes
 from farelane.travel.fulfilment.final_fare import apply_final_fare, find_new_final_fare
 from farelane.travel.fulfilment.locked_order import LockedOrder, notify_traveller, record_history
+from farelane.travel.fulfilment.on_behalf import notify_booker
 from farelane.travel.fulfilment.pending_approval import withdraw_pending_approval
 from farelane.travel.fulfilment.ride_notices import notify_scheduled_ride_change
 from farelane.travel.orders.models import HistoryEntryKind, Order
@@ -43,6 +44,7 @@ async def cancel_for_supplier(locked: LockedOrder) -> None:
     notify_traveller(
         locked, NotificationKind.FAILURE, title=outcomes.SUPPLIER_CANCELLED_TITLE, detail=CANCELLED_DETAIL
     )
+    await notify_booker(locked, NotificationKind.FAILURE)
 
 
 def find_waitlist_ending(order: Order, booking: Booking, now: datetime) -> CancellationReason | None:
@@ -93,7 +95,7 @@ async def apply_booking_state(locked: LockedOrder, booking: Booking) -> None:
     publish_topic(locked.session, Topic.ORDERS, [order.user_id])
 
 
-def has_news(order: Order, booking: Booking | None, now: datetime) -> bool:
+def has_update(order: Order, booking: Booking | None, now: datetime) -> bool:
     """False if `apply_booking` would change nothing."""
     if booking not in (None, order.booking) or find_new_final_fare(order) is not None:
         return True

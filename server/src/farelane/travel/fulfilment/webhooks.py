@@ -76,11 +76,17 @@ class OrderData(ResponseSchema):
     ledger_entries: list[LedgerEntryData]
 
 
+async def get_department_path(session: AsyncSession, order: Order, traveller: User) -> str:
+    """The order keeps the department that its traveller had at the time of booking."""
+    if order.department_id == traveller.department_id:
+        return traveller.department
+    return (await session.get_one(Department, order.department_id)).path if order.department_id else ""
+
+
 async def load_order_content(
     session: AsyncSession, order: Order, traveller: User, heading: LocalizedText
 ) -> EventContent:
     entries = await list_ledger_entries(session, order.id)
-    department = await session.get(Department, order.department_id) if order.department_id else None
     data = OrderData(
         id=order.id,
         reference=order.reference,
@@ -88,7 +94,7 @@ async def load_order_content(
         status=order.status,
         cancellation_reason=order.cancellation_reason,
         title=order.title,
-        department=department.path if department else "",
+        department=await get_department_path(session, order, traveller),
         trip_id=order.trip_id,
         starts_at=order.starts_at,
         ends_at=order.ends_at,

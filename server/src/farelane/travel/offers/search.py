@@ -5,7 +5,7 @@ from farelane.runtime import Runtime
 from farelane.supplier_calls import SupplierUnavailableError
 from farelane.suppliers.details import MealDetails, SeatAvailability, get_availability
 from farelane.suppliers.schemas import HotelQuery, SupplierOffer, TrainQuery
-from farelane.travel.budgets.checks import find_budgeted_cost_centre, find_remaining_budget
+from farelane.travel.budgets.checks import find_budget, get_budgeted_id
 from farelane.travel.offers.connections import Connection
 from farelane.travel.offers.groups import check_group_eligibility
 from farelane.travel.offers.hotels import arrange_hotels
@@ -44,12 +44,10 @@ async def search_offers(runtime: Runtime, *, user: User, parameters: SearchParam
         agreement_codes = await get_agreement_codes(
             session, company_id=user.company_id, travel_type=parameters.type, travel_date=parsed.start_date
         )
-        cost_centre = (
-            await find_budgeted_cost_centre(session, changed_order.cost_centre_id, for_update=False)
-            if changed_order
-            else eligibility.cost_centre
+        cost_centre_id = (
+            changed_order.cost_centre_id if changed_order else get_budgeted_id(eligibility.cost_centre)
         )
-        budget = await find_remaining_budget(session, cost_centre, now=runtime.get_now())
+        budget = await find_budget(session, cost_centre_id, now=runtime.get_now())
         # In a group, the checkout shows whose order is a duplicate.
         held_services = []
         if len(travellers) == 1 and not group.blocker:

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.core.database import match_constants
 from farelane.core.errors import ApiError
 from farelane.core.language import LocalizedText
 from farelane.core.schemas import ResponseSchema
@@ -58,6 +59,18 @@ def is_overlapping(first: Details, second: Details) -> bool:
     return first.starts_at < second.ends_at and second.starts_at < first.ends_at
 
 
+IS_OPEN_CHANGE = and_(
+    Amendment.order_id == Order.id,
+    match_constants(Amendment.kind, [AmendmentKind.CHANGE]),
+    match_constants(Amendment.status, OPEN_AMENDMENT_STATUSES),
+)
+SELECT_HELD_SERVICES = (
+    select(Order, Amendment.change)
+    .outerjoin(Amendment, IS_OPEN_CHANGE)
+    .where(match_constants(Order.status, ACTIVE_STATUSES))
+)
+
+
 async def list_held_services(
     session: AsyncSession,
     travel_type: TravelType,
@@ -72,19 +85,11 @@ async def list_held_services(
     Pending orders, waitlists and open changes count.
     """
     travel_types = [*OVERLAP_ERRORS] if travel_type in OVERLAP_ERRORS else [travel_type]
-    is_open_change = and_(
-        Amendment.order_id == Order.id,
-        Amendment.kind == AmendmentKind.CHANGE,
-        Amendment.status.in_(OPEN_AMENDMENT_STATUSES),
-    )
     rows = await session.execute(
-        select(Order, Amendment.change)
-        .outerjoin(Amendment, is_open_change)
-        .where(
+        SELECT_HELD_SERVICES.where(
             Order.user_id == user_id,
             Order.guest_id.is_not_distinct_from(guest_id),
             Order.type.in_(travel_types),
-            Order.status.in_(ACTIVE_STATUSES),
             Order.id.is_distinct_from(changed_order_id),
             or_(Order.ends_at > ends_after, Amendment.id.is_not(None)),
         )

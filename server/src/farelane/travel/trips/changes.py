@@ -13,7 +13,7 @@ from farelane.core.language import LocalizedText
 from farelane.core.topics import Topic, publish_topic
 from farelane.travel.trips.models import Trip, TripChange, TripStatus
 from farelane.travel.trips.plans import TripPlan
-from farelane.travel.trips.queries import can_change_trip, load_trip_with_people
+from farelane.travel.trips.queries import can_change_trip
 from farelane.travel.trips.schemas import TripChangeForm
 from farelane.travel.trips.service import lock_own_trip, notify_about_trip, validate_dates
 from farelane.travel.trips.webhooks import enqueue_trip_event
@@ -111,9 +111,8 @@ async def withdraw_change(session: AsyncSession, *, user: User, trip_id: UUID, n
 
 
 async def apply_change_decision(
-    session: AsyncSession, trip_id: UUID | None, change: TripChange, *, is_approved: bool, now: datetime
+    session: AsyncSession, trip: Trip, change: TripChange, *, is_approved: bool, now: datetime
 ) -> None:
-    trip = await load_trip_with_people(session, trip_id)
     if is_approved:
         await apply_terms(session, trip, change.plan, budget_fen=change.budget_fen, now=now)
     publish_topic(session, Topic.TRIPS, list_person_ids(trip))

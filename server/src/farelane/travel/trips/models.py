@@ -22,6 +22,10 @@ class TripStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
+# A trip in one of these has never been approved, so it has neither orders nor changes.
+UNAPPROVED_STATUSES = (TripStatus.DRAFT, TripStatus.PENDING, TripStatus.REJECTED)
+
+
 class TripTraveller(Base, kw_only=True):
     __tablename__ = "trip_travellers"
     __table_args__ = (
@@ -59,7 +63,7 @@ class Trip(TenantRecord, kw_only=True):
     cost_centre_id: Mapped[UUID | None] = mapped_column(init=False)
     created_at: Mapped[datetime]
 
-    spent_fen: Mapped[int] = query_expression()
+    spent_fen: Mapped[int] = query_expression(expire_on_flush=False)
     requester: Mapped[User] = relationship(viewonly=True, lazy="raise", init=False)
     cost_centre: Mapped[CostCentre | None] = relationship(viewonly=True, lazy="raise", init=False)
     travellers: Mapped[list[User]] = relationship(

@@ -17,7 +17,14 @@ from farelane.core.errors import require_found
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import select_visible_orders
 from farelane.travel.trips.itinerary import build_days, list_gaps
-from farelane.travel.trips.models import TRIP_SPENT_FEN, Trip, TripChange, TripStatus, TripTraveller
+from farelane.travel.trips.models import (
+    TRIP_SPENT_FEN,
+    UNAPPROVED_STATUSES,
+    Trip,
+    TripChange,
+    TripStatus,
+    TripTraveller,
+)
 from farelane.travel.trips.schemas import Gap, TripDetail, TripView
 
 EDITABLE_STATUSES = (TripStatus.DRAFT, TripStatus.REJECTED)
@@ -112,7 +119,8 @@ def list_own_gaps(viewer: User, trip: Trip, orders: Sequence[Order], *, now: dat
 
 async def get_trip_detail(session: AsyncSession, *, viewer: User, trip_id: UUID, now: datetime) -> TripDetail:
     trip = await get_visible_trip(session, viewer=viewer, trip_id=trip_id)
-    orders = await list_trip_orders(session, viewer=viewer, trip_id=trip_id)
+    is_unapproved = trip.status in UNAPPROVED_STATUSES
+    orders = [] if is_unapproved else await list_trip_orders(session, viewer=viewer, trip_id=trip_id)
     gaps = list_own_gaps(viewer, trip, orders, now=now)
     approval = await find_latest_progress(session, Approval.trip_id, trip_id)
     is_approved = trip.status is TripStatus.APPROVED

@@ -147,12 +147,11 @@ def notify_about_trip(
 
 
 async def set_trip_status(
-    session: AsyncSession, trip_id: UUID | None, status: TripStatus, *, informed_user_id: UUID, now: datetime
+    session: AsyncSession, trip: Trip, status: TripStatus, *, informed_user_id: UUID, now: datetime
 ) -> None:
     """Notify the trip's people when it starts or stops being approved, and its requester when it is
-    cancelled while pending. `informed_user_id` is never notified.
+    cancelled while pending. `informed_user_id` is never notified. `trip` is loaded with its people.
     """
-    trip = await load_trip_with_people(session, trip_id)
     people = {trip.requester, *trip.travellers}
     is_approval_changed = TripStatus.APPROVED in (trip.status, status)
     if is_approval_changed or (trip.status, status) == (TripStatus.PENDING, TripStatus.CANCELLED):
@@ -174,4 +173,5 @@ async def cancel_trip(session: AsyncSession, *, user: User, trip_id: UUID, now: 
         raise ForbiddenError
     requester = await lock_user(session, trip.user_id)
     await withdraw_approvals(session, Approval.trip_id == trip_id, requester=requester, now=now)
-    await set_trip_status(session, trip_id, TripStatus.CANCELLED, informed_user_id=user.id, now=now)
+    trip = await load_trip_with_people(session, trip_id)
+    await set_trip_status(session, trip, TripStatus.CANCELLED, informed_user_id=user.id, now=now)

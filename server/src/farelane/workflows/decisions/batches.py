@@ -4,7 +4,7 @@ from farelane.companies.models import User
 from farelane.core.errors import ApiError
 from farelane.runtime import Runtime
 from farelane.workflows.decisions.errors import ReviewRequiredError
-from farelane.workflows.decisions.inbox import get_approval_to_decide, is_routine
+from farelane.workflows.decisions.inbox import filter_routine_ids, get_visible_approval
 from farelane.workflows.decisions.schemas import BatchFailure, BatchResult, Decision, DecisionForm
 from farelane.workflows.decisions.service import decide_approval, require_decidable
 
@@ -13,9 +13,10 @@ async def approve_batch(runtime: Runtime, *, decider: User, approval_ids: list[U
     """Each approval is its own transaction, so one that is refused does not hold back the others."""
     async with runtime.read_sessions() as session:
         approvals = [
-            await get_approval_to_decide(session, decider=decider, approval_id=approval_id)
+            await get_visible_approval(session, viewer=decider, approval_id=approval_id)
             for approval_id in dict.fromkeys(approval_ids)
         ]
+        routine_ids = await filter_routine_ids(session, approvals, viewer=decider, now=runtime.get_now())
     failures = []
     for approval in approvals:
         form = DecisionForm(
@@ -23,7 +24,7 @@ async def approve_batch(runtime: Runtime, *, decider: User, approval_ids: list[U
         )
         try:
             require_decidable(approval, form, decider=decider, now=runtime.get_now())
-            if not is_routine(approval, decider):
+            if approval.id not in routine_ids:
                 raise ReviewRequiredError
             await decide_approval(runtime, approval, decider=decider, form=form)
         except ApiError as error:

@@ -22,9 +22,15 @@ router = APIRouter(prefix="/approvals", tags=["approvals"])
 
 @router.get("")
 async def list_approvals(
-    user: CurrentUser, page: PageQuery, session: ReadSession, status: InboxFilter = InboxFilter.PENDING
+    user: CurrentUser,
+    page: PageQuery,
+    session: ReadSession,
+    runtime: AppRuntime,
+    status: InboxFilter = InboxFilter.PENDING,
 ) -> Page[InboxItem]:
-    return await inbox.list_approvals(session, viewer=user, inbox_filter=status, page=page)
+    return await inbox.list_approvals(
+        session, viewer=user, inbox_filter=status, page=page, now=runtime.get_now()
+    )
 
 
 @router.get("/{approval_id}")
@@ -41,7 +47,7 @@ async def decide_approval(
     approval_id: UUID, form: DecisionForm, user: CurrentUser, runtime: AppRuntime
 ) -> ApprovalDetail:
     async with runtime.read_sessions() as session:
-        approval = await inbox.get_approval_to_decide(session, decider=user, approval_id=approval_id)
+        approval = await inbox.get_visible_approval(session, viewer=user, approval_id=approval_id)
     return await service.decide_approval(runtime, approval, decider=user, form=form)
 
 

@@ -88,7 +88,7 @@ class ApprovalView(ApprovalState):
 
 
 class InboxItem(ApprovalView):
-    # Whether the viewer can approve it in a batch: it is assigned to them, and has no violation or flag.
+    # Whether the viewer can approve it in a batch: it is theirs, with no violation, flag or budget excess.
     is_routine: bool
 
 

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
 from farelane.approvals.routing import can_decide
+from farelane.approvals.schemas import ApprovalProgress
 from farelane.approvals.service import decide_step, lock_approval
 from farelane.approvals.steps import ApprovalStep, StepStatus
 from farelane.audit.actions import AuditAction
@@ -21,7 +22,6 @@ from farelane.suppliers.schemas import ChangeQuote, Rejection
 from farelane.travel.checkout.errors import NoAlternativeError
 from farelane.travel.fulfilment import outcomes
 from farelane.travel.fulfilment.approved_orders import RepricedOrders, book_approved_orders, reprice_orders
-from farelane.travel.fulfilment.eligibility import find_approval_refusal
 from farelane.travel.fulfilment.locked_order import lock_order, record_history
 from farelane.travel.fulfilment.operations import SupplierCall, execute_calls
 from farelane.travel.fulfilment.pending_approval import (
@@ -33,8 +33,7 @@ from farelane.travel.fulfilment.pending_approval import (
 from farelane.travel.orders.models import Amendment, HistoryEntryKind, Order
 from farelane.travel.orders.rules import calculate_change_total
 from farelane.travel.trips.changes import apply_change_decision
-from farelane.travel.trips.models import TripChange, TripStatus
-from farelane.travel.trips.queries import load_trip_with_people
+from farelane.travel.trips.models import TripStatus
 from farelane.travel.trips.service import set_trip_status
 from farelane.workflows.decisions.errors import (
     ApprovalClosedError,
@@ -44,7 +43,13 @@ from farelane.workflows.decisions.errors import (
 )
 from farelane.workflows.decisions.inbox import build_approval_detail, get_approval_detail
 from farelane.workflows.decisions.schemas import ApprovalDetail, Decision, DecisionForm
-from farelane.workflows.decisions.subjects import find_trip_refusal, list_lines, load_subject
+from farelane.workflows.decisions.subjects import (
+    ApprovalSubject,
+    find_blocker,
+    find_latest_approval,
+    list_lines,
+    load_subject,
+)
 
 
 @dataclass(frozen=True)
@@ -118,14 +123,10 @@ async def decide_approval(
         requester = await lock_requester(session, approval, now=now)
         approval = await lock_approval(session, approval, will_route=len(approval.steps) > 1)
         step_index = require_decidable(approval, form, decider=decider, now=now)
-        trip = await load_trip_with_people(session, approval.trip_id) if approval.trip_id else None
-        trip_change = await session.get(TripChange, approval.id) if trip else None
-        if is_approved and trip and (refusal := find_trip_refusal(trip, trip_change, now)):
-            raise refusal
+        subject = await load_subject(session, viewer=decider, approval=approval)
+        if is_approved and (blocker := await find_blocker(session, approval, subject, now=now)):
+            raise blocker
         if repricing:
-            subject = await load_subject(session, viewer=decider, approval=approval)
-            if refusal := await find_approval_refusal(session, subject.orders, subject.amendment):
-                raise refusal
             approval.amount_fen = repricing.amount_fen
             approval.violations = repricing.violations
         if form.suggests_alternative and not is_approved:
@@ -142,40 +143,56 @@ async def decide_approval(
         audit_decision(
             session, approval, approval.steps[step_index], requester=requester, decider=decider, now=now
         )
-        is_closed = approval.status is not ApprovalStatus.PENDING
-        calls = (
-            await apply_outcome(runtime, session, approval, repricing, decider=decider) if is_closed else []
-        )
-        subject = await load_subject(session, viewer=decider, approval=approval)
+        if approval.order_id is None:
+            approval.decided_lines = list_lines(approval, subject)
+            latest = await apply_request_decision(session, approval, subject, requester=requester, now=now)
+            return await build_approval_detail(session, approval, subject, latest, viewer=decider, now=now)
+        calls = await apply_order_decision(runtime, session, approval, repricing, decider=decider)
         approval.decided_lines = list_lines(approval, subject)
-        # Loading a trip or claim has also reloaded its approval, and no supplier call follows.
-        if subject.latest:
-            return await build_approval_detail(session, approval, subject, viewer=decider, now=now)
     await execute_calls(runtime, calls)
     async with runtime.read_sessions() as session:
         return await get_approval_detail(session, viewer=decider, approval_id=approval.id, now=now)
 
 
-async def apply_outcome(
+async def apply_request_decision(
+    session: AsyncSession, approval: Approval, subject: ApprovalSubject, *, requester: User, now: datetime
+) -> ApprovalProgress | None:
+    """Apply a closing decision to the trip or claim. Return its latest approval."""
+    if approval.status is ApprovalStatus.PENDING:
+        return await find_latest_approval(session, approval)
+    is_approved = approval.status is ApprovalStatus.APPROVED
+    if subject.claim:
+        await apply_claim_decision(
+            session, subject.claim, claimant=requester, is_approved=is_approved, now=now
+        )
+    elif subject.trip and subject.trip_change:
+        await apply_change_decision(
+            session, subject.trip, subject.trip_change, is_approved=is_approved, now=now
+        )
+    elif subject.trip:
+        status = TripStatus.APPROVED if is_approved else TripStatus.REJECTED
+        await set_trip_status(session, subject.trip, status, informed_user_id=requester.id, now=now)
+    return ApprovalProgress.model_validate(approval)
+
+
+async def apply_order_decision(
     runtime: Runtime, session: AsyncSession, approval: Approval, repricing: Repricing | None, *, decider: User
 ) -> list[SupplierCall]:
-    """Apply the decision that closed `approval`. Return the supplier calls to make after the commit."""
-    is_approved, now = approval.status is ApprovalStatus.APPROVED, runtime.get_now()
-    if approval.trip_id and (trip_change := await session.get(TripChange, approval.id)):
-        await apply_change_decision(session, approval.trip_id, trip_change, is_approved=is_approved, now=now)
-    elif approval.kind is ApprovalKind.TRIP:
-        trip_status = TripStatus.APPROVED if is_approved else TripStatus.REJECTED
-        await set_trip_status(
-            session, approval.trip_id, trip_status, informed_user_id=approval.requester_id, now=now
-        )
-    elif approval.claim_id:
-        await apply_claim_decision(session, approval.claim_id, is_approved=is_approved, now=now)
-    elif repricing:
-        return await apply_approval(runtime, session, approval, repricing, decider=decider)
-    else:
-        await cancel_unapproved(
-            await lock_order(session, approval.order_id, now=now), approval, actor=decider
-        )
+    """Apply a closing decision to the orders or change. Return the calls to make after the commit."""
+    if approval.status is ApprovalStatus.PENDING:
+        return []
+    locked = await lock_order(session, approval.order_id, now=runtime.get_now())
+    if repricing is None:
+        await cancel_unapproved(locked, approval, actor=decider)
+        return []
+    result = repricing.result
+    if isinstance(result, RepricedOrders):
+        return await book_approved_orders(runtime, locked, approval, result, decider=decider)
+    await record_history(locked, HistoryEntryKind.APPROVED, actor=decider, comment=approval.comment)
+    amendment = await session.get_one(Amendment, approval.amendment_id)
+    if isinstance(result, ChangeQuote):
+        return [confirm_approved_change(runtime, locked, amendment, result)]
+    await outcomes.fail_amendment(locked, amendment, result.reason)
     return []
 
 
@@ -195,19 +212,3 @@ async def reprice_subject(runtime: Runtime, approval: Approval) -> Repricing:
         return Repricing(quote, approval.amount_fen, approval.violations)
     violations = reevaluate_change(order, change, quote).violations
     return Repricing(quote, calculate_change_total(order, quote), violations)
-
-
-async def apply_approval(
-    runtime: Runtime, session: AsyncSession, approval: Approval, repricing: Repricing, *, decider: User
-) -> list[SupplierCall]:
-    """Return the supplier calls for an approved order or change: none if it is no longer available."""
-    locked = await lock_order(session, approval.order_id, now=runtime.get_now())
-    result = repricing.result
-    if isinstance(result, RepricedOrders):
-        return await book_approved_orders(runtime, locked, approval, result, decider=decider)
-    await record_history(locked, HistoryEntryKind.APPROVED, actor=decider, comment=approval.comment)
-    amendment = await session.get_one(Amendment, approval.amendment_id)
-    if isinstance(result, ChangeQuote):
-        return [confirm_approved_change(runtime, locked, amendment, result)]
-    await outcomes.fail_amendment(locked, amendment, result.reason)
-    return []

@@ -12,14 +12,15 @@ from farelane.cities.catalog import get_local_date
 from farelane.companies.models import User
 from farelane.core.errors import ApiError
 from farelane.core.language import LocalizedText, join_texts
-from farelane.expenses.detail import find_claim_detail
-from farelane.expenses.models import ClaimStatus
+from farelane.expenses.detail import find_detailed_claim, list_order_lines
+from farelane.expenses.models import Claim, ClaimStatus
 from farelane.expenses.queries import build_shared_claim_filter
-from farelane.expenses.schemas import ClaimDetail
+from farelane.expenses.schemas import ClaimOrderView
+from farelane.travel.fulfilment.eligibility import find_approval_refusal
 from farelane.travel.orders.models import Amendment, Order
 from farelane.travel.orders.queries import select_orders
 from farelane.travel.orders.schemas import OrderView
-from farelane.travel.trips.models import Trip, TripChange, TripStatus
+from farelane.travel.trips.models import UNAPPROVED_STATUSES, Trip, TripChange, TripStatus
 from farelane.travel.trips.queries import find_shared_trip
 from farelane.workflows.decisions.errors import TravellersLeftError, TripEndedError
 
@@ -29,27 +30,25 @@ class ApprovalSubject:
     # The requested trip, or that of the first order.
     trip: Trip | None = None
     trip_change: TripChange | None = None
-    claim: ClaimDetail | None = None
+    claim: Claim | None = None
+    claim_orders: list[ClaimOrderView] = field(default_factory=list)
     # For a change, the order that it would change.
     orders: list[Order] = field(default_factory=list)
     amendment: Amendment | None = None
-    # The latest approval of the requested trip or the claim.
-    latest: ApprovalProgress | None = None
 
 
 async def load_subject(session: AsyncSession, *, viewer: User, approval: Approval) -> ApprovalSubject:
     """`viewer` may see `approval`. A subject that is deleted, or another user's draft again, is left out."""
     if approval.trip_id:
-        return ApprovalSubject(
-            trip=await find_shared_trip(session, viewer=viewer, trip_id=approval.trip_id),
-            trip_change=await session.get(TripChange, approval.id),
-            latest=await find_latest_progress(session, Approval.trip_id, approval.trip_id),
-        )
+        trip = await find_shared_trip(session, viewer=viewer, trip_id=approval.trip_id)
+        if trip is None or trip.status in UNAPPROVED_STATUSES:
+            return ApprovalSubject(trip=trip)
+        return ApprovalSubject(trip=trip, trip_change=await session.get(TripChange, approval.id))
     if approval.claim_id:
-        claim = await find_claim_detail(
-            session, viewer=viewer, claim_id=approval.claim_id, is_visible=build_shared_claim_filter(viewer)
+        claim = await find_detailed_claim(session, approval.claim_id, build_shared_claim_filter(viewer))
+        return ApprovalSubject(
+            claim=claim, claim_orders=await list_order_lines(session, claim) if claim else []
         )
-        return ApprovalSubject(claim=claim, latest=claim.approval if claim else None)
     if approval.order_id is None:
         return ApprovalSubject()
     is_covered = Order.id == approval.order_id if approval.amendment_id else Order.approval_id == approval.id
@@ -93,7 +92,7 @@ def list_lines(approval: Approval, subject: ApprovalSubject) -> list[DecidedLine
         return [describe_trip(subject.trip)]
     if subject.claim is None:
         return []
-    return [describe_order(line.order, line.amount_fen) for line in subject.claim.orders] + [
+    return [describe_order(line.order, line.amount_fen) for line in subject.claim_orders] + [
         DecidedLine(
             title=LocalizedText.from_text(item.company_category.name) if item.company_category else None,
             category=item.category,
@@ -105,22 +104,35 @@ def list_lines(approval: Approval, subject: ApprovalSubject) -> list[DecidedLine
     ]
 
 
-def is_outdated(approval: Approval, subject: ApprovalSubject) -> bool:
+async def find_latest_approval(session: AsyncSession, approval: Approval) -> ApprovalProgress | None:
+    """Return the latest approval of the same trip or claim."""
+    if approval.trip_id:
+        return await find_latest_progress(session, Approval.trip_id, approval.trip_id)
+    if approval.claim_id:
+        return await find_latest_progress(session, Approval.claim_id, approval.claim_id)
+    return None
+
+
+def is_outdated(approval: Approval, subject: ApprovalSubject, latest: ApprovalProgress | None) -> bool:
     if approval.status is ApprovalStatus.PENDING or subject.trip_change:
         return False
     if not subject.orders:
         record = subject.claim or subject.trip
-        is_latest = subject.latest is not None and subject.latest.id == approval.id
+        is_latest = latest is not None and latest.id == approval.id
         if record is None or record.status in (ClaimStatus.DRAFT, TripStatus.DRAFT) or not is_latest:
             return True
     return bool(approval.decided_lines) and approval.decided_lines != list_lines(approval, subject)
 
 
-def find_trip_refusal(trip: Trip, change: TripChange | None, now: datetime) -> ApiError | None:
-    """Return why a request for `trip`, which is loaded with its travellers, can only be rejected."""
-    plan = change.plan if change else trip.plan
+async def find_blocker(
+    session: AsyncSession, approval: Approval, subject: ApprovalSubject, *, now: datetime
+) -> ApiError | None:
+    """Return why the request can only be rejected."""
+    if approval.kind is not ApprovalKind.TRIP or subject.trip is None:
+        return await find_approval_refusal(session, subject.orders, subject.amendment)
+    plan = (subject.trip_change or subject.trip).plan
     if plan.end_date < get_local_date(plan.origin_city_id, now):
         return TripEndedError()
-    if not any(traveller.is_active for traveller in trip.travellers):
+    if not any(traveller.is_active for traveller in subject.trip.travellers):
         return TravellersLeftError()
     return None

@@ -41,7 +41,7 @@ async def preview_deactivation(
         .where(Order.user_id == employee_id, Order.ends_at > now, Order.status.in_(ACTIVE_STATUSES))
         .order_by(Order.starts_at)
     )
-    claims = await session.execute(
+    claims = await session.scalars(
         SELECT_CLAIM_VIEWS.where(
             Claim.user_id == employee_id, Claim.status.in_(OPEN_CLAIM_STATUSES)
         ).order_by(Claim.id)
@@ -54,7 +54,7 @@ async def preview_deactivation(
     )
     return DeactivationPreview(
         future_orders=[OrderView.model_validate(order) for order in orders],
-        open_claims=[build_claim_view(row) for row in claims],
+        open_claims=[build_claim_view(claim) for claim in claims],
         assigned_approval_count=(await session.execute(assigned_count)).scalar_one(),
         report_count=(await session.execute(report_count)).scalar_one(),
         is_last_admin=await is_last_admin(session, employee),
