@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from farelane.approvals.directory import get_chain, load_directory, lock_routing
+from farelane.approvals.directory import get_chain, load_directory
 from farelane.approvals.models import Approval, ApprovalAssignee, ApprovalStatus
 from farelane.approvals.notices import OUTCOME_TITLES, REQUEST_TITLE, describe_outcome, describe_request
 from farelane.approvals.routing import Directory, RoutingRequest, route_steps
@@ -101,11 +101,9 @@ async def open_approval(session: AsyncSession, approval: Approval, *, requester:
     await start_step(session, approval, directory, requester=requester, previous_ids=set(), now=now)
 
 
-async def lock_approval(session: AsyncSession, approval: Approval, *, will_route: bool) -> Approval:
-    """Reload `approval`, which a rerouting can change without the requester's lock."""
-    if will_route:
-        await lock_routing(session, approval.company_id, is_exclusive=False)
-    return (await session.scalars(LOCK_APPROVALS.where(Approval.id == approval.id))).one()
+async def lock_approval(session: AsyncSession, approval_id: UUID) -> Approval:
+    """A rerouting changes it without the requester's lock. To route it, call `lock_routing` first."""
+    return (await session.scalars(LOCK_APPROVALS.where(Approval.id == approval_id))).one()
 
 
 async def decide_step(

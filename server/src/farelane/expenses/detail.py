@@ -2,9 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select, union_all
+from sqlalchemy import ColumnElement, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased, contains_eager, joinedload, with_expression
+from sqlalchemy.orm import contains_eager, joinedload, undefer_group
 
 from farelane.approvals.models import Approval
 from farelane.approvals.queries import find_latest_progress
@@ -14,12 +14,14 @@ from farelane.companies.permissions import Permission, has_permission
 from farelane.core.errors import require_found
 from farelane.expenses.models import (
     EDITABLE_STATUSES,
+    FILE_MATCHES,
+    INVOICE_MATCHES,
     RETURNABLE_STATUSES,
+    VIEW_GROUP,
     Claim,
     ClaimItem,
     ClaimOrder,
     ClaimStatus,
-    Receipt,
 )
 from farelane.expenses.queries import build_claim_visibility_filter, can_record_payment
 from farelane.expenses.schemas import ClaimDetail, ClaimItemView, ClaimOrderView
@@ -27,25 +29,12 @@ from farelane.expenses.views import SELECT_CLAIM_VIEWS, build_claim_view
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import select_orders
 
-OTHER_ITEM, OTHER_RECEIPT = aliased(ClaimItem), aliased(Receipt)
-# The claims of the company's other items that have the same file, or the same invoice number.
-OTHER_CLAIM_IDS = (
-    select(OTHER_ITEM.claim_id)
-    .where(OTHER_ITEM.company_id == ClaimItem.company_id, OTHER_ITEM.id != ClaimItem.id)
-    .correlate(ClaimItem, Receipt)
-)
-FILE_MATCHES = OTHER_CLAIM_IDS.join(OTHER_RECEIPT, OTHER_RECEIPT.id == OTHER_ITEM.receipt_id).where(
-    OTHER_RECEIPT.company_id == Receipt.company_id, OTHER_RECEIPT.upload_hash == Receipt.upload_hash
-)
-INVOICE_MATCHES = OTHER_CLAIM_IDS.where(OTHER_ITEM.invoice_number == ClaimItem.invoice_number)
 SELECT_CLAIM_DETAILS = (
     SELECT_CLAIM_VIEWS.outerjoin(ClaimItem, ClaimItem.claim_id == Claim.id)
     .outerjoin(ClaimItem.receipt)
     .options(
-        with_expression(Claim.has_orders, exists().where(ClaimOrder.claim_id == Claim.id)),
         contains_eager(Claim.items).options(
-            with_expression(ClaimItem.is_duplicate_file, FILE_MATCHES.exists()),
-            with_expression(ClaimItem.is_duplicate_invoice, INVOICE_MATCHES.exists()),
+            undefer_group(VIEW_GROUP),
             contains_eager(ClaimItem.receipt),
             joinedload(ClaimItem.company_category),
         ),

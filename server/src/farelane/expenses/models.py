@@ -1,21 +1,32 @@
+from dataclasses import field
 from datetime import date, datetime
 from enum import StrEnum
+from typing import TYPE_CHECKING, Any
 from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
     BigInteger,
     CheckConstraint,
+    ColumnElement,
     ForeignKey,
     Index,
     Text,
     UniqueConstraint,
     cast,
+    exists,
     func,
+    inspect,
     select,
     text,
 )
-from sqlalchemy.orm import Mapped, column_property, mapped_column, query_expression, relationship
+from sqlalchemy.orm import (
+    Mapped,
+    MappedSQLExpression,
+    column_property,
+    mapped_column,
+    relationship,
+)
 
 from farelane.companies.models import User, build_user_name
 from farelane.core.database import Base, PydanticJson, TenantRecord, create_tenant_foreign_key
@@ -26,9 +37,13 @@ from farelane.expenses.documents.invoice import Invoice
 from farelane.ledger.models import NET_COST_FEN, LedgerEntry
 from farelane.travel.trips.models import Trip
 
-# The deferred columns that `ClaimView` reads.
 VIEW_GROUP = "view"
 DEFAULT_TITLE = LocalizedText(en="Claim {reference}", zh="报销单 {reference}")
+
+
+def create_view_property(expression: ColumnElement[Any]) -> MappedSQLExpression[Any]:
+    """Map a subquery that `undefer_group(VIEW_GROUP)` loads. Unlike an option, it adds no cost to build."""
+    return column_property(expression, group=VIEW_GROUP, deferred=True, raiseload=True, expire_on_flush=False)
 
 
 def build_claim_title(reference: str, purpose: str, trip_purpose: str | None) -> LocalizedText:
@@ -230,21 +245,15 @@ class Claim(TenantRecord, kw_only=True):
     created_at: Mapped[datetime]
 
     # What the claim's detail reads. `SELECT_CLAIM_DETAILS` loads these six, and `save_claim` sets them.
-    claimant_name: Mapped[str] = column_property(
-        build_user_name(user_id), group=VIEW_GROUP, deferred=True, raiseload=True, expire_on_flush=False
+    claimant_name: Mapped[str] = create_view_property(build_user_name(user_id))
+    payer_name: Mapped[str | None] = create_view_property(build_user_name(payer_id))
+    trip_purpose: Mapped[str | None] = create_view_property(
+        select(Trip.purpose).where(Trip.id == trip_id).correlate_except(Trip).scalar_subquery()
     )
-    payer_name: Mapped[str | None] = column_property(
-        build_user_name(payer_id), group=VIEW_GROUP, deferred=True, raiseload=True, expire_on_flush=False
-    )
-    trip_purpose: Mapped[str | None] = column_property(
-        select(Trip.purpose).where(Trip.id == trip_id).correlate_except(Trip).scalar_subquery(),
-        group=VIEW_GROUP,
-        deferred=True,
-        raiseload=True,
-        expire_on_flush=False,
-    )
-    net_cost_fen: Mapped[int] = query_expression(expire_on_flush=False)
-    has_orders: Mapped[bool] = query_expression(expire_on_flush=False)
+    if TYPE_CHECKING:
+        # Mapped at the end of the module.
+        net_cost_fen: int = field(init=False)
+        has_orders: bool = field(init=False)
     items: Mapped[list["ClaimItem"]] = relationship(
         order_by="ClaimItem.line_index", viewonly=True, lazy="raise", init=False
     )
@@ -318,8 +327,10 @@ class ClaimItem(TenantRecord, kw_only=True):
     flags: Mapped[list[ClaimFlag]] = mapped_column(ARRAY(Text), default_factory=list, server_default="{}")
 
     # Whether another item of the company, in a claim of any status, has the same file or invoice number.
-    is_duplicate_file: Mapped[bool] = query_expression(expire_on_flush=False)
-    is_duplicate_invoice: Mapped[bool] = query_expression(expire_on_flush=False)
+    if TYPE_CHECKING:
+        # Mapped at the end of the module.
+        is_duplicate_file: bool = field(init=False)
+        is_duplicate_invoice: bool = field(init=False)
     receipt: Mapped[Receipt | None] = relationship(viewonly=True, lazy="raise", init=False)
     company_category: Mapped[CompanyCategory | None] = relationship(viewonly=True, lazy="raise", init=False)
 
@@ -350,3 +361,22 @@ CLAIM_NET_COST_FEN = (
     .correlate(Claim)
     .scalar_subquery()
 )
+OTHER_ITEM, OTHER_RECEIPT = ClaimItem.__table__.alias(), Receipt.__table__.alias()
+# The claims of the company's other items that have the same file, or the same invoice number.
+OTHER_CLAIM_IDS = (
+    select(OTHER_ITEM.c.claim_id)
+    .where(OTHER_ITEM.c.company_id == ClaimItem.company_id, OTHER_ITEM.c.id != ClaimItem.id)
+    .correlate(ClaimItem, Receipt)
+)
+FILE_MATCHES = OTHER_CLAIM_IDS.join(OTHER_RECEIPT, OTHER_RECEIPT.c.id == OTHER_ITEM.c.receipt_id).where(
+    OTHER_RECEIPT.c.company_id == Receipt.company_id, OTHER_RECEIPT.c.upload_hash == Receipt.upload_hash
+)
+INVOICE_MATCHES = OTHER_CLAIM_IDS.where(OTHER_ITEM.c.invoice_number == ClaimItem.invoice_number)
+
+inspect(Claim).add_property("net_cost_fen", create_view_property(CLAIM_NET_COST_FEN))
+inspect(Claim).add_property(
+    "has_orders", create_view_property(exists().where(ClaimOrder.claim_id == Claim.id).correlate(Claim))
+)
+# A statement that loads these two must join the item's receipt.
+inspect(ClaimItem).add_property("is_duplicate_file", create_view_property(FILE_MATCHES.exists()))
+inspect(ClaimItem).add_property("is_duplicate_invoice", create_view_property(INVOICE_MATCHES.exists()))

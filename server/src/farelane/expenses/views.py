@@ -1,17 +1,15 @@
 """A claim as `ClaimView` shows it."""
 
 from sqlalchemy import select
-from sqlalchemy.orm import undefer_group, with_expression
+from sqlalchemy.orm import undefer_group
 
 from farelane.companies.schemas import Person
-from farelane.expenses.models import CLAIM_NET_COST_FEN, VIEW_GROUP, Claim, build_claim_title
+from farelane.expenses.models import VIEW_GROUP, Claim, build_claim_title
 from farelane.expenses.schemas import ClaimView
 from farelane.travel.trips.schemas import TripReference
 
 SELECT_CLAIM_VIEWS = (
-    select(Claim)
-    .options(undefer_group(VIEW_GROUP), with_expression(Claim.net_cost_fen, CLAIM_NET_COST_FEN))
-    .execution_options(populate_existing=True)
+    select(Claim).options(undefer_group(VIEW_GROUP)).execution_options(populate_existing=True)
 )
 
 

@@ -26,7 +26,7 @@ async def approve_batch(runtime: Runtime, *, decider: User, approval_ids: list[U
             require_decidable(approval, form, decider=decider, now=runtime.get_now())
             if approval.id not in routine_ids:
                 raise ReviewRequiredError
-            await decide_approval(runtime, approval, decider=decider, form=form)
+            await decide_approval(runtime, approval.id, decider=decider, form=form)
         except ApiError as error:
             failures.append(BatchFailure(approval_id=approval.id, code=error.code, message=error.text))
     return BatchResult(approved_count=len(approvals) - len(failures), failures=failures)

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.chains import get_approving_user
-from farelane.approvals.directory import load_directory
+from farelane.approvals.directory import load_directory, lock_routing
 from farelane.approvals.models import Approval
 from farelane.approvals.rerouting import reroute_approval
 from farelane.approvals.routing import RoutingRequest, can_forward
@@ -43,7 +43,8 @@ async def forward_approval(
 ) -> None:
     approval = await get_visible_approval(session, viewer=sender, approval_id=approval_id)
     requester = await lock_user(session, approval.requester_id)
-    approval = await lock_approval(session, approval, will_route=True)
+    await lock_routing(session, approval.company_id, is_exclusive=False)
+    approval = await lock_approval(session, approval_id)
     if sender.id in approval.excluded_user_ids:
         raise OwnApprovalError
     if approval.step_index is None or approval.has_expired(now):

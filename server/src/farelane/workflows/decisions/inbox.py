@@ -83,16 +83,20 @@ async def list_approvals(
     return Page[InboxItem](items=items, next_cursor=rows.next_cursor)
 
 
-async def get_visible_approval(session: AsyncSession, *, viewer: User, approval_id: UUID) -> Approval:
+async def require_visible(session: AsyncSession, approval: Approval, *, viewer: User) -> None:
     """The steps show that an assignee or a decider may see it, so only others need the costly filter."""
-    approval = require_found(await session.get(Approval, approval_id))
     if viewer.id in approval.assignee_ids | approval.decider_ids:
-        return approval
+        return
     is_visible = or_(
         build_visibility_filter(viewer, company_id=Approval.company_id, user_id=Approval.requester_id),
-        select_assigned_ids(viewer).where(ApprovalAssignee.approval_id == approval_id).exists(),
+        select_assigned_ids(viewer).where(ApprovalAssignee.approval_id == approval.id).exists(),
     )
-    require_found(await session.scalar(select(Approval.id).where(Approval.id == approval_id, is_visible)))
+    require_found(await session.scalar(select(Approval.id).where(Approval.id == approval.id, is_visible)))
+
+
+async def get_visible_approval(session: AsyncSession, *, viewer: User, approval_id: UUID) -> Approval:
+    approval = require_found(await session.get(Approval, approval_id))
+    await require_visible(session, approval, viewer=viewer)
     return approval
 
 

@@ -30,7 +30,7 @@ async def check_approval(runtime: Runtime, approval_id: UUID) -> None:
     async with runtime.sessions.begin() as session:
         approval = await session.get_one(Approval, approval_id)
         requester = await lock_requester(session, approval, now=now)
-        approval = await lock_approval(session, approval, will_route=False)
+        approval = await lock_approval(session, approval_id)
         if approval.status is not ApprovalStatus.PENDING:
             return
         if approval.has_expired(now):

@@ -46,9 +46,7 @@ async def get_approval(
 async def decide_approval(
     approval_id: UUID, form: DecisionForm, user: CurrentUser, runtime: AppRuntime
 ) -> ApprovalDetail:
-    async with runtime.read_sessions() as session:
-        approval = await inbox.get_visible_approval(session, viewer=user, approval_id=approval_id)
-    return await service.decide_approval(runtime, approval, decider=user, form=form)
+    return await service.decide_approval(runtime, approval_id, decider=user, form=form)
 
 
 @router.post("/{approval_id}/forward", status_code=204)

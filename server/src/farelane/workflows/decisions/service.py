@@ -2,9 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from uuid import UUID
 
+from sqlalchemy import func
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.approvals.directory import lock_routing
 from farelane.approvals.models import Approval, ApprovalKind, ApprovalStatus
 from farelane.approvals.routing import can_decide
 from farelane.approvals.schemas import ApprovalProgress
@@ -13,6 +16,7 @@ from farelane.approvals.steps import ApprovalStep, StepStatus
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField
 from farelane.audit.service import Subject, record_audit_entry
+from farelane.companies.access import LOCK_USERS
 from farelane.companies.models import User
 from farelane.expenses.payments import apply_claim_decision
 from farelane.policies.schemas import Violation
@@ -41,7 +45,12 @@ from farelane.workflows.decisions.errors import (
     OwnApprovalError,
     PriceIncreasedError,
 )
-from farelane.workflows.decisions.inbox import build_approval_detail, get_approval_detail
+from farelane.workflows.decisions.inbox import (
+    build_approval_detail,
+    get_approval_detail,
+    get_visible_approval,
+    require_visible,
+)
 from farelane.workflows.decisions.schemas import ApprovalDetail, Decision, DecisionForm
 from farelane.workflows.decisions.subjects import (
     ApprovalSubject,
@@ -49,6 +58,13 @@ from farelane.workflows.decisions.subjects import (
     find_latest_approval,
     list_lines,
     load_subject,
+)
+
+LOCK_TRIP_OR_CLAIM_REQUESTERS = (
+    LOCK_USERS.add_columns(func.jsonb_array_length(Approval.steps))
+    .join(Approval, Approval.requester_id == User.id)
+    .where(Approval.order_id.is_(None))
+    .with_for_update(of=User, key_share=True)
 )
 
 
@@ -108,45 +124,94 @@ def require_decidable(approval: Approval, form: DecisionForm, *, decider: User, 
     return step_index
 
 
+async def record_decision(
+    session: AsyncSession,
+    approval_id: UUID,
+    form: DecisionForm,
+    *,
+    requester: User,
+    decider: User,
+    step_count: int,
+    now: datetime,
+    repricing: Repricing | None = None,
+) -> tuple[Approval, ApprovalSubject]:
+    """Decide the pending step, and leave the subject unchanged. The caller holds the requester's lock."""
+    if step_count > 1:
+        await lock_routing(session, decider.company_id, is_exclusive=False)
+    approval = await lock_approval(session, approval_id)
+    await require_visible(session, approval, viewer=decider)
+    step_index = require_decidable(approval, form, decider=decider, now=now)
+    is_approved = form.decision is Decision.APPROVE
+    subject = await load_subject(session, viewer=decider, approval=approval)
+    if is_approved and (blocker := await find_blocker(session, approval, subject, now=now)):
+        raise blocker
+    if repricing:
+        approval.amount_fen = repricing.amount_fen
+        approval.violations = repricing.violations
+    if form.suggests_alternative and not is_approved:
+        await attach_alternative(session, approval)
+    await decide_step(
+        session,
+        approval,
+        is_approved=is_approved,
+        requester=requester,
+        decider=decider,
+        comment=form.comment,
+        now=now,
+    )
+    audit_decision(
+        session, approval, approval.steps[step_index], requester=requester, decider=decider, now=now
+    )
+    return approval, subject
+
+
 async def decide_approval(
+    runtime: Runtime, approval_id: UUID, *, decider: User, form: DecisionForm
+) -> ApprovalDetail:
+    """A trip or a claim needs no supplier, so one transaction decides it."""
+    statement = LOCK_TRIP_OR_CLAIM_REQUESTERS.where(
+        Approval.id == approval_id, Approval.company_id == decider.company_id
+    )
+    async with runtime.sessions.begin() as session:
+        if row := (await session.execute(statement)).first():
+            (requester, step_count), now = row, runtime.get_now()
+            approval, subject = await record_decision(
+                session,
+                approval_id,
+                form,
+                requester=requester,
+                decider=decider,
+                step_count=step_count,
+                now=now,
+            )
+            approval.decided_lines = list_lines(approval, subject)
+            latest = await apply_request_decision(session, approval, subject, requester=requester, now=now)
+            return await build_approval_detail(session, approval, subject, latest, viewer=decider, now=now)
+        approval = await get_visible_approval(session, viewer=decider, approval_id=approval_id)
+    return await decide_order(runtime, approval, decider=decider, form=form)
+
+
+async def decide_order(
     runtime: Runtime, approval: Approval, *, decider: User, form: DecisionForm
 ) -> ApprovalDetail:
-    """`approval` was read without a lock, by a session that has ended."""
+    """Decide orders or a change. `approval` was read without a lock, by a session that has ended."""
     require_decidable(approval, form, decider=decider, now=runtime.get_now())
-    is_approved = form.decision is Decision.APPROVE
-    repricing = await reprice_subject(runtime, approval) if is_approved and approval.order_id else None
+    repricing = await reprice_subject(runtime, approval) if form.decision is Decision.APPROVE else None
     if repricing and not isinstance(repricing.result, Rejection) and repricing.amount_fen > form.amount_fen:
         raise PriceIncreasedError(repricing.amount_fen)
 
     async with runtime.sessions.begin() as session:
         now = runtime.get_now()
-        requester = await lock_requester(session, approval, now=now)
-        approval = await lock_approval(session, approval, will_route=len(approval.steps) > 1)
-        step_index = require_decidable(approval, form, decider=decider, now=now)
-        subject = await load_subject(session, viewer=decider, approval=approval)
-        if is_approved and (blocker := await find_blocker(session, approval, subject, now=now)):
-            raise blocker
-        if repricing:
-            approval.amount_fen = repricing.amount_fen
-            approval.violations = repricing.violations
-        if form.suggests_alternative and not is_approved:
-            await attach_alternative(session, approval)
-        await decide_step(
+        approval, subject = await record_decision(
             session,
-            approval,
-            is_approved=is_approved,
-            requester=requester,
+            approval.id,
+            form,
+            requester=await lock_requester(session, approval, now=now),
             decider=decider,
-            comment=form.comment,
+            step_count=len(approval.steps),
             now=now,
+            repricing=repricing,
         )
-        audit_decision(
-            session, approval, approval.steps[step_index], requester=requester, decider=decider, now=now
-        )
-        if approval.order_id is None:
-            approval.decided_lines = list_lines(approval, subject)
-            latest = await apply_request_decision(session, approval, subject, requester=requester, now=now)
-            return await build_approval_detail(session, approval, subject, latest, viewer=decider, now=now)
         calls = await apply_order_decision(runtime, session, approval, repricing, decider=decider)
         approval.decided_lines = list_lines(approval, subject)
     await execute_calls(runtime, calls)
