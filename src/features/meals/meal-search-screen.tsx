@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
 import { getFieldErrors } from '@/api/api-error';
-import { Card } from '@/components/card';
 import { Header } from '@/components/header';
 import { ScrollContent } from '@/components/scroll-content';
 import { EmptyState } from '@/components/states';
@@ -9,6 +8,7 @@ import { useBooking } from '@/features/offers/booking';
 import { BookingScreen } from '@/features/offers/booking-screen';
 import { type OfferOf, useOffers } from '@/features/offers/queries';
 import { getBookableDates, getInitialDate } from '@/features/offers/search-dates';
+import { SearchCard } from '@/features/offers/search-form';
 import { InlineResults } from '@/features/places/inline-results';
 import { PlaceField } from '@/features/places/place-field';
 import { getPlaceReference } from '@/features/places/place-reference';
@@ -23,6 +23,7 @@ import { RestaurantCard } from './restaurant-card';
 
 const DEFAULT_TIME = '12:00';
 const TIME_STEP_MINUTES = 30;
+const FIELD_NAMES = ['place_id', 'dining_date', 'dining_time'];
 
 export function MealSearchScreen({ navigation, route }: ScreenProps<'MealSearch'>): ReactNode {
   const { t } = useTranslation();
@@ -55,7 +56,7 @@ export function MealSearchScreen({ navigation, route }: ScreenProps<'MealSearch'
   return (
     <BookingScreen header={<Header title={t('meals.title')} subtitle={t('meals.subtitle')} />}>
       <ScrollContent onRefresh={query && search.refetch}>
-        <Card className="gap-2 p-3">
+        <SearchCard className="gap-2 p-3">
           <PlaceField
             icon="place"
             label={t('meals.place')}
@@ -74,13 +75,12 @@ export function MealSearchScreen({ navigation, route }: ScreenProps<'MealSearch'
             errors={{ date: fieldErrors.dining_date, time: fieldErrors.dining_time }}
             onChange={setSchedule}
           />
-        </Card>
-        {query ? (
-          <InlineResults
-            search={search}
-            fieldNames={['place_id', 'dining_date', 'dining_time']}
-            empty={emptyState}
-          >
+        </SearchCard>
+        {!query && (
+          <EmptyState icon="restaurant" title={t('meals.prompt.title')} message={t('meals.prompt.message')} />
+        )}
+        {query && !FIELD_NAMES.some((name) => name in fieldErrors) && (
+          <InlineResults search={search} empty={emptyState}>
             {({ offers }) =>
               offers.map((view) => (
                 <RestaurantCard
@@ -91,8 +91,6 @@ export function MealSearchScreen({ navigation, route }: ScreenProps<'MealSearch'
               ))
             }
           </InlineResults>
-        ) : (
-          <EmptyState icon="restaurant" title={t('meals.prompt.title')} message={t('meals.prompt.message')} />
         )}
       </ScrollContent>
       {overCapView?.excess_option && (

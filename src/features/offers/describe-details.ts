@@ -71,7 +71,7 @@ export function summarizeDetails(translator: Translator, details: Details): Deta
         facts: [
           { label: t('travel.facts.date'), value: formatDay(getStartTime(details)) },
           {
-            label: t(details.pickup_time ? 'rides.pickup' : 'travel.facts.requested'),
+            label: t(details.pickup_time ? 'travel.facts.pickup' : 'travel.facts.requested'),
             value: formatClockTime(getStartTime(details)),
           },
           { label: t('travel.facts.drive'), value: translator.formatDuration(details.duration_minutes) },

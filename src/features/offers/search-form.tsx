@@ -10,22 +10,23 @@ interface SearchFormProps extends PropsWithChildren {
   onSubmit(): void;
 }
 
-/** The card of a search screen, which overlaps the header band. `children` are its fields. */
-export function SearchForm({ submitTitle, onSubmit, children }: SearchFormProps): ReactNode {
-  const isOnline = useIsOnline();
+/** The first card of a `ScrollContent`, with the lower end of the header band behind it. */
+export function SearchCard({ className, children }: PropsWithChildren<{ className?: string }>): ReactNode {
   return (
     <View>
       <View className="absolute -left-4 -right-4 -top-4 h-20 bg-header" />
-      <Card>
-        {children}
-        <Button
-          variant="accent"
-          icon="search"
-          title={submitTitle}
-          isDisabled={!isOnline}
-          onPress={onSubmit}
-        />
-      </Card>
+      <Card className={className}>{children}</Card>
     </View>
+  );
+}
+
+/** `children` are the fields. */
+export function SearchForm({ submitTitle, onSubmit, children }: SearchFormProps): ReactNode {
+  const isOnline = useIsOnline();
+  return (
+    <SearchCard>
+      {children}
+      <Button variant="accent" icon="search" title={submitTitle} isDisabled={!isOnline} onPress={onSubmit} />
+    </SearchCard>
   );
 }

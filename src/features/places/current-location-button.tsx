@@ -36,12 +36,12 @@ export function CurrentLocationButton({ trailing, onSelect }: CurrentLocationBut
   const settingsAction = { title: t('places.openSettings'), onPress: () => void device.openSettings() };
   return (
     <>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="outline"
           size="small"
           icon="my-location"
-          className="flex-1 px-2"
+          className="grow px-2"
           title={t('places.currentLocation')}
           isLoading={lookup.isPending}
           isDisabled={!isOnline}

@@ -2,7 +2,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getFieldErrors } from '@/api/api-error';
 import type { SearchResponse } from '@/api/schema';
 import { QueryContent } from '@/components/query-content';
 import { getTripPrefill } from '@/features/offers/describe-details';
@@ -10,8 +9,6 @@ import { SearchNotices } from '@/features/offers/search-notices';
 
 interface InlineResultsProps<Response> {
   search: UseQueryResult<Response>;
-  /** The query parameters whose errors the form shows beside its fields. */
-  fieldNames: string[];
   /** An `EmptyState`. */
   empty: ReactNode;
   children(response: Response): ReactNode;
@@ -20,13 +17,9 @@ interface InlineResultsProps<Response> {
 /** The results of a search around a place, below its form in a `ScrollContent`. */
 export function InlineResults<Response extends SearchResponse>({
   search,
-  fieldNames,
   empty,
   children,
 }: InlineResultsProps<Response>): ReactNode {
-  const fieldErrors = getFieldErrors(search.error);
-  if (fieldNames.some((name) => name in fieldErrors)) return null;
-
   function renderResponse(response: Response): ReactNode {
     const [firstView] = response.offers;
     const tripPrefill = firstView ? getTripPrefill(firstView.offer.details) : {};

@@ -9,11 +9,13 @@ import { QueryContent } from '@/components/query-content';
 import { ScrollContent } from '@/components/scroll-content';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { Touchable } from '@/components/touchable';
 import { useDevice } from '@/device/device';
 import { useCity } from '@/features/cities/queries';
 import { useDebouncedValue } from '@/lib/use-debounced-value';
 import { useTranslation } from '@/locales/use-translation';
+import { mergeClasses } from '@/theme/merge-classes';
 
 import { CurrentLocationButton } from './current-location-button';
 import type { PinDraft } from './pin-editor';
@@ -49,6 +51,7 @@ export function PlaceSearch({
 }: PlaceSearchProps): ReactNode {
   const { t, localize } = useTranslation();
   const allowsPin = useDevice().Map !== null && allowsAddress;
+  const isNarrow = useIsNarrow();
   const city = useCity(cityId);
   const cityName = city ? localize(city.name) : '';
   const searchText = useDebouncedValue(text.trim());
@@ -86,7 +89,7 @@ export function PlaceSearch({
         variant="outline"
         size="small"
         icon="map"
-        className="flex-1 px-2"
+        className="grow px-2"
         title={t('places.pin.open')}
         onPress={() => props.onPlacePin({ city, coordinates: city.coordinates, address: '' })}
       />
@@ -106,18 +109,18 @@ export function PlaceSearch({
 
   return (
     <>
-      <View className="flex-row items-center gap-2 px-4 pb-2">
+      <View className={mergeClasses('px-4 pb-2', !isNarrow && 'flex-row items-center gap-2')}>
         <Touchable
           aria-label={t('places.city', { city: cityName })}
           onPress={props.onChooseCity}
-          className="min-h-11 max-w-[36%] flex-row items-center"
+          className={mergeClasses('min-h-11 flex-row items-center', !isNarrow && 'max-w-[36%]')}
         >
           <Text numberOfLines={1} className="shrink font-semibold text-row text-primary">
             {cityName}
           </Text>
           <Icon name="arrow-drop-down" color="primary" />
         </Touchable>
-        <View className="flex-1">
+        <View className={isNarrow ? undefined : 'flex-1'}>
           <SearchBox
             autoFocus
             placeholder={props.placeholder ?? t(allowsAddress ? 'places.searchAddress' : 'places.search')}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { BookButton } from '@/features/offers/book-button';
 import type { OfferOf } from '@/features/offers/queries';
 import { PolicyTag } from '@/features/policy/policy-tags';
@@ -17,6 +18,7 @@ interface QuoteRowProps {
 
 export function QuoteRow({ view, onSelect }: QuoteRowProps): ReactNode {
   const { t, localize, formatDuration } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { offer, verdict } = view;
   const ride = offer.details;
   const price = formatMoney(offer.price_fen);
@@ -27,7 +29,7 @@ export function QuoteRow({ view, onSelect }: QuoteRowProps): ReactNode {
   ];
   return (
     <View className="flex-row items-center gap-3 border-t border-border py-2.5">
-      <CarDrawing vehicleClass={ride.vehicle_class} width={52} />
+      {!isNarrow && <CarDrawing vehicleClass={ride.vehicle_class} width={52} />}
       <View className="flex-1 gap-0.5">
         <Text className="font-semibold text-row">{localize(offer.supplier.name)}</Text>
         <Text className="text-caption text-muted">{captionParts.filter(Boolean).join(' · ')}</Text>
@@ -48,7 +50,9 @@ export function QuoteRow({ view, onSelect }: QuoteRowProps): ReactNode {
           onPress={() => onSelect(view.id)}
         />
         {view.is_lowest_price && (
-          <Text className="font-semibold text-caption text-success">{t('offers.lowestPrice')}</Text>
+          <Text className="max-w-20 text-center font-semibold text-caption text-success">
+            {t('offers.lowestPrice')}
+          </Text>
         )}
       </View>
     </View>

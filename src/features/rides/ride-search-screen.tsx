@@ -57,6 +57,7 @@ export function RideSearchScreen({ route: { params = {} } }: ScreenProps<'RideSe
   const query = buildRideQuery(stops, { schedule, flight });
   const search = useOffers(query);
   const errors = getFieldErrors(search.error);
+  const hasResults = query !== undefined && !FIELD_NAMES.some((name) => name in errors);
   const cityId = (start.place ?? dropOff)?.city.id ?? params.cityId ?? likelyCityId;
   const isInMainland = useIsInMainland(cityId);
   const placePin =
@@ -89,7 +90,7 @@ export function RideSearchScreen({ route: { params = {} } }: ScreenProps<'RideSe
     <BookingScreen
       header={<Header title={t(flight ? 'rides.airportPickup.title' : 'rides.title')} subtitle={subtitle} />}
     >
-      <MapSheet map={map} size={query ? sheetSize : 'content'} onResize={setSheetSize}>
+      <MapSheet map={map} size={hasResults ? sheetSize : 'content'} onResize={setSheetSize}>
         {flight && (
           <Banner
             tone="primary"
@@ -126,8 +127,8 @@ export function RideSearchScreen({ route: { params = {} } }: ScreenProps<'RideSe
             onSelect={setDropOff}
           />
         )}
-        {query && (
-          <InlineResults search={search} fieldNames={FIELD_NAMES} empty={emptyState}>
+        {hasResults && (
+          <InlineResults search={search} empty={emptyState}>
             {({ offers }) => (
               <View>
                 {offers.map((view) => (

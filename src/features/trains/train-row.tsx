@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import type { TrainDetails } from '@/api/schema';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { DepartureRow } from '@/features/offers/departure-row';
 import { TrainLeg } from '@/features/offers/leg-diagram';
 import { getFirst } from '@/lib/lists';
@@ -9,8 +10,6 @@ import { useTranslation } from '@/locales/use-translation';
 
 import { rankSeats, type Train } from './filter-trains';
 import { describeAvailability, SeatClassTile, type SeatSelection } from './seat-class-tile';
-
-const SUMMARIZED_CLASS_COUNT = 2;
 
 const TrainSummary = memo(function TrainSummary({ train }: { train: TrainDetails }): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +30,8 @@ export function TrainRow({ train, ...selection }: SeatSelection & { train: Train
   const { t } = translator;
   const views = rankSeats(train.views, selection.allowsWaitlist);
   const lead = getFirst(views);
-  const availabilities = views.slice(0, SUMMARIZED_CLASS_COUNT).map(({ offer: { details } }) =>
+  const summarizedCount = useIsNarrow() ? 1 : 2;
+  const availabilities = views.slice(0, summarizedCount).map(({ offer: { details } }) =>
     t('trains.seats.summary', {
       seatClass: t(`travel.seatClasses.${details.seat_class}`),
       availability: describeAvailability(translator, details, selection.allowsWaitlist).label,

@@ -10,7 +10,7 @@ export const places = {
   openSettings: 'Open Settings',
   empty: 'No place matches',
   emptyHint: 'Try the name of a city, or of an airport, station or district near you.',
-  metres: '%{distance} m',
+  metres: '%{distance}\u00a0m',
   searchAddress: 'Address or place',
   currentLocation: 'My location',
   city: 'Change city, %{city}',

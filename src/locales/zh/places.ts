@@ -13,7 +13,7 @@ export const places: Translation<typeof en> = {
   openSettings: '前往设置',
   empty: '没有匹配的地点',
   emptyHint: '试试城市名，或附近的机场、车站、商圈。',
-  metres: '%{distance} 米',
+  metres: '%{distance}\u00a0米',
   searchAddress: '地址、机场或车站',
   currentLocation: '当前位置',
   city: '切换城市，当前为%{city}',
