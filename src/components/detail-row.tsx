@@ -37,7 +37,8 @@ export function DetailRow({ label, value, tone, isTotal }: DetailRowProps): Reac
       </Text>
       <Text
         className={mergeClasses(
-          isNarrow ? 'shrink' : 'flex-1 text-right',
+          'text-right',
+          isNarrow ? 'shrink grow' : 'flex-1',
           isTotal ? 'font-bold text-header text-primary' : 'font-medium',
           tone && TONES[tone].text,
         )}

@@ -16,7 +16,12 @@ interface PillProps {
 /** A status or a tag. Put it in a row, so that it does not stretch. */
 export function Pill({ label, tone = 'muted', icon }: PillProps): ReactNode {
   return (
-    <View className={mergeClasses('flex-row items-center gap-1 rounded-tag px-2 py-1', TONES[tone].tint)}>
+    <View
+      className={mergeClasses(
+        'max-w-full flex-row items-center gap-1 rounded-tag px-2 py-1',
+        TONES[tone].tint,
+      )}
+    >
       {icon && <Icon name={icon} size={14} color={TONES[tone].color} />}
       <Text className={mergeClasses('shrink font-bold text-caption', TONES[tone].text)}>{label}</Text>
     </View>

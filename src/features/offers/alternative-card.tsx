@@ -30,14 +30,12 @@ export function AlternativeCard({ title, alternative, children }: AlternativeCar
           {title}
         </Text>
         <View className="flex-row items-start gap-3">
-          <View className="flex-1 gap-0.5">
-            <Text className="font-bold text-button">{summary.title}</Text>
-            <Text className="text-caption text-muted">{summary.subtitle}</Text>
-          </View>
+          <Text className="flex-1 font-bold text-button">{summary.title}</Text>
           <Text isTabular className="font-bold text-header text-primary">
             {formatMoney(offer.price_fen)}
           </Text>
         </View>
+        <Text className="text-caption text-muted">{summary.subtitle}</Text>
       </View>
       <FactRow facts={summary.facts} />
       <View className="flex-row flex-wrap gap-2">

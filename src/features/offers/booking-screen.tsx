@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/icon';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { MAX_BAR_FONT_SCALE } from '@/components/text-scale';
 import { type Translator, useTranslation } from '@/locales/use-translation';
 import type { Itinerary } from '@/navigation/routes';
 
@@ -19,7 +20,11 @@ function Notice({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <View className="shrink flex-row items-center gap-1.5">
       <Icon name={icon} size={16} color="on-accent" />
-      <Text numberOfLines={2} className="shrink font-semibold text-caption text-on-accent">
+      <Text
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        className="shrink font-semibold text-caption text-on-accent"
+      >
         {text}
       </Text>
     </View>
@@ -35,14 +40,16 @@ export function BookingScreen({ header, children }: PropsWithChildren<{ header: 
   return (
     <Screen isBooking header={header}>
       {(itinerary || names) && (
-        <View className="flex-row flex-wrap gap-x-4 gap-y-1 bg-accent px-4 py-2">
-          {itinerary && <Notice icon="sync-alt" text={describeStep(translator, itinerary)} />}
-          {names && (
-            <Notice
-              icon={names.length > 1 ? 'group' : 'person'}
-              text={t('companyOrders.booking.banner', { name: formatList(names) })}
-            />
-          )}
+        <View className="bg-header px-4 pb-2.5">
+          <View className="flex-row flex-wrap gap-x-4 gap-y-1 rounded-field bg-accent px-3 py-1.5">
+            {itinerary && <Notice icon="sync-alt" text={describeStep(translator, itinerary)} />}
+            {names && (
+              <Notice
+                icon={names.length > 1 ? 'group' : 'person'}
+                text={t('companyOrders.booking.banner', { name: formatList(names) })}
+              />
+            )}
+          </View>
         </View>
       )}
       {children}

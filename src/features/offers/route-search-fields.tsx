@@ -6,6 +6,7 @@ import { Button } from '@/components/button';
 import { DateField } from '@/components/form/date-field';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { useCity } from '@/features/cities/queries';
 import { getFirst } from '@/lib/lists';
 import { useTranslation } from '@/locales/use-translation';
@@ -65,6 +66,7 @@ export function RouteSearchFields({ type }: { type: RouteType }): ReactNode {
   const [kind, legs, returnDate] = useWatch({ control, name: ['kind', 'legs', 'returnDate'] });
   useHomeOrigin(type);
   const isMultiCity = kind === 'multiCity';
+  const hasDatesInRow = !useIsNarrow() && kind === 'roundTrip';
   const dates = getLegDates([...legs.map((leg) => leg.departureDate), returnDate]);
   const addLeg = (): void => append(createNextLeg(getFirst(legs.slice(-1))), { shouldFocus: false });
 
@@ -84,9 +86,8 @@ export function RouteSearchFields({ type }: { type: RouteType }): ReactNode {
     return (
       <DateField
         variant="search"
-        className="flex-1"
         // Two fields in one row have no room for icons.
-        {...(kind === 'roundTrip' && { icon: undefined })}
+        {...(hasDatesInRow && { className: 'flex-1', icon: undefined })}
         label={label}
         minDate={dates[index - 1] ?? minDate}
         maxDate={maxDate}
@@ -112,7 +113,7 @@ export function RouteSearchFields({ type }: { type: RouteType }): ReactNode {
             />
           )}
           <RouteFields type={type} legIndex={index} />
-          <View className="flex-row gap-3">
+          <View className={hasDatesInRow ? 'flex-row gap-3' : 'gap-3'}>
             {renderDate(
               index,
               t(kind === 'roundTrip' ? 'routeSearch.departure' : 'offers.date'),

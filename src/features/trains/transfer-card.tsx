@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { BookButton } from '@/features/offers/book-button';
 import { ConnectionNotice } from '@/features/offers/connection-notice';
 import { TrainLeg } from '@/features/offers/leg-diagram';
@@ -21,12 +22,13 @@ interface TransferCardProps {
 export const TransferCard = memo(function TransferCard({ transfer, onSelect }: TransferCardProps): ReactNode {
   const { t, localize, formatDuration } = useTranslation();
   const [first, second] = [transfer.legs[0].offer.details, transfer.legs[1].offer.details];
+  const isNarrow = useIsNarrow();
   const city = localize(transfer.transfer_city.name);
   const seatClasses = new Set([first, second].map((leg) => t(`travel.seatClasses.${leg.seat_class}`)));
   return (
     <Card className="gap-2.5 px-4 py-3">
       <View className="flex-row items-center gap-2.5">
-        <IconSquare name="alt-route" />
+        {!isNarrow && <IconSquare name="alt-route" />}
         <View className="flex-1">
           <Text className="font-semibold text-row">{t('trains.transfers.via', { city })}</Text>
           <Text className="text-caption text-muted">
@@ -41,8 +43,8 @@ export const TransferCard = memo(function TransferCard({ transfer, onSelect }: T
       <TrainLeg train={first} />
       <ConnectionNotice transfer={transfer} />
       <TrainLeg train={second} />
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 flex-row flex-wrap gap-1.5">
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View className="shrink grow flex-row flex-wrap gap-1.5">
           <PolicyTag verdict={transfer} />
           <PointsTag verdict={transfer} />
         </View>
