@@ -45,7 +45,7 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
         {action && (
           <Touchable
             onPress={() => action.onPress()}
-            className="-mb-3 -mt-1.5 min-h-11 flex-row items-center pr-4"
+            className="-mb-3 -mt-1.5 min-h-11 flex-row items-center py-2.5 pr-4"
           >
             <Text className={mergeClasses('shrink font-bold', actionTone.text)}>{action.title}</Text>
             <Icon name="chevron-right" size={18} color={actionTone.color} />

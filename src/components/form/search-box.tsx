@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useTranslation } from '@/locales/use-translation';
 
 import { Icon } from '../icon';
+import { MAX_BAR_FONT_SCALE } from '../text-scale';
 import { Touchable } from '../touchable';
 import { getOutlineClasses } from './field';
 import { Input } from './input';
@@ -27,6 +28,7 @@ export function SearchBox(props: SearchBoxProps): ReactNode {
         autoCorrect={false}
         returnKeyType="search"
         maxLength={200}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         {...props}
       />
       {props.value ? (
