@@ -37,8 +37,7 @@ export function DetailRow({ label, value, tone, isTotal }: DetailRowProps): Reac
       </Text>
       <Text
         className={mergeClasses(
-          'text-right',
-          isNarrow ? 'shrink grow' : 'flex-1',
+          isNarrow ? 'shrink' : 'flex-1 text-right',
           isTotal ? 'font-bold text-header text-primary' : 'font-medium',
           tone && TONES[tone].text,
         )}

@@ -34,7 +34,9 @@ export const scenes: Record<string, Scene> = {
     await searchFlights(context, 'Beijing', 'Shanghai');
     await capture('flights-results', 'Lowest price');
     await press(/[2-9] fares/);
+    await context.setViewportHeight(2200);
     await capture('flights-fares', 'checked bag');
+    await context.setViewportHeight(844);
     await press('Filters');
     await press('Before 06:00');
     await capture('flights-filters', 'Departure time');

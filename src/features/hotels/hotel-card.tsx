@@ -18,10 +18,17 @@ interface HotelCardProps {
   view: HotelOffer;
   /** Such as "1.2 km from Lujiazui". */
   distance: string | undefined;
+  /** Omits the cover on a narrow screen, where it would leave no room for the map. */
+  isOnMap: boolean;
   onSelect(hotelId: string): void;
 }
 
-export const HotelCard = memo(function HotelCard({ view, distance, onSelect }: HotelCardProps): ReactNode {
+export const HotelCard = memo(function HotelCard({
+  view,
+  distance,
+  isOnMap,
+  onSelect,
+}: HotelCardProps): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const [mountedAt] = useState(Date.now);
@@ -37,14 +44,16 @@ export const HotelCard = memo(function HotelCard({ view, distance, onSelect }: H
       className={isNarrow ? 'grow gap-0 p-0' : 'grow flex-row gap-0 p-0'}
       onPress={() => onSelect(hotel.id)}
     >
-      <View className={isNarrow ? 'h-20' : 'w-[30%]'}>
-        <HotelCover hotel={hotel} className="flex-1" />
-        {view.is_lowest_price && (
-          <View className="absolute left-0 top-0 rounded-br-field bg-success px-1.5 py-0.5">
-            <Text className="font-bold text-caption text-on-primary">{t('offers.lowestPrice')}</Text>
-          </View>
-        )}
-      </View>
+      {!(isNarrow && isOnMap) && (
+        <View className={isNarrow ? 'h-24' : 'w-[30%]'}>
+          <HotelCover hotel={hotel} className="flex-1" />
+          {view.is_lowest_price && (
+            <View className="absolute left-0 top-0 rounded-br-field bg-success px-1.5 py-0.5">
+              <Text className="font-bold text-caption text-on-primary">{t('offers.lowestPrice')}</Text>
+            </View>
+          )}
+        </View>
+      )}
       <View className={isNarrow ? 'grow gap-1 p-3' : 'flex-1 gap-1 p-3'}>
         <HotelHeading hotel={hotel} distance={distance} />
         {benefits.length > 0 && (

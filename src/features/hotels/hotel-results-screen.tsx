@@ -97,7 +97,7 @@ export function HotelResultsScreen({ navigation, route }: ScreenProps<'HotelResu
         : t(focus?.place ? 'hotels.distance.fromPlace' : 'hotels.distance.fromCentre', {
             distance: formatDistance(translator, metres),
           });
-    return <HotelCard view={view} distance={distance} onSelect={openHotel} />;
+    return <HotelCard view={view} distance={distance} isOnMap={isMapVisible} onSelect={openHotel} />;
   }
 
   function renderResults(response: SearchResponseOf<'hotel'>): ReactNode {
