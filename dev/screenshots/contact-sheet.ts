@@ -34,7 +34,7 @@ async function applyPanel(page: Page, { colorScheme, language, phone }: Panel): 
 /** Returns the texts that cross the viewport's right edge, except in a horizontal scroller or on a map. */
 function findOverflowingTexts(page: Page): Promise<string[]> {
   return page.evaluate(() =>
-    Array.from(document.querySelectorAll<HTMLElement>('div[dir]'))
+    Array.from(document.querySelectorAll<HTMLElement>('div[dir], h1[dir]'))
       .filter((element) => {
         const { left, right } = element.getBoundingClientRect();
         if (left >= innerWidth || right <= innerWidth + 1) return false;

@@ -37,13 +37,17 @@ function getMultiplier({ allowFontScaling, maxFontSizeMultiplier }: TextProps): 
   return allowFontScaling === false ? 1 : Math.min(fontScale, maxFontSizeMultiplier || Infinity);
 }
 
+/** `scrollWidth` is rounded, and misses an overflow of less than a pixel, which still draws an ellipsis. */
+function isTruncated(element: HTMLElement): boolean {
+  const range = document.createRange();
+  range.selectNodeContents(element);
+  const overflow = range.getBoundingClientRect().width - element.getBoundingClientRect().width;
+  return element.scrollWidth > element.clientWidth || overflow > 0.02;
+}
+
 function shrinkToFit(element: HTMLElement, style: CSSStyleDeclaration): void {
   const fontSize = parseFloat(style.fontSize);
-  for (
-    let ratio = 1;
-    ratio >= MIN_FIT_RATIO && element.scrollWidth > element.clientWidth;
-    ratio -= FIT_STEP
-  ) {
+  for (let ratio = 1; ratio >= MIN_FIT_RATIO && isTruncated(element); ratio -= FIT_STEP) {
     style.setProperty('font-size', `${fontSize * ratio}px`, 'important');
   }
 }

@@ -37,7 +37,7 @@ export function DetailRow({ label, value, tone, isTotal }: DetailRowProps): Reac
       </Text>
       <Text
         className={mergeClasses(
-          isNarrow ? 'shrink' : 'flex-1 text-right',
+          isNarrow ? 'max-w-full shrink' : 'flex-1 text-right',
           isTotal ? 'font-bold text-header text-primary' : 'font-medium',
           tone && TONES[tone].text,
         )}

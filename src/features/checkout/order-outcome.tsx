@@ -89,7 +89,7 @@ export function BookingOutcome({ orders }: { orders: OrderView[] }): ReactNode {
   return (
     <View aria-live="polite" className="items-center gap-2 px-2 pb-1">
       <StatusDisc key={title} tone={tone} icon={icon} />
-      <Text role="heading" className="text-center font-bold text-hero">
+      <Text role="heading" maxFontSizeMultiplier={1} className="max-w-full text-center font-bold text-hero">
         {title}
       </Text>
       <Text className="text-center text-muted">{message}</Text>

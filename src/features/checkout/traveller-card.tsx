@@ -9,6 +9,7 @@ import { DetailRow } from '@/components/detail-row';
 import { IconSquare } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { PointsTag, PolicyTag } from '@/features/policy/policy-tags';
 import { getFirst, listDistinct } from '@/lib/lists';
 import { formatMoney } from '@/lib/money';
@@ -51,6 +52,7 @@ export function TravellerCard({ orders, isInGroup }: { orders: Checkout[]; isInG
   const { t, formatList } = useTranslation();
   const navigation = useNavigation();
   const { traveller, offer } = getFirst(orders);
+  const isNarrow = useIsNarrow();
   const isUser = useProfile().id === traveller.id;
   const passengers = listDistinct(
     orders.flatMap((order) => order.passenger ?? []),
@@ -67,7 +69,7 @@ export function TravellerCard({ orders, isInGroup }: { orders: Checkout[]; isInG
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <IconSquare name={traveller.is_guest ? 'person-outline' : 'person'} />
+        {!isNarrow && <IconSquare name={traveller.is_guest ? 'person-outline' : 'person'} />}
         <View className="flex-1">
           <Text className="text-caption text-muted">
             {t(traveller.is_guest ? 'travellers.guests.yours' : TRAVELLER_LABELS[offer.details.type])}

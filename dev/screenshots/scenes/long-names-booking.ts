@@ -56,15 +56,15 @@ export const scenes: Record<string, Scene> = {
     await chooseFromPicker(context, 'From', 'Shanghai');
     await chooseFromPicker(context, 'To', 'Los Angeles');
     await press(/^Business$/);
-    await capture('narrow-flight-search', 'Cabin');
+    await capture('long-names-flight-search', 'Cabin');
     await press('Search flights');
-    await capture('narrow-flight-results', 'Out of policy');
+    await capture('long-names-flight-results', 'Out of policy');
     await press('Out of policy');
     await setViewportHeight(1400);
-    await capture('narrow-flight-checkout', 'Price details');
+    await capture('long-names-flight-checkout', 'Price details');
     await setViewportHeight(844);
     await press('Request approval');
-    await capture('narrow-flight-reason', 'Goes to');
+    await capture('long-names-flight-reason', 'Goes to');
   },
 
   async hotelForEmployee(context) {
@@ -75,14 +75,14 @@ export const scenes: Record<string, Scene> = {
     await chooseDate(context, 'Check-out', addDays(getToday(), 30));
     await press('Search hotels');
     await press('Most stars');
-    await capture('narrow-hotel-results', 'Out of policy');
+    await capture('long-names-hotel-results', 'Out of policy');
     await press('Show map');
-    await capture('narrow-hotel-map', 'Out of policy');
+    await capture('long-names-hotel-map', 'Out of policy');
     await press('Out of policy');
     await setViewportHeight(1400);
-    await capture('narrow-hotel-detail', 'Rooms and rates');
+    await capture('long-names-hotel-detail', 'Rooms and rates');
     await press(/^Book ¥/);
-    await capture('narrow-hotel-checkout', 'Price details');
+    await capture('long-names-hotel-checkout', 'Price details');
   },
 
   async trainForEmployee(context) {
@@ -91,16 +91,16 @@ export const scenes: Record<string, Scene> = {
     await server.control.setGatewayModes({ waitlist_delay_seconds: null });
     await press(/^Train$/);
     await searchTrains(context, 'Beijing', 'Shanghai');
-    await capture('narrow-train-results', "Traveller's limit");
+    await capture('long-names-train-results', "Traveller's limit");
     await press('Back');
     await searchTrains(context, 'Jinan', 'Hefei');
     await setViewportHeight(1400);
-    await capture('narrow-train-transfers', 'Transfer suggestions');
+    await capture('long-names-train-transfers', 'Transfer suggestions');
     await press(/^Waitlist \w+ Second class/);
-    await capture('narrow-train-checkout', 'Price details');
+    await capture('long-names-train-checkout', 'Price details');
     await setViewportHeight(844);
     await press('Join waitlist');
-    await capture('narrow-train-waitlisted', 'is on the waitlist');
+    await capture('long-names-train-waitlisted', 'is on the waitlist');
   },
 
   async homeAndOrders(context) {
@@ -110,12 +110,12 @@ export const scenes: Record<string, Scene> = {
     await bookFlight(traveller);
     await requestOutOfPolicyRoom(traveller);
     await openApp(traveller);
-    await capture('narrow-home', 'Upcoming trips');
+    await capture('long-names-home', 'Upcoming trips');
     await press(/^\W*Orders$/);
-    await capture('narrow-orders', 'Awaiting approval');
+    await capture('long-names-orders', 'Awaiting approval');
     await press('Amberwing');
     await setViewportHeight(1400);
-    await capture('narrow-order-detail', 'Net cost to company');
+    await capture('long-names-order-detail', 'Net cost to company');
   },
 
   async rideAndMeal(context) {
@@ -124,11 +124,11 @@ export const scenes: Record<string, Scene> = {
     await press(/^Car$/);
     await chooseFromPicker(context, 'Pickup', 'Shanghai Hongqiao Railway Station');
     await chooseFromPicker(context, 'Drop-off', 'Shanghai Pudong Airport');
-    await capture('narrow-ride-quotes', 'Lowest price');
+    await capture('long-names-ride-quotes', 'Lowest price');
     await press('Back');
     await press(/^Meal$/);
     await chooseFromPicker(context, 'Near', 'Lujiazui');
     await press('Later');
-    await capture('narrow-meal-results', 'Company pays');
+    await capture('long-names-meal-results', 'Company pays');
   },
 };
