@@ -7,6 +7,7 @@ import { useTranslation } from '@/locales/use-translation';
 
 import { Icon } from './icon';
 import { Text } from './text';
+import { MAX_BAR_FONT_SCALE } from './text-scale';
 
 interface OfflineBannerProps {
   /** The `dataUpdatedAt` of the cached query that the screen shows. */
@@ -26,7 +27,10 @@ function OfflineBanner({ cachedAt, isBooking }: OfflineBannerProps): ReactNode {
     <View className="bg-header px-4 pb-3">
       <View role="alert" className="flex-row items-center gap-2 rounded-field bg-warning px-3 py-2">
         <Icon name="cloud-off" size={16} color="on-primary" />
-        <Text className="flex-1 font-semibold text-caption text-on-primary">
+        <Text
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          className="flex-1 font-semibold text-caption text-on-primary"
+        >
           {isBooking ? t('common.offline.booking') : cacheMessage}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated, useWindowDimensions, View } from 'react-native';
 
 import { isRetryable } from '@/api/api-error';
 import { useReducedMotion } from '@/lib/use-reduced-motion';
@@ -11,6 +11,10 @@ import { Card } from './card';
 import type { IconName } from './icon';
 import { Illustration } from './illustration';
 import { Text } from './text';
+import { useFontScale } from './text-scale';
+
+/** At the default font size. In a lower window, the illustration would push the action off screen. */
+const MIN_ILLUSTRATED_HEIGHT = 600;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -21,11 +25,12 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactNode {
+  const hasIllustration = useWindowDimensions().height / useFontScale() >= MIN_ILLUSTRATED_HEIGHT;
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-8">
-      <Illustration icon={icon} tone={tone} />
+      {hasIllustration && <Illustration icon={icon} tone={tone} />}
       <Text className="mt-2 text-center font-bold text-title">{title}</Text>
-      {message ? <Text className="text-center text-muted">{message}</Text> : null}
+      {message ? <Text className="max-w-80 text-center text-muted">{message}</Text> : null}
       {action && <Button size="small" className="mt-3 px-6" {...action} />}
     </View>
   );

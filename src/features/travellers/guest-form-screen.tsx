@@ -125,7 +125,7 @@ export function GuestFormScreen({ route: { params } }: ScreenProps<'GuestForm'>)
     <Screen
       header={<Header title={t(params.guestId ? 'travellers.guests.edit' : 'travellers.guests.add')} />}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} hidesRefetchError>
         {({ guests }) => (
           <GuestFields guest={guests.find(({ id }) => id === params.guestId)} params={params} />
         )}
