@@ -57,6 +57,20 @@ test('a price that changes before the offer expires is booked after one confirma
   expect(await listOrders(traveller)).toMatchObject([{ status: 'ticketed', price_fen: 860_00 }]);
 });
 
+test('an offer that sells out after its fresh quote no longer shows that quote', async () => {
+  await launchAtCheckout('¥800');
+  await expireOffer(0);
+  await press('Book');
+  await expectText('The price is the same');
+  await expireOffer(0);
+  await server.control.setGatewayModes({ is_sold_out: true });
+
+  await press('Book');
+
+  await expectText(/sold out/i);
+  expect(screen.queryByText('The price is the same')).toBeNull();
+});
+
 test('a fresh quote above the cap asks for a reason and goes to approval', async () => {
   const { traveller } = await launchAtCheckout('¥1,480');
   await expireOffer(600_00);

@@ -111,6 +111,11 @@ export function SubmitBar<Body, Result>({
           form.setError('policy_reason', { message: reasonError });
           setWasReasonRefused(true);
         }
+        if (getErrorBody(error, 'supplier_rejected')) {
+          // The fresh quote no longer holds.
+          setExpiredAmounts(null);
+          if (!needsReason) setIsSheetOpen(false);
+        }
         if (isExpiryError(error)) setExpiredAmounts(amounts);
         if (reasonError || isExpiryError(error)) setIsSheetOpen(true);
       },

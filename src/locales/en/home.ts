@@ -13,7 +13,7 @@ export const home = {
   noUpcomingTrips: 'No upcoming trips',
   claim: {
     submit: 'Submit your claim',
-    correct: 'Correct your rejected claim',
+    correct: 'Correct your claim',
     amount: 'You get back %{amount}',
   },
   disruption: {

@@ -14,7 +14,7 @@ export const home: Translation<typeof en> = {
   tonight: '今晚入住',
   upcomingTrips: '近期行程',
   noUpcomingTrips: '近期没有出差安排',
-  claim: { submit: '报销单待提交', correct: '报销单被驳回，请修改', amount: '可报销 %{amount}' },
+  claim: { submit: '报销单待提交', correct: '报销单待修改', amount: '可报销 %{amount}' },
   disruption: {
     cancelledTitle: '%{name} 已取消',
     stayTitle: '%{name}取消了你的预订',
