@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { MonthEnd } from '@/api/schema';
 import { ListRow, RowGroup } from '@/components/list-row';
+import { ProgressBar } from '@/components/progress-bar';
 import { Section } from '@/components/section';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
@@ -86,6 +87,7 @@ export function Checklist({ monthEnd }: { monthEnd: MonthEnd }): ReactNode {
   const doneCount = steps.filter((step) => step.isDone).length;
   return (
     <Section title={t('accounting.checklist.progress', { doneCount, stepCount: steps.length })}>
+      <ProgressBar fraction={doneCount / steps.length} tone="success" />
       <RowGroup>
         {steps.map(({ name, isDone, details, onPress }) => (
           <ListRow

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import type { MonthEnd, PendingVouchers, VoucherExportView } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
@@ -8,6 +9,7 @@ import { Button } from '@/components/button';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Pill } from '@/components/pill';
 import { Section } from '@/components/section';
+import { Text } from '@/components/text';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -29,23 +31,23 @@ export function VoucherSection({ monthEnd }: { monthEnd: MonthEnd }): ReactNode 
     const isRequested =
       createExport.variables?.source === source && createExport.variables.legal_entity_id === legal_entity_id;
     return (
-      <ListRow
-        key={`${source} ${legal_entity_id}`}
-        title={formatTitle(pending)}
-        subtitle={pending.entity_name}
-        trailing={
-          <Button
-            size="small"
-            title={t('accounting.vouchers.create')}
-            accessibilityLabel={`${t('accounting.vouchers.create')}: ${formatTitle(pending)}, ${pending.entity_name}`}
-            isLoading={createExport.isPending && isRequested}
-            isDisabled={!isOnline || createExport.isPending}
-            onPress={() =>
-              createExport.mutate({ source, month, legal_entity_id }, { onSuccess: setOpenExport })
-            }
-          />
-        }
-      />
+      <View key={`${source} ${legal_entity_id}`} className="flex-row flex-wrap items-center gap-3 px-4 py-3">
+        <View className="shrink grow-[100] gap-0.5">
+          <Text className="font-medium text-row">{formatTitle(pending)}</Text>
+          <Text className="text-caption text-muted">{pending.entity_name}</Text>
+        </View>
+        <Button
+          size="small"
+          className="grow"
+          title={t('accounting.vouchers.create')}
+          accessibilityLabel={`${t('accounting.vouchers.create')}: ${formatTitle(pending)}, ${pending.entity_name}`}
+          isLoading={createExport.isPending && isRequested}
+          isDisabled={!isOnline || createExport.isPending}
+          onPress={() =>
+            createExport.mutate({ source, month, legal_entity_id }, { onSuccess: setOpenExport })
+          }
+        />
+      </View>
     );
   }
 

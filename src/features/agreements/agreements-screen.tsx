@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import type { AgreementView } from '@/api/schema';
 import { Card, Divider } from '@/components/card';
-import { Icon, IconSquare } from '@/components/icon';
+import { FactRow } from '@/components/detail-row';
+import { IconSquare } from '@/components/icon';
 import { RecordListScreen } from '@/components/record-list-screen';
 import { Text } from '@/components/text';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
@@ -19,25 +20,26 @@ function AgreementCard({ agreement }: { agreement: AgreementView }): ReactNode {
   const navigation = useNavigation();
   const { supplier } = agreement;
   // Agreements span years, so both dates state theirs.
-  const validityText = [agreement.valid_from, agreement.valid_until]
-    .map((date) => formatPattern(date, t('common.formats.dateWithYear')))
-    .join(' – ');
+  const formatDate = (date: string): string => formatPattern(date, t('common.formats.dateWithYear'));
   return (
     <Card onPress={() => navigation.navigate('AgreementEditor', { agreementId: agreement.id })}>
       <View className="flex-row items-center gap-3">
         <IconSquare name={TRAVEL_ICONS[supplier.travel_type]} size="card" />
-        <View className="flex-1 gap-0.5">
-          <Text className="font-bold text-button">{localize(supplier.name)}</Text>
-          <Text className="text-caption text-muted">{`${t(`travel.types.${supplier.travel_type}`)} · ${agreement.code}`}</Text>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <View className="shrink grow gap-0.5">
+            <Text className="font-bold text-button">{localize(supplier.name)}</Text>
+            <Text className="text-caption text-muted">{`${t(`travel.types.${supplier.travel_type}`)} · ${agreement.code}`}</Text>
+          </View>
+          <AgreementStatusPill validity={agreement} />
         </View>
-        <AgreementStatusPill validity={agreement} />
       </View>
       <Divider />
-      <View className="flex-row items-center gap-2">
-        <Icon name="event" size={18} />
-        <Text className="flex-1">{validityText}</Text>
-        <Icon name="chevron-right" />
-      </View>
+      <FactRow
+        facts={[
+          { label: t('admin.agreements.validFrom'), value: formatDate(agreement.valid_from) },
+          { label: t('admin.agreements.validUntil'), value: formatDate(agreement.valid_until) },
+        ]}
+      />
     </Card>
   );
 }

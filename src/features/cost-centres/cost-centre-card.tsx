@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { BudgetStatus, BudgetView, CostCentreUsageView } from '@/api/schema';
-import { DetailRow } from '@/components/detail-row';
+import { FactRow } from '@/components/detail-row';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
@@ -28,7 +28,7 @@ function BudgetBar({ budget, spentFen, pendingFen }: BudgetBarProps): ReactNode 
   const amount = formatMoney(Math.abs(budget.remaining_fen));
   return (
     <View className="gap-2">
-      <Text isTabular className={mergeClasses('font-bold text-row', tone.text)}>
+      <Text isTabular className={mergeClasses('font-bold text-title', tone.text)}>
         {t(budget.remaining_fen < 0 ? 'admin.costCentres.excess' : 'admin.costCentres.remaining', { amount })}
       </Text>
       <View className="h-2 flex-row overflow-hidden rounded-full bg-border">
@@ -68,11 +68,7 @@ export function CostCentreCard({ costCentre, onPress }: CostCentreCardProps): Re
       {(isActive || spentFen !== 0 || pendingFen !== 0) && (
         <View accessible className="gap-3 px-4 py-3">
           {budget && <BudgetBar budget={budget} spentFen={spentFen} pendingFen={pendingFen} />}
-          <View className="gap-1.5">
-            {facts.map((fact) => (
-              <DetailRow key={fact.label} {...fact} />
-            ))}
-          </View>
+          <FactRow facts={facts} />
         </View>
       )}
     </RowGroup>

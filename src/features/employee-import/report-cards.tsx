@@ -19,9 +19,9 @@ export function CountsCard({ report }: { report: ImportReport }): ReactNode {
   ];
   return (
     <Card>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {figures.map(({ label, count }) => (
-          <View key={label} accessible aria-label={`${label}: ${count}`} className="flex-1 items-center">
+          <View key={label} accessible aria-label={`${label}: ${count}`} className="grow items-center">
             <Text isTabular className="font-bold text-display text-primary">
               {formatNumber(count)}
             </Text>

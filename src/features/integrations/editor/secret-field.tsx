@@ -46,11 +46,11 @@ export function SecretField({ control, isRequired, maskedSecret }: SecretFieldPr
       />
       <ErrorBanner error={copySecret.error} />
       {isRequired && (
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           <Button
             variant="outline"
             size="small"
-            className="flex-1 px-2"
+            className="grow"
             icon="key"
             title={t('integrations.editor.generate')}
             onPress={() => onChange(generateStandardSecret())}
@@ -58,7 +58,7 @@ export function SecretField({ control, isRequired, maskedSecret }: SecretFieldPr
           <Button
             variant="outline"
             size="small"
-            className="flex-1 px-2"
+            className="grow"
             icon="content-copy"
             title={t('integrations.editor.copy')}
             isDisabled={!value}

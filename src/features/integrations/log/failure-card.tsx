@@ -36,7 +36,7 @@ export function FailureCard({ system, flaggedCount }: FailureCardProps): ReactNo
         <Text>{t('integrations.failures.message')}</Text>
       </View>
       <ErrorBanner error={redeliverFailures.error} onRetry={requestRedelivery} />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
           variant="outline"
           size="small"

@@ -37,11 +37,11 @@ function PerDiemFields({ control }: { control: Control<PolicyFormValues> }): Rea
         onChange={dayCounting.onChange}
       />
       <Text className="font-medium">{t('expenses.allowances.deductions')}</Text>
-      <View className="-mt-1 flex-row gap-2">
+      <View className="-mt-1 flex-row flex-wrap gap-2">
         {DEDUCTION_KEYS.map((key) => (
           <FormTextField
             key={key}
-            className="flex-1"
+            className="grow basis-24"
             control={control}
             name={`per_diem.${key}`}
             label={t(`expenses.allowances.${key}`)}

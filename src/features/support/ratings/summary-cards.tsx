@@ -50,21 +50,23 @@ function SummaryCard({ icon, title, summary, onPress }: SummaryCardProps): React
     <Card onPress={onPress}>
       <View className="flex-row items-center gap-3">
         <IconSquare name={icon} size="card" />
-        <View className="flex-1 gap-0.5">
-          <Text className="font-bold text-button">{title}</Text>
-          <Text className="text-caption text-muted">{captions.filter(Boolean).join(' · ')}</Text>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <View className="shrink grow gap-0.5">
+            <Text className="font-bold text-button">{title}</Text>
+            <Text className="text-caption text-muted">{captions.filter(Boolean).join(' · ')}</Text>
+          </View>
+          <View className="flex-row items-center gap-1">
+            <Icon name="star" color="accent-text" />
+            <Text
+              isTabular
+              aria-label={t('support.ratings.average', { score })}
+              className="font-bold text-figure text-primary"
+            >
+              {score}
+            </Text>
+          </View>
         </View>
-        <View className="flex-row items-center gap-1">
-          <Icon name="star" color="accent-text" />
-          <Text
-            isTabular
-            aria-label={t('support.ratings.average', { score })}
-            className="font-bold text-figure text-primary"
-          >
-            {score}
-          </Text>
-          {onPress && <Icon name="chevron-right" />}
-        </View>
+        {onPress && <Icon name="chevron-right" />}
       </View>
       {!onPress && (
         <>
