@@ -170,6 +170,7 @@ describe('employees', () => {
     await press('Save');
 
     await expectText('The company needs an admin. Appoint another one first.');
+    await expectText('Correct the marked fields first.');
     expect((await admin.api.get('/me')).profile?.role).toBe('admin');
   });
 

@@ -38,7 +38,7 @@ export const scenes: Record<string, Scene> = {
     await capture('voucher-export', 'Yonyou U8');
     await press('Close');
     await setViewportHeight(1100);
-    await capture('narrow-month-end', 'Original invoices');
+
     await capture('month-end', 'Original invoices');
     await press('Account mapping');
     await capture('account-mapping', 'Payable to employees');

@@ -94,13 +94,12 @@ export const scenes: Record<string, Scene> = {
     await decideApproval(admin, await createLargeClaim(context, member));
     await createTicket(member, { subject: PURPOSE, order_id: (await bookFlight(member)).id });
     await openConsole(context, admin);
-    await capture('long-console', 'Awaiting approval');
+    await capture('long-console', 'Claims to pay');
     for (const [rowName, captureName, expectedText] of [
       ['Reimbursements', 'long-payouts', 'Total to pay'],
       ['Roles, approvers', 'long-employees', 'Alexandra'],
       ['Team spend', 'long-cost-centres', 'left this month'],
       ['Audit log', 'long-audit-log', 'Request approved'],
-      ['Company and invite code', 'long-company', 'Allowed e-mail domains'],
     ] as const) {
       await press(rowName);
       await capture(captureName, expectedText);

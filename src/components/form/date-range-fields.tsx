@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getFieldErrors } from '@/api/api-error';
 import { useTranslation } from '@/locales/use-translation';
 
+import { useIsNarrow } from '../text-scale';
 import { DateField } from './date-field';
 
 interface DateRangeFieldsProps {
@@ -16,6 +17,7 @@ interface DateRangeFieldsProps {
 /** Renders nothing for a relative period. */
 export function DateRangeFields({ value, error, onChange }: DateRangeFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { start_date: startDate, end_date: endDate } = value;
   if (!startDate || !endDate) return null;
   const fieldErrors = getFieldErrors(error);
@@ -23,7 +25,7 @@ export function DateRangeFields({ value, error, onChange }: DateRangeFieldsProps
   return (
     <View className="flex-row gap-3 border-b border-border bg-surface px-4 py-3">
       <DateField
-        showsYear
+        showsYear={!isNarrow}
         variant="search"
         icon={undefined}
         className="flex-1"
@@ -33,7 +35,7 @@ export function DateRangeFields({ value, error, onChange }: DateRangeFieldsProps
         onChange={(date) => changeDates(date, date > endDate ? date : endDate)}
       />
       <DateField
-        showsYear
+        showsYear={!isNarrow}
         variant="search"
         icon={undefined}
         className="flex-1"

@@ -10,6 +10,7 @@ import { ListRow, RowGroup } from '@/components/list-row';
 import { Pill } from '@/components/pill';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -20,6 +21,7 @@ export function VoucherSection({ monthEnd }: { monthEnd: MonthEnd }): ReactNode 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrow();
   const createExport = useCreateExport();
   const [openExport, setOpenExport] = useState<VoucherExportView | null>(null);
   const { month, pending_vouchers: pendingVouchers, exports } = monthEnd;
@@ -51,6 +53,20 @@ export function VoucherSection({ monthEnd }: { monthEnd: MonthEnd }): ReactNode 
     );
   }
 
+  function renderExport(item: VoucherExportView): ReactNode {
+    const status = t(item.voided_at ? 'accounting.vouchers.voided' : 'accounting.vouchers.exported');
+    return (
+      <ListRow
+        key={item.id}
+        title={formatTitle(item)}
+        subtitle={`${item.reference} · ${item.entity_name}`}
+        value={isNarrow ? status : undefined}
+        trailing={!isNarrow && <Pill tone={item.voided_at ? 'muted' : 'success'} label={status} />}
+        onPress={item.voided_at ? undefined : () => setOpenExport(item)}
+      />
+    );
+  }
+
   return (
     <Section
       title={t('accounting.vouchers.title')}
@@ -62,20 +78,7 @@ export function VoucherSection({ monthEnd }: { monthEnd: MonthEnd }): ReactNode 
       <ErrorBanner error={createExport.error} />
       <RowGroup>
         {pendingVouchers.map(renderPending)}
-        {exports.map((item) => (
-          <ListRow
-            key={item.id}
-            title={formatTitle(item)}
-            subtitle={`${item.reference} · ${item.entity_name}`}
-            trailing={
-              <Pill
-                tone={item.voided_at ? 'muted' : 'success'}
-                label={t(item.voided_at ? 'accounting.vouchers.voided' : 'accounting.vouchers.exported')}
-              />
-            }
-            onPress={item.voided_at ? undefined : () => setOpenExport(item)}
-          />
-        ))}
+        {exports.map(renderExport)}
         {pendingVouchers.length + exports.length === 0 && (
           <ListRow title={t('accounting.vouchers.empty')} subtitle={t('accounting.vouchers.emptyHint')} />
         )}

@@ -5,8 +5,25 @@ import type { TicketBatchView } from '@/api/schema';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { DetailRow } from '@/components/detail-row';
-import { useTranslation } from '@/locales/use-translation';
+import { Timeline, type TimelineStep } from '@/components/timeline';
+import { type Translator, useTranslation } from '@/locales/use-translation';
+
+function buildSteps({ t, formatInstant }: Translator, batch: TicketBatchView): TimelineStep[] {
+  const { mailing_address: address, received_at: receivedAt } = batch;
+  const steps = [
+    { id: 'preparing', captions: [address?.recipient, address?.phone], note: address?.address },
+    { id: 'mailed', captions: [batch.carrier, batch.tracking_number] },
+    { id: 'received', captions: [batch.receiver_name, receivedAt && formatInstant(receivedAt)] },
+  ] as const;
+  const currentIndex = steps.findIndex(({ id }) => id === batch.status);
+  return steps.map(({ captions, ...step }, index) => ({
+    ...step,
+    title: t(`billing.batches.statuses.${step.id}`),
+    caption: captions.filter(Boolean).join(' · '),
+    tone: 'primary',
+    isUpcoming: index > currentIndex,
+  }));
+}
 
 export function DeliveryCard({
   batch,
@@ -15,17 +32,9 @@ export function DeliveryCard({
   batch: TicketBatchView;
   onEditTracking(): void;
 }): ReactNode {
-  const { t, formatInstant } = useTranslation();
+  const translator = useTranslation();
+  const { t } = translator;
   const navigation = useNavigation();
-  const rows = [
-    { label: t('billing.settings.recipient'), value: batch.mailing_address?.recipient },
-    { label: t('billing.settings.phone'), value: batch.mailing_address?.phone },
-    { label: t('billing.settings.address'), value: batch.mailing_address?.address },
-    { label: t('billing.batches.carrier'), value: batch.carrier },
-    { label: t('billing.batches.trackingNumber'), value: batch.tracking_number },
-    { label: t('billing.batches.receivedBy'), value: batch.receiver_name },
-    { label: t('billing.batches.receivedAt'), value: batch.received_at && formatInstant(batch.received_at) },
-  ];
   return (
     <Card title={t('billing.batches.delivery')}>
       {!batch.mailing_address && batch.status === 'preparing' && (
@@ -38,7 +47,7 @@ export function DeliveryCard({
           }}
         />
       )}
-      {rows.map(({ label, value }) => (value ? <DetailRow key={label} label={label} value={value} /> : null))}
+      <Timeline steps={buildSteps(translator, batch)} />
       {batch.can_record_tracking && (
         <Button
           variant="outline"

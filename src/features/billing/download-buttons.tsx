@@ -14,27 +14,27 @@ interface DownloadButtonsProps {
 export function DownloadButtons({ month, legalEntityId }: DownloadButtonsProps): ReactNode {
   const { t } = useTranslation();
   const parameters = { path: { month }, query: { legal_entity_id: legalEntityId } };
+  const formats = [
+    {
+      title: 'PDF',
+      label: legalEntityId ? 'billing.entities.pdf' : 'billing.invoice.pdf',
+      path: '/bills/{month}/invoice',
+    },
+    { title: 'Excel', label: 'billing.invoice.xlsx', path: '/bills/{month}/xlsx' },
+    { title: 'CSV', label: 'billing.invoice.csv', path: '/bills/{month}/csv' },
+  ] as const;
   return (
-    <View className="flex-row flex-wrap items-end gap-3">
-      <ShareButton
-        size="small"
-        className="grow basis-36"
-        icon="picture-as-pdf"
-        title={t(legalEntityId ? 'billing.entities.pdf' : 'billing.invoice.pdf')}
-        downloadFile={() => api.download('/bills/{month}/invoice', parameters)}
-      />
-      <ShareButton
-        size="small"
-        className="grow basis-36"
-        title={t('billing.invoice.csv')}
-        downloadFile={() => api.download('/bills/{month}/csv', parameters)}
-      />
-      <ShareButton
-        size="small"
-        className="grow basis-36"
-        title={t('billing.invoice.xlsx')}
-        downloadFile={() => api.download('/bills/{month}/xlsx', parameters)}
-      />
+    <View className="flex-row flex-wrap items-end gap-2">
+      {formats.map(({ title, label, path }) => (
+        <ShareButton
+          key={title}
+          size="small"
+          className="shrink grow"
+          title={title}
+          accessibilityLabel={t(label)}
+          downloadFile={() => api.download(path, parameters)}
+        />
+      ))}
     </View>
   );
 }

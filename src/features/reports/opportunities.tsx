@@ -5,6 +5,7 @@ import type { SavingOpportunity } from '@/api/schema';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
@@ -20,6 +21,7 @@ interface OpportunitiesProps {
 export function Opportunities({ opportunities, period }: OpportunitiesProps): ReactNode {
   const { t, localize } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   if (opportunities.length === 0) return null;
 
   function openOrders({ name, travel_type, route_key }: SavingOpportunity): void {
@@ -41,7 +43,7 @@ export function Opportunities({ opportunities, period }: OpportunitiesProps): Re
         {opportunities.map((opportunity) => (
           <ListRow
             key={`${opportunity.travel_type} ${opportunity.route_key}`}
-            icon={TRAVEL_ICONS[opportunity.travel_type]}
+            icon={isNarrow ? undefined : TRAVEL_ICONS[opportunity.travel_type]}
             tone="warning"
             title={localize(opportunity.name)}
             subtitle={t('reports.opportunities.orderCount', { count: opportunity.order_count })}

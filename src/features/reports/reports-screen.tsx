@@ -37,7 +37,9 @@ function OverviewCharts({ report, period }: { report: ReportOverview; period: Re
   const openRowOrders = useOpenRowOrders(period);
   return (
     <>
-      <MonthlySpendCard report={report} onPressMonth={(month) => openRowOrders('month', month)} />
+      {report.months.length > 1 && (
+        <MonthlySpendCard report={report} onPressMonth={(month) => openRowOrders('month', month)} />
+      )}
       <CategoryCard rows={report.categories} onPressRow={(row) => openRowOrders('category', row)} />
       <MonthlySavingsCard report={report} onPressMonth={(month) => openRowOrders('month', month)} />
       <ComplianceCard report={report} period={period} />

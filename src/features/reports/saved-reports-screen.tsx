@@ -70,7 +70,6 @@ export function SavedReportsScreen({ navigation }: ScreenProps<'SavedReports'>):
                 <Card className="flex-row gap-0 p-0">
                   <View className="flex-1">
                     <ListRow
-                      icon="insights"
                       title={view.name}
                       subtitle={describeView(translator, view)}
                       onPress={() =>

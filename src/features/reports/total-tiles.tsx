@@ -5,6 +5,7 @@ import type { ReportSummary } from '@/api/schema';
 import { Card } from '@/components/card';
 import { IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 import { TONES } from '@/theme/tones';
@@ -22,6 +23,7 @@ interface TotalTilesProps {
 export function TotalTiles({ report, previous }: TotalTilesProps): ReactNode {
   const translator = useTranslation();
   const { t, formatNumber } = translator;
+  const isNarrow = useIsNarrow();
   const { totals } = report;
   const [spendLabel, spend] = [t('reports.totals.spend'), formatMoney(totals.spend_fen)];
   const spendChange = calculateChange('spend_fen', totals, previous?.totals);
@@ -63,9 +65,9 @@ export function TotalTiles({ report, previous }: TotalTilesProps): ReactNode {
         <IconSquare name="account-balance-wallet" size="card" />
       </View>
       <Text className="-mt-2 text-caption text-muted">{formatPeriod(translator, report)}</Text>
-      {previous && (
+      {previous && spendChange && (
         <View accessible className="-mt-2 flex-row flex-wrap items-center gap-x-1.5">
-          {spendChange && <ChangeLabel change={spendChange} />}
+          <ChangeLabel change={spendChange} />
           <Text className="shrink text-caption text-muted">
             {t('reports.change.previous', {
               amount: formatMoney(previous.totals.spend_fen),
@@ -83,17 +85,21 @@ export function TotalTiles({ report, previous }: TotalTilesProps): ReactNode {
               accessible
               aria-label={`${label}: ${value}`}
               aria-valuetext={change && describeChange(translator, change)}
-              className="grow basis-[40%] gap-0.5 rounded-field bg-background p-3"
+              className={`gap-0.5 rounded-field bg-background ${isNarrow ? 'w-full px-3 py-2' : 'grow basis-[40%] p-3'}`}
             >
-              <Text className="text-caption text-muted">{label}</Text>
-              <Text
-                isTabular
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                className={`font-bold text-header ${TONES[tone].text}`}
+              <View
+                className={isNarrow ? 'flex-row flex-wrap items-baseline justify-between gap-x-2' : 'gap-0.5'}
               >
-                {value}
-              </Text>
+                <Text className="text-caption text-muted">{label}</Text>
+                <Text
+                  isTabular
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  className={`font-bold text-header ${TONES[tone].text}`}
+                >
+                  {value}
+                </Text>
+              </View>
               {change && <ChangeLabel change={change} />}
             </View>
           );

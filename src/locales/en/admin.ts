@@ -108,7 +108,7 @@ export const admin = {
   },
   departments: {
     title: 'Departments',
-    summary: 'The tree and its heads',
+    summary: 'Teams and their heads',
     emptyTitle: 'No departments yet',
     emptyMessage: 'Add them here, or import employees with a Department column such as R&D/Platform.',
     add: 'Add a department',

@@ -39,6 +39,7 @@ export const common = {
     network: "We couldn't reach the server. Check your connection.",
     unexpected: 'Something went wrong. Try again.',
     required: 'This is required.',
+    fields: 'Correct the marked fields first.',
     amount: 'Enter an amount in yuan, with at most two decimals.',
   },
   discard: {

@@ -22,7 +22,7 @@ export const admin: Translation<typeof en> = {
     },
     sections: { finance: '财务管理', travel: '差旅管理', organisation: '组织架构', company: '企业设置' },
   },
-  locator: { title: '员工在哪', summary: '按城市和日期查看出差员工' },
+  locator: { title: '员工位置', summary: '按城市和日期查看出差员工' },
   orphanedOrders: { title: '待退订单', summary: '已取消行程和已停用员工的订单' },
   companyOrders: { title: '企业订单', summary: '查询订单，代员工预订' },
   audit: { title: '操作日志', summary: '设置变更、审批与付款记录' },

@@ -36,6 +36,7 @@ export const common: Translation<typeof en> = {
     network: '无法连接服务器，请检查网络。',
     unexpected: '出现问题，请重试。',
     required: '此项为必填。',
+    fields: '请先修改有提示的内容。',
     amount: '请输入金额（元），最多两位小数。',
   },
   discard: { title: '放弃修改？', message: '已填写的内容尚未保存。', confirm: '放弃', cancel: '继续编辑' },

@@ -34,14 +34,15 @@ export function LocatorScreen(): ReactNode {
   });
 
   const filters = (
-    <Card className="flex-row flex-wrap">
+    <Card>
       <CityField
-        className="min-w-32 flex-1"
+        variant="search"
+        icon="location-city"
         label={t('locator.city')}
         value={cityId}
         onChange={(id) => setCityId(id)}
       />
-      <DateField className="min-w-36 flex-1" label={t('travel.facts.date')} value={date} onChange={setDate} />
+      <DateField variant="search" label={t('travel.facts.date')} value={date} onChange={setDate} />
     </Card>
   );
 

@@ -99,6 +99,7 @@ export function CityCapFields({ control }: { control: Control<PolicyFormValues> 
       {error && <Banner tone="error" message={error} />}
       <Button
         variant="outline"
+        size="small"
         icon="add"
         title={t('policies.cityCap.add')}
         onPress={() =>

@@ -8,6 +8,7 @@ import { useTranslation } from '@/locales/use-translation';
 import { CABINS, CITY_TIERS, SEAT_CLASSES } from '../describe-policy';
 import { PolicyCard } from '../policy-card';
 import { CityCapFields } from './city-cap-fields';
+import { FieldGrid } from './field-grid';
 import type { PolicyFormValues } from './form-values';
 
 export function LimitFields({ control }: { control: Control<PolicyFormValues> }): ReactNode {
@@ -25,16 +26,18 @@ export function LimitFields({ control }: { control: Control<PolicyFormValues> })
           value={cabin.value}
           onChange={cabin.onChange}
         />
-        <FormMoneyField
-          control={control}
-          name="flight_max_domestic_price_fen"
-          label={t('profile.policy.domestic')}
-        />
-        <FormMoneyField
-          control={control}
-          name="flight_max_international_price_fen"
-          label={t('profile.policy.international')}
-        />
+        <FieldGrid>
+          <FormMoneyField
+            control={control}
+            name="flight_max_domestic_price_fen"
+            label={t('profile.policy.domestic')}
+          />
+          <FormMoneyField
+            control={control}
+            name="flight_max_international_price_fen"
+            label={t('profile.policy.international')}
+          />
+        </FieldGrid>
         <FormTextField
           control={control}
           name="flight_min_advance_days"
@@ -53,15 +56,17 @@ export function LimitFields({ control }: { control: Control<PolicyFormValues> })
         />
       </PolicyCard>
       <PolicyCard topic="hotels" note={t('profile.policy.hotelsNote')}>
-        {CITY_TIERS.map((tier) => (
-          <FormMoneyField
-            key={tier}
-            control={control}
-            name={`hotel_max_per_night_fen.${tier}`}
-            label={t(`profile.policy.tiers.${tier}`)}
-            hint={t(`profile.policy.tierCities.${tier}`)}
-          />
-        ))}
+        <FieldGrid>
+          {CITY_TIERS.map((tier) => (
+            <FormMoneyField
+              key={tier}
+              control={control}
+              name={`hotel_max_per_night_fen.${tier}`}
+              label={t(`profile.policy.tiers.${tier}`)}
+              hint={t(`profile.policy.tierCities.${tier}`)}
+            />
+          ))}
+        </FieldGrid>
         <CityCapFields control={control} />
       </PolicyCard>
       <PolicyCard topic="trains">
