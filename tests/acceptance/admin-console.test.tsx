@@ -302,3 +302,12 @@ test("the console's menu works after its overview fails to load", async () => {
 
   await expectText('Allowed e-mail domains');
 });
+
+test('employees and join requests that both fail to load show one error', async () => {
+  faults.isConnectionReset = (_method, url) => /\/admin\/(employees|join-requests)/.test(url);
+
+  await launchApp(server, await createAdmin(server), 'admin/employees');
+
+  await expectText("That didn't load");
+  expect(screen.getAllByText(/We couldn't reach the server/)).toHaveLength(1);
+});

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { getFieldErrors } from '@/api/api-error';
 import { useTranslation } from '@/locales/use-translation';
 
-import { useIsNarrow } from '../text-scale';
 import { DateField } from './date-field';
 
 interface DateRangeFieldsProps {
@@ -17,7 +16,6 @@ interface DateRangeFieldsProps {
 /** Renders nothing for a relative period. */
 export function DateRangeFields({ value, error, onChange }: DateRangeFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
   const { start_date: startDate, end_date: endDate } = value;
   if (!startDate || !endDate) return null;
   const fieldErrors = getFieldErrors(error);
@@ -25,7 +23,7 @@ export function DateRangeFields({ value, error, onChange }: DateRangeFieldsProps
   return (
     <View className="flex-row gap-3 border-b border-border bg-surface px-4 py-3">
       <DateField
-        showsYear={!isNarrow}
+        showsYear
         variant="search"
         icon={undefined}
         className="flex-1"
@@ -35,7 +33,7 @@ export function DateRangeFields({ value, error, onChange }: DateRangeFieldsProps
         onChange={(date) => changeDates(date, date > endDate ? date : endDate)}
       />
       <DateField
-        showsYear={!isNarrow}
+        showsYear
         variant="search"
         icon={undefined}
         className="flex-1"

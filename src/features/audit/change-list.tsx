@@ -15,7 +15,7 @@ function ChangeRow({ change: { label, before, value } }: { change: ChangeText })
   return (
     <View accessible aria-label={accessibilityLabel} className="flex-row flex-wrap justify-between gap-x-2">
       <Text className="shrink text-muted">{label}</Text>
-      <Text className="min-w-0 shrink grow text-right font-semibold">
+      <Text className="min-w-0 shrink font-semibold">
         {before !== undefined && <Text className="text-muted">{`${before} → `}</Text>}
         {value}
       </Text>

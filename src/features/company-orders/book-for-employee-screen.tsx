@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useIsOnline } from '@/api/use-is-online';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Header } from '@/components/header';
@@ -44,12 +45,13 @@ function BookingRules(): ReactNode {
 export function BookForEmployeeScreen({ route }: ScreenProps<'BookForEmployee'>): ReactNode {
   const { t } = useTranslation();
   const { traveller } = route.params;
+  const isOnline = useIsOnline();
   const query = useEmployeeOrders(traveller.id);
   return (
     <Screen isBooking header={<Header title={t('companyOrders.booking.action')} subtitle={traveller.name} />}>
       <ScrollContent onRefresh={query.refetch}>
         <TravelTiles booking={{ travellers: [traveller] }} />
-        <ErrorBanner error={query.error} onRetry={query.refetch} />
+        {isOnline && <ErrorBanner error={query.error} onRetry={query.refetch} />}
         {query.data?.length ? (
           <Section title={t('travellers.arrangers.orders')}>
             {query.data.map((order) => (

@@ -27,7 +27,9 @@ export function EmployeesScreen({ navigation }: ScreenProps<'Employees'>): React
   const [status, setStatus] = useState<EmployeeStatus>();
   const employeesQuery = useEmployees(search, status);
   const requestsQuery = useJoinRequests();
-  const showsRequests = !search && !status && (requestsQuery.isError || Boolean(requestsQuery.data?.length));
+  // If the list failed too, its own state reports the error and retries both queries.
+  const hasRequestsError = requestsQuery.isError && employeesQuery.isSuccess;
+  const showsRequests = !search && !status && (hasRequestsError || Boolean(requestsQuery.data?.length));
   const requests = (
     <View className="gap-4">
       <JoinRequests query={requestsQuery} />

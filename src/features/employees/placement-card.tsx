@@ -5,6 +5,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useIsOnline } from '@/api/use-is-online';
 import { ErrorBanner } from '@/components/banner';
 import { Card } from '@/components/card';
+import { Field } from '@/components/form/field';
 import { SelectField } from '@/components/form/select-field';
 import { CostCentreField } from '@/features/cost-centres/cost-centre-field';
 import { useGrades } from '@/features/policy/queries';
@@ -26,7 +27,14 @@ function RecordField({ control, name, label, query }: RecordFieldProps): ReactNo
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { field, fieldState } = useController({ control, name });
-  if (!query.data) return isOnline && <ErrorBanner error={query.error} onRetry={query.refetch} />;
+  if (!query.data) {
+    if (!isOnline || !query.error) return null;
+    return (
+      <Field label={label}>
+        <ErrorBanner error={query.error} onRetry={query.refetch} />
+      </Field>
+    );
+  }
   if (query.data.length === 0 && !field.value) return null;
   const options = query.data.map((record) => ({ value: record.id, label: record.name }));
   return (

@@ -6,6 +6,7 @@ import { Card, Divider } from '@/components/card';
 import { Icon, type IconName, IconSquare } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { useTranslation } from '@/locales/use-translation';
 import type { Tone } from '@/theme/tones';
 
@@ -22,13 +23,14 @@ const STATE_STYLES: Record<IntegrationState | 'unconnected', { tone: Tone; icon:
 };
 
 interface SystemCardProps extends SystemView {
-  /** Names what a press does, beside the chevron. */
+  /** Names what a press does, beside the chevron. A narrow screen omits it. */
   actionTitle?: string;
   onPress(): void;
 }
 
 export function SystemCard({ system, integration, actionTitle, onPress }: SystemCardProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const state = integration?.state ?? 'unconnected';
   return (
     <Card onPress={onPress}>
@@ -53,7 +55,9 @@ export function SystemCard({ system, integration, actionTitle, onPress }: System
         ) : (
           <Text className="flex-1 text-muted">{t(`integrations.systems.${system}.summary`)}</Text>
         )}
-        {actionTitle ? <Text className="-mr-1 ml-1 font-semibold text-primary">{actionTitle}</Text> : null}
+        {actionTitle && !isNarrow ? (
+          <Text className="-mr-1 ml-1 font-semibold text-primary">{actionTitle}</Text>
+        ) : null}
         <Icon name="chevron-right" color={actionTitle ? 'primary' : 'muted'} />
       </View>
     </Card>

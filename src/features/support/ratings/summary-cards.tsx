@@ -6,19 +6,23 @@ import { Card, Divider } from '@/components/card';
 import { Icon, type IconName, IconSquare } from '@/components/icon';
 import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
+import { useFontScale } from '@/components/text-scale';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useTicketRatingSummary } from './queries';
 
+const SCORE_LABEL_WIDTH = 48;
+
 function ScoreDistribution({ summary }: { summary: RatingSummary }): ReactNode {
   const { t, formatNumber } = useTranslation();
+  const fontScale = useFontScale();
   const rows = summary.score_counts.map((count, index) => ({ count, score: index + 1 })).reverse();
   return (
     <View className="gap-1.5">
       {rows.map(({ score, count }) => (
         <View key={score} accessible className="flex-row items-center gap-2">
-          <Text className="min-w-12 text-caption text-muted">
+          <Text className="text-caption text-muted" style={{ minWidth: SCORE_LABEL_WIDTH * fontScale }}>
             {t('support.rating.stars', { count: score })}
           </Text>
           <ProgressBar fraction={count / summary.rating_count} tone="accent" className="flex-1" />
