@@ -12,7 +12,7 @@ function buildSteps({ t, formatInstant }: Translator, batch: TicketBatchView): T
   const { mailing_address: address, received_at: receivedAt } = batch;
   const steps = [
     { id: 'preparing', captions: [address?.recipient, address?.phone], note: address?.address },
-    { id: 'mailed', captions: [batch.carrier, batch.tracking_number] },
+    { id: 'mailed', captions: [batch.carrier], note: batch.tracking_number ?? undefined },
     { id: 'received', captions: [batch.receiver_name, receivedAt && formatInstant(receivedAt)] },
   ] as const;
   const currentIndex = steps.findIndex(({ id }) => id === batch.status);

@@ -26,7 +26,7 @@ export function InvoiceCard({ bill, onEditNumbers }: { bill: BillDetail; onEditN
       {bill.fapiao_numbers.length > 0 && (
         <View className="flex-row flex-wrap justify-between gap-x-4">
           <Text className="text-muted">{t('billing.invoice.fapiaoNumbers')}</Text>
-          <Text selectable className="grow text-right font-medium">
+          <Text selectable className="shrink font-medium">
             {bill.fapiao_numbers.join('\n')}
           </Text>
         </View>

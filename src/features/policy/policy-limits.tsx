@@ -15,14 +15,14 @@ import { PolicyCard } from './policy-card';
 
 function LimitRow({ label, description, value }: LabelledValue & { description?: string }): ReactNode {
   return (
-    <View accessible className="flex-row items-center gap-4 border-t border-border pt-3">
-      <View className="flex-1 gap-0.5">
-        <Text className="font-medium">{label}</Text>
-        {description ? <Text className="text-caption text-muted">{description}</Text> : null}
+    <View accessible className="gap-0.5 border-t border-border pt-3">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-4">
+        <Text className="shrink font-medium">{label}</Text>
+        <Text isTabular className="shrink font-bold text-row text-primary">
+          {value}
+        </Text>
       </View>
-      <Text isTabular className="max-w-[55%] text-right font-bold text-row text-primary">
-        {value}
-      </Text>
+      {description ? <Text className="text-caption text-muted">{description}</Text> : null}
     </View>
   );
 }
