@@ -10,6 +10,7 @@ from sqlalchemy import select
 
 from farelane.app import create_runtime
 from farelane.travel.trips.models import TripStatus
+from farelane.travel.trips.queries import load_trip_with_people
 from farelane.travel.trips.service import set_trip_status
 from farelane.webhooks.attempts import LEASE_DURATION, lease_deliveries
 from farelane.webhooks.jobs import send_webhooks
@@ -82,7 +83,8 @@ async def test_rolled_back_transaction_sends_nothing(server, admin, traveller):
 
     async with server.runtime.sessions() as session:
         now = server.clock.get_now()
-        await set_trip_status(session, trip["id"], TripStatus.APPROVED, informed_user_id=admin.id, now=now)
+        stored_trip = await load_trip_with_people(session, trip["id"])
+        await set_trip_status(session, stored_trip, TripStatus.APPROVED, informed_user_id=admin.id, now=now)
         assert await session.scalar(select(WebhookDelivery.event_type)) == "trip.approved"
         await session.rollback()
 
