@@ -84,8 +84,6 @@ export const scenes: Record<string, Scene> = {
     await capture('long-profile', 'Team reports');
     await press('Expenses');
     await capture('long-expenses', 'You get back');
-    await press('New claim');
-    await capture('long-claim-form', 'Scan a receipt');
   },
 
   async administration(context) {

@@ -60,7 +60,7 @@ export function ApprovalRow({ approval }: { approval: InboxItem }): ReactNode {
     >
       <IconSquare name={travelType ? TRAVEL_ICONS[travelType] : KIND_ICONS[kind]} size="card" />
       <View className="flex-1 gap-0.5">
-        <AmountHeading title={approval.requester.name} amountFen={approval.amount_fen} />
+        <AmountHeading title={approval.requester.name} titleLineCount={2} amountFen={approval.amount_fen} />
         <Text numberOfLines={2}>{localize(approval.title)}</Text>
         <Text className="text-caption text-muted">
           {describeKind(translator, approval)} · {formatInstant(approval.closed_at ?? approval.created_at)}

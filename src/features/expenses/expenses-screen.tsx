@@ -41,7 +41,7 @@ function ClaimRow({ claim }: { claim: ClaimSummary }): ReactNode {
         <ClaimStatusPill claim={claim} />
         <View className="ml-auto shrink flex-row flex-wrap items-baseline justify-end gap-x-1.5">
           <Text className="text-caption text-muted">{t(getOwedLabelKey(claim.status, true))}</Text>
-          <Text isTabular className="font-bold text-figure text-primary">
+          <Text isTabular className="font-bold text-header text-primary">
             {formatMoney(claim.reimbursable_fen)}
           </Text>
         </View>

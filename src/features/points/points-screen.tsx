@@ -14,6 +14,7 @@ import { Section } from '@/components/section';
 import { Sheet } from '@/components/sheet';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 import { mergeClasses } from '@/theme/merge-classes';
@@ -27,6 +28,7 @@ const ICONS = { earn: 'savings', spend: 'redeem', reverse: 'undo' } as const;
 function TransactionCard({ transaction }: { transaction: PointsTransactionView }): ReactNode {
   const { t, localize, formatInstant, formatNumber } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { kind, delta } = transaction;
   const isCredit = delta > 0;
   const reversalKey = isCredit ? 'returned' : 'reversed';
@@ -34,7 +36,7 @@ function TransactionCard({ transaction }: { transaction: PointsTransactionView }
   return (
     <RowGroup>
       <ListRow
-        icon={ICONS[kind]}
+        icon={isNarrow ? undefined : ICONS[kind]}
         tone={isCredit ? 'accent' : 'muted'}
         title={localize(transaction.order_title)}
         subtitle={`${kindName} · ${formatInstant(transaction.created_at)}`}
@@ -52,6 +54,7 @@ function TransactionCard({ transaction }: { transaction: PointsTransactionView }
 export function PointsScreen({ navigation }: ScreenProps<'Points'>): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrow();
   const walletQuery = useWallet();
   const transactionsQuery = usePointsTransactions();
   const [isShowingRules, setIsShowingRules] = useState(false);
@@ -95,13 +98,13 @@ export function PointsScreen({ navigation }: ScreenProps<'Points'>): ReactNode {
           <View className="flex-row gap-3">
             <Button
               {...bookingButtonProps}
-              icon="flight"
+              icon={isNarrow ? undefined : 'flight'}
               title={t('points.book.flight')}
               onPress={() => navigation.navigate('FlightSearch')}
             />
             <Button
               {...bookingButtonProps}
-              icon="hotel"
+              icon={isNarrow ? undefined : 'hotel'}
               title={t('points.book.hotel')}
               onPress={() => navigation.navigate('HotelSearch')}
             />

@@ -117,7 +117,7 @@ export function ProfileScreen(): ReactNode {
             onPress={() => navigation.navigate('BankAccount')}
           />
           <ListRow
-            icon="support-agent"
+            icon="how-to-reg"
             title={t('travellers.arrangers.title')}
             onPress={() => navigation.navigate('Arrangers')}
           />

@@ -52,7 +52,7 @@ export const payments = {
     failed: 'Failed',
     paidTotal: 'Paid',
     paymentMessage:
-      'Do this once the bank has paid. Everyone is notified, and failed transfers go back to To pay.',
+      'Do this once the bank has paid. Everyone is notified, and failed transfers go back to “To pay”.',
     confirmPayment: 'Confirm payment',
     cancel: 'Cancel batch',
     keep: 'Keep batch',

@@ -23,7 +23,8 @@ export const profile = {
   },
   details: {
     title: 'Traveller details',
-    privacy: 'These details are stored encrypted and only sent to the carriers you book with.',
+    privacy:
+      'These details are stored encrypted and sent to the carriers you book with. Admins can look up your mobile number to reach you on a trip.',
     contact: 'Contact',
     mobile: 'Mobile number',
     mobileHint: 'For a number outside the mainland, start with + and the country code.',

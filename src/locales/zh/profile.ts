@@ -23,7 +23,7 @@ export const profile: Translation<typeof en> = {
   signOut: { title: '确定退出登录？', message: '本机保存的订单和行程将被清除，重新登录后即可恢复。' },
   details: {
     title: '出行人信息',
-    privacy: '信息加密保存，仅在预订时提供给承运方。',
+    privacy: '信息加密保存，预订时提供给承运方。出差期间，管理员可查询你的手机号以便联系。',
     contact: '联系方式',
     mobile: '手机号',
     mobileHint: '境外号码请以 + 和国家或地区代码开头。',

@@ -6,12 +6,11 @@ import type { BankAccountForm, BankAccountView } from '@/api/schema';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { DetailRow } from '@/components/detail-row';
 import { showFieldErrors } from '@/components/form/field-errors';
 import { FormTextField } from '@/components/form/form-text-field';
 import { SaveBar } from '@/components/form/save-bar';
 import { Header } from '@/components/header';
-import { IconSquare } from '@/components/icon';
+import { Icon } from '@/components/icon';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
@@ -90,24 +89,24 @@ function AccountForm({ account, onSaved }: { account: BankAccountView | null; on
 
 function AccountSummary({ account, onChange }: { account: BankAccountView; onChange(): void }): ReactNode {
   const { t } = useTranslation();
+  const branch = BRANCH_FIELDS.map((name) => account[name])
+    .filter(Boolean)
+    .join(' · ');
   return (
     <ScrollContent>
-      <Card>
-        <View accessible className="flex-row items-center gap-3">
-          <IconSquare name="account-balance" size="card" />
-          <View className="flex-1 gap-0.5">
-            <Text className="text-muted">{account.bank_name}</Text>
-            <Text isTabular className="font-bold text-display text-primary">
-              {account.masked_number}
-            </Text>
-          </View>
+      <View accessible className="min-h-48 justify-between gap-4 rounded-card bg-header p-5">
+        <View className="flex-row items-center gap-2.5">
+          <Icon name="account-balance" size={24} color="accent" />
+          <Text className="flex-1 font-bold text-title text-on-header">{account.bank_name}</Text>
         </View>
-        {(['holder_name', ...BRANCH_FIELDS] as const).map((name) =>
-          account[name] ? (
-            <DetailRow key={name} label={t(`payments.account.fields.${name}`)} value={account[name]} />
-          ) : null,
-        )}
-      </Card>
+        <Text isTabular className="font-bold text-hero text-on-header">
+          {account.masked_number}
+        </Text>
+        <View>
+          <Text className="font-semibold text-row text-on-header">{account.holder_name}</Text>
+          {branch ? <Text className="text-on-header/75">{branch}</Text> : null}
+        </View>
+      </View>
       <Button variant="outline" icon="edit" title={t('payments.account.change')} onPress={onChange} />
     </ScrollContent>
   );

@@ -37,7 +37,7 @@ export function PayoutRow({ claim, isSelected, onToggle, onPay }: PayoutRowProps
       >
         <Avatar name={claim.claimant.name} />
         <View className="flex-1 gap-0.5">
-          <AmountHeading title={claim.claimant.name} amountFen={claim.reimbursable_fen} />
+          <AmountHeading title={claim.claimant.name} titleLineCount={2} amountFen={claim.reimbursable_fen} />
           <Text numberOfLines={2}>{localize(claim.title)}</Text>
           <Text className="text-caption text-muted">
             {claim.reference} · {formatInstant(claim.paid_at ?? claim.submitted_at ?? claim.created_at)}
