@@ -69,7 +69,7 @@ export const scenes: Record<string, Scene> = {
     await bookOffer(traveller, await findOffer(traveller, HOTEL_QUERY, 450_00), { points_spent: 60 });
     await capture('points', '65 points');
     await refundOrder(traveller, flight);
-    await capture('points-negative', 'below zero');
+    await capture('points-refunded', 'Taken back');
     await press('How points work');
     await capture('points-rules', 'Book below your limit');
   },
