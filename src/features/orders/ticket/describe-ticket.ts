@@ -7,6 +7,7 @@ import type { Translator } from '@/locales/use-translation';
 
 import { getFlightStatus } from '../delay-notice';
 import { BOOKED_STATUSES } from '../order-status';
+import { getRideStep } from '../ride-state';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -16,6 +17,8 @@ export function describeCountdown(
   order: OrderView,
   nowMs: number,
 ): string | undefined {
+  const rideStep = getRideStep(order);
+  if (rideStep && rideStep !== 'scheduled' && rideStep !== 'driver_en_route') return undefined;
   const startTime =
     getFlightStatus(order)?.estimated_departure_time ??
     order.booking?.ride_status?.estimated_pickup_time ??

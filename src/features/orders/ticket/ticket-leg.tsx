@@ -8,6 +8,9 @@ import { countDays, formatClockTime, getLocalDate } from '@/lib/dates';
 import { type Translator, useTranslation } from '@/locales/use-translation';
 import { mergeClasses } from '@/theme/merge-classes';
 
+/** A larger city name or time would not fit its column on a small phone. */
+const MAX_COLUMN_FONT_SCALE = 1.15;
+
 type Leg = FlightDetails | TrainDetails;
 
 interface EndpointColumnProps {
@@ -33,13 +36,18 @@ function EndpointColumn({ endpoint, estimatedTime, ticketDate, isArrival }: Endp
   const alignment = isArrival && 'text-right';
   return (
     <View className={mergeClasses('flex-1', isArrival && 'items-end')}>
-      <Text className={mergeClasses('font-semibold text-row', alignment)}>
+      <Text
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+        className={mergeClasses('max-w-full font-semibold text-row', alignment)}
+      >
         {localize(endpoint.city.name)}
       </Text>
       <View className={mergeClasses('flex-row flex-wrap', isArrival && 'justify-end')}>
         <Text
           isTabular
-          maxFontSizeMultiplier={1.15}
+          maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
           className={mergeClasses('font-bold text-hero', isMoved && 'text-warning')}
         >
           {formatClockTime(time)}
@@ -82,7 +90,11 @@ export function TicketLeg({ leg, status }: { leg: Leg; status?: FlightStatus }):
         ticketDate={ticketDate}
       />
       <View className="w-[24%] items-center pt-3">
-        <Text numberOfLines={1} adjustsFontSizeToFit className="text-caption text-muted">
+        <Text
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="-mx-1.5 self-stretch text-center text-caption text-muted"
+        >
           {formatDuration(leg.duration_minutes)}
         </Text>
         <View className="flex-row items-center self-stretch">
