@@ -93,7 +93,7 @@ export function TicketLeg({ leg, status }: { leg: Leg; status?: FlightStatus }):
         <Text
           numberOfLines={1}
           adjustsFontSizeToFit
-          className="-mx-1.5 self-stretch text-center text-caption text-muted"
+          className="self-stretch text-center text-caption text-muted"
         >
           {formatDuration(leg.duration_minutes)}
         </Text>
