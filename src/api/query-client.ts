@@ -1,4 +1,4 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type QueryFilters } from '@tanstack/react-query';
 
 import { OFFLINE_RESOURCES } from '@/session/offline-cache';
 
@@ -74,7 +74,16 @@ export const RESOURCES_BY_TOPIC: Record<Topic, readonly Resource[]> = {
 };
 
 export function invalidateResources(queryClient: QueryClient, resources: readonly Resource[]): void {
-  void queryClient.invalidateQueries({ predicate: (query) => resources.includes(query.queryKey[0]) });
+  const filters: QueryFilters = { predicate: (query) => resources.includes(query.queryKey[0]) };
+  // An invalidation does not restart a query's first fetch, whose response can predate the change.
+  for (const query of queryClient.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' })) {
+    if (query.state.data !== undefined) continue;
+    void query.promise?.then(
+      () => queryClient.invalidateQueries({ predicate: (other) => other === query }),
+      () => undefined,
+    );
+  }
+  void queryClient.invalidateQueries(filters);
 }
 
 export function createQueryClient(): QueryClient {
