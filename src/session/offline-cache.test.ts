@@ -28,6 +28,13 @@ test('the upcoming orders outlast newer queries', () => {
   ]);
 });
 
+test('the soonest of too many upcoming orders are kept', () => {
+  const data = Array.from({ length: 300 }, (_, index) => ({ index, offer: 'x'.repeat(3000) }));
+  const text = serializeQueries([{ queryKey: UPCOMING_ORDERS_KEY, state: { dataUpdatedAt: 1, data } }]);
+
+  expect(JSON.parse(text).clientState.queries[0].state.data).toEqual(data.slice(0, 150));
+});
+
 test('an oversized query does not displace older ones', () => {
   expect(listKeptTimestamps([createQuery(1, 10), createQuery(2, 700_000)])).toEqual([1]);
 });

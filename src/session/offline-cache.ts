@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { hashKey, type QueryKey } from '@tanstack/react-query';
+import { hashKey } from '@tanstack/react-query';
 import type {
   PersistedClient,
   Persister,
@@ -19,10 +19,25 @@ const CACHE_FORMAT = 'format-2';
 const RELEASED_FORMAT = '0.1.0';
 /** Android cannot read back a value above 2 MB, and a UTF-16 code unit takes up to 3 bytes in UTF-8. */
 const MAX_CACHE_LENGTH = 650_000;
+/** These take about two thirds of `MAX_CACHE_LENGTH`. */
+const MAX_UPCOMING_ORDER_COUNT = 150;
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+function isUpcomingOrders({ queryKey }: StoredQuery): boolean {
+  return hashKey(queryKey) === hashKey(UPCOMING_ORDERS_KEY);
+}
 
 /** The app cannot start offline without the account. */
-function isEssential({ queryKey }: { queryKey: QueryKey }): boolean {
-  return queryKey[0] === 'account' || hashKey(queryKey) === hashKey(UPCOMING_ORDERS_KEY);
+function isEssential(query: StoredQuery): boolean {
+  return query.queryKey[0] === 'account' || isUpcomingOrders(query);
+}
+
+/** Keeps the soonest, since a query that exceeds the cache would be dropped whole. */
+function limitUpcomingOrders(query: StoredQuery): StoredQuery {
+  const { data } = query.state;
+  if (!isUpcomingOrders(query) || !Array.isArray(data)) return query;
+  return { ...query, state: { ...query.state, data: data.slice(0, MAX_UPCOMING_ORDER_COUNT) } };
 }
 
 /** AsyncStorage is not encrypted, so an order is stored without its passenger's document, even masked. */
@@ -32,11 +47,13 @@ function omitDocument(key: string, value: unknown): unknown {
 
 /** Keeps the essential queries, then the most recently fetched ones that fit in `MAX_CACHE_LENGTH`. */
 export function serializeCache({ clientState, ...client }: PersistedClient): string {
-  const byPriority = [...clientState.queries].sort(
-    (left, right) =>
-      Number(isEssential(right)) - Number(isEssential(left)) ||
-      right.state.dataUpdatedAt - left.state.dataUpdatedAt,
-  );
+  const byPriority = clientState.queries
+    .map(limitUpcomingOrders)
+    .sort(
+      (left, right) =>
+        Number(isEssential(right)) - Number(isEssential(left)) ||
+        right.state.dataUpdatedAt - left.state.dataUpdatedAt,
+    );
   let remainingLength = MAX_CACHE_LENGTH;
   const queries = byPriority.filter((query) => {
     const { length } = JSON.stringify(query);

@@ -52,12 +52,11 @@ function sortByStart(orders: OrderView[]): OrderView[] {
   return [...orders].sort((left, right) => getStartMs(left) - getStartMs(right));
 }
 
-/** Every active order that can still be under way, whole and the soonest first. The offline cache keeps them all. */
+/** Every active order that can still be under way, whole and the soonest first. */
 export function useUpcomingOrders(): UseQueryResult<OrderView[]> {
   return useQuery({
     queryKey: UPCOMING_ORDERS_KEY,
-    queryFn: () => fetchUpcomingOrders(),
-    select: sortByStart,
+    queryFn: async () => sortByStart(await fetchUpcomingOrders()),
   });
 }
 

@@ -66,7 +66,7 @@ export function useFindCurrentPlace(): UseMutationResult<CurrentPlaceResult, Err
 /** Undefined until loaded, and in a booking for someone else. */
 export function usePersonalPlaces(): PersonalPlaces | undefined {
   const isOwnBooking = useOtherTravellers() === undefined;
-  // The text that a driver gets for a booked hotel is in the request's language.
+  // A booked hotel's address includes its name in the request's language.
   const { language } = useTranslation();
   const { data } = useQuery({
     queryKey: [...PERSONAL_PLACES_KEY, language],

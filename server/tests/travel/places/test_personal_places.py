@@ -48,14 +48,14 @@ async def test_place_without_a_point_is_a_field_error(admin):
     assert list_invalid_fields(response) == ["place_id"]
 
 
-async def test_booked_hotel_is_an_exact_place_with_its_name(admin):
+async def test_booked_hotel_is_an_exact_place_with_its_name_for_the_driver_and_the_traveller(admin):
     order = await book_offer(admin, await find_room(admin))
 
     [place] = await list_booked_places(admin)
 
     hotel = order["offer"]["details"]["hotel"]
     assert (place["location"]["address"], place["location"]["coordinates"]) == (
-        hotel["name"]["en"],
+        f"{hotel['name']['zh']} / {hotel['name']['en']}",
         hotel["coordinates"],
     )
 

@@ -7,8 +7,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.cities.addresses import create_address
+from farelane.cities.catalog import get_city
 from farelane.cities.places import OutsideServiceAreaError, find_location, get_nearest_location
-from farelane.cities.schemas import Location
+from farelane.cities.schemas import CityTier, Location
 from farelane.companies.models import User
 from farelane.core.database import generate_id
 from farelane.core.language import Language
@@ -30,6 +31,15 @@ from farelane.travel.places.schemas import AirportPickup, BookedPlace, PersonalP
 PERIOD_BEFORE_START = timedelta(days=8)
 PERIOD_AFTER_END = timedelta(hours=12)
 MAX_ORDER_COUNT = 8
+# That of `ShortText`, since the app sends the address back in a search.
+MAX_ADDRESS_LENGTH = 200
+
+
+def build_hotel_address(hotel: Hotel, city_id: str, language: Language) -> str:
+    """Name the hotel in the driver's language, and then in the traveller's `language` if that differs."""
+    driver_language = Language.EN if get_city(city_id).tier is CityTier.OUTSIDE_MAINLAND else Language.ZH
+    names = dict.fromkeys(map(hotel.name.translate, (driver_language, language)))
+    return " / ".join(names)[:MAX_ADDRESS_LENGTH]
 
 
 def find_hotel_location(hotel: Hotel, language: Language) -> Location | None:
@@ -37,7 +47,8 @@ def find_hotel_location(hotel: Hotel, language: Language) -> Location | None:
         place = get_nearest_location(hotel.coordinates)
     except OutsideServiceAreaError:
         return None
-    location = create_address(place, address=hotel.name.translate(language), coordinates=hotel.coordinates)
+    address = build_hotel_address(hotel, place.city.id, language)
+    location = create_address(place, address=address, coordinates=hotel.coordinates)
     return location.model_copy(update={"name": hotel.name})
 
 
