@@ -21,7 +21,9 @@ async def send_booking(transport: httpx.AsyncBaseTransport, base_url: str = BASE
         await HttpGateway(client).create_booking(BOOKING_REQUEST)
 
 
-@pytest.mark.parametrize("error_class", [httpx.ConnectError, httpx.ReadTimeout, httpx.DecodingError])
+@pytest.mark.parametrize(
+    "error_class", [httpx.ConnectError, httpx.ReadTimeout, httpx.DecodingError, AttributeError]
+)
 async def test_transport_error_raises_gateway_error(error_class):
     def raise_error(_request):
         raise error_class("simulated")

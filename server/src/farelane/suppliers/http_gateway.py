@@ -6,6 +6,7 @@ from uuid import UUID
 import httpx
 from pydantic import BaseModel, TypeAdapter, ValidationError
 
+from farelane.core.http_errors import CONNECTION_ERRORS
 from farelane.suppliers.gateway import GatewayError, SupplierGateway
 from farelane.suppliers.schemas import (
     Booking,
@@ -123,7 +124,7 @@ class HttpGateway(SupplierGateway):
         """Errors omit bodies and causes, since a response can echo the passenger's data."""
         try:
             response = await self._client.post(path, json=request.model_dump(mode="json"))
-        except httpx.HTTPError as error:
+        except CONNECTION_ERRORS as error:
             raise GatewayError(f"POST {path} failed with {type(error).__name__}") from None
         if not response.is_success:
             raise GatewayError(f"POST {path} returned status {response.status_code}")

@@ -7,6 +7,7 @@ from functools import cache
 
 import httpx
 
+from farelane.core.http_errors import CONNECTION_ERRORS
 from farelane.core.language import LocalizedText
 from farelane.settings import Settings
 from farelane.webhooks.addresses import Address, AddressRefusedError, resolve_allowed_addresses
@@ -88,6 +89,6 @@ async def send_message(
         error = TIMED_OUT
     except httpx.ConnectError:
         error = CONNECTION_FAILED
-    except (httpx.TransportError, OSError):
+    except CONNECTION_ERRORS:
         error = CONNECTION_BROKEN
     return DeliveryAttempt(attempted_at=message.sent_at, status_code=status_code, error=error)
