@@ -1,4 +1,4 @@
-import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '@/theme/tones';
@@ -62,7 +62,7 @@ export function RowGroup({ children }: PropsWithChildren): ReactNode {
   return (
     <Card className="gap-0 p-0">
       {Children.toArray(children).map((row, index) => (
-        <Fragment key={index}>
+        <Fragment key={isValidElement(row) ? row.key : index}>
           {index > 0 && <Divider className="ml-4" />}
           {row}
         </Fragment>
