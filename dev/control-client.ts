@@ -35,6 +35,7 @@ export interface ControlClient {
   setReceiverResponse(statusCode: number, body?: string): Promise<void>;
   /** `fields` replace those of `SampleInvoice` in server/dev/invoices/sample.py. */
   createInvoice(format: 'pdf' | 'ofd' | 'xml' | 'photo', fields?: object): Promise<Uint8Array>;
+  /** Also polls every active booking. */
   runJobs(): Promise<void>;
   /** Deletes all data of a temporary server, and restores its clock and stand-ins. */
   resetState(): Promise<void>;

@@ -7,7 +7,7 @@ import logging
 import signal
 import socket
 import sys
-from contextlib import AbstractContextManager, AsyncExitStack, nullcontext
+from contextlib import AbstractContextManager, nullcontext
 from datetime import UTC, datetime
 
 import psycopg
@@ -19,6 +19,7 @@ from dev.clock import ControllableClock
 from dev.control import allow_browser_preview, create_control_app
 from dev.databases import connect_to_server, create_temporary_database, get_database_url, prepare_database
 from dev.demo import TEST_LOGINS, seed_demo_company
+from dev.scheduling import PausableScheduler
 from dev.sockets import create_listener
 from dev.stand_ins import create_dev_server
 
@@ -93,9 +94,8 @@ async def serve(database_url: str, arguments: argparse.Namespace) -> None:
                 *(f"  {login.email}" for login in TEST_LOGINS),
             ]
             print("\n".join(lines) + "\n", end="", flush=True)
-        async with AsyncExitStack() as lifespan:
-            await server.start_background_work(lifespan)
-            control_app = create_control_app(server, lifespan, is_temporary=arguments.temporary)
+        async with server.runtime.topic_broker.run_listener(), PausableScheduler(server.runtime) as scheduler:
+            control_app = create_control_app(server, scheduler, is_temporary=arguments.temporary)
             await asyncio.gather(serve_app(server.app, api_socket), serve_app(control_app, control_socket))
 
 

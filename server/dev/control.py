@@ -1,6 +1,5 @@
 """The control API: reads the mailbox and steers the clock, the gateway, the receiver and the jobs."""
 
-from contextlib import AsyncExitStack
 from datetime import UTC, datetime, timedelta
 from typing import Literal
 
@@ -14,6 +13,7 @@ from dev.invoices.formats import create_ofd, create_pdf, create_xml
 from dev.invoices.sample import SampleInvoice, create_photo
 from dev.mailbox import Mail
 from dev.reset import reset_server
+from dev.scheduling import PausableScheduler, make_syncs_due
 from dev.stand_ins import DevServer
 from dev.webhook_receiver import ReceiverResponse, WebhookReceiver
 from farelane.auth.schemas import Credentials
@@ -40,8 +40,8 @@ def allow_browser_preview(app: FastAPI) -> None:
     )
 
 
-def create_control_app(server: DevServer, lifespan: AsyncExitStack, *, is_temporary: bool) -> FastAPI:
-    """`lifespan` holds the background work. `is_temporary` adds the route that deletes all data."""
+def create_control_app(server: DevServer, scheduler: PausableScheduler, *, is_temporary: bool) -> FastAPI:
+    """`is_temporary` adds the route that deletes all data."""
     app = FastAPI(title="Farelane development controls")
     allow_browser_preview(app)
 
@@ -101,17 +101,19 @@ def create_control_app(server: DevServer, lifespan: AsyncExitStack, *, is_tempor
 
     @app.post("/jobs/run", status_code=204)
     async def run_jobs() -> None:
-        await server.run_jobs()
+        """Run every job to its end, and poll every active booking, however recently it was polled."""
+        async with scheduler.pause():
+            await make_syncs_due(server.runtime)
+            await server.run_jobs()
 
     if is_temporary:
 
         @app.post("/reset", status_code=204)
         async def reset_state() -> None:
             # A running job would lose the rows that it is processing.
-            await lifespan.aclose()
-            await reset_server(server, datetime.now(UTC))
+            async with scheduler.pause():
+                await reset_server(server, datetime.now(UTC))
             # A simulated timeout fails at once, so that no test waits for it.
             server.gateway.timeout_seconds = 0
-            await server.start_background_work(lifespan)
 
     return app

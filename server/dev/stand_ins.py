@@ -1,7 +1,7 @@
 import gc
 import socket
 from collections.abc import AsyncIterator
-from contextlib import AsyncExitStack, asynccontextmanager
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
 from fastapi import FastAPI
@@ -32,10 +32,6 @@ class DevServer:
     def runtime(self) -> Runtime:
         runtime: Runtime = self.app.state.runtime
         return runtime
-
-    async def start_background_work(self, lifespan: AsyncExitStack) -> None:
-        """Run the scheduler and the event listener until `lifespan` is closed."""
-        await lifespan.enter_async_context(self.app.router.lifespan_context(self.app))
 
     async def run_jobs(self) -> None:
         for job in INTERVAL_SECONDS_BY_JOB:

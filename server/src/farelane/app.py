@@ -1,4 +1,3 @@
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -34,13 +33,10 @@ def create_runtime(settings: Settings, dependencies: Dependencies) -> Runtime:
 @asynccontextmanager
 async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
-    listener = asyncio.create_task(runtime.topic_broker.listen_forever())
     try:
-        async with run_scheduler(runtime):
+        async with runtime.topic_broker.run_listener(), run_scheduler(runtime):
             yield
     finally:
-        listener.cancel()
-        await asyncio.wait([listener])
         await runtime.close_connections()
 
 

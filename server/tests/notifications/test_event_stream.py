@@ -20,13 +20,9 @@ from tests.loopback import HANG_TIMEOUT_SECONDS, serve_on_loopback
 async def run_broker(broker):
     """Yield once `broker` listens, which it announces by sending every topic."""
     with broker.subscribe([uuid4()]) as subscription:
-        listener = asyncio.create_task(broker.listen_forever())
-        try:
+        async with broker.run_listener():
             assert await subscription.wait_for_topics(timeout_seconds=HANG_TIMEOUT_SECONDS) == sorted(Topic)
             yield
-        finally:
-            listener.cancel()
-            await asyncio.wait([listener])
 
 
 @pytest.fixture

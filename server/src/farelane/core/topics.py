@@ -3,8 +3,8 @@
 import asyncio
 import logging
 from collections import defaultdict
-from collections.abc import Iterable, Iterator
-from contextlib import contextmanager
+from collections.abc import AsyncIterator, Iterable, Iterator
+from contextlib import asynccontextmanager, contextmanager
 from enum import StrEnum
 from uuid import UUID
 
@@ -93,7 +93,16 @@ class TopicBroker:
                 if not self._subscriptions[audience_id]:
                     del self._subscriptions[audience_id]
 
-    async def listen_forever(self) -> None:
+    @asynccontextmanager
+    async def run_listener(self) -> AsyncIterator[None]:
+        listener = asyncio.create_task(self._listen_forever())
+        try:
+            yield
+        finally:
+            listener.cancel()
+            await asyncio.wait([listener])
+
+    async def _listen_forever(self) -> None:
         while True:
             try:
                 await self._listen()
