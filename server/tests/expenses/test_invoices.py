@@ -50,7 +50,9 @@ async def test_file_that_is_no_invoice_has_no_invoice_or_suggestion(admin):
     ("fields", "expected_category"),
     [
         ({}, "hotel"),
+        ({"item_name": "*住宿服务*住宿费（含早餐）"}, "hotel"),
         ({"item_name": "*餐饮服务*餐费"}, "meal"),
+        ({"item_name": "*餐饮服务*酒店早餐"}, "meal"),
         ({"item_name": "*运输服务*客运服务费"}, "car"),
         ({"item_name": "*纸制品*打印纸"}, "other"),
         ({"kind": InvoiceKind.RAIL}, "train"),

@@ -11,7 +11,8 @@ CATEGORIES_BY_KIND = {InvoiceKind.RAIL: ExpenseCategory.TRAIN, InvoiceKind.AIR: 
 KEYWORDS_BY_CATEGORY = {
     ExpenseCategory.FLIGHT: "机票|航空",
     ExpenseCategory.TRAIN: "火车票|铁路",
-    ExpenseCategory.MEAL: "餐",
+    # A room's line often mentions its breakfast (早餐).
+    ExpenseCategory.MEAL: "(?<!早)餐",
     ExpenseCategory.HOTEL: "住宿|房费|酒店|宾馆",
     ExpenseCategory.CAR: "客运|旅客运输|出租|网约车|通行费|停车|汽油",
 }
