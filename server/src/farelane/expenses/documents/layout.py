@@ -69,7 +69,8 @@ class Page:
 
     def get_column_below(self, anchor: Glyph) -> Span:
         column = (glyph for glyph in self.glyphs if abs(glyph.left - anchor.left) < anchor.height / 3)
-        return sorted((glyph for glyph in column if glyph.middle > anchor.middle), key=lambda g: g.middle)
+        below = (glyph for glyph in column if glyph.middle > anchor.middle)
+        return sorted(below, key=lambda glyph: glyph.middle)
 
     def find_labels(self, label: str, *, is_vertical: bool = False) -> list[Span]:
         """Return the occurrences of `label` from the top of the page."""

@@ -140,9 +140,10 @@ def read_archive(archive: ZipFile) -> Invoice | None:
         ]
         return [element for part in (*templates, page) for element in part.iter("TextObject")]
 
-    # A long invoice prints its totals on the last page.
     references = root.findall("Pages/Page")
-    pages = [load_text_objects(reference) for reference in references[:1] + references[1:][-1:]]
+    # A long invoice prints its totals on the last page, so only the first and the last are read.
+    del references[1:-1]
+    pages = [load_text_objects(reference) for reference in references]
     attachments = list_linked_parts(archive, resolve_path(root_path, find_text(root, "Attachments")))
     tag_files = list_linked_parts(archive, resolve_path(root_path, find_text(root, "CustomTags")))
     return merge_invoices(

@@ -21,11 +21,7 @@ logger = logging.getLogger(__name__)
 class ParserProcess:
     """Starts on first use, and again after a file has made it crash or time out."""
 
-    def __init__(
-        self, *, timeout_seconds: float = TIMEOUT_SECONDS, memory_limit_bytes: int = MEMORY_LIMIT_BYTES
-    ) -> None:
-        self.timeout_seconds = timeout_seconds
-        self.memory_limit_bytes = memory_limit_bytes
+    def __init__(self) -> None:
         # The single thread serializes requests, also when the task that awaits one is cancelled.
         self.executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="parser")
         self.child: tuple[subprocess.Popen[bytes], Connection] | None = None
@@ -34,7 +30,7 @@ class ParserProcess:
         connection, child_connection = Pipe()
         with child_connection:
             descriptor = child_connection.fileno()
-            arguments = ["-m", f"{__package__}.worker", str(descriptor), str(self.memory_limit_bytes)]
+            arguments = ["-m", f"{__package__}.worker", str(descriptor), str(MEMORY_LIMIT_BYTES)]
             return subprocess.Popen([sys.executable, *arguments], pass_fds=[descriptor]), connection
 
     def stop(self) -> None:
@@ -51,8 +47,8 @@ class ParserProcess:
         _, connection = self.child
         try:
             connection.send(request)
-            if not connection.poll(self.timeout_seconds):
-                raise TimeoutError(f"No response within timeout_seconds={self.timeout_seconds}")
+            if not connection.poll(TIMEOUT_SECONDS):
+                raise TimeoutError(f"No response within TIMEOUT_SECONDS={TIMEOUT_SECONDS}")
             response = connection.recv()
         except (OSError, EOFError) as error:
             logger.warning("The parser process failed on a file of %d bytes: %r", len(request.content), error)

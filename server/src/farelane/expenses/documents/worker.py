@@ -1,4 +1,4 @@
-"""The parser process's entry point. It answers one request at a time, until the server closes the pipe."""
+"""The parser process's entry point. It handles one request at a time, until the server closes the pipe."""
 
 import resource
 import signal
@@ -12,7 +12,7 @@ from farelane.expenses.documents.parser import parse_document
 from farelane.expenses.documents.pdf import render_pdf_page
 
 
-def answer_request(request: ParseRequest | RenderRequest) -> Document | bytes | Defect:
+def handle_request(request: ParseRequest | RenderRequest) -> Document | bytes | Defect:
     try:
         if isinstance(request, RenderRequest):
             return render_pdf_page(request.content, request.page_index)
@@ -32,7 +32,7 @@ def main() -> None:
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     with Connection(file_descriptor) as connection, suppress(EOFError, ConnectionError):
         while True:
-            connection.send(answer_request(connection.recv()))
+            connection.send(handle_request(connection.recv()))
 
 
 if __name__ == "__main__":
