@@ -2,7 +2,6 @@
 const { transformSync } = require('esbuild');
 const { createHash } = require('node:crypto');
 const { readFileSync } = require('node:fs');
-const path = require('node:path');
 
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
@@ -45,8 +44,8 @@ function createTransformer({ platform }) {
         ? compileWithBabel(source, sourcePath, transformOptions)
         : compileWithEsbuild(source, sourcePath),
     // Babel's own key includes the whole Jest configuration, so each project would compile every file again.
-    getCacheKey: (source, sourcePath, { config, instrument }) =>
-      computeDigest([toolchainDigest, path.relative(config.rootDir, sourcePath), instrument, source]),
+    getCacheKey: (source, sourcePath, { instrument }) =>
+      computeDigest([toolchainDigest, sourcePath, instrument, source]),
   };
 }
 
