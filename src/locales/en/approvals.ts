@@ -27,7 +27,7 @@ export const approvals = {
   trip: 'Trip',
   currentBooking: 'Current booking',
   requestedChange: 'Change to',
-  lowestPrice: 'Lowest price in this search',
+  lowestPrice: 'Lowest comparable price',
   excess: 'Above the policy limit',
   fareDifference: 'Price difference',
   changeFee: 'Change fee',

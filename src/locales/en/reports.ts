@@ -47,7 +47,7 @@ export const reports = {
     travellers: 'Top travellers',
     savings: 'Savings by month',
     savingsNote:
-      'Savings are what orders cost below their limit. Missed savings are what they cost above the lowest price on offer.',
+      'Savings are what orders cost below their limit. Missed savings are what they cost above the lowest comparable price on offer.',
     missed: 'Missed savings: %{amount}',
     compliance: 'Policy compliance',
     violations: 'Most common violations',

@@ -25,7 +25,7 @@ export const approvals: Translation<typeof en> = {
   trip: '所属行程',
   currentBooking: '原订单',
   requestedChange: '变更为',
-  lowestPrice: '同次搜索最低价',
+  lowestPrice: '同类最低价',
   excess: '超标金额',
   fareDifference: '差价',
   changeFee: '变更手续费',

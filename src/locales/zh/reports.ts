@@ -49,7 +49,7 @@ export const reports: Translation<typeof en> = {
     routes: '线路排行',
     travellers: '出行人排行',
     savings: '月度节省',
-    savingsNote: '节省金额为低于差旅标准的部分；错失节省为高于当时最低价的部分。',
+    savingsNote: '节省金额为低于差旅标准的部分；错失节省为高于当时同类最低价的部分。',
     missed: '错失节省：%{amount}',
     compliance: '差标执行情况',
     violations: '常见超标原因',

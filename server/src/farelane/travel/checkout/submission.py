@@ -93,7 +93,7 @@ def build_order(
     settings: Settings, terms: OrderTerms, form: BookingForm, *, booking: Booking, order_id: UUID
 ) -> Order:
     traveller, view, details = terms.traveller, terms.view, terms.item.details
-    lowest_price_fen = terms.item.stored.lowest_price_fen // (ROOM_GUEST_COUNT if terms.roommate else 1)
+    lowest_price_fen = terms.item.stored.comparable_price_fen // (ROOM_GUEST_COUNT if terms.roommate else 1)
     order = Order(
         id=order_id,
         company_id=booking.company_id,

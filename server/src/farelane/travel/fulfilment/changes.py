@@ -104,7 +104,7 @@ async def quote_change(runtime: Runtime, *, user: User, order_id: UUID, offer_id
         order,
         user=user,
         supplier_offer_id=stored.offer.id,
-        lowest_price_fen=stored.lowest_price_fen,
+        lowest_price_fen=stored.comparable_price_fen,
         flight_context=stored.get_flight_context(order.created_at),
     )
 

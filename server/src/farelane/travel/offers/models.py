@@ -17,6 +17,6 @@ class Search(TenantRecord, kw_only=True):
     # One `SupplierOffer` a line, as JSON, compressed with zlib. Writing 100 offers as JSONB is much slower.
     compressed_offers: Mapped[bytes]
     lowest_price_fen: Mapped[int]
-    # For each offer of a flight search, the lowest fare that departs close to it.
+    # For each flight, the lowest fare that departs close to it. For each train, that of a comparable class.
     nearby_lowest_fares_fen: Mapped[list[int]] = mapped_column(ARRAY(BigInteger), server_default="{}")
     created_at: Mapped[datetime] = mapped_column(index=True)

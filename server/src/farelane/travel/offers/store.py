@@ -16,7 +16,9 @@ from farelane.policies.inputs import build_flight_context, list_nearby_lowest_fa
 from farelane.policies.schemas import FlightContext
 from farelane.runtime import Runtime
 from farelane.supplier_calls import call_supplier, require_accepted
+from farelane.suppliers.details import TravelType
 from farelane.suppliers.schemas import RateType, SupplierOffer
+from farelane.travel.offers.comparable_fares import list_lowest_seat_fares
 from farelane.travel.offers.models import Search
 
 OFFER_ADAPTER = TypeAdapter(SupplierOffer)
@@ -37,6 +39,12 @@ class StoredOffer:
     lowest_price_fen: int
     nearby_lowest_fen: int | None = None
 
+    @property
+    def comparable_price_fen(self) -> int:
+        """The price that an order's missed savings are measured against."""
+        is_train = self.offer.details.type is TravelType.TRAIN
+        return self.nearby_lowest_fen if is_train and self.nearby_lowest_fen else self.lowest_price_fen
+
     def get_flight_context(self, booked_at: datetime) -> FlightContext | None:
         return build_flight_context(self.offer, nearby_lowest_fen=self.nearby_lowest_fen, booked_at=booked_at)
 
@@ -51,12 +59,14 @@ def build_stored_offer(search: Search, index: int, offer: SupplierOffer) -> Stor
 def store_offers(
     session: AsyncSession, offers: list[SupplierOffer], *, user: User, lowest_price_fen: int, now: datetime
 ) -> list[StoredOffer]:
+    # A single offer has nothing to compare with, and `lowest_price_fen` can be that of its earlier search.
+    seat_fares_fen = list_lowest_seat_fares(offers) if len(offers) > 1 else []
     search = Search(
         company_id=user.company_id,
         user_id=user.id,
         compressed_offers=zlib.compress(b"\n".join(map(OFFER_ADAPTER.dump_json, offers)), zlib.Z_BEST_SPEED),
         lowest_price_fen=lowest_price_fen,
-        nearby_lowest_fares_fen=list_nearby_lowest_fares(offers),
+        nearby_lowest_fares_fen=seat_fares_fen or list_nearby_lowest_fares(offers),
         created_at=now,
     )
     session.add(search)
