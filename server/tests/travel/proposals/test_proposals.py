@@ -30,6 +30,13 @@ def get_details(option):
     return option["offers"][0]["offer"]["details"]
 
 
+def is_overlapping(first, second):
+    return (
+        first["departure"]["local_time"] < second["arrival"]["local_time"]
+        and second["departure"]["local_time"] < first["arrival"]["local_time"]
+    )
+
+
 async def book_dearest_offer_in_policy(member, query):
     offers = (await member.get_json("/offers", **query))["offers"]
     order = await book_offer(member, [view for view in offers if view["verdict"]["in_policy"]][-1])
@@ -68,6 +75,15 @@ async def test_journey_can_be_swapped_for_flights_and_trains(colleague, trip):
     options = (await get_proposal(colleague, trip))["items"][0]["options"]
 
     assert sorted(get_details(option)["type"] for option in options) == ["flight"] * 5 + ["train"] * 5
+
+
+async def test_journey_that_overlaps_a_ticket_outside_the_trip_is_not_offered(colleague, trip):
+    flight = await book_dearest_offer_in_policy(colleague, FLIGHT_QUERY | {"destination_city_id": "chengdu"})
+
+    options = (await get_proposal(colleague, trip))["items"][0]["options"]
+
+    assert options
+    assert [details for details in map(get_details, options) if is_overlapping(details, flight)] == []
 
 
 async def test_earlier_hotel_comes_first(colleague, trip):

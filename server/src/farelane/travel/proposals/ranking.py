@@ -12,12 +12,12 @@ from farelane.suppliers.details import (
     Details,
     FlightDetails,
     HotelDetails,
-    LegDetails,
     SeatAvailability,
     TravelType,
     get_availability,
 )
 from farelane.travel.offers.schemas import OfferView, SearchResponse
+from farelane.travel.orders.overlaps import is_overlapping
 from farelane.travel.proposals.schemas import Preference, ProposalOption
 from farelane.travel.trips.movements import LegKind
 from farelane.travel.trips.schemas import RouteGap
@@ -91,7 +91,7 @@ def rank_journeys(
     responses: Sequence[SearchResponse],
     history: Sequence[Details],
     *,
-    booked_tickets: Sequence[LegDetails],
+    booked_tickets: Sequence[Details],
     previous_arrival: datetime | None,
 ) -> list[ProposalOption]:
     """`history` is newest first. `previous_arrival` is that of the journey proposed before this one."""
@@ -138,4 +138,9 @@ def rank_journeys(
         if get_availability(view.offer.details) is SeatAvailability.AVAILABLE
     ]
     journeys += [transfer.legs for response in responses for transfer in response.transfers]
-    return keep_best_options([rank_journey(views) for views in journeys])
+    bookable_journeys = [
+        views
+        for views in journeys
+        if not any(is_overlapping(view.offer.details, ticket) for ticket in booked_tickets for view in views)
+    ]
+    return keep_best_options([rank_journey(views) for views in bookable_journeys])

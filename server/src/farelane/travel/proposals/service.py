@@ -11,11 +11,12 @@ from farelane.companies.models import User
 from farelane.core.errors import InvalidFieldError
 from farelane.runtime import Runtime
 from farelane.supplier_calls import SupplierUnavailableError
-from farelane.suppliers.details import Details, LegDetails, TravelType
+from farelane.suppliers.details import Details, TravelType
 from farelane.travel.offers.schemas import SearchParameters, SearchResponse
 from farelane.travel.offers.search import search_offers
 from farelane.travel.orders.models import Order
-from farelane.travel.orders.statuses import ACTIVE_STATUSES, BOOKED_STATUSES
+from farelane.travel.orders.overlaps import list_held_services
+from farelane.travel.orders.statuses import BOOKED_STATUSES
 from farelane.travel.proposals.ranking import rank_journeys, rank_stays
 from farelane.travel.proposals.schemas import ProposalItem, TripProposal
 from farelane.travel.proposals.searches import list_gap_searches
@@ -67,16 +68,12 @@ async def propose_bookings(runtime: Runtime, *, user: User, trip_id: UUID) -> Tr
         trip = await get_visible_trip(session, viewer=user, trip_id=trip_id)
         orders = await list_trip_orders(session, viewer=user, trip_id=trip_id)
         history = await list_history(session, user)
+        held_tickets = await list_held_services(
+            session, TravelType.FLIGHT, user_id=user.id, guest_id=None, ends_after=runtime.get_now()
+        )
     gaps = list_own_gaps(user, trip, orders, now=runtime.get_now())[:MAX_GAP_COUNT]
     all_results = await asyncio.gather(*(search_gap(runtime, gap, user=user) for gap in gaps))
 
-    booked_tickets = [
-        order.offer.details
-        for order in orders
-        if order.user_id == user.id
-        and order.status in ACTIVE_STATUSES
-        and isinstance(order.offer.details, LegDetails)
-    ]
     items, previous_arrival = [], None
     for gap, results in zip(gaps, all_results, strict=True):
         if isinstance(gap, HotelGap):
@@ -86,7 +83,7 @@ async def propose_bookings(runtime: Runtime, *, user: User, trip_id: UUID) -> Tr
                 gap,
                 results.responses,
                 history,
-                booked_tickets=booked_tickets,
+                booked_tickets=[ticket.details for ticket in held_tickets],
                 previous_arrival=previous_arrival,
             )
             previous_arrival = options[0].offers[-1].offer.details.ends_at if options else previous_arrival
