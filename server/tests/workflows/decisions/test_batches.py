@@ -1,9 +1,19 @@
+from datetime import timedelta
+
 import pytest
 
 from dev.api_client import decide_approval
 from tests.expenses.factories import create_claim
-from tests.factories import create_trip, list_ids, list_items, request_out_of_policy_room, update_policy
+from tests.factories import (
+    create_approved_trip,
+    create_trip,
+    list_ids,
+    list_items,
+    request_out_of_policy_room,
+    update_policy,
+)
 from tests.travel.budgets.factories import create_budget
+from tests.travel.trips.factories import request_change
 
 
 async def approve_batch(member, subjects):
@@ -62,3 +72,34 @@ async def test_trip_above_the_remaining_budget_is_left_pending(admin, approver, 
     trip = await create_trip(traveller, cost_centre_id=cost_centre["id"], budget_fen=1000_01)
 
     assert await approve_batch(approver, [trip]) == (0, ["review_required"])
+
+
+@pytest.mark.parametrize(("elapsed_days", "is_routine"), [(6, True), (7, False)])
+async def test_trip_is_routine_until_its_last_day(approver, traveller, clock, elapsed_days, is_routine):
+    await create_trip(traveller)
+    clock.advance(timedelta(days=elapsed_days))
+
+    [item] = await list_items(approver, "/approvals")
+
+    assert item["is_routine"] is is_routine
+
+
+@pytest.mark.parametrize(("elapsed_days", "is_routine"), [(8, True), (9, False)])
+async def test_trip_change_is_routine_until_its_new_last_day(
+    approver, traveller, clock, elapsed_days, is_routine
+):
+    await request_change(traveller, await create_approved_trip(traveller, approver))
+    clock.advance(timedelta(days=elapsed_days))
+
+    [item] = await list_items(approver, "/approvals")
+
+    assert item["is_routine"] is is_routine
+
+
+async def test_trip_whose_travellers_have_all_left_is_not_routine(admin, approver, traveller, colleague):
+    await create_trip(traveller, traveller_ids=[colleague.id])
+    await admin.send_json("POST", f"/admin/employees/{colleague.id}/deactivate")
+
+    [item] = await list_items(approver, "/approvals")
+
+    assert item["is_routine"] is False

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import and_, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.approvals.models import Approval, ApprovalAssignee, ApprovalKind
@@ -15,7 +15,7 @@ from farelane.core.errors import require_found
 from farelane.core.pagination import Page, PageRequest, fetch_newest_first
 from farelane.expenses.detail import build_claim_detail
 from farelane.travel.budgets.checks import RemainingBudget, find_budget, get_budgeted_id, load_budgets
-from farelane.travel.trips.models import Trip
+from farelane.travel.trips.models import Trip, TripChange, TripTraveller
 from farelane.workflows.decisions.schemas import (
     ApprovalDetail,
     ApprovalView,
@@ -26,14 +26,16 @@ from farelane.workflows.decisions.subjects import (
     ApprovalSubject,
     find_blocker,
     find_latest_approval,
+    find_trip_blocker,
     is_outdated,
     load_subject,
 )
 
-SELECT_BUDGETED_TRIPS = (
-    select(Trip.id, CostCentre.id)
-    .join_from(Trip, CostCentre, CostCentre.id == Trip.cost_centre_id)
-    .where(CostCentre.is_active, CostCentre.monthly_budget_fen.is_not(None))
+HAS_ACTIVE_TRAVELLER = exists().where(
+    TripTraveller.trip_id == Trip.id, TripTraveller.user_id == User.id, User.is_active
+)
+IS_BUDGETED_COST_CENTRE = and_(
+    CostCentre.id == Trip.cost_centre_id, CostCentre.is_active, CostCentre.monthly_budget_fen.is_not(None)
 )
 
 
@@ -43,27 +45,33 @@ async def filter_routine_ids(
     """Return those that `viewer` may approve without opening them.
 
     That excludes an order or a change, which has a violation or is for a guest, a claim with a flag, and a
-    trip above its cost centre's remaining budget.
+    trip that can only be rejected or is above its cost centre's remaining budget.
     """
-    candidates = [
-        approval
+    candidate_by_id = {
+        approval.id: approval
         for approval in approvals
         if viewer.id in approval.assignee_ids and not (approval.order_id or approval.claim_flags)
-    ]
-    cost_centre_ids: dict[UUID | None, UUID] = {}
-    if trip_ids := [approval.trip_id for approval in candidates if approval.trip_id]:
-        cost_centre_ids = dict(
-            (await session.execute(SELECT_BUDGETED_TRIPS.where(Trip.id.in_(trip_ids)))).all()
-        )
-    budgets = await load_budgets(session, cost_centre_ids.values(), now=now)
-    return {
-        approval.id
-        for approval in candidates
-        if not (
-            (budget := budgets.get(cost_centre_ids.get(approval.trip_id)))
-            and budget.list_violations(approval.amount_fen)
-        )
     }
+    routine_ids = set(candidate_by_id)
+    if not any(approval.trip_id for approval in candidate_by_id.values()):
+        return routine_ids
+    statement = (
+        select(Approval.id, Trip, TripChange.plan, HAS_ACTIVE_TRAVELLER, CostCentre.id.label("budgeted_id"))
+        .join_from(Approval, Trip, Trip.id == Approval.trip_id)
+        .outerjoin(TripChange, TripChange.approval_id == Approval.id)
+        .outerjoin(CostCentre, IS_BUDGETED_COST_CENTRE)
+        .where(Approval.id.in_(routine_ids))
+    )
+    rows = (await session.execute(statement)).all()
+    budgets = await load_budgets(session, [row.budgeted_id for row in rows if row.budgeted_id], now=now)
+    for approval_id, trip, changed_plan, has_active_traveller, budgeted_id in rows:
+        blocker = find_trip_blocker(
+            changed_plan or trip.plan, has_active_traveller=has_active_traveller, now=now
+        )
+        budget = budgets.get(budgeted_id)
+        if blocker or (budget and budget.list_violations(candidate_by_id[approval_id].amount_fen)):
+            routine_ids.remove(approval_id)
+    return routine_ids
 
 
 async def list_approvals(

@@ -88,7 +88,7 @@ class ApprovalView(ApprovalState):
 
 
 class InboxItem(ApprovalView):
-    # Whether the viewer can approve it in a batch: it is theirs, with no violation, flag or budget excess.
+    # Whether the viewer can approve it in a batch: theirs, with no blocker, violation, flag or overspend.
     is_routine: bool
 
 

@@ -21,6 +21,7 @@ from farelane.travel.orders.models import Amendment, Order
 from farelane.travel.orders.queries import select_orders
 from farelane.travel.orders.schemas import OrderView
 from farelane.travel.trips.models import UNAPPROVED_STATUSES, Trip, TripChange, TripStatus
+from farelane.travel.trips.plans import TripPlan
 from farelane.travel.trips.queries import find_shared_trip
 from farelane.workflows.decisions.errors import TravellersLeftError, TripEndedError
 
@@ -124,6 +125,12 @@ def is_outdated(approval: Approval, subject: ApprovalSubject, latest: ApprovalPr
     return bool(approval.decided_lines) and approval.decided_lines != list_lines(approval, subject)
 
 
+def find_trip_blocker(plan: TripPlan, *, has_active_traveller: bool, now: datetime) -> ApiError | None:
+    if plan.end_date < get_local_date(plan.origin_city_id, now):
+        return TripEndedError()
+    return None if has_active_traveller else TravellersLeftError()
+
+
 async def find_blocker(
     session: AsyncSession, approval: Approval, subject: ApprovalSubject, *, now: datetime
 ) -> ApiError | None:
@@ -131,8 +138,5 @@ async def find_blocker(
     if approval.kind is not ApprovalKind.TRIP or subject.trip is None:
         return await find_approval_refusal(session, subject.orders, subject.amendment)
     plan = (subject.trip_change or subject.trip).plan
-    if plan.end_date < get_local_date(plan.origin_city_id, now):
-        return TripEndedError()
-    if not any(traveller.is_active for traveller in subject.trip.travellers):
-        return TravellersLeftError()
-    return None
+    has_active_traveller = any(traveller.is_active for traveller in subject.trip.travellers)
+    return find_trip_blocker(plan, has_active_traveller=has_active_traveller, now=now)
