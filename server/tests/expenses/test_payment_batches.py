@@ -15,7 +15,7 @@ from tests.expenses.factories import (
     save_bank_account,
 )
 from tests.factories import list_ids, list_items, list_notification_titles
-from tests.responses import get_error, send_request
+from tests.responses import get_error, list_invalid_fields, send_request
 from tests.test_concurrency import list_outcomes, send_concurrently
 from tests.webhooks.factories import connect_system, receive_payloads
 from tests.workbooks import read_workbook
@@ -133,6 +133,25 @@ async def test_file_has_the_number_as_text_and_the_amount_in_yuan(
     [row] = read_workbook(await download_batch(admin, await create_batch(admin), layout))
 
     assert (row[number_heading], row[amount_heading]) == (BANK_ACCOUNT_FORM["number"], 60)
+
+
+@pytest.mark.parametrize(("layout", "heading"), [("cmb", "付方账号"), ("icbc", "付款账号")])
+async def test_file_has_the_given_paying_account_as_text(admin, claim, layout, heading):
+    path = f"{BATCHES_PATH}/{(await create_batch(admin))['id']}/file"
+
+    response = await admin.client.get(
+        path, params={"layout": layout, "paying_account": "0200 0045 0902 4612 345"}
+    )
+
+    assert [row[heading] for row in read_workbook(response.content)] == ["0200004509024612345"]
+
+
+async def test_malformed_paying_account_is_a_field_error(admin, claim):
+    path = f"{BATCHES_PATH}/{(await create_batch(admin))['id']}/file"
+
+    response = await admin.client.get(path, params={"paying_account": "12345"})
+
+    assert list_invalid_fields(response) == ["paying_account"]
 
 
 @pytest.mark.parametrize("holder_name", ["=1+1", "<r><t>&</r>", "{=A1}"])

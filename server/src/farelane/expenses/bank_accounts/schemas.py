@@ -21,9 +21,12 @@ def normalize_account_number(typed_number: str) -> str:
     return number
 
 
+AccountNumber = Annotated[ShortText, AfterValidator(normalize_account_number)]
+
+
 class BankAccountForm(RequestSchema):
     holder_name: Name
-    number: Annotated[ShortText, AfterValidator(normalize_account_number)]
+    number: AccountNumber
     bank_name: Name
     branch_name: ShortText = ""
     province: ShortText = ""

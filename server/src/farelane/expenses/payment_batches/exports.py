@@ -18,10 +18,13 @@ from farelane.expenses.payment_batches.models import PaymentBatch, PaymentBatchS
 from farelane.runtime import Runtime
 
 
-async def generate_records(runtime: Runtime, batch: PaymentBatch, zone: ZoneInfo) -> AsyncIterator[Record]:
+async def generate_records(
+    runtime: Runtime, batch: PaymentBatch, zone: ZoneInfo, paying_account: str | None
+) -> AsyncIterator[Record]:
     batch_fields = {
         "batch_reference": batch.reference,
         "payer_name": batch.payer_name,
+        "paying_account": paying_account,
         "compact_date": f"{batch.created_at.astimezone(zone):%Y%m%d}",
     }
     statement = select(PaymentRow.__table__).where(PaymentRow.batch_id == batch.id)
@@ -40,12 +43,18 @@ async def generate_records(runtime: Runtime, batch: PaymentBatch, zone: ZoneInfo
 
 
 async def export_batch(
-    runtime: Runtime, session: AsyncSession, batch: PaymentBatch, *, layout: BankLayout, language: Language
+    runtime: Runtime,
+    session: AsyncSession,
+    batch: PaymentBatch,
+    *,
+    layout: BankLayout,
+    paying_account: str | None,
+    language: Language,
 ) -> StreamingResponse:
     """A closed batch has no file, which a bank could pay again."""
     if batch.status is not PaymentBatchStatus.OPEN:
         raise BatchClosedError
     zone = ZoneInfo((await session.get_one(Company, batch.company_id)).time_zone)
     file_stem = LocalizedText.from_text(f"{batch.reference}-{layout}")
-    records = generate_records(runtime, batch, zone)
+    records = generate_records(runtime, batch, zone, paying_account)
     return stream_layout(BANK_LAYOUTS[layout], records, file_stem=file_stem, language=language)

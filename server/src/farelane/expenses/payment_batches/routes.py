@@ -11,6 +11,7 @@ from farelane.core.file_layouts import XLSX_MEDIA_TYPE
 from farelane.core.idempotency import Idempotency
 from farelane.core.pagination import Page, PageQuery, fetch_newest_first
 from farelane.core.schemas import ShortText
+from farelane.expenses.bank_accounts.schemas import AccountNumber
 from farelane.expenses.payment_batches import closing, creation, exports, queries
 from farelane.expenses.payment_batches.layouts import BankLayout
 from farelane.expenses.payment_batches.models import PaymentBatch
@@ -91,8 +92,11 @@ async def download_payment_file(
     session: ReadSession,
     runtime: AppRuntime,
     layout: BankLayout = BankLayout.GENERIC,
+    paying_account: AccountNumber | None = None,
 ) -> StreamingResponse:
-    return await exports.export_batch(runtime, session, batch, layout=layout, language=language)
+    return await exports.export_batch(
+        runtime, session, batch, layout=layout, paying_account=paying_account, language=language
+    )
 
 
 @router.post("/{payment_batch_id}/payment")
