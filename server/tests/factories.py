@@ -326,3 +326,12 @@ async def list_ids(member, path, **parameters):
 async def list_notification_titles(member):
     """Return the English titles, newest first."""
     return [item["title"]["en"] for item in await list_items(member, "/notifications")]
+
+
+async def list_pending_actions(member):
+    """Return the English titles of the unread notifications that ask for an action, newest first."""
+    return [
+        item["title"]["en"]
+        for item in await list_items(member, "/notifications")
+        if item["kind"] == "action_required" and not item["is_read"]
+    ]

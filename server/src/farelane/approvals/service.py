@@ -16,7 +16,7 @@ from farelane.approvals.webhooks import enqueue_approval_event
 from farelane.companies.models import User
 from farelane.companies.permissions import Permission, build_audience_id
 from farelane.core.topics import Topic, publish_topic
-from farelane.notifications.models import TargetType
+from farelane.notifications.models import Notification, TargetType
 from farelane.notifications.service import mark_actions_read, notify_users
 
 REMINDER_DELAY = timedelta(hours=4)
@@ -50,7 +50,8 @@ async def store_assignees(session: AsyncSession, approval: Approval, *, previous
     if rows:
         await (await session.connection()).execute(UPSERT_ASSIGNEE, rows)
     if previous_ids - assignee_ids:
-        await mark_actions_read(session, TargetType.APPROVAL, approval.id, except_user_ids=assignee_ids)
+        is_unassigned = Notification.user_id.not_in(assignee_ids)
+        await mark_actions_read(session, TargetType.APPROVAL, [approval.id], is_unassigned)
     admins_id = build_audience_id(approval.company_id, Permission.MANAGE_COMPANY)
     publish_topic(session, Topic.APPROVALS, [approval.requester_id, *user_ids, admins_id])
 

@@ -11,12 +11,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from farelane.audit.actions import AuditAction
 from farelane.audit.fields import AuditField, Snapshot
 from farelane.audit.service import record_audit_entry
-from farelane.billing.models import BillingAccount, Buyer, MailingAddress
+from farelane.billing.models import BillingAccount, Buyer, MailingAddress, TicketBatch
 from farelane.billing.schemas import BillingSettings, BillingSettingsForm
 from farelane.companies.access import lock_company
 from farelane.companies.models import Company, User
 from farelane.companies.queries import build_invoice_title
 from farelane.core.periods import Period
+from farelane.notifications.models import TargetType
+from farelane.notifications.service import mark_actions_read
 
 
 @dataclass(frozen=True)
@@ -102,6 +104,11 @@ async def update_settings(
     billing.account.mailing_address = (
         MailingAddress.model_validate(form.mailing_address) if form.mailing_address else None
     )
+    if form.mailing_address:
+        batch_ids = await session.scalars(
+            select(TicketBatch.id).where(TicketBatch.company_id == actor.company_id)
+        )
+        await mark_actions_read(session, TargetType.TICKET_BATCH, batch_ids)
     billing.schedule_settlement()
     after = capture_billing_settings(billing.company, billing.account)
     record_audit_entry(

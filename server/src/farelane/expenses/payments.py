@@ -33,7 +33,7 @@ from farelane.expenses.queries import (
 from farelane.expenses.schemas import ClaimPaymentForm, ClaimReturnForm
 from farelane.expenses.webhooks import enqueue_claim_event
 from farelane.notifications.models import NotificationKind, TargetType
-from farelane.notifications.service import NotificationContent, notify_users
+from farelane.notifications.service import NotificationContent, mark_actions_read, notify_users
 from farelane.travel.trips.models import Trip
 
 PAYABLE_TITLE = LocalizedText(en="{name}'s expense claim is ready to pay", zh="{name} 的报销单待付款")
@@ -84,19 +84,6 @@ async def apply_claim_decision(
     publish_expenses(session, claim.company_id, claim.user_id)
 
 
-async def lock_reviewed_claim(
-    session: AsyncSession, *, actor: User, claim_id: UUID, idempotency: IdempotentRequest, now: datetime
-) -> Claim | None:
-    """Return None if the request repeats an earlier one."""
-    claimant_id = (await get_visible_claim(session, viewer=actor, claim_id=claim_id)).user_id
-    if await reserve_idempotency_key(
-        session, idempotency, user_id=actor.id, company_id=actor.company_id, resource_id=claim_id, now=now
-    ):
-        return None
-    await lock_user(session, claimant_id)
-    return await lock_unbatched_claim(session, claim_id)
-
-
 async def report_review(
     session: AsyncSession,
     claim: Claim,
@@ -122,24 +109,14 @@ async def report_review(
         now=now,
     )
     await enqueue_claim_event(session, claim, claim.status, now=now)
+    await mark_actions_read(session, TargetType.CLAIM, [claim.id])
     notify_users(session, [claim.claimant], content, now=now)
     publish_expenses(session, claim.company_id, claim.user_id)
 
 
 async def record_payment(
-    session: AsyncSession,
-    *,
-    actor: User,
-    claim_id: UUID,
-    form: ClaimPaymentForm,
-    idempotency: IdempotentRequest,
-    now: datetime,
+    session: AsyncSession, claim: Claim, form: ClaimPaymentForm, *, actor: User, now: datetime
 ) -> None:
-    claim = await lock_reviewed_claim(
-        session, actor=actor, claim_id=claim_id, idempotency=idempotency, now=now
-    )
-    if claim is None:
-        return
     if claim.status is not ClaimStatus.APPROVED:
         raise ClaimNotPayableError
     if not await can_record_payment(session, actor, claim):
@@ -154,25 +131,14 @@ async def record_payment(
 
 
 async def return_claim(
-    session: AsyncSession,
-    *,
-    actor: User,
-    claim_id: UUID,
-    form: ClaimReturnForm,
-    idempotency: IdempotentRequest,
-    now: datetime,
+    session: AsyncSession, claim: Claim, form: ClaimReturnForm, *, actor: User, now: datetime
 ) -> None:
     """The claim counts as rejected, so its claimant can edit it, and it then needs approval again."""
-    claim = await lock_reviewed_claim(
-        session, actor=actor, claim_id=claim_id, idempotency=idempotency, now=now
-    )
-    if claim is None:
-        return
     if claim.status not in RETURNABLE_STATUSES:
         raise ClaimNotReturnableError
     if claim.approval_export_id:
         raise ClaimBookedError
-    await withdraw_approvals(session, Approval.claim_id == claim_id, requester=claim.claimant, now=now)
+    await withdraw_approvals(session, Approval.claim_id == claim.id, requester=claim.claimant, now=now)
     claim.status = ClaimStatus.REJECTED
     claim.return_note = ReturnNote(reviewer_name=actor.name, comment=form.comment, returned_at=now)
     content = NotificationContent(
@@ -184,3 +150,26 @@ async def return_claim(
     )
     fields = {AuditField.COMMENT: form.comment}
     await report_review(session, claim, AuditAction.CLAIM_RETURNED, fields, content, actor=actor, now=now)
+
+
+async def review_claim(
+    session: AsyncSession,
+    *,
+    actor: User,
+    claim_id: UUID,
+    form: ClaimPaymentForm | ClaimReturnForm,
+    idempotency: IdempotentRequest,
+    now: datetime,
+) -> None:
+    """Record the claim's payment or return it, according to the type of `form`."""
+    claimant_id = (await get_visible_claim(session, viewer=actor, claim_id=claim_id)).user_id
+    if await reserve_idempotency_key(
+        session, idempotency, user_id=actor.id, company_id=actor.company_id, resource_id=claim_id, now=now
+    ):
+        return
+    await lock_user(session, claimant_id)
+    claim = await lock_unbatched_claim(session, claim_id)
+    if isinstance(form, ClaimPaymentForm):
+        await record_payment(session, claim, form, actor=actor, now=now)
+    else:
+        await return_claim(session, claim, form, actor=actor, now=now)

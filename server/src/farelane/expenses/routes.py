@@ -131,7 +131,7 @@ async def record_claim_payment(
     session: Transaction,
     runtime: AppRuntime,
 ) -> ClaimDetail:
-    await payments.record_payment(
+    await payments.review_claim(
         session, actor=actor, claim_id=claim_id, form=form, idempotency=idempotency, now=runtime.get_now()
     )
     return await get_claim_detail(session, viewer=actor, claim_id=claim_id)
@@ -146,7 +146,7 @@ async def return_claim(
     session: Transaction,
     runtime: AppRuntime,
 ) -> ClaimDetail:
-    await payments.return_claim(
+    await payments.review_claim(
         session, actor=actor, claim_id=claim_id, form=form, idempotency=idempotency, now=runtime.get_now()
     )
     return await get_claim_detail(session, viewer=actor, claim_id=claim_id)

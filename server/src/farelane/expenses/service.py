@@ -34,6 +34,8 @@ from farelane.expenses.per_diem import build_per_diem_items
 from farelane.expenses.queries import get_visible_claim
 from farelane.expenses.schemas import ClaimDetail, ClaimForm
 from farelane.expenses.webhooks import enqueue_claim_event
+from farelane.notifications.models import TargetType
+from farelane.notifications.service import mark_actions_read
 from farelane.policies.queries import get_user_policy
 from farelane.runtime import Runtime
 from farelane.travel.trips.models import Trip
@@ -100,6 +102,8 @@ async def update_claim(
     await delete_lines(session, claim)
     await session.refresh(claim, ["items"])
     await save_claim(session, runtime, claim, claimant=claim.claimant, form=form)
+    if not form.is_draft:
+        await mark_actions_read(session, TargetType.CLAIM, [claim_id])
     progress = await find_latest_progress(session, Approval.claim_id, claim_id)
     return await build_claim_detail(session, claim, progress, viewer=user)
 
@@ -189,4 +193,5 @@ async def delete_claim(session: AsyncSession, *, user: User, claim_id: UUID) -> 
     # Past decisions stay in their deciders' history.
     await session.execute(update(Approval).where(Approval.claim_id == claim_id).values(claim_id=None))
     await session.delete(claim)
+    await mark_actions_read(session, TargetType.CLAIM, [claim_id])
     publish_topic(session, Topic.EXPENSES, [user.id])

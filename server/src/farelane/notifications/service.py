@@ -1,9 +1,9 @@
-from collections.abc import Collection, Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.companies.models import User
@@ -31,9 +31,9 @@ class NotificationContent:
     # True for what many users receive at once and nobody waits for, such as a booking's confirmation.
     is_routine: bool = False
 
-    @property
-    def link_path(self) -> str | None:
-        return f"{self.target_type}/{self.target_id}" if self.target_id else self.target_type
+
+def build_link_path(target_type: TargetType | None, target_id: UUID | str | None) -> str | None:
+    return f"{target_type}/{target_id}" if target_id else target_type
 
 
 def notify_users(
@@ -47,7 +47,7 @@ def notify_users(
             kind=content.kind,
             title=content.title,
             body=content.body,
-            link_path=content.link_path,
+            link_path=build_link_path(content.target_type, content.target_id),
             is_routine=content.is_routine,
             mail_due_at=now,
             created_at=now,
@@ -65,12 +65,15 @@ async def mark_notification_read(session: AsyncSession, *, user: User, notificat
 
 
 async def mark_actions_read(
-    session: AsyncSession, target_type: TargetType, target_id: UUID, *, except_user_ids: Collection[UUID]
+    session: AsyncSession,
+    target_type: TargetType,
+    target_ids: Iterable[UUID | None],
+    *conditions: ColumnElement[bool],
 ) -> None:
-    """Mark the notifications that ask for an action on the target, which no longer needs it."""
-    statement = MARK_ACTIONS_READ.where(Notification.link_path == f"{target_type}/{target_id}")
-    if except_user_ids:
-        statement = statement.where(Notification.user_id.not_in(except_user_ids))
+    """Mark the notifications that ask for an action on the targets, which no longer need it."""
+    link_paths = [build_link_path(target_type, target_id) for target_id in target_ids]
+    is_linked = Notification.link_path == any_(literal(link_paths, ARRAY(Text)))
+    statement = MARK_ACTIONS_READ.where(is_linked, *conditions)
     publish_topic(session, Topic.NOTIFICATIONS, await (await session.connection()).scalars(statement))
 
 

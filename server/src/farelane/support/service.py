@@ -12,6 +12,8 @@ from farelane.core.errors import ForbiddenError, require_found
 from farelane.core.idempotency import IdempotentRequest, reserve_idempotency_key
 from farelane.core.schemas import collapse_whitespace
 from farelane.core.topics import Topic, publish_topic
+from farelane.notifications.models import TargetType
+from farelane.notifications.service import mark_actions_read
 from farelane.support import notices
 from farelane.support.errors import TicketFullError, TicketNotClosedError
 from farelane.support.models import Ticket, TicketMessage, TicketStatus
@@ -109,6 +111,7 @@ async def add_message(
     append_message(session, ticket, author=user, text=text, now=now)
     if user.id != ticket.requester_id:
         ticket.status = TicketStatus.ANSWERED
+        await mark_actions_read(session, TargetType.TICKET, [ticket.id])
         await notices.notify_requester(session, ticket, notices.REPLY_TITLE, actor=user, text=text, now=now)
     elif ticket.status is not TicketStatus.OPEN:
         await open_ticket(session, ticket, actor=user, text=text, now=now)
@@ -120,6 +123,7 @@ async def close_ticket(session: AsyncSession, *, user: User, ticket_id: UUID, no
     if ticket.status is TicketStatus.CLOSED:
         return
     ticket.status = TicketStatus.CLOSED
+    await mark_actions_read(session, TargetType.TICKET, [ticket.id])
     if user.id != ticket.requester_id:
         await notices.notify_requester(
             session, ticket, notices.CLOSED_TITLE, actor=user, text=notices.CLOSED_BODY, now=now

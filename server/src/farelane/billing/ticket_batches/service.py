@@ -13,6 +13,8 @@ from farelane.billing.ticket_batches.schemas import TicketBatchStatus, TicketBat
 from farelane.companies.models import User
 from farelane.core.errors import require_found
 from farelane.core.pagination import Page, PageRequest, fetch_newest_first
+from farelane.notifications.models import TargetType
+from farelane.notifications.service import mark_actions_read
 
 
 def get_batch_status(batch: TicketBatch) -> TicketBatchStatus:
@@ -82,5 +84,6 @@ async def record_receipt(
         batch.mailing_address = batch.mailing_address or billing.account.mailing_address
         batch.received_at = now
         batch.receiver_name = actor.name
+        await mark_actions_read(session, TargetType.TICKET_BATCH, [batch_id])
         await publish_billing_change(session, actor.company_id)
     return build_batch_view(billing, batch)

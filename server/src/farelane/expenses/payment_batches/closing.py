@@ -26,7 +26,7 @@ from farelane.expenses.payment_batches.schemas import BatchPaymentForm
 from farelane.expenses.queries import is_payer
 from farelane.expenses.webhooks import enqueue_paid_events
 from farelane.notifications.models import NotificationKind, TargetType
-from farelane.notifications.service import NotificationContent, notify_users
+from farelane.notifications.service import NotificationContent, mark_actions_read, notify_users
 
 NOTICE_PAGE_SIZE = 500
 UNKNOWN_ROW = LocalizedText(en="Choose rows of this batch.", zh="请选择本批次中的付款记录。")
@@ -131,7 +131,7 @@ async def record_batch_payment(
     await check_payer(session, batch, actor)
     batch.status, batch.closed_at = PaymentBatchStatus.PAID, now
     batch.payment_reference = form.payment_reference
-    claim_ids = await session.scalars(
+    payment = (
         update(Claim)
         .where(Claim.payment_batch_id == batch_id)
         .values(
@@ -143,7 +143,9 @@ async def record_batch_payment(
         .returning(Claim.id)
         .execution_options(synchronize_session=False)
     )
-    await enqueue_paid_events(session, claim_ids.all(), company_id=batch.company_id, now=now)
+    claim_ids = (await session.scalars(payment)).all()
+    await enqueue_paid_events(session, claim_ids, company_id=batch.company_id, now=now)
+    await mark_actions_read(session, TargetType.CLAIM, claim_ids)
     await clear_account_flags(session, batch)
     await notify_payees(session, batch, now)
     record_batch_change(session, AuditAction.PAYMENT_BATCH_PAID, batch, actor=actor, now=now)

@@ -10,10 +10,11 @@ from farelane.companies.models import User
 from farelane.core.language import LocalizedText
 from farelane.core.topics import Topic, publish_topic
 from farelane.notifications.models import NotificationKind, TargetType
-from farelane.notifications.service import NotificationContent, notify_users
+from farelane.notifications.service import NotificationContent, mark_actions_read, notify_users
 from farelane.travel.fulfilment.webhooks import enqueue_order_event
 from farelane.travel.orders.models import HistoryEntry, HistoryEntryKind, Order
 from farelane.travel.orders.shared_rooms import build_room_filter
+from farelane.travel.orders.statuses import ACTIVE_STATUSES
 
 
 @dataclass(frozen=True)
@@ -72,6 +73,8 @@ async def record_history(
             created_at=locked.now,
         )
     )
+    if locked.order.status not in ACTIVE_STATUSES:
+        await mark_actions_read(locked.session, TargetType.ORDER, [locked.order.id])
     await enqueue_order_event(locked.session, locked.order, kind, traveller=locked.traveller, now=locked.now)
     publish_topic(locked.session, Topic.ORDERS, [locked.traveller.id])
 

@@ -88,3 +88,4 @@ async def decline_join_request(
 ) -> None:
     request = await service.get_join_request(session, company_id=admin.company_id, request_id=join_request_id)
     request.declined_at = request.decline_mail_due_at = runtime.get_now()
+    await service.mark_join_notices_read(session, request)

@@ -22,8 +22,8 @@ from farelane.core.errors import require_found
 from farelane.core.language import Language, LocalizedText
 from farelane.core.schemas import compact_code
 from farelane.core.topics import Topic, publish_topic
-from farelane.notifications.models import NotificationKind, TargetType
-from farelane.notifications.service import NotificationContent, notify_users
+from farelane.notifications.models import Notification, NotificationKind, TargetType
+from farelane.notifications.service import NotificationContent, mark_actions_read, notify_users
 from farelane.policies.service import create_default_policy
 from farelane.workflows.onboarding.errors import (
     AlreadyMemberError,
@@ -52,7 +52,9 @@ async def reserve_email(session: AsyncSession, email: str) -> None:
 
 
 async def delete_join_request(session: AsyncSession, email: str) -> None:
-    await session.execute(delete(JoinRequest).where(JoinRequest.email == email))
+    deletion = delete(JoinRequest).where(JoinRequest.email == email).returning(JoinRequest)
+    if request := await session.scalar(deletion):
+        await mark_join_notices_read(session, request)
 
 
 async def create_company(
@@ -166,6 +168,17 @@ def describe_join(request: JoinRequest) -> NotificationContent:
             en="Confirm that {email} belongs to a colleague.", zh="请确认 {email} 是同事的邮箱。"
         ).interpolate(email=request.email),
         target_type=TargetType.EMPLOYEES,
+    )
+
+
+async def mark_join_notices_read(session: AsyncSession, request: JoinRequest) -> None:
+    """Their link has no id, so the address in their body identifies them."""
+    await mark_actions_read(
+        session,
+        TargetType.EMPLOYEES,
+        [None],
+        Notification.company_id == request.company_id,
+        Notification.body == describe_join(request).body,
     )
 
 
