@@ -15,6 +15,7 @@ from farelane.travel.fulfilment.locked_order import (
     record_history,
 )
 from farelane.travel.fulfilment.on_behalf import notify_booker
+from farelane.travel.fulfilment.ride_notices import notify_stale_pickups
 from farelane.travel.orders.models import Amendment, AmendmentKind, HistoryEntryKind, SupplierOperation
 from farelane.travel.orders.shared_rooms import calculate_share
 from farelane.travel.orders.statuses import (
@@ -178,10 +179,12 @@ async def complete_refund(locked: LockedOrder, *, fee_fen: int) -> None:
     await accounting.post_refund(locked, fee_fen=fee_fen)
     await record_history(locked, HistoryEntryKind.REFUNDED)
     notify_traveller(locked, NotificationKind.INFORMATION, title=REFUNDED_TITLE, detail=describe_fee(fee_fen))
+    await notify_stale_pickups(locked)
 
 
 async def complete_change(locked: LockedOrder, amendment: Amendment) -> None:
     order, change = locked.order, amendment.get_change()
+    await notify_stale_pickups(locked, replacement=change.offer.details)
     order.set_status(OrderStatus.CHANGED)
     order.revision += 1
     order.sync_due_at = locked.now

@@ -12,7 +12,7 @@ from farelane.travel.fulfilment.final_fare import apply_final_fare, find_new_fin
 from farelane.travel.fulfilment.locked_order import LockedOrder, notify_traveller, record_history
 from farelane.travel.fulfilment.on_behalf import notify_booker
 from farelane.travel.fulfilment.pending_approval import withdraw_pending_approval
-from farelane.travel.fulfilment.ride_notices import notify_scheduled_ride_change
+from farelane.travel.fulfilment.ride_notices import notify_scheduled_ride_change, notify_stale_pickups
 from farelane.travel.orders.models import HistoryEntryKind, Order
 from farelane.travel.orders.queries import find_latest_amendment, is_cancelling_waitlist
 from farelane.travel.orders.rules import get_ride_status
@@ -45,6 +45,7 @@ async def cancel_for_supplier(locked: LockedOrder) -> None:
         locked, NotificationKind.FAILURE, title=outcomes.SUPPLIER_CANCELLED_TITLE, detail=CANCELLED_DETAIL
     )
     await notify_booker(locked, NotificationKind.FAILURE)
+    await notify_stale_pickups(locked)
 
 
 def find_waitlist_ending(order: Order, booking: Booking, now: datetime) -> CancellationReason | None:
