@@ -3,10 +3,10 @@ from datetime import UTC, datetime
 import pytest
 from hypothesis import settings
 
-from dev.clock import ControllableClock
 from dev.databases import create_temporary_database
 from dev.reset import reset_server
 from dev.stand_ins import create_dev_server
+from tests.clock import TickingClock
 from tests.factories import create_admin, create_member
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -25,7 +25,7 @@ def database_url():
 @pytest.fixture(scope="session")
 async def shared_server(database_url):
     """One app per process, because building its routes and compiling its SQL take longer than a test."""
-    async with create_dev_server(database_url, ControllableClock()) as server:
+    async with create_dev_server(database_url, TickingClock()) as server:
         yield server
 
 
