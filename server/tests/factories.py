@@ -25,6 +25,11 @@ FLIGHT_QUERY = {
     "destination_city_id": "shanghai",
     "departure_date": TRAVEL_DATE,
 }
+RETURN_QUERY = FLIGHT_QUERY | {
+    "origin_city_id": "shanghai",
+    "destination_city_id": "beijing",
+    "departure_date": "2027-03-07",
+}
 LOS_ANGELES_ROUTE = {"origin_city_id": "shanghai", "destination_city_id": "los-angeles"}
 HOTEL_QUERY = {
     "type": "hotel",
@@ -122,6 +127,10 @@ async def create_member(server, admin, username, role="traveller", approver_id=N
 
 async def update_policy(admin, **changes):
     await admin.send_json("PUT", "/admin/policy", await admin.get_json("/policy") | changes)
+
+
+async def search_offers(member, **query):
+    return (await member.get_json("/offers", **query))["offers"]
 
 
 async def find_flight(member, price_fen=800_00, **query):
@@ -250,6 +259,10 @@ def build_employee_form(**fields):
 
 async def invite_employee(admin, **fields):
     return await admin.send_json("POST", "/admin/employees", build_employee_form(**fields))
+
+
+async def deactivate_employee(admin, member):
+    await admin.send_json("POST", f"/admin/employees/{member.id}/deactivate")
 
 
 async def create_ticket(member, **fields):

@@ -1,5 +1,7 @@
 """Sends requests that may be refused, and extracts what tests compare."""
 
+from datetime import datetime
+
 from dev.api_client import build_order_form, create_idempotency_header
 
 
@@ -55,3 +57,11 @@ def list_ledger_entries(order):
 
 def list_assignee_ids(subject):
     return [assignee["id"] for assignee in subject["approval"]["assignees"]]
+
+
+def get_departure(view):
+    return datetime.fromisoformat(view["offer"]["details"]["departure"]["local_time"])
+
+
+def list_violation_kinds(subject):
+    return [violation["kind"] for violation in subject["verdict"]["violations"]]

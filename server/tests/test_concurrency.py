@@ -1,10 +1,7 @@
 """Conflicting requests on separate connections."""
 
-import asyncio
-
-from sqlalchemy import text
-
 from dev.api_client import create_idempotency_header, sign_in, update_employee
+from tests.concurrency import list_outcomes, send_concurrently
 from tests.factories import (
     book_flight,
     earn_points,
@@ -15,42 +12,13 @@ from tests.factories import (
     reload_order,
     request_out_of_policy_room,
 )
-from tests.loopback import wait_until
 from tests.responses import (
-    get_error,
     list_ledger_entries,
     post_decision,
     post_order,
     post_refund,
     send_request,
 )
-
-# A job's claim of due rows is not one of the requests.
-COUNT_BLOCKED_CONNECTIONS = text("""
-    SELECT count(*) FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock' AND strpos(query, 'SKIP LOCKED') = 0
-""").columns()
-
-
-async def send_concurrently(server, *requests, table_name):
-    """Block writes to `table_name` until every request waits for some lock, then let them all continue.
-
-    A request that takes no lock has then finished its checks, so a missing lock fails on every run.
-    """
-
-    async def are_all_blocked():
-        async with server.runtime.read_sessions() as session:
-            return await session.scalar(COUNT_BLOCKED_CONNECTIONS) >= len(requests)
-
-    async with server.runtime.engine.begin() as connection:
-        await connection.execute(text(f"LOCK TABLE {table_name} IN SHARE MODE"))
-        responses = asyncio.gather(*requests)
-        await wait_until(are_all_blocked)
-    return await responses
-
-
-def list_outcomes(responses):
-    return sorted(get_error(response) for response in responses)
 
 
 async def test_two_requests_with_one_idempotency_key_make_one_booking(server, admin):
@@ -80,7 +48,7 @@ async def test_two_refunds_of_one_order_refund_it_once(server, admin):
     assert (await reload_order(admin, order))["net_cost_fen"] == 90_00
 
 
-async def test_approval_and_withdrawal_of_one_order_have_one_winner(server, admin, colleague):
+async def test_approval_and_withdrawal_of_one_order_cannot_both_succeed(server, admin, colleague):
     order = await request_out_of_policy_room(colleague)
 
     decision, withdrawal = await send_concurrently(

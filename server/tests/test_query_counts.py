@@ -17,7 +17,7 @@ from tests.expenses.factories import (
     save_exchange_rate,
     upload_receipt,
 )
-from tests.factories import create_member
+from tests.factories import create_member, search_offers
 from tests.policies.factories import create_policy
 from tests.routes import CONTEXT_BY_ROUTE
 from tests.webhooks.factories import connect_system, create_test_delivery
@@ -63,7 +63,7 @@ def record_statements(engine):
 
 
 async def book_from_supplier(member, supplier_index):
-    views = (await member.get_json("/offers", **factories.HOTEL_QUERY))["offers"]
+    views = await search_offers(member, **factories.HOTEL_QUERY)
     view_by_supplier = {
         view["offer"]["supplier"]["id"]: view for view in views if view["verdict"]["in_policy"]
     }

@@ -17,7 +17,7 @@ def test_exempt_routes_exist():
     assert set(ROUTES) >= PUBLIC_ROUTES | STREAMING_ROUTES
 
 
-async def test_only_the_public_routes_answer_without_a_token(server):
+async def test_only_the_public_routes_respond_without_a_token(server):
     client = create_client(server)
 
     statuses = {}

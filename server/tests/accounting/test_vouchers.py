@@ -10,10 +10,10 @@ from tests.accounting.factories import (
     sum_export,
 )
 from tests.billing.factories import APRIL, book_train_on, set_time, settle_at, settle_march
-from tests.expenses.factories import create_approved_claim, create_invoice_item, post_payment
+from tests.concurrency import send_concurrently
+from tests.expenses.factories import create_approved_claim, create_invoice_item, post_payment, post_return
 from tests.factories import book_train, create_cost_centre
 from tests.responses import get_error, list_invalid_fields, send_request
-from tests.test_concurrency import send_concurrently
 from tests.workbooks import load_sheet, read_workbook
 from tests.workflows.organisation.factories import create_legal_entity
 
@@ -22,12 +22,6 @@ from tests.workflows.organisation.factories import create_legal_entity
 async def claim(admin, colleague):
     """An approved hotel invoice of 42400 fen, which includes 2400 fen of tax."""
     return await create_approved_claim(colleague, admin, items=[await create_invoice_item(colleague)])
-
-
-async def post_return(admin, claim):
-    return await send_request(
-        admin, "POST", f"/admin/expenses/{claim['id']}/return", {"comment": "Wrong buyer"}
-    )
 
 
 async def test_claim_debits_the_expense_and_tax_and_credits_the_employee(admin, claim):
@@ -158,7 +152,14 @@ async def test_booked_claim_can_be_returned_only_after_voiding_the_export(admin,
     await admin.send_json("POST", f"{EXPORTS_PATH}/{export['id']}/void")
 
     assert get_error(await post_return(admin, claim)) == (200, None)
-    assert get_error(await admin.client.get(f"{EXPORTS_PATH}/{export['id']}/file")) == (409, "export_voided")
+
+
+async def test_voided_export_has_no_file(admin, claim):
+    path = f"{EXPORTS_PATH}/{(await create_export(admin, 'claims'))['id']}"
+
+    await admin.send_json("POST", f"{path}/void")
+
+    assert get_error(await admin.client.get(f"{path}/file")) == (409, "export_voided")
 
 
 async def test_voided_bill_is_booked_again_with_the_current_mapping(server, admin):

@@ -12,6 +12,7 @@ from tests.approvals.factories import (
 from tests.expenses.factories import create_claim
 from tests.factories import (
     create_trip,
+    deactivate_employee,
     list_ids,
     list_items,
     list_notification_titles,
@@ -192,7 +193,7 @@ async def test_preview_routes_an_unsaved_chain(admin, approver, traveller, direc
 
 
 async def test_own_path_names_the_admins_once_the_approver_has_left(admin, approver, traveller):
-    await admin.send_json("POST", f"/admin/employees/{approver.id}/deactivate")
+    await deactivate_employee(admin, approver)
 
     [step] = (await traveller.get_json("/me/approval-paths"))[0]["steps"]
 

@@ -10,7 +10,7 @@ from tests.approvals.factories import (
     put_delegation,
     set_chain,
 )
-from tests.factories import create_trip, list_ids, list_items, reload_trip
+from tests.factories import create_trip, deactivate_employee, list_ids, list_items, reload_trip
 from tests.responses import get_error, list_assignee_ids, list_invalid_fields, post_decision
 
 
@@ -60,12 +60,19 @@ async def test_ending_a_delegation_returns_the_requests(approver, traveller, dir
     assert get_error(await post_decision(director, trip)) == (403, "not_assigned")
 
 
-async def test_decision_of_a_delegate_names_both_people(admin, approver, traveller, director):
+async def test_step_that_a_delegate_decided_names_both_people(approver, traveller, director):
     await put_delegation(approver, director)
 
     [step] = (await decide_approval(director, await create_trip(traveller)))["steps"]
 
     assert (step["decider"]["id"], step["decider"]["on_behalf_of"]["id"]) == (director.id, approver.id)
+
+
+async def test_decision_of_a_delegate_is_audited_with_the_approver(admin, approver, traveller, director):
+    await put_delegation(approver, director)
+
+    await decide_approval(director, await create_trip(traveller))
+
     entry = (await list_items(admin, "/admin/audit-log", category="approvals"))[0]
     assert {"field": "on_behalf_of", "before": None, "after": "Approver"} in entry["changes"]
 
@@ -81,7 +88,7 @@ async def test_request_returns_when_the_delegate_leaves(admin, approver, travell
     await put_delegation(approver, director)
     trip = await create_trip(traveller)
 
-    await admin.send_json("POST", f"/admin/employees/{director.id}/deactivate")
+    await deactivate_employee(admin, director)
 
     assert list_assignee_ids(await reload_trip(traveller, trip)) == [approver.id]
 
@@ -137,7 +144,7 @@ async def test_forwarded_request_returns_when_the_recipient_leaves(admin, approv
     trip = await create_trip(traveller)
     await post_forwarding(approver, trip, director)
 
-    await admin.send_json("POST", f"/admin/employees/{director.id}/deactivate")
+    await deactivate_employee(admin, director)
 
     assert list_assignee_ids(await reload_trip(traveller, trip)) == [approver.id]
 

@@ -1,18 +1,18 @@
 import pytest
 
 from dev.api_client import decide_approval, update_employee
+from tests.concurrency import send_concurrently, wait_for_blocked_connections
 from tests.factories import (
     build_trip_form,
     create_member,
     create_trip,
+    deactivate_employee,
     list_ids,
     list_notification_titles,
     reload_trip,
     request_out_of_policy_room,
 )
-from tests.loopback import wait_until
 from tests.responses import get_error, list_assignee_ids, post_decision, send_request
-from tests.test_concurrency import COUNT_BLOCKED_CONNECTIONS, send_concurrently
 
 REQUEST_FACTORIES = pytest.mark.parametrize("create_request", [create_trip, request_out_of_policy_room])
 
@@ -102,7 +102,7 @@ async def test_edit_that_keeps_the_routing_notifies_nobody_again(admin, approver
 
 
 async def test_approver_who_has_left_is_no_longer_in_effect(admin, approver, traveller):
-    await admin.send_json("POST", f"/admin/employees/{approver.id}/deactivate")
+    await deactivate_employee(admin, approver)
 
     assert (await admin.get_json(f"/admin/employees/{traveller.id}"))["approver"]["is_in_effect"] is False
 
@@ -110,13 +110,9 @@ async def test_approver_who_has_left_is_no_longer_in_effect(admin, approver, tra
 async def test_request_submitted_while_its_approver_is_deactivated_reaches_the_admin(
     server, admin, approver, traveller
 ):
-    async def is_submission_blocked():
-        async with server.runtime.read_sessions() as session:
-            return await session.scalar(COUNT_BLOCKED_CONNECTIONS) > 0
-
     async def deactivate_approver():
         # By then the submission has read the approver as active.
-        await wait_until(is_submission_blocked)
+        await wait_for_blocked_connections(server)
         return await send_request(admin, "POST", f"/admin/employees/{approver.id}/deactivate")
 
     submission = send_request(traveller, "POST", "/trips", build_trip_form(traveller))

@@ -5,6 +5,7 @@ from farelane.audit.actions import CATEGORY_BY_ACTION, AuditAction
 from tests import factories
 from tests.audit.factories import AUDIT_PATH, list_actions
 from tests.billing.factories import set_time
+from tests.factories import deactivate_employee
 from tests.responses import list_invalid_fields
 
 
@@ -30,7 +31,7 @@ async def test_leaver_limits_the_entries_to_their_actions_and_their_record(admin
     for member in (approver, traveller):
         await update_employee(admin, member, name="Renamed")
     await decide_approval(approver, await factories.create_trip(traveller))
-    await admin.send_json("POST", f"/admin/employees/{approver.id}/deactivate")
+    await deactivate_employee(admin, approver)
 
     actions = await list_actions(admin, employee_id=approver.id)
 

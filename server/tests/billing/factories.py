@@ -1,4 +1,3 @@
-import csv
 import io
 from datetime import datetime
 
@@ -82,10 +81,6 @@ async def download_file(admin, path, language="en"):
     response = await admin.client.get(path, headers={"Accept-Language": language})
     assert response.status_code == 200, response.text
     return response
-
-
-def read_csv_rows(response):
-    return list(csv.DictReader(io.StringIO(response.content.decode("utf-8-sig"))))
 
 
 def read_pdf_pages(content):

@@ -6,14 +6,15 @@ from uuid import UUID
 from dev.api_client import refund_order
 from farelane.core.csv_files import BATCH_ROW_COUNT
 from farelane.ledger.models import EntryKind, LedgerEntry
-from tests.billing.factories import MARCH, download_file, read_csv_rows, settle_march
+from tests.billing.factories import MARCH, download_file, settle_march
+from tests.csv_files import read_csv
 from tests.factories import book_flight, create_approved_trip
 
 CSV_PATH = f"/bills/{MARCH}/csv"
 
 
 async def sum_amount_column(admin):
-    rows = read_csv_rows(await download_file(admin, CSV_PATH))
+    rows = read_csv(await download_file(admin, CSV_PATH))
     return sum(Decimal(row["Amount (CNY)"]) for row in rows) * 100
 
 
@@ -54,7 +55,7 @@ async def test_chinese_names_are_utf8_with_a_bom(server, admin):
     response = await download_file(admin, CSV_PATH, "zh-CN")
 
     assert response.content.startswith(codecs.BOM_UTF8)
-    assert read_csv_rows(response)[0]["出行人"] == "张伟"
+    assert read_csv(response)[0]["出行人"] == "张伟"
 
 
 async def test_chinese_file_name_is_percent_encoded(server, admin):
@@ -73,6 +74,6 @@ async def test_formulas_in_a_purpose_and_a_name_stay_text(server, admin, colleag
     await book_flight(colleague)
     await settle_march(server, admin)
 
-    [row] = read_csv_rows(await download_file(admin, CSV_PATH))
+    [row] = read_csv(await download_file(admin, CSV_PATH))
 
     assert (row["Trip purpose"], row["Traveller"]) == ("'=1+1", "'@SUM(A1)")

@@ -1,5 +1,6 @@
 from dev.api_client import book_offer, decide_approval, refund_order, update_employee
-from tests.billing.factories import MARCH, download_file, read_csv_rows, settle_march
+from tests.billing.factories import MARCH, download_file, settle_march
+from tests.csv_files import read_csv
 from tests.factories import (
     book_flight,
     book_items,
@@ -66,7 +67,7 @@ async def test_workbook_has_the_csv_columns_and_codes_as_text(server, admin):
 
     [row] = read_workbook((await download_file(admin, f"/bills/{MARCH}/xlsx")).content)
 
-    assert list(row) == list(read_csv_rows(await download_file(admin, f"/bills/{MARCH}/csv"))[0])
+    assert list(row) == list(read_csv(await download_file(admin, f"/bills/{MARCH}/csv"))[0])
     assert list(row.values())[-6:] == [
         order["offer"]["supplier"]["name"]["en"],
         order["booking"]["confirmation_number"],

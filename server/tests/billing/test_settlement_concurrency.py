@@ -18,13 +18,12 @@ from tests.billing.factories import (
     settle_at,
     settle_march,
 )
+from tests.concurrency import send_concurrently, wait_for_blocked_connections
 from tests.factories import book_flight, list_notification_titles
-from tests.loopback import wait_until
-from tests.test_concurrency import COUNT_BLOCKED_CONNECTIONS, send_concurrently
 
 
 async def settle_in_three_processes(server):
-    """Each run skips the claim, as happens when a slow run outlasts its claim."""
+    """Each run skips the lease, as happens when a slow run outlasts its lease."""
     async with server.runtime.sessions() as session:
         account_id = await session.scalar(select(BillingAccount.id))
     runs = [settle_account(server.runtime, account_id) for _ in range(3)]
@@ -57,16 +56,12 @@ async def three_unsettled_months(server, admin):
 async def late_entry(server, admin, engine):
     """March closes while a ¥900 booking that was posted in March has yet to commit."""
 
-    async def is_booking_blocked():
-        async with server.runtime.read_sessions() as session:
-            return await session.scalar(COUNT_BLOCKED_CONNECTIONS) == 1
-
     await book_flight(admin, 800_00)
     await set_time(server, "2027-03-31T23:50", admin)
     async with engine.begin() as connection:
         await connection.execute(text("LOCK TABLE ledger_entries IN SHARE MODE"))
         booking = asyncio.create_task(book_flight_on(admin, "2027-04-20", 900_00))
-        await wait_until(is_booking_blocked)
+        await wait_for_blocked_connections(server)
         await settle_march(server)
     await booking
 

@@ -8,12 +8,12 @@ from tests.billing.factories import (
     TRACKING_FORM,
     book_train_on,
     download_file,
-    read_csv_rows,
     set_time,
     settle_at,
     settle_march,
     update_billing_settings,
 )
+from tests.csv_files import read_csv
 from tests.factories import list_ids, list_items
 from tests.responses import get_error, list_invalid_fields, send_request
 
@@ -69,7 +69,7 @@ async def test_run_that_catches_up_two_months_makes_one_batch(server, admin):
 
 
 async def test_manifest_downloads_as_csv(admin, batch_path):
-    [row] = read_csv_rows(await download_file(admin, f"{batch_path}/csv"))
+    [row] = read_csv(await download_file(admin, f"{batch_path}/csv"))
 
     assert (row["Departure date"], row["Train"], row["Traveller"], row["Fare (CNY)"]) == (
         "2027-03-05",

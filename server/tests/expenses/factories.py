@@ -63,6 +63,11 @@ async def post_payment(admin, claim, headers=None):
     return await send_request(admin, "POST", path, {"payment_reference": "TRANSFER-1"}, headers)
 
 
+async def post_return(reviewer, claim, comment="The fapiao names another buyer.", headers=None):
+    path = f"/admin/expenses/{claim['id']}/return"
+    return await send_request(reviewer, "POST", path, {"comment": comment}, headers)
+
+
 async def create_invoice_item(member, create_file=create_xml, **invoice_fields):
     """Return the item that the invoice's suggestion gives."""
     receipt = await upload_receipt(member, create_file(SampleInvoice(**invoice_fields)))

@@ -2,10 +2,10 @@ import pytest
 
 from dev.api_client import book_offer, create_idempotency_header, decide_approval, refund_order
 from tests import factories
+from tests.concurrency import list_outcomes, send_concurrently
 from tests.expenses.factories import build_claim_form, create_claim, create_item, post_claim, reload_claim
 from tests.factories import book_flight, create_approved_trip, list_ids, list_items
 from tests.responses import get_error, list_invalid_fields, post_decision, send_request
-from tests.test_concurrency import list_outcomes, send_concurrently
 
 
 def get_amounts(claim):
@@ -244,7 +244,7 @@ async def test_item_without_an_amount_cannot_be_submitted(admin):
     assert list_invalid_fields(response) == ["items.1.amount_fen"]
 
 
-async def test_submission_answers_with_the_stored_claim(traveller):
+async def test_submission_returns_the_stored_claim(traveller):
     order, item = await book_flight(traveller), await create_item(traveller)
 
     claim = await create_claim(traveller, [order], [item, item])
@@ -252,7 +252,7 @@ async def test_submission_answers_with_the_stored_claim(traveller):
     assert claim == await reload_claim(traveller, claim)
 
 
-async def test_decision_answers_with_the_stored_approval(approver, traveller):
+async def test_decision_returns_the_stored_approval(approver, traveller):
     claim = await create_claim(traveller, [await book_flight(traveller)], [await create_item(traveller)])
 
     approval = await decide_approval(approver, claim)

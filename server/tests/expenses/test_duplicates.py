@@ -1,10 +1,9 @@
-import asyncio
-
 import pytest
 
 from dev import api_client as api
 from dev.invoices.formats import create_ofd
 from dev.invoices.sample import create_photo
+from tests.concurrency import send_concurrently
 from tests.expenses.factories import (
     create_approved_claim,
     create_claim,
@@ -78,8 +77,10 @@ async def test_colleagues_who_submit_one_invoice_at_once_get_one_claim(server, a
     members = [await create_member(server, admin, f"member{index}") for index in range(5)]
     items = [await create_invoice_item(member) for member in members]
 
-    responses = await asyncio.gather(
-        *(post_claim(member, items=[item]) for member, item in zip(members, items, strict=True))
+    responses = await send_concurrently(
+        server,
+        *(post_claim(member, items=[item]) for member, item in zip(members, items, strict=True)),
+        table_name="claims",
     )
 
     assert sorted(response.status_code for response in responses) == [201, 409, 409, 409, 409]

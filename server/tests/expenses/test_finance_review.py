@@ -1,26 +1,20 @@
-import asyncio
-
 import pytest
 
 from dev.api_client import create_idempotency_header, read_json
 from tests.audit.factories import get_latest_changes
 from tests.billing.factories import settle_march
+from tests.concurrency import send_concurrently
 from tests.expenses.factories import (
     build_claim_form,
     create_approved_claim,
     create_claim,
     create_item,
     post_payment,
+    post_return,
     reload_claim,
 )
 from tests.factories import book_flight, list_ids, list_items, list_notification_titles
-from tests.responses import get_error, list_invalid_fields, send_request
-
-
-async def post_return(reviewer, claim, comment="The fapiao names another buyer.", headers=None):
-    return await send_request(
-        reviewer, "POST", f"/admin/expenses/{claim['id']}/return", {"comment": comment}, headers
-    )
+from tests.responses import get_error, list_invalid_fields
 
 
 async def resubmit_claim(member, claim):
@@ -130,7 +124,9 @@ async def test_paid_claim_cannot_be_returned(finance, claim):
     assert get_error(await post_return(finance, claim)) == (409, "claim_not_returnable")
 
 
-async def test_of_a_concurrent_payment_and_return_one_succeeds(admin, finance, claim):
-    responses = await asyncio.gather(post_payment(admin, claim), post_return(finance, claim))
+async def test_of_a_concurrent_payment_and_return_one_succeeds(server, admin, finance, claim):
+    responses = await send_concurrently(
+        server, post_payment(admin, claim), post_return(finance, claim), table_name="claims"
+    )
 
     assert sorted(response.status_code for response in responses) == [200, 409]

@@ -2,6 +2,7 @@ import pytest
 
 from dev.api_client import create_idempotency_header, update_employee
 from tests.billing.factories import download_file
+from tests.concurrency import list_outcomes, send_concurrently
 from tests.csv_files import read_csv
 from tests.expenses.factories import (
     BANK_ACCOUNT_FORM,
@@ -10,13 +11,13 @@ from tests.expenses.factories import (
     create_batch,
     post_batch_payment,
     post_payment,
+    post_return,
     preview_batches,
     reload_claim,
     save_bank_account,
 )
 from tests.factories import list_ids, list_items, list_notification_titles
 from tests.responses import get_error, list_invalid_fields, send_request
-from tests.test_concurrency import list_outcomes, send_concurrently
 from tests.webhooks.factories import connect_system, receive_payloads
 from tests.workbooks import read_workbook
 from tests.workflows.organisation.factories import create_legal_entity
@@ -41,12 +42,6 @@ async def post_batch(admin, headers=None, total_fen=60_00):
 
 async def post_cancellation(admin, batch):
     return await send_request(admin, "POST", f"{BATCHES_PATH}/{batch['id']}/cancel")
-
-
-async def post_return(admin, claim):
-    return await send_request(
-        admin, "POST", f"/admin/expenses/{claim['id']}/return", {"comment": "Wrong buyer"}
-    )
 
 
 async def list_rows(admin, batch, **parameters):
@@ -109,13 +104,19 @@ async def test_total_that_differs_from_the_preview_is_refused(admin, claim, othe
     assert len(await list_ids(admin, "/admin/expenses")) == 2
 
 
-async def test_retries_create_and_pay_one_batch(admin, claim):
-    creation_headers, payment_headers = create_idempotency_header(), create_idempotency_header()
+async def test_retry_returns_the_first_batch(admin, claim):
+    headers = create_idempotency_header()
 
-    batches = [(await post_batch(admin, creation_headers)).json() for _ in range(2)]
-    payments = [await post_batch_payment(admin, batches[0], payment_headers) for _ in range(2)]
+    first, second = [(await post_batch(admin, headers)).json() for _ in range(2)]
 
-    assert batches[0]["id"] == batches[1]["id"]
+    assert first["id"] == second["id"]
+
+
+async def test_retry_of_a_batch_payment_succeeds(admin, claim):
+    batch, headers = await create_batch(admin), create_idempotency_header()
+
+    payments = [await post_batch_payment(admin, batch, headers) for _ in range(2)]
+
     assert list_outcomes(payments) == [(200, None), (200, None)]
 
 
@@ -219,6 +220,11 @@ async def test_batched_claim_cannot_be_paid_or_returned_alone(admin, claim):
     responses = [await post_payment(admin, claim), await post_return(admin, claim)]
 
     assert list_outcomes(responses) == [(409, "claim_in_batch")] * 2
+
+
+async def test_payout_list_omits_a_batched_claim(admin, claim):
+    await create_batch(admin)
+
     assert read_csv(await admin.client.get("/admin/expenses/payouts.csv")) == []
 
 
@@ -234,6 +240,12 @@ async def test_cancellation_returns_the_claims_to_the_queue(admin, claim):
     await post_cancellation(admin, batch)
 
     assert await list_ids(admin, "/admin/expenses") == [claim["id"]]
+
+
+async def test_cancelled_batch_cannot_be_paid(admin, claim):
+    batch = await create_batch(admin)
+    await post_cancellation(admin, batch)
+
     assert get_error(await post_batch_payment(admin, batch)) == (409, "payment_batch_closed")
 
 
@@ -247,23 +259,28 @@ async def test_paid_batch_has_no_file(admin, claim):
     )
 
 
-@pytest.mark.parametrize("send_rival", [lambda admin, _: post_batch(admin), post_payment, post_return])
-async def test_batch_and_a_concurrent_use_of_its_claim_have_one_winner(
-    server, admin, finance, claim, send_rival
+@pytest.mark.parametrize(
+    "send_other_request", [lambda admin, _: post_batch(admin), post_payment, post_return]
+)
+async def test_batch_and_a_concurrent_use_of_its_claim_cannot_both_succeed(
+    server, admin, finance, claim, send_other_request
 ):
     responses = await send_concurrently(
-        server, post_batch(finance), send_rival(admin, claim), table_name="claims"
+        server, post_batch(finance), send_other_request(admin, claim), table_name="claims"
     )
 
     assert sorted(response.is_success for response in responses) == [False, True]
 
 
-@pytest.mark.parametrize("send_rival", [post_batch_payment, post_cancellation])
-async def test_batch_closes_once_under_concurrent_requests(server, admin, finance, claim, send_rival):
+@pytest.mark.parametrize("send_other_request", [post_batch_payment, post_cancellation])
+async def test_batch_closes_once_under_concurrent_requests(server, admin, finance, claim, send_other_request):
     batch = await create_batch(admin)
 
     responses = await send_concurrently(
-        server, post_batch_payment(finance, batch), send_rival(admin, batch), table_name="payment_batches"
+        server,
+        post_batch_payment(finance, batch),
+        send_other_request(admin, batch),
+        table_name="payment_batches",
     )
 
     assert list_outcomes(responses) == [(200, None), (409, "payment_batch_closed")]

@@ -1,11 +1,11 @@
 from urllib.parse import quote
 
 from dev.api_client import create_idempotency_header, update_employee
+from tests.concurrency import list_outcomes, send_concurrently
 from tests.csv_files import read_csv
 from tests.expenses.factories import create_approved_claim, create_claim, create_item, post_payment
 from tests.factories import book_flight, list_ids, list_notification_titles
 from tests.responses import get_error
-from tests.test_concurrency import list_outcomes, send_concurrently
 
 PAYOUTS_PATH = "/admin/expenses/payouts.csv"
 
@@ -85,7 +85,6 @@ async def test_payout_list_has_only_the_reimbursable_amount(admin, colleague):
 
 
 async def test_payout_list_with_chinese_names_is_utf8_with_a_byte_order_mark(admin, colleague):
-    await admin.send_json("PUT", "/admin/company", {"name": "星河科技", "allowed_email_domains": []})
     await update_employee(admin, colleague, name="张伟")
     await create_approved_claim(colleague, admin)
 
@@ -93,6 +92,13 @@ async def test_payout_list_with_chinese_names_is_utf8_with_a_byte_order_mark(adm
 
     assert response.content.startswith(b"\xef\xbb\xbf")
     assert read_csv(response)[0]["员工"] == "张伟"
+
+
+async def test_payout_list_has_a_percent_encoded_chinese_file_name(admin):
+    await admin.send_json("PUT", "/admin/company", {"name": "星河科技", "allowed_email_domains": []})
+
+    response = await admin.client.get(PAYOUTS_PATH)
+
     assert f"filename*=UTF-8''{quote('星河科技')}" in response.headers["content-disposition"]
 
 

@@ -1,29 +1,25 @@
-import asyncio
-
 import pytest
 
 from dev import api_client as api
 from tests.billing.factories import set_time
+from tests.concurrency import send_concurrently
 from tests.expenses.factories import create_claim, create_item, post_claim, reload_claim, set_per_diem
 from tests.factories import (
     FLIGHT_QUERY,
     HOTEL_QUERY,
+    RETURN_QUERY,
     book_items,
     create_approved_trip,
     create_guest,
     create_trip,
     find_meal,
+    search_offers,
     update_policy,
 )
 from tests.responses import get_error, list_invalid_fields
 
 TRIP_DATES = ["2027-03-05", "2027-03-06", "2027-03-07"]
 AFTER_TRIP = "2027-03-08T10:00"
-RETURN_QUERY = FLIGHT_QUERY | {
-    "origin_city_id": "shanghai",
-    "destination_city_id": "beijing",
-    "departure_date": "2027-03-07",
-}
 
 
 @pytest.fixture
@@ -39,7 +35,7 @@ async def list_amounts(server, member, trip, beijing_time=AFTER_TRIP):
 
 
 async def book_matching_offer(member, query, is_match):
-    offers = (await member.get_json("/offers", **query))["offers"]
+    offers = await search_offers(member, **query)
     offer = next(
         offer for offer in offers if offer["verdict"]["in_policy"] and is_match(offer["offer"]["details"])
     )
@@ -162,8 +158,10 @@ async def test_day_of_an_overlapping_trip_is_not_claimed_twice(server, admin, tr
 async def test_two_concurrent_claims_of_one_day_create_one_claim(server, traveller, trip):
     await set_time(server, AFTER_TRIP, traveller)
 
-    responses = await asyncio.gather(
-        *(post_claim(traveller, trip_id=trip["id"], per_diem_dates=TRIP_DATES) for _ in range(2))
+    responses = await send_concurrently(
+        server,
+        *(post_claim(traveller, trip_id=trip["id"], per_diem_dates=TRIP_DATES) for _ in range(2)),
+        table_name="claims",
     )
 
     assert sorted(response.status_code for response in responses) == [201, 409]

@@ -1,4 +1,3 @@
-import asyncio
 import io
 from datetime import timedelta
 from types import SimpleNamespace
@@ -9,6 +8,7 @@ from sqlalchemy import update
 
 from dev.api_client import create_client
 from farelane.auth.models import RateLimitCounter
+from farelane.core import capacity
 from farelane.expenses.models import Receipt
 from farelane.expenses.receipts.downloads import CHUNK_BYTES, generate_chunks
 from farelane.expenses.receipts.parsing import PARSER_SLOTS
@@ -22,7 +22,6 @@ from tests.expenses.factories import (
     reload_claim,
     upload_receipt,
 )
-from tests.factories import list_ids
 from tests.responses import get_error, list_invalid_fields
 
 MAX_RECEIPT_BYTES = 20 * 1024 * 1024
@@ -225,13 +224,11 @@ async def test_download_holds_one_chunk_and_no_connection_while_it_waits(server,
     assert (len(first_chunk), server.runtime.engine.pool.checkedout()) == (CHUNK_BYTES, 0)
 
 
-async def test_upload_is_not_parsed_until_a_slot_is_free(admin):
-    async with PARSER_SLOTS:
-        upload = asyncio.create_task(upload_receipt(admin))
-        _, pending = await asyncio.wait([upload], timeout=0.3)
-        assert pending
+async def test_upload_is_refused_while_another_has_the_parser_slot(admin, monkeypatch):
+    monkeypatch.setattr(capacity, "HEAVY_WORK_TIMEOUT_SECONDS", 0)
 
-    assert [(await upload)["id"]] == await list_ids(admin, "/receipts")
+    async with PARSER_SLOTS:
+        assert get_error(await post_receipt(admin, create_pdf())) == (503, "server_busy")
 
 
 async def test_upload_beyond_the_hourly_volume_is_refused_until_the_hour_has_passed(server, admin, clock):

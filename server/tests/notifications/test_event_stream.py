@@ -1,9 +1,6 @@
-import asyncio
-import json
 from contextlib import asynccontextmanager
 from uuid import UUID, uuid4
 
-import httpx
 import pytest
 from sqlalchemy import text
 
@@ -12,8 +9,16 @@ from dev.database_proxy import serve_database_proxy
 from farelane.core import connections
 from farelane.core import topics as topics_module
 from farelane.core.topics import CHANNEL, Topic, TopicBroker, publish_topic
-from tests.factories import book_flight, create_admin, create_ticket, create_trip, update_policy
+from tests.factories import (
+    book_flight,
+    create_admin,
+    create_ticket,
+    create_trip,
+    deactivate_employee,
+    update_policy,
+)
 from tests.loopback import HANG_TIMEOUT_SECONDS, serve_on_loopback
+from tests.notifications.streams import open_stream, read_topics_until
 
 
 @asynccontextmanager
@@ -31,30 +36,6 @@ async def api_url(server):
         yield url
 
 
-@asynccontextmanager
-async def open_stream(api_url, member):
-    """Yield the topics of the events that follow the first one."""
-    async with (
-        asyncio.timeout(HANG_TIMEOUT_SECONDS),
-        httpx.AsyncClient(headers=member.client.headers, timeout=None, trust_env=False) as client,
-        client.stream("GET", f"{api_url}/events") as response,
-    ):
-        events = (
-            json.loads(line.removeprefix("data:"))["topics"]
-            async for line in response.aiter_lines()
-            if line.startswith("data:")
-        )
-        assert await anext(events) == []
-        yield events
-
-
-async def read_topics_until(events, last_topic):
-    topics = set()
-    while last_topic not in topics:
-        topics.update(await anext(events))
-    return topics
-
-
 async def test_new_ticket_reaches_the_responders_stream(api_url, admin, colleague):
     async with open_stream(api_url, admin) as events:
         await create_ticket(colleague)
@@ -62,9 +43,12 @@ async def test_new_ticket_reaches_the_responders_stream(api_url, admin, colleagu
 
 
 async def test_reply_reaches_the_requesters_stream(api_url, admin, colleague):
-    ticket = await create_ticket(colleague)
     async with open_stream(api_url, colleague) as events:
+        ticket = await create_ticket(colleague)
+        await read_topics_until(events, "support")
+
         await admin.send_json("POST", f"/tickets/{ticket['id']}/messages", {"text": "On it"})
+
         assert await read_topics_until(events, "support") == {"notifications", "support"}
 
 
@@ -97,8 +81,10 @@ async def test_join_reaches_the_admins_stream(server, api_url, admin):
 
 
 async def test_decision_reaches_the_requesters_stream(api_url, admin, colleague):
-    trip = await create_trip(colleague)
     async with open_stream(api_url, colleague) as events:
+        trip = await create_trip(colleague)
+        await read_topics_until(events, "trips")
+
         await decide_approval(admin, trip)
 
         assert await read_topics_until(events, "trips") == {"approvals", "notifications", "trips"}
@@ -123,12 +109,12 @@ async def test_sign_out_ends_the_stream(api_url, colleague):
 
 async def test_deactivation_ends_the_stream(api_url, admin, colleague):
     async with open_stream(api_url, colleague) as events:
-        await admin.send_json("POST", f"/admin/employees/{colleague.id}/deactivate")
+        await deactivate_employee(admin, colleague)
 
         assert [topics async for topics in events][-1] == ["profile"]
 
 
-async def test_broker_reconnects_when_its_connection_stops_answering(database_url, monkeypatch):
+async def test_broker_reconnects_when_its_connection_stops_responding(database_url, monkeypatch):
     monkeypatch.setattr(topics_module, "PING_INTERVAL_SECONDS", 0.1)
     monkeypatch.setattr(connections, "PING_TIMEOUT_SECONDS", 0.1)
     async with serve_database_proxy(database_url) as proxy:

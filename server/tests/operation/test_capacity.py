@@ -87,13 +87,13 @@ async def test_gateway_client_makes_more_than_100_calls_at_once():
     call_count = 110
     barrier = asyncio.Barrier(call_count)
 
-    async def answer_together(scope, receive, send):
+    async def respond_together(scope, receive, send):
         await barrier.wait()
         await JSONResponse([])(scope, receive, send)
 
     async with (
         asyncio.timeout(HANG_TIMEOUT_SECONDS),
-        serve_on_loopback(answer_together) as url,
+        serve_on_loopback(respond_together) as url,
         create_gateway_client(base_url=url, token="token") as client,
     ):
         results = await asyncio.gather(*(HttpGateway(client).list_suppliers() for _ in range(call_count)))

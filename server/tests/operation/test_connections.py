@@ -74,7 +74,7 @@ async def test_idle_connection_that_a_firewall_dropped_is_replaced(proxy, monkey
         assert await fetch_value(engine, "SELECT 1") == 1
 
 
-async def test_idle_connection_that_stopped_answering_is_replaced(proxy, monkeypatch):
+async def test_idle_connection_that_stopped_responding_is_replaced(proxy, monkeypatch):
     monkeypatch.setattr(connections, "MAX_IDLE_SECONDS_WITHOUT_PING", 0)
     monkeypatch.setattr(connections, "PING_TIMEOUT_SECONDS", 0.1)
     async with open_engine(make_url(proxy.url)) as engine:
@@ -84,7 +84,7 @@ async def test_idle_connection_that_stopped_answering_is_replaced(proxy, monkeyp
         assert await fetch_value(engine, "SELECT 1") == 1
 
 
-async def test_statement_on_a_connection_that_stopped_answering_is_an_operational_error(proxy, monkeypatch):
+async def test_statement_on_a_connection_that_stopped_responding_is_an_operational_error(proxy, monkeypatch):
     monkeypatch.setattr(connections, "COMMAND_TIMEOUT_SECONDS", 1)
     async with open_engine(make_url(proxy.url)) as engine, engine.connect() as connection:
         proxy.stall_connections()
@@ -119,12 +119,12 @@ async def test_database_url_accepts_libpq_parameters(database_url):
 async def test_database_url_accepts_a_socket_directory_as_host(tmp_path):
     has_connected = asyncio.Event()
 
-    def accept(_reader, writer):
+    def accept_connection(_reader, writer):
         has_connected.set()
         writer.close()
 
     async with (
-        await asyncio.start_unix_server(accept, tmp_path / ".s.PGSQL.5432"),
+        await asyncio.start_unix_server(accept_connection, tmp_path / ".s.PGSQL.5432"),
         open_engine(make_url(f"postgresql:///farelane?host={tmp_path}&port=5432")) as engine,
     ):
         with pytest.raises(OperationalError):

@@ -12,7 +12,7 @@ from dev.gateway.http_app import create_gateway_app
 from farelane.main import create_production_app
 from farelane.settings import ProductionSettings
 from tests.factories import invite_employee, register_admin
-from tests.loopback import reserve_closed_port, serve_on_loopback
+from tests.loopback import reserve_closed_port, serve_on_loopback, wait_until
 from tests.operation.factories import find_next_weeks_flight
 from tests.responses import get_error, post_order
 
@@ -110,6 +110,11 @@ async def test_invitation_mail_waits_for_activation(production, run_command):
     await run_command("activate-company", (await admin.get_json("/admin/company"))["id"])
     await production.run_jobs()
 
+    async def has_mail():
+        return bool(production.mailbox.list_mails(email))
+
+    # The app's own scheduler can have leased the invitation first.
+    await wait_until(has_mail)
     assert len(production.mailbox.list_mails(email)) == 1
 
 

@@ -13,9 +13,8 @@ from farelane.core.encryption import decrypt_model
 from farelane.reencryption import BATCH_SIZE, ENCRYPTED_COLUMNS
 from farelane.suppliers.schemas import Passenger
 from farelane.travel.orders.models import Order
+from tests.concurrency import wait_for_blocked_connections
 from tests.factories import book_flight
-from tests.loopback import wait_until
-from tests.test_concurrency import COUNT_BLOCKED_CONNECTIONS
 from tests.webhooks.factories import connect_system, get_integration
 
 NEW_KEY = Fernet.generate_key().decode()
@@ -113,18 +112,14 @@ async def test_value_of_a_missing_key_is_reported_and_kept(admin, old_key, set_k
     assert await admin.get_json(DETAILS_PATH) == expected_details
 
 
-async def test_concurrent_write_is_not_overwritten(admin, engine, old_key, set_keys, run_command):
+async def test_concurrent_write_is_not_overwritten(server, admin, engine, old_key, set_keys, run_command):
     set_keys(NEW_KEY, old_key)
     expected_ciphertext = Fernet(NEW_KEY).encrypt(b"{}")
-
-    async def is_command_blocked():
-        async with engine.connect() as connection:
-            return await connection.scalar(COUNT_BLOCKED_CONNECTIONS) > 0
 
     async with engine.begin() as connection:
         await connection.execute(update(User).values(encrypted_traveller_details=expected_ciphertext))
         command = asyncio.create_task(run_command("reencrypt"))
-        await wait_until(is_command_blocked)
+        await wait_for_blocked_connections(server)
     await command
 
     async with engine.connect() as connection:

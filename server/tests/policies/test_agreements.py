@@ -2,12 +2,19 @@ from datetime import timedelta
 
 import pytest
 
-from tests.factories import AGREEMENT_FORM, FLIGHT_QUERY, TRAVEL_DATE, create_admin, create_agreement
+from tests.factories import (
+    AGREEMENT_FORM,
+    FLIGHT_QUERY,
+    TRAVEL_DATE,
+    create_admin,
+    create_agreement,
+    search_offers,
+)
 from tests.responses import get_error, list_invalid_fields, post_order, send_request
 
 
 async def list_agreement_offers(member):
-    offers = (await member.get_json("/offers", **FLIGHT_QUERY))["offers"]
+    offers = await search_offers(member, **FLIGHT_QUERY)
     return [view for view in offers if view["offer"]["rate_type"] == "agreement"]
 
 

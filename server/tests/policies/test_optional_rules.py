@@ -4,19 +4,11 @@ import pytest
 
 from dev.api_client import book_offer, decide_approval
 from tests import factories
-from tests.factories import FLIGHT_QUERY, HOTEL_QUERY, RIDE_QUERY, find_flight, update_policy
-from tests.responses import list_invalid_fields, send_request
+from tests.factories import FLIGHT_QUERY, HOTEL_QUERY, RIDE_QUERY, find_flight, search_offers, update_policy
+from tests.responses import get_departure, list_invalid_fields, list_violation_kinds, send_request
 
 SHANGHAI_CAP = {"city_id": "shanghai", "max_per_night_fen": 600_00}
 FAIR_CAP = SHANGHAI_CAP | {"max_per_night_fen": 900_00, "start_date": "2027-03-06", "end_date": "2027-03-07"}
-
-
-def list_violation_kinds(subject):
-    return [violation["kind"] for violation in subject["verdict"]["violations"]]
-
-
-def get_departure(view):
-    return datetime.fromisoformat(view["offer"]["details"]["departure"]["local_time"])
 
 
 @pytest.mark.parametrize(
@@ -31,7 +23,7 @@ def get_departure(view):
 async def test_stay_is_capped_at_the_sum_of_its_nights_caps(admin, query, expected_cap_fen):
     await update_policy(admin, hotel_city_caps=[SHANGHAI_CAP, FAIR_CAP])
 
-    offers = (await admin.get_json("/offers", **HOTEL_QUERY | query))["offers"]
+    offers = await search_offers(admin, **HOTEL_QUERY | query)
 
     assert offers[0]["verdict"]["cap_fen"] == expected_cap_fen
 
@@ -81,7 +73,7 @@ async def test_change_counts_advance_days_from_the_original_booking(admin, clock
 async def test_fare_is_compared_only_with_departures_within_two_hours(admin):
     await update_policy(admin, flight_max_above_lowest_fen=100_00)
 
-    views = (await admin.get_json("/offers", **FLIGHT_QUERY))["offers"]
+    views = await search_offers(admin, **FLIGHT_QUERY)
 
     expected = [
         any(
@@ -97,7 +89,7 @@ async def test_fare_is_compared_only_with_departures_within_two_hours(admin):
 
 async def test_order_above_the_nearby_fare_stays_out_of_policy_after_approval(admin, traveller):
     await update_policy(admin, flight_max_above_lowest_fen=0)
-    views = (await traveller.get_json("/offers", **FLIGHT_QUERY))["offers"]
+    views = await search_offers(traveller, **FLIGHT_QUERY)
     view = next(view for view in views if list_violation_kinds(view) == ["lowest_fare"])
     order = await book_offer(traveller, view, policy_reason="Baggage")
 

@@ -1,5 +1,5 @@
 from dev.api_client import refund_order
-from tests.factories import book_flight, list_ids, list_items
+from tests.factories import book_flight, deactivate_employee, list_ids, list_items
 from tests.responses import get_error
 
 
@@ -22,7 +22,7 @@ async def test_traveller_filter_offers_an_approver_only_their_team(approver, tra
 
 async def test_traveller_filter_offers_a_leaver(admin, colleague):
     await book_flight(colleague)
-    await admin.send_json("POST", f"/admin/employees/{colleague.id}/deactivate")
+    await deactivate_employee(admin, colleague)
 
     assert await list_ids(admin, "/colleagues", is_in_reports=True) == [colleague.id]
 

@@ -20,7 +20,7 @@ async def booking(gateway):
 
 @pytest.fixture
 def create_frozen_gateway(engine):
-    """The shared clock keeps running, so it cannot stay on a boundary."""
+    """The shared clock advances at each read, so it cannot stay on a boundary."""
     return lambda lead_time: FakeGateway(engine, lambda: DEPARTURE_TIME - lead_time)
 
 

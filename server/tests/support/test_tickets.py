@@ -6,6 +6,7 @@ from sqlalchemy import update
 from dev.api_client import create_idempotency_header
 from farelane.support.models import Ticket
 from farelane.support.service import MAX_MESSAGE_COUNT
+from tests.concurrency import send_concurrently
 from tests.factories import (
     CHECK_IN_TIME,
     book_flight,
@@ -16,7 +17,6 @@ from tests.factories import (
     list_notification_titles,
 )
 from tests.responses import get_error, list_invalid_fields, send_request
-from tests.test_concurrency import send_concurrently
 
 
 @pytest.fixture

@@ -1,6 +1,6 @@
 """A database that commit 0715ad3 wrote is complete and usable after the upgrade to the latest revision.
 
-The tests share one database. Only a pending approval's subject changes, and no other test reads its state.
+The tests share one database, so those that read the pending approvals precede the one that decides them.
 """
 
 import csv

@@ -148,7 +148,7 @@ async def test_slow_endpoint_does_not_delay_a_later_event_of_another_company(ser
         assert (await list_deliveries(admin))[0]["attempts"] == []
 
 
-async def test_endpoint_that_never_answers_times_out(server, admin, slow_endpoint):
+async def test_endpoint_that_never_responds_times_out(server, admin, slow_endpoint):
     server.runtime.settings.webhook_timeout_seconds = 0.05
     await connect_system(server, admin, webhook_url=slow_endpoint.url)
     await create_test_delivery(admin)

@@ -3,7 +3,6 @@
 import asyncio
 from contextlib import AsyncExitStack, asynccontextmanager
 from dataclasses import dataclass, replace
-from datetime import UTC, datetime, timedelta
 from pathlib import Path
 
 import httpx
@@ -19,11 +18,6 @@ from tests.loopback import wait_until
 APPLICATION_NAMES = ["server_0", "server_1"]
 # Only bounds a hang. The slowest job that a test waits for runs every 60 s.
 JOB_TIMEOUT_SECONDS = 180
-
-
-def get_future_date(day_count):
-    """Production processes use the system clock."""
-    return str(datetime.now(UTC).date() + timedelta(days=day_count))
 
 
 def add_application_name(database_url, name):

@@ -10,13 +10,13 @@ from random import Random
 import httpx
 
 from dev.api_client import Member, build_order_form, create_idempotency_header
-from tests.factories import FLIGHT_QUERY, HOTEL_QUERY
-from tests.faults.processes.cluster import JOB_TIMEOUT_SECONDS, get_future_date
-from tests.travel.checkout.factories import RETURN_QUERY
+from tests.clock import get_future_date
+from tests.factories import FLIGHT_QUERY, HOTEL_QUERY, RETURN_QUERY
+from tests.faults.processes.cluster import JOB_TIMEOUT_SECONDS
 
 RETRY_DELAY_SECONDS = 0.5
-# The share of answers that a device discards, as if the network had lost them.
-LOST_ANSWER_RATE = 0.1
+# The share of responses that a device discards, as if the network had lost them.
+LOST_RESPONSE_RATE = 0.1
 OFFER_COUNT = 8
 # Each booking has days of its own, so that it overlaps no other. Searches reach 365 days ahead.
 FIRST_DAY_OFFSETS = range(5, 360, 2)
@@ -32,15 +32,15 @@ class Statistics:
     retry_counts: Counter = field(default_factory=Counter)
     # The orders of each accepted booking, as its device saw it.
     order_ids: list[str] = field(default_factory=list)
-    # The bookings of several items whose answer showed a result for only some of them.
+    # The bookings of several items whose response showed a result for only some of them.
     split_booking_count: int = 0
 
     def count_disruptions(self):
-        """Count the answers that show a fault."""
+        """Count the responses that show a fault."""
         unfinished = [
             count for key, count in self.outcome_counts.items() if key[1] in ("failed", "processing")
         ]
-        return sum(unfinished) + self.retry_counts.total() - self.retry_counts["lost answer"]
+        return sum(unfinished) + self.retry_counts.total() - self.retry_counts["lost response"]
 
 
 @dataclass
@@ -62,7 +62,7 @@ class Device:
     random: Random
     statistics: Statistics
 
-    async def send_until_answered(self, method, path, body=None, headers=None):
+    async def send_with_retries(self, method, path, body=None, headers=None):
         """Repeat the request, with one idempotency key, until a process accepts or refuses it."""
         headers = headers or create_idempotency_header()
         async with asyncio.timeout(JOB_TIMEOUT_SECONDS):
@@ -71,30 +71,30 @@ class Device:
                 try:
                     response = await client.request(method, path, json=body, headers=headers)
                 except httpx.TransportError:
-                    cause = "no answer"
+                    cause = "no response"
                 else:
                     if response.is_server_error or response.status_code == httpx.codes.TOO_MANY_REQUESTS:
                         cause = response.json()["code"]
-                    elif method == "POST" and self.random.random() < LOST_ANSWER_RATE:
-                        cause = "lost answer"
+                    elif method == "POST" and self.random.random() < LOST_RESPONSE_RATE:
+                        cause = "lost response"
                     else:
                         return response
                 self.statistics.retry_counts[cause] += 1
-                await asyncio.sleep(0 if cause == "lost answer" else RETRY_DELAY_SECONDS)
+                await asyncio.sleep(0 if cause == "lost response" else RETRY_DELAY_SECONDS)
 
     async def send_write(self, action, path, body):
-        """Half of the `processing` answers are retried once. The others are left to the job."""
+        """Half of the `processing` responses are retried once. The others are left to the job."""
         headers = create_idempotency_header()
-        response = await self.send_until_answered("POST", path, body, headers)
+        response = await self.send_with_retries("POST", path, body, headers)
         if get_outcome(action, response) == "processing" and self.random.random() < 0.5:
             self.statistics.retry_counts["processing"] += 1
-            response = await self.send_until_answered("POST", path, body, headers)
+            response = await self.send_with_retries("POST", path, body, headers)
         self.statistics.outcome_counts[action, get_outcome(action, response)] += 1
         return response
 
     async def list_offers(self, query):
         """Return no offers if the search is refused, as it is for an order that can no longer be changed."""
-        response = await self.send_until_answered("GET", httpx.URL("/offers", params=query))
+        response = await self.send_with_retries("GET", httpx.URL("/offers", params=query))
         views = response.json()["offers"] if response.is_success else []
         candidates = [
             view for view in views if view["verdict"]["in_policy"] and view["offer"]["refund_fee_tiers"]
@@ -126,7 +126,7 @@ class Device:
             "traveller_ids": [own_id, self.traveller.roommate_id] if shares_room else [],
         }
         if self.random.random() < 0.5:
-            balance = (await self.send_until_answered("GET", "/me")).json()["profile"]["points_balance"]
+            balance = (await self.send_with_retries("GET", "/me")).json()["profile"]["points_balance"]
             form["points_spent"] = max(0, balance // 2)
         response = await self.send_write("book", "/bookings", form)
         if not response.is_success:
@@ -148,7 +148,7 @@ class Device:
             if not offers:
                 return False
             form = {"offer_id": self.random.choice(offers)["id"]}
-        quote = await self.send_until_answered("POST", f"{path}-quote", form)
+        quote = await self.send_with_retries("POST", f"{path}-quote", form)
         if not quote.is_success:
             return False
         response = await self.send_write(action, path, {"quote_id": quote.json()["id"]})

@@ -9,7 +9,7 @@ from dev.mailbox import serve_mailbox
 from dev.processes import find_free_port
 from tests.factories import create_trip, list_items
 from tests.faults.processes.cluster import poll_until
-from tests.notifications.test_event_stream import open_stream, read_topics_until
+from tests.notifications.streams import open_stream, read_topics_until
 from tests.responses import get_error, send_request
 
 
@@ -29,9 +29,11 @@ async def test_event_raised_in_one_process_reaches_a_stream_on_the_other(cluster
         WHERE datname = current_database() AND starts_with(query, 'LISTEN')
     """
     await poll_until(lambda: cluster.fetch_value(count_listeners))
-    trip = await create_trip(colleague)
 
     async with open_stream(cluster.servers[1].url, colleague) as events:
+        trip = await create_trip(colleague)
+        await read_topics_until(events, "trips")
+
         await decide_approval(cluster.connect_member(admin, 0), trip)
 
         assert await read_topics_until(events, "trips") == {"approvals", "notifications", "trips"}

@@ -8,11 +8,12 @@ from sqlalchemy import text
 from dev.api_client import book_offer
 from farelane.core.periods import Period
 from tests.billing.factories import book_flight_on, list_bill_totals, list_line_amounts
+from tests.clock import get_future_date
+from tests.concurrency import COUNT_BLOCKED_CONNECTIONS, list_outcomes, send_concurrently
 from tests.expenses.factories import post_claim
 from tests.factories import find_room, list_ids, quote_refund, reload_order
-from tests.faults.processes.cluster import get_future_date, poll_until
+from tests.faults.processes.cluster import poll_until
 from tests.responses import get_error, list_ledger_entries, post_decision, post_refund, send_request
-from tests.test_concurrency import COUNT_BLOCKED_CONNECTIONS, list_outcomes, send_concurrently
 
 TIME_ZONE = "Asia/Shanghai"
 SETTLEMENT_PAUSE_LOCK_ID = 1
@@ -33,7 +34,7 @@ async def order(cluster, admin):
     return order
 
 
-async def test_approval_and_withdrawal_have_one_winner(cluster, server, admin_clients, colleague):
+async def test_approval_and_withdrawal_cannot_both_succeed(cluster, server, admin_clients, colleague):
     dates = {"check_in_date": get_future_date(10), "check_out_date": get_future_date(11)}
     room = await find_room(colleague, 650_00, **dates)
     order = await book_offer(colleague, room, policy_reason="Next to the client")

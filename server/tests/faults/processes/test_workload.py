@@ -79,10 +79,12 @@ async def test_records_agree_after_recovery_from_faults(cluster, travellers):
     await recover_and_settle(cluster)
 
     totals, violation_counts = await fetch_totals(cluster), await count_violations(cluster)
-    print_counts("Last answers", {": ".join(key): n for key, n in sorted(statistics.outcome_counts.items())})
+    print_counts(
+        "Last responses", {": ".join(key): n for key, n in sorted(statistics.outcome_counts.items())}
+    )
     print_counts("Retries", statistics.retry_counts)
     print_counts(
-        "Faults", {**injector.counts, "answers with only some items booked": statistics.split_booking_count}
+        "Faults", {**injector.counts, "responses with only some items booked": statistics.split_booking_count}
     )
     print_counts("Totals after recovery", totals)
     print_counts("Violations", violation_counts)

@@ -1,6 +1,7 @@
 import pytest
 
 from dev.api_client import decide_approval
+from tests.concurrency import list_outcomes, send_concurrently
 from tests.factories import (
     MEAL_QUERY,
     book_flight,
@@ -12,9 +13,9 @@ from tests.factories import (
     get_points_balance,
     quote_change,
     reload_order,
+    search_offers,
 )
 from tests.responses import get_error, post_change, post_order
-from tests.test_concurrency import list_outcomes, send_concurrently
 from tests.travel.budgets.factories import build_violation, create_budget, get_usage, update_budget
 
 REASON = "The client is waiting"
@@ -66,7 +67,7 @@ async def test_trips_cost_centre_provides_the_budget(admin, approver, traveller)
 
 async def test_meal_excess_that_the_traveller_pays_does_not_count(admin, traveller):
     await create_budget(admin, 1_00, traveller)
-    offers = (await traveller.get_json("/offers", **MEAL_QUERY))["offers"]
+    offers = await search_offers(traveller, **MEAL_QUERY)
     meal = next(view for view in offers if view["excess_option"])
 
     checkout = await traveller.get_json(f"/offers/{meal['id']}", pays_excess=True)

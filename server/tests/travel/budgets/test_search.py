@@ -6,6 +6,7 @@ from tests.factories import (
     create_approved_trip,
     find_flight,
     find_transfer,
+    search_offers,
 )
 from tests.responses import get_error
 from tests.travel.budgets.factories import build_violation, create_budget
@@ -40,7 +41,7 @@ async def test_transfer_is_checked_on_the_sum_of_its_legs(admin, traveller):
 async def test_meals_excess_option_above_the_remainder_is_out_of_policy(admin, traveller):
     await create_budget(admin, 199_99, traveller)
 
-    offers = (await traveller.get_json("/offers", **MEAL_QUERY))["offers"]
+    offers = await search_offers(traveller, **MEAL_QUERY)
 
     assert {view["excess_option"]["in_policy"] for view in offers if view["excess_option"]} == {False}
 

@@ -1,14 +1,8 @@
-from tests.factories import FLIGHT_QUERY
-
-RETURN_QUERY = FLIGHT_QUERY | {
-    "origin_city_id": "shanghai",
-    "destination_city_id": "beijing",
-    "departure_date": "2027-03-07",
-}
+from tests.factories import RETURN_QUERY, search_offers
 
 
 async def find_return_flight(member):
-    offers = (await member.get_json("/offers", **RETURN_QUERY))["offers"]
+    offers = await search_offers(member, **RETURN_QUERY)
     return next(view for view in offers if view["verdict"]["in_policy"])
 
 

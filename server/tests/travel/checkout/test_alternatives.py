@@ -1,20 +1,23 @@
 from datetime import datetime, timedelta
 
-from dev.api_client import book_offer, update_employee
+from dev.api_client import book_offer
 from farelane.cities.distances import compute_distance_metres
 from farelane.cities.schemas import Coordinates
 from tests import factories
-from tests.factories import find_flight, find_room, find_train, reload_order, request_out_of_policy_room
-from tests.responses import get_error, post_decision, post_order, send_request
+from tests.factories import (
+    find_flight,
+    find_room,
+    find_train,
+    reload_order,
+    request_out_of_policy_room,
+    search_offers,
+)
+from tests.responses import get_departure, get_error, post_decision, post_order, send_request
+from tests.travel.budgets.factories import create_budget
 
 
 async def get_alternative(member, view):
     return (await member.get_json(f"/offers/{view['id']}"))["alternative"]
-
-
-async def set_budget(admin, member, budget_fen):
-    cost_centre = await factories.create_cost_centre(admin, monthly_budget_fen=budget_fen)
-    await update_employee(admin, member, cost_centre_id=cost_centre["id"])
 
 
 async def reject_with_alternative(approver, order):
@@ -25,16 +28,12 @@ async def post_quote(member, order):
     return await send_request(member, "POST", f"/orders/{order['id']}/alternative-quote")
 
 
-def get_departure(view):
-    return datetime.fromisoformat(view["offer"]["details"]["departure"]["local_time"])
-
-
 def get_coordinates(view):
     return Coordinates(**view["offer"]["details"]["hotel"]["coordinates"])
 
 
 async def test_flight_gets_the_nearest_departure_within_policy(traveller):
-    views = (await traveller.get_json("/offers", **factories.FLIGHT_QUERY))["offers"]
+    views = await search_offers(traveller, **factories.FLIGHT_QUERY)
     chosen = next(view for view in views if view["offer"]["price_fen"] == 2180_00)
 
     alternative = await get_alternative(traveller, chosen)
@@ -54,7 +53,7 @@ async def test_refundable_room_gets_a_refundable_room_of_the_same_hotel(travelle
 async def test_hotel_without_a_room_within_policy_gets_the_nearest_hotel(admin, traveller):
     caps = (await admin.get_json("/policy"))["hotel_max_per_night_fen"]
     await factories.update_policy(admin, hotel_max_per_night_fen=dict.fromkeys(caps, 440_00))
-    views = (await traveller.get_json("/offers", **factories.HOTEL_QUERY))["offers"]
+    views = await search_offers(traveller, **factories.HOTEL_QUERY)
     chosen = next(view for view in views if view["offer"]["price_fen"] == 650_00)
 
     alternative = await get_alternative(traveller, chosen)
@@ -87,7 +86,7 @@ async def test_offer_within_policy_has_no_alternative(traveller):
 
 
 async def test_budget_only_violation_has_no_alternative(admin, traveller):
-    await set_budget(admin, traveller, 1000_00)
+    await create_budget(admin, 1000_00, traveller)
 
     checkout = await traveller.get_json(f"/offers/{(await find_flight(traveller, 1480_00))['id']}")
 
@@ -96,7 +95,7 @@ async def test_budget_only_violation_has_no_alternative(admin, traveller):
 
 
 async def test_alternative_fits_the_remaining_budget(admin, traveller):
-    await set_budget(admin, traveller, 1000_00)
+    await create_budget(admin, 1000_00, traveller)
 
     alternative = await get_alternative(traveller, await find_flight(traveller, 2180_00))
 

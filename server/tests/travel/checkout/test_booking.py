@@ -24,6 +24,11 @@ async def test_flight_in_policy_is_ticketed_and_charged(admin):
     order = await book_flight(admin, 800_00)
 
     assert (order["status"], list_ledger_entries(order)) == ("ticketed", [("charge", 800_00)])
+
+
+async def test_ticketed_flight_notifies_the_traveller(admin):
+    await book_flight(admin)
+
     assert await list_notification_titles(admin) == ["Your booking is confirmed"]
 
 

@@ -5,6 +5,7 @@ import pytest
 from dev.api_client import build_order_form, create_idempotency_header, decide_approval
 from tests.factories import (
     FLIGHT_QUERY,
+    RETURN_QUERY,
     book_items,
     earn_points,
     find_flight,
@@ -17,7 +18,7 @@ from tests.factories import (
     update_policy,
 )
 from tests.responses import get_error, post_booking, send_request
-from tests.travel.checkout.factories import RETURN_QUERY, find_return_flight, list_booking_statuses
+from tests.travel.checkout.factories import find_return_flight, list_booking_statuses
 
 
 @pytest.fixture

@@ -4,13 +4,9 @@ import pytest
 
 from dev.api_client import book_offer, decide_approval, find_offer, refund_order
 from tests.factories import RIDE_QUERY, book_ride, find_room, quote_change, sync_order
-from tests.responses import get_error, post_order
+from tests.responses import get_error, list_violation_kinds, post_order
 
 NEXT_NIGHT = {"check_in_date": "2027-03-06", "check_out_date": "2027-03-07"}
-
-
-def list_violation_kinds(verdict):
-    return [violation["kind"] for violation in verdict["violations"]]
 
 
 @pytest.fixture
@@ -25,7 +21,7 @@ async def test_second_room_for_a_night_needs_a_reason(traveller):
 
 @pytest.mark.usefixtures("room")
 async def test_search_shows_a_second_room_as_out_of_policy(traveller):
-    assert list_violation_kinds((await find_room(traveller))["verdict"]) == ["duplicate"]
+    assert list_violation_kinds(await find_room(traveller)) == ["duplicate"]
 
 
 @pytest.mark.usefixtures("room")
@@ -56,7 +52,7 @@ async def test_two_rooms_for_one_night_in_one_booking_need_approval(traveller):
         "POST", "/bookings", {"items": [item, other_item], "policy_reason": "Two"}
     )
 
-    assert [list_violation_kinds(order["verdict"]) for order in booking["orders"]] == [[], ["duplicate"]]
+    assert [list_violation_kinds(order) for order in booking["orders"]] == [[], ["duplicate"]]
 
 
 async def test_change_onto_a_held_night_is_out_of_policy(traveller, room):
@@ -64,7 +60,7 @@ async def test_change_onto_a_held_night_is_out_of_policy(traveller, room):
 
     quote = await quote_change(traveller, room, await find_room(traveller, **NEXT_NIGHT))
 
-    assert list_violation_kinds(quote["change"]["verdict"]) == ["duplicate"]
+    assert list_violation_kinds(quote["change"]) == ["duplicate"]
 
 
 async def test_second_ride_during_a_live_one_needs_a_reason(traveller):

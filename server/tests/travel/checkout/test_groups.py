@@ -12,6 +12,7 @@ from tests.factories import (
     create_approved_trip,
     create_cost_centre,
     create_member,
+    deactivate_employee,
     find_flight,
     find_room,
     get_points_balance,
@@ -19,6 +20,7 @@ from tests.factories import (
     list_notification_titles,
     quote_refund,
     reload_order,
+    search_offers,
     update_policy,
 )
 from tests.responses import get_error, post_booking, send_request
@@ -145,7 +147,7 @@ async def test_search_for_a_shared_room_applies_the_sum_of_the_caps(admin, trave
 
 
 async def test_refund_by_either_guest_ends_the_room_and_splits_the_fee(admin, traveller, colleague, clock):
-    offers = (await admin.get_json("/offers", **HOTEL_QUERY))["offers"]
+    offers = await search_offers(admin, **HOTEL_QUERY)
     room, tier = next(
         (view, tier) for view in offers for tier in view["offer"]["refund_fee_tiers"] if tier["fee_fen"]
     )
@@ -281,7 +283,7 @@ async def test_leaver_ends_only_their_own_order_of_a_shared_approval(
     admin, traveller, teammate, approver, pending_flights, leaver_index
 ):
     leaver = [traveller, teammate][leaver_index]
-    await admin.send_json("POST", f"/admin/employees/{leaver.id}/deactivate")
+    await deactivate_employee(admin, leaver)
 
     [approval] = await list_items(approver, "/approvals")
     await decide_approval(approver, {"approval": approval})
@@ -292,7 +294,7 @@ async def test_leaver_ends_only_their_own_order_of_a_shared_approval(
 
 
 async def test_leaver_ends_the_waiting_room_of_both_guests(admin, traveller, other_approver, pending_room):
-    await admin.send_json("POST", f"/admin/employees/{traveller.id}/deactivate")
+    await deactivate_employee(admin, traveller)
 
     assert await list_booking_statuses(admin, pending_room) == ["cancelled"] * 2
     assert await list_items(other_approver, "/approvals") == []

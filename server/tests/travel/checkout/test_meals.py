@@ -1,12 +1,12 @@
 import pytest
 
 from dev.api_client import book_offer, decide_approval, refund_order
-from tests.factories import MEAL_QUERY, find_meal, find_room, reload_order
+from tests.factories import MEAL_QUERY, find_meal, find_room, reload_order, search_offers
 from tests.responses import get_error, list_invalid_fields, list_ledger_entries, post_order, send_request
 
 
 async def test_restaurants_are_listed_by_distance(admin):
-    offers = (await admin.get_json("/offers", **MEAL_QUERY))["offers"]
+    offers = await search_offers(admin, **MEAL_QUERY)
 
     distances = [view["offer"]["details"]["distance_metres"] for view in offers]
     assert len(distances) > 10

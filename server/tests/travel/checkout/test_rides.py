@@ -7,6 +7,7 @@ from tests.factories import (
     get_points_balance,
     list_notification_titles,
     reload_order,
+    search_offers,
     sync_order,
 )
 from tests.responses import (
@@ -23,7 +24,7 @@ def get_ride_state(order):
 
 
 async def test_quotes_come_from_several_providers_by_price(admin):
-    offers = [view["offer"] for view in (await admin.get_json("/offers", **RIDE_QUERY))["offers"]]
+    offers = [view["offer"] for view in await search_offers(admin, **RIDE_QUERY)]
 
     assert [offer["price_fen"] for offer in offers] == sorted(offer["price_fen"] for offer in offers)
     assert len({offer["supplier"]["id"] for offer in offers}) == 3
@@ -56,7 +57,7 @@ async def test_invalid_route_is_a_field_error(admin, query, expected_field):
 
 
 async def test_ride_progresses_from_matching_to_completion_and_is_charged_once_matched(server, admin):
-    orders = [await book_ride(admin, driver_note="Gate 3")]
+    orders = [await book_ride(admin)]
 
     for seconds in (10, 4 * 60, 60, 35 * 60):
         orders.append(await sync_order(server, admin, orders[0], seconds=seconds))
@@ -71,8 +72,18 @@ async def test_ride_progresses_from_matching_to_completion_and_is_charged_once_m
         ("in_progress", "confirmed", 68_00, False),
         ("completed", "confirmed", 68_00, False),
     ]
-    assert orders[-1]["booking"]["ride_status"]["driver"]["plate"].startswith("沪")
-    assert orders[-1]["options"]["driver_note"] == "Gate 3"
+
+
+async def test_completed_ride_has_its_drivers_plate(server, admin):
+    order = await sync_order(server, admin, await book_ride(admin), hours=1)
+
+    assert order["booking"]["ride_status"]["driver"]["plate"].startswith("沪")
+
+
+async def test_ride_keeps_its_note_for_the_driver(server, admin):
+    order = await sync_order(server, admin, await book_ride(admin, driver_note="Gate 3"), hours=1)
+
+    assert order["options"]["driver_note"] == "Gate 3"
 
 
 async def test_unmatched_ride_is_cancelled_free(admin):

@@ -1,9 +1,9 @@
-import asyncio
 from datetime import datetime
 
 import pytest
 
-from dev.api_client import decide_approval, refund_order
+from dev.api_client import book_offer, decide_approval, refund_order
+from tests.concurrency import send_concurrently
 from tests.factories import (
     TRAIN_QUERY,
     book_flight,
@@ -111,13 +111,15 @@ async def test_overlapping_ticket_is_refused_with_the_conflicting_train(admin):
 async def test_refunded_ticket_overlaps_nothing(admin):
     await refund_order(admin, await book_train(admin, 553_00))
 
-    assert (await book_train(admin, 576_00))["status"] == "ticketed"
+    assert (await book_offer(admin, await find_train(admin, 576_00)))["status"] == "ticketed"
 
 
-async def test_concurrent_overlapping_orders_book_one_ticket(admin):
+async def test_concurrent_overlapping_orders_book_one_ticket(server, admin):
     offers = [await find_train(admin, price_fen) for price_fen in (553_00, 576_00)]
 
-    responses = await asyncio.gather(*(post_order(admin, offer) for offer in offers * 2))
+    responses = await send_concurrently(
+        server, *(post_order(admin, offer) for offer in offers * 2), table_name="orders"
+    )
 
     assert sorted(response.status_code for response in responses) == [201, 409, 409, 409]
 

@@ -18,6 +18,7 @@ from tests.factories import (
     quote_refund,
     reload_order,
     request_out_of_policy_change,
+    search_offers,
     update_policy,
 )
 from tests.responses import (
@@ -74,7 +75,7 @@ async def test_longer_stay_is_charged_the_extra_night(admin):
 
 async def test_change_to_another_route_is_refused(traveller, order):
     query = FLIGHT_QUERY | {"destination_city_id": "chengdu"}
-    form = {"offer_id": (await traveller.get_json("/offers", **query))["offers"][0]["id"]}
+    form = {"offer_id": (await search_offers(traveller, **query))[0]["id"]}
 
     response = await send_request(traveller, "POST", f"/orders/{order['id']}/change-quote", form)
 
@@ -138,7 +139,7 @@ async def test_search_for_a_change_omits_the_held_ticket(traveller, order):
 
 
 async def test_non_refundable_room_cannot_be_changed(admin):
-    offers = (await admin.get_json("/offers", **HOTEL_QUERY))["offers"]
+    offers = await search_offers(admin, **HOTEL_QUERY)
     room = next(
         view for view in offers if view["verdict"]["in_policy"] and not view["offer"]["refund_fee_tiers"]
     )

@@ -3,13 +3,9 @@
 from datetime import datetime
 
 from tests import factories
-from tests.factories import reload_order, sync_order
+from tests.factories import deactivate_employee, reload_order, sync_order
 from tests.travel.trips.factories import request_change
 from tests.workflows.employees.import_files import import_rows
-
-
-async def deactivate_employee(admin, member):
-    await admin.send_json("POST", f"/admin/employees/{member.id}/deactivate")
 
 
 async def test_waitlist_is_cancelled_uncharged(server, admin, traveller):

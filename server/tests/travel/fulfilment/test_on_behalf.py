@@ -5,7 +5,7 @@ from datetime import timedelta
 from dev.api_client import join_company, refund_order, update_employee
 from tests import factories
 from tests.audit.factories import get_latest_changes, list_actions
-from tests.factories import FLIGHT_QUERY, list_notification_titles
+from tests.factories import FLIGHT_QUERY, deactivate_employee, list_notification_titles
 from tests.responses import (
     get_error,
     list_assignee_ids,
@@ -139,7 +139,7 @@ async def test_approver_cannot_search_check_out_or_order_for_an_employee(approve
 
 
 async def test_order_for_a_deactivated_employee_is_refused(admin, colleague):
-    await admin.send_json("POST", f"/admin/employees/{colleague.id}/deactivate")
+    await deactivate_employee(admin, colleague)
 
     response = await post_order(admin, await factories.find_flight(admin), employee_id=colleague.id)
 

@@ -1,12 +1,9 @@
 from datetime import datetime
 
 from tests import factories
+from tests.factories import deactivate_employee
 
 PATH = "/admin/orphaned-orders"
-
-
-async def deactivate_employee(admin, member):
-    await admin.send_json("POST", f"/admin/employees/{member.id}/deactivate")
 
 
 async def test_booking_of_a_cancelled_trip_is_listed_with_the_suppliers_refund(admin, traveller, colleague):

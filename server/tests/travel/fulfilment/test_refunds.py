@@ -119,7 +119,7 @@ async def test_refund_that_the_supplier_refuses_leaves_the_booking_valid(admin, 
     assert order["amendment"]["status"] == "failed"
 
 
-async def test_job_completes_a_refund_whose_answer_was_lost(server, admin, gateway, clock):
+async def test_job_completes_a_refund_whose_response_was_lost(server, admin, gateway, clock):
     order = await book_flight(admin)
     gateway.modes.write, gateway.timeout_seconds = "timeout_after_booking", 0
     order = await refund_order(admin, order)

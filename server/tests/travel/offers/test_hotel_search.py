@@ -34,7 +34,7 @@ async def test_name_matches_every_word_in_either_language(admin):
     assert {hotel["name"]["en"] for hotel in list_hotels(result)} == {"Harbourlight Hotel Lujiazui"}
 
 
-async def test_name_does_not_make_a_dearer_hotel_the_lowest_price(admin):
+async def test_name_does_not_make_a_more_expensive_hotel_the_lowest_price(admin):
     result = await search_hotels(admin, hotel_name="Jade Heron")
 
     assert {view["is_lowest_price"] for view in result["offers"]} == {False}

@@ -5,14 +5,14 @@ from sqlalchemy import func, select
 from farelane.auth.models import RateLimitCounter
 from farelane.travel.offers import lowest_fares
 from farelane.travel.offers.models import Search
-from tests.factories import FLIGHT_QUERY
+from tests.factories import FLIGHT_QUERY, search_offers
 from tests.responses import get_error
 
 PATH = "/offers/flights/lowest-fare"
 
 
 async def test_lowest_fare_is_the_price_of_the_first_search_result(admin):
-    [cheapest, *_] = (await admin.get_json("/offers", **FLIGHT_QUERY))["offers"]
+    [cheapest, *_] = await search_offers(admin, **FLIGHT_QUERY)
 
     assert await admin.get_json(PATH, **FLIGHT_QUERY) == {"price_fen": cheapest["offer"]["price_fen"]}
 
@@ -24,7 +24,7 @@ async def test_day_without_flights_has_no_lowest_fare(admin):
 
 
 async def test_lowest_fare_omits_departures_before_the_previous_leg_arrives(admin):
-    offers = (await admin.get_json("/offers", **FLIGHT_QUERY))["offers"]
+    offers = await search_offers(admin, **FLIGHT_QUERY)
     last = max(offers, key=lambda view: view["offer"]["details"]["departure"]["local_time"])
 
     assert await admin.get_json(PATH, **FLIGHT_QUERY, previous_offer_id=last["id"]) == {"price_fen": None}

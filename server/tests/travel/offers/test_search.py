@@ -8,6 +8,7 @@ from tests.factories import (
     earn_points,
     find_flight,
     find_room,
+    search_offers,
     update_policy,
 )
 from tests.responses import get_error, list_invalid_fields
@@ -15,7 +16,7 @@ from tests.responses import get_error, list_invalid_fields
 
 @pytest.mark.parametrize("query", [FLIGHT_QUERY, HOTEL_QUERY])
 async def test_offers_are_sorted_by_price_with_the_lowest_marked(admin, query):
-    offers = (await admin.get_json("/offers", **query))["offers"]
+    offers = await search_offers(admin, **query)
 
     prices = [view["offer"]["price_fen"] for view in offers]
     assert prices == sorted(prices)
@@ -25,7 +26,7 @@ async def test_offers_are_sorted_by_price_with_the_lowest_marked(admin, query):
 async def test_route_without_flights_gives_an_empty_list(admin):
     query = FLIGHT_QUERY | {"destination_city_id": "tianjin"}
 
-    assert (await admin.get_json("/offers", **query))["offers"] == []
+    assert await search_offers(admin, **query) == []
 
 
 async def test_failed_supplier_is_reported_beside_the_other_offers(admin, gateway):
@@ -44,7 +45,7 @@ async def test_search_in_which_every_supplier_fails_is_unavailable(admin, gatewa
 
 
 @pytest.mark.parametrize("read_mode", ["fail", "timeout"])
-async def test_search_without_a_gateway_answer_is_unavailable(server, admin, gateway, read_mode):
+async def test_search_without_a_gateway_response_is_unavailable(server, admin, gateway, read_mode):
     gateway.modes.read = read_mode
     server.runtime.settings.supplier_timeout_seconds = 0.01
 
@@ -70,7 +71,7 @@ async def test_invalid_query_is_a_field_error(admin, query, expected_field):
 async def test_date_that_has_passed_in_beijing_is_bookable_in_los_angeles(admin, clock):
     clock.set_now(datetime.fromisoformat("2027-03-06T03:00+08:00"))
 
-    assert (await admin.get_json("/offers", **HOTEL_QUERY | {"city_id": "los-angeles"}))["offers"]
+    assert await search_offers(admin, **HOTEL_QUERY | {"city_id": "los-angeles"})
 
 
 async def test_search_reports_that_a_trip_request_is_required(admin):

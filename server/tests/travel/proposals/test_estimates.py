@@ -1,12 +1,6 @@
 from dev.gateway.modes import GatewayModes
-from tests.factories import FLIGHT_QUERY
+from tests.factories import FLIGHT_QUERY, RETURN_QUERY, search_offers
 from tests.travel.trips.factories import build_plan_form
-
-RETURN_QUERY = FLIGHT_QUERY | {
-    "origin_city_id": "shanghai",
-    "destination_city_id": "beijing",
-    "departure_date": "2027-03-07",
-}
 
 
 async def estimate_budget(member, **fields):
@@ -14,7 +8,7 @@ async def estimate_budget(member, **fields):
 
 
 async def get_median_fare(member, query):
-    offers = (await member.get_json("/offers", **query))["offers"]
+    offers = await search_offers(member, **query)
     fares = [view["offer"]["price_fen"] for view in offers if view["verdict"]["in_policy"]]
     return fares[len(fares) // 2]
 

@@ -10,6 +10,7 @@ from tests.factories import (
     create_approved_trip,
     create_trip,
     reload_trip,
+    search_offers,
     update_policy,
 )
 from tests.travel.trips.factories import book_whole_trip, get_proposal
@@ -37,8 +38,8 @@ def is_overlapping(first, second):
     )
 
 
-async def book_dearest_offer_in_policy(member, query):
-    offers = (await member.get_json("/offers", **query))["offers"]
+async def book_most_expensive_offer_in_policy(member, query):
+    offers = await search_offers(member, **query)
     order = await book_offer(member, [view for view in offers if view["verdict"]["in_policy"]][-1])
     return order["offer"]["details"]
 
@@ -78,7 +79,9 @@ async def test_journey_can_be_swapped_for_flights_and_trains(colleague, trip):
 
 
 async def test_journey_that_overlaps_a_ticket_outside_the_trip_is_not_offered(colleague, trip):
-    flight = await book_dearest_offer_in_policy(colleague, FLIGHT_QUERY | {"destination_city_id": "chengdu"})
+    flight = await book_most_expensive_offer_in_policy(
+        colleague, FLIGHT_QUERY | {"destination_city_id": "chengdu"}
+    )
 
     options = (await get_proposal(colleague, trip))["items"][0]["options"]
 
@@ -87,7 +90,7 @@ async def test_journey_that_overlaps_a_ticket_outside_the_trip_is_not_offered(co
 
 
 async def test_earlier_hotel_comes_first(colleague, trip):
-    stay = await book_dearest_offer_in_policy(colleague, HOTEL_QUERY | EARLIER_STAY)
+    stay = await book_most_expensive_offer_in_policy(colleague, HOTEL_QUERY | EARLIER_STAY)
 
     _, option, _ = await list_best_options(colleague, trip)
 
@@ -98,7 +101,7 @@ async def test_earlier_hotel_comes_first(colleague, trip):
 
 
 async def test_earlier_hotel_above_the_cap_is_not_first(admin, colleague, trip):
-    await book_dearest_offer_in_policy(colleague, HOTEL_QUERY | EARLIER_STAY)
+    await book_most_expensive_offer_in_policy(colleague, HOTEL_QUERY | EARLIER_STAY)
     caps = (await admin.get_json("/policy"))["hotel_max_per_night_fen"]
     await update_policy(admin, hotel_max_per_night_fen=caps | {"tier_1": 350_00})
 
@@ -108,9 +111,7 @@ async def test_earlier_hotel_above_the_cap_is_not_first(admin, colleague, trip):
 
 
 async def test_earlier_time_and_airline_come_first(colleague, trip):
-    offers = (await colleague.get_json("/offers", **FLIGHT_QUERY | {"departure_date": "2027-03-02"}))[
-        "offers"
-    ]
+    offers = await search_offers(colleague, **FLIGHT_QUERY | {"departure_date": "2027-03-02"})
     await book_offer(
         colleague,
         next(view for view in offers if view["offer"]["details"]["departure"]["local_time"][11:] > "18"),

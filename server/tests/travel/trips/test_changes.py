@@ -1,9 +1,9 @@
-import asyncio
 from datetime import datetime
 
 import pytest
 
 from dev.api_client import book_offer, decide_approval
+from tests.concurrency import send_concurrently
 from tests.factories import (
     book_flight,
     create_approved_trip,
@@ -105,8 +105,10 @@ async def test_any_addition_needs_approval(colleague, trip, fields):
     assert changed["approval"]["status"] == "pending"
 
 
-async def test_concurrent_repeats_open_one_approval(colleague, trip):
-    first, second = await asyncio.gather(request_change(colleague, trip), request_change(colleague, trip))
+async def test_concurrent_repeats_open_one_approval(server, colleague, trip):
+    first, second = await send_concurrently(
+        server, request_change(colleague, trip), request_change(colleague, trip), table_name="approvals"
+    )
 
     assert first["approval"]["id"] == second["approval"]["id"]
 

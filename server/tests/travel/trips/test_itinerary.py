@@ -14,6 +14,7 @@ from tests.factories import (
     find_room,
     join_waitlist,
     reload_trip,
+    search_offers,
 )
 
 OUTBOUND = ("outbound", "2027-03-05", "beijing", "shanghai")
@@ -47,7 +48,7 @@ async def book_cheapest_flight(member, origin_id, destination_id, departure_date
         "destination_city_id": destination_id,
         "departure_date": departure_date,
     }
-    return await book_offer(member, (await member.get_json("/offers", **FLIGHT_QUERY | query))["offers"][0])
+    return await book_offer(member, (await search_offers(member, **FLIGHT_QUERY | query))[0])
 
 
 async def test_new_trip_lacks_its_outbound_hotel_and_return(colleague, trip):

@@ -10,6 +10,7 @@ from tests.factories import (
     create_approved_trip,
     find_room,
     reload_trip,
+    search_offers,
     update_policy,
 )
 from tests.responses import list_invalid_fields
@@ -23,7 +24,7 @@ async def raise_flight_cap(admin):
 
 
 async def find_flight_landing_after_midnight(member):
-    offers = (await member.get_json("/offers", **FLIGHT_QUERY | LATE_ROUTE))["offers"]
+    offers = await search_offers(member, **FLIGHT_QUERY | LATE_ROUTE)
     return next(
         view
         for view in offers

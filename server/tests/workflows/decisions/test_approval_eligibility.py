@@ -6,6 +6,7 @@ from tests.factories import (
     PASSPORT,
     book_flight,
     create_approved_trip,
+    deactivate_employee,
     find_flight,
     quote_change,
     reload_order,
@@ -18,7 +19,7 @@ from tests.responses import get_error, post_change, post_decision
 
 async def test_change_of_a_deactivated_traveller_cannot_be_approved(admin, approver, traveller):
     order = await request_out_of_policy_change(traveller, await book_flight(traveller))
-    await admin.send_json("POST", f"/admin/employees/{traveller.id}/deactivate")
+    await deactivate_employee(admin, traveller)
 
     response = await post_decision(approver, order, amount_fen=order["amendment"]["total_fen"])
 
@@ -29,7 +30,7 @@ async def test_change_of_a_deactivated_traveller_cannot_be_approved(admin, appro
 async def test_change_for_a_deactivated_traveller_cannot_be_requested(admin, traveller):
     order = await book_flight(traveller)
     quote = await quote_change(admin, order, await find_flight(admin, 900_00))
-    await admin.send_json("POST", f"/admin/employees/{traveller.id}/deactivate")
+    await deactivate_employee(admin, traveller)
 
     assert get_error(await post_change(admin, order, quote)) == (409, "inactive_traveller")
 

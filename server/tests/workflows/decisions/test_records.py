@@ -7,7 +7,7 @@ import pytest
 from dev.api_client import book_offer, decide_approval
 from tests import factories
 from tests.expenses.factories import create_claim
-from tests.factories import build_trip_form, create_cost_centre, create_trip, list_items
+from tests.factories import build_trip_form, create_cost_centre, create_trip, deactivate_employee, list_items
 from tests.responses import get_error, post_decision
 
 
@@ -104,7 +104,7 @@ async def test_trip_whose_travellers_have_all_left_can_only_be_rejected(
     admin, approver, traveller, colleague
 ):
     trip = await create_trip(traveller, traveller_ids=[colleague.id])
-    await admin.send_json("POST", f"/admin/employees/{colleague.id}/deactivate")
+    await deactivate_employee(admin, colleague)
 
     responses = [
         await post_decision(approver, trip, decision, comment="Left") for decision in ("approve", "reject")

@@ -17,7 +17,7 @@ def build_csv(rows, encoding="utf-8", **dialect):
     return buffer.getvalue().encode(encoding)
 
 
-def build_workbook(*sheets, merged_ranges=()):
+def create_workbook(*sheets, merged_ranges=()):
     workbook = openpyxl.Workbook()
     workbook.remove(workbook.active)
     for rows in sheets:
@@ -26,9 +26,17 @@ def build_workbook(*sheets, merged_ranges=()):
             sheet.append(row)
         for merged_range in merged_ranges:
             sheet.merge_cells(merged_range)
+    return workbook
+
+
+def encode_workbook(workbook):
     buffer = io.BytesIO()
     workbook.save(buffer)
     return buffer.getvalue()
+
+
+def build_workbook(*sheets, merged_ranges=()):
+    return encode_workbook(create_workbook(*sheets, merged_ranges=merged_ranges))
 
 
 def build_padded_workbook(closing_tag, padding):
@@ -50,3 +58,7 @@ async def post_import(admin, content, mode="apply"):
 
 async def import_rows(admin, rows, mode="apply"):
     return read_json(await post_import(admin, build_csv(rows), mode))
+
+
+def list_cells(items):
+    return [f"{item['column_letter']}{item['row_number']}" for item in items]

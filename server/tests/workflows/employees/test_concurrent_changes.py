@@ -1,7 +1,7 @@
 from dev.api_client import sign_in, update_employee
+from tests.concurrency import list_outcomes, send_concurrently
 from tests.factories import create_admin, invite_employee
 from tests.responses import send_request
-from tests.test_concurrency import list_outcomes, send_concurrently
 from tests.workflows.employees.import_files import build_csv, post_import
 
 

@@ -8,6 +8,7 @@ from tests.factories import (
     create_admin,
     create_cost_centre,
     create_trip,
+    deactivate_employee,
     invite_employee,
     list_items,
     reload_trip,
@@ -18,6 +19,7 @@ from tests.workflows.employees.import_files import (
     build_padded_workbook,
     build_workbook,
     import_rows,
+    list_cells,
     post_import,
 )
 
@@ -72,7 +74,7 @@ def get_counts(report):
 
 
 def list_error_cells(report):
-    return [f"{error['column_letter']}{error['row_number']}" for error in report["errors"]]
+    return list_cells(report["errors"])
 
 
 @pytest.fixture(autouse=True)
@@ -167,7 +169,7 @@ async def test_export_imports_back_unchanged(admin, approver, traveller, colleag
         admin, traveller, name="@SUM(A1)", department="=1+1", cost_centre_id=cost_centre["id"]
     )
     await invite_employee(admin, name='张 "Wei", 伟')
-    await admin.send_json("POST", f"/admin/employees/{approver.id}/deactivate")
+    await deactivate_employee(admin, approver)
     await admin.send_json(
         "PUT", f"/admin/cost-centres/{cost_centre['id']}", cost_centre | {"is_active": False}
     )

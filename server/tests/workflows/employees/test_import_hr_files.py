@@ -1,18 +1,18 @@
 """What HR's own files have: the organisation's columns, leavers, and Excel's formats."""
 
-import io
-
-import openpyxl
 import pytest
 
 from dev.api_client import read_json, update_employee
 from farelane.workflows.employees.imports.number_formats import format_number
-from tests.factories import create_cost_centre, list_items
+from tests.factories import create_cost_centre, deactivate_employee, list_items
 from tests.workflows.employees.import_files import (
     IMPORT_PATH,
     build_csv,
     build_workbook,
+    create_workbook,
+    encode_workbook,
     import_rows,
+    list_cells,
     post_import,
 )
 from tests.workflows.organisation.factories import (
@@ -31,17 +31,6 @@ async def find_employee(admin, search):
     return employee
 
 
-def list_cells(items):
-    return [f"{item['column_letter']}{item['row_number']}" for item in items]
-
-
-def edit_workbook(content, edit):
-    workbook, buffer = openpyxl.load_workbook(io.BytesIO(content)), io.BytesIO()
-    edit(workbook)
-    workbook.save(buffer)
-    return buffer.getvalue()
-
-
 async def post_with_options(admin, content, **options):
     return await admin.client.post(IMPORT_PATH, params={"mode": "apply", **options}, files={"file": content})
 
@@ -54,7 +43,7 @@ async def entity(admin):
 @pytest.fixture
 async def former_admin(admin, colleague):
     await update_employee(admin, colleague, role="admin")
-    await admin.send_json("POST", f"/admin/employees/{colleague.id}/deactivate")
+    await deactivate_employee(admin, colleague)
     return colleague
 
 
@@ -162,10 +151,9 @@ async def test_code_column_takes_precedence_over_the_cost_centres_name(admin, na
 async def test_number_cell_is_read_as_its_format_shows_it(admin):
     for code in ("0010", "10"):
         await create_cost_centre(admin, code)
-    content = edit_workbook(
-        build_workbook([["姓名", "邮箱", "成本中心"], [*ROW[:2], 10]]),
-        lambda workbook: setattr(workbook.active["C2"], "number_format", "0000"),
-    )
+    workbook = create_workbook([["姓名", "邮箱", "成本中心"], [*ROW[:2], 10]])
+    workbook.active["C2"].number_format = "0000"
+    content = encode_workbook(workbook)
 
     read_json(await post_import(admin, content))
 
@@ -209,9 +197,9 @@ async def test_address_on_two_sheets_is_an_error_that_names_the_first(admin):
 
 
 async def test_sheet_named_for_leavers_invites_nobody(admin):
-    content = edit_workbook(
-        build_workbook([HEADER[:2], ROW[:2]]), lambda workbook: setattr(workbook.active, "title", "离职人员")
-    )
+    workbook = create_workbook([HEADER[:2], ROW[:2]])
+    workbook.active.title = "离职人员"
+    content = encode_workbook(workbook)
 
     report = read_json(await post_import(admin, content))
 

@@ -3,10 +3,17 @@ from datetime import datetime, timedelta
 import pytest
 
 from dev.api_client import book_offer, find_offer
-from tests.factories import RIDE_QUERY, TRAVEL_DATE, book_flight, find_room, quote_change, update_policy
-from tests.responses import post_change
-
-ONWARD_QUERY = {"type": "flight", "origin_city_id": "shanghai", "destination_city_id": "beijing"}
+from tests.factories import (
+    RETURN_QUERY,
+    RIDE_QUERY,
+    TRAVEL_DATE,
+    book_flight,
+    find_room,
+    quote_change,
+    search_offers,
+    update_policy,
+)
+from tests.responses import get_departure, post_change
 
 
 async def list_disruptions(member):
@@ -20,10 +27,6 @@ async def fetch_replacements(member, order):
 async def cancel_as_supplier(server, order):
     await server.gateway.cancel_as_supplier(order["booking"]["id"])
     await server.run_jobs()
-
-
-def get_departure(view):
-    return datetime.fromisoformat(view["offer"]["details"]["departure"]["local_time"])
 
 
 @pytest.fixture
@@ -78,9 +81,7 @@ async def test_late_replacements_can_be_reached_and_include_the_next_day(travell
 async def test_replacement_without_time_to_connect_is_left_out(traveller, cancelled_flight):
     closest = (await fetch_replacements(traveller, cancelled_flight))["offers"][0]
     arrival = datetime.fromisoformat(closest["offer"]["details"]["arrival"]["local_time"])
-    onward_offers = (await traveller.get_json("/offers", **ONWARD_QUERY, departure_date=TRAVEL_DATE))[
-        "offers"
-    ]
+    onward_offers = await search_offers(traveller, **RETURN_QUERY | {"departure_date": TRAVEL_DATE})
     onward = next(
         view for view in onward_offers if arrival <= get_departure(view) < arrival + timedelta(minutes=45)
     )
@@ -117,8 +118,8 @@ async def test_cancelled_room_is_replaced_by_other_hotels(server, traveller):
 async def connecting_train(traveller):
     """A train from Shanghai on the morning after the 21:45 flight lands there."""
     await book_flight(traveller, 620_00)
-    query = ONWARD_QUERY | {"type": "train", "departure_date": "2027-03-06"}
-    offers = (await traveller.get_json("/offers", **query))["offers"]
+    query = RETURN_QUERY | {"type": "train", "departure_date": "2027-03-06"}
+    offers = await search_offers(traveller, **query)
     available = [
         view
         for view in offers

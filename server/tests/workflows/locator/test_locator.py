@@ -15,6 +15,7 @@ from tests.factories import (
     find_room,
     list_items,
     request_guest_order,
+    search_offers,
 )
 
 PATH = "/admin/traveller-locations"
@@ -74,7 +75,7 @@ async def test_bookings_without_a_trip_give_the_ticket_hotel_and_mobile(admin, c
 
 
 async def test_traveller_on_an_overnight_train_is_arriving_despite_a_booked_room(admin, colleague):
-    offers = (await colleague.get_json("/offers", **TRAIN_QUERY))["offers"]
+    offers = await search_offers(colleague, **TRAIN_QUERY)
     overnight_offers = [
         view for view in offers if view["offer"]["details"]["arrival"]["local_time"][:10] > TRAVEL_DATE
     ]

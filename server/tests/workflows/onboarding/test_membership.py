@@ -53,8 +53,12 @@ async def test_member_cannot_join_a_second_company(server, admin):
     assert get_error(response) == (409, "already_member")
 
 
-async def test_join_from_an_allowed_domain_gives_the_traveller_role(colleague):
-    assert (await colleague.get_json("/me"))["profile"]["role"] == "traveller"
+async def test_join_from_an_allowed_domain_gives_the_traveller_role(server, admin):
+    client = await sign_in(server, "wei@acme.example")
+
+    await post_join(client, await get_invite_code(admin))
+
+    assert (await get_account(client))["profile"]["role"] == "traveller"
 
 
 async def test_invite_code_is_accepted_in_lower_case_with_a_hyphen(server, admin):
@@ -122,21 +126,18 @@ async def test_confirmed_join_request_adds_a_traveller(server, admin):
     assert await list_ids(admin, "/admin/join-requests") == []
 
 
-async def test_declined_join_request_leaves_the_address_without_a_company(server, admin):
-    client = await request_to_join(server, admin)
-    [request_id] = await list_ids(admin, "/admin/join-requests")
-
-    await admin.send_json("DELETE", f"/admin/join-requests/{request_id}")
-
-    account = await get_account(client)
-    assert (account["profile"], account["requested_company_name"]) == (None, None)
-
-
 async def decline_join_request(server, admin):
     client = await request_to_join(server, admin)
     [request_id] = await list_ids(admin, "/admin/join-requests")
     await admin.send_json("DELETE", f"/admin/join-requests/{request_id}")
     return client, request_id
+
+
+async def test_declined_join_request_leaves_the_address_without_a_company(server, admin):
+    client, _ = await decline_join_request(server, admin)
+
+    account = await get_account(client)
+    assert (account["profile"], account["requested_company_name"]) == (None, None)
 
 
 async def test_declined_applicant_is_told_by_which_company(server, admin):

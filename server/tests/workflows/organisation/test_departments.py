@@ -2,7 +2,7 @@ import pytest
 
 from dev.api_client import update_employee
 from tests.audit.factories import get_latest_changes, list_actions
-from tests.factories import build_employee_form
+from tests.factories import build_employee_form, deactivate_employee
 from tests.responses import get_error, list_invalid_fields, send_request
 from tests.workflows.organisation.factories import (
     create_department,
@@ -112,7 +112,7 @@ async def test_traveller_cannot_head_a_department(admin, colleague):
 async def test_department_whose_head_has_left_shows_none(admin, approver):
     await create_department(admin, "Sales", head_id=approver.id)
 
-    await admin.send_json("POST", f"/admin/employees/{approver.id}/deactivate")
+    await deactivate_employee(admin, approver)
 
     assert (await get_department(admin, "Sales"))["head"] is None
 
@@ -137,7 +137,7 @@ async def test_department_in_use_cannot_be_deleted(admin, colleague, path, expec
 
 async def test_deleting_a_department_detaches_its_leavers(admin, colleague):
     await update_employee(admin, colleague, department="Sales")
-    await admin.send_json("POST", f"/admin/employees/{colleague.id}/deactivate")
+    await deactivate_employee(admin, colleague)
 
     await delete_department(admin, "Sales")
 

@@ -10,6 +10,7 @@ from dev import api_client as api
 from farelane.core.database import Base
 from farelane.suppliers.details import Cabin, SeatClass
 from tests import factories
+from tests.factories import search_offers
 
 HOTEL_TIERS = ["tier_1", "tier_2", "tier_3", "outside_mainland"]
 POLICY_CHANGES = st.fixed_dictionaries(
@@ -51,7 +52,7 @@ async def book_as_new_member(server, admin, query, offer_index, *, pays_excess):
     await member.send_json("PATCH", "/me/traveller-details", {"document": factories.PASSPORT})
     views = [
         view
-        for view in (await member.get_json("/offers", **query))["offers"]
+        for view in await search_offers(member, **query)
         if view["offer"]["details"].get("availability", "available") == "available"
     ]
     view = views[offer_index % len(views)]
