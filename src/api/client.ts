@@ -25,10 +25,15 @@ export function getRequestHeaders(): Record<string, string> {
   };
 }
 
-http.interceptors.request.use((config) => {
-  config.headers.set(getRequestHeaders());
-  return config;
-});
+// Synchronous, so that a request has the token of the session that sent it, even if that ends at once.
+http.interceptors.request.use(
+  (config) => {
+    config.headers.set(getRequestHeaders());
+    return config;
+  },
+  null,
+  { synchronous: true },
+);
 
 http.interceptors.response.use(undefined, async (error: AxiosError) => {
   // A late answer to a previous session's request must not end the current session.

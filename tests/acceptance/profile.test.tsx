@@ -15,6 +15,7 @@ import {
   updatePolicy,
 } from '../../dev/factories/common';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
+import { faults } from '../support/node-networking';
 
 const server = setUpServer();
 
@@ -108,6 +109,19 @@ test('signing out clears secure storage and the offline cache', async () => {
   await expectText('Work e-mail');
   expect(app.secureItems.size).toBe(0);
   expect(await AsyncStorage.getItem('offline-cache')).toBeNull();
+});
+
+test('the app signs out without waiting for the server, which revokes the token', async () => {
+  const admin = await createAdmin(server);
+  await openProfileRow(admin, 'Sign out');
+  faults.isResponseWithheld = (_method, url) => url.endsWith('/auth/sign-out');
+
+  await press('Sign out');
+
+  await expectText('Work e-mail');
+  await waitFor(() => expect(admin.api.get('/me')).rejects.toMatchObject({ status: 401 }));
+  // A refetch with the revoked token would end the session as expired.
+  expect(screen.queryByText(/You've been signed out/)).toBeNull();
 });
 
 test("the travel policy states the company's limits, the approver and the request rule", async () => {

@@ -23,11 +23,10 @@ export function useVerifyCode(): UseMutationResult<void, Error, VerificationForm
   return useMutation({ mutationFn: async (body) => startSession(await api.post('/auth/verify', { body })) });
 }
 
-/** Signs out on this phone even if the server cannot be told. */
-export function useSignOut(): UseMutationResult<void, Error, void> {
+/** Ends the session before the server answers, so that nothing is refetched with the revoked token. */
+export function useSignOut(): UseMutationResult<unknown, Error, void> {
   return useMutation({
-    mutationFn: () => api.post('/auth/sign-out'),
-    onSettled: () => endSession('signedOut'),
+    mutationFn: () => Promise.allSettled([api.post('/auth/sign-out'), endSession('signedOut')]),
   });
 }
 
