@@ -43,15 +43,30 @@ http.interceptors.response.use(undefined, async (error: AxiosError) => {
 });
 
 const client = createApiClient(http);
-const pendingPosts = new Map<string, Promise<unknown>>();
+/** The latest pending write to each URL. */
+const pendingWrites = new Map<string, { request: string; response: Promise<unknown> }>();
 
-/** A double tap can precede the render that disables its button, so an identical POST joins the pending one. */
-const sendPost: typeof client.post = (path, ...options) => {
-  const key = JSON.stringify([getRequestHeaders(), path, options]);
-  const response =
-    pendingPosts.get(key) ?? client.post(path, ...options).finally(() => pendingPosts.delete(key));
-  pendingPosts.set(key, response);
-  return response as ReturnType<typeof client.post<typeof path>>;
+/** A double tap can precede the render that disables its button, so a repeated write joins the pending one. */
+function joinRepeats<Method extends 'post' | 'put' | 'patch' | 'delete'>(method: Method): ApiClient[Method] {
+  const send = client[method] as (template: string, options?: object) => Promise<unknown>;
+  function sendOnce(template: string, options?: { path?: object }): Promise<unknown> {
+    const url = JSON.stringify([template, options?.path]);
+    const request = JSON.stringify([method, getRequestHeaders(), options]);
+    const pending = pendingWrites.get(url);
+    if (pending?.request === request) return pending.response;
+    const response = send(template, options).finally(() => {
+      if (pendingWrites.get(url)?.response === response) pendingWrites.delete(url);
+    });
+    pendingWrites.set(url, { request, response });
+    return response;
+  }
+  return sendOnce as ApiClient[Method];
+}
+
+export const api: ApiClient = {
+  ...client,
+  post: joinRepeats('post'),
+  put: joinRepeats('put'),
+  patch: joinRepeats('patch'),
+  delete: joinRepeats('delete'),
 };
-
-export const api: ApiClient = { ...client, post: sendPost };

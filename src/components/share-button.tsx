@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useExclusiveMutation } from '@/api/use-exclusive-mutation';
 import { useIsOnline } from '@/api/use-is-online';
 import { type DownloadedFile, useDevice } from '@/device/device';
 import { mergeClasses } from '@/theme/merge-classes';
@@ -17,7 +17,7 @@ interface ShareButtonProps extends Omit<ButtonProps, 'onPress'> {
 export function ShareButton({ downloadFile, className, ...button }: ShareButtonProps): ReactNode {
   const device = useDevice();
   const isOnline = useIsOnline();
-  const share = useMutation({ mutationFn: async () => device.shareFile(await downloadFile()) });
+  const share = useExclusiveMutation({ mutationFn: async () => device.shareFile(await downloadFile()) });
   return (
     <View className={mergeClasses('gap-3', className)}>
       <ErrorBanner error={share.error} onRetry={share.mutate} />

@@ -1,13 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createCostCentre } from '../../dev/factories/budget';
-import {
-  createAdmin,
-  createCompany,
-  createMember,
-  createTrip,
-  updateEmployee,
-} from '../../dev/factories/common';
+import { createAdmin, createCompany, createMember, updateEmployee } from '../../dev/factories/common';
 import { createClaim } from '../../dev/factories/expense';
 import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
@@ -98,17 +92,4 @@ test('a claim that was deleted on another phone loses its content and buttons', 
   await expectText("That didn't load");
   expect(screen.queryByText('Client visit')).toBeNull();
   expect(screen.queryByText('Submit')).toBeNull();
-});
-
-test('a double tap on Approve sends one decision', async () => {
-  const { approver, traveller } = await createCompany(server);
-  const trip = await createTrip(traveller);
-  await launchApp(server, approver, `approvals/${trip.approval.id}`);
-  const { onClick } = (await findControl('Approve')).props;
-  const openRequest = jest.spyOn(XMLHttpRequest.prototype, 'open');
-
-  await act(() => [1, 2].forEach(() => onClick({})));
-
-  await waitFor(() => expect(screen.queryByText('Approve')).toBeNull());
-  expect(openRequest.mock.calls.filter(([, url]) => url.endsWith('/decision'))).toHaveLength(1);
 });

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { getApiUrl, getRequestHeaders } from '@/api/client';
 import type { MonthEnd } from '@/api/schema';
+import { useExclusiveMutation } from '@/api/use-exclusive-mutation';
 import { useIsOnline } from '@/api/use-is-online';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -20,7 +20,7 @@ function DownloadButton({ month }: { month: string }): ReactNode {
   const { company } = useProfile();
   const device = useDevice();
   const isOnline = useIsOnline();
-  const shareArchive = useMutation({
+  const shareArchive = useExclusiveMutation({
     mutationFn: () =>
       device.shareRemoteFile({
         name: t('accounting.archive.fileName', { company: company.name, month }),

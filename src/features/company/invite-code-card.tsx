@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { CompanySettings } from '@/api/schema';
+import { useExclusiveMutation } from '@/api/use-exclusive-mutation';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -25,7 +26,7 @@ export function InviteCodeCard({ settings }: { settings: CompanySettings }): Rea
     mutationFn: () => setStringAsync(code),
     onSuccess: () => showToast(t('admin.invite.copied')),
   });
-  const shareCode = useMutation({
+  const shareCode = useExclusiveMutation({
     mutationFn: () => device.shareText(t('admin.invite.message', { company: settings.name, code })),
   });
   return (

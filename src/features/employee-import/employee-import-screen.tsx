@@ -1,9 +1,9 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getErrorBody } from '@/api/api-error';
 import type { ImportRefusal } from '@/api/schema';
+import { useExclusiveMutation } from '@/api/use-exclusive-mutation';
 import { useIsOnline } from '@/api/use-is-online';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -16,7 +16,7 @@ import { useTranslation } from '@/locales/use-translation';
 import { ImportGuide } from './import-guide';
 import { ImportPreview } from './import-preview';
 import { ImportResult } from './import-result';
-import { getImportKey, type ImportRequest, useImportEmployees } from './queries';
+import { type ImportRequest, useApplyImport, usePreviewImport } from './queries';
 
 /** Android's file providers report a CSV file under any of the types after the first. */
 const SPREADSHEET_MIME_TYPES = [
@@ -31,21 +31,15 @@ export function EmployeeImportScreen(): ReactNode {
   const { t } = useTranslation();
   const device = useDevice();
   const isOnline = useIsOnline();
-  const queryClient = useQueryClient();
-  const previewImport = useImportEmployees('preview');
-  const applyImport = useImportEmployees('apply');
+  const previewImport = usePreviewImport();
+  const applyImport = useApplyImport();
 
   function requestPreview(newRequest: ImportRequest): void {
     applyImport.reset();
     previewImport.mutate(newRequest);
   }
 
-  /** A double tap can precede the render that disables the button. Its second import would report no change. */
-  function startImport(newRequest: ImportRequest): void {
-    if (queryClient.isMutating({ mutationKey: getImportKey('apply') }) === 0) applyImport.mutate(newRequest);
-  }
-
-  const pickFile = useMutation({
+  const pickFile = useExclusiveMutation({
     mutationFn: () => device.pickDocument(SPREADSHEET_MIME_TYPES),
     onSuccess(file) {
       if (file) requestPreview({ file, options: {} });
@@ -90,12 +84,12 @@ export function EmployeeImportScreen(): ReactNode {
         {request && <ErrorBanner error={previewImport.error} onRetry={() => previewImport.mutate(request)} />}
         {request && changeCount > 0 && (
           <>
-            <ErrorBanner error={applyImport.error} onRetry={() => startImport(request)} />
+            <ErrorBanner error={applyImport.error} onRetry={() => applyImport.mutate(request)} />
             <Button
               title={t('employees.import.apply', { count: changeCount })}
               isLoading={applyImport.isPending}
               isDisabled={!isOnline}
-              onPress={() => startImport(request)}
+              onPress={() => applyImport.mutate(request)}
             />
           </>
         )}

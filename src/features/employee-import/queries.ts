@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { api } from '@/api/client';
 import type { ImportMode, ImportReport, operations } from '@/api/schema';
+import { useExclusiveMutation } from '@/api/use-exclusive-mutation';
 import type { PickedFile } from '@/device/device';
 import { EMPLOYEE_MUTATION_META } from '@/features/employees/queries';
 
@@ -12,15 +13,17 @@ export interface ImportRequest {
   options: ImportOptions;
 }
 
-export function getImportKey(mode: ImportMode): string[] {
-  return ['employee-import', mode];
+function uploadImport(mode: ImportMode, { file, options }: ImportRequest): Promise<ImportReport> {
+  return api.upload('/admin/employee-import', { query: { ...options, mode }, file: file.formValue });
 }
 
-export function useImportEmployees(mode: ImportMode): UseMutationResult<ImportReport, Error, ImportRequest> {
-  return useMutation({
-    mutationKey: getImportKey(mode),
-    mutationFn: ({ file, options }) =>
-      api.upload('/admin/employee-import', { query: { ...options, mode }, file: file.formValue }),
-    meta: mode === 'apply' ? EMPLOYEE_MUTATION_META : undefined,
+export function usePreviewImport(): UseMutationResult<ImportReport, Error, ImportRequest> {
+  return useMutation({ mutationFn: (request) => uploadImport('preview', request) });
+}
+
+export function useApplyImport(): UseMutationResult<ImportReport, Error, ImportRequest> {
+  return useExclusiveMutation({
+    mutationFn: (request) => uploadImport('apply', request),
+    meta: EMPLOYEE_MUTATION_META,
   });
 }

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 
 import { api } from '@/api/client';
 import type { InboxReceipt, ReceiptView } from '@/api/schema';
+import { useExclusiveMutation } from '@/api/use-exclusive-mutation';
 import { type Page, type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
 import { useDevice } from '@/device/device';
 
@@ -64,7 +65,7 @@ export function useReceiptImage(receipt: ReceiptView, pageNumber: number): UseQu
 
 export function useShareReceipt(receiptId: string): UseMutationResult<void, Error, void> {
   const device = useDevice();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async () =>
       device.shareFile(await api.download('/receipts/{receipt_id}', { path: { receipt_id: receiptId } })),
   });

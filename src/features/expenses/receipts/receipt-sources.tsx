@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import { useExclusiveMutation } from '@/api/use-exclusive-mutation';
 import { FieldError } from '@/components/form/field';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
@@ -31,15 +31,16 @@ export function ReceiptSources({ isCompact, onPick }: ReceiptSourcesProps): Reac
   const { t } = useTranslation();
   const device = useDevice();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const picker = useMutation({
+  const picker = useExclusiveMutation({
     mutationFn: (source: SourceName) => (source === 'files' ? device.pickDocuments() : device.pickPhotos()),
   });
 
   function openSource(source: SourceName): void {
     Keyboard.dismiss();
+    if (source !== 'camera')
+      return picker.mutate(source, { onSuccess: (files) => files.length > 0 && onPick(files) });
     picker.reset();
-    if (source === 'camera') setIsCameraOpen(true);
-    else picker.mutate(source, { onSuccess: (files) => files.length > 0 && onPick(files) });
+    setIsCameraOpen(true);
   }
 
   function acceptPhoto(file: PickedFile): void {
