@@ -37,6 +37,10 @@ export function getErrorBody<Body extends ErrorResponse>(error: unknown, code: s
   return error instanceof ApiError && error.body?.code === code ? (error.body as Body) : undefined;
 }
 
+export function hasServerMessage(error: unknown): boolean {
+  return error instanceof ApiError && error.body !== undefined;
+}
+
 export function getFieldErrors(error: unknown): Record<string, string> {
   return (error instanceof ApiError && error.body?.field_errors) || {};
 }

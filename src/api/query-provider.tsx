@@ -4,9 +4,11 @@ import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'rea
 import { AppState } from 'react-native';
 
 import { useDevice } from '@/device/device';
+import { useLanguageStore } from '@/session/language';
 import { createPersistOptions } from '@/session/offline-cache';
 import { type Session, useSessionStore } from '@/session/session';
 
+import { hasServerMessage } from './api-error';
 import { createQueryClient } from './query-client';
 
 /** iOS is `inactive` behind a permission prompt or Control Centre, which must not restart every query. */
@@ -38,6 +40,15 @@ export function QueryProvider({
   useEffect(
     () => onlineManager.setEventListener((setOnline) => device.subscribeToNetwork(setOnline)),
     [device],
+  );
+  useEffect(
+    () =>
+      useLanguageStore.subscribe((state, previousState) => {
+        if (state.language === previousState.language) return;
+        // The server writes an error's message in the request's language.
+        void queryClient.invalidateQueries({ predicate: (query) => hasServerMessage(query.state.error) });
+      }),
+    [queryClient],
   );
   useEffect(() => {
     // `focusManager` outlives the tree, which Android can unmount in the background and mount in the foreground.

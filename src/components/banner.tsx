@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { isRetryable } from '@/api/api-error';
+import { hasServerMessage, isRetryable } from '@/api/api-error';
 import { useAnnouncement } from '@/lib/use-announcement';
 import { useTranslation } from '@/locales/use-translation';
+import { useErrorInLanguage } from '@/session/language';
 import { mergeClasses } from '@/theme/merge-classes';
 import { type Tone, TONES } from '@/theme/tones';
 
@@ -59,7 +60,9 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
 /** Shows why an action failed, with Retry unless the server refused it. Renders nothing without an error. */
 export function ErrorBanner({ error, onRetry }: { error: unknown; onRetry?(): void }): ReactNode {
   const { t, getErrorMessage } = useTranslation();
-  if (!error) return null;
+  // The app translates its own messages, but not the server's.
+  const isInLanguage = useErrorInLanguage(error) !== undefined;
+  if (!error || (!isInLanguage && hasServerMessage(error))) return null;
   const action = onRetry && isRetryable(error) ? { title: t('common.retry'), onPress: onRetry } : undefined;
   return <Banner tone="error" message={getErrorMessage(error)} action={action} />;
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { isUnavailable } from '@/api/api-error';
 import { useIsOnline } from '@/api/use-is-online';
 
-import { ErrorBanner } from './banner';
+import { QueryErrorBanner } from './query-error-banner';
 import { ScrollContent } from './scroll-content';
 import { ErrorState, LoadingState, OfflineState } from './states';
 
@@ -42,10 +42,8 @@ export function QueryContent<Data>({
   }
   return (
     <>
-      {error && !hidesRefetchError && (
-        <View className="px-4 pt-4">
-          <ErrorBanner error={error} onRetry={query.refetch} />
-        </View>
+      {!hidesRefetchError && (
+        <QueryErrorBanner className="px-4 pt-4" query={{ data: query.data, error, refetch: query.refetch }} />
       )}
       {children(query.data)}
     </>

@@ -6,6 +6,7 @@ import { useBottomPadding } from '@/lib/use-keyboard';
 import { useTranslation } from '@/locales/use-translation';
 
 import { Icon } from './icon';
+import { QueryErrorScope } from './query-error-banner';
 import { Text } from './text';
 import { MAX_BAR_FONT_SCALE } from './text-scale';
 
@@ -50,7 +51,7 @@ export function Screen({ header, children, ...bannerProps }: ScreenProps): React
       <OfflineBanner {...bannerProps} />
       {/* Android needs the padding too: an edge-to-edge window is not resized for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        {children}
+        <QueryErrorScope>{children}</QueryErrorScope>
       </KeyboardAvoidingView>
     </View>
   );

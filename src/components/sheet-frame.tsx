@@ -17,6 +17,7 @@ import { mergeClasses } from '@/theme/merge-classes';
 
 import { Icon } from './icon';
 import { ModalWindow } from './modal-window';
+import { QueryErrorScope } from './query-error-banner';
 import { Text } from './text';
 import { MAX_BAR_FONT_SCALE } from './text-scale';
 import { Touchable } from './touchable';
@@ -94,7 +95,7 @@ export function SheetFrame({ title, isFullHeight, onRequestClose, children }: Sh
                 </Touchable>
               </View>
             </View>
-            {children}
+            <QueryErrorScope>{children}</QueryErrorScope>
           </View>
         </Animated.View>
       </KeyboardAvoidingView>

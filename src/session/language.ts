@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
+import { useState } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -30,4 +31,12 @@ export const useLanguageStore = create<LanguageState>()(
 
 export function setLanguage(language: Language): void {
   useLanguageStore.setState({ language, isChosen: true });
+}
+
+/** Returns `error` until the user switches from the language in which its message was written. */
+export function useErrorInLanguage<Failure>(error: Failure): Failure | undefined {
+  const language = useLanguageStore((state) => state.language);
+  const [arrival, setArrival] = useState({ error, language });
+  if (arrival.error !== error) setArrival({ error, language });
+  return arrival.error === error && arrival.language !== language ? undefined : error;
 }

@@ -3,6 +3,7 @@ import { type Control, type FieldPathByValue, type FieldValues, useController } 
 
 import { parseYuan } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
+import { useErrorInLanguage } from '@/session/language';
 
 import { TextField, type TextFieldProps } from './text-field';
 
@@ -25,16 +26,9 @@ export function FormTextField<Values extends FieldValues>(props: FormTextFieldPr
         isRequired && !text.trim() ? t('common.errors.required') : validate?.(text),
     },
   });
+  const error = useErrorInLanguage(fieldState.error?.message);
   const { ref, value, onChange } = field;
-  return (
-    <TextField
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      error={fieldState.error?.message}
-      {...fieldProps}
-    />
-  );
+  return <TextField ref={ref} value={value} onChangeText={onChange} error={error} {...fieldProps} />;
 }
 
 /** The form holds the typed text. `readFen` converts it once the form is valid. */

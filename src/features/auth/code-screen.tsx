@@ -9,6 +9,7 @@ import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import { useTranslation } from '@/locales/use-translation';
 import type { SignInScreenProps } from '@/navigation/routes';
+import { useErrorInLanguage } from '@/session/language';
 
 import { AuthLayout } from './auth-layout';
 import { CODE_LENGTH, CodeInput } from './code-input';
@@ -35,6 +36,7 @@ export function CodeScreen({ navigation, route }: SignInScreenProps<'Code'>): Re
   const { remainingSeconds, restart } = useResendCountdown();
   const requestCode = useRequestCode();
   const verifyCode = useVerifyCode();
+  const codeError = useErrorInLanguage(getFieldErrors(verifyCode.error).code);
 
   function changeCode(newCode: string): void {
     if (newCode === code) return;
@@ -55,7 +57,7 @@ export function CodeScreen({ navigation, route }: SignInScreenProps<'Code'>): Re
   const submit = (): void => verifyCode.mutate({ email, code });
   return (
     <AuthLayout title={t('auth.code.title')} hint={t('auth.code.hint', { email })}>
-      <CodeInput code={code} error={getFieldErrors(verifyCode.error).code} onChange={changeCode} />
+      <CodeInput code={code} error={codeError} onChange={changeCode} />
       <ErrorBanner error={getFormError(verifyCode.error)} onRetry={submit} />
       <ErrorBanner error={requestCode.error} onRetry={resendCode} />
       <Button

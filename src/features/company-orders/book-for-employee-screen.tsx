@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { useIsOnline } from '@/api/use-is-online';
-import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Header } from '@/components/header';
 import { ListRow, RowGroup } from '@/components/list-row';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Section } from '@/components/section';
@@ -45,13 +44,12 @@ function BookingRules(): ReactNode {
 export function BookForEmployeeScreen({ route }: ScreenProps<'BookForEmployee'>): ReactNode {
   const { t } = useTranslation();
   const { traveller } = route.params;
-  const isOnline = useIsOnline();
   const query = useEmployeeOrders(traveller.id);
   return (
     <Screen isBooking header={<Header title={t('companyOrders.booking.action')} subtitle={traveller.name} />}>
       <ScrollContent onRefresh={query.refetch}>
         <TravelTiles booking={{ travellers: [traveller] }} />
-        {isOnline && <ErrorBanner error={query.error} onRetry={query.refetch} />}
+        <QueryErrorBanner query={query} />
         {query.data?.length ? (
           <Section title={t('travellers.arrangers.orders')}>
             {query.data.map((order) => (

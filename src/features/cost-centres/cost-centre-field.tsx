@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { useIsOnline } from '@/api/use-is-online';
-import { ErrorBanner } from '@/components/banner';
 import type { FieldProps } from '@/components/form/field';
 import { SelectField } from '@/components/form/select-field';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useCostCentres } from './queries';
@@ -15,7 +14,6 @@ interface CostCentreFieldProps extends FieldProps {
 
 export function CostCentreField(props: CostCentreFieldProps): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const query = useCostCentres();
   const options = (query.data ?? [])
     .filter((costCentre) => costCentre.is_active || costCentre.id === props.value)
@@ -26,7 +24,7 @@ export function CostCentreField(props: CostCentreFieldProps): ReactNode {
         options={[{ value: null, label: t('common.none') }, ...options]}
         {...props}
       />
-      {isOnline && !query.data && <ErrorBanner error={query.error} onRetry={query.refetch} />}
+      {!query.data && <QueryErrorBanner query={query} />}
     </>
   );
 }

@@ -3,9 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import type { EmployeeView } from '@/api/schema';
-import { Banner, ErrorBanner } from '@/components/banner';
+import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { LoadingState } from '@/components/states';
 import { showToast } from '@/components/toast';
 import { useTranslation } from '@/locales/use-translation';
@@ -59,7 +60,7 @@ function DeactivationSheet({ employee, onClose }: { employee: EmployeeView; onCl
       {previewQuery.isPaused && (
         <Banner tone="muted" icon="cloud-off" message={t('common.offline.message')} />
       )}
-      <ErrorBanner error={previewQuery.error} onRetry={previewQuery.refetch} />
+      <QueryErrorBanner query={previewQuery} />
       {previewQuery.data && <DeactivationEffects preview={previewQuery.data} onNavigate={onClose} />}
     </ConfirmSheet>
   );

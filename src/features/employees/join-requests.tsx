@@ -7,6 +7,7 @@ import { Avatar } from '@/components/avatar';
 import { ErrorBanner } from '@/components/banner';
 import { Button, type ButtonProps } from '@/components/button';
 import { Card } from '@/components/card';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
@@ -65,7 +66,7 @@ export function JoinRequests({ query }: { query: PagedQuery<JoinRequestView> }):
   const { t } = useTranslation();
   return (
     <Section title={t('admin.employees.joinRequests')}>
-      <ErrorBanner error={query.error} onRetry={query.refetch} />
+      <QueryErrorBanner query={query} />
       {query.data?.map((request) => (
         <JoinRequestCard key={request.id} request={request} />
       ))}

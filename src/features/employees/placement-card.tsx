@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
 import { useIsOnline } from '@/api/use-is-online';
-import { ErrorBanner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Field } from '@/components/form/field';
 import { SelectField } from '@/components/form/select-field';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { CostCentreField } from '@/features/cost-centres/cost-centre-field';
 import { useGrades } from '@/features/policy/queries';
 import { useTranslation } from '@/locales/use-translation';
@@ -31,7 +31,7 @@ function RecordField({ control, name, label, query }: RecordFieldProps): ReactNo
     if (!isOnline || !query.error) return null;
     return (
       <Field label={label}>
-        <ErrorBanner error={query.error} onRetry={query.refetch} />
+        <QueryErrorBanner query={query} />
       </Field>
     );
   }

@@ -4,8 +4,8 @@ import { ActivityIndicator, View } from 'react-native';
 
 import type { DisruptionView, OfferView, Replacements } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
-import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { Text } from '@/components/text';
 import { formatArrivalTime, getOfferName } from '@/features/offers/describe-details';
 import type { Details } from '@/features/offers/travel-types';
@@ -83,7 +83,7 @@ export function ReplacementList({ disruption }: { disruption: DisruptionView }):
 
   function renderOffers(): ReactNode {
     if (!data && !isOnline) return <Text className="text-muted">{t('common.offline.booking')}</Text>;
-    if (!data && error) return <ErrorBanner error={error} onRetry={refetch} />;
+    if (!data && error) return <QueryErrorBanner query={{ data, error, refetch }} />;
     if (!data)
       return <ActivityIndicator aria-label={t('common.loading')} className="h-16" color={colors.muted} />;
     if (data.offers.length === 0)

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { Home } from '@/api/schema';
-import { ErrorBanner } from '@/components/banner';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { CountBadge } from '@/components/pill';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { useAdminOverview, useFinanceOverview } from '@/features/admin/queries';
 import { WaitingWork } from '@/features/admin/waiting-work';
 import { useTranslation } from '@/locales/use-translation';
@@ -38,7 +38,7 @@ function FinanceWork(): ReactNode {
   const { data, error, refetch } = useFinanceOverview();
   return (
     <>
-      {data ? <WaitingWork counts={data} /> : <ErrorBanner error={error} onRetry={refetch} />}
+      {data ? <WaitingWork counts={data} /> : <QueryErrorBanner query={{ data, error, refetch }} />}
       <RowGroup>
         <ListRow
           icon="admin-panel-settings"

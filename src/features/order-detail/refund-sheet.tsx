@@ -4,10 +4,11 @@ import { ActivityIndicator, View } from 'react-native';
 import { getErrorBody } from '@/api/api-error';
 import type { OrderView, RefundQuoteView } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
-import { Banner, ErrorBanner } from '@/components/banner';
+import { Banner } from '@/components/banner';
 import { Divider } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { DetailRow } from '@/components/detail-row';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { showToast } from '@/components/toast';
 import { DetailsHeading } from '@/features/offers/details-card';
 import { AmountComparison } from '@/features/orders/amount-comparison';
@@ -124,7 +125,7 @@ export function useRefundSheetProps(
       {quoteQuery.isFetching ? (
         <ActivityIndicator aria-label={t('common.loading')} className="h-28" color={colors.muted} />
       ) : (
-        <ErrorBanner error={quoteQuery.error} onRetry={quoteQuery.refetch} />
+        <QueryErrorBanner query={quoteQuery} />
       )}
     </>
   );

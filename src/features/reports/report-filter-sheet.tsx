@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import type { ReportDefinition } from '@/api/schema';
-import { ErrorBanner } from '@/components/banner';
 import { Chip, ChipGroup } from '@/components/chip';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { FilterGroup, FilterSheet } from '@/features/offers/filter-sheet';
 import { TRAVEL_TYPES } from '@/features/policy/describe-policy';
 import { useTranslation } from '@/locales/use-translation';
@@ -51,7 +51,7 @@ export function ReportFilterSheet({ definition, onApply, onClose }: ReportFilter
           />
         ))}
       </ChipGroup>
-      <ErrorBanner error={optionsQuery.error} onRetry={optionsQuery.refetch} />
+      <QueryErrorBanner query={optionsQuery} />
       <FilterGroup
         label={t('reports.filters.departments')}
         options={departments.map((name) => ({ value: name, label: name }))}

@@ -5,11 +5,12 @@ import { View } from 'react-native';
 import type { TicketView } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import type { PagedQuery } from '@/api/use-paged-query';
-import { Banner, ErrorBanner } from '@/components/banner';
+import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { SearchBox } from '@/components/form/search-box';
 import { Header } from '@/components/header';
 import { ListRow, RowGroup } from '@/components/list-row';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { BottomBar, Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Section } from '@/components/section';
@@ -33,7 +34,7 @@ function RecentTickets({ query }: { query: PagedQuery<TicketView> }): ReactNode 
   const hasMore = tickets && tickets.length > RECENT_TICKET_COUNT;
   return (
     <Section title={t('support.tickets.title')} action={hasMore ? seeAll : undefined}>
-      {isOnline && <ErrorBanner error={query.error} onRetry={query.refetch} />}
+      <QueryErrorBanner query={query} />
       {isOnline && query.isPending && (
         <View className="-m-4">
           <LoadingState cardCount={1} />
@@ -82,7 +83,7 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode
           {contactsQuery.data ? (
             <ContactRows contacts={contactsQuery.data} />
           ) : (
-            !ticketsQuery.error && <ErrorBanner error={contactsQuery.error} onRetry={contactsQuery.refetch} />
+            <QueryErrorBanner query={contactsQuery} />
           )}
           <RecentTickets query={ticketsQuery} />
           <Section title={t('support.help.title')}>

@@ -2,9 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Avatar } from '@/components/avatar';
-import { Banner, ErrorBanner } from '@/components/banner';
+import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { OptionRow } from '@/components/option-row';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { Sheet } from '@/components/sheet';
 import { ColleaguePicker } from '@/features/employees/colleague-picker';
 import { listDistinct } from '@/lib/lists';
@@ -120,7 +121,7 @@ export function TravellersSheet({
         ))}
       </View>
       {isLoading && <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />}
-      <ErrorBanner error={error} onRetry={refetch} />
+      <QueryErrorBanner query={{ data, error, refetch }} />
       <View className="flex-row flex-wrap gap-3">
         {canBookForAnyone && (
           <Button

@@ -11,6 +11,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { FactRow } from '@/components/detail-row';
 import { Pill } from '@/components/pill';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { Section } from '@/components/section';
 import { summarizeDetails } from '@/features/offers/describe-details';
 import { DetailsHeading } from '@/features/offers/details-card';
@@ -56,16 +57,13 @@ function CompanionOrderCard({ order }: { order: CompanionOrder }): ReactNode {
 /** What the trip's other travellers have booked. Renders nothing until one of them has. */
 export function CompanionOrders({ trip }: { trip: TripDetail }): ReactNode {
   const { t } = useTranslation();
-  const {
-    data: orders = [],
-    error,
-    refetch,
-  } = useQuery({
+  const query = useQuery({
     enabled: trip.travellers.length > 1,
     queryKey: ['company-orders', 'companions', trip.id],
     queryFn: () => api.get('/trips/{trip_id}/companion-orders', { path: { trip_id: trip.id } }),
   });
-  if (orders.length === 0) return <ErrorBanner error={error} onRetry={refetch} />;
+  const orders = query.data ?? [];
+  if (orders.length === 0) return <QueryErrorBanner query={query} />;
   return (
     <Section title={t('travellers.companions.title')}>
       {orders.map((order) => (

@@ -6,6 +6,7 @@ import type { OrderView } from '@/api/schema';
 import { Banner, ErrorBanner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { OptionRow } from '@/components/option-row';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { Text } from '@/components/text';
 import { DetailsHeading } from '@/features/offers/details-card';
 import { getRefundTexts, getWaitlistTextGroup } from '@/features/orders/describe-order';
@@ -102,9 +103,7 @@ function RefundChoice(props: OrderChoiceProps): ReactNode {
         <Banner tone="warning" message={t('checkout.sharedRoom.refund', { name: quote.roommate_name })} />
       )}
       {quoteQuery.isFetching && <Text className="text-muted">{t('trips.cancellation.loadingFee')}</Text>}
-      {!isLocked && !quoteQuery.isFetching && (
-        <ErrorBanner error={quoteQuery.error} onRetry={quoteQuery.refetch} />
-      )}
+      {!isLocked && !quoteQuery.isFetching && <QueryErrorBanner query={quoteQuery} />}
       <ErrorBanner error={refund.error} />
       {failureReason && <Banner tone="error" message={t(`orders.failureReasons.${failureReason}`)} />}
     </ChoiceCard>

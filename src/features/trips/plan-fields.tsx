@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { ErrorBanner } from '@/components/banner';
 import { DateField } from '@/components/form/date-field';
 import { FieldError } from '@/components/form/field';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { Text } from '@/components/text';
 import { CityField } from '@/features/cities/city-field';
 import { CityPicker } from '@/features/cities/city-picker';
@@ -65,7 +65,7 @@ export function PlanFields({ form, keepsDuration }: PlanFieldsProps): ReactNode 
   // The form holds only the ids of its cities.
   if (!citiesQuery.data && plan.destination_city_ids.length > 0) {
     if (citiesQuery.isPaused) return <Text className="text-muted">{t('common.offline.message')}</Text>;
-    if (citiesQuery.isError) return <ErrorBanner error={citiesQuery.error} onRetry={citiesQuery.refetch} />;
+    if (citiesQuery.isError) return <QueryErrorBanner query={citiesQuery} />;
     return <Text className="text-muted">{t('common.loading')}</Text>;
   }
 

@@ -2,9 +2,10 @@ import { type ReactNode, useState } from 'react';
 
 import { getFieldErrors } from '@/api/api-error';
 import type { ChainPreviewForm, Person } from '@/api/schema';
-import { Banner, ErrorBanner } from '@/components/banner';
+import { Banner } from '@/components/banner';
 import { Card, Divider } from '@/components/card';
 import { TextField } from '@/components/form/text-field';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { Text } from '@/components/text';
 import { ApprovalPath } from '@/features/requests/approval-path';
 import { parseYuan } from '@/lib/money';
@@ -19,7 +20,7 @@ function PreviewPath({ form }: { form: ChainPreviewForm }): ReactNode {
   const query = useChainPreview(form);
   const [fieldError] = Object.values(getFieldErrors(query.error));
   if (fieldError) return <Banner tone="warning" message={fieldError} />;
-  if (query.error) return <ErrorBanner error={query.error} onRetry={query.refetch} />;
+  if (query.error) return <QueryErrorBanner query={query} />;
   return query.data && <ApprovalPath isPreview steps={query.data} />;
 }
 

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useIsOnline } from '@/api/use-is-online';
-import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconSquare } from '@/components/icon';
 import { OptionRow } from '@/components/option-row';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { Text } from '@/components/text';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { formatMoney } from '@/lib/money';
@@ -73,7 +73,7 @@ export function OrdersField({
       {query.data?.next_cursor && (
         <Text className="text-caption text-muted">{t('expenses.form.moreOrders')}</Text>
       )}
-      {isOnline && <ErrorBanner error={query.error} onRetry={query.refetch} />}
+      <QueryErrorBanner query={query} />
     </Card>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ErrorBanner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { OptionRow } from '@/components/option-row';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { Text } from '@/components/text';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
@@ -15,11 +15,12 @@ export function PerDiemField({ selection }: { selection: PerDiemSelection }): Re
   const translator = useTranslation();
   const { t, localize, formatDate } = translator;
   const { query, lines, selectedLines } = selection;
-  if (!query.data?.length) return <ErrorBanner error={query.error} onRetry={query.refetch} />;
+  if (!query.data?.length && !query.error) return null;
   return (
     <Card title={t('expenses.categories.per_diem')} className="gap-1">
+      <QueryErrorBanner query={query} />
       <View>
-        {query.data.map((day) => {
+        {query.data?.map((day) => {
           const label = `${formatDate(day.expense_date)} · ${localize(day.city.name)}`;
           const description = day.claim_reference
             ? t('expenses.perDiem.inOtherClaim', { reference: day.claim_reference })

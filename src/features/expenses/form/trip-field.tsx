@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
 import type { TripReference } from '@/api/schema';
-import { useIsOnline } from '@/api/use-is-online';
-import { ErrorBanner } from '@/components/banner';
 import { SelectField } from '@/components/form/select-field';
 import type { Option } from '@/components/option-sheet';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { useTranslation } from '@/locales/use-translation';
 
 import { useClaimableTrips } from '../queries';
@@ -19,7 +18,6 @@ interface TripFieldProps {
 export function TripField({ control, savedTrip }: TripFieldProps): ReactNode {
   const { t, formatDateRange } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'trip_id' });
-  const isOnline = useIsOnline();
   const query = useClaimableTrips();
   const options: Option<string | null>[] = [
     { value: null, label: t('expenses.form.noTrip') },
@@ -41,7 +39,7 @@ export function TripField({ control, savedTrip }: TripFieldProps): ReactNode {
         error={fieldState.error?.message}
         onChange={field.onChange}
       />
-      {isOnline && !query.data && <ErrorBanner error={query.error} onRetry={query.refetch} />}
+      {!query.data && <QueryErrorBanner query={query} />}
     </>
   );
 }

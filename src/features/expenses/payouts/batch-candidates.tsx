@@ -9,6 +9,7 @@ import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Pill } from '@/components/pill';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { Text } from '@/components/text';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
@@ -75,7 +76,7 @@ export function BatchCandidates({ selection, onSelectionChange }: BatchCandidate
           onPress={() => onSelectionChange(isEverything ? NO_CLAIMS : ALL_CLAIMS)}
         />
       </View>
-      <ErrorBanner error={query.error} onRetry={query.refetch} />
+      <QueryErrorBanner query={query} />
       <ErrorBanner error={creation.error} />
       {candidates.map((candidate) => (
         <View key={candidate.legal_entity_id} className="gap-2">

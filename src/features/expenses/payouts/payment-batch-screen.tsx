@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { PaymentBatchDetail, PaymentRowView } from '@/api/schema';
 import { useIsOnline } from '@/api/use-is-online';
 import { AmountHeading } from '@/components/amount-card';
-import { ErrorBanner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { CardList } from '@/components/card-list';
 import { Chip } from '@/components/chip';
@@ -13,6 +12,7 @@ import { Header, HeaderButton } from '@/components/header';
 import { Pill } from '@/components/pill';
 import { PriceBar } from '@/components/price-bar';
 import { QueryContent } from '@/components/query-content';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { Screen } from '@/components/screen';
 import { EmptyState, LoadingState } from '@/components/states';
 import { Text } from '@/components/text';
@@ -108,7 +108,7 @@ function BatchContent({
         header={
           <View className="gap-4">
             {!searchText && <BatchSummary batch={batch} />}
-            <ErrorBanner error={rowsQuery.error} onRetry={rowsQuery.refetch} />
+            <QueryErrorBanner query={rowsQuery} />
             {isOpen && <Text className="text-caption text-muted">{t('payments.batch.rowsNote')}</Text>}
           </View>
         }

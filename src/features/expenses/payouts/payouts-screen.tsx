@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { api } from '@/api/client';
 import type { ClaimView, PayoutQueue, PayoutStatus } from '@/api/schema';
-import { ErrorBanner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { PagedList } from '@/components/card-list';
 import { Header } from '@/components/header';
 import { IconSquare } from '@/components/icon';
+import { QueryErrorBanner } from '@/components/query-error-banner';
 import { Screen } from '@/components/screen';
 import { SegmentedControl } from '@/components/segmented-control';
 import { ShareButton } from '@/components/share-button';
@@ -78,7 +78,7 @@ function ClaimQueue({ status }: { status: PayoutStatus }): ReactNode {
               )}
             </View>
           ) : (
-            <ErrorBanner error={query.data && totalsQuery.error} onRetry={totalsQuery.refetch} />
+            query.data && <QueryErrorBanner query={totalsQuery} />
           )
         }
         renderItem={(claim) => (
