@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { FlightDetails } from '@/api/schema';
+import { formatMoney } from '@/lib/money';
 
 import {
   bookFlight,
@@ -10,6 +11,7 @@ import {
   createTrip,
   findOffer,
   FLIGHT_QUERY,
+  refundOrder,
   requestOutOfPolicyRoom,
   RESIDENT_ID,
 } from '../../dev/factories/common';
@@ -74,6 +76,38 @@ test('orders and trips are readable after a restart without a connection', async
   await press('Orders');
   await press(new RegExp(order.reference));
   await expectText(order.policy_reason);
+});
+
+async function openEarlierOrderOffline() {
+  const { traveller } = await createCompany(server);
+  const order = await refundOrder(traveller, await bookFlight(traveller));
+  const app = await launchApp(server, traveller);
+  await waitUntilStored(`"items":[{"id":"${order.id}"`);
+  await app.setOnline(false);
+  await app.openLink(`orders/${order.id}`);
+  await expectText(/^Only this summary is saved/);
+  return { app, order };
+}
+
+test('offline, an earlier order that was never opened shows its summary', async () => {
+  const { order } = await openEarlierOrderOffline();
+
+  for (const text of [
+    `Order ${order.reference}`,
+    order.title.en,
+    'Refunded',
+    formatMoney(order.net_cost_fen),
+  ]) {
+    await expectText(text);
+  }
+});
+
+test('the whole order replaces its summary on reconnection', async () => {
+  const { app } = await openEarlierOrderOffline();
+
+  await app.setOnline(true);
+
+  await expectText('History');
 });
 
 test('Home and Orders render from the cache before any request returns', async () => {

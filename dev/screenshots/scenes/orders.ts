@@ -27,6 +27,10 @@ export const scenes: Record<string, Scene> = {
     await press('In progress');
     await press(/Harbourlight/);
     await capture('orders-detail-offline', 'Net cost to company');
+    await press('Back');
+    await press(/^Refunded$/);
+    await press(/Cost after refund/);
+    await capture('orders-summary-offline', 'Only this summary');
   },
 
   async refund({ server, openApp, press, setViewportHeight, capture }) {

@@ -8,7 +8,7 @@ import { Screen } from '@/components/screen';
 import { ScrollContent } from '@/components/scroll-content';
 import { Text } from '@/components/text';
 import { RefundRulesCard } from '@/features/offers/refund-rules-card';
-import { type PartialOrder, resolveCachedOrder } from '@/features/orders/cached-order';
+import { listCachedCopies, type PartialOrder, resolveCachedOrder } from '@/features/orders/cached-order';
 import { ACTIVE_STATUSES } from '@/features/orders/order-status';
 import { useOrder } from '@/features/orders/queries';
 import { getRideStep } from '@/features/orders/ride-state';
@@ -19,6 +19,7 @@ import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { BookingCard } from './booking-card';
+import { CachedSummary } from './cached-summary';
 import { CostCard } from './cost-card';
 import { HistoryCard } from './history-card';
 import { OrderActions } from './order-actions';
@@ -62,25 +63,34 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactN
   const { data, dataUpdatedAt, error, fetchStatus, refetch } = useOrder(orderId);
   const detail = data && { order: data, updatedAt: dataUpdatedAt };
   const current = isOnline && detail ? detail : resolveCachedOrder(queryClient, orderId, detail);
-  const subtitle = current && t('orders.detail.subtitle', { reference: current.order.reference });
+  const summary = isOnline || current ? undefined : listCachedCopies(queryClient, orderId)[0];
+  const shown = current ?? summary;
+  const subtitle = shown && t('orders.detail.subtitle', { reference: shown.order.reference });
   return (
     <Screen
       header={<Header title={t('orders.detail.title')} subtitle={subtitle} />}
-      cachedAt={current?.updatedAt}
+      cachedAt={shown?.updatedAt}
     >
-      <QueryContent<PartialOrder> query={{ data: current?.order, error, fetchStatus, refetch }}>
-        {(order) => (
-          <>
-            <ScrollContent onRefresh={refetch}>
-              <OrderSections order={order} staleSince={!isOnline || error ? current?.updatedAt : undefined} />
-              {!order.history && !isOnline && (
-                <Text className="text-center text-muted">{t('orders.detail.partial')}</Text>
-              )}
-            </ScrollContent>
-            <OrderActions order={order} />
-          </>
-        )}
-      </QueryContent>
+      {summary ? (
+        <CachedSummary order={summary.order} />
+      ) : (
+        <QueryContent<PartialOrder> query={{ data: current?.order, error, fetchStatus, refetch }}>
+          {(order) => (
+            <>
+              <ScrollContent onRefresh={refetch}>
+                <OrderSections
+                  order={order}
+                  staleSince={!isOnline || error ? current?.updatedAt : undefined}
+                />
+                {!order.history && !isOnline && (
+                  <Text className="text-center text-muted">{t('orders.detail.partial')}</Text>
+                )}
+              </ScrollContent>
+              <OrderActions order={order} />
+            </>
+          )}
+        </QueryContent>
+      )}
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ function listEmbeddedOrders(resource: unknown, data: object): ListedOrder[] {
 }
 
 /** Returns the order's copies in the cached order lists, trips and Home, newest first. */
-function listCopies(queryClient: QueryClient, orderId: string): CachedOrder<ListedOrder>[] {
+export function listCachedCopies(queryClient: QueryClient, orderId: string): CachedOrder<ListedOrder>[] {
   return queryClient
     .getQueryCache()
     .getAll()
@@ -44,7 +44,7 @@ export function resolveCachedOrder(
   orderId: string,
   detail: CachedOrder | undefined,
 ): CachedOrder | undefined {
-  const copies = listCopies(queryClient, orderId);
+  const copies = listCachedCopies(queryClient, orderId);
   const [newest] = copies;
   if (!newest || (detail && newest.updatedAt <= detail.updatedAt)) return detail;
   const isCurrent = ({ order }: CachedOrder<ListedOrder>): boolean => order.status === newest.order.status;

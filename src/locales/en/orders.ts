@@ -46,6 +46,7 @@ export const orders = {
     pointsSpent: 'Points used',
     history: 'History',
     partial: "The history and actions will load when you're back online.",
+    summaryOnly: "Only this summary is saved on your phone. The rest will load when you're back online.",
     bookReturn: 'Book the return flight',
     searchAgain: 'Search again',
     actionsOffline: 'Offline – changes and refunds need a connection',

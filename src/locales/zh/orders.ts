@@ -33,6 +33,7 @@ export const orders: Translation<typeof en> = {
     pointsSpent: '使用积分',
     history: '订单记录',
     partial: '联网后可查看订单记录并办理退改。',
+    summaryOnly: '本机只保存了订单摘要，联网后将自动加载详情。',
     bookReturn: '预订返程',
     searchAgain: '重新查询',
     actionsOffline: '当前离线，退改需要联网',
