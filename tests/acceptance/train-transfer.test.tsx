@@ -54,6 +54,20 @@ test('the order of one leg leads to the other', async () => {
   await findControl(/Yangzhou →/);
 });
 
+test('a change that misses the other leg is explained, and leads back to the trains', async () => {
+  const traveller = await createTraveller();
+  await launchApp(server, traveller, `orders/${(await bookTransfer(traveller)).id}`);
+  await press('Change');
+  await press('Thu 18 Mar');
+  await press(/^Book \w+ Second class/);
+  await expectText("This change isn't possible");
+  await expectText(/^This doesn't connect with/);
+
+  await press('Choose another');
+
+  await expectText('Change your train');
+});
+
 test('an out-of-policy transfer requests one approval', async () => {
   const { admin, approver, traveller } = await createCompany(server);
   await updatePolicy(admin, { train_max_seat: 'hard_seat' });

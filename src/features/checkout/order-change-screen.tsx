@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { isRetryable } from '@/api/api-error';
 import type { ChangeQuoteView, OrderDetail, OrderView } from '@/api/schema';
 import { Banner } from '@/components/banner';
 import { Card, Divider } from '@/components/card';
@@ -10,6 +11,7 @@ import { Icon } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { QueryContent } from '@/components/query-content';
 import { ScrollContent } from '@/components/scroll-content';
+import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
 import { BlockerBanner } from '@/features/offers/blocker-banner';
@@ -72,7 +74,7 @@ function ChangeComparison(props: { order: OrderView; quote: ChangeQuoteView }): 
 }
 
 export function OrderChangeScreen({ route, navigation }: ScreenProps<'OrderChange'>): ReactNode {
-  const { t } = useTranslation();
+  const { t, getErrorMessage } = useTranslation();
   const { orderId, offerId } = route.params;
   const orderQuery = useOrder(orderId);
   const quoteQuery = useChangeQuote(orderId, offerId);
@@ -124,6 +126,21 @@ export function OrderChangeScreen({ route, navigation }: ScreenProps<'OrderChang
     );
   }
 
+  function renderChange(order: OrderView): ReactNode {
+    if (quoteQuery.data || isRetryable(quoteQuery.error)) {
+      return <QueryContent query={quoteQuery}>{(quote) => renderQuote(order, quote)}</QueryContent>;
+    }
+    return (
+      <EmptyState
+        icon="event-busy"
+        tone="warning"
+        title={t('orders.change.refused')}
+        message={getErrorMessage(quoteQuery.error)}
+        action={{ title: t('checkout.partial.replace'), onPress: () => navigation.goBack() }}
+      />
+    );
+  }
+
   return (
     <BookingScreen
       header={
@@ -133,7 +150,7 @@ export function OrderChangeScreen({ route, navigation }: ScreenProps<'OrderChang
       }
     >
       <QueryContent query={orderQuery} hidesRefetchError={quoteQuery.isError}>
-        {(order) => <QueryContent query={quoteQuery}>{(quote) => renderQuote(order, quote)}</QueryContent>}
+        {renderChange}
       </QueryContent>
     </BookingScreen>
   );

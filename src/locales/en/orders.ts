@@ -256,6 +256,7 @@ export const orders = {
     hotel: changeTexts,
     current: 'Current',
     proposed: 'New',
+    refused: "This change isn't possible",
     budgetException: 'This booking was approved over budget. It stays an exception and earns no points.',
     outsideTrip: 'This date is outside the trip “%{trip}”. The order and its cost stay on that trip.',
     trainOnce:

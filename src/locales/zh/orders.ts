@@ -235,6 +235,7 @@ export const orders: Translation<typeof en> = {
     },
     current: '原预订',
     proposed: '改为',
+    refused: '无法改为该方案',
     budgetException: '该订单为超预算特批，变更后仍计为超标，不获得积分。',
     outsideTrip: '新日期不在行程“%{trip}”内，订单及费用仍计入该行程。',
     trainOnce: '火车票只能改签一次，改签后只能按下方规则退票。',
