@@ -12,7 +12,10 @@ import { getTripPrefill } from '@/features/offers/describe-details';
 import { getFirst, listDistinct } from '@/lib/lists';
 import type { TripPrefill } from '@/navigation/routes';
 
-export type CheckoutVerdict = Pick<Verdict, 'in_policy' | 'violations'>;
+export interface CheckoutVerdict extends Pick<Verdict, 'in_policy' | 'violations'> {
+  /** The travellers who are booked at once, while the others wait for approval. */
+  exemptNames?: string[];
+}
 
 export interface CheckoutChoices extends Required<
   Pick<BookingForm, 'seat_preference' | 'mail_to_company' | 'driver_note'>
@@ -49,8 +52,11 @@ export function getCompanyPaidFen(checkout: BookingCheckout, isSpendingPoints: b
 /** A violation that several orders share is listed once. A guest's order needs approval without one. */
 export function getCheckoutVerdict({ orders }: BookingCheckout): CheckoutVerdict {
   const violations = orders.flatMap((order) => order.verdict.violations);
+  const exemptOrders = orders.filter((order) => !order.needs_approval);
+  const isInPolicy = exemptOrders.length === orders.length;
   return {
-    in_policy: !orders.some((order) => order.needs_approval),
+    in_policy: isInPolicy,
+    exemptNames: isInPolicy ? [] : [...new Set(exemptOrders.map(({ traveller }) => traveller.name))],
     violations: listDistinct(violations, (violation) => JSON.stringify(violation)),
   };
 }

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { describeOrderStatus, getPassenger, type StatusDescription } from '@/features/orders/describe-order';
-import { ACTIVE_STATUSES } from '@/features/orders/order-status';
+import { ACTIVE_STATUSES, BOOKED_STATUSES } from '@/features/orders/order-status';
 import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
 import { getFirst } from '@/lib/lists';
 import { useReducedMotion } from '@/lib/use-reduced-motion';
@@ -63,12 +63,17 @@ function describeBooking(translator: Translator, orders: OrderView[], userId: st
     ...orders,
   ]);
   const isUserTravelling = orders.some((candidate) => getPassenger(candidate).id === userId);
-  const names = formatList([...new Set(orders.map((candidate) => getPassenger(candidate).name))]);
-  return describeOrderStatus(
+  const formatPassengers = (candidates: OrderView[]): string =>
+    formatList([...new Set(candidates.map((candidate) => getPassenger(candidate).name))]);
+  const description = describeOrderStatus(
     translator,
-    { ...order, traveller: { ...order.traveller, name: names } },
+    { ...order, traveller: { ...order.traveller, name: formatPassengers(orders) } },
     isUserTravelling,
   );
+  const bookedNames = formatPassengers(orders.filter(({ status }) => BOOKED_STATUSES.includes(status)));
+  return order.status === 'pending_approval' && bookedNames
+    ? { ...description, message: t('checkout.confirmation.restPending', { names: bookedNames }) }
+    : description;
 }
 
 /** What became of the orders of a booking that was just made. */

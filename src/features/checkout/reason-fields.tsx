@@ -37,14 +37,24 @@ interface ReasonFieldsProps extends PropsWithChildren {
   assignees: Person[];
 }
 
-function Assignees({ assignees }: { assignees: Person[] }): ReactNode {
+function Assignees({
+  assignees,
+  exemptNames = [],
+}: {
+  assignees: Person[];
+  exemptNames?: string[];
+}): ReactNode {
   const { t, formatList } = useTranslation();
   if (assignees.length === 0) return <NoApproverBanner />;
   const names = formatList(assignees.map((assignee) => assignee.name));
   return (
     <View className="flex-row gap-2.5">
       <Icon name="how-to-reg" />
-      <Text className="flex-1 text-muted">{t('checkout.reason.approvers', { names })}</Text>
+      <Text className="flex-1 text-muted">
+        {exemptNames.length > 0
+          ? t('checkout.reason.approversOfRest', { names, travellers: formatList(exemptNames) })
+          : t('checkout.reason.approvers', { names })}
+      </Text>
     </View>
   );
 }
@@ -67,7 +77,7 @@ export function ReasonFields({ form, verdict, assignees, children }: ReasonField
     <>
       <ViolationList violations={verdict.violations} />
       {children}
-      {!verdict.in_policy && <Assignees assignees={assignees} />}
+      {!verdict.in_policy && <Assignees assignees={assignees} exemptNames={verdict.exemptNames} />}
       <View className="gap-2">
         <FormTextField
           isRequired

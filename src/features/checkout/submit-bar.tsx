@@ -129,7 +129,10 @@ export function SubmitBar<Body, Result>({
   const errorBanner = mutation.isError && !isShownElsewhere && (
     <ErrorBanner error={mutation.error} onRetry={isOnline ? () => sendBody(mutation.variables) : undefined} />
   );
-  const defaultCaption = t(needsReason ? 'checkout.paidIfApproved' : 'common.paidByCompany');
+  const approvalCaption = verdict.exemptNames?.length
+    ? 'checkout.totalIfApproved'
+    : 'checkout.paidIfApproved';
+  const defaultCaption = t(needsReason ? approvalCaption : 'common.paidByCompany');
   const buttonState = { isLoading: mutation.isPending, isDisabled: !isOnline || props.isBlocked };
 
   const { alternative } = props;

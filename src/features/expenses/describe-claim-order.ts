@@ -7,5 +7,8 @@ export function describeClaimOrder(
   order: OrderView,
 ): { title: string; subtitle: string } {
   const { title, facts } = summarizeDetails(translator, order.offer.details);
-  return { title, subtitle: [facts[0]?.value, order.reference].filter(Boolean).join(' · ') };
+  return {
+    title,
+    subtitle: [order.guest_name, facts[0]?.value, order.reference].filter(Boolean).join(' · '),
+  };
 }

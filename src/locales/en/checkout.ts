@@ -5,6 +5,7 @@ export const checkout = {
   requestRide: 'Request ride',
   requestApproval: 'Request approval',
   paidIfApproved: 'Charged if approved',
+  totalIfApproved: 'Total if approved',
   free: 'Free',
   passenger: {
     title: 'Passenger',
@@ -127,6 +128,7 @@ export const checkout = {
   reason: {
     title: 'Ask for approval',
     approvers: 'Goes to %{names}. Nothing is booked until it is approved.',
+    approversOfRest: 'Booked now, without approval: %{travellers}. The rest goes to %{names}.',
     label: 'Reason',
     placeholder: 'Why is this option needed?',
     submit: 'Send for approval',
@@ -153,6 +155,7 @@ export const checkout = {
     viewOrder: 'View order',
     booked: { title: "You're booked", message: 'Your company pays the supplier directly.' },
     pending: { title: 'Sent for approval', message: "We'll book it as soon as it is approved." },
+    restPending: "Already booked: %{names}. We'll book the rest as soon as it is approved.",
     waitlisted: {
       title: "You're on the waitlist",
       message:

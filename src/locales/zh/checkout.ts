@@ -8,6 +8,7 @@ export const checkout: Translation<typeof en> = {
   requestRide: '确认叫车',
   requestApproval: '申请审批',
   paidIfApproved: '审批通过后扣费',
+  totalIfApproved: '审批通过后合计',
   free: '免费',
   passenger: {
     title: '乘客',
@@ -122,6 +123,7 @@ export const checkout: Translation<typeof en> = {
   reason: {
     title: '超标审批',
     approvers: '将提交给 %{names}，审批通过后才会预订。',
+    approversOfRest: '无需审批，立即预订：%{travellers}。其余将提交给 %{names} 审批。',
     label: '超标原因',
     placeholder: '请说明为什么选择该方案',
     submit: '提交审批',
@@ -148,6 +150,7 @@ export const checkout: Translation<typeof en> = {
     viewOrder: '查看订单',
     booked: { title: '预订成功', message: '由企业直接与供应商结算，无需报销。' },
     pending: { title: '已提交审批', message: '审批通过后将自动预订。' },
+    restPending: '已预订：%{names}。其余将在审批通过后自动预订。',
     waitlisted: { title: '候补已提交', message: '有余票时将自动出票；发车前仍未兑现则不扣费。' },
     pointsEarned: '本单获得 %{points} 积分',
   },
