@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createCompany, type Member } from '../../dev/factories/common';
 import { createPdf } from '../../dev/factories/expense';
-import { expectText, launchApp, press, setUpServer, typeText } from '../support/app-driver';
+import { chooseDate, expectText, launchApp, press, setUpServer, typeText } from '../support/app-driver';
 
 const server = setUpServer();
 
@@ -55,6 +55,19 @@ test('without a company rate, the amount on the card statement is asked for and 
   await expectText('Waiting for Li Na');
   await expectText('EUR 45.50, as on the card statement');
   expect((await traveller.api.get('/expenses')).items).toMatchObject([{ reimbursable_fen: 361_20 }]);
+});
+
+test.each([
+  ['currency', () => press(/^Currency:/).then(() => press('USD · US dollar'))],
+  ['date', () => chooseDate('Date', '2027-03-09')],
+])('the error about a missing rate is cleared by another %s', async (_field, changeField) => {
+  await enterEuroReceipt((await createCompany(server)).traveller);
+  await press('Submit');
+  await expectText(/Your company has no EUR rate/);
+
+  await changeField();
+
+  await waitFor(() => expect(screen.queryByText(/Your company has no EUR rate/)).toBeNull());
 });
 
 test('a category that the company adds can be chosen for a receipt', async () => {

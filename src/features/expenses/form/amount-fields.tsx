@@ -19,7 +19,12 @@ export interface ItemFieldsProps {
 export function AmountFields({ control, index, item }: ItemFieldsProps): ReactNode {
   const { t } = useTranslation();
   const name = `items.${index}.foreign_amount` as const;
-  const { field: foreignAmount } = useController({ control, name });
+  // `deps` clears the server's error that the previous currency has no rate.
+  const { field: foreignAmount } = useController({
+    control,
+    name,
+    rules: { deps: `items.${index}.amount_fen` },
+  });
   const { field: yuanAmount } = useController({ control, name: `items.${index}.amount_fen` });
   const { currency, decimalCount, amount_minor: foreignText } = item.foreign_amount;
 

@@ -49,6 +49,7 @@ export function ItemFields({ control, index, item }: ItemFieldsProps): ReactNode
       <Controller
         control={control}
         name={`items.${index}.expense_date`}
+        rules={{ deps: `items.${index}.amount_fen` }}
         render={({ field, fieldState }) => (
           <DateField
             label={t('expenses.fields.date')}
