@@ -5,6 +5,7 @@ from dataclasses import replace
 from datetime import date, timedelta
 
 from dev.api_client import Member, read_json
+from dev.demo_organisation import BEIJING, CREDIT_CODES
 from dev.invoices.formats import create_ofd, create_pdf
 from dev.invoices.sample import SampleInvoice
 from farelane.expenses.documents.invoice import InvoiceKind
@@ -39,7 +40,9 @@ async def add_bank_accounts(members: Iterable[Member]) -> None:
 
 
 async def fill_inbox(traveller: Member, today: date) -> None:
-    hotel = SampleInvoice(issue_date=today - timedelta(days=2), buyer_name="星河科技有限公司")
+    hotel = SampleInvoice(
+        issue_date=today - timedelta(days=2), buyer_name=BEIJING, buyer_tax_id=CREDIT_CODES[BEIJING]
+    )
     ride = replace(
         hotel,
         kind=InvoiceKind.ORDINARY,

@@ -236,7 +236,7 @@ export const expenses = {
       already_claimed: "Already in a submitted claim, so it can't be claimed again",
       company_paid: 'The company already paid for a matching order',
       outside_trip: "The date is outside the trip's dates",
-      buyer_mismatch: "The buyer doesn't match the company's invoice title: %{buyer}",
+      buyer_mismatch: "Made out to %{buyer}, which isn't your company's invoice title",
       above_invoice: "More is claimed than the invoice's %{total}",
       other_passenger: 'The passenger is %{passenger}, not the claimant',
     },

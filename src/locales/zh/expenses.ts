@@ -236,7 +236,7 @@ export const expenses: Translation<typeof en> = {
       already_claimed: '已在其他已提交的报销单中，不能重复报销',
       company_paid: '与企业已支付的订单吻合',
       outside_trip: '日期不在行程期间',
-      buyer_mismatch: '购买方与企业发票抬头不符：%{buyer}',
+      buyer_mismatch: '发票开给了 %{buyer}，与企业发票抬头不符',
       above_invoice: '报销金额超过发票金额 %{total}',
       other_passenger: '出行人为%{passenger}，不是报销人本人',
     },
