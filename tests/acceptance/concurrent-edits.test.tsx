@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { api } from '@/api/client';
+
 import { createCostCentre } from '../../dev/factories/budget';
 import { createAdmin, createCompany, createMember, updateEmployee } from '../../dev/factories/common';
 import { createClaim } from '../../dev/factories/expense';
@@ -14,6 +16,24 @@ test("saving an employee's name keeps the role that another admin changed", asyn
   await press(/Wang Fang/);
   await typeText('Name', 'Wang Fei');
   await updateEmployee(admin, employee, { role: 'traveller' });
+
+  await press('Save');
+
+  await expectText('Wang Fei');
+  expect((await employee.api.get('/me')).profile).toMatchObject({ name: 'Wang Fei', role: 'traveller' });
+});
+
+test("a save keeps a change that another admin makes between the app's read and its write", async () => {
+  const admin = await createAdmin(server);
+  const employee = await createMember(server, admin, { name: 'Wang Fang', role: 'admin' });
+  await launchApp(server, admin, 'admin/employees');
+  await press(/Wang Fang/);
+  await typeText('Name', 'Wang Fei');
+  const sendPut = api.put;
+  jest.spyOn(api, 'put').mockImplementationOnce(async (...parameters) => {
+    await updateEmployee(admin, employee, { role: 'traveller' });
+    return sendPut(...parameters);
+  });
 
   await press('Save');
 

@@ -205,6 +205,7 @@ ROUTES_BY_RULE = {
         "GET /admin/expenses",
         "GET /admin/expenses/payouts.csv",
         "GET /admin/finance-overview",
+        "GET /admin/revision",
         "GET /admin/ticket-batches",
         "GET /admin/ticket-batches/{batch_id}",
         "GET /admin/ticket-batches/{batch_id}/csv",

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { findRecord } from '@/api/api-error';
 import { api } from '@/api/client';
 import { mergeChanges } from '@/api/merge-changes';
-import type { AgreementForm, AgreementView, Supplier } from '@/api/schema';
+import { saveAtRevision } from '@/api/save-at-revision';
+import type { AgreementForm, AgreementView, Supplier, RevisionView } from '@/api/schema';
 import { useCreateOnce } from '@/components/form/use-create-once';
 import { addDays, getToday } from '@/lib/dates';
 
@@ -33,8 +34,12 @@ async function fetchAgreement(agreementId: string): Promise<AgreementView> {
   return findRecord(await api.get('/admin/agreements'), agreementId);
 }
 
-function updateAgreement({ id }: AgreementView, body: AgreementForm): Promise<AgreementView> {
-  return api.put('/admin/agreements/{agreement_id}', { path: { agreement_id: id }, body });
+function updateAgreement(
+  { id }: AgreementView,
+  body: AgreementForm,
+  query?: RevisionView,
+): Promise<AgreementView> {
+  return api.put('/admin/agreements/{agreement_id}', { path: { agreement_id: id }, query, body });
 }
 
 /** Creates an agreement if `agreement` is undefined. */
@@ -50,8 +55,10 @@ export function useSaveAgreement(
   return useMutation({
     async mutationFn(body) {
       if (!agreement) return createAgreement(body);
-      const current = await fetchAgreement(agreement.id);
-      return updateAgreement(current, mergeChanges(initialBody, body, createAgreementForm(current)));
+      return saveAtRevision(async (query) => {
+        const current = await fetchAgreement(agreement.id);
+        return updateAgreement(current, mergeChanges(initialBody, body, createAgreementForm(current)), query);
+      });
     },
     meta: AGREEMENT_META,
   });

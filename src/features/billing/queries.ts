@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { api } from '@/api/client';
 import { mergeChanges } from '@/api/merge-changes';
+import { saveAtRevision } from '@/api/save-at-revision';
 import type {
   BatchTicketView,
   BillDetail,
@@ -68,11 +69,12 @@ export function useUpdateBillingSettings(
 ): UseMutationResult<BillingSettings, Error, BillingSettingsForm> {
   const [initial, setInitial] = useState(settings);
   return useMutation({
-    async mutationFn(edited) {
-      const current = await api.get('/admin/billing-settings');
-      const body = mergeChanges(createSettingsForm(initial), edited, createSettingsForm(current));
-      return api.put('/admin/billing-settings', { body });
-    },
+    mutationFn: (edited) =>
+      saveAtRevision(async (query) => {
+        const current = await api.get('/admin/billing-settings');
+        const body = mergeChanges(createSettingsForm(initial), edited, createSettingsForm(current));
+        return api.put('/admin/billing-settings', { query, body });
+      }),
     onSuccess: (saved) => setInitial(saved),
     meta: BILLING_META,
   });

@@ -8,6 +8,7 @@ import {
 
 import { api } from '@/api/client';
 import { mergeChanges } from '@/api/merge-changes';
+import { saveAtRevision } from '@/api/save-at-revision';
 import type { CompanySettings, CompanySettingsForm } from '@/api/schema';
 
 const SETTINGS_KEY = ['admin', 'company'] as const;
@@ -22,10 +23,15 @@ export function useUpdateCompanySettings(
 ): UseMutationResult<CompanySettings, Error, CompanySettingsForm> {
   const queryClient = useQueryClient();
   return useMutation({
-    async mutationFn(edited) {
-      const { name, allowed_email_domains } = mergeChanges(settings, edited, await api.get('/admin/company'));
-      return api.put('/admin/company', { body: { name, allowed_email_domains } });
-    },
+    mutationFn: (edited) =>
+      saveAtRevision(async (query) => {
+        const { name, allowed_email_domains } = mergeChanges(
+          settings,
+          edited,
+          await api.get('/admin/company'),
+        );
+        return api.put('/admin/company', { query, body: { name, allowed_email_domains } });
+      }),
     onSuccess: (saved) => queryClient.setQueryData(SETTINGS_KEY, saved),
     meta: { invalidates: ['admin', 'account'] },
   });

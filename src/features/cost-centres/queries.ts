@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { findRecord } from '@/api/api-error';
 import { api } from '@/api/client';
 import { mergeChanges } from '@/api/merge-changes';
+import { saveAtRevision } from '@/api/save-at-revision';
 import type { CostCentreForm, CostCentreUsageView, CostCentreView } from '@/api/schema';
 
 export function useCostCentres(): UseQueryResult<CostCentreView[]> {
@@ -26,10 +27,13 @@ export function useSaveCostCentre(
   return useMutation({
     async mutationFn(body) {
       if (!initial) return api.post('/admin/cost-centres', { body });
-      const current = findRecord(await api.get('/admin/cost-centres'), initial.id);
-      return api.put('/admin/cost-centres/{cost_centre_id}', {
-        path: { cost_centre_id: initial.id },
-        body: mergeChanges(createCostCentreForm(initial), body, createCostCentreForm(current)),
+      return saveAtRevision(async (query) => {
+        const current = findRecord(await api.get('/admin/cost-centres'), initial.id);
+        return api.put('/admin/cost-centres/{cost_centre_id}', {
+          path: { cost_centre_id: initial.id },
+          query,
+          body: mergeChanges(createCostCentreForm(initial), body, createCostCentreForm(current)),
+        });
       });
     },
     meta: { invalidates: ['cost-centres', 'admin', 'account', 'checkout'] },

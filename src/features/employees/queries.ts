@@ -4,12 +4,14 @@ import { useState } from 'react';
 import { api } from '@/api/client';
 import { mergeChanges } from '@/api/merge-changes';
 import { RESOURCES_BY_TOPIC } from '@/api/query-client';
+import { saveAtRevision } from '@/api/save-at-revision';
 import type {
   DeactivationPreview,
   EmployeeStatus,
   EmployeeView,
   JoinRequestView,
   NewEmployeeForm,
+  RevisionView,
 } from '@/api/schema';
 import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
 import { useCreateOnce } from '@/components/form/use-create-once';
@@ -57,8 +59,12 @@ export function createEmployeeForm(employee?: EmployeeView): EmployeeValues {
 }
 
 /** An existing employee's address cannot change. */
-function updateEmployee({ id }: EmployeeView, { email, ...body }: NewEmployeeForm): Promise<EmployeeView> {
-  return api.put('/admin/employees/{employee_id}', { path: { employee_id: id }, body });
+function updateEmployee(
+  { id }: EmployeeView,
+  { email, ...body }: NewEmployeeForm,
+  query?: RevisionView,
+): Promise<EmployeeView> {
+  return api.put('/admin/employees/{employee_id}', { path: { employee_id: id }, query, body });
 }
 
 /** Without `employee`, invites `email`. */
@@ -75,8 +81,10 @@ export function useSaveEmployee(
   return useMutation({
     async mutationFn(body) {
       if (!employee) return createEmployee(body);
-      const current = await fetchEmployee(employee.id);
-      return updateEmployee(current, mergeChanges(initialBody, body, createEmployeeForm(current)));
+      return saveAtRevision(async (query) => {
+        const current = await fetchEmployee(employee.id);
+        return updateEmployee(current, mergeChanges(initialBody, body, createEmployeeForm(current)), query);
+      });
     },
     meta: EMPLOYEE_MUTATION_META,
   });

@@ -9,6 +9,7 @@ import {
 import { api } from '@/api/client';
 import { mergeChanges } from '@/api/merge-changes';
 import { RESOURCES_BY_TOPIC } from '@/api/query-client';
+import { saveAtRevision } from '@/api/save-at-revision';
 import type {
   DeliveryStatus,
   DeliveryView,
@@ -46,13 +47,14 @@ export function useSaveIntegration(
 ): UseMutationResult<IntegrationCatalog, Error, IntegrationForm> {
   const queryClient = useQueryClient();
   return useMutation({
-    async mutationFn(edited) {
-      const current = initial && findIntegration(await api.get('/admin/integrations'), system);
-      const body = current
-        ? mergeChanges(createIntegrationForm(initial), edited, createIntegrationForm(current))
-        : edited;
-      return api.put('/admin/integrations/{system}', { path: { system }, body });
-    },
+    mutationFn: (edited) =>
+      saveAtRevision(async (query) => {
+        const current = initial && findIntegration(await api.get('/admin/integrations'), system);
+        const body = current
+          ? mergeChanges(createIntegrationForm(initial), edited, createIntegrationForm(current))
+          : edited;
+        return api.put('/admin/integrations/{system}', { path: { system }, query, body });
+      }),
     onSuccess: (catalog) => void queryClient.setQueryData(CATALOG_KEY, catalog),
     meta: INTEGRATION_META,
   });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { api } from '@/api/client';
 import { mergeChanges } from '@/api/merge-changes';
 import { RESOURCES_BY_TOPIC } from '@/api/query-client';
+import { saveAtRevision } from '@/api/save-at-revision';
 import type {
   GradeUsage,
   PolicyForm,
@@ -11,6 +12,7 @@ import type {
   PolicySimulation,
   PolicyView,
   TravelPolicy,
+  RevisionView,
 } from '@/api/schema';
 import { useCreateOnce } from '@/components/form/use-create-once';
 
@@ -36,8 +38,8 @@ export function usePolicyView(policyId: string): UseQueryResult<PolicyView> {
   return useQuery({ queryKey: ['admin', 'policies', policyId], queryFn: () => fetchPolicy(policyId) });
 }
 
-function putPolicy({ id }: PolicyView, body: PolicyForm): Promise<PolicyView> {
-  return api.put('/admin/policies/{policy_id}', { path: { policy_id: id }, body });
+function putPolicy({ id }: PolicyView, body: PolicyForm, query?: RevisionView): Promise<PolicyView> {
+  return api.put('/admin/policies/{policy_id}', { path: { policy_id: id }, query, body });
 }
 
 export function createPolicyForm(policy?: PolicyView): PolicyForm {
@@ -55,10 +57,10 @@ export function useSavePolicy(policy?: PolicyView): UseMutationResult<PolicyView
   return useMutation({
     async mutationFn(body) {
       if (!policy) return createPolicy(body);
-      return putPolicy(
-        policy,
-        mergeChanges(initialBody, body, createPolicyForm(await fetchPolicy(policy.id))),
-      );
+      return saveAtRevision(async (query) => {
+        const current = await fetchPolicy(policy.id);
+        return putPolicy(policy, mergeChanges(initialBody, body, createPolicyForm(current)), query);
+      });
     },
     meta: POLICY_META,
   });
@@ -74,10 +76,11 @@ export function useDeletePolicy(policyId: string): UseMutationResult<void, Error
 /** The form's untouched fields must follow `policy.rules`. */
 export function useUpdateRules(policy: PolicyView): UseMutationResult<PolicyRules, Error, PolicyRules> {
   return useMutation({
-    async mutationFn(rules) {
-      const body = mergeChanges(policy.rules, rules, (await fetchPolicy(policy.id)).rules);
-      return api.put('/admin/policy', { query: { policy_id: policy.id }, body });
-    },
+    mutationFn: (rules) =>
+      saveAtRevision(async (query) => {
+        const body = mergeChanges(policy.rules, rules, (await fetchPolicy(policy.id)).rules);
+        return api.put('/admin/policy', { query: { ...query, policy_id: policy.id }, body });
+      }),
     meta: POLICY_META,
   });
 }

@@ -12,6 +12,7 @@ import { useRef } from 'react';
 import { api } from '@/api/client';
 import { mergeChanges } from '@/api/merge-changes';
 import { RESOURCES_BY_TOPIC } from '@/api/query-client';
+import { saveAtRevision } from '@/api/save-at-revision';
 import type {
   RatingForm,
   SupportContacts,
@@ -131,10 +132,14 @@ export function useUpdateSupportContacts(
   contacts: SupportContactsForm,
 ): UseMutationResult<SupportContacts, Error, SupportContactsForm> {
   return useMutation({
-    async mutationFn(edited) {
-      const { hotline, email } = await api.get('/support/contacts');
-      return api.put('/admin/support-contacts', { body: mergeChanges(contacts, edited, { hotline, email }) });
-    },
+    mutationFn: (edited) =>
+      saveAtRevision(async (query) => {
+        const { hotline, email } = await api.get('/support/contacts');
+        return api.put('/admin/support-contacts', {
+          query,
+          body: mergeChanges(contacts, edited, { hotline, email }),
+        });
+      }),
     meta: { invalidates: ['account', 'admin'] },
   });
 }

@@ -3,8 +3,9 @@ from typing import Annotated
 from fastapi import APIRouter, Depends
 
 from farelane.audit.queries import AuditFilter, fetch_entries
-from farelane.audit.schemas import AuditEntryView
-from farelane.auth.dependencies import CurrentAdmin
+from farelane.audit.revision import count_revisions
+from farelane.audit.schemas import AuditEntryView, RevisionView
+from farelane.auth.dependencies import CurrentAdmin, CurrentFinance
 from farelane.core.pagination import Page, PageQuery
 from farelane.runtime import ReadSession
 
@@ -20,3 +21,9 @@ async def list_audit_entries(
 ) -> Page[AuditEntryView]:
     rows = await fetch_entries(session, company_id=admin.company_id, audit_filter=audit_filter, page=page)
     return Page[AuditEntryView].model_validate(rows)
+
+
+@router.get("/admin/revision")
+async def get_revision(actor: CurrentFinance, session: ReadSession) -> RevisionView:
+    """A PUT that takes `revision` is refused if the company's settings or employees have changed since."""
+    return RevisionView(revision=await count_revisions(session, actor.company_id))

@@ -17,3 +17,7 @@ class AuditEntryView(ResponseSchema):
     subject_name: LocalizedText | None
     changes: list[AuditChange]
     created_at: datetime
+
+
+class RevisionView(ResponseSchema):
+    revision: int

@@ -5,6 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Path, Response
 from fastapi.responses import StreamingResponse
 
+from farelane.audit.revision import REVISION_CHECK
 from farelane.auth.dependencies import CurrentFinance, RequestLanguage
 from farelane.billing import accounts, exports, invoices, queries
 from farelane.billing.entities import EntityKey
@@ -56,7 +57,7 @@ async def get_billing_settings(actor: CurrentFinance, session: ReadSession) -> B
     return accounts.build_settings(await accounts.get_account(session, actor.company_id))
 
 
-@router.put("/admin/billing-settings")
+@router.put("/admin/billing-settings", dependencies=[REVISION_CHECK])
 async def update_billing_settings(
     form: BillingSettingsForm, actor: CurrentFinance, session: Transaction, runtime: AppRuntime
 ) -> BillingSettings:

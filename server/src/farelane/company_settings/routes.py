@@ -2,6 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from farelane.audit.revision import REVISION_CHECK
 from farelane.auth.dependencies import CurrentAdmin, CurrentUser
 from farelane.companies import queries
 from farelane.companies.models import Company
@@ -18,7 +19,7 @@ async def get_company_settings(admin: CurrentAdmin, session: ReadSession) -> Com
     return CompanySettings.model_validate(await session.get_one(Company, admin.company_id))
 
 
-@router.put("/admin/company")
+@router.put("/admin/company", dependencies=[REVISION_CHECK])
 async def update_company_settings(
     form: CompanySettingsForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> CompanySettings:
@@ -52,7 +53,7 @@ async def create_cost_centre(
     return CostCentreView.model_validate(cost_centre)
 
 
-@router.put("/admin/cost-centres/{cost_centre_id}")
+@router.put("/admin/cost-centres/{cost_centre_id}", dependencies=[REVISION_CHECK])
 async def update_cost_centre(
     cost_centre_id: UUID, form: CostCentreForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> CostCentreView:

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from farelane.audit.revision import REVISION_CHECK, require_revision
 from farelane.auth.dependencies import CurrentAdmin, CurrentUser
 from farelane.core.idempotency import Idempotency, IdempotencyConflict, OptionalIdempotency
 from farelane.policies import agreements, queries, service
@@ -25,7 +26,7 @@ async def get_policy(user: CurrentUser, session: ReadSession) -> TravelPolicy:
     return await queries.get_user_policy(session, user)
 
 
-@router.put("/admin/policy")
+@router.put("/admin/policy", dependencies=[REVISION_CHECK])
 async def update_policy_rules(
     rules: PolicyRules,
     admin: CurrentAdmin,
@@ -60,7 +61,7 @@ async def get_named_policy(policy_id: UUID, admin: CurrentAdmin, session: ReadSe
     return await queries.get_policy_view(session, company_id=admin.company_id, policy_id=policy_id)
 
 
-@router.put("/admin/policies/{policy_id}")
+@router.put("/admin/policies/{policy_id}", dependencies=[REVISION_CHECK])
 async def update_policy(
     policy_id: UUID, form: PolicyForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> PolicyView:
@@ -103,9 +104,16 @@ async def create_agreement(
 
 @router.put("/admin/agreements/{agreement_id}")
 async def update_agreement(
-    agreement_id: UUID, form: AgreementForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
+    agreement_id: UUID,
+    form: AgreementForm,
+    admin: CurrentAdmin,
+    session: Transaction,
+    runtime: AppRuntime,
+    revision: int | None = None,
 ) -> AgreementView:
     supplier = await agreements.resolve_supplier(runtime, form)
+    # Not a dependency, whose lock would be held during the supplier's call.
+    await require_revision(admin, session, revision)
     agreement = await agreements.update_agreement(
         session, admin=admin, agreement_id=agreement_id, supplier=supplier, form=form, now=runtime.get_now()
     )

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from farelane.audit.revision import REVISION_CHECK
 from farelane.auth.dependencies import CurrentAdmin, CurrentUser
 from farelane.core.idempotency import Idempotency
 from farelane.core.pagination import Page, PageQuery, fetch_newest_first
@@ -120,7 +121,7 @@ async def get_support_contacts(user: CurrentUser, session: ReadSession) -> Suppo
     return await contacts.get_contacts(session, user.company_id)
 
 
-@router.put("/admin/support-contacts")
+@router.put("/admin/support-contacts", dependencies=[REVISION_CHECK])
 async def update_support_contacts(
     form: SupportContactsForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> SupportContacts:

@@ -28,9 +28,16 @@ async def save_integration(
     admin: CurrentAdmin,
     session: Transaction,
     runtime: AppRuntime,
+    revision: int | None = None,
 ) -> IntegrationCatalog:
     await service.save_integration(
-        session, runtime.settings, admin=admin, system=system, form=form, now=runtime.get_now()
+        session,
+        runtime.settings,
+        admin=admin,
+        system=system,
+        form=form,
+        revision=revision,
+        now=runtime.get_now(),
     )
     return await get_integration_catalog(admin, session, runtime)
 

@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from farelane.audit.revision import require_revision
 from farelane.companies.access import lock_company
 from farelane.companies.models import User
 from farelane.core.encryption import encrypt_model
@@ -53,11 +54,13 @@ async def save_integration(
     admin: User,
     system: IntegrationSystem,
     form: IntegrationForm,
+    revision: int | None,
     now: datetime,
 ) -> None:
     # The lookup precedes the first statement, so that it holds no connection and no lock.
     if form.webhook_url:
         await validate_address(settings, form.webhook_url)
+    await require_revision(admin, session, revision)
     await lock_company(session, admin.company_id)
     integration = await session.scalar(select_integration(admin.company_id, system))
     before = capture_integration(settings, integration) if integration else None

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { findRecord } from '@/api/api-error';
 import { api } from '@/api/client';
 import { mergeChanges } from '@/api/merge-changes';
+import { saveAtRevision } from '@/api/save-at-revision';
 import type {
   DepartmentForm,
   DepartmentView,
@@ -36,10 +37,13 @@ export function useSaveDepartment(
   return useMutation({
     async mutationFn(body) {
       if (!initial) return api.post('/admin/departments', { body });
-      const current = findRecord(await api.get('/admin/departments'), initial.id);
-      return api.put('/admin/departments/{department_id}', {
-        path: { department_id: initial.id },
-        body: mergeChanges(createDepartmentForm(initial), body, createDepartmentForm(current)),
+      return saveAtRevision(async (query) => {
+        const current = findRecord(await api.get('/admin/departments'), initial.id);
+        return api.put('/admin/departments/{department_id}', {
+          path: { department_id: initial.id },
+          query,
+          body: mergeChanges(createDepartmentForm(initial), body, createDepartmentForm(current)),
+        });
       });
     },
     meta: META,
@@ -87,10 +91,13 @@ export function useSaveLegalEntity(
   return useMutation({
     async mutationFn(body) {
       if (!initial) return api.post('/admin/legal-entities', { body });
-      const current = findRecord(await api.get('/admin/legal-entities'), initial.id);
-      return api.put('/admin/legal-entities/{legal_entity_id}', {
-        path: { legal_entity_id: initial.id },
-        body: mergeChanges(createLegalEntityForm(initial), body, createLegalEntityForm(current)),
+      return saveAtRevision(async (query) => {
+        const current = findRecord(await api.get('/admin/legal-entities'), initial.id);
+        return api.put('/admin/legal-entities/{legal_entity_id}', {
+          path: { legal_entity_id: initial.id },
+          query,
+          body: mergeChanges(createLegalEntityForm(initial), body, createLegalEntityForm(current)),
+        });
       });
     },
     meta: META,

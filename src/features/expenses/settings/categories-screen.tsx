@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import { mergeChanges } from '@/api/merge-changes';
 import type { CompanyCategoryView } from '@/api/schema';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -23,7 +22,6 @@ import { useSaveCategory } from './queries';
 
 const NEW_CATEGORY = { name: '', is_tax_deductible: false, is_archived: false };
 
-/** `category` follows the server while the sheet is open, so that a save keeps another admin's changes. */
 function CategorySheet({
   category,
   onClose,
@@ -32,11 +30,10 @@ function CategorySheet({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const mutation = useSaveCategory(category?.id);
-  const [defaultValues] = useState<typeof NEW_CATEGORY>(category ?? NEW_CATEGORY);
-  const { control, formState, handleSubmit, setError } = useForm({ defaultValues });
+  const mutation = useSaveCategory(category);
+  const { control, formState, handleSubmit, setError } = useForm({ defaultValues: category ?? NEW_CATEGORY });
   const submit = handleSubmit((values) =>
-    mutation.mutate(mergeChanges(defaultValues, values, category ?? defaultValues), {
+    mutation.mutate(values, {
       onSuccess: onClose,
       onError: (error) => showFieldErrors(error, setError),
     }),

@@ -1,6 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
+import { findRecord } from '@/api/api-error';
 import { api } from '@/api/client';
+import { mergeChanges } from '@/api/merge-changes';
+import { saveAtRevision } from '@/api/save-at-revision';
 import type {
   CompanyCategoryForm,
   CompanyCategoryView,
@@ -11,15 +15,23 @@ import { type PagedQuery, usePagedQuery } from '@/api/use-paged-query';
 
 const SETTINGS_META = { invalidates: ['expenses'] } as const;
 
-/** Creates a category if `categoryId` is undefined. An omitted field keeps its value. */
+/** Creates a category if `category` is undefined. */
 export function useSaveCategory(
-  categoryId: string | undefined,
+  category?: CompanyCategoryView,
 ): UseMutationResult<CompanyCategoryView, Error, CompanyCategoryForm> {
+  const [initial] = useState(category);
   return useMutation({
-    mutationFn: (body) =>
-      categoryId
-        ? api.put('/admin/expense-categories/{category_id}', { path: { category_id: categoryId }, body })
-        : api.post('/admin/expense-categories', { body }),
+    async mutationFn(body) {
+      if (!initial) return api.post('/admin/expense-categories', { body });
+      return saveAtRevision(async (query) => {
+        const current = findRecord((await api.get('/expense-options')).company_categories, initial.id);
+        return api.put('/admin/expense-categories/{category_id}', {
+          path: { category_id: initial.id },
+          query,
+          body: mergeChanges(initial, body, current),
+        });
+      });
+    },
     meta: SETTINGS_META,
   });
 }

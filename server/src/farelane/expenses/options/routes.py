@@ -2,6 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from farelane.audit.revision import REVISION_CHECK
 from farelane.auth.dependencies import CurrentFinance, CurrentUser
 from farelane.core.pagination import Page, PageQuery, fetch_newest_first
 from farelane.expenses.models import ExchangeRate
@@ -39,7 +40,7 @@ async def create_company_category(
     return CompanyCategoryView.model_validate(category)
 
 
-@router.put("/admin/expense-categories/{category_id}")
+@router.put("/admin/expense-categories/{category_id}", dependencies=[REVISION_CHECK])
 async def update_company_category(
     category_id: UUID,
     form: CompanyCategoryForm,

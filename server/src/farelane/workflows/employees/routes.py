@@ -5,6 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 from sqlalchemy import exists, select
 
+from farelane.audit.revision import REVISION_CHECK
 from farelane.auth.dependencies import CurrentAdmin, CurrentUser
 from farelane.auth.rate_limits import RateLimit, count_request
 from farelane.companies.access import lock_company
@@ -104,7 +105,7 @@ async def get_employee(employee_id: UUID, admin: CurrentAdmin, session: ReadSess
     return EmployeeView.model_validate(employee)
 
 
-@router.put("/admin/employees/{employee_id}")
+@router.put("/admin/employees/{employee_id}", dependencies=[REVISION_CHECK])
 async def update_employee(
     employee_id: UUID, form: EmployeeForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> EmployeeView:

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from farelane.audit.revision import REVISION_CHECK
 from farelane.auth.dependencies import CurrentAdmin
 from farelane.companies.schemas import GradeView, LegalEntityView
 from farelane.runtime import AppRuntime, ReadSession, Transaction
@@ -31,7 +32,7 @@ async def create_department(
     return await departments.get_department_view(session, department)
 
 
-@router.put("/departments/{department_id}")
+@router.put("/departments/{department_id}", dependencies=[REVISION_CHECK])
 async def update_department(
     department_id: UUID, form: DepartmentForm, admin: CurrentAdmin, session: Transaction, runtime: AppRuntime
 ) -> DepartmentView:
@@ -94,7 +95,7 @@ async def create_legal_entity(
     return LegalEntityView.model_validate(entity)
 
 
-@router.put("/legal-entities/{legal_entity_id}")
+@router.put("/legal-entities/{legal_entity_id}", dependencies=[REVISION_CHECK])
 async def update_legal_entity(
     legal_entity_id: UUID,
     form: LegalEntityForm,
