@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays } from '@/lib/dates';
+import { getFirst } from '@/lib/lists';
 import { TRANSLATORS } from '@/locales/use-translation';
 
 import {
@@ -61,6 +62,23 @@ test('a swapped hotel is booked instead of the proposed one', async () => {
   await expectText("You're booked");
   const stay = (await getLatestTrip(traveller)).orders.find(({ type }) => type === 'hotel');
   expect(stay?.offer.details).toMatchObject({ hotel: { id: hotel?.id } });
+});
+
+test('a swap that clashes with the next journey blocks the checkout until it is resolved', async () => {
+  const { traveller, approver } = await createCompany(server);
+  const trip = await createTrip(traveller, { start_date: TRAVEL_DATE, end_date: TRAVEL_DATE });
+  await decideApproval(approver, trip);
+  await launchApp(server, traveller, `trips/${trip.id}`);
+  await press('Book the whole trip');
+  await press('Swap: Beijing → Shanghai');
+
+  await fireEvent.press(getFirst(await screen.findAllByRole('radio', { name: /Times clash/ })));
+
+  expect(await screen.findAllByText(/^This clashes with another journey/)).toHaveLength(2);
+  expect(screen.getByRole('button', { name: /^Continue/ })).toBeDisabled();
+  await press('Swap: Shanghai → Beijing');
+  await press('Book this later');
+  expect(screen.getByRole('button', { name: /^Continue/ })).toBeEnabled();
 });
 
 test('a new request starts from the home city, and its budget is the estimate', async () => {

@@ -106,6 +106,8 @@ export const trips = {
       usual_hotel: 'Stayed before',
     },
     swap: 'Swap',
+    conflict: 'Times clash',
+    conflictMessage: 'This clashes with another journey of the trip. Swap one of them.',
     choose: 'Choose',
     leaveOut: 'Book this later',
     leftOut: 'Left out. You can book it later from the trip.',

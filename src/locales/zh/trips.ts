@@ -99,6 +99,8 @@ export const trips: Translation<typeof en> = {
     openRest: '一键订剩余行程',
     preferences: { usual_time: '常选时段', usual_airline: '常坐航司', usual_hotel: '住过' },
     swap: '更换',
+    conflict: '时间冲突',
+    conflictMessage: '与行程中的另一程时间冲突，请更换其中一程。',
     choose: '选择',
     leaveOut: '这项稍后再订',
     leftOut: '本次不订，可稍后在行程中预订。',

@@ -75,17 +75,19 @@ export function OptionSummary({ option }: { option: ProposalOption }): ReactNode
 
 interface OptionChoiceProps {
   option: ProposalOption;
+  hasConflict: boolean;
   isSelected: boolean;
   onPress(): void;
 }
 
-export function OptionChoice({ option, ...props }: OptionChoiceProps): ReactNode {
+export function OptionChoice({ option, hasConflict, ...props }: OptionChoiceProps): ReactNode {
   const translator = useTranslation();
   const { title, caption } = describeOption(translator, option);
   const trailing = (
     <View className="items-end gap-1">
       <OptionPrice option={option} />
       {!option.in_policy && <PolicyTag verdict={option} />}
+      {hasConflict && <Pill tone="warning" label={translator.t('trips.proposal.conflict')} />}
     </View>
   );
   const { type } = getFirst(option.offers).offer.details;

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import type { ProposalItem, ProposalOption } from '@/api/schema';
+import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card, Divider } from '@/components/card';
 import { IconSquare } from '@/components/icon';
@@ -17,6 +18,7 @@ interface ProposalItemCardProps {
   item: ProposalItem;
   /** Undefined if the item is left out. */
   option: ProposalOption | undefined;
+  hasConflict(option: ProposalOption | undefined): boolean;
   onChange(option: ProposalOption | undefined): void;
 }
 
@@ -32,6 +34,7 @@ function describeGap(translator: Translator, gap: ProposalItem['gap']): { title:
 function SwapSheet({
   item,
   option,
+  hasConflict,
   onChange,
   onClose,
 }: ProposalItemCardProps & { onClose(): void }): ReactNode {
@@ -55,6 +58,7 @@ function SwapSheet({
             {index > 0 && <Divider />}
             <OptionChoice
               option={candidate}
+              hasConflict={hasConflict(candidate)}
               isSelected={candidate === option}
               onPress={() => selectOption(candidate)}
             />
@@ -106,6 +110,7 @@ export function ProposalItemCard(props: ProposalItemCardProps): ReactNode {
       ) : (
         <Text className="text-muted">{t(`trips.proposal.${getAbsenceReason(item)}`)}</Text>
       )}
+      {props.hasConflict(option) && <Banner tone="warning" message={t('trips.proposal.conflictMessage')} />}
       {isSwapping && <SwapSheet {...props} onClose={() => setIsSwapping(false)} />}
     </Card>
   );

@@ -17,6 +17,7 @@ import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { useTripProposal } from '../queries';
+import { hasLegConflict } from './leg-conflicts';
 import { ProposalItemCard } from './proposal-item-card';
 
 function ProposalContent({
@@ -36,6 +37,7 @@ function ProposalContent({
   const totalFen = options.reduce((sum, option) => sum + option.price_fen, 0);
   const points = options.reduce((sum, option) => sum + option.points, 0);
   const balanceFen = proposal.remaining_budget_fen - totalFen;
+  const hasAnyConflict = choices.some((option, itemIndex) => hasLegConflict(choices, itemIndex, option));
 
   function openCheckout(): void {
     const items = options.flatMap(({ offers }) =>
@@ -60,6 +62,7 @@ function ProposalContent({
             key={itemIndex}
             item={item}
             option={choices[itemIndex]}
+            hasConflict={(option) => hasLegConflict(choices, itemIndex, option)}
             onChange={(option) =>
               setChoices(choices.map((choice, index) => (index === itemIndex ? option : choice)))
             }
@@ -82,10 +85,12 @@ function ProposalContent({
       </ScrollContent>
       <PriceBar
         amountFen={totalFen}
-        caption={t('trips.proposal.total', { count: options.length })}
+        caption={
+          hasAnyConflict ? t('trips.proposal.conflict') : t('trips.proposal.total', { count: options.length })
+        }
         button={{
           title: t('trips.proposal.review'),
-          isDisabled: !isOnline || options.length === 0,
+          isDisabled: !isOnline || options.length === 0 || hasAnyConflict,
           onPress: openCheckout,
         }}
       />
