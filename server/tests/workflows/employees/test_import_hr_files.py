@@ -221,6 +221,14 @@ async def test_file_is_read_in_the_given_encoding(admin):
     assert (await find_employee(admin, "ping@"))["name"] == "钱平"
 
 
+async def test_refusal_of_an_unsupported_encoding_names_the_cause(admin):
+    content = build_csv([["Name", "E-mail"], ["José Müller", "a@acme.example"]], "cp1252")
+
+    response = await post_import(admin, content)
+
+    assert "text encoding" in response.json()["message"]
+
+
 async def test_accented_latin_names_need_no_encoding(admin):
     rows = [["Name", "E-mail"], ["José Müller", "a@acme.example"], ["Nguyễn Đức Hương", "b@acme.example"]]
 

@@ -12,8 +12,9 @@ class ImportFileError(ApiError):
 class NotSpreadsheetError(ImportFileError):
     code = "not_a_spreadsheet"
     message = LocalizedText(
-        en="This isn't a readable spreadsheet. Save it as .xlsx or as CSV (UTF-8) and try again.",
-        zh="无法作为表格读取该文件，请另存为 .xlsx 或 CSV（UTF-8）后重试。",
+        en="This isn't a readable spreadsheet, or its text encoding wasn't recognised. "
+        "Save it as .xlsx or as CSV (UTF-8) and try again.",
+        zh="该文件不是可读取的表格，或无法识别其文字编码，请另存为 .xlsx 或 CSV（UTF-8）后重试。",
     )
 
 
