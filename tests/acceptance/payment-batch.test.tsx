@@ -46,6 +46,36 @@ test('finance batches, exports and pays every claim in four taps', async () => {
   expect((await admin.api.get('/admin/expenses', { query: { status: 'paid' } })).claim_count).toBe(3);
 });
 
+test('the paying account is entered once, and sent with the request for a bank file', async () => {
+  const { admin } = await createCompanyWithClaims();
+  const app = await launchApp(server, admin, 'admin/payouts');
+  await press(/^Create batch/);
+  await press(/Paying account/);
+  await typeText('Card or account number', '0200 0045 0902 4612 345');
+  await press('Save');
+  const openRequest = jest.spyOn(XMLHttpRequest.prototype, 'open');
+
+  await press('ICBC');
+
+  await waitFor(() => expect(app.sharedFiles).toHaveLength(1));
+  expect(openRequest.mock.calls.map(([, url]) => url)).toContainEqual(
+    expect.stringContaining('paying_account=0200004509024612345'),
+  );
+  openRequest.mockRestore();
+});
+
+test('a paying account that is too short is refused', async () => {
+  const { admin } = await createCompanyWithClaims();
+  await launchApp(server, admin, 'admin/payouts');
+  await press(/^Create batch/);
+  await press(/Paying account/);
+
+  await typeText('Card or account number', '12345');
+  await press('Save');
+
+  await expectText('Enter the account number, which has 10 to 30 digits.');
+});
+
 test("a failed row's claims return to the queue, while the others are paid", async () => {
   const { admin } = await createCompanyWithClaims();
   await launchApp(server, admin, 'admin/payouts');

@@ -23,6 +23,9 @@ export const scenes: Record<string, Scene> = {
     await press('Create batch');
     await page.getByText('Failed', { exact: true }).first().click();
     await capture('payment-batch', 'Bank file');
+    await press('Paying account');
+    await capture('payment-batch-account', 'This phone remembers');
+    await press('Save');
     await press('Mark as paid');
     await capture('payment-batch-confirmation', 'Confirm payment');
     await press('Confirm payment');

@@ -44,8 +44,11 @@ export const payments = {
   batch: {
     title: 'Payment batch',
     fileTitle: 'Bank file',
-    fileNote:
-      "Add your paying account, and check the file against your bank's template before you upload it.",
+    fileNote: "Check the file against your bank's template before you upload it.",
+    payingAccount: 'Paying account',
+    noPayingAccount: 'Add it for CMB and ICBC files',
+    payingAccountNote: 'The account that %{name} pays from. This phone remembers it until you sign out.',
+    invalidAccount: 'Enter the account number, which has 10 to 30 digits.',
     changedMessage: 'Confirm each change with the employee before you pay.',
     search: 'Name, pinyin or number',
     rowsNote: 'Once the bank has paid, tick any transfer that failed.',

@@ -41,7 +41,11 @@ export const payments: Translation<typeof en> = {
   batch: {
     title: '付款批次',
     fileTitle: '银行文件',
-    fileNote: '上传前请补填付款账号，并与银行的模板核对。',
+    fileNote: '上传前请与银行的模板核对。',
+    payingAccount: '付款账号',
+    noPayingAccount: '招商银行和工商银行的文件需要填写',
+    payingAccountNote: '%{name}用于付款的账号。退出登录前，本机会记住该账号。',
+    invalidAccount: '请输入 10 至 30 位数字的账号。',
     changedMessage: '付款前请逐一与本人核实。',
     search: '姓名、拼音或工号',
     rowsNote: '银行付款后，请勾选转账失败的记录。',

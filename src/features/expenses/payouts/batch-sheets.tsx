@@ -13,7 +13,7 @@ import { useTranslation } from '@/locales/use-translation';
 
 import { useCancelBatch, useRecordBatchPayment } from './batch-queries';
 
-interface BatchSheetProps {
+export interface BatchSheetProps {
   batch: PaymentBatchDetail;
   onClose(): void;
 }

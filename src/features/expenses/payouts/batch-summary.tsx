@@ -1,44 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { api } from '@/api/client';
-import type { BankLayout, PaymentBatchDetail } from '@/api/schema';
 import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { DetailRow } from '@/components/detail-row';
-import { ShareButton } from '@/components/share-button';
 import { Text } from '@/components/text';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 
+import { BankFileCard, type BankFileCardProps } from './bank-file-card';
 import { BatchStatusPill } from './batch-list';
 
-const LAYOUTS: BankLayout[] = ['cmb', 'icbc', 'generic'];
-
-function BankFileCard({ batchId }: { batchId: string }): ReactNode {
-  const { t } = useTranslation();
-  const path = { payment_batch_id: batchId };
-  return (
-    <Card title={t('payments.batch.fileTitle')}>
-      <Text className="-mt-2 text-caption text-muted">{t('payments.batch.fileNote')}</Text>
-      <View className="flex-row flex-wrap items-end gap-2">
-        {LAYOUTS.map((layout) => (
-          <ShareButton
-            key={layout}
-            size="small"
-            className="grow"
-            title={t(`payments.layouts.${layout}`)}
-            downloadFile={() =>
-              api.download('/admin/payment-batches/{payment_batch_id}/file', { path, query: { layout } })
-            }
-          />
-        ))}
-      </View>
-    </Card>
-  );
-}
-
-export function BatchSummary({ batch }: { batch: PaymentBatchDetail }): ReactNode {
+export function BatchSummary({ batch, onEditAccount }: BankFileCardProps): ReactNode {
   const { t, formatInstant } = useTranslation();
   return (
     <>
@@ -78,7 +51,7 @@ export function BatchSummary({ batch }: { batch: PaymentBatchDetail }): ReactNod
           message={t('payments.batch.changedMessage')}
         />
       )}
-      {batch.status === 'open' && <BankFileCard batchId={batch.id} />}
+      {batch.status === 'open' && <BankFileCard batch={batch} onEditAccount={onEditAccount} />}
     </>
   );
 }

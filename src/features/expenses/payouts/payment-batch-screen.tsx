@@ -20,6 +20,7 @@ import { useDebouncedValue } from '@/lib/use-debounced-value';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { PayingAccountSheet } from './bank-file-card';
 import { usePaymentBatch, usePaymentRows } from './batch-queries';
 import { BatchCancellationSheet, BatchPaymentSheet, calculatePaidFen } from './batch-sheets';
 import { BatchSummary } from './batch-summary';
@@ -77,6 +78,7 @@ function BatchContent({
   const [searchText, setSearchText] = useState('');
   const [failedRows, setFailedRows] = useState<PaymentRowView[]>([]);
   const [isPaying, setIsPaying] = useState(false);
+  const [isEditingAccount, setIsEditingAccount] = useState(false);
   const rowsQuery = usePaymentRows(batch.id, useDebouncedValue(searchText.trim()));
   const isOpen = batch.status === 'open';
 
@@ -107,7 +109,7 @@ function BatchContent({
         isLoadingMore={rowsQuery.isFetchingNextPage}
         header={
           <View className="gap-4">
-            {!searchText && <BatchSummary batch={batch} />}
+            {!searchText && <BatchSummary batch={batch} onEditAccount={() => setIsEditingAccount(true)} />}
             <QueryErrorBanner query={rowsQuery} />
             {isOpen && <Text className="text-caption text-muted">{t('payments.batch.rowsNote')}</Text>}
           </View>
@@ -131,6 +133,7 @@ function BatchContent({
           }}
         />
       )}
+      {isEditingAccount && <PayingAccountSheet batch={batch} onClose={() => setIsEditingAccount(false)} />}
       {isPaying && (
         <BatchPaymentSheet batch={batch} failedRows={failedRows} onClose={() => setIsPaying(false)} />
       )}
