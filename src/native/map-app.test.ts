@@ -21,6 +21,13 @@ test('a mainland point opens in GCJ-02', () => {
   );
 });
 
+test('a position in Beijing moves to its GCJ-02 position on the map', () => {
+  expect(convertToGcj02({ longitude: 116.404, latitude: 39.915 })).toEqual({
+    longitude: expect.closeTo(116.41024, 4),
+    latitude: expect.closeTo(39.9164, 4),
+  });
+});
+
 test('a pin on a mainland map converts back to its WGS-84 point', () => {
   expect(convertToWgs84(convertToGcj02(LUJIAZUI))).toEqual({
     latitude: expect.closeTo(LUJIAZUI.latitude, 5),

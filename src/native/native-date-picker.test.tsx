@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { IosDatePicker } from './native-date-picker';
 
-async function renderPickerAndTurnTo(date) {
+async function renderPickerAndChangeDate(date) {
   const onSelect = jest.fn();
   await render(<IosDatePicker title="Date" value="2027-03-05" onSelect={onSelect} onClose={jest.fn()} />);
   const [picker] = screen.container.queryAll((element) => element.type === 'RNDateTimePicker');
@@ -11,15 +11,15 @@ async function renderPickerAndTurnTo(date) {
 }
 
 test('Done reports the chosen calendar date', async () => {
-  const onSelect = await renderPickerAndTurnTo(new Date(2027, 2, 9, 12));
+  const onSelect = await renderPickerAndChangeDate(new Date(2027, 2, 9, 12));
 
   await fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(onSelect).toHaveBeenCalledWith('2027-03-09');
 });
 
-test('turning the calendar selects nothing until Done', async () => {
-  expect(await renderPickerAndTurnTo(new Date(2027, 3, 5, 12))).not.toHaveBeenCalled();
+test('changing the date selects nothing until Done', async () => {
+  expect(await renderPickerAndChangeDate(new Date(2027, 3, 5, 12))).not.toHaveBeenCalled();
 });
 
 test.each([

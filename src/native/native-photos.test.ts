@@ -13,10 +13,10 @@ async function getMaxEdge(width, height) {
   return jest.mocked(ImageManipulator.manipulate).mock.lastCall[1].maxHeight;
 }
 
-test('a 1080×8000 screenshot is not shrunk', async () => {
+test('a 1080×8000 screenshot is not downscaled', async () => {
   expect(await getMaxEdge(1080, 8000)).toBeGreaterThanOrEqual(8000);
 });
 
-test('a 48-megapixel photo is shrunk to 9 megapixels', async () => {
+test('a 48-megapixel photo is downscaled to 9 megapixels', async () => {
   expect(await getMaxEdge(8000, 6000)).toBe(3464);
 });
