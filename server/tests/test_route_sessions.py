@@ -53,6 +53,24 @@ async def test_read_session_refuses_an_update_statement(server):
             await session.execute(update(User).values(name="Changed"))
 
 
+async def test_read_session_refuses_a_flush(server, admin):
+    async with server.runtime.read_sessions() as session:
+        (await session.scalar(select(User))).name = "Changed"
+        with pytest.raises(RuntimeError, match="only SELECT"):
+            await session.flush()
+
+
+async def test_transaction_rolls_back_on_a_read_sessions_connection(server, admin):
+    """The pool hands out the connection that was returned last, which must have left autocommit mode."""
+    async with server.runtime.read_sessions() as session:
+        name = await session.scalar(select(User.name))
+    async with server.runtime.sessions() as session:
+        await session.execute(update(User).values(name="Changed"))
+        await session.rollback()
+
+        assert await session.scalar(select(User.name)) == name
+
+
 async def test_read_session_refuses_a_changed_model(server, admin):
     with pytest.raises(RuntimeError, match="only SELECT"):
         async with asynccontextmanager(open_read_session)(

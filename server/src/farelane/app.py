@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 from starlette.types import Lifespan
 
 from farelane.api import create_api
-from farelane.core.connections import create_database_engine, create_read_engine
+from farelane.core.connections import create_database_engine, create_read_sessions
 from farelane.core.job_monitor import JobMonitor
 from farelane.core.tokens import TokenSigner
 from farelane.core.topics import TopicBroker
@@ -23,7 +23,7 @@ def create_runtime(settings: Settings, dependencies: Dependencies) -> Runtime:
         engine=engine,
         probe_engine=create_database_engine(settings.database_url, pool_size=1, max_overflow=0),
         sessions=async_sessionmaker(engine, expire_on_commit=False),
-        read_sessions=async_sessionmaker(create_read_engine(engine), autoflush=False),
+        read_sessions=create_read_sessions(engine),
         token_signer=TokenSigner(settings.token_private_key.get_secret_value()),
         topic_broker=TopicBroker(settings.database_url),
         job_monitor=JobMonitor(),

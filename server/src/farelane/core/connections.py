@@ -2,12 +2,14 @@
 
 import time
 from functools import partial
+from typing import Any
 
 import asyncpg
-from sqlalchemy import Connection, Executable, event, make_url
+from sqlalchemy import Connection, Engine, event, make_url
 from sqlalchemy.engine import AdaptedConnection, ExceptionContext
 from sqlalchemy.exc import DisconnectionError, InvalidatePoolError, OperationalError
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import Session
 from sqlalchemy.pool import ConnectionPoolEntry, QueuePool
 
 SERVER_SETTINGS = {
@@ -110,13 +112,22 @@ def is_pool_busy(engine: AsyncEngine) -> bool:
     return isinstance(engine.pool, QueuePool) and engine.pool.checkedout() >= POOL_SIZE
 
 
-def refuse_write(_connection: Connection, statement: Executable, *_arguments: object) -> None:
-    if not statement.is_select:
-        raise RuntimeError(f"a read session runs only SELECT, got {type(statement).__name__}")
+class ReadOnlySession(Session):
+    """Refuses writes. An engine event could too, but any listener slows each of the engine's statements."""
+
+    def get_bind(self, *arguments: Any, **options: Any) -> Engine | Connection:
+        # A flush has no statement.
+        statement = options.get("clause")
+        if statement is None or not statement.is_select:
+            raise RuntimeError(f"a read session runs only SELECT, got {type(statement).__name__}")
+        return super().get_bind(*arguments, **options)
 
 
-def create_read_engine(engine: AsyncEngine) -> AsyncEngine:
-    """Shares the pool of `engine`, sends no BEGIN or COMMIT, and refuses writes."""
-    read_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
-    event.listen(read_engine.sync_engine, "before_execute", refuse_write)
-    return read_engine
+def create_read_sessions(engine: AsyncEngine) -> async_sessionmaker[AsyncSession]:
+    """These sessions send no BEGIN or COMMIT."""
+    return async_sessionmaker(
+        engine,
+        sync_session_class=ReadOnlySession,
+        autoflush=False,
+        execution_options={"isolation_level": "AUTOCOMMIT"},
+    )
