@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import or_
+from sqlalchemy import ColumnElement, and_, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from farelane.cities.catalog import get_night_date
@@ -22,18 +22,20 @@ from farelane.travel.orders.statuses import ACTIVE_STATUSES, BOOKED_STATUSES, Ca
 from farelane.workflows.home.disruptions import is_stay_on_arrival
 
 MAX_ORDER_COUNT = 20
+IS_ACTIVE_OR_DISRUPTED = or_(
+    match_constants(Order.status, ACTIVE_STATUSES),
+    Order.cancellation_reason == CancellationReason.SUPPLIER_CANCELLED,
+)
+
+
+def build_unfinished_filter(user_id: UUID, now: datetime) -> ColumnElement[bool]:
+    return and_(Order.user_id == user_id, Order.ends_at > now - MAX_DELAY)
 
 
 async def list_agenda(session: AsyncSession, *, user_id: UUID, now: datetime) -> Sequence[Order]:
     """Return the user's next active orders, and those that a supplier cancelled, by their start."""
     statement = select_orders().where(
-        Order.user_id == user_id,
-        Order.guest_id.is_(None),
-        Order.ends_at > now - MAX_DELAY,
-        or_(
-            match_constants(Order.status, ACTIVE_STATUSES),
-            Order.cancellation_reason == CancellationReason.SUPPLIER_CANCELLED,
-        ),
+        build_unfinished_filter(user_id, now), Order.guest_id.is_(None), IS_ACTIVE_OR_DISRUPTED
     )
     return (await session.scalars(statement.order_by(Order.starts_at, Order.id).limit(MAX_ORDER_COUNT))).all()
 
