@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import (
+    CTE,
     ColumnElement,
     Row,
     Select,
@@ -16,6 +17,7 @@ from sqlalchemy import (
     literal,
     null,
     select,
+    true,
     union_all,
 )
 
@@ -50,7 +52,7 @@ RECORD_COLUMNS_BY_GROUPING = {
     Grouping.TRIP: (Trip.id, Trip.purpose),
 }
 # Every month is shown, and every department is needed for the totals of those above it.
-UNLIMITED_GROUPINGS = [Grouping.MONTH.value, Grouping.DEPARTMENT.value]
+UNLIMITED_GROUPINGS = [Grouping.MONTH, Grouping.DEPARTMENT]
 
 
 def list_group_selects(scope: ReportScope, groupings: list[Grouping]) -> list[Select[*tuple[Any, ...]]]:
@@ -134,10 +136,18 @@ def add_reimbursed_spend(groups: Subquery, scope: ReportScope, groupings: Sequen
     return select(parts.c.dimension, parts.c.key, *sums).group_by(parts.c.dimension, parts.c.key).subquery()
 
 
-def build_record_name(group: Subquery, grouping: Grouping) -> ColumnElement[str]:
-    record_id = cast(case((group.c.dimension == grouping.value, func.nullif(group.c.key, ""))), Uuid)
-    id_column, name_column = RECORD_COLUMNS_BY_GROUPING[grouping]
-    return select(name_column).where(id_column == record_id).scalar_subquery()
+def select_top_groups(groups: CTE, grouping: Grouping, max_row_count: int | None) -> Select[*tuple[Any, ...]]:
+    record_name: ColumnElement[str] = cast(null(), Text)
+    if grouping in RECORD_COLUMNS_BY_GROUPING:
+        id_column, name_column = RECORD_COLUMNS_BY_GROUPING[grouping]
+        record_id = cast(func.nullif(groups.c.key, ""), Uuid)
+        record_name = select(name_column).where(id_column == record_id).scalar_subquery()
+    return (
+        select(groups, record_name.label("record_name"))
+        .where(groups.c.dimension == grouping.value)
+        .order_by(groups.c.spend_fen.desc(), groups.c.key)
+        .limit(None if grouping in UNLIMITED_GROUPINGS else max_row_count)
+    )
 
 
 def select_groups(
@@ -147,28 +157,14 @@ def select_groups(
 
     Months are chronological and other groups descend by spend. `max_row_count` applies to each grouping.
     """
-    groups = add_reimbursed_spend(build_group_subquery(scope, groupings), scope, groupings)
-    totals = [
-        func.sum(groups.c[name]).over(partition_by=groups.c.dimension).label(f"total_{name}")
-        for name in MEASURES
-    ]
-    spend_order = case((groups.c.dimension != Grouping.MONTH.value, groups.c.spend_fen)).desc()
-    rank = func.row_number().over(partition_by=groups.c.dimension, order_by=[spend_order, groups.c.key])
-    ranked = select(groups, *totals, rank.label("rank")).subquery()
-    record_name = func.coalesce(
-        *(
-            build_record_name(ranked, grouping)
-            for grouping in groupings
-            if grouping in RECORD_COLUMNS_BY_GROUPING
-        ),
-        null(),
-    )
-    statement = select(ranked, record_name.label("record_name"))
-    if max_row_count:
-        statement = statement.where(
-            (ranked.c.rank <= max_row_count) | ranked.c.dimension.in_(UNLIMITED_GROUPINGS)
-        )
-    return statement.order_by(ranked.c.dimension, ranked.c.rank)
+    groups = select(add_reimbursed_spend(build_group_subquery(scope, groupings), scope, groupings)).cte()
+    sums = [func.sum(groups.c[name]).label(f"total_{name}") for name in MEASURES]
+    totals = select(*sums).where(groups.c.dimension == groupings[0].value).subquery()
+    rows = union_all(
+        *(select_top_groups(groups, grouping, max_row_count) for grouping in groupings)
+    ).subquery()
+    spend_order = case((rows.c.dimension != Grouping.MONTH.value, rows.c.spend_fen)).desc()
+    return select(rows, totals).join_from(rows, totals, true()).order_by(spend_order, rows.c.key)
 
 
 def build_totals(group: Row[*tuple[Any, ...]]) -> ReportTotals:
