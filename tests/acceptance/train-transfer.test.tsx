@@ -1,9 +1,18 @@
 import { formatMoney } from '@/lib/money';
 
+import { createGuest } from '../../dev/factories/booking';
 import { createCompany, type Member, updatePolicy } from '../../dev/factories/common';
 import { bookTransfer, findTransfer, listOrders } from '../../dev/factories/travel';
-import { expectText, findControl, launchApp, press, setUpServer, typeText } from '../support/app-driver';
-import { openTrainResults } from '../support/train-steps';
+import {
+  expectText,
+  findControl,
+  getReachableElements,
+  launchApp,
+  press,
+  setUpServer,
+  typeText,
+} from '../support/app-driver';
+import { openTrainResults, searchTrains } from '../support/train-steps';
 
 const OFFER_LIFETIME_SECONDS = 15 * 60;
 
@@ -109,6 +118,27 @@ test('a failed second leg is reported, and another train is searched on its rout
   await press('Choose another');
   await findControl('Earliest');
   await expectText(`${transferCity.name.en} → Luoyang`);
+});
+
+test("the refund of a group's remaining legs names the guest, whose legs are withdrawn together", async () => {
+  const traveller = await createTraveller();
+  await createGuest(traveller);
+  await launchApp(server, traveller);
+  await press('Train');
+  await press(/^Travellers:/);
+  await press(/Sun Li\s*Guest/);
+  await press('Done');
+  await searchTrains('Yangzhou', 'Luoyang');
+  await press(/^Book both/);
+  await press('Request approval');
+  await press('Job interview');
+  await server.control.setGatewayModes({ sold_out_arrival_city_id: 'luoyang' });
+  await press('Send for approval');
+
+  await press('Refund the rest');
+
+  await expectText(/^Withdrawing cancels every order/);
+  expect(getReachableElements().getByText('Sun Li')).toBeVisible();
 });
 
 test('the remaining leg of a broken connection is refunded from its order', async () => {

@@ -4,10 +4,13 @@ import { addDays } from '@/lib/dates';
 
 import {
   bookFlight,
+  bookOffer,
   createCompany,
   createMember,
   createTrip,
   decideApproval,
+  findOffer,
+  FLIGHT_QUERY,
   type Member,
   requestOutOfPolicyRoom,
   TRAVEL_DATE,
@@ -214,6 +217,19 @@ describe('an approved trip', () => {
     await expectText('¥890 spent');
     const statuses = await Promise.all(orders.map((order) => getOrderStatus(traveller, order)));
     expect(statuses).toEqual(['ticketed', 'refunded', 'cancelled']);
+  });
+
+  test("cancelling shows the company's share of an order that points paid for in part", async () => {
+    const { traveller, trip } = await createApprovedTrip();
+    const query = { ...FLIGHT_QUERY, departure_date: addDays(TRAVEL_DATE, 10) };
+    await bookOffer(traveller, await findOffer(traveller, query, 620_00));
+    await bookOffer(traveller, await findOffer(traveller, FLIGHT_QUERY, 900_00), { points_spent: 100 });
+    await launchApp(server, traveller, `trips/${trip.id}`);
+
+    await press('Cancel trip');
+
+    await findControl(/Keep.*¥899/);
+    await findControl(/Refund.*Fee ¥90 · ¥809 back/);
   });
 
   test('cancelling reports a refund that the supplier declined', async () => {

@@ -71,7 +71,7 @@ function waitForElement(description: string, queryElement: () => unknown) {
 }
 
 /** While a sheet is open, the user can reach only its controls. */
-function getReachableElements() {
+export function getReachableElements() {
   const sheet = screen.container.queryAll((element) => element.type === 'Modal').at(-1);
   return sheet ? within(sheet) : screen;
 }

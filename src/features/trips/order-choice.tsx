@@ -5,11 +5,14 @@ import { getErrorBody } from '@/api/api-error';
 import type { OrderView } from '@/api/schema';
 import { Banner, ErrorBanner } from '@/components/banner';
 import { Card } from '@/components/card';
+import { DetailRow } from '@/components/detail-row';
 import { OptionRow } from '@/components/option-row';
 import { QueryErrorBanner } from '@/components/query-error-banner';
 import { Text } from '@/components/text';
 import { DetailsHeading } from '@/features/offers/details-card';
-import { getRefundTexts, getWaitlistTextGroup } from '@/features/orders/describe-order';
+import type { PartialOrder } from '@/features/orders/cached-order';
+import { getPassenger, getRefundTexts, getWaitlistTextGroup } from '@/features/orders/describe-order';
+import { getDisplayedAmountFen } from '@/features/orders/order-card';
 import { ACTIVE_STATUSES, OrderStatusPill } from '@/features/orders/order-status';
 import {
   useCancelWaitlist,
@@ -21,6 +24,7 @@ import { getRideStep } from '@/features/orders/ride-state';
 import { listDistinct } from '@/lib/lists';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
+import { useProfile } from '@/session/profile-context';
 
 export interface OrderChoiceHandle {
   /** Refunds, withdraws or cancels the order if the user chose that. Resolves to false if that failed. */
@@ -28,7 +32,7 @@ export interface OrderChoiceHandle {
 }
 
 interface OrderChoiceProps {
-  order: OrderView;
+  order: PartialOrder;
   /** Hides the options, once the choices are being applied. */
   isLocked: boolean;
   ref: Ref<OrderChoiceHandle>;
@@ -51,7 +55,7 @@ function ChoiceOptions({ order, isLocked, ref, cancelOrder, ...option }: ChoiceO
     <View role="radiogroup" className="-mb-2">
       <OptionRow
         label={t('trips.cancellation.keep')}
-        description={t('trips.cancellation.keepHint', { price: formatMoney(order.price_fen) })}
+        description={t('trips.cancellation.keepHint', { price: formatMoney(getDisplayedAmountFen(order)) })}
         isSelected={isKept}
         onPress={() => setIsKept(true)}
       />
@@ -65,12 +69,16 @@ function ChoiceCard({
   isLocked,
   children,
 }: PropsWithChildren<Omit<OrderChoiceProps, 'ref'>>): ReactNode {
+  const { t } = useTranslation();
+  const userId = useProfile().id;
+  const passenger = getPassenger(order);
   return (
     <Card className="gap-2 bg-background p-3">
       <DetailsHeading
         details={order.offer.details}
         trailing={isLocked && <OrderStatusPill order={order} />}
       />
+      {passenger.id !== userId && <DetailRow label={t('orders.detail.traveller')} value={passenger.name} />}
       {children}
     </Card>
   );
@@ -92,7 +100,7 @@ function RefundChoice(props: OrderChoiceProps): ReactNode {
           label={getRefundTexts(translator, order).action}
           description={t(quote.fee_fen ? 'trips.cancellation.fee' : 'trips.cancellation.noFee', {
             fee: formatMoney(quote.fee_fen),
-            refund: formatMoney(quote.refund_fen),
+            refund: formatMoney(-quote.cost_change_fen),
           })}
           cancelOrder={async () =>
             (await refund.mutateAsync({ quote_id: quote.id })).amendment?.status !== 'failed'
@@ -121,6 +129,9 @@ function WithdrawalChoice(props: OrderChoiceProps): ReactNode {
         description={t('trips.cancellation.withdrawHint')}
         cancelOrder={() => withdrawal.mutateAsync().then(() => true)}
       />
+      {props.order.is_approval_shared && !props.isLocked && (
+        <Banner tone="warning" message={t('checkout.items.withdrawAll')} />
+      )}
       <ErrorBanner error={withdrawal.error} />
     </ChoiceCard>
   );
@@ -153,13 +164,18 @@ function WaitlistChoice(props: OrderChoiceProps): ReactNode {
 }
 
 /** The active orders that need a choice. Those of one approval, or of one shared room, end together. */
-export function listOrderChoices(orders: OrderView[]): OrderView[] {
+export function listOrderChoices(orders: OrderView[]): PartialOrder[] {
   const getGroupId = (order: OrderView): string =>
     (order.status === 'pending_approval' ? order.approval_id : order.shared_room_id) ?? order.id;
   const activeOrders = orders.filter(
     (order) => ACTIVE_STATUSES.includes(order.status) && getRideStep(order) !== 'completed',
   );
-  return listDistinct(activeOrders, getGroupId);
+  return listDistinct(activeOrders, getGroupId).map((order) => ({
+    ...order,
+    is_approval_shared: activeOrders.some(
+      (other) => other !== order && getGroupId(other) === order.approval_id,
+    ),
+  }));
 }
 
 /** Asks whether to keep an active order of a cancelled trip or a partly failed booking. Keeping is the default. */

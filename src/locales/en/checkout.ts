@@ -73,7 +73,7 @@ export const checkout = {
     separateOrders: 'Each is its own order, refunded or changed on its own.',
     oneApproval: 'They wait for approval together.',
     covered: '%{count} orders, one decision',
-    withdrawAll: 'Every order of this request will be cancelled, and nothing will be charged.',
+    withdrawAll: 'Withdrawing cancels every order of this request, and nothing is charged.',
   },
   sharedRoom: {
     title: '%{first} and %{second} share a room',

@@ -24,7 +24,7 @@ export const orders: Translation<typeof en> = {
     trip: '所属行程',
     openTrip: '查看行程',
     policy: '差旅标准',
-    reason: '超标原因',
+    reason: '申请理由',
     cost: '费用明细',
     price: '订单金额',
     travellerPaid: '到店个人支付',
