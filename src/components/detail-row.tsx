@@ -8,6 +8,7 @@ import { Text } from './text';
 import { useFontScale, useIsNarrow } from './text-scale';
 
 const CHARACTER_WIDTH = 8.5;
+const AMOUNT_PATTERN = /^[+−]?¥[\d,.]+$/;
 
 export interface LabelledValue {
   label: string;
@@ -38,6 +39,8 @@ export function DetailRow({ label, value, tone, isTotal }: DetailRowProps): Reac
       <Text
         className={mergeClasses(
           isNarrow ? 'max-w-full shrink' : 'flex-1 text-right',
+          // Amounts stay in one column.
+          AMOUNT_PATTERN.test(value) && 'grow text-right',
           isTotal ? 'font-bold text-header text-primary' : 'font-medium',
           tone && TONES[tone].text,
         )}

@@ -18,8 +18,10 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  const isNarrow = useIsNarrow();
   // Equal widths would wrap the longest label first.
-  const widthClasses = useIsNarrow() ? 'shrink grow' : 'flex-1';
+  const widthClasses = isNarrow ? 'shrink grow' : 'flex-1';
+  const maxFontScale = isNarrow && options.length > 2 ? 1 : MAX_BAR_FONT_SCALE;
   return (
     <View role="tablist" className="flex-row rounded-button border border-border bg-background p-1">
       {options.map((option) => {
@@ -37,7 +39,7 @@ export function SegmentedControl<Value>({
             )}
           >
             <Text
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
               className={mergeClasses(
                 'text-center font-semibold',
                 isSelected ? 'text-on-primary' : 'text-muted',

@@ -263,7 +263,7 @@ describe('agreements', () => {
     await expectText('Flight · XH-2041');
     await searchFlights(admin);
 
-    await expectText(/^Agreement rate · Save/);
+    await expectText('Agreement rate');
   });
 
   test('an agreement moved to a later start is upcoming', async () => {

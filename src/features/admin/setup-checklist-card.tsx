@@ -58,7 +58,7 @@ export function SetupChecklistCard({ checklist }: { checklist: SetupChecklist })
               key={step}
               aria-label={isDone ? t('employees.checklist.doneStep', { step: title }) : title}
               onPress={() => navigation.navigate(ROUTES_BY_STEP[step])}
-              className="min-h-11 flex-row items-center gap-3 py-1"
+              className="min-h-11 flex-row items-center gap-3 py-2"
             >
               <Icon
                 name={isDone ? 'check-circle' : 'radio-button-unchecked'}

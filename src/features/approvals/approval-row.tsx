@@ -8,6 +8,7 @@ import { Card } from '@/components/card';
 import { IconSquare } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { ClaimFlagPills } from '@/features/expenses/claim-flags';
 import { TRAVEL_ICONS } from '@/features/offers/travel-types';
 import { describeViolation } from '@/features/policy/describe-policy';
@@ -30,6 +31,7 @@ export function ApprovalRow({ approval }: { approval: InboxItem }): ReactNode {
   const translator = useTranslation();
   const { t, localize, formatInstant } = translator;
   const userId = useProfile().id;
+  const isNarrow = useIsNarrow();
   const navigation = useNavigation();
   const { status, kind, travel_type: travelType, violations, assignees } = approval;
 
@@ -58,7 +60,9 @@ export function ApprovalRow({ approval }: { approval: InboxItem }): ReactNode {
       onPress={() => navigation.navigate('ApprovalDetail', { approvalId: approval.id })}
       className="flex-row"
     >
-      <IconSquare name={travelType ? TRAVEL_ICONS[travelType] : KIND_ICONS[kind]} size="card" />
+      {!isNarrow && (
+        <IconSquare name={travelType ? TRAVEL_ICONS[travelType] : KIND_ICONS[kind]} size="card" />
+      )}
       <View className="flex-1 gap-0.5">
         <AmountHeading title={approval.requester.name} titleLineCount={2} amountFen={approval.amount_fen} />
         <Text numberOfLines={2}>{localize(approval.title)}</Text>

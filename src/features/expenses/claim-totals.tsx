@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { ClaimStatus } from '@/api/schema';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { formatMoney } from '@/lib/money';
 import { type TranslationKey, useTranslation } from '@/locales/use-translation';
 import { mergeClasses } from '@/theme/merge-classes';
@@ -28,6 +29,7 @@ export function ClaimTotals({
   isOnHeader,
 }: ClaimTotalsProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const amount = formatMoney(reimbursableFen);
   const captionColor = isOnHeader ? 'text-on-header/75' : 'text-muted';
   const secondaryAmounts = [
@@ -46,7 +48,7 @@ export function ClaimTotals({
         </Text>
       </View>
       {companyPaidFen !== 0 && (
-        <View className="gap-0.5 pb-1">
+        <View className={mergeClasses('gap-0.5 pb-1', isNarrow && 'grow')}>
           {secondaryAmounts.map(([name, value]) => (
             <View
               key={name}

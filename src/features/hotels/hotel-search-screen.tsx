@@ -6,6 +6,7 @@ import { DateField } from '@/components/form/date-field';
 import { Header } from '@/components/header';
 import { Pill } from '@/components/pill';
 import { ScrollContent } from '@/components/scroll-content';
+import { useIsNarrow } from '@/components/text-scale';
 import { CityField } from '@/features/cities/city-field';
 import { useBooking } from '@/features/offers/booking';
 import { BookingScreen } from '@/features/offers/booking-screen';
@@ -43,6 +44,7 @@ function getFormValues(search: Partial<HotelSearch> = {}): HotelSearch {
 }
 
 export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearch'>): ReactNode {
+  const isNarrow = useIsNarrow();
   const translator = useTranslation();
   const { t, localize, formatDateRange } = translator;
   const booking = useBooking();
@@ -134,7 +136,9 @@ export function HotelSearchScreen({ navigation, route }: ScreenProps<'HotelSearc
             label={t('travel.facts.checkOut')}
             {...getCheckOutBounds(stay)}
             value={check_out_date}
-            trailing={<Pill tone="primary" label={t('travel.nights', { count: countNights(stay) })} />}
+            trailing={
+              !isNarrow && <Pill tone="primary" label={t('travel.nights', { count: countNights(stay) })} />
+            }
             onChange={(date) => setValue('check_out_date', date)}
           />
           <FocusField cityId={city.field.value || undefined} value={focus} onChange={selectFocus} />

@@ -72,10 +72,20 @@ export function DepartureRow({ id, summary, caption, expandLabel, ...props }: De
         onPress={toggleFares}
         className="flex-row items-center pb-2.5 pl-3 pr-2 pt-1.5"
       >
-        <Text className="flex-1 pr-2 text-caption text-muted">
-          {caption}
-          {points && <Text className="font-medium text-caption text-accent-text"> · {points}</Text>}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap gap-x-2 pr-2">
+          <Text numberOfLines={1} adjustsFontSizeToFit className="shrink text-caption text-muted">
+            {caption}
+          </Text>
+          {points && (
+            <Text
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              className="shrink font-medium text-caption text-accent-text"
+            >
+              {points}
+            </Text>
+          )}
+        </View>
         <Text className="font-medium text-caption text-primary">{expandLabel}</Text>
         <Icon name={isExpanded ? 'expand-less' : 'expand-more'} size={16} color="primary" />
       </Touchable>

@@ -5,6 +5,7 @@ import { Card, Divider } from '@/components/card';
 import { FactRow } from '@/components/detail-row';
 import { IconSquare } from '@/components/icon';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { getLocalDate } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -15,9 +16,10 @@ import { type Details, TRAVEL_ICONS } from './travel-types';
 /** The icon, title and subtitle of what is booked. `trailing` goes at the right. */
 export function DetailsHeading({ details, trailing }: { details: Details; trailing?: ReactNode }): ReactNode {
   const { title, subtitle } = summarizeDetails(useTranslation(), details);
+  const isNarrow = useIsNarrow();
   return (
     <View className="flex-row items-center gap-3">
-      <IconSquare name={TRAVEL_ICONS[details.type]} size="card" />
+      {!isNarrow && <IconSquare name={TRAVEL_ICONS[details.type]} size="card" />}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
         <View className="shrink grow basis-[128px] gap-0.5">
           <Text className="font-bold text-button">{title}</Text>

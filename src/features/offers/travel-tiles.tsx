@@ -56,7 +56,7 @@ export function TravelTiles({ trips = [], booking }: { trips?: TripView[]; booki
             onPress={() => openSearch(routeName)}
             className="flex-1 items-center gap-2 py-4"
           >
-            <View className="h-12 w-12 items-center justify-center rounded-button bg-primary/10">
+            <View className="aspect-square w-4/5 max-w-12 items-center justify-center rounded-button bg-primary/10">
               <Icon name={TRAVEL_ICONS[type]} size={26} color="primary" />
             </View>
             <Text {...BAR_LABEL_PROPS} className="px-0.5 font-semibold">

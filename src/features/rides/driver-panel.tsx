@@ -27,10 +27,12 @@ export function DriverPanel({ order }: { order: OrderView }): ReactNode {
       <View className="-mt-3 flex-row items-center gap-3">
         <View className="flex-1 gap-0.5">
           <Text>{localize(driver.vehicle)}</Text>
-          <View className="flex-row items-center gap-1">
-            <Text className="shrink pr-1 text-muted">{localize(driver.name)}</Text>
-            <Icon name="star" size={14} color="accent-text" />
-            <Text className="font-semibold text-accent-text">{driver.rating.toFixed(1)}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text className="shrink text-muted">{localize(driver.name)}</Text>
+            <View className="flex-row items-center gap-1">
+              <Icon name="star" size={14} color="accent-text" />
+              <Text className="font-semibold text-accent-text">{driver.rating.toFixed(1)}</Text>
+            </View>
           </View>
         </View>
         <CarDrawing vehicleClass={details.vehicle_class} width={84} />

@@ -50,7 +50,11 @@ export function QuoteRow({ view, onSelect }: QuoteRowProps): ReactNode {
           onPress={() => onSelect(view.id)}
         />
         {view.is_lowest_price && (
-          <Text className="max-w-20 text-center font-semibold text-caption text-success">
+          <Text
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+            className="text-center font-semibold text-caption text-success"
+          >
             {t('offers.lowestPrice')}
           </Text>
         )}

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import type { TripStatus, TripView } from '@/api/schema';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/components/text-scale';
 import { useTranslation } from '@/locales/use-translation';
+import { mergeClasses } from '@/theme/merge-classes';
 import type { Tone } from '@/theme/tones';
 
 const STATUS_TONES: Record<TripStatus, Tone> = {
@@ -18,10 +20,11 @@ const STATUS_TONES: Record<TripStatus, Tone> = {
 /** A trip's route, purpose and status. `isTruncated` limits the purpose to two lines. */
 export function TripHeading({ trip, isTruncated }: { trip: TripView; isTruncated?: boolean }): ReactNode {
   const { t, localize } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <View className="gap-0.5">
-      <View className="flex-row flex-wrap items-start gap-x-3 gap-y-1">
-        <Text className="shrink grow basis-44 font-bold text-title">
+      <View className={mergeClasses('flex-row items-start gap-x-3 gap-y-1', isNarrow && 'flex-wrap')}>
+        <Text className="shrink grow font-bold text-title">
           {[trip.origin, ...trip.destinations].map((city) => localize(city.name)).join(' → ')}
         </Text>
         <Pill tone={STATUS_TONES[trip.status]} label={t(`trips.statuses.${trip.status}`)} />

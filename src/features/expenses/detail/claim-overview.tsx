@@ -66,11 +66,11 @@ export function ClaimBreakdown({ claim }: { claim: ClaimDetail }): ReactNode {
         facts={[
           { label: t('expenses.reimbursable'), value: formatMoney(claim.reimbursable_fen) },
           { label: t('common.paidByCompany'), value: formatMoney(claim.company_paid_fen) },
-          { label: t('expenses.detail.reference'), value: claim.reference },
         ]}
       />
       <AdjustmentRows claim={claim} />
       <TripRow claim={claim} />
+      <DetailRow label={t('expenses.detail.reference')} value={claim.reference} />
     </Card>
   );
 }

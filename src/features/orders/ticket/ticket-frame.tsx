@@ -5,6 +5,7 @@ import Svg, { Line } from 'react-native-svg';
 import type { LabelledValue } from '@/components/detail-row';
 import { Icon, type IconName } from '@/components/icon';
 import { Text } from '@/components/text';
+import { MAX_BAR_FONT_SCALE } from '@/components/text-scale';
 import { Touchable } from '@/components/touchable';
 import { mergeClasses } from '@/theme/merge-classes';
 import { useColors } from '@/theme/use-colors';
@@ -72,12 +73,20 @@ export function TicketFrame({
         )}
       >
         <Icon name={icon} size={18} color={isVoid ? 'muted' : 'on-header'} />
-        <Text className={mergeClasses('shrink grow basis-[160px] font-semibold', textClasses)}>
+        <Text
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          className={mergeClasses('shrink grow basis-[104px] font-semibold', textClasses)}
+        >
           {heading}
         </Text>
         {badge ? (
           <View className="rounded-tag bg-accent px-2 py-1">
-            <Text className="font-bold text-caption text-on-accent">{badge}</Text>
+            <Text
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              className="font-bold text-caption text-on-accent"
+            >
+              {badge}
+            </Text>
           </View>
         ) : null}
       </View>

@@ -63,7 +63,10 @@ function EndpointColumn({ endpoint, estimatedTime, ticketDate, isArrival }: Endp
           {formatClockTime(endpoint.local_time)}
         </Text>
       )}
-      <Text className={mergeClasses('text-caption text-muted', alignment)}>
+      <Text
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+        className={mergeClasses('text-caption text-muted', alignment)}
+      >
         {describeStop(translator, endpoint)}
       </Text>
     </View>
@@ -89,7 +92,7 @@ export function TicketLeg({ leg, status }: { leg: Leg; status?: FlightStatus }):
         estimatedTime={status?.estimated_departure_time}
         ticketDate={ticketDate}
       />
-      <View className="w-[24%] items-center pt-3">
+      <View className="w-[24%] items-center px-1 pt-3">
         <Text
           numberOfLines={1}
           adjustsFontSizeToFit
