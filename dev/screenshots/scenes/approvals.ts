@@ -48,7 +48,7 @@ export const scenes: Record<string, Scene> = {
     await openApp(approver);
     await press(/(is|are) waiting/);
     await press('Zhang Wei');
-    await capture('approval-order', 'Lowest price');
+    await capture('approval-order', 'Lowest comparable price');
     await server.control.setGatewayModes({ price_change_fen: 40_00 });
     await press('Approve');
     await capture('approval-price-increase', 'The price has gone up');
