@@ -15,6 +15,7 @@ const MAX_NAME_COUNT = 12;
 const ENCODINGS = [
   { encoding: 'gb18030', name: 'GBK' },
   { encoding: 'utf_8', name: 'UTF-8' },
+  { encoding: 'cp1252', name: 'Windows-1252' },
 ] as const;
 
 function formatNames({ t, formatList }: Translator, names: string[]): string {

@@ -103,7 +103,7 @@ export const employees = {
     restore: 'Invite them again',
     restoreNote: 'Otherwise they stay deactivated. An import never gives back an admin or finance role.',
     encodingTitle: 'Some text may be garbled',
-    encodingMessage: 'This file reads differently in two encodings. Excel in Chinese saves CSV files as GBK.',
+    encodingMessage: 'This file reads differently in two encodings. Excel saves CSV files as GBK in Chinese, and as Windows-1252 in English.',
     readAs: 'Read as %{name}',
     ignored: 'Ignored columns: %{headings}',
     truncated: 'Showing the first %{shownCount} of %{totalCount}.',

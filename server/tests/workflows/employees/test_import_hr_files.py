@@ -229,6 +229,29 @@ async def test_refusal_of_an_unsupported_encoding_names_the_cause(admin):
     assert "text encoding" in response.json()["message"]
 
 
+@pytest.mark.parametrize("name", ["Søren Berg", "Renée Dubois", "Émile Zola"])
+async def test_western_file_that_is_also_valid_gbk_asks_for_its_encoding(admin, name):
+    content = build_csv([["Name", "E-mail"], [name, "a@acme.example"]], "cp1252")
+
+    report = read_json(await post_import(admin, content, "preview"))
+
+    assert (report["needs_encoding"], report["can_apply"]) == (True, False)
+
+
+async def test_western_file_is_read_in_the_given_encoding(admin):
+    content = build_csv([["Name", "E-mail"], ["Anna Müller", "anna@acme.example"]], "cp1252")
+
+    read_json(await post_with_options(admin, content, encoding="cp1252"))
+
+    assert (await find_employee(admin, "anna@"))["name"] == "Anna Müller"
+
+
+async def test_gbk_file_that_mixes_scripts_needs_no_encoding(admin):
+    content = build_csv([["姓名", "邮箱", "部门"], ["Tony 王", "a@acme.example", "Java开发"]], "gbk")
+
+    assert read_json(await post_import(admin, content, "preview"))["can_apply"]
+
+
 async def test_accented_latin_names_need_no_encoding(admin):
     rows = [["Name", "E-mail"], ["José Müller", "a@acme.example"], ["Nguyễn Đức Hương", "b@acme.example"]]
 

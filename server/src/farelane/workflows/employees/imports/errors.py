@@ -98,8 +98,8 @@ SURPLUS_CELL = LocalizedText(
     zh="该行的单元格多于表头，含逗号的内容请加上引号。",
 )
 GARBLED_TEXT = LocalizedText(
-    en="This may be garbled Chinese. Choose the file's encoding, GBK or UTF-8.",
-    zh="这可能是乱码，请选择文件的编码：GBK 或 UTF-8。",
+    en="This text may be garbled. Choose the file's encoding.",
+    zh="这可能是乱码，请选择文件的编码。",
 )
 ROW_POSITION = LocalizedText(en="Row {row_number}", zh="第 {row_number} 行")
 SHEET_ROW_POSITION = LocalizedText(

@@ -10,6 +10,8 @@ from farelane.workflows.employees.imports.tables import Table, collect_rows, fin
 
 # `csv.reader` builds all the cells of a row before they can be counted.
 MAX_CSV_ROW_LENGTH = 1_000_000
+# Without Windows-1252, which would be chosen for GBK files that have little Chinese text.
+DETECTED_ENCODINGS = [CsvEncoding.UTF_8, CsvEncoding.UTF_16, CsvEncoding.GB18030]
 DELIMITERS = ",;\t|，"
 ZIP_SIGNATURE = b"PK\x03\x04"
 OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
@@ -39,7 +41,7 @@ def read_csv(content: bytes, encoding: CsvEncoding | None) -> list[Table]:
     import charset_normalizer  # noqa: PLC0415
 
     match = charset_normalizer.from_bytes(
-        content, cp_isolation=[encoding] if encoding else [*CsvEncoding]
+        content, cp_isolation=[encoding] if encoding else [*DETECTED_ENCODINGS]
     ).best()
     if match is None:
         raise errors.NotSpreadsheetError
@@ -47,7 +49,7 @@ def read_csv(content: bytes, encoding: CsvEncoding | None) -> list[Table]:
     for delimiter in DELIMITERS:
         has_header = find_header(enumerate(split_rows(text, delimiter, strict=False)))
         if has_header and (table := collect_rows(split_rows(text, delimiter, strict=True))):
-            table.is_encoding_guessed = not (encoding or match.bom)
+            table.guessed_encoding = None if encoding or match.bom else match.encoding
             return [table]
     return []
 

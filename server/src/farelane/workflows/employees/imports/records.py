@@ -32,8 +32,12 @@ from farelane.workflows.employees.schemas import EmployeeNumber, Mobile
 
 FORMULA_ERROR_VALUES = {"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NULL!", "#NUM!"}
 CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f]")
-# A word with neither a Latin letter nor a Chinese character. The GBK bytes of 钱平 are the UTF-8 of "Ǯƽ".
-GARBLED_WORD = re.compile(r"(?<![A-Za-z\x80-\u07ff])[\x80-\u07ff]{2,}(?![A-Za-z\x80-\u07ff])")
+GARBLED_WORD_BY_ENCODING: dict[str | None, re.Pattern[str]] = {
+    # A word with neither a Latin letter nor a Chinese character. The GBK bytes of 钱平 are the UTF-8 of "Ǯƽ".
+    CsvEncoding.UTF_8: re.compile(r"(?<![A-Za-z\x80-\u07ff])[\x80-\u07ff]{2,}(?![A-Za-z\x80-\u07ff])"),
+    # One Chinese character in a Latin word. The Windows-1252 bytes of Müller are the GBK of "M黮ler".
+    CsvEncoding.GB18030: re.compile(r"[a-z][\u4e00-\u9fff]\b|(?<![\u4e00-\u9fff])[\u4e00-\u9fff][a-z]"),
+}
 PLAIN_ADDRESS = re.compile(r"([\w-]{1,30}(?:\.[\w-]{1,30})?)@([\w.-]{1,100})", re.ASCII)
 EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(Email)
 
@@ -126,7 +130,8 @@ def parse_cell(table: Table, column: Column, cell: str) -> object:
         raise FieldValueError(errors.FORMULA_ERROR)
     if CONTROL_CHARACTER.search(cell):
         raise FieldValueError(INVALID_CHARACTER)
-    if table.is_encoding_guessed and GARBLED_WORD.search(cell):
+    garbled_word = GARBLED_WORD_BY_ENCODING.get(table.guessed_encoding)
+    if garbled_word and garbled_word.search(cell):
         raise FieldValueError(errors.GARBLED_TEXT)
     return PARSER_BY_COLUMN[column](cell)
 

@@ -15,6 +15,8 @@ class CsvEncoding(StrEnum):
     UTF_16 = "utf_16"
     # Includes GBK.
     GB18030 = "gb18030"
+    # What Excel writes in Western European languages.
+    WINDOWS_1252 = "cp1252"
 
 
 class ImportOptions(RequestSchema):

@@ -24,8 +24,8 @@ class Table:
     cells_by_row_number: dict[int, dict[int, str]] = field(default_factory=dict)
     # None for a CSV file.
     sheet_name: str | None = None
-    # True for a CSV file that neither has a byte order mark nor came with its encoding.
-    is_encoding_guessed: bool = False
+    # Set for a CSV file that neither has a byte order mark nor came with its encoding.
+    guessed_encoding: str | None = None
 
     def add_row(self, row_number: int, cells: list[str]) -> None:
         """Keep the cells of the known columns, and the first value to the right of the header."""
