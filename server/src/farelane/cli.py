@@ -16,7 +16,6 @@ from farelane.companies.models import Company, Role, User
 from farelane.core.connections import create_database_engine
 from farelane.core.tokens import serialize_private_key
 from farelane.core.topics import Topic, publish_topic
-from farelane.migrations.upgrade import upgrade_database
 from farelane.reencryption import ENCRYPTED_COLUMNS, reencrypt_column
 from farelane.serving import DEFAULT_WORKER_COUNT, run_server
 from farelane.settings import DatabaseSettings, EncryptionSettings, load_settings, parse_encryption_keys
@@ -26,6 +25,14 @@ def print_keys() -> None:
     print(f"TOKEN_PRIVATE_KEY='{serialize_private_key(ec.generate_private_key(ec.SECP256R1()))}'")
     print(f"ENCRYPTION_KEY='{Fernet.generate_key().decode()}'")
     print(f"CODE_HASH_KEY='{secrets.token_urlsafe(32)}'")
+
+
+def migrate_database() -> None:
+    # Each worker of `serve` imports this module, and would hold Alembic in memory.
+    from farelane.migrations.upgrade import upgrade_database  # noqa: PLC0415
+
+    upgrade_database(load_settings(DatabaseSettings).database_url)
+    print("The database is up to date.")
 
 
 async def print_companies(session: AsyncSession) -> None:
@@ -115,8 +122,7 @@ def main() -> None:
             case "generate-keys":
                 print_keys()
             case "migrate":
-                upgrade_database(load_settings(DatabaseSettings).database_url)
-                print("The database is up to date.")
+                migrate_database()
             case "serve":
                 run_server(host=arguments.host, port=arguments.port, worker_count=arguments.workers)
             case _:
