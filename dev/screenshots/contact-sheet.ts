@@ -26,6 +26,8 @@ const PANELS: Panel[] = [
 
 async function applyPanel(page: Page, { colorScheme, language, phone }: Panel): Promise<void> {
   await page.emulateMedia({ colorScheme });
+  // Chromium drops the change event of a media query that a render reads before the next frame.
+  await page.evaluate('new Promise(requestAnimationFrame)');
   await page.evaluate(`setLanguage('${language}'); setFontScale(${phone.fontScale})`);
   const { width, height } = page.viewportSize()!;
   if (width !== phone.width) await page.setViewportSize({ width: phone.width, height });
