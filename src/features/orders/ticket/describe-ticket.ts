@@ -26,7 +26,8 @@ export function describeCountdown(
   const minutes = Math.ceil(dayjs(startTime).diff(nowMs, 'minute', true));
   if (minutes <= 0 || !BOOKED_STATUSES.includes(order.status)) return undefined;
   if (minutes < MINUTES_PER_DAY) return t('orders.ticket.startsIn', { duration: formatDuration(minutes) });
-  return t('orders.ticket.startsInDays', { count: Math.round(minutes / MINUTES_PER_DAY) });
+  const dayCount = dayjs(startTime).startOf('day').diff(dayjs(nowMs).startOf('day'), 'day');
+  return t('orders.ticket.startsInDays', { count: dayCount });
 }
 
 /** A train's seat or a meal's voucher. */
