@@ -33,7 +33,7 @@ export function SegmentedControl<Value>({
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             className={mergeClasses(
-              'min-h-11 items-center justify-center rounded-[10px] px-0.5',
+              'min-h-11 items-center justify-center rounded-[10px] px-0.5 py-1',
               widthClasses,
               isSelected ? 'bg-primary' : 'bg-background',
             )}

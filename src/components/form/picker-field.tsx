@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use, useEffect, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { useTranslation } from '@/locales/use-translation';
@@ -8,6 +8,7 @@ import { Icon, type IconName } from '../icon';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { Field, FieldError, type FieldProps, getOutlineClasses } from './field';
+import { FocusedFieldContext, type ViewElement } from './form-scroll-view';
 
 export interface PickerFieldProps extends FieldProps {
   /** The chosen value, as text. */
@@ -35,6 +36,14 @@ export function PickerField({
   ...field
 }: PickerFieldProps): ReactNode {
   const { t } = useTranslation();
+  const fieldRef = useRef<ViewElement>(null);
+  const setFocusedField = use(FocusedFieldContext);
+  // A picker cannot take the focus, which is what scrolls a refused text field into view.
+  useEffect(() => {
+    if (!field.error) return;
+    setFocusedField(fieldRef.current);
+    return () => setFocusedField(null);
+  }, [field.error, setFocusedField]);
   const shownText = text || placeholder || t('common.choose');
   const controlProps = {
     'aria-label': `${field.label}: ${shownText}`,
@@ -46,7 +55,7 @@ export function PickerField({
 
   if (variant === 'search') {
     return (
-      <View className={mergeClasses('gap-1.5', field.className)}>
+      <View ref={fieldRef} className={mergeClasses('gap-1.5', field.className)}>
         <Touchable
           {...controlProps}
           className={mergeClasses(
@@ -74,7 +83,7 @@ export function PickerField({
     );
   }
   return (
-    <Field {...field}>
+    <Field ref={fieldRef} {...field}>
       <Touchable {...controlProps} className={getOutlineClasses(field)}>
         <Text className={mergeClasses('flex-1 py-3 text-button', !text && 'text-muted')}>{shownText}</Text>
         <Icon name={icon ?? 'expand-more'} />
