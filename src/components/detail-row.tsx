@@ -8,7 +8,7 @@ import { Text } from './text';
 import { useFontScale, useIsNarrow } from './text-scale';
 
 const CHARACTER_WIDTH = 8.5;
-const AMOUNT_PATTERN = /^[+−]?¥[\d,.]+$/;
+const AMOUNT_PATTERN = /^(\+|−\u2060)?¥[\d,.]+$/;
 
 export interface LabelledValue {
   label: string;

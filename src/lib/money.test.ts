@@ -6,7 +6,7 @@ test.each([
   [80000, '¥800'],
   [123450, '¥1,234.50'],
   [10000000000, '¥100,000,000'],
-  [-55300, '−¥553'],
+  [-55300, '−\u2060¥553'],
 ])('%d fen is shown as %s', (amountFen, expected) => {
   expect(formatMoney(amountFen)).toBe(expected);
 });

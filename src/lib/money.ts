@@ -1,7 +1,10 @@
+// The word joiner prevents a line break after the sign, which would make the amount look positive.
+const MINUS_SIGN = '−\u2060';
+
 /** 123450 gives "¥1,234.50" and 80000 gives "¥800". */
 export function formatMoney(amountFen: number): string {
   const digits = formatYuanInput(Math.abs(amountFen)).replace(/\B(?=(\d{3})+(\.|$))/g, ',');
-  return `${amountFen < 0 ? '−' : ''}¥${digits}`;
+  return `${amountFen < 0 ? MINUS_SIGN : ''}¥${digits}`;
 }
 
 /** Like `formatMoney`, with a plus sign before a positive amount. */

@@ -343,7 +343,7 @@ test('a refund after submission appears as an adjustment', async () => {
 
   await launchApp(server, traveller, `expenses/${claim.id}`);
 
-  await expectText(/−¥810 since submission/);
+  await expectText(/−\u2060¥810 since submission/);
   await expectText('¥90');
   expect(screen.getByLabelText('Paid by company: ¥900')).toBeVisible();
 });

@@ -40,7 +40,7 @@ test('a change to a cheaper fare shows what the company gets back', async () => 
   await launchAtChangeQuote('¥620');
 
   await expectText('Back to the company');
-  await expectText('−¥140');
+  await expectText('−\u2060¥140');
 });
 
 test('an out-of-policy change keeps the booking until it is approved', async () => {

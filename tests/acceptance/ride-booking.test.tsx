@@ -88,7 +88,7 @@ test('cancelling after a driver accepts shows the fee first', async () => {
   await expectText('Driver on the way');
 
   await press('Cancel ride');
-  await expectText('−¥5');
+  await expectText('−\u2060¥5');
   await press('Confirm cancellation');
 
   await expectText('Ride cancelled');

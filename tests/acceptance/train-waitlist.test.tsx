@@ -71,7 +71,7 @@ describe('a waitlist', () => {
 
     await press('Leave the waitlist');
 
-    for (const text of ['The ticket was issued first', 'Carriage', '−¥31.50']) await expectText(text);
+    for (const text of ['The ticket was issued first', 'Carriage', '−\u2060¥31.50']) await expectText(text);
     await press('Confirm refund');
     await expectText('This order was refunded');
     expect(await listOrders(traveller)).toMatchObject([{ status: 'refunded', net_cost_fen: 31_50 }]);
