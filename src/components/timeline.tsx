@@ -30,7 +30,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
                   step.isUpcoming ? 'border border-input-border' : TONES[step.tone].fill,
                 )}
               />
-              {!isLast && <View className="mt-1.5 w-0.5 flex-1 rounded-full bg-border" />}
+              {!isLast && <View className="mt-1.5 w-0.5 flex-1 rounded-full bg-input-border/60" />}
             </View>
             <View className={mergeClasses('flex-1 gap-0.5', !isLast && 'pb-4')}>
               <Text className={step.isUpcoming ? 'text-muted' : 'font-semibold'}>{step.title}</Text>

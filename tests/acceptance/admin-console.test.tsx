@@ -154,7 +154,7 @@ describe('employees', () => {
     await openConsoleRow((await createCompany(server)).admin, /^Employees:/);
     await expectText('Li Na');
 
-    await typeText('Name, pinyin, number or department', 'zhang');
+    await typeText('Name, number or dept.', 'zhang');
 
     await waitFor(() => expect(screen.queryByText('Li Na')).toBeNull());
     await expectText('Zhang Wei');

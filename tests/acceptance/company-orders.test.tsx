@@ -37,7 +37,7 @@ test("searching for a traveller leaves only that traveller's orders", async () =
   await openCompanyOrders(admin);
   await expectText(room.reference);
 
-  await typeText('Traveller, order number or place', 'zhang');
+  await typeText('Name, order or place', 'zhang');
 
   await waitFor(() => expect(screen.queryByText(room.reference)).toBeNull());
   await expectText(flight.reference);

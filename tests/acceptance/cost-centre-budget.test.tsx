@@ -95,6 +95,15 @@ test('an order above the remainder names the budget and awaits approval', async 
   ]);
 });
 
+test('an offer within the limit and above the remainder is tagged as over budget', async () => {
+  const { traveller } = await createCompanyWithBudget(500_00);
+  await launchApp(server, traveller);
+
+  await openFlightCheckout('¥800');
+
+  await expectText('Over budget');
+});
+
 test('the results for a change compare only the extra cost with the remainder', async () => {
   const { traveller } = await createCompanyWithBudget(900_00);
   const order = await bookFlight(traveller, 800_00);

@@ -79,6 +79,11 @@ function ChangeSubject({ amendment, change }: { amendment: AmendmentView; change
       />
       <DetailRow label={t('approvals.changeFee')} value={formatMoney(amendment.fee_fen)} />
       <DetailRow isTotal label={t('approvals.amounts.change')} value={formatMoney(amendment.total_fen)} />
+      {change.verdict.fees_fen > 0 && (
+        <Text className="text-caption text-muted">
+          {t('orders.change.feesCounted', { fees: formatMoney(change.verdict.fees_fen) })}
+        </Text>
+      )}
     </DetailsCard>
   );
 }

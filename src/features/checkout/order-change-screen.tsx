@@ -115,6 +115,7 @@ export function OrderChangeScreen({ route, navigation }: ScreenProps<'OrderChang
         <SubmitBar
           title={t(`${getChangeTextGroup(order)}.confirm`)}
           amountFen={quote.total_fen}
+          amountLabel={t(`${getChangeTextGroup(order)}.cost`)}
           verdict={verdict}
           assignees={quote.assignees}
           isBlocked={quote.blocker !== null}

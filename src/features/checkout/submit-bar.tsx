@@ -26,6 +26,8 @@ interface SubmitBarProps<Body, Result> {
   travellerPaidFen?: number;
   /** Above the amount, instead of who pays it. */
   caption?: string;
+  /** Names the amount in a fresh quote, if it is not the offer's price. */
+  amountLabel?: string;
   verdict: CheckoutVerdict;
   assignees: Person[];
   /** Offered in the reason sheet. */
@@ -59,7 +61,15 @@ function getSheetTitle(expired: Amounts | null, current: Amounts, verdict: Check
     : 'checkout.requote.shareChangedTitle';
 }
 
-function FreshQuote({ expired, current }: { expired: Amounts; current: Amounts }): ReactNode {
+function FreshQuote({
+  expired,
+  current,
+  label,
+}: {
+  expired: Amounts;
+  current: Amounts;
+  label?: string;
+}): ReactNode {
   const { t } = useTranslation();
   const hasShareChanged = expired.travellerPaidFen !== current.travellerPaidFen;
   return (
@@ -72,6 +82,7 @@ function FreshQuote({ expired, current }: { expired: Amounts; current: Amounts }
           <Text className="font-semibold">{t('checkout.price.companyPays')}</Text>
         </>
       )}
+      {label ? <Text className="font-semibold">{label}</Text> : null}
       <AmountComparison previousFen={expired.amountFen} currentFen={current.amountFen} />
     </>
   );
@@ -185,7 +196,9 @@ export function SubmitBar<Body, Result>({
           footer={sheetFooter}
           onClose={() => setIsSheetOpen(false)}
         >
-          {expiredAmounts && <FreshQuote expired={expiredAmounts} current={amounts} />}
+          {expiredAmounts && (
+            <FreshQuote expired={expiredAmounts} current={amounts} label={props.amountLabel} />
+          )}
           {needsReason && (
             <ReasonFields form={form} verdict={verdict} assignees={props.assignees}>
               {alternativeCard}

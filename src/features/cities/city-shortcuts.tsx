@@ -24,7 +24,9 @@ export function CityShortcuts({
   onSelect(city: City): void;
 }): ReactNode {
   const { t, localize } = useTranslation();
-  const popularCities = cities.filter((city) => city.is_popular);
+  const popularCities = cities
+    .filter((city) => city.is_popular)
+    .sort((a, b) => Number(b.tier === 'tier_1') - Number(a.tier === 'tier_1'));
   const groups = [
     {
       label: t('cities.recent'),

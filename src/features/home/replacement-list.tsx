@@ -36,15 +36,19 @@ function describeReplacement(translator: Translator, details: Details): { title:
 
 interface ReplacementRowProps {
   view: OfferView;
-  actionTitle: string;
+  /** Set if the offer would replace the held ticket, at a cost other than its price. */
+  changeTitle?: string;
   onPress(): void;
 }
 
-function ReplacementRow({ view, actionTitle, onPress }: ReplacementRowProps): ReactNode {
+function ReplacementRow({ view, changeTitle, onPress }: ReplacementRowProps): ReactNode {
   const translator = useTranslation();
   const isOnline = useIsOnline();
-  const { title, caption } = describeReplacement(translator, view.offer.details);
+  const { t } = translator;
+  const { title, caption: journey } = describeReplacement(translator, view.offer.details);
   const price = formatMoney(view.company_paid_fen);
+  const caption = changeTitle ? `${journey} · ${t('home.disruption.newFare', { price })}` : journey;
+  const actionTitle = changeTitle ?? `${t('home.disruption.book')} ${price}`;
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
       <View accessible className="shrink grow-[100] basis-36">
@@ -56,8 +60,8 @@ function ReplacementRow({ view, actionTitle, onPress }: ReplacementRowProps): Re
       <Button
         size="small"
         className="min-w-[112px] grow px-3"
-        title={`${actionTitle} ${price}`}
-        accessibilityLabel={`${actionTitle} ${price}, ${title}, ${caption}`}
+        title={actionTitle}
+        accessibilityLabel={`${actionTitle}, ${title}, ${caption}`}
         isDisabled={!isOnline}
         onPress={onPress}
       />
@@ -88,12 +92,12 @@ export function ReplacementList({ disruption }: { disruption: DisruptionView }):
       return <ActivityIndicator aria-label={t('common.loading')} className="h-16" color={colors.muted} />;
     if (data.offers.length === 0)
       return <Text className="text-muted">{t('home.disruption.noReplacement')}</Text>;
-    const actionTitle = t(data.is_change ? `${getChangeTextGroup(order)}.action` : 'home.disruption.book');
+    const changeTitle = data.is_change ? t(`${getChangeTextGroup(order)}.action`) : undefined;
     return data.offers.map((view) => (
       <ReplacementRow
         key={view.id}
         view={view}
-        actionTitle={actionTitle}
+        changeTitle={changeTitle}
         onPress={() => openOffer(data, view.id)}
       />
     ));

@@ -54,6 +54,9 @@ export function OrderBanner({ order }: { order: PartialOrder }): ReactNode {
     return (
       <>
         <ApprovalBanner approval={approval} />
+        {amendment?.status === 'pending_approval' && (
+          <Banner tone="muted" message={translator.t('orders.change.stillValid')} />
+        )}
         {canSearchAgain && !order.suggested_alternative && (
           <Button variant="outline" size="small" {...searchAction} />
         )}

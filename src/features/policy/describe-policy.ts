@@ -6,17 +6,23 @@ import type { Tone } from '@/theme/tones';
 
 export type Violation = Verdict['violations'][number];
 
+export type VerdictSummary = Pick<Verdict, 'in_policy'> & Partial<Pick<Verdict, 'violations'>>;
+
 export function formatUnitPrice({ t }: Translator, amountFen: number, unit: PriceUnit): string {
   return t(`travel.unitPrice.${unit}`, { price: formatMoney(amountFen) });
 }
 
 export function describeVerdict(
   { t }: Translator,
-  verdict: Pick<Verdict, 'in_policy'>,
+  { in_policy: isInPolicy, violations = [] }: VerdictSummary,
 ): { tone: Tone; icon: IconName; label: string } {
-  return verdict.in_policy
-    ? { tone: 'success', icon: 'check-circle', label: t('travel.inPolicy') }
-    : { tone: 'warning', icon: 'warning', label: t('travel.outOfPolicy') };
+  if (isInPolicy) return { tone: 'success', icon: 'check-circle', label: t('travel.inPolicy') };
+  const isWithinLimits = violations.length === 1 && violations[0]?.kind === 'budget';
+  return {
+    tone: 'warning',
+    icon: 'warning',
+    label: t(isWithinLimits ? 'travel.overBudget' : 'travel.outOfPolicy'),
+  };
 }
 
 /** Undefined if the offer earns no points. */

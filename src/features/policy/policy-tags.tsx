@@ -5,9 +5,15 @@ import { Banner } from '@/components/banner';
 import { Pill } from '@/components/pill';
 import { useTranslation } from '@/locales/use-translation';
 
-import { describePoints, describeVerdict, describeViolation, type Violation } from './describe-policy';
+import {
+  describePoints,
+  describeVerdict,
+  describeViolation,
+  type VerdictSummary,
+  type Violation,
+} from './describe-policy';
 
-export function PolicyTag({ verdict }: { verdict: Pick<Verdict, 'in_policy'> }): ReactNode {
+export function PolicyTag({ verdict }: { verdict: VerdictSummary }): ReactNode {
   return <Pill {...describeVerdict(useTranslation(), verdict)} />;
 }
 

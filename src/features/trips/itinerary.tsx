@@ -42,7 +42,7 @@ function DaySection({ trip, day, stays }: Omit<ItineraryProps, 'days'> & { day: 
       </View>
       <View className="flex-row gap-2">
         <View className="w-2.5 items-center">
-          <View className="w-0.5 flex-1 rounded-full bg-border" />
+          <View className="w-0.5 flex-1 rounded-full bg-input-border/60" />
         </View>
         <View className="flex-1 gap-2">
           {renderGaps(true)}

@@ -30,7 +30,8 @@ export const accounting = {
     entity: 'Legal entity',
     created: 'Exported by',
     count: { one: '1 voucher', other: '%{count} vouchers' },
-    fileNote: 'Every download has the same vouchers, so import it once. Try your first file in a test book.',
+    fileNote:
+      'Every download has the same vouchers, so import it once. Try your first file in a test ledger.',
     void: 'Void export',
     voidTitle: 'Void %{reference}?',
     voidMessage:

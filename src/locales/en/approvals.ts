@@ -60,7 +60,7 @@ export const approvals = {
     limit: 'Policy limit',
     budget: '%{name}: left this month',
     afterBudget: '%{amount} of %{budget} left after this',
-    overBudget: 'This would exceed the monthly %{budget} by %{amount}',
+    overBudget: 'This would exceed the monthly budget of %{budget} by %{amount}',
   },
   path: {
     title: 'Approval path',

@@ -128,7 +128,7 @@ export const audit = {
     request_exempt_types: 'No trip request needed for',
     hotel_city_caps: 'Hotel limits by city',
     flight_min_advance_days: 'Days to book ahead',
-    flight_max_above_lowest_fen: 'Most above the lowest fare',
+    flight_max_above_lowest_fen: 'Maximum above the lowest fare',
     grades: 'Grades',
     require_request: 'Trip request required',
     supplier: 'Supplier',

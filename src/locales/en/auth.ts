@@ -40,7 +40,7 @@ export const auth = {
   },
   invitations: {
     title: "You're invited",
-    hint: 'Accept only if you work there. %{email} can belong to one company.',
+    hint: 'Accept only if you work there. %{email} can belong to only one company.',
     role: 'Your role: %{role}',
     accept: 'Accept invitation',
     acceptNamed: 'Accept invitation from %{company}',

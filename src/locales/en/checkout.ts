@@ -104,7 +104,7 @@ export const checkout = {
     title: 'Ask for approval',
     label: 'Reason',
     placeholder: 'Why is your guest travelling?',
-    suggestions: { interview: 'Job interview', client: 'Visiting client', adviser: 'Outside expert' },
+    suggestions: { interview: 'Job interview', client: 'Client visiting us', adviser: 'Outside expert' },
   },
   ride: { note: 'Note for the driver (optional)', notePlaceholder: 'Terminal 2, door 5' },
   points: {
@@ -144,7 +144,7 @@ export const checkout = {
     shareChangedTitle: "The diner's share has changed",
     notBooked: 'Nothing was booked or charged at the earlier price.',
     unchangedTitle: 'The price is the same',
-    message: 'That quote is no longer valid, so we checked it again. Nothing has been booked yet.',
+    message: 'That quote is no longer valid, so we checked it again. Nothing is confirmed yet.',
     previous: 'Was',
     current: 'Now',
   },
@@ -159,7 +159,7 @@ export const checkout = {
     waitlisted: {
       title: "You're on the waitlist",
       message:
-        "We'll issue the ticket as soon as a seat is released. If none is by departure, nothing is charged.",
+        "We'll issue the ticket as soon as a seat is released. If none is released before departure, nothing is charged.",
     },
     pointsEarned: { one: 'You earned 1 point', other: 'You earned %{points} points' },
   },

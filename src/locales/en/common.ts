@@ -26,7 +26,7 @@ export const common = {
     agent: 'Support agent',
   },
   tabs: { Home: 'Home', Trips: 'Trips', Orders: 'Orders', Expenses: 'Expenses', Profile: 'Profile' },
-  colleagues: { search: 'Name, pinyin, number or department', empty: 'No colleague matches' },
+  colleagues: { search: 'Name, number or dept.', empty: 'No colleague matches' },
   offline: {
     banner: "You're offline",
     bannerWithTime: 'Offline – showing what was saved %{time}',

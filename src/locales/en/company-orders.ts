@@ -1,5 +1,5 @@
 export const companyOrders = {
-  search: 'Traveller, order number or place',
+  search: 'Name, order or place',
   emptyMessage: "Every employee's orders appear here.",
   noMatchMessage: 'Check the spelling, or try another status or type.',
   booking: {

@@ -34,7 +34,7 @@ export const employees = {
     lastAdmin: "This is the company's only admin. Appoint another one first.",
     nothingOpen: 'No future bookings or open claims.',
     bookings: { one: '1 future booking', other: '%{count} future bookings' },
-    bookingsNote: 'They stay valid. Open a booking to refund it.',
+    bookingsNote: 'Bookings stay valid. Open one to refund it.',
     claims: { one: '1 open claim', other: '%{count} open claims' },
     claimsNote: 'Open claims can still be decided and paid.',
     claimSubmitted: 'Awaiting approval',
@@ -103,7 +103,8 @@ export const employees = {
     restore: 'Invite them again',
     restoreNote: 'Otherwise they stay deactivated. An import never gives back an admin or finance role.',
     encodingTitle: 'Some text may be garbled',
-    encodingMessage: 'This file reads differently in two encodings. Excel saves CSV files as GBK in Chinese, and as Windows-1252 in English.',
+    encodingMessage:
+      'This file reads differently in two encodings. Excel saves CSV files as GBK in Chinese, and as Windows-1252 in English.',
     readAs: 'Read as %{name}',
     ignored: 'Ignored columns: %{headings}',
     truncated: 'Showing the first %{shownCount} of %{totalCount}.',

@@ -35,7 +35,7 @@ export const expenses = {
   },
   form: {
     editTitle: 'Edit claim',
-    purposePlaceholder: 'Client visit, team dinner…',
+    purposePlaceholder: 'e.g. Client visit',
     noTrip: 'No trip',
     ordersHint: 'Already paid, so they are not reimbursed.',
     noOrders: 'You have no unclaimed orders.',
@@ -109,7 +109,7 @@ export const expenses = {
     empty: 'No receipts to claim',
     emptyHint:
       'Add photos, or PDF, OFD and XML invoices. When your trip ends, they are put in its claim for you.',
-    nothingRead: 'Amount to be entered',
+    nothingRead: 'No amount yet',
     add: 'Add to claim: %{name}',
     addAll: { one: 'Add', other: 'Add all %{count}' },
     delete: 'Delete: %{name}',
@@ -189,7 +189,7 @@ export const expenses = {
   },
   camera: {
     title: 'Photograph the receipt',
-    hint: "Lay it flat and keep all four corners in view. An invoice's QR code takes the photo for you.",
+    hint: "Lay it flat and keep all four corners in view. The photo is taken once an invoice's QR code is seen.",
     shutter: 'Take photo',
     torchOn: 'Turn the light on',
     torchOff: 'Turn the light off',
@@ -237,7 +237,7 @@ export const expenses = {
       company_paid: 'The company already paid for a matching order',
       outside_trip: "The date is outside the trip's dates",
       buyer_mismatch: "Made out to %{buyer}, which isn't your company's invoice title",
-      above_invoice: "More is claimed than the invoice's %{total}",
+      above_invoice: 'Exceeds the invoice total of %{total}',
       other_passenger: 'The passenger is %{passenger}, not the claimant',
     },
     duplicateFile: 'Same file used twice',

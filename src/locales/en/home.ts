@@ -26,6 +26,7 @@ export const home = {
     noReplacement: 'Nothing in policy is available. Look through all options, or ask support.',
     allOptions: 'All options',
     book: 'Book',
+    newFare: 'New fare %{price}',
     affected: 'Also affected',
     affectedStay: 'Check-in %{time}. Tell the hotel if you arrive late.',
     affectedRide: 'Pickup %{time}. Cancel it if your time changes.',

@@ -135,7 +135,7 @@ export const orders = {
     train: {
       action: 'Cancel waitlist',
       title: 'Leave the waitlist?',
-      message: 'It is free, and any points used are returned. The place in the queue is lost.',
+      message: 'Leaving is free, and any points used are returned. Your place in the queue is lost.',
       confirm: 'Leave the waitlist',
       done: 'Waitlist cancelled',
       cancelling: 'Cancelling the waitlist',
@@ -261,7 +261,7 @@ export const orders = {
     outsideTrip: 'This date is outside the trip “%{trip}”. The order and its cost stay on that trip.',
     trainOnce:
       'A train ticket can be changed only once. After this change it can only be refunded, on the terms below.',
-    feesCounted: 'The limit and the points count %{fees} of change fees.',
+    feesCounted: 'Change fees of %{fees} count towards the limit, and reduce the points earned.',
     currentPrice: 'Current price',
     newPrice: 'New price',
     difference: 'Price difference',

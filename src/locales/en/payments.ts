@@ -1,5 +1,6 @@
 export const payments = {
   personCount: { one: '1 person', other: '%{count} people' },
+  failedCount: '%{count} failed',
   flaggedCount: { one: '1 flagged claim', other: '%{count} flagged claims' },
   changedCount: { one: '1 changed account', other: '%{count} changed accounts' },
   statuses: { open: 'To pay', paid: 'Paid', cancelled: 'Cancelled' },
@@ -52,6 +53,7 @@ export const payments = {
     changedMessage: 'Confirm each change with the employee before you pay.',
     search: 'Name, pinyin or number',
     rowsNote: 'Once the bank has paid, tick any transfer that failed.',
+    succeeded: 'Succeeded',
     failed: 'Failed',
     paidTotal: 'Paid',
     paymentMessage:

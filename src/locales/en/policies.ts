@@ -43,7 +43,7 @@ export const policies = {
   lowestFare: {
     label: 'Above the lowest fare',
     description: 'Among flights that leave within two hours',
-    field: 'Most above the lowest fare',
+    field: 'Maximum above the lowest fare',
     hint: 'Compared with flights that leave within two hours.',
     violation: 'A cheaper flight leaves nearby',
     comparison: '%{actual} above the %{lowest} fare within two hours, against a limit of %{limit}',

@@ -106,7 +106,7 @@ export const reports = {
     emptyMessage: 'Choose a period, grouping and filters, then save them to come back to.',
     deleteNamed: 'Delete %{name}',
     deleteTitle: 'Delete this report?',
-    deleteMessage: '“%{name}” leaves your saved reports. No order is affected.',
+    deleteMessage: '“%{name}” will be removed from your saved reports. No order is affected.',
   },
   orders: { emptyTitle: 'No orders here', emptyMessage: 'Nothing was charged or refunded in this period.' },
 };

@@ -25,9 +25,10 @@ export const travel = {
   maxDiners: { one: '1 person', other: 'up to %{count} people' },
   kilometres: '%{distance}\u00a0km',
   points: { one: '%{points} point', other: '%{points} points' },
-  earnPoints: { one: 'Save %{points} point for later', other: 'Save %{points} points for later' },
+  earnPoints: { one: 'Save %{points} point', other: 'Save %{points} points' },
   inPolicy: 'In policy',
   outOfPolicy: 'Out of policy',
+  overBudget: 'Over budget',
   unitPrice: {
     ticket: '%{price}',
     night: '%{price} a night',

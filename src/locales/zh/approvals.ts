@@ -153,7 +153,7 @@ export const approvals: Translation<typeof en> = {
     waitlisted: '已进入候补',
     waitlistedHint: '兑现前不扣费，结果将通知 %{name}。',
     partial: '部分订单预订成功',
-    partialHint: '未订成的订单未扣费，%{name} 可重新预订，或退掉其余订单。',
+    partialHint: '未订成的订单未扣费，%{name} 可重新预订，或退订其余订单。',
     soldOut: '已售罄，未能预订',
   },
 };

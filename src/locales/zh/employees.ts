@@ -91,7 +91,8 @@ export const employees: Translation<typeof en> = {
     restore: '重新邀请他们',
     restoreNote: '不开启则保持停用。导入不会恢复管理员或财务角色。',
     encodingTitle: '部分文字可能是乱码',
-    encodingMessage: '该文件按两种编码读取的结果不同。中文版 Excel 保存的 CSV 通常为 GBK，英文版为 Windows-1252。',
+    encodingMessage:
+      '该文件按两种编码读取的结果不同。中文版 Excel 保存的 CSV 通常为 GBK，英文版为 Windows-1252。',
     readAs: '按 %{name} 读取',
     ignored: '已忽略的列：%{headings}',
     truncated: '共 %{totalCount} 条，仅显示前 %{shownCount} 条。',

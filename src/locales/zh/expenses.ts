@@ -237,7 +237,7 @@ export const expenses: Translation<typeof en> = {
       company_paid: '与企业已支付的订单吻合',
       outside_trip: '日期不在行程期间',
       buyer_mismatch: '发票开给了 %{buyer}，与企业发票抬头不符',
-      above_invoice: '报销金额超过发票金额 %{total}',
+      above_invoice: '报销金额高于发票金额（%{total}）',
       other_passenger: '出行人为%{passenger}，不是报销人本人',
     },
     duplicateFile: '票据文件重复',

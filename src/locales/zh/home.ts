@@ -25,6 +25,7 @@ export const home: Translation<typeof en> = {
     noReplacement: '暂无符合差标的方案，可查看全部或联系客服。',
     allOptions: '查看全部',
     book: '预订',
+    newFare: '新票价 %{price}',
     affected: '可能受影响的订单',
     affectedStay: '%{time} 入住，如晚到请告知酒店。',
     affectedRide: '%{time} 用车，时间有变请取消。',

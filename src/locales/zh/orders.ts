@@ -114,7 +114,7 @@ export const orders: Translation<typeof en> = {
   connection: {
     title: '中转另一程',
     brokenTitle: '仅一程预订成功',
-    broken: '%{origin}至%{destination}的 %{train} 未订成，也未扣费。可为该程另选车次，或退掉已订的车票。',
+    broken: '%{origin}至%{destination}的 %{train} 未订成，也未扣费。可为该程另选车次，或退订另一程车票。',
     findTrain: '另选车次',
   },
   waitlist: {

@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const payments: Translation<typeof en> = {
   personCount: '%{count} 人',
+  failedCount: '%{count} 人付款失败',
   flaggedCount: '%{count} 张有风险提示',
   changedCount: '%{count} 人更换过账户',
   statuses: { open: '待付款', paid: '已付款', cancelled: '已取消' },
@@ -49,6 +50,7 @@ export const payments: Translation<typeof en> = {
     changedMessage: '付款前请逐一与本人核实。',
     search: '姓名、拼音或工号',
     rowsNote: '银行付款后，请勾选转账失败的记录。',
+    succeeded: '成功',
     failed: '失败',
     paidTotal: '实付金额',
     paymentMessage: '请在银行付款后操作。系统将通知收款人，失败的记录会退回“待付款”。',

@@ -9,7 +9,7 @@ export const policySimulation: Translation<typeof en> = {
   excess: '超标金额',
   points: '员工获得积分',
   missingRequest: '缺少必需出差申请的订单',
-  current: '现行差标：%{value}',
+  current: '按现行差标为 %{value}',
   unchanged: '无变化',
   noEffect: '新差标对这些订单没有影响。',
   mostAffected: '受影响最大的员工',

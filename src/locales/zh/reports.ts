@@ -25,8 +25,8 @@ export const reports: Translation<typeof en> = {
     missedSavings: '错失节省',
   },
   change: {
-    up: '升 %{amount}',
-    down: '降 %{amount}',
+    up: '上升 %{amount}',
+    down: '下降 %{amount}',
     none: '持平',
     percent: '%{amount}%',
     percentagePoints: '%{amount} 个百分点',

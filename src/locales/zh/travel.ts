@@ -30,6 +30,7 @@ export const travel: Translation<typeof en> = {
   earnPoints: '可得 %{points} 积分',
   inPolicy: '符合差标',
   outOfPolicy: '超出差标',
+  overBudget: '超出预算',
   unitPrice: { ticket: '%{price}', night: '每晚 %{price}', ride: '每单 %{price}', person: '人均 %{price}' },
   limit: '你的差标：%{limit}',
   violations: {
@@ -46,7 +47,7 @@ export const travel: Translation<typeof en> = {
   },
   blockers: {
     company_not_activated: '企业账户开通后即可预订。',
-    trip_required: '企业要求先有覆盖这些城市和日期的出差申请，并通过审批。',
+    trip_required: '请先提交包含这些城市和日期的出差申请，审批通过后方可预订。',
     traveller_details_required: '承运方需要你的证件姓名、手机号和证件号码。',
     passport_required: '国际航班需要你的护照和手机号。',
     sold_out: '该席别已售罄且不可候补，请选择其他席别或车次。',

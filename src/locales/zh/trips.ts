@@ -58,7 +58,7 @@ export const trips: Translation<typeof en> = {
     hotel: '%{city}酒店',
     findHotel: '订酒店',
     extendStay: '续住',
-    continuingStay: '今晚续住',
+    continuingStay: '当晚继续入住',
     shortcuts: '途中服务',
     ride: '叫车',
     meal: '订餐',

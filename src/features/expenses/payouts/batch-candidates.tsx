@@ -64,17 +64,19 @@ export function BatchCandidates({ selection, onSelectionChange }: BatchCandidate
 
   return (
     <Card>
-      <View className="-my-2 flex-row items-center justify-between gap-3">
+      <View className="-my-2 min-h-11 flex-row items-center justify-between gap-3">
         <Text role="heading" className="shrink font-semibold text-row">
           {t('payments.queue.title')}
         </Text>
-        <Button
-          variant="link"
-          size="small"
-          className="px-0"
-          title={t(isEverything ? 'payments.queue.selectNone' : 'payments.queue.selectAll')}
-          onPress={() => onSelectionChange(isEverything ? NO_CLAIMS : ALL_CLAIMS)}
-        />
+        {(candidates.length > 0 || !isEverything) && (
+          <Button
+            variant="link"
+            size="small"
+            className="px-0"
+            title={t(isEverything ? 'payments.queue.selectNone' : 'payments.queue.selectAll')}
+            onPress={() => onSelectionChange(isEverything ? NO_CLAIMS : ALL_CLAIMS)}
+          />
+        )}
       </View>
       <QueryErrorBanner query={query} />
       <ErrorBanner error={creation.error} />

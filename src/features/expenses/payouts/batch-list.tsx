@@ -37,7 +37,13 @@ export function BatchList(): ReactNode {
           amountFen={batch.status === 'paid' ? batch.paid_fen : batch.total_fen}
           captions={[
             [batch.payer_name],
-            [t('payments.personCount', { count: batch.row_count }), formatInstant(batch.created_at)],
+            [
+              t('payments.personCount', { count: batch.row_count }),
+              batch.failed_row_count > 0
+                ? t('payments.failedCount', { count: batch.failed_row_count })
+                : null,
+              formatInstant(batch.created_at),
+            ],
           ]}
           pill={<BatchStatusPill status={batch.status} />}
           onPress={() => navigation.navigate('PaymentBatch', { batchId: batch.id })}

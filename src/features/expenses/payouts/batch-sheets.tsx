@@ -52,7 +52,7 @@ export function BatchPaymentSheet({
     >
       <Card className="gap-2 bg-background p-3">
         <DetailRow
-          label={t('expenses.payment.payee')}
+          label={t('payments.batch.succeeded')}
           value={t('payments.personCount', { count: batch.row_count - failedRows.length })}
         />
         {failedRows.length > 0 && (

@@ -26,7 +26,7 @@ BLOCKER_MESSAGES = {
     ),
     Blocker.TRIP_REQUIRED: LocalizedText(
         en="Your company requires an approved trip request for these cities and dates.",
-        zh="企业要求先有覆盖这些城市和日期的出差申请，并通过审批。",
+        zh="请先提交包含这些城市和日期的出差申请，审批通过后方可预订。",
     ),
     Blocker.TRAVELLER_DETAILS_REQUIRED: LocalizedText(
         en="Add your mobile number and an ID document first.", zh="请先填写手机号和出行证件。"
