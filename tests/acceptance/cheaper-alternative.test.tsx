@@ -71,7 +71,7 @@ test("the approver sees the alternative, the excess, the trip's budget and the e
   for (const text of [
     'Closest option within policy',
     'Saves ¥200',
-    'Save 5 points',
+    'Save 5 points for later',
     '¥150',
     'Budget ¥4,000',
     'Expires',

@@ -25,7 +25,7 @@ export const travel = {
   maxDiners: { one: '1 person', other: 'up to %{count} people' },
   kilometres: '%{distance}\u00a0km',
   points: { one: '%{points} point', other: '%{points} points' },
-  earnPoints: { one: 'Save %{points} point', other: 'Save %{points} points' },
+  earnPoints: { one: 'Save %{points} point for later', other: 'Save %{points} points for later' },
   inPolicy: 'In policy',
   outOfPolicy: 'Out of policy',
   overBudget: 'Over budget',
