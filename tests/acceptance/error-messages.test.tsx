@@ -39,9 +39,11 @@ test("a shared banner's Retry refetches each failed query", async () => {
 
 test('the trip change form shows one banner when its trip and its cities fail to load', async () => {
   const { traveller, trip } = await createCompanyWithTrip(server);
+  // Set before the launch, since the form would join a refetch that the event stream had started.
+  let tripRequestCount = 0;
+  faults.isConnectionReset = (_method, url) =>
+    url.endsWith('/cities') || (url.endsWith(`/trips/${trip.id}`) && ++tripRequestCount > 1);
   await launchApp(server, traveller, `trips/${trip.id}`);
-  await findControl('Change trip');
-  faults.isConnectionReset = () => true;
 
   await press('Change trip');
 
