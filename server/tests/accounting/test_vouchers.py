@@ -137,6 +137,20 @@ async def test_second_export_has_only_the_new_claims_and_continues_the_numbers(a
     assert (export["total_fen"], await sum_export(admin, export, "Voucher")) == (60_00, {2: 0})
 
 
+@pytest.mark.parametrize(("has_company_name", "expected_number"), [(True, 2), (False, 1)])
+async def test_only_an_entity_with_the_companys_name_continues_its_numbers(
+    admin, colleague, claim, has_company_name, expected_number
+):
+    company_name = (await create_export(admin, "claims"))["entity_name"]
+    entity = await create_legal_entity(admin, name=company_name if has_company_name else "Subsidiary")
+    await update_employee(admin, colleague, legal_entity_id=entity["id"])
+    await create_approved_claim(colleague, admin)
+
+    export = await create_export(admin, "claims", legal_entity_id=entity["id"])
+
+    assert await sum_export(admin, export, "Voucher") == {expected_number: 0}
+
+
 async def test_concurrent_requests_record_one_export(server, admin, finance, claim):
     responses = await send_concurrently(
         server, post_export(admin, "claims"), post_export(finance, "claims"), table_name="voucher_exports"

@@ -40,7 +40,7 @@ INDEX_LAYOUT = WorkbookLayout(
         Column(LocalizedText(en="Seller", zh="销售方"), "seller_name"),
         Column(LocalizedText(en="Buyer tax id", zh="购买方税号"), "buyer_tax_id"),
         Column(LocalizedText(en="Claimed (CNY)", zh="报销金额（元）"), "amount"),
-        Column(LocalizedText(en="Net (CNY)", zh="不含税金额（元）"), "net"),
+        Column(LocalizedText(en="Net (CNY)", zh="计入费用金额（元）"), "net"),
         Column(LocalizedText(en="Input VAT (CNY)", zh="可抵扣进项税额（元）"), "tax"),
     ]
 )

@@ -19,7 +19,7 @@ from farelane.audit.service import Subject, record_audit_entry
 from farelane.companies.access import list_finance_staff, lock_company
 from farelane.companies.models import User
 from farelane.companies.queries import build_invoice_title, get_legal_entity
-from farelane.core.database import generate_id, sum_integers
+from farelane.core.database import generate_id
 from farelane.core.errors import ApiError, require_found
 from farelane.core.language import Language, LocalizedText
 from farelane.core.periods import Period
@@ -87,14 +87,24 @@ async def reserve_records(
     return vouchers.generate_payment_vouchers(payments, mapping)
 
 
+async def fetch_last_voucher_number(session: AsyncSession, export: VoucherExport) -> int:
+    """Records without a legal entity are booked under the company's name, which an entity can have too."""
+    statement = (
+        select(func.max(VoucherLine.voucher_number))
+        .join(VoucherExport, VoucherExport.id == VoucherLine.export_id)
+        .where(VoucherExport.company_id == export.company_id, VoucherExport.month == export.month)
+        .where(
+            (VoucherExport.legal_entity_id == export.legal_entity_id)
+            | (VoucherExport.entity_name == export.entity_name)
+        )
+    )
+    return await session.scalar(statement) or 0
+
+
 async def insert_lines(
     session: AsyncSession, export: VoucherExport, new_vouchers: Iterable[vouchers.Voucher]
 ) -> None:
-    """The voucher numbers continue those of the entity's other exports of the month."""
-    earlier_counts = select(sum_integers(VoucherExport.voucher_count)).filter_by(
-        company_id=export.company_id, month=export.month, legal_entity_id=export.legal_entity_id
-    )
-    earlier_count, connection = (await session.scalars(earlier_counts)).one(), await session.connection()
+    last_number, connection = await fetch_last_voucher_number(session, export), await session.connection()
     rows: list[dict[str, Any]] = []
     for voucher in new_vouchers:
         if len(rows) >= INSERT_ROW_COUNT:
@@ -107,7 +117,7 @@ async def insert_lines(
                 "id": generate_id(),
                 "company_id": export.company_id,
                 "export_id": export.id,
-                "voucher_number": earlier_count + export.voucher_count,
+                "voucher_number": last_number + export.voucher_count,
                 "line_number": line_number,
                 "voucher_date": voucher.voucher_date,
             }
