@@ -151,6 +151,18 @@ async def test_delay_that_breaks_a_connection_disrupts_the_onward_leg(server, tr
     )
 
 
+@pytest.mark.parametrize(("delay_minutes", "is_named"), [(30, False), (9 * 60, True)])
+async def test_delay_notification_names_only_a_missed_connection(
+    server, traveller, connecting_train, delay_minutes, is_named
+):
+    await delay_flights(server, delay_minutes)
+
+    notification = (await traveller.get_json("/notifications"))["items"][0]
+
+    assert notification["title"]["en"] == "Your flight's departure time changed"
+    assert (connecting_train["offer"]["details"]["train_number"] in notification["body"]["en"]) is is_named
+
+
 async def test_replacements_of_a_missed_train_leave_on_the_same_day(server, traveller, connecting_train):
     await delay_flights(server, 9 * 60)
 

@@ -13,6 +13,7 @@ from farelane.travel.fulfilment.locked_order import LockedOrder, notify_travelle
 from farelane.travel.fulfilment.on_behalf import notify_booker
 from farelane.travel.fulfilment.pending_approval import withdraw_pending_approval
 from farelane.travel.fulfilment.ride_notices import notify_scheduled_ride_change, notify_stale_pickups
+from farelane.travel.orders.missed_connections import find_missed_connection
 from farelane.travel.orders.models import HistoryEntryKind, Order
 from farelane.travel.orders.queries import find_latest_amendment, is_cancelling_waitlist
 from farelane.travel.orders.rules import get_ride_status
@@ -30,10 +31,21 @@ DEPARTURE_DETAIL = LocalizedText(
     en="Now expected on {time.day} {time:%b} at {time:%H:%M}, local time.",
     zh="预计当地时间{time.month}月{time.day}日 {time:%H:%M} 起飞。",
 )
+MISSED_CONNECTION_DETAIL = LocalizedText(
+    en="{detail} You may miss {title}.",
+    zh="{detail}可能赶不上{title}。",
+)
 
 
 def get_delay_minutes(booking: Booking | None) -> int:
     return booking.flight_status.delay_minutes if booking and booking.flight_status else 0
+
+
+async def notify_delay(locked: LockedOrder, departure_time: datetime) -> None:
+    detail = DEPARTURE_DETAIL.interpolate(time=departure_time)
+    if onward := await find_missed_connection(locked.session, locked.order):
+        detail = MISSED_CONNECTION_DETAIL.interpolate(detail=detail, title=onward.title)
+    notify_traveller(locked, NotificationKind.INFORMATION, title=DEPARTURE_TITLE, detail=detail)
 
 
 async def cancel_for_supplier(locked: LockedOrder) -> None:
@@ -91,8 +103,7 @@ async def apply_booking_state(locked: LockedOrder, booking: Booking) -> None:
             await withdraw_pending_approval(locked, actor=None)
         await cancel_for_supplier(locked)
     elif booking.flight_status and get_delay_minutes(booking) != previous_delay_minutes:
-        detail = DEPARTURE_DETAIL.interpolate(time=booking.flight_status.estimated_departure_time)
-        notify_traveller(locked, NotificationKind.INFORMATION, title=DEPARTURE_TITLE, detail=detail)
+        await notify_delay(locked, booking.flight_status.estimated_departure_time)
     publish_topic(locked.session, Topic.ORDERS, [order.user_id])
 
 

@@ -5,13 +5,12 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from itertools import pairwise
 
-from farelane.suppliers.details import Details, FlightDetails, LegDetails, TravelType
+from farelane.suppliers.details import Details, LegDetails, TravelType
+from farelane.travel.orders.missed_connections import get_connection_time, is_connection_missed
 from farelane.travel.orders.models import Order
-from farelane.travel.orders.rules import get_estimated_end, get_estimated_start, is_scheduled_ride
+from farelane.travel.orders.rules import is_scheduled_ride
 from farelane.travel.orders.statuses import ACTIVE_STATUSES, BOOKED_STATUSES, CancellationReason
 
-SAME_AIRPORT_CONNECTION_TIME = timedelta(minutes=45)
-CITY_CONNECTION_TIME = timedelta(hours=2)
 # How far from a disrupted booking's start its replacement starts, at most.
 REPLACEMENT_WINDOW = timedelta(hours=48)
 # How long before a departure, or after an arrival, a ride belongs to that journey.
@@ -31,26 +30,6 @@ class Disruption:
         return (
             get_connection_time(self.delayed_order, self.order.offer.details) if self.delayed_order else None
         )
-
-
-def get_connection_time(arriving: Order, onward: Details) -> datetime:
-    details = arriving.offer.details
-    is_same_airport = (
-        isinstance(details, FlightDetails)
-        and isinstance(onward, FlightDetails)
-        and details.arrival.airport.id == onward.departure.airport.id
-    )
-    return get_estimated_end(arriving) + (
-        SAME_AIRPORT_CONNECTION_TIME if is_same_airport else CITY_CONNECTION_TIME
-    )
-
-
-def is_connection_missed(arriving: Order, onward: Order) -> bool:
-    return (
-        get_estimated_end(arriving) > arriving.ends_at
-        and arriving.offer.details.city_ids[-1] == onward.offer.details.city_ids[0]
-        and get_estimated_start(onward) < get_connection_time(arriving, onward.offer.details)
-    )
 
 
 def is_replacement(candidate: Order, order: Order) -> bool:

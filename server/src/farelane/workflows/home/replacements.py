@@ -12,12 +12,13 @@ from farelane.suppliers.details import Cabin, Details, FlightDetails, HotelDetai
 from farelane.travel.checkout.alternatives import get_sort_key
 from farelane.travel.offers.schemas import OfferView, SearchParameters
 from farelane.travel.offers.search import search_offers
+from farelane.travel.orders.missed_connections import SAME_AIRPORT_CONNECTION_TIME
 from farelane.travel.orders.models import Order
 from farelane.travel.orders.queries import get_managed_order
 from farelane.travel.orders.rules import is_changeable, is_on_sale
 from farelane.travel.orders.statuses import ACTIVE_STATUSES, BOOKED_STATUSES
 from farelane.workflows.home.agenda import list_agenda
-from farelane.workflows.home.disruptions import SAME_AIRPORT_CONNECTION_TIME, list_disruptions
+from farelane.workflows.home.disruptions import list_disruptions
 from farelane.workflows.home.schemas import Replacements
 
 MAX_REPLACEMENT_COUNT = 3
