@@ -4,6 +4,7 @@ import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 import type { VehicleClass } from '@/api/schema';
 import { NAVY_PAINT } from '@/theme/drawing-colors';
 import { COLORS } from '@/theme/tokens';
+import { useColors } from '@/theme/use-colors';
 
 const { light, dark } = COLORS;
 
@@ -35,19 +36,27 @@ const CARS: Record<VehicleClass, { body: string; windows: string; wheels: number
   },
 };
 
-export function CarDrawing({
-  vehicleClass,
-  width,
-}: {
+interface CarDrawingProps {
   vehicleClass: VehicleClass;
   width: number;
-}): ReactNode {
+  /** For an assigned car, whose real colour the traveller looks for. */
+  isOutline?: boolean;
+}
+
+export function CarDrawing({ vehicleClass, width, isOutline }: CarDrawingProps): ReactNode {
+  const colors = useColors();
   const { body, windows, wheels, color } = CARS[vehicleClass];
   return (
     <Svg aria-hidden width={width} height={width / 2} viewBox="0 0 96 48">
       <Ellipse cx={48} cy={44} rx={44} ry={2.5} fill={light.scrim} fillOpacity={0.14} />
-      <Path d={body} fill={color} />
-      <Path d={windows} fill={light.surface} fillOpacity={0.8} />
+      {isOutline ? (
+        <Path d={body + windows} fill="none" stroke={colors.muted} strokeWidth={1.5} strokeLinejoin="round" />
+      ) : (
+        <>
+          <Path d={body} fill={color} />
+          <Path d={windows} fill={light.surface} fillOpacity={0.8} />
+        </>
+      )}
       {wheels.map((x) => (
         <G key={x}>
           <Circle cx={x} cy={37} r={7} fill={dark.border} stroke={dark['input-border']} />

@@ -35,7 +35,7 @@ export function DriverPanel({ order }: { order: OrderView }): ReactNode {
             </View>
           </View>
         </View>
-        <CarDrawing vehicleClass={details.vehicle_class} width={84} />
+        <CarDrawing isOutline vehicleClass={details.vehicle_class} width={84} />
       </View>
       {isRideActive(order) && driver.phone ? (
         <CallButton phone={driver.phone} title={t('rides.callDriver')} />
