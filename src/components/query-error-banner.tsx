@@ -2,6 +2,7 @@ import { createContext, type PropsWithChildren, type ReactNode, use, useEffect, 
 import { View } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
+import { isRetryable } from '@/api/api-error';
 import { useIsOnline } from '@/api/use-is-online';
 import { useTranslation } from '@/locales/use-translation';
 
@@ -46,7 +47,9 @@ export function QueryErrorBanner({ query, className }: QueryErrorBannerProps): R
 
   if (!message) return null;
   if (failures.some((failure) => failure.index < index)) {
-    return data === undefined && <Text className="text-muted">{t('common.errors.title')}</Text>;
+    // A refusal is about this query's own record.
+    const summary = isRetryable(error) ? t('common.errors.title') : message;
+    return data === undefined && <Text className="text-muted">{summary}</Text>;
   }
   return (
     <View className={className}>

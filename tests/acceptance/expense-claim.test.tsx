@@ -348,6 +348,17 @@ test('a refund after submission appears as an adjustment', async () => {
   expect(screen.getByLabelText('Paid by company: ¥900')).toBeVisible();
 });
 
+test('a claim marks an order that was refunded', async () => {
+  const { traveller } = await createCompany(server);
+  const order = await bookFlight(traveller, 900_00);
+  await refundOrder(traveller, order);
+  const claim = await createClaim(traveller, { order_ids: [order.id] });
+
+  await launchApp(server, traveller, `expenses/${claim.id}`);
+
+  await expectText(new RegExp(`^Refunded · .*${order.reference}`));
+});
+
 test('withdrawing and deleting a claim releases its order', async () => {
   const { traveller } = await createCompany(server);
   await submitTaxiClaim(traveller);

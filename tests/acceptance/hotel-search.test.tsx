@@ -7,7 +7,7 @@ import { addDays } from '@/lib/dates';
 import { TRANSLATORS } from '@/locales/use-translation';
 import { CREDENTIALS_KEY, useSessionStore } from '@/session/session';
 
-import { createAdmin, TRAVEL_DATE } from '../../dev/factories/common';
+import { createAdmin, createCompany, requestOutOfPolicyRoom, TRAVEL_DATE } from '../../dev/factories/common';
 import { SchematicMap } from '../../dev/stand-ins/schematic-map';
 import {
   chooseCity,
@@ -215,4 +215,15 @@ test('going offline disables every Book button', async () => {
 
   await expectText('Offline – booking needs a connection');
   for (const button of screen.getAllByRole('button', { name: /^Book ¥/ })) expect(button).toBeDisabled();
+});
+
+test('the results say that a room is already booked for that night', async () => {
+  const { traveller } = await createCompany(server);
+  await requestOutOfPolicyRoom(traveller);
+  await launchApp(server, traveller);
+  await fillSearchForm();
+
+  await submitSearch();
+
+  await expectText('A second room for the same night');
 });

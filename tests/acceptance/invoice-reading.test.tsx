@@ -91,6 +91,18 @@ test('a PDF invoice shows its page', async () => {
   expect((await screen.findByRole('img', { name: 'Receipt' })).props.source.uri).toMatch(/^data:image\/jpeg/);
 });
 
+test('the inbox says why a file that is in a claim does not appear', async () => {
+  const { traveller } = await createCompany(server);
+  const invoice = await server.control.createInvoice('xml');
+  await createClaim(traveller, { items: [createClaimItem(await uploadReceipt(server, traveller, invoice))] });
+  const app = await launchApp(server, traveller, 'receipts');
+  app.queueFile('hotel.xml', invoice);
+
+  await press('Files');
+
+  await expectText(/^You added this receipt before/);
+});
+
 test('several files go into the inbox at once, and from there into one claim', async () => {
   const app = await launchApp(server, (await createCompany(server)).traveller, 'receipts');
   app.queueFile('hotel.ofd', await server.control.createInvoice('ofd'));

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { addDays } from '@/lib/dates';
+import { addDays, getToday } from '@/lib/dates';
 
 import {
   bookFlight,
@@ -230,6 +230,17 @@ describe('an approved trip', () => {
 
     await findControl(/Keep.*¥899/);
     await findControl(/Refund.*Fee ¥90 · ¥809 back/);
+  });
+
+  test('cancelling a trip that has started warns about its per diem', async () => {
+    const { approver, traveller } = await createCompany(server);
+    const trip = await createTrip(traveller, { start_date: getToday() });
+    await decideApproval(approver, trip);
+    await launchApp(server, traveller, `trips/${trip.id}`);
+
+    await press('Cancel trip');
+
+    await expectText(/no per diem can be claimed/);
   });
 
   test('cancelling reports a refund that the supplier declined', async () => {

@@ -6,6 +6,7 @@ import { Banner } from '@/components/banner';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { describeLimit } from '@/features/policy/describe-policy';
+import { ViolationList } from '@/features/policy/policy-tags';
 import { formatMoney } from '@/lib/money';
 import { useTranslation } from '@/locales/use-translation';
 import type { TripPrefill } from '@/navigation/routes';
@@ -32,9 +33,10 @@ export function SearchNotices({
   const { t, localize, formatList } = translator;
   const travellers = useOtherTravellers();
   const failedSuppliers = formatList(response.failed_suppliers.map((supplier) => localize(supplier.name)));
-  const exceededBudget = [...response.offers, ...response.transfers.flatMap((transfer) => transfer.legs)]
-    .flatMap((view) => view.verdict.violations)
-    .find((violation) => violation.kind === 'budget');
+  const views = [...response.offers, ...response.transfers.flatMap((transfer) => transfer.legs)];
+  const violations = views.flatMap((view) => view.verdict.violations);
+  const exceededBudget = violations.find((violation) => violation.kind === 'budget');
+  const duplicate = violations.find((violation) => violation.kind === 'duplicate');
   return (
     <View className="gap-3">
       <View className="flex-row gap-1.5">
@@ -49,6 +51,7 @@ export function SearchNotices({
         traveller={response.blocked_traveller}
         tripPrefill={tripPrefill}
       />
+      {duplicate && <ViolationList violations={[duplicate]} />}
       {exceededBudget && (
         <Banner
           tone="muted"

@@ -56,7 +56,7 @@ export function CustomReportRows({
     navigation.navigate('ReportOrders', { title: allOrdersTitle, query: { ...definition, group_by: null } });
   const header = (
     <View className="gap-4">
-      <TotalTiles report={report} />
+      <TotalTiles report={report} includesReimbursed={definition.includes_reimbursed} />
       <Section
         title={t(`reports.custom.groupings.${grouping}`)}
         action={{ title: allOrdersTitle, onPress: openAllOrders }}

@@ -18,14 +18,16 @@ interface TotalTilesProps {
   report: ReportSummary;
   /** Adds each figure's change. */
   previous?: ReportSummary | null;
+  includesReimbursed?: boolean;
 }
 
-export function TotalTiles({ report, previous }: TotalTilesProps): ReactNode {
+export function TotalTiles({ report, previous, includesReimbursed }: TotalTilesProps): ReactNode {
   const translator = useTranslation();
   const { t, formatNumber } = translator;
   const isNarrow = useIsNarrow();
   const { totals } = report;
-  const [spendLabel, spend] = [t('reports.totals.spend'), formatMoney(totals.spend_fen)];
+  const spendLabel = t(includesReimbursed ? 'reports.totals.spendWithReimbursed' : 'reports.totals.spend');
+  const spend = formatMoney(totals.spend_fen);
   const spendChange = calculateChange('spend_fen', totals, previous?.totals);
   const tiles = [
     {

@@ -7,6 +7,7 @@ import { Button } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
+import { getToday } from '@/lib/dates';
 import { useTranslation } from '@/locales/use-translation';
 import { useProfile } from '@/session/profile-context';
 
@@ -18,6 +19,7 @@ export function CancelTripSheet({ trip, onClose }: { trip: TripDetail; onClose()
   const { t } = useTranslation();
   const profile = useProfile();
   const isAdmin = profile.role === 'admin';
+  const hasStarted = trip.status === 'approved' && trip.start_date <= getToday();
   // Fixed when the sheet opens, so that an order stays listed after its refund.
   const [orders] = useState(() =>
     listOrderChoices(trip.orders.filter((order) => isAdmin || order.traveller.id === profile.id)),
@@ -79,6 +81,7 @@ export function CancelTripSheet({ trip, onClose }: { trip: TripDetail; onClose()
           {t(orders.length > 0 ? 'trips.cancellation.chooseMessage' : 'trips.cancellation.message')}
         </Text>
       )}
+      {hasStarted && <Banner tone="warning" message={t('trips.cancellation.perDiem')} />}
       {orders.map((order, index) => (
         <OrderChoice
           key={order.id}

@@ -111,6 +111,7 @@ export const expenses = {
       'Add photos, or PDF, OFD and XML invoices. When your trip ends, they are put in its claim for you.',
     nothingRead: 'No amount yet',
     add: 'Add to claim: %{name}',
+    addedBefore: 'You added this receipt before. It may be in a claim.',
     addAll: { one: 'Add', other: 'Add all %{count}' },
     delete: 'Delete: %{name}',
     dismiss: 'Dismiss',

@@ -16,6 +16,7 @@ export const reports = {
   orderCount: { one: '1 order', other: '%{count} orders' },
   totals: {
     spend: 'Travel spend',
+    spendWithReimbursed: 'Spend and reimbursements',
     orders: 'Orders',
     compliance: 'Compliance rate',
     savings: 'Savings',

@@ -127,6 +127,7 @@ export const trips = {
     title: 'Cancel this trip?',
     message: "It will no longer cover new bookings. This can't be undone.",
     chooseMessage: "This can't be undone. Choose what happens to each booking.",
+    perDiem: 'This trip has started. Once it is cancelled, no per diem can be claimed for it.',
     colleagueOrders: "Colleagues' bookings stay as they are.",
     keepTrip: 'Keep trip',
     keep: 'Keep',

@@ -19,6 +19,7 @@ export const reports: Translation<typeof en> = {
   orderCount: '%{count} 笔订单',
   totals: {
     spend: '差旅支出',
+    spendWithReimbursed: '差旅及报销支出',
     orders: '订单数',
     compliance: '合规率',
     savings: '节省金额',

@@ -120,6 +120,7 @@ export const trips: Translation<typeof en> = {
     title: '取消该行程？',
     message: '取消后不能再用于预订，且无法恢复。',
     chooseMessage: '取消后无法恢复。请选择每个订单的处理方式。',
+    perDiem: '行程已开始，取消后将无法申领该行程的出差补贴。',
     colleagueOrders: '同事的订单不受影响。',
     keepTrip: '保留行程',
     keep: '保留',

@@ -20,6 +20,8 @@ OUTCOME_TITLES = {
     ApprovalStatus.EXPIRED: LocalizedText(en="Your {kind} expired undecided", zh="你的{kind}超时未审批"),
 }
 SUMMARY = LocalizedText(en="{title} · {amount}", zh="{title} · {amount}")
+# The total includes what the company paid, so it can be more than the claimant gets back.
+CLAIM_SUMMARY = LocalizedText(en="{title} · Total {amount}", zh="{title} · 费用合计 {amount}")
 SUMMARY_WITH_COMMENT = LocalizedText(en="{summary}\n{name}: {comment}", zh="{summary}\n{name}：{comment}")
 
 
@@ -30,7 +32,8 @@ def get_kind_label(approval: Approval) -> LocalizedText:
 
 
 def summarize_approval(approval: Approval) -> LocalizedText:
-    return SUMMARY.interpolate(title=approval.title, amount=format_fen(approval.amount_fen))
+    summary = CLAIM_SUMMARY if approval.kind is ApprovalKind.CLAIM else SUMMARY
+    return summary.interpolate(title=approval.title, amount=format_fen(approval.amount_fen))
 
 
 def describe_request(approval: Approval, requester: User, title: LocalizedText) -> NotificationContent:

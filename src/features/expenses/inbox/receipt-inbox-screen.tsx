@@ -11,6 +11,7 @@ import { Header } from '@/components/header';
 import { BottomBar, Screen } from '@/components/screen';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/text';
+import { showWarningToast } from '@/components/toast';
 import { useTranslation } from '@/locales/use-translation';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -66,7 +67,12 @@ export function ReceiptInboxScreen({ navigation }: ScreenProps<'ReceiptInbox'>):
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const query = useInbox();
-  const uploads = useReceiptUploads(() => query.refetch());
+  const uploads = useReceiptUploads(async (_key, receipt) => {
+    const { data, isSuccess } = await query.refetch();
+    // The server returns the stored receipt for a file that it has, which can be in a claim.
+    if (isSuccess && !data.some(({ id }) => id === receipt.id))
+      showWarningToast(t('expenses.inbox.addedBefore'));
+  });
   const [receiptIdToDelete, setReceiptIdToDelete] = useState<string | null>(null);
   const receipts = query.data ?? [];
   // Outside the list, whose header remounts when the first row arrives and would close an open camera.

@@ -54,6 +54,9 @@ export function LinkedOrder({ order, canOpen }: { order: OrderView; canOpen: boo
               />
             )}
             <DetailRow label={t('support.thread.price')} value={formatMoney(order.price_fen)} />
+            {order.net_cost_fen !== order.price_fen && (
+              <DetailRow label={t('common.paidByCompany')} value={formatMoney(order.net_cost_fen)} />
+            )}
           </DetailsCard>
         </Sheet>
       )}

@@ -123,7 +123,9 @@ def validate_employee_numbers(plan: ImportPlan) -> None:
     for row, employee, number in plan.list_references(Column.EMPLOYEE_NUMBER):
         holders = holders_by_key[normalize_key(number)] if number else []
         if other := next((holder for holder in holders if holder.email != employee.email), None):
-            row.add_error(Column.EMPLOYEE_NUMBER, DUPLICATE_EMPLOYEE_NUMBER.interpolate(name=other.name))
+            row.add_error(
+                Column.EMPLOYEE_NUMBER, DUPLICATE_EMPLOYEE_NUMBER.interpolate(name=other.name or other.email)
+            )
 
 
 def is_active_admin(employee: EmployeeState) -> bool:
