@@ -41,7 +41,7 @@ test('two taps from Home change a connection that a delay breaks', async () => {
   await launchApp(server, traveller);
   await expectText(/^You may miss /);
 
-  await press(/^Change, .*New fare ¥/);
+  await press(/^Change, [^]*New fare ¥/);
   await expectText(/A train ticket can be changed only once/);
   await press('Confirm change');
 

@@ -47,7 +47,7 @@ function ReplacementRow({ view, changeTitle, onPress }: ReplacementRowProps): Re
   const { t } = translator;
   const { title, caption: journey } = describeReplacement(translator, view.offer.details);
   const price = formatMoney(view.company_paid_fen);
-  const caption = changeTitle ? `${journey} · ${t('home.disruption.newFare', { price })}` : journey;
+  const caption = changeTitle ? `${journey}\n${t('home.disruption.newFare', { price })}` : journey;
   const actionTitle = changeTitle ?? `${t('home.disruption.book')} ${price}`;
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
