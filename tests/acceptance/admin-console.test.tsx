@@ -264,6 +264,7 @@ describe('agreements', () => {
     await searchFlights(admin);
 
     await expectText('Agreement rate');
+    expect(screen.getAllByText('Agreement rate')[0].parent).toHaveTextContent(/^Agreement rateSave/);
   });
 
   test('an agreement moved to a later start is upcoming', async () => {
